@@ -1,0 +1,82 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {
+  Language,
+  NightMode,
+  UnitSystem,
+  Visibility,
+} from '@sailtrack/core/limits';
+import {persisted} from './persisted';
+
+/** The settings that follow the account from phone to phone. */
+export interface Preferences {
+  /** `null` follows the phone's language. */
+  language: Language | null;
+  units: UnitSystem;
+  nightMode: NightMode;
+  startAssistEnabled: boolean;
+  bowOffsetM: number;
+}
+
+interface Settings {
+  preferences: Preferences;
+  disclaimerAccepted: boolean;
+  lastVisibility: Visibility;
+  lastBoatId: string | null;
+}
+
+const initialState: Settings = {
+  preferences: {
+    language: null,
+    units: 'nautical',
+    nightMode: 'auto',
+    startAssistEnabled: false,
+    bowOffsetM: 0,
+  },
+  disclaimerAccepted: false,
+  lastVisibility: 'private',
+  lastBoatId: null,
+};
+
+const slice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      action: PayloadAction<Partial<Preferences>>,
+    ) => {
+      Object.assign(state.preferences, action.payload);
+    },
+    disclaimerAccepted: state => {
+      state.disclaimerAccepted = true;
+    },
+    visibilityChosen: (state, action: PayloadAction<Visibility>) => {
+      state.lastVisibility = action.payload;
+    },
+    boatChosen: (state, action: PayloadAction<string | null>) => {
+      state.lastBoatId = action.payload;
+    },
+  },
+  selectors: {
+    selectPreferences: state => state.preferences,
+    selectDisclaimerAccepted: state => state.disclaimerAccepted,
+    selectLastVisibility: state => state.lastVisibility,
+    selectLastBoatId: state => state.lastBoatId,
+  },
+});
+
+export const settingsReducer = persisted(slice, 1);
+
+export const {
+  preferencesChanged,
+  disclaimerAccepted,
+  visibilityChosen,
+  boatChosen,
+} = slice.actions;
+
+export const {
+  selectPreferences,
+  selectDisclaimerAccepted,
+  selectLastVisibility,
+  selectLastBoatId,
+} = slice.selectors;

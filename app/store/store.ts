@@ -1,0 +1,27 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {useDispatch, useSelector} from 'react-redux';
+import {persistStore} from 'redux-persist';
+import {settingsReducer} from './settings';
+
+export const store = configureStore({
+  reducer: {
+    settings: settingsReducer,
+  },
+  middleware: defaults =>
+    // redux-persist's own actions carry functions.
+    defaults({serializableCheck: false, immutableCheck: false}),
+});
+
+let markRestored = () => {};
+
+/** Settles once the persisted slices have been read back. */
+export const storeRestored = new Promise<void>(resolve => {
+  markRestored = resolve;
+});
+
+export const persistor = persistStore(store, null, markRestored);
+
+export type RootState = ReturnType<typeof store.getState>;
+
+export const useStoreState = useSelector.withTypes<RootState>();
+export const useStoreDispatch = useDispatch.withTypes<typeof store.dispatch>();

@@ -1,0 +1,4 @@
+export * from './angles';
+export * from './plane';
+export * from './sphere';
+export * from './units';
