@@ -1,0 +1,37 @@
+import type {SailEdits} from '../analysis';
+import type {Track} from '../track';
+import {type Circle, crossesHidden} from './zone';
+
+const iso = (ms: number): string => new Date(ms).toISOString();
+
+/**
+ * The edits that may go to others with `visible`, the track from `cutTrack`. A time is as telling
+ * as a position: the minute that the engine started gives the distance from the berth.
+ */
+export const cutEdits = (
+  edits: SailEdits,
+  visible: Track,
+  circles: readonly Circle[],
+): SailEdits => {
+  const spans = visible.map(({t}) => ({fromMs: t[0], toMs: t[t.length - 1]}));
+  return {
+    windFromDeg: edits.windFromDeg,
+    trim: null,
+    motoring: edits.motoring.flatMap(stretch => {
+      const beganMs = Date.parse(stretch.from);
+      const endedMs = Date.parse(stretch.to);
+      return spans.flatMap(span => {
+        const fromMs = Math.max(span.fromMs, beganMs);
+        const toMs = Math.min(span.toMs, endedMs);
+        return fromMs < toMs ? {from: iso(fromMs), to: iso(toMs)} : [];
+      });
+    }),
+    starts: edits.starts.filter(({gunAt, line}) => {
+      const gunMs = Date.parse(gunAt);
+      return (
+        spans.some(({fromMs, toMs}) => fromMs <= gunMs && gunMs <= toMs) &&
+        !crossesHidden(line.pin, line.boat, circles)
+      );
+    }),
+  };
+};

@@ -1,0 +1,3 @@
+export * from './cut';
+export * from './edits';
+export * from './zone';
