@@ -1,0 +1,4 @@
+export * from './approach';
+export * from './countdown';
+export * from './favouredEnd';
+export * from './lineFrame';
