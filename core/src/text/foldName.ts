@@ -1,0 +1,25 @@
+/** Letters that Unicode does not split into a base letter and an accent. */
+const PLAIN_LETTERS: Partial<Record<string, string>> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  '’': "'",
+};
+
+/** A name as it is searched: "Łukasz  Żuk" and "lukasz zuk" fold to the same text. */
+export const foldName = (name: string): string =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[\s-]+/g, ' ')
+    .trim();
