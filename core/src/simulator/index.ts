@@ -1,0 +1,6 @@
+export * from './boats';
+export * from './random';
+export * from './sampleSail';
+export * from './script';
+export * from './simulateSail';
+export type {WindPlan} from './wind';

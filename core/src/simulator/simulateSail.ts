@@ -1,0 +1,129 @@
+import {
+  directionDeg,
+  type LatLon,
+  METRES_PER_NM,
+  MPS_PER_KN,
+  planeAt,
+  RAD_PER_DEG,
+  SECOND_MS,
+} from '../geo';
+import type {Segment, Track} from '../track';
+import {type BoatKind, BOATS} from './boats';
+import {seededRandom, wander} from './random';
+import type {Step} from './script';
+import {sailScript, TICK_S, type TrueManoeuvre} from './voyage';
+import {windFromDegAt, type WindPlan} from './wind';
+
+export interface Simulation {
+  script: Step[];
+  boat?: BoatKind;
+  wind?: WindPlan;
+  seed?: number;
+  origin?: LatLon;
+  startedAt?: string;
+  /** A multiple of a quarter of a second. */
+  fixIntervalS?: number;
+  /** The spread of the GPS error. With 0 the helm and the breeze are perfect too. */
+  noiseM?: number;
+  /** With `false`, tacks and gybes cost no speed. */
+  turnLoss?: boolean;
+  /** With `true`, the fixes carry no speed or course. */
+  positionsOnly?: boolean;
+}
+
+export interface SimulatedSail {
+  track: Track;
+  truth: {
+    distanceNm: number;
+    /** `t` is epoch milliseconds. */
+    manoeuvres: (TrueManoeuvre & {t: number})[];
+    windFromDegAt: (t: number) => number;
+  };
+}
+
+/** Open water in Cascais Bay. */
+export const CASCAIS_BAY: LatLon = {lat: 38.655, lon: -9.41};
+
+const GPS_MEMORY_S = 60;
+/** Doppler speed is far better than position: about 0.1 kn where the position is 2 m out. */
+const SPEED_NOISE_KN_PER_M = 0.05;
+const BEST_ACCURACY_M = 3;
+
+const rounded = (value: number, scale: number) =>
+  Math.round(value * scale) / scale;
+
+/** A recording of a scripted sail, with what really happened. The same input gives the same sail. */
+export const simulateSail = ({
+  script,
+  boat = 'keelboat',
+  wind = {fromDeg: 0},
+  seed = 1,
+  origin = CASCAIS_BAY,
+  startedAt = '2025-06-14T13:00:00Z',
+  fixIntervalS = 1,
+  noiseM = 1.5,
+  turnLoss = true,
+  positionsOnly = false,
+}: Simulation): SimulatedSail => {
+  const plane = planeAt(origin);
+  const startMs = Date.parse(startedAt);
+  // The receiver has its own numbers, so that the fix interval does not change the sail.
+  const gps = seededRandom(seed + 1e6);
+  const errorEastM = wander(gps, noiseM, GPS_MEMORY_S, fixIntervalS);
+  const errorNorthM = wander(gps, noiseM, GPS_MEMORY_S, fixIntervalS);
+  const errorKn = () => gps.normal() * noiseM * SPEED_NOISE_KN_PER_M;
+  const segment: Segment = {
+    t: [],
+    lat: [],
+    lon: [],
+    sogKn: [],
+    cogDeg: [],
+    accuracyM: [],
+  };
+  let sailedM = 0;
+
+  const manoeuvres = sailScript(
+    script,
+    {
+      boat: BOATS[boat],
+      wind,
+      plane,
+      turnLoss,
+      roughness: noiseM > 0 ? 1 : 0,
+      random: seededRandom(seed),
+    },
+    ({x, y, atS, headingDeg, sogKn}) => {
+      sailedM += sogKn * MPS_PER_KN * TICK_S;
+      if (atS % fixIntervalS !== 0) {
+        return;
+      }
+      const {lat, lon} = plane.toLatLon({
+        x: x + errorEastM(),
+        y: y + errorNorthM(),
+      });
+      const eastKn = sogKn * Math.sin(headingDeg * RAD_PER_DEG) + errorKn();
+      const northKn = sogKn * Math.cos(headingDeg * RAD_PER_DEG) + errorKn();
+      segment.t.push(startMs + atS * SECOND_MS);
+      segment.lat.push(rounded(lat, 1e7));
+      segment.lon.push(rounded(lon, 1e7));
+      segment.sogKn.push(
+        positionsOnly ? null : rounded(Math.hypot(eastKn, northKn), 100),
+      );
+      segment.cogDeg.push(
+        positionsOnly ? null : rounded(directionDeg(eastKn, northKn), 10) % 360,
+      );
+      segment.accuracyM.push(
+        positionsOnly ? null : Math.max(BEST_ACCURACY_M, 2 * noiseM),
+      );
+    },
+  );
+
+  return {
+    track: [segment],
+    truth: {
+      distanceNm: sailedM / METRES_PER_NM,
+      manoeuvres: manoeuvres.map(m => ({...m, t: startMs + m.atS * SECOND_MS})),
+      windFromDegAt: t => windFromDegAt(wind, (t - startMs) / SECOND_MS),
+    },
+  };
+};
