@@ -1,0 +1,115 @@
+import {posix} from 'node:path';
+import {killApp, nativeCalls, phone} from '../phone';
+
+// Takes the harsher of the two platforms wherever they differ.
+
+const native = nativeCalls();
+
+const exists = path => phone.files.has(path) || phone.folders.has(path);
+
+const bytesOf = path => {
+  if (!phone.files.has(path)) {
+    throw new Error(`ENOENT: no such file '${path}'`);
+  }
+  return phone.files.get(path);
+};
+
+const makeFolder = folder => {
+  for (let at = folder; at !== '/'; at = posix.dirname(at)) {
+    phone.folders.add(at);
+  }
+};
+
+const refuseUnlessFree = path => {
+  if (exists(path) || !phone.folders.has(posix.dirname(path))) {
+    throw new Error(`'${path}' exists, or its folder does not`);
+  }
+};
+
+/** Writes in place, so a kill or a full disk leaves a torn file. */
+const store = (path, before, bytes) => {
+  makeFolder(posix.dirname(path));
+  const kill = phone.onWrite?.(path, bytes);
+  const room = Math.min(phone.freeBytes, kill?.killAfterBytes ?? Infinity);
+  const written = bytes.subarray(0, Math.min(room, bytes.length));
+  phone.files.set(path, Buffer.concat([before, written]));
+  phone.freeBytes -= written.length;
+  if (kill) {
+    phone.onWrite = undefined;
+    killApp();
+  }
+  if (written.length < bytes.length) {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  }
+  return written.length;
+};
+
+const under = folder =>
+  [...phone.files.keys(), ...phone.folders].filter(path =>
+    path.startsWith(`${folder}/`),
+  );
+
+const readStream = (path, encoding, chunkBytes) => {
+  const on = {};
+  return {
+    onData: listener => (on.data = listener),
+    onError: listener => (on.error = listener),
+    onEnd: listener => (on.end = listener),
+    open: native(() => {
+      const bytes = bytesOf(path);
+      for (let at = 0; at < bytes.length; at += chunkBytes) {
+        on.data(bytes.toString(encoding, at, at + chunkBytes));
+      }
+      on.end();
+    }),
+  };
+};
+
+const nothing = Buffer.alloc(0);
+
+const fs = {
+  dirs: {DocumentDir: '/documents', CacheDir: '/cache'},
+  exists: native(exists),
+  readFile: native((path, encoding) => bytesOf(path).toString(encoding)),
+  readStream: native(readStream),
+  stat: native(path => ({path, size: bytesOf(path).length})),
+  writeFile: native((path, data, encoding) =>
+    store(path, nothing, Buffer.from(data, encoding)),
+  ),
+  appendFile: native((path, data, encoding) =>
+    store(path, phone.files.get(path) ?? nothing, Buffer.from(data, encoding)),
+  ),
+  mkdir: native(folder => {
+    if (exists(folder)) {
+      throw new Error(`EEXIST: '${folder}' already exists`);
+    }
+    makeFolder(folder);
+  }),
+  cp: native((from, to) => {
+    refuseUnlessFree(to);
+    store(to, nothing, bytesOf(from));
+  }),
+  mv: native((from, to) => {
+    refuseUnlessFree(to);
+    phone.files.set(to, bytesOf(from));
+    phone.files.delete(from);
+  }),
+  unlink: native(path => {
+    if (!exists(path)) {
+      throw new Error(`Failed to delete '${path}'`);
+    }
+    for (const gone of phone.files.has(path)
+      ? [path]
+      : [path, ...under(path)]) {
+      phone.files.delete(gone);
+      phone.folders.delete(gone);
+    }
+  }),
+  ls: native(folder =>
+    under(folder)
+      .filter(path => posix.dirname(path) === folder)
+      .map(path => posix.basename(path)),
+  ),
+};
+
+export default {fs};

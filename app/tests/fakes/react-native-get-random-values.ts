@@ -1,0 +1,2 @@
+// Node already has the `crypto.getRandomValues` that this package installs.
+export {};
