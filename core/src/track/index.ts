@@ -1,1 +1,10 @@
+export * from './bounds';
+export {breakMsOf, cleanTrack} from './clean';
+export {BREAK_MS, MAX_ACCURACY_M} from './gate';
+export * from './odometer';
+export * from './outline';
+export * from './segment';
+export * from './simplify';
+export * from './time';
+export * from './totals';
 export * from './types';

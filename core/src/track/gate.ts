@@ -1,0 +1,129 @@
+import {METRES_PER_DEG, MINUTE_MS, RAD_PER_DEG, wrap180} from '../geo';
+import type {Fix} from './types';
+
+export const MAX_ACCURACY_M = 50;
+/** A gap this long is a break in the line. */
+export const BREAK_MS = MINUTE_MS;
+
+/** Above a motorway's, so that a drive home survives to be recognised and trimmed. */
+export const MAX_SPEED_MPS = 60;
+const MAX_ACCELERATION_MPS2 = 4;
+const MAX_SPEED_GAIN_MPS = 25;
+/** What GPS noise alone can put between two fixes. */
+const NOISE_M = 30;
+const MIN_RIVAL_FIXES = 3;
+/** The start of the year 10000, where ISO 8601 times change their form. */
+const END_OF_TIME_MS = 253_402_300_800_000;
+
+export type Verdict =
+  /** Continues the line. */
+  | 'joins'
+  /** Starts a line: the first fix, or the first after a gap. */
+  | 'starts'
+  | 'unusable'
+  /** Out of the boat's reach: starts a rival line, which is a spike unless it lasts. */
+  | 'strays'
+  /** Continues the rival line. */
+  | 'followsStray'
+  /** The rival line has lasted: the line breaks and carries on from there. */
+  | 'jumps'
+  /** The rival line has outgrown the line, which was itself the error. */
+  | 'replaces';
+
+interface Run {
+  startT: number;
+  last: Fix;
+  count: number;
+  speedMps: number;
+}
+
+// Written so that NaN fails.
+const isUsable = ({t, lat, lon, accuracyM}: Fix): boolean =>
+  t >= 0 &&
+  t < END_OF_TIME_MS &&
+  lat >= -90 &&
+  lat <= 90 &&
+  lon >= -180 &&
+  lon <= 180 &&
+  (lat !== 0 || lon !== 0) &&
+  (accuracyM === null || accuracyM <= MAX_ACCURACY_M);
+
+const runFrom = (fix: Fix): Run => ({
+  startT: fix.t,
+  last: fix,
+  count: 1,
+  speedMps: MAX_SPEED_MPS,
+});
+
+/** How far `fix` is from the end of `run`; `Infinity` if the boat can't have got there. */
+const hopM = ({last, speedMps}: Run, fix: Fix): number => {
+  const dtS = (fix.t - last.t) / 1000;
+  const north = fix.lat - last.lat;
+  const east = wrap180(fix.lon - last.lon) * Math.cos(fix.lat * RAD_PER_DEG);
+  const metres = Math.sqrt(east * east + north * north) * METRES_PER_DEG;
+  const neededMps = (metres - NOISE_M) / dtS;
+  return dtS > 0 &&
+    neededMps <= MAX_SPEED_MPS &&
+    neededMps <= speedMps + MAX_SPEED_GAIN_MPS &&
+    neededMps <= speedMps + MAX_ACCELERATION_MPS2 * dtS
+    ? metres
+    : Infinity;
+};
+
+const extend = (run: Run, fix: Fix, metres: number): void => {
+  run.speedMps = (metres * 1000) / (fix.t - run.last.t);
+  run.last = fix;
+  run.count++;
+};
+
+/** Judges the fixes of one segment as they come, in constant time and memory. */
+export const createGate = (breakMs: number, afterMs = -1) => {
+  let line: Run | null = null;
+  let rival: Run | null = null;
+  let floorMs = afterMs;
+
+  const challenge = (held: Run, stray: Run): Verdict => {
+    const lasted = stray.last.t - stray.startT >= BREAK_MS;
+    const outgrew = stray.count > held.count;
+    if (stray.count < MIN_RIVAL_FIXES || !(lasted || outgrew)) {
+      return 'followsStray';
+    }
+    line = stray;
+    rival = null;
+    return outgrew && held.last.t - held.startT < BREAK_MS
+      ? 'replaces'
+      : 'jumps';
+  };
+
+  return (fix: Fix): Verdict => {
+    if (!isUsable(fix) || fix.t <= floorMs) {
+      return 'unusable';
+    }
+    if (rival && fix.t - rival.last.t >= breakMs) {
+      rival = null;
+    }
+    if (!line || (!rival && fix.t - line.last.t >= breakMs)) {
+      floorMs = line && line.count > 1 ? line.last.t : floorMs;
+      line = runFrom(fix);
+      return 'starts';
+    }
+    // After a lone fix, an earlier time may mean that the lone fix's clock was wrong.
+    if (fix.t <= line.last.t && line.count > 1) {
+      return 'unusable';
+    }
+    const fromLineM =
+      fix.t - line.last.t < breakMs ? hopM(line, fix) : Infinity;
+    const fromRivalM = rival ? hopM(rival, fix) : Infinity;
+    if (rival && fromRivalM < fromLineM) {
+      extend(rival, fix, fromRivalM);
+      return challenge(line, rival);
+    }
+    if (fromLineM === Infinity) {
+      rival = runFrom(fix);
+      return 'strays';
+    }
+    extend(line, fix, fromLineM);
+    rival = null;
+    return 'joins';
+  };
+};

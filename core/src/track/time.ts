@@ -1,0 +1,58 @@
+import {wrap180, wrap360} from '../geo';
+import {fixAt, sliceSegment} from './segment';
+import type {Fix, Stretch, Track} from './types';
+
+/** The index of the first of the ascending `times` at or after `t`; their count if none is. */
+export const firstIndexFrom = (times: ArrayLike<number>, t: number): number => {
+  let low = 0;
+  let high = times.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (times[middle] < t) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+};
+
+/** The fixes within `stretch`, both ends included. */
+export const sliceTrack = (track: Track, stretch: Stretch): Track => {
+  const fromMs = Date.parse(stretch.from);
+  const afterMs = Date.parse(stretch.to) + 1;
+  return track.flatMap(segment => {
+    const start = firstIndexFrom(segment.t, fromMs);
+    const end = firstIndexFrom(segment.t, afterMs);
+    return start < end ? [sliceSegment(segment, start, end)] : [];
+  });
+};
+
+const between = (a: Fix, b: Fix, t: number): Fix => {
+  const share = (t - a.t) / (b.t - a.t);
+  return {
+    t,
+    lat: a.lat + (b.lat - a.lat) * share,
+    lon: wrap180(a.lon + wrap180(b.lon - a.lon) * share),
+    sogKn:
+      a.sogKn === null || b.sogKn === null
+        ? null
+        : a.sogKn + (b.sogKn - a.sogKn) * share,
+    cogDeg:
+      a.cogDeg === null || b.cogDeg === null
+        ? null
+        : wrap360(a.cogDeg + wrap180(b.cogDeg - a.cogDeg) * share),
+    accuracyM: (share < 0.5 ? a : b).accuracyM,
+  };
+};
+
+/** Where the boat was at `tMs`; `null` before the track, after it and in a break. */
+export const positionAt = (track: Track, tMs: number): Fix | null => {
+  const segment = track.find(({t}) => t[0] <= tMs && tMs <= t[t.length - 1]);
+  if (!segment) {
+    return null;
+  }
+  const index = firstIndexFrom(segment.t, tMs);
+  const next = fixAt(segment, index);
+  return next.t === tMs ? next : between(fixAt(segment, index - 1), next, tMs);
+};

@@ -1,0 +1,34 @@
+import {METRES_PER_NM, SECOND_MS} from '../geo';
+import {createGauge} from './gauge';
+import {pointCount} from './segment';
+import type {Totals, Track} from './types';
+
+/** The figures of a clean track; `null` if it has no fixes. */
+export const trackTotals = (track: Track): Totals | null => {
+  const segments = track.filter(({t}) => t.length > 0);
+  if (segments.length === 0) {
+    return null;
+  }
+  let endMs = 0;
+  let durationMs = 0;
+  let distanceM = 0;
+  let maxSogKn = 0;
+  for (const {t, lat, lon, sogKn} of segments) {
+    const {add, reading} = createGauge(t[0], lat[0], lon[0]);
+    for (let i = 1; i < t.length; i++) {
+      add(t[i], lat[i], lon[i], sogKn[i]);
+    }
+    endMs = t[t.length - 1];
+    durationMs += endMs - t[0];
+    distanceM += reading.distanceM;
+    maxSogKn = Math.max(maxSogKn, reading.topKn);
+  }
+  return {
+    startedAt: new Date(segments[0].t[0]).toISOString(),
+    endedAt: new Date(endMs).toISOString(),
+    points: pointCount(segments),
+    durationS: durationMs / SECOND_MS,
+    distanceNm: distanceM / METRES_PER_NM,
+    maxSogKn,
+  };
+};
