@@ -31,3 +31,33 @@ export const MAX_BOW_OFFSET_M = 30;
 
 /** 23 days at one fix a second. */
 export const MAX_SAIL_POINTS = 2_000_000;
+
+export const EVENT_STATUSES = [
+  'scheduled',
+  'live',
+  'finished',
+  'official',
+] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const REGISTRATION_STATUSES = [
+  'pending',
+  'accepted',
+  'withdrawn',
+] as const;
+export type RegistrationStatus = (typeof REGISTRATION_STATUSES)[number];
+
+export const RESULT_CODES = ['DNF', 'DNS', 'OCS'] as const;
+export type ResultCode = (typeof RESULT_CODES)[number];
+
+export const MAX_COURSE_MARKS = 100;
+export const MIN_LINE_LENGTH_M = 5;
+export const MAX_EVENT_BOATS = 2000;
+
+/** A year: longer than any race round the world. */
+export const MAX_ELAPSED_S = 365 * 24 * 3600;
+
+export const POSITION_INTERVAL_MS = 5000;
+
+/** A boat this long silent has no signal, and another phone may take over. */
+export const NO_SIGNAL_MS = 30_000;

@@ -1,0 +1,48 @@
+import {SECOND_MS} from '../geo';
+import type {ResultCode} from '../limits';
+import type {Standing} from './standings';
+
+export interface DraftResult {
+  boatId: string;
+  elapsedS: number | null;
+  code: ResultCode | null;
+}
+
+/**
+ * Results for an officer to check, in the order of the standings. A boat that was not tracked
+ * gets no code: it may well have finished.
+ */
+export const draftResults = (
+  startsAt: string,
+  standings: readonly Standing[],
+  acceptedBoatIds: readonly string[],
+): DraftResult[] => {
+  const accepted = new Set(acceptedBoatIds);
+  const tracked = standings.filter(({boatId}) => accepted.delete(boatId));
+  const draft = ({
+    boatId,
+    finishedAt,
+    retired,
+  }: Omit<Standing, 'place' | 'marksRounded'>): DraftResult => ({
+    boatId,
+    elapsedS: finishedAt
+      ? Math.round((Date.parse(finishedAt) - Date.parse(startsAt)) / SECOND_MS)
+      : null,
+    code: retired ? 'DNF' : null,
+  });
+  return [
+    ...tracked.filter(({retired}) => !retired),
+    ...[...accepted].map(boatId => ({boatId})),
+    ...tracked.filter(({retired}) => retired),
+  ].map(draft);
+};
+
+/** Places in list order. Boats with a code go last, scored as entries plus one (racing rule A5.2). */
+export const placeResults = <Row extends {code: ResultCode | null}>(
+  rows: readonly Row[],
+): (Row & {place: number})[] => [
+  ...rows.filter(({code}) => !code).map((row, i) => ({...row, place: i + 1})),
+  ...rows
+    .filter(({code}) => code)
+    .map(row => ({...row, place: rows.length + 1})),
+];
