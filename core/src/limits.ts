@@ -61,3 +61,13 @@ export const POSITION_INTERVAL_MS = 5000;
 
 /** A boat this long silent has no signal, and another phone may take over. */
 export const NO_SIGNAL_MS = 30_000;
+
+export const REPORT_REASONS = [
+  'spam',
+  'abuse',
+  'unsuitable',
+  'privacy',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+export const MAX_REPORT_NOTE_LENGTH = 1000;

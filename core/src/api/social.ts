@@ -1,0 +1,77 @@
+import {z} from 'zod';
+import {
+  MAX_NAME_LENGTH,
+  MAX_POST_PHOTOS,
+  MAX_POST_TEXT_LENGTH,
+  MAX_REPORT_NOTE_LENGTH,
+  POST_TYPES,
+  REPORT_REASONS,
+} from '../limits';
+import {sailorSchema} from './accounts';
+import {changedAtSchema, idSchema, pageQuerySchema, textSchema} from './common';
+import {photoUrlSchema} from './media';
+import {sailSchema, seasonSchema} from './sails';
+
+/** Whether the caller follows a sailor. `pending` waits for that sailor's approval. */
+export const followSchema = z.object({
+  follow: z.enum(['none', 'pending', 'accepted']),
+});
+export type Follow = z.infer<typeof followSchema>;
+
+export const listedSailorSchema = sailorSchema.extend({
+  ...followSchema.shape,
+  approveFollowers: z.boolean(),
+});
+export type ListedSailor = z.infer<typeof listedSailorSchema>;
+
+export const profileSchema = listedSailorSchema.extend({
+  followsMe: z.boolean(),
+  followerCount: z.number(),
+  followingCount: z.number(),
+  season: seasonSchema.describe('The latest of `seasons`, or an empty one'),
+  seasons: z
+    .array(seasonSchema)
+    .describe('Each year with a sail that the caller may see, newest first'),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const sailorSearchSchema = pageQuerySchema.extend({
+  q: textSchema(MAX_NAME_LENGTH).default(''),
+});
+
+/** A whole post. Sent again under the same id, it is an edit. */
+export const postUploadSchema = z
+  .object({
+    type: z.enum(POST_TYPES),
+    text: textSchema(MAX_POST_TEXT_LENGTH).default(''),
+    photoUrls: z.array(photoUrlSchema).max(MAX_POST_PHOTOS).default([]),
+    sailId: idSchema.nullable().default(null),
+    changedAt: changedAtSchema,
+  })
+  .refine(
+    ({text, photoUrls, sailId}) => text || photoUrls.length > 0 || sailId,
+    'A post needs text, a photo or a sail',
+  );
+export type PostUpload = z.infer<typeof postUploadSchema>;
+
+export const postSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  author: sailorSchema,
+  type: z.enum(POST_TYPES),
+  text: z.string(),
+  photoUrls: z.array(photoUrlSchema),
+  sailId: z.string().nullable(),
+  sail: sailSchema.nullable(),
+  createdAt: z.string(),
+});
+export type Post = z.infer<typeof postSchema>;
+
+/** About a sailor or, with `postId`, about one of that sailor's posts. */
+export const newReportSchema = z.object({
+  userId: idSchema,
+  postId: idSchema.optional(),
+  reason: z.enum(REPORT_REASONS),
+  note: textSchema(MAX_REPORT_NOTE_LENGTH).default(''),
+});
+export type NewReport = z.infer<typeof newReportSchema>;
