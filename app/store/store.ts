@@ -1,10 +1,16 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistStore} from 'redux-persist';
+import {gpsReducer} from './gps';
+import {lastPositionReducer} from './lastPosition';
+import {recordingReducer} from './recording';
 import {settingsReducer} from './settings';
 
 export const store = configureStore({
   reducer: {
+    gps: gpsReducer,
+    lastPosition: lastPositionReducer,
+    recording: recordingReducer,
     settings: settingsReducer,
   },
   middleware: defaults =>
