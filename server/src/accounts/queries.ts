@@ -1,0 +1,107 @@
+import {randomUUID} from 'node:crypto';
+import type {Sailor, User, UserChanges} from '@sailtrack/core/api/accounts';
+import {foldName} from '@sailtrack/core/text';
+import {newerChanges} from '../changes';
+import {type Db, lockRows} from '../database';
+import {toFlag} from '../database/columns';
+import {ApiError, orNotFound} from '../http/errors';
+import type {Viewer} from '../http/types';
+import {ownPhotoId} from '../media/queries';
+import {isoNow} from '../time';
+import {firstZone, readZone} from './zones';
+
+interface NewUser {
+  displayName: string;
+  email?: string;
+  passwordHash?: string;
+}
+
+/** Returns the new user's id. */
+export const createUser = async (db: Db, user: NewUser) => {
+  const created = await db
+    .insertInto('users')
+    .values({
+      ...user,
+      id: randomUUID(),
+      searchName: foldName(user.displayName),
+      units: 'nautical',
+      nightMode: 'auto',
+      startAssistEnabled: 0,
+      bowOffsetM: 0,
+      approveFollowers: 0,
+      zone: JSON.stringify(firstZone()),
+      zoneVersion: 0,
+      sailsRevision: 0,
+      createdAt: isoNow(),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!created) {
+    throw new ApiError('email_taken', 'That address already has an account.');
+  }
+  return created.id;
+};
+
+export const toSailor = (
+  viewer: Viewer,
+  user: {id: string; displayName: string; photoId: string | null},
+): Sailor => ({
+  id: user.id,
+  displayName: user.displayName,
+  photoUrl: viewer.photoUrl(user.photoId),
+});
+
+const selectUser = (db: Db, id: string) =>
+  db.selectFrom('users').selectAll().where('id', '=', id);
+
+/** The viewer's own account. */
+export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
+  const user = orNotFound(await selectUser(db, viewer.id).executeTakeFirst());
+  return {
+    ...toSailor(viewer, user),
+    ...readZone(user.zone),
+    email: user.email,
+    language: user.language,
+    units: user.units,
+    nightMode: user.nightMode,
+    startAssistEnabled: user.startAssistEnabled === 1,
+    bowOffsetM: user.bowOffsetM,
+    approveFollowers: user.approveFollowers === 1,
+    createdAt: user.createdAt,
+  };
+};
+
+/** Holds the user's row until the transaction ends, so that changes to their data take turns. */
+export const lockUser = async (trx: Db, id: string) =>
+  orNotFound(await selectUser(trx, id).$call(lockRows(trx)).executeTakeFirst());
+
+export const updateUser = (db: Db, id: string, requested: UserChanges) =>
+  db.transaction().execute(async trx => {
+    const user = await lockUser(trx, id);
+    const {changes, changeTimes} = newerChanges(user.changeTimes, requested);
+    const current = readZone(user.zone);
+    const {
+      privacyCenter = current.privacyCenter,
+      privacyRadiusM = current.privacyRadiusM,
+      startAssistEnabled = user.startAssistEnabled === 1,
+      approveFollowers = user.approveFollowers === 1,
+      photoUrl,
+      ...plain
+    } = changes;
+    const zone = JSON.stringify({...current, privacyCenter, privacyRadiusM});
+    await trx
+      .updateTable('users')
+      .set({
+        ...plain,
+        searchName: foldName(plain.displayName ?? user.displayName),
+        photoId: photoUrl && (await ownPhotoId(trx, id, photoUrl)),
+        startAssistEnabled: toFlag(startAssistEnabled),
+        approveFollowers: toFlag(approveFollowers),
+        zone,
+        zoneVersion: user.zoneVersion + Number(zone !== user.zone),
+        changeTimes,
+      })
+      .where('id', '=', id)
+      .execute();
+  });

@@ -1,0 +1,28 @@
+import {userChangesSchema, userSchema} from '@sailtrack/core/api/accounts';
+import type {Routes} from '../http/types';
+import {findUser, updateUser} from './queries';
+
+export const accountRoutes: Routes = async app => {
+  const {db} = app.ctx;
+
+  app.get(
+    '/me',
+    {schema: {summary: 'My account', response: {200: userSchema}}},
+    ({viewer}) => findUser(db, viewer),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Change my profile, settings or privacy zone',
+        body: userChangesSchema,
+        response: {200: userSchema},
+      },
+    },
+    async ({viewer, body}) => {
+      await updateUser(db, viewer.id, body);
+      return findUser(db, viewer);
+    },
+  );
+};

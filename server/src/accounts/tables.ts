@@ -1,0 +1,39 @@
+import type {Generated} from 'kysely';
+import type {Provider} from '@sailtrack/core/api/accounts';
+import type {Language, NightMode, UnitSystem} from '@sailtrack/core/limits';
+import type {Flag} from '../database/columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    email: string | null;
+    passwordHash: string | null;
+    displayName: string;
+    /** The name without case or accents. */
+    searchName: string;
+    photoId: string | null;
+    language: Language | null;
+    units: UnitSystem;
+    nightMode: NightMode;
+    startAssistEnabled: Flag;
+    bowOffsetM: number;
+    approveFollowers: Flag;
+    /** `ZoneSettings`, as JSON. */
+    zone: string;
+    /** Counts changes of the zone, so that what was cut by an earlier one is known to be stale. */
+    zoneVersion: number;
+    /** The `revision` of the latest change to this user's sails. */
+    sailsRevision: number;
+    changeTimes: Generated<string>;
+    createdAt: string;
+  };
+  identities: {
+    provider: Provider;
+    subject: string;
+    userId: string;
+    clientId: string;
+    /** Apple's refresh token, kept only to revoke it. */
+    revocationToken: string | null;
+  };
+  passwordResets: {hash: string; userId: string; expiresAt: string};
+}

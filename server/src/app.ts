@@ -1,0 +1,54 @@
+import type {Writable} from 'node:stream';
+import Fastify, {LogController} from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type {Config} from './config';
+import {closeContext, openContext} from './context';
+import {authenticateRequests} from './http/authentication';
+import {parseJsonBodies} from './http/bodies';
+import {answerErrors, sendError} from './http/errorHandler';
+import {setSecurityHeaders} from './http/headers';
+import {loggerOptions, logRequests} from './http/logging';
+import {describeRoutes} from './http/openapi';
+import {limitRequestRate} from './http/rateLimit';
+import type {App} from './http/types';
+import {resources} from './resources';
+import {MINUTE_MS} from './time';
+
+/** The whole server, not yet listening. Closing it closes its database and workers. */
+export const buildApp = async (
+  config: Config,
+  logStream: Writable = process.stderr,
+): Promise<App> => {
+  const ctx = await openContext(config);
+  const app = Fastify({
+    logger: loggerOptions(config, logStream),
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: config.trustProxy,
+    frameworkErrors: sendError,
+    // Long enough for a week's track over a weak signal.
+    requestTimeout: 30 * MINUTE_MS,
+    // Requests that arrive during shutdown are served, so that every refusal has our error shape.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.decorate('ctx', ctx);
+  app.addHook('onClose', () => closeContext(ctx));
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  answerErrors(app);
+  parseJsonBodies(app);
+  logRequests(app);
+  await setSecurityHeaders(app);
+  authenticateRequests(app);
+  await limitRequestRate(app);
+  await describeRoutes(app);
+  for (const routes of resources) {
+    app.register(routes);
+  }
+  return app;
+};

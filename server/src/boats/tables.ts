@@ -1,0 +1,30 @@
+import type {Generated} from 'kysely';
+import type {Flag} from '../database/columns';
+
+export interface BoatTables {
+  boats: {
+    id: string;
+    ownerId: string;
+    name: string;
+    className: string;
+    sailNumber: string;
+    photoId: string | null;
+    changeTimes: Generated<string>;
+    createdAt: string;
+  };
+  crew: {boatId: string; userId: string; addedAt: string};
+  /** Outlives the crew place and the boat: a sail uploaded late is still cut by the owner's zone. */
+  crewHistory: {userId: string; boatId: string; ownerId: string};
+  checklistItems: {
+    boatId: string;
+    id: string;
+    /** `null` once deleted. The row stays, so that a late retry cannot bring the item back. */
+    text: string | null;
+    done: Flag;
+    createdBy: string | null;
+    doneBy: string | null;
+    changeTimes: Generated<string>;
+    createdAt: string;
+    updatedAt: string;
+  };
+}

@@ -1,0 +1,14 @@
+interface Command {
+  usage: string;
+  summary: string;
+  /** A command fails by throwing: its message is printed as one line, and the exit code is 1. */
+  load: () => Promise<{run: (args: string[]) => Promise<void>}>;
+}
+
+export const commands: Record<string, Command> = {
+  serve: {
+    usage: '[--port N] [--host H] [--data DIR]',
+    summary: 'Runs the server and the web app.',
+    load: () => import('./serve'),
+  },
+};

@@ -1,0 +1,31 @@
+import {parseArgs} from 'node:util';
+import {buildApp} from '../app';
+import {readConfig} from '../config';
+import {DATA_OPTION} from './operator';
+
+export const run = async (args: string[]) => {
+  const {values} = parseArgs({
+    args,
+    options: {
+      ...DATA_OPTION,
+      port: {type: 'string', default: '8080'},
+      host: {type: 'string', default: '127.0.0.1'},
+    },
+  });
+  const port = Number(values.port);
+  if (!/^\d+$/.test(values.port) || port > 65535) {
+    throw new Error('--port takes a number from 0 to 65535.');
+  }
+
+  const app = await buildApp(readConfig(values.data));
+  try {
+    const address = await app.listen({port, host: values.host});
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+      process.once(signal, () => void app.close());
+    }
+    console.log(`Sailtrack is running at ${address}/app/`);
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+};

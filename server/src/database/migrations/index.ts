@@ -1,0 +1,11 @@
+import type {Migration} from 'kysely';
+import * as accounts from './001-accounts';
+import * as boats from './002-boats';
+import * as sails from './003-sails';
+
+/** Run in the order of their names. A released migration never changes: add another. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-boats': boats,
+  '003-sails': sails,
+};

@@ -1,0 +1,15 @@
+import type {AccessTables} from '../access';
+import type {AccountTables} from '../accounts/tables';
+import type {BoatTables} from '../boats/tables';
+import type {MediaTables} from '../media/tables';
+import type {SailTables} from '../sails/tables';
+import type {SecretTables} from '../secrets';
+import type {SessionTables} from '../sessions/tables';
+
+export type Tables = SecretTables &
+  AccountTables &
+  SessionTables &
+  AccessTables &
+  MediaTables &
+  BoatTables &
+  SailTables;

@@ -1,0 +1,65 @@
+import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
+import {z} from 'zod';
+import type {Page} from '@sailtrack/core/api/common';
+import {textSchema} from '@sailtrack/core/api/common';
+import {ApiError} from './errors';
+
+const PAGE_SIZE = 20;
+
+const cursorSchema = z.tuple([textSchema(300), textSchema(100)]);
+
+const readCursor = (cursor: string) => {
+  try {
+    return cursorSchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
+  } catch {
+    throw new ApiError('invalid_cursor', 'That is not a cursor of this list.');
+  }
+};
+
+type TextColumn = string | Expression<string>;
+
+interface Paging {
+  /** What to sort by, then a unique column. Both go into the cursor, so the viewer must be free to see them. */
+  by: [TextColumn, TextColumn];
+  direction: 'asc' | 'desc';
+  cursor?: string;
+  size?: number;
+}
+
+/** A page by key, not by offset: rows added meanwhile neither shift nor repeat any. */
+export const fetchPage = async <Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  {by, direction, cursor, size = PAGE_SIZE}: Paging,
+): Promise<Page<Row>> => {
+  const [key, id] = by.map(column =>
+    typeof column === 'string' ? sql.ref(column) : sql`${column}`,
+  );
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const rest = cursor
+    ? query.where(
+        sql<boolean>`(${key}, ${id}) ${beyond} (${sql.join(readCursor(cursor))})`,
+      )
+    : query;
+  const rows = (await rest
+    .select([key.as('pageKey'), id.as('pageId')])
+    .orderBy(key, direction)
+    .orderBy(id, direction)
+    .limit(size + 1)
+    .execute()) as (Row & {pageKey: string; pageId: string})[];
+  const last = rows.length > size && rows[size - 1];
+  return {
+    items: rows.slice(0, size),
+    next: last
+      ? Buffer.from(JSON.stringify([last.pageKey, last.pageId])).toString(
+          'base64url',
+        )
+      : null,
+  };
+};
+
+export const mapPage = <From, To>(
+  {items, next}: Page<From>,
+  convert: (item: From) => To,
+): Page<To> => ({items: items.map(convert), next});

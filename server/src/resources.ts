@@ -1,0 +1,11 @@
+import {accountRoutes} from './accounts/routes';
+import {healthRoutes} from './http/health';
+import {webAppRoutes} from './http/webApp';
+import {sessionRoutes} from './sessions/routes';
+
+export const resources = [
+  healthRoutes,
+  webAppRoutes,
+  sessionRoutes,
+  accountRoutes,
+];

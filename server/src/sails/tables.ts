@@ -1,0 +1,49 @@
+import type {Generated} from 'kysely';
+import type {Visibility} from '@sailtrack/core/limits';
+
+export type Audience = 'owner' | 'others';
+
+export interface SailTables {
+  tracks: {
+    id: string;
+    userId: string;
+    points: number;
+    chunks: number;
+    createdAt: string;
+  };
+  /** A track's JSON, in pieces small enough that no one query holds the server up. */
+  trackChunks: {trackId: string; position: number; bytes: Uint8Array};
+  sails: {
+    id: string;
+    userId: string;
+    trackId: string;
+    title: string;
+    visibility: Visibility;
+    boatId: string | null;
+    /** Whose zone also cuts this sail. It stays when the boat is deleted. */
+    boatOwnerId: string | null;
+    sailNumber: string | null;
+    eventId: string | null;
+    /** `SailEdits`, as JSON. */
+    edits: string;
+    editsVersion: number;
+    /** Rises with every change to any of the user's sails: other phones catch up by it. */
+    revision: number;
+    changeTimes: Generated<string>;
+    createdAt: string;
+  };
+  /** The owner's analysis, as their phone sent it. */
+  sailAnalyses: {sailId: string; analysis: string};
+  sailSummaries: {
+    sailId: string;
+    audience: Audience;
+    /** The versions of the algorithm, edits and zones that gave it. */
+    madeFrom: string;
+    startedAt: string | null;
+    distanceNm: number | null;
+    durationS: number | null;
+    /** The figures and edits that this audience gets, as JSON. */
+    summary: string;
+  };
+  deletedSails: {userId: string; id: string; revision: number};
+}

@@ -1,0 +1,30 @@
+import {createHash, createHmac, randomBytes} from 'node:crypto';
+import type {Db} from './database';
+
+export interface SecretTables {
+  secrets: {name: string; value: string};
+}
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+export const sha256Hex = (text: string) =>
+  createHash('sha256').update(text).digest('hex');
+
+/** A signature made for one purpose is worthless for another. */
+export type Signer = (purpose: string, text: string) => string;
+
+/** The key is drawn on first start and kept in the database, where every process finds it. */
+export const loadSigner = async (db: Db): Promise<Signer> => {
+  await db
+    .insertInto('secrets')
+    .values({name: 'signing', value: randomToken()})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const {value: key} = await db
+    .selectFrom('secrets')
+    .select('value')
+    .where('name', '=', 'signing')
+    .executeTakeFirstOrThrow();
+  return (purpose, text) =>
+    createHmac('sha256', key).update(`${purpose}:${text}`).digest('base64url');
+};

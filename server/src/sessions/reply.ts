@@ -1,0 +1,31 @@
+import type {FastifyReply} from 'fastify';
+import type {Session} from '@sailtrack/core/api/accounts';
+import {findUser} from '../accounts/queries';
+import {viewerOf} from '../http/authentication';
+import {SESSION_LIFE_MS, type SessionTokens} from './tokens';
+
+export const REFRESH_COOKIE = 'sailtrack_refresh';
+export const COOKIE_PATH = '/auth';
+
+export const sessionReply = async (
+  reply: FastifyReply,
+  {userId, token, refreshToken}: SessionTokens,
+  useCookie = false,
+): Promise<Session> => {
+  const {db, config} = reply.server.ctx;
+  reply.header('cache-control', 'no-store');
+  if (useCookie) {
+    reply.setCookie(REFRESH_COOKIE, refreshToken, {
+      path: COOKIE_PATH,
+      httpOnly: true,
+      sameSite: 'strict',
+      secure: config.origin?.startsWith('https:') || 'auto',
+      maxAge: SESSION_LIFE_MS / 1000,
+    });
+  }
+  return {
+    token,
+    refreshToken: useCookie ? null : refreshToken,
+    user: await findUser(db, viewerOf(reply.request, userId)),
+  };
+};

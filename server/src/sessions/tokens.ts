@@ -1,0 +1,91 @@
+import {randomUUID} from 'node:crypto';
+import type {Context} from '../context';
+import type {Db} from '../database';
+import {ApiError} from '../http/errors';
+import {randomToken, sha256Hex} from '../secrets';
+import {DAY_MS, isoNow} from '../time';
+
+/** Counted from the last refresh, and long enough for a boat laid up all winter. */
+export const SESSION_LIFE_MS = 365 * DAY_MS;
+
+export interface SessionTokens {
+  userId: string;
+  token: string;
+  refreshToken: string;
+}
+
+const issueToken = async ({db, config}: Context, sessionId: string) => {
+  const token = randomToken();
+  await db
+    .insertInto('sessionTokens')
+    .values({
+      hash: sha256Hex(token),
+      sessionId,
+      expiresAt: isoNow(config.tokenTtlS * 1000),
+    })
+    .execute();
+  return token;
+};
+
+export const startSession = async (
+  ctx: Context,
+  userId: string,
+): Promise<SessionTokens> => {
+  const id = randomUUID();
+  const refreshToken = randomToken();
+  await ctx.db
+    .insertInto('sessions')
+    .values({
+      id,
+      userId,
+      refreshHash: sha256Hex(refreshToken),
+      expiresAt: isoNow(SESSION_LIFE_MS),
+    })
+    .execute();
+  return {userId, refreshToken, token: await issueToken(ctx, id)};
+};
+
+/**
+ * A refresh token always has the same successor, and works until that successor is used. So a
+ * refresh whose reply was lost can be repeated, and a repeat that arrives late does no harm.
+ */
+export const refreshSession = async (
+  ctx: Context,
+  presented: string,
+): Promise<SessionTokens> => {
+  const refreshToken = ctx.sign('refresh', presented);
+  const refreshHash = sha256Hex(refreshToken);
+  const session = await ctx.db
+    .updateTable('sessions')
+    .set({refreshHash, expiresAt: isoNow(SESSION_LIFE_MS)})
+    .where('refreshHash', 'in', [sha256Hex(presented), refreshHash])
+    .where('expiresAt', '>', isoNow())
+    .returning(['id', 'userId'])
+    .executeTakeFirst();
+  if (!session) {
+    throw new ApiError('unauthorized', 'The session has ended. Sign in again.');
+  }
+  const token = await issueToken(ctx, session.id);
+  return {userId: session.userId, refreshToken, token};
+};
+
+export const endSession = ({db, sign}: Context, refreshToken: string) =>
+  db
+    .deleteFrom('sessions')
+    .where(
+      'refreshHash',
+      'in',
+      [refreshToken, sign('refresh', refreshToken)].map(sha256Hex),
+    )
+    .execute();
+
+export const userIdForToken = async (db: Db, token: string) => {
+  const session = await db
+    .selectFrom('sessionTokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
+    .select('sessions.userId')
+    .where('sessionTokens.hash', '=', sha256Hex(token))
+    .where('sessionTokens.expiresAt', '>', isoNow())
+    .executeTakeFirst();
+  return session?.userId;
+};
