@@ -1,0 +1,4 @@
+export * from './layers';
+export * from './mercator';
+export * from './tiles';
+export * from './viewport';

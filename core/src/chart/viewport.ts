@@ -1,0 +1,95 @@
+import {type LatLon, METRES_PER_DEG, type Point, RAD_PER_DEG} from '../geo';
+import type {Bounds} from '../track';
+import {fromWorld, toWorld} from './mercator';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Camera {
+  center: LatLon;
+  zoom: number;
+}
+
+/** A north-up chart on a screen. */
+export type Viewport = Camera & Size;
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** In world units. Across the antimeridian, `left` is below 0 or `right` above 1. */
+export type WorldBox = Insets;
+
+export const TILE_PX = 512;
+
+export const worldPx = (zoom: number) => TILE_PX * 2 ** zoom;
+
+export const metresPerPx = ({center, zoom}: Camera) =>
+  (360 * METRES_PER_DEG * Math.cos(center.lat * RAD_PER_DEG)) / worldPx(zoom);
+
+/** To screen points, on the copy of the world nearest the centre. */
+export const projectionOf = ({center, zoom, width, height}: Viewport) => {
+  const middle = toWorld(center);
+  const scale = worldPx(zoom);
+  return (position: LatLon): Point => {
+    const {x, y} = toWorld(position);
+    const east = x - middle.x;
+    return {
+      x: (east - Math.round(east)) * scale + width / 2,
+      y: (y - middle.y) * scale + height / 2,
+    };
+  };
+};
+
+export const visibleBox = (viewport: Viewport): WorldBox => {
+  const {x, y} = toWorld(viewport.center);
+  const across = viewport.width / 2 / worldPx(viewport.zoom);
+  const down = viewport.height / 2 / worldPx(viewport.zoom);
+  return {left: x - across, top: y - down, right: x + across, bottom: y + down};
+};
+
+export const boxOf = ({west, south, east, north}: Bounds): WorldBox => {
+  const from = toWorld({lat: north, lon: west});
+  const to = toWorld({lat: south, lon: east});
+  return {left: from.x, top: from.y, right: to.x, bottom: to.y};
+};
+
+export const boundsOfBox = ({left, top, right, bottom}: WorldBox): Bounds => {
+  const {lat: north, lon: west} = fromWorld({x: left, y: top});
+  const {lat: south} = fromWorld({x: right, y: bottom});
+  return {west, south, east: west + (right - left) * 360, north};
+};
+
+export const evenInsets = (px: number): Insets => ({
+  top: px,
+  right: px,
+  bottom: px,
+  left: px,
+});
+
+/** A boat that never left her mooring still gets some shore round her. */
+const MAX_FIT_ZOOM = 16;
+
+/** The closest view that shows all of `bounds` clear of the insets. */
+export const fitViewport = (
+  bounds: Bounds,
+  {width, height}: Size,
+  insets: Insets,
+): Viewport => {
+  const {left, top, right, bottom} = boxOf(bounds);
+  const scale = Math.min(
+    Math.max(1, width - insets.left - insets.right) / (right - left),
+    Math.max(1, height - insets.top - insets.bottom) / (bottom - top),
+    worldPx(MAX_FIT_ZOOM),
+  );
+  const center = fromWorld({
+    x: (left + right + (insets.right - insets.left) / scale) / 2,
+    y: (top + bottom + (insets.bottom - insets.top) / scale) / 2,
+  });
+  return {center, zoom: Math.log2(scale / TILE_PX), width, height};
+};

@@ -1,0 +1,96 @@
+import {open} from 'node:fs/promises';
+import {VectorTile} from '@mapbox/vector-tile';
+import {DETAIL_ZOOM, type Tile, tilePath} from '@sailtrack/core/chart';
+import type {Feature, Geometry, Position} from 'geojson';
+import {LRUCache} from 'lru-cache';
+import {PbfReader} from 'pbf';
+import {PMTiles} from 'pmtiles';
+import {type Cutter, createCutter, type TileLayers} from './cutter';
+
+/**
+ * Each stored tile is cut as if it lay here, mid-world, where the cutter neither wraps its margin
+ * round the antimeridian nor clamps it at a pole.
+ */
+const STAGE = {z: 2, x: 1, y: 1, west: -90, east: 0};
+const MARGIN_DEG = 1.4;
+
+const PARENTS_KEPT = 16;
+
+const positionsOf = (geometry: Geometry): Position[] => {
+  switch (geometry.type) {
+    case 'Polygon':
+      return geometry.coordinates.flat();
+    case 'MultiPolygon':
+      return geometry.coordinates.flat(2);
+    default:
+      return [];
+  }
+};
+
+/** The data splits land at the antimeridian. Moved into the margin, that cut draws as no coast. */
+const hideAntimeridian = ({geometry}: Feature, {z, x}: Tile) => {
+  for (const position of positionsOf(geometry)) {
+    if (x === 0 && position[0] <= STAGE.west) {
+      position[0] = STAGE.west - MARGIN_DEG;
+    } else if (x === 2 ** z - 1 && position[0] >= STAGE.east) {
+      position[0] = STAGE.east + MARGIN_DEG;
+    }
+  }
+};
+
+const cutterOf = (data: ArrayBuffer | undefined, parent: Tile): Cutter => {
+  const {layers} = new VectorTile(new PbfReader(data ?? new ArrayBuffer(0)));
+  const features = Object.entries(layers).flatMap(([name, layer]) =>
+    Array.from({length: layer.length}, (_, i) => ({
+      ...layer.feature(i).toGeoJSON(STAGE.x, STAGE.y, STAGE.z),
+      properties: {layer: name},
+    })),
+  );
+  if (parent.x === 0 || parent.x === 2 ** parent.z - 1) {
+    features.forEach(feature => hideAntimeridian(feature, parent));
+  }
+  return createCutter(features, STAGE.z - DETAIL_ZOOM);
+};
+
+/** The world's coastline. The archive ends at zoom 8; closer tiles are cut from their parent there. */
+export const openWorld = async (archivePath: string) => {
+  const file = await open(archivePath);
+  const archive = new PMTiles({
+    getKey: () => archivePath,
+    getBytes: async (offset, length) => {
+      const bytes = new Uint8Array(length);
+      await file.read(bytes, 0, length, offset);
+      return {data: bytes.buffer};
+    },
+  });
+  const parents = new LRUCache<string, Cutter, Tile>({
+    max: PARENTS_KEPT,
+    // A parent evicted while it loads must still reach those who wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, {context: parent}) => {
+      const stored = await archive.getZxy(parent.z, parent.x, parent.y);
+      return cutterOf(stored?.data, parent);
+    },
+  });
+
+  return {
+    layersAt: async ({z, x, y}: Tile): Promise<TileLayers> => {
+      const steps = Math.max(0, z - DETAIL_ZOOM);
+      const side = 2 ** steps;
+      const parent = {
+        z: z - steps,
+        x: Math.floor(x / side),
+        y: Math.floor(y / side),
+      };
+      const cut = await parents.forceFetch(tilePath(parent), {context: parent});
+      return cut({
+        z: STAGE.z + steps,
+        x: STAGE.x * side + (x % side),
+        y: STAGE.y * side + (y % side),
+      });
+    },
+    close: () => file.close(),
+  };
+};
+
+export type World = Awaited<ReturnType<typeof openWorld>>;
