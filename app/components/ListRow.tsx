@@ -1,0 +1,82 @@
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, themedSheet} from '../helpers/theme';
+import {Icon, type IconName} from './icons/Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current choice or a figure, at the right. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A control of its own, beside the part that is tapped. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  onPress?: () => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.background,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  words: {flex: 1},
+  value: {maxWidth: '50%', textAlign: 'right'},
+  trailing: {paddingRight: 8, maxWidth: '55%'},
+}));
+
+export const ListRow: FC<ListRowProps> = ({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  danger,
+  onPress,
+}) => {
+  const sheet = useSheet();
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={danger ? 'danger' : 'textMuted'} />}
+      <View style={sheet.words}>
+        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      </View>
+      {!!value && (
+        <Text color="textMuted" style={sheet.value}>
+          {value}
+        </Text>
+      )}
+      {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
+    </>
+  );
+  return (
+    <View style={sheet.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={sheet.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={sheet.main}>{content}</View>
+      )}
+      {trailing && <View style={sheet.trailing}>{trailing}</View>}
+    </View>
+  );
+};

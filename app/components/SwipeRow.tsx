@@ -1,0 +1,45 @@
+import type {FC, ReactNode} from 'react';
+import {View} from 'react-native';
+import Drawer from 'react-native-ui-lib/drawer';
+import {useTheme} from '../helpers/theme';
+import {Icon, type IconName} from './icons/Icon';
+import type {Action} from './Notice';
+import {Text} from './Text';
+
+export interface SwipeAction extends Action {
+  icon: IconName;
+  danger?: boolean;
+}
+
+interface SwipeRowProps {
+  /** Each is also a visible button on the row's own screen. */
+  actions: SwipeAction[];
+  children: ReactNode;
+}
+
+const centered = {alignItems: 'center'} as const;
+
+export const SwipeRow: FC<SwipeRowProps> = ({actions, children}) => {
+  const {colors} = useTheme();
+  const items = actions.map(({label, icon, danger, onPress}) => {
+    const ink = danger ? 'onDanger' : 'onAccent';
+    return {
+      text: label,
+      onPress: () => onPress(),
+      background: danger ? colors.dangerFill : colors.accentFill,
+      customElement: (
+        <View style={centered}>
+          <Icon name={icon} color={ink} />
+          <Text variant="caption" color={ink}>
+            {label}
+          </Text>
+        </View>
+      ),
+    };
+  });
+  return (
+    <Drawer rightItems={items} itemsMinWidth={88} disableHaptic>
+      {children}
+    </Drawer>
+  );
+};

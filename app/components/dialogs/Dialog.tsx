@@ -1,0 +1,74 @@
+import type {FC, ReactNode} from 'react';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {GUTTER, RADIUS, themedSheet} from '../../helpers/theme';
+import {Text} from '../Text';
+
+interface DialogProps {
+  title: string;
+  onDismiss: () => void;
+  buttons: ReactNode;
+  children?: ReactNode;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    padding: 20,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  title: {padding: GUTTER, paddingBottom: 8},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 12,
+  },
+}));
+
+/** Drawn by the app, since the system's alerts cannot turn red at night. */
+export const Dialog: FC<DialogProps> = ({
+  title,
+  onDismiss,
+  buttons,
+  children,
+}) => {
+  const sheet = useSheet();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}>
+      <View style={sheet.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onDismiss}
+        />
+        <View style={sheet.dialog}>
+          <Text variant="heading" style={sheet.title}>
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          <View style={sheet.buttons}>{buttons}</View>
+        </View>
+      </View>
+    </Modal>
+  );
+};

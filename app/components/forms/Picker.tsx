@@ -1,0 +1,48 @@
+import {themedSheet, TOUCH_TARGET} from '../../helpers/theme';
+import {UNKNOWN} from '../../helpers/format';
+import {useDialogs} from '../dialogs/useDialogs';
+import {Icon} from '../icons/Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import type {ChooserProps} from './RadioList';
+
+const useSheet = themedSheet(({colors}) => ({
+  picker: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  chosen: {flex: 1, fontSize: 18},
+}));
+
+/** Shows the current choice, and the rest in a dialog. */
+export const Picker = <Value,>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChooserProps<Value>) => {
+  const sheet = useSheet();
+  const {choose} = useDialogs();
+  const chosen =
+    choices.find(choice => choice.value === value)?.label ?? UNKNOWN;
+
+  const pick = async () => {
+    const picked = await choose({title: label, choices, value});
+    if (picked !== undefined) {
+      onChange(picked);
+    }
+  };
+
+  return (
+    <Touchable
+      aria-label={`${label}: ${chosen}`}
+      onPress={pick}
+      style={sheet.picker}>
+      <Text style={sheet.chosen}>{chosen}</Text>
+      <Icon name="menu-down" color="textMuted" />
+    </Touchable>
+  );
+};

@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {Failed} from './Failed';
+import {Loading} from './Loading';
+
+interface LoadedProps<Data> {
+  query: {data?: Data; error?: unknown; refetch?: () => unknown};
+  children: (data: Data) => ReactNode;
+}
+
+const isGone = (error: unknown) =>
+  error instanceof Object &&
+  'status' in error &&
+  [403, 404, 410].includes(Number(error.status));
+
+/** A query's data, or its loading or error state. What the server withdrew is not kept on show. */
+export const Loaded = <Data,>({
+  query: {data, error, refetch},
+  children,
+}: LoadedProps<Data>) => {
+  if (data !== undefined && !isGone(error)) {
+    return children(data);
+  }
+  return error ? <Failed error={error} onRetry={refetch} /> : <Loading />;
+};

@@ -1,0 +1,3 @@
+export * from './metrics';
+export type {Palette} from './palettes';
+export * from './theme';

@@ -1,0 +1,4 @@
+import './helpers/polyfills';
+import {launch} from './launch';
+
+launch('sailtrack://');

@@ -1,0 +1,23 @@
+import {Navigation} from 'react-native-navigation';
+import {listenForLinks} from './navigation/links';
+import {registerScreens} from './navigation/registerScreens';
+import {keepRootCurrent, showRoot} from './navigation/root';
+import {startServices} from './services';
+import {storeRestored} from './store/store';
+
+export const launch = (linkPrefix: string): void => {
+  registerScreens();
+  listenForLinks(linkPrefix);
+  const started = storeRestored.then(startServices);
+  let watching = false;
+
+  // Android can launch the app again while its JavaScript is still running.
+  Navigation.events().registerAppLaunchedListener(async () => {
+    await started;
+    if (!watching) {
+      watching = true;
+      keepRootCurrent();
+    }
+    await showRoot();
+  });
+};

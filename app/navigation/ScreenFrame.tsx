@@ -1,0 +1,83 @@
+import {type FC, type ReactNode, useEffect, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {View} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {DialogHost} from '../components/dialogs/useDialogs';
+import {common} from '../components/messages';
+import {Empty} from '../components/states/Empty';
+import {Toast} from '../components/Toast';
+import {useText} from '../helpers/locale';
+import {COLUMN_WIDTH, themedSheet, useTheme} from '../helpers/theme';
+import {Banners} from './Banners';
+import {themedOptions} from './barOptions';
+import {KeyboardRoom} from './KeyboardRoom';
+import {messages} from './messages';
+import {useScreenInfo, VisibleContext} from './screenContext';
+import type {ScreenEntry, ScreenName} from './screens';
+
+interface ScreenFrameProps {
+  name: ScreenName;
+  entry: ScreenEntry;
+  children: ReactNode;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  wide: {flex: 1},
+  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+}));
+
+const useAppearance = (componentId: string) => {
+  const [visible, setVisible] = useState(true);
+  useEffect(() => {
+    const listener = Navigation.events().registerComponentListener(
+      {
+        componentDidAppear: () => setVisible(true),
+        componentDidDisappear: () => setVisible(false),
+      },
+      componentId,
+    );
+    return () => listener.remove();
+  }, [componentId]);
+  return visible;
+};
+
+/** What every screen stands in. */
+export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const theme = useTheme();
+  const {componentId} = useScreenInfo();
+  const visible = useAppearance(componentId);
+
+  // Default options reach only screens that are opened later.
+  useEffect(
+    () => Navigation.mergeOptions(componentId, themedOptions(theme)),
+    [componentId, theme],
+  );
+
+  const crashed = ({resetErrorBoundary}: {resetErrorBoundary: () => void}) => (
+    <Empty
+      icon="lifebuoy"
+      text={text(messages.crashed)}
+      action={{label: text(common.retry), onPress: resetErrorBoundary}}
+    />
+  );
+
+  return (
+    <VisibleContext value={visible}>
+      <SafeAreaView edges={['left', 'right', 'bottom']} style={sheet.screen}>
+        <DialogHost>
+          <KeyboardRoom>
+            <Banners screen={name} />
+            <View style={entry.wide ? sheet.wide : sheet.column}>
+              <ErrorBoundary fallbackRender={crashed}>{children}</ErrorBoundary>
+            </View>
+            {visible && <Toast />}
+          </KeyboardRoom>
+        </DialogHost>
+      </SafeAreaView>
+    </VisibleContext>
+  );
+};

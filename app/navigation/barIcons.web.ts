@@ -1,0 +1,2 @@
+/** The web host draws the glyph of that name. */
+export const barIcon = (name: string): string => name;

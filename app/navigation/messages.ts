@@ -1,0 +1,10 @@
+import {scopedMessages} from '../helpers/messages';
+
+export const messages = scopedMessages('navigation', {
+  sail: 'Sail',
+  chart: 'Chart',
+  feed: 'Feed',
+  clubs: 'Clubs',
+  profile: 'Profile',
+  crashed: 'This screen could not be shown. Your sails are safe.',
+});

@@ -1,0 +1,36 @@
+import {createContext, useContext, useEffect, useEffectEvent} from 'react';
+import {Navigation} from 'react-native-navigation';
+import type {Place} from './router';
+
+export interface ScreenInfo {
+  componentId: string;
+  place: Place;
+  first: boolean;
+}
+
+export const ScreenContext = createContext<ScreenInfo>({
+  componentId: '',
+  place: {stackId: ''},
+  first: true,
+});
+
+export const VisibleContext = createContext(true);
+
+export const useScreenInfo = (): ScreenInfo => useContext(ScreenContext);
+
+/** False while another screen or tab covers this one. Screens stay mounted there. */
+export const useIsVisible = (): boolean => useContext(VisibleContext);
+
+export const useBarButtonPress = (
+  onPress: (buttonId: string) => void,
+): void => {
+  const {componentId} = useScreenInfo();
+  const press = useEffectEvent(onPress);
+  useEffect(() => {
+    const listener = Navigation.events().registerComponentListener(
+      {navigationButtonPressed: ({buttonId}) => press(buttonId)},
+      componentId,
+    );
+    return () => listener.remove();
+  }, [componentId]);
+};

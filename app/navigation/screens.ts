@@ -1,0 +1,51 @@
+import type {ComponentProps, FC} from 'react';
+import {Chart} from '../views/chart/Chart';
+import {Clubs} from '../views/clubs/Clubs';
+import {Disclaimer} from '../views/disclaimer/Disclaimer';
+import {Feed} from '../views/feed/Feed';
+import {Profile} from '../views/profile/Profile';
+import {Record as RecordView} from '../views/record/Record';
+import {Settings} from '../views/settings/Settings';
+import type {TabId} from './tabs';
+
+export interface ScreenEntry {
+  view: FC<never>;
+  /** Its address under /app/ and sailtrack://. Each `:name`, and any query, becomes a prop. */
+  path?: string;
+  /** The tab that a link to it opens in. */
+  tab?: TabId;
+  /** Covers the tabs, as forms do. */
+  modal?: true;
+  /** Fills a wide window, as charts do, where others keep to a column. */
+  wide?: true;
+  /** Shows a sign-in prompt in its place when there is no account. */
+  needsAccount?: true;
+}
+
+export const screens = {
+  Disclaimer: {view: Disclaimer},
+
+  Record: {view: RecordView, path: 'sail', tab: 'sail'},
+
+  Chart: {view: Chart, path: 'chart', tab: 'chart', wide: true},
+
+  Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
+
+  Clubs: {view: Clubs, path: 'clubs', tab: 'clubs', needsAccount: true},
+
+  Profile: {view: Profile, path: 'profile', tab: 'profile'},
+  Settings: {view: Settings, path: 'settings', tab: 'profile'},
+} satisfies Record<string, ScreenEntry>;
+
+export type ScreenName = keyof typeof screens;
+
+type PropsOf<Name extends ScreenName> = ComponentProps<
+  (typeof screens)[Name]['view']
+>;
+
+/** A screen's name and, unless it needs none, its props. */
+export type Destination = {
+  [Name in ScreenName]: object extends PropsOf<Name>
+    ? [name: Name, props?: PropsOf<Name>]
+    : [name: Name, props: PropsOf<Name>];
+}[ScreenName];

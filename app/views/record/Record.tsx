@@ -1,0 +1,9 @@
+import type {FC} from 'react';
+import {useText} from '../../helpers/locale';
+import {messages} from '../../navigation/messages';
+import {useTopBar} from '../../navigation/useTopBar';
+
+export const Record: FC = () => {
+  useTopBar(useText()(messages.sail));
+  return null;
+};

@@ -1,0 +1,57 @@
+import {resolve} from 'node:path';
+import babel from '@babel/core';
+import {defineConfig} from 'vite';
+
+const here = path => resolve(import.meta.dirname, path);
+
+// Animations need the same Babel pass as on the phone.
+const worklets = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: {
+        include: /\.[jt]sx?$/,
+        exclude: /node_modules\/(?!react-native-ui-lib)/,
+      },
+      code: 'react-native-reanimated',
+    },
+    handler: (code, filename) =>
+      babel.transformAsync(code, {
+        filename,
+        configFile: false,
+        babelrc: false,
+        parserOpts: {plugins: ['jsx', 'typescript']},
+        plugins: ['react-native-worklets/plugin'],
+      }),
+  },
+};
+
+export default defineConfig({
+  root: here('web'),
+  base: '/app/',
+  logLevel: 'error',
+  plugins: [worklets],
+  define: {__DEV__: 'false', global: 'globalThis', 'process.env': '{}'},
+  resolve: {
+    extensions: [
+      '.web.tsx',
+      '.web.ts',
+      '.web.js',
+      '.tsx',
+      '.ts',
+      '.mjs',
+      '.js',
+      '.json',
+    ],
+    alias: [{find: /^react-native$/, replacement: here('web/reactNative.js')}],
+  },
+  worker: {format: 'es'},
+  build: {
+    outDir: here('../dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    // React Native libraries ship JSX in .js files and import names that only a phone has.
+    rolldownOptions: {moduleTypes: {'.js': 'jsx'}, shimMissingExports: true},
+  },
+});
