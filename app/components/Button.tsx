@@ -47,6 +47,7 @@ const sheet = StyleSheet.create({
     gap: 8,
     borderRadius: RADIUS,
   },
+  edged: {borderWidth: 1},
   large: {minHeight: 68},
   label: {flexShrink: 1},
   largeLabel: {fontSize: 20, lineHeight: 26},
@@ -73,7 +74,7 @@ export const Button: FC<ButtonProps> = ({
       style={[
         sheet.button,
         large && sheet.large,
-        edge && {borderWidth: 1, borderColor: colors[edge]},
+        edge && [sheet.edged, {borderColor: colors[edge]}],
         fill && {backgroundColor: colors[fill]},
         style,
       ]}>
