@@ -71,7 +71,8 @@ const hopM = ({last, speedMps}: Run, fix: Fix): number => {
 };
 
 const extend = (run: Run, fix: Fix, metres: number): void => {
-  run.speedMps = (metres * 1000) / (fix.t - run.last.t);
+  const hopMps = (metres * 1000) / (fix.t - run.last.t);
+  run.speedMps = run.count > 1 ? (run.speedMps + hopMps) / 2 : hopMps;
   run.last = fix;
   run.count++;
 };

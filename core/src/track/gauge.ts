@@ -8,13 +8,16 @@ const LONG_STEP_S = 5;
 const MEMORY_STEPS = 20;
 const MAX_NOISE_M = 6;
 const POSITION_LAG_S_PER_M = 1.5;
-const VELOCITY_LAG_S_PER_M = 6;
+const VELOCITY_LAG_S_PER_M = 15;
+const MAX_VELOCITY_LAG_S = 8;
 const MIN_STEADY_STEPS = 4;
-const MIN_STEADY_MPS = 1.5 * MPS_PER_KN;
+const MIN_STEADY_KN = 1.5;
+const MIN_STEADY_MPS2 = (MIN_STEADY_KN * MPS_PER_KN) ** 2;
+const MAX_STEADY_TURN_DEG = 50;
 /** Further than GPS wanders at a mooring. */
-const BERTH_M = 30;
+const BERTH_M = 35;
 /** A boat slower than this over the berth, half a knot, has stopped. */
-const MAX_BERTH_CROSSING_MS = 120_000;
+const MAX_BERTH_CROSSING_MS = 140_000;
 
 export interface Reading {
   distanceM: number;
@@ -64,13 +67,22 @@ export const createGauge = (
   let noiseM2 = 0;
   let agreement = 0;
   let power = 0;
+  // The share of steps at which the receiver's own speed and course were a moving boat's.
+  let reportedSteady = 0;
+  let lastCogDeg = 0;
   // From the centre of the berth to the smoothed position, and how much of that is counted.
   let berthX = 0;
   let berthY = 0;
   let berthT = lastT;
   let countedM = 0;
 
-  const add = (t: number, lat: number, lon: number, sogKn: number | null) => {
+  const add = (
+    t: number,
+    lat: number,
+    lon: number,
+    sogKn: number | null,
+    cogDeg: number | null,
+  ) => {
     if (t - lastT < MIN_STEP_MS) {
       return;
     }
@@ -103,13 +115,22 @@ export const createGauge = (
     // Neighbouring steps share a fix and its noise, so each is compared with the last but one.
     agreement += (x * olderX + y * olderY - agreement) * weight;
     power += (x * x + y * y - power) * weight;
-    const steady =
-      steps >= MIN_STEADY_STEPS &&
-      agreement > MIN_STEADY_MPS * MIN_STEADY_MPS &&
-      agreement > power / 2;
+    let steady = agreement > MIN_STEADY_MPS2 && agreement > power / 2;
+    if (sogKn && cogDeg !== null) {
+      const turnDeg = steps > 1 ? wrap180(cogDeg - lastCogDeg) : 0;
+      const moving =
+        sogKn >= MIN_STEADY_KN &&
+        turnDeg < MAX_STEADY_TURN_DEG &&
+        turnDeg > -MAX_STEADY_TURN_DEG;
+      reportedSteady += ((moving ? 1 : 0) - reportedSteady) * weight;
+      steady = reportedSteady > 0.75;
+      lastCogDeg = cogDeg;
+    }
 
     if (steps > 1 || dtS >= LONG_STEP_S) {
-      const velocityLagS = noiseM * VELOCITY_LAG_S_PER_M;
+      const wantedS = noiseM * VELOCITY_LAG_S_PER_M;
+      const velocityLagS =
+        wantedS < MAX_VELOCITY_LAG_S ? wantedS : MAX_VELOCITY_LAG_S;
       const follow = velocityLagS > dtS ? dtS / velocityLagS : 1;
       reading.eastMps += (x - reading.eastMps) * follow;
       reading.northMps += (y - reading.northMps) * follow;
@@ -118,7 +139,7 @@ export const createGauge = (
     berthX += stepX;
     berthY += stepY;
     const outM = Math.sqrt(berthX * berthX + berthY * berthY);
-    const leaves = steady || outM >= BERTH_M;
+    const leaves = (steady && steps >= MIN_STEADY_STEPS) || outM >= BERTH_M;
     if ((leaves || reading.underWay) && outM > countedM) {
       reading.distanceM += outM - countedM;
       countedM = outM;

@@ -32,11 +32,12 @@ export const createOdometer = (): Odometer => {
     const startsSegment =
       verdict === 'starts' || verdict === 'jumps' || verdict === 'replaces';
     const reportedKn = knownSogKn(fix.sogKn);
+    const reportedDeg = knownCogDeg(fix.cogDeg);
     if (startsSegment) {
       earlierM += gauge && verdict !== 'replaces' ? gauge.reading.distanceM : 0;
       gauge = createGauge(fix.t, fix.lat, fix.lon);
     } else if (gauge && verdict === 'joins') {
-      gauge.add(fix.t, fix.lat, fix.lon, reportedKn);
+      gauge.add(fix.t, fix.lat, fix.lon, reportedKn, reportedDeg);
     } else {
       return null;
     }
@@ -49,8 +50,7 @@ export const createOdometer = (): Odometer => {
       // Some phones report exactly zero for a boat that glides.
       sogKn: reportedKn || seenKn,
       cogDeg:
-        knownCogDeg(fix.cogDeg) ??
-        (underWay ? directionDeg(eastMps, northMps) : null),
+        reportedDeg ?? (underWay ? directionDeg(eastMps, northMps) : null),
     };
   };
 
