@@ -1,0 +1,33 @@
+import {numberOf} from '../numbers';
+import {countedTimeMs, writtenTimeMs} from '../times';
+
+const SEXAGESIMAL =
+  /^([nsew])? ?([-−])?(\d{1,3}(?:[.,]\d+)?)(?:[°º: ] ?(?:(\d\d?(?:[.,]\d+)?)['′’: ]? ?(?:(\d\d?(?:[.,]\d+)?)(?:["″”]|'')?)?)?)? ?([nsew])?$/i;
+const MAX_DEGREES_LENGTH = 40;
+
+/** 38.69, 38,69, 38.69 N, N 38° 41.4' or 38°41'24"N, in degrees; else `NaN`. */
+export const degreesOf = (cell: string, hemisphere = ''): number => {
+  const plain = numberOf(/\d\s+\d/.test(cell) ? '' : cell);
+  if (!Number.isNaN(plain)) {
+    return /^\s*[sw]/i.test(hemisphere) ? -Math.abs(plain) : plain;
+  }
+  const match =
+    cell.length <= MAX_DEGREES_LENGTH && SEXAGESIMAL.exec(cell.trim());
+  if (!match) {
+    return NaN;
+  }
+  const [, before = '', minus, deg, min = '0', sec = '0', after = ''] = match;
+  const size = numberOf(deg) + numberOf(min) / 60 + numberOf(sec) / 3600;
+  return minus || /[sw]/i.test(before + after + hemisphere) ? -size : size;
+};
+
+const GROUPED_DIGITS = /^\d{1,3}([,.'’])\d{3}(?:\1\d{3})+(?:[.,]\d+)?$/;
+
+/** A written time or a count since some epoch, in epoch milliseconds; else `NaN`. */
+export const timeOf = (text: string, monthFirst: boolean): number => {
+  const grouping = GROUPED_DIGITS.exec(text)?.[1];
+  return (
+    countedTimeMs(numberOf(grouping ? text.split(grouping).join('') : text)) ||
+    writtenTimeMs(text, monthFirst)
+  );
+};

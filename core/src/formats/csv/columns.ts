@@ -1,0 +1,95 @@
+import {METRES_PER_NM, MPS_PER_KN} from '../../geo';
+import {foldName} from '../../text';
+
+/** Where each value is in a row; -1 for one that the table lacks. */
+export interface Columns {
+  time: number;
+  /** Set where the date has a column of its own. */
+  date: number;
+  lat: number;
+  lon: number;
+  northSouth: number;
+  eastWest: number;
+  speed: number;
+  knotsPerUnit: number;
+  course: number;
+  accuracy: number;
+}
+
+const named = (names: string, suffixes: string) =>
+  new RegExp(
+    `^(?:gps|gnss|position|pos|location)?(?:${names})(?:${suffixes})*$`,
+  );
+
+const DEGREES = 'degrees|deg|decimal|dd|wgs84|true|[netyx]';
+const TIME_UNITS = 'utc|gmt|iso|8601|unix|epoch|[mun]?s|sec|seconds|millis|z';
+const TIME_OF_DAY = 'time|hora|heure|ora|czas|zeit|uhrzeit';
+const DATE = 'date|data|fecha|datum';
+
+const LAT = named(
+  'lat|latitude?|latitudine|szerokosc(?:geograficzna)?|breitengrad',
+  DEGREES,
+);
+const LON = named(
+  'lon|lng|long|longitude?|longitudine|dlugosc(?:geograficzna)?|langengrad',
+  DEGREES,
+);
+const DATES = named(`(?:utc)?(?:${DATE})`, TIME_UNITS);
+/** The likeliest to hold a full time in UTC come first. */
+const TIMES = [
+  named(
+    `utc(?:date)?(?:time)?(?:stamp)?|isodatetime|(?:${TIME_OF_DAY})utc`,
+    TIME_UNITS,
+  ),
+  named(
+    `(?:unix|epoch)?timestamp|(?:${DATE})(?:and|et|[eiy])?(?:${TIME_OF_DAY})`,
+    TIME_UNITS,
+  ),
+  named('(?:unix|epoch)(?:time)?|(?:recorded|created)at', TIME_UNITS),
+  named(`${TIME_OF_DAY}|ts?|localtime`, TIME_UNITS),
+  DATES,
+];
+const SPEED = 'sog|speedoverground|speed|velocidade?|vitesse|velocita|predkosc';
+/** A bare "speed" could be in any unit, so it is left for the positions to give. */
+const SPEEDS: [RegExp, number][] = [
+  [named(`sog|speedoverground|(?:${SPEED})(?:kn|kts?|knots)`, ''), 1],
+  [named(`(?:${SPEED})(?:ms|mps)`, ''), 1 / MPS_PER_KN],
+  [named(`(?:${SPEED})(?:kmh|kph)`, ''), 1000 / METRES_PER_NM],
+  [named(`(?:${SPEED})mph`, ''), 1609.344 / METRES_PER_NM],
+];
+const COURSES = [
+  named('cog|courseoverground', DEGREES),
+  named('course', DEGREES),
+];
+const ACCURACY = named('(?:horizontal)?accuracy|hacc', 'm');
+const MAX_NAME_LENGTH = 40;
+
+const plainName = (cell: string) =>
+  cell.length > MAX_NAME_LENGTH ? '' : foldName(cell).replace(/[^a-z\d]/g, '');
+
+/** The columns that `row` names, if it is a header with a position in it. */
+export const findColumns = (row: string[]): Columns | null => {
+  const names = row.map(plainName);
+  const find = (...patterns: RegExp[]) =>
+    patterns
+      .map(pattern => names.findIndex(name => pattern.test(name)))
+      .find(index => index >= 0) ?? -1;
+  const lat = find(LAT);
+  const lon = find(LON);
+  if (lat < 0 || lon < 0) {
+    return null;
+  }
+  const speed = SPEEDS.find(([pattern]) => find(pattern) >= 0);
+  return {
+    time: find(...TIMES),
+    date: find(DATES),
+    lat,
+    lon,
+    northSouth: find(/^(?:ns|lat(?:itude)?(?:ref|dir|hemisphere))$/),
+    eastWest: find(/^(?:ew|lon(?:gitude)?(?:ref|dir|hemisphere))$/),
+    speed: speed ? find(speed[0]) : -1,
+    knotsPerUnit: speed?.[1] ?? 1,
+    course: find(...COURSES),
+    accuracy: find(ACCURACY),
+  };
+};

@@ -1,0 +1,111 @@
+import {distanceM, type LatLon, RAD_PER_DEG, wrap360} from '../geo';
+import {joinBytes} from './bytes';
+import {TrackFileError} from './errors';
+import {EARLIEST_MS, LATEST_MS, type Log} from './log';
+import {knotsOf, thousandths} from './numbers';
+import type {Reader} from './types';
+
+// Vakaros's format (github.com/vakaros/vkx): little-endian rows of a key byte and a fixed payload.
+const PAGE_HEADER = 0xff;
+const POSITION = 0x02;
+const TIMER = 0x04;
+const LINE_END = 0x05;
+const RACE_START = 3;
+const PAYLOAD_BYTES = new Map([
+  [PAGE_HEADER, 7],
+  [POSITION, 44],
+  [TIMER, 13],
+  [LINE_END, 17],
+  [0xfe, 2],
+  [0x01, 32],
+  [0x03, 20],
+  [0x06, 18],
+  [0x07, 12],
+  [0x08, 13],
+  [0x0a, 16],
+  [0x0b, 16],
+  [0x0c, 12],
+  [0x0e, 16],
+  [0x0f, 16],
+  [0x10, 12],
+  [0x20, 13],
+  [0x21, 52],
+]);
+/** A line's end further than this from the boat at the gun is another day's, or not set. */
+const MAX_LINE_AWAY_M = 5000;
+
+/** FF FE begins UTF-16 text, and FF D8 a photo; a page header has a small version number. */
+export const isVkx = (head: Uint8Array): boolean =>
+  head[0] === PAGE_HEADER && head[1] < 0x80;
+
+export const createVkxReader = (log: Log): Reader<Uint8Array> => {
+  let rest = new Uint8Array(0);
+  let boatAt: LatLon | undefined;
+  // The pin, then the boat end, as last pinged.
+  const ends: (LatLon | undefined)[] = [];
+
+  const isNear = (end: LatLon | undefined): end is LatLon =>
+    !!end &&
+    !!boatAt &&
+    Math.abs(end.lat) <= 90 &&
+    Math.abs(end.lon) <= 180 &&
+    distanceM(end, boatAt) <= MAX_LINE_AWAY_M;
+
+  const addStart = (t: number) => {
+    const [pin, boat] = ends;
+    const timely = t >= EARLIEST_MS && t < LATEST_MS;
+    if (timely && isNear(pin) && isNear(boat) && distanceM(pin, boat) > 0) {
+      log.starts.push({gunAt: new Date(t).toISOString(), line: {pin, boat}});
+    }
+  };
+
+  const readRow = (key: number, view: DataView, at: number) => {
+    const t = view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
+    if (key === POSITION) {
+      const fix = {
+        t,
+        lat: view.getInt32(at + 8, true) / 1e7,
+        lon: view.getInt32(at + 12, true) / 1e7,
+        sogKn: knotsOf(view.getFloat32(at + 16, true)),
+        cogDeg: thousandths(
+          wrap360(view.getFloat32(at + 20, true) / RAD_PER_DEG),
+        ),
+        accuracyM: null,
+      };
+      log.add(fix);
+      boatAt = fix;
+    } else if (key === LINE_END) {
+      ends[view.getUint8(at + 8)] = {
+        lat: view.getFloat32(at + 9, true),
+        lon: view.getFloat32(at + 13, true),
+      };
+    } else if (view.getUint8(at + 8) === RACE_START) {
+      addStart(t);
+    }
+  };
+
+  return {
+    write: chunk => {
+      const bytes = joinBytes([rest, chunk]);
+      const view = new DataView(bytes.buffer);
+      let at = 0;
+      while (at < bytes.length) {
+        const key = bytes[at];
+        const size = PAYLOAD_BYTES.get(key);
+        if (size === undefined) {
+          throw new TrackFileError('damaged', {format: 'VKX'});
+        }
+        if (at + size >= bytes.length) {
+          break;
+        }
+        if (key === POSITION || key === TIMER || key === LINE_END) {
+          readRow(key, view, at + 1);
+        }
+        at += 1 + size;
+      }
+      rest = bytes.subarray(at);
+    },
+    // Half a row at the end is a unit switched off while writing.
+    end: () => {},
+  };
+};
