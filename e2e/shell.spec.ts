@@ -9,10 +9,9 @@ test('the disclaimer must be accepted, and only once', async ({page}) => {
   await expect(page.getByRole('tab')).toHaveCount(0);
 
   await openAsGuest(page);
-  await expect(async () => {
-    await page.reload();
-    await expect(page.getByRole('tab')).toHaveCount(5, {timeout: 5000});
-  }).toPass();
+  await openTab(page, 'Profile');
+  await page.reload();
+  await expect(page.getByRole('tab')).toHaveCount(5);
 });
 
 test('the browser’s address, Back and Forward follow the screens', async ({

@@ -9,7 +9,6 @@ interface TestFixtures {
 /** Each worker has one real server. An uncaught error in any page fails the test. */
 export const test = base.extend<TestFixtures, {server: RunningServer}>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

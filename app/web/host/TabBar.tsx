@@ -22,7 +22,7 @@ const useSheet = themedSheet(({colors}) => ({
     gap: 1,
     borderColor: colors.bar,
   },
-  barTab: {flex: 1, borderTopWidth: 2},
+  barTab: {flex: 1, borderBottomWidth: 3},
   railTab: {height: 72, borderLeftWidth: 3},
   selected: {borderColor: colors.onBar},
   label: {fontSize: 12},
