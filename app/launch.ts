@@ -3,9 +3,12 @@ import {listenForLinks} from './navigation/links';
 import {registerScreens} from './navigation/registerScreens';
 import {keepRootCurrent, showRoot} from './navigation/root';
 import {startServices} from './services';
+import {startRecorder} from './services/recorder';
 import {storeRestored} from './store/store';
 
 export const launch = (linkPrefix: string): void => {
+  // At once: Android may be starting this code, with no screen, to hand it a fix.
+  startRecorder();
   registerScreens();
   listenForLinks(linkPrefix);
   const started = storeRestored.then(startServices);

@@ -1,0 +1,8 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('gps', {
+  recordingTitle: 'Recording your sail',
+  recordingText: 'Recording carries on with the screen locked.',
+  watchingTitle: 'Showing your position',
+  watchingText: 'Nothing is being recorded.',
+});

@@ -1,0 +1,14 @@
+import {Vibration} from 'react-native';
+import type {WriteFault} from '../../store/recording';
+
+const ALARM_PATTERN_MS = [0, 600, 300, 600, 300, 600];
+
+let lastFault: WriteFault | null = null;
+
+/** The phone is most likely locked and in a pocket when its disk fills up. */
+export const soundAlarmOnNewFault = (fault: WriteFault | null) => {
+  if (fault && !lastFault) {
+    Vibration.vibrate(ALARM_PATTERN_MS);
+  }
+  lastFault = fault;
+};

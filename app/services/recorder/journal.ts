@@ -1,0 +1,99 @@
+import type {Start} from '@sailtrack/core/analysis';
+import type {Fix} from '@sailtrack/core/track';
+import {
+  appendText,
+  DiskFullError,
+  listFolder,
+  readLines,
+  removePath,
+} from '../../device/files';
+import type {RecordingDetails, WriteFault} from '../../store/recording';
+
+// A recording is one file of JSON lines that only ever grows. Each append begins with a line break,
+// so a line cut short by a kill or a full disk fails to parse and spoils no other.
+
+const FOLDER = 'recordings';
+const ENDING = '.jsonl';
+const LINES_PER_WRITE = 200;
+
+export const JOURNAL_VERSION = 1;
+
+export type Entry =
+  | {type: 'version'; version: number}
+  | {type: 'fix'; fix: Fix}
+  | {type: 'run' | 'pause' | 'interruption' | 'stop'; t: number}
+  | {type: 'details'; details: Partial<RecordingDetails>}
+  | {type: 'start'; key: string; start: Start | null};
+
+const rounded = (value: number | null, decimals: number) =>
+  value === null ? null : Number(value.toFixed(decimals));
+
+const lineOf = (entry: Entry) => {
+  if (entry.type !== 'fix') {
+    return JSON.stringify(entry);
+  }
+  const {t, lat, lon, sogKn, cogDeg, accuracyM} = entry.fix;
+  return JSON.stringify([
+    t,
+    rounded(lat, 7),
+    rounded(lon, 7),
+    rounded(sogKn, 2),
+    rounded(cogDeg, 1),
+    rounded(accuracyM, 1),
+  ]);
+};
+
+const entryOf = (line: string): Entry | null => {
+  try {
+    const value = JSON.parse(line);
+    if (!Array.isArray(value)) {
+      return value;
+    }
+    const [t, lat, lon, sogKn, cogDeg, accuracyM] = value;
+    return {type: 'fix', fix: {t, lat, lon, sogKn, cogDeg, accuracyM}};
+  } catch {
+    return null;
+  }
+};
+
+/** Calls on one journal must not overlap. */
+export const openJournal = (id: string) => {
+  const path = `${FOLDER}/${id}${ENDING}`;
+  /** What the disk has refused so far. It goes in, in order, as soon as there is room. */
+  const unwritten: string[] = [];
+
+  return {
+    append: async (entries: Entry[]): Promise<WriteFault | null> => {
+      entries.forEach(entry => unwritten.push(lineOf(entry)));
+      try {
+        while (unwritten.length > 0) {
+          const lines = unwritten.slice(0, LINES_PER_WRITE);
+          await appendText(path, `\n${lines.join('\n')}`);
+          unwritten.splice(0, lines.length);
+        }
+        return null;
+      } catch (error) {
+        return error instanceof DiskFullError ? 'diskFull' : 'writeFailed';
+      }
+    },
+
+    read: async (onEntry: (entry: Entry) => void) => {
+      const onLine = (line: string) => {
+        const entry = entryOf(line);
+        if (entry) {
+          onEntry(entry);
+        }
+      };
+      onLine(await readLines(path, onLine));
+      unwritten.forEach(onLine);
+    },
+
+    remove: () => removePath(path),
+  };
+};
+
+/** The id of the recording that has been neither saved nor discarded, if there is one. */
+export const findJournalId = async () =>
+  (await listFolder(FOLDER))
+    .find(name => name.endsWith(ENDING))
+    ?.slice(0, -ENDING.length);
