@@ -28,6 +28,8 @@ export interface Manoeuvre extends LatLon {
   /** Mid-turn. */
   t: string;
   kind: 'tack' | 'quickTack' | 'gybe' | 'turn';
+  /** Between the settled courses before and after. */
+  angleDeg: number;
   /** Ground lost to windward (to leeward in a gybe); `null` where the track can't tell. */
   lossM: number | null;
   minSogKn: number;

@@ -1,0 +1,85 @@
+import {RAD_PER_DEG} from '../geo';
+import {pointOfSailIn} from './legs';
+import {type Motion, overlapOf, secondsIn, type Span, stepsIn} from './motion';
+import type {Sailing} from './sailing';
+import {bisectorDeg, type Turn} from './turns';
+
+/** A boat is back to speed at this share of what it had, or of what it settles at. */
+const RECOVERED_SHARE = 0.95;
+/** The cost is counted from before the helm goes down until the last of the speed is back. */
+const LEAD_IN_S = 12;
+const MIN_RUN_OUT_S = 20;
+const MAX_RUN_OUT_S = 60;
+/** The steady sailing on either side that the manoeuvre is held against. */
+const REFERENCE_S = {wanted: 40, least: 10};
+/** With sparser fixes the whole manoeuvre can fall between two of them. */
+const MAX_FIX_GAP_S = 15;
+
+/** Seconds from mid-turn until the boat was back to speed; `null` if it turned again first. */
+export const recoveryS = (
+  {sogKn, stepS}: Motion,
+  turn: Turn,
+): number | null => {
+  const {before, after, middle, minSogKn} = turn;
+  const wantedKn = RECOVERED_SHARE * Math.min(before.sogKn, after.sogKn);
+  if (minSogKn >= wantedKn) {
+    return 0;
+  }
+  for (
+    let i = Math.max(middle, sogKn.indexOf(minSogKn, before.to));
+    i <= after.to;
+    i++
+  ) {
+    if (sogKn[i] >= wantedKn) {
+      return (i - middle) * stepS;
+    }
+  }
+  return null;
+};
+
+/**
+ * The ground lost to windward (to leeward in a gybe) against a boat that changed sides in an
+ * instant and kept its VMG. `null` unless the boat was on a beat, or on a run, before and after.
+ */
+export const lossM = (
+  sailing: Sailing,
+  turn: Turn,
+  heading: 'upwind' | 'downwind',
+): number | null => {
+  const {x, y, fixGapS} = sailing;
+  const {middle, room} = turn;
+  const steps = (seconds: number) => stepsIn(sailing, seconds);
+  const runOutS = Math.max(
+    MIN_RUN_OUT_S,
+    1.5 * (recoveryS(sailing, turn) ?? MAX_RUN_OUT_S),
+  );
+  const from = middle - steps(LEAD_IN_S + fixGapS[middle] / 2);
+  const to = middle + steps(Math.min(runOutS, MAX_RUN_OUT_S));
+  const clear = {
+    from: room.from + steps(MIN_RUN_OUT_S),
+    to: room.to - steps(LEAD_IN_S),
+  };
+  const entry = overlapOf(
+    {from: from - steps(REFERENCE_S.wanted), to: from},
+    clear,
+  );
+  const exit = overlapOf({from: to, to: to + steps(REFERENCE_S.wanted)}, clear);
+  const isSteady = (span: Span) =>
+    secondsIn(sailing, span) >= REFERENCE_S.least &&
+    pointOfSailIn(sailing, span) === heading;
+  if (fixGapS[middle] > MAX_FIX_GAP_S || !isSteady(entry) || !isSteady(exit)) {
+    return null;
+  }
+
+  // Measured along the turn's own middle, so that an error in the wind adds nothing.
+  const axis = bisectorDeg(turn) * RAD_PER_DEG;
+  const gainM = (a: number, b: number) =>
+    (x[b] - x[a]) * Math.sin(axis) + (y[b] - y[a]) * Math.cos(axis);
+  const perStepM = (span: Span) =>
+    gainM(span.from, span.to) / (span.to - span.from);
+  return (
+    perStepM(entry) * (middle - from) +
+    perStepM(exit) * (to - middle) -
+    gainM(from, to)
+  );
+};

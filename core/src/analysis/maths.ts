@@ -1,0 +1,37 @@
+import {RAD_PER_DEG} from '../geo';
+
+export const clamp = (value: number, low: number, high: number): number =>
+  value < low ? low : value > high ? high : value;
+
+/** 0 at `from`, 1 at `to`, straight between them and level beyond. */
+export const ramp = (value: number, from: number, to: number): number =>
+  clamp((value - from) / (to - from), 0, 1);
+
+export const cosDeg = (deg: number): number => Math.cos(deg * RAD_PER_DEG);
+
+export const sumOf = <Item>(
+  items: readonly Item[],
+  value: (item: Item) => number,
+): number => items.reduce((sum, item) => sum + value(item), 0);
+
+export const quantile = (values: ArrayLike<number>, share: number): number =>
+  Float64Array.from(values).sort()[Math.round((values.length - 1) * share)];
+
+export const median = (values: ArrayLike<number>): number =>
+  quantile(values, 0.5);
+
+/** The item with the highest score; `null` if there are none. */
+export const bestOf = <Item>(
+  items: readonly Item[],
+  score: (item: Item) => number,
+): Item | null =>
+  items.reduce<Item | null>(
+    (best, item) => (best === null || score(item) > score(best) ? item : best),
+    null,
+  );
+
+/** Adding zero turns -0, which JSON can't keep, into 0. */
+export const rounded = (value: number, decimals: number): number =>
+  Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
+
+export const isoTime = (ms: number): string => new Date(ms).toISOString();

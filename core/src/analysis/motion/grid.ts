@@ -1,0 +1,118 @@
+import {METRES_PER_DEG, SECOND_MS, wrap180} from '../../geo';
+import {pointCount, type Segment, type Track} from '../../track';
+import {cosDeg, sumOf} from '../maths';
+
+/** A run of samples, both ends included. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** A track at even steps of time, so that no rule depends on how often the device reported. */
+export interface Grid {
+  stepS: number;
+  t: Float64Array;
+  /** Metres run east and north. Only differences within a segment mean anything. */
+  x: Float64Array;
+  y: Float64Array;
+  /** The receiver's own speed, or 0 where it gave none. */
+  reportedKn: Float64Array;
+  /** The time between the fixes on either side. */
+  fixGapS: Float32Array;
+  segments: Span[];
+}
+
+/** Fine enough for a dinghy's tack, and half the work of one sample a second. */
+const FINEST_STEP_S = 2;
+/** Keeps the work in step with the number of fixes when a tracker reports only now and then. */
+const MAX_SAMPLES_PER_FIX = 4;
+
+const durationS = ({t}: Segment) => (t[t.length - 1] - t[0]) / SECOND_MS;
+
+const resample = (grid: Grid, {t, lat, lon, sogKn}: Segment, span: Span) => {
+  const {x, y, reportedKn, fixGapS} = grid;
+  const stepMs = grid.stepS * SECOND_MS;
+  let next = 1;
+  let lastLat = lat[0];
+  let lastLon = lon[0];
+  let eastM = 0;
+  for (let i = span.from, ms = t[0]; i <= span.to; i++, ms += stepMs) {
+    while (t[next] < ms && next < t.length - 1) {
+      next++;
+    }
+    const fix = next - 1;
+    const gapMs = t[next] - t[fix];
+    const share = (ms - t[fix]) / gapMs;
+    const nowLat = lat[fix] + (lat[next] - lat[fix]) * share;
+    const nowLon = lon[fix] + wrap180(lon[next] - lon[fix]) * share;
+    // Summed step by step, so that north stays north on a passage of any length.
+    eastM += wrap180(nowLon - lastLon) * cosDeg(nowLat) * METRES_PER_DEG;
+    const fromKn = sogKn[fix];
+    const toKn = sogKn[next];
+    grid.t[i] = ms;
+    x[i] = eastM;
+    y[i] = nowLat * METRES_PER_DEG;
+    reportedKn[i] = fromKn && toKn ? fromKn + (toKn - fromKn) * share : 0;
+    fixGapS[i] = gapMs / SECOND_MS;
+    lastLat = nowLat;
+    lastLon = nowLon;
+  }
+};
+
+export const gridOf = (track: Track): Grid => {
+  const lines = track.filter(({t}) => t.length > 1);
+  const fixIntervalS = sumOf(lines, durationS) / (pointCount(lines) || 1);
+  const stepS = Math.max(
+    FINEST_STEP_S,
+    Math.round(fixIntervalS / MAX_SAMPLES_PER_FIX),
+  );
+  let count = 0;
+  const segments = lines.map(line => {
+    const from = count;
+    count += Math.floor(durationS(line) / stepS) + 1;
+    return {from, to: count - 1};
+  });
+  const grid = {
+    stepS,
+    t: new Float64Array(count),
+    x: new Float64Array(count),
+    y: new Float64Array(count),
+    reportedKn: new Float64Array(count),
+    fixGapS: new Float32Array(count),
+    segments,
+  };
+  lines.forEach((line, i) => resample(grid, line, segments[i]));
+  return grid;
+};
+
+/** A time as a number of steps, at least one. */
+export const stepsIn = ({stepS}: Grid, seconds: number): number =>
+  Math.max(1, Math.round(seconds / stepS));
+
+export const secondsIn = ({stepS}: Grid, {from, to}: Span): number =>
+  (to - from) * stepS;
+
+export const overlapOf = (a: Span, b: Span): Span => ({
+  from: Math.max(a.from, b.from),
+  to: Math.min(a.to, b.to),
+});
+
+/** The straight line between two samples. */
+export const chordM = ({x, y}: Grid, from: number, to: number): number =>
+  Math.hypot(x[to] - x[from], y[to] - y[from]);
+
+/** Cuts a span into near-equal pieces of about `seconds`, each starting where the last ended. */
+export const piecesOf = (
+  grid: Grid,
+  {from, to}: Span,
+  seconds: number,
+): Span[] => {
+  const count = Math.max(1, Math.round((to - from) / stepsIn(grid, seconds)));
+  const edge = (piece: number) =>
+    from + Math.round(((to - from) * piece) / count);
+  const pieces = [];
+  for (let piece = 0; piece < count; piece++) {
+    pieces.push({from: edge(piece), to: edge(piece + 1)});
+  }
+  return pieces;
+};

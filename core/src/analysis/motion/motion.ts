@@ -1,0 +1,112 @@
+import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../../geo';
+import type {Track} from '../../track';
+import {median} from '../maths';
+import {chordM, type Grid, gridOf, type Span} from './grid';
+import {spellsUnderWay} from './spells';
+
+export interface Motion extends Grid {
+  /** 0 at rest. */
+  sogKn: Float64Array;
+  /** Not wrapped: a full circle to starboard adds 360, so that a difference is a turn. */
+  courseDeg: Float64Array;
+  spells: Span[];
+}
+
+/** Wobble of this share of a step's length leaves the course good to about 5°. */
+const MAX_WOBBLE = 0.15;
+const MAX_SMOOTHING_PASSES = 6;
+const WOBBLE_SAMPLES = 101;
+
+/** How far the track typically strays from a straight line at a steady speed, in steps. */
+const wobbleOf = (grid: Grid, {from, to}: Span): number => {
+  const {x, y} = grid;
+  const stride = Math.ceil((to - from) / WOBBLE_SAMPLES);
+  const wobbles = [];
+  for (let i = from + 1; i < to; i += stride) {
+    const bendM = Math.hypot(
+      x[i - 1] + x[i + 1] - 2 * x[i],
+      y[i - 1] + y[i + 1] - 2 * y[i],
+    );
+    wobbles.push((2 * bendM) / (chordM(grid, i - 1, i + 1) || 1));
+  }
+  return median(wobbles);
+};
+
+const smooth = (values: Float64Array, {from, to}: Span) => {
+  let before = values[from];
+  for (let i = from + 1; i < to; i++) {
+    const value = values[i];
+    values[i] = (before + value + value + values[i + 1]) / 4;
+    before = value;
+  }
+};
+
+/** Smooths only as much as this receiver needs at this boat's speed. */
+const steady = (grid: Grid, spell: Span) => {
+  for (
+    let pass = 0;
+    pass < MAX_SMOOTHING_PASSES && wobbleOf(grid, spell) > MAX_WOBBLE;
+    pass++
+  ) {
+    smooth(grid.x, spell);
+    smooth(grid.y, spell);
+  }
+};
+
+const differentiate = (motion: Motion, {from, to}: Span) => {
+  const {x, y, reportedKn, sogKn, courseDeg} = motion;
+  const stepKn = 1 / (motion.stepS * MPS_PER_KN);
+  let lastDeg = 0;
+  for (let i = from; i <= to; i++) {
+    const before = i > from ? i - 1 : i;
+    const after = i < to ? i + 1 : i;
+    const east = x[after] - x[before];
+    const north = y[after] - y[before];
+    const seenKn =
+      (Math.sqrt(east * east + north * north) * stepKn) / (after - before);
+    const kn = reportedKn[i];
+    // The receiver's Doppler speed is the better one, unless the positions belie it.
+    sogKn[i] = kn > seenKn / 2 && kn < seenKn * 1.5 + 1 ? kn : seenKn;
+    const deg = Math.atan2(east, north) / RAD_PER_DEG;
+    lastDeg = deg + 360 * Math.round((lastDeg - deg) / 360);
+    courseDeg[i] = lastDeg;
+  }
+};
+
+/** Speed and course through a clean track. */
+export const motionOf = (track: Track): Motion => {
+  const grid = gridOf(track);
+  const motion = {
+    ...grid,
+    sogKn: new Float64Array(grid.t.length),
+    courseDeg: new Float64Array(grid.t.length),
+    spells: spellsUnderWay(grid),
+  };
+  for (const spell of motion.spells) {
+    steady(motion, spell);
+    differentiate(motion, spell);
+  }
+  return motion;
+};
+
+export const meanOver = (values: Float64Array, {from, to}: Span): number => {
+  let sum = 0;
+  for (let i = from; i <= to; i++) {
+    sum += values[i];
+  }
+  return sum / (to - from + 1);
+};
+
+export const lowestIn = (values: Float64Array, {from, to}: Span): number => {
+  let lowest = values[from];
+  for (let i = from + 1; i <= to; i++) {
+    if (values[i] < lowest) {
+      lowest = values[i];
+    }
+  }
+  return lowest;
+};
+
+/** The course made good. */
+export const courseOver = ({x, y}: Grid, {from, to}: Span): number =>
+  directionDeg(x[to] - x[from], y[to] - y[from]);

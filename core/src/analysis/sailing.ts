@@ -1,0 +1,25 @@
+import type {LatLon} from '../geo';
+import {positionAt, type Track} from '../track';
+import {isoTime, rounded} from './maths';
+import type {Motion} from './motion';
+import type {WindCurve} from './wind';
+
+/** A track seen against the wind. */
+export interface Sailing extends Motion {
+  track: Track;
+  wind: WindCurve;
+  /** Positive on starboard tack. */
+  anglesDeg: Float64Array;
+  /** The angle to the wind at which this boat beat. */
+  beatDeg: number;
+}
+
+/** When and where a sample was. */
+export const placeOf = (
+  track: Track,
+  {t}: Motion,
+  sample: number,
+): LatLon & {t: string} => {
+  const {lat, lon} = positionAt(track, t[sample])!;
+  return {t: isoTime(t[sample]), lat: rounded(lat, 6), lon: rounded(lon, 6)};
+};

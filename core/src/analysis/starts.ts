@@ -1,0 +1,105 @@
+import {bearingDeg, MINUTE_MS, SECOND_MS} from '../geo';
+import {lineFrame, type LineFrame} from '../start';
+import {
+  firstIndexFrom,
+  fixAt,
+  positionAt,
+  sliceTrack,
+  type Stretch,
+  type Track,
+} from '../track';
+import {isoTime, rounded} from './maths';
+import type {Motion} from './motion';
+import type {SailReport, Start, StartSummary} from './types';
+
+/** By now even a boat that went back is on its way, which shows the side that the course is on. */
+const ON_COURSE_MS = 3 * MINUTE_MS;
+const EARLIEST_MS = 2 * MINUTE_MS;
+const LATEST_MS = 10 * MINUTE_MS;
+/** The ends of a line are pinged or placed on a map, and are seldom closer than this. */
+const END_MARGIN_M = 25;
+/** The next race's warning signal ends the one before. */
+const WARNING_MS = 5 * MINUTE_MS;
+
+const around = (track: Track, fromMs: number, toMs: number): Track =>
+  sliceTrack(track, {from: isoTime(fromMs), to: isoTime(toMs)});
+
+/** The times at which the boat crossed onto the course side. */
+const crossingsMs = (track: Track, frame: LineFrame): number[] =>
+  track.flatMap(segment =>
+    segment.t.slice(1).flatMap((toMs, i) => {
+      const from = fixAt(segment, i);
+      const crossing = frame.crossing(
+        from,
+        fixAt(segment, i + 1),
+        END_MARGIN_M,
+      );
+      return crossing?.toCourseSide
+        ? from.t + (toMs - from.t) * crossing.fraction
+        : [];
+    }),
+  );
+
+const summarise = (
+  track: Track,
+  motion: Motion,
+  {gunAt, line}: Start,
+): StartSummary | null => {
+  const gunMs = Date.parse(gunAt);
+  const atGun = positionAt(track, gunMs);
+  if (!atGun) {
+    return null;
+  }
+  const away = around(track, gunMs, gunMs + ON_COURSE_MS).pop();
+  const onCourse = away ? fixAt(away, away.t.length - 1) : atGun;
+  const frame = lineFrame(
+    line,
+    atGun.t === onCourse.t ? null : bearingDeg(atGun, onCourse),
+  );
+  const distanceM = frame.distanceM(atGun);
+  const crossings = crossingsMs(
+    around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS),
+    frame,
+  );
+  const next = firstIndexFrom(crossings, gunMs);
+  const crossedMs: number | undefined =
+    crossings[distanceM < 0 ? next - 1 : next];
+  const sample = Math.min(
+    firstIndexFrom(motion.t, gunMs - SECOND_MS),
+    motion.t.length - 1,
+  );
+  return {
+    gunAt: isoTime(gunMs),
+    lineDistAtGunM: rounded(distanceM, 1),
+    speedAtGunKn: rounded(atGun.sogKn || (motion.sogKn[sample] ?? 0), 2),
+    secondsLate:
+      crossedMs === undefined
+        ? null
+        : rounded((crossedMs - gunMs) / SECOND_MS, 1),
+  };
+};
+
+/** In time order. A gun that went while nothing was being recorded has no summary. */
+export const summariseStarts = (
+  track: Track,
+  motion: Motion,
+  starts: Start[],
+): StartSummary[] =>
+  starts
+    .flatMap(start => summarise(track, motion, start) ?? [])
+    .sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt));
+
+/** Each race of a recording: from its gun to the next warning signal, or to the end. */
+export const racesOf = ({analysis: {starts}, endedAt}: SailReport): Stretch[] =>
+  starts.map(({gunAt}, i) => {
+    if (i === starts.length - 1) {
+      return {from: gunAt, to: endedAt};
+    }
+    const nextGunMs = Date.parse(starts[i + 1].gunAt);
+    // After a general recall the next gun can follow sooner than a whole sequence.
+    const followsSoon = nextGunMs - Date.parse(gunAt) <= 2 * WARNING_MS;
+    return {
+      from: gunAt,
+      to: isoTime(nextGunMs - (followsSoon ? SECOND_MS : WARNING_MS)),
+    };
+  });
