@@ -33,7 +33,6 @@ const resample = (grid: Grid, {t, lat, lon, sogKn}: Segment, span: Span) => {
   const {x, y, reportedKn, fixGapS} = grid;
   const stepMs = grid.stepS * SECOND_MS;
   let next = 1;
-  let lastLat = lat[0];
   let lastLon = lon[0];
   let eastM = 0;
   for (let i = span.from, ms = t[0]; i <= span.to; i++, ms += stepMs) {
@@ -54,7 +53,6 @@ const resample = (grid: Grid, {t, lat, lon, sogKn}: Segment, span: Span) => {
     y[i] = nowLat * METRES_PER_DEG;
     reportedKn[i] = fromKn && toKn ? fromKn + (toKn - fromKn) * share : 0;
     fixGapS[i] = gapMs / SECOND_MS;
-    lastLat = nowLat;
     lastLon = nowLon;
   }
 };
