@@ -4,7 +4,7 @@ import BlobUtil from 'react-native-blob-util';
 
 const {fs} = BlobUtil;
 
-const CHUNK_BYTES = 1 << 20;
+const CHUNK_BYTES = 1024 * 1024;
 
 // No move replaces a file atomically on both platforms. So a new text is written beside the
 // file, and the former one is set aside until the new one is whole and in place.

@@ -1,10 +1,13 @@
+import {parseJson} from '../helpers/json';
 import {createTurns} from '../helpers/turns';
 import * as disk from './disk';
 
 // The app's own files. Paths are relative, such as `recordings/a.log`, and folders are made as
 // needed. Calls on one path run in the order made. None of them depends on a timer.
 
-export class DiskFullError extends Error {}
+export class DiskFullError extends Error {
+  readonly code = 'disk_full';
+}
 
 const takeTurn = createTurns();
 
@@ -47,14 +50,8 @@ export const appendText = (path: string, text: string) =>
   inTurn(path, () => disk.append(path, text));
 
 /** `null` when the file is missing or damaged. */
-export const readJson = async <Value>(path: string): Promise<Value | null> => {
-  const text = await readText(path);
-  try {
-    return JSON.parse(text ?? 'null');
-  } catch {
-    return null;
-  }
-};
+export const readJson = async <Value>(path: string) =>
+  parseJson<Value>(await readText(path));
 
 export const writeJson = (path: string, value: unknown) =>
   writeText(path, JSON.stringify(value));

@@ -1,2 +1,7 @@
+import {startSync} from './sync';
+
 /** Starts the work that outlives a screen. Runs once, after the store is read back. */
-export const startServices = async (): Promise<void> => {};
+export const startServices = async (): Promise<void> => {
+  // Not awaited: the Record button must not wait for a long list of sails.
+  void startSync();
+};

@@ -17,6 +17,14 @@ export interface Preferences {
   bowOffsetM: number;
 }
 
+export const DEFAULT_PREFERENCES: Preferences = {
+  language: null,
+  units: 'nautical',
+  nightMode: 'auto',
+  startAssistEnabled: false,
+  bowOffsetM: 0,
+};
+
 interface Settings {
   preferences: Preferences;
   disclaimerAccepted: boolean;
@@ -25,13 +33,7 @@ interface Settings {
 }
 
 const initialState: Settings = {
-  preferences: {
-    language: null,
-    units: 'nautical',
-    nightMode: 'auto',
-    startAssistEnabled: false,
-    bowOffsetM: 0,
-  },
+  preferences: DEFAULT_PREFERENCES,
   disclaimerAccepted: false,
   lastVisibility: 'private',
   lastBoatId: null,

@@ -1,25 +1,37 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistStore} from 'redux-persist';
+import {api} from './api';
 import {daylightReducer} from './daylight';
 import {gpsReducer} from './gps';
 import {lastPositionReducer} from './lastPosition';
+import {networkReducer} from './network';
+import {outboxReducer} from './outbox';
 import {recordingReducer} from './recording';
+import {sailsReducer} from './sails';
+import {sessionReducer} from './session';
 import {settingsReducer} from './settings';
 import {toastReducer} from './toast';
 
 export const store = configureStore({
   reducer: {
+    api: api.reducer,
     daylight: daylightReducer,
     gps: gpsReducer,
     lastPosition: lastPositionReducer,
+    network: networkReducer,
+    outbox: outboxReducer,
     recording: recordingReducer,
+    sails: sailsReducer,
+    session: sessionReducer,
     settings: settingsReducer,
     toast: toastReducer,
   },
   middleware: defaults =>
     // redux-persist's own actions carry functions.
-    defaults({serializableCheck: false, immutableCheck: false}),
+    defaults({serializableCheck: false, immutableCheck: false}).concat(
+      api.middleware,
+    ),
 });
 
 let markRestored = () => {};

@@ -1,0 +1,17 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** Reports the connection now, and whenever it comes, goes or changes kind (Wi-Fi to mobile). */
+export const watchConnection = (onChange: (online: boolean) => void) => {
+  // Left on, the reachability check calls a third party's server.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+
+  let last: string | undefined;
+  NetInfo.addEventListener(({isConnected, type}) => {
+    const online = isConnected !== false;
+    const connection = online ? `by ${type}` : 'none';
+    if (connection !== last) {
+      last = connection;
+      onChange(online);
+    }
+  });
+};

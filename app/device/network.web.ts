@@ -1,0 +1,6 @@
+export const watchConnection = (onChange: (online: boolean) => void) => {
+  const report = () => onChange(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+};

@@ -1,0 +1,2 @@
+export const keysOf = <Value extends object>(value: Value) =>
+  Object.keys(value) as (keyof Value)[];

@@ -1,0 +1,95 @@
+import {analyseSail, type SailReport} from '@sailtrack/core/analysis';
+import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
+import type {Track} from '@sailtrack/core/track';
+import isEqual from 'lodash/isEqual';
+import {currentAccount} from '../../store/currentAccount';
+import type {SailEntry} from '../../store/sails';
+import type {Account} from '../../store/session';
+import {confirm, FailureError, request} from '../server';
+import {editsOf, summarise} from './entry';
+import {readTrackFile, reportFor, writeTrackFile} from './files';
+import {takeInSails} from './pull';
+import {findEntry, reviseEntry, withLibrary} from './shelf';
+
+export interface LoadedSail {
+  track: Track;
+  /** `null` when the track holds nothing to analyse. */
+  report: SailReport | null;
+  /** Only of a sail that came from the server as others get it. */
+  received?: Sail;
+}
+
+const download = async (account: Account, id: string, asOthers?: boolean) => {
+  if (!account.userId) {
+    throw new FailureError('not_found');
+  }
+  const sail = await request<SailDetail>(account, {
+    url: `/sails/${encodeURIComponent(id)}`,
+    params: asOthers ? {as: 'others'} : undefined,
+    slow: true,
+  });
+  confirm(sail.id === id && Array.isArray(sail.track));
+  return sail;
+};
+
+const keepTrack = (account: Account, id: string, track: Track) =>
+  withLibrary(async () => {
+    const entry = await findEntry(account, id);
+    if (entry && !entry.deleted) {
+      // With no room for it, it is fetched again the next time.
+      await writeTrackFile(account.folder, {entry, track}).catch(() => {});
+    }
+  });
+
+export const trackOf = async (account: Account, entry: SailEntry) => {
+  const file = await readTrackFile(account.folder, entry.id);
+  if (file) {
+    return file.track;
+  }
+  if (!entry.uploaded) {
+    throw new FailureError('file_missing');
+  }
+  const {track} = await download(account, entry.id);
+  await keepTrack(account, entry.id, track);
+  return track;
+};
+
+/** Every point of one of my sails, fetched from the server if this phone lacks them. */
+export const loadTrack = (entry: SailEntry) => trackOf(currentAccount(), entry);
+
+export const loadMySail = async (
+  account: Account,
+  entry: SailEntry,
+): Promise<LoadedSail> => {
+  const track = await trackOf(account, entry);
+  const report = await reportFor(account.folder, entry, track);
+  if (
+    report &&
+    (report.distanceNm !== entry.distanceNm ||
+      report.analysis.tacks !== entry.tacks)
+  ) {
+    // The list shows the figures of an older analysis. Mending them must not hold up the screen.
+    reviseEntry(account, entry.id, now =>
+      isEqual(editsOf(now), editsOf(entry))
+        ? summarise(track, entry, report)
+        : {},
+    ).catch(() => {});
+  }
+  return {track, report};
+};
+
+/** Another's sail is never stored, so that it is gone as soon as its owner withdraws it. */
+export const loadFromServer = async (
+  account: Account,
+  id: string,
+  asOthers: boolean,
+): Promise<LoadedSail> => {
+  const received = await download(account, id, asOthers);
+  const {track} = received;
+  if (received.userId === account.userId && !asOthers) {
+    // Mine, from another phone, and not yet listed on this one.
+    await takeInSails(account, [received]);
+    await keepTrack(account, id, track);
+  }
+  return {track, report: analyseSail(track, editsOf(received)), received};
+};

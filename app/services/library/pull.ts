@@ -1,0 +1,77 @@
+import type {Sail, SailUpdates} from '@sailtrack/core/api/sails';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import {readJson, writeJson} from '../../device/files';
+import {keysOf} from '../../helpers/keysOf';
+import {createTurns} from '../../helpers/turns';
+import {currentAccount} from '../../store/currentAccount';
+import type {SailEntry} from '../../store/sails';
+import type {Account} from '../../store/session';
+import {confirm, request} from '../server';
+import {editsOf, settingsOf, summaryOf, UNSYNCED} from './entry';
+import {revisionFile} from './files';
+import {eraseSails, findEntry, storeEntries, withLibrary} from './shelf';
+
+const takeTurn = createTurns();
+
+/** One exchange about my sails at a time, so that no reply is older than one already taken in. */
+export const withServer = <Result>(
+  account: Account,
+  task: () => Promise<Result>,
+) => takeTurn(account.folder, task);
+
+/** The server's word holds, except in the fields whose change it has yet to hear of. */
+const merge = (sail: Sail, mine: SailEntry | undefined): SailEntry => {
+  const settings = settingsOf(sail);
+  if (!mine) {
+    const origin = {id: sail.id, fingerprint: null, sample: false};
+    return {
+      ...origin,
+      ...UNSYNCED,
+      ...settings,
+      ...summaryOf(sail),
+      uploaded: true,
+    };
+  }
+  const merged = {...mine, ...settings, ...pick(mine, keysOf(mine.unsent))};
+  const editedElsewhere = !isEqual(editsOf(merged), editsOf(mine));
+  return editedElsewhere ? {...merged, ...summaryOf(sail)} : merged;
+};
+
+export const takeInSails = (account: Account, sails: Sail[]) =>
+  withLibrary(async () => {
+    const changed = [];
+    for (const sail of sails) {
+      const mine = await findEntry(account, sail.id);
+      const merged = merge(sail, mine);
+      if (!isEqual(merged, mine)) {
+        changed.push(merged);
+      }
+    }
+    await storeEntries(account, changed);
+  });
+
+const pullPage = async (account: Account) => {
+  const file = revisionFile(account.folder);
+  const since = (await readJson<number>(file)) ?? 0;
+  const {sails, deletedIds, revision, more} = await request<SailUpdates>(
+    account,
+    {url: '/me/sails', params: {since}},
+  );
+  confirm(Array.isArray(sails));
+  await takeInSails(account, sails);
+  await withLibrary(() => eraseSails(account, deletedIds));
+  if (revision !== since) {
+    await writeJson(file, revision);
+  }
+  return more;
+};
+
+/** Fetches what my other phones have saved, changed and deleted. Tracks load when first opened. */
+export const refreshSails = async () => {
+  const account = currentAccount();
+  let more = account.userId !== null;
+  while (more) {
+    more = await withServer(account, () => pullPage(account));
+  }
+};

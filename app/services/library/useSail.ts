@@ -1,0 +1,84 @@
+import type {Sail} from '@sailtrack/core/api/sails';
+import {useCallback, useEffect, useState} from 'react';
+import {selectOnline} from '../../store/network';
+import {
+  type SailEntry,
+  selectLibraryLoaded,
+  selectMySail,
+  selectSailEntry,
+} from '../../store/sails';
+import {selectAccount} from '../../store/session';
+import {store, useStoreState} from '../../store/store';
+import {watch} from '../../store/watch';
+import {type Failure, FailureError, failureOf} from '../server';
+import {editsOf} from './entry';
+import {type LoadedSail, loadFromServer, loadMySail} from './load';
+
+interface Outcome {
+  /** What it is the outcome of. */
+  key: string;
+  loaded?: LoadedSail;
+  error?: Failure;
+}
+
+/**
+ * A sail with its track and its analysis, done on this device. `entry` is set when it is mine;
+ * `sail` is then that entry, and is there before the track. With `asOthers`, my own sail comes
+ * from the server as others get it.
+ */
+export const useSail = (id: string, {asOthers = false} = {}) => {
+  const account = useStoreState(selectAccount);
+  const ready = useStoreState(selectLibraryLoaded);
+  const entry = useStoreState(state =>
+    asOthers ? undefined : selectMySail(state, id),
+  );
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [reloads, setReloads] = useState(0);
+  const reload = useCallback(() => setReloads(count => count + 1), []);
+
+  const key = JSON.stringify([account.folder, id, asOthers]);
+  const edits = entry && JSON.stringify(editsOf(entry));
+
+  useEffect(() => {
+    if (!ready) {
+      return;
+    }
+    let wanted = true;
+    const load = async () => {
+      const mine = !asOthers && selectSailEntry(store.getState(), id);
+      if (mine && mine.deleted) {
+        throw new FailureError('not_found');
+      }
+      return mine
+        ? loadMySail(account, mine)
+        : loadFromServer(account, id, asOthers);
+    };
+    load().then(
+      loaded => wanted && setOutcome({key, loaded}),
+      error => wanted && setOutcome({key, error: failureOf(error)}),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [account, asOthers, edits, id, key, ready, reloads]);
+
+  const {loaded, error = null} =
+    outcome?.key === key ? outcome : ({} as Partial<Outcome>);
+
+  useEffect(
+    () =>
+      error ? watch(selectOnline, online => online && reload()) : undefined,
+    [error, reload],
+  );
+
+  const sail: SailEntry | Sail | null = entry ?? loaded?.received ?? null;
+  return {
+    sail,
+    entry: entry ?? null,
+    track: loaded?.track ?? null,
+    report: loaded?.report ?? null,
+    loading: !loaded && !error,
+    error,
+    reload,
+  };
+};

@@ -1,0 +1,28 @@
+import type {Account} from '../../store/session';
+import type {Call} from '../server';
+
+/** What sending an item needs, tied to the account that queued it. */
+export interface Delivery {
+  account: Account;
+  /** For the routes that skip a change older than the one they hold. */
+  changedAt: string;
+  request: <Reply>(call: Call) => Promise<Reply>;
+  /** Resolves with the photo's link. A retry does not upload it again. */
+  uploadPhoto: (path: string) => Promise<string>;
+}
+
+export interface OutboxKind<Payload> {
+  /** Stored with each item: it must never change. */
+  name: string;
+  subject(payload: Payload): string;
+  /** Other subjects that must have nothing in the outbox first. They must not wait for this one. */
+  waitsFor?(payload: Payload): string[];
+  /** Where given, a new item replaces those of its kind that wait on the same subject. */
+  merge?(older: Payload, newer: Payload): Payload;
+  /** Paths from `keepPhoto`. The files go when the item does. */
+  photos?(payload: Payload): string[];
+  /** Resolves once the server has confirmed the change. It may run again, so a repeat must be harmless. */
+  send(payload: Payload, delivery: Delivery): Promise<void>;
+}
+
+export const kinds = new Map<string, OutboxKind<unknown>>();

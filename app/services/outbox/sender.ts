@@ -1,0 +1,142 @@
+import {dispatchFor, isCurrent} from '../../store/currentAccount';
+import {selectOnline} from '../../store/network';
+import {
+  itemsUpdated,
+  type OutboxItem,
+  selectNextBySubject,
+  selectOutbox,
+  sendingChanged,
+} from '../../store/outbox';
+import type {Account} from '../../store/session';
+import {store} from '../../store/store';
+import {failureOf, isRefusal, request} from '../server';
+import {kinds} from './kinds';
+import {photoUploader, removePhotos} from './photos';
+import {loadItems, removeItems, updateItem} from './queue';
+
+const FIRST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 30 * 60_000;
+
+interface Sender {
+  account: Account;
+  /** Until then, an item on disk might have to go before those in memory. */
+  loaded: boolean;
+  busy: boolean;
+  /** The connection came back during this attempt, which the old one may have doomed. */
+  hurried: boolean;
+}
+
+let sender: Sender | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+const isOnline = () => selectOnline(store.getState());
+
+/** The items that nothing holds back but the time. */
+const unblockedItems = () => {
+  const next = selectNextBySubject(store.getState());
+  return [...next.values()].filter(({kind: name, payload, dueAt}) => {
+    const kind = kinds.get(name);
+    return (
+      kind &&
+      dueAt !== null &&
+      !kind.waitsFor?.(payload).some(subject => next.has(subject))
+    );
+  });
+};
+
+const waitMs = ({dueAt}: OutboxItem) => {
+  const wait = (dueAt ?? 0) - Date.now();
+  // Any longer, and the clock has been set back.
+  return wait > LONGEST_RETRY_MS ? 0 : wait;
+};
+
+const afterFailure = (item: OutboxItem, error: unknown, hurried: boolean) => {
+  const failure = failureOf(error);
+  if (isRefusal(failure)) {
+    // The server may have cleared away photos that nothing came to use.
+    return {failure, dueAt: null, photoUrls: {}};
+  }
+  const delayMs = Math.min(
+    FIRST_RETRY_MS * 2 ** item.attempts,
+    LONGEST_RETRY_MS,
+  );
+  return {
+    // With no connection nothing has failed: the item is waiting for one.
+    failure: isOnline() ? failure : item.failure,
+    attempts: item.attempts + 1,
+    dueAt: hurried ? 0 : Date.now() + delayMs,
+  };
+};
+
+const attempt = async (current: Sender, item: OutboxItem) => {
+  const {account} = current;
+  current.hurried = false;
+  // It is tried even when the phone says that it is offline, since phones get that wrong.
+  dispatchFor(account, sendingChanged(isOnline() ? item.id : null));
+  try {
+    await kinds.get(item.kind)?.send(item.payload, {
+      account,
+      changedAt: item.changedAt,
+      request: call => request(account, call),
+      uploadPhoto: photoUploader(account, item),
+    });
+    await removeItems(account, [item]);
+    await removePhotos([item]);
+  } catch (error) {
+    await updateItem(
+      account,
+      item.id,
+      afterFailure(item, error, current.hurried),
+    );
+  }
+  dispatchFor(account, sendingChanged(null));
+};
+
+/** Sends what is due, one item at a time. Call it on any sign of life: Android freezes timers. */
+export const sendDue = async () => {
+  const current = sender;
+  if (!current?.loaded || current.busy) {
+    return;
+  }
+  current.busy = true;
+  clearTimeout(timer);
+  while (sender === current && isCurrent(current.account)) {
+    const items = unblockedItems();
+    const due = items.find(item => waitMs(item) <= 0);
+    if (!due) {
+      if (items.length > 0) {
+        timer = setTimeout(sendDue, Math.min(...items.map(waitMs)));
+      }
+      break;
+    }
+    await attempt(current, due);
+  }
+  current.busy = false;
+};
+
+/** Ends the wait of the items picked. */
+export const sendNow = (isPicked: (item: OutboxItem) => boolean) => {
+  const changes = {dueAt: 0, attempts: 0};
+  const picked = selectOutbox(store.getState()).filter(isPicked);
+  store.dispatch(itemsUpdated(picked.map(({id}) => ({id, changes}))));
+  void sendDue();
+};
+
+/** For when the connection returns. */
+export const resumeSending = () => {
+  if (sender) {
+    sender.hurried = true;
+  }
+  sendNow(item => item.dueAt !== null);
+};
+
+/** Takes up this account's queue, and lets go of any other's. */
+export const openOutbox = async (account: Account) => {
+  const opened = {account, loaded: false, busy: false, hurried: false};
+  sender = account.userId ? opened : null;
+  if (sender) {
+    await loadItems(account);
+    opened.loaded = true;
+    resumeSending();
+  }
+};

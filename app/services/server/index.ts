@@ -1,0 +1,5 @@
+export * from './failure';
+export * from './http';
+export * from './request';
+export * from './savedReplies';
+export {sessionToken} from './tokens';

@@ -1,0 +1,101 @@
+import type {Session} from '@sailtrack/core/api/accounts';
+import {eraseSecret, readSecret, writeSecret} from '../../device/keychain';
+import {parseJson} from '../../helpers/json';
+import {createTurns} from '../../helpers/turns';
+import type {Account} from '../../store/session';
+import {FailureError, failureOf} from './failure';
+import {callServer, confirm} from './http';
+
+interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
+  version: 1;
+  /** Names the account, so that its tokens never go to another's server. */
+  folder: string;
+}
+
+interface Holder {
+  account: Account;
+  onExpired: () => void;
+  tokens?: Tokens | null;
+  refreshing?: Promise<string>;
+}
+
+let holder: Holder | null = null;
+
+const takeTurn = createTurns();
+const inKeychain = <Result>(task: () => Promise<Result>) =>
+  takeTurn('keychain', task);
+
+const holderOf = (account: Account) => {
+  if (holder?.account.folder !== account.folder) {
+    throw new FailureError('unauthorized');
+  }
+  return holder;
+};
+
+const tokensOf = async (held: Holder) => {
+  if (held.tokens === undefined) {
+    const stored = parseJson<Tokens>(await inKeychain(readSecret));
+    held.tokens ??= stored?.folder === held.account.folder ? stored : null;
+  }
+  return held.tokens;
+};
+
+export const storeTokens = async (
+  {folder}: Account,
+  {token, refreshToken}: Session,
+) => {
+  const tokens: Tokens = {version: 1, folder, token, refreshToken};
+  await inKeychain(() => writeSecret(JSON.stringify(tokens)));
+  return tokens;
+};
+
+/** From now on, only this account's requests get a token. */
+export const holdTokens = (account: Account, onExpired: () => void) => {
+  holder = {account, onExpired};
+};
+
+/** Erases the tokens, and hands back what a sign-out on the server needs. */
+export const dropTokens = () => {
+  holder = null;
+  return inKeychain(async () => {
+    const stored = parseJson<Tokens>(await readSecret());
+    await eraseSecret();
+    return stored?.refreshToken ?? null;
+  });
+};
+
+const refresh = async (held: Holder) => {
+  const {account} = held;
+  try {
+    const session = await callServer<Session>(account.serverUrl, {
+      method: 'POST',
+      url: '/auth/refresh',
+      body: {refreshToken: (await tokensOf(held))?.refreshToken},
+    });
+    confirm(typeof session.token === 'string');
+    // In a browser, another tab may have put another account's session in the cookie.
+    if (session.user.id !== account.userId || holder !== held) {
+      throw new FailureError('unauthorized', 401);
+    }
+    held.tokens = await storeTokens(account, session);
+    return session.token;
+  } catch (error) {
+    // Only our server's own word ends a session. After a lost reply, the old token still works.
+    if (failureOf(error).status === 401 && holder === held) {
+      held.onExpired();
+    }
+    throw error;
+  } finally {
+    held.refreshing = undefined;
+  }
+};
+
+/** The account's session token. Name one that the server has rejected to get its successor. */
+export const sessionToken = async (account: Account, rejected?: string) => {
+  const held = holderOf(account);
+  await tokensOf(held);
+  const token = held.tokens?.token;
+  return token && token !== rejected
+    ? token
+    : (held.refreshing ??= refresh(held));
+};

@@ -1,0 +1,80 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {User, UserChanges} from '@sailtrack/core/api/accounts';
+import pick from 'lodash/pick';
+import {keysOf} from '../../helpers/keysOf';
+import {createTurns} from '../../helpers/turns';
+import {api} from '../../store/api';
+import {currentAccount, dispatchFor} from '../../store/currentAccount';
+import {
+  type Account,
+  selectConfirmedUser,
+  userConfirmed,
+} from '../../store/session';
+import {persistor} from '../../store/store';
+import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
+import {confirm, request} from '../server';
+
+type Field = Exclude<keyof UserChanges, 'changedAt'>;
+
+const PRIVACY_FIELDS: Field[] = [
+  'privacyCenter',
+  'privacyRadiusM',
+  'approveFollowers',
+];
+
+/** The subject under which a change to this field waits in the outbox. */
+export const meSubject = (field: Field) =>
+  PRIVACY_FIELDS.includes(field) ? PRIVACY_SUBJECT : `me:${field}`;
+
+const takeTurn = createTurns();
+
+/** Reads the account, after making any changes. One call at a time, so no older reply comes last. */
+export const syncMe = (account: Account, changes?: UserChanges) =>
+  takeTurn(account.folder, async () => {
+    const user = await request<User>(account, {
+      method: changes ? 'PATCH' : 'GET',
+      url: '/me',
+      body: changes,
+    });
+    confirm(user.id === account.userId);
+    dispatchFor(account, userConfirmed(user));
+    await persistor.flush();
+    if (changes) {
+      dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
+    }
+  });
+
+export const refreshMe = () => syncMe(currentAccount());
+
+const meChanges = defineOutboxKind<{subject: string; changes: UserChanges}>({
+  name: 'me',
+  subject: ({subject}) => subject,
+  merge: (older, {subject, changes}) => ({
+    subject,
+    changes: {...older.changes, changedAt: undefined, ...changes},
+  }),
+  send: ({changes}, {account, changedAt}) =>
+    syncMe(account, {...changes, changedAt: changes.changedAt ?? changedAt}),
+});
+
+/** Changes my account through the outbox. A field that the server refuses holds up no other. */
+export const changeMe = async ({changedAt, ...changes}: UserChanges) => {
+  const fields = keysOf(changes);
+  await Promise.all(
+    [...new Set(fields.map(meSubject))].map(subject => {
+      const related = fields.filter(field => meSubject(field) === subject);
+      return meChanges.enqueue({
+        subject,
+        changes: {...pick(changes, related), changedAt},
+      });
+    }),
+  );
+};
+
+/** My account with the changes that are on their way; `null` with no account. */
+export const selectMe = createSelector(
+  [selectConfirmedUser, meChanges.selectWaiting],
+  (user, waiting): User | null =>
+    user &&
+    waiting.reduce((me, {payload}) => ({...me, ...payload.changes}), user),
+);

@@ -1,0 +1,35 @@
+import type {
+  EmailSignIn,
+  ProviderSignIn,
+  Session,
+} from '@sailtrack/core/api/accounts';
+import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
+import {currentAccount} from '../../store/currentAccount';
+import {accountOf, signedIn} from '../../store/session';
+import {selectPreferences} from '../../store/settings';
+import {persistor, store} from '../../store/store';
+import {callServer, confirm} from '../server';
+import {storeTokens} from '../server/tokens';
+import {offerPreferences} from './preferences';
+
+const signIn = async (
+  serverUrl: string,
+  url: string,
+  credentials: EmailSignIn | ProviderSignIn,
+) => {
+  const session = await callServer<Session>(serverUrl, {
+    method: 'POST',
+    url,
+    body: {...credentials, useCookie: REFRESH_TOKEN_IN_COOKIE},
+  });
+  confirm(typeof session.token === 'string');
+
+  const {user} = session;
+  await storeTokens(accountOf(serverUrl, user.id), session);
+  const chosen = selectPreferences(store.getState());
+  store.dispatch(signedIn({serverUrl, user}));
+  await Promise.all([offerPreferences(user, chosen), persistor.flush()]);
+};
+
+export const signInWithEmail = (credentials: EmailSignIn) =>
+  signIn(currentAccount().serverUrl, '/auth/email', credentials);

@@ -1,0 +1,61 @@
+import {AppState} from 'react-native';
+import {watchConnection} from '../device/network';
+import {api} from '../store/api';
+import {currentAccount} from '../store/currentAccount';
+import {connectionChanged} from '../store/network';
+import {selectUserId} from '../store/session';
+import {store} from '../store/store';
+import {watch} from '../store/watch';
+import {openLibrary, queueUnsentSails, refreshSails} from './library';
+import {openOutbox, resumeSending, sendDue} from './outbox';
+import {dropTokens, holdTokens} from './server/tokens';
+import {refreshMe} from './session';
+import {linkPreferences} from './session/preferences';
+import {expireSession} from './session/signOut';
+
+/** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
+const catchUp = () => {
+  if (currentAccount().userId) {
+    void Promise.allSettled([refreshMe(), refreshSails()]);
+  }
+};
+
+const openAccount = async () => {
+  const account = currentAccount();
+  if (account.userId) {
+    holdTokens(account, expireSession);
+  }
+  // The library opens first: a waiting upload reads its sail from there.
+  await openLibrary(account);
+  await openOutbox(account);
+  await queueUnsentSails(account);
+  catchUp();
+};
+
+/** Ties the library, the outbox and the session together. Call it once the store is restored. */
+export const startSync = () => {
+  if (!currentAccount().userId) {
+    // On iOS the keychain outlives an uninstall.
+    void dropTokens();
+  }
+  watch(selectUserId, () => void openAccount());
+  linkPreferences();
+
+  watchConnection(online => {
+    store.dispatch(connectionChanged(online));
+    const {onOnline, onOffline} = api.internalActions;
+    store.dispatch(online ? onOnline() : onOffline());
+    if (online) {
+      resumeSending();
+      catchUp();
+    }
+  });
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void sendDue();
+      catchUp();
+    }
+  });
+
+  return openAccount();
+};

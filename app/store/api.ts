@@ -1,0 +1,40 @@
+import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
+import {type Failure, failureOf} from '../services/server/failure';
+import type {Call} from '../services/server/http';
+import {request} from '../services/server/request';
+import {requestOrRecall} from '../services/server/savedReplies';
+import {selectAccount} from './session';
+
+interface QueryOptions {
+  /** Keep the reply on disk, and answer with it when the server is out of reach. See `Saved`. */
+  offline?: boolean;
+}
+
+const baseQuery: BaseQueryFn<
+  string | Call,
+  unknown,
+  Failure,
+  QueryOptions
+> = async (args, {getState}, options) => {
+  const account = selectAccount(
+    getState() as Parameters<typeof selectAccount>[0],
+  );
+  const call = typeof args === 'string' ? {url: args} : args;
+  const send = options?.offline ? requestOrRecall : request;
+  try {
+    return {data: await send(account, call)};
+  } catch (error) {
+    return {error: failureOf(error)};
+  }
+};
+
+/**
+ * The server's state. Each topic adds its endpoints with `injectEndpoints`. `Sail` and `Me` are
+ * invalidated when the server confirms a change to one of my sails or to my account.
+ */
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['Sail', 'Me'],
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,113 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type {User} from '@sailtrack/core/api/accounts';
+import {OWN_SERVER_URL} from '../device/serverAddress';
+import {idFor} from '../helpers/id';
+import {persisted} from './persisted';
+
+export type SessionStatus = 'mustSignIn' | 'guest' | 'signedIn';
+
+/** Whose data is in use. Work that takes time holds on to it, so that it never lands in another's. */
+export interface Account {
+  serverUrl: string;
+  /** `null` with no account. */
+  userId: string | null;
+  /** Holds all of this account's files. */
+  folder: string;
+}
+
+export const GUEST_FOLDER = 'guest';
+
+export const accountOf = (
+  serverUrl: string,
+  userId: string | null,
+): Account => ({
+  serverUrl,
+  userId,
+  folder: userId ? `accounts/${idFor(`${serverUrl} ${userId}`)}` : GUEST_FOLDER,
+});
+
+interface SessionState {
+  status: SessionStatus;
+  /** `null` until one is chosen or signed in to. */
+  serverUrl: string | null;
+  /** As the server last told it. */
+  user: User | null;
+  /** Set when the server ended the session, not the sailor. */
+  expired: {email: string | null} | null;
+}
+
+const initialState: SessionState = {
+  status: 'mustSignIn',
+  serverUrl: null,
+  user: null,
+  expired: null,
+};
+
+const slice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn: (_, action: PayloadAction<{serverUrl: string; user: User}>) => ({
+      ...action.payload,
+      status: 'signedIn' as const,
+      expired: null,
+    }),
+    signedOut: (state, action: PayloadAction<{expired: boolean}>) => {
+      state.status = 'mustSignIn';
+      state.expired = action.payload.expired
+        ? {email: state.user?.email ?? null}
+        : null;
+      state.user = null;
+    },
+    continuedAsGuest: state => {
+      state.status = state.user ? 'signedIn' : 'guest';
+    },
+    serverChosen: (state, action: PayloadAction<string>) => {
+      // A session belongs to its server.
+      if (!state.user) {
+        state.serverUrl = action.payload;
+      }
+    },
+    userConfirmed: (state, action: PayloadAction<User>) => {
+      if (state.user?.id === action.payload.id) {
+        state.user = action.payload;
+      }
+    },
+  },
+  selectors: {
+    selectSessionStatus: state => state.status,
+    selectSignedIn: state => state.status === 'signedIn',
+    selectServerUrl: state => state.serverUrl ?? OWN_SERVER_URL,
+    selectUserId: state => state.user?.id ?? null,
+    selectConfirmedUser: state => state.user,
+    selectExpiredSession: state => state.expired,
+  },
+});
+
+export const sessionReducer = persisted(slice, 1);
+
+export const {
+  signedIn,
+  signedOut,
+  continuedAsGuest,
+  serverChosen,
+  userConfirmed,
+} = slice.actions;
+
+export const {
+  selectSessionStatus,
+  selectSignedIn,
+  selectServerUrl,
+  selectUserId,
+  selectConfirmedUser,
+  selectExpiredSession,
+} = slice.selectors;
+
+export const selectAccount = createSelector(
+  [selectServerUrl, selectUserId],
+  accountOf,
+);
