@@ -5,9 +5,16 @@ import {killApp, nativeCalls, phone} from '../phone';
 
 const native = nativeCalls();
 
+const BUNDLE = 'bundle-assets://';
+
 const exists = path => phone.files.has(path) || phone.folders.has(path);
 
+phone.folders.add('/cache');
+
 const bytesOf = path => {
+  if (path.startsWith(BUNDLE)) {
+    return Buffer.from(path);
+  }
   if (!phone.files.has(path)) {
     throw new Error(`ENOENT: no such file '${path}'`);
   }
@@ -69,6 +76,7 @@ const nothing = Buffer.alloc(0);
 
 const fs = {
   dirs: {DocumentDir: '/documents', CacheDir: '/cache'},
+  asset: name => BUNDLE + name,
   exists: native(exists),
   readFile: native((path, encoding) => bytesOf(path).toString(encoding)),
   readStream: native(readStream),

@@ -1,5 +1,5 @@
 import {type LatLon, METRES_PER_DEG, type Point, RAD_PER_DEG} from '../geo';
-import type {Bounds} from '../track';
+import {type Bounds, emptySegment, trackBounds} from '../track';
 import {fromWorld, toWorld} from './mercator';
 
 export interface Size {
@@ -93,3 +93,13 @@ export const fitViewport = (
   });
   return {center, zoom: Math.log2(scale / TILE_PX), width, height};
 };
+
+/** The box round some positions; `null` if there are none. */
+export const boundsOf = (positions: LatLon[]): Bounds | null =>
+  trackBounds([
+    {
+      ...emptySegment(),
+      lat: positions.map(({lat}) => lat),
+      lon: positions.map(({lon}) => lon),
+    },
+  ]);

@@ -1,11 +1,12 @@
 import {open} from 'node:fs/promises';
 import {VectorTile} from '@mapbox/vector-tile';
 import {DETAIL_ZOOM, type Tile, tilePath} from '@sailtrack/core/chart';
-import type {Feature, Geometry, Position} from 'geojson';
+import type {Feature} from 'geojson';
 import {LRUCache} from 'lru-cache';
 import {PbfReader} from 'pbf';
 import {PMTiles} from 'pmtiles';
 import {type Cutter, createCutter, type TileLayers} from './cutter';
+import {positionsOf} from './positions';
 
 /**
  * Each stored tile is cut as if it lay here, mid-world, where the cutter neither wraps its margin
@@ -15,17 +16,6 @@ const STAGE = {z: 2, x: 1, y: 1, west: -90, east: 0};
 const MARGIN_DEG = 1.4;
 
 const PARENTS_KEPT = 16;
-
-const positionsOf = (geometry: Geometry): Position[] => {
-  switch (geometry.type) {
-    case 'Polygon':
-      return geometry.coordinates.flat();
-    case 'MultiPolygon':
-      return geometry.coordinates.flat(2);
-    default:
-      return [];
-  }
-};
 
 /** The data splits land at the antimeridian. Moved into the margin, that cut draws as no coast. */
 const hideAntimeridian = ({geometry}: Feature, {z, x}: Tile) => {
@@ -92,5 +82,3 @@ export const openWorld = async (archivePath: string) => {
     close: () => file.close(),
   };
 };
-
-export type World = Awaited<ReturnType<typeof openWorld>>;

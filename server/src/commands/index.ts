@@ -11,4 +11,9 @@ export const commands: Record<string, Command> = {
     summary: 'Runs the server and the web app.',
     load: () => import('./serve'),
   },
+  chart: {
+    usage: 'add CELL.000… [--data DIR]',
+    summary: 'Adds official S-57 cells, with their depths, buoys and lights.',
+    load: () => import('./chart'),
+  },
 };

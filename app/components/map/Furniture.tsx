@@ -1,0 +1,66 @@
+import {
+  type Camera,
+  CHART_ATTRIBUTION,
+  type Insets,
+} from '@sailtrack/core/chart';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useText} from '../../helpers/locale';
+import {selectOnline} from '../../store/network';
+import {useStoreState} from '../../store/store';
+import {Notice} from '../Notice';
+import {Text} from '../Text';
+import {messages} from './messages';
+import {ScaleBar} from './ScaleBar';
+import type {Coverage} from './useCoverage';
+
+interface FurnitureProps extends Insets {
+  camera: Camera;
+  coverage: Coverage;
+}
+
+const sheet = StyleSheet.create({
+  frame: {position: 'absolute', pointerEvents: 'none'},
+  foot: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: 8,
+    paddingBottom: 4,
+  },
+  attribution: {flexShrink: 1, fontSize: 10, lineHeight: 13},
+});
+
+/** The banner for a missing chart, the scale bar and the data's credit. */
+export const Furniture = memo(
+  ({camera, coverage, ...insets}: FurnitureProps) => {
+    const text = useText();
+    const online = useStoreState(selectOnline);
+    const missing =
+      coverage === 'missing' || (coverage === 'awaited' && !online);
+    return (
+      <View style={[sheet.frame, insets]}>
+        {missing && (
+          <Notice
+            tone="warning"
+            icon="cloud-off-outline"
+            text={text(
+              online ? messages.unavailable : messages.unavailableOffline,
+            )}
+          />
+        )}
+        <View style={sheet.foot}>
+          <ScaleBar camera={camera} />
+          <Text
+            variant="caption"
+            allowFontScaling={false}
+            style={sheet.attribution}>
+            {CHART_ATTRIBUTION}
+          </Text>
+        </View>
+      </View>
+    );
+  },
+);

@@ -1,0 +1,118 @@
+import {
+  type Camera,
+  type Insets,
+  projectionOf,
+  type Size,
+  type Viewport,
+} from '@sailtrack/core/chart';
+import type {LatLon} from '@sailtrack/core/geo';
+import {
+  type FC,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {Furniture} from './Furniture';
+import {MarkerLayer, markerAt} from './MarkerLayer';
+import {ProjectionContext} from './projection';
+import {Surface} from './Surface';
+import type {SurfaceHandle} from './surfaceTypes';
+import type {CameraGoal, MapCircle, MapLine, MapMarker} from './types';
+import {useCamera} from './useCamera';
+import {useCoverage} from './useCoverage';
+import {useDrawings} from './useDrawings';
+
+export interface LiveChartProps {
+  size: Size;
+  /** The chart goes there each time the value changes. With `null` it stays where it is. */
+  camera: CameraGoal | null;
+  /** Each new array is sent to the map afresh, so memoise these two. */
+  lines?: MapLine[];
+  circles?: MapCircle[];
+  /** Drawn in SVG over the chart: cheap to move at every frame. */
+  markers?: MapMarker[];
+  /** SVG elements, drawn under the markers. They find their place with `useProjection`. */
+  children?: ReactNode;
+  /** What the screen lays over the chart's edges. */
+  insets?: Partial<Insets>;
+  interactive?: boolean;
+  onPress?: (position: LatLon) => void;
+  /** The sailor has begun to drag or zoom. */
+  onPan?: () => void;
+  /** The chart is at rest. `surveyed`: its middle lies in an official cell. */
+  onSettle?: (view: {viewport: Viewport; surveyed: boolean}) => void;
+}
+
+/** Round fitted bounds: room for a marker, and below for the scale bar. */
+const FIT_MARGIN = 28;
+const FIT_MARGIN_BELOW = 44;
+
+export const LiveChart: FC<LiveChartProps> = props => {
+  const {size, markers = [], interactive = true} = props;
+  const {top = 0, right = 0, bottom = 0, left = 0} = props.insets ?? {};
+  const {camera, setCamera, move} = useCamera(props.camera, size, {
+    top: top + FIT_MARGIN,
+    right: right + FIT_MARGIN,
+    bottom: bottom + FIT_MARGIN_BELOW,
+    left: left + FIT_MARGIN,
+  });
+  const [restingCamera, setRestingCamera] = useState(camera);
+  const viewport = useMemo(() => ({...camera, ...size}), [camera, size]);
+  const settled = useMemo(
+    () => ({...restingCamera, ...size}),
+    [restingCamera, size],
+  );
+  const project = useMemo(() => projectionOf(viewport), [viewport]);
+
+  const surface = useRef<SurfaceHandle>(null);
+  const drawings = useDrawings(viewport, props.lines, props.circles);
+  const coverage = useCoverage(surface, settled);
+
+  const surveyed = coverage === 'surveyed';
+  const onSettle = useEffectEvent(() =>
+    props.onSettle?.({viewport: settled, surveyed}),
+  );
+  useEffect(() => onSettle(), [settled, surveyed]);
+
+  // The handlers never change, so a replay's frames leave the map itself alone.
+  const latest = useRef({props, project});
+  latest.current = {props, project};
+  const [handlers] = useState(() => ({
+    onMove: setCamera,
+    onSettle: (resting: Camera) => {
+      setCamera(resting);
+      setRestingCamera(resting);
+    },
+    onPan: () => latest.current.props.onPan?.(),
+    onPress: (position: LatLon) => {
+      const {props: now, project: projectNow} = latest.current;
+      const marker = markerAt(position, now.markers ?? [], projectNow);
+      return marker ? marker.onPress?.() : now.onPress?.(position);
+    },
+  }));
+
+  return (
+    <>
+      <Surface
+        ref={surface}
+        move={move}
+        interactive={interactive}
+        {...drawings}
+        {...handlers}
+      />
+      <ProjectionContext value={project}>
+        <MarkerLayer size={size} markers={markers}>
+          {props.children}
+        </MarkerLayer>
+      </ProjectionContext>
+      <Furniture
+        camera={camera}
+        coverage={coverage}
+        {...{top, right, bottom, left}}
+      />
+    </>
+  );
+};

@@ -1,0 +1,73 @@
+import {memo} from 'react';
+import {G, Path, Text} from 'react-native-svg';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {svgFontFamily} from './font';
+import {useProjection} from './projection';
+import type {MapMarker, MarkerShape} from './types';
+
+const DISC = 'M-10 0a10 10 0 1 0 20 0a10 10 0 1 0-20 0z';
+
+/** Each is drawn 20 across, heading north. */
+const SHAPES: Record<MarkerShape, {path: string; size: number}> = {
+  dot: {path: DISC, size: 11},
+  ring: {path: DISC, size: 12},
+  square: {path: 'M-9-9h18v18h-18z', size: 13},
+  diamond: {path: 'M0-10L10 0L0 10L-10 0z', size: 15},
+  triangle: {path: 'M0-11L10 7H-10z', size: 17},
+  arrow: {path: 'M0-11L8 9L0 4.5L-8 9z', size: 28},
+  boat: {path: 'M0-10C4-5 5.2 2 3.6 10H-3.6C-5.2 2-4-5 0-10z', size: 24},
+};
+
+const LABEL_GAP = 4;
+
+interface LabelProps {
+  x: number;
+  text: string;
+}
+
+const Label = memo(({x, text}: LabelProps) => {
+  const {label, halo} = useChartColors();
+  const font = {
+    x,
+    y: 4.5,
+    fontSize: 13,
+    fontWeight: '700',
+    fontFamily: svgFontFamily,
+  };
+  return (
+    <>
+      <Text {...font} stroke={halo} strokeWidth={3} strokeLinejoin="round">
+        {text}
+      </Text>
+      <Text {...font} fill={label}>
+        {text}
+      </Text>
+    </>
+  );
+});
+
+interface MarkerGlyphProps {
+  marker: MapMarker;
+}
+
+export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
+  const {color, shape = 'dot', headingDeg, label, name = label} = marker;
+  const {halo} = useChartColors();
+  const {x, y} = useProjection()(marker.position);
+  const size = marker.size ?? SHAPES[shape].size;
+  const scale = size / 20;
+  const hollow = shape === 'ring';
+  return (
+    <G transform={`translate(${x} ${y})`} aria-label={name}>
+      <Path
+        d={SHAPES[shape].path}
+        transform={`rotate(${headingDeg ?? 0}) scale(${scale})`}
+        fill={hollow ? halo : color}
+        stroke={hollow ? color : halo}
+        strokeWidth={(hollow ? 2.5 : 1.5) / scale}
+        strokeLinejoin="round"
+      />
+      {label ? <Label x={size / 2 + LABEL_GAP} text={label} /> : null}
+    </G>
+  );
+};

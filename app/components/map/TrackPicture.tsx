@@ -1,0 +1,115 @@
+import {
+  boundsOf,
+  evenInsets,
+  fitViewport,
+  type Insets,
+  projectionOf,
+  type Size,
+} from '@sailtrack/core/chart';
+import type {LatLon} from '@sailtrack/core/geo';
+import {type Outline, outlineLines} from '@sailtrack/core/track';
+import {type FC, memo} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import Svg, {Circle, G, Path} from 'react-native-svg';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {Coastline} from './Coastline';
+import type {Projection} from './projection';
+import {useSize} from './useSize';
+
+const MARGIN = 18;
+const TRACK_WIDTH = 2.5;
+
+/** Lines as one SVG path. */
+export const linePath = (lines: LatLon[][], project: Projection) =>
+  lines
+    .flatMap(line =>
+      line
+        .map(project)
+        .map(({x, y}, i) => `${i ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`),
+    )
+    .join('');
+
+interface DrawingProps extends Insets {
+  outline: Outline;
+  size: Size;
+}
+
+const Drawing = memo(({outline, size, ...covered}: DrawingProps) => {
+  const colors = useChartColors();
+  const lines = outlineLines(outline);
+  const points = lines.flat();
+  const bounds = boundsOf(points);
+  if (!bounds) {
+    return null;
+  }
+  const viewport = fitViewport(bounds, size, {
+    top: covered.top + MARGIN,
+    right: covered.right + MARGIN,
+    bottom: covered.bottom + MARGIN,
+    left: covered.left + MARGIN,
+  });
+  const project = projectionOf(viewport);
+  const track = linePath(lines, project);
+  const start = project(points[0]);
+  const end = project(points[points.length - 1]);
+  return (
+    <Svg {...size}>
+      <Coastline viewport={viewport} colors={colors} />
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path d={track} stroke={colors.halo} strokeWidth={TRACK_WIDTH + 2} />
+        <Path d={track} stroke={colors.track} strokeWidth={TRACK_WIDTH} />
+      </G>
+      <G strokeWidth={2}>
+        <Circle
+          cx={start.x}
+          cy={start.y}
+          r={3.5}
+          fill={colors.halo}
+          stroke={colors.track}
+        />
+        <Circle
+          cx={end.x}
+          cy={end.y}
+          r={4.5}
+          fill={colors.track}
+          stroke={colors.halo}
+        />
+      </G>
+    </Svg>
+  );
+});
+
+interface TrackPictureProps {
+  outline: Outline | null;
+  /** What a title strip or chips cover. */
+  insets?: Partial<Insets>;
+  style?: StyleProp<ViewStyle>;
+}
+
+const sheet = StyleSheet.create({
+  picture: {overflow: 'hidden', pointerEvents: 'none'},
+});
+
+/** A track on its coastline: a drawing, light enough for a long list. It fills its parent unless given a style. */
+export const TrackPicture: FC<TrackPictureProps> = ({
+  outline,
+  insets,
+  style,
+}) => {
+  const {water} = useChartColors();
+  const [size, onLayout] = useSize();
+  return (
+    <View
+      aria-hidden
+      onLayout={onLayout}
+      style={[
+        sheet.picture,
+        {backgroundColor: water},
+        style ?? StyleSheet.absoluteFill,
+      ]}>
+      {size && outline && (
+        <Drawing outline={outline} size={size} {...evenInsets(0)} {...insets} />
+      )}
+    </View>
+  );
+};

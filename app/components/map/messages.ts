@@ -1,0 +1,8 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('map', {
+  name: 'Chart',
+  unavailableOffline: 'Chart unavailable offline',
+  unavailable: 'Chart unavailable: the server is not answering',
+  scale: 'Scale: {length}',
+});

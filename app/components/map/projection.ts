@@ -1,0 +1,15 @@
+import type {LatLon, Point} from '@sailtrack/core/geo';
+import {createContext, useContext} from 'react';
+
+export type Projection = (position: LatLon) => Point;
+
+export const ProjectionContext = createContext<Projection | null>(null);
+
+/** For the SVG children of a `ChartMap`, which it draws again as the camera moves. */
+export const useProjection = (): Projection => {
+  const projection = useContext(ProjectionContext);
+  if (!projection) {
+    throw new Error('useProjection needs a ChartMap round it.');
+  }
+  return projection;
+};

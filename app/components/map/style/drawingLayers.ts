@@ -1,0 +1,77 @@
+import type {
+  LayerSpecification,
+  LineLayerSpecification,
+} from '@maplibre/maplibre-react-native';
+import type {FeatureCollection} from 'geojson';
+import type {ChartColors} from '../../../helpers/theme/chartColors';
+import type {Dash} from '../types';
+import {SEA} from './chartStyle';
+
+/** A source that the app fills, with the layers that draw it. */
+export interface Drawing {
+  id: string;
+  data: FeatureCollection;
+  layers: LayerSpecification[];
+  /** The layer to go under; otherwise on top. */
+  beforeId?: string;
+}
+
+/** Under the tiles' sea, so that it shows just where a tile is missing. */
+export const gridDrawing = (
+  data: FeatureCollection,
+  colors: ChartColors,
+): Drawing => ({
+  id: 'grid',
+  data,
+  beforeId: SEA,
+  layers: [
+    {
+      id: 'grid',
+      type: 'line',
+      source: 'grid',
+      paint: {'line-color': colors.grid, 'line-width': 1},
+    },
+  ],
+});
+
+// MapLibre Native cannot take a dash from a feature, so each has a layer.
+const stroke = (
+  id: string,
+  dash: Dash | 'solid',
+  paint: LineLayerSpecification['paint'],
+): LayerSpecification => ({
+  id,
+  type: 'line',
+  source: 'shapes',
+  filter: ['==', ['get', 'dash'], dash],
+  layout: {'line-join': 'round', 'line-cap': 'round'},
+  paint: {
+    'line-color': ['get', 'color'],
+    'line-width': ['get', 'width'],
+    ...paint,
+  },
+});
+
+export const shapesDrawing = (
+  data: FeatureCollection,
+  colors: ChartColors,
+): Drawing => ({
+  id: 'shapes',
+  data,
+  layers: [
+    {
+      id: 'circles',
+      type: 'fill',
+      source: 'shapes',
+      filter: ['==', ['geometry-type'], 'Polygon'],
+      paint: {'fill-color': ['get', 'color'], 'fill-opacity': 0.14},
+    },
+    stroke('casings', 'solid', {
+      'line-color': colors.halo,
+      'line-width': ['+', ['get', 'width'], 2],
+    }),
+    stroke('dotted', 'dotted', {'line-dasharray': [0.1, 2]}),
+    stroke('dashed', 'dashed', {'line-dasharray': [2, 2]}),
+    stroke('solid', 'solid', {}),
+  ],
+});

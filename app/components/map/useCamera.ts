@@ -1,0 +1,63 @@
+import {
+  type Camera,
+  fitViewport,
+  type Insets,
+  projectionOf,
+  type Size,
+} from '@sailtrack/core/chart';
+import {useState} from 'react';
+import {type CameraMove, MIN_ZOOM} from './surfaceTypes';
+import type {CameraGoal} from './types';
+
+const WHOLE_WORLD: Camera = {center: {lat: 30, lon: -15}, zoom: MIN_ZOOM};
+const DEFAULT_ZOOM = 13;
+const GLIDE_MS = 350;
+/** A step this short, such as a boat's in a second, needs no animation and saves the battery one. */
+const SMALL_STEP_PX = 12;
+
+const cameraFor = (
+  goal: CameraGoal,
+  size: Size,
+  insets: Insets,
+  zoomNow: number,
+): Camera => {
+  const {center, zoom = zoomNow} =
+    'bounds' in goal ? fitViewport(goal.bounds, size, insets) : goal;
+  return {center, zoom: Math.max(MIN_ZOOM, zoom)};
+};
+
+/** A long way is jumped too: a glide would fetch every tile on the way. */
+const glideMs = (from: Camera, to: Camera, size: Size) => {
+  const {x, y} = projectionOf({...from, ...size})(to.center);
+  const stepPx = Math.hypot(x - size.width / 2, y - size.height / 2);
+  const zoomStep = Math.abs(to.zoom - from.zoom);
+  const small = stepPx < SMALL_STEP_PX && zoomStep < 0.1;
+  return small || stepPx > 2 * size.height || zoomStep > 3 ? 0 : GLIDE_MS;
+};
+
+/** Where the camera is, and the move that the latest goal asks for. */
+export const useCamera = (
+  goal: CameraGoal | null,
+  size: Size,
+  insets: Insets,
+) => {
+  const key = JSON.stringify(
+    goal && 'bounds' in goal ? [goal, size, insets] : goal,
+  );
+  const [camera, setCamera] = useState(() =>
+    goal ? cameraFor(goal, size, insets, DEFAULT_ZOOM) : WHOLE_WORLD,
+  );
+  const [asked, setAsked] = useState<{key: string; move: CameraMove}>({
+    key,
+    move: {...camera, durationMs: 0},
+  });
+
+  if (key !== asked.key) {
+    const zoomNow = camera.zoom > MIN_ZOOM ? camera.zoom : DEFAULT_ZOOM;
+    const to = goal && cameraFor(goal, size, insets, zoomNow);
+    const move = to && {...to, durationMs: glideMs(camera, to, size)};
+    setAsked({key, move: move ?? asked.move});
+  }
+
+  return {camera, setCamera, move: asked.move};
+};

@@ -1,0 +1,25 @@
+import {parseArgs} from 'node:util';
+import {cellsFolder, writeCell} from '../chart/cellFiles';
+import {readS57} from '../chart/s57';
+import {DATA_OPTION} from './operator';
+
+export const run = async (args: string[]) => {
+  const {values, positionals} = parseArgs({
+    args,
+    options: DATA_OPTION,
+    allowPositionals: true,
+  });
+  const [action, ...paths] = positionals;
+  if (action !== 'add' || paths.length === 0) {
+    throw new Error('Name the cells to add: sailtrack chart add CELL.000');
+  }
+  const folder = cellsFolder(values.data);
+  for (const path of paths) {
+    const cell = await readS57(path);
+    await writeCell(folder, cell);
+    const {name, edition, update} = cell.header;
+    console.log(
+      `Added ${name}, edition ${edition}, update ${update}, to ${folder}: ${cell.features.length} features.`,
+    );
+  }
+};
