@@ -1,6 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 import {photoLink} from '../media/links';
-import {userIdForToken} from '../sessions/tokens';
+import {sessionForToken} from '../sessions/tokens';
 import {ApiError} from './errors';
 import type {App, Viewer} from './types';
 
@@ -22,13 +22,13 @@ export const authenticateRequests = (app: App) => {
     // No cache may answer in the server's place: access can end at any moment.
     reply.header('cache-control', 'no-store');
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    const userId = token && (await userIdForToken(app.ctx.db, token));
-    if (!userId) {
+    const session = token && (await sessionForToken(app.ctx.db, token));
+    if (!session) {
       throw new ApiError(
         'unauthorized',
         'The token is missing or has expired.',
       );
     }
-    request.viewer = viewerOf(request, userId);
+    request.viewer = viewerOf(request, session.userId);
   });
 };

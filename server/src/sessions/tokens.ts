@@ -79,13 +79,11 @@ export const endSession = ({db, sign}: Context, refreshToken: string) =>
     )
     .execute();
 
-export const userIdForToken = async (db: Db, token: string) => {
-  const session = await db
+export const sessionForToken = (db: Db, token: string) =>
+  db
     .selectFrom('sessionTokens')
     .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
-    .select('sessions.userId')
+    .select(['sessions.id', 'sessions.userId'])
     .where('sessionTokens.hash', '=', sha256Hex(token))
     .where('sessionTokens.expiresAt', '>', isoNow())
     .executeTakeFirst();
-  return session?.userId;
-};
