@@ -67,7 +67,8 @@ const isNewOuting = (before: Segment, after: Segment): boolean => {
 
 const tidyTitle = (title: string | null): string | null =>
   title
-    ?.replace(/\s+/g, ' ')
+    // Control characters too, which a terminal would obey.
+    ?.replace(/(?:\s|[^ -~\u00a0-\uffff])+/g, ' ')
     .trim()
     .slice(0, MAX_TITLE_LENGTH)
     // The cut may have split an emoji.
