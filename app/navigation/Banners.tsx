@@ -1,4 +1,6 @@
 import type {FC} from 'react';
+import {OfflineBand} from '../components/sync/OfflineBand';
+import {entries} from './router';
 import type {ScreenName} from './screens';
 
 interface BannersProps {
@@ -6,4 +8,10 @@ interface BannersProps {
 }
 
 /** What shows under the top bar of every screen. */
-export const Banners: FC<BannersProps> = () => <></>;
+export const Banners: FC<BannersProps> = ({screen}) => (
+  <>
+    {(entries.get(screen)?.needsAccount || screen === 'Profile') && (
+      <OfflineBand />
+    )}
+  </>
+);

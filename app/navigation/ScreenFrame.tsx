@@ -9,6 +9,9 @@ import {Empty} from '../components/states/Empty';
 import {Toast} from '../components/Toast';
 import {useText} from '../helpers/locale';
 import {COLUMN_WIDTH, themedSheet, useTheme} from '../helpers/theme';
+import {selectSignedIn} from '../store/session';
+import {useStoreState} from '../store/store';
+import {AccountNeeded} from './AccountNeeded';
 import {Banners} from './Banners';
 import {themedOptions} from './barOptions';
 import {KeyboardRoom} from './KeyboardRoom';
@@ -50,6 +53,7 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
   const theme = useTheme();
   const {componentId} = useScreenInfo();
   const visible = useAppearance(componentId);
+  const signedIn = useStoreState(selectSignedIn);
 
   // Default options reach only screens that are opened later.
   useEffect(
@@ -72,7 +76,9 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
           <KeyboardRoom>
             <Banners screen={name} />
             <View style={entry.wide ? sheet.wide : sheet.column}>
-              <ErrorBoundary fallbackRender={crashed}>{children}</ErrorBoundary>
+              <ErrorBoundary fallbackRender={crashed}>
+                {entry.needsAccount && !signedIn ? <AccountNeeded /> : children}
+              </ErrorBoundary>
             </View>
             {visible && <Toast />}
           </KeyboardRoom>

@@ -1,6 +1,31 @@
 import {Navigation} from 'react-native-navigation';
-import {entries, goTo} from './router';
+import {store} from '../store/store';
+import {GATE_STACK_ID, selectGate} from './gate';
+import {entries, goTo, openFrom} from './router';
 import type {Destination} from './screens';
+
+let waitingForTabs: Destination | null = null;
+
+const follow = (...destination: Destination) => {
+  const [name, props] = destination;
+  if (!selectGate(store.getState())) {
+    void goTo(...destination);
+  } else if (entries.get(name)?.beforeSignIn) {
+    void openFrom({stackId: GATE_STACK_ID}, name, props);
+  } else {
+    waitingForTabs = destination;
+  }
+};
+
+/** For when a new root is showing. No link gets past the disclaimer. */
+export const releaseLinks = (): void => {
+  const waiting = waitingForTabs;
+  waitingForTabs = null;
+  if (waiting) {
+    follow(...waiting);
+  }
+  Navigation.setLinkingReady(selectGate(store.getState()) !== 'Disclaimer');
+};
 
 export const listenForLinks = (prefix: string): void => {
   const paths = [...entries].flatMap(([name, {path}]) =>
@@ -10,6 +35,6 @@ export const listenForLinks = (prefix: string): void => {
     prefixes: [prefix],
     config: {screens: Object.fromEntries(paths)},
     onLink: ({path: [{screen, params}], queryParams}) =>
-      goTo(...([screen, {...queryParams, ...params}] as Destination)),
+      follow(...([screen, {...queryParams, ...params}] as Destination)),
   });
 };

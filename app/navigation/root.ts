@@ -4,7 +4,8 @@ import {selectTheme} from '../helpers/theme';
 import {store} from '../store/store';
 import {watch} from '../store/watch';
 import {tabOptions, themedOptions} from './barOptions';
-import {selectGate} from './gate';
+import {GATE_STACK_ID, selectGate} from './gate';
+import {releaseLinks} from './links';
 import {stackLayout} from './router';
 import {TAB_BAR_ID, TABS} from './tabs';
 
@@ -26,10 +27,11 @@ export const showRoot = async (): Promise<void> => {
   Navigation.setLinkingReady(false);
   Navigation.setDefaultOptions(themedOptions(selectTheme(store.getState())));
   await Navigation.setRoot({
-    root: gate ? {stack: stackLayout({stackId: 'gate'}, gate)} : tabsLayout(),
+    root: gate
+      ? {stack: stackLayout({stackId: GATE_STACK_ID}, gate)}
+      : tabsLayout(),
   });
-  // A link waits for the tabs.
-  Navigation.setLinkingReady(!selectGate(store.getState()));
+  releaseLinks();
 };
 
 /** In place, since a new root would lose the screen that the sailor is on. */

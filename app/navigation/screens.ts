@@ -6,6 +6,10 @@ import {Feed} from '../views/feed/Feed';
 import {Profile} from '../views/profile/Profile';
 import {Record as RecordView} from '../views/record/Record';
 import {Settings} from '../views/settings/Settings';
+import {ForgotPassword} from '../views/sign-in/ForgotPassword';
+import {ResetPassword} from '../views/sign-in/ResetPassword';
+import {ServerAddress} from '../views/sign-in/ServerAddress';
+import {SignIn} from '../views/sign-in/SignIn';
 import type {TabId} from './tabs';
 
 export interface ScreenEntry {
@@ -20,10 +24,21 @@ export interface ScreenEntry {
   wide?: true;
   /** Shows a sign-in prompt in its place when there is no account. */
   needsAccount?: true;
+  /** A link to it opens over the Sign-in screen, where other links wait for the tabs. */
+  beforeSignIn?: true;
 }
 
 export const screens = {
   Disclaimer: {view: Disclaimer},
+  SignIn: {view: SignIn},
+  ServerAddress: {view: ServerAddress, modal: true},
+  ForgotPassword: {view: ForgotPassword, modal: true},
+  ResetPassword: {
+    view: ResetPassword,
+    path: 'reset-password',
+    modal: true,
+    beforeSignIn: true,
+  },
 
   Record: {view: RecordView, path: 'sail', tab: 'sail'},
 

@@ -66,6 +66,9 @@ const slice = createSlice({
     continuedAsGuest: state => {
       state.status = state.user ? 'signedIn' : 'guest';
     },
+    signInRequested: state => {
+      state.status = state.user ? 'signedIn' : 'mustSignIn';
+    },
     serverChosen: (state, action: PayloadAction<string>) => {
       // A session belongs to its server.
       if (!state.user) {
@@ -94,6 +97,7 @@ export const {
   signedIn,
   signedOut,
   continuedAsGuest,
+  signInRequested,
   serverChosen,
   userConfirmed,
 } = slice.actions;

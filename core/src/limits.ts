@@ -18,6 +18,7 @@ export type PostType = (typeof POST_TYPES)[number];
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 export const MAX_EMAIL_LENGTH = 254;
+export const EMAIL_PATTERN = /^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SAIL_NUMBER_LENGTH = 20;

@@ -15,9 +15,17 @@ export const openTab = (page: Page, name: string): Promise<void> =>
 export const answer = (page: Page, name: string): Promise<void> =>
   button(page.getByRole('dialog'), name).click();
 
-/** A first launch, as far as the tabs, with no account. */
-export const openAsGuest = async (page: Page, path = ''): Promise<void> => {
+export const acceptDisclaimer = async (
+  page: Page,
+  path = '',
+): Promise<void> => {
   await page.goto(`/app/${path}`);
   await button(page, 'I understand').click();
+};
+
+/** A first launch, as far as the tabs, with no account. */
+export const openAsGuest = async (page: Page, path = ''): Promise<void> => {
+  await acceptDisclaimer(page, path);
+  await button(page, 'Continue without an account').click();
   await page.getByRole('tablist').waitFor();
 };

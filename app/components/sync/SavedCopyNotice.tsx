@@ -1,5 +1,7 @@
 import type {FC} from 'react';
 import {useText} from '../../helpers/locale';
+import {selectOnline} from '../../store/network';
+import {useStoreState} from '../../store/store';
 import {Notice} from '../Notice';
 import {messages} from './messages';
 
@@ -8,10 +10,12 @@ interface SavedCopyNoticeProps {
   savedAt: string | undefined;
 }
 
-/** Marks what is shown from disk because the server is out of reach. */
+/** Marks what is shown from disk. With no connection at all, `OfflineBand` already says so. */
 export const SavedCopyNotice: FC<SavedCopyNoticeProps> = ({savedAt}) => {
   const text = useText();
+  const online = useStoreState(selectOnline);
   return (
+    online &&
     !!savedAt && (
       <Notice
         icon="cloud-off-outline"

@@ -6,6 +6,7 @@ export const messages = scopedMessages('sync', {
   uploading: 'Uploading',
   synced: 'Uploaded',
   failed: 'Not uploaded',
+  offline: 'You are offline. What you see may be out of date.',
   savedCopy:
-    'Offline. This is how it was on {savedAt, date, medium} at {savedAt, time, short}.',
+    'The server can’t be reached. This is how it was on {savedAt, date, medium} at {savedAt, time, short}.',
 });

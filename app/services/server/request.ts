@@ -6,7 +6,7 @@ import {sessionToken} from './tokens';
 /** A request in this account's name. On a 401 it refreshes the session and asks once more. */
 export const request = async <Reply>(account: Account, call: Call) => {
   const {serverUrl, userId} = account;
-  if (!userId) {
+  if (!userId || call.url.startsWith('/auth/')) {
     return callServer<Reply>(serverUrl, call);
   }
 

@@ -1,3 +1,4 @@
 export {changeMe, meSubject, refreshMe, selectMe, syncMe} from './me';
-export {signInWithEmail} from './signIn';
+export {chooseServer, serverUrlOf} from './serverAddress';
+export {signInWithEmail, signInWithProvider} from './signIn';
 export {eraseAccountFromPhone, signOut} from './signOut';

@@ -1,9 +1,12 @@
 import type {
   EmailSignIn,
+  Provider,
   ProviderSignIn,
   Session,
 } from '@sailtrack/core/api/accounts';
 import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
+import {OWN_SERVER_URL} from '../../device/serverAddress';
+import {askProvider} from '../../device/signIn';
 import {currentAccount} from '../../store/currentAccount';
 import {accountOf, signedIn} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
@@ -33,3 +36,11 @@ const signIn = async (
 
 export const signInWithEmail = (credentials: EmailSignIn) =>
   signIn(currentAccount().serverUrl, '/auth/email', credentials);
+
+/** Only with the build's own server: any other could use the token to sign in there. */
+export const signInWithProvider = async (provider: Provider) => {
+  const proof = await askProvider(provider);
+  if (proof) {
+    await signIn(OWN_SERVER_URL, '/auth/token', proof);
+  }
+};

@@ -5,6 +5,7 @@ import {Page} from '../../components/Page';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useDisclaimer} from '../disclaimer/useDisclaimer';
+import {AccountSettings} from '../sign-in/AccountSettings';
 import {DisplaySettings} from './DisplaySettings';
 import {messages} from './messages';
 import {RacingSettings} from './RacingSettings';
@@ -17,6 +18,7 @@ export const Settings: FC = () => {
     <Page>
       <DisplaySettings />
       <RacingSettings />
+      <AccountSettings />
       <Section flush title={text(messages.about)}>
         <ListRow
           icon="alert-outline"

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  EMAIL_PATTERN,
   LANGUAGES,
   MAX_BOW_OFFSET_M,
   MAX_EMAIL_LENGTH,
@@ -67,7 +68,7 @@ export const emailSchema = z
   .toLowerCase()
   .normalize()
   .max(MAX_EMAIL_LENGTH)
-  .regex(/^[^\s@,;<>"]+@[^\s@,;<>"]+\.[^\s@,;<>"]+$/, 'Invalid email address')
+  .regex(EMAIL_PATTERN, 'Invalid email address')
   .pipe(textSchema(MAX_EMAIL_LENGTH));
 
 const passwordSchema = z

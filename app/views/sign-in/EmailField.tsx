@@ -1,0 +1,22 @@
+import type {FC} from 'react';
+import {TextField} from '../../components/forms/TextField';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface EmailFieldProps {
+  hint?: string;
+}
+
+export const EmailField: FC<EmailFieldProps> = ({hint}) => (
+  <TextField
+    name="email"
+    label={useText()(messages.email)}
+    hint={hint}
+    required
+    inputMode="email"
+    autoComplete="email"
+    textContentType="username"
+    autoCapitalize="none"
+    autoCorrect={false}
+  />
+);

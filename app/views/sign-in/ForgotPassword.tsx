@@ -1,0 +1,43 @@
+import type {FC} from 'react';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {yup} from '../../components/forms/validation';
+import {showToast} from '../../components/Toast';
+import {selectLanguage, useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useAskForResetMutation} from '../../store/signInApi';
+import {useStoreState} from '../../store/store';
+import {EmailField} from './EmailField';
+import {messages} from './messages';
+import {emailRule} from './rules';
+
+interface ForgotPasswordProps {
+  email: string;
+}
+
+const schema = yup.object({email: emailRule});
+
+export const ForgotPassword: FC<ForgotPasswordProps> = props => {
+  const text = useText();
+  const {close} = useNavigation();
+  const language = useStoreState(selectLanguage);
+  const [askForReset] = useAskForResetMutation();
+  useTopBar(text(messages['forgot.title']));
+  return (
+    <Form
+      initialValues={{email: props.email}}
+      schema={schema}
+      submitLabel={text(messages['forgot.send'])}
+      onCancel={close}
+      onSubmit={async ({email}) => {
+        await askForReset({email, language}).unwrap();
+        await close();
+        showToast(text(messages['forgot.sent'], {email: email.trim()}));
+      }}>
+      <Section>
+        <EmailField hint={text(messages['forgot.hint'])} />
+      </Section>
+    </Form>
+  );
+};

@@ -1,0 +1,52 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {Page} from '../../components/Page';
+import {Text} from '../../components/Text';
+import {CAN_CHOOSE_SERVER} from '../../device/serverAddress';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {
+  continuedAsGuest,
+  selectExpiredSession,
+  selectServerUrl,
+} from '../../store/session';
+import {useStoreDispatch, useStoreState} from '../../store/store';
+import {EmailForm} from './EmailForm';
+import {messages} from './messages';
+import {ProviderButtons} from './ProviderButtons';
+
+export const SignIn: FC = () => {
+  const text = useText();
+  const dispatch = useStoreDispatch();
+  const {open} = useNavigation();
+  const expired = useStoreState(selectExpiredSession);
+  const serverUrl = useStoreState(selectServerUrl);
+  return (
+    <Page>
+      {expired && <Notice text={text(messages.expired)} />}
+      <EmailForm initialEmail={expired?.email ?? ''} />
+      <ProviderButtons />
+      <Column padded gap={0}>
+        <Button
+          variant="plain"
+          label={text(messages.asGuest)}
+          onPress={() => dispatch(continuedAsGuest())}
+        />
+        <Text variant="caption" centered>
+          {text(messages.asGuestHint)}
+        </Text>
+      </Column>
+      {CAN_CHOOSE_SERVER && (
+        <ListRow
+          icon="server-network"
+          title={text(messages['server.title'])}
+          subtitle={serverUrl}
+          onPress={() => open('ServerAddress')}
+        />
+      )}
+    </Page>
+  );
+};

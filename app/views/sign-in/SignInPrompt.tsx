@@ -1,0 +1,22 @@
+import type {FC} from 'react';
+import {Empty} from '../../components/states/Empty';
+import {useText} from '../../helpers/locale';
+import {signInRequested} from '../../store/session';
+import {useStoreDispatch} from '../../store/store';
+import {messages} from './messages';
+
+/** Stands in for whatever needs an account. */
+export const SignInPrompt: FC = () => {
+  const text = useText();
+  const dispatch = useStoreDispatch();
+  return (
+    <Empty
+      icon="account-group-outline"
+      text={text(messages.prompt)}
+      action={{
+        label: text(messages.signIn),
+        onPress: () => dispatch(signInRequested()),
+      }}
+    />
+  );
+};

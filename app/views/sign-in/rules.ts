@@ -1,0 +1,25 @@
+import {
+  EMAIL_PATTERN,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '@sailtrack/core/limits';
+import {messages} from '../../components/forms/messages';
+import {yup} from '../../components/forms/validation';
+import {translate} from '../../helpers/locale';
+
+export const emailRule = yup
+  .string()
+  .trim()
+  .required()
+  .max(MAX_EMAIL_LENGTH)
+  .matches(EMAIL_PATTERN, () => translate(messages.notEmail));
+
+export const passwordRule = yup
+  .string()
+  .required()
+  .min(MIN_PASSWORD_LENGTH)
+  .max(MAX_PASSWORD_LENGTH);
+
+export const nameRule = yup.string().trim().required().max(MAX_NAME_LENGTH);
