@@ -72,3 +72,5 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 export const MAX_REPORT_NOTE_LENGTH = 1000;
+/** For `sailtrack analyse`. */
+export const MAX_TRACK_FILE_BYTES = 200_000_000;

@@ -11,6 +11,12 @@ export const commands: Record<string, Command> = {
     summary: 'Runs the server and the web app.',
     load: () => import('./serve'),
   },
+  analyse: {
+    usage: 'FILE [--wind DEG] [--sail N] [--json]',
+    summary:
+      'Analyses a GPX, TCX, FIT, VKX, CSV or NMEA track, as the app does.',
+    load: () => import('./analyse'),
+  },
   chart: {
     usage: 'add CELL.000… [--data DIR]',
     summary: 'Adds official S-57 cells, with their depths, buoys and lights.',
