@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {RecordingBanner} from '../components/recording/RecordingBanner';
 import {OfflineBand} from '../components/sync/OfflineBand';
 import {entries} from './router';
 import type {ScreenName} from './screens';
@@ -10,6 +11,7 @@ interface BannersProps {
 /** What shows under the top bar of every screen. */
 export const Banners: FC<BannersProps> = ({screen}) => (
   <>
+    <RecordingBanner withStrip={!entries.get(screen)?.ownInstruments} />
     {(entries.get(screen)?.needsAccount || screen === 'Profile') && (
       <OfflineBand />
     )}

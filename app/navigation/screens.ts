@@ -5,6 +5,7 @@ import {Disclaimer} from '../views/disclaimer/Disclaimer';
 import {Feed} from '../views/feed/Feed';
 import {Profile} from '../views/profile/Profile';
 import {Record as RecordView} from '../views/record/Record';
+import {SaveSail} from '../views/save-sail/SaveSail';
 import {Settings} from '../views/settings/Settings';
 import {ForgotPassword} from '../views/sign-in/ForgotPassword';
 import {ResetPassword} from '../views/sign-in/ResetPassword';
@@ -24,6 +25,8 @@ export interface ScreenEntry {
   wide?: true;
   /** Shows a sign-in prompt in its place when there is no account. */
   needsAccount?: true;
+  /** Shows the recording's figures itself, so needs no strip. */
+  ownInstruments?: true;
   /** A link to it opens over the Sign-in screen, where other links wait for the tabs. */
   beforeSignIn?: true;
 }
@@ -40,9 +43,16 @@ export const screens = {
     beforeSignIn: true,
   },
 
-  Record: {view: RecordView, path: 'sail', tab: 'sail'},
+  Record: {view: RecordView, path: 'sail', tab: 'sail', ownInstruments: true},
+  SaveSail: {view: SaveSail, modal: true, ownInstruments: true},
 
-  Chart: {view: Chart, path: 'chart', tab: 'chart', wide: true},
+  Chart: {
+    view: Chart,
+    path: 'chart',
+    tab: 'chart',
+    wide: true,
+    ownInstruments: true,
+  },
 
   Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
 

@@ -41,7 +41,6 @@ export const openTake = (id: string) => {
   };
 
   return {
-    id,
     write,
     writeFixes,
     isRunning: progress.isRunning,
@@ -70,7 +69,11 @@ export const openTake = (id: string) => {
           starts.set(entry.key, entry.start);
         }
       });
+      const {boatId, eventId} = progress.snapshot();
       return {
+        id,
+        boatId,
+        eventId,
         track: cleanTrack(segments),
         starts: [...starts.values()].filter(start => start !== null),
       };

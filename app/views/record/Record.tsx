@@ -1,9 +1,37 @@
 import type {FC} from 'react';
 import {useText} from '../../helpers/locale';
-import {messages} from '../../navigation/messages';
+import {messages as navigationMessages} from '../../navigation/messages';
 import {useTopBar} from '../../navigation/useTopBar';
+import {selectRecordingStatus} from '../../store/recording';
+import {useStoreState} from '../../store/store';
+import {ImportProgress} from './ImportProgress';
+import {messages} from './messages';
+import {MySails} from './MySails';
+import {UnderWay} from './UnderWay';
+import {useImport} from './useImport';
 
+/** The Sail tab: the Record button over my sails, or the instruments while there is a recording. */
 export const Record: FC = () => {
-  useTopBar(useText()(messages.sail));
-  return null;
+  const text = useText();
+  const underWay = useStoreState(selectRecordingStatus) !== null;
+  const {progress, importFile} = useImport();
+  useTopBar(
+    text(navigationMessages.sail),
+    underWay || progress
+      ? []
+      : [
+          {
+            icon: 'file-import-outline',
+            label: text(messages.import),
+            onPress: importFile,
+          },
+        ],
+  );
+
+  return (
+    <>
+      {progress && <ImportProgress {...progress} />}
+      {underWay ? <UnderWay /> : <MySails onImport={importFile} />}
+    </>
+  );
 };

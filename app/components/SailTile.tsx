@@ -1,0 +1,113 @@
+import type {NoSummary, SailSummary} from '@sailtrack/core/api/sails';
+import type {FC, ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {useFormat} from '../helpers/format';
+import {useText} from '../helpers/locale';
+import {GUTTER, themedSheet} from '../helpers/theme';
+import {Chip} from './Chip';
+import {TrackPicture} from './map';
+import {messages} from './SailTile.messages';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface SailTileProps {
+  sail: {title: string} & (SailSummary | NoSummary);
+  onPress?: () => void;
+  /** Chips at the top left. */
+  badges?: ReactNode;
+  /** A control of its own at the top right. */
+  corner?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+const PICTURE_INSETS = {top: 12, bottom: 72};
+
+const useSheet = themedSheet(({colors}) => ({
+  tile: {
+    minHeight: 232,
+    justifyContent: 'space-between',
+    backgroundColor: colors.surface,
+  },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 4,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.strip,
+  },
+  title: {flex: 1},
+  corner: {position: 'absolute', top: 0, right: 0, maxWidth: '60%'},
+}));
+
+/** A sail as a picture: its track on the chart, under its title and main figures. */
+export const SailTile: FC<SailTileProps> = ({
+  sail,
+  onPress,
+  badges,
+  corner,
+  style,
+}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+  const figures =
+    sail.startedAt === null
+      ? []
+      : [
+          format.distance(sail.distanceNm),
+          format.duration(sail.durationS),
+          text(messages.tacks, {count: sail.tacks}),
+          text(messages.topSpeed, {speed: format.speed(sail.maxSogKn)}),
+        ];
+
+  const face = (
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        <TrackPicture outline={sail.outline} insets={PICTURE_INSETS} />
+      </View>
+      <View style={sheet.chips}>{badges}</View>
+      <View>
+        <View style={sheet.chips}>
+          {figures.map(figure => (
+            <Chip key={figure} label={figure} tone="overPicture" />
+          ))}
+        </View>
+        <View style={sheet.strip}>
+          <Text
+            variant="strong"
+            color="onStrip"
+            numberOfLines={1}
+            style={sheet.title}>
+            {sail.title}
+          </Text>
+          {sail.startedAt !== null && (
+            <Text variant="caption" color="onStrip">
+              {format.dateTime(sail.startedAt)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </>
+  );
+
+  return (
+    <View>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={[sheet.tile, style]}>
+          {face}
+        </Touchable>
+      ) : (
+        <View style={[sheet.tile, style]}>{face}</View>
+      )}
+      {corner && <View style={sheet.corner}>{corner}</View>}
+    </View>
+  );
+};

@@ -1,0 +1,75 @@
+import type {FC} from 'react';
+import {View} from 'react-native';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useGps} from '../../services/gps';
+import type {Recording} from '../../store/recording';
+import {Icon, type IconName} from '../icons/Icon';
+import {Text} from '../Text';
+import {messages} from './messages';
+
+export const RECORDING_ICONS: Record<Recording['status'], IconName> = {
+  recording: 'record-circle',
+  paused: 'pause-circle',
+  stopped: 'stop-circle',
+};
+
+interface RecordingStripProps {
+  status: Recording['status'];
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  halted: {backgroundColor: colors.warningSurface},
+  figure: {flexGrow: 1, fontSize: 20},
+}));
+
+/** Course, speed and distance, for the screens that have no instruments of their own. */
+export const RecordingStrip: FC<RecordingStripProps> = ({status}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+  const {fix, tripNm} = useGps(false);
+  const running = status === 'recording';
+  const figures = {
+    course: format.direction(fix?.cogDeg ?? null),
+    speed: format.speed(fix?.sogKn ?? null),
+    distance: format.distance(tripNm),
+  };
+  const statusText = text(messages[status]);
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={text(messages.strip, {status: statusText, ...figures})}
+      style={[sheet.strip, !running && sheet.halted]}>
+      <Icon
+        name={RECORDING_ICONS[status]}
+        size={20}
+        color={running ? 'danger' : 'onWarning'}
+      />
+      {(running ? Object.values(figures) : [statusText, figures.distance]).map(
+        (figure, index) => (
+          <Text
+            key={index}
+            variant="figure"
+            centered
+            numberOfLines={1}
+            style={sheet.figure}>
+            {figure}
+          </Text>
+        ),
+      )}
+    </View>
+  );
+};

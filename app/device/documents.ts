@@ -1,0 +1,48 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+} from '@react-native-documents/picker';
+import {toByteArray} from 'base64-js';
+import BlobUtil from 'react-native-blob-util';
+import type {PickedDocument} from './documents.types';
+
+const {fs} = BlobUtil;
+
+const unlessCancelled = (error: unknown) => {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return [];
+  }
+  throw error;
+};
+
+/** `null` when the user cancels. Any file can be chosen: phones know no type for most track formats. */
+export const pickDocument = async (): Promise<PickedDocument | null> => {
+  const [picked] = await pick({mode: 'import'}).catch(unlessCancelled);
+  if (!picked) {
+    return null;
+  }
+  // Android hands over a stream, which may come from the network and can't be read in slices.
+  const [copy] = await keepLocalCopy({
+    files: [{uri: picked.uri, fileName: 'document'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(copy.copyError);
+  }
+  const path = decodeURI(copy.localUri).replace(/^file:\/\//, '');
+  const slicePath = `${path}.slice`;
+  return {
+    name: picked.name ?? '',
+    sizeBytes: Number((await fs.stat(path)).size),
+    // The library's own stream would pour the whole file into memory, however slow the reader.
+    read: async (start, end) => {
+      await fs.slice(path, slicePath, start, end);
+      return toByteArray(await fs.readFile(slicePath, 'base64'));
+    },
+    release: async () => {
+      await Promise.allSettled([fs.unlink(path), fs.unlink(slicePath)]);
+    },
+  };
+};

@@ -1,0 +1,40 @@
+import type {FC} from 'react';
+import {View} from 'react-native';
+import {common} from '../../components/messages';
+import {Notice} from '../../components/Notice';
+import {useText} from '../../helpers/locale';
+import {themedSheet} from '../../helpers/theme';
+import {messages} from './messages';
+
+export interface ImportProgressProps {
+  name: string;
+  /** Of the file read so far, from 0 to 1. */
+  share: number;
+  onCancel: () => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  bar: {height: 3, backgroundColor: colors.accent},
+}));
+
+export const ImportProgress: FC<ImportProgressProps> = ({
+  name,
+  share,
+  onCancel,
+}) => {
+  const text = useText();
+  const sheet = useSheet();
+  return (
+    <View>
+      <Notice
+        icon="file-import-outline"
+        text={text(
+          messages[share < 1 ? 'import.reading' : 'import.analysing'],
+          {name, share},
+        )}
+        action={{label: text(common.cancel), onPress: onCancel}}
+      />
+      <View style={[sheet.bar, {width: `${share * 100}%`}]} />
+    </View>
+  );
+};

@@ -1,0 +1,75 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Column} from '../../components/Layout';
+import {List} from '../../components/List';
+import {Text} from '../../components/Text';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {useNavigation} from '../../navigation/useNavigation';
+import {addSampleSail} from '../../services/import';
+import {refreshSails, useMySails} from '../../services/library';
+import {messages} from './messages';
+import {MySailTile} from './MySailTile';
+import {RecordPanel} from './RecordPanel';
+
+interface MySailsProps {
+  onImport: () => void;
+}
+
+const sheet = StyleSheet.create({
+  heading: {paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 10},
+  gap: {height: 2},
+});
+
+const Gap: FC = () => <View style={sheet.gap} />;
+
+export const MySails: FC<MySailsProps> = ({onImport}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {sails, loading} = useMySails();
+  const none = !loading && sails.length === 0;
+
+  const trySample = () =>
+    addSampleSail().then(({id}) => open('SailDetail', {sailId: id}), showError);
+
+  return (
+    <List
+      items={loading ? undefined : sails}
+      keyExtractor={sail => sail.id}
+      renderItem={({item}) => <MySailTile sail={item} />}
+      initialNumToRender={4}
+      windowSize={7}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <>
+          <RecordPanel />
+          {sails.length > 0 && (
+            <Text variant="heading" style={sheet.heading}>
+              {text(messages.mySails)}
+            </Text>
+          )}
+        </>
+      }
+      empty={{
+        icon: 'sail-boat',
+        text: text(messages.empty),
+        action: {label: text(messages.import), onPress: onImport},
+      }}
+      ListFooterComponent={
+        none ? (
+          <Column padded>
+            <Button
+              variant="plain"
+              icon="play-circle-outline"
+              label={text(messages.trySample)}
+              onPress={trySample}
+            />
+          </Column>
+        ) : null
+      }
+      onRefresh={() => refreshSails().catch(showError)}
+    />
+  );
+};

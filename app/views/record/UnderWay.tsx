@@ -1,0 +1,100 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {ActionBar, barButton} from '../../components/forms/ActionBar';
+import {LocationNotice} from '../../components/LocationNotice';
+import {common} from '../../components/messages';
+import {Notice} from '../../components/Notice';
+import {Page} from '../../components/Page';
+import {useText} from '../../helpers/locale';
+import {useIsVisible} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useGps} from '../../services/gps';
+import {
+  pauseRecording,
+  resumeRecording,
+  stopRecording,
+} from '../../services/recorder';
+import {selectRecording} from '../../store/recording';
+import {useStoreState} from '../../store/store';
+import {Instruments} from './Instruments';
+import {messages} from './messages';
+import {StatusLine} from './StatusLine';
+import {TrackSoFar} from './TrackSoFar';
+
+const sheet = StyleSheet.create({page: {flexGrow: 1}});
+
+/** The Sail tab while there is a recording: running, paused, or stopped and not yet saved. */
+export const UnderWay: FC = () => {
+  const text = useText();
+  const {open} = useNavigation();
+  const visible = useIsVisible();
+  const recording = useStoreState(selectRecording);
+  const gps = useGps(visible && recording?.status === 'paused');
+  if (!recording) {
+    return null;
+  }
+  const {status} = recording;
+
+  const finish = async () => {
+    await stopRecording();
+    await open('SaveSail');
+  };
+
+  return (
+    <>
+      <StatusLine
+        status={status}
+        quality={gps.quality}
+        accuracyM={gps.accuracyM}
+      />
+      <Page contentContainerStyle={sheet.page}>
+        {status !== 'stopped' && <LocationNotice />}
+        {recording.interrupted && (
+          <Notice tone="warning" text={text(messages.interrupted)} />
+        )}
+        <Instruments recording={recording} fix={gps.fix} />
+        <TrackSoFar trail={recording.trail} fix={gps.fix} drawn={visible} />
+      </Page>
+      <ActionBar>
+        {status === 'recording' ? (
+          <Button
+            large
+            variant="secondary"
+            icon="pause"
+            label={text(messages.pause)}
+            onPress={pauseRecording}
+            style={barButton}
+          />
+        ) : (
+          <Button
+            large
+            variant={status === 'paused' ? 'primary' : 'secondary'}
+            icon="play"
+            label={text(messages.resume)}
+            onPress={resumeRecording}
+            style={barButton}
+          />
+        )}
+        {status === 'stopped' ? (
+          <Button
+            large
+            icon="check"
+            label={text(common.save)}
+            onPress={() => open('SaveSail')}
+            style={barButton}
+          />
+        ) : (
+          <Button
+            large
+            variant="danger"
+            icon="stop"
+            label={text(messages.stop)}
+            onPress={finish}
+            style={barButton}
+          />
+        )}
+      </ActionBar>
+    </>
+  );
+};

@@ -1,0 +1,54 @@
+import {TRACK_FILE_MESSAGES} from '@sailtrack/core/formats';
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('record', {
+  record: 'Record',
+  promise: 'Works with the screen locked and no signal.',
+  promiseInBrowser: 'In a browser, keep this tab open and the screen on.',
+  'why.title': 'Sailtrack needs your location',
+  'why.message':
+    'It draws your track from the GPS, from Record until Stop, also while the screen is locked. A sail stays private unless you share it.',
+  'why.confirm': 'Continue',
+
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  time: 'Time',
+  distance: 'Distance',
+  sog: 'Speed (SOG)',
+  cog: 'Course (COG)',
+  trackSoFar: 'Your track so far',
+  waitingForGps: 'Waiting for the GPS. It needs a clear view of the sky.',
+  interrupted:
+    'The phone closed Sailtrack while it was recording. Your track up to then is safe: resume it, or stop and save.',
+  'gps.searching': 'No GPS signal',
+  'gps.poor': 'GPS too weak to record',
+  'gps.accuracy': 'GPS ±{accuracy}',
+
+  mySails: 'My sails',
+  empty: 'No sails yet. Record one, or bring a track from another device.',
+  trySample: 'Try a sample sail',
+  sample: 'Simulated sample',
+  'sync.local': 'On this phone',
+  'sync.uploading': 'Uploading',
+  'sync.synced': 'Synced',
+  'sync.failed': 'Not uploaded',
+  'delete.title': 'Delete “{title}”?',
+  'delete.message': 'Its track and analysis will be gone for good.',
+
+  import: 'Import a track',
+  'import.reading': 'Reading {name}: {share, number, percent}',
+  'import.analysing': 'Analysing {name}',
+  'import.failed': 'Could not import {name}',
+  'import.added':
+    '{count, plural, one {# sail imported.} other {# sails imported.}}',
+  'import.addedAndTrimmed':
+    '{count, plural, one {# sail imported.} other {# sails imported.}} A journey by road was trimmed off; Edit brings it back.',
+  'import.known':
+    '{count, plural, one {You already have this sail.} other {You already have these # sails.}}',
+});
+
+export const trackFileMessages = scopedMessages(
+  'trackFile',
+  TRACK_FILE_MESSAGES,
+);

@@ -1,0 +1,67 @@
+import {TrackFileError} from '@sailtrack/core/formats';
+import {useState} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {showError, showToast} from '../../components/Toast';
+import {errorText} from '../../helpers/errorText';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {
+  importDocument,
+  type Imported,
+  pickDocument,
+} from '../../services/import';
+import type {ImportProgressProps} from './ImportProgress';
+import {messages, trackFileMessages} from './messages';
+
+/** Picks a track file, imports it, and says how that went. */
+export const useImport = () => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {confirm} = useDialogs();
+  const [progress, setProgress] = useState<ImportProgressProps | null>(null);
+
+  const report = (imported: Imported[]) => {
+    const added = imported.filter(({known}) => !known);
+    if (added.length === 0) {
+      showToast(text(messages['import.known'], {count: imported.length}));
+    } else if (added.some(({sail}) => sail.trim)) {
+      showToast(
+        text(messages['import.addedAndTrimmed'], {count: added.length}),
+      );
+    } else if (imported.length > 1) {
+      showToast(text(messages['import.added'], {count: added.length}));
+    }
+    if (imported.length === 1) {
+      void open('SailDetail', {sailId: imported[0].sail.id});
+    }
+  };
+
+  const explain = (name: string, error: unknown) =>
+    confirm({
+      title: text(messages['import.failed'], {name}),
+      message:
+        error instanceof TrackFileError
+          ? text(trackFileMessages[error.code], error.values)
+          : errorText(error),
+    });
+
+  const importFile = async () => {
+    const document = !progress && (await pickDocument().catch(showError));
+    if (!document) {
+      return;
+    }
+    const {name} = document;
+    const control = new AbortController();
+    const {signal} = control;
+    const onProgress = (share: number) =>
+      setProgress({name, share, onCancel: () => control.abort()});
+    onProgress(0);
+    await importDocument(document, {onProgress, signal}).then(
+      imported => signal.aborted || report(imported),
+      error => signal.aborted || void explain(name, error),
+    );
+    setProgress(null);
+  };
+
+  return {progress, importFile};
+};

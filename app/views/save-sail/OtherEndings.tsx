@@ -1,0 +1,45 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Column} from '../../components/Layout';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {discardRecording, resumeRecording} from '../../services/recorder';
+import {messages} from './messages';
+
+/** What can be done with a stopped recording, other than saving it. */
+export const OtherEndings: FC = () => {
+  const text = useText();
+  const {close} = useNavigation();
+  const {confirm} = useDialogs();
+
+  const discard = async () => {
+    const sure = await confirm({
+      title: text(messages['discard.title']),
+      message: text(messages['discard.message']),
+      confirmLabel: text(messages['discard.confirm']),
+      danger: true,
+    });
+    if (sure) {
+      await discardRecording().then(close, showError);
+    }
+  };
+
+  return (
+    <Column padded gap={4}>
+      <Button
+        variant="plain"
+        icon="play"
+        label={text(messages.carryOn)}
+        onPress={() => resumeRecording().then(close)}
+      />
+      <Button
+        variant="plainDanger"
+        icon="delete-outline"
+        label={text(messages.discard)}
+        onPress={discard}
+      />
+    </Column>
+  );
+};

@@ -1,0 +1,58 @@
+import {analyseSail} from '@sailtrack/core/analysis';
+import {useFormikContext} from 'formik';
+import {type FC, useMemo} from 'react';
+import {Notice} from '../../components/Notice';
+import {SailTile} from '../../components/SailTile';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {NO_EDITS} from '../../services/library';
+import {summarise} from '../../services/library/entry';
+import {messages} from './messages';
+import type {SaveValues} from './saveDraft';
+import type {Draft} from './useDraft';
+
+interface PreviewProps {
+  draft: Draft;
+}
+
+/** The sail as it will be saved, and the journey by road that is left out of it. */
+export const Preview: FC<PreviewProps> = ({draft: {track, roadTrim}}) => {
+  const text = useText();
+  const format = useFormat();
+  const {values, setFieldValue} = useFormikContext<SaveValues>();
+  const {title, trim} = values;
+  const summary = useMemo(() => {
+    const edits = {...NO_EDITS, trim};
+    const report = analyseSail(track, edits);
+    return report && summarise(track, edits, report);
+  }, [track, trim]);
+
+  return (
+    <>
+      {summary && <SailTile sail={{...summary, title}} />}
+      {trim && (
+        <Notice
+          icon="car-outline"
+          text={text(messages.trimmed, {
+            from: format.time(trim.from),
+            to: format.time(trim.to),
+          })}
+          action={{
+            label: text(messages.undo),
+            onPress: () => setFieldValue('trim', null),
+          }}
+        />
+      )}
+      {roadTrim && !trim && (
+        <Notice
+          tone="warning"
+          text={text(messages.untrimmed)}
+          action={{
+            label: text(messages.trim),
+            onPress: () => setFieldValue('trim', roadTrim),
+          }}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,64 @@
+import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
+import {sliceTrack} from '@sailtrack/core/track';
+import {type FC, useState} from 'react';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {yup} from '../../components/forms/validation';
+import {VisibilityField} from '../../components/VisibilityField';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {defaultTitle} from '../../services/import';
+import {selectAccount} from '../../store/session';
+import {selectLastVisibility} from '../../store/settings';
+import {useStoreState} from '../../store/store';
+import {messages} from './messages';
+import {OtherEndings} from './OtherEndings';
+import {Preview} from './Preview';
+import {saveDraft, type SaveValues} from './saveDraft';
+import type {Draft} from './useDraft';
+
+interface SaveFormProps {
+  draft: Draft;
+}
+
+const schema = yup.object({
+  title: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+});
+
+export const SaveForm: FC<SaveFormProps> = ({draft}) => {
+  const text = useText();
+  const {replace} = useNavigation();
+  const visibility = useStoreState(state =>
+    selectAccount(state).userId ? selectLastVisibility(state) : 'private',
+  );
+  const {track, roadTrim, boatId, eventId} = draft;
+  const [initialValues] = useState<SaveValues>(() => ({
+    title: defaultTitle(roadTrim ? sliceTrack(track, roadTrim) : track),
+    visibility,
+    boatId,
+    eventId,
+    trim: roadTrim,
+  }));
+
+  const save = async (values: SaveValues) => {
+    const {id} = await saveDraft(draft, values);
+    await replace('SailDetail', {sailId: id});
+  };
+
+  return (
+    <Form initialValues={initialValues} schema={schema} onSubmit={save}>
+      <Preview draft={draft} />
+      <Section>
+        <TextField
+          name="title"
+          label={text(messages.title)}
+          required
+          selectTextOnFocus
+        />
+        <VisibilityField />
+      </Section>
+      <OtherEndings />
+    </Form>
+  );
+};

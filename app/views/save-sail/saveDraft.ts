@@ -1,0 +1,32 @@
+import {trackFingerprint} from '@sailtrack/core/formats';
+import type {Visibility} from '@sailtrack/core/limits';
+import type {Stretch} from '@sailtrack/core/track';
+import {saveSail} from '../../services/library';
+import {discardRecording} from '../../services/recorder';
+import type {RecordingDetails} from '../../store/recording';
+import {visibilityChosen} from '../../store/settings';
+import {store} from '../../store/store';
+import type {Draft} from './useDraft';
+
+export interface SaveValues extends RecordingDetails {
+  title: string;
+  visibility: Visibility;
+  trim: Stretch | null;
+}
+
+/** The journal goes only once the sail is on disk. Their shared id makes a second try harmless. */
+export const saveDraft = async (
+  {id, track, starts}: Draft,
+  {trim, ...settings}: SaveValues,
+) => {
+  const sail = await saveSail({
+    ...settings,
+    id,
+    track,
+    edits: {trim, starts},
+    fingerprint: trackFingerprint(track),
+  });
+  store.dispatch(visibilityChosen(settings.visibility));
+  await discardRecording();
+  return sail;
+};
