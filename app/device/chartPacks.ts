@@ -18,13 +18,6 @@ const packOf = (pack: OfflinePack, status?: OfflinePackStatus): ChartPack => {
   };
 };
 
-const listeners = ({onProgress, onFailure}: PackListener) =>
-  [
-    (pack: OfflinePack, status: OfflinePackStatus) =>
-      onProgress(packOf(pack, status)),
-    (pack: OfflinePack) => onFailure(pack.id),
-  ] as const;
-
 export const listPacks = async () =>
   Promise.all(
     (await OfflineManager.getPacks()).map(async pack =>
@@ -32,11 +25,12 @@ export const listPacks = async () =>
     ),
   );
 
-/** Resolves once the download has begun. */
+const ignore = () => {};
+
+/** `resumePack` then follows its download. */
 export const createPack = async (
   serverUrl: string,
   {west, south, east, north}: Bounds,
-  listener: PackListener,
 ) =>
   packOf(
     await OfflineManager.createPack(
@@ -47,13 +41,27 @@ export const createPack = async (
         maxZoom: HARBOUR_ZOOM,
         metadata: {savedAt: new Date().toISOString()},
       },
-      ...listeners(listener),
+      ignore,
+      ignore,
     ),
   );
 
-export const resumePack = async (id: string, listener: PackListener) => {
-  await OfflineManager.addListener(id, ...listeners(listener));
-  await (await OfflineManager.getPack(id)).resume();
+export const resumePack = async (
+  id: string,
+  {onProgress, onFailure}: PackListener,
+) => {
+  const pack = await OfflineManager.getPack(id);
+  await OfflineManager.addListener(
+    id,
+    (_, status) => onProgress(packOf(pack, status)),
+    () => onFailure(id),
+  );
+  await pack.resume();
+  // A small area may be whole before anyone listens.
+  const now = packOf(pack, await pack.status());
+  if (now.progress === 1) {
+    onProgress(now);
+  }
 };
 
 export const deletePack = (id: string) => {

@@ -83,12 +83,10 @@ export const resumePack = async (id: string, listener: PackListener) => {
 export const createPack = async (
   serverUrl: string,
   bounds: Bounds,
-  listener: PackListener,
 ): Promise<ChartPack> => {
   const savedAt = new Date().toISOString();
   const pack = {id: newId(), bounds, savedAt, bytes: 0, progress: 0};
   await (await database).add('packs', {...pack, serverUrl, filesDone: 0});
-  await resumePack(pack.id, listener);
   return pack;
 };
 

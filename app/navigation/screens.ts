@@ -1,5 +1,6 @@
 import type {ComponentProps, FC} from 'react';
 import {Chart} from '../views/chart/Chart';
+import {ChartAreas} from '../views/chart-areas/ChartAreas';
 import {Clubs} from '../views/clubs/Clubs';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
 import {Feed} from '../views/feed/Feed';
@@ -11,6 +12,7 @@ import {ForgotPassword} from '../views/sign-in/ForgotPassword';
 import {ResetPassword} from '../views/sign-in/ResetPassword';
 import {ServerAddress} from '../views/sign-in/ServerAddress';
 import {SignIn} from '../views/sign-in/SignIn';
+import {StartAssistant} from '../views/start-assistant/StartAssistant';
 import type {TabId} from './tabs';
 
 export interface ScreenEntry {
@@ -53,6 +55,8 @@ export const screens = {
     wide: true,
     ownInstruments: true,
   },
+  ChartAreas: {view: ChartAreas},
+  StartAssistant: {view: StartAssistant, ownInstruments: true},
 
   Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
 

@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {api} from './api';
+import {chartAreasReducer} from './chartAreas';
 import {daylightReducer} from './daylight';
 import {gpsReducer} from './gps';
 import {lastPositionReducer} from './lastPosition';
@@ -11,11 +12,13 @@ import {recordingReducer} from './recording';
 import {sailsReducer} from './sails';
 import {sessionReducer} from './session';
 import {settingsReducer} from './settings';
+import {startReducer} from './start';
 import {toastReducer} from './toast';
 
 export const store = configureStore({
   reducer: {
     api: api.reducer,
+    chartAreas: chartAreasReducer,
     daylight: daylightReducer,
     gps: gpsReducer,
     lastPosition: lastPositionReducer,
@@ -25,6 +28,7 @@ export const store = configureStore({
     sails: sailsReducer,
     session: sessionReducer,
     settings: settingsReducer,
+    start: startReducer,
     toast: toastReducer,
   },
   middleware: defaults =>

@@ -46,19 +46,20 @@ const Label = memo(({x, text}: LabelProps) => {
   );
 });
 
-interface MarkerGlyphProps {
-  marker: MapMarker;
-}
+type GlyphProps = Pick<MapMarker, 'color' | 'shape' | 'size' | 'headingDeg'>;
 
-export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
-  const {color, shape = 'dot', headingDeg, label, name = label} = marker;
-  const {halo} = useChartColors();
-  const {x, y} = useProjection()(marker.position);
-  const size = marker.size ?? SHAPES[shape].size;
-  const scale = size / 20;
-  const hollow = shape === 'ring';
-  return (
-    <G transform={`translate(${x} ${y})`} aria-label={name}>
+/** A marker's shape, about the origin. */
+export const Glyph = memo(
+  ({
+    color,
+    shape = 'dot',
+    size = SHAPES[shape].size,
+    headingDeg,
+  }: GlyphProps) => {
+    const {halo} = useChartColors();
+    const scale = size / 20;
+    const hollow = shape === 'ring';
+    return (
       <Path
         d={SHAPES[shape].path}
         transform={`rotate(${headingDeg ?? 0}) scale(${scale})`}
@@ -67,6 +68,21 @@ export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
         strokeWidth={(hollow ? 2.5 : 1.5) / scale}
         strokeLinejoin="round"
       />
+    );
+  },
+);
+
+interface MarkerGlyphProps {
+  marker: MapMarker;
+}
+
+export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
+  const {color, shape = 'dot', headingDeg, label, name = label} = marker;
+  const {x, y} = useProjection()(marker.position);
+  const size = marker.size ?? SHAPES[shape].size;
+  return (
+    <G transform={`translate(${x} ${y})`} aria-label={name}>
+      <Glyph {...{color, shape, size, headingDeg}} />
       {label ? <Label x={size / 2 + LABEL_GAP} text={label} /> : null}
     </G>
   );

@@ -7,6 +7,9 @@ import type {Drawing} from './style/drawingLayers';
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
 
+export const clampZoom = (zoom: number) =>
+  Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
+
 /** Each new object moves the camera once. */
 export interface CameraMove extends Camera {
   durationMs: number;

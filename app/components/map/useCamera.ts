@@ -6,11 +6,13 @@ import {
   type Size,
 } from '@sailtrack/core/chart';
 import {useState} from 'react';
-import {type CameraMove, MIN_ZOOM} from './surfaceTypes';
+import {type CameraMove, clampZoom, MIN_ZOOM} from './surfaceTypes';
 import type {CameraGoal} from './types';
 
 const WHOLE_WORLD: Camera = {center: {lat: 30, lon: -15}, zoom: MIN_ZOOM};
 const DEFAULT_ZOOM = 13;
+/** From this far out, going to a position also closes in on it. */
+const WORLD_BELOW_ZOOM = 6;
 const GLIDE_MS = 350;
 /** A step this short, such as a boat's in a second, needs no animation and saves the battery one. */
 const SMALL_STEP_PX = 12;
@@ -23,7 +25,7 @@ const cameraFor = (
 ): Camera => {
   const {center, zoom = zoomNow} =
     'bounds' in goal ? fitViewport(goal.bounds, size, insets) : goal;
-  return {center, zoom: Math.max(MIN_ZOOM, zoom)};
+  return {center, zoom: clampZoom(zoom)};
 };
 
 /** A long way is jumped too: a glide would fetch every tile on the way. */
@@ -53,7 +55,8 @@ export const useCamera = (
   });
 
   if (key !== asked.key) {
-    const zoomNow = camera.zoom > MIN_ZOOM ? camera.zoom : DEFAULT_ZOOM;
+    const zoomNow =
+      camera.zoom >= WORLD_BELOW_ZOOM ? camera.zoom : DEFAULT_ZOOM;
     const to = goal && cameraFor(goal, size, insets, zoomNow);
     const move = to && {...to, durationMs: glideMs(camera, to, size)};
     setAsked({key, move: move ?? asked.move});

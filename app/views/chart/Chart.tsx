@@ -1,10 +1,111 @@
-import type {FC} from 'react';
+import {boundsOfBox, type Viewport, visibleBox} from '@sailtrack/core/chart';
+import {type FC, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Column} from '../../components/Layout';
+import {LocationNotice} from '../../components/LocationNotice';
 import {ChartMap} from '../../components/map';
+import {Notice} from '../../components/Notice';
 import {useText} from '../../helpers/locale';
-import {messages} from '../../navigation/messages';
+import {messages as tabs} from '../../navigation/messages';
+import {useIsVisible} from '../../navigation/screenContext';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
+import {askForLocation, useGps} from '../../services/gps';
+import {selectLastPosition} from '../../store/lastPosition';
+import {selectPreferences} from '../../store/settings';
+import {useStoreState} from '../../store/store';
+import {messages as areas} from '../chart-areas/messages';
+import {useDisclaimer} from '../disclaimer/useDisclaimer';
+import {Hud} from './Hud';
+import {messages} from './messages';
+import {useChartCamera} from './useChartCamera';
+import {useOwnDrawings} from './useOwnDrawings';
+
+const sheet = StyleSheet.create({
+  chart: {flex: 1},
+  controls: {position: 'absolute', right: 10, bottom: 30},
+  start: {position: 'absolute', left: 10, bottom: 40, minWidth: 132},
+});
 
 export const Chart: FC = () => {
-  useTopBar(useText()(messages.chart));
-  return <ChartMap camera={null} />;
+  const text = useText();
+  const navigation = useNavigation();
+  const disclaimer = useDisclaimer();
+  const visible = useIsVisible();
+  const gps = useGps(visible);
+  const lastPosition = useStoreState(selectLastPosition);
+  const {startAssistEnabled} = useStoreState(selectPreferences);
+  const [view, setView] = useState<{viewport: Viewport; surveyed: boolean}>();
+  const camera = useChartCamera(gps.fix, lastPosition, view?.viewport ?? null);
+  const drawings = useOwnDrawings(gps.fix, visible);
+  useTopBar(text(tabs.chart));
+
+  const follow = () => {
+    camera.follow();
+    void askForLocation();
+  };
+  const openAreas = () =>
+    navigation.open('ChartAreas', {
+      bounds: view && boundsOfBox(visibleBox(view.viewport)),
+    });
+
+  return (
+    <>
+      <Hud fix={gps.fix} tripNm={gps.tripNm} size={34} />
+      <LocationNotice />
+      <View style={sheet.chart}>
+        <ChartMap
+          camera={visible ? camera.goal : null}
+          onPan={camera.release}
+          onSettle={setView}
+          {...drawings}
+        />
+        <Column gap={8} style={sheet.controls}>
+          <IconButton
+            floating
+            icon="download-outline"
+            label={text(areas.title)}
+            onPress={openAreas}
+          />
+          <IconButton
+            floating
+            icon="plus"
+            label={text(messages.zoomIn)}
+            onPress={() => camera.zoomBy(1)}
+          />
+          <IconButton
+            floating
+            icon="minus"
+            label={text(messages.zoomOut)}
+            onPress={() => camera.zoomBy(-1)}
+          />
+          <IconButton
+            floating
+            icon={
+              camera.following
+                ? 'navigation-variant'
+                : 'navigation-variant-outline'
+            }
+            label={text(messages.follow)}
+            onPress={follow}
+          />
+        </Column>
+        {startAssistEnabled && (
+          <Button
+            large
+            icon="timer-outline"
+            label={text(messages.start)}
+            onPress={() => navigation.open('StartAssistant')}
+            style={sheet.start}
+          />
+        )}
+      </View>
+      <Notice
+        text={text(view?.surveyed ? messages.depths : messages.noDepths)}
+        action={disclaimer}
+      />
+    </>
+  );
 };

@@ -25,3 +25,7 @@ export const cueAt = (seconds: number): Cue | null => {
   }
   return seconds % 60 === 0 ? 'minute' : null;
 };
+
+/** Until the countdown's figure next changes. */
+export const msToNextSecond = (gunMs: number, nowMs: number): number =>
+  gunMs - nowMs - (secondsToGun(gunMs, nowMs) - 1) * SECOND_MS;

@@ -1,0 +1,4 @@
+export * from './countdown';
+export * from './line';
+export {forgetStaleSetup} from './setup';
+export * from './signals';

@@ -1,0 +1,77 @@
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {common} from '../../components/messages';
+import {showError} from '../../components/Toast';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {deleteArea, resumeArea} from '../../services/chartAreas';
+import type {ChartArea} from '../../store/chartAreas';
+import {messages} from './messages';
+import {useAreaWords} from './useAreaWords';
+
+const LOOKS = {
+  saved: 'check-circle-outline',
+  saving: 'progress-download',
+  stalled: 'alert-circle-outline',
+} as const;
+
+interface AreaRowProps {
+  area: ChartArea;
+  onPress: () => void;
+}
+
+export const AreaRow: FC<AreaRowProps> = ({area, onPress}) => {
+  const text = useText();
+  const format = useFormat();
+  const words = useAreaWords();
+  const {confirm} = useDialogs();
+  const name = words.name(area.bounds);
+  const unfinished = area.stalled ? 'stalled' : 'saving';
+  const state = area.progress < 1 ? unfinished : 'saved';
+
+  const remove = async () => {
+    const sure = await confirm({
+      title: text(messages.deleteTitle),
+      message: text(messages.deleteMessage),
+      confirmLabel: text(common.delete),
+      danger: true,
+    });
+    if (sure) {
+      await deleteArea(area.id).catch(showError);
+    }
+  };
+
+  return (
+    <ListRow
+      icon={LOOKS[state]}
+      title={name}
+      subtitle={text(messages[state], {
+        extent: words.extent(area.bounds),
+        size: words.size(area.bytes),
+        date: format.date(area.savedAt),
+        progress: Math.floor(area.progress * 100) / 100,
+      })}
+      onPress={onPress}
+      trailing={
+        <Row gap={0}>
+          {state === 'stalled' && (
+            <IconButton
+              icon="refresh"
+              label={text(common.retry)}
+              onPress={() => resumeArea(area.id)}
+            />
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={text(messages.delete, {name})}
+            onPress={remove}
+          />
+        </Row>
+      }
+    />
+  );
+};

@@ -1,0 +1,14 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('chart', {
+  cog: 'COG',
+  sog: 'SOG',
+  trip: 'Trip',
+  ownBoat: 'My position',
+  follow: 'Follow my position',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  start: 'Start',
+  noDepths: 'No depths or buoys here',
+  depths: 'Depths in metres. Rocks and wrecks are not shown.',
+});

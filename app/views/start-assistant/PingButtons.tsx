@@ -1,0 +1,46 @@
+import type {Line} from '@sailtrack/core/geo';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Row} from '../../components/Layout';
+import {showToast} from '../../components/Toast';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {MAX_PING_ACCURACY_M, pingEnd} from '../../services/start';
+import {selectStartSetup} from '../../store/start';
+import {useStoreState} from '../../store/store';
+import {messages} from './messages';
+
+const ENDS = ['pin', 'boat'] as const;
+
+const sheet = StyleSheet.create({
+  button: {flex: 1, alignSelf: 'stretch', paddingHorizontal: 6},
+});
+
+export const PingButtons: FC = () => {
+  const text = useText();
+  const format = useFormat();
+  const setup = useStoreState(selectStartSetup);
+
+  const ping = (end: keyof Line) =>
+    showToast(
+      text(messages[pingEnd(end) ?? `pinged.${end}`], {
+        accuracy: format.metres(MAX_PING_ACCURACY_M),
+      }),
+    );
+
+  return (
+    <Row gap={8}>
+      {ENDS.map(end => (
+        <Button
+          key={end}
+          large
+          variant={setup[end] ? 'secondary' : 'primary'}
+          label={text(messages[`ping.${end}`])}
+          onPress={() => ping(end)}
+          style={sheet.button}
+        />
+      ))}
+    </Row>
+  );
+};
