@@ -1,7 +1,12 @@
 import {accountRoutes} from './accounts/routes';
+import {crewRoutes} from './boats/crewRoutes';
+import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
+import {checklistRoutes} from './checklists/routes';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
+import {mediaRoutes} from './media/routes';
+import {sailRoutes} from './sails/routes';
 import {sessionRoutes} from './sessions/routes';
 
 export const resources = [
@@ -10,4 +15,9 @@ export const resources = [
   chartRoutes,
   sessionRoutes,
   accountRoutes,
+  sailRoutes,
+  mediaRoutes,
+  boatRoutes,
+  crewRoutes,
+  checklistRoutes,
 ];

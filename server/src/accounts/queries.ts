@@ -2,10 +2,12 @@ import {randomUUID} from 'node:crypto';
 import type {Sailor, User, UserChanges} from '@sailtrack/core/api/accounts';
 import {foldName} from '@sailtrack/core/text';
 import {newerChanges} from '../changes';
+import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
 import {ApiError, orNotFound} from '../http/errors';
 import type {Viewer} from '../http/types';
+import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
 import {isoNow} from '../time';
 import {firstZone, readZone} from './zones';
@@ -76,8 +78,12 @@ export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
 export const lockUser = async (trx: Db, id: string) =>
   orNotFound(await selectUser(trx, id).$call(lockRows(trx)).executeTakeFirst());
 
-export const updateUser = (db: Db, id: string, requested: UserChanges) =>
-  db.transaction().execute(async trx => {
+export const updateUser = async (
+  ctx: Context,
+  id: string,
+  requested: UserChanges,
+) => {
+  const before = await ctx.db.transaction().execute(async trx => {
     const user = await lockUser(trx, id);
     const {changes, changeTimes} = newerChanges(user.changeTimes, requested);
     const current = readZone(user.zone);
@@ -104,4 +110,9 @@ export const updateUser = (db: Db, id: string, requested: UserChanges) =>
       })
       .where('id', '=', id)
       .execute();
+    return user;
   });
+  if (requested.photoUrl !== undefined) {
+    await removeUnusedPhotos(ctx, [before.photoId]);
+  }
+};

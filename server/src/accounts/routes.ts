@@ -21,7 +21,7 @@ export const accountRoutes: Routes = async app => {
       },
     },
     async ({viewer, body}) => {
-      await updateUser(db, viewer.id, body);
+      await updateUser(app.ctx, viewer.id, body);
       return findUser(db, viewer);
     },
   );

@@ -1,5 +1,4 @@
 import type {Generated} from 'kysely';
-import type {Flag} from '../database/columns';
 
 export interface BoatTables {
   boats: {
@@ -15,16 +14,4 @@ export interface BoatTables {
   crew: {boatId: string; userId: string; addedAt: string};
   /** Outlives the crew place and the boat: a sail uploaded late is still cut by the owner's zone. */
   crewHistory: {userId: string; boatId: string; ownerId: string};
-  checklistItems: {
-    boatId: string;
-    id: string;
-    /** `null` once deleted. The row stays, so that a late retry cannot bring the item back. */
-    text: string | null;
-    done: Flag;
-    createdBy: string | null;
-    doneBy: string | null;
-    changeTimes: Generated<string>;
-    createdAt: string;
-    updatedAt: string;
-  };
 }

@@ -1,6 +1,7 @@
 import type {AccessTables} from '../access';
 import type {AccountTables} from '../accounts/tables';
 import type {BoatTables} from '../boats/tables';
+import type {ChecklistTables} from '../checklists/tables';
 import type {MediaTables} from '../media/tables';
 import type {SailTables} from '../sails/tables';
 import type {SecretTables} from '../secrets';
@@ -12,4 +13,5 @@ export type Tables = SecretTables &
   AccessTables &
   MediaTables &
   BoatTables &
+  ChecklistTables &
   SailTables;

@@ -51,7 +51,8 @@ export const sendError = (
 ) => {
   const {code, message} = toApiError(error);
   const status = ERROR_STATUS[code];
-  if (status >= 500) {
+  // A client that hung up is no fault of the server's.
+  if (status >= 500 && !request.raw.readableAborted) {
     request.log.error({req: request, err: error}, code);
   }
   reply.code(status).type('application/json').send({code, message});

@@ -15,6 +15,7 @@ export const describeRoutes = async (app: App) => {
       jsonSchemaTransform({
         ...document,
         schema: {
+          body: document.route.config?.describedBody,
           ...schema,
           security: document.route.config?.public ? [] : [{token: []}],
           response: {...(schema?.response as object), default: apiErrorSchema},

@@ -6,6 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import type {ZodType} from 'zod';
 import type {Context} from '../context';
 
 export type App = FastifyInstance<
@@ -38,5 +39,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The route needs no token. */
     public?: boolean;
+    /** For /openapi.json, where the handler reads and checks the body itself. */
+    describedBody?: ZodType;
   }
 }

@@ -1,11 +1,14 @@
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
+import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
 import {PACKAGE_ROOT, RUNS_FROM_SOURCE} from '../paths';
 import {HOUR_MS} from '../time';
-import type tasks from './tasks';
+import type {Tasks} from './tasks';
 
-type Tasks = typeof tasks;
+type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
+
+const THREADS = Math.min(4, Math.max(2, availableParallelism()));
 
 /** Threads for work on whole tracks, which would hold up every other request. */
 export const createWorkerPool = () => {
@@ -15,14 +18,21 @@ export const createWorkerPool = () => {
       RUNS_FROM_SOURCE ? 'server/src/workers/fromSource.js' : 'dist/tasks.js',
     ),
     minThreads: 0,
-    maxThreads: Math.min(4, Math.max(2, availableParallelism())),
+    maxThreads: THREADS,
     idleTimeout: HOUR_MS,
   });
+  const inTurn = pLimit(THREADS);
+  const run = <Name extends keyof Tasks>(
+    name: Name,
+    input: Input<Name>,
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run({name, input});
   return {
-    run: <Name extends keyof Tasks>(
+    run,
+    /** Loads the input only once it has its turn, so that waiting tasks hold no memory. */
+    runInTurn: <Name extends keyof Tasks>(
       name: Name,
-      input: Parameters<Tasks[Name]>[0],
-    ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run(input, {name}),
+      load: () => Promise<Input<Name>>,
+    ) => inTurn(async () => run(name, await load())),
     close: () => pool.destroy(),
   };
 };

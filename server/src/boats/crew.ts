@@ -1,0 +1,54 @@
+import {requireBoatAboard, requireVisibleUser} from '../access';
+import type {Db} from '../database';
+import {ApiError} from '../http/errors';
+import {isoNow} from '../time';
+import {requireOwnBoat} from './queries';
+
+export const selectCrew = (db: Db, boatId: string) =>
+  db
+    .selectFrom('crew')
+    .innerJoin('users', 'users.id', 'crew.userId')
+    .select(['users.id', 'users.displayName', 'users.photoId', 'crew.addedAt'])
+    .where('crew.boatId', '=', boatId);
+
+export const addCrew = (
+  db: Db,
+  ownerId: string,
+  boatId: string,
+  userId: string,
+) =>
+  db.transaction().execute(async trx => {
+    await requireOwnBoat(trx, ownerId, boatId);
+    await requireVisibleUser(trx, ownerId, userId);
+    if (userId === ownerId) {
+      throw new ApiError('invalid_request', 'The owner is aboard already.');
+    }
+    await trx
+      .insertInto('crew')
+      .values({boatId, userId, addedAt: isoNow()})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    await trx
+      .insertInto('crewHistory')
+      .values({boatId, userId, ownerId})
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  });
+
+/** The owner removes anyone; a crew member can only leave. */
+export const removeCrew = async (
+  db: Db,
+  viewerId: string,
+  boatId: string,
+  userId: string,
+) => {
+  const {ownerId} = await requireBoatAboard(db, viewerId, boatId);
+  if (viewerId !== ownerId && viewerId !== userId) {
+    throw new ApiError('forbidden', 'Only the owner removes other crew.');
+  }
+  await db
+    .deleteFrom('crew')
+    .where('boatId', '=', boatId)
+    .where('userId', '=', userId)
+    .execute();
+};

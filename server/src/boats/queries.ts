@@ -1,0 +1,87 @@
+import {randomUUID} from 'node:crypto';
+import type {Selectable} from 'kysely';
+import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
+import {notBlocked} from '../access';
+import {newerChanges} from '../changes';
+import type {Context} from '../context';
+import {type Db, lockRows} from '../database';
+import {orNotFound} from '../http/errors';
+import type {Viewer} from '../http/types';
+import {removeUnusedPhotos} from '../media/photos';
+import {ownPhotoId} from '../media/queries';
+import {isoNow} from '../time';
+import type {BoatTables} from './tables';
+
+export const toBoat = (
+  viewer: Viewer,
+  boat: Selectable<BoatTables['boats']>,
+): Boat => ({
+  id: boat.id,
+  ownerId: boat.ownerId,
+  name: boat.name,
+  className: boat.className,
+  sailNumber: boat.sailNumber,
+  photoUrl: viewer.photoUrl(boat.photoId),
+  createdAt: boat.createdAt,
+});
+
+/** A boat's name, class, number and photo are as public as its owner's profile. */
+export const selectBoats = (db: Db, viewerId: string) =>
+  db
+    .selectFrom('boats')
+    .selectAll()
+    .where(notBlocked(viewerId, 'boats.ownerId'));
+
+export const requireOwnBoat = async (db: Db, ownerId: string, id: string) =>
+  orNotFound(
+    await db
+      .selectFrom('boats')
+      .selectAll()
+      .where('id', '=', id)
+      .where('ownerId', '=', ownerId)
+      .$call(lockRows(db))
+      .executeTakeFirst(),
+  );
+
+export const createBoat = async (
+  db: Db,
+  ownerId: string,
+  {id = randomUUID(), photoUrl, ...boat}: NewBoat,
+) => {
+  const photoId = photoUrl && (await ownPhotoId(db, ownerId, photoUrl));
+  await db
+    .insertInto('boats')
+    .values({...boat, id, ownerId, photoId, createdAt: isoNow()})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return requireOwnBoat(db, ownerId, id);
+};
+
+export const updateBoat = async (
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  requested: BoatChanges,
+) => {
+  const before = await ctx.db.transaction().execute(async trx => {
+    const boat = await requireOwnBoat(trx, ownerId, id);
+    const {changes, changeTimes} = newerChanges(boat.changeTimes, requested);
+    const {photoUrl, ...plain} = changes;
+    const photoId = photoUrl && (await ownPhotoId(trx, ownerId, photoUrl));
+    await trx
+      .updateTable('boats')
+      .set({...plain, photoId, changeTimes})
+      .where('id', '=', id)
+      .execute();
+    return boat;
+  });
+  await removeUnusedPhotos(ctx, [before.photoId]);
+  return requireOwnBoat(ctx.db, ownerId, id);
+};
+
+/** Its sails stay, under the sail number that they had. */
+export const deleteBoat = async (ctx: Context, ownerId: string, id: string) => {
+  const {photoId} = await requireOwnBoat(ctx.db, ownerId, id);
+  await ctx.db.deleteFrom('boats').where('id', '=', id).execute();
+  await removeUnusedPhotos(ctx, [photoId]);
+};

@@ -1,0 +1,37 @@
+import sharp from 'sharp';
+import {ApiError} from '../http/errors';
+
+const MAX_SIDE_PX = 1600;
+const MAX_INPUT_PIXELS = 110_000_000;
+
+// Only decoders for photographs: SVG, for one, is a program of sorts.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map(
+    format => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+sharp.cache(false);
+
+/** An upright JPEG of modest size. sharp writes no metadata unless asked, so no location survives. */
+export const toPlainJpeg = async (upload: Buffer) => {
+  try {
+    return await sharp(upload, {
+      limitInputPixels: MAX_INPUT_PIXELS,
+      failOn: 'error',
+    })
+      .autoOrient()
+      .resize(MAX_SIDE_PX, MAX_SIDE_PX, {
+        fit: 'inside',
+        withoutEnlargement: true,
+      })
+      .flatten({background: 'white'})
+      .jpeg({quality: 82})
+      .toBuffer();
+  } catch {
+    throw new ApiError(
+      'not_an_image',
+      'Send a JPEG, PNG, WebP or GIF of up to 110 megapixels.',
+    );
+  }
+};

@@ -1,0 +1,74 @@
+import {readFile} from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import {z} from 'zod';
+import {idParamsSchema} from '@sailtrack/core/api/common';
+import {uploadedPhotoSchema} from '@sailtrack/core/api/media';
+import {ApiError, notFound} from '../http/errors';
+import {perMinute} from '../http/rateLimit';
+import type {Routes} from '../http/types';
+import {photoFile} from './files';
+import {isLiveLink} from './links';
+import {addPhoto} from './photos';
+
+const MAX_PHOTO_BYTES = 25 * 2 ** 20;
+
+export const mediaRoutes: Routes = async app => {
+  const {ctx} = app;
+  await app.register(multipart, {
+    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10},
+  });
+
+  app.post(
+    '/media',
+    {
+      config: {...perMinute(120), describedBody: z.object({file: z.file()})},
+      schema: {
+        summary: 'Upload a photo, as the multipart field `file`',
+        consumes: ['multipart/form-data'],
+        response: {200: uploadedPhotoSchema},
+      },
+    },
+    async request => {
+      const upload = await request
+        .file()
+        .then(file => file?.toBuffer())
+        .catch(error => {
+          // The parser's own errors, for a broken form, carry no status.
+          throw Object.assign(error, {statusCode: error.statusCode ?? 400});
+        });
+      if (!upload) {
+        throw new ApiError('invalid_request', 'The form has no file.');
+      }
+      const id = await addPhoto(ctx, request.viewer.id, upload);
+      return {url: request.viewer.photoUrl(id)};
+    },
+  );
+
+  app.get(
+    '/media/:id.jpg',
+    {
+      config: {public: true},
+      schema: {
+        summary: 'A photo, by the signed link that another answer gave',
+        params: idParamsSchema,
+        querystring: z.object({
+          expires: z.coerce.number().default(0),
+          signature: z.string().default(''),
+        }),
+      },
+    },
+    async ({params: {id}, query}, reply) => {
+      if (!isLiveLink(ctx.sign, id, query)) {
+        throw notFound();
+      }
+      const jpeg = await readFile(photoFile(ctx.config, id)).catch(error => {
+        throw error.code === 'ENOENT' ? notFound() : error;
+      });
+      const lifeS = Math.floor((query.expires - Date.now()) / 1000);
+      reply
+        .type('image/jpeg')
+        .header('cache-control', `private, max-age=${lifeS}`);
+      return jpeg;
+    },
+  );
+};

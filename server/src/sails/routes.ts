@@ -1,0 +1,129 @@
+import type {FastifyReply} from 'fastify';
+import {
+  idParamsSchema,
+  noContentSchema,
+  pageQuerySchema,
+  pageSchema,
+} from '@sailtrack/core/api/common';
+import {
+  sailChangesSchema,
+  sailDetailSchema,
+  sailQuerySchema,
+  sailReceiptSchema,
+  sailSchema,
+  sailUpdatesQuerySchema,
+  sailUpdatesSchema,
+  sailUploadSchema,
+} from '@sailtrack/core/api/sails';
+import {requireVisibleUser} from '../access';
+import {orNotFound} from '../http/errors';
+import type {Routes} from '../http/types';
+import {createSail} from './create';
+import {sailDetailJson} from './detail';
+import {MAX_ANALYSIS_BYTES} from './limits';
+import {createUploadReceiver} from './receiveUpload';
+import {deleteSail, updateSail} from './update';
+import {listSails, sailsSeenBy, sailUpdates} from './views';
+
+const uploadRoute: Routes = async app => {
+  const receiveUpload = createUploadReceiver(app.ctx.workers);
+  // Parsed here, a week's track would hold up every other request for over a second.
+  app.removeContentTypeParser('application/json');
+  app.addContentTypeParser('application/json', async () => {});
+
+  app.put(
+    '/sails/:id',
+    {
+      config: {describedBody: sailUploadSchema},
+      schema: {
+        summary: 'Upload a sail. A repeat changes nothing',
+        params: idParamsSchema,
+        response: {200: sailReceiptSchema},
+      },
+    },
+    async ({viewer, params, raw}) =>
+      createSail(app.ctx.db, viewer.id, params.id, await receiveUpload(raw)),
+  );
+};
+
+export const sailRoutes: Routes = async app => {
+  const {ctx} = app;
+  app.register(uploadRoute);
+
+  app.get(
+    '/sails/:id',
+    {
+      schema: {
+        summary: 'A sail and its track, as this viewer may see them',
+        params: idParamsSchema,
+        querystring: sailQuerySchema,
+        response: {200: sailDetailSchema},
+      },
+    },
+    async ({viewer, params, query}, reply) => {
+      const json = await sailDetailJson(ctx, viewer.id, params.id, query.as);
+      return (reply as FastifyReply).type('application/json').send(json);
+    },
+  );
+
+  app.patch(
+    '/sails/:id',
+    {
+      bodyLimit: MAX_ANALYSIS_BYTES,
+      schema: {
+        summary: 'Change my sail',
+        params: idParamsSchema,
+        body: sailChangesSchema,
+        response: {200: sailSchema},
+      },
+    },
+    async ({viewer, params: {id}, body}) => {
+      await updateSail(ctx.db, viewer.id, id, body);
+      return orNotFound((await sailsSeenBy(ctx, viewer.id, [id])).get(id));
+    },
+  );
+
+  app.delete(
+    '/sails/:id',
+    {
+      schema: {
+        summary: 'Delete my sail, for good',
+        params: idParamsSchema,
+        response: {204: noContentSchema},
+      },
+    },
+    async ({viewer, params}, reply) => {
+      await deleteSail(ctx.db, viewer.id, params.id);
+      reply.code(204);
+    },
+  );
+
+  app.get(
+    '/me/sails',
+    {
+      schema: {
+        summary:
+          'My sails that were added, changed or deleted since a revision',
+        querystring: sailUpdatesQuerySchema,
+        response: {200: sailUpdatesSchema},
+      },
+    },
+    ({viewer, query}) => sailUpdates(ctx, viewer.id, query.since),
+  );
+
+  app.get(
+    '/users/:id/sails',
+    {
+      schema: {
+        summary: "A sailor's sails, newest first",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: {200: pageSchema(sailSchema)},
+      },
+    },
+    async ({viewer, params, query}) => {
+      await requireVisibleUser(ctx.db, viewer.id, params.id);
+      return listSails(ctx, viewer.id, params.id, query.cursor);
+    },
+  );
+};

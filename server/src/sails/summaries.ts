@@ -1,0 +1,73 @@
+import pLimit from 'p-limit';
+import {circlesOf} from '../accounts/zones';
+import type {Context} from '../context';
+import type {Db} from '../database';
+import type {Disclosure, Summary} from './disclosure';
+import {findSource, type Source} from './selection';
+import {readTrack} from './tracks';
+
+/** So that one long list leaves workers free for other requests. */
+const REBUILDS_AT_ONCE = 2;
+
+export const disclosureOf = async (
+  db: Db,
+  source: Source,
+): Promise<Disclosure> => ({
+  trackJson: await readTrack(db, source),
+  edits: JSON.parse(source.edits),
+  audience: source.audience,
+  circles: circlesOf(source.sailorZone, source.boatOwnerZone),
+});
+
+const build = async ({db, workers}: Context, source: Source) => {
+  const summary = await workers.runInTurn('discloseSummary', () =>
+    disclosureOf(db, source),
+  );
+  const stored = {
+    madeFrom: source.madeFrom,
+    startedAt: summary.startedAt,
+    distanceNm: summary.distanceNm,
+    durationS: summary.durationS,
+    summary: JSON.stringify(summary),
+  };
+  await db
+    .insertInto('sailSummaries')
+    .values({sailId: source.id, audience: source.audience, ...stored})
+    .onConflict(key => key.columns(['sailId', 'audience']).doUpdateSet(stored))
+    .execute()
+    // It is only a cache: a full disk or a sail deleted meanwhile must not fail a read.
+    .catch(() => {});
+  return summary;
+};
+
+const building = new Map<string, Promise<Summary>>();
+
+/** The stored summary or, where that is stale, a new one. Viewers who ask at once share the work. */
+export const summaryOf = async (ctx: Context, source: Source) => {
+  if (source.summary) {
+    return JSON.parse(source.summary) as Summary;
+  }
+  const key = `${source.trackId} ${source.audience} ${source.madeFrom}`;
+  const summary =
+    building.get(key) ?? build(ctx, source).finally(() => building.delete(key));
+  building.set(key, summary);
+  return summary;
+};
+
+/** New summaries for these sails, by id. One that the viewer can no longer see is left out. */
+export const rebuildSummaries = async (
+  ctx: Context,
+  viewerId: string,
+  sails: {id: string}[],
+) => {
+  const summaries = new Map<string, Summary>();
+  const rebuild = async (id: string) => {
+    const source = await findSource(ctx.db, viewerId, id);
+    if (source) {
+      summaries.set(id, await summaryOf(ctx, source));
+    }
+  };
+  const inTurn = pLimit(REBUILDS_AT_ONCE);
+  await Promise.all(sails.map(({id}) => inTurn(rebuild, id)));
+  return summaries;
+};

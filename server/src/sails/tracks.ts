@@ -1,0 +1,78 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate as letOthersRun} from 'node:timers/promises';
+import type {Db} from '../database';
+import {orNotFound} from '../http/errors';
+import {isoNow} from '../time';
+import {TRACK_CHUNK_BYTES} from './limits';
+import type {ParsedUpload} from './parseUpload';
+
+export interface StoredTrack {
+  trackId: string;
+  chunks: number;
+}
+
+/** SQLite works on the main thread, so other requests get a turn between chunks. */
+async function* positions(chunks: number) {
+  for (let position = 0; position < chunks; position++) {
+    if (position > 0) {
+      await letOthersRun();
+    }
+    yield position;
+  }
+}
+
+export const storeTrack = async (
+  db: Db,
+  userId: string,
+  {bytes, points}: ParsedUpload['track'],
+): Promise<StoredTrack> => {
+  const trackId = randomUUID();
+  const chunks = Math.ceil(bytes.length / TRACK_CHUNK_BYTES);
+  await db
+    .insertInto('tracks')
+    .values({id: trackId, userId, points, chunks, createdAt: isoNow()})
+    .execute();
+  for await (const position of positions(chunks)) {
+    const start = position * TRACK_CHUNK_BYTES;
+    await db
+      .insertInto('trackChunks')
+      .values({
+        trackId,
+        position,
+        bytes: bytes.subarray(start, start + TRACK_CHUNK_BYTES),
+      })
+      .execute();
+  }
+  return {trackId, chunks};
+};
+
+/** The track's JSON. */
+export const readTrack = async (db: Db, {trackId, chunks}: StoredTrack) => {
+  const pieces = [];
+  for await (const position of positions(chunks)) {
+    const chunk = await db
+      .selectFrom('trackChunks')
+      .select('bytes')
+      .where('trackId', '=', trackId)
+      .where('position', '=', position)
+      .executeTakeFirst();
+    pieces.push(orNotFound(chunk).bytes);
+  }
+  return Buffer.concat(pieces);
+};
+
+export const removeTrack = async (db: Db, trackId: string) => {
+  const track = await db
+    .selectFrom('tracks')
+    .select('chunks')
+    .where('id', '=', trackId)
+    .executeTakeFirst();
+  for await (const position of positions(track?.chunks ?? 0)) {
+    await db
+      .deleteFrom('trackChunks')
+      .where('trackId', '=', trackId)
+      .where('position', '=', position)
+      .execute();
+  }
+  await db.deleteFrom('tracks').where('id', '=', trackId).execute();
+};

@@ -1,0 +1,107 @@
+import {sql} from 'kysely';
+import type {Page} from '@sailtrack/core/api/common';
+import type {Sail, SailUpdates} from '@sailtrack/core/api/sails';
+import type {Context} from '../context';
+import {fetchPage} from '../http/paging';
+import type {Summary} from './disclosure';
+import {LISTED_COLUMNS, selectSails, type Source} from './selection';
+import {rebuildSummaries} from './summaries';
+
+const UPDATES_PAGE_SIZE = 100;
+
+type Listed = Pick<Source, keyof Source & (keyof Sail | 'summary')>;
+
+export const toSail = (row: Listed, summary: Summary): Sail => ({
+  id: row.id,
+  userId: row.userId,
+  title: row.title,
+  visibility: row.visibility,
+  boatId: row.boatId,
+  sailNumber: row.sailNumber,
+  eventId: row.eventId,
+  ...summary,
+});
+
+const toSails = async (ctx: Context, viewerId: string, rows: Listed[]) => {
+  const stale = rows.filter(row => !row.summary);
+  const rebuilt = await rebuildSummaries(ctx, viewerId, stale);
+  return rows.flatMap(row => {
+    const summary = row.summary ? JSON.parse(row.summary) : rebuilt.get(row.id);
+    return summary ? toSail(row, summary) : [];
+  });
+};
+
+/** Those of these sails that the viewer may see. While their summaries are fresh, it is one query. */
+export const sailsSeenBy = async (
+  ctx: Context,
+  viewerId: string,
+  ids: string[],
+): Promise<Map<string, Sail>> => {
+  if (ids.length === 0) {
+    return new Map();
+  }
+  const rows = await selectSails(ctx.db, viewerId)
+    .select(LISTED_COLUMNS)
+    .where('sails.id', 'in', ids)
+    .execute();
+  const sails = await toSails(ctx, viewerId, rows);
+  return new Map(sails.map(sail => [sail.id, sail]));
+};
+
+/** Newest first, by the start that this viewer sees: the true one would show in the cursor. */
+export const listSails = async (
+  ctx: Context,
+  viewerId: string,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Sail>> => {
+  const sails = selectSails(ctx.db, viewerId).where(
+    'sails.userId',
+    '=',
+    userId,
+  );
+  const stale = await sails.where('stored.sailId', 'is', null).execute();
+  await rebuildSummaries(ctx, viewerId, stale);
+  const {items, next} = await fetchPage(sails.select(LISTED_COLUMNS), {
+    by: [sql<string>`coalesce(stored."startedAt", '')`, 'sails.id'],
+    direction: 'desc',
+    cursor,
+  });
+  return {items: await toSails(ctx, viewerId, items), next};
+};
+
+export const sailUpdates = async (
+  ctx: Context,
+  userId: string,
+  since: number,
+): Promise<SailUpdates> => {
+  const {db} = ctx;
+  // Read first, so that a change made between the next two queries is left for the next call.
+  const {sailsRevision} = await db
+    .selectFrom('users')
+    .select('sailsRevision')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const rows = await selectSails(db, userId)
+    .select([...LISTED_COLUMNS, 'sails.revision'])
+    .where('sails.userId', '=', userId)
+    .where('sails.revision', '>', since)
+    .where('sails.revision', '<=', sailsRevision)
+    .orderBy('sails.revision')
+    .limit(UPDATES_PAGE_SIZE)
+    .execute();
+  const revision = rows[UPDATES_PAGE_SIZE - 1]?.revision ?? sailsRevision;
+  const deleted = await db
+    .selectFrom('deletedSails')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('revision', '>', since)
+    .where('revision', '<=', revision)
+    .execute();
+  return {
+    sails: await toSails(ctx, userId, rows),
+    deletedIds: deleted.map(({id}) => id),
+    revision,
+    more: revision < sailsRevision,
+  };
+};
