@@ -3,6 +3,8 @@ import {crewRoutes} from './boats/crewRoutes';
 import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
 import {checklistRoutes} from './checklists/routes';
+import {clubRoutes} from './clubs/routes';
+import {racingRoutes} from './events';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
 import {mediaRoutes} from './media/routes';
@@ -20,4 +22,6 @@ export const resources = [
   boatRoutes,
   crewRoutes,
   checklistRoutes,
+  clubRoutes,
+  racingRoutes,
 ];

@@ -22,4 +22,9 @@ export const commands: Record<string, Command> = {
     summary: 'Adds official S-57 cells, with their depths, buoys and lights.',
     load: () => import('./chart'),
   },
+  'give-club': {
+    usage: 'CLUB ACCOUNT [--data DIR]',
+    summary: 'Makes an account (email or id) an admin of a club (name or id).',
+    load: () => import('./giveClub'),
+  },
 };

@@ -2,6 +2,8 @@ import type {AccessTables} from '../access';
 import type {AccountTables} from '../accounts/tables';
 import type {BoatTables} from '../boats/tables';
 import type {ChecklistTables} from '../checklists/tables';
+import type {ClubTables} from '../clubs/tables';
+import type {EventTables} from '../events/tables';
 import type {MediaTables} from '../media/tables';
 import type {SailTables} from '../sails/tables';
 import type {SecretTables} from '../secrets';
@@ -14,4 +16,6 @@ export type Tables = SecretTables &
   MediaTables &
   BoatTables &
   ChecklistTables &
-  SailTables;
+  SailTables &
+  ClubTables &
+  EventTables;

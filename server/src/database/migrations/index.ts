@@ -2,10 +2,12 @@ import type {Migration} from 'kysely';
 import * as accounts from './001-accounts';
 import * as boats from './002-boats';
 import * as sails from './003-sails';
+import * as racing from './005-racing';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-boats': boats,
   '003-sails': sails,
+  '005-racing': racing,
 };

@@ -1,0 +1,149 @@
+import type {
+  Registration,
+  RegistrationChanges,
+} from '@sailtrack/core/api/clubs';
+import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
+import {findBoatAboard, isAboard} from '../access';
+import {isAdmin} from '../clubs/queries';
+import type {Db} from '../database';
+import {toFlag} from '../database/columns';
+import {isOneOf} from '../database/isOneOf';
+import {ApiError, notFound, orNotFound} from '../http/errors';
+import {isoNow} from '../time';
+
+interface EventState {
+  id: string;
+  clubId: string;
+  status: EventStatus;
+}
+
+const selectRegistrations = (db: Db) =>
+  db
+    .selectFrom('registrations')
+    .innerJoin('boats', 'boats.id', 'registrations.boatId')
+    .innerJoin('users', 'users.id', 'boats.ownerId')
+    .select([
+      'eventId',
+      'boatId',
+      'userId',
+      'status',
+      'positions',
+      'boats.name as boatName',
+      'className',
+      'sailNumber',
+      'displayName as ownerName',
+    ])
+    .orderBy('registrations.createdAt')
+    .orderBy('boatId');
+
+const list = async (
+  query: ReturnType<typeof selectRegistrations>,
+): Promise<Registration[]> =>
+  (await query.execute()).map(({positions, ...row}) => ({
+    ...row,
+    tracked: positions > 0,
+  }));
+
+export const listRegistrations = (db: Db, eventId: string) =>
+  list(selectRegistrations(db).where('eventId', '=', eventId));
+
+export const registrationsAboard = (
+  db: Db,
+  userId: string,
+  eventIds: string[],
+) =>
+  list(
+    selectRegistrations(db)
+      .where(isOneOf(db, 'eventId', eventIds))
+      .where(isAboard(userId)),
+  );
+
+const findRegistration = async (db: Db, eventId: string, boatId: string) =>
+  orNotFound(
+    (
+      await list(
+        selectRegistrations(db)
+          .where('eventId', '=', eventId)
+          .where('boatId', '=', boatId),
+      )
+    )[0],
+  );
+
+const requireOpen = ({status}: EventState) => {
+  if (status !== 'scheduled' && status !== 'live') {
+    throw new ApiError('registration_closed', 'The race is over.');
+  }
+};
+
+/** A repeat changes nothing, and a withdrawn boat waits for acceptance again. */
+export const register = async (
+  db: Db,
+  userId: string,
+  event: EventState,
+  boatId: string,
+) => {
+  requireOpen(event);
+  const {others} = await db
+    .selectFrom('registrations')
+    .select(({fn}) => fn.countAll<number>().as('others'))
+    .where('eventId', '=', event.id)
+    .where('boatId', '!=', boatId)
+    .executeTakeFirstOrThrow();
+  if (others >= MAX_EVENT_BOATS) {
+    throw new ApiError(
+      'limit_reached',
+      `An event takes ${MAX_EVENT_BOATS} boats.`,
+    );
+  }
+  const entry = {userId, status: 'pending'} as const;
+  await db
+    .insertInto('registrations')
+    .values({
+      ...entry,
+      eventId: event.id,
+      boatId,
+      retired: 0,
+      heardAt: 0,
+      lastT: 0,
+      positions: 0,
+      removals: 0,
+      createdAt: isoNow(),
+    })
+    .onConflict(conflict =>
+      conflict
+        .columns(['eventId', 'boatId'])
+        .doUpdateSet(entry)
+        .where('registrations.status', '=', 'withdrawn'),
+    )
+    .execute();
+  return findRegistration(db, event.id, boatId);
+};
+
+/** Admins may set anything. Those aboard may withdraw and retire, until the race is over. */
+export const updateRegistration = async (
+  db: Db,
+  userId: string,
+  event: EventState,
+  boatId: string,
+  {status, retired}: RegistrationChanges,
+) => {
+  if (!(await isAdmin(db, userId, event.clubId))) {
+    if (!(await findBoatAboard(db, userId, boatId))) {
+      throw notFound();
+    }
+    if (status && status !== 'withdrawn') {
+      throw new ApiError('forbidden', "Only the club's admins accept boats.");
+    }
+    requireOpen(event);
+  }
+  await db
+    .updateTable('registrations')
+    .set(({ref}) => ({
+      status: status ?? ref('status'),
+      retired: retired === undefined ? ref('retired') : toFlag(retired),
+    }))
+    .where('eventId', '=', event.id)
+    .where('boatId', '=', boatId)
+    .execute();
+  return findRegistration(db, event.id, boatId);
+};

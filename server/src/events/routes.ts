@@ -1,0 +1,112 @@
+import {
+  calendarQuerySchema,
+  eventChangesSchema,
+  myEventSchema,
+  newEventSchema,
+} from '@sailtrack/core/api/clubs';
+import {
+  idParamsSchema,
+  noContentSchema,
+  pageSchema,
+} from '@sailtrack/core/api/common';
+import {requireAdmin, requireClub} from '../clubs/queries';
+import {ApiError} from '../http/errors';
+import type {App} from '../http/types';
+import type {Hub} from '../live/hub';
+import {
+  clubCalendar,
+  createEvent,
+  findEvent,
+  myCalendar,
+  requireEventAsAdmin,
+} from './queries';
+import {updateEvent} from './updateEvent';
+
+const params = idParamsSchema;
+const response = {200: myEventSchema};
+const calendar = {
+  querystring: calendarQuerySchema,
+  response: {200: pageSchema(myEventSchema)},
+};
+
+export const eventRoutes = (app: App, hub: Hub) => {
+  const {db} = app.ctx;
+
+  app.get(
+    '/me/events',
+    {schema: {summary: 'Events that my boats are registered for', ...calendar}},
+    ({viewer, query}) => myCalendar(db, viewer.id, query),
+  );
+
+  app.get(
+    '/clubs/:id/events',
+    {schema: {summary: "A club's calendar", params, ...calendar}},
+    async ({viewer, params: {id}, query}) => {
+      await requireClub(db, id);
+      return clubCalendar(db, viewer.id, id, query);
+    },
+  );
+
+  app.post(
+    '/clubs/:id/events',
+    {
+      schema: {
+        summary: 'Create an event',
+        params,
+        body: newEventSchema,
+        response,
+      },
+    },
+    async ({viewer, params: {id}, body}) => {
+      await requireAdmin(db, viewer.id, id);
+      return findEvent(db, viewer.id, await createEvent(db, id, body));
+    },
+  );
+
+  app.get(
+    '/events/:id',
+    {schema: {summary: 'An event, with my registrations', params, response}},
+    ({viewer, params: {id}}) => findEvent(db, viewer.id, id),
+  );
+
+  app.patch(
+    '/events/:id',
+    {
+      schema: {
+        summary: 'Change the status, the gun or the course',
+        params,
+        body: eventChangesSchema,
+        response,
+      },
+    },
+    async ({viewer, params: {id}, body}) => {
+      await requireEventAsAdmin(db, viewer.id, id);
+      await updateEvent(db, id, body);
+      await hub.announce(id);
+      return findEvent(db, viewer.id, id);
+    },
+  );
+
+  app.delete(
+    '/events/:id',
+    {
+      schema: {
+        summary: 'Cancel a scheduled event',
+        params,
+        response: {204: noContentSchema},
+      },
+    },
+    async ({viewer, params: {id}}, reply) => {
+      const {status} = await requireEventAsAdmin(db, viewer.id, id);
+      if (status !== 'scheduled') {
+        throw new ApiError(
+          'forbidden',
+          'Only a scheduled event can be cancelled.',
+        );
+      }
+      await db.deleteFrom('events').where('id', '=', id).execute();
+      await hub.announce(id);
+      return reply.code(204).send(undefined);
+    },
+  );
+};

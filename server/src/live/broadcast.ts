@@ -1,0 +1,64 @@
+import type {Db} from '../database';
+import {toResult} from '../events/results';
+import {blocksOf, liveSessionIds, NO_ONE, sessionEnded} from './onlookers';
+import {peopleOf, type Race} from './race';
+import {type Audience, EVERYONE, fleetOf, standingsOf} from './views';
+import {type Frame, frameOf, hangUp, type Watcher} from './watcher';
+
+/** Shows each watcher the race as they may see it now: sessions and blocks are read afresh. */
+export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
+  const sessionIds = await liveSessionIds(db, watchers);
+  const blocks = await blocksOf(db, [
+    ...race.boats.flatMap(peopleOf),
+    ...(race.results ?? []).flatMap(({ownerId}) => ownerId ?? []),
+  ]);
+  const now = Date.now();
+  const standings = standingsOf(race);
+  const eventFrame = frameOf({type: 'event', event: race.event});
+  const standingsFrame = frameOf({type: 'standings', standings});
+
+  const framesFor = (audience: Audience): Frame[] => {
+    const results = race.results?.map(row =>
+      toResult(row, audience.blockedIds),
+    );
+    return [
+      eventFrame,
+      frameOf({type: 'fleet', boats: fleetOf(race, audience, now)}),
+      standingsFrame,
+      ...(results ? [frameOf({type: 'official', results})] : []),
+    ];
+  };
+  const common = framesFor(EVERYONE);
+  const hiddenSenderIds = new Set(
+    race.boats
+      .filter(({last, seen}) => last !== seen)
+      .map(({last}) => last.senderId),
+  );
+
+  const viewerFrames = ({userId}: Watcher) =>
+    blocks.has(userId) || hiddenSenderIds.has(userId)
+      ? framesFor({viewerId: userId, blockedIds: blocks.get(userId) ?? NO_ONE})
+      : common;
+
+  const senderFrames = ({userId, sendingFor}: Watcher) => {
+    const last = race.boats.find(({boatId}) => boatId === sendingFor)?.last;
+    const standing = standings.find(({boatId}) => boatId === sendingFor);
+    return standing && last?.senderId === userId
+      ? [
+          eventFrame,
+          frameOf({type: 'boat', t: new Date(last.t).toISOString(), standing}),
+        ]
+      : [eventFrame];
+  };
+
+  for (const watcher of watchers) {
+    if (sessionIds.has(watcher.sessionId)) {
+      watcher.show(
+        watcher.sendingFor ? senderFrames(watcher) : viewerFrames(watcher),
+        now,
+      );
+    } else {
+      hangUp(watcher.socket, sessionEnded());
+    }
+  }
+};

@@ -1,0 +1,131 @@
+import {setImmediate} from 'node:timers/promises';
+import type {RaceReplay, ReplayBoat} from '@sailtrack/core/api/live';
+import {type Circle, cutTrack} from '@sailtrack/core/privacy';
+import {
+  appendFix,
+  BREAK_MS,
+  emptySegment,
+  type Segment,
+  type Track,
+} from '@sailtrack/core/track';
+import type {Db} from '../database';
+import {toResult} from '../events/results';
+import {notFound} from '../http/errors';
+import {blockedWith} from './onlookers';
+import {loadPositions, type StoredPosition} from './positions';
+import type {Race, RacingBoat} from './race';
+import {type Audience, circlesAgainst} from './views';
+
+/** A gap, a removal or another phone ends a segment, so each is cut by one set of circles. */
+const visibleTrack = (
+  audience: Audience,
+  boat: RacingBoat,
+  positions: StoredPosition[],
+): Track => {
+  const runs: {segment: Segment; circles: Circle[] | null}[] = [];
+  positions.forEach((position, i) => {
+    const previous = positions[i - 1];
+    const continues =
+      previous?.senderId === position.senderId &&
+      previous.removed === position.removed &&
+      position.t - previous.t < BREAK_MS;
+    if (!continues) {
+      runs.push({
+        segment: emptySegment(),
+        circles: circlesAgainst(audience, boat, position),
+      });
+    }
+    appendFix(runs[runs.length - 1].segment, {...position, accuracyM: null});
+  });
+  return runs.flatMap(({segment, circles}) =>
+    circles ? cutTrack([segment], circles) : [],
+  );
+};
+
+/** Bounded by visible fixes: the time from the first hidden one would measure the way to the berth. */
+const privateSpans = (positions: StoredPosition[], track: Track) => {
+  const visible = new Set(track.flatMap(({t}) => t));
+  const spans: ReplayBoat['privateSpans'] = [];
+  positions.forEach(({t}, i) => {
+    const previousT = positions[i - 1]?.t ?? null;
+    const wasVisible = previousT === null || visible.has(previousT);
+    if (wasVisible && !visible.has(t)) {
+      spans.push({from: previousT, to: null});
+    } else if (!wasVisible && visible.has(t)) {
+      spans[spans.length - 1].to = t;
+    }
+  });
+  return spans;
+};
+
+const toIso = (t: number) => new Date(t).toISOString();
+
+export const loadReplay = async (
+  db: Db,
+  viewerId: string,
+  race: Race,
+): Promise<RaceReplay> => {
+  const audience = {viewerId, blockedIds: await blockedWith(db, viewerId)};
+  const boats: ReplayBoat[] = [];
+  for (const boat of race.boats) {
+    const {boatId, sailNumber, progress} = boat;
+    const positions = await loadPositions(
+      db,
+      race.event.id,
+      boatId,
+      0,
+      boat.lastT,
+    );
+    const track = visibleTrack(audience, boat, positions);
+    boats.push({
+      boatId,
+      sailNumber,
+      track,
+      roundedAt: progress.roundedAt.map(toIso),
+      finishedAt:
+        progress.finishedAt === null ? null : toIso(progress.finishedAt),
+      retired: !!boat.retired,
+      privateSpans: privateSpans(positions, track),
+    });
+    // SQLite answers without yielding, and a big fleet must not hold up live ones.
+    await setImmediate();
+  }
+  return {
+    event: race.event,
+    boats,
+    results:
+      race.results?.map(row => toResult(row, audience.blockedIds)) ?? null,
+  };
+};
+
+/** Open to whoever sent positions, even after leaving the crew, and to the boat's owner. */
+export const removeFromReplay = (
+  db: Db,
+  userId: string,
+  eventId: string,
+  boatId: string,
+) =>
+  db.transaction().execute(async trx => {
+    await trx
+      .updateTable('registrations')
+      .set(eb => ({removals: eb('removals', '+', 1)}))
+      .where('eventId', '=', eventId)
+      .where('boatId', '=', boatId)
+      .execute();
+    const boat = await trx
+      .selectFrom('boats')
+      .select('ownerId')
+      .where('id', '=', boatId)
+      .executeTakeFirst();
+    const isOwner = boat?.ownerId === userId;
+    const {numUpdatedRows} = await trx
+      .updateTable('positions')
+      .set({removed: 1})
+      .where('eventId', '=', eventId)
+      .where('boatId', '=', boatId)
+      .$if(!isOwner, query => query.where('senderId', '=', userId))
+      .executeTakeFirst();
+    if (!isOwner && numUpdatedRows === 0n) {
+      throw notFound();
+    }
+  });
