@@ -18,6 +18,7 @@ import {KeyboardRoom} from './KeyboardRoom';
 import {messages} from './messages';
 import {useScreenInfo, VisibleContext} from './screenContext';
 import type {ScreenEntry, ScreenName} from './screens';
+import {useCloseButton} from './useCloseButton';
 
 interface ScreenFrameProps {
   name: ScreenName;
@@ -53,6 +54,7 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
   const theme = useTheme();
   const {componentId} = useScreenInfo();
   const visible = useAppearance(componentId);
+  useCloseButton();
   const signedIn = useStoreState(selectSignedIn);
 
   // Default options reach only screens that are opened later.

@@ -3,9 +3,14 @@ import {Chart} from '../views/chart/Chart';
 import {ChartAreas} from '../views/chart-areas/ChartAreas';
 import {Clubs} from '../views/clubs/Clubs';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
+import {EditSail} from '../views/edit-sail/EditSail';
+import {EditStart} from '../views/edit-start/EditStart';
 import {Feed} from '../views/feed/Feed';
+import {PickStretch} from '../views/pick-stretch/PickStretch';
 import {Profile} from '../views/profile/Profile';
 import {Record as RecordView} from '../views/record/Record';
+import {SailDetail} from '../views/sail-detail/SailDetail';
+import {SailReplay} from '../views/sail-replay/SailReplay';
 import {SaveSail} from '../views/save-sail/SaveSail';
 import {Settings} from '../views/settings/Settings';
 import {ForgotPassword} from '../views/sign-in/ForgotPassword';
@@ -47,6 +52,21 @@ export const screens = {
 
   Record: {view: RecordView, path: 'sail', tab: 'sail', ownInstruments: true},
   SaveSail: {view: SaveSail, modal: true, ownInstruments: true},
+  SailDetail: {
+    view: SailDetail,
+    path: 'sails/:sailId',
+    tab: 'sail',
+    wide: true,
+  },
+  SailReplay: {
+    view: SailReplay,
+    path: 'sails/:sailId/replay',
+    tab: 'sail',
+    wide: true,
+  },
+  EditSail: {view: EditSail, modal: true},
+  EditStart: {view: EditStart, modal: true, wide: true},
+  PickStretch: {view: PickStretch, modal: true, wide: true},
 
   Chart: {
     view: Chart,

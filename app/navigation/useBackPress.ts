@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {Navigation} from 'react-native-navigation';
 import {useBarButtonPress, useScreenInfo} from './screenContext';
 
@@ -6,9 +6,15 @@ import {useBarButtonPress, useScreenInfo} from './screenContext';
 export const BACK_ARROW_ID = 'RNN.back';
 export const HARDWARE_BACK_ID = 'RNN.hardwareBackButton';
 
+const takeovers = new Map<string, () => void>();
+
+/** What a screen wants done in place of going back, if anything. */
+export const backTakeover = (componentId: string) => takeovers.get(componentId);
+
 /** Takes over every way of going back, so that a screen can ask first. */
 export const useBackPress = (onBack: () => void): void => {
   const {componentId} = useScreenInfo();
+  const back = useEffectEvent(onBack);
 
   useEffect(() => {
     const allow = (allowed: boolean) =>
@@ -21,7 +27,11 @@ export const useBackPress = (onBack: () => void): void => {
         },
       });
     allow(false);
-    return () => allow(true);
+    takeovers.set(componentId, () => back());
+    return () => {
+      takeovers.delete(componentId);
+      allow(true);
+    };
   }, [componentId]);
 
   useBarButtonPress(id => {

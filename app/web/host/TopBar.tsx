@@ -6,7 +6,7 @@ import {Text} from '../../components/Text';
 import {useText} from '../../helpers/locale';
 import {GUTTER, themedSheet} from '../../helpers/theme';
 import {goBack} from './history';
-import type {LayoutNode} from './layout';
+import type {HostButton, LayoutNode} from './layout';
 import {emit} from './nativeSide';
 
 interface TopBarProps {
@@ -32,14 +32,11 @@ export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
   const {
     title,
 
+    leftButtons = [],
     rightButtons = [],
   } = screen.data.options?.topBar ?? {};
 
-  const draw = ({
-    id,
-    icon,
-    accessibilityLabel,
-  }: (typeof rightButtons)[number]) => (
+  const draw = ({id, icon, accessibilityLabel}: HostButton) => (
     <IconButton
       key={id}
       icon={icon}
@@ -61,6 +58,7 @@ export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
           onPress={goBack}
         />
       )}
+      {leftButtons.map(draw)}
       <Text
         variant="heading"
         color="onBar"

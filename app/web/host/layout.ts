@@ -6,12 +6,19 @@ import {
 import mergeWith from 'lodash/mergeWith';
 import type {IconName} from '../../components/icons/Icon';
 
+export interface HostButton {
+  id: string;
+  icon: IconName;
+  accessibilityLabel: string;
+}
+
 /** Those of the library's options that the host acts on. */
 export interface HostOptions {
   link?: string;
   topBar?: {
     title?: {text?: string};
-    rightButtons?: {id: string; icon: IconName; accessibilityLabel: string}[];
+    leftButtons?: HostButton[];
+    rightButtons?: HostButton[];
   };
   bottomTab?: {text: string; icon: IconName};
   bottomTabs?: {currentTabIndex?: number};

@@ -1,0 +1,80 @@
+import {type FC, type ReactNode, useLayoutEffect, useMemo, useRef} from 'react';
+import {View, type ViewProps} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+
+/** Where the finger is, from 0 at the left or top to 1 at the right or bottom. */
+export interface Touch {
+  x: number;
+  y: number;
+}
+
+interface DragHandlers {
+  onGrab?: (touch: Touch) => void;
+  onDrag: (touch: Touch) => void;
+  onRelease?: () => void;
+}
+
+interface DragAreaProps extends DragHandlers, ViewProps {
+  /** Leaves up and down to the page that scrolls behind it. */
+  sidewaysOnly?: boolean;
+  children: ReactNode;
+}
+
+const SLOP = 6;
+
+const share = (part: number, whole: number) =>
+  Math.min(1, Math.max(0, part / whole));
+
+/** Follows a finger that taps or drags. */
+export const DragArea: FC<DragAreaProps> = ({
+  onGrab,
+  onDrag,
+  onRelease,
+  sidewaysOnly,
+  ...props
+}) => {
+  const size = useRef({width: 1, height: 1});
+  const handlers = useRef<DragHandlers>({onDrag});
+  useLayoutEffect(() => {
+    handlers.current = {onGrab, onDrag, onRelease};
+  });
+
+  const gesture = useMemo(() => {
+    const touchOf = ({x, y}: Touch) => ({
+      x: share(x, size.current.width),
+      y: share(y, size.current.height),
+    });
+    const drag = (event: Touch) => handlers.current.onDrag(touchOf(event));
+    const grab = (event: Touch) => {
+      handlers.current.onGrab?.(touchOf(event));
+      drag(event);
+    };
+    const release = () => handlers.current.onRelease?.();
+    const pan = Gesture.Pan()
+      .runOnJS(true)
+      .onStart(grab)
+      .onUpdate(drag)
+      .onEnd(release);
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(SLOP)
+      .onStart(grab)
+      .onEnd(release);
+    return Gesture.Race(
+      sidewaysOnly ? pan.activeOffsetX([-SLOP, SLOP]) : pan.minDistance(1),
+      tap,
+    );
+  }, [sidewaysOnly]);
+
+  return (
+    <GestureDetector
+      gesture={gesture}
+      touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
+      <View
+        collapsable={false}
+        onLayout={({nativeEvent}) => (size.current = nativeEvent.layout)}
+        {...props}
+      />
+    </GestureDetector>
+  );
+};

@@ -1,0 +1,93 @@
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {trackBounds} from '@sailtrack/core/track';
+import {type FC, type ReactNode, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {Segments} from '../forms/Segments';
+import {IconButton} from '../IconButton';
+import {Column, Row} from '../Layout';
+import {ChartMap, type MapLine, type MapMarker} from '../map';
+import {Text} from '../Text';
+import {messages} from './messages';
+import {MovingBoats, type ReplayBoat} from './MovingBoats';
+import {type Playhead, useMoment, usePlayhead} from './playhead';
+import {Scrubber} from './Scrubber';
+import {RATES, usePlayback} from './usePlayback';
+
+interface ReplayProps {
+  /** At least one has a fix. Keep the array the same between renders. */
+  boats: ReplayBoat[];
+  /** What stands still, such as the course. */
+  lines?: MapLine[];
+  markers?: MapMarker[];
+  startT?: number;
+  /** What shows between the chart and the controls. It follows the playhead with `useMoment`. */
+  children?: (playhead: Playhead) => ReactNode;
+}
+
+const TRAIL_MS = 3 * MINUTE_MS;
+
+const sheet = StyleSheet.create({
+  controls: {paddingHorizontal: GUTTER, paddingBottom: 10},
+  clock: {flex: 1, fontSize: 20},
+});
+
+const Clock: FC<{playhead: Playhead}> = ({playhead}) => (
+  <Text variant="figure" numberOfLines={1} style={sheet.clock}>
+    {useFormat().timeWithSeconds(useMoment(playhead, SECOND_MS))}
+  </Text>
+);
+
+/** One boat or a whole fleet, sailing its tracks again. */
+export const Replay: FC<ReplayProps> = ({
+  boats,
+  lines,
+  markers,
+  startT,
+  children,
+}) => {
+  const text = useText();
+  const {range, camera} = useMemo(() => {
+    const segments = boats.flatMap(({track}) => track);
+    return {
+      camera: {bounds: trackBounds(segments)!},
+      range: {
+        fromMs: Math.min(...segments.map(({t}) => t[0])),
+        toMs: Math.max(...segments.map(({t}) => t.at(-1)!)),
+      },
+    };
+  }, [boats]);
+  const playhead = usePlayhead(Math.max(range.fromMs, startT ?? 0));
+  const {playing, toggle, rate, setRate} = usePlayback(playhead, range);
+
+  return (
+    <Column grow gap={8}>
+      <ChartMap
+        name={text(messages.chart)}
+        camera={camera}
+        lines={lines}
+        markers={markers}>
+        <MovingBoats boats={boats} playhead={playhead} trailMs={TRAIL_MS} />
+      </ChartMap>
+      {children?.(playhead)}
+      <Scrubber playhead={playhead} range={range} />
+      <Row gap={10} style={sheet.controls}>
+        <IconButton
+          floating
+          icon={playing ? 'pause' : 'play'}
+          label={text(playing ? messages.pause : messages.play)}
+          onPress={toggle}
+        />
+        <Clock playhead={playhead} />
+        <Segments
+          label={text(messages.rate)}
+          choices={RATES.map(value => ({value, label: `${value}×`}))}
+          value={rate}
+          onChange={setRate}
+        />
+      </Row>
+    </Column>
+  );
+};

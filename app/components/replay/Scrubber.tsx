@@ -1,0 +1,68 @@
+import type {FC, ReactNode} from 'react';
+import {View} from 'react-native';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
+import {DragArea} from '../charts/DragArea';
+import {messages} from './messages';
+import {Needle} from './Needle';
+import {
+  clampTo,
+  fractionOf,
+  momentAt,
+  type Playhead,
+  type TimeRange,
+  useMoment,
+} from './playhead';
+
+interface ScrubberProps {
+  playhead: Playhead;
+  range: TimeRange;
+  /** Drawn along the time axis, in place of a plain rail. */
+  children?: ReactNode;
+}
+
+/** A screen reader crosses the whole range in this many steps. */
+const STEPS = 100;
+const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+const useSheet = themedSheet(({colors}) => ({
+  area: {
+    height: TOUCH_TARGET,
+    marginHorizontal: GUTTER,
+    justifyContent: 'center',
+  },
+  rail: {height: 4, backgroundColor: colors.outline},
+}));
+
+export const Scrubber: FC<ScrubberProps> = ({playhead, range, children}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+  const stepMs = Math.ceil((range.toMs - range.fromMs + 1) / STEPS);
+  const t = clampTo(range, useMoment(playhead, stepMs));
+  return (
+    <DragArea
+      accessible
+      role="slider"
+      aria-label={text(messages.time)}
+      aria-valuemin={0}
+      aria-valuemax={STEPS}
+      aria-valuenow={Math.round(fractionOf(range, t) * STEPS)}
+      aria-valuetext={format.time(t)}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={({nativeEvent: {actionName}}) =>
+        playhead.set(
+          clampTo(
+            range,
+            playhead.get() + (actionName === 'increment' ? stepMs : -stepMs),
+          ),
+        )
+      }
+      onDrag={({x}) => playhead.set(momentAt(range, x))}
+      style={sheet.area}>
+      {children ?? <View style={sheet.rail} />}
+      <Needle knob playhead={playhead} range={range} />
+    </DragArea>
+  );
+};

@@ -1,0 +1,54 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {Figure} from '../Figure';
+import {IconButton} from '../IconButton';
+import {Column, Row} from '../Layout';
+import {messages} from './messages';
+import {clampTo, type Playhead, type TimeRange, useMoment} from './playhead';
+
+interface TimeStepperProps {
+  name: string;
+  playhead: Playhead;
+  range: TimeRange;
+  stepMs: number;
+}
+
+const sheet = StyleSheet.create({stepper: {flexGrow: 1, minWidth: 180}});
+
+/** Sets a moment more finely than a finger can drag it. */
+export const TimeStepper: FC<TimeStepperProps> = ({
+  name,
+  playhead,
+  range,
+  stepMs,
+}) => {
+  const text = useText();
+  const format = useFormat();
+  const t = useMoment(playhead);
+  const step = (direction: number) =>
+    playhead.set(clampTo(range, (Math.round(t / stepMs) + direction) * stepMs));
+  return (
+    <Row gap={0} style={sheet.stepper}>
+      <IconButton
+        icon="minus"
+        label={text(messages.earlier, {name})}
+        onPress={() => step(-1)}
+      />
+      <Column grow>
+        <Figure
+          centered
+          label={name}
+          value={format.timeWithSeconds(t)}
+          size={20}
+        />
+      </Column>
+      <IconButton
+        icon="plus"
+        label={text(messages.later, {name})}
+        onPress={() => step(1)}
+      />
+    </Row>
+  );
+};

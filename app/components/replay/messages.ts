@@ -1,0 +1,11 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('replay', {
+  chart: 'Chart of the replay',
+  time: 'Time',
+  play: 'Play',
+  pause: 'Pause',
+  rate: 'Replay speed',
+  earlier: '{name}: earlier',
+  later: '{name}: later',
+});

@@ -1,0 +1,54 @@
+import {useState, useSyncExternalStore} from 'react';
+
+/** A span of time, in epoch milliseconds. */
+export interface TimeRange {
+  fromMs: number;
+  toMs: number;
+}
+
+/** The moment on show. It lives outside React, so that moving it redraws only what follows it. */
+export interface Playhead {
+  get: () => number;
+  set: (t: number) => void;
+  subscribe: (onMove: () => void) => () => void;
+}
+
+const createPlayhead = (startT: number): Playhead => {
+  const followers = new Set<() => void>();
+  let now = startT;
+  return {
+    get: () => now,
+    set: t => {
+      now = t;
+      followers.forEach(follow => follow());
+    },
+    subscribe: onMove => {
+      followers.add(onMove);
+      return () => followers.delete(onMove);
+    },
+  };
+};
+
+export const usePlayhead = (startT: number): Playhead =>
+  useState(() => createPlayhead(startT))[0];
+
+/** With `stepMs`, the caller is redrawn only once in each such step. */
+export const useMoment = (playhead: Playhead, stepMs = 1): number =>
+  useSyncExternalStore(
+    playhead.subscribe,
+    () => Math.ceil(playhead.get() / stepMs) * stepMs,
+  );
+
+export const clampTo = ({fromMs, toMs}: TimeRange, t: number): number =>
+  Math.min(toMs, Math.max(fromMs, t));
+
+export const fractionOf = (range: TimeRange, t: number): number =>
+  (clampTo(range, t) - range.fromMs) / (range.toMs - range.fromMs || 1);
+
+export const momentAt = ({fromMs, toMs}: TimeRange, fraction: number): number =>
+  Math.round(fromMs + fraction * (toMs - fromMs));
+
+export const rangeOf = (from: string, to: string): TimeRange => ({
+  fromMs: Date.parse(from),
+  toMs: Date.parse(to),
+});

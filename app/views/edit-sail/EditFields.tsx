@@ -1,0 +1,32 @@
+import type {Track} from '@sailtrack/core/track';
+import type {FC} from 'react';
+import type {SailEntry} from '../../store/sails';
+import {StartsSection} from './StartsSection';
+import {TrackSection} from './TrackSection';
+import {usePreview} from './usePreview';
+import {WindSection} from './WindSection';
+import type {SailReport} from '@sailtrack/core/analysis';
+
+interface EditFieldsProps {
+  entry: SailEntry;
+  track: Track;
+  report: SailReport;
+  windOnly?: boolean;
+}
+
+/** What the sailor knows and the track does not. */
+export const EditFields: FC<EditFieldsProps> = ({
+  entry,
+  track,
+  report,
+  windOnly,
+}) => {
+  const preview = usePreview(track) ?? report;
+  return (
+    <>
+      <WindSection outline={entry.outline} wind={preview.analysis.wind} />
+      {!windOnly && <TrackSection track={track} preview={preview} />}
+      {!windOnly && <StartsSection track={track} preview={preview} />}
+    </>
+  );
+};

@@ -1,0 +1,38 @@
+import type {FC} from 'react';
+import {IconButton} from '../../components/IconButton';
+import type {IconName} from '../../components/icons/Icon';
+import {ListRow} from '../../components/ListRow';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface EditRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+  onRemove: () => void;
+}
+
+/** Something added to the track, which can be changed or taken off again. */
+export const EditRow: FC<EditRowProps> = ({onRemove, ...row}) => {
+  const text = useText();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <IconButton
+          icon="close"
+          label={text(messages.remove, {name: row.title})}
+          onPress={onRemove}
+        />
+      }
+    />
+  );
+};
+
+/** The list with the item at `index` replaced, removed or, past the end, added. */
+export const withItem = <Item,>(
+  list: Item[],
+  index: number,
+  ...item: Item[]
+): Item[] => [...list.slice(0, index), ...item, ...list.slice(index + 1)];

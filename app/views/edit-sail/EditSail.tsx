@@ -1,0 +1,57 @@
+import type {FC} from 'react';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {VisibilityField} from '../../components/VisibilityField';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {editSail, useSail} from '../../services/library';
+import {LoadedSail} from '../sail-detail/LoadedSail';
+import {EditFields} from './EditFields';
+import {messages} from './messages';
+import {editSchema, type EditValues, settingsOf, valuesOf} from './values';
+
+interface EditSailProps {
+  sailId: string;
+  windOnly?: boolean;
+}
+
+export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const state = useSail(sailId);
+  const {entry} = state;
+  useTopBar(text(messages.title));
+
+  const save = async (values: EditValues) => {
+    await editSail(sailId, settingsOf(values));
+    await close();
+  };
+
+  return (
+    <LoadedSail state={state}>
+      {({track, report}) =>
+        entry && (
+          <Form
+            initialValues={valuesOf(entry)}
+            schema={editSchema}
+            onSubmit={save}>
+            {!windOnly && (
+              <Section>
+                <TextField name="title" label={text(messages.name)} required />
+                <VisibilityField />
+              </Section>
+            )}
+            <EditFields
+              entry={entry}
+              track={track}
+              report={report}
+              windOnly={windOnly}
+            />
+          </Form>
+        )
+      }
+    </LoadedSail>
+  );
+};

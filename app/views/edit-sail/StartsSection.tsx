@@ -1,0 +1,53 @@
+import type {SailReport, Start} from '@sailtrack/core/analysis';
+import type {Track} from '@sailtrack/core/track';
+import {useField} from 'formik';
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {ListRow} from '../../components/ListRow';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages as detail} from '../sail-detail/messages';
+import {EditRow, withItem} from './EditRow';
+import {messages} from './messages';
+
+interface StartsSectionProps {
+  track: Track;
+  preview: SailReport;
+}
+
+export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
+  const text = useText();
+  const format = useFormat();
+  const {open} = useNavigation();
+  const [{value: starts}, , {setValue}] = useField<Start[]>('starts');
+
+  const edit = (index: number) =>
+    open('EditStart', {
+      track,
+      report: preview,
+      // The next race usually starts on the same line.
+      initial: starts[index] ?? starts.at(-1),
+      onPick: start => setValue(withItem(starts, index, start)),
+    });
+
+  return (
+    <Section flush title={text(messages.starts)}>
+      {starts.map(({gunAt}, index) => (
+        <EditRow
+          key={index}
+          icon="flag-outline"
+          title={text(detail.start, {time: format.timeWithSeconds(gunAt)})}
+          onPress={() => edit(index)}
+          onRemove={() => setValue(withItem(starts, index))}
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        title={text(messages['start.add'])}
+        subtitle={text(messages['start.hint'])}
+        onPress={() => edit(starts.length)}
+      />
+    </Section>
+  );
+};

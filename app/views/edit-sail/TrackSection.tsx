@@ -1,0 +1,94 @@
+import {analyseSail, type SailReport} from '@sailtrack/core/analysis';
+import type {Stretch, Track} from '@sailtrack/core/track';
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages as detail} from '../sail-detail/messages';
+import {Totals} from '../sail-detail/Totals';
+import {EditRow, withItem} from './EditRow';
+import {messages} from './messages';
+import type {EditValues} from './values';
+
+interface TrackSectionProps {
+  track: Track;
+  preview: SailReport;
+}
+
+export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
+  const text = useText();
+  const format = useFormat();
+  const {open} = useNavigation();
+  const {
+    values: {trim, motoring},
+    setFieldValue,
+  } = useFormikContext<EditValues>();
+  const times = ({from, to}: Stretch) =>
+    text(detail['stretch.chosen'], {
+      from: format.time(from),
+      to: format.time(to),
+    });
+
+  const pickTrim = () =>
+    open('PickStretch', {
+      title: text(messages.trim),
+      track,
+      report: trim ? analyseSail(track)! : preview,
+      initial: trim,
+      onPick: kept => setFieldValue('trim', kept),
+    });
+
+  const pickMotoring = (index: number) =>
+    open('PickStretch', {
+      title: text(messages.motoring),
+      track,
+      report: preview,
+      initial: motoring[index] ?? null,
+      onPick: stretch =>
+        setFieldValue('motoring', withItem(motoring, index, stretch)),
+    });
+
+  return (
+    <Section flush title={text(messages.track)}>
+      <Column padded>
+        <Totals report={preview} />
+      </Column>
+      {trim ? (
+        <EditRow
+          icon="content-cut"
+          title={text(messages.trimmed)}
+          subtitle={times(trim)}
+          onPress={pickTrim}
+          onRemove={() => setFieldValue('trim', null)}
+        />
+      ) : (
+        <ListRow
+          icon="content-cut"
+          title={text(messages.trim)}
+          subtitle={text(messages['trim.hint'])}
+          onPress={pickTrim}
+        />
+      )}
+      {motoring.map((stretch, index) => (
+        <EditRow
+          key={index}
+          icon="engine-outline"
+          title={text(messages.motoring)}
+          subtitle={times(stretch)}
+          onPress={() => pickMotoring(index)}
+          onRemove={() => setFieldValue('motoring', withItem(motoring, index))}
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        title={text(messages['motoring.add'])}
+        subtitle={text(messages['motoring.hint'])}
+        onPress={() => pickMotoring(motoring.length)}
+      />
+    </Section>
+  );
+};

@@ -1,0 +1,52 @@
+import type {Wind} from '@sailtrack/core/analysis';
+import {type Outline, outlineLines} from '@sailtrack/core/track';
+import {useField} from 'formik';
+import {type FC, useMemo} from 'react';
+import {Button} from '../../components/Button';
+import {WindDial} from '../../components/charts/WindDial';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+import {windOf} from './values';
+
+interface WindSectionProps {
+  outline: Outline;
+  /** The wind that the analysis would now use. */
+  wind: Wind | null;
+}
+
+export const WindSection: FC<WindSectionProps> = ({outline, wind}) => {
+  const text = useText();
+  const format = useFormat();
+  const [{value: typed}, , {setValue}] = useField<string>('wind');
+  const lines = useMemo(() => outlineLines(outline), [outline]);
+  const hint = wind
+    ? messages[wind.source === 'track' ? 'wind.estimated' : 'wind.entered']
+    : messages['wind.unknown'];
+
+  return (
+    <Section title={text(messages.wind)}>
+      <WindDial
+        name={text(messages['wind.dial'])}
+        lines={lines}
+        fromDeg={windOf(typed) ?? wind?.fromDeg ?? null}
+        onChange={deg => setValue(String(deg))}
+      />
+      <TextField
+        name="wind"
+        label={text(messages['wind.from'])}
+        hint={text(hint, {direction: format.direction(wind?.fromDeg ?? null)})}
+        inputMode="decimal"
+      />
+      {typed !== '' && (
+        <Button
+          variant="secondary"
+          label={text(messages['wind.clear'])}
+          onPress={() => setValue('')}
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,29 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('editSail', {
+  title: 'Edit sail',
+  name: 'Title',
+  remove: 'Remove {name}',
+
+  wind: 'Wind',
+  'wind.dial': 'Wind dial',
+  'wind.from': 'Wind from (°)',
+  'wind.estimated':
+    'The track suggests {direction}. Turn the dial if you know better.',
+  'wind.unknown':
+    'The track can’t tell. Turn the dial to where the wind came from.',
+  'wind.entered': 'Your wind is used in place of the track’s.',
+  'wind.clear': 'Clear the wind',
+
+  track: 'Track',
+  trim: 'Trim the ends',
+  'trim.hint': 'The whole recording is kept, and only you can see the rest.',
+  trimmed: 'Trimmed',
+  motoring: 'Motoring or towed',
+  'motoring.add': 'Mark motoring or a tow',
+  'motoring.hint': 'It stays out of legs, wind and averages.',
+
+  starts: 'Starts',
+  'start.add': 'Add a start',
+  'start.hint': 'Set the line and the gun to see how you started.',
+});

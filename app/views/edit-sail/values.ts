@@ -1,0 +1,52 @@
+import type {SailEdits} from '@sailtrack/core/analysis';
+import {wrap360} from '@sailtrack/core/geo';
+import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
+import {decimal, parseDecimal, yup} from '../../components/forms/validation';
+import type {SailEntry, SailSettings} from '../../store/sails';
+
+export interface EditValues extends Omit<SailSettings, 'windFromDeg'> {
+  /** As typed. Empty leaves the wind to the track. */
+  wind: string;
+}
+
+const windSchema = decimal().min(0).max(360);
+
+export const editSchema = yup.object({
+  title: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+  wind: windSchema,
+});
+
+export const valuesOf = ({
+  title,
+  visibility,
+  boatId,
+  sailNumber,
+  eventId,
+  windFromDeg,
+  trim,
+  motoring,
+  starts,
+}: SailEntry): EditValues => ({
+  title,
+  visibility,
+  boatId,
+  sailNumber,
+  eventId,
+  trim,
+  motoring,
+  starts,
+  wind: String(windFromDeg ?? ''),
+});
+
+export const windOf = (typed: string): SailEdits['windFromDeg'] =>
+  windSchema.isValidSync(typed) ? wrap360(parseDecimal(typed)) : null;
+
+export const settingsOf = ({
+  wind,
+  title,
+  ...rest
+}: EditValues): SailSettings => ({
+  ...rest,
+  title: title.trim(),
+  windFromDeg: windOf(wind),
+});

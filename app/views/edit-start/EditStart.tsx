@@ -1,0 +1,133 @@
+import type {SailReport, Start} from '@sailtrack/core/analysis';
+import {
+  distanceM,
+  type LatLon,
+  type Line,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@sailtrack/core/geo';
+import {type Track, trackBounds} from '@sailtrack/core/track';
+import {type FC, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Plot} from '../../components/charts/Plot';
+import {PickerBar} from '../../components/forms/PickerBar';
+import {Segments} from '../../components/forms/Segments';
+import {Column} from '../../components/Layout';
+import {ChartMap, type MapMarker} from '../../components/map';
+import {Notice} from '../../components/Notice';
+import {MovingBoats} from '../../components/replay/MovingBoats';
+import {clampTo, usePlayhead} from '../../components/replay/playhead';
+import {Scrubber} from '../../components/replay/Scrubber';
+import {TimeStepper} from '../../components/replay/TimeStepper';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useStudy} from '../sail-detail/useStudy';
+import {messages} from './messages';
+
+interface EditStartProps {
+  track: Track;
+  report: SailReport;
+  /** Left out for a sail's first start. */
+  initial?: Start;
+  onPick: (start: Start) => void;
+}
+
+const ENDS = ['pin', 'boat'] as const;
+const MIN_LINE_M = 1;
+
+const sheet = StyleSheet.create({controls: {paddingHorizontal: GUTTER}});
+
+/** Sets a start afterwards: the line on the chart, the gun on the scrubber. */
+export const EditStart: FC<EditStartProps> = ({
+  track,
+  report,
+  initial,
+  onPick,
+}) => {
+  const text = useText();
+  const {trackHidden, ownBoat, startLine, mark} = useChartColors();
+  const study = useStudy(track, report, null);
+  const gun = usePlayhead(
+    clampTo(study.range, Date.parse(initial?.gunAt ?? report.startedAt)),
+  );
+  const [{pin, boat}, setEnds] = useState<Partial<Line>>(initial?.line ?? {});
+  const [end, setEnd] = useState<keyof Line>('pin');
+  useTopBar(text(messages.title));
+
+  const line = useMemo(
+    () =>
+      pin && boat && distanceM(pin, boat) >= MIN_LINE_M ? {pin, boat} : null,
+    [pin, boat],
+  );
+  const camera = useMemo(() => ({bounds: trackBounds(study.track)!}), [study]);
+  const boats = useMemo(
+    () => [{id: 'boat', track: study.track, color: ownBoat}],
+    [study, ownBoat],
+  );
+  const lines = useMemo(
+    () => [
+      ...study.series.map(points => ({points, color: trackHidden, width: 1})),
+      ...(line ? [{points: [line.pin, line.boat], color: startLine}] : []),
+    ],
+    [study, line, trackHidden, startLine],
+  );
+  const markers = ENDS.flatMap((id): MapMarker[] => {
+    const position = {pin, boat}[id];
+    return position
+      ? [
+          {
+            id,
+            position,
+            color: mark,
+            shape: id === 'pin' ? 'triangle' : 'square',
+            label: text(messages[id]),
+          },
+        ]
+      : [];
+  });
+
+  const place = (position: LatLon) => {
+    setEnds({pin, boat, [end]: position});
+    setEnd(boat ? end : 'boat');
+  };
+
+  return (
+    <Column grow gap={0}>
+      <Notice text={text(messages[`hint.${end}`])} />
+      <Column grow gap={8}>
+        <ChartMap
+          camera={camera}
+          lines={lines}
+          markers={markers}
+          onPress={place}>
+          <MovingBoats boats={boats} playhead={gun} trailMs={MINUTE_MS} />
+        </ChartMap>
+        <Scrubber playhead={gun} range={study.range}>
+          <Plot {...study.speeds} />
+        </Scrubber>
+        <Column gap={8} style={sheet.controls}>
+          <TimeStepper
+            name={text(messages.gun)}
+            playhead={gun}
+            range={study.range}
+            stepMs={SECOND_MS}
+          />
+          <Segments
+            label={text(messages.end)}
+            choices={ENDS.map(value => ({value, label: text(messages[value])}))}
+            value={end}
+            onChange={setEnd}
+          />
+        </Column>
+        <PickerBar
+          disabled={!line}
+          onPick={() =>
+            line && onPick({line, gunAt: new Date(gun.get()).toISOString()})
+          }
+        />
+      </Column>
+    </Column>
+  );
+};

@@ -1,0 +1,11 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('editStart', {
+  title: 'Line and gun',
+  end: 'End of the line',
+  pin: 'Pin',
+  boat: 'Boat end',
+  'hint.pin': 'Tap the chart where the pin lay.',
+  'hint.boat': 'Tap the chart where the committee boat lay.',
+  gun: 'Gun',
+});

@@ -1,0 +1,49 @@
+import type {SailReport} from '@sailtrack/core/analysis';
+import type {Stretch, Track} from '@sailtrack/core/track';
+import type {FC} from 'react';
+import {PickerBar} from '../../components/forms/PickerBar';
+import {Column} from '../../components/Layout';
+import {
+  clampTo,
+  type Playhead,
+  usePlayhead,
+} from '../../components/replay/playhead';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useStudy} from '../sail-detail/useStudy';
+import {StretchChart} from './StretchChart';
+import {StretchSlider} from './StretchSlider';
+
+interface PickStretchProps {
+  title: string;
+  track: Track;
+  /** Its start and end are the limits of the choice. */
+  report: SailReport;
+  initial: Stretch | null;
+  onPick: (stretch: Stretch) => void;
+}
+
+const isoOf = (end: Playhead) => new Date(end.get()).toISOString();
+
+export const PickStretch: FC<PickStretchProps> = ({
+  title,
+  track,
+  report,
+  initial,
+  onPick,
+}) => {
+  const study = useStudy(track, report, null);
+  const from = usePlayhead(
+    clampTo(study.range, Date.parse(initial?.from ?? report.startedAt)),
+  );
+  const to = usePlayhead(
+    clampTo(study.range, Date.parse(initial?.to ?? report.endedAt)),
+  );
+  useTopBar(title);
+  return (
+    <Column grow gap={8}>
+      <StretchChart study={study} ends={[from, to]} />
+      <StretchSlider speeds={study.speeds} ends={[from, to]} />
+      <PickerBar onPick={() => onPick({from: isoOf(from), to: isoOf(to)})} />
+    </Column>
+  );
+};

@@ -1,0 +1,78 @@
+import {type FC, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {DragArea} from '../../components/charts/DragArea';
+import {Plot, type Plotted} from '../../components/charts/Plot';
+import {Row} from '../../components/Layout';
+import {Needle} from '../../components/replay/Needle';
+import {
+  clampTo,
+  momentAt,
+  type Playhead,
+  useMoment,
+} from '../../components/replay/playhead';
+import {TimeStepper} from '../../components/replay/TimeStepper';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {messages} from './messages';
+
+interface StretchSliderProps {
+  speeds: Plotted;
+  ends: Playhead[];
+}
+
+/** The buttons' step, and the shortest stretch. */
+const STEP_MS = 10_000;
+
+const sheet = StyleSheet.create({
+  area: {height: 72, marginHorizontal: GUTTER},
+  steppers: {flexWrap: 'wrap'},
+});
+
+export const StretchSlider: FC<StretchSliderProps> = ({speeds, ends}) => {
+  const text = useText();
+  const held = useRef(0);
+  const {range} = speeds;
+  const [fromMs, toMs] = [useMoment(ends[0]), useMoment(ends[1])];
+  // Neither end can pass the other.
+  const rooms = [
+    {fromMs: range.fromMs, toMs: clampTo(range, toMs - STEP_MS)},
+    {fromMs: clampTo(range, fromMs + STEP_MS), toMs: range.toMs},
+  ];
+
+  return (
+    <>
+      <Text variant="caption" centered>
+        {text(messages.hint)}
+      </Text>
+      <DragArea
+        role="img"
+        aria-label={text(messages.hint)}
+        onGrab={({x}) =>
+          (held.current = Number(momentAt(range, x) > (fromMs + toMs) / 2))
+        }
+        onDrag={({x}) =>
+          ends[held.current].set(
+            clampTo(rooms[held.current], momentAt(range, x)),
+          )
+        }
+        style={sheet.area}>
+        <Plot {...speeds} />
+        {ends.map((end, index) => (
+          <Needle key={index} knob playhead={end} range={range} />
+        ))}
+      </DragArea>
+      <Row gap={0} style={sheet.steppers}>
+        {[messages.from, messages.to].map((name, index) => (
+          <TimeStepper
+            key={name.id}
+            name={text(name)}
+            playhead={ends[index]}
+            range={rooms[index]}
+            stepMs={STEP_MS}
+          />
+        ))}
+      </Row>
+    </>
+  );
+};

@@ -1,0 +1,61 @@
+import {sailFigures, speedPolar} from '@sailtrack/core/analysis';
+import {memo, useMemo} from 'react';
+import {PolarChart} from '../../components/charts/PolarChart';
+import {Section} from '../../components/forms/Section';
+import type {Playhead} from '../../components/replay/playhead';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {SidesLegend} from './Legend';
+import {messages} from './messages';
+import {Moments} from './Moments';
+import {SidesTable} from './SidesTable';
+import {StartFigures} from './StartFigures';
+import {TimeCharts} from './TimeCharts';
+import type {GoTo} from './useFocus';
+import type {Study} from './useStudy';
+
+interface BreakdownProps {
+  study: Study;
+  playhead: Playhead;
+  goTo: GoTo;
+}
+
+/** The figures behind the findings. */
+export const Breakdown = memo(function Breakdown({
+  study,
+  playhead,
+  goTo,
+}: BreakdownProps) {
+  const text = useText();
+  const format = useFormat();
+  const {track, report} = study;
+  const {analysis} = report;
+  const figures = useMemo(() => sailFigures(analysis), [analysis]);
+  const polar = useMemo(() => speedPolar(track, report), [track, report]);
+
+  return (
+    <>
+      {analysis.starts.map(start => (
+        <Section
+          key={start.gunAt}
+          title={text(messages.start, {time: format.time(start.gunAt)})}>
+          <Touchable onPress={() => goTo(start.gunAt)}>
+            <StartFigures start={start} />
+          </Touchable>
+        </Section>
+      ))}
+      <TimeCharts study={study} playhead={playhead} />
+      {analysis.legs.length > 0 && <SidesTable figures={figures} />}
+      <Moments analysis={analysis} figures={figures} onPress={goTo} />
+      {polar.length > 0 && (
+        <Section title={text(messages.polar)}>
+          <Text variant="caption">{text(messages['polar.hint'])}</Text>
+          <PolarChart name={text(messages.polar)} points={polar} />
+          <SidesLegend />
+        </Section>
+      )}
+    </>
+  );
+});

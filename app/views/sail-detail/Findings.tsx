@@ -1,0 +1,67 @@
+import {
+  findings,
+  findingValues,
+  type SailReport,
+} from '@sailtrack/core/analysis';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {Column} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {themedSheet} from '../../helpers/theme';
+import {findingMessages, messages} from './messages';
+
+interface FindingsProps {
+  report: SailReport;
+  /** Only the sail's owner can. */
+  onEnterWind?: () => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  card: {
+    padding: 14,
+    borderLeftWidth: 3,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+}));
+
+/** What a coach would say first. */
+export const Findings: FC<FindingsProps> = ({report, onEnterWind}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+  const {wind} = report.analysis;
+  const found = findings(report);
+  const formats = {
+    metres: format.metres,
+    nauticalMiles: format.distance,
+    knots: format.speed,
+    time: format.time,
+  };
+
+  return (
+    <Column gap={8} style={sheet.card}>
+      {found.map((finding, index) => (
+        <Text key={finding.id} variant={index === 0 ? 'strong' : 'body'}>
+          {text(findingMessages[finding.id], findingValues(finding, formats))}
+        </Text>
+      ))}
+      {wind && (
+        <Text variant="caption">
+          {text(messages[`wind.${wind.source}`], {
+            direction: format.direction(wind.fromDeg),
+          })}
+        </Text>
+      )}
+      {onEnterWind && found.some(({id}) => id === 'noBeat') && (
+        <Button
+          icon="weather-windy"
+          label={text(messages['wind.enter'])}
+          onPress={onEnterWind}
+        />
+      )}
+    </Column>
+  );
+};

@@ -1,0 +1,39 @@
+import type {SailReport} from '@sailtrack/core/analysis';
+import type {Sail} from '@sailtrack/core/api/sails';
+import type {Track} from '@sailtrack/core/track';
+import type {ReactNode} from 'react';
+import {Empty} from '../../components/states/Empty';
+import {Failed} from '../../components/states/Failed';
+import {Loading} from '../../components/states/Loading';
+import {useText} from '../../helpers/locale';
+import type {useSail} from '../../services/library';
+import type {SailEntry} from '../../store/sails';
+import {messages} from './messages';
+
+interface LoadedSailProps {
+  state: ReturnType<typeof useSail>;
+  children: (loaded: {
+    sail: Sail | SailEntry;
+    track: Track;
+    report: SailReport;
+  }) => ReactNode;
+}
+
+/** A sail with its track and analysis, or the reason that there is none. */
+export const LoadedSail = ({
+  state: {sail, track, report, error, reload},
+  children,
+}: LoadedSailProps): ReactNode => {
+  const text = useText();
+  if (error) {
+    return <Failed error={error} onRetry={reload} />;
+  }
+  if (!sail || !track) {
+    return <Loading />;
+  }
+  return report ? (
+    children({sail, track, report})
+  ) : (
+    <Empty icon="map-marker-off-outline" text={text(messages.nothingVisible)} />
+  );
+};

@@ -1,0 +1,105 @@
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Section} from '../../components/forms/Section';
+import {Row} from '../../components/Layout';
+import {type ColorRole, Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {messages} from './messages';
+import type {GoTo} from './useFocus';
+
+export interface Moment {
+  t: string;
+  /** How long it lasted, if it was more than an instant. */
+  durationS?: number;
+  title: string;
+  color?: ColorRole;
+  badge?: ReactNode;
+  value: string;
+  details?: (string | false)[];
+}
+
+interface MomentListProps<Item> {
+  title: string;
+  items: Item[];
+  describe: (item: Item) => Moment;
+  onPress: GoTo;
+}
+
+const FIRST_SHOWN = 5;
+/** A passage has thousands of legs. */
+const MORE_SHOWN = 60;
+
+const useSheet = themedSheet(({colors}) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  time: {fontVariant: ['tabular-nums']},
+  words: {flex: 1},
+  head: {flexWrap: 'wrap'},
+  value: {marginLeft: 'auto'},
+}));
+
+/** Things that happened, in time order. A tap goes there on the chart. */
+export const MomentList = <Item,>({
+  title,
+  items,
+  describe,
+  onPress,
+}: MomentListProps<Item>) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <Section flush title={title}>
+      {items
+        .slice(0, shown)
+        .map(describe)
+        .map(({t, durationS, title: name, color, badge, value, details}) => (
+          <Touchable
+            key={t}
+            onPress={() => onPress(t, durationS)}
+            style={sheet.row}>
+            <Text variant="caption" style={sheet.time}>
+              {format.time(t)}
+            </Text>
+            <View style={sheet.words}>
+              <Row gap={8} style={sheet.head}>
+                <Text variant="strong" color={color}>
+                  {name}
+                </Text>
+                {badge}
+                <Text style={sheet.value}>{value}</Text>
+              </Row>
+              {details && (
+                <Text variant="caption">
+                  {details.filter(Boolean).join(' · ')}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        ))}
+      {items.length > shown && (
+        <Button
+          variant="plain"
+          label={text(messages.showMore, {count: items.length - shown})}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </Section>
+  );
+};

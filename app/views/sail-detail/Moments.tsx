@@ -1,0 +1,113 @@
+import type {
+  Analysis,
+  Leg,
+  Manoeuvre,
+  SailFigures,
+  Shift,
+} from '@sailtrack/core/analysis';
+import type {FC} from 'react';
+import {Chip} from '../../components/Chip';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+import {type Moment, MomentList} from './MomentList';
+import type {GoTo} from './useFocus';
+
+interface MomentsProps {
+  analysis: Analysis;
+  figures: SailFigures;
+  onPress: GoTo;
+}
+
+/** Every tack and gybe, every shift and every leg. */
+export const Moments: FC<MomentsProps> = ({
+  analysis,
+  figures: {tacks, gybes},
+  onPress,
+}) => {
+  const text = useText();
+  const format = useFormat();
+
+  const rank = (manoeuvre: Manoeuvre) => {
+    if (manoeuvre === tacks.best || manoeuvre === gybes.best) {
+      return (
+        <Chip
+          tone="accent"
+          icon="star"
+          label={text(messages['manoeuvre.best'])}
+        />
+      );
+    }
+    const worst = manoeuvre === tacks.worst || manoeuvre === gybes.worst;
+    return (
+      worst && <Chip tone="warning" label={text(messages['manoeuvre.worst'])} />
+    );
+  };
+
+  const cost = (lossM: number) =>
+    text(
+      messages[Math.round(lossM) < 0 ? 'manoeuvre.gained' : 'manoeuvre.lost'],
+      {distance: format.metres(Math.abs(lossM))},
+    );
+
+  const describeManoeuvre = (manoeuvre: Manoeuvre): Moment => ({
+    t: manoeuvre.t,
+    title: text(messages[manoeuvre.kind]),
+    badge: rank(manoeuvre),
+    value: manoeuvre.lossM === null ? '' : cost(manoeuvre.lossM),
+    details: [
+      text(messages['manoeuvre.slowest'], {
+        speed: format.speed(manoeuvre.minSogKn),
+      }),
+      !!manoeuvre.recoveryS &&
+        text(messages['manoeuvre.recovery'], {
+          duration: format.duration(manoeuvre.recoveryS),
+        }),
+    ],
+  });
+
+  const describeShift = ({t, deltaDeg, effect}: Shift): Moment => ({
+    t,
+    title: text(messages[deltaDeg < 0 ? 'shift.left' : 'shift.right'], {
+      angle: format.angle(Math.abs(deltaDeg)),
+    }),
+    value: text(messages[effect]),
+  });
+
+  const describeLeg = (leg: Leg): Moment => ({
+    t: leg.startedAt,
+    durationS: leg.durationS,
+    title: `${text(messages[leg.side])} · ${text(messages[leg.pointOfSail])}`,
+    color: leg.side,
+    value: format.speed(leg.avgSogKn),
+    details: [
+      format.duration(leg.durationS),
+      leg.pointOfSail !== 'reach' &&
+        text(messages['leg.vmg'], {speed: format.speed(Math.abs(leg.vmgKn))}),
+      text(messages['leg.angle'], {angle: format.angle(leg.windAngleDeg)}),
+    ],
+  });
+
+  return (
+    <>
+      <MomentList
+        title={text(messages.manoeuvres)}
+        items={analysis.manoeuvres.filter(({kind}) => kind !== 'turn')}
+        describe={describeManoeuvre}
+        onPress={onPress}
+      />
+      <MomentList
+        title={text(messages.shifts)}
+        items={analysis.shifts}
+        describe={describeShift}
+        onPress={onPress}
+      />
+      <MomentList
+        title={text(messages.legs)}
+        items={analysis.legs}
+        describe={describeLeg}
+        onPress={onPress}
+      />
+    </>
+  );
+};

@@ -1,0 +1,76 @@
+import {SECOND_MS} from '@sailtrack/core/geo';
+import {firstIndexFrom, positionAt} from '@sailtrack/core/track';
+import {type FC, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {Figure} from '../../components/Figure';
+import {Row} from '../../components/Layout';
+import {type Playhead, useMoment} from '../../components/replay/playhead';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {messages} from './messages';
+import type {Study} from './useStudy';
+
+interface ReadoutProps {
+  study: Study;
+  playhead: Playhead;
+  /** Off where the screen has a clock of its own. */
+  showTime?: boolean;
+}
+
+const SIZE = 18;
+
+const sheet = StyleSheet.create({
+  row: {paddingHorizontal: GUTTER},
+  figure: {flex: 1},
+});
+
+/** The instruments, at the playhead. */
+export const Readout: FC<ReadoutProps> = ({
+  study: {track, series},
+  playhead,
+  showTime = true,
+}) => {
+  const text = useText();
+  const format = useFormat();
+  const {points, times} = useMemo(() => {
+    const all = series.flat();
+    return {points: all, times: all.map(({t}) => t)};
+  }, [series]);
+
+  const t = useMoment(playhead, SECOND_MS);
+  const fix = positionAt(track, t) ?? positionAt(track, playhead.get());
+  const point =
+    fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
+  const vmgKn = point?.vmgKn ?? null;
+  const look = {size: SIZE, style: sheet.figure};
+
+  return (
+    <Row gap={6} style={sheet.row}>
+      {showTime && (
+        <Figure
+          {...look}
+          label={text(messages.clock)}
+          value={format.timeWithSeconds(t)}
+        />
+      )}
+      <Figure
+        {...look}
+        label={text(messages.sog)}
+        value={format.speedValue(point?.sogKn ?? null)}
+        unit={format.speedUnit}
+      />
+      <Figure
+        {...look}
+        label={text(messages.vmg)}
+        value={format.speedValue(vmgKn && Math.abs(vmgKn))}
+        unit={format.speedUnit}
+      />
+      <Figure
+        {...look}
+        label={text(messages.cog)}
+        value={format.direction(fix?.cogDeg ?? null)}
+      />
+    </Row>
+  );
+};

@@ -1,0 +1,43 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/icons/Icon';
+import type {SwipeAction} from '../../components/SwipeRow';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+
+interface SailActionsProps {
+  actions: SwipeAction[];
+}
+
+const sheet = StyleSheet.create({
+  row: {flexDirection: 'row', marginTop: 8, paddingHorizontal: 4},
+  action: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 8,
+    paddingHorizontal: 2,
+  },
+  label: {fontWeight: '600'},
+});
+
+export const SailActions: FC<SailActionsProps> = ({actions}) => (
+  <View style={sheet.row}>
+    {actions.map(({label, icon, danger, onPress}) => {
+      const color = danger ? 'danger' : 'accent';
+      return (
+        <Touchable
+          key={icon}
+          aria-label={label}
+          onPress={() => onPress()}
+          style={sheet.action}>
+          <Icon name={icon} color={color} />
+          <Text variant="caption" color={color} centered style={sheet.label}>
+            {label}
+          </Text>
+        </Touchable>
+      );
+    })}
+  </View>
+);

@@ -1,0 +1,126 @@
+import type {Start} from '@sailtrack/core/analysis';
+import {type Track, trackBounds} from '@sailtrack/core/track';
+import {type FC, useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
+import {MovingBoats} from '../../components/replay/MovingBoats';
+import type {Playhead} from '../../components/replay/playhead';
+import {useText} from '../../helpers/locale';
+import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {SidesLegend, SpeedLegend} from './Legend';
+import {messages} from './messages';
+import {linesBySide, linesBySpeed, speedRangeOf} from './trackLines';
+import {useEventMarkers} from './useEventMarkers';
+import type {Study} from './useStudy';
+import {WindArrow} from './WindArrow';
+
+interface SailChartProps {
+  study: Study;
+  starts: Start[];
+  /** The part that my privacy zone keeps from others. */
+  hidden: Track;
+  playhead: Playhead;
+  /** Where to look, when not at the whole track. */
+  focus: CameraGoal | null;
+  onShowAll: () => void;
+}
+
+const INSETS = {top: 36};
+
+const useSheet = themedSheet(({colors}) => ({
+  chart: {flex: 1},
+  key: {
+    position: 'absolute',
+    top: 8,
+    left: 8,
+    maxWidth: '80%',
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  buttons: {position: 'absolute', top: 8, right: 8, gap: 8},
+}));
+
+export const SailChart: FC<SailChartProps> = ({
+  study: {track, report, series},
+  starts,
+  hidden,
+  playhead,
+  focus,
+  onShowAll,
+}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const {colors} = useTheme();
+  const chartColors = useChartColors();
+  const {wind} = report.analysis;
+  const [wantsSides, setWantsSides] = useState(true);
+  const bySide = wantsSides && wind !== null;
+
+  const whole = useMemo(() => ({bounds: trackBounds(track)!}), [track]);
+  const speeds = useMemo(() => speedRangeOf(series), [series]);
+  const boats = useMemo(
+    () => [{id: 'boat', track, color: chartColors.ownBoat}],
+    [track, chartColors],
+  );
+  const markers = useEventMarkers(report.analysis, playhead);
+  const lines = useMemo(
+    (): MapLine[] => [
+      ...starts.map(({line}) => ({
+        points: [line.pin, line.boat],
+        color: chartColors.startLine,
+      })),
+      ...(bySide
+        ? linesBySide(series, colors)
+        : linesBySpeed(series, speeds, colors)),
+      ...hidden.flatMap((points): MapLine[] => [
+        {points, color: chartColors.halo, width: 5},
+        {points, color: chartColors.trackHidden, dash: 'dotted'},
+      ]),
+    ],
+    [starts, bySide, series, speeds, hidden, colors, chartColors],
+  );
+
+  return (
+    <View style={sheet.chart}>
+      <ChartMap
+        name={text(messages.chart)}
+        camera={focus ?? whole}
+        insets={INSETS}
+        lines={lines}
+        markers={markers}>
+        <MovingBoats boats={boats} playhead={playhead} />
+      </ChartMap>
+      <View style={sheet.key}>
+        {wind && <WindArrow fromDeg={wind.fromDeg} />}
+        {bySide ? <SidesLegend /> : <SpeedLegend {...speeds} />}
+      </View>
+      <View style={sheet.buttons}>
+        {wind && (
+          <IconButton
+            floating
+            icon={bySide ? 'speedometer' : 'sail-boat'}
+            label={text(bySide ? messages.colorBySpeed : messages.colorBySide)}
+            onPress={() => setWantsSides(!bySide)}
+          />
+        )}
+        {focus && (
+          <IconButton
+            floating
+            icon="fit-to-screen-outline"
+            label={text(messages['stretch.whole'])}
+            onPress={onShowAll}
+          />
+        )}
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,41 @@
+import type {Sail} from '@sailtrack/core/api/sails';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {Row} from '../../components/Layout';
+import {SailSyncBadge} from '../../components/sync/SyncBadge';
+import {Text} from '../../components/Text';
+import {VISIBILITY_ICONS} from '../../components/VisibilityField';
+import {messages as visibilities} from '../../components/VisibilityField.messages';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import type {SailEntry} from '../../store/sails';
+
+interface SailHeadingProps {
+  sail: Sail | SailEntry;
+  startedAt: string;
+}
+
+const sheet = StyleSheet.create({
+  heading: {flexWrap: 'wrap', paddingHorizontal: GUTTER, paddingTop: 12},
+});
+
+export const SailHeading: FC<SailHeadingProps> = ({sail, startedAt}) => {
+  const text = useText();
+  const format = useFormat();
+  const mine = 'sample' in sail;
+  return (
+    <Row gap={6} style={sheet.heading}>
+      <Text variant="caption">{format.dateTime(startedAt)}</Text>
+      {!!sail.sailNumber && <Chip icon="sail-boat" label={sail.sailNumber} />}
+      {mine && (
+        <Chip
+          icon={VISIBILITY_ICONS[sail.visibility]}
+          label={text(visibilities[sail.visibility])}
+        />
+      )}
+      {mine && <SailSyncBadge sailId={sail.id} />}
+    </Row>
+  );
+};

@@ -1,0 +1,118 @@
+import type {
+  Pace,
+  SailFigures,
+  Side,
+  SideFigures,
+} from '@sailtrack/core/analysis';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Section} from '../../components/forms/Section';
+import {Text} from '../../components/Text';
+import {UNKNOWN, useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {themedSheet} from '../../helpers/theme';
+import {SideKey} from './Legend';
+import {messages} from './messages';
+
+interface SidesTableProps {
+  figures: SailFigures;
+}
+
+const SIDES: Side[] = ['port', 'starboard'];
+
+const GROUPS: {
+  key: keyof SideFigures;
+  title: keyof typeof messages;
+  fields: (keyof Pace)[];
+}[] = [
+  {
+    key: 'upwind',
+    title: 'upwind',
+    fields: ['durationS', 'avgSogKn', 'vmgKn', 'windAngleDeg'],
+  },
+  {
+    key: 'downwind',
+    title: 'downwind',
+    fields: ['durationS', 'avgSogKn', 'vmgKn', 'windAngleDeg'],
+  },
+  {key: 'all', title: 'sides.all', fields: ['durationS', 'avgSogKn']},
+];
+
+const FIELDS = {
+  durationS: {name: 'duration', show: 'duration'},
+  avgSogKn: {name: 'sides.speed', show: 'speed'},
+  vmgKn: {name: 'vmg', show: 'speed'},
+  windAngleDeg: {name: 'sides.angle', show: 'angle'},
+} as const;
+
+const useSheet = themedSheet(({colors}) => ({
+  row: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  name: {flex: 1.3},
+  cell: {flex: 1, alignItems: 'flex-end'},
+}));
+
+export const SidesTable: FC<SidesTableProps> = ({figures}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const format = useFormat();
+
+  const row = (
+    name: ReactNode,
+    cellOf: (side: Side) => ReactNode,
+    key?: string,
+  ) => (
+    <View key={key} role="row" style={sheet.row}>
+      <View role="rowheader" style={sheet.name}>
+        {name}
+      </View>
+      {SIDES.map(side => (
+        <View key={side} role="cell" style={sheet.cell}>
+          {cellOf(side)}
+        </View>
+      ))}
+    </View>
+  );
+
+  const figure = (pace: Partial<Pace> | null, field: keyof Pace) => (
+    <Text variant="strong">
+      {pace?.[field] === undefined
+        ? UNKNOWN
+        : format[FIELDS[field].show](pace[field])}
+    </Text>
+  );
+
+  return (
+    <Section title={text(messages.sides)}>
+      {GROUPS.filter(({key}) => figures.both[key]).map(
+        ({key, title, fields}) => (
+          <View key={key} role="table" aria-label={text(messages[title])}>
+            {row(<Text variant="label">{text(messages[title])}</Text>, side => (
+              <SideKey side={side} />
+            ))}
+            {fields.map(field =>
+              row(
+                <Text>{text(messages[FIELDS[field].name])}</Text>,
+                side => figure(figures[side][key], field),
+                field,
+              ),
+            )}
+          </View>
+        ),
+      )}
+      {figures.tackingAngleDeg !== null && (
+        <Text>
+          {text(messages['sides.tackingAngle'], {
+            angle: format.angle(figures.tackingAngleDeg),
+          })}
+        </Text>
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,53 @@
+import type {StartSummary} from '@sailtrack/core/analysis';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Figure} from '../../components/Figure';
+import {Row} from '../../components/Layout';
+import {UNKNOWN, useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface StartFiguresProps {
+  start: StartSummary;
+}
+
+const sheet = StyleSheet.create({
+  row: {alignItems: 'flex-end'},
+  figure: {flex: 1},
+});
+
+export const StartFigures: FC<StartFiguresProps> = ({
+  start: {lineDistAtGunM, speedAtGunKn, secondsLate},
+}) => {
+  const text = useText();
+  const format = useFormat();
+  const over = Math.round(lineDistAtGunM) < 0;
+  const early = Math.round(secondsLate ?? 0) < 0;
+  const look = {size: 22, style: sheet.figure};
+  return (
+    <Row style={sheet.row}>
+      <Figure
+        {...look}
+        label={text(messages[over ? 'start.over' : 'start.behind'])}
+        value={format.metres(Math.abs(lineDistAtGunM))}
+        color={over ? 'danger' : undefined}
+      />
+      <Figure
+        {...look}
+        label={text(messages['start.speed'])}
+        value={format.speedValue(speedAtGunKn)}
+        unit={format.speedUnit}
+      />
+      <Figure
+        {...look}
+        label={text(messages[early ? 'start.early' : 'start.late'])}
+        value={
+          secondsLate === null
+            ? UNKNOWN
+            : format.duration(Math.abs(secondsLate))
+        }
+        color={early ? 'danger' : undefined}
+      />
+    </Row>
+  );
+};

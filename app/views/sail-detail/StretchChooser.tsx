@@ -1,0 +1,83 @@
+import {racesOf, type SailReport} from '@sailtrack/core/analysis';
+import {type Stretch, type Track} from '@sailtrack/core/track';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import type {Choice} from '../../components/forms/RadioList';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages} from './messages';
+
+interface StretchChooserProps {
+  track: Track;
+  whole: SailReport;
+  stretch: Stretch | null;
+  onChange: (stretch: Stretch | null) => void;
+}
+
+/** The whole sail, one of its races, or any stretch picked on the chart. */
+export const StretchChooser: FC<StretchChooserProps> = ({
+  track,
+  whole,
+  stretch,
+  onChange,
+}) => {
+  const text = useText();
+  const format = useFormat();
+  const {choose} = useDialogs();
+  const {open} = useNavigation();
+  const title = text(messages.stretch);
+
+  const presets: Choice<Stretch | null>[] = [
+    {value: null, label: text(messages['stretch.whole'])},
+    ...racesOf(whole).map((race, index) => ({
+      value: race,
+      label: text(messages['stretch.race'], {
+        number: index + 1,
+        time: format.time(race.from),
+      }),
+    })),
+  ];
+  const preset = presets.find(
+    ({value}) => value?.from === stretch?.from && value?.to === stretch?.to,
+  );
+
+  const pick = async () => {
+    const choices = [
+      ...presets,
+      {value: 'other' as const, label: text(messages['stretch.choose'])},
+    ];
+    const picked = await choose<Stretch | null | 'other'>({
+      title,
+      choices,
+      value: preset ? preset.value : 'other',
+    });
+    if (picked === 'other') {
+      await open('PickStretch', {
+        title,
+        track,
+        report: whole,
+        initial: stretch,
+        onPick: onChange,
+      });
+    } else if (picked !== undefined) {
+      onChange(picked);
+    }
+  };
+
+  const label =
+    preset?.label ??
+    text(messages['stretch.chosen'], {
+      from: format.time(stretch!.from),
+      to: format.time(stretch!.to),
+    });
+  return (
+    <Button
+      variant="plain"
+      icon="arrow-expand-horizontal"
+      label={label}
+      onPress={pick}
+    />
+  );
+};

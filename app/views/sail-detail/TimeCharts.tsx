@@ -1,0 +1,60 @@
+import {type FC, useMemo} from 'react';
+import {TimeChart} from '../../components/charts/TimeChart';
+import {Section} from '../../components/forms/Section';
+import {Column} from '../../components/Layout';
+import type {Playhead} from '../../components/replay/playhead';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+import {vmgPlot, windPlot} from './plots';
+import type {Study} from './useStudy';
+
+interface TimeChartsProps {
+  study: Study;
+  playhead: Playhead;
+}
+
+export const TimeCharts: FC<TimeChartsProps> = ({
+  study: {coarseSeries, range, report, speeds},
+  playhead,
+}) => {
+  const text = useText();
+  const format = useFormat();
+  const windDeg = report.analysis.wind?.fromDeg;
+
+  const charts = useMemo(
+    () => [
+      {title: messages.speed, showValue: format.speed, plotted: speeds},
+      ...(windDeg === undefined
+        ? []
+        : [
+            {
+              title: messages.vmg,
+              showValue: format.speed,
+              plotted: vmgPlot(coarseSeries, range),
+            },
+            {
+              title: messages.windDirection,
+              showValue: format.direction,
+              plotted: windPlot(coarseSeries, range, windDeg),
+            },
+          ]),
+    ],
+    [coarseSeries, range, speeds, windDeg, format],
+  );
+
+  return (
+    <Section title={text(messages.overTime)}>
+      <Column gap={8}>
+        {charts.map(({title, ...chart}) => (
+          <TimeChart
+            key={title.id}
+            title={text(title)}
+            playhead={playhead}
+            {...chart}
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+};

@@ -1,0 +1,51 @@
+import type {SailReport} from '@sailtrack/core/analysis';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Figure} from '../../components/Figure';
+import {Row} from '../../components/Layout';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface TotalsProps {
+  report: SailReport;
+}
+
+const SIZE = 22;
+
+const sheet = StyleSheet.create({
+  row: {flexWrap: 'wrap', justifyContent: 'space-between'},
+});
+
+export const Totals: FC<TotalsProps> = ({
+  report: {distanceNm, durationS, maxSogKn, analysis},
+}) => {
+  const text = useText();
+  const format = useFormat();
+  return (
+    <Row style={sheet.row}>
+      <Figure
+        size={SIZE}
+        label={text(messages.distance)}
+        value={format.distanceValue(distanceNm)}
+        unit={format.distanceUnit}
+      />
+      <Figure
+        size={SIZE}
+        label={text(messages.duration)}
+        value={format.clock(durationS)}
+      />
+      <Figure
+        size={SIZE}
+        label={text(messages.topSpeed)}
+        value={format.speedValue(maxSogKn)}
+        unit={format.speedUnit}
+      />
+      <Figure
+        size={SIZE}
+        label={text(messages.tacks)}
+        value={format.number(analysis.wind && analysis.tacks)}
+      />
+    </Row>
+  );
+};

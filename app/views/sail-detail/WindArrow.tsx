@@ -1,0 +1,28 @@
+import type {FC} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../../components/icons/Icon';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface WindArrowProps {
+  fromDeg: number;
+}
+
+/** Flies with the wind. */
+export const WindArrow: FC<WindArrowProps> = ({fromDeg}) => {
+  const text = useText();
+  const format = useFormat();
+  return (
+    <Row gap={4}>
+      <View style={{transform: [{rotate: `${fromDeg}deg`}]}}>
+        <Icon name="arrow-down-thin" size={26} color="wind" />
+      </View>
+      <Text variant="caption" color="text">
+        {text(messages.windFrom, {direction: format.direction(fromDeg)})}
+      </Text>
+    </Row>
+  );
+};

@@ -1,0 +1,69 @@
+import type {SeriesPoint} from '@sailtrack/core/analysis';
+import {wrap180} from '@sailtrack/core/geo';
+import type {Curve, Plotted} from '../../components/charts/Plot';
+import type {TimeRange} from '../../components/replay/playhead';
+import {runsOf} from '../../helpers/runs';
+
+/** A steady wind is drawn as steady, not blown up to fill the plot. */
+const MIN_WIND_SWING_DEG = 10;
+
+const valuesOf = (curves: Curve[]) =>
+  curves.flatMap(({samples}) => samples.map(({value}) => value));
+
+const fromZero = (curves: Curve[], range: TimeRange): Plotted => ({
+  curves,
+  range,
+  min: 0,
+  max: Math.ceil(Math.max(1, ...valuesOf(curves))),
+});
+
+export const speedPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>
+  fromZero(
+    series.map(line => ({
+      color: 'accent',
+      filled: true,
+      samples: line.map(({t, sogKn}) => ({t, value: sogKn})),
+    })),
+    range,
+  );
+
+export const vmgPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>
+  fromZero(
+    series
+      .flatMap(line => runsOf(line, ({side}) => side))
+      .flatMap(({key: side, items}) => {
+        const samples = items.flatMap(({t, vmgKn}) =>
+          vmgKn === null ? [] : {t, value: Math.abs(vmgKn)},
+        );
+        return side
+          ? {samples, color: side, dashed: side === 'port', filled: true}
+          : [];
+      }),
+    range,
+  );
+
+/** Measured from the day's wind, so that a northerly does not leap between 359° and 0°. */
+export const windPlot = (
+  series: SeriesPoint[][],
+  range: TimeRange,
+  meanDeg: number,
+): Plotted => {
+  const curves = series.map((line): Curve => ({
+    color: 'wind',
+    samples: line.map(({t, windFromDeg}) => ({
+      t,
+      value: meanDeg + wrap180((windFromDeg ?? meanDeg) - meanDeg),
+    })),
+  }));
+  const values = [
+    ...valuesOf(curves),
+    meanDeg - MIN_WIND_SWING_DEG,
+    meanDeg + MIN_WIND_SWING_DEG,
+  ];
+  return {
+    curves,
+    range,
+    min: Math.min(...values) - 1,
+    max: Math.max(...values) + 1,
+  };
+};

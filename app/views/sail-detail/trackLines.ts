@@ -1,0 +1,48 @@
+import type {SeriesPoint} from '@sailtrack/core/analysis';
+import {runsOf} from '../../helpers/runs';
+import type {MapLine} from '../../components/map';
+import type {Palette} from '../../helpers/theme';
+
+export interface SpeedRange {
+  slowKn: number;
+  fastKn: number;
+}
+
+const LINE_WIDTH = 3;
+
+/** Without the ends, or the wait before the start and one surf would use up the colours. */
+export const speedRangeOf = (series: SeriesPoint[][]): SpeedRange => {
+  const speedsKn = Float64Array.from(series.flat(), ({sogKn}) => sogKn).sort();
+  const at = (share: number) =>
+    speedsKn[Math.floor(speedsKn.length * share)] ?? 0;
+  return {slowKn: at(0.1), fastKn: at(0.95)};
+};
+
+export const linesBySide = (
+  series: SeriesPoint[][],
+  colors: Palette,
+): MapLine[] =>
+  series
+    .flatMap(line => runsOf(line, ({side}) => side))
+    .map(({key: side, items: points}) => ({
+      points,
+      color: colors[side ?? 'outline'],
+      width: side ? LINE_WIDTH : 2,
+      dash: side === 'port' ? 'dashed' : undefined,
+    }));
+
+export const linesBySpeed = (
+  series: SeriesPoint[][],
+  {slowKn, fastKn}: SpeedRange,
+  {speedScale}: Palette,
+): MapLine[] => {
+  const colorOf = ({sogKn}: SeriesPoint) => {
+    const step = Math.floor(
+      ((sogKn - slowKn) / (fastKn - slowKn || 1)) * speedScale.length,
+    );
+    return speedScale[Math.max(0, Math.min(speedScale.length - 1, step))];
+  };
+  return series
+    .flatMap(line => runsOf(line, colorOf))
+    .map(({key: color, items: points}) => ({points, color, width: LINE_WIDTH}));
+};

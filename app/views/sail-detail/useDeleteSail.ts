@@ -1,0 +1,24 @@
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {common} from '../../components/messages';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {deleteSail} from '../../services/library';
+import type {SailEntry} from '../../store/sails';
+import {messages} from './messages';
+
+/** Asks first. */
+export const useDeleteSail = () => {
+  const text = useText();
+  const {confirm} = useDialogs();
+  return async ({id, title}: SailEntry, onDeleted?: () => void) => {
+    const confirmed = await confirm({
+      title: text(messages['delete.title']),
+      message: text(messages['delete.message'], {title}),
+      confirmLabel: text(common.delete),
+      danger: true,
+    });
+    if (confirmed) {
+      await deleteSail(id).then(onDeleted, showError);
+    }
+  };
+};

@@ -1,0 +1,50 @@
+import type {Analysis} from '@sailtrack/core/analysis';
+import {useMemo} from 'react';
+import type {MapMarker} from '../../components/map';
+import type {Playhead} from '../../components/replay/playhead';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useTheme} from '../../helpers/theme';
+import {messages} from './messages';
+
+/** More would hide the track. The lists still lead to each one, and a shorter stretch shows them again. */
+const MAX_MARKERS = 150;
+
+/** A ring for each tack, a dot for each gybe and a diamond for each wind shift. */
+export const useEventMarkers = (
+  {manoeuvres, shifts}: Analysis,
+  playhead: Playhead,
+): MapMarker[] => {
+  const text = useText();
+  const format = useFormat();
+  const {colors} = useTheme();
+
+  return useMemo(() => {
+    const marker = (
+      {t, lat, lon}: Analysis['shifts' | 'manoeuvres'][number],
+      name: string,
+    ) => ({
+      id: `${name} ${t}`,
+      name: `${name}, ${format.time(t)}`,
+      position: {lat, lon},
+      onPress: () => playhead.set(Date.parse(t)),
+    });
+    const markers = [
+      ...manoeuvres
+        .filter(({kind}) => kind !== 'turn')
+        .map((manoeuvre): MapMarker => ({
+          ...marker(manoeuvre, text(messages[manoeuvre.kind])),
+          color: colors.text,
+          shape: manoeuvre.kind === 'gybe' ? 'dot' : 'ring',
+          size: manoeuvre.kind === 'gybe' ? 9 : 6,
+        })),
+      ...shifts.map((shift): MapMarker => ({
+        ...marker(shift, text(messages[shift.effect])),
+        color: colors.wind,
+        shape: 'diamond',
+        size: 13,
+      })),
+    ];
+    return markers.length > MAX_MARKERS ? [] : markers;
+  }, [manoeuvres, shifts, playhead, text, format, colors]);
+};

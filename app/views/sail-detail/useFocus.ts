@@ -1,0 +1,39 @@
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {sliceTrack, trackBounds} from '@sailtrack/core/track';
+import {useCallback, useEffect, useState} from 'react';
+import type {CameraGoal} from '../../components/map';
+import {usePlayhead} from '../../components/replay/playhead';
+import type {Study} from './useStudy';
+
+export type GoTo = (t: string, durationS?: number) => void;
+
+/** Enough of the track on each side to see what led to a moment and what came of it. */
+const CONTEXT_MS = MINUTE_MS;
+
+/** The moment that the sailor is looking at, and the part of the chart round it. */
+export const useFocus = ({track, range}: Study) => {
+  const playhead = usePlayhead(range.fromMs);
+  const [focus, setFocus] = useState<CameraGoal | null>(null);
+  const showAll = useCallback(() => setFocus(null), []);
+
+  useEffect(() => {
+    playhead.set(range.fromMs);
+    showAll();
+  }, [playhead, range, showAll]);
+
+  const goTo: GoTo = useCallback(
+    (t, durationS = 0) => {
+      const atMs = Date.parse(t);
+      const from = new Date(atMs - CONTEXT_MS).toISOString();
+      const to = new Date(
+        atMs + durationS * SECOND_MS + CONTEXT_MS,
+      ).toISOString();
+      const bounds = trackBounds(sliceTrack(track, {from, to}));
+      playhead.set(atMs);
+      setFocus(bounds && {bounds});
+    },
+    [playhead, track],
+  );
+
+  return {playhead, focus, goTo, showAll};
+};
