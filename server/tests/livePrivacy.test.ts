@@ -1,0 +1,144 @@
+import {expect, test} from 'vitest';
+import {distanceM} from '@sailtrack/core/geo';
+import {fixAt} from '@sailtrack/core/track';
+import {ok} from './support/client';
+import {enterBoat, joinRace} from './support/racing';
+import {serverForTests} from './support/server';
+import {
+  at,
+  beatTo,
+  sail,
+  smallRace,
+  soon,
+  wholeRace,
+} from './support/smallRace';
+
+const server = serverForTests();
+
+const PRIVATE = {
+  t: null,
+  lat: null,
+  lon: null,
+  sogKn: null,
+  cogDeg: null,
+  positionPrivate: true,
+};
+const zoneAt = privacyCenter => ({privacyCenter, privacyRadiusM: 200});
+const fixesOf = ({track}) =>
+  track.flatMap(segment => segment.t.map((_, i) => fixAt(segment, i)));
+const nearestM = (fixes, position) =>
+  Math.min(...fixes.map(fix => distanceM(fix, position)));
+
+test('a boat in its zone is private, live and in replay, while its rounding and finish count', async () => {
+  const {owner, boatId, phone, shore, play, replay, standings} =
+    await smallRace(server);
+  await ok(owner.patch('/me', zoneAt(at(0, 1000))));
+  const fixes = wholeRace();
+  await play(fixes.slice(0, 70));
+  await soon(() => shore.boat(boatId)).toEqual({
+    boatId,
+    sailNumber: 'POR 1',
+    noSignal: false,
+    ...PRIVATE,
+  });
+  await soon(() => phone.boat(boatId)?.lat).toBe(fixes[69].lat);
+  expect(await standings()).toEqual([{boatId, place: 1, marksRounded: 1}]);
+
+  await play(fixes.slice(70));
+  await soon(
+    () => shore.last('standings')?.standings[0].finishedAt,
+  ).toBeDefined();
+  const [boat] = await replay();
+  const heard = shore.messages.flatMap(message =>
+    message.type === 'fleet' ? message.boats : [],
+  );
+  expect(
+    nearestM([...fixesOf(boat), ...heard.filter(({lat}) => lat)], at(0, 1000)),
+  ).toBeGreaterThan(200);
+  expect(boat.track).toHaveLength(2);
+  expect(boat.privateSpans).toEqual([
+    {from: boat.track[0].t.at(-1), to: boat.track[1].t[0]},
+  ]);
+  expect(fixesOf((await replay(owner))[0])).toHaveLength(fixes.length);
+});
+
+test("crew's positions are cut by their own zone and by the owner's", async () => {
+  const {owner, eventId, boatId, shore, replay} = await smallRace(server);
+  const crew = await server.signUp();
+  await ok(owner.put(`/boats/${boatId}/crew/${crew.id}`));
+  await ok(owner.patch('/me', zoneAt(at(0, 0))));
+  await ok(crew.patch('/me', zoneAt(at(0, 2000))));
+  (await joinRace(server.url, crew, eventId)).sail(boatId, beatTo(2000));
+  await soon(async () => (await replay())[0]?.privateSpans).toMatchObject([
+    {from: null},
+    {to: null},
+  ]);
+  await soon(() => shore.boat(boatId)).toMatchObject(PRIVATE);
+
+  const seen = fixesOf((await replay())[0]);
+  expect(
+    Math.min(nearestM(seen, at(0, 0)), nearestM(seen, at(0, 2000))),
+  ).toBeGreaterThan(200);
+  expect(
+    nearestM(fixesOf((await replay(owner))[0]), at(0, 2000)),
+  ).toBeGreaterThan(200);
+});
+
+test('between marks, a hidden boat ranks by its last visible fix', async () => {
+  const {admin, owner, viewer, eventId, boatId, shore, play, standings} =
+    await smallRace(server);
+  const rivalId = await enterBoat(admin, eventId, viewer, 'POR 2');
+  await ok(owner.patch('/me', zoneAt(at(0, 800))));
+  await play(beatTo(880));
+  shore.sail(rivalId, beatTo(700));
+  await soon(standings).toMatchObject([{boatId: rivalId}, {boatId}]);
+});
+
+test('a zone set mid-race hides what was already sent', async () => {
+  const {owner, boatId, shore, play, replay} = await smallRace(server);
+  await play(beatTo(150));
+  await soon(() => shore.boat(boatId)?.lat).toEqual(expect.any(Number));
+  await ok(owner.patch('/me', zoneAt(at(0, 0))));
+  expect((await replay())[0].track).toEqual([]);
+  await soon(() => shore.boat(boatId)).toMatchObject(PRIVATE);
+});
+
+test('an admin cannot find a hidden boat by trying marks afterwards', async () => {
+  const {admin, owner, path, play, standings} = await smallRace(server);
+  const berth = at(2000, 0);
+  await ok(owner.patch('/me', zoneAt(berth)));
+  await play(
+    sail([
+      [0, 0],
+      [2000, 0],
+    ]),
+  );
+  await ok(admin.patch(path, {marks: [berth], correction: true}));
+  expect(await standings()).toMatchObject([{marksRounded: 0}]);
+  await ok(admin.patch(path, {status: 'finished'}));
+  await ok(admin.patch(path, {marks: [at(1990, 0)]}));
+  expect(await standings()).toMatchObject([{marksRounded: 0}]);
+});
+
+test('a block hides the position from that viewer alone', async () => {
+  const {admin, owner, viewer, eventId, boatId, shore, play, replay} =
+    await smallRace(server);
+  const other = await joinRace(server.url, admin, eventId);
+  await ok(owner.put(`/users/${viewer.id}/block`));
+  await play(beatTo(300));
+  await soon(() => shore.boat(boatId)).toMatchObject(PRIVATE);
+  await soon(() => other.boat(boatId)?.lat).toEqual(expect.any(Number));
+  expect((await replay())[0].track).toEqual([]);
+});
+
+test('a sailor removes their track from the replay and keeps their place', async () => {
+  const {owner, viewer, path, boatId, play, replay, standings} =
+    await smallRace(server);
+  await play(wholeRace());
+  const before = await standings();
+  expect((await viewer.delete(`${path}/replay/${boatId}`)).status).toBe(404);
+  expect((await replay())[0].track).toHaveLength(1);
+  await ok(owner.delete(`${path}/replay/${boatId}`));
+  expect((await replay())[0].track).toEqual([]);
+  expect(await standings()).toEqual(before);
+});
