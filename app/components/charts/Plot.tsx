@@ -29,7 +29,7 @@ const WIDTH = 1000;
 const HEIGHT = 100;
 
 /** Curves over time, stretched to fill the parent. */
-export const Plot = memo(function Plot({curves, range, min, max}: Plotted) {
+export const Plot = memo(({curves, range, min, max}: Plotted) => {
   const {colors} = useTheme();
   const x = ({t}: Sample) => (fractionOf(range, t) * WIDTH).toFixed(1);
   const y = ({value}: Sample) =>

@@ -28,7 +28,7 @@ export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
       report: preview,
       // The next race usually starts on the same line.
       initial: starts[index] ?? starts.at(-1),
-      onPick: start => setValue(withItem(starts, index, start)),
+      onPick: (start: Start) => setValue(withItem(starts, index, start)),
     });
 
   return (

@@ -39,7 +39,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
       track,
       report: trim ? analyseSail(track)! : preview,
       initial: trim,
-      onPick: kept => setFieldValue('trim', kept),
+      onPick: (kept: Stretch) => setFieldValue('trim', kept),
     });
 
   const pickMotoring = (index: number) =>
@@ -48,7 +48,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
       track,
       report: preview,
       initial: motoring[index] ?? null,
-      onPick: stretch =>
+      onPick: (stretch: Stretch) =>
         setFieldValue('motoring', withItem(motoring, index, stretch)),
     });
 

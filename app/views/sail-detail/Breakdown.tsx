@@ -23,11 +23,7 @@ interface BreakdownProps {
 }
 
 /** The figures behind the findings. */
-export const Breakdown = memo(function Breakdown({
-  study,
-  playhead,
-  goTo,
-}: BreakdownProps) {
+export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
   const text = useText();
   const format = useFormat();
   const {track, report} = study;

@@ -3,7 +3,6 @@ import {
   type SailReport,
   sailSeries,
   type SeriesPoint,
-  stretchOf,
 } from '@sailtrack/core/analysis';
 import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
 import {useMemo} from 'react';
@@ -34,7 +33,10 @@ export const useStudy = (
   useMemo(() => {
     const report =
       (stretch && analyseStretch(recorded, whole, stretch)) ?? whole;
-    const track = sliceTrack(recorded, stretchOf(report));
+    const track = sliceTrack(recorded, {
+      from: report.startedAt,
+      to: report.endedAt,
+    });
     const range = rangeOf(report.startedAt, report.endedAt);
     const coarseSeries = sailSeries(track, report, PLOT_POINTS);
     return {
