@@ -6,6 +6,7 @@ import {
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useText} from '../../helpers/locale';
+import {useChartColors} from '../../helpers/theme/chartColors';
 import {selectOnline} from '../../store/network';
 import {useStoreState} from '../../store/store';
 import {Notice} from '../Notice';
@@ -30,14 +31,15 @@ const sheet = StyleSheet.create({
     paddingHorizontal: 8,
     paddingBottom: 4,
   },
-  attribution: {flexShrink: 1, fontSize: 10, lineHeight: 13},
+  attribution: {flexShrink: 1, fontSize: 10, lineHeight: 14, paddingHorizontal: 3},
 });
 
 /** The banner for a missing chart, the scale bar and the data's credit. */
 export const Furniture = memo(
   ({camera, coverage, ...insets}: FurnitureProps) => {
     const text = useText();
-    const online = useStoreState(selectOnline);
+    const {plate} = useChartColors();
+const online = useStoreState(selectOnline);
     const missing =
       coverage === 'missing' || (coverage === 'awaited' && !online);
     return (
@@ -56,7 +58,7 @@ export const Furniture = memo(
           <Text
             variant="caption"
             allowFontScaling={false}
-            style={sheet.attribution}>
+            style={[sheet.attribution, {backgroundColor: plate}]}>
             {CHART_ATTRIBUTION}
           </Text>
         </View>

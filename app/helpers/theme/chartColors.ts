@@ -13,7 +13,7 @@ export interface ChartColors extends CoastColors {
   /** Where there is no chart. */
   blank: string;
   grid: string;
-  depths: {drying: string; under2M: string; under5M: string; under10M: string};
+  depths: {drying: string; under2M: string; under5M: string; under9M: string};
   contour: string;
   sounding: string;
   light: string;
@@ -21,6 +21,8 @@ export interface ChartColors extends CoastColors {
   label: string;
   /** Sets lines, markers and labels off from the chart. */
   halo: string;
+  /** Translucent, behind small print. */
+  plate: string;
   track: string;
   /** The part of a track that others don't see. */
   trackHidden: string;
@@ -44,7 +46,7 @@ export const dayChartColors: ChartColors = {
     drying: '#BCCF9E',
     under2M: '#94C9EC',
     under5M: '#B0D8F2',
-    under10M: '#CBE6F6',
+    under9M: '#CBE6F6',
   },
   contour: '#6F9DBA',
   sounding: '#38566B',
@@ -52,6 +54,7 @@ export const dayChartColors: ChartColors = {
   buoys: {red: '#D5212E', green: '#0B8A47', yellow: '#F5C400'},
   label: '#0B1218',
   halo: '#FFFFFF',
+  plate: '#FFFFFFB3',
   track: '#D01A6B',
   trackHidden: '#66727E',
   ownBoat: '#0A54C9',
@@ -84,7 +87,7 @@ const nightChartColors: ChartColors = {
     drying: '#380000',
     under2M: '#1C0000',
     under5M: '#130000',
-    under10M: '#0A0000',
+    under9M: '#0A0000',
   },
   contour: '#560000',
   sounding: '#D00000',
@@ -92,6 +95,7 @@ const nightChartColors: ChartColors = {
   buoys: {red: '#FF0000', green: '#600000', yellow: '#A00000'},
   label: '#FF0000',
   halo: '#000000',
+  plate: '#000000CC',
   track: '#FF0000',
   trackHidden: '#900000',
   ownBoat: '#FF0000',

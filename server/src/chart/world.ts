@@ -1,12 +1,11 @@
 import {open} from 'node:fs/promises';
 import {VectorTile} from '@mapbox/vector-tile';
 import {DETAIL_ZOOM, type Tile, tilePath} from '@sailtrack/core/chart';
-import type {Feature} from 'geojson';
+import type {Feature, Position} from 'geojson';
 import {LRUCache} from 'lru-cache';
 import {PbfReader} from 'pbf';
 import {PMTiles} from 'pmtiles';
 import {type Cutter, createCutter, type TileLayers} from './cutter';
-import {positionsOf} from './positions';
 
 /**
  * Each stored tile is cut as if it lay here, mid-world, where the cutter neither wraps its margin
@@ -17,13 +16,25 @@ const MARGIN_DEG = 1.4;
 
 const PARENTS_KEPT = 16;
 
-/** The data splits land at the antimeridian. Moved into the margin, that cut draws as no coast. */
+/** The data splits land at the antimeridian. Led out through the margin, that cut draws as no coast. */
+const detour = (ring: Position[], edgeLon: number, outward: 1 | -1) => {
+  const onEdge = ([lon]: Position) => (lon - edgeLon) * outward >= 0;
+  const outside = ([, lat]: Position) => [edgeLon + outward * MARGIN_DEG, lat];
+  return ring.flatMap((position, i) =>
+    i > 0 && onEdge(position) && onEdge(ring[i - 1])
+      ? [outside(ring[i - 1]), outside(position), position]
+      : [position],
+  );
+};
+
 const hideAntimeridian = ({geometry}: Feature, {z, x}: Tile) => {
-  for (const position of positionsOf(geometry)) {
-    if (x === 0 && position[0] <= STAGE.west) {
-      position[0] = STAGE.west - MARGIN_DEG;
-    } else if (x === 2 ** z - 1 && position[0] >= STAGE.east) {
-      position[0] = STAGE.east + MARGIN_DEG;
+  const polygons = geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
+  for (const rings of geometry.type === 'Polygon' ? [geometry.coordinates] : polygons) {
+    if (x === 0) {
+      rings[0] = detour(rings[0], STAGE.west, -1);
+    }
+    if (x === 2 ** z - 1) {
+      rings[0] = detour(rings[0], STAGE.east, 1);
     }
   }
 };
@@ -36,9 +47,7 @@ const cutterOf = (data: ArrayBuffer | undefined, parent: Tile): Cutter => {
       properties: {layer: name},
     })),
   );
-  if (parent.x === 0 || parent.x === 2 ** parent.z - 1) {
-    features.forEach(feature => hideAntimeridian(feature, parent));
-  }
+  features.forEach(feature => hideAntimeridian(feature, parent));
   return createCutter(features, STAGE.z - DETAIL_ZOOM);
 };
 

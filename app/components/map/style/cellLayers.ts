@@ -55,8 +55,9 @@ export const cellLayers = (
       2,
       depths.under5M,
       5,
-      depths.under10M,
-      10,
+      depths.under9M,
+      // Not 10: American charts draw this contour at 30 feet, 9.1 m.
+      9,
       colors.water,
     ]),
     fill('surveyedLand', colors.land),

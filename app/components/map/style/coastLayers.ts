@@ -49,6 +49,13 @@ export const coastLayers = (
     paint,
   });
 
+  const innerShore: LinePaint = {
+    'line-color': colors.shore,
+    'line-width': byZoom(1.5, 7.5),
+    'line-offset': byZoom(0.5, 2.5),
+    'line-blur': byZoom(1, 4),
+  };
+
   return [
     // Half of it stays within a tile's 8-pixel margin, so the tile's cut edges never show.
     line('shore', 'land', {
@@ -58,13 +65,15 @@ export const coastLayers = (
     }),
     fill('land', colors.land),
     fill('lake', colors.water),
+    line('lake-shore', 'lake', innerShore),
     line('coast', 'land', coastPaint(colors)),
     line('lakeside', 'lake', coastPaint(colors)),
     fill('estuary', colors.water),
+    line('estuary-shore', 'estuary', innerShore),
+    // Dashed, as a chart marks a coast that is only approximate.
     line('estuary-edge', 'estuary', {
-      'line-color': colors.coast,
-      'line-width': byZoom(0.3, 1.3),
-      'line-dasharray': [3, 2],
+...coastPaint(colors),
+      'line-dasharray': [4, 1.5],
     }),
   ];
 };
