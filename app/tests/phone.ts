@@ -19,6 +19,7 @@ const newPhone = () => ({
     | undefined,
   /** Stands between the app and the server, so that a test can watch or break a request. */
   onRequest: (request, send) => send(),
+  requestsUnderWay: 0,
   /** What other fakes keep across launches, under their own names. */
   kept: {},
   launch: Symbol(),
@@ -27,9 +28,13 @@ const newPhone = () => ({
 export const phone: ReturnType<typeof newPhone> = (globalThis.phone ??=
   newPhone());
 
+/** The servers that tests have started: where each really is, by the origin that the phone uses. */
+export const reachable: Map<string, string> = (globalThis.reachable ??= new Map());
+
 /** Ends the app at once: what it has under way never finishes. `require` then loads a new one. */
 export const killApp = () => {
   phone.launch = Symbol();
+  phone.requestsUnderWay = 0;
   phone.events.removeAllListeners();
   jest.resetModules();
 };

@@ -8,7 +8,7 @@ import {type RootState, useStoreState} from '../../store/store';
 import {needsSending, sailSubject} from './entry';
 
 export {deleteSail, editSail, type NewSail, saveSail} from './changes';
-export {editsOf, NO_EDITS, sailSubject} from './entry';
+export {editsOf, NO_EDITS, sailSubject, summarise} from './entry';
 export {loadTrack} from './load';
 export {refreshSails} from './pull';
 export {queueUnsentSails} from './push';

@@ -37,12 +37,12 @@ const upload = async (account: Account, entry: SailEntry) => {
     analysis: report?.analysis,
     track,
   };
-  const receipt = await request<SailReceipt>(account, {
+  const receipt = await request<SailReceipt | null>(account, {
     method: 'PUT',
     url: urlOf(entry),
     body,
   });
-  confirm(receipt.id === entry.id && receipt.points === pointCount(track));
+  confirm(receipt?.id === entry.id && receipt.points === pointCount(track));
   await reviseEntry(account, entry.id, () => ({uploaded: true}));
 };
 

@@ -35,7 +35,8 @@ export const readIndex = async (folder: string) => {
     listIds(folder, 'sails'),
     listIds(folder, 'tracks'),
   ]);
-  const indexed = new Map(index?.entries?.map(entry => [entry.id, entry]));
+  const listed = Array.isArray(index?.entries) ? index.entries : [];
+  const indexed = new Map(listed.map(entry => [entry.id, entry]));
   journal?.split('\n').forEach(id => indexed.delete(id));
 
   const ids = new Set([...entryIds, ...trackIds]);

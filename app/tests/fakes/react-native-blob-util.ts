@@ -1,4 +1,5 @@
 import {posix} from 'node:path';
+import axios from 'axios';
 import {killApp, nativeCalls, phone} from '../phone';
 
 // Takes the harsher of the two platforms wherever they differ.
@@ -97,6 +98,8 @@ const fs = {
     refuseUnlessFree(to);
     store(to, nothing, bytesOf(from));
   }),
+  slice: native((from, to, start, end) =>
+ store(to, nothing, bytesOf(from).subarray(start, end))),
   mv: native((from, to) => {
     refuseUnlessFree(to);
     phone.files.set(to, bytesOf(from));
@@ -120,4 +123,17 @@ const fs = {
   ),
 };
 
-export default {fs};
+const WRAPPED = 'ReactNativeBlobUtil-file://';
+
+/** Multipart only. Like the library, it resolves whatever the HTTP status. */
+const fetch = async (method, url, headers, parts) => {
+  const data = new FormData();
+  for (const part of parts) {
+    const bytes = bytesOf(part.data.slice(WRAPPED.length));
+    data.append(part.name, new Blob([bytes], {type: part.type}), part.filename);
+  }
+  const reply = await axios.request({method, url, headers, data, responseType: 'text', validateStatus: null});
+  return {info: () => ({status: reply.status}), text: () => reply.data};
+};
+
+export default {fs, config: () => ({fetch}), wrap: path => WRAPPED + path};

@@ -1,5 +1,6 @@
 import {FormikProvider, useFormik} from 'formik';
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
@@ -32,7 +33,7 @@ const FIELD_AT_FAULT: Partial<Record<FailureCode, string>> = {
   email_taken: 'email',
 };
 
-const spread = {justifyContent: 'space-between', flexWrap: 'wrap'} as const;
+const sheet = StyleSheet.create({links: {justifyContent: 'space-around', flexWrap: 'wrap'}});
 
 /** Signs in or creates an account, keeping what is typed from one to the other. */
 export const EmailForm: FC<EmailFormProps> = ({initialEmail}) => {
@@ -101,7 +102,7 @@ export const EmailForm: FC<EmailFormProps> = ({initialEmail}) => {
           busy={form.isSubmitting}
           onPress={form.submitForm}
         />
-        <Row gap={0} style={spread}>
+        <Row gap={0} style={sheet.links}>
           <Button
             variant="plain"
             label={text(create ? messages.toSignIn : messages.toCreate)}

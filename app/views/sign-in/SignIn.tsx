@@ -1,6 +1,8 @@
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {Column} from '../../components/Layout';
+import {Logo} from '../../components/icons/Logo';
+import {Column, Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
@@ -18,6 +20,8 @@ import {EmailForm} from './EmailForm';
 import {messages} from './messages';
 import {ProviderButtons} from './ProviderButtons';
 
+const sheet = StyleSheet.create({brand: {justifyContent: 'center', paddingTop: 28, paddingBottom: 0}});
+
 export const SignIn: FC = () => {
   const text = useText();
   const dispatch = useStoreDispatch();
@@ -27,6 +31,10 @@ export const SignIn: FC = () => {
   return (
     <Page>
       {expired && <Notice text={text(messages.expired)} />}
+      <Row padded style={sheet.brand}>
+        <Logo size={56} />
+        <Text variant="title">Sailtrack</Text>
+      </Row>
       <EmailForm initialEmail={expired?.email ?? ''} />
       <ProviderButtons />
       <Column padded gap={0}>

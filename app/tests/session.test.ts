@@ -1,0 +1,167 @@
+import {eventually, exampleSail, idle, launchServices} from './launchServices';
+import {phone, setOnline, switchPhone} from './phone';
+import {serverForTests} from './server';
+import {breakRequests, expireTokens, LOGIN_PAGE, loseReply, watchRequests} from './faults';
+
+const server = serverForTests();
+const clubServer = serverForTests({address: 'https://club.example.org'});
+
+let ana;
+let app;
+
+beforeEach(async () => {
+  switchPhone();
+  ana = await server.signUp();
+  app = await launchServices();
+  await app.signIn(ana);
+});
+
+const status = () => app.select(app.selectSessionStatus);
+const storedTokens = () => JSON.parse([...phone.keychain.values()][0]);
+
+test('tokens live in the keychain alone, and outlast a relaunch', async () => {
+  const {token, refreshToken} = storedTokens();
+  const elsewhere = [...phone.keyValues.values(), ...phone.files.values()].join();
+  expect(elsewhere).toContain(ana.user.id);
+  expect(elsewhere).not.toContain(token);
+  expect(elsewhere).not.toContain(refreshToken);
+
+  app = await launchServices();
+  await app.refreshMe();
+  expect(status()).toBe('signedIn');
+});
+
+test('calls in flight share one refresh', async () => {
+  const {request} = require('../services/server');
+  const account = app.select(app.selectAccount);
+  expireTokens();
+  const seen = watchRequests();
+
+  const replies = await Promise.all(
+    Array.from({length: 8}, () => request(account, {url: '/me'})),
+  );
+  expect(replies.map(({id}) => id)).toEqual(Array(8).fill(ana.user.id));
+  expect(seen.filter(call => call === 'POST /auth/refresh')).toHaveLength(1);
+});
+
+test.each([
+  ['whose reply is lost', loseReply],
+  ['answered by a login page', () => LOGIN_PAGE],
+  ['refused by a login page', () => ({...LOGIN_PAGE, status: 401})],
+])('a refresh %s signs no one out', async (_, fault) => {
+  expireTokens();
+  const mend = breakRequests('POST /auth/refresh', fault);
+  await expect(app.refreshMe()).rejects.toMatchObject({status: null});
+  mend();
+
+  app = await launchServices();
+  await app.refreshMe();
+  expect(status()).toBe('signedIn');
+});
+
+test('a session that the server ends leads to Sign-in, and the waiting sail goes up afterwards', async () => {
+  await server.call('POST', '/auth/sign-out', {body: storedTokens()});
+  const sail = await app.saveSail(exampleSail());
+  await eventually(() => expect(status()).toBe('mustSignIn'));
+  expect(app.select(app.selectExpiredSession)).toEqual({email: ana.user.email});
+  expect(app.sails()).toEqual([]);
+
+  await app.signIn(ana);
+  expect(app.stateOf(sail)).toBe('synced');
+});
+
+test('sign-out revokes the session on the server', async () => {
+  const {token} = storedTokens();
+  await app.signOut();
+  expect(phone.keychain.size).toBe(0);
+  expect((await server.call('GET', '/me', {token})).status).toBe(401);
+});
+
+test('a reinstall does not bring back the session that iOS keeps', async () => {
+  phone.keyValues.clear();
+  app = await launchServices();
+  await idle();
+  expect(status()).toBe('mustSignIn');
+  expect(phone.keychain.size).toBe(0);
+});
+
+test('another account or server neither sees nor gets a sail that is not uploaded', async () => {
+  setOnline(false);
+  const sail = await app.saveSail(exampleSail());
+  await app.signOut();
+  setOnline(true);
+  const seen = watchRequests();
+
+  await app.signIn(await server.signUp('Bo Example'));
+  expect(app.sails()).toEqual([]);
+  await app.signOut();
+
+  await app.chooseServer(clubServer.address);
+  await app.signInWithEmail({...ana.credentials, create: true, displayName: 'Ana'});
+  await idle();
+  expect(app.sails()).toEqual([]);
+  await app.signOut();
+  expect(seen.join()).not.toContain(sail.id);
+
+  await app.chooseServer(server.address);
+  await app.signIn(ana);
+  expect(app.sails()).toMatchObject([{id: sail.id, uploaded: true}]);
+});
+
+test('an address is taken only when our server answers there', async () => {
+  await app.signOut();
+  await expect(app.chooseServer('https://typo.example.org')).rejects.toMatchObject({code: 'unreachable'});
+  breakRequests('GET /auth/options', () => LOGIN_PAGE);
+  await expect(app.chooseServer(clubServer.address)).rejects.toMatchObject({code: 'unconfirmed'});
+  expect(app.select(app.selectServerUrl)).toBe(server.address);
+});
+
+test.each([
+  [' Sail.Example.org ', 'https://sail.example.org'],
+  ['https://sail.example.org:443/app/feed?x', 'https://sail.example.org'],
+  ['HTTP://192.168.1.5:8080/', 'http://192.168.1.5:8080'],
+  ['sail.example.org@other.example', null],
+  ['ftp://sail.example.org', null],
+  ['', null],
+])('the address “%s” reads as %s', (typed, url) => {
+  expect(app.serverUrlOf(typed)).toBe(url);
+});
+
+describe('preferences', () => {
+  const preferences = () => app.select(app.selectPreferences);
+  const prefer = changes => app.store.dispatch(app.preferencesChanged(changes));
+
+  test('follow the account to a second phone, which keeps only choices that the account has not made', async () => {
+    prefer({units: 'metric'});
+    await idle();
+
+    switchPhone();
+    app = await launchServices();
+    prefer({units: 'imperial', language: 'pl'});
+    await app.signIn(ana);
+    expect(preferences()).toMatchObject({units: 'metric', language: 'pl'});
+    expect(await ana.call('GET', '/me')).toMatchObject({units: 'metric', language: 'pl'});
+  });
+
+  test('changed offline, they wait through a relaunch and yield to a later change', async () => {
+    setOnline(false);
+    prefer({units: 'metric', bowOffsetM: 3});
+    await idle();
+    app = await launchServices();
+    expect(preferences()).toMatchObject({units: 'metric', bowOffsetM: 3});
+
+    await ana.call('PATCH', '/me', {units: 'imperial'});
+    setOnline(true);
+    await idle();
+    expect(preferences()).toMatchObject({units: 'imperial', bowOffsetM: 3});
+  });
+
+  test('the next sailor does not inherit the start assistant', async () => {
+    prefer({startAssistEnabled: true});
+    await idle();
+    await app.signOut();
+    await app.signIn(await server.signUp('Bo Example'));
+    expect(preferences().startAssistEnabled).toBe(false);
+    expect((await ana.call('GET', '/me')).startAssistEnabled).toBe(true);
+  });
+});
