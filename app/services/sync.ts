@@ -2,6 +2,7 @@ import {AppState} from 'react-native';
 import {watchConnection} from '../device/network';
 import {api} from '../store/api';
 import {currentAccount} from '../store/currentAccount';
+import {selectGps} from '../store/gps';
 import {connectionChanged} from '../store/network';
 import {selectUserId} from '../store/session';
 import {store} from '../store/store';
@@ -50,6 +51,8 @@ export const startSync = () => {
       catchUp();
     }
   });
+  // With the screen locked, Android runs no timers but still delivers fixes.
+  watch(state => selectGps(state).signal, sendDue);
   AppState.addEventListener('change', state => {
     if (state === 'active') {
       void sendDue();

@@ -3,5 +3,7 @@ const path = require('node:path');
 
 /** So that no test runs against a stale copy of the server. */
 module.exports = () => {
-  execFileSync(process.execPath, [path.join(__dirname, '../../server/build.js')]);
+  execFileSync(process.execPath, [
+    path.join(__dirname, '../../server/build.js'),
+  ]);
 };

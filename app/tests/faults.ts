@@ -8,7 +8,11 @@ export const LOGIN_PAGE = {
   data: '<html><body>Welcome to the marina’s Wi-Fi</body></html>',
 };
 
-export const reply = (status, body) => ({status, headers: {}, data: JSON.stringify(body)});
+export const reply = (status, body) => ({
+  status,
+  headers: {},
+  data: JSON.stringify(body),
+});
 
 export const dropRequest = () => Promise.reject(new Error('Network Error'));
 export const loseReply = send => send().then(dropRequest);

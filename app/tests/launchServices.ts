@@ -51,7 +51,10 @@ export const launchServices = async () => {
     renderHook: hook => {
       const library = require('@testing-library/react-native/pure');
       const wrapper = props =>
-        require('react').createElement(require('react-redux').Provider, {store, ...props});
+        require('react').createElement(require('react-redux').Provider, {
+          store,
+          ...props,
+        });
       return {...library, ...library.renderHook(hook, {wrapper})};
     },
     signIn: async ({credentials}) => {

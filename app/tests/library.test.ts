@@ -9,8 +9,13 @@ beforeEach(async () => {
   app = await launchServices();
 });
 
-const pathsWith = part => [...phone.files.keys()].filter(path => path.includes(part));
-const titles = () => app.sails().map(({title}) => title).sort();
+const pathsWith = part =>
+  [...phone.files.keys()].filter(path => path.includes(part));
+const titles = () =>
+  app
+    .sails()
+    .map(({title}) => title)
+    .sort();
 
 const saveThree = async () => {
   const sails = [];
@@ -43,7 +48,10 @@ test('a launch reads the index, and no sail’s own files', async () => {
 
 test.each([
   ['lost', path => phone.files.delete(path)],
-  ['cut short', path => phone.files.set(path, phone.files.get(path).subarray(0, 99))],
+  [
+    'cut short',
+    path => phone.files.set(path, phone.files.get(path).subarray(0, 99)),
+  ],
   ['not a list', path => phone.files.set(path, Buffer.from('{"entries": 7}'))],
 ])('a list of sails that is %s is rebuilt', async (_, damage) => {
   await saveThree();
@@ -55,14 +63,17 @@ test.each([
   // With only the track files left, no one can know what was made private since.
   [...pathsWith('index.json'), ...pathsWith('/sails/')].forEach(damage);
   app = await launchServices();
-  expect(app.sails()).toEqual(before.map(sail => ({...sail, visibility: 'private'})));
+  expect(app.sails()).toEqual(
+    before.map(sail => ({...sail, visibility: 'private'})),
+  );
 });
 
 test('a save killed in any of its writes, then repeated, makes one whole sail', async () => {
   for (let fatalWrite = 1; fatalWrite <= 4; fatalWrite++) {
     const sail = exampleSail({id: crypto.randomUUID(), visibility: 'public'});
     let writes = 0;
-    phone.onWrite = () => (++writes === fatalWrite ? {killAfterBytes: 9} : undefined);
+    phone.onWrite = () =>
+      ++writes === fatalWrite ? {killAfterBytes: 9} : undefined;
     app.saveSail(sail);
     await idle();
     expect(writes).toBe(fatalWrite);
@@ -85,8 +96,12 @@ test('a longer track under an id that is taken loses no point', async () => {
 test('a full disk refuses the save by name and spoils nothing', async () => {
   const [a] = await saveThree();
   phone.freeBytes = 0;
-  await expect(app.saveSail(exampleSail())).rejects.toMatchObject({code: 'disk_full'});
-  await expect(app.editSail(a.id, {title: 'Z'})).rejects.toMatchObject({code: 'disk_full'});
+  await expect(app.saveSail(exampleSail())).rejects.toMatchObject({
+    code: 'disk_full',
+  });
+  await expect(app.editSail(a.id, {title: 'Z'})).rejects.toMatchObject({
+    code: 'disk_full',
+  });
   app = await launchServices();
   expect(titles()).toEqual(['A', 'B', 'C']);
 
@@ -106,7 +121,9 @@ test('a trim changes the figures, keeps every point, and may not leave nothing',
   expect(trimmed).toMatchObject({tacks: 0, durationS: 40});
   expect(await app.loadTrack(trimmed)).toEqual(exampleSail().track);
 
-  await expect(app.editSail(sail.id, upTo(-1))).rejects.toMatchObject({code: 'empty_track'});
+  await expect(app.editSail(sail.id, upTo(-1))).rejects.toMatchObject({
+    code: 'empty_track',
+  });
   expect(app.sails()).toEqual([trimmed]);
 });
 

@@ -30,7 +30,8 @@ const definePortrait = () =>
     },
   });
 
-const keptPhotos = () => [...phone.files.keys()].filter(path => path.includes('outbox-photos'));
+const keptPhotos = () =>
+  [...phone.files.keys()].filter(path => path.includes('outbox-photos'));
 
 const queuePhoto = async bytes => {
   phone.files.set('/cache/picked photo.jpg', bytes);
@@ -57,7 +58,9 @@ test('a photo waits through a relaunch, goes up once, and is then cleared away',
 
 test('a refused item says why, and can be given up', async () => {
   await queuePhoto(Buffer.from('not a picture'));
-  expect(app.select(app.selectSyncFailure, 'portrait').code).toBe('not_an_image');
+  expect(app.select(app.selectSyncFailure, 'portrait').code).toBe(
+    'not_an_image',
+  );
 
   await app.discardSubject('portrait');
   expect(app.select(app.selectOutbox)).toEqual([]);
@@ -90,7 +93,9 @@ test('an outbox that is lost is rebuilt from the sails', async () => {
   setOnline(false);
   const sail = await app.saveSail(exampleSail());
   await idle();
-  const items = [...phone.files.keys()].filter(path => path.includes('/outbox/'));
+  const items = [...phone.files.keys()].filter(path =>
+    path.includes('/outbox/'),
+  );
   expect(items).toHaveLength(1);
   phone.files.set(items[0], Buffer.from('{"ver'));
 

@@ -29,7 +29,8 @@ export const phone: ReturnType<typeof newPhone> = (globalThis.phone ??=
   newPhone());
 
 /** The servers that tests have started: where each really is, by the origin that the phone uses. */
-export const reachable: Map<string, string> = (globalThis.reachable ??= new Map());
+export const reachable: Map<string, string> = (globalThis.reachable ??=
+  new Map());
 
 /** Ends the app at once: what it has under way never finishes. `require` then loads a new one. */
 export const killApp = () => {

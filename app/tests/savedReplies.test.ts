@@ -14,7 +14,11 @@ beforeEach(async () => {
   switchPhone();
   [ana, bo] = await Promise.all([server.signUp(), server.signUp('Bo Example')]);
   sailId = crypto.randomUUID();
-  await bo.call('PUT', `/sails/${sailId}`, exampleSail({title: 'Bo’s sail', visibility: 'public'}));
+  await bo.call(
+    'PUT',
+    `/sails/${sailId}`,
+    exampleSail({title: 'Bo’s sail', visibility: 'public'}),
+  );
   app = await launchServices();
   await app.signIn(ana);
 });
@@ -36,7 +40,8 @@ const query = async (params?) => {
 };
 
 const onDisk = () => [...phone.files.values()].join().includes('Bo’s sail');
-const withdraw = () => bo.call('PATCH', `/sails/${sailId}`, {visibility: 'private'});
+const withdraw = () =>
+  bo.call('PATCH', `/sails/${sailId}`, {visibility: 'private'});
 
 test.each([
   ['offline', () => setOnline(false)],
@@ -44,7 +49,10 @@ test.each([
 ])('%s, a query gives its last reply, marked as saved', async (_, cutOff) => {
   expect((await query()).data.savedAt).toBeUndefined();
   cutOff();
-  expect((await query()).data).toMatchObject({title: 'Bo’s sail', savedAt: expect.any(String)});
+  expect((await query()).data).toMatchObject({
+    title: 'Bo’s sail',
+    savedAt: expect.any(String),
+  });
 });
 
 test('what the server withdraws leaves the disk', async () => {
@@ -82,6 +90,11 @@ test('another’s sail is analysed here, never stored, and gone once withdrawn',
   await withdraw();
   act(result.current.reload);
   await waitFor(() =>
-    expect(result.current).toMatchObject({sail: null, track: null, report: null, error: {code: 'not_found'}}),
+    expect(result.current).toMatchObject({
+      sail: null,
+      track: null,
+      report: null,
+      error: {code: 'not_found'},
+    }),
   );
 });

@@ -13,7 +13,10 @@ const COMMAND = join(__dirname, '../../server/bin/sailtrack.js');
  * Runs the real, built server for this file's tests. The phone finds it at `address`, by default
  * the build's own, whichever port it has.
  */
-export const serverForTests = ({address = buildConfig.serverUrl, env = {}} = {}) => {
+export const serverForTests = ({
+  address = buildConfig.serverUrl,
+  env = {},
+} = {}) => {
   const dataDir = mkdtempSync(join(tmpdir(), 'sailtrack-'));
   let child;
 
@@ -28,12 +31,19 @@ export const serverForTests = ({address = buildConfig.serverUrl, env = {}} = {})
         process.execPath,
         [COMMAND, 'serve', '--port', '0', '--data', dataDir],
         {
-          env: {...process.env, DATABASE_URL: '', SAILTRACK_RATE_LIMIT: 'off', ...env},
+          env: {
+            ...process.env,
+            DATABASE_URL: '',
+            SAILTRACK_RATE_LIMIT: 'off',
+            ...env,
+          },
           stdio: ['ignore', 'pipe', 'inherit'],
         },
       );
       server.url = await new Promise((resolve, reject) => {
-        child.once('exit', () => reject(new Error('The server did not start.')));
+        child.once('exit', () =>
+          reject(new Error('The server did not start.')),
+        );
         createInterface(child.stdout).on('line', line => {
           const [origin] = /http:\/\/[\d.:]+/.exec(line) ?? [];
           return origin && resolve(origin);
@@ -61,7 +71,10 @@ export const serverForTests = ({address = buildConfig.serverUrl, env = {}} = {})
         },
         body: JSON.stringify(body),
       });
-      return {status: reply.status, ...JSON.parse((await reply.text()) || '{}')};
+      return {
+        status: reply.status,
+        ...JSON.parse((await reply.text()) || '{}'),
+      };
     },
 
     /** Makes an account, from outside the phone. */
@@ -73,7 +86,8 @@ export const serverForTests = ({address = buildConfig.serverUrl, env = {}} = {})
       const {token, user} = await server.call('POST', '/auth/email', {
         body: {...credentials, create: true, displayName},
       });
-      const call = (method, path, body) => server.call(method, path, {token, body});
+      const call = (method, path, body) =>
+        server.call(method, path, {token, body});
       return {credentials, user, call};
     },
   };

@@ -1,7 +1,13 @@
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
 import {serverForTests} from './server';
-import {breakRequests, expireTokens, LOGIN_PAGE, loseReply, watchRequests} from './faults';
+import {
+  breakRequests,
+  expireTokens,
+  LOGIN_PAGE,
+  loseReply,
+  watchRequests,
+} from './faults';
 
 const server = serverForTests();
 const clubServer = serverForTests({address: 'https://club.example.org'});
@@ -21,7 +27,10 @@ const storedTokens = () => JSON.parse([...phone.keychain.values()][0]);
 
 test('tokens live in the keychain alone, and outlast a relaunch', async () => {
   const {token, refreshToken} = storedTokens();
-  const elsewhere = [...phone.keyValues.values(), ...phone.files.values()].join();
+  const elsewhere = [
+    ...phone.keyValues.values(),
+    ...phone.files.values(),
+  ].join();
   expect(elsewhere).toContain(ana.user.id);
   expect(elsewhere).not.toContain(token);
   expect(elsewhere).not.toContain(refreshToken);
@@ -97,7 +106,11 @@ test('another account or server neither sees nor gets a sail that is not uploade
   await app.signOut();
 
   await app.chooseServer(clubServer.address);
-  await app.signInWithEmail({...ana.credentials, create: true, displayName: 'Ana'});
+  await app.signInWithEmail({
+    ...ana.credentials,
+    create: true,
+    displayName: 'Ana',
+  });
   await idle();
   expect(app.sails()).toEqual([]);
   await app.signOut();
@@ -110,9 +123,13 @@ test('another account or server neither sees nor gets a sail that is not uploade
 
 test('an address is taken only when our server answers there', async () => {
   await app.signOut();
-  await expect(app.chooseServer('https://typo.example.org')).rejects.toMatchObject({code: 'unreachable'});
+  await expect(
+    app.chooseServer('https://typo.example.org'),
+  ).rejects.toMatchObject({code: 'unreachable'});
   breakRequests('GET /auth/options', () => LOGIN_PAGE);
-  await expect(app.chooseServer(clubServer.address)).rejects.toMatchObject({code: 'unconfirmed'});
+  await expect(app.chooseServer(clubServer.address)).rejects.toMatchObject({
+    code: 'unconfirmed',
+  });
   expect(app.select(app.selectServerUrl)).toBe(server.address);
 });
 
@@ -140,7 +157,10 @@ describe('preferences', () => {
     prefer({units: 'imperial', language: 'pl'});
     await app.signIn(ana);
     expect(preferences()).toMatchObject({units: 'metric', language: 'pl'});
-    expect(await ana.call('GET', '/me')).toMatchObject({units: 'metric', language: 'pl'});
+    expect(await ana.call('GET', '/me')).toMatchObject({
+      units: 'metric',
+      language: 'pl',
+    });
   });
 
   test('changed offline, they wait through a relaunch and yield to a later change', async () => {

@@ -91,14 +91,23 @@ describe('uploads', () => {
     ['a login page', () => LOGIN_PAGE],
     ['a bare OK', () => reply(200, {ok: true})],
     ['an empty reply', () => ({...LOGIN_PAGE, status: 204, data: ''})],
-    ['a receipt for another sail', (_, {data}) => reply(200, {id: 'other', points: pointCount(JSON.parse(data).track)})],
-    ['a receipt for fewer points', (_, {url}) => reply(200, {id: url.split('/').at(-1), points: 1})],
+    [
+      'a receipt for another sail',
+      (_, {data}) =>
+        reply(200, {id: 'other', points: pointCount(JSON.parse(data).track)}),
+    ],
+    [
+      'a receipt for fewer points',
+      (_, {url}) => reply(200, {id: url.split('/').at(-1), points: 1}),
+    ],
     ['a proxy’s 410', () => ({...LOGIN_PAGE, status: 410})],
   ])('%s is no confirmation', async (_, fault) => {
     const mend = breakRequests('PUT', fault);
     const sail = await save();
     expect(app.stateOf(sail)).toBe('failed');
-    expect(app.select(app.selectSyncFailure, app.sailSubject(sail.id)).code).toBe('unconfirmed');
+    expect(
+      app.select(app.selectSyncFailure, app.sailSubject(sail.id)).code,
+    ).toBe('unconfirmed');
 
     mend();
     await reconnect();
@@ -116,13 +125,19 @@ describe('uploads', () => {
 
   test('a sail that the server has lost goes up again with its next edit', async () => {
     const mend = breakRequests('PUT', (_, {url}) =>
-      reply(200, {id: url.split('/').at(-1), points: pointCount(exampleSail().track)}),
+      reply(200, {
+        id: url.split('/').at(-1),
+        points: pointCount(exampleSail().track),
+      }),
     );
     const sail = await save();
     mend();
     await app.editSail(sail.id, {title: 'Renamed'});
     await idle();
-    expect(await onServer(sail)).toMatchObject({title: 'Renamed', track: exampleSail().track});
+    expect(await onServer(sail)).toMatchObject({
+      title: 'Renamed',
+      track: exampleSail().track,
+    });
   });
 
   test('sails made with no account move in at sign-in, and a sample stays on the phone', async () => {
@@ -187,7 +202,10 @@ describe('privacy comes first', () => {
     await app.editSail(sail.id, {visibility: 'private'});
     await idle();
     const sent = [];
-    breakRequests('P', (send, {data}) => sent.push(JSON.parse(data).visibility) && send());
+    breakRequests(
+      'P',
+      (send, {data}) => sent.push(JSON.parse(data).visibility) && send(),
+    );
     await reconnect();
     expect(new Set(sent)).toEqual(new Set(['private']));
   });
@@ -212,7 +230,11 @@ describe('a second phone', () => {
     await newPhone();
     const seen = watchRequests();
     const [listed] = app.sails();
-    expect(listed).toMatchObject({id: sail.id, tacks: 2, distanceNm: expect.closeTo(sail.distanceNm, 3)});
+    expect(listed).toMatchObject({
+      id: sail.id,
+      tacks: 2,
+      distanceNm: expect.closeTo(sail.distanceNm, 3),
+    });
 
     await app.loadTrack(listed);
     expect(await app.loadTrack(listed)).toEqual(exampleSail().track);
@@ -229,27 +251,37 @@ describe('a second phone', () => {
     await idle();
 
     await takeUp({...first, online: true});
-    const settled = {title: 'Older title', visibility: 'followers', windFromDeg: 200};
-    expect(await onServer(sail)).toMatchObject({...settled, analysis: {wind: {source: 'entered'}}});
+    const settled = {
+      title: 'Older title',
+      visibility: 'followers',
+      windFromDeg: 200,
+    };
+    expect(await onServer(sail)).toMatchObject({
+      ...settled,
+      analysis: {wind: {source: 'entered'}},
+    });
     expect(app.sails()).toMatchObject([settled]);
   });
 
   test.each([
     ['untouched', async () => {}],
     ['edited', sail => app.editSail(sail.id, {title: 'Renamed'})],
-  ])('a deleted sail does not come back from a phone where it is %s', async (_, change) => {
-    const sail = await save();
-    setOnline(false);
-    await change(sail);
-    const first = await newPhone();
-    await app.deleteSail(sail.id);
-    await idle();
+  ])(
+    'a deleted sail does not come back from a phone where it is %s',
+    async (_, change) => {
+      const sail = await save();
+      setOnline(false);
+      await change(sail);
+      const first = await newPhone();
+      await app.deleteSail(sail.id);
+      await idle();
 
-    await takeUp({...first, online: true});
-    expect(app.sails()).toEqual([]);
-    expect(app.select(app.selectOutbox)).toEqual([]);
-    expect((await onServer(sail)).status).toBe(404);
-  });
+      await takeUp({...first, online: true});
+      expect(app.sails()).toEqual([]);
+      expect(app.select(app.selectOutbox)).toEqual([]);
+      expect((await onServer(sail)).status).toBe(404);
+    },
+  );
 
   test('a sail deleted here does not come back while the deletion is unconfirmed', async () => {
     const sail = await save();

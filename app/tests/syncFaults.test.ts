@@ -35,8 +35,14 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
     serverError: [0.05, () => reply(500, {code: 'internal_error'})],
     loginPage: [0.05, () => LOGIN_PAGE],
     tokenExpired: [0.04, send => (expireTokens(), send())],
-    appKilled: [0.025, send => send().finally(() => ((appAlive = false), killApp()))],
-    serverKilledMidRequest: [0.004, send => Promise.allSettled([send(), restartServer()]).then(dropRequest)],
+    appKilled: [
+      0.025,
+      send => send().finally(() => ((appAlive = false), killApp())),
+    ],
+    serverKilledMidRequest: [
+      0.004,
+      send => Promise.allSettled([send(), restartServer()]).then(dropRequest),
+    ],
     serverKilledAfterReply: [0.004, send => send().finally(restartServer)],
   };
   const met = new Set();
@@ -44,7 +50,10 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
   const calm = breakRequests('P', (send, request) => {
     let roll = random();
     const name = Object.keys(faults).find(key => (roll -= faults[key][0]) < 0);
-    if (!name || (name.includes('Killed') && nameOf(request).includes('/auth/'))) {
+    if (
+      !name ||
+      (name.includes('Killed') && nameOf(request).includes('/auth/'))
+    ) {
       return send();
     }
     met.add(name);
@@ -87,7 +96,9 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
     jest.advanceTimersByTime(20_000);
     await settle();
   }
-  expect([...met].sort()).toEqual([...Object.keys(faults), 'appKilledMidSave'].sort());
+  expect([...met].sort()).toEqual(
+    [...Object.keys(faults), 'appKilledMidSave'].sort(),
+  );
 
   calm();
   setOnline(false);
@@ -96,13 +107,15 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
   expect(app.sails().map(app.stateOf)).toEqual(Array(SAILS).fill('synced'));
 
   const arrived = [];
-  for (let page = {more: true, revision: 0}; page.more; ) {
+  for (let page = {more: true, revision: 0}; page.more;) {
     page = await ana.call('GET', `/me/sails?since=${page.revision}`);
     arrived.push(...page.sails.map(({id}) => id));
   }
   expect(arrived.sort()).toEqual([...wanted.keys()].sort());
   for (const [id, {title, track}] of wanted) {
     const held = await ana.call('GET', `/sails/${id}`);
-    expect(JSON.stringify([held.title, held.track])).toBe(JSON.stringify([title, track]));
+    expect(JSON.stringify([held.title, held.track])).toBe(
+      JSON.stringify([title, track]),
+    );
   }
 }, 180_000);

@@ -5,6 +5,7 @@ import type {Account} from '../../store/session';
 import {failureOf, isGone, isRefusal} from './failure';
 import type {Call} from './http';
 import {request} from './request';
+import {isSignedIn} from './tokens';
 
 /** A reply that came from disk, the server being out of reach, says when it was saved. */
 export type Saved<Reply> = Reply & {savedAt?: string};
@@ -64,12 +65,15 @@ export const requestOrRecall = async (account: Account, call: Call) => {
   const listing = listingOf(call);
   try {
     const reply = await request<object>(account, call);
-    void revise(
-      account,
-      // A fresh first page outdates the rest: they may hold what has since been withdrawn.
-      saved => saved.url === call.url && saved.laterPage && !listing.laterPage,
-      {listing, reply: {...reply, savedAt: new Date().toISOString()}},
-    );
+    if (isSignedIn(account)) {
+      void revise(
+        account,
+        // A fresh first page outdates the rest: they may hold what has since been withdrawn.
+        saved =>
+          saved.url === call.url && saved.laterPage && !listing.laterPage,
+        {listing, reply: {...reply, savedAt: new Date().toISOString()}},
+      );
+    }
     return reply;
   } catch (error) {
     if (isGone(error)) {

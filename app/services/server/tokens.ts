@@ -25,8 +25,11 @@ const takeTurn = createTurns();
 const inKeychain = <Result>(task: () => Promise<Result>) =>
   takeTurn('keychain', task);
 
+export const isSignedIn = (account: Account) =>
+  holder?.account.folder === account.folder;
+
 const holderOf = (account: Account) => {
-  if (holder?.account.folder !== account.folder) {
+  if (!holder || !isSignedIn(account)) {
     throw new FailureError('unauthorized');
   }
   return holder;

@@ -99,7 +99,8 @@ const fs = {
     store(to, nothing, bytesOf(from));
   }),
   slice: native((from, to, start, end) =>
- store(to, nothing, bytesOf(from).subarray(start, end))),
+    store(to, nothing, bytesOf(from).subarray(start, end)),
+  ),
   mv: native((from, to) => {
     refuseUnlessFree(to);
     phone.files.set(to, bytesOf(from));
@@ -132,7 +133,14 @@ const fetch = async (method, url, headers, parts) => {
     const bytes = bytesOf(part.data.slice(WRAPPED.length));
     data.append(part.name, new Blob([bytes], {type: part.type}), part.filename);
   }
-  const reply = await axios.request({method, url, headers, data, responseType: 'text', validateStatus: null});
+  const reply = await axios.request({
+    method,
+    url,
+    headers,
+    data,
+    responseType: 'text',
+    validateStatus: null,
+  });
   return {info: () => ({status: reply.status}), text: () => reply.data};
 };
 

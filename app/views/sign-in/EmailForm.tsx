@@ -33,7 +33,9 @@ const FIELD_AT_FAULT: Partial<Record<FailureCode, string>> = {
   email_taken: 'email',
 };
 
-const sheet = StyleSheet.create({links: {justifyContent: 'space-around', flexWrap: 'wrap'}});
+const sheet = StyleSheet.create({
+  links: {justifyContent: 'space-around', flexWrap: 'wrap'},
+});
 
 /** Signs in or creates an account, keeping what is typed from one to the other. */
 export const EmailForm: FC<EmailFormProps> = ({initialEmail}) => {

@@ -20,7 +20,9 @@ import {EmailForm} from './EmailForm';
 import {messages} from './messages';
 import {ProviderButtons} from './ProviderButtons';
 
-const sheet = StyleSheet.create({brand: {justifyContent: 'center', paddingTop: 28, paddingBottom: 0}});
+const sheet = StyleSheet.create({
+  brand: {justifyContent: 'center', paddingTop: 28, paddingBottom: 0},
+});
 
 export const SignIn: FC = () => {
   const text = useText();
