@@ -1,4 +1,6 @@
+import {readFileSync, writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
+import {gzipSync} from 'node:zlib';
 import babel from '@babel/core';
 import {defineConfig} from 'vite';
 
@@ -27,11 +29,23 @@ const worklets = {
   },
 };
 
+// The server sends these in place of the originals.
+const gzipped = {
+  name: 'gzipped',
+  writeBundle: ({dir}, bundle) =>
+    Object.keys(bundle)
+      .filter(name => /\.(m?js|css|ttf)$/.test(name))
+      .map(name => resolve(dir, name))
+      .forEach(file =>
+        writeFileSync(`${file}.gz`, gzipSync(readFileSync(file))),
+      ),
+};
+
 export default defineConfig({
   root: here('web'),
   base: '/app/',
   logLevel: 'error',
-  plugins: [worklets],
+  plugins: [worklets, gzipped],
   define: {__DEV__: 'false', global: 'globalThis', 'process.env': '{}'},
   resolve: {
     extensions: [

@@ -7,6 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type {Config} from './config';
 import {closeContext, openContext} from './context';
+import {scheduleHousekeeping} from './housekeeping';
 import {authenticateRequests} from './http/authentication';
 import {parseJsonBodies} from './http/bodies';
 import {answerErrors, sendError} from './http/errorHandler';
@@ -14,6 +15,7 @@ import {setSecurityHeaders} from './http/headers';
 import {loggerOptions, logRequests} from './http/logging';
 import {describeRoutes} from './http/openapi';
 import {limitRequestRate} from './http/rateLimit';
+import {drainOnClose} from './http/shutdown';
 import type {App} from './http/types';
 import {resources} from './resources';
 import {MINUTE_MS} from './time';
@@ -40,6 +42,8 @@ export const buildApp = async (
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
+  drainOnClose(app);
+  scheduleHousekeeping(app);
   answerErrors(app);
   parseJsonBodies(app);
   logRequests(app);

@@ -8,6 +8,7 @@ import {racingRoutes} from './events';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
 import {mediaRoutes} from './media/routes';
+import {passwordRoutes} from './passwords/routes';
 import {sailRoutes} from './sails/routes';
 import {sessionRoutes} from './sessions/routes';
 
@@ -16,6 +17,7 @@ export const resources = [
   webAppRoutes,
   chartRoutes,
   sessionRoutes,
+  passwordRoutes,
   accountRoutes,
   sailRoutes,
   mediaRoutes,

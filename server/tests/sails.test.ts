@@ -84,7 +84,7 @@ describe('uploading', () => {
     const stored = server.db
       .selectFrom('tracks')
       .select('chunks')
-      .where('userId', '=', sailor.id);
+      .where('points', '=', 120_000);
 
     expect(await stored.execute()).toEqual([{chunks: 3}]);
     expect(JSON.stringify((await ok(sailor.get(path))).track)).toBe(

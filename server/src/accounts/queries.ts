@@ -45,6 +45,13 @@ export const createUser = async (db: Db, user: NewUser) => {
   return created.id;
 };
 
+export const findUserByEmail = (db: Db, email: string) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'passwordHash', 'language'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
 export const toSailor = (
   viewer: Viewer,
   user: {id: string; displayName: string; photoId: string | null},

@@ -1,5 +1,4 @@
 import type {Generated} from 'kysely';
-import type {Provider} from '@sailtrack/core/api/accounts';
 import type {Language, NightMode, UnitSystem} from '@sailtrack/core/limits';
 import type {Flag} from '../database/columns';
 
@@ -26,14 +25,6 @@ export interface AccountTables {
     sailsRevision: number;
     changeTimes: Generated<string>;
     createdAt: string;
-  };
-  identities: {
-    provider: Provider;
-    subject: string;
-    userId: string;
-    clientId: string;
-    /** Apple's refresh token, kept only to revoke it. */
-    revocationToken: string | null;
   };
   passwordResets: {hash: string; userId: string; expiresAt: string};
 }

@@ -27,4 +27,19 @@ export const commands: Record<string, Command> = {
     summary: 'Makes an account (email or id) an admin of a club (name or id).',
     load: () => import('./giveClub'),
   },
+  'reset-password': {
+    usage: 'EMAIL [--data DIR]',
+    summary: 'Prints a link with which a sailor can choose a new password.',
+    load: () => import('./resetPassword'),
+  },
+  backup: {
+    usage: 'FOLDER [--data DIR]',
+    summary: 'Copies the database, photos and charts, while the server runs.',
+    load: () => import('./backup'),
+  },
+  restore: {
+    usage: 'FOLDER [--data DIR]',
+    summary: 'Fills a new data folder, or an empty PostgreSQL, from a backup.',
+    load: () => import('./restore'),
+  },
 };

@@ -1,9 +1,23 @@
 import {existsSync} from 'node:fs';
+import {parseArgs} from 'node:util';
 import {readConfig} from '../config';
 import {closeContext, type Context, openContext} from '../context';
 import {sqliteFile} from '../database/sqlite';
 
 export const DATA_OPTION = {data: {type: 'string', default: 'data'}} as const;
+
+/** The arguments of a command that takes one operand and `--data`. */
+export const operandAndData = (args: string[], wanted: string) => {
+  const {values, positionals} = parseArgs({
+    args,
+    options: DATA_OPTION,
+    allowPositionals: true,
+  });
+  if (positionals.length !== 1) {
+    throw new Error(`Give ${wanted}.`);
+  }
+  return [positionals[0], values.data];
+};
 
 /** Runs an operator's job on a server's data, whether or not that server is running. */
 export const withServerData = async (

@@ -3,6 +3,7 @@ import {
   Migrator,
   PostgresAdapter,
   type SelectQueryBuilder,
+  sql,
 } from 'kysely';
 import type {Config} from '../config';
 import {migrations} from './migrations';
@@ -17,7 +18,7 @@ export type Db = Kysely<Tables>;
 export const openDatabase = async ({
   databaseUrl,
   dataDir,
-}: Config): Promise<Db> => {
+}: Pick<Config, 'dataDir'> & {databaseUrl?: string}): Promise<Db> => {
   const db = new Kysely<Tables>({
     dialect: databaseUrl
       ? postgresDialect(databaseUrl)
@@ -38,6 +39,13 @@ export const openDatabase = async ({
 
 export const isPostgres = (db: Db) =>
   db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** SQLite's write-ahead log would otherwise keep old copies of rows for as long as it has room. */
+export const eraseDeletedRows = async (db: Db) => {
+  if (!isPostgres(db)) {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
+};
 
 /** `.$call(lockRows(trx))` holds the rows until the transaction ends. SQLite has one writer anyway. */
 export const lockRows =

@@ -5,6 +5,7 @@ import type {ChecklistTables} from '../checklists/tables';
 import type {ClubTables} from '../clubs/tables';
 import type {EventTables} from '../events/tables';
 import type {MediaTables} from '../media/tables';
+import type {ProviderTables} from '../providers/tables';
 import type {SailTables} from '../sails/tables';
 import type {SecretTables} from '../secrets';
 import type {SessionTables} from '../sessions/tables';
@@ -12,6 +13,7 @@ import type {SessionTables} from '../sessions/tables';
 export type Tables = SecretTables &
   AccountTables &
   SessionTables &
+  ProviderTables &
   AccessTables &
   MediaTables &
   BoatTables &

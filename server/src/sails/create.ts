@@ -53,7 +53,7 @@ export const createSail = async (
   const goesAhead =
     track.bytes.length > TRACK_CHUNK_BYTES &&
     !(await earlierReceipt(db, userId, id));
-  const stored = goesAhead ? await storeTrack(db, userId, track) : undefined;
+  const stored = goesAhead ? await storeTrack(db, track) : undefined;
 
   return revising(db, userId, async (trx, revision) => {
     const earlier = await earlierReceipt(trx, userId, id);
@@ -62,7 +62,7 @@ export const createSail = async (
     }
     const {title, visibility, boatId, sailNumber, eventId, ...edits} = settings;
     const boat = await boatColumns(trx, userId, boatId ?? null);
-    const {trackId} = stored ?? (await storeTrack(trx, userId, track));
+    const {trackId} = stored ?? (await storeTrack(trx, track));
     await trx
       .insertInto('sails')
       .values({

@@ -6,7 +6,6 @@ export type Audience = 'owner' | 'others';
 export interface SailTables {
   tracks: {
     id: string;
-    userId: string;
     points: number;
     chunks: number;
     createdAt: string;

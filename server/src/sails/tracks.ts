@@ -23,14 +23,13 @@ async function* positions(chunks: number) {
 
 export const storeTrack = async (
   db: Db,
-  userId: string,
   {bytes, points}: ParsedUpload['track'],
 ): Promise<StoredTrack> => {
   const trackId = randomUUID();
   const chunks = Math.ceil(bytes.length / TRACK_CHUNK_BYTES);
   await db
     .insertInto('tracks')
-    .values({id: trackId, userId, points, chunks, createdAt: isoNow()})
+    .values({id: trackId, points, chunks, createdAt: isoNow()})
     .execute();
   for await (const position of positions(chunks)) {
     const start = position * TRACK_CHUNK_BYTES;

@@ -48,6 +48,15 @@ export const sailsSeenBy = async (
   return new Map(sails.map(sail => [sail.id, sail]));
 };
 
+export const ownSails = async (ctx: Context, userId: string) => {
+  const rows = await selectSails(ctx.db, userId)
+    .select(LISTED_COLUMNS)
+    .where('sails.userId', '=', userId)
+    .orderBy('sails.createdAt')
+    .execute();
+  return toSails(ctx, userId, rows);
+};
+
 /** Newest first, by the start that this viewer sees: the true one would show in the cursor. */
 export const listSails = async (
   ctx: Context,

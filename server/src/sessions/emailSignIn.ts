@@ -1,9 +1,9 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {EmailSignIn} from '@sailtrack/core/api/accounts';
-import {hashPassword, isRightPassword} from '../accounts/passwords';
-import {createUser} from '../accounts/queries';
+import {createUser, findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../http/errors';
+import {hashPassword, isRightPassword} from '../passwords/hashing';
 import {HOUR_MS, MINUTE_MS} from '../time';
 import {createThrottle} from './throttle';
 
@@ -22,11 +22,7 @@ export const createEmailSignIn = ({db, config}: Context) => {
       return createUser(db, {email, passwordHash, displayName});
     }
     const guesser = `${normalizeIP(ip)} ${email}`;
-    const user = await db
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where('email', '=', email)
-      .executeTakeFirst();
+    const user = await findUserByEmail(db, email);
     if (config.rateLimit) {
       fromOneAddress.attempt(guesser);
       fromAnywhere.attempt(email);

@@ -2,12 +2,15 @@ import cookie from '@fastify/cookie';
 import type {FastifyRequest} from 'fastify';
 import {
   emailSignInSchema,
+  providerSignInSchema,
   refreshSchema,
   sessionSchema,
+  signInOptionsSchema,
 } from '@sailtrack/core/api/accounts';
 import {noContentSchema} from '@sailtrack/core/api/common';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
+import {createProviderSignIn, providersSetUp} from '../providers/signIn';
 import {createEmailSignIn} from './emailSignIn';
 import {COOKIE_PATH, REFRESH_COOKIE, sessionReply} from './reply';
 import {endSession, refreshSession, startSession} from './tokens';
@@ -22,7 +25,23 @@ const refreshTokenOf = (
 export const sessionRoutes: Routes = async app => {
   const {ctx} = app;
   const signInByEmail = createEmailSignIn(ctx);
+  const signInByProvider = createProviderSignIn(ctx);
   await app.register(cookie);
+
+  app.get(
+    '/auth/options',
+    {
+      config,
+      schema: {
+        summary: 'The providers that are set up, and whether mail is',
+        response: {200: signInOptionsSchema},
+      },
+    },
+    async () => ({
+      providers: providersSetUp(ctx.config),
+      mail: Boolean(ctx.config.mail.smtpUrl),
+    }),
+  );
 
   app.post(
     '/auth/email',
@@ -41,6 +60,23 @@ export const sessionRoutes: Routes = async app => {
         await startSession(ctx, userId),
         body.useCookie,
       );
+    },
+  );
+
+  app.post(
+    '/auth/token',
+    {
+      config,
+      schema: {
+        summary:
+          'Sign in or register with a token from Apple, Google or Facebook',
+        body: providerSignInSchema,
+        response: {200: sessionSchema},
+      },
+    },
+    async ({body}, reply) => {
+      const tokens = await startSession(ctx, await signInByProvider(body));
+      return sessionReply(reply, tokens, body.useCookie);
     },
   );
 

@@ -43,6 +43,13 @@ export const up = async (db: Kysely<unknown>) => {
   await addIndex(db, 'identities', 'userId');
 
   await db.schema
+    .createTable('appleRevocations')
+    .addColumn('token', 'text', required)
+    .addColumn('clientId', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+  await db.schema
     .createTable('sessions')
     .addColumn('id', 'text', primaryKey)
     .addColumn('userId', 'text', belongsTo('users'))

@@ -12,12 +12,10 @@ export const up = async (db: Kysely<unknown>) => {
   await db.schema
     .createTable('tracks')
     .addColumn('id', 'text', primaryKey)
-    .addColumn('userId', 'text', belongsTo('users'))
     .addColumn('points', 'integer', required)
     .addColumn('chunks', 'integer', required)
     .addColumn('createdAt', 'text', required)
     .execute();
-  await addIndex(db, 'tracks', 'userId');
 
   await db.schema
     .createTable('trackChunks')

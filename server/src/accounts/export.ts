@@ -1,0 +1,42 @@
+import type {AccountExport} from '@sailtrack/core/api/export';
+import {exportBoats} from '../boats/export';
+import type {Context} from '../context';
+import type {Viewer} from '../http/types';
+import {ownSails} from '../sails/views';
+import {isoNow} from '../time';
+import {findUser} from './queries';
+
+export const exportAccount = async (
+  ctx: Context,
+  viewer: Viewer,
+): Promise<AccountExport> => {
+  const {db} = ctx;
+  const photos = await db
+    .selectFrom('media')
+    .select(['id', 'createdAt'])
+    .where('userId', '=', viewer.id)
+    .execute();
+  return {
+    version: 1,
+    exportedAt: isoNow(),
+    user: await findUser(db, viewer),
+    identities: await db
+      .selectFrom('identities')
+      .select(['provider', 'subject'])
+      .where('userId', '=', viewer.id)
+      .execute(),
+    sessions: await db
+      .selectFrom('sessions')
+      .select('expiresAt')
+      .where('userId', '=', viewer.id)
+      .execute(),
+    sails: await ownSails(ctx, viewer.id),
+    deletedSails: await db
+      .selectFrom('deletedSails')
+      .select('id')
+      .where('userId', '=', viewer.id)
+      .execute(),
+    media: photos.map(photo => ({...photo, url: viewer.photoUrl(photo.id)})),
+    ...(await exportBoats(ctx, viewer)),
+  };
+};

@@ -1,0 +1,78 @@
+import {createTransport} from 'nodemailer';
+import {
+  passwordResetSchema,
+  type ResetRequest,
+  resetRequestSchema,
+} from '@sailtrack/core/api/accounts';
+import {noContentSchema} from '@sailtrack/core/api/common';
+import {findUserByEmail} from '../accounts/queries';
+import type {Context} from '../context';
+import {ApiError} from '../http/errors';
+import {perMinute} from '../http/rateLimit';
+import type {Routes} from '../http/types';
+import {createThrottle} from '../sessions/throttle';
+import {HOUR_MS} from '../time';
+import {resetMail} from './resetMail';
+import {issueResetLink, resetPassword} from './resets';
+
+const MAILS_AN_HOUR = 5;
+
+const mailResetLink = async (ctx: Context, {email, language}: ResetRequest) => {
+  const {db, config} = ctx;
+  const user = await findUserByEmail(db, email);
+  if (user) {
+    const link = await issueResetLink(ctx, user.id, HOUR_MS);
+    await createTransport(config.mail.smtpUrl).sendMail({
+      from: config.mail.from,
+      to: {name: '', address: email},
+      ...resetMail(user.language ?? language ?? 'en', link),
+    });
+  }
+};
+
+export const passwordRoutes: Routes = async app => {
+  const {ctx} = app;
+  const config = {public: true, ...perMinute(60)};
+  const mailsSent = createThrottle(MAILS_AN_HOUR, HOUR_MS);
+
+  app.post(
+    '/auth/forgot-password',
+    {
+      config,
+      schema: {
+        summary: 'Mail a reset link, if the address has an account',
+        body: resetRequestSchema,
+        response: {204: noContentSchema},
+      },
+    },
+    async ({body, log}, reply) => {
+      if (!ctx.config.mail.smtpUrl) {
+        throw new ApiError(
+          'mail_not_set_up',
+          'This server sends no mail. Ask its operator.',
+        );
+      }
+      mailsSent.attempt(body.email);
+      // Not awaited, so that the time taken does not tell whether the account exists.
+      mailResetLink(ctx, body).catch(err => log.error({err}, 'mail_not_sent'));
+      reply.code(204);
+    },
+  );
+
+  app.post(
+    '/auth/reset-password',
+    {
+      config,
+      schema: {
+        summary:
+          "Set a new password with a link's token, and end every session",
+        body: passwordResetSchema,
+        response: {204: noContentSchema},
+      },
+    },
+    async ({body}, reply) => {
+      await resetPassword(ctx.db, body.token, body.password);
+      reply.code(204);
+    },
+  );
+};
