@@ -15,10 +15,10 @@ const NORTADA: WindPlan = {
   fromDeg: 340,
   swing: {deg: 2, periodS: 500},
   shifts: [
-    {atS: 640, deltaDeg: 12},
-    {atS: 1010, deltaDeg: -13},
-    {atS: 2330, deltaDeg: -12},
-    {atS: 2640, deltaDeg: 13},
+    {atS: 600, deltaDeg: 12},
+    {atS: 880, deltaDeg: -13},
+    {atS: 1950, deltaDeg: -12},
+    {atS: 2260, deltaDeg: 13},
   ],
 };
 
@@ -30,7 +30,7 @@ const PRE_START: Step[] = [
   {windAngleDeg: 42, forS: 35},
 ];
 const LATE_S = 3;
-const BEAT_M = 1800;
+const BEAT_M = 2000;
 
 /** Two laps of a windward-leeward race off Cascais, from the pre-start to the finish. */
 export const sampleSail = (startedAt = '2025-06-14T13:00:00Z'): SampleSail => {
@@ -38,7 +38,7 @@ export const sampleSail = (startedAt = '2025-06-14T13:00:00Z'): SampleSail => {
     wind: NORTADA,
     origin: CASCAIS_BAY,
     startedAt,
-    seed: 7,
+    seed: 69,
     noiseM: 1,
   };
   // The line is laid through the point where the pre-start ends.
@@ -58,9 +58,9 @@ export const sampleSail = (startedAt = '2025-06-14T13:00:00Z'): SampleSail => {
       ...day,
       script: [
         ...PRE_START,
-        {to: windward, boardS: 170},
+        {to: windward, boardS: 200},
         {to: leeward, boardS: 190},
-        {to: windward, boardS: 170},
+        {to: windward, boardS: 200},
         {to: beyondFinish, boardS: 190},
       ],
     }),
