@@ -48,7 +48,6 @@ const readSailing = (
   const sailing = {
     ...motion,
     track,
-    wind,
     anglesDeg,
     beatDeg: estimate.beatDeg,
   };

@@ -5,5 +5,5 @@ export * from './findingTexts';
 export * from './series';
 export {racesOf} from './starts';
 export * from './stretch';
-export * from './trim';
+export * from './road/suggestTrim';
 export * from './types';

@@ -1,7 +1,7 @@
 import {firstIndexFrom, type Track} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS} from './cost';
-import {rounded} from './maths';
+import {bestOf, rounded} from './maths';
 import {type Motion, secondsIn} from './motion';
 import {placeOf, type Sailing} from './sailing';
 import type {Turn} from './turns';
@@ -9,6 +9,8 @@ import type {Manoeuvre} from './types';
 
 /** A turn counts once the new course, or the new side, has held this long. */
 const HOLD_S = 30;
+/** A boat that settles within this of its old course only swerved. */
+const MIN_TURN_DEG = 30;
 
 const describe = (
   track: Track,
@@ -27,7 +29,7 @@ const describe = (
 
 const holds = (motion: Motion, {middle, room, angleDeg}: Turn) =>
   secondsIn(motion, {from: middle, to: room.to}) >= HOLD_S &&
-  Math.abs(angleDeg) >= 30;
+  Math.abs(angleDeg) >= MIN_TURN_DEG;
 
 /** With no wind to go by, a turn is only a turn. */
 export const plainTurns = (
@@ -39,7 +41,7 @@ export const plainTurns = (
     .filter(turn => holds(motion, turn))
     .map(turn => describe(track, motion, turn, 'turn'));
 
-/** The boards that end on the other side from the last one that held. */
+/** The boards that held, on the other side from the last one that did. */
 const lastingChanges = (motion: Motion, boards: Board[]): Set<Board> => {
   const lasting = new Set<Board>();
   let held = boards[0];
@@ -54,38 +56,50 @@ const lastingChanges = (motion: Motion, boards: Board[]): Set<Board> => {
   return lasting;
 };
 
+/** The turn in which the boat changed sides at `sample`; `null` if it came round too gently. */
+const turnAt = (
+  turns: Turn[],
+  middles: number[],
+  sample: number,
+): Turn | null => {
+  const next = firstIndexFrom(middles, sample);
+  return bestOf(
+    turns
+      .slice(Math.max(0, next - 1), next + 1)
+      .filter(({from, to}) => from <= sample && sample <= to),
+    ({middle}) => -Math.abs(middle - sample),
+  );
+};
+
+/** A turn is a tack when the bow passes through the wind, and a gybe when the stern does. */
 export const findManoeuvres = (
   sailing: Sailing,
   turns: Turn[],
   boards: Board[],
 ): Manoeuvre[] => {
   const lasting = lastingChanges(sailing, boards);
-  const changes = boards.filter(({through}) => through !== null);
-  const samples = changes.map(({from}) => from);
-  const unclaimed = new Set(changes);
+  const middles = turns.map(({middle}) => middle);
+  const others = new Set(turns);
 
-  return turns.flatMap(turn => {
-    const named = (kind: Manoeuvre['kind'], costM?: number | null) =>
-      describe(sailing.track, sailing, turn, kind, costM);
-    // Where turns crowd, each owns the time up to halfway to the next.
-    const from = Math.max(
-      turn.from,
-      Math.min(turn.middle, (turn.room.from + turn.middle) / 2),
-    );
-    const to = Math.min(turn.to, (turn.middle + turn.room.to) / 2);
-    const within = changes.slice(
-      firstIndexFrom(samples, from),
-      firstIndexFrom(samples, to + 1),
-    );
-    const board = within.filter(change => unclaimed.delete(change)).pop();
-    if (board?.through === 'bow') {
-      return lasting.has(board)
-        ? named('tack', lossM(sailing, turn, 'upwind'))
-        : named('quickTack');
+  const changes = boards.flatMap(board => {
+    const turn = board.through && turnAt(turns, middles, board.from);
+    if (!turn || (board.through === 'stern' && !lasting.has(board))) {
+      return [];
     }
-    if (board && secondsIn(sailing, board) >= HOLD_S) {
+    others.delete(turn);
+    const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({
+      ...describe(sailing.track, sailing, turn, kind, costM),
+      // A rounding and a tack can be one long turn, whose middle is not the tack.
+      ...placeOf(sailing.track, sailing, board.from),
+    });
+    if (board.through === 'stern') {
       return named('gybe', lossM(sailing, turn, 'downwind'));
     }
-    return holds(sailing, turn) ? named('turn') : [];
+    return lasting.has(board)
+      ? named('tack', lossM(sailing, turn, 'upwind'))
+      : named('quickTack');
   });
+  return [...changes, ...plainTurns(sailing.track, sailing, [...others])].sort(
+    (a, b) => Date.parse(a.t) - Date.parse(b.t),
+  );
 };

@@ -2,12 +2,10 @@ import type {LatLon} from '../geo';
 import {positionAt, type Track} from '../track';
 import {isoTime, rounded} from './maths';
 import type {Motion} from './motion';
-import type {WindCurve} from './wind';
 
 /** A track seen against the wind. */
 export interface Sailing extends Motion {
   track: Track;
-  wind: WindCurve;
   /** Positive on starboard tack. */
   anglesDeg: Float64Array;
   /** The angle to the wind at which this boat beat. */

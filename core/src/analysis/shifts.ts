@@ -1,11 +1,11 @@
 import {wrap180} from '../geo';
 import type {LegSpan} from './legs';
-import {rounded} from './maths';
+import {rounded, sumOf} from './maths';
 import {
   courseOver,
   meanOver,
-  overlapOf,
-  secondsIn,
+  type Motion,
+  piecesOf,
   type Span,
   stepsIn,
 } from './motion';
@@ -16,11 +16,13 @@ import type {Shift} from './types';
 const SHIFT_DEG = 8;
 /** The two headings are means over these times before and after, so they are 2 min apart. */
 const WINDOW_S = {near: 20, far: 100, least: 40};
-const SEARCH_STEP_S = 10;
+const PIECE_S = 10;
 /** Coming out of a tack and going into the next, the heading is the helm's doing. */
 const SETTLING_S = 20;
 /** A boat that gains this share of speed as it falls off, or loses it heading up, was steered there. */
-const STEERED_SPEED_SHARE = 0.1;
+const STEERED_SPEED_SHARE = 0.07;
+/** A shift is this many times the weaving of the helm, or it can't be told from it. */
+const CLEAR_OF_WEAVING = 1.5;
 
 interface Candidate {
   sample: number;
@@ -29,69 +31,85 @@ interface Candidate {
   sharpnessDeg: number;
 }
 
-const candidateAt = (
-  sailing: Sailing,
-  leg: LegSpan,
-  steady: Span,
-  sample: number,
-): Candidate | null => {
-  const near = stepsIn(sailing, WINDOW_S.near);
-  const far = stepsIn(sailing, WINDOW_S.far);
-  const before = overlapOf({from: sample - far, to: sample - near}, steady);
-  const after = overlapOf({from: sample + near, to: sample + far}, steady);
-  if (
-    Math.min(secondsIn(sailing, before), secondsIn(sailing, after)) <
-    WINDOW_S.least
-  ) {
-    return null;
-  }
-  const change = (a: Span, b: Span) =>
-    wrap180(courseOver(sailing, b) - courseOver(sailing, a));
-  const deltaDeg = change(before, after);
-  if (Math.abs(deltaDeg) < SHIFT_DEG) {
-    return null;
-  }
-  const speedGain = Math.log(
-    meanOver(sailing.sogKn, after) / meanOver(sailing.sogKn, before),
-  );
-  if ((isLift(leg, deltaDeg) ? -speedGain : speedGain) > STEERED_SPEED_SHARE) {
-    return null;
-  }
-  const sharpnessDeg = Math.abs(
-    change({from: before.from, to: sample}, {from: sample, to: after.to}),
-  );
-  return {sample, deltaDeg, sharpnessDeg};
-};
-
 const isLift = ({side}: LegSpan, deltaDeg: number) =>
   deltaDeg > 0 === (side === 'starboard');
 
+const changeDeg = (motion: Motion, before: Span, after: Span) =>
+  wrap180(courseOver(motion, after) - courseOver(motion, before));
+
+/** The standard deviation of the course. */
+const weavingDeg = (motion: Motion, span: Span): number => {
+  const pieces = piecesOf(motion, span, PIECE_S);
+  return Math.sqrt(
+    sumOf(pieces, piece => changeDeg(motion, span, piece) ** 2) / pieces.length,
+  );
+};
+
+const wasSteered = (
+  sailing: Sailing,
+  leg: LegSpan,
+  before: Span,
+  after: Span,
+): boolean => {
+  const deltaDeg = changeDeg(sailing, before, after);
+  const [high, low] = isLift(leg, deltaDeg) ? [after, before] : [before, after];
+  return (
+    meanOver(sailing.sogKn, low) >
+      meanOver(sailing.sogKn, high) * (1 + STEERED_SPEED_SHARE) ||
+    Math.abs(deltaDeg) <
+      CLEAR_OF_WEAVING *
+        Math.hypot(weavingDeg(sailing, before), weavingDeg(sailing, after))
+  );
+};
+
 const shiftsOn = (sailing: Sailing, leg: LegSpan): Shift[] => {
-  const settling = stepsIn(sailing, SETTLING_S);
-  const steady = {from: leg.from + settling, to: leg.to - settling};
-  const apart = stepsIn(sailing, WINDOW_S.near + WINDOW_S.far);
+  const [near, far, least, settling, stride] = [
+    WINDOW_S.near,
+    WINDOW_S.far,
+    WINDOW_S.least,
+    SETTLING_S,
+    PIECE_S,
+  ].map(seconds => stepsIn(sailing, seconds));
+  const from = leg.from + settling;
+  const to = leg.to - settling;
+  const windowsAt = (sample: number, gap: number): [Span, Span] => [
+    {from: Math.max(from, sample - far), to: sample - gap},
+    {from: sample + gap, to: Math.min(to, sample + far)},
+  ];
+
   const found: Candidate[] = [];
   for (
-    let i = steady.from;
-    i <= steady.to;
-    i += stepsIn(sailing, SEARCH_STEP_S)
+    let sample = from + least + near;
+    sample <= to - least - near;
+    sample += stride
   ) {
-    const next = candidateAt(sailing, leg, steady, i);
-    const last = found[found.length - 1];
-    if (!next) {
+    const deltaDeg = changeDeg(sailing, ...windowsAt(sample, near));
+    if (Math.abs(deltaDeg) < SHIFT_DEG) {
       continue;
     }
-    if (!last || i - last.sample > apart || last.deltaDeg * next.deltaDeg < 0) {
+    const next = {
+      sample,
+      deltaDeg,
+      sharpnessDeg: Math.abs(changeDeg(sailing, ...windowsAt(sample, 0))),
+    };
+    const last = found[found.length - 1];
+    if (
+      !last ||
+      sample - last.sample > near + far ||
+      last.deltaDeg * deltaDeg < 0
+    ) {
       found.push(next);
     } else if (next.sharpnessDeg > last.sharpnessDeg) {
       found[found.length - 1] = next;
     }
   }
-  return found.map(({sample, deltaDeg}) => ({
-    ...placeOf(sailing.track, sailing, sample),
-    deltaDeg: rounded(deltaDeg, 0),
-    effect: isLift(leg, deltaDeg) ? 'lift' : 'header',
-  }));
+  return found
+    .filter(({sample}) => !wasSteered(sailing, leg, ...windowsAt(sample, near)))
+    .map(({sample, deltaDeg}) => ({
+      ...placeOf(sailing.track, sailing, sample),
+      deltaDeg: rounded(deltaDeg, 0),
+      effect: isLift(leg, deltaDeg) ? 'lift' : 'header',
+    }));
 };
 
 /** Only close-hauled does the heading follow the wind. */

@@ -64,9 +64,9 @@ const findSwings = (motion: Motion, spell: Span): Swing[] => {
     steepest: Span;
   } | null = null;
   for (let i = spell.from; i <= spell.to; i++) {
-    // Sparse fixes spread a turn over the time between them.
+    // A course is measured between fixes, which spreads a turn over the time between them.
     const wide =
-      fixGapS[i] > stepS ? reach + Math.round(fixGapS[i] / stepS / 2) : reach;
+      reach + (fixGapS[i] > stepS ? Math.round(fixGapS[i] / stepS / 2) : 1);
     const from = i - wide > spell.from ? i - wide : spell.from;
     const to = i + wide < spell.to ? i + wide : spell.to;
     const turnedDeg = courseDeg[to] - courseDeg[from];

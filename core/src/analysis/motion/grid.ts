@@ -12,7 +12,7 @@ export interface Span {
 export interface Grid {
   stepS: number;
   t: Float64Array;
-  /** Metres run east and north. Only differences within a segment mean anything. */
+  /** Metres run east and north. Only their differences mean anything. */
   x: Float64Array;
   y: Float64Array;
   /** The receiver's own speed, or 0 where it gave none. */
@@ -29,12 +29,23 @@ const MAX_SAMPLES_PER_FIX = 4;
 
 const durationS = ({t}: Segment) => (t[t.length - 1] - t[0]) / SECOND_MS;
 
-const resample = (grid: Grid, {t, lat, lon, sogKn}: Segment, span: Span) => {
+/** Where the last segment ended, so that the next is measured from there. */
+interface Easting {
+  lon: number;
+  eastM: number;
+}
+
+const resample = (
+  grid: Grid,
+  {t, lat, lon, sogKn}: Segment,
+  span: Span,
+  origin: Easting,
+): Easting => {
   const {x, y, reportedKn, fixGapS} = grid;
   const stepMs = grid.stepS * SECOND_MS;
   let next = 1;
-  let lastLon = lon[0];
-  let eastM = 0;
+  let lastLon = origin.lon;
+  let eastM = origin.eastM;
   for (let i = span.from, ms = t[0]; i <= span.to; i++, ms += stepMs) {
     while (t[next] < ms && next < t.length - 1) {
       next++;
@@ -55,6 +66,7 @@ const resample = (grid: Grid, {t, lat, lon, sogKn}: Segment, span: Span) => {
     fixGapS[i] = gapMs / SECOND_MS;
     lastLon = nowLon;
   }
+  return {lon: lastLon, eastM};
 };
 
 export const gridOf = (track: Track): Grid => {
@@ -79,7 +91,10 @@ export const gridOf = (track: Track): Grid => {
     fixGapS: new Float32Array(count),
     segments,
   };
-  lines.forEach((line, i) => resample(grid, line, segments[i]));
+  lines.reduce((origin, line, i) => resample(grid, line, segments[i], origin), {
+    lon: lines[0]?.lon[0],
+    eastM: 0,
+  });
   return grid;
 };
 

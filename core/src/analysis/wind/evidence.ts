@@ -8,7 +8,8 @@ import {
   secondsIn,
   type Span,
 } from '../motion';
-import {bisectorDeg, dipOf, type Turn} from '../turns';
+import {bisectorDeg} from '../turns';
+import type {Corner} from './corners';
 
 // Every score here is a log-likelihood: it adds up, and 1 is worth odds of about 3 to 1.
 
@@ -22,26 +23,25 @@ export interface Clue extends Span {
 
 const CLUE_S = 60;
 const COURSE_S = 20;
-/** No boat holds a course within 25° of the wind, and few within 35°. */
-const NO_GO_DEG = {certain: 22, possible: 38};
+/** No boat holds a course within 18° of the wind, and few within 33°. */
+const NO_GO_DEG = {full: 18, none: 33};
 /** Mild, because boats do motor and drift head to wind. */
-const NO_GO_PER_S = 0.02;
+const NO_GO_PER_S = 0.015;
 /** Below this a boat may be drifting, and its course says nothing. */
 const STEERAGE_MPS = {none: 0.4, full: 1};
 
+/** Boats tack more than they gybe, so a zigzag that fits a beat and a run equally is a beat. */
 const TACK_SCORE = 3;
 const GYBE_SCORE = 2;
 /** How far the wind may be from the middle of a tack or gybe. */
-const TURN_SPREAD_DEG = 30;
-/** Faster than this a boat planes or foils, and is always quicker downwind than upwind. */
-const PLANING_KN = {never: 7, always: 11};
+const TURN_SPREAD_DEG = {full: 0, none: 30};
 
+/** Adds `score` in full near a direction, fading to nothing further off. */
 const addAround = (
   scores: Float32Array,
   centreDeg: number,
   score: number,
-  fullDeg: number,
-  zeroDeg: number,
+  {full: fullDeg, none: zeroDeg}: {full: number; none: number},
 ) => {
   const centre = wrap360(centreDeg) + 360;
   const last = (centre + zeroDeg) / BIN_DEG;
@@ -61,56 +61,23 @@ const addCourse = (scores: Float32Array, motion: Motion, span: Span) => {
     scores,
     courseOver(motion, span),
     -NO_GO_PER_S * seconds * weight,
-    NO_GO_DEG.certain,
-    NO_GO_DEG.possible,
+    NO_GO_DEG,
   );
 };
 
-const speedOf = ({before, after}: Turn) => (before.sogKn + after.sogKn) / 2;
-
-/**
- * From 0 to 1: how much a turn looks like one corner of a zigzag, with a like speed and a steady
- * course on either side. A mark rounding changes the speed, and pre-start turns come too fast.
- */
-export const zigzagShare = (motion: Motion, turn: Turn): number => {
-  const {before, after} = turn;
-  const angleDeg = Math.abs(turn.angleDeg);
-  const evenness =
-    Math.min(before.sogKn, after.sogKn) /
-    (Math.max(before.sogKn, after.sogKn) || 1);
-  const settledS = Math.min(
-    secondsIn(motion, before),
-    secondsIn(motion, after),
-  );
-  return (
-    ramp(angleDeg, 45, 65) *
-    ramp(angleDeg, 150, 115) *
-    ramp(evenness, 0.5, 0.8) *
-    ramp(settledS, -10, 30)
-  );
+const addCorner = (scores: Float32Array, corner: Corner) => {
+  const {likeness, leaning} = corner;
+  const asTack = likeness * Math.max(0, TACK_SCORE + leaning);
+  const asGybe = likeness * Math.max(0, GYBE_SCORE - leaning);
+  addAround(scores, bisectorDeg(corner), asTack, TURN_SPREAD_DEG);
+  addAround(scores, bisectorDeg(corner) + 180, asGybe, TURN_SPREAD_DEG);
 };
-
-/** From -1 for a sure gybe to 1 for a sure tack, beside the day's other zigzag turns. */
-const tackLeaning = (
-  turn: Turn,
-  usual: {sogKn: number; dip: number},
-): number => {
-  const slowedMore = ramp(dipOf(turn) - usual.dip, -0.2, 0.2) * 2 - 1;
-  const slower = ramp(speedOf(turn) / usual.sogKn, 1.15, 0.85) * 2 - 1;
-  const planing = ramp(usual.sogKn, PLANING_KN.never, PLANING_KN.always);
-  return planing * slower + (1 - planing / 2) * slowedMore;
-};
-
-const meanOf = (turns: Turn[], value: (turn: Turn) => number) =>
-  turns.reduce((sum, turn) => sum + value(turn), 0) / turns.length;
 
 export const gatherClues = (
   motion: Motion,
   spells: Span[],
-  turns: Turn[],
+  corners: Corner[],
 ): Clue[] => {
-  const zigzags = turns.filter(turn => zigzagShare(motion, turn) > 0);
-  const usual = {sogKn: meanOf(zigzags, speedOf), dip: meanOf(zigzags, dipOf)};
   const spans = spells.flatMap(spell => piecesOf(motion, spell, CLUE_S));
   const table = new Float32Array(spans.length * BINS);
   let next = 0;
@@ -119,24 +86,8 @@ export const gatherClues = (
     for (const piece of piecesOf(motion, span, COURSE_S)) {
       addCourse(scores, motion, piece);
     }
-    for (; next < zigzags.length && zigzags[next].middle <= span.to; next++) {
-      const turn = zigzags[next];
-      const share = zigzagShare(motion, turn);
-      const leaning = tackLeaning(turn, usual);
-      addAround(
-        scores,
-        bisectorDeg(turn),
-        share * (TACK_SCORE + leaning),
-        0,
-        TURN_SPREAD_DEG,
-      );
-      addAround(
-        scores,
-        bisectorDeg(turn) + 180,
-        share * (GYBE_SCORE - leaning),
-        0,
-        TURN_SPREAD_DEG,
-      );
+    while (next < corners.length && corners[next].middle <= span.to) {
+      addCorner(scores, corners[next++]);
     }
     return {...span, scores};
   });

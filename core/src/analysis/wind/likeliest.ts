@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '../../geo';
 import type {Motion} from '../motion';
+import {curveThrough, type WindCurve, type WindReading} from './curve';
 import {BIN_DEG, BINS, type Clue} from './evidence';
 
 /** A swing of 40° has to explain as much as one clear tack does. */
@@ -35,10 +36,10 @@ const spread = (
 };
 
 /**
- * The wind direction at each clue that best explains them all: the Viterbi path of a hidden Markov
+ * The wind through the day that best explains all the clues: the Viterbi path of a hidden Markov
  * model. A swing costs by its size, however slow, so a long reach is no reason for the wind to wander.
  */
-export const likeliestWindDeg = ({t}: Motion, clues: Clue[]): number[] => {
+export const likeliestWind = ({t}: Motion, clues: Clue[]): WindCurve => {
   const totals = new Float32Array(BINS);
   const origins = new Uint8Array(clues.length * BINS);
   clues.forEach(({from, scores}, i) => {
@@ -51,11 +52,12 @@ export const likeliestWindDeg = ({t}: Motion, clues: Clue[]): number[] => {
     }
   });
 
-  const path = new Array<number>(clues.length);
+  const readings: WindReading[] = [];
   let bin = totals.indexOf(Math.max(...totals));
   for (let i = clues.length - 1; i >= 0; i--) {
-    path[i] = bin * BIN_DEG;
+    const fromDeg = bin * BIN_DEG;
+    readings.push({t: t[clues[i].to], fromDeg}, {t: t[clues[i].from], fromDeg});
     bin = origins[i * BINS + bin];
   }
-  return path;
+  return curveThrough(readings.reverse());
 };

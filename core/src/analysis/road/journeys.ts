@@ -1,0 +1,104 @@
+import {MINUTE_MS, MPS_PER_KN} from '../../geo';
+import {quantile, sumOf} from '../maths';
+import {
+  chordM,
+  meanOver,
+  type Motion,
+  overlapOf,
+  piecesOf,
+  secondsIn,
+  type Span,
+} from '../motion';
+import {findTurns} from '../turns';
+
+/** A few seconds under way. */
+export interface Piece extends Span {
+  sogKn: number;
+}
+
+/** A fast trip from one place to another, with nothing in it that only a boat would do. */
+export interface Journey extends Span {
+  topKn: number;
+  /** How often it came down from road speed to a halt. */
+  halts: number;
+}
+
+/** Town traffic: 26 km/h. */
+const ROAD_KN = 14;
+/** Only record attempts sail faster. */
+export const BEYOND_SAIL_KN = 55;
+export const MIN_JOURNEY_M = 1000;
+/** Roads wind, but a journey still ends at least this share of its length from where it began. */
+const MIN_DIRECTNESS = 1 / 3;
+/** Lights and queues hold a car up for less than this. */
+const HOLD_UP_MS = 5 * MINUTE_MS;
+/** A car takes a sharp corner slower than this; a foiler tacks and gybes faster. */
+const CORNERING_KN = 12;
+const HALT_KN = 2;
+const PIECE_S = 10;
+const TOP_SHARE = 0.9;
+
+export const piecesUnderWay = (motion: Motion): Piece[] =>
+  motion.spells
+    .flatMap(spell => piecesOf(motion, spell, PIECE_S))
+    .map(span => ({...span, sogKn: meanOver(motion.sogKn, span)}));
+
+export const piecesIn = (pieces: Piece[], span: Span): Piece[] =>
+  pieces.filter(({from, to}) => from >= span.from && to <= span.to);
+
+export const topKnOf = (pieces: Piece[]): number =>
+  quantile(
+    pieces.map(({sogKn}) => sogKn),
+    TOP_SHARE,
+  );
+
+/** Spells at road speed, hold-ups included. */
+const fastRuns = ({t}: Motion, pieces: Piece[]): Span[] => {
+  const runs: Span[] = [];
+  for (const {from, to} of pieces.filter(({sogKn}) => sogKn >= ROAD_KN)) {
+    const last = runs[runs.length - 1];
+    if (last && t[from] - t[last.to] < HOLD_UP_MS) {
+      last.to = to;
+    } else {
+      runs.push({from, to});
+    }
+  }
+  return runs;
+};
+
+const haltsIn = ({sogKn}: Motion, {from, to}: Span): number => {
+  let halts = 0;
+  let driving = false;
+  for (const kn of sogKn.subarray(from, to)) {
+    halts += driving && kn < HALT_KN ? 1 : 0;
+    driving = kn >= (driving ? HALT_KN : ROAD_KN);
+  }
+  return halts;
+};
+
+const zigzagsAtSpeed = (motion: Motion, run: Span): boolean => {
+  const spells = motion.spells
+    .map(spell => overlapOf(spell, run))
+    .filter(({from, to}) => from < to);
+  const turns = findTurns(motion, spells);
+  return (
+    turns.filter(({minSogKn}) => minSogKn >= CORNERING_KN).length >
+    turns.length / 2
+  );
+};
+
+export const findJourneys = (motion: Motion, pieces: Piece[]): Journey[] =>
+  fastRuns(motion, pieces).flatMap(run => {
+    const own = piecesIn(pieces, run);
+    const topKn = topKnOf(own);
+    const runM = sumOf(
+      own,
+      piece => piece.sogKn * MPS_PER_KN * secondsIn(motion, piece),
+    );
+    const isOneWay =
+      chordM(motion, run.from, run.to) >
+      Math.max(MIN_JOURNEY_M, runM * MIN_DIRECTNESS);
+    return isOneWay && (topKn > BEYOND_SAIL_KN || !zigzagsAtSpeed(motion, run))
+      ? {...run, topKn, halts: haltsIn(motion, run)}
+      : [];
+  });

@@ -1,0 +1,83 @@
+import {wrap180} from '../../geo';
+import {ramp, sumOf} from '../maths';
+import {type Motion, secondsIn} from '../motion';
+import {bisectorDeg, dipOf, type Turn} from '../turns';
+
+/** A turn that may be a tack on a beat or a gybe on a run: either way, the wind blows along its middle. */
+export interface Corner extends Turn {
+  /** From 0 to 1: how likely it is one of the two, and not a mark rounding or a pre-start turn. */
+  likeness: number;
+  /** Above 0 where it looks more like a tack, below where more like a gybe; about 1 for each sign. */
+  leaning: number;
+}
+
+// Each pair runs from where a sign says nothing, or says gybe, to where it speaks in full.
+const NARROW_DEG = [45, 65] as const;
+const WIDE_DEG = [155, 125] as const;
+const EVEN_SPEED = [0.4, 0.75] as const;
+const SETTLED_S = [-10, 30] as const;
+/** Luffing through the wind costs a boat a quarter of its speed or more. */
+const TACK_DIP = [0.1, 0.3] as const;
+/** Boats tack through wider angles than they gybe through. */
+const TACK_ANGLE_DEG = [55, 95] as const;
+const DEEPER_DIP = [-0.2, 0.2] as const;
+const SLOWER = [1.15, 0.85] as const;
+/** A boat that planes or foils is always faster downwind than upwind. A keelboat need not be. */
+const PLANING_KN = [7, 11] as const;
+
+/** Among other turns, one with no dip and no turn back is more likely a change of course at a mark. */
+const LONE_TURN_LIKENESS = 0.3;
+/** A sail's only turn fits a beat as well as anything, if the speed stayed the same. */
+const SAME_SPEED = 0.95;
+const SAME_AXIS_DEG = 25;
+const WEIGHTS = {dip: 0.5, deeper: 0.5, angle: 0.7, slower: 1.5};
+
+const sign = (value: number, range: readonly [number, number]) =>
+  2 * ramp(value, ...range) - 1;
+
+const speedOf = ({before, after}: Turn) => (before.sogKn + after.sogKn) / 2;
+
+const evennessOf = ({before, after}: Turn) =>
+  Math.min(before.sogKn, after.sogKn) /
+  (Math.max(before.sogKn, after.sogKn) || 1);
+
+/** The same speed, and a steady course, on both sides of a turn of about a right angle. */
+const shapeOf = (motion: Motion, turn: Turn): number =>
+  ramp(Math.abs(turn.angleDeg), ...NARROW_DEG) *
+  ramp(Math.abs(turn.angleDeg), ...WIDE_DEG) *
+  ramp(evennessOf(turn), ...EVEN_SPEED) *
+  ramp(
+    Math.min(secondsIn(motion, turn.before), secondsIn(motion, turn.after)),
+    ...SETTLED_S,
+  );
+
+const turnsBack = (turn: Turn, other: Turn | undefined) =>
+  other !== undefined &&
+  turn.angleDeg * other.angleDeg < 0 &&
+  Math.abs(wrap180(bisectorDeg(turn) - bisectorDeg(other))) < SAME_AXIS_DEG;
+
+export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
+  const shaped = turns.filter(turn => shapeOf(motion, turn) > 0);
+  const usualKn = sumOf(shaped, speedOf) / shaped.length;
+  const usualDip = sumOf(shaped, dipOf) / shaped.length;
+  const planing = ramp(usualKn, ...PLANING_KN);
+
+  return shaped.map((turn, i) => {
+    const dipped = ramp(dipOf(turn), ...TACK_DIP);
+    const zigzags =
+      turnsBack(turn, shaped[i - 1]) ||
+      turnsBack(turn, shaped[i + 1]) ||
+      (turns.length === 1 && evennessOf(turn) >= SAME_SPEED);
+    return {
+      ...turn,
+      likeness:
+        shapeOf(motion, turn) *
+        (zigzags ? 1 : Math.max(dipped, LONE_TURN_LIKENESS)),
+      leaning:
+        WEIGHTS.dip * dipped +
+        WEIGHTS.deeper * sign(dipOf(turn) - usualDip, DEEPER_DIP) +
+        WEIGHTS.angle * sign(Math.abs(turn.angleDeg), TACK_ANGLE_DEG) +
+        WEIGHTS.slower * sign(speedOf(turn) / usualKn, SLOWER) * planing,
+    };
+  });
+};

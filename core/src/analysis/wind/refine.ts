@@ -1,0 +1,111 @@
+import {MINUTE_MS, SECOND_MS, wrap180, wrap360} from '../../geo';
+import {clamp, ramp} from '../maths';
+import {
+  courseOver,
+  meanOver,
+  type Motion,
+  piecesOf,
+  type Span,
+} from '../motion';
+import {bisectorDeg} from '../turns';
+import type {Corner} from './corners';
+import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
+
+/** How this boat sailed close-hauled, over the ground. */
+export interface Beat {
+  angleDeg: number;
+  sogKn: number;
+}
+
+/** The rough wind is right to within this. */
+export const ROUGH_DEG = 30;
+/** A tack this much wider than the day's usual one was not from close-hauled to close-hauled. */
+const WIDER_DEG = {fair: 5, useless: 30};
+const LEAST_TRUST = 0.02;
+/** A helm has a wide choice of angles downwind, so a gybe says less than a tack. */
+const GYBE_TRUST = 0.3;
+const CORNER_MEMORY_MS = 5 * MINUTE_MS;
+
+const READING_S = 30;
+const COURSE_MEMORY_MS = 45 * SECOND_MS;
+/** The wind expected from the corners counts as one reading, and takes over away from the beats. */
+const EXPECTED_WEIGHT = 1;
+// Each pair runs from where a course says nothing about the wind to where it counts in full.
+const BELOW_BEAT_DEG = [22, 8] as const;
+const ABOVE_BEAT_DEG = [35, 20] as const;
+const TURNED_DEG = [50, 25] as const;
+const SHARE_OF_BEAT_SPEED = [0.3, 0.6] as const;
+
+/** The wind from corner to corner: at each the mean of its two courses, steadied by its neighbours. */
+export const windAtCorners = (
+  {t}: Motion,
+  tacks: Corner[],
+  gybes: Corner[],
+  beat: Beat,
+  rough: WindCurve,
+): WindCurve => {
+  const pointAt = (corner: Corner, value: number, trust: number) => ({
+    t: t[corner.middle],
+    value,
+    weight: corner.likeness * Math.max(trust, LEAST_TRUST),
+  });
+  const points = [
+    ...tacks.map(tack => {
+      const widerDeg = Math.abs(tack.angleDeg) - 2 * beat.angleDeg;
+      return pointAt(
+        tack,
+        bisectorDeg(tack),
+        ramp(widerDeg, WIDER_DEG.useless, WIDER_DEG.fair),
+      );
+    }),
+    ...gybes.map(gybe => pointAt(gybe, bisectorDeg(gybe) + 180, GYBE_TRUST)),
+  ].sort((a, b) => a.t - b.t);
+  // Unwrapped, so that a mean across north is not south.
+  for (let i = 1; i < points.length; i++) {
+    points[i].value =
+      points[i - 1].value + wrap180(points[i].value - points[i - 1].value);
+  }
+  const steadiedDeg = blur(points, CORNER_MEMORY_MS, 0);
+  const curve = curveThrough(
+    points.map((point, i) => ({t: point.t, fromDeg: steadiedDeg[i]})),
+  );
+  // Far from any corner, the courses sailed may show that the wind has gone elsewhere.
+  return tMs => {
+    const roughDeg = rough(tMs);
+    return (
+      roughDeg + clamp(wrap180(curve(tMs) - roughDeg), -ROUGH_DEG, ROUGH_DEG)
+    );
+  };
+};
+
+/** Close-hauled, a boat's course follows the wind, which fills in the shifts between the tacks. */
+export const followCourses = (
+  motion: Motion,
+  spells: Span[],
+  beat: Beat,
+  expected: WindCurve,
+): (WindReading & {closeHauled: boolean})[] => {
+  const points = spells
+    .flatMap(spell => piecesOf(motion, spell, READING_S))
+    .map(span => {
+      const t = motion.t[Math.round((span.from + span.to) / 2)];
+      const expectedDeg = expected(t);
+      const angleDeg = wrap180(expectedDeg - courseOver(motion, span));
+      const belowDeg = Math.abs(angleDeg) - beat.angleDeg;
+      const turnedDeg = Math.abs(
+        motion.courseDeg[span.to] - motion.courseDeg[span.from],
+      );
+      const weight =
+        ramp(belowDeg, ...BELOW_BEAT_DEG) *
+        ramp(-belowDeg, ...ABOVE_BEAT_DEG) *
+        ramp(turnedDeg, ...TURNED_DEG) *
+        ramp(meanOver(motion.sogKn, span) / beat.sogKn, ...SHARE_OF_BEAT_SPEED);
+      return {t, expectedDeg, value: -Math.sign(angleDeg) * belowDeg, weight};
+    });
+  const shiftsDeg = blur(points, COURSE_MEMORY_MS, EXPECTED_WEIGHT);
+  return points.map(({t, expectedDeg, weight}, i) => ({
+    t,
+    fromDeg: wrap360(expectedDeg + shiftsDeg[i]),
+    closeHauled: weight > 0,
+  }));
+};
