@@ -12,6 +12,8 @@ interface FigureProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const LINE_HEIGHT = 1.25;
+
 /** A number under its name, as on an instrument. */
 export const Figure: FC<FigureProps> = ({
   label,
@@ -36,13 +38,16 @@ export const Figure: FC<FigureProps> = ({
       centered={centered}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{fontSize: size}}>
+      style={{fontSize: size, lineHeight: size * LINE_HEIGHT}}>
       {value}
       {unit && (
         <Text
           variant="strong"
           color={color ?? 'textMuted'}
-          style={{fontSize: Math.max(13, size / 3), lineHeight: undefined}}>
+          style={{
+            fontSize: Math.max(13, size / 3),
+            lineHeight: Math.max(13, size / 3),
+          }}>
           {` ${unit}`}
         </Text>
       )}

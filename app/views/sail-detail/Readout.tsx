@@ -27,7 +27,7 @@ const sheet = StyleSheet.create({
 
 /** The instruments, at the playhead. */
 export const Readout: FC<ReadoutProps> = ({
-  study: {track, series},
+  study: {track, series, report},
   playhead,
   showTime = true,
 }) => {
@@ -42,6 +42,8 @@ export const Readout: FC<ReadoutProps> = ({
   const fix = positionAt(track, t) ?? positionAt(track, playhead.get());
   const point =
     fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
+  // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it.
+  const sogKn = point && Math.min(point.sogKn, report.maxSogKn);
   const vmgKn = point?.vmgKn ?? null;
   const look = {size: SIZE, style: sheet.figure};
 
@@ -57,7 +59,7 @@ export const Readout: FC<ReadoutProps> = ({
       <Figure
         {...look}
         label={text(messages.sog)}
-        value={format.speedValue(point?.sogKn ?? null)}
+        value={format.speedValue(sogKn)}
         unit={format.speedUnit}
       />
       <Figure

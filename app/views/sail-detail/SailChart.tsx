@@ -1,6 +1,6 @@
 import type {Start} from '@sailtrack/core/analysis';
 import {type Track, trackBounds} from '@sailtrack/core/track';
-import {type FC, useMemo, useState} from 'react';
+import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
@@ -25,6 +25,8 @@ interface SailChartProps {
   /** Where to look, when not at the whole track. */
   focus: CameraGoal | null;
   onShowAll: () => void;
+  /** Above the chart's own buttons. */
+  button: ReactNode;
 }
 
 const INSETS = {top: 36};
@@ -56,6 +58,7 @@ export const SailChart: FC<SailChartProps> = ({
   playhead,
   focus,
   onShowAll,
+  button,
 }) => {
   const sheet = useSheet();
   const text = useText();
@@ -104,6 +107,7 @@ export const SailChart: FC<SailChartProps> = ({
         {bySide ? <SidesLegend /> : <SpeedLegend {...speeds} />}
       </View>
       <View style={sheet.buttons}>
+        {button}
         {wind && (
           <IconButton
             floating

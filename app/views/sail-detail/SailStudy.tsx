@@ -4,6 +4,7 @@ import {type FC, type ReactNode, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Plot} from '../../components/charts/Plot';
 import {Section} from '../../components/forms/Section';
+import {IconButton} from '../../components/IconButton';
 import {Page} from '../../components/Page';
 import {Scrubber} from '../../components/replay/Scrubber';
 import {useText} from '../../helpers/locale';
@@ -39,6 +40,7 @@ const useSheet = themedSheet(({colors}) => ({
     borderColor: colors.outline,
     paddingBottom: 4,
   },
+  enlarged: {height: '100%'},
   chartBeside: {
     flex: 1,
     gap: 4,
@@ -63,13 +65,19 @@ export const SailStudy: FC<SailStudyProps> = ({
   const text = useText();
   const {width, height} = useWindowDimensions();
   const beside = width > height;
+  const [enlarged, setEnlarged] = useState(false);
   const [stretch, setStretch] = useState<Stretch | null>(null);
   const study = useStudy(track, report, stretch);
   const {playhead, focus, goTo, showAll} = useFocus(study);
 
   return (
     <View style={beside ? sheet.beside : sheet.stacked}>
-      <View style={beside ? sheet.chartBeside : sheet.chartAbove}>
+      <View
+        style={
+          beside
+            ? sheet.chartBeside
+            : [sheet.chartAbove, enlarged && sheet.enlarged]
+        }>
         <SailChart
           study={study}
           starts={starts}
@@ -77,6 +85,16 @@ export const SailStudy: FC<SailStudyProps> = ({
           playhead={playhead}
           focus={focus}
           onShowAll={showAll}
+          button={
+            !beside && (
+              <IconButton
+                floating
+                icon={enlarged ? 'arrow-collapse' : 'arrow-expand'}
+                label={text(enlarged ? messages.shrink : messages.enlarge)}
+                onPress={() => setEnlarged(!enlarged)}
+              />
+            )
+          }
         />
         <Scrubber playhead={playhead} range={study.range}>
           <Plot {...study.speeds} />

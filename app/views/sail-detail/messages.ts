@@ -21,6 +21,8 @@ export const messages = scopedMessages('sailDetail', {
   cog: 'COG',
   vmg: 'VMG',
 
+  enlarge: 'Enlarge the chart',
+  shrink: 'Shrink the chart',
   colorBySpeed: 'Colour the track by speed',
   colorBySide: 'Colour the track by port and starboard',
   port: 'Port',

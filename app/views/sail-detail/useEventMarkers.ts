@@ -36,7 +36,7 @@ export const useEventMarkers = (
           ...marker(manoeuvre, text(messages[manoeuvre.kind])),
           color: colors.text,
           shape: manoeuvre.kind === 'gybe' ? 'dot' : 'ring',
-          size: manoeuvre.kind === 'gybe' ? 9 : 6,
+          size: manoeuvre.kind === 'gybe' ? 7 : 5,
         })),
       ...shifts.map((shift): MapMarker => ({
         ...marker(shift, text(messages[shift.effect])),
