@@ -1,0 +1,136 @@
+import type {Locator, Page} from '@playwright/test';
+import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {answer, button, openAsGuest, screenOf, topBar} from './support/app';
+import {importTrack} from './support/importTrack';
+import {expect, test} from './support/test';
+
+const figure = (page: Page, label: string) =>
+  screenOf(page).getByRole('group', {name: new RegExp(`^${label}:`)});
+
+const drag = async (area: Locator, ...fractions: [number, number][]) => {
+  await area.scrollIntoViewIfNeeded();
+  const {x, y, width, height} = (await area.boundingBox())!;
+  const {mouse} = area.page();
+  for (const [index, [across, down]] of fractions.entries()) {
+    await mouse.move(x + width * across, y + height * down, {steps: 8});
+    if (index === 0) {
+      await mouse.down();
+    }
+  }
+  await mouse.up();
+};
+
+/** Six tacks, two minutes apart, from 10:00 local time. */
+const openBeat = async (page: Page) => {
+  const {track} = simulateSail({
+    script: beatSteps(6, 120),
+    wind: {fromDeg: 0},
+    startedAt: '2026-01-10T10:00:00Z',
+  });
+  await openAsGuest(page);
+  await importTrack(page, track, 'Tuesday beat');
+  await expect(figure(page, 'Tacks')).toContainText('6');
+};
+
+test('the scrubber and the list of tacks move the boat, and it replays', async ({
+  page,
+}) => {
+  await openBeat(page);
+  await expect(screenOf(page)).toContainText(/6 tacks, costing \d+ m each/);
+
+  await drag(page.getByRole('slider'), [0.1, 0.5], [0.25, 0.5]);
+  await expect(figure(page, 'At')).toContainText('10:03');
+
+  await page.getByRole('button', {name: /^10:08 Tack/}).click();
+  await expect(figure(page, 'At')).toContainText('10:08');
+
+  await button(page, 'Replay').click();
+  await page.getByRole('radio', {name: '60×'}).click();
+  await expect(screenOf(page)).toContainText(/10:0[1-9]:\d\d/);
+  await button(page, 'Pause').click();
+  await expect(button(page, 'Play')).toBeVisible();
+});
+
+test('a trim changes the figures at once, and can be taken off again', async ({
+  page,
+}) => {
+  await openBeat(page);
+  await button(page, 'Edit').click();
+  await page.getByRole('button', {name: /^Trim the ends/}).click();
+  await drag(
+    page.getByRole('img', {name: /^Drag either end/}),
+    [0.95, 0.5],
+    [0.5, 0.5],
+  );
+  await button(page, 'OK').click();
+  await expect(figure(page, 'Tacks')).toContainText('3');
+  await button(page, 'Save').click();
+  await expect(topBar(page)).toContainText('Tuesday beat');
+  await expect(screenOf(page)).toContainText('3 tacks');
+
+  await button(page, 'Edit').click();
+  await button(page, 'Remove Trimmed').click();
+  await page.getByRole('button', {name: /^Mark motoring/}).click();
+  await drag(
+    page.getByRole('img', {name: /^Drag either end/}),
+    [0.95, 0.5],
+    [0.36, 0.5],
+  );
+  await button(page, 'OK').click();
+  await button(page, 'Save').click();
+  await expect(screenOf(page)).toContainText('4 tacks');
+});
+
+test('a track with no beat asks for the wind, and the dial gives it', async ({
+  page,
+}) => {
+  const {track} = simulateSail({script: [{courseDeg: 0, sogKn: 6, forS: 600}]});
+  await openAsGuest(page);
+  await importTrack(page, track, 'Straight reach');
+  await button(page, 'Enter the wind').click();
+  await drag(
+    page.getByRole('img', {name: 'Wind dial'}),
+    [0.5, 0.1],
+    [0.9, 0.5],
+  );
+  await expect(page.getByRole('textbox', {name: 'Wind from'})).toHaveValue(
+    '90',
+  );
+  await button(page, 'Save').click();
+  await expect(screenOf(page)).toContainText('Wind from 090°, as entered.');
+  await expect(screenOf(page)).toContainText('Starboard · Reaching');
+});
+
+test('a start set afterwards gets its summary and its own race', async ({
+  page,
+}) => {
+  await openBeat(page);
+  await button(page, 'Edit').click();
+  await page.getByRole('button', {name: /^Add a start/}).click();
+  await drag(page.getByRole('slider'), [0.1, 0.5], [0.4, 0.5]);
+  const chart = screenOf(page).locator('canvas');
+  await chart.click({position: {x: 60, y: 200}});
+  await expect(screenOf(page)).toContainText('where the committee boat lay');
+  await chart.click({position: {x: 330, y: 200}});
+  await button(page, 'OK').click();
+  await button(page, 'Save').click();
+  await expect(figure(page, 'From the line')).toContainText(/\d+ m/);
+
+  await button(page, 'The whole sail').click();
+  await page.getByRole('radio', {name: 'Race 1, from 10:05'}).click();
+  await expect(figure(page, 'Tacks')).toContainText('4');
+});
+
+test('leaving an edit and deleting a sail both ask first', async ({page}) => {
+  await openBeat(page);
+  await button(page, 'Edit').click();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Tom & Zé <3');
+  await page.goBack();
+  await answer(page, 'Keep editing');
+  await button(page, 'Save').click();
+  await expect(topBar(page)).toContainText('Tom & Zé <3');
+
+  await button(screenOf(page), 'Delete').click();
+  await answer(page, 'Delete');
+  await expect(screenOf(page)).toContainText('No sails yet');
+});
