@@ -10,6 +10,9 @@ import {
   straightRun,
 } from './testing';
 
+const rest = (track, ...cut) =>
+  hiddenTrack(cutTrack(track, [], cut[1]), cutTrack(track, ...cut));
+
 const home = {lat: 38.69, lon: -9.42};
 const circles = [{center: home, radiusM: 500}];
 const at = (courseDeg, runM) => destination(home, courseDeg, runM);
@@ -26,26 +29,26 @@ describe('the cut', () => {
       [0, 1],
       [5, 6],
     ]);
-    expect(seconds(hiddenTrack(passage, circles))).toEqual([[1, 2, 3, 4, 5]]);
+    expect(seconds(rest(passage, circles))).toEqual([[1, 2, 3, 4, 5]]);
   });
 
   test('breaks a hop that crosses the circle with no fix inside', () => {
     const hop = [segmentThrough([at(270, 900), at(90, 900), at(90, 950)])];
     expect(seconds(cutTrack(hop, circles))).toEqual([[0], [1, 2]]);
-    expect(seconds(hiddenTrack(hop, circles))).toEqual([[0, 1]]);
+    expect(seconds(rest(hop, circles))).toEqual([[0, 1]]);
   });
 
   test('leaves nothing of a sail wholly inside', () => {
     const inside = [segmentThrough(straightRun(home, 0, 300, 100))];
     expect(cutTrack(inside, circles)).toEqual([]);
-    expect(hiddenTrack(inside, circles)).toEqual(inside);
+    expect(rest(inside, circles)).toEqual(inside);
   });
 
   test('drops trimmed fixes and those in any of several circles', () => {
     const two = [...circles, {center: at(90, 1200), radiusM: 100}];
     const trim = {from: second(1), to: second(6)};
     expect(seconds(cutTrack(passage, two, trim))).toEqual([[1], [5]]);
-    expect(seconds(hiddenTrack(passage, two, trim))).toEqual([
+    expect(seconds(rest(passage, two, trim))).toEqual([
       [1, 2, 3, 4, 5],
       [5, 6],
     ]);
@@ -119,7 +122,7 @@ describe('over random zones and tracks', () => {
       fc.property(scene, ({circle, positions}) => {
         const track = [segmentThrough(positions)];
         expect(
-          hops([...cutTrack(track, [circle]), ...hiddenTrack(track, [circle])]),
+          hops([...cutTrack(track, [circle]), ...rest(track, [circle])]),
         ).toEqual(hops(track));
       }),
       {seed: 4},

@@ -1,4 +1,6 @@
+import type {LatLon} from '../geo';
 import {
+  firstIndexFrom,
   type Segment,
   sliceSegment,
   sliceTrack,
@@ -7,68 +9,57 @@ import {
 } from '../track';
 import {type Circle, crossesHidden, isHidden} from './zone';
 
-/** Indexes into a segment; `end` is the first one left out. */
-interface Run {
-  start: number;
-  end: number;
-}
-
-const visibleRuns = (
-  {lat, lon}: Segment,
-  circles: readonly Circle[],
-): Run[] => {
-  const runs: Run[] = [];
-  let run: Run | undefined;
-  let previous = {lat: 0, lon: 0};
+const cutSegment = (segment: Segment, circles: readonly Circle[]): Track => {
+  const {lat, lon} = segment;
+  const runs: {start: number; end: number}[] = [];
+  let previous: LatLon | null = null;
   for (let i = 0; i < lat.length; i++) {
     const position = {lat: lat[i], lon: lon[i]};
     if (isHidden(position, circles)) {
-      run = undefined;
-    } else if (run && !crossesHidden(previous, position, circles)) {
-      run.end = i + 1;
+      previous = null;
+      continue;
+    }
+    if (previous && !crossesHidden(previous, position, circles)) {
+      runs[runs.length - 1].end = i + 1;
     } else {
-      run = {start: i, end: i + 1};
-      runs.push(run);
+      runs.push({start: i, end: i + 1});
     }
     previous = position;
   }
-  return runs;
+  return runs.map(({start, end}) => sliceSegment(segment, start, end));
 };
-
-const hiddenRuns = (segment: Segment, circles: readonly Circle[]): Run[] => {
-  const count = segment.t.length;
-  const runs: Run[] = [];
-  let start = 0;
-  for (const visible of visibleRuns(segment, circles)) {
-    if (visible.start > 0) {
-      runs.push({start, end: visible.start + 1});
-    }
-    if (visible.end === count) {
-      return runs;
-    }
-    start = visible.end - 1;
-  }
-  return [...runs, {start, end: count}];
-};
-
-const keeping =
-  (findRuns: typeof visibleRuns) =>
-  (
-    track: Track,
-    circles: readonly Circle[],
-    trim: Stretch | null = null,
-  ): Track =>
-    (trim ? sliceTrack(track, trim) : track).flatMap(segment =>
-      findRuns(segment, circles).map(({start, end}) =>
-        sliceSegment(segment, start, end),
-      ),
-    );
 
 /**
  * The part of a track that others may see. Fixes are only ever left out, never moved or added, so
  * the result cannot depend on anything that happened inside a circle or outside the trim.
  */
-export const cutTrack = keeping(visibleRuns);
+export const cutTrack = (
+  track: Track,
+  circles: readonly Circle[],
+  trim: Stretch | null = null,
+): Track =>
+  (trim ? sliceTrack(track, trim) : track).flatMap(segment =>
+    cutSegment(segment, circles),
+  );
 
-/** What the circles take out, for the owner's drawing. Each piece meets the visible line's ends. */
-export const hiddenTrack = keeping(hiddenRuns);
+/** The rest of `track` beside its cut, for the owner's drawing. Each piece meets the visible line. */
+export const hiddenTrack = (track: Track, visible: Track): Track => {
+  let next = 0;
+  return track.flatMap(segment => {
+    const {t} = segment;
+    const pieces: Track = [];
+    let start = 0;
+    while (visible[next]?.t[0] <= t[t.length - 1]) {
+      const shown = visible[next++].t;
+      const first = firstIndexFrom(t, shown[0]);
+      if (first > 0) {
+        pieces.push(sliceSegment(segment, start, first + 1));
+      }
+      start = first + shown.length - 1;
+      if (start >= t.length - 1) {
+        return pieces;
+      }
+    }
+    return [...pieces, sliceSegment(segment, start, t.length)];
+  });
+};
