@@ -5,10 +5,14 @@ import {chartRoutes} from './chart/routes';
 import {checklistRoutes} from './checklists/routes';
 import {clubRoutes} from './clubs/routes';
 import {racingRoutes} from './events';
+import {followRoutes} from './follows/routes';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
 import {mediaRoutes} from './media/routes';
 import {passwordRoutes} from './passwords/routes';
+import {postRoutes} from './posts/routes';
+import {reportRoutes} from './reports/routes';
+import {sailorRoutes} from './sailors/routes';
 import {sailRoutes} from './sails/routes';
 import {sessionRoutes} from './sessions/routes';
 
@@ -24,6 +28,10 @@ export const resources = [
   boatRoutes,
   crewRoutes,
   checklistRoutes,
+  sailorRoutes,
+  followRoutes,
+  postRoutes,
+  reportRoutes,
   clubRoutes,
   racingRoutes,
 ];

@@ -32,6 +32,17 @@ export const commands: Record<string, Command> = {
     summary: 'Prints a link with which a sailor can choose a new password.',
     load: () => import('./resetPassword'),
   },
+  reports: {
+    usage: '[--dismiss ID] [--data DIR]',
+    summary: 'Lists the open reports of posts and sailors, or closes one.',
+    load: () => import('./reports'),
+  },
+  remove: {
+    usage: 'post|sail|profile|account ID [--data DIR]',
+    summary:
+      "Removes a post, a sail, a sailor's name and photo, or a whole account.",
+    load: () => import('./remove'),
+  },
   backup: {
     usage: 'FOLDER [--data DIR]',
     summary: 'Copies the database, photos and charts, while the server runs.',

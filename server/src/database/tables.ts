@@ -5,6 +5,7 @@ import type {ChecklistTables} from '../checklists/tables';
 import type {ClubTables} from '../clubs/tables';
 import type {EventTables} from '../events/tables';
 import type {MediaTables} from '../media/tables';
+import type {PostTables} from '../posts/tables';
 import type {ProviderTables} from '../providers/tables';
 import type {SailTables} from '../sails/tables';
 import type {SecretTables} from '../secrets';
@@ -19,5 +20,6 @@ export type Tables = SecretTables &
   BoatTables &
   ChecklistTables &
   SailTables &
+  PostTables &
   ClubTables &
   EventTables;

@@ -8,7 +8,7 @@ const PAGE_SIZE = 20;
 
 const cursorSchema = z.tuple([textSchema(300), textSchema(100)]);
 
-const readCursor = (cursor: string) => {
+export const readCursor = (cursor: string) => {
   try {
     return cursorSchema.parse(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),

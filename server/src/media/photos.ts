@@ -9,6 +9,7 @@ import {removePhotoFile, writePhotoFile} from './files';
 const USES = [
   ['users', 'users.photoId'],
   ['boats', 'boats.photoId'],
+  ['postPhotos', 'postPhotos.photoId'],
 ] as const;
 
 /** Returns the photo's id. */

@@ -2,6 +2,7 @@ import type {Migration} from 'kysely';
 import * as accounts from './001-accounts';
 import * as boats from './002-boats';
 import * as sails from './003-sails';
+import * as posts from './004-posts';
 import * as racing from './005-racing';
 
 /** Run in the order of their names. A released migration never changes: add another. */
@@ -9,5 +10,6 @@ export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-boats': boats,
   '003-sails': sails,
+  '004-posts': posts,
   '005-racing': racing,
 };

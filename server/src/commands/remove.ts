@@ -1,0 +1,68 @@
+import {parseArgs} from 'node:util';
+import {deleteAccount} from '../accounts/deletion';
+import {updateUser} from '../accounts/queries';
+import type {Context} from '../context';
+import {deletePost} from '../posts/writes';
+import {updateSail} from '../sails/update';
+import {DATA_OPTION, withServerData} from './operator';
+
+const NEUTRAL_NAME = 'Sailor';
+
+const ownerOf = async (
+  {db}: Context,
+  table: 'posts' | 'sails' | 'users',
+  id: string,
+) =>
+  (
+    await db
+      .selectFrom(table)
+      .select(`${table === 'users' ? 'id' : 'userId'} as ownerId`)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(
+        () => new Error(`None of the ${table} has the id ${id}.`),
+      )
+  ).ownerId;
+
+/** Each says what it has done. */
+const REMOVALS: Record<string, (ctx: Context, id: string) => Promise<string>> =
+  {
+    post: async (ctx, id) => {
+      await deletePost(ctx, await ownerOf(ctx, 'posts', id), id);
+      return 'The post and its photos are deleted.';
+    },
+    // Deleting it here would also erase it from its owner's phone.
+    sail: async (ctx, id) => {
+      await updateSail(ctx.db, await ownerOf(ctx, 'sails', id), id, {
+        visibility: 'private',
+      });
+      return 'The sail is now private, and so are its posts.';
+    },
+    profile: async (ctx, id) => {
+      await updateUser(ctx, await ownerOf(ctx, 'users', id), {
+        displayName: NEUTRAL_NAME,
+        photoUrl: null,
+      });
+      return `The sailor's photo is deleted, and their name is now "${NEUTRAL_NAME}".`;
+    },
+    account: async (ctx, id) => {
+      await deleteAccount(ctx, await ownerOf(ctx, 'users', id));
+      return 'The account is deleted, with all that it held.';
+    },
+  };
+
+export const run = async (args: string[]) => {
+  const {values, positionals} = parseArgs({
+    args,
+    options: DATA_OPTION,
+    allowPositionals: true,
+  });
+  const [kind, id] = positionals;
+  if (positionals.length !== 2 || !Object.hasOwn(REMOVALS, kind)) {
+    throw new Error(
+      `Name one of ${Object.keys(REMOVALS).join(', ')}, then its id.`,
+    );
+  }
+  await withServerData(values.data, async ctx =>
+    console.log(await REMOVALS[kind](ctx, id)),
+  );
+};

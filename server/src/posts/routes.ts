@@ -1,0 +1,88 @@
+import {
+  idParamsSchema,
+  noContentSchema,
+  pageQuerySchema,
+  pageSchema,
+} from '@sailtrack/core/api/common';
+import {postSchema, postUploadSchema} from '@sailtrack/core/api/social';
+import {requireVisibleUser} from '../access';
+import {perMinute} from '../http/rateLimit';
+import type {Routes} from '../http/types';
+import {feedPage} from './feed';
+import {findPost, newestFirst, showPosts, visiblePosts} from './views';
+import {deletePost, savePost} from './writes';
+
+export const postRoutes: Routes = async app => {
+  const {ctx} = app;
+  const {db} = ctx;
+  const list = {
+    querystring: pageQuerySchema,
+    response: {200: pageSchema(postSchema)},
+  };
+  const one = {params: idParamsSchema, response: {200: postSchema}};
+
+  app.get(
+    '/feed',
+    {
+      schema: {
+        summary: 'My posts and those of the sailors I follow, newest first',
+        ...list,
+      },
+    },
+    async ({viewer, query}) =>
+      showPosts(ctx, viewer, await feedPage(db, viewer.id, query.cursor)),
+  );
+
+  app.get(
+    '/users/:id/posts',
+    {
+      schema: {
+        summary: "A sailor's posts, newest first",
+        params: idParamsSchema,
+        ...list,
+      },
+    },
+    async ({viewer, params, query}) => {
+      await requireVisibleUser(db, viewer.id, params.id);
+      const posts = visiblePosts(db, viewer.id).where(
+        'posts.userId',
+        '=',
+        params.id,
+      );
+      return showPosts(ctx, viewer, await newestFirst(posts, query.cursor));
+    },
+  );
+
+  app.get(
+    '/posts/:id',
+    {schema: {summary: 'A post', ...one}},
+    ({viewer, params}) => findPost(ctx, viewer, params.id),
+  );
+
+  app.put(
+    '/posts/:id',
+    {
+      config: perMinute(120),
+      schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
+    },
+    async ({viewer, params, body}) => {
+      await savePost(ctx, viewer.id, params.id, body);
+      return findPost(ctx, viewer, params.id);
+    },
+  );
+
+  app.delete(
+    '/posts/:id',
+    {
+      schema: {
+        summary: 'Delete my post',
+        params: idParamsSchema,
+        response: {204: noContentSchema},
+      },
+    },
+    async ({viewer, params}, reply) => {
+      await deletePost(ctx, viewer.id, params.id);
+      reply.code(204);
+    },
+  );
+};

@@ -1,0 +1,137 @@
+import type {PostUpload} from '@sailtrack/core/api/social';
+import {lockUser} from '../accounts/queries';
+import {newerChanges} from '../changes';
+import type {Context} from '../context';
+import type {Db} from '../database';
+import {ApiError, notFound, orNotFound} from '../http/errors';
+import {removeUnusedPhotos} from '../media/photos';
+import {ownPhotoId} from '../media/queries';
+
+let latestMs = 0;
+
+/** Never the same twice, so that posts made within a millisecond keep their order. */
+const postingTime = () => {
+  latestMs = Math.max(Date.now(), latestMs + 1);
+  return new Date(latestMs).toISOString();
+};
+
+const wasDeleted = async (db: Db, userId: string, id: string) =>
+  !!(await db
+    .selectFrom('deletedPosts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .executeTakeFirst());
+
+const requireOwnSail = async (db: Db, userId: string, id: string) =>
+  orNotFound(
+    await db
+      .selectFrom('sails')
+      .select('id')
+      .where('id', '=', id)
+      .where('userId', '=', userId)
+      .executeTakeFirst(),
+  );
+
+const setPhotos = async (
+  trx: Db,
+  userId: string,
+  postId: string,
+  links: string[],
+) => {
+  await trx.deleteFrom('postPhotos').where('postId', '=', postId).execute();
+  for (const [position, link] of links.entries()) {
+    const photoId = await ownPhotoId(trx, userId, link);
+    await trx
+      .insertInto('postPhotos')
+      .values({postId, position, photoId})
+      .execute();
+  }
+};
+
+/** Runs a change to a post after any other of its author's, then deletes the photos that it let go. */
+const changing = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  change: (trx: Db) => Promise<void>,
+) => {
+  const photos = await ctx.db.transaction().execute(async trx => {
+    await lockUser(trx, userId);
+    const former = await trx
+      .selectFrom('postPhotos')
+      .select('photoId')
+      .where('postId', '=', id)
+      .execute();
+    await change(trx);
+    return former;
+  });
+  await removeUnusedPhotos(
+    ctx,
+    photos.map(({photoId}) => photoId),
+  );
+};
+
+/** Creates the post, or replaces it unless it has been edited since. Its place in feeds stays. */
+export const savePost = (
+  ctx: Context,
+  userId: string,
+  id: string,
+  {changedAt, ...post}: PostUpload,
+) =>
+  changing(ctx, userId, id, async trx => {
+    if (await wasDeleted(trx, userId, id)) {
+      throw new ApiError('deleted', 'That post has been deleted.');
+    }
+    const stored = await trx
+      .selectFrom('posts')
+      .select(['userId', 'changeTimes'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (stored && stored.userId !== userId) {
+      throw notFound();
+    }
+    // As one field: an old text must never meet a newer choice of sail, and so of audience.
+    const {changes, changeTimes} = newerChanges(stored?.changeTimes ?? '{}', {
+      changedAt,
+      post,
+    });
+    if (!changes.post) {
+      return;
+    }
+    const {photoUrls, ...fields} = changes.post;
+    if (fields.sailId) {
+      await requireOwnSail(trx, userId, fields.sailId);
+    }
+    await (
+      stored
+        ? trx
+            .updateTable('posts')
+            .set({...fields, changeTimes})
+            .where('id', '=', id)
+        : trx.insertInto('posts').values({
+            ...fields,
+            changeTimes,
+            id,
+            userId,
+            createdAt: postingTime(),
+          })
+    ).execute();
+    await setPhotos(trx, userId, id, photoUrls);
+  });
+
+/** The id stays taken, so that a late retry cannot bring the post back. */
+export const deletePost = (ctx: Context, userId: string, id: string) =>
+  changing(ctx, userId, id, async trx => {
+    if (!(await wasDeleted(trx, userId, id))) {
+      orNotFound(
+        await trx
+          .deleteFrom('posts')
+          .where('id', '=', id)
+          .where('userId', '=', userId)
+          .returning('id')
+          .executeTakeFirst(),
+      );
+      await trx.insertInto('deletedPosts').values({userId, id}).execute();
+    }
+  });

@@ -1,0 +1,123 @@
+import {sql} from 'kysely';
+import type {ListedSailor} from '@sailtrack/core/api/social';
+import {foldName} from '@sailtrack/core/text';
+import {notBlocked} from '../access';
+import {toSailor} from '../accounts/queries';
+import type {Db} from '../database';
+import {fetchPage, mapPage} from '../http/paging';
+import type {Viewer} from '../http/types';
+
+const selectSailors = (db: Db, viewerId: string) =>
+  db
+    .selectFrom('users')
+    .leftJoin('follows as mine', join =>
+      join
+        .onRef('mine.followeeId', '=', 'users.id')
+        .on('mine.followerId', '=', viewerId),
+    )
+    .select([
+      'users.id',
+      'users.displayName',
+      'users.photoId',
+      'users.approveFollowers',
+      'mine.status',
+    ]);
+
+export const visibleSailors = (db: Db, viewerId: string) =>
+  selectSailors(db, viewerId).where(notBlocked(viewerId, 'users.id'));
+
+type SailorRow = Awaited<
+  ReturnType<ReturnType<typeof selectSailors>['execute']>
+>[number];
+
+export const toListedSailor = (
+  viewer: Viewer,
+  row: SailorRow,
+): ListedSailor => ({
+  ...toSailor(viewer, row),
+  follow: row.status ?? 'none',
+  approveFollowers: row.approveFollowers === 1,
+});
+
+const nameIsLike = (pattern: string, words: string) =>
+  sql<boolean>`users."searchName" like ${pattern.replace('?', () => words.replace(/[!%_]/g, '!$&'))} escape '!'`;
+
+/** Names that hold every word: first those that begin so, then those with a later word that does. */
+export const searchSailors = async (
+  db: Db,
+  viewer: Viewer,
+  typed: string,
+  cursor?: string,
+) => {
+  const name = foldName(typed);
+  const matches = visibleSailors(db, viewer.id)
+    .where('users.id', '!=', viewer.id)
+    .where(({and}) =>
+      and(name.split(' ').map(word => nameIsLike('%?%', word))),
+    );
+  const rank = sql<string>`(case
+    when ${nameIsLike('?%', name)} then '0' when ${nameIsLike('% ?%', name)} then '1' else '2'
+    end || substr(users."searchName", 1, 100))`;
+  const page = await fetchPage(matches, {
+    by: [rank, 'users.id'],
+    direction: 'asc',
+    cursor,
+  });
+  return mapPage(page, row => toListedSailor(viewer, row));
+};
+
+const FOLLOW_LISTS = {
+  followers: {owner: 'followeeId', listed: 'followerId', status: 'accepted'},
+  following: {owner: 'followerId', listed: 'followeeId', status: 'accepted'},
+  requests: {owner: 'followeeId', listed: 'followerId', status: 'pending'},
+} as const;
+
+export type FollowList = keyof typeof FOLLOW_LISTS;
+
+const onList = (db: Db, viewerId: string, list: FollowList, userId: string) => {
+  const {owner, listed, status} = FOLLOW_LISTS[list];
+  return visibleSailors(db, viewerId)
+    .innerJoin('follows', `follows.${listed}`, 'users.id')
+    .where(`follows.${owner}`, '=', userId)
+    .where('follows.status', '=', status);
+};
+
+export const countFollows = async (
+  db: Db,
+  viewerId: string,
+  list: FollowList,
+  userId: string,
+) =>
+  (
+    await onList(db, viewerId, list, userId)
+      .clearSelect()
+      .select(({fn}) => fn.countAll<number>().as('count'))
+      .executeTakeFirstOrThrow()
+  ).count;
+
+export const listFollows = async (
+  db: Db,
+  viewer: Viewer,
+  list: FollowList,
+  userId: string,
+  cursor?: string,
+) => {
+  const page = await fetchPage(onList(db, viewer.id, list, userId), {
+    by: ['follows.createdAt', 'users.id'],
+    direction: 'desc',
+    cursor,
+  });
+  return mapPage(page, row => toListedSailor(viewer, row));
+};
+
+export const listBlocked = async (db: Db, viewer: Viewer, cursor?: string) => {
+  const blocked = selectSailors(db, viewer.id)
+    .innerJoin('blocks', 'blocks.blockedId', 'users.id')
+    .where('blocks.blockerId', '=', viewer.id);
+  const page = await fetchPage(blocked, {
+    by: ['blocks.createdAt', 'users.id'],
+    direction: 'desc',
+    cursor,
+  });
+  return mapPage(page, row => toListedSailor(viewer, row));
+};
