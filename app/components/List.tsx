@@ -19,8 +19,10 @@ interface ListProps<Item> extends Omit<
   empty: EmptyProps;
   error?: unknown;
   loadingMore?: boolean;
-  /** Pull to refresh, and Retry. The spinner stays until what it returns settles. */
+  /** Pull to refresh. The spinner stays until what it returns settles. */
   onRefresh?: () => unknown;
+  /** Left out, Retry refreshes. */
+  onRetry?: () => unknown;
 }
 
 const sheet = StyleSheet.create({content: {flexGrow: 1}});
@@ -32,6 +34,7 @@ export const List = <Item,>({
   error,
   loadingMore,
   onRefresh,
+  onRetry = onRefresh,
   ...props
 }: ListProps<Item>) => {
   const {colors} = useTheme();
@@ -46,7 +49,7 @@ export const List = <Item,>({
     }
   };
 
-  const failed = error ? <Failed error={error} onRetry={onRefresh} /> : null;
+  const failed = error ? <Failed error={error} onRetry={onRetry} /> : null;
   return (
     <FlatList
       data={items ?? []}

@@ -2,15 +2,22 @@ import type {ComponentProps, FC} from 'react';
 import {Chart} from '../views/chart/Chart';
 import {ChartAreas} from '../views/chart-areas/ChartAreas';
 import {Clubs} from '../views/clubs/Clubs';
+import {Compose} from '../views/compose/Compose';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
 import {EditSail} from '../views/edit-sail/EditSail';
 import {EditStart} from '../views/edit-start/EditStart';
 import {Feed} from '../views/feed/Feed';
+import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
+import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
 import {Profile} from '../views/profile/Profile';
 import {Record as RecordView} from '../views/record/Record';
+import {Report} from '../views/report/Report';
 import {SailDetail} from '../views/sail-detail/SailDetail';
 import {SailReplay} from '../views/sail-replay/SailReplay';
+import {Sailor} from '../views/sailor/Sailor';
+import {SailorList} from '../views/sailor-list/SailorList';
+import {SailorSearch} from '../views/sailor-search/SailorSearch';
 import {SaveSail} from '../views/save-sail/SaveSail';
 import {Settings} from '../views/settings/Settings';
 import {ForgotPassword} from '../views/sign-in/ForgotPassword';
@@ -79,11 +86,28 @@ export const screens = {
   StartAssistant: {view: StartAssistant, ownInstruments: true},
 
   Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
+  Compose: {view: Compose, modal: true, needsAccount: true},
+  PhotoViewer: {view: PhotoViewer, modal: true, wide: true},
+  SailorSearch: {
+    view: SailorSearch,
+    path: 'sailors',
+    tab: 'feed',
+    needsAccount: true,
+  },
+  Sailor: {
+    view: Sailor,
+    path: 'sailors/:userId',
+    tab: 'feed',
+    needsAccount: true,
+  },
+  SailorList: {view: SailorList, needsAccount: true},
+  Report: {view: Report, modal: true, needsAccount: true},
 
   Clubs: {view: Clubs, path: 'clubs', tab: 'clubs', needsAccount: true},
 
   Profile: {view: Profile, path: 'profile', tab: 'profile'},
   Settings: {view: Settings, path: 'settings', tab: 'profile'},
+  PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
 } satisfies Record<string, ScreenEntry>;
 
 export type ScreenName = keyof typeof screens;

@@ -1,5 +1,7 @@
 import {startChartAreas} from './chartAreas';
 import {startDaylight} from './daylight';
+// For its outbox kinds, which must be known before any screen is.
+import './social';
 import {startSignals} from './start';
 import {startSync} from './sync';
 

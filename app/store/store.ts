@@ -7,6 +7,7 @@ import {daylightReducer} from './daylight';
 import {gpsReducer} from './gps';
 import {lastPositionReducer} from './lastPosition';
 import {networkReducer} from './network';
+import {offersReducer} from './offers';
 import {outboxReducer} from './outbox';
 import {recordingReducer} from './recording';
 import {sailsReducer} from './sails';
@@ -23,6 +24,7 @@ export const store = configureStore({
     gps: gpsReducer,
     lastPosition: lastPositionReducer,
     network: networkReducer,
+    offers: offersReducer,
     outbox: outboxReducer,
     recording: recordingReducer,
     sails: sailsReducer,

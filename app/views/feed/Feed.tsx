@@ -1,9 +1,54 @@
+import type {Post} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
+import {List} from '../../components/List';
+import {PostTile} from '../../components/posts/PostTile';
+import {TILE_LIST} from '../../components/posts/tileList';
+import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
 import {useText} from '../../helpers/locale';
-import {messages} from '../../navigation/messages';
+import {usePages} from '../../helpers/usePages';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
+import {useShownPosts} from '../../services/social';
+import {selectUserId} from '../../store/session';
+import {useFeedInfiniteQuery} from '../../store/socialApi';
+import {useStoreState} from '../../store/store';
+import {messages} from './messages';
+import {RequestsNotice} from './RequestsNotice';
+
+const renderPost = ({item}: {item: Post}) => (
+  <PostTile post={item} opensAuthor />
+);
 
 export const Feed: FC = () => {
-  useTopBar(useText()(messages.feed));
-  return null;
+  const text = useText();
+  const {open} = useNavigation();
+  const userId = useStoreState(selectUserId);
+  const {list, savedAt} = usePages(useFeedInfiniteQuery());
+  const posts = useShownPosts(list.items);
+  const search = {
+    label: text(messages.search),
+    onPress: () => open('SailorSearch'),
+  };
+  useTopBar(text(messages.title), [
+    {
+      icon: 'plus',
+      label: text(messages.compose),
+      onPress: () => open('Compose'),
+    },
+    {icon: 'account-search-outline', ...search},
+  ]);
+
+  return (
+    <>
+      <SavedCopyNotice savedAt={savedAt} />
+      {userId && <RequestsNotice userId={userId} />}
+      <List
+        {...TILE_LIST}
+        {...list}
+        items={posts}
+        renderItem={renderPost}
+        empty={{icon: 'waves', text: text(messages.empty), action: search}}
+      />
+    </>
+  );
 };

@@ -5,6 +5,7 @@ import {Page} from '../../components/Page';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useDisclaimer} from '../disclaimer/useDisclaimer';
+import {PrivacySettings} from '../privacy-zone/PrivacySettings';
 import {AccountSettings} from '../sign-in/AccountSettings';
 import {DisplaySettings} from './DisplaySettings';
 import {messages} from './messages';
@@ -18,6 +19,7 @@ export const Settings: FC = () => {
     <Page>
       <DisplaySettings />
       <RacingSettings />
+      <PrivacySettings />
       <AccountSettings />
       <Section flush title={text(messages.about)}>
         <ListRow

@@ -1,0 +1,6 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('photos', {
+  covered: 'Tap to show the photo',
+  missing: 'The photo could not be loaded',
+});

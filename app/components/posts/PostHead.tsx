@@ -1,0 +1,113 @@
+import type {Post} from '@sailtrack/core/api/social';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
+import type {PostType} from '@sailtrack/core/limits';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER} from '../../helpers/theme';
+import {useNow} from '../../helpers/useNow';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useMenu} from '../dialogs/useMenu';
+import {IconButton} from '../IconButton';
+import {Icon, type IconName} from '../icons/Icon';
+import {Column, Row} from '../Layout';
+import {Avatar} from '../photos/Avatar';
+import type {SwipeAction} from '../SwipeRow';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {messages} from './messages';
+
+interface PostHeadProps {
+  post: Post;
+  actions: SwipeAction[];
+  /** False on the author's own profile. */
+  opensAuthor: boolean;
+}
+
+const TYPE_ICONS: Record<PostType, IconName> = {
+  photo: 'camera-outline',
+  training: 'sail-boat',
+  race: 'flag-checkered',
+};
+
+const sheet = StyleSheet.create({
+  head: {paddingRight: 4},
+  author: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: GUTTER,
+    paddingVertical: 12,
+  },
+  details: {flexShrink: 1},
+});
+
+const useAge = (time: string) => {
+  const text = useText();
+  const format = useFormat();
+  const ageMs = useNow(MINUTE_MS) - Date.parse(time);
+  if (ageMs < MINUTE_MS) {
+    return text(messages.justNow);
+  }
+  if (ageMs < HOUR_MS) {
+    return text(messages.minutesAgo, {minutes: Math.floor(ageMs / MINUTE_MS)});
+  }
+  if (ageMs < DAY_MS) {
+    return text(messages.hoursAgo, {hours: Math.floor(ageMs / HOUR_MS)});
+  }
+  return ageMs < 7 * DAY_MS
+    ? text(messages.daysAgo, {days: Math.floor(ageMs / DAY_MS)})
+    : format.date(time);
+};
+
+export const PostHead: FC<PostHeadProps> = ({post, actions, opensAuthor}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const showMenu = useMenu();
+  const age = useAge(post.createdAt);
+  const {author, type} = post;
+  const byline = (
+    <>
+      <Avatar sailor={author} />
+      <Column grow gap={0}>
+        <Text variant="strong" numberOfLines={1}>
+          {author.displayName}
+        </Text>
+        <Row gap={4}>
+          <Icon name={TYPE_ICONS[type]} size={14} color="textMuted" />
+          <Text
+            variant="caption"
+            style={
+              sheet.details
+            }>{`${text(messages[`type.${type}`])} · ${age}`}</Text>
+        </Row>
+      </Column>
+    </>
+  );
+  return (
+    <Row gap={0} style={sheet.head}>
+      {opensAuthor ? (
+        <Touchable
+          onPress={() => open('Sailor', {userId: author.id})}
+          style={sheet.author}>
+          {byline}
+        </Touchable>
+      ) : (
+        <Row style={sheet.author}>{byline}</Row>
+      )}
+      <IconButton
+        icon="dots-vertical"
+        color="textMuted"
+        label={text(messages.menu)}
+        onPress={() =>
+          showMenu(
+            text(messages.menuTitle, {name: author.displayName}),
+            actions,
+          )
+        }
+      />
+    </Row>
+  );
+};

@@ -1,0 +1,42 @@
+import type {Post} from '@sailtrack/core/api/social';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {deletePost} from '../../services/social';
+import {useDialogs} from '../dialogs/useDialogs';
+import {common} from '../messages';
+import {useSailorActions} from '../sailors/useSailorActions';
+import type {SwipeAction} from '../SwipeRow';
+import {showError} from '../Toast';
+import {messages} from './messages';
+
+export const usePostActions = (post: Post, mine: boolean): SwipeAction[] => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {confirm} = useDialogs();
+  const {report, block} = useSailorActions();
+  if (!mine) {
+    return [report(post.author, post.id), block(post.author)];
+  }
+
+  const remove = async () =>
+    (await confirm({
+      title: text(messages['delete.title']),
+      message: post.sailId ? text(messages['delete.keepsSail']) : undefined,
+      confirmLabel: text(common.delete),
+      danger: true,
+    })) && deletePost(post.id).catch(showError);
+
+  return [
+    {
+      icon: 'pencil-outline',
+      label: text(common.edit),
+      onPress: () => open('Compose', {post}),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: text(common.delete),
+      danger: true,
+      onPress: remove,
+    },
+  ];
+};

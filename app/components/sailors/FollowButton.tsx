@@ -1,0 +1,41 @@
+import type {ListedSailor} from '@sailtrack/core/api/social';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {useText} from '../../helpers/locale';
+import {selectRelations} from '../../services/social';
+import {useStoreState} from '../../store/store';
+import {Button} from '../Button';
+import {messages} from './messages';
+import {relate, useSailorActions} from './useSailorActions';
+
+interface FollowButtonProps {
+  sailor: ListedSailor;
+}
+
+const ICONS = {
+  none: 'plus',
+  pending: 'clock-outline',
+  accepted: 'check',
+} as const;
+
+const sheet = StyleSheet.create({button: {minWidth: 132}});
+
+export const FollowButton: FC<FollowButtonProps> = ({sailor}) => {
+  const text = useText();
+  const {askThen} = useSailorActions();
+  const follow = useStoreState(selectRelations).followOf(sailor);
+  const hardToUndo = follow === 'accepted' && sailor.approveFollowers;
+  return (
+    <Button
+      variant={follow === 'none' ? 'primary' : 'secondary'}
+      icon={ICONS[follow]}
+      label={text(messages[`follow.${follow}`])}
+      onPress={() =>
+        hardToUndo
+          ? askThen('unfollow', sailor)
+          : relate(follow === 'none' ? 'follow' : 'unfollow', sailor)
+      }
+      style={sheet.button}
+    />
+  );
+};

@@ -1,0 +1,21 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('sailors', {
+  'follow.none': 'Follow',
+  'follow.pending': 'Requested',
+  'follow.accepted': 'Following',
+  'unfollow.title': 'Stop following {name}?',
+  'unfollow.message': 'To follow again, you will have to be approved again.',
+  'unfollow.confirm': 'Stop following',
+  remove: 'Remove follower',
+  'remove.title': 'Remove {name} from your followers?',
+  'remove.message':
+    'They are not told. Unless you approve new followers, they can follow you again.',
+  'remove.confirm': 'Remove',
+  'block.confirm': 'Block',
+  'block.title': 'Block {name}?',
+  'block.message':
+    'You will no longer follow or find each other, nor see each other’s sails and posts. They are not told.',
+  'block.done': '{name} is blocked. You can undo this in Settings.',
+  report: 'Report',
+});

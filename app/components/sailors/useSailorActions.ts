@@ -1,0 +1,58 @@
+import type {Sailor} from '@sailtrack/core/api/accounts';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {changeRelation, type RelationAction} from '../../services/social';
+import {useDialogs} from '../dialogs/useDialogs';
+import type {SwipeAction} from '../SwipeRow';
+import {showError, showToast} from '../Toast';
+import {messages} from './messages';
+
+export const relate = (action: RelationAction, {id}: Sailor) =>
+  changeRelation(action, id).then(
+    () => true,
+    error => void showError(error),
+  );
+
+/** What I can do about another sailor, each after its question. */
+export const useSailorActions = () => {
+  const text = useText();
+  const {confirm} = useDialogs();
+  const {open} = useNavigation();
+
+  const askThen = async (
+    action: 'unfollow' | 'remove' | 'block',
+    sailor: Sailor,
+  ) =>
+    (await confirm({
+      title: text(messages[`${action}.title`], {name: sailor.displayName}),
+      message: text(messages[`${action}.message`]),
+      confirmLabel: text(messages[`${action}.confirm`]),
+      danger: true,
+    })) && relate(action, sailor);
+
+  return {
+    askThen,
+    remove: (sailor: Sailor): SwipeAction => ({
+      icon: 'account-remove-outline',
+      label: text(messages.remove),
+      onPress: () => askThen('remove', sailor),
+    }),
+    report: (sailor: Sailor, postId?: string): SwipeAction => ({
+      icon: 'flag-outline',
+      label: text(messages.report),
+      onPress: () =>
+        open('Report', {userId: sailor.id, name: sailor.displayName, postId}),
+    }),
+    block: (sailor: Sailor, onBlocked?: () => void): SwipeAction => ({
+      icon: 'cancel',
+      label: text(messages['block.confirm']),
+      danger: true,
+      onPress: async () => {
+        if (await askThen('block', sailor)) {
+          showToast(text(messages['block.done'], {name: sailor.displayName}));
+          onBlocked?.();
+        }
+      },
+    }),
+  };
+};

@@ -1,0 +1,24 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {AppState} from 'react-native';
+import {useIsVisible} from './screenContext';
+
+/** Runs when the screen comes back into view, or the app to the front. */
+export const useOnReturn = (onReturn: () => void) => {
+  const visible = useIsVisible();
+  const wasHidden = useRef(false);
+  const returned = useEffectEvent(onReturn);
+  useEffect(() => {
+    if (!visible) {
+      wasHidden.current = true;
+      return;
+    }
+    if (wasHidden.current) {
+      returned();
+    }
+    const listener = AppState.addEventListener(
+      'change',
+      state => state === 'active' && returned(),
+    );
+    return () => listener.remove();
+  }, [visible]);
+};

@@ -1,0 +1,2 @@
+export {useSailCut} from './useSailCut';
+export {selectMyCircles} from './circles';

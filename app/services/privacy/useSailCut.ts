@@ -1,0 +1,46 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {cutEdits, cutTrack, hiddenTrack} from '@sailtrack/core/privacy';
+import {sliceTrack, type Track} from '@sailtrack/core/track';
+import {useMemo} from 'react';
+import {useMyBoatsQuery} from '../../store/boatsApi';
+import type {SailEntry} from '../../store/sails';
+import {selectUserId} from '../../store/session';
+import {useSailAsOthersQuery} from '../../store/socialApi';
+import {useStoreState} from '../../store/store';
+import {editsOf} from '../library';
+import {selectMyCircles} from './circles';
+
+/**
+ * My own sail, within its trim, as the part that others see and the part that they don't. The
+ * phone cuts by my zone, offline too. A boat's owner has a secret zone of their own, so on another's
+ * boat the cut is not `complete`, and nothing may be shared, until the server has given its own.
+ */
+export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
+  const userId = useStoreState(selectUserId);
+  const circles = useStoreState(selectMyCircles);
+  const boats = useMyBoatsQuery(entry?.boatId ? undefined : skipToken).data;
+  const onlyMyZone =
+    !entry?.boatId ||
+    boats?.items.find(({id}) => id === entry.boatId)?.ownerId === userId;
+  const {currentData} = useSailAsOthersQuery(
+    !onlyMyZone && entry?.uploaded ? entry.id : skipToken,
+  );
+  const served =
+    onlyMyZone || entry?.unsent.boatId || entry?.unsent.trim
+      ? undefined
+      : currentData;
+
+  return useMemo(() => {
+    if (!entry || !track) {
+      return null;
+    }
+    const kept = entry.trim ? sliceTrack(track, entry.trim) : track;
+    const visible = cutTrack(served?.track ?? kept, circles, entry.trim);
+    return {
+      visible,
+      hidden: hiddenTrack(kept, visible),
+      edits: cutEdits(editsOf(served ?? entry), visible, circles),
+      complete: onlyMyZone || !!served,
+    };
+  }, [circles, entry, onlyMyZone, served, track]);
+};

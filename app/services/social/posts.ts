@@ -1,0 +1,103 @@
+import type {Post, PostUpload} from '@sailtrack/core/api/social';
+import {fileExists} from '../../device/files';
+import {photoKind} from '../../helpers/photoSource';
+import {type SailEntry, selectMySail} from '../../store/sails';
+import {store} from '../../store/store';
+import {sailSubject} from '../library';
+import {
+  defineOutboxKind,
+  type Delivery,
+  keepPhoto,
+  PRIVACY_SUBJECT,
+} from '../outbox';
+import {confirm, failureOf, isGone} from '../server';
+import {reloadShown} from './reload';
+
+export type PostDraft = Pick<Post, 'type' | 'text' | 'photoUrls' | 'sailId'>;
+
+interface PostChange {
+  id: string;
+  /** `null` deletes the post. Its `photoUrls` may be paths of kept files. */
+  draft: PostDraft | null;
+}
+
+export const postSubject = (id: string) => `post:${id}`;
+
+export const postTypeOf = ({eventId, starts}: SailEntry): Post['type'] =>
+  eventId || starts.length > 0 ? 'race' : 'training';
+
+/** For a post that went up, and lost its files, while it was being edited. */
+const linksByPath = new Map<string, string>();
+
+const upload = async (
+  id: string,
+  draft: PostDraft,
+  {request, uploadPhoto, changedAt}: Delivery,
+) => {
+  const photoUrls = [];
+  for (const source of draft.photoUrls) {
+    const link =
+      photoKind(source) === 'kept' ? await uploadPhoto(source) : source;
+    linksByPath.set(source, link);
+    photoUrls.push(link);
+  }
+  const body: PostUpload = {...draft, photoUrls, changedAt};
+  const post = await request<Post>({method: 'PUT', url: `/posts/${id}`, body});
+  confirm(post.id === id);
+};
+
+/** The post is deleted, or its sail is, so nothing is left to send. */
+const isMoot = ({draft}: PostChange, error: unknown) =>
+  failureOf(error).code === 'deleted' ||
+  (isGone(error) &&
+    (!draft ||
+      (!!draft.sailId && !selectMySail(store.getState(), draft.sailId))));
+
+const postChanges = defineOutboxKind<PostChange>({
+  name: 'post',
+  subject: ({id}) => postSubject(id),
+  waitsFor: ({draft}) =>
+    draft
+      ? [PRIVACY_SUBJECT, ...(draft.sailId ? [sailSubject(draft.sailId)] : [])]
+      : [],
+  merge: (_, newer) => newer,
+  photos: ({draft}) =>
+    draft?.photoUrls.filter(source => photoKind(source) === 'kept') ?? [],
+  send: async (change, delivery) => {
+    const {id, draft} = change;
+    try {
+      await (draft
+        ? upload(id, draft, delivery)
+        : delivery.request({method: 'DELETE', url: `/posts/${id}`}));
+    } catch (error) {
+      if (!isMoot(change, error)) {
+        throw error;
+      }
+    }
+    await reloadShown(delivery.account, 'Post');
+  },
+});
+
+const lasting = async (source: string) => {
+  if (photoKind(source) === 'picked') {
+    return keepPhoto(source);
+  }
+  const link = photoKind(source) === 'kept' && linksByPath.get(source);
+  return link && !(await fileExists(source)) ? link : source;
+};
+
+/** Makes or edits a post. It is on disk, photos too, when this resolves. */
+export const savePost = async (id: string, draft: PostDraft) =>
+  postChanges.enqueue({
+    id,
+    draft: {
+      ...draft,
+      text: draft.text.trim(),
+      photoUrls: await Promise.all(draft.photoUrls.map(lasting)),
+    },
+  });
+
+export const deletePost = (id: string) =>
+  postChanges.enqueue({id, draft: null});
+
+export const selectWaitingPosts = postChanges.selectWaiting;

@@ -1,0 +1,60 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {usePages} from '../../helpers/usePages';
+import {useOnReturn} from '../../navigation/useOnReturn';
+import {selectUserId} from '../../store/session';
+import {
+  type SailorListName,
+  useOwnPostsInfiniteQuery,
+  useOwnProfileQuery,
+  useSailorListInfiniteQuery,
+  useSailorPostsInfiniteQuery,
+  useSailorProfileQuery,
+} from '../../store/socialApi';
+import {useStoreState} from '../../store/store';
+import {type Relations, selectRelations} from './relations';
+
+export const useIsMe = (userId: string | undefined) =>
+  useStoreState(selectUserId) === userId;
+
+export const useProfile = (userId: string | undefined) => {
+  const useQuery = useIsMe(userId) ? useOwnProfileQuery : useSailorProfileQuery;
+  const query = useQuery(userId ?? skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
+  useOnReturn(() => userId && query.refetch());
+  return query;
+};
+
+export const usePostsBy = (userId: string) => {
+  const useQuery = useIsMe(userId)
+    ? useOwnPostsInfiniteQuery
+    : useSailorPostsInfiniteQuery;
+  return usePages(useQuery(userId, {refetchOnMountOrArgChange: true}));
+};
+
+const hasLeft = (
+  relations: Relations,
+  list: SailorListName['list'],
+  mine: boolean,
+  id: string,
+) =>
+  list === 'blocked'
+    ? relations.justUnblocked(id)
+    : relations.justBlocked(id) ||
+      (mine && list !== 'following' && relations.justRemoved(id)) ||
+      (list === 'requests' && relations.justApproved(id));
+
+/** Followers, follows, requests or blocks, less those whom I have just taken off the list. */
+export const useSailorList = (name: SailorListName) => {
+  const mine = useIsMe(name.userId);
+  const relations = useStoreState(selectRelations);
+  const {list} = usePages(
+    useSailorListInfiniteQuery(name, {refetchOnMountOrArgChange: true}),
+  );
+  return {
+    ...list,
+    items: list.items?.filter(
+      ({id}) => !hasLeft(relations, name.list, mine, id),
+    ),
+  };
+};

@@ -1,0 +1,113 @@
+import type {Boat} from '@sailtrack/core/api/boats';
+import type {Page} from '@sailtrack/core/api/common';
+import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
+import type {
+  ListedSailor,
+  NewReport,
+  Post,
+  Profile,
+} from '@sailtrack/core/api/social';
+import type {Saved} from '../services/server';
+import {api} from './api';
+import {type Cursor, pagedBy} from './paging';
+
+export interface SailorListName {
+  list: 'followers' | 'following' | 'requests' | 'blocked';
+  userId: string;
+}
+
+const listUrl = ({list, userId}: SailorListName) =>
+  list === 'requests' || list === 'blocked'
+    ? `/me/${list}`
+    : `/users/${userId}/${list}`;
+
+// Only the feed and what is my own are kept, on disk or out of view. A copy of anything else
+// would outlive its owner's decision to withdraw it, since nothing would refresh it.
+const KEPT = {extraOptions: {offline: true}};
+const NOT_KEPT = {keepUnusedDataFor: 0};
+
+const POST_TAGS = ['Post', 'Relation', 'Sail', 'Me'] as const;
+const SAILOR_TAGS = ['Relation', 'Sail', 'Me'] as const;
+
+const profile = {
+  query: (id: string) => `/users/${id}`,
+  providesTags: SAILOR_TAGS,
+};
+const posts = {
+  ...pagedBy((id: string) => ({url: `/users/${id}/posts`})),
+  providesTags: POST_TAGS,
+};
+
+export const socialApi = api
+  .enhanceEndpoints({addTagTypes: ['Post', 'Relation']})
+  .injectEndpoints({
+    endpoints: build => ({
+      feed: build.infiniteQuery<Page<Post>, void, Cursor>({
+        ...pagedBy<void>(() => ({url: '/feed'})),
+        ...KEPT,
+        providesTags: POST_TAGS,
+      }),
+      ownProfile: build.query<Saved<Profile>, string>({...profile, ...KEPT}),
+      ownPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
+        ...posts,
+        ...KEPT,
+      }),
+      sailorProfile: build.query<Saved<Profile>, string>({
+        ...profile,
+        ...NOT_KEPT,
+      }),
+      sailorPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
+        ...posts,
+        ...NOT_KEPT,
+      }),
+      sailorSails: build.infiniteQuery<Page<Sail>, string, Cursor>({
+        ...pagedBy((id: string) => ({url: `/users/${id}/sails`})),
+        ...NOT_KEPT,
+        providesTags: SAILOR_TAGS,
+      }),
+      sailorBoats: build.query<Page<Boat>, string>({
+        query: id => `/users/${id}/boats`,
+        ...NOT_KEPT,
+      }),
+      sailorList: build.infiniteQuery<
+        Page<ListedSailor>,
+        SailorListName,
+        Cursor
+      >({
+        ...pagedBy((name: SailorListName) => ({url: listUrl(name)})),
+        ...NOT_KEPT,
+        providesTags: ['Relation'],
+      }),
+      sailorSearch: build.infiniteQuery<Page<ListedSailor>, string, Cursor>({
+        ...pagedBy((q: string) => ({url: '/users', params: {q}})),
+        ...NOT_KEPT,
+        providesTags: ['Relation'],
+      }),
+      sailAsOthers: build.query<SailDetail, string>({
+        query: id => ({
+          url: `/sails/${id}`,
+          params: {as: 'others'},
+          slow: true,
+        }),
+        ...NOT_KEPT,
+        providesTags: ['Sail'],
+      }),
+      report: build.mutation<null, NewReport>({
+        query: body => ({method: 'POST', url: '/reports', body}),
+      }),
+    }),
+  });
+
+export const {
+  useFeedInfiniteQuery,
+  useOwnProfileQuery,
+  useOwnPostsInfiniteQuery,
+  useSailorProfileQuery,
+  useSailorPostsInfiniteQuery,
+  useSailorSailsInfiniteQuery,
+  useSailorBoatsQuery,
+  useSailorListInfiniteQuery,
+  useSailorSearchInfiniteQuery,
+  useSailAsOthersQuery,
+  useReportMutation,
+} = socialApi;

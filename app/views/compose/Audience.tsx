@@ -1,0 +1,49 @@
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {Notice} from '../../components/Notice';
+import {SailTile} from '../../components/SailTile';
+import {
+  VISIBILITY_ICONS,
+  VisibilityField,
+} from '../../components/VisibilityField';
+import {useText} from '../../helpers/locale';
+import {selectMySail} from '../../store/sails';
+import {useStoreState} from '../../store/store';
+import {SharingOffers} from '../sharing';
+import type {Sharing} from '../sharing/useSharing';
+import {messages} from './messages';
+import type {ComposeValues} from './values';
+
+interface AudienceProps {
+  sharing: Sharing;
+}
+
+/** Who will see the post. A post with a sail is seen only where the sail is. */
+export const Audience: FC<AudienceProps> = ({sharing}) => {
+  const text = useText();
+  const {sailId, visibility: chosen} = useFormikContext<ComposeValues>().values;
+  const sail = useStoreState(state =>
+    sailId ? selectMySail(state, sailId) : undefined,
+  );
+  const isPrivate = sail?.visibility === 'private';
+  const visibility = isPrivate ? chosen : (sail?.visibility ?? 'public');
+  return (
+    <>
+      <Section flush>
+        {sail && <SailTile sail={sail} />}
+        <Notice
+          tone={visibility === 'private' ? 'warning' : 'info'}
+          icon={VISIBILITY_ICONS[visibility]}
+          text={text(messages[`audience.${visibility}`])}
+        />
+      </Section>
+      {isPrivate && (
+        <Section>
+          <VisibilityField />
+          <SharingOffers sharing={sharing} />
+        </Section>
+      )}
+    </>
+  );
+};

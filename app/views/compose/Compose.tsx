@@ -1,0 +1,93 @@
+import type {Post} from '@sailtrack/core/api/social';
+import {POST_TYPES} from '@sailtrack/core/limits';
+import {outlineLines} from '@sailtrack/core/track';
+import {type FC, useState} from 'react';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {messages as postMessages} from '../../components/posts/messages';
+import {Text} from '../../components/Text';
+import {newId} from '../../helpers/id';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {editSail, useMySails} from '../../services/library';
+import {postTypeOf, savePost} from '../../services/social';
+import {useSharing} from '../sharing';
+import {Audience} from './Audience';
+import {messages} from './messages';
+import {PhotosField} from './PhotosField';
+import {SailField} from './SailField';
+import {type ComposeValues, schema} from './values';
+
+interface ComposeProps {
+  /** To edit. */
+  post?: Post;
+  /** To start a new post with. */
+  sailId?: string;
+}
+
+export const Compose: FC<ComposeProps> = ({post, sailId}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const {sails} = useMySails();
+  const sharing = useSharing({formerVisibility: 'private', withoutPost: true});
+  const sailOf = (id?: string | null) => sails.find(sail => sail.id === id);
+  useTopBar(text(messages[post ? 'title.edit' : 'title.new']));
+
+  const [id] = useState(() => post?.id ?? newId());
+  const [initialValues] = useState<ComposeValues>(() => {
+    const sail = sailOf(sailId);
+    return {
+      type: post?.type ?? (sail ? postTypeOf(sail) : 'photo'),
+      text: post?.text ?? '',
+      photoUrls: post?.photoUrls ?? [],
+      sailId: post?.sailId ?? sail?.id ?? null,
+      visibility: 'private',
+    };
+  });
+
+  const submit = async ({visibility, ...draft}: ComposeValues) => {
+    const sail = sailOf(draft.sailId);
+    if (sail?.visibility === 'private' && visibility !== 'private') {
+      const start = outlineLines(sail.outline)[0]?.[0];
+      await sharing.save({visibility, start}, () =>
+        editSail(sail.id, {visibility}),
+      );
+    }
+    await savePost(id, draft);
+    await close();
+  };
+
+  return (
+    <Form
+      initialValues={initialValues}
+      schema={schema}
+      onSubmit={submit}
+      submitLabel={post ? undefined : text(messages.submit)}>
+      <Section>
+        <ChoiceField
+          name="type"
+          label={text(messages.type)}
+          choices={POST_TYPES.map(value => ({
+            value,
+            label: text(postMessages[`type.${value}`]),
+          }))}
+        />
+        <TextField
+          multiline
+          name="text"
+          label={text(messages.text)}
+          placeholder={text(messages['text.placeholder'])}
+        />
+        <PhotosField />
+        <SailField />
+      </Section>
+      <Audience sharing={sharing} />
+      <Section>
+        <Text variant="caption">{text(messages.rules)}</Text>
+      </Section>
+    </Form>
+  );
+};

@@ -1,0 +1,52 @@
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {Field} from '../../components/forms/Field';
+import {Picker} from '../../components/forms/Picker';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useMySails} from '../../services/library';
+import {postTypeOf} from '../../services/social';
+import {messages} from './messages';
+import type {ComposeValues} from './values';
+
+/** An older sail is posted from its own screen. */
+const LATEST_SAILS = 50;
+
+export const SailField: FC = () => {
+  const text = useText();
+  const format = useFormat();
+  const {values, setValues} = useFormikContext<ComposeValues>();
+  const sails = useMySails().sails.filter(
+    ({id, sample}, i) => !sample && (i < LATEST_SAILS || id === values.sailId),
+  );
+
+  const attach = (sailId: string | null) => {
+    const sail = sails.find(({id}) => id === sailId);
+    const type =
+      sail && values.type === 'photo' && values.photoUrls.length === 0
+        ? postTypeOf(sail)
+        : values.type;
+    // A choice to share one private sail must not carry over to another.
+    return setValues({...values, sailId, type, visibility: 'private'});
+  };
+
+  return (
+    sails.length > 0 && (
+      <Field label={text(messages.sail)}>
+        <Picker
+          label={text(messages.sail)}
+          value={values.sailId}
+          onChange={attach}
+          choices={[
+            {value: null, label: text(messages['sail.none'])},
+            ...sails.map(sail => ({
+              value: sail.id,
+              label: sail.title,
+              hint: `${format.dateTime(sail.startedAt)} · ${format.distance(sail.distanceNm)}`,
+            })),
+          ]}
+        />
+      </Field>
+    )
+  );
+};

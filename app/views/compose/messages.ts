@@ -1,0 +1,23 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('compose', {
+  'title.new': 'New post',
+  'title.edit': 'Edit post',
+  submit: 'Post',
+  type: 'Kind of post',
+  text: 'Text',
+  'text.placeholder': 'How was it out there?',
+  empty: 'Write something, or add a photo or a sail.',
+  photos: 'Photos',
+  'photos.hint': 'Up to {max}. Their location tags are removed.',
+  'photos.add': 'Add photos',
+  'photos.remove': 'Remove photo {number}',
+  sail: 'Sail',
+  'sail.none': 'No sail',
+  'audience.private':
+    'This sail is private, so no one else will see this post. You can change that here.',
+  'audience.public': 'Any signed-in sailor can see this post.',
+  'audience.followers': 'Only sailors who follow you can see this post.',
+  rules:
+    'By posting, you agree to keep it free of abuse, spam and explicit content. Posts can be reported and removed.',
+});

@@ -1,0 +1,32 @@
+import type {FC} from 'react';
+import {Notice} from '../../components/Notice';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useSailorList} from '../../services/social';
+import {messages} from './messages';
+
+interface RequestsNoticeProps {
+  userId: string;
+}
+
+export const RequestsNotice: FC<RequestsNoticeProps> = ({userId}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const requests = {list: 'requests', userId} as const;
+  const [first, second] = useSailorList(requests).items ?? [];
+  return (
+    first && (
+      <Notice
+        icon="account-clock-outline"
+        text={text(
+          second ? messages['requests.several'] : messages['requests.one'],
+          {name: first.displayName},
+        )}
+        action={{
+          label: text(messages['requests.open']),
+          onPress: () => open('SailorList', requests),
+        }}
+      />
+    )
+  );
+};

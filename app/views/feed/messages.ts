@@ -1,0 +1,11 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('feed', {
+  title: 'Feed',
+  compose: 'New post',
+  search: 'Find sailors',
+  empty: 'Follow sailors to see their sails',
+  'requests.one': '{name} asks to follow you.',
+  'requests.several': '{name} and others ask to follow you.',
+  'requests.open': 'Answer',
+});

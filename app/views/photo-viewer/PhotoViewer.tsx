@@ -1,0 +1,78 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {Pager, type PagerPosition} from '../../components/photos/Pager';
+import {Photo} from '../../components/photos/Photo';
+import {messages as postMessages} from '../../components/posts/messages';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {themedSheet} from '../../helpers/theme';
+import {useTopBar} from '../../navigation/useTopBar';
+import {messages} from './messages';
+import {Pinchable} from './Pinchable';
+
+interface PhotoViewerProps {
+  photos: string[];
+  index: number;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  viewer: {flex: 1, backgroundColor: colors.bar},
+  controls: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    backgroundColor: colors.strip,
+  },
+}));
+
+export const PhotoViewer: FC<PhotoViewerProps> = ({photos, index: opened}) => {
+  const sheet = useSheet();
+  const text = useText();
+  useTopBar(text(messages.title));
+  const nameOf = (index: number) =>
+    text(postMessages.photo, {number: index + 1, count: photos.length});
+
+  const controls = ({index, turnTo}: PagerPosition) =>
+    photos.length > 1 && (
+      <Row style={sheet.controls}>
+        <IconButton
+          icon="chevron-left"
+          color="onStrip"
+          label={text(messages.previous)}
+          disabled={index === 0}
+          onPress={() => turnTo(index - 1)}
+        />
+        <Text color="onStrip">{nameOf(index)}</Text>
+        <IconButton
+          icon="chevron-right"
+          color="onStrip"
+          label={text(messages.next)}
+          disabled={index === photos.length - 1}
+          onPress={() => turnTo(index + 1)}
+        />
+      </Row>
+    );
+
+  return (
+    <Pager
+      initialIndex={opened}
+      renderOverlay={controls}
+      style={sheet.viewer}
+      pages={photos.map((source, index) => (
+        <Pinchable>
+          <Photo
+            whole
+            uncovered={index === opened}
+            source={source}
+            label={nameOf(index)}
+            style={StyleSheet.absoluteFill}
+          />
+        </Pinchable>
+      ))}
+    />
+  );
+};

@@ -1,0 +1,64 @@
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {Toggle} from '../../components/forms/Toggle';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {showError} from '../../components/Toast';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {PRIVACY_SUBJECT} from '../../services/outbox';
+import {changeMe, selectMe} from '../../services/session';
+import {useStoreState} from '../../store/store';
+import {messages as listMessages} from '../sailor-list/messages';
+import {messages} from './messages';
+
+const LISTS = [
+  {list: 'followers', icon: 'account-multiple-outline'},
+  {list: 'requests', icon: 'account-clock-outline'},
+  {list: 'blocked', icon: 'cancel'},
+] as const;
+
+export const PrivacySettings: FC = () => {
+  const text = useText();
+  const format = useFormat();
+  const {open} = useNavigation();
+  const me = useStoreState(selectMe);
+  return (
+    me && (
+      <Section flush title={text(messages.section)}>
+        <ListRow
+          icon="shield-home-outline"
+          title={text(messages.zone)}
+          subtitle={text(messages['zone.hint'])}
+          value={
+            me.privacyCenter
+              ? format.metres(me.privacyRadiusM)
+              : text(messages['zone.none'])
+          }
+          onPress={() => open('PrivacyZone')}
+        />
+        {LISTS.map(({list, icon}) => (
+          <ListRow
+            key={list}
+            icon={icon}
+            title={text(listMessages[list])}
+            onPress={() => open('SailorList', {list, userId: me.id})}
+          />
+        ))}
+        <Column padded>
+          <Toggle
+            label={text(messages.approval)}
+            hint={text(messages['approval.hint'])}
+            value={me.approveFollowers}
+            onChange={approveFollowers =>
+              changeMe({approveFollowers}).catch(showError)
+            }
+          />
+          <SyncBadge subject={PRIVACY_SUBJECT} />
+        </Column>
+      </Section>
+    )
+  );
+};

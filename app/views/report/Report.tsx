@@ -1,0 +1,72 @@
+import {
+  MAX_REPORT_NOTE_LENGTH,
+  REPORT_REASONS,
+  type ReportReason,
+} from '@sailtrack/core/limits';
+import type {FC} from 'react';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {yup} from '../../components/forms/validation';
+import {Text} from '../../components/Text';
+import {showToast} from '../../components/Toast';
+import {translate, useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useReportMutation} from '../../store/socialApi';
+import {messages} from './messages';
+
+interface ReportProps {
+  userId: string;
+  name: string;
+  postId?: string;
+}
+
+interface ReportValues {
+  reason: ReportReason | null;
+  note: string;
+}
+
+const initialValues: ReportValues = {reason: null, note: ''};
+
+const schema = yup.object({
+  reason: yup.string().required(() => translate(messages['reason.missing'])),
+  note: yup.string().trim().max(MAX_REPORT_NOTE_LENGTH),
+});
+
+export const Report: FC<ReportProps> = ({userId, name, postId}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const [report] = useReportMutation();
+  useTopBar(text(messages[postId ? 'title.post' : 'title.sailor']));
+
+  const send = async ({reason, note}: ReportValues) => {
+    await report({userId, postId, reason: reason ?? 'other', note}).unwrap();
+    showToast(text(messages.sent));
+    await close();
+  };
+
+  return (
+    <Form
+      initialValues={initialValues}
+      schema={schema}
+      onSubmit={send}
+      submitLabel={text(messages.submit)}>
+      <Section>
+        <Text>{text(messages.explanation, {name})}</Text>
+        <ChoiceField
+          required
+          look="list"
+          name="reason"
+          label={text(messages.reason)}
+          choices={REPORT_REASONS.map(value => ({
+            value,
+            label: text(messages[`reason.${value}`]),
+          }))}
+        />
+        <TextField multiline name="note" label={text(messages.note)} />
+      </Section>
+    </Form>
+  );
+};

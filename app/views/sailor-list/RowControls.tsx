@@ -1,0 +1,61 @@
+import type {ListedSailor} from '@sailtrack/core/api/social';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {FollowButton} from '../../components/sailors/FollowButton';
+import {
+  relate,
+  useSailorActions,
+} from '../../components/sailors/useSailorActions';
+import {useText} from '../../helpers/locale';
+import {useIsMe} from '../../services/social';
+import type {SailorListName} from '../../store/socialApi';
+import {messages} from './messages';
+
+interface RowControlsProps extends SailorListName {
+  sailor: ListedSailor;
+}
+
+export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
+  const text = useText();
+  const {askThen} = useSailorActions();
+  const myList = useIsMe(userId);
+  const isMe = useIsMe(sailor.id);
+
+  if (list === 'blocked') {
+    return (
+      <Button
+        variant="secondary"
+        label={text(messages.unblock)}
+        onPress={() => relate('unblock', sailor)}
+      />
+    );
+  }
+  if (list === 'requests') {
+    return (
+      <Row gap={0}>
+        <Button
+          label={text(messages.approve)}
+          onPress={() => relate('approve', sailor)}
+        />
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={text(messages.decline, {name: sailor.displayName})}
+          onPress={() => relate('remove', sailor)}
+        />
+      </Row>
+    );
+  }
+  if (list === 'followers' && myList) {
+    return (
+      <Button
+        variant="secondary"
+        label={text(messages.remove)}
+        onPress={() => askThen('remove', sailor)}
+      />
+    );
+  }
+  return !isMe && <FollowButton sailor={sailor} />;
+};

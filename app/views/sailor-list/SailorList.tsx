@@ -1,0 +1,38 @@
+import type {FC} from 'react';
+import {List} from '../../components/List';
+import {SailorRow} from '../../components/sailors/SailorRow';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useIsMe, useSailorList} from '../../services/social';
+import type {SailorListName} from '../../store/socialApi';
+import {messages as searchMessages} from '../sailor-search/messages';
+import {messages} from './messages';
+import {RowControls} from './RowControls';
+
+export const SailorList: FC<SailorListName> = ({list, userId}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const leadsToSearch = useIsMe(userId) && list === 'following';
+  useTopBar(text(messages[list]));
+  return (
+    <List
+      {...useSailorList({list, userId})}
+      renderItem={({item}) => (
+        <SailorRow sailor={item} closed={list === 'blocked'}>
+          <RowControls list={list} userId={userId} sailor={item} />
+        </SailorRow>
+      )}
+      empty={{
+        icon: 'account-multiple-outline',
+        text: text(messages[`${list}.empty`]),
+        action: leadsToSearch
+          ? {
+              label: text(searchMessages.title),
+              onPress: () => open('SailorSearch'),
+            }
+          : undefined,
+      }}
+    />
+  );
+};

@@ -1,0 +1,50 @@
+import type {Boat} from '@sailtrack/core/api/boats';
+import type {FC} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../../components/icons/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Photo} from '../../components/photos/Photo';
+import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
+
+interface BoatRowProps {
+  boat: Boat;
+  onPress?: () => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  picture: {
+    width: 64,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export const BoatRow: FC<BoatRowProps> = ({boat, onPress}) => {
+  const sheet = useSheet();
+  const night = useTheme().name === 'night';
+  const picture =
+    boat.photoUrl && !night ? (
+      <Photo
+        small
+        source={boat.photoUrl}
+        label={boat.name}
+        style={sheet.picture}
+      />
+    ) : (
+      <View style={sheet.picture}>
+        <Icon name="sail-boat" color="outline" />
+      </View>
+    );
+  return (
+    <ListRow
+      leading={picture}
+      title={boat.name}
+      subtitle={boat.className}
+      value={boat.sailNumber}
+      onPress={onPress}
+    />
+  );
+};

@@ -1,0 +1,68 @@
+import type {Sailor} from '@sailtrack/core/api/accounts';
+import type {Profile} from '@sailtrack/core/api/social';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {Column, Row} from '../../components/Layout';
+import {Avatar} from '../../components/photos/Avatar';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useText} from '../../helpers/locale';
+import {TOUCH_TARGET} from '../../helpers/theme';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages} from './messages';
+
+interface ProfileHeadProps {
+  sailor: Sailor;
+  /** Unset while it is not known. */
+  profile?: Profile;
+  /** The main button. */
+  children?: ReactNode;
+}
+
+const sheet = StyleSheet.create({
+  counts: {flexWrap: 'wrap', columnGap: 16},
+  count: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
+});
+
+export const ProfileHead: FC<ProfileHeadProps> = ({
+  sailor,
+  profile,
+  children,
+}) => {
+  const text = useText();
+  const {open} = useNavigation();
+
+  const link = (list: 'followers' | 'following', count: number) => (
+    <Touchable
+      onPress={() => open('SailorList', {list, userId: sailor.id})}
+      style={sheet.count}>
+      <Text variant="strong" color="accent">
+        {text(messages[list], {count})}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <Column padded>
+      <Row gap={16}>
+        <Avatar sailor={sailor} size={84} />
+        <Column grow gap={0}>
+          <Text variant="title">{sailor.displayName}</Text>
+          {profile?.followsMe && (
+            <Row>
+              <Chip label={text(messages.followsMe)} />
+            </Row>
+          )}
+          {profile && (
+            <Row gap={0} style={sheet.counts}>
+              {link('followers', profile.followerCount)}
+              {link('following', profile.followingCount)}
+            </Row>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+};

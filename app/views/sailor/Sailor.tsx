@@ -1,0 +1,71 @@
+import type {Profile} from '@sailtrack/core/api/social';
+import type {FC} from 'react';
+import {useMenu} from '../../components/dialogs/useMenu';
+import {Section} from '../../components/forms/Section';
+import {FollowButton} from '../../components/sailors/FollowButton';
+import {useSailorActions} from '../../components/sailors/useSailorActions';
+import {Loaded} from '../../components/states/Loaded';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useIsMe, useProfile} from '../../services/social';
+import {useSailorBoatsQuery} from '../../store/socialApi';
+import {Activity} from './Activity';
+import {BoatRow} from './BoatRow';
+import {messages} from './messages';
+import {ProfileHead} from './ProfileHead';
+import {SeasonFigures} from './SeasonFigures';
+
+interface SailorProps {
+  userId: string;
+}
+
+export const Sailor: FC<SailorProps> = ({userId}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const showMenu = useMenu();
+  const {remove, report, block} = useSailorActions();
+  const isMe = useIsMe(userId);
+  const query = useProfile(userId);
+  const boats = useSailorBoatsQuery(userId);
+
+  const openMenu = (sailor: Profile) =>
+    showMenu(sailor.displayName, [
+      ...(sailor.followsMe ? [remove(sailor)] : []),
+      report(sailor),
+      block(sailor, close),
+    ]);
+  const other = isMe ? undefined : query.data;
+  useTopBar(
+    text(messages.title),
+    other && [
+      {
+        icon: 'dots-vertical',
+        label: text(messages.menu),
+        onPress: () => openMenu(other),
+      },
+    ],
+  );
+
+  return (
+    <Loaded query={query}>
+      {profile => (
+        <Activity
+          userId={userId}
+          onRefresh={() => Promise.all([query.refetch(), boats.refetch()])}>
+          <ProfileHead sailor={profile} profile={profile}>
+            {!isMe && <FollowButton sailor={profile} />}
+          </ProfileHead>
+          <SeasonFigures seasons={profile.seasons} />
+          {!!boats.data?.items.length && (
+            <Section flush title={text(messages.boats)}>
+              {boats.data.items.map(boat => (
+                <BoatRow key={boat.id} boat={boat} />
+              ))}
+            </Section>
+          )}
+        </Activity>
+      )}
+    </Loaded>
+  );
+};

@@ -1,0 +1,2 @@
+export {SharingOffers} from './SharingOffers';
+export {useSharing} from './useSharing';

@@ -1,0 +1,93 @@
+import type {LatLon} from '@sailtrack/core/geo';
+import type {Visibility} from '@sailtrack/core/limits';
+import {useState} from 'react';
+import {newId} from '../../helpers/id';
+import {changeMe, selectMe} from '../../services/session';
+import {postTypeOf, savePost} from '../../services/social';
+import {offerAnswered, selectAnsweredOffers} from '../../store/offers';
+import type {SailEntry} from '../../store/sails';
+import {useStoreDispatch, useStoreState} from '../../store/store';
+
+export type Answers = Record<'post' | 'zone' | 'approval', boolean>;
+
+interface SharingOptions {
+  /** Of a sail that is being edited. It may have been posted before, so posting is off at first. */
+  formerVisibility?: Visibility;
+  /** The screen makes a post of its own. */
+  withoutPost?: boolean;
+}
+
+interface SharedSail {
+  visibility: Visibility;
+  /** Its first fix within the trim. */
+  start: LatLon | undefined;
+}
+
+/** What a form offers as a sail is shown to others. `SharingOffers` draws it. */
+export const useSharing = ({
+  formerVisibility,
+  withoutPost,
+}: SharingOptions = {}) => {
+  const dispatch = useStoreDispatch();
+  const me = useStoreState(selectMe);
+  const answered = useStoreState(selectAnsweredOffers);
+  const [postId] = useState(newId);
+  const [answers, setAnswers] = useState<Answers>({
+    post: !formerVisibility,
+    zone: true,
+    approval: true,
+  });
+
+  const offersFor = (visibility: Visibility): Answers => {
+    const shared =
+      !!me && visibility !== 'private' && visibility !== formerVisibility;
+    return {
+      post:
+        shared && !withoutPost && (formerVisibility ?? 'private') === 'private',
+      zone: shared && !me.privacyCenter && !answered.zone[me.id],
+      approval:
+        shared &&
+        visibility === 'followers' &&
+        !me.approveFollowers &&
+        !answered.approval[me.id],
+    };
+  };
+
+  /** Wraps the saving: the zone and approval must be in the outbox before the sail, the post after. */
+  const save = async (
+    {visibility, start}: SharedSail,
+    saveSail: () => Promise<SailEntry>,
+  ) => {
+    const offers = offersFor(visibility);
+    await changeMe({
+      ...(offers.zone &&
+        answers.zone &&
+        start && {privacyCenter: {lat: start.lat, lon: start.lon}}),
+      ...(offers.approval && answers.approval && {approveFollowers: true}),
+    });
+    const sail = await saveSail();
+    for (const offer of ['zone', 'approval'] as const) {
+      if (me && offers[offer]) {
+        dispatch(offerAnswered({offer, userId: me.id}));
+      }
+    }
+    if (offers.post && answers.post && !sail.sample) {
+      await savePost(postId, {
+        type: postTypeOf(sail),
+        text: '',
+        photoUrls: [],
+        sailId: sail.id,
+      });
+    }
+    return sail;
+  };
+
+  return {
+    offersFor,
+    answers,
+    answer: (changed: Partial<Answers>) => setAnswers({...answers, ...changed}),
+    save,
+  };
+};
+
+export type Sharing = ReturnType<typeof useSharing>;
