@@ -1,6 +1,5 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {POST_TYPES} from '@sailtrack/core/limits';
-import {outlineLines} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {Form} from '../../components/forms/Form';
@@ -12,7 +11,7 @@ import {newId} from '../../helpers/id';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {editSail, useMySails} from '../../services/library';
+import {editSail, loadTrack, useMySails} from '../../services/library';
 import {postTypeOf, savePost} from '../../services/social';
 import {useSharing} from '../sharing';
 import {Audience} from './Audience';
@@ -32,7 +31,7 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
   const text = useText();
   const {close} = useNavigation();
   const {sails} = useMySails();
-  const sharing = useSharing({formerVisibility: 'private', withoutPost: true});
+  const sharing = useSharing({withoutPost: true});
   const sailOf = (id?: string | null) => sails.find(sail => sail.id === id);
   useTopBar(text(messages[post ? 'title.edit' : 'title.new']));
 
@@ -51,9 +50,9 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
   const submit = async ({visibility, ...draft}: ComposeValues) => {
     const sail = sailOf(draft.sailId);
     if (sail?.visibility === 'private' && visibility !== 'private') {
-      const start = outlineLines(sail.outline)[0]?.[0];
-      await sharing.save({visibility, start}, () =>
-        editSail(sail.id, {visibility}),
+      await sharing.save(
+        {visibility, trim: sail.trim, getTrack: () => loadTrack(sail)},
+        () => editSail(sail.id, {visibility}),
       );
     }
     await savePost(id, draft);

@@ -1,3 +1,4 @@
+import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
@@ -8,6 +9,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {editSail, useSail} from '../../services/library';
 import {LoadedSail} from '../sail-detail/LoadedSail';
+import {SharingOffers, useSharing} from '../sharing';
 import {EditFields} from './EditFields';
 import {messages} from './messages';
 import {editSchema, type EditValues, settingsOf, valuesOf} from './values';
@@ -22,10 +24,13 @@ export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
   const {close} = useNavigation();
   const state = useSail(sailId);
   const {entry} = state;
+  const sharing = useSharing({former: entry});
   useTopBar(text(messages.title));
 
-  const save = async (values: EditValues) => {
-    await editSail(sailId, settingsOf(values));
+  const save = async (values: EditValues, track: Track) => {
+    await sharing.save({...values, getTrack: () => track}, () =>
+      editSail(sailId, settingsOf(values)),
+    );
     await close();
   };
 
@@ -36,11 +41,12 @@ export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
           <Form
             initialValues={valuesOf(entry)}
             schema={editSchema}
-            onSubmit={save}>
+            onSubmit={values => save(values, track)}>
             {!windOnly && (
               <Section>
                 <TextField name="title" label={text(messages.name)} required />
                 <VisibilityField />
+                <SharingOffers sharing={sharing} />
               </Section>
             )}
             <EditFields

@@ -6,6 +6,8 @@ import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
+import {useSailCut} from '../../services/privacy';
+import {AsOthersNotice, SailOwner, SharingRows} from '../sharing';
 import {LoadedSail} from './LoadedSail';
 import {messages} from './messages';
 import {SailActions} from './SailActions';
@@ -15,16 +17,19 @@ import {useDeleteSail} from './useDeleteSail';
 
 interface SailDetailProps {
   sailId: string;
+  /** My own sail, as the server gives it to others. */
+  asOthers?: boolean;
 }
 
 const NOTHING_HIDDEN: Track = [];
 
-export const SailDetail: FC<SailDetailProps> = ({sailId}) => {
+export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
   const text = useText();
   const {open, close} = useNavigation();
   const deleteSail = useDeleteSail();
-  const state = useSail(sailId);
+  const state = useSail(sailId, {asOthers});
   const {entry} = state;
+  const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
   useTopBar(state.sail?.title ?? text(messages.title));
 
   const actions: SwipeAction[] = [
@@ -51,20 +56,37 @@ export const SailDetail: FC<SailDetailProps> = ({sailId}) => {
   }
 
   return (
-    <LoadedSail state={state}>
-      {({sail, track, report}) => (
-        <SailStudy
-          track={track}
-          report={report}
-          starts={sail.starts}
-          hidden={NOTHING_HIDDEN}
-          heading={<SailHeading sail={sail} startedAt={report.startedAt} />}
-          actions={<SailActions actions={actions} />}
-          onEnterWind={
-            entry ? () => open('EditSail', {sailId, windOnly: true}) : undefined
-          }
-        />
-      )}
-    </LoadedSail>
+    <>
+      {asOthers && <AsOthersNotice sailId={sailId} />}
+      <LoadedSail state={state}>
+        {({sail, track, report}) => (
+          <SailStudy
+            track={track}
+            report={report}
+            starts={sail.starts}
+            hidden={hidden}
+            heading={
+              <>
+                {'userId' in sail && <SailOwner userId={sail.userId} />}
+                <SailHeading sail={sail} startedAt={report.startedAt} />
+              </>
+            }
+            actions={
+              <>
+                {!asOthers && <SailActions actions={actions} />}
+                {entry && (
+                  <SharingRows entry={entry} partlyHidden={hidden.length > 0} />
+                )}
+              </>
+            }
+            onEnterWind={
+              entry
+                ? () => open('EditSail', {sailId, windOnly: true})
+                : undefined
+            }
+          />
+        )}
+      </LoadedSail>
+    </>
   );
 };

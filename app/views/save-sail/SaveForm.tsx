@@ -12,6 +12,7 @@ import {defaultTitle} from '../../services/import';
 import {selectAccount} from '../../store/session';
 import {selectLastVisibility} from '../../store/settings';
 import {useStoreState} from '../../store/store';
+import {SharingOffers, useSharing} from '../sharing';
 import {messages} from './messages';
 import {OtherEndings} from './OtherEndings';
 import {Preview} from './Preview';
@@ -32,6 +33,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   const visibility = useStoreState(state =>
     selectAccount(state).userId ? selectLastVisibility(state) : 'private',
   );
+  const sharing = useSharing();
   const {track, roadTrim, boatId, eventId} = draft;
   const [initialValues] = useState<SaveValues>(() => ({
     title: defaultTitle(roadTrim ? sliceTrack(track, roadTrim) : track),
@@ -42,7 +44,9 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   }));
 
   const save = async (values: SaveValues) => {
-    const {id} = await saveDraft(draft, values);
+    const {id} = await sharing.save({...values, getTrack: () => track}, () =>
+      saveDraft(draft, values),
+    );
     await replace('SailDetail', {sailId: id});
   };
 
@@ -57,6 +61,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
           selectTextOnFocus
         />
         <VisibilityField />
+        <SharingOffers sharing={sharing} />
       </Section>
       <OtherEndings />
     </Form>

@@ -1,2 +1,5 @@
+export {AsOthersNotice} from './AsOthersNotice';
+export {SailOwner} from './SailOwner';
 export {SharingOffers} from './SharingOffers';
+export {SharingRows} from './SharingRows';
 export {useSharing} from './useSharing';

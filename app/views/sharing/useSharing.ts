@@ -1,5 +1,5 @@
-import type {LatLon} from '@sailtrack/core/geo';
 import type {Visibility} from '@sailtrack/core/limits';
+import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
 import {useState} from 'react';
 import {newId} from '../../helpers/id';
 import {changeMe, selectMe} from '../../services/session';
@@ -11,39 +11,47 @@ import {useStoreDispatch, useStoreState} from '../../store/store';
 export type Answers = Record<'post' | 'zone' | 'approval', boolean>;
 
 interface SharingOptions {
-  /** Of a sail that is being edited. It may have been posted before, so posting is off at first. */
-  formerVisibility?: Visibility;
+  /** The sail that is being edited. It may have been posted before, so posting is off at first. */
+  former?: SailEntry | null;
   /** The screen makes a post of its own. */
   withoutPost?: boolean;
 }
 
 interface SharedSail {
   visibility: Visibility;
-  /** Its first fix within the trim. */
-  start: LatLon | undefined;
+  trim: Stretch | null;
+  /** Called only when a zone is to be centred on its start. */
+  getTrack: () => Track | Promise<Track>;
 }
 
+const startOf = async ({getTrack, trim}: SharedSail) => {
+  const track = await getTrack();
+  const [{lat, lon}] = trim ? sliceTrack(track, trim) : track;
+  return {lat: lat[0], lon: lon[0]};
+};
+
 /** What a form offers as a sail is shown to others. `SharingOffers` draws it. */
-export const useSharing = ({
-  formerVisibility,
-  withoutPost,
-}: SharingOptions = {}) => {
+export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
   const dispatch = useStoreDispatch();
   const me = useStoreState(selectMe);
   const answered = useStoreState(selectAnsweredOffers);
   const [postId] = useState(newId);
   const [answers, setAnswers] = useState<Answers>({
-    post: !formerVisibility,
+    post: former === undefined,
     zone: true,
     approval: true,
   });
 
+  const formerVisibility = former?.visibility ?? 'private';
+
   const offersFor = (visibility: Visibility): Answers => {
     const shared =
-      !!me && visibility !== 'private' && visibility !== formerVisibility;
+      !!me &&
+      !former?.sample &&
+      visibility !== 'private' &&
+      visibility !== formerVisibility;
     return {
-      post:
-        shared && !withoutPost && (formerVisibility ?? 'private') === 'private',
+      post: shared && !withoutPost && formerVisibility === 'private',
       zone: shared && !me.privacyCenter && !answered.zone[me.id],
       approval:
         shared &&
@@ -58,11 +66,10 @@ export const useSharing = ({
     {visibility, start}: SharedSail,
     saveSail: () => Promise<SailEntry>,
   ) => {
-    const offers = offersFor(visibility);
+    const offers = offersFor(shared.visibility);
     await changeMe({
       ...(offers.zone &&
-        answers.zone &&
-        start && {privacyCenter: {lat: start.lat, lon: start.lon}}),
+        answers.zone && {privacyCenter: await startOf(shared)}),
       ...(offers.approval && answers.approval && {approveFollowers: true}),
     });
     const sail = await saveSail();
@@ -71,7 +78,7 @@ export const useSharing = ({
         dispatch(offerAnswered({offer, userId: me.id}));
       }
     }
-    if (offers.post && answers.post && !sail.sample) {
+    if (offers.post && answers.post) {
       await savePost(postId, {
         type: postTypeOf(sail),
         text: '',
