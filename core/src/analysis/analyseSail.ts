@@ -49,7 +49,7 @@ const readSailing = (
     ...motion,
     track,
     anglesDeg,
-    beatDeg: estimate.beatDeg,
+    ...estimate.pointing,
   };
   const boards = spells.flatMap(spell => findBoards(motion, anglesDeg, spell));
   const legs = boards.flatMap(board => legSpansOf(sailing, board));

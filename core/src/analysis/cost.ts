@@ -8,10 +8,13 @@ import {bisectorDeg, type Turn} from './turns';
 const RECOVERED_SHARE = 0.95;
 /** The cost is counted from before the helm goes down until the last of the speed is back. */
 const LEAD_IN_S = 12;
+const RUN_OUT_RECOVERIES = 1.75;
 const MIN_RUN_OUT_S = 20;
 const MAX_RUN_OUT_S = 60;
 /** The steady sailing on either side that the manoeuvre is held against. */
 const REFERENCE_S = {wanted: 40, least: 10};
+/** With less than this share of the VMG on one side, the wind changed, and that drowns the loss. */
+const MIN_LIKE_VMG = 0.7;
 /** With sparser fixes the whole manoeuvre can fall between two of them. */
 const MAX_FIX_GAP_S = 15;
 
@@ -39,7 +42,7 @@ export const recoveryS = (
 
 /**
  * The ground lost to windward (to leeward in a gybe) against a boat that changed sides in an
- * instant and kept its VMG. `null` unless the boat was on a beat, or on a run, before and after.
+ * instant and kept its VMG. `null` unless the boat was steady on a beat, or on a run, on both sides.
  */
 export const lossM = (
   sailing: Sailing,
@@ -51,7 +54,7 @@ export const lossM = (
   const steps = (seconds: number) => stepsIn(sailing, seconds);
   const runOutS = Math.max(
     MIN_RUN_OUT_S,
-    1.5 * (recoveryS(sailing, turn) ?? MAX_RUN_OUT_S),
+    RUN_OUT_RECOVERIES * (recoveryS(sailing, turn) ?? MAX_RUN_OUT_S),
   );
   const from = middle - steps(LEAD_IN_S + fixGapS[middle] / 2);
   const to = middle + steps(Math.min(runOutS, MAX_RUN_OUT_S));
@@ -77,9 +80,8 @@ export const lossM = (
     (x[b] - x[a]) * Math.sin(axis) + (y[b] - y[a]) * Math.cos(axis);
   const perStepM = (span: Span) =>
     gainM(span.from, span.to) / (span.to - span.from);
-  return (
-    perStepM(entry) * (middle - from) +
-    perStepM(exit) * (to - middle) -
-    gainM(from, to)
-  );
+  const [entryM, exitM] = [perStepM(entry), perStepM(exit)];
+  return Math.min(entryM, exitM) > Math.max(entryM, exitM) * MIN_LIKE_VMG
+    ? entryM * (middle - from) + exitM * (to - middle) - gainM(from, to)
+    : null;
 };

@@ -11,6 +11,10 @@ export interface LegSpan extends Span {
   pointOfSail: PointOfSail;
 }
 
+interface Run extends Span {
+  pointOfSail: PointOfSail | null;
+}
+
 /** Up to this far below its usual beating angle, a boat is still sailing upwind. */
 const FOOTING_DEG = 20;
 const DOWNWIND_DEG = 120;
@@ -26,11 +30,15 @@ const meanAngleDeg = (anglesDeg: Float64Array, {from, to}: Span) => {
   return sumDeg / (to - from + 1);
 };
 
+/** `null` when heading into the wind, which no boat does under sail. */
 export const pointOfSailIn = (
-  {anglesDeg, beatDeg}: Sailing,
+  {anglesDeg, beatDeg, noGoDeg}: Sailing,
   span: Span,
-): PointOfSail => {
+): PointOfSail | null => {
   const angleDeg = meanAngleDeg(anglesDeg, span);
+  if (angleDeg < noGoDeg) {
+    return null;
+  }
   if (angleDeg <= beatDeg + FOOTING_DEG) {
     return 'upwind';
   }
@@ -38,24 +46,26 @@ export const pointOfSailIn = (
 };
 
 export const legSpansOf = (sailing: Sailing, board: Board): LegSpan[] => {
-  const legOver = ({from, to}: Span): LegSpan => ({
+  const runOver = ({from, to}: Span): Run => ({
     from,
     to,
-    side: board.side,
     pointOfSail: pointOfSailIn(sailing, {from, to}),
   });
-  const alike = (a: LegSpan, b: LegSpan) => a.pointOfSail === b.pointOfSail;
+  const alike = (a: Run, b: Run) => a.pointOfSail === b.pointOfSail;
   const runs = foldSpans(
-    piecesOf(sailing, board, PIECE_S).map(legOver),
+    piecesOf(sailing, board, PIECE_S).map(runOver),
     () => true,
     alike,
   );
-  const legs = foldSpans(
+  const lasting = foldSpans(
     runs,
     run => secondsIn(sailing, run) >= MIN_LEG_S,
     alike,
   );
-  return legs.length > 0 ? legs : [legOver(board)];
+  return (lasting.length > 0 ? lasting : [runOver(board)]).flatMap(
+    ({from, to, pointOfSail}) =>
+      pointOfSail ? {from, to, pointOfSail, side: board.side} : [],
+  );
 };
 
 export const measureLeg = (

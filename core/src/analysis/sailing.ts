@@ -2,14 +2,13 @@ import type {LatLon} from '../geo';
 import {positionAt, type Track} from '../track';
 import {isoTime, rounded} from './maths';
 import type {Motion} from './motion';
+import type {PointingAngles} from './wind';
 
 /** A track seen against the wind. */
-export interface Sailing extends Motion {
+export interface Sailing extends Motion, PointingAngles {
   track: Track;
   /** Positive on starboard tack. */
   anglesDeg: Float64Array;
-  /** The angle to the wind at which this boat beat. */
-  beatDeg: number;
 }
 
 /** When and where a sample was. */

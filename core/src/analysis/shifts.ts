@@ -15,7 +15,7 @@ import type {Shift} from './types';
 /** A shift is a change of heading of 8° or more over two minutes, on one tack. */
 const SHIFT_DEG = 8;
 /** The two headings are means over these times before and after, so they are 2 min apart. */
-const WINDOW_S = {near: 20, far: 100, least: 40};
+const WINDOW_S = {near: 10, far: 110, least: 40};
 const PIECE_S = 10;
 /** Coming out of a tack and going into the next, the heading is the helm's doing. */
 const SETTLING_S = 20;
@@ -23,6 +23,8 @@ const SETTLING_S = 20;
 const STEERED_SPEED_SHARE = 0.07;
 /** A shift is this many times the weaving of the helm, or it can't be told from it. */
 const CLEAR_OF_WEAVING = 1.5;
+/** A bigger change of heading on one tack is far more often a change of plan. */
+const MAX_SHIFT_DEG = 30;
 
 interface Candidate {
   sample: number;
@@ -56,6 +58,7 @@ const wasSteered = (
   return (
     meanOver(sailing.sogKn, low) >
       meanOver(sailing.sogKn, high) * (1 + STEERED_SPEED_SHARE) ||
+    Math.abs(deltaDeg) > MAX_SHIFT_DEG ||
     Math.abs(deltaDeg) <
       CLEAR_OF_WEAVING *
         Math.hypot(weavingDeg(sailing, before), weavingDeg(sailing, after))

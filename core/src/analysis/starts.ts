@@ -2,6 +2,7 @@ import {bearingDeg, MINUTE_MS, SECOND_MS} from '../geo';
 import {lineFrame, type LineFrame} from '../start';
 import {
   firstIndexFrom,
+  type Fix,
   fixAt,
   positionAt,
   sliceTrack,
@@ -40,6 +41,11 @@ const crossingsMs = (track: Track, frame: LineFrame): number[] =>
     }),
   );
 
+const headingAwayDeg = (track: Track, atGun: Fix): number | null => {
+  const away = around(track, atGun.t + 1, atGun.t + ON_COURSE_MS).pop();
+  return away ? bearingDeg(atGun, fixAt(away, away.t.length - 1)) : null;
+};
+
 const summarise = (
   track: Track,
   motion: Motion,
@@ -50,16 +56,12 @@ const summarise = (
   if (!atGun) {
     return null;
   }
-  const away = around(track, gunMs, gunMs + ON_COURSE_MS).pop();
-  const onCourse = away ? fixAt(away, away.t.length - 1) : atGun;
-  const frame = lineFrame(
-    line,
-    atGun.t === onCourse.t ? null : bearingDeg(atGun, onCourse),
-  );
-  const distanceM = frame.distanceM(atGun);
-  const crossings = crossingsMs(
-    around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS),
-    frame,
+  const nearGun = around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS);
+  const sailed = lineFrame(line, headingAwayDeg(track, atGun));
+  const crossings = crossingsMs(nearGun, sailed);
+  // A boat that never crossed shows nothing, and the committee boat is taken to be the starboard end.
+  const distanceM = (crossings.length > 0 ? sailed : lineFrame(line)).distanceM(
+    atGun,
   );
   const next = firstIndexFrom(crossings, gunMs);
   const crossedMs: number | undefined =

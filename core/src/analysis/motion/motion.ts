@@ -1,6 +1,6 @@
 import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../../geo';
 import type {Track} from '../../track';
-import {median} from '../maths';
+import {quantile} from '../maths';
 import {chordM, type Grid, gridOf, type Span} from './grid';
 import {spellsUnderWay} from './spells';
 
@@ -13,7 +13,7 @@ export interface Motion extends Grid {
 }
 
 /** Wobble of this share of a step's length leaves the course good to about 5°. */
-const MAX_WOBBLE = 0.15;
+const MAX_WOBBLE = 0.1;
 const MAX_SMOOTHING_PASSES = 6;
 const WOBBLE_SAMPLES = 101;
 
@@ -29,7 +29,8 @@ const wobbleOf = (grid: Grid, {from, to}: Span): number => {
     );
     wobbles.push((2 * bendM) / (chordM(grid, i - 1, i + 1) || 1));
   }
-  return median(wobbles);
+  // The calmest quarter, so that the boat's own turns are not taken for noise.
+  return quantile(wobbles, 0.25);
 };
 
 const smooth = (values: Float64Array, {from, to}: Span) => {
@@ -57,17 +58,21 @@ const differentiate = (motion: Motion, {from, to}: Span) => {
   const {x, y, reportedKn, sogKn, courseDeg} = motion;
   const stepKn = 1 / (motion.stepS * MPS_PER_KN);
   let lastDeg = 0;
+  let lastM = 0;
   for (let i = from; i <= to; i++) {
     const before = i > from ? i - 1 : i;
     const after = i < to ? i + 1 : i;
-    const east = x[after] - x[before];
-    const north = y[after] - y[before];
-    const seenKn =
-      (Math.sqrt(east * east + north * north) * stepKn) / (after - before);
+    // Step by step, since the straight line from before to after would cut a corner.
+    const nextEast = x[after] - x[i];
+    const nextNorth = y[after] - y[i];
+    const nextM = Math.sqrt(nextEast * nextEast + nextNorth * nextNorth);
+    const seenKn = ((lastM + nextM) * stepKn) / (after - before);
+    lastM = nextM;
     const kn = reportedKn[i];
     // The receiver's Doppler speed is the better one, unless the positions belie it.
     sogKn[i] = kn > seenKn / 2 && kn < seenKn * 1.5 + 1 ? kn : seenKn;
-    const deg = Math.atan2(east, north) / RAD_PER_DEG;
+    const deg =
+      Math.atan2(x[after] - x[before], y[after] - y[before]) / RAD_PER_DEG;
     lastDeg = deg + 360 * Math.round((lastDeg - deg) / 360);
     courseDeg[i] = lastDeg;
   }

@@ -1,4 +1,4 @@
-import {MINUTE_MS, MPS_PER_KN} from '../../geo';
+import {meanDirectionDeg, MINUTE_MS, MPS_PER_KN, wrap180} from '../../geo';
 import {quantile, sumOf} from '../maths';
 import {
   chordM,
@@ -9,7 +9,7 @@ import {
   secondsIn,
   type Span,
 } from '../motion';
-import {findTurns} from '../turns';
+import {bisectorDeg, findTurns} from '../turns';
 
 /** A few seconds under way. */
 export interface Piece extends Span {
@@ -34,6 +34,8 @@ const MIN_DIRECTNESS = 1 / 3;
 const HOLD_UP_MS = 5 * MINUTE_MS;
 /** A car takes a sharp corner slower than this; a foiler tacks and gybes faster. */
 const CORNERING_KN = 12;
+/** Tacks and gybes all lie along the wind, to within this; a road bends every way. */
+const ON_AXIS_DEG = 20;
 const HALT_KN = 2;
 const PIECE_S = 10;
 const TOP_SHARE = 0.9;
@@ -81,10 +83,15 @@ const zigzagsAtSpeed = (motion: Motion, run: Span): boolean => {
     .map(spell => overlapOf(spell, run))
     .filter(({from, to}) => from < to);
   const turns = findTurns(motion, spells);
-  return (
-    turns.filter(({minSogKn}) => minSogKn >= CORNERING_KN).length >
-    turns.length / 2
+  // Doubled, so that a tack's middle and a gybe's, 180° apart, fall together.
+  const axesDeg = turns
+    .filter(({minSogKn}) => minSogKn >= CORNERING_KN)
+    .map(turn => 2 * bisectorDeg(turn));
+  const windAxisDeg = meanDirectionDeg(axesDeg);
+  const sailed = axesDeg.filter(
+    deg => Math.abs(wrap180(deg - windAxisDeg)) < 2 * ON_AXIS_DEG,
   );
+  return sailed.length > Math.max(1, turns.length / 2);
 };
 
 export const findJourneys = (motion: Motion, pieces: Piece[]): Journey[] =>

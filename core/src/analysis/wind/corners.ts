@@ -1,7 +1,6 @@
-import {wrap180} from '../../geo';
 import {ramp, sumOf} from '../maths';
 import {type Motion, secondsIn} from '../motion';
-import {bisectorDeg, dipOf, type Turn} from '../turns';
+import {dipOf, isZigzag, type Turn} from '../turns';
 
 /** A turn that may be a tack on a beat or a gybe on a run: either way, the wind blows along its middle. */
 export interface Corner extends Turn {
@@ -29,7 +28,7 @@ const PLANING_KN = [7, 11] as const;
 const LONE_TURN_LIKENESS = 0.3;
 /** A sail's only turn fits a beat as well as anything, if the speed stayed the same. */
 const SAME_SPEED = 0.95;
-const SAME_AXIS_DEG = 25;
+/** How much each sign counts towards the leaning. */
 const WEIGHTS = {dip: 0.5, deeper: 0.5, angle: 0.7, slower: 1.5};
 
 const sign = (value: number, range: readonly [number, number]) =>
@@ -51,11 +50,6 @@ const shapeOf = (motion: Motion, turn: Turn): number =>
     ...SETTLED_S,
   );
 
-const turnsBack = (turn: Turn, other: Turn | undefined) =>
-  other !== undefined &&
-  turn.angleDeg * other.angleDeg < 0 &&
-  Math.abs(wrap180(bisectorDeg(turn) - bisectorDeg(other))) < SAME_AXIS_DEG;
-
 export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
   const shaped = turns.filter(turn => shapeOf(motion, turn) > 0);
   const usualKn = sumOf(shaped, speedOf) / shaped.length;
@@ -65,8 +59,7 @@ export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
   return shaped.map((turn, i) => {
     const dipped = ramp(dipOf(turn), ...TACK_DIP);
     const zigzags =
-      turnsBack(turn, shaped[i - 1]) ||
-      turnsBack(turn, shaped[i + 1]) ||
+      isZigzag(shaped, i) ||
       (turns.length === 1 && evennessOf(turn) >= SAME_SPEED);
     return {
       ...turn,

@@ -4,16 +4,23 @@ import type {Motion, Span} from '../motion';
 import {bisectorDeg, type Turn} from '../turns';
 import {type Corner, findCorners} from './corners';
 import type {WindCurve, WindReading} from './curve';
-import {gatherClues} from './evidence';
+import {gatherClues, NO_GO_DEG} from './evidence';
 import {likeliestWind} from './likeliest';
 import {followCourses, ROUGH_DEG, windAtCorners} from './refine';
+
+/** To the wind, over the ground. */
+export interface PointingAngles {
+  /** How high this boat sailed on a beat. */
+  beatDeg: number;
+  /** Any higher, and it was motoring or drifting. */
+  noGoDeg: number;
+}
 
 export interface WindEstimate {
   /** The mean over the time spent beating. */
   fromDeg: number;
   readings: WindReading[];
-  /** The angle to the wind, over the ground, at which this boat beat. */
-  beatDeg: number;
+  pointing: PointingAngles;
 }
 
 /** One fair tack makes a beat; a couple of doubtful corners don't. */
@@ -75,7 +82,7 @@ export const estimateWind = (
       (beating.length > 0 ? beating : readings).map(({fromDeg}) => fromDeg),
     ),
     readings,
-    beatDeg: beat.angleDeg,
+    pointing: {beatDeg: beat.angleDeg, noGoDeg: NO_GO_DEG.full},
   };
 };
 
@@ -97,6 +104,10 @@ export const enteredWind = (
       {t: motion.t[from], fromDeg},
       {t: motion.t[to], fromDeg},
     ]),
-    beatDeg: makeABeat(tacks) ? beatDegOf(tacks) : USUAL_BEAT_DEG,
+    // An entered wind is seldom exact, so no course is ruled out by it.
+    pointing: {
+      beatDeg: makeABeat(tacks) ? beatDegOf(tacks) : USUAL_BEAT_DEG,
+      noGoDeg: 0,
+    },
   };
 };

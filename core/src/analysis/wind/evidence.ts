@@ -1,8 +1,9 @@
-import {wrap360} from '../../geo';
+import {MPS_PER_KN, wrap360} from '../../geo';
 import {ramp} from '../maths';
 import {
   chordM,
   courseOver,
+  meanOver,
   type Motion,
   piecesOf,
   secondsIn,
@@ -24,11 +25,13 @@ export interface Clue extends Span {
 const CLUE_S = 60;
 const COURSE_S = 20;
 /** No boat holds a course within 18° of the wind, and few within 33°. */
-const NO_GO_DEG = {full: 18, none: 33};
+export const NO_GO_DEG = {full: 18, none: 33};
 /** Mild, because boats do motor and drift head to wind. */
 const NO_GO_PER_S = 0.015;
 /** Below this a boat may be drifting, and its course says nothing. */
 const STEERAGE_MPS = {none: 0.4, full: 1};
+/** Through a tack the course made good points into the wind, though the boat never held it. */
+const STRAIGHTNESS = {none: 0.85, full: 0.95};
 
 /** Boats tack more than they gybe, so a zigzag that fits a beat and a run equally is a beat. */
 const TACK_SCORE = 3;
@@ -56,7 +59,11 @@ const addAround = (
 const addCourse = (scores: Float32Array, motion: Motion, span: Span) => {
   const seconds = secondsIn(motion, span);
   const madeGoodMps = chordM(motion, span.from, span.to) / seconds;
-  const weight = ramp(madeGoodMps, STEERAGE_MPS.none, STEERAGE_MPS.full);
+  const straightness =
+    madeGoodMps / (meanOver(motion.sogKn, span) * MPS_PER_KN || 1);
+  const weight =
+    ramp(madeGoodMps, STEERAGE_MPS.none, STEERAGE_MPS.full) *
+    ramp(straightness, STRAIGHTNESS.none, STRAIGHTNESS.full);
   addAround(
     scores,
     courseOver(motion, span),

@@ -1,0 +1,135 @@
+import {expect, it} from 'vitest';
+import {destination} from '../geo';
+import {
+  beatSteps,
+  BOATS,
+  restStep,
+  seededRandom,
+  simulateSail,
+} from '../simulator';
+import {sliceTrack} from '../track';
+import {
+  analyseSail,
+  analyseStretch,
+  findings,
+  sailSeries,
+  speedPolar,
+  suggestTrim,
+} from '.';
+import {after, ORIGIN, ruledTrack, secondsInto, zigzag} from './testing';
+
+it('has nothing to report without a fix, and no sailing to report with one', () => {
+  expect(analyseSail([])).toBeNull();
+  expect(
+    analyseSail(ruledTrack([[0, 60]]), {
+      trim: {from: after(100), to: after(200)},
+    }),
+  ).toBeNull();
+  expect(analyseSail(ruledTrack([]), {windFromDeg: 0})).toMatchObject({
+    points: 1,
+    analysis: {legs: []},
+  });
+});
+
+it('takes every figure from the trimmed part, and leaves the track as it was', () => {
+  const track = ruledTrack(zigzag(6, 100));
+  const report = analyseSail(track, {trim: {from: after(150), to: after(450)}});
+  expect(report).toMatchObject({
+    startedAt: after(150),
+    endedAt: after(450),
+    analysis: {tacks: 3},
+  });
+  expect(track).toEqual(ruledTrack(zigzag(6, 100)));
+});
+
+it('draws no leg or tack across a break in the line', () => {
+  const track = ruledTrack(zigzag(4, 200));
+  const {analysis} = analyseSail([
+    ...sliceTrack(track, {from: after(0), to: after(350)}),
+    ...sliceTrack(track, {from: after(450), to: after(1000)}),
+  ]);
+  expect(analysis.tacks).toBe(3);
+  expect(analysis.legs.reduce((sum, leg) => sum + leg.durationS, 0)).toBe(900);
+});
+
+it.each([
+  ['across the antimeridian', {lat: -17, lon: 179.9995}],
+  ['off Svalbard', {lat: 79, lon: 11}],
+])('reads a beat %s', (_, origin) => {
+  const {analysis} = analyseSail(ruledTrack(zigzag(4, 100, [45, 135]), origin));
+  expect(analysis).toMatchObject({
+    tacks: 4,
+    wind: {fromDeg: expect.closeTo(90, 0)},
+  });
+});
+
+it.each([0.25, 30, 60, 600])(
+  'reads a beat at one fix in %d s',
+  fixIntervalS => {
+    const boardS = Math.max(150, 10 * fixIntervalS);
+    const {track} = simulateSail({
+      script: beatSteps(4, boardS),
+      wind: {fromDeg: 90},
+      fixIntervalS,
+    });
+    expect(analyseSail(track).analysis).toMatchObject({
+      tacks: 4,
+      wind: {fromDeg: expect.closeTo(90, -1)},
+    });
+  },
+);
+
+it('gives finite, ordered figures that survive JSON for any sail and any edits', () => {
+  const {uniform} = seededRandom(11);
+  const pick = items => items[Math.floor(uniform() * items.length)];
+  const stretch = () => {
+    const fromS = uniform() * 600;
+    return {from: after(fromS), to: after(fromS + pick([0, 3, 40, 900]))};
+  };
+  const step = () => {
+    const forS = pick([1, 4, 9, 20, 45, 150]);
+    return pick([
+      {windAngleDeg: pick([-1, 1]) * pick([42, 42, 90, 150, 180]), forS},
+      {courseDeg: uniform() * 360, sogKn: uniform() * 30, forS},
+      restStep(forS),
+    ]);
+  };
+
+  for (let seed = 0; seed < 200; seed++) {
+    const {track} = simulateSail({
+      seed,
+      boat: pick(Object.keys(BOATS)),
+      script: Array.from({length: pick([1, 3, 25])}, step),
+      fixIntervalS: pick([1, 1, 2, 7, 45]),
+      noiseM: pick([0, 2, 10]),
+      positionsOnly: uniform() < 0.5,
+    });
+    const report = analyseSail(track, {
+      windFromDeg: pick([null, uniform() * 360]),
+      motoring: pick([[], [stretch(), stretch()]]),
+      starts: [
+        {
+          gunAt: stretch().from,
+          line: {pin: ORIGIN, boat: destination(ORIGIN, 90, pick([0, 200]))},
+        },
+      ],
+    });
+    const part = analyseStretch(track, report, stretch());
+    const all = [
+      report,
+      part,
+      findings(report),
+      sailSeries(track, report, 50),
+      speedPolar(track, report),
+      suggestTrim(track),
+    ];
+    expect(JSON.parse(JSON.stringify(all))).toEqual(all);
+
+    let endS = 0;
+    for (const {startedAt, durationS} of report.analysis.legs) {
+      expect(secondsInto(startedAt)).toBeGreaterThanOrEqual(endS);
+      expect(durationS).toBeGreaterThan(0);
+      endS = secondsInto(startedAt) + durationS;
+    }
+  }
+});

@@ -1,0 +1,214 @@
+import {describe, expect, it} from 'vitest';
+import {
+  beatSteps,
+  BOATS,
+  restStep,
+  runSteps,
+  seededRandom,
+  simulateSail,
+} from '../simulator';
+import {analyseSail} from '.';
+import {ruledTrack, secondsInto, zigzag} from './testing';
+
+const analyse = (track, edits?) => analyseSail(track, edits).analysis;
+const kindsOf = (track, edits?) =>
+  analyse(track, edits).manoeuvres.map(m => m.kind);
+const mean = values => values.reduce((a, b) => a + b) / values.length;
+const NORTHERLY = {windFromDeg: 0};
+
+describe('Acceptance 2: Tack count', () => {
+  it.each([
+    ['a sailed beat', simulateSail({script: beatSteps(4)}).track],
+    [
+      'tacks that cost no speed',
+      simulateSail({script: beatSteps(4), turnLoss: false}).track,
+    ],
+    ['a short, clean zigzag', ruledTrack(zigzag(4, 40))],
+  ])('finds 4 tacks, and legs on both sides, in %s', (_, track) => {
+    const {tacks, gybes, legs} = analyse(track);
+    expect({tacks, gybes}).toEqual({tacks: 4, gybes: 0});
+    expect(legs.map(leg => leg.side)).toEqual([
+      'starboard',
+      'port',
+      'starboard',
+      'port',
+      'starboard',
+    ]);
+    expect(legs.every(leg => leg.pointOfSail === 'upwind')).toBe(true);
+  });
+});
+
+describe('what counts as a turn', () => {
+  it('takes 60° or more', () => {
+    expect(kindsOf(ruledTrack(zigzag(1, 90, [328, 32])), NORTHERLY)).toEqual([
+      'tack',
+    ]);
+    expect(kindsOf(ruledTrack(zigzag(1, 90, [333, 27])), NORTHERLY)).toEqual(
+      [],
+    );
+  });
+
+  it('is not a slow curve through the wind', () => {
+    const curve = Array.from({length: 45}, (_, i) => [315 + 2 * i, 1]);
+    const slowly = curve.map(([deg]) => [deg, 2]);
+    const quickly = curve.filter((_, i) => i % 3 === 0);
+    expect(
+      kindsOf(ruledTrack([[315, 90], ...slowly, [45, 90]]), NORTHERLY),
+    ).toEqual([]);
+    expect(
+      kindsOf(ruledTrack([[315, 90], ...quickly, [45, 90]]), NORTHERLY),
+    ).toEqual(['tack']);
+  });
+
+  it('is a tack through the wind, a gybe away from it, and otherwise just a turn', () => {
+    const lap = ruledTrack([
+      [315, 90],
+      [45, 90],
+      [140, 90],
+      [220, 90],
+    ]);
+    expect(kindsOf(lap, NORTHERLY)).toEqual(['tack', 'turn', 'gybe']);
+  });
+
+  it('does not count a penalty turn as a tack', () => {
+    const circle = Array.from({length: 18}, (_, i) => [315 + 20 * i, 1]);
+    const {tacks, gybes} = analyse(
+      ruledTrack([[315, 90], ...circle, [315, 90]]),
+      NORTHERLY,
+    );
+    expect({tacks, gybes}).toEqual({tacks: 0, gybes: 0});
+  });
+});
+
+describe('a drill of 20 tacks', () => {
+  const [steady] = beatSteps(0, 90, 'dinghy');
+  it.each([
+    ['15 s apart', simulateSail({script: beatSteps(20, 15)}).track],
+    [
+      '15 s apart within a beat',
+      simulateSail({
+        boat: 'dinghy',
+        script: [steady, ...beatSteps(20, 15, 'dinghy'), steady],
+      }).track,
+    ],
+    ['15 s apart, ruled', ruledTrack(zigzag(20, 15))],
+    ['10 s apart, ruled', ruledTrack(zigzag(20, 10))],
+  ])('%s shows 20 quick tacks', (_, track) => {
+    expect(kindsOf(track)).toEqual(Array(20).fill('quickTack'));
+    expect(analyse(track).tacks).toBe(0);
+  });
+});
+
+describe.each(Object.keys(BOATS))('a %s', boat => {
+  const lap = [...beatSteps(5, 100, boat), ...runSteps(3, 100, boat)];
+
+  it.each([1, 3, 7])('has each tack found at one fix in %i s', fixIntervalS => {
+    const {track, truth} = simulateSail({
+      boat,
+      script: [...lap, ...lap],
+      wind: {fromDeg: 200, swing: {deg: 6, periodS: 400}},
+      fixIntervalS,
+      positionsOnly: true,
+    });
+    const trueS = truth.manoeuvres
+      .filter(m => m.kind === 'tack')
+      .map(m => m.atS);
+    const foundS = analyse(track)
+      .manoeuvres.filter(m => m.kind === 'tack')
+      .map(m => secondsInto(m.t));
+    expect(foundS).toHaveLength(trueS.length);
+    foundS.forEach((atS, i) =>
+      expect(Math.abs(atS - trueS[i])).toBeLessThan(8),
+    );
+  });
+
+  it('has the loss of a clean tack measured to within 15%, or half a metre', () => {
+    const {track, truth} = simulateSail({
+      boat,
+      script: beatSteps(1, 150, boat),
+      noiseM: 0,
+    });
+    const [{lossM}] = truth.manoeuvres;
+    expect(Math.abs(analyse(track).manoeuvres[0].lossM - lossM)).toBeLessThan(
+      Math.max(0.5, lossM * 0.15),
+    );
+  });
+});
+
+describe('the cost of a manoeuvre', () => {
+  it('averages out to the true loss through noise, gusts and weaving', () => {
+    const {track, truth} = simulateSail({script: beatSteps(60, 150)});
+    const lossesM = analyse(track).manoeuvres.map(m => m.lossM);
+    expect(
+      Math.abs(mean(lossesM) - mean(truth.manoeuvres.map(m => m.lossM))),
+    ).toBeLessThan(1.5);
+  });
+
+  it('is measured to leeward in a gybe', () => {
+    const {track, truth} = simulateSail({
+      boat: 'skiff',
+      script: runSteps(1, 150, 'skiff'),
+      noiseM: 0,
+    });
+    const [gybe] = analyse(track, NORTHERLY).manoeuvres;
+    expect(gybe.kind).toBe('gybe');
+    expect(gybe.lossM / truth.manoeuvres[0].lossM).toBeCloseTo(1, 0.7);
+  });
+
+  it('gives the lowest speed and the time to get it back', () => {
+    const track = ruledTrack([
+      [315, 100, 6],
+      [45, 16, 3],
+      [45, 100, 6],
+    ]);
+    const [tack] = analyse(track, NORTHERLY).manoeuvres;
+    expect(tack.minSogKn).toBeCloseTo(3, 1);
+    expect(Math.abs(tack.recoveryS - 16)).toBeLessThanOrEqual(2);
+    // 3 kn short for 16 s, at 45° to the wind.
+    expect(Math.abs(tack.lossM - 17.5)).toBeLessThan(1);
+  });
+
+  it('is left open for a tack onto a reach', () => {
+    const [tack] = analyse(
+      ruledTrack([
+        [315, 100],
+        [100, 100],
+      ]),
+      NORTHERLY,
+    ).manoeuvres;
+    expect(tack).toMatchObject({kind: 'tack', lossM: null});
+  });
+});
+
+describe('5 m of GPS jitter', () => {
+  const jittered = ([segment]) => {
+    const random = seededRandom(5);
+    const shake = metresPerDeg => deg =>
+      deg + (5 * random.normal()) / metresPerDeg;
+    return [
+      {
+        ...segment,
+        lat: segment.lat.map(shake(111_000)),
+        lon: segment.lon.map(shake(87_000)),
+      },
+    ];
+  };
+
+  it.each([
+    ['from fix to fix', jittered(ruledTrack([[0, 3600, 0]]))],
+    ['wandering', simulateSail({script: [restStep(3600)], noiseM: 5}).track],
+  ])('makes no tacks or legs of an hour at the mooring: %s', (_, track) => {
+    expect(analyse(track)).toMatchObject({
+      wind: null,
+      manoeuvres: [],
+      legs: [],
+    });
+    expect(analyse(track, NORTHERLY)).toMatchObject({manoeuvres: [], legs: []});
+  });
+
+  it('hides no tacks and adds none', () => {
+    expect(kindsOf(jittered(ruledTrack(zigzag(8, 120))))).toEqual(
+      Array(8).fill('tack'),
+    );
+  });
+});

@@ -1,0 +1,95 @@
+import {describe, expect, it} from 'vitest';
+import {destination, MPS_PER_KN} from '../geo';
+import {analyseSail, racesOf} from '.';
+import {after, ORIGIN, ruledTrack} from './testing';
+
+const TWO_MPS = 2 / MPS_PER_KN;
+const lineAt = northM => {
+  const middle = destination(ORIGIN, 0, northM);
+  return {
+    pin: destination(middle, 270, 100),
+    boat: destination(middle, 90, 100),
+  };
+};
+// A boat going north at 2 m/s reaches this line after 100 s.
+const line = lineAt(200);
+const northwards = ruledTrack([[0, 3000, TWO_MPS]]);
+const startOf = (track, gunS, at = line) =>
+  analyseSail(track, {starts: [{gunAt: after(gunS), line: at}]}).analysis.start;
+
+describe('a start', () => {
+  it('is late by the time from the gun to the line', () => {
+    expect(startOf(northwards, 94)).toEqual({
+      gunAt: after(94),
+      lineDistAtGunM: 12,
+      speedAtGunKn: 3.89,
+      secondsLate: 6,
+    });
+  });
+
+  it('is negative when over early', () => {
+    expect(startOf(northwards, 103)).toMatchObject({
+      lineDistAtGunM: -6,
+      secondsLate: -3,
+    });
+  });
+
+  it('reads the same with the ends the other way round', () => {
+    expect(startOf(northwards, 94, {pin: line.boat, boat: line.pin})).toEqual(
+      startOf(northwards, 94),
+    );
+  });
+
+  it('is still over early for a boat that goes back', () => {
+    const recalled = ruledTrack([
+      [0, 120, TWO_MPS],
+      [180, 40, TWO_MPS],
+      [0, 300, TWO_MPS],
+    ]);
+    expect(startOf(recalled, 105)).toMatchObject({
+      lineDistAtGunM: -10,
+      secondsLate: -5,
+    });
+  });
+
+  it('has no time for a boat that never crosses, or passes outside the ends', () => {
+    expect(startOf(ruledTrack([[0, 80, TWO_MPS]]), 60)).toMatchObject({
+      lineDistAtGunM: 80,
+      secondsLate: null,
+    });
+    const wide = ruledTrack([[0, 300, TWO_MPS]], destination(ORIGIN, 90, 200));
+    expect(startOf(wide, 94).secondsLate).toBeNull();
+  });
+
+  it('is behind the line, not over it, for a boat that turns back and goes home', () => {
+    const retired = ruledTrack([
+      [0, 80, TWO_MPS],
+      [180, 400, TWO_MPS],
+    ]);
+    expect(startOf(retired, 70)).toMatchObject({
+      lineDistAtGunM: 60,
+      secondsLate: null,
+    });
+  });
+
+  it('has no summary if the gun went before the recording', () => {
+    expect(startOf(northwards, -60)).toBeNull();
+  });
+});
+
+it('sums up each of several starts, and ends a race at the next warning signal', () => {
+  const report = analyseSail(northwards, {
+    starts: [
+      {gunAt: after(1998), line: lineAt(4000)},
+      {gunAt: after(94), line},
+    ],
+  });
+  expect(report.analysis.starts.map(start => start.secondsLate)).toEqual([
+    6, 2,
+  ]);
+  expect(report.analysis.start).toBe(report.analysis.starts[0]);
+  expect(racesOf(report)).toEqual([
+    {from: after(94), to: after(1698)},
+    {from: after(1998), to: after(3000)},
+  ]);
+});

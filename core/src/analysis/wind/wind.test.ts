@@ -1,0 +1,150 @@
+import {describe, expect, it} from 'vitest';
+import {analyseSail} from '..';
+import {wrap180} from '../../geo';
+import {
+  beatSteps,
+  BOATS,
+  restStep,
+  runSteps,
+  simulateSail,
+} from '../../simulator';
+import {after, ruledTrack, secondsInto, zigzag} from '../testing';
+
+const analyse = (track, edits?) => analyseSail(track, edits).analysis;
+const apartDeg = (a, b) => Math.abs(wrap180(a - b));
+
+describe('the wind from a track', () => {
+  it.each([
+    [315, 45, 0],
+    [350, 72, 31],
+    [130, 240, 185],
+    [233, 157, 195],
+  ])(
+    'on a clean beat at %i° and %i° is their mean, within 1°',
+    (a, b, meanDeg) => {
+      const {wind, windSeries} = analyse(ruledTrack(zigzag(3, 150, [a, b])));
+      expect(wind.source).toBe('track');
+      for (const {fromDeg} of [wind, ...windSeries]) {
+        expect(apartDeg(fromDeg, meanDeg)).toBeLessThan(1);
+      }
+    },
+  );
+
+  it.each(Object.keys(BOATS))(
+    'is not reversed for a %s that runs more than it beats',
+    boat => {
+      const script = [
+        ...runSteps(5, 120, boat),
+        ...beatSteps(3, 120, boat),
+        ...runSteps(3, 120, boat),
+      ];
+      const {windSeries} = analyse(
+        simulateSail({boat, script, wind: {fromDeg: 120}}).track,
+      );
+      expect(
+        Math.max(...windSeries.map(({fromDeg}) => apartDeg(fromDeg, 120))),
+      ).toBeLessThan(8);
+    },
+  );
+
+  it('follows a breeze that veers 60° through the afternoon', () => {
+    const shifts = Array.from({length: 20}, (_, i) => ({
+      atS: 300 * (i + 1),
+      deltaDeg: 3,
+    }));
+    const {track, truth} = simulateSail({
+      script: beatSteps(25, 240),
+      wind: {fromDeg: 330, shifts},
+    });
+    for (const {t, fromDeg} of analyse(track).windSeries) {
+      expect(
+        apartDeg(fromDeg, truth.windFromDegAt(Date.parse(t))),
+      ).toBeLessThan(5);
+    }
+  });
+
+  it('finds the opposite breeze after a calm', () => {
+    const {track} = simulateSail({
+      script: [...beatSteps(8), restStep(3600), ...beatSteps(8)],
+      wind: {fromDeg: 0, shifts: [{atS: 3000, deltaDeg: 170}]},
+    });
+    const {tacks, windSeries} = analyse(track);
+    expect(tacks).toBe(16);
+    expect(apartDeg(windSeries[0].fromDeg, 0)).toBeLessThan(5);
+    expect(apartDeg(windSeries.at(-1).fromDeg, 170)).toBeLessThan(5);
+  });
+
+  it('holds through an hour’s reach, and through motoring into it unmarked', () => {
+    const {track} = simulateSail({
+      script: [
+        {courseDeg: 0, sogKn: 5, forS: 900},
+        ...beatSteps(4),
+        {windAngleDeg: -100, forS: 3600},
+      ],
+    });
+    const {wind, legs} = analyse(track);
+    expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(5);
+    expect(secondsInto(legs[0].startedAt)).toBeGreaterThan(880);
+    expect(legs.at(-1)).toMatchObject({side: 'port', pointOfSail: 'reach'});
+  });
+
+  it.each([
+    ['a straight passage', [[80, 1200]]],
+    ['a reach out and back', zigzag(5, 200, [90, 270])],
+    [
+      'a trip round three marks',
+      [
+        [0, 300, 6],
+        [100, 300, 7],
+        [200, 300, 5],
+        [290, 300, 6],
+      ],
+    ],
+  ])('is unknown after %s', (_, runs) => {
+    expect(analyse(ruledTrack(runs))).toMatchObject({
+      wind: null,
+      windSeries: [],
+      tacks: 0,
+      legs: [],
+    });
+  });
+
+  it('takes nothing from a stretch marked as motoring', () => {
+    const track = ruledTrack([...zigzag(8, 100, [45, 135]), ...zigzag(2, 100)]);
+    const {wind, tacks, legs} = analyse(track, {
+      motoring: [{from: after(0), to: after(900)}],
+    });
+    expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(1);
+    expect(tacks).toBe(2);
+    expect(secondsInto(legs[0].startedAt)).toBeGreaterThanOrEqual(900);
+  });
+});
+
+describe('an entered wind', () => {
+  it('wins, even against the track', () => {
+    const {wind, windSeries, tacks, gybes, legs} = analyse(
+      ruledTrack(zigzag(4, 100)),
+      {windFromDeg: 180},
+    );
+    expect(wind).toEqual({fromDeg: 180, source: 'entered'});
+    expect(new Set(windSeries.map(({fromDeg}) => fromDeg))).toEqual(
+      new Set([180]),
+    );
+    expect({tacks, gybes}).toEqual({tacks: 0, gybes: 4});
+    expect(legs[0]).toMatchObject({side: 'port', pointOfSail: 'downwind'});
+  });
+
+  it('gives VMG as speed times the cosine of the angle, signed', () => {
+    const {legs} = analyse(
+      ruledTrack([
+        [60, 600, 6],
+        [120, 600, 6],
+        [200, 600, 6],
+      ]),
+      {windFromDeg: 0},
+    );
+    [3, -3, -5.64].forEach((vmgKn, i) =>
+      expect(legs[i].vmgKn).toBeCloseTo(vmgKn, 1),
+    );
+  });
+});
