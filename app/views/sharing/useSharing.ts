@@ -63,7 +63,7 @@ export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
 
   /** Wraps the saving: the zone and approval must be in the outbox before the sail, the post after. */
   const save = async (
-    {visibility, start}: SharedSail,
+    shared: SharedSail,
     saveSail: () => Promise<SailEntry>,
   ) => {
     const offers = offersFor(shared.visibility);
