@@ -2,6 +2,8 @@ import {scopedMessages} from './messages';
 
 /** Keyed by an error's `code`. */
 export const messages = scopedMessages('error', {
+  image_not_saved:
+    'The image was not saved. Check that Sailtrack may add photos, and that the phone has room.',
   unknown: 'Something went wrong. Try again.',
   unreachable:
     'The server can’t be reached. Check your connection and try again.',

@@ -20,6 +20,7 @@ import {SailorList} from '../views/sailor-list/SailorList';
 import {SailorSearch} from '../views/sailor-search/SailorSearch';
 import {SaveSail} from '../views/save-sail/SaveSail';
 import {Settings} from '../views/settings/Settings';
+import {SharePhoto} from '../views/share-photo/SharePhoto';
 import {ForgotPassword} from '../views/sign-in/ForgotPassword';
 import {ResetPassword} from '../views/sign-in/ResetPassword';
 import {ServerAddress} from '../views/sign-in/ServerAddress';
@@ -71,6 +72,7 @@ export const screens = {
     tab: 'sail',
     wide: true,
   },
+  SharePhoto: {view: SharePhoto, modal: true},
   EditSail: {view: EditSail, modal: true},
   EditStart: {view: EditStart, modal: true, wide: true},
   PickStretch: {view: PickStretch, modal: true, wide: true},

@@ -76,7 +76,7 @@ export const dayChartColors: ChartColors = {
   ],
 };
 
-const nightChartColors: ChartColors = {
+export const nightChartColors: ChartColors = {
   water: '#000000',
   shore: '#140000',
   land: '#260000',

@@ -7,6 +7,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
+import {messages as shareMessages} from '../share-photo/messages';
 import {AsOthersNotice, SailOwner, SharingRows} from '../sharing';
 import {LoadedSail} from './LoadedSail';
 import {messages} from './messages';
@@ -41,6 +42,11 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
   ];
   if (entry) {
     actions.push(
+      {
+        icon: 'share-variant-outline',
+        label: text(shareMessages.title),
+        onPress: () => open('SharePhoto', {sailId}),
+      },
       {
         icon: 'pencil-outline',
         label: text(common.edit),

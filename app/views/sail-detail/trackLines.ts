@@ -31,18 +31,24 @@ export const linesBySide = (
       dash: side === 'port' ? 'dashed' : undefined,
     }));
 
+export const speedColor = (
+  sogKn: number,
+  {slowKn, fastKn}: SpeedRange,
+  scale: readonly string[],
+): string => {
+  const step = Math.floor(
+    ((sogKn - slowKn) / (fastKn - slowKn || 1)) * scale.length,
+  );
+  return scale[Math.max(0, Math.min(scale.length - 1, step))];
+};
+
 export const linesBySpeed = (
   series: SeriesPoint[][],
-  {slowKn, fastKn}: SpeedRange,
+  range: SpeedRange,
   {speedScale}: Palette,
-): MapLine[] => {
-  const colorOf = ({sogKn}: SeriesPoint) => {
-    const step = Math.floor(
-      ((sogKn - slowKn) / (fastKn - slowKn || 1)) * speedScale.length,
-    );
-    return speedScale[Math.max(0, Math.min(speedScale.length - 1, step))];
-  };
-  return series
-    .flatMap(line => runsOf(line, colorOf))
+): MapLine[] =>
+  series
+    .flatMap(line =>
+      runsOf(line, ({sogKn}) => speedColor(sogKn, range, speedScale)),
+    )
     .map(({key: color, items: points}) => ({points, color, width: LINE_WIDTH}));
-};

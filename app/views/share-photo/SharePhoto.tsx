@@ -1,0 +1,68 @@
+import {type FC, useState} from 'react';
+import {Notice} from '../../components/Notice';
+import {Empty} from '../../components/states/Empty';
+import {useText} from '../../helpers/locale';
+import {useTheme} from '../../helpers/theme';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useSail} from '../../services/library';
+import {useSailCut} from '../../services/privacy';
+import {LoadedSail} from '../sail-detail/LoadedSail';
+import {messages} from './messages';
+import {Studio} from './Studio';
+import {useCardContent} from './useCardContent';
+
+interface CutSailProps {
+  title: string;
+  cut: NonNullable<ReturnType<typeof useSailCut>>;
+}
+
+const CutSail: FC<CutSailProps> = ({title, cut}) => {
+  const text = useText();
+  const sail = useCardContent(title, cut.visible, cut.edits);
+  const [uncovered, setUncovered] = useState(false);
+  const night = useTheme().name === 'night';
+
+  if (!cut.complete || !sail) {
+    return (
+      <Empty
+        icon="shield-home-outline"
+        text={text(cut.complete ? messages.allHidden : messages.cutPending)}
+      />
+    );
+  }
+  if (night && !uncovered) {
+    return (
+      <Empty
+        icon="eye-off-outline"
+        text={text(messages.covered)}
+        action={{
+          label: text(messages.uncover),
+          onPress: () => setUncovered(true),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {cut.hidden.length > 0 && (
+        <Notice icon="shield-home-outline" text={text(messages.cut)} />
+      )}
+      <Studio sail={sail} />
+    </>
+  );
+};
+
+interface SharePhotoProps {
+  sailId: string;
+}
+
+export const SharePhoto: FC<SharePhotoProps> = ({sailId}) => {
+  const state = useSail(sailId);
+  const cut = useSailCut(state.entry, state.track);
+  useTopBar(useText()(messages.title));
+  return (
+    <LoadedSail state={state}>
+      {({sail}) => cut && <CutSail title={sail.title} cut={cut} />}
+    </LoadedSail>
+  );
+};

@@ -1,0 +1,52 @@
+import {
+  analyseSail,
+  type SailEdits,
+  sailSeries,
+} from '@sailtrack/core/analysis';
+import {type Track, trackBounds} from '@sailtrack/core/track';
+import {useMemo} from 'react';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages as detail} from '../sail-detail/messages';
+import type {CardContent} from './parts/card';
+
+const TRACK_POINTS = 1200;
+
+/** Worked out afresh from the cut track, since the sail's own figures would measure the hidden part. */
+export const useCardContent = (
+  title: string,
+  visible: Track,
+  edits: Partial<SailEdits>,
+): Omit<CardContent, 'photoUri'> | null => {
+  const text = useText();
+  const format = useFormat();
+  return useMemo(() => {
+    const report = analyseSail(visible, edits);
+    if (!report) {
+      return null;
+    }
+    const {tacks} = report.analysis;
+    return {
+      title,
+      date: format.date(report.startedAt),
+      figures: [
+        {
+          label: text(detail.distance),
+          value: format.distance(report.distanceNm),
+        },
+        {label: text(detail.duration), value: format.clock(report.durationS)},
+        {label: text(detail.topSpeed), value: format.speed(report.maxSogKn)},
+        tacks > 0
+          ? {label: text(detail.tacks), value: format.number(tacks)}
+          : {
+              label: text(detail['sides.speed']),
+              value: format.speed(
+                (report.distanceNm * 3600) / (report.durationS || 1),
+              ),
+            },
+      ],
+      series: sailSeries(visible, report, TRACK_POINTS),
+      bounds: trackBounds(visible)!,
+    };
+  }, [title, visible, edits, text, format]);
+};
