@@ -18,7 +18,7 @@ type Proof = Omit<ProviderSignIn, 'provider' | 'idToken'> & {
   idToken: string | null | undefined;
 };
 
-const onIos = () => Platform.OS === 'ios';
+const onIos = Platform.OS === 'ios';
 
 const fullName = (...parts: (string | null | undefined)[]) =>
   parts.filter(Boolean).join(' ') || undefined;
@@ -59,8 +59,8 @@ const askAppleOnAndroid = async (nonce: string): Promise<Proof> => {
 };
 
 const askApple = (nonce: string) =>
-  (onIos() ? askAppleOnIos : askAppleOnAndroid)(nonce).catch(error => {
-    const cancelled = onIos()
+  (onIos ? askAppleOnIos : askAppleOnAndroid)(nonce).catch(error => {
+    const cancelled = onIos
       ? error.code === appleAuth.Error.CANCELED
       : error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
     if (!cancelled) {
@@ -93,7 +93,7 @@ const askFacebook = async (nonce: string): Promise<Proof | null> => {
   if (isCancelled) {
     return null;
   }
-  const proof = onIos()
+  const proof = onIos
     ? {
         idToken: (await AuthenticationToken.getAuthenticationTokenIOS())
           ?.authenticationToken,
@@ -109,9 +109,9 @@ const ASK = {apple: askApple, google: askGoogle, facebook: askFacebook};
 /** Whether this build has the provider's keys. */
 export const canAskProvider = (provider: Provider): boolean =>
   ({
-    apple: onIos() || config.appleServiceId !== '',
+    apple: onIos || config.appleServiceId !== '',
     google:
-      (onIos() ? config.googleIosClientId : config.googleWebClientId) !== '',
+      (onIos ? config.googleIosClientId : config.googleWebClientId) !== '',
     facebook: config.facebookAppId !== '',
   })[provider];
 

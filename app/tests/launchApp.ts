@@ -1,4 +1,4 @@
-import {killApp} from './phone';
+import {killApp, phone} from './phone';
 
 /**
  * Kills the app, if it runs, and starts it from index.js under navigation's Mock. React is loaded
@@ -9,8 +9,6 @@ export const launchApp = () => {
   const library = require('@testing-library/react-native/pure');
   expect.extend(require('@testing-library/react-native/build/matchers'));
 
-  // The Mock warns, as it loads, that it uses a deprecated call of its own store.
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const Mock = require('react-native-navigation/Mock');
   Mock.mockNativeComponents();
 
@@ -19,7 +17,7 @@ export const launchApp = () => {
       entryPoint: () => require('../index'),
     }),
   );
-  warn.mockRestore();
+  phone.events.once('killed', library.cleanup);
 
   return {
     ...library,

@@ -1,4 +1,5 @@
 import {EventEmitter} from 'node:events';
+import {clearTimeout} from 'node:timers';
 
 // The phone under the app. It outlives the app's modules, which every launch loads afresh.
 
@@ -32,10 +33,16 @@ export const phone: ReturnType<typeof newPhone> = (globalThis.phone ??=
 export const reachable: Map<string, string> = (globalThis.reachable ??=
   new Map());
 
+/** Those that the running app has set. */
+export const timers: Set<NodeJS.Timeout> = (globalThis.timers ??= new Set());
+
 /** Ends the app at once: what it has under way never finishes. `require` then loads a new one. */
 export const killApp = () => {
   phone.launch = Symbol();
   phone.requestsUnderWay = 0;
+  phone.events.emit('killed');
+  timers.forEach(clearTimeout);
+  timers.clear();
   phone.events.removeAllListeners();
   jest.resetModules();
 };

@@ -1,4 +1,4 @@
-import {switchPhone} from './phone';
+import {switchPhone, timers} from './phone';
 
 // Libraries that bring their own fake. Ours are in fakes/, where jest.config.js finds them.
 jest.mock('react-native-worklets', () =>
@@ -12,11 +12,20 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// A retry that the app has set for half an hour from now must not keep Jest running.
+// A killed app's timers die with it, and so never keep Jest running.
 for (const name of ['setTimeout', 'setInterval']) {
   const start = globalThis[name];
-  globalThis[name] = (...args) => start(...args).unref();
+  globalThis[name] = (...args) => {
+    const timer = start(...args);
+    timers.add(timer);
+    return timer.unref();
+  };
 }
+
+// Navigation's Mock warns of its own deprecated calls, and of options set as a screen closes.
+const {warn} = console;
+console.warn = (...args) =>
+  /^\[(remx\]|RNN error\] Merge options)/.test(args[0]) || warn(...args);
 
 afterAll(() => {
   switchPhone();

@@ -210,6 +210,29 @@ describe('privacy comes first', () => {
     expect(new Set(sent)).toEqual(new Set(['private']));
   });
 
+  test.each([
+    ['private', 'public', ['trim', 'visibility']],
+    ['public', 'private', ['visibility', 'trim']],
+  ])('from %s to %s, changes go in the order %j', async (from, to, order) => {
+    const sail = await save({visibility: from});
+    const changes = {
+      visibility: to,
+      trim: {from: sail.startedAt, to: sail.endedAt},
+    };
+    setOnline(false);
+    for (const field of order.toReversed()) {
+      await app.editSail(sail.id, {[field]: changes[field]});
+    }
+    await idle();
+    const sent = [];
+    breakRequests(
+      'PATCH',
+      (send, {data}) => sent.push(Object.keys(JSON.parse(data))[0]) && send(),
+    );
+    await reconnect();
+    expect(sent).toEqual(order);
+  });
+
   test('after a lost reply, an edit and a deletion still reach the server', async () => {
     const mend = breakRequests('PUT', loseReply);
     const edited = await save({visibility: 'public'});

@@ -18,7 +18,7 @@ const SAILS = 200;
 const server = serverForTests();
 
 test(`${SAILS} sails each arrive once and whole, through every fault`, async () => {
-  const random = seededRandom(4);
+  const random = seededRandom(4).uniform;
   const ana = await server.signUp();
   let app = await launchServices();
   await app.signIn(ana);
@@ -40,10 +40,10 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
       send => send().finally(() => ((appAlive = false), killApp())),
     ],
     serverKilledMidRequest: [
-      0.004,
+      0.012,
       send => Promise.allSettled([send(), restartServer()]).then(dropRequest),
     ],
-    serverKilledAfterReply: [0.004, send => send().finally(restartServer)],
+    serverKilledAfterReply: [0.012, send => send().finally(restartServer)],
   };
   const met = new Set();
   // Only uploads and refreshes, which go one at a time, so that the seed decides the whole run.

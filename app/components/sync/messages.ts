@@ -4,7 +4,7 @@ export const messages = scopedMessages('sync', {
   phoneOnly: 'On this phone',
   local: 'Waiting to upload',
   uploading: 'Uploading',
-  synced: 'Uploaded',
+  synced: 'Synced',
   failed: 'Not uploaded',
   offline: 'You are offline. What you see may be out of date.',
   savedCopy:

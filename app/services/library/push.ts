@@ -6,6 +6,8 @@ import type {
 } from '@sailtrack/core/api/sails';
 import {pointCount} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import {keysOf} from '../../helpers/keysOf';
 import {api} from '../../store/api';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
@@ -51,10 +53,19 @@ const analysisOf = async ({folder}: Account, entry: SailEntry) => {
   return track && (await reportFor(folder, entry, track))?.analysis;
 };
 
+/** Hiding goes first and showing last, so that no one sees the sail before its trim, say. */
+const changeTimesOf = ({unsent, visibility}: SailEntry) => {
+  const times = sortBy(
+    uniq(Object.values(unsent)),
+    time => time === unsent.visibility,
+  );
+  return visibility === 'private' ? times.reverse() : times;
+};
+
 /** One request for each time of change, since the server judges each field by its own. */
 const sendChanges = async (account: Account, entry: SailEntry) => {
   const {unsent} = entry;
-  for (const changedAt of new Set(Object.values(unsent).sort())) {
+  for (const changedAt of changeTimesOf(entry)) {
     const fields = keysOf(unsent).filter(field => unsent[field] === changedAt);
     const body: SailChanges = {...pick(entry, fields), changedAt};
     if (fields.some(field => field in NO_EDITS)) {
