@@ -1,0 +1,36 @@
+import {randomUUID} from 'node:crypto';
+import {type Account, type Client, ok} from './client';
+
+/** Returns the post's id. */
+export const publish = async (author: Account, fields = {}) => {
+  const id = randomUUID();
+  await ok(
+    author.put(`/posts/${id}`, {
+      type: 'training',
+      text: 'Flat water',
+      ...fields,
+    }),
+  );
+  return id;
+};
+
+export const follow = (follower: Account, followee: Account) =>
+  ok(follower.put(`/users/${followee.id}/follow`));
+
+/** The ids on every page of a list. */
+export const idsIn = async (
+  viewer: Client,
+  path: string,
+  afterPage = async () => {},
+) => {
+  const ids: string[] = [];
+  let cursor = '';
+  do {
+    const query = cursor && `${path.includes('?') ? '&' : '?'}cursor=${cursor}`;
+    const page = await ok(viewer.get(path + query));
+    ids.push(...page.items.map(({id}) => id));
+    cursor = page.next;
+    await afterPage();
+  } while (cursor);
+  return ids;
+};
