@@ -1,7 +1,9 @@
 import type {AccountExport} from '@sailtrack/core/api/export';
 import {exportBoats} from '../boats/export';
 import type {Context} from '../context';
+import {exportRacing} from '../events/exportRacing';
 import type {Viewer} from '../http/types';
+import {exportSocial} from '../posts/export';
 import {ownSails} from '../sails/views';
 import {isoNow} from '../time';
 import {findUser} from './queries';
@@ -38,5 +40,7 @@ export const exportAccount = async (
       .execute(),
     media: photos.map(photo => ({...photo, url: viewer.photoUrl(photo.id)})),
     ...(await exportBoats(ctx, viewer)),
+    ...(await exportSocial(ctx, viewer)),
+    ...(await exportRacing(db, viewer.id)),
   };
 };

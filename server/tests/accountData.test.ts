@@ -1,0 +1,152 @@
+import {readdir, readFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {beforeAll, describe, expect, test} from 'vitest';
+import {pointCount} from '@sailtrack/core/track';
+import {mediaDir} from '../src/media/files';
+import {ok, PASSWORD} from './support/client';
+import {BEAT} from './support/sails';
+import {serverForTests} from './support/server';
+import {dumpTables} from './support/tables';
+import {MARK, RACING_LAT, signUpVeteran} from './support/veteran';
+
+// The tables come from the database, so a new one fails these tests until it is provided for.
+
+const server = serverForTests();
+
+let veteran;
+let before;
+beforeAll(async () => {
+  veteran = await signUpVeteran(server);
+  before = await dumpTables(server.db);
+});
+
+test('the veteran has left rows in every table', () => {
+  const empty = Object.keys(before).filter(table => before[table].length === 0);
+  // That one fills only as an account goes: see providers.test.ts.
+  expect(empty).toEqual(['appleRevocations']);
+});
+
+describe('export', () => {
+  const ELSEWHERE = {
+    users: 'under `user`',
+    resultNames: 'under `results`',
+    tracks: 'GET /sails/:id',
+    trackChunks: 'GET /sails/:id',
+    sailAnalyses: 'GET /sails/:id',
+    sailSummaries: 'under `sails`',
+    clubs: "a club's, not a user's",
+    events: "a club's, not a user's",
+    secrets: "the server's",
+    sessionTokens: 'only hashes',
+    passwordResets: 'only hashes',
+    appleRevocations: 'of deleted accounts',
+  };
+
+  test('has rows of every table, or a reason why not', async () => {
+    const exported = await ok(veteran.sailor.get('/me/export'));
+    const missing = Object.keys(before).filter(
+      table => !exported[table]?.length,
+    );
+
+    expect(missing.sort()).toEqual(Object.keys(ELSEWHERE).sort());
+  });
+
+  test('has the private sails and working photo links, but no credentials', async () => {
+    const {sailor, friend} = veteran;
+    const exported = await ok(sailor.get('/me/export'));
+
+    expect(exported.user).toEqual(await ok(sailor.get('/me')));
+    expect(exported.sails).toMatchObject([
+      {visibility: 'private'},
+      {title: MARK, tacks: 4},
+    ]);
+    expect(exported.media).toHaveLength(3);
+    for (const {url} of exported.media) {
+      await ok(server.anonymous.get(url));
+    }
+    expect(JSON.stringify(exported)).not.toMatch(
+      new RegExp(`argon2|hash|${friend.email}`, 'i'),
+    );
+  });
+});
+
+describe('deletion', () => {
+  beforeAll(async () => {
+    const {sailor} = veteran;
+    expect((await sailor.delete('/me', {confirm: 'delete'})).status).toBe(400);
+    await ok(sailor.delete('/me', {confirm: 'DELETE'}));
+  });
+
+  test('leaves no trace in any table or file', async () => {
+    const {sailor, sailId, privateSailId, boatId} = veteran;
+    const traces = [
+      sailor.id,
+      sailor.email,
+      sailId,
+      privateSailId,
+      boatId,
+      MARK,
+      `${RACING_LAT}`,
+    ];
+    const tracesIn = text => traces.filter(trace => text.includes(trace));
+    const after = await dumpTables(server.db);
+    const {dataDir} = server.config;
+
+    expect(tracesIn(JSON.stringify(before))).toEqual(traces);
+    for (const [table, rows] of Object.entries(after)) {
+      expect({table, traces: tracesIn(rows.join())}).toEqual({
+        table,
+        traces: [],
+      });
+    }
+    for (const file of (await readdir(dataDir)).filter(name =>
+      name.includes('.db'),
+    )) {
+      expect({
+        file,
+        traces: tracesIn(await readFile(join(dataDir, file))),
+      }).toEqual({file, traces: []});
+    }
+    expect(await readdir(mediaDir(server.config))).toEqual([]);
+    // The friend's sail.
+    expect([after.tracks.length, after.trackChunks.length]).toEqual([1, 1]);
+  });
+
+  test("keeps other people's sails, checklists and results", async () => {
+    const {friend, friendsSailId, friendsChecklist, eventId} = veteran;
+
+    expect(await ok(friend.get(`/sails/${friendsSailId}`))).toMatchObject({
+      points: pointCount(BEAT),
+      boatId: null,
+    });
+    expect((await ok(friend.get(friendsChecklist))).items).toMatchObject([
+      {text: 'Flares', done: true, doneBy: null},
+    ]);
+    expect(
+      (await ok(friend.get(`/events/${eventId}/results`))).results,
+    ).toMatchObject([{place: 1, ownerName: null}]);
+  });
+
+  test('ends every session and frees the address for an empty account', async () => {
+    const {sailor} = veteran;
+    const {email, refreshToken} = sailor;
+    const signIn = {email, password: PASSWORD};
+
+    expect((await sailor.get('/me')).status).toBe(401);
+    expect((await sailor.post('/auth/refresh', {refreshToken})).status).toBe(
+      401,
+    );
+    expect((await sailor.post('/auth/email', signIn)).status).toBe(401);
+    expect(
+      (
+        await ok(
+          sailor.post('/auth/email', {
+            ...signIn,
+            create: true,
+            displayName: 'New',
+          }),
+        )
+      ).user,
+    ).toMatchObject({privacyCenter: null, photoUrl: null});
+  });
+});

@@ -1,0 +1,97 @@
+import {readdirSync} from 'node:fs';
+import {rm} from 'node:fs/promises';
+import {join} from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+import {pointCount} from '@sailtrack/core/track';
+import {restore} from '../src/backup/backup';
+import {clientOf, ok, PASSWORD} from './support/client';
+import {sailtrack} from './support/command';
+import {
+  emptyStorage,
+  serverForTests,
+  startServer,
+  temporaryDir,
+} from './support/server';
+import {dumpTables} from './support/tables';
+import {MARK, signUpVeteran} from './support/veteran';
+
+const server = serverForTests();
+
+const SAMPLES = join(import.meta.dirname, 'samples');
+
+const startOn = async storage => {
+  const restored = await startServer(storage);
+  onTestFinished(restored.remove);
+  return restored;
+};
+
+test('a backup of a running server restores to the same rows, photos and sessions', async () => {
+  const {sailor, sailId} = await signUpVeteran(server);
+  const [folder, storage] = [await temporaryDir(), await emptyStorage()];
+  onTestFinished(() => rm(folder, {recursive: true}));
+
+  expect(await sailtrack(server.config, 'backup', folder)).toMatchObject({
+    stderr: '',
+    exitCode: 0,
+  });
+  expect(await sailtrack(storage, 'restore', folder)).toMatchObject({
+    stderr: '',
+    exitCode: 0,
+  });
+  const restored = await startOn(storage);
+  const again = clientOf(restored.url, sailor.token);
+
+  expect(await dumpTables(restored.db)).toEqual(await dumpTables(server.db));
+  expect(await ok(again.get(`/sails/${sailId}`))).toEqual(
+    await ok(sailor.get(`/sails/${sailId}`)),
+  );
+  const photoOf = async client =>
+    ok(client.get((await ok(client.get('/me'))).photoUrl));
+  expect(await photoOf(again)).toEqual(await photoOf(sailor));
+  await expect(restore(restored.config, folder)).rejects.toThrow(
+    'There is a database here already',
+  );
+});
+
+const versions = readdirSync(SAMPLES).filter(name => /^\d/.test(name));
+
+test.each(versions)(
+  'the data folder of version %s opens whole',
+  async version => {
+    const storage = await emptyStorage();
+    await restore(storage, join(SAMPLES, version));
+    const {db, url, anonymous} = await startOn(storage);
+    const {email} = await db
+      .selectFrom('users')
+      .select('email')
+      .where('displayName', '=', `Example ${MARK}`)
+      .executeTakeFirstOrThrow();
+    const {token} = await ok(
+      anonymous.post('/auth/email', {email, password: PASSWORD}),
+    );
+    const sailor = clientOf(url, token);
+    const {user, sails, posts, results} = await ok(sailor.get('/me/export'));
+    const path = `/sails/${sails[1].id}`;
+    const [whole, cut] = [
+      await ok(sailor.get(path)),
+      await ok(sailor.get(`${path}?as=others`)),
+    ];
+    const columnsOf = async database =>
+      (await database.introspection.getTables())
+        .flatMap(({name, columns}) =>
+          columns.map(column => `${name}.${column.name} ${column.dataType}`),
+        )
+        .sort();
+
+    // They differ if a released migration was edited, where a new one should have been added.
+    expect(await columnsOf(db)).toEqual(await columnsOf(server.db));
+    expect([sails.length, posts.length, results.length]).toEqual([2, 2, 1]);
+    expect(whole).toMatchObject({
+      title: MARK,
+      tacks: 4,
+      points: pointCount(whole.track),
+    });
+    expect(pointCount(cut.track)).toBeLessThan(whole.points);
+    await ok(sailor.get(user.photoUrl));
+  },
+);

@@ -1,0 +1,95 @@
+import {subscribe} from 'node:diagnostics_channel';
+import {beforeAll, describe, expect, test} from 'vitest';
+import {ROUTES} from './routeTable';
+import {clientOf, ok} from './support/client';
+import {BERTH} from './support/sails';
+import {serverForTests} from './support/server';
+import {SECRET, signUpVeteran} from './support/veteran';
+
+const registered = new Map<string, boolean>();
+subscribe('fastify.initialization', ({fastify}) =>
+  fastify.addHook('onRoute', ({method, url, config}) => {
+    for (const verb of [method].flat().filter(each => each !== 'HEAD')) {
+      registered.set(`${verb} ${url}`, config?.public ?? false);
+    }
+  }),
+);
+
+const server = serverForTests();
+
+let veteran;
+beforeAll(async () => {
+  veteran = await signUpVeteran(server);
+});
+
+const pathOf = (pattern: string) =>
+  pattern
+    .replace('/sails/:id', `/sails/${veteran.privateSailId}`)
+    .replace('/posts/:id', `/posts/${veteran.privatePostId}`)
+    .replace('/boats/:id', `/boats/${veteran.boatId}`)
+    .replace('/clubs/:id', `/clubs/${veteran.clubId}`)
+    .replace('/events/:id', `/events/${veteran.eventId}`)
+    .replace(':id', veteran.sailor.id)
+    .replace(':userId', veteran.friend.id)
+    .replace(':boatId', veteran.boatId)
+    .replace(':itemId', veteran.itemId);
+
+/** Anyone may follow, and a photo's link changes with the clock. */
+const veteransData = async () =>
+  JSON.stringify(await ok(veteran.sailor.get('/me/export')), (key, value) =>
+    /^(exportedAt|follows|url|photoUrl)$/.test(key) ? undefined : value,
+  );
+
+test('every route has a row, and is public only if its row says so', () => {
+  expect(Object.fromEntries(registered)).toEqual(
+    Object.fromEntries(
+      Object.entries(ROUTES).map(([route, [status]]) => [
+        route,
+        status === 'public',
+      ]),
+    ),
+  );
+});
+
+test('/openapi.json describes every route of the API', async () => {
+  const {paths} = await ok(server.anonymous.get('/openapi.json'));
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      method => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
+    ),
+  );
+
+  expect(
+    [...registered.keys()].filter(route => !described.includes(route)).sort(),
+  ).toEqual(['GET /', 'GET /app', 'GET /app/*', 'GET /live']);
+});
+
+describe.each(
+  Object.entries(ROUTES).filter(([, [status]]) => status !== 'public'),
+)('%s', (route, [status, body]) => {
+  const [method, pattern] = route.split(' ');
+
+  test('is refused with no token or a dead one', async () => {
+    for (const caller of [server.anonymous, clientOf(server.url, 'dead')]) {
+      expect(await caller.call(method, pathOf(pattern), body)).toMatchObject({
+        status: 401,
+        body: {code: 'unauthorized'},
+      });
+    }
+  });
+
+  test(`gives a stranger ${status}, no secret and no say`, async () => {
+    const stranger = await server.signUp();
+    const before = await veteransData();
+    const answer = await stranger.call(method, pathOf(pattern), body);
+
+    expect(answer.status).toBe(status);
+    for (const secret of [SECRET, veteran.sailor.email, `${BERTH.lon}`]) {
+      expect(JSON.stringify(answer.body)).not.toContain(secret);
+    }
+    expect(await veteransData()).toBe(before);
+    if (status === 404) {
+      expect(answer.body).toEqual((await stranger.get('/nowhere')).body);
+    }
+  });
+});
