@@ -44,7 +44,8 @@ export const Coastline: FC<CoastlineProps> = ({
       {draw('land', colors.coast, lineWidth)}
       {draw('lake', colors.coast, lineWidth)}
       {draw('estuary', colors.water)}
-      {draw('estuary', colors.coast, lineWidth * 0.7, 3)}
+      {draw('estuary', colors.coast, lineWidth, 3)}
+      {draw('mouth', colors.water, SHORE_WIDTH)}
     </G>
   );
 };

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {themedSheet} from '../../helpers/theme';
+import {useChartColors} from '../../helpers/theme/chartColors';
 import {Text} from '../Text';
 import {messages} from './messages';
 
@@ -19,7 +20,13 @@ const roundDown = (limit: number) => {
 };
 
 const useSheet = themedSheet(({colors}) => ({
-  length: {fontSize: 12, lineHeight: 14, fontWeight: '600'},
+  length: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 2,
+    fontSize: 12,
+    lineHeight: 14,
+    fontWeight: '600',
+  },
   bar: {
     height: 5,
     marginBottom: 3,
@@ -38,6 +45,7 @@ export const ScaleBar: FC<ScaleBarProps> = ({camera}) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
+  const {plate} = useChartColors();
   const maxM = metresPerPx(camera) * MAX_WIDTH;
   const maxUnits = (maxM / METRES_PER_NM) * format.unitsPerNm;
   const inMetres = maxUnits < METRES_BELOW;
@@ -48,7 +56,7 @@ export const ScaleBar: FC<ScaleBarProps> = ({camera}) => {
     : `${format.number(round, round < 1 ? 1 : 0)}\u00a0${format.distanceUnit}`;
   return (
     <View accessible role="img" aria-label={text(messages.scale, {length})}>
-      <Text style={sheet.length}>{length}</Text>
+      <Text style={[sheet.length, {backgroundColor: plate}]}>{length}</Text>
       <View style={[sheet.bar, {width: (MAX_WIDTH * round) / limit}]}>
         <View style={sheet.half} />
       </View>

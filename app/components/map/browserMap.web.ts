@@ -10,7 +10,7 @@ import {
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {flushSync} from 'react-dom';
-import {transformRequest} from './browserTiles.web';
+import {failureCount, transformRequest} from './browserTiles.web';
 import {DETAIL} from './style/chartStyle';
 import {
   type CameraMove,
@@ -18,6 +18,8 @@ import {
   MIN_ZOOM,
   type SurfaceProps,
 } from './surfaceTypes';
+
+const RETRY_MS = 3000;
 
 setWorkerUrl(workerUrl);
 prewarm();
@@ -103,8 +105,14 @@ export const openMap = (container: HTMLElement, props: () => SurfaceProps) => {
   // A tile that cannot be fetched is an everyday thing at sea: the grid and the banner tell it.
   map.on('error', event => 'sourceId' in event || console.error(event.error));
 
-  const fetchAgain = () => map.refreshTiles(DETAIL);
-  window.addEventListener('online', fetchAgain);
+  // MapLibre Native tries a failed tile again by itself; GL JS does not.
+  let failuresSeen = failureCount();
+  const retrying = setInterval(() => {
+    if (styleLoaded && navigator.onLine && failuresSeen !== failureCount()) {
+      failuresSeen = failureCount();
+      map.refreshTiles(DETAIL);
+    }
+  }, RETRY_MS);
 
   return {
     restyle,
@@ -116,7 +124,7 @@ export const openMap = (container: HTMLElement, props: () => SurfaceProps) => {
     draws: (point: [number, number], layers: string[]) =>
       styleLoaded && map.queryRenderedFeatures(point, {layers}).length > 0,
     close: () => {
-      window.removeEventListener('online', fetchAgain);
+      clearInterval(retrying);
       map.remove();
     },
   };

@@ -3,15 +3,27 @@ import {PMTiles, Protocol} from 'pmtiles';
 import {overviewUrl} from '../../device/chartOverview.web';
 import {savedChartFile} from '../../device/chartPacks.web';
 
+let failures = 0;
+
+/** How many downloads have failed so far. */
+export const failureCount = () => failures;
+
+/** Only after a 404 does MapLibre fall back on a coarser tile, which may well be kept. */
+const missing = (url: string) => {
+  failures++;
+  return Object.assign(new Error(`No answer for ${url}`), {status: 404});
+};
+
 const download = async (url: string, signal?: AbortSignal) => {
   // Viewed tiles are in the browser's cache, and an old one is better than none.
-  const response = await fetch(url, {signal}).catch(() =>
-    fetch(url, {signal, cache: 'force-cache'}),
-  );
-  if (!response.ok) {
-    throw new Error(`${response.status} for ${url}`);
+  for (const cache of ['default', 'force-cache'] as const) {
+    const response = await fetch(url, {signal, cache}).catch(() => null);
+    signal?.throwIfAborted();
+    if (response?.ok) {
+      return response.arrayBuffer();
+    }
   }
-  return response.arrayBuffer();
+  throw missing(url);
 };
 
 const KEPT = 'kept://';

@@ -1,6 +1,8 @@
 import {DETAIL_ZOOM, type Viewport} from '@sailtrack/core/chart';
 import {type RefObject, useEffect, useRef, useState} from 'react';
 import {useIsVisible} from '../../navigation/screenContext';
+import {selectOnline} from '../../store/network';
+import {useStoreState} from '../../store/store';
 import {SURVEYED} from './style/cellLayers';
 import {SEA} from './style/chartStyle';
 import type {SurfaceHandle} from './surfaceTypes';
@@ -21,6 +23,13 @@ export const useCoverage = (
   const [coverage, setCoverage] = useState<Coverage>('coast');
   const misses = useRef(0);
   const visible = useIsVisible();
+  const online = useStoreState(selectOnline);
+
+  // A connection that is back gets time to bring the tiles.
+  useEffect(() => {
+    misses.current = 0;
+    setCoverage(before => (before === 'missing' ? 'awaited' : before));
+  }, [online]);
 
   useEffect(() => {
     if (!visible || settled.zoom < DETAIL_ZOOM) {

@@ -1,20 +1,18 @@
-/** The layers of every tile. `sea` fills the tile, so that the app can tell open water from a missing tile. */
-export const WORLD_LAYERS = ['sea', 'land', 'lake', 'estuary'] as const;
-export type WorldLayer = (typeof WORLD_LAYERS)[number];
+/**
+ * The world's layers. A `mouth` is a line where an estuary meets the sea. Each vector tile also has
+ * `sea`, which fills it, so that the app can tell open water from a missing tile.
+ */
+export type CoastLayer = 'land' | 'lake' | 'estuary' | 'mouth';
 
 /** The layers that official cells add. */
-export const CELL_LAYERS = [
-  'depthArea',
-  'contour',
-  'sounding',
-  'surveyedLand',
-  'surveyedCoast',
-  'buoy',
-  'light',
-] as const;
-export type CellLayer = (typeof CELL_LAYERS)[number];
-
-export type CoastLayer = Exclude<WorldLayer, 'sea'>;
+export type CellLayer =
+  | 'depthArea'
+  | 'contour'
+  | 'sounding'
+  | 'surveyedLand'
+  | 'surveyedCoast'
+  | 'buoy'
+  | 'light';
 
 /** A tile as SVG paths, `COAST_EXTENT` units a side. An `edge` leaves out the tile's own border. */
 export type CoastTile = Partial<

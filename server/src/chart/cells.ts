@@ -1,4 +1,4 @@
-import {stat} from 'node:fs/promises';
+import {statSync} from 'node:fs';
 import {boxOf, type Tile} from '@sailtrack/core/chart';
 import {LRUCache} from 'lru-cache';
 import {type CellHeader, readFeatures, readHeaders} from './cellFiles';
@@ -55,10 +55,7 @@ const loadCells = async (folder: string, revision: number) => {
 export const watchCells = (folder: string) => {
   let loaded: Awaited<ReturnType<typeof loadCells>> | undefined;
   return async () => {
-    const revision = await stat(folder).then(
-      ({mtimeMs}) => mtimeMs,
-      () => 0,
-    );
+    const revision = statSync(folder, {throwIfNoEntry: false})?.mtimeMs ?? 0;
     if (loaded?.revision !== revision) {
       loaded = await loadCells(folder, revision);
     }

@@ -41,7 +41,7 @@ export const coastPaths = (layers: TileLayers): CoastTile =>
   Object.fromEntries(
     Object.entries(layers).map(([name, features]) => {
       const rings = features.flatMap(feature =>
-        feature.type === 3 ? feature.geometry : [],
+        feature.type === 1 ? [] : feature.geometry,
       );
       return [
         name,

@@ -1,11 +1,23 @@
 import {open} from 'node:fs/promises';
 import {VectorTile} from '@mapbox/vector-tile';
-import {DETAIL_ZOOM, type Tile, tilePath} from '@sailtrack/core/chart';
+import {
+  DETAIL_ZOOM,
+  fromWorld,
+  type Tile,
+  tilePath,
+} from '@sailtrack/core/chart';
+import type {Point} from '@sailtrack/core/geo';
 import type {Feature, Position} from 'geojson';
 import {LRUCache} from 'lru-cache';
 import {PbfReader} from 'pbf';
 import {PMTiles} from 'pmtiles';
-import {type Cutter, createCutter, type TileLayers} from './cutter';
+import {
+  type Cutter,
+  createCutter,
+  type LayeredFeature,
+  type TileLayers,
+} from './cutter';
+import {findMouths} from './mouths';
 
 /**
  * Each stored tile is cut as if it lay here, mid-world, where the cutter neither wraps its margin
@@ -29,7 +41,9 @@ const detour = (ring: Position[], edgeLon: number, outward: 1 | -1) => {
 
 const hideAntimeridian = ({geometry}: Feature, {z, x}: Tile) => {
   const polygons = geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
-  for (const rings of geometry.type === 'Polygon' ? [geometry.coordinates] : polygons) {
+  for (const rings of geometry.type === 'Polygon'
+    ? [geometry.coordinates]
+    : polygons) {
     if (x === 0) {
       rings[0] = detour(rings[0], STAGE.west, -1);
     }
@@ -37,6 +51,30 @@ const hideAntimeridian = ({geometry}: Feature, {z, x}: Tile) => {
       rings[0] = detour(rings[0], STAGE.east, 1);
     }
   }
+};
+
+const mouthsOf = ({estuary, land}: VectorTile['layers']): LayeredFeature[] => {
+  if (!estuary || !land) {
+    return [];
+  }
+  const staged = ({x, y}: Point) => {
+    const {lat, lon} = fromWorld({
+      x: (STAGE.x + x / land.extent) / 2 ** STAGE.z,
+      y: (STAGE.y + y / land.extent) / 2 ** STAGE.z,
+    });
+    return [lon, lat];
+  };
+  const coordinates = findMouths(
+    estuary.feature(0).loadGeometry(),
+    land.feature(0).loadGeometry(),
+  ).map(line => line.map(staged));
+  return [
+    {
+      type: 'Feature',
+      properties: {layer: 'mouth'},
+      geometry: {type: 'MultiLineString', coordinates},
+    },
+  ];
 };
 
 const cutterOf = (data: ArrayBuffer | undefined, parent: Tile): Cutter => {
@@ -48,7 +86,10 @@ const cutterOf = (data: ArrayBuffer | undefined, parent: Tile): Cutter => {
     })),
   );
   features.forEach(feature => hideAntimeridian(feature, parent));
-  return createCutter(features, STAGE.z - DETAIL_ZOOM);
+  return createCutter(
+    [...features, ...mouthsOf(layers)],
+    STAGE.z - DETAIL_ZOOM,
+  );
 };
 
 /** The world's coastline. The archive ends at zoom 8; closer tiles are cut from their parent there. */

@@ -72,8 +72,25 @@ export const coastLayers = (
     line('estuary-shore', 'estuary', innerShore),
     // Dashed, as a chart marks a coast that is only approximate.
     line('estuary-edge', 'estuary', {
-...coastPaint(colors),
+      ...coastPaint(colors),
       'line-dasharray': [4, 1.5],
+    }),
+    // Rubs out the coast across a mouth. Close in, it widens with the data's rounding.
+    line('mouth', 'mouth', {
+      'line-color': colors.water,
+      'line-width': [
+        'interpolate',
+        ['exponential', 1.6],
+        ['zoom'],
+        8,
+        4,
+        11,
+        10,
+        14,
+        14,
+        18,
+        70,
+      ],
     }),
   ];
 };
