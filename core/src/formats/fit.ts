@@ -5,7 +5,21 @@ import type {Log} from './log';
 import {knotsOf} from './numbers';
 import type {Reader} from './types';
 
+/** The parser takes only a whole file. A day at one fix a second is about 3 MB. */
+const MAX_BYTES = 30_000_000;
+
 export const isFit = (head: Uint8Array): boolean => hasMark(head, '.FIT', 8);
+
+/** A watch that dies while recording leaves a wrong size in the header, or none. */
+const withTrueSize = (bytes: Uint8Array<ArrayBuffer>): ArrayBuffer => {
+  const header = new DataView(bytes.buffer);
+  const stated = header.getUint32(4, true);
+  const present = bytes.length - bytes[0];
+  if (stated === 0 || stated > present) {
+    header.setUint32(4, present, true);
+  }
+  return bytes.buffer;
+};
 
 const decode = (bytes: ArrayBuffer): ParsedFit => {
   let parsed: ParsedFit | undefined;
@@ -22,13 +36,21 @@ const decode = (bytes: ArrayBuffer): ParsedFit => {
   return parsed;
 };
 
-/** The parser takes only a whole file, which is small: a day's sail is about 3 MB. */
 export const createFitReader = (log: Log): Reader<Uint8Array> => {
   const chunks: Uint8Array[] = [];
+  let sizeBytes = 0;
   return {
-    write: chunk => chunks.push(chunk),
+    write: chunk => {
+      chunks.push(chunk);
+      sizeBytes += chunk.length;
+      if (sizeBytes > MAX_BYTES) {
+        throw new TrackFileError('tooLarge', {maxMb: MAX_BYTES / 1e6});
+      }
+    },
     end: () => {
-      const {records = [], events = []} = decode(joinBytes(chunks).buffer);
+      const {records = [], events = []} = decode(
+        withTrueSize(joinBytes(chunks)),
+      );
       const pausesMs = events
         .filter(
           ({event, event_type: type}) =>

@@ -7,7 +7,11 @@ export const numberOf = (text: string | undefined): number => {
   if (plain || text === undefined) {
     return plain;
   }
-  const tidied = text.replace(/\s/g, '').replace(',', '.').replace('−', '-');
+  const tidied = text
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(',', '.')
+    .replace('−', '-');
   return tidied ? Number(tidied) : NaN;
 };
 

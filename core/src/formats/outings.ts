@@ -9,6 +9,7 @@ import {
 } from '../track';
 import {TrackFileError} from './errors';
 import type {Log, Part} from './log';
+import {withCredibleMotion} from './motion';
 import type {Outing} from './types';
 
 /** A stop this long ends an outing, and so does a shorter one that lasts past midnight. */
@@ -16,6 +17,8 @@ const DAY_STOP_MS = 9 * HOUR_MS;
 const NIGHT_STOP_MS = 5 * HOUR_MS;
 /** Fewer timed points than this, in a mostly untimed file, are a scrap and not the track. */
 const SCRAP_POINTS = 100;
+/** One huge title may stand over thousands of outings. */
+const MAX_RAW_TITLE_LENGTH = 10 * MAX_TITLE_LENGTH;
 
 const lastT = ({t}: Segment) => t[t.length - 1];
 
@@ -67,8 +70,9 @@ const isNewOuting = (before: Segment, after: Segment): boolean => {
 
 const tidyTitle = (title: string | null): string | null =>
   title
+    ?.slice(0, MAX_RAW_TITLE_LENGTH)
     // Control characters too, which a terminal would obey.
-    ?.replace(/(?:\s|[^ -~\u00a0-\uffff])+/g, ' ')
+    .replace(/(?:\s|[^ -~\u00a0-\uffff])+/g, ' ')
     .trim()
     .slice(0, MAX_TITLE_LENGTH)
     // The cut may have split an emoji.
@@ -101,7 +105,7 @@ export const outingsOf = (log: Log, fileTitle: string | null): Outing[] => {
         starts: [],
       });
     }
-    outings[outings.length - 1].track.push(segment);
+    outings[outings.length - 1].track.push(withCredibleMotion(segment));
   });
   const sails = outings.filter(({track}) => track.some(({t}) => t.length > 1));
   if (sails.length === 0) {

@@ -48,7 +48,8 @@ export const createXmlReader = (log: Log): Reader<string> => {
     text += more;
   };
   parser.on('text', addText);
-  parser.on('cdata', addText);
+  // Bare ampersands are escaped below, which CDATA must not show.
+  parser.on('cdata', more => addText(more.replace(/&amp;/g, '&')));
   parser.on('opentag', tag => {
     const name = plainName(tag.name);
     dialect ??= DIALECTS.get(name)?.(log);

@@ -1,5 +1,5 @@
 import {MPS_PER_KN, SECOND_MS} from '../geo';
-import {BREAK_MS, createGate, MAX_SPEED_MPS} from './gate';
+import {BREAK_MS, createGate, isPlainlySound, MAX_SPEED_MPS} from './gate';
 import {fixAt, pickFixes} from './segment';
 import type {Segment, Track} from './types';
 
@@ -16,7 +16,7 @@ export const knownCogDeg = (deg: number | null): number | null =>
   deg !== null && deg >= 0 && deg <= 360 ? deg % 360 : null;
 
 /** The gap that is a dropout, and not this tracker's usual silence. */
-export const breakMsOf = (times: number[]): number => {
+const breakMsOf = (times: number[]): number => {
   const stride = Math.ceil(times.length / INTERVAL_SAMPLES);
   const intervalsMs = [];
   for (let i = 1; i < times.length; i += stride) {
@@ -33,7 +33,11 @@ export const breakMsOf = (times: number[]): number => {
 
 /** The indexes of the fixes to keep, a list for each unbroken line. */
 const findLines = (segment: Segment, afterMs: number): number[][] => {
-  const judge = createGate(breakMsOf(segment.t), afterMs);
+  const judge = createGate({
+    breakMs: breakMsOf(segment.t),
+    patienceMs: BREAK_MS,
+    afterMs,
+  });
   const lines: number[][] = [];
   let line: number[] = [];
   let strays: number[] = [];
@@ -58,6 +62,9 @@ const findLines = (segment: Segment, afterMs: number): number[][] => {
 };
 
 const cleanSegment = (segment: Segment, afterMs: number): Track => {
+  if (isPlainlySound(segment, afterMs)) {
+    return [segment];
+  }
   const lines = findLines(segment, afterMs);
   if (lines[0]?.length === segment.t.length) {
     return [segment];

@@ -1,5 +1,5 @@
 import {METRES_PER_DEG, MINUTE_MS, RAD_PER_DEG, wrap180} from '../geo';
-import type {Fix} from './types';
+import type {Fix, Segment} from './types';
 
 export const MAX_ACCURACY_M = 50;
 /** A gap this long is a break in the line. */
@@ -9,7 +9,7 @@ export const BREAK_MS = MINUTE_MS;
 export const MAX_SPEED_MPS = 60;
 const MAX_ACCELERATION_MPS2 = 4;
 const MAX_SPEED_GAIN_MPS = 25;
-/** What GPS noise alone can put between two fixes. */
+/** What GPS noise alone can put between two good fixes. */
 const NOISE_M = 30;
 const MIN_RIVAL_FIXES = 3;
 /** The start of the year 10000, where ISO 8601 times change their form. */
@@ -30,6 +30,15 @@ export type Verdict =
   /** The rival line has outgrown the line, which was itself the error. */
   | 'replaces';
 
+interface GateRules {
+  /** A gap this long starts a new line. */
+  breakMs: number;
+  /** How long a rival line must last to be believed. */
+  patienceMs: number;
+  /** Fixes up to this time are late. */
+  afterMs: number;
+}
+
 interface Run {
   startT: number;
   last: Fix;
@@ -38,7 +47,12 @@ interface Run {
 }
 
 // Written so that NaN fails.
-const isUsable = ({t, lat, lon, accuracyM}: Fix): boolean =>
+const isUsable = (
+  t: number,
+  lat: number,
+  lon: number,
+  accuracyM: number | null,
+): boolean =>
   t >= 0 &&
   t < END_OF_TIME_MS &&
   lat >= -90 &&
@@ -61,7 +75,8 @@ const hopM = ({last, speedMps}: Run, fix: Fix): number => {
   const north = fix.lat - last.lat;
   const east = wrap180(fix.lon - last.lon) * Math.cos(fix.lat * RAD_PER_DEG);
   const metres = Math.sqrt(east * east + north * north) * METRES_PER_DEG;
-  const neededMps = (metres - NOISE_M) / dtS;
+  const doubtM = (fix.accuracyM ?? 0) + (last.accuracyM ?? 0);
+  const neededMps = (metres - (doubtM > NOISE_M ? doubtM : NOISE_M)) / dtS;
   return dtS > 0 &&
     neededMps <= MAX_SPEED_MPS &&
     neededMps <= speedMps + MAX_SPEED_GAIN_MPS &&
@@ -77,14 +92,40 @@ const extend = (run: Run, fix: Fix, metres: number): void => {
   run.count++;
 };
 
+/**
+ * Whether a gate would take every fix without a second look, as it does on most tracks that are
+ * already clean. This is a third of the work of asking it.
+ */
+export const isPlainlySound = (segment: Segment, afterMs: number): boolean => {
+  const {t, lat, lon, accuracyM} = segment;
+  const nearDeg2 = (NOISE_M / METRES_PER_DEG) ** 2;
+  const count = t.length;
+  for (let i = 1; i < count; i++) {
+    const dtMs = t[i] - t[i - 1];
+    const north = lat[i] - lat[i - 1];
+    const east = lon[i] - lon[i - 1];
+    if (
+      !(
+        dtMs > 0 &&
+        dtMs < BREAK_MS &&
+        north * north + east * east < nearDeg2
+      ) ||
+      !isUsable(t[i], lat[i], lon[i], accuracyM[i])
+    ) {
+      return false;
+    }
+  }
+  return t[0] > afterMs && isUsable(t[0], lat[0], lon[0], accuracyM[0]);
+};
+
 /** Judges the fixes of one segment as they come, in constant time and memory. */
-export const createGate = (breakMs: number, afterMs = -1) => {
+export const createGate = ({breakMs, patienceMs, afterMs}: GateRules) => {
   let line: Run | null = null;
   let rival: Run | null = null;
   let floorMs = afterMs;
 
   const challenge = (held: Run, stray: Run): Verdict => {
-    const lasted = stray.last.t - stray.startT >= BREAK_MS;
+    const lasted = stray.last.t - stray.startT >= patienceMs;
     const outgrew = stray.count > held.count;
     if (stray.count < MIN_RIVAL_FIXES || !(lasted || outgrew)) {
       return 'followsStray';
@@ -97,7 +138,7 @@ export const createGate = (breakMs: number, afterMs = -1) => {
   };
 
   return (fix: Fix): Verdict => {
-    if (!isUsable(fix) || fix.t <= floorMs) {
+    if (!isUsable(fix.t, fix.lat, fix.lon, fix.accuracyM) || fix.t <= floorMs) {
       return 'unusable';
     }
     if (rival && fix.t - rival.last.t >= breakMs) {

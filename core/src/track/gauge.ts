@@ -16,6 +16,8 @@ const MIN_STEADY_MPS2 = (MIN_STEADY_KN * MPS_PER_KN) ** 2;
 const MAX_STEADY_TURN_DEG = 50;
 /** Further than GPS wanders at a mooring. */
 const BERTH_M = 35;
+/** A poor fix wanders further: this many times its stated accuracy. */
+const BERTH_ACCURACIES = 4;
 /** A boat slower than this over the berth, half a knot, has stopped. */
 const MAX_BERTH_CROSSING_MS = 140_000;
 
@@ -82,6 +84,7 @@ export const createGauge = (
     lon: number,
     sogKn: number | null,
     cogDeg: number | null,
+    accuracyM: number | null,
   ) => {
     if (t - lastT < MIN_STEP_MS) {
       return;
@@ -115,7 +118,10 @@ export const createGauge = (
     // Neighbouring steps share a fix and its noise, so each is compared with the last but one.
     agreement += (x * olderX + y * olderY - agreement) * weight;
     power += (x * x + y * y - power) * weight;
-    let steady = agreement > MIN_STEADY_MPS2 && agreement > power / 2;
+    let steady =
+      agreement > MIN_STEADY_MPS2 &&
+      agreement > power / 2 &&
+      agreement * dtS * dtS > 1.5 * noiseM2;
     if (sogKn && cogDeg !== null) {
       const turnDeg = steps > 1 ? wrap180(cogDeg - lastCogDeg) : 0;
       const moving =
@@ -139,7 +145,9 @@ export const createGauge = (
     berthX += stepX;
     berthY += stepY;
     const outM = Math.sqrt(berthX * berthX + berthY * berthY);
-    const leaves = (steady && steps >= MIN_STEADY_STEPS) || outM >= BERTH_M;
+    const leaves =
+      (steady && steps >= MIN_STEADY_STEPS) ||
+      (outM >= BERTH_M && outM >= (accuracyM ?? 0) * BERTH_ACCURACIES);
     if ((leaves || reading.underWay) && outM > countedM) {
       reading.distanceM += outM - countedM;
       countedM = outM;

@@ -1,5 +1,5 @@
 export * from './bounds';
-export {breakMsOf, cleanTrack} from './clean';
+export {cleanTrack} from './clean';
 export {BREAK_MS, MAX_ACCURACY_M} from './gate';
 export * from './odometer';
 export * from './outline';

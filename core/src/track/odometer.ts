@@ -1,4 +1,4 @@
-import {directionDeg, METRES_PER_NM, MPS_PER_KN} from '../geo';
+import {directionDeg, METRES_PER_NM, MPS_PER_KN, SECOND_MS} from '../geo';
 import {knownCogDeg, knownSogKn} from './clean';
 import {BREAK_MS, createGate} from './gate';
 import {createGauge} from './gauge';
@@ -20,9 +20,15 @@ export interface Odometer {
   breakLine: () => void;
 }
 
+/** Shorter than for a finished track, because the boat stands still on screen meanwhile. */
+const PATIENCE_MS = 5 * SECOND_MS;
+
+const gateAfter = (afterMs: number) =>
+  createGate({breakMs: BREAK_MS, patienceMs: PATIENCE_MS, afterMs});
+
 /** `cleanTrack` and `trackTotals` for fixes as they arrive, in constant time and memory. */
 export const createOdometer = (): Odometer => {
-  let judge = createGate(BREAK_MS);
+  let judge = gateAfter(-1);
   let gauge: ReturnType<typeof createGauge> | null = null;
   let earlierM = 0;
   let lastT = -1;
@@ -37,7 +43,14 @@ export const createOdometer = (): Odometer => {
       earlierM += gauge && verdict !== 'replaces' ? gauge.reading.distanceM : 0;
       gauge = createGauge(fix.t, fix.lat, fix.lon);
     } else if (gauge && verdict === 'joins') {
-      gauge.add(fix.t, fix.lat, fix.lon, reportedKn, reportedDeg);
+      gauge.add(
+        fix.t,
+        fix.lat,
+        fix.lon,
+        reportedKn,
+        reportedDeg,
+        fix.accuracyM,
+      );
     } else {
       return null;
     }
@@ -55,7 +68,7 @@ export const createOdometer = (): Odometer => {
   };
 
   const breakLine = () => {
-    judge = createGate(BREAK_MS, lastT);
+    judge = gateAfter(lastT);
   };
 
   return {add, breakLine};

@@ -58,6 +58,13 @@ test.each(
   expect(errorOf(distanceNm, truth.distanceNm)).toBeLessThan(0.03);
 });
 
+test('an hour at the mooring with a poor signal is under 0.05 nm', () => {
+  const fixes = fixesAlong(eastAt(0), 3600, {noiseM: 15, memoryS: 20});
+  expect(
+    totalsOf(fixes.map(fix => ({...fix, accuracyM: 30}))).distanceNm,
+  ).toBeLessThan(0.05);
+});
+
 test('179.999 to -179.999 at 17° S is 213 m', () => {
   const origin = {lat: -17, lon: 179.999};
   const fixes = fixesAlong(atS => ({x: atS * 4.2534, y: 0}), 50, {
@@ -122,6 +129,15 @@ describe('the odometer', () => {
     expect(errorOf(last(6).sogKn, 6)).toBeLessThan(0.1);
     expect(errorOf(last(6).cogDeg, 90)).toBeLessThan(0.1);
     expect(last(0)).toMatchObject({sogKn: 0, cogDeg: null});
+  });
+
+  test('follows a jump within seconds, without counting it', () => {
+    const steps = fixesAlong(
+      atS => ({...eastAt(6)(atS), y: atS < 100 ? 0 : 300}),
+      200,
+    ).map(createOdometer().add);
+    expect(steps.filter(step => !step)).toHaveLength(5);
+    expect(steps.at(-1).distanceNm).toBeCloseTo(nmOf(6, 194), 3);
   });
 
   test('does not count a tow during a pause', () => {

@@ -13,10 +13,10 @@ export const trackTotals = (track: Track): Totals | null => {
   let durationMs = 0;
   let distanceM = 0;
   let maxSogKn = 0;
-  for (const {t, lat, lon, sogKn, cogDeg} of segments) {
+  for (const {t, lat, lon, sogKn, cogDeg, accuracyM} of segments) {
     const {add, reading} = createGauge(t[0], lat[0], lon[0]);
     for (let i = 1; i < t.length; i++) {
-      add(t[i], lat[i], lon[i], sogKn[i], cogDeg[i]);
+      add(t[i], lat[i], lon[i], sogKn[i], cogDeg[i], accuracyM[i]);
     }
     endMs = t[t.length - 1];
     durationMs += endMs - t[0];

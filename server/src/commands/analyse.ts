@@ -6,7 +6,7 @@ import {readOutings} from '../analyse/readOutings';
 
 const readArguments = (args: string[]) => {
   const {values, positionals} = parseArgs({
-    // parseArgs would take the -10 of "--wind -10" for an option, and say so over three lines.
+    // parseArgs would take the -10 of "--wind -10" for an option.
     args: args.map(arg => (/^-\d/.test(arg) ? ` ${arg}` : arg)),
     allowPositionals: true,
     options: {

@@ -21,7 +21,8 @@ export const degreesOf = (cell: string, hemisphere = ''): number => {
   return minus || /[sw]/i.test(before + after + hemisphere) ? -size : size;
 };
 
-const GROUPED_DIGITS = /^\d{1,3}([,.'’])\d{3}(?:\1\d{3})+(?:[.,]\d+)?$/;
+/** A count that is a time is over 29,000, so its first group can't be a whole part. */
+const GROUPED_DIGITS = /^\d{1,3}([,.'’])\d{3}(?:\1\d{3})*(?:[.,]\d+)?$/;
 
 /** A written time or a count since some epoch, in epoch milliseconds; else `NaN`. */
 export const timeOf = (text: string, monthFirst: boolean): number => {

@@ -47,7 +47,7 @@ export const createTableReader = (log: Log): Reader<string[]> => {
   };
 
   const readFix = (row: string[], at: Columns) => {
-    const latText = row[at.lat] ?? '';
+    const latText = row[at.lat];
     const lonText = row[at.lon] ?? '';
     const lat = degreesOf(latText, row[at.northSouth]);
     const lon = degreesOf(lonText, row[at.eastWest]);
@@ -86,7 +86,7 @@ export const createTableReader = (log: Log): Reader<string[]> => {
         return;
       }
       const plain = plainRow ? plainRow(row) : row;
-      if (plain) {
+      if (plain?.[columns.lat]) {
         readFix(plain, columns);
       }
     },

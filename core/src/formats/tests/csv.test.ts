@@ -47,6 +47,8 @@ test.each(
 test.each(
   Object.entries({
     'spreadsheet days': t => t / 86_400_000 + 25_569,
+    'spreadsheet days in groups': t =>
+      `"${(t / 86_400_000 + 25_569).toLocaleString('de', {maximumFractionDigits: 9})}"`,
     seconds: t => t / 1000,
     milliseconds: t => t,
     'milliseconds in groups': t => `"${t.toLocaleString('en')}"`,
@@ -88,7 +90,9 @@ test.each([
   ['Speed', null],
 ])('18.52 under “%s” is %o kn', async (name, sogKn) => {
   const [fix] = await readFixes(
-    table(`time,lat,lon,${name}`, ({t, lat, lon}) => [t, lat, lon, 18.52]),
+    table(`time,lat,lon,${name}`, ({t, lat, lon}) => [t, lat, lon, 18.52])
+      .split('\n', 3)
+      .join('\n'),
   );
   expect(fix.sogKn).toBe(sogKn);
 });

@@ -18,8 +18,22 @@ describe('FIT', () => {
     ).toEqual([[100, 90]]);
   });
 
-  test('half a file is damaged', async () => {
-    expect(await refusalOf(fitFile([fixes]).subarray(0, 500))).toEqual({
+  test('a file too large to hold whole is refused', async () => {
+    expect(
+      await refusalOf(Buffer.concat([fitFile([fixes])], 30_000_001)),
+    ).toEqual({code: 'tooLarge', maxMb: 30});
+  });
+
+  test('a file that ends early keeps its whole records', async () => {
+    for (let sizeBytes = 500; sizeBytes < 516; sizeBytes++) {
+      const found = await readFixes(fitFile([fixes]).subarray(0, sizeBytes));
+      expect(found.length).toBeGreaterThan(29);
+      expectSamePlaces(found, fixes.slice(0, found.length));
+    }
+  });
+
+  test('a wrong header is damage', async () => {
+    expect(await refusalOf(fitFile([fixes]).with(0, 99))).toEqual({
       code: 'damaged',
       format: 'FIT',
     });

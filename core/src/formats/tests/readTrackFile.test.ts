@@ -131,6 +131,19 @@ describe('outings', () => {
   });
 });
 
+test.each([
+  ['sogKn', 'knots for m/s', fix => fix.sogKn * 1.944],
+  ['sogKn', 'zeros', () => 0],
+  ['cogDeg', 'reversed', fix => (fix.cogDeg + 180) % 360],
+])('%s is dropped when the positions belie it: %s', async (field, _, wrong) => {
+  const found = await readFixes(
+    gpxFile(fixes.map(fix => ({...fix, [field]: wrong(fix)}))),
+  );
+  expect(found).toEqual(
+    (await readFixes(gpxFile(fixes))).map(fix => ({...fix, [field]: null})),
+  );
+});
+
 test('a sail has one fingerprint in every format, and a boat alongside has another', async () => {
   const fingerprintOf = async file =>
     trackFingerprint((await read(file))[0].track);

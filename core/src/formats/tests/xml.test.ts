@@ -41,8 +41,10 @@ describe('GPX', () => {
   });
 
   test('a bare ampersand costs nothing', async () => {
-    const [outing] = await read(gpxFile(fixes, 'Tom & Jo &amp; Al'));
-    expect(outing.title).toBe('Tom & Jo & Al');
+    const [outing] = await read(
+      gpxFile(fixes, 'Tom & Jo &amp; <![CDATA[Al & Di]]>'),
+    );
+    expect(outing.title).toBe('Tom & Jo & Al & Di');
     expectSamePlaces(fixesOf(outing.track));
   });
 

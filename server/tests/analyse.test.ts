@@ -1,0 +1,117 @@
+import {execFile, execFileSync} from 'node:child_process';
+import {mkdtempSync, rmSync, truncateSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {analyseSail} from '@sailtrack/core/analysis';
+import {writeGpx} from '@sailtrack/core/formats';
+import {MAX_TRACK_FILE_BYTES} from '@sailtrack/core/limits';
+import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {afterAll, beforeAll, describe, expect, inject, test} from 'vitest';
+
+const SERVER = join(import.meta.dirname, '..');
+
+const beat = (tacks, startedAt?) =>
+  simulateSail({script: beatSteps(tacks), wind: {fromDeg: 225}, startedAt})
+    .track;
+
+// The command uses no database, so one run is enough.
+describe.runIf(inject('database') === 'sqlite')('sailtrack analyse', () => {
+  let folder;
+
+  const analyse = (...args) =>
+    new Promise<{code: unknown; out: string; err: string}>(resolve => {
+      execFile(
+        process.execPath,
+        [join(SERVER, 'bin/sailtrack.js'), 'analyse', ...args],
+        {cwd: folder, env: {...process.env, TZ: 'Europe/Madrid'}},
+        (error, out, err) => resolve({code: error?.code ?? 0, out, err}),
+      );
+    });
+
+  beforeAll(() => {
+    execFileSync(process.execPath, [join(SERVER, 'build.js')]);
+    folder = mkdtempSync(join(tmpdir(), 'sailtrack-'));
+    const days = [
+      [2, 14],
+      [6, 15],
+      [3, 16],
+    ].flatMap(([tacks, day]) => beat(tacks, `2025-06-${day}T13:00:00Z`));
+    const reach = simulateSail({script: [{windAngleDeg: 90, forS: 600}]}).track;
+    const files = {
+      'beat.gpx': writeGpx({title: 'Evening \u009b beat', track: beat(4)}),
+      'week.gpx': writeGpx({title: 'Regatta', track: days}),
+      'reach.gpx': writeGpx({title: 'Reach', track: reach}),
+      'route.gpx': '<gpx><rte><rtept lat="38.6" lon="-9.4"/></rte></gpx>',
+      'dates.csv': 'time,lat,lon\n06/07/2025 13:00:00,38.6,-9.4\n',
+      'huge.gpx': '',
+    };
+    for (const [name, text] of Object.entries(files)) {
+      writeFileSync(join(folder, name), text);
+    }
+    truncateSync(join(folder, 'huge.gpx'), MAX_TRACK_FILE_BYTES + 1);
+  });
+
+  afterAll(() => rmSync(folder, {recursive: true}));
+
+  test('gives the app’s analysis as JSON', async () => {
+    const {code, out, err} = await analyse('beat.gpx', '--json');
+    expect({code, err}).toEqual({code: 0, err: ''});
+    expect(JSON.parse(out)).toMatchObject(
+      JSON.parse(JSON.stringify(analyseSail(beat(4)))),
+    );
+    expect(JSON.parse(out).analysis).toMatchObject({
+      tacks: 4,
+      wind: {source: 'track'},
+      start: null,
+    });
+  });
+
+  test('gives it in sailor’s words, in local time', async () => {
+    const {out} = await analyse('beat.gpx');
+    expect(out).toMatch(/^Evening beat\n14 Jun 2025, 15:00:00 CEST, 10 min\n/);
+    expect(out).toMatch(/^Wind 22\d°, from the track$/m);
+    expect(out).toMatch(/^4 tacks, costing \d+ m each on average\.$/m);
+    expect(out).toMatch(/^upwind on port +4 min +\d\.\d kn +\d\.\d kn +4\d°$/m);
+  });
+
+  test('asks for the wind when the track can’t tell, and takes it', async () => {
+    expect((await analyse('reach.gpx')).out).toContain('--wind DEG');
+    const {out} = await analyse('reach.gpx', '--wind', '360', '--json');
+    expect(JSON.parse(out).analysis.wind).toEqual({
+      fromDeg: 0,
+      source: 'entered',
+    });
+  });
+
+  test('of several outings takes the longest, or the one asked for, and says so', async () => {
+    expect((await analyse('week.gpx')).out).toMatch(
+      /^This is outing 2 of 3, the longest\.[^]*6 tacks/,
+    );
+    const {out, err} = await analyse('week.gpx', '--sail', '3', '--json');
+    expect(JSON.parse(out)).toMatchObject({
+      sail: 3,
+      sails: 3,
+      analysis: {tacks: 3},
+    });
+    expect(err).toMatch(/^This is outing 3 of 3\./);
+  });
+
+  test.each([
+    [['route.gpx'], 'route.gpx: The file holds only a planned route'],
+    [
+      ['dates.csv'],
+      '“06/07/2025 13:00:00” in row 2 could have the day or the month first',
+    ],
+    [['huge.gpx'], 'larger than the limit of 200 MB'],
+    [['missing.gpx'], 'There is no such file'],
+    [['.'], 'This is a folder'],
+    [[], 'Name one track file'],
+    [['beat.gpx', '--wind', '-10'], '0 to 360'],
+    [['beat.gpx', '--wind', 'SW'], '0 to 360'],
+    [['week.gpx', '--sail', '4'], 'from 1 to 3'],
+  ])('refuses %o in one line', async (args, cause) => {
+    const {code, out, err} = await analyse(...args, '--json');
+    expect({code, out}).toEqual({code: 1, out: ''});
+    expect(err.split('\n')).toEqual([expect.stringContaining(cause), '']);
+  });
+});
