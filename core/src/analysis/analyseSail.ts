@@ -63,7 +63,7 @@ const readSailing = (
       fromDeg: compassDeg(fromDeg),
     })),
     manoeuvres: findManoeuvres(sailing, turns, boards),
-    legs: legs.map(leg => measureLeg(motion, anglesDeg, leg)),
+    legs: legs.map(leg => measureLeg(sailing, leg)),
     shifts: findShifts(sailing, legs),
   };
 };

@@ -2,6 +2,7 @@ export {analyseSail, ANALYSIS_VERSION} from './analyseSail';
 export * from './figures';
 export * from './findings';
 export * from './findingTexts';
+export * from './polar';
 export * from './series';
 export {racesOf} from './starts';
 export * from './stretch';

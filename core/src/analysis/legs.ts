@@ -1,8 +1,8 @@
 import {RAD_PER_DEG} from '../geo';
 import {type Board, foldSpans} from './boards';
 import {isoTime, rounded} from './maths';
-import {type Motion, piecesOf, secondsIn, type Span} from './motion';
-import type {Sailing} from './sailing';
+import {meanOver, piecesOf, secondsIn, type Span} from './motion';
+import type {Sailing, WindwardMotion} from './sailing';
 import type {Leg, PointOfSail, Side} from './types';
 
 /** A spell on one side and one point of sail. */
@@ -68,25 +68,28 @@ export const legSpansOf = (sailing: Sailing, board: Board): LegSpan[] => {
   );
 };
 
-export const measureLeg = (
-  {t, sogKn, stepS}: Motion,
-  anglesDeg: Float64Array,
-  leg: LegSpan,
-): Leg => {
-  const {from, to, side, pointOfSail} = leg;
+/** Positive towards the wind. */
+export const meanVmgKn = (
+  {sogKn, anglesDeg}: WindwardMotion,
+  {from, to}: Span,
+): number => {
   let sumKn = 0;
-  let windwardKn = 0;
-  for (let i = from; i < to; i++) {
-    sumKn += sogKn[i];
-    windwardKn += sogKn[i] * Math.cos(anglesDeg[i] * RAD_PER_DEG);
+  for (let i = from; i <= to; i++) {
+    sumKn += sogKn[i] * Math.cos(anglesDeg[i] * RAD_PER_DEG);
   }
+  return sumKn / (to - from + 1);
+};
+
+export const measureLeg = (motion: WindwardMotion, leg: LegSpan): Leg => {
+  // The last sample is the next leg's first.
+  const own = {from: leg.from, to: leg.to - 1};
   return {
-    side,
-    pointOfSail,
-    startedAt: isoTime(t[from]),
-    durationS: (to - from) * stepS,
-    avgSogKn: rounded(sumKn / (to - from), 2),
-    vmgKn: rounded(windwardKn / (to - from), 2),
-    windAngleDeg: rounded(meanAngleDeg(anglesDeg, leg), 1),
+    side: leg.side,
+    pointOfSail: leg.pointOfSail,
+    startedAt: isoTime(motion.t[leg.from]),
+    durationS: secondsIn(motion, leg),
+    avgSogKn: rounded(meanOver(motion.sogKn, own), 2),
+    vmgKn: rounded(meanVmgKn(motion, own), 2),
+    windAngleDeg: rounded(meanAngleDeg(motion.anglesDeg, own), 1),
   };
 };

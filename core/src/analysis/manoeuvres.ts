@@ -12,7 +12,7 @@ const HOLD_S = 30;
 /** A boat that settles within this of its old course only swerved. */
 const MIN_TURN_DEG = 30;
 
-const describe = (
+const manoeuvreOf = (
   track: Track,
   motion: Motion,
   turn: Turn,
@@ -39,7 +39,7 @@ export const plainTurns = (
 ): Manoeuvre[] =>
   turns
     .filter(turn => holds(motion, turn))
-    .map(turn => describe(track, motion, turn, 'turn'));
+    .map(turn => manoeuvreOf(track, motion, turn, 'turn'));
 
 /** The boards that held, on the other side from the last one that did. */
 const lastingChanges = (motion: Motion, boards: Board[]): Set<Board> => {
@@ -88,7 +88,7 @@ export const findManoeuvres = (
     }
     others.delete(turn);
     const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({
-      ...describe(sailing.track, sailing, turn, kind, costM),
+      ...manoeuvreOf(sailing.track, sailing, turn, kind, costM),
       // A rounding and a tack can be one long turn, whose middle is not the tack.
       ...placeOf(sailing.track, sailing, board.from),
     });

@@ -1,15 +1,14 @@
 import {SECOND_MS} from '../geo';
 import {cleanTrack, sliceTrack, type Stretch, type Track} from '../track';
 import type {LegSpan} from './legs';
-import {type Motion, motionOf, spanOf} from './motion';
+import {motionOf, spanOf} from './motion';
+import type {WindwardMotion} from './sailing';
 import type {Analysis, SailReport} from './types';
 import {curveThrough, windAnglesDeg, type WindCurve} from './wind';
 
 /** A stored analysis laid over the samples of its track again. */
-export interface Revisit extends Motion {
-  track: Track;
+export interface Revisit extends WindwardMotion {
   wind: WindCurve | null;
-  anglesDeg: Float64Array;
   legs: LegSpan[];
 }
 

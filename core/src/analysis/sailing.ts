@@ -5,11 +5,13 @@ import type {Motion} from './motion';
 import type {PointingAngles} from './wind';
 
 /** A track seen against the wind. */
-export interface Sailing extends Motion, PointingAngles {
+export interface WindwardMotion extends Motion {
   track: Track;
-  /** Positive on starboard tack. */
+  /** Between course and wind; positive on starboard tack. */
   anglesDeg: Float64Array;
 }
+
+export type Sailing = WindwardMotion & PointingAngles;
 
 /** When and where a sample was. */
 export const placeOf = (

@@ -46,7 +46,7 @@ export const analyseStretch = (
             }
           : analysis.wind,
       manoeuvres,
-      legs: part.legs.map(leg => measureLeg(part, part.anglesDeg, leg)),
+      legs: part.legs.map(leg => measureLeg(part, leg)),
       shifts: analysis.shifts.filter(isWithin),
       starts,
       start: starts[0] ?? null,

@@ -1,12 +1,13 @@
+import {wrap180} from '../../geo';
 import {ramp, sumOf} from '../maths';
 import {type Motion, secondsIn} from '../motion';
-import {dipOf, isZigzag, type Turn} from '../turns';
+import {bisectorDeg, dipOf, isZigzag, type Turn} from '../turns';
 
 /** A turn that may be a tack on a beat or a gybe on a run: either way, the wind blows along its middle. */
 export interface Corner extends Turn {
   /** From 0 to 1: how likely it is one of the two, and not a mark rounding or a pre-start turn. */
   likeness: number;
-  /** Above 0 where it looks more like a tack, below where more like a gybe; about 1 for each sign. */
+  /** Above 0 where it looks more like a tack, below where more like a gybe. */
   leaning: number;
 }
 
@@ -30,6 +31,11 @@ const LONE_TURN_LIKENESS = 0.3;
 const SAME_SPEED = 0.95;
 /** How much each sign counts towards the leaning. */
 const WEIGHTS = {dip: 0.5, deeper: 0.5, angle: 0.7, slower: 1.5};
+/** Boats tack more than they gybe, so a zigzag that fits a beat and a run equally is a beat. */
+const TACK_PRIOR = 0.5;
+/** A crew's gybes are all alike. If each counted in full, a long run could turn the wind round. */
+const INDEPENDENT_CORNERS = 4;
+const SAME_SERIES_DEG = 45;
 
 const sign = (value: number, range: readonly [number, number]) =>
   2 * ramp(value, ...range) - 1;
@@ -50,10 +56,29 @@ const shapeOf = (motion: Motion, turn: Turn): number =>
     ...SETTLED_S,
   );
 
+/** For each turn, how many in a row face the same way: the tacks of one beat, or the gybes of one run. */
+const seriesSizes = (turns: Turn[]): number[] => {
+  const sizes: number[] = [];
+  let first = 0;
+  turns.forEach((turn, i) => {
+    const next = turns[i + 1];
+    if (
+      !next ||
+      Math.abs(wrap180(bisectorDeg(next) - bisectorDeg(turn))) > SAME_SERIES_DEG
+    ) {
+      sizes.length = i + 1;
+      sizes.fill(i + 1 - first, first);
+      first = i + 1;
+    }
+  });
+  return sizes;
+};
+
 export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
   const shaped = turns.filter(turn => shapeOf(motion, turn) > 0);
   const usualKn = sumOf(shaped, speedOf) / shaped.length;
   const usualDip = sumOf(shaped, dipOf) / shaped.length;
+  const sizes = seriesSizes(shaped);
   const planing = ramp(usualKn, ...PLANING_KN);
 
   return shaped.map((turn, i) => {
@@ -61,16 +86,18 @@ export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
     const zigzags =
       isZigzag(shaped, i) ||
       (turns.length === 1 && evennessOf(turn) >= SAME_SPEED);
+    const leaning =
+      TACK_PRIOR +
+      WEIGHTS.dip * dipped +
+      WEIGHTS.deeper * sign(dipOf(turn) - usualDip, DEEPER_DIP) +
+      WEIGHTS.angle * sign(Math.abs(turn.angleDeg), TACK_ANGLE_DEG) +
+      WEIGHTS.slower * sign(speedOf(turn) / usualKn, SLOWER) * planing;
     return {
       ...turn,
       likeness:
         shapeOf(motion, turn) *
         (zigzags ? 1 : Math.max(dipped, LONE_TURN_LIKENESS)),
-      leaning:
-        WEIGHTS.dip * dipped +
-        WEIGHTS.deeper * sign(dipOf(turn) - usualDip, DEEPER_DIP) +
-        WEIGHTS.angle * sign(Math.abs(turn.angleDeg), TACK_ANGLE_DEG) +
-        WEIGHTS.slower * sign(speedOf(turn) / usualKn, SLOWER) * planing,
+      leaning: leaning * Math.min(1, INDEPENDENT_CORNERS / sizes[i]),
     };
   });
 };

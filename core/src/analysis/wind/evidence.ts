@@ -24,8 +24,8 @@ export interface Clue extends Span {
 
 const CLUE_S = 60;
 const COURSE_S = 20;
-/** No boat holds a course within 18° of the wind, and few within 33°. */
-export const NO_GO_DEG = {full: 18, none: 33};
+/** No boat holds a course within 18° of the wind, and few within 30°. */
+export const NO_GO_DEG = {full: 18, none: 30};
 /** Mild, because boats do motor and drift head to wind. */
 const NO_GO_PER_S = 0.015;
 /** Below this a boat may be drifting, and its course says nothing. */
@@ -33,9 +33,7 @@ const STEERAGE_MPS = {none: 0.4, full: 1};
 /** Through a tack the course made good points into the wind, though the boat never held it. */
 const STRAIGHTNESS = {none: 0.85, full: 0.95};
 
-/** Boats tack more than they gybe, so a zigzag that fits a beat and a run equally is a beat. */
-const TACK_SCORE = 3;
-const GYBE_SCORE = 2;
+const CORNER_SCORE = 2.5;
 /** How far the wind may be from the middle of a tack or gybe. */
 const TURN_SPREAD_DEG = {full: 0, none: 30};
 
@@ -74,8 +72,8 @@ const addCourse = (scores: Float32Array, motion: Motion, span: Span) => {
 
 const addCorner = (scores: Float32Array, corner: Corner) => {
   const {likeness, leaning} = corner;
-  const asTack = likeness * Math.max(0, TACK_SCORE + leaning);
-  const asGybe = likeness * Math.max(0, GYBE_SCORE - leaning);
+  const asTack = likeness * Math.max(0, CORNER_SCORE + leaning);
+  const asGybe = likeness * Math.max(0, CORNER_SCORE - leaning);
   addAround(scores, bisectorDeg(corner), asTack, TURN_SPREAD_DEG);
   addAround(scores, bisectorDeg(corner) + 180, asGybe, TURN_SPREAD_DEG);
 };

@@ -47,6 +47,19 @@ describe('the wind from a track', () => {
     },
   );
 
+  it('is not turned round by a long run whose gybes could pass for tacks', () => {
+    const track = ruledTrack([
+      ...zigzag(6, 150),
+      [130, 60],
+      ...zigzag(24, 150, [220, 140]),
+    ]);
+    expect(analyse(track)).toMatchObject({tacks: 7, gybes: 25});
+  });
+
+  it('is found on a long beat that a fair tide narrows to 64°', () => {
+    expect(analyse(ruledTrack(zigzag(12, 600, [328, 32]))).tacks).toBe(12);
+  });
+
   it('follows a breeze that veers 60° through the afternoon', () => {
     const shifts = Array.from({length: 20}, (_, i) => ({
       atS: 300 * (i + 1),
