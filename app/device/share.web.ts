@@ -18,7 +18,7 @@ export const shareFile = async (file: SharedFile): Promise<void> => {
   }
   await navigator
     .share({files})
-    .catch(error => error.name === 'AbortError' || download(file));
+    .catch(error => (error.name === 'AbortError' ? undefined : download(file)));
 };
 
 export const saveImage = download;

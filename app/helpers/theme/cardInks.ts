@@ -27,7 +27,7 @@ export const INKS = {
     text: '#0B1218',
     muted: '#505C69',
     track: '#D01A6B',
-    detail: '#FFFFFF',
+    detail: '#A9CBE0',
   },
   night: {
     ground: nightPalette.background,

@@ -20,8 +20,9 @@ import {Brand, Heading} from '../parts/Words';
 
 export const ChartCard = () => (
   <>
+    <Ruling squared gap={60} />
     <Route coast={dayChartColors} within={box(36, 30, 288, 270)} />
-    <Rect {...box(0, 330, 360, 120)} fill={INKS.chart.detail} />
+    <Rect {...box(0, 330, 360, 120)} fill={dayChartColors.halo} />
     <Heading x={20} y={360} width={230} />
     <Brand x={340} y={360} anchor="end" />
     <Figures x={20} y={406} width={330} columns={4} />
@@ -174,6 +175,7 @@ export const InstrumentCard = () => (
 
 export const PostcardCard = () => (
   <>
+    <Rect {...CARD} fill={dayChartColors.water} />
     <Route coast={dayChartColors} within={box(52, 52, 256, 186)} width={2} />
     <Path
       d="M0 0H360V450H0ZM28 28V262H332V28Z"
