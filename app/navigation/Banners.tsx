@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {SendingBanner} from '../components/race/SendingBanner';
 import {RecordingBanner} from '../components/recording/RecordingBanner';
 import {OfflineBand} from '../components/sync/OfflineBand';
 import {entries} from './router';
@@ -12,6 +13,7 @@ interface BannersProps {
 export const Banners: FC<BannersProps> = ({screen}) => (
   <>
     <RecordingBanner withStrip={!entries.get(screen)?.ownInstruments} />
+    <SendingBanner />
     {(entries.get(screen)?.needsAccount || screen === 'Profile') && (
       <OfflineBand />
     )}

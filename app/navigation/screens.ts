@@ -1,18 +1,32 @@
 import type {ComponentProps, FC} from 'react';
 import {Chart} from '../views/chart/Chart';
 import {ChartAreas} from '../views/chart-areas/ChartAreas';
+import {AddAdmin} from '../views/club/AddAdmin';
+import {Club} from '../views/club/Club';
+import {ClubAdmins} from '../views/club/ClubAdmins';
 import {Clubs} from '../views/clubs/Clubs';
+import {NewClub} from '../views/clubs/NewClub';
 import {Compose} from '../views/compose/Compose';
+import {CourseEditor} from '../views/course-editor/CourseEditor';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
+import {EditEvent} from '../views/edit-event/EditEvent';
+import {EditResults} from '../views/edit-results/EditResults';
 import {EditSail} from '../views/edit-sail/EditSail';
 import {EditStart} from '../views/edit-start/EditStart';
+import {Event} from '../views/event/Event';
 import {Feed} from '../views/feed/Feed';
+import {FleetReplay} from '../views/fleet-replay/FleetReplay';
+import {LiveRace} from '../views/live-race/LiveRace';
 import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
 import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
 import {Profile} from '../views/profile/Profile';
+import {NewGun} from '../views/race-control/NewGun';
+import {RaceControl} from '../views/race-control/RaceControl';
 import {Record as RecordView} from '../views/record/Record';
+import {Registrations} from '../views/registrations/Registrations';
 import {Report} from '../views/report/Report';
+import {Results} from '../views/results/Results';
 import {SailDetail} from '../views/sail-detail/SailDetail';
 import {SailReplay} from '../views/sail-replay/SailReplay';
 import {Sailor} from '../views/sailor/Sailor';
@@ -110,6 +124,43 @@ export const screens = {
   Profile: {view: Profile, path: 'profile', tab: 'profile'},
   Settings: {view: Settings, path: 'settings', tab: 'profile'},
   PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
+
+  Club: {view: Club, path: 'clubs/:clubId', tab: 'clubs', needsAccount: true},
+  NewClub: {view: NewClub, modal: true},
+  ClubAdmins: {view: ClubAdmins, needsAccount: true},
+  AddAdmin: {view: AddAdmin, needsAccount: true},
+  Event: {
+    view: Event,
+    path: 'events/:eventId',
+    tab: 'clubs',
+    needsAccount: true,
+  },
+  EditEvent: {view: EditEvent, modal: true},
+  CourseEditor: {view: CourseEditor, modal: true},
+  Registrations: {view: Registrations, needsAccount: true},
+  RaceControl: {view: RaceControl, needsAccount: true},
+  NewGun: {view: NewGun, modal: true},
+  Results: {
+    view: Results,
+    path: 'events/:eventId/results',
+    tab: 'clubs',
+    needsAccount: true,
+  },
+  EditResults: {view: EditResults, modal: true},
+  LiveRace: {
+    view: LiveRace,
+    path: 'events/:eventId/live',
+    tab: 'clubs',
+    wide: true,
+    needsAccount: true,
+  },
+  FleetReplay: {
+    view: FleetReplay,
+    path: 'events/:eventId/replay',
+    tab: 'clubs',
+    wide: true,
+    needsAccount: true,
+  },
 } satisfies Record<string, ScreenEntry>;
 
 export type ScreenName = keyof typeof screens;

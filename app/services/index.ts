@@ -2,6 +2,7 @@ import {startChartAreas} from './chartAreas';
 import {startDaylight} from './daylight';
 // For its outbox kinds, which must be known before any screen is.
 import './social';
+import {startLive} from './live';
 import {startSignals} from './start';
 import {startSync} from './sync';
 
@@ -12,4 +13,5 @@ export const startServices = async (): Promise<void> => {
   void startChartAreas();
   // Not awaited: the Record button must not wait for a long list of sails.
   void startSync();
+  void startLive();
 };

@@ -9,6 +9,7 @@ import {lastPositionReducer} from './lastPosition';
 import {networkReducer} from './network';
 import {offersReducer} from './offers';
 import {outboxReducer} from './outbox';
+import {racingReducer} from './racing';
 import {recordingReducer} from './recording';
 import {sailsReducer} from './sails';
 import {sessionReducer} from './session';
@@ -26,6 +27,7 @@ export const store = configureStore({
     network: networkReducer,
     offers: offersReducer,
     outbox: outboxReducer,
+    racing: racingReducer,
     recording: recordingReducer,
     sails: sailsReducer,
     session: sessionReducer,

@@ -29,6 +29,8 @@ interface FormProps<Values> {
   /** Replaces closing the screen, and the question before it. */
   onCancel?: () => void;
   danger?: boolean;
+  /** For content that fills the screen and does not scroll, such as a chart. */
+  fixed?: boolean;
   children: ReactNode | ((form: FormikProps<Values>) => ReactNode);
 }
 
@@ -41,6 +43,7 @@ export const Form = <Values extends FormikValues>({
   cancelLabel,
   onCancel,
   danger,
+  fixed,
   children,
 }: FormProps<Values>) => {
   const text = useText();
@@ -70,9 +73,10 @@ export const Form = <Values extends FormikValues>({
     onCancel ?? (async () => (!form.dirty || (await mayDiscard())) && close());
   useBackPress(cancel);
 
+  const content = typeof children === 'function' ? children(form) : children;
   return (
     <FormikProvider value={form}>
-      <Page>{typeof children === 'function' ? children(form) : children}</Page>
+      {fixed ? content : <Page>{content}</Page>}
       {!!form.status && <Notice tone="error" text={form.status} />}
       <ActionBar>
         <Button

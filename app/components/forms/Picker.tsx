@@ -1,3 +1,4 @@
+import type {FC} from 'react';
 import {themedSheet, TOUCH_TARGET} from '../../helpers/theme';
 import {UNKNOWN} from '../../helpers/format';
 import {useDialogs} from '../dialogs/useDialogs';
@@ -17,6 +18,29 @@ const useSheet = themedSheet(({colors}) => ({
   chosen: {flex: 1, fontSize: 18},
 }));
 
+interface PickerButtonProps {
+  label: string;
+  chosen: string;
+  onPress: () => void;
+}
+
+export const PickerButton: FC<PickerButtonProps> = ({
+  label,
+  chosen,
+  onPress,
+}) => {
+  const sheet = useSheet();
+  return (
+    <Touchable
+      aria-label={`${label}: ${chosen}`}
+      onPress={onPress}
+      style={sheet.picker}>
+      <Text style={sheet.chosen}>{chosen}</Text>
+      <Icon name="menu-down" color="textMuted" />
+    </Touchable>
+  );
+};
+
 /** Shows the current choice, and the rest in a dialog. */
 export const Picker = <Value,>({
   label,
@@ -24,7 +48,6 @@ export const Picker = <Value,>({
   value,
   onChange,
 }: ChooserProps<Value>) => {
-  const sheet = useSheet();
   const {choose} = useDialogs();
   const chosen =
     choices.find(choice => choice.value === value)?.label ?? UNKNOWN;
@@ -36,13 +59,5 @@ export const Picker = <Value,>({
     }
   };
 
-  return (
-    <Touchable
-      aria-label={`${label}: ${chosen}`}
-      onPress={pick}
-      style={sheet.picker}>
-      <Text style={sheet.chosen}>{chosen}</Text>
-      <Icon name="menu-down" color="textMuted" />
-    </Touchable>
-  );
+  return <PickerButton label={label} chosen={chosen} onPress={pick} />;
 };

@@ -1,9 +1,72 @@
-import type {FC} from 'react';
+import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
+import {type FC, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {TextBox} from '../../components/forms/TextBox';
+import {List} from '../../components/List';
+import {ListRow} from '../../components/ListRow';
 import {useText} from '../../helpers/locale';
-import {messages} from '../../navigation/messages';
+import {GUTTER} from '../../helpers/theme';
+import {usePages} from '../../helpers/usePages';
+import {useSettled} from '../../helpers/useSettled';
+import {messages as tabs} from '../../navigation/messages';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
+import {useClubsInfiniteQuery} from '../../store/clubsApi';
+import {selectUserId} from '../../store/session';
+import {useStoreState} from '../../store/store';
+import {messages} from './messages';
+import {NextEvents} from './NextEvents';
+
+const sheet = StyleSheet.create({
+  search: {marginHorizontal: GUTTER, marginVertical: 8},
+});
 
 export const Clubs: FC = () => {
-  useTopBar(useText()(messages.clubs));
-  return null;
+  const text = useText();
+  const {open} = useNavigation();
+  const myId = useStoreState(selectUserId) ?? '';
+  const [typed, setTyped] = useState('');
+  const name = useSettled(typed.trim());
+  const {list} = usePages(useClubsInfiniteQuery(name));
+  const create = {
+    label: text(messages.create),
+    onPress: () => open('NewClub', {name}),
+  };
+  useTopBar(text(tabs.clubs), [{icon: 'plus', ...create}]);
+
+  return (
+    <>
+      <TextBox
+        autoCorrect={false}
+        inputMode="search"
+        maxLength={MAX_NAME_LENGTH}
+        label={text(messages.search)}
+        placeholder={text(messages.search)}
+        value={typed}
+        onChangeText={setTyped}
+        style={sheet.search}
+      />
+      <List
+        {...list}
+        ListHeaderComponent={name ? null : <NextEvents />}
+        renderItem={({item}) => (
+          <ListRow
+            icon="flag-variant-outline"
+            title={item.name}
+            subtitle={
+              item.adminIds.includes(myId)
+                ? text(messages.youAreAdmin)
+                : undefined
+            }
+            onPress={() => open('Club', {clubId: item.id})}
+          />
+        )}
+        empty={{
+          icon: 'flag-variant-outline',
+          text: text(name ? messages.noMatch : messages.none, {name}),
+          action: create,
+        }}
+      />
+    </>
+  );
 };

@@ -11,6 +11,7 @@ import {editSail, useSail} from '../../services/library';
 import {LoadedSail} from '../sail-detail/LoadedSail';
 import {SharingOffers, useSharing} from '../sharing';
 import {EditFields} from './EditFields';
+import {EventChoice} from './EventChoice';
 import {messages} from './messages';
 import {editSchema, type EditValues, settingsOf, valuesOf} from './values';
 
@@ -47,6 +48,7 @@ export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
                 <TextField name="title" label={text(messages.name)} required />
                 <VisibilityField />
                 <SharingOffers sharing={sharing} />
+                <EventChoice track={track} />
               </Section>
             )}
             <EditFields

@@ -1,10 +1,13 @@
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
+import {withEventStart} from '@sailtrack/core/race';
 import {sliceTrack} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
 import {yup} from '../../components/forms/validation';
+import {EventField} from '../../components/race/EventField';
+import {useMyEvents} from '../../components/race/useMyEvents';
 import {VisibilityField} from '../../components/VisibilityField';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -35,6 +38,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   );
   const sharing = useSharing();
   const {track, roadTrim, boatId, eventId} = draft;
+  const events = useMyEvents(track[0].t[0]);
   const [initialValues] = useState<SaveValues>(() => ({
     title: defaultTitle(roadTrim ? sliceTrack(track, roadTrim) : track),
     visibility,
@@ -44,8 +48,10 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   }));
 
   const save = async (values: SaveValues) => {
+    const event = events.find(({id}) => id === values.eventId);
+    const starts = withEventStart(draft.starts, event, track);
     const {id} = await sharing.save({...values, getTrack: () => track}, () =>
-      saveDraft(draft, values),
+      saveDraft({...draft, starts}, values),
     );
     await replace('SailDetail', {sailId: id});
   };
@@ -62,6 +68,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
         />
         <VisibilityField />
         <SharingOffers sharing={sharing} />
+        <EventField events={events} />
       </Section>
       <OtherEndings />
     </Form>

@@ -5,6 +5,7 @@ import {
   type LatLon,
   type Line,
 } from '../geo';
+import {type Circle, crossesHidden} from '../privacy';
 
 export interface Mark extends LatLon {
   /** Two buoys, either of which may be rounded. */
@@ -78,3 +79,11 @@ export const nextTarget = (
 ): LatLon | null =>
   marks[marksRounded] ??
   (finishLine && midpoint(finishLine.pin, finishLine.boat));
+
+/** Whether a buoy, a line or the direct way between two marks touches any of the circles. */
+export const courseCrosses = (layout: Layout, circles: Circle[]): boolean => {
+  const finishLine = layout.finishLine ?? layout.startLine;
+  return layoutBuoys({...layout, finishLine}).some((buoy, i, buoys) =>
+    crossesHidden(buoys[i - 1] ?? buoy, buoy, circles),
+  );
+};

@@ -1,4 +1,6 @@
+export * from './calendar';
 export * from './course';
+export * from './eventStart';
 export {type RaceFix, ROUNDING_RADIUS_M} from './hop';
 export * from './progress';
 export * from './replay';

@@ -28,12 +28,12 @@ export const standingsAt = (
   rank(
     course,
     boats.map(({boatId, track, roundedAt, finishedAt, retired}) => {
-      const finishT = finishedAt ? Date.parse(finishedAt) : Infinity;
+      const finishT = finishedAt ? Date.parse(finishedAt) : null;
       const lastT = track[track.length - 1]?.t.slice(-1)[0] ?? 0;
       return {
         boatId,
         roundedAt: roundedAt.map(Date.parse).filter(at => at <= t),
-        finishedAt: finishT <= t ? finishT : null,
+        finishedAt: finishT !== null && finishT <= t ? finishT : null,
         retired: retired && t >= lastT,
         seen: lastSeen(track, t),
       };

@@ -8,6 +8,10 @@ export interface DraftResult {
   code: ResultCode | null;
 }
 
+/** In whole seconds. */
+export const elapsedSince = (gunAt: string, finishedAt: string): number =>
+  Math.round((Date.parse(finishedAt) - Date.parse(gunAt)) / SECOND_MS);
+
 /**
  * Results for an officer to check, in the order of the standings. A boat that was not tracked
  * gets no code: it may well have finished.
@@ -25,9 +29,7 @@ export const draftResults = (
     retired,
   }: Omit<Standing, 'place' | 'marksRounded'>): DraftResult => ({
     boatId,
-    elapsedS: finishedAt
-      ? Math.round((Date.parse(finishedAt) - Date.parse(startsAt)) / SECOND_MS)
-      : null,
+    elapsedS: finishedAt ? elapsedSince(startsAt, finishedAt) : null,
     code: retired ? 'DNF' : null,
   });
   return [

@@ -7,8 +7,7 @@ import type {
   RaceEvent,
 } from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
-import {HOUR_MS} from '@sailtrack/core/geo';
-import type {Layout} from '@sailtrack/core/race';
+import {type Layout, STILL_UPCOMING_MS} from '@sailtrack/core/race';
 import {isAboard} from '../access';
 import {requireAdmin} from '../clubs/queries';
 import type {Db} from '../database';
@@ -18,8 +17,8 @@ import {isoNow} from '../time';
 import {registrationsAboard} from './registrations';
 import type {EventTables} from './tables';
 
-/** An event that was never set live counts as past this long after its gun. */
-const STILL_UPCOMING_MS = 12 * HOUR_MS;
+/** A season of racing, so that the phone has it all from one request. */
+const MY_EVENTS_A_PAGE = 200;
 
 const selectEvents = (db: Db) =>
   db
@@ -110,7 +109,7 @@ const calendar = async (
   db: Db,
   userId: string,
   events: ReturnType<typeof selectEvents>,
-  {when, cursor}: CalendarQuery,
+  {when, cursor, size}: CalendarQuery & {size?: number},
 ): Promise<Page<MyEvent>> => {
   const isUpcoming = sql<boolean>`(events.status = 'live' or (
     events.status = 'scheduled' and events."startsAt" > ${isoNow(-STILL_UPCOMING_MS)}))`;
@@ -124,6 +123,7 @@ const calendar = async (
       by: ['events.startsAt', 'events.id'],
       direction: when === 'upcoming' ? 'asc' : 'desc',
       cursor,
+      size,
     },
   );
   return {
@@ -154,5 +154,5 @@ export const myCalendar = (db: Db, userId: string, query: CalendarQuery) =>
         .where('registrations.status', '!=', 'withdrawn')
         .where(isAboard(userId)),
     ),
-    query,
+    {...query, size: MY_EVENTS_A_PAGE},
   );

@@ -3,6 +3,7 @@ import type {
   RegistrationChanges,
 } from '@sailtrack/core/api/clubs';
 import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
+import {isOpen} from '@sailtrack/core/race';
 import {findBoatAboard, isAboard} from '../access';
 import {isAdmin} from '../clubs/queries';
 import type {Db} from '../database';
@@ -70,7 +71,7 @@ const findRegistration = async (db: Db, eventId: string, boatId: string) =>
   );
 
 const requireOpen = ({status}: EventState) => {
-  if (status !== 'scheduled' && status !== 'live') {
+  if (!isOpen(status)) {
     throw new ApiError('registration_closed', 'The race is over.');
   }
 };

@@ -1,0 +1,36 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {FC} from 'react';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {ListRow} from '../ListRow';
+import {messages} from './messages';
+
+interface EventRowProps {
+  event: RaceEvent;
+}
+
+const ICONS = {
+  scheduled: 'calendar-blank-outline',
+  live: 'access-point',
+  finished: 'flag-checkered',
+  official: 'trophy-outline',
+} as const;
+
+export const EventRow: FC<EventRowProps> = ({
+  event: {id, name, startsAt, status},
+}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  return (
+    <ListRow
+      icon={ICONS[status]}
+      title={name}
+      subtitle={useFormat().dated('EEE d MMM yyyy, HH:mm')(startsAt)}
+      value={
+        status === 'scheduled' ? undefined : text(messages[`status.${status}`])
+      }
+      onPress={() => open('Event', {eventId: id})}
+    />
+  );
+};

@@ -1,0 +1,72 @@
+import type {FC} from 'react';
+import {FlatList, View} from 'react-native';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {Text} from '../Text';
+import {messages} from './messages';
+import {PlaceRow} from './PlaceRow';
+import type {Place} from './usePlaceRows';
+
+interface PlaceListProps {
+  places: Place[];
+  official: boolean;
+  /** Beside the heading. */
+  aside?: string;
+  emptyText?: string;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  // A fixed share, so that the chart above does not move as boats join.
+  panel: {height: '32%'},
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 6,
+    backgroundColor: colors.surface,
+  },
+  title: {flex: 1},
+  aside: {fontSize: 16},
+  empty: {padding: GUTTER},
+}));
+
+/** The standings under a fleet's chart. */
+export const PlaceList: FC<PlaceListProps> = ({
+  places,
+  official,
+  aside,
+  emptyText,
+}) => {
+  const sheet = useSheet();
+  const title = useText()(official ? messages.official : messages.onTheWater);
+  return (
+    <View style={sheet.panel}>
+      <View style={sheet.head}>
+        <Text variant="caption" style={sheet.title}>
+          {title}
+        </Text>
+        {!!aside && (
+          <Text variant="figure" style={sheet.aside}>
+            {aside}
+          </Text>
+        )}
+      </View>
+      {places.length === 0 ? (
+        <Text centered style={sheet.empty}>
+          {emptyText}
+        </Text>
+      ) : (
+        <FlatList
+          role="list"
+          aria-label={title}
+          tabIndex={0}
+          data={places}
+          windowSize={3}
+          keyExtractor={({boatId}) => boatId}
+          renderItem={({item}) => <PlaceRow {...item} />}
+        />
+      )}
+    </View>
+  );
+};

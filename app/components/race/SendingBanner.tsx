@@ -1,0 +1,49 @@
+import type {FC} from 'react';
+import {useText} from '../../helpers/locale';
+import {retire, stopSending} from '../../services/live';
+import {selectJoinedRace, selectSending} from '../../store/racing';
+import {useStoreState} from '../../store/store';
+import {useDialogs} from '../dialogs/useDialogs';
+import {Notice} from '../Notice';
+import {showToast} from '../Toast';
+import {messages} from './messages';
+
+const WAYS_OUT = ['retire', 'stopSending'] as const;
+
+/** Shows for as long as others can follow this phone. */
+export const SendingBanner: FC = () => {
+  const text = useText();
+  const {choose} = useDialogs();
+  const race = useStoreState(selectJoinedRace);
+  const sending = useStoreState(selectSending);
+  if (!race) {
+    return null;
+  }
+
+  const leave = async () => {
+    const way = await choose({
+      title: text(messages.leave),
+      choices: WAYS_OUT.map(value => ({
+        value,
+        label: text(messages[value]),
+        hint: text(messages[`${value}.hint`]),
+      })),
+    });
+    if (way === 'retire') {
+      await retire(race).catch(() =>
+        showToast(text(messages['retire.untold'])),
+      );
+    } else if (way) {
+      await stopSending();
+    }
+  };
+
+  return (
+    <Notice
+      tone={sending === 'sending' ? 'info' : 'warning'}
+      icon={sending === 'sending' ? 'access-point' : 'access-point-off'}
+      text={text(messages[`banner.${sending}`], {event: race.eventName})}
+      action={{label: text(messages.leave), onPress: leave}}
+    />
+  );
+};

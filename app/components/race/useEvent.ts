@@ -1,0 +1,21 @@
+import {SECOND_MS} from '@sailtrack/core/geo';
+import {useIsVisible} from '../../navigation/screenContext';
+import {useOnReturn} from '../../navigation/useOnReturn';
+import {useEventQuery} from '../../store/eventsApi';
+
+/** A sailor waits on this screen to be accepted, and for the race to go live. */
+const REFRESH_MS = 15 * SECOND_MS;
+
+export interface EventProps {
+  eventId: string;
+}
+
+/** An event, kept fresh while its screen is in view. */
+export const useEvent = (eventId: string) => {
+  const query = useEventQuery(eventId, {
+    refetchOnMountOrArgChange: true,
+    pollingInterval: useIsVisible() ? REFRESH_MS : 0,
+  });
+  useOnReturn(query.refetch);
+  return query;
+};

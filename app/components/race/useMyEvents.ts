@@ -1,0 +1,19 @@
+import type {MyEvent} from '@sailtrack/core/api/clubs';
+import {useMemo} from 'react';
+import {useMyEventsQuery} from '../../store/eventsApi';
+import {selectSignedIn} from '../../store/session';
+import {useStoreState} from '../../store/store';
+
+/** Events that my boats are registered for, those nearest to a moment first. It works offline. */
+export const useMyEvents = (nearT: number): MyEvent[] => {
+  const skip = !useStoreState(selectSignedIn);
+  const {data} = useMyEventsQuery(undefined, {
+    skip,
+    refetchOnMountOrArgChange: true,
+  });
+  return useMemo(() => {
+    const awayMs = ({startsAt}: MyEvent) =>
+      Math.abs(Date.parse(startsAt) - nearT);
+    return [...(data?.items ?? [])].sort((a, b) => awayMs(a) - awayMs(b));
+  }, [data, nearT]);
+};

@@ -1,0 +1,87 @@
+import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
+import type {LiveStanding} from '@sailtrack/core/api/live';
+import {elapsedSince, layoutAt} from '@sailtrack/core/race';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {messages} from './messages';
+import type {PlaceRowProps} from './PlaceRow';
+
+export type Place = PlaceRowProps & {boatId: string};
+
+export interface BoatState {
+  sailNumber: string;
+  sogKn: number | null;
+  noSignal: boolean;
+  positionPrivate?: boolean;
+}
+
+/** A boat's colour follows from its id, so it keeps it as others join, live and in replay. */
+export const fleetColor = (
+  palette: readonly string[],
+  boatId: string,
+): string => palette[parseInt(boatId.slice(0, 6), 16) % palette.length];
+
+/** Puts standings and results into words. */
+export const usePlaceRows = () => {
+  const text = useText();
+  const format = useFormat();
+  const colors = useChartColors();
+
+  const whereabouts = (
+    event: RaceEvent,
+    standing: LiveStanding,
+    boat: BoatState,
+  ) => {
+    const {marksRounded, finishedAt, retired} = standing;
+    if (retired || finishedAt) {
+      return text(retired ? messages.retired : messages.finished);
+    }
+    if (boat.noSignal || boat.positionPrivate) {
+      return text(boat.noSignal ? messages.noSignal : messages.positionPrivate);
+    }
+    return marksRounded < layoutAt(event, Infinity).marks.length
+      ? text(messages.toMark, {number: marksRounded + 1})
+      : text(messages.toFinish);
+  };
+
+  return {
+    ofStanding: (
+      event: RaceEvent,
+      standing: LiveStanding,
+      boat: BoatState,
+    ): Place => {
+      const {boatId, place, finishedAt, retired} = standing;
+      const muted = retired || (boat.noSignal && !finishedAt);
+      const speed =
+        muted || boat.sogKn === null ? undefined : format.speed(boat.sogKn);
+      return {
+        boatId,
+        place,
+        muted,
+        name: boat.sailNumber || text(messages.unnumbered),
+        detail: whereabouts(event, standing, boat),
+        figure: finishedAt
+          ? format.clock(elapsedSince(event.startsAt, finishedAt))
+          : speed,
+        color: muted ? colors.noSignal : fleetColor(colors.fleet, boatId),
+      };
+    },
+    ofResult: ({
+      boatId,
+      place,
+      sailNumber,
+      boatName,
+      ownerName,
+      code,
+      elapsedS,
+    }: Result): Place => ({
+      boatId,
+      place,
+      muted: !!code,
+      name: sailNumber || boatName || text(messages.formerEntry),
+      detail: [sailNumber && boatName, ownerName].filter(Boolean).join(' · '),
+      figure: code ?? (elapsedS ? format.clock(elapsedS) : undefined),
+    }),
+  };
+};

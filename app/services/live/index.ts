@@ -1,0 +1,2 @@
+export * from './joining';
+export * from './useLiveRace';

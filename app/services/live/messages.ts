@@ -1,0 +1,9 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('sending', {
+  finished:
+    'You have finished. Your position is no longer sent, and the recording carries on.',
+  raceOver: 'The race is no longer live, so your position is no longer sent.',
+  refused:
+    'You can no longer send for this boat, so your position is no longer sent.',
+});

@@ -1,0 +1,95 @@
+import type {ErrorCode} from '@sailtrack/core/api/errors';
+import type {ServerMessage} from '@sailtrack/core/api/live';
+import {POSITION_INTERVAL_MS} from '@sailtrack/core/limits';
+import type {Fix} from '@sailtrack/core/track';
+import {currentAccount} from '../../store/currentAccount';
+import {eventsApi} from '../../store/eventsApi';
+import {type JoinedRace, sendingChanged} from '../../store/racing';
+import {store} from '../../store/store';
+import {watchGps} from '../gps';
+import {createLink} from './link';
+import type {messages} from './messages';
+
+export type Ending = keyof typeof messages;
+
+const ENDINGS: Partial<Record<ErrorCode, Ending>> = {
+  event_not_live: 'raceOver',
+  not_found: 'raceOver',
+  forbidden: 'refused',
+  boat_not_accepted: 'refused',
+};
+
+/** Fixes come about a second apart, so waiting for the full interval would often make it 6 s. */
+const JITTER_MS = 500;
+
+/** Sends the boat's position until the returned function is called. Only fixes drive it. */
+export const sendPositions = (
+  {eventId, boatId}: JoinedRace,
+  onEnd: (ending: Ending) => void,
+) => {
+  let sentT = 0;
+
+  const onMessage = (message: ServerMessage) => {
+    if (message.type === 'boat') {
+      store.dispatch(sendingChanged('sending'));
+      if (message.standing.finishedAt) {
+        onEnd('finished');
+      }
+    } else if (message.type === 'event') {
+      // Save may happen out of range, and needs the final gun from the copy on the phone.
+      store.dispatch(
+        eventsApi.endpoints.myEvents.initiate(undefined, {
+          forceRefetch: true,
+          subscribe: false,
+        }),
+      );
+      if (message.event.status !== 'live') {
+        onEnd('raceOver');
+      }
+    } else if (message.type === 'error') {
+      const ending = ENDINGS[message.code];
+      if (ending) {
+        onEnd(ending);
+      } else if (message.code === 'boat_in_use') {
+        store.dispatch(sendingChanged('boatInUse'));
+      }
+    }
+  };
+
+  const onDrop = () => store.dispatch(sendingChanged('connecting'));
+  const link = createLink({
+    account: currentAccount(),
+    eventId,
+    sendingFor: boatId,
+    onMessage,
+    onDrop,
+  });
+
+  const onFix = ({t, lat, lon, sogKn, cogDeg}: Fix) => {
+    link.tend();
+    const isDue = t - sentT >= POSITION_INTERVAL_MS - JITTER_MS;
+    if (
+      isDue &&
+      link.send({
+        type: 'position',
+        eventId,
+        boatId,
+        t: new Date(t).toISOString(),
+        lat,
+        lon,
+        sogKn,
+        cogDeg,
+      })
+    ) {
+      sentT = t;
+    }
+  };
+
+  onDrop();
+  link.tend();
+  const releaseGps = watchGps(onFix);
+  return () => {
+    releaseGps();
+    link.close();
+  };
+};

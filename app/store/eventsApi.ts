@@ -1,0 +1,147 @@
+import type {
+  CalendarQuery,
+  EventChanges,
+  MyEvent,
+  NewEvent,
+  NewResult,
+  Registration,
+  RegistrationChanges,
+  Result,
+} from '@sailtrack/core/api/clubs';
+import type {Page} from '@sailtrack/core/api/common';
+import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
+import type {Saved} from '../services/server';
+import {api} from './api';
+import {type Cursor, pagedBy} from './paging';
+
+export interface Entry {
+  eventId: string;
+  boatId: string;
+}
+
+const READS = {providesTags: ['Event']} as const;
+const CHANGES = {invalidatesTags: ['Event']} as const;
+
+// A race moves on, and a track may be withdrawn, so these are read afresh for each screen.
+const NOT_KEPT = {...READS, keepUnusedDataFor: 0};
+
+// A sailor needs the course and the start line on the water, out of range.
+const KEPT = {...READS, extraOptions: {offline: true}};
+
+export const eventsApi = api
+  .enhanceEndpoints({addTagTypes: ['Event']})
+  .injectEndpoints({
+    endpoints: build => ({
+      calendar: build.infiniteQuery<
+        Page<MyEvent>,
+        {clubId: string; when: CalendarQuery['when']},
+        Cursor
+      >({
+        ...pagedBy(({clubId, when}) => ({
+          url: `/clubs/${clubId}/events`,
+          params: {when},
+        })),
+        ...NOT_KEPT,
+      }),
+      /** Those that my boats are registered for, latest first. */
+      myEvents: build.query<Saved<Page<MyEvent>>, void>({
+        query: () => '/me/events',
+        ...KEPT,
+      }),
+      event: build.query<Saved<MyEvent>, string>({
+        query: id => `/events/${id}`,
+        ...KEPT,
+      }),
+      registrations: build.query<Page<Registration>, string>({
+        query: id => `/events/${id}/registrations`,
+        ...NOT_KEPT,
+      }),
+      standings: build.query<Standings, string>({
+        query: id => `/events/${id}/standings`,
+        ...NOT_KEPT,
+      }),
+      results: build.query<{results: Result[]}, string>({
+        query: id => `/events/${id}/results`,
+        ...NOT_KEPT,
+      }),
+      raceReplay: build.query<RaceReplay, string>({
+        query: id => `/events/${id}/replay`,
+        ...NOT_KEPT,
+      }),
+
+      createEvent: build.mutation<MyEvent, NewEvent & {clubId: string}>({
+        query: ({clubId, ...body}) => ({
+          method: 'POST',
+          url: `/clubs/${clubId}/events`,
+          body,
+        }),
+        ...CHANGES,
+      }),
+      updateEvent: build.mutation<MyEvent, EventChanges & {id: string}>({
+        query: ({id, ...body}) => ({
+          method: 'PATCH',
+          url: `/events/${id}`,
+          body,
+        }),
+        ...CHANGES,
+      }),
+      cancelEvent: build.mutation<null, string>({
+        query: id => ({method: 'DELETE', url: `/events/${id}`}),
+        ...CHANGES,
+      }),
+      register: build.mutation<Registration, Entry>({
+        query: ({eventId, boatId}) => ({
+          method: 'POST',
+          url: `/events/${eventId}/registrations`,
+          body: {boatId},
+        }),
+        ...CHANGES,
+      }),
+      updateRegistration: build.mutation<
+        Registration,
+        Entry & RegistrationChanges
+      >({
+        query: ({eventId, boatId, ...body}) => ({
+          method: 'PATCH',
+          url: `/events/${eventId}/registrations/${boatId}`,
+          body,
+        }),
+        ...CHANGES,
+      }),
+      publishResults: build.mutation<
+        unknown,
+        {eventId: string; results: NewResult[]}
+      >({
+        query: ({eventId, results}) => ({
+          method: 'PUT',
+          url: `/events/${eventId}/results`,
+          body: {results},
+        }),
+        ...CHANGES,
+      }),
+      removeFromReplay: build.mutation<null, Entry>({
+        query: ({eventId, boatId}) => ({
+          method: 'DELETE',
+          url: `/events/${eventId}/replay/${boatId}`,
+        }),
+        ...CHANGES,
+      }),
+    }),
+  });
+
+export const {
+  useCalendarInfiniteQuery,
+  useMyEventsQuery,
+  useEventQuery,
+  useRegistrationsQuery,
+  useStandingsQuery,
+  useResultsQuery,
+  useRaceReplayQuery,
+  useCreateEventMutation,
+  useUpdateEventMutation,
+  useCancelEventMutation,
+  useRegisterMutation,
+  useUpdateRegistrationMutation,
+  usePublishResultsMutation,
+  useRemoveFromReplayMutation,
+} = eventsApi;

@@ -1,0 +1,39 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {SailorRow} from '../../components/sailors/SailorRow';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useSetAdminMutation} from '../../store/clubsApi';
+import {SailorFinder} from '../sailor-search/SailorFinder';
+import {messages} from './messages';
+
+interface AddAdminProps {
+  clubId: string;
+}
+
+export const AddAdmin: FC<AddAdminProps> = ({clubId}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const [setAdmin, {isLoading}] = useSetAdminMutation();
+  useTopBar(text(messages.addAdmin));
+  return (
+    <SailorFinder
+      renderSailor={sailor => (
+        <SailorRow sailor={sailor}>
+          <Button
+            variant="secondary"
+            disabled={isLoading}
+            label={text(messages.makeAdmin)}
+            onPress={() =>
+              setAdmin({clubId, userId: sailor.id, isAdmin: true})
+                .unwrap()
+                .then(close, showError)
+            }
+          />
+        </SailorRow>
+      )}
+    />
+  );
+};

@@ -1,0 +1,70 @@
+import type {Sailor} from '@sailtrack/core/api/accounts';
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {IconButton} from '../../components/IconButton';
+import {List} from '../../components/List';
+import {ListRow} from '../../components/ListRow';
+import {SailorRow} from '../../components/sailors/SailorRow';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useSetAdminMutation} from '../../store/clubsApi';
+import {messages} from './messages';
+import {useClub} from './useClub';
+
+interface ClubAdminsProps {
+  clubId: string;
+}
+
+export const ClubAdmins: FC<ClubAdminsProps> = ({clubId}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {confirm} = useDialogs();
+  const {club, isAdmin} = useClub(clubId);
+  const [setAdmin] = useSetAdminMutation();
+  useTopBar(text(messages.admins));
+
+  const remove = async ({id, displayName: name}: Sailor) => {
+    const isSure = await confirm({
+      title: text(messages['removeAdmin.title'], {name}),
+      confirmLabel: text(messages['removeAdmin.confirm']),
+      danger: true,
+    });
+    if (isSure) {
+      await setAdmin({clubId, userId: id, isAdmin: false})
+        .unwrap()
+        .catch(showError);
+    }
+  };
+
+  return (
+    <List
+      items={club.data?.admins}
+      error={club.error}
+      onRefresh={club.refetch}
+      empty={{icon: 'account-multiple-outline', text: text(messages.noAdmins)}}
+      ListHeaderComponent={
+        isAdmin ? (
+          <ListRow
+            icon="plus"
+            title={text(messages.addAdmin)}
+            onPress={() => open('AddAdmin', {clubId})}
+          />
+        ) : null
+      }
+      renderItem={({item}) => (
+        <SailorRow sailor={item}>
+          {isAdmin && (
+            <IconButton
+              icon="close"
+              color="danger"
+              label={text(messages.removeAdmin, {name: item.displayName})}
+              onPress={() => remove(item)}
+            />
+          )}
+        </SailorRow>
+      )}
+    />
+  );
+};

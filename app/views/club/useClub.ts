@@ -1,0 +1,9 @@
+import {useClubQuery} from '../../store/clubsApi';
+import {selectUserId} from '../../store/session';
+import {useStoreState} from '../../store/store';
+
+export const useClub = (clubId: string) => {
+  const club = useClubQuery(clubId, {refetchOnMountOrArgChange: true});
+  const myId = useStoreState(selectUserId) ?? '';
+  return {club, isAdmin: !!club.data?.adminIds.includes(myId)};
+};

@@ -1,0 +1,47 @@
+import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
+import type {FC} from 'react';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {yup} from '../../components/forms/validation';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useCreateClubMutation} from '../../store/clubsApi';
+import {messages} from './messages';
+
+interface NewClubProps {
+  /** What a search failed to find. */
+  name?: string;
+}
+
+const schema = yup.object({
+  name: yup.string().trim().required().max(MAX_NAME_LENGTH),
+});
+
+export const NewClub: FC<NewClubProps> = ({name = ''}) => {
+  const text = useText();
+  const {replace} = useNavigation();
+  const [createClub] = useCreateClubMutation();
+  useTopBar(text(messages.create));
+
+  const save = async (values: {name: string}) => {
+    const {id} = await createClub(values).unwrap();
+    await replace('Club', {clubId: id});
+  };
+
+  return (
+    <Form initialValues={{name}} schema={schema} onSubmit={save}>
+      <Section>
+        <TextField
+          name="name"
+          required
+          autoFocus
+          autoCapitalize="words"
+          label={text(messages.name)}
+          hint={text(messages.nameHint)}
+        />
+      </Section>
+    </Form>
+  );
+};

@@ -1,0 +1,71 @@
+import {MIN_LINE_LENGTH_M} from '@sailtrack/core/limits';
+import type {Layout} from '@sailtrack/core/race';
+import {type FC, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Form} from '../../components/forms/Form';
+import {isComplete, layoutOf, partsOf} from '../../components/race/courseParts';
+import {messages as race} from '../../components/race/messages';
+import {common} from '../../components/messages';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {AddMarks} from './AddMarks';
+import {CourseChart} from './CourseChart';
+import {type Draft, firstDraft, placed} from './draft';
+import {messages} from './messages';
+import {PartRow} from './PartRow';
+import type {FormikHelpers} from 'formik';
+
+interface CourseEditorProps {
+  layout: Layout;
+  /** If it throws, the editor stays open and shows why. */
+  onPick: (layout: Layout) => unknown;
+}
+
+const sheet = StyleSheet.create({parts: {flexGrow: 0, height: '30%'}});
+
+export const CourseEditor: FC<CourseEditorProps> = ({layout, onPick}) => {
+  const text = useText();
+  const {metres} = useFormat();
+  const {close} = useNavigation();
+  const [initial] = useState(() => firstDraft(partsOf(layout)));
+  useTopBar(text(race.course));
+
+  const accept = async ({parts}: Draft, {setStatus}: FormikHelpers<Draft>) => {
+    if (parts.every(isComplete)) {
+      await onPick(layoutOf(parts));
+      await close();
+    } else {
+      setStatus(text(messages.incomplete, {length: metres(MIN_LINE_LENGTH_M)}));
+    }
+  };
+
+  return (
+    <Form
+      fixed
+      initialValues={initial}
+      submitLabel={text(common.ok)}
+      onSubmit={accept}>
+      {({values: draft, setValues}) => (
+        <>
+          <CourseChart
+            draft={draft}
+            onPlace={position => setValues(placed(draft, position))}
+          />
+          <ScrollView style={sheet.parts}>
+            {draft.parts.map((_, index) => (
+              <PartRow
+                key={index}
+                draft={draft}
+                index={index}
+                onChange={setValues}
+              />
+            ))}
+          </ScrollView>
+          <AddMarks draft={draft} onChange={setValues} />
+        </>
+      )}
+    </Form>
+  );
+};

@@ -1,0 +1,79 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {barButton} from '../../components/forms/ActionBar';
+import {IconButton} from '../../components/IconButton';
+import {Column, Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {type Draft, withMarkEarlier, without} from './draft';
+import {messages} from './messages';
+import {buoyName, partName} from './names';
+
+interface PartRowProps {
+  draft: Draft;
+  index: number;
+  onChange: (draft: Draft) => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  part: {
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.surface,
+  },
+  name: {width: 64},
+}));
+
+export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
+  const text = useText();
+  const sheet = useSheet();
+  const part = draft.parts[index];
+  const name = partName(text, part, index);
+  const isMark = part.kind === 'mark';
+  const isBegun = part.buoys.some(Boolean);
+  return (
+    <Column role="group" aria-label={name} gap={2} style={sheet.part}>
+      <Row gap={6}>
+        <Text variant="strong" style={sheet.name}>
+          {name}
+        </Text>
+        {part.buoys.map((buoy, end) => (
+          <Button
+            key={end}
+            variant={
+              draft.slot?.[0] === index && draft.slot[1] === end
+                ? 'primary'
+                : 'secondary'
+            }
+            icon={buoy ? undefined : 'plus'}
+            label={buoyName(text, part, end)}
+            onPress={() => onChange({...draft, slot: [index, end]})}
+            style={barButton}
+          />
+        ))}
+        <Row gap={0}>
+          {isMark && index > 1 && (
+            <IconButton
+              icon="arrow-up"
+              label={text(messages.earlier, {part: name})}
+              onPress={() => onChange(withMarkEarlier(draft, index))}
+            />
+          )}
+          <IconButton
+            icon="close"
+            color="danger"
+            disabled={!isMark && !isBegun}
+            label={text(messages.remove, {part: name})}
+            onPress={() => onChange(without(draft, index))}
+          />
+        </Row>
+      </Row>
+      {part.kind === 'finish' && !isBegun && (
+        <Text variant="caption">{text(messages.finishAtStart)}</Text>
+      )}
+    </Column>
+  );
+};

@@ -1,0 +1,115 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
+import type {Layout} from '@sailtrack/core/race';
+import {type FC, useState} from 'react';
+import {Form} from '../../components/forms/Form';
+import {
+  MomentFields,
+  momentOf,
+  momentRules,
+  type MomentValues,
+  momentValues,
+} from '../../components/forms/MomentFields';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {yup} from '../../components/forms/validation';
+import {ListRow} from '../../components/ListRow';
+import {messages as race} from '../../components/race/messages';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {
+  useCreateEventMutation,
+  useUpdateEventMutation,
+} from '../../store/eventsApi';
+import {messages as club} from '../club/messages';
+import {messages as eventWords} from '../event/messages';
+import {messages} from './messages';
+
+interface EditEventProps {
+  clubId: string;
+  /** Left out for a new one. */
+  event?: RaceEvent;
+}
+
+interface EventValues extends MomentValues {
+  name: string;
+  layout: Layout;
+}
+
+const schema = yup.object({
+  ...momentRules,
+  name: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+});
+
+const valuesOf = (event?: RaceEvent): EventValues => {
+  const {
+    name = '',
+    startLine = null,
+    marks = [],
+    finishLine = null,
+  } = event ?? {};
+  const moment = event
+    ? momentValues(event.startsAt)
+    : {day: new Date(), time: ''};
+  return {...moment, name, layout: {startLine, marks, finishLine}};
+};
+
+export const EditEvent: FC<EditEventProps> = ({clubId, event}) => {
+  const text = useText();
+  const {open, close, replace} = useNavigation();
+  const [createEvent] = useCreateEventMutation();
+  const [updateEvent] = useUpdateEventMutation();
+  const [initial] = useState(valuesOf(event));
+  useTopBar(text(event ? eventWords.edit : club.createEvent));
+
+  const save = async ({name, layout, ...moment}: EventValues) => {
+    const startsAt = momentOf(moment);
+    if (!event) {
+      const {id} = await createEvent({
+        clubId,
+        name,
+        startsAt,
+        ...layout,
+      }).unwrap();
+      return replace('Event', {eventId: id});
+    }
+    // Only what was changed here, or a rename would undo another officer's new gun.
+    await updateEvent({
+      id: event.id,
+      name,
+      ...(startsAt !== momentOf(initial) && {startsAt}),
+      ...(layout !== initial.layout && layout),
+    }).unwrap();
+    return close();
+  };
+
+  return (
+    <Form initialValues={initial} schema={schema} onSubmit={save}>
+      {({values: {layout}, setFieldValue}) => (
+        <>
+          <Section>
+            <TextField name="name" required label={text(messages.name)} />
+            <MomentFields timeLabel={text(messages.gun)} />
+          </Section>
+          <Section flush title={text(race.course)}>
+            <ListRow
+              icon="map-marker-path"
+              title={text(messages.setCourse)}
+              subtitle={text(messages.courseSummary, {
+                hasLine: !!layout.startLine,
+                marks: layout.marks.length,
+              })}
+              onPress={() =>
+                open('CourseEditor', {
+                  layout,
+                  onPick: (picked: Layout) => setFieldValue('layout', picked),
+                })
+              }
+            />
+          </Section>
+        </>
+      )}
+    </Form>
+  );
+};

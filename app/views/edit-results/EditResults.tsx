@@ -1,0 +1,46 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {FC} from 'react';
+import {Loaded} from '../../components/states/Loaded';
+import {useText} from '../../helpers/locale';
+import {useTopBar} from '../../navigation/useTopBar';
+import {
+  useRegistrationsQuery,
+  useResultsQuery,
+  useStandingsQuery,
+} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {ResultsForm} from './ResultsForm';
+
+interface EditResultsProps {
+  event: RaceEvent;
+}
+
+export const EditResults: FC<EditResultsProps> = ({
+  event: {id, startsAt, status},
+}) => {
+  const registrations = useRegistrationsQuery(id);
+  const standings = useStandingsQuery(id);
+  const results = useResultsQuery(id);
+  const queries = [registrations, standings, results];
+  useTopBar(
+    useText()(status === 'official' ? eventWords.correct : eventWords.publish),
+  );
+
+  const query = {
+    data: registrations.data &&
+      standings.data &&
+      results.data && {
+        startsAt,
+        registrations: registrations.data.items,
+        standings: standings.data.standings,
+        published: results.data.results,
+      },
+    error: queries.find(({error}) => error)?.error,
+    refetch: () => queries.forEach(({refetch}) => refetch()),
+  };
+  return (
+    <Loaded query={query}>
+      {sources => <ResultsForm eventId={id} sources={sources} />}
+    </Loaded>
+  );
+};

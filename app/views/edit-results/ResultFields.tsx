@@ -1,0 +1,90 @@
+import {RESULT_CODES} from '@sailtrack/core/limits';
+import {useField} from 'formik';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {ChoiceField} from '../../components/forms/ChoiceField';
+import {Field} from '../../components/forms/Field';
+import {Picker} from '../../components/forms/Picker';
+import {TextField} from '../../components/forms/TextField';
+import {Column, Row} from '../../components/Layout';
+import {messages as race} from '../../components/race/messages';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+import {movedTo, type ResultRow} from './rows';
+
+interface ResultFieldsProps {
+  index: number;
+}
+
+const sheet = StyleSheet.create({
+  name: {flex: 1},
+  fields: {alignItems: 'flex-start'},
+  place: {width: 64},
+  code: {width: 92},
+});
+
+export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
+  const text = useText();
+  const [{value: rows}, , {setValue}] = useField<ResultRow[]>('rows');
+  const row = rows[index];
+  const placed = rows.filter(({code}) => !code);
+  const name =
+    [row.sailNumber, row.boatName].filter(Boolean).join(' · ') ||
+    text(race.formerEntry);
+  const codes = [
+    {value: null, label: text(messages.noCode)},
+    ...RESULT_CODES.map(value => ({
+      value,
+      label: value,
+      hint: text(race[`code.${value}`]),
+    })),
+  ];
+  return (
+    <Column padded gap={4} role="group" aria-label={name}>
+      <Row>
+        <Text variant="strong" style={sheet.name}>
+          {name}
+        </Text>
+        {row.doubt && !row.code && !row.elapsed && (
+          <Chip tone="warning" label={text(messages[row.doubt])} />
+        )}
+      </Row>
+      <Row style={sheet.fields}>
+        <Column style={sheet.place}>
+          {!row.code && (
+            <Field label={text(messages.place)}>
+              <Picker
+                label={text(messages.place)}
+                choices={placed.map((_, i) => ({
+                  value: i + 1,
+                  label: `${i + 1}`,
+                }))}
+                value={placed.indexOf(row) + 1}
+                onChange={place => setValue(movedTo(rows, row, place))}
+              />
+            </Field>
+          )}
+        </Column>
+        <Column grow>
+          {!row.code && (
+            <TextField
+              name={`rows.${index}.elapsed`}
+              keyboardType="numbers-and-punctuation"
+              label={text(messages.elapsed)}
+            />
+          )}
+        </Column>
+        <Column style={sheet.code}>
+          <ChoiceField
+            name={`rows.${index}.code`}
+            look="picker"
+            label={text(messages.code)}
+            choices={codes}
+          />
+        </Column>
+      </Row>
+    </Column>
+  );
+};

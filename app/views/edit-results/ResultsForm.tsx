@@ -1,0 +1,86 @@
+import {MAX_ELAPSED_S} from '@sailtrack/core/limits';
+import {placeResults} from '@sailtrack/core/race';
+import {type FC, useState} from 'react';
+import {Form} from '../../components/forms/Form';
+import {yup} from '../../components/forms/validation';
+import {Notice} from '../../components/Notice';
+import {Empty} from '../../components/states/Empty';
+import {useFormat} from '../../helpers/format';
+import {translate, useText} from '../../helpers/locale';
+import {parseElapsed} from '../../helpers/typedTime';
+import {useNavigation} from '../../navigation/useNavigation';
+import {usePublishResultsMutation} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {messages} from './messages';
+import {ResultFields} from './ResultFields';
+import {firstRows, type ResultRow, type ResultSources} from './rows';
+
+interface ResultsFormProps {
+  eventId: string;
+  sources: ResultSources;
+}
+
+const elapsedRule = yup.string().test(
+  'elapsed',
+  () => translate(messages.notElapsed),
+  (typed, {parent}) =>
+    !!parent.code ||
+    !typed?.trim() ||
+    (parseElapsed(typed) ?? Infinity) <= MAX_ELAPSED_S,
+);
+
+const schema = yup.object({
+  rows: yup.array(yup.object({elapsed: elapsedRule})),
+});
+
+export const ResultsForm: FC<ResultsFormProps> = ({eventId, sources}) => {
+  const text = useText();
+  const {clock} = useFormat();
+  const {close, replace} = useNavigation();
+  const [publish] = usePublishResultsMutation();
+  const [initial] = useState(() => ({rows: firstRows(sources, clock)}));
+
+  const save = async ({rows}: {rows: ResultRow[]}) => {
+    const results = placeResults(rows).map(
+      ({boatId, place, code, elapsed}) => ({
+        boatId,
+        place,
+        code,
+        elapsedS: code ? null : parseElapsed(elapsed),
+      }),
+    );
+    await publish({eventId, results}).unwrap();
+    await close();
+  };
+
+  if (initial.rows.length === 0) {
+    const action = {
+      label: text(eventWords.registrations),
+      onPress: () => replace('Registrations', {eventId}),
+    };
+    return (
+      <Empty icon="podium" text={text(messages.noBoats)} action={action} />
+    );
+  }
+  return (
+    <Form
+      initialValues={initial}
+      schema={schema}
+      submitLabel={text(messages.publish)}
+      onSubmit={save}>
+      {({values: {rows}, submitCount, isValid}) => (
+        <>
+          {sources.published.length === 0 && (
+            <Notice text={text(messages.prefilled)} />
+          )}
+          {rows.map(({boatId}, index) => (
+            <ResultFields key={boatId} index={index} />
+          ))}
+          {submitCount > 0 && !isValid && (
+            <Notice tone="error" text={text(messages.checkTimes)} />
+          )}
+        </>
+      )}
+    </Form>
+  );
+};

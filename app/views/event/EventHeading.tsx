@@ -1,0 +1,58 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {Column, Row} from '../../components/Layout';
+import {ChartMap} from '../../components/map';
+import {Notice} from '../../components/Notice';
+import {messages as race} from '../../components/race/messages';
+import {useCourseDrawing} from '../../components/race/useCourseDrawing';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+
+interface EventHeadingProps {
+  event: RaceEvent;
+}
+
+const sheet = StyleSheet.create({chart: {height: 220}});
+
+export const EventHeading: FC<EventHeadingProps> = ({event}) => {
+  const text = useText();
+  const {dated} = useFormat();
+  const drawing = useCourseDrawing(event);
+  const {name, clubName, startsAt, status, shortenedAtMark} = event;
+  const clock = new Date(startsAt).getSeconds() ? 'HH:mm:ss' : 'HH:mm';
+  return (
+    <>
+      {drawing.camera ? (
+        <ChartMap
+          {...drawing}
+          name={text(race.course)}
+          interactive={false}
+          style={sheet.chart}
+        />
+      ) : (
+        <Notice text={text(messages.noCourse)} />
+      )}
+      <Column padded gap={4}>
+        <Text variant="title">{name}</Text>
+        <Text>{dated(`EEEE d MMMM yyyy, ${clock}`)(startsAt)}</Text>
+        <Text color="textMuted">{clubName}</Text>
+        <Row gap={6}>
+          <Chip
+            tone={status === 'live' ? 'accent' : 'neutral'}
+            label={text(race[`status.${status}`])}
+          />
+          {shortenedAtMark !== null && (
+            <Chip
+              tone="warning"
+              label={text(messages.shortened, {number: shortenedAtMark + 1})}
+            />
+          )}
+        </Row>
+      </Column>
+    </>
+  );
+};

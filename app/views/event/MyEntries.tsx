@@ -1,0 +1,73 @@
+import type {MyEvent} from '@sailtrack/core/api/clubs';
+import {isOpen} from '@sailtrack/core/race';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {Section} from '../../components/forms/Section';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {messages as race} from '../../components/race/messages';
+import {useText} from '../../helpers/locale';
+import {messages} from './messages';
+import {useEntryActions} from './useEntryActions';
+
+interface MyEntriesProps {
+  event: MyEvent;
+}
+
+export const MyEntries: FC<MyEntriesProps> = ({event}) => {
+  const text = useText();
+  const {register, withdraw, removeTrack, isBusy} = useEntryActions(event);
+  const open = isOpen(event.status);
+  const entries = event.myRegistrations.filter(
+    ({status, tracked}) => status !== 'withdrawn' || tracked,
+  );
+  const isEntered = entries.some(({status}) => status !== 'withdrawn');
+  if (!open && entries.length === 0) {
+    return null;
+  }
+  return (
+    <Section flush title={text(messages.myBoats)}>
+      {entries.map(entry => (
+        <Column key={entry.boatId} gap={0}>
+          <ListRow
+            icon="sail-boat"
+            title={[entry.boatName, entry.sailNumber]
+              .filter(Boolean)
+              .join(' · ')}
+            subtitle={text(race[`registration.${entry.status}`])}
+            trailing={
+              open &&
+              entry.status !== 'withdrawn' && (
+                <Button
+                  variant="plainDanger"
+                  label={text(messages.withdraw)}
+                  onPress={() => withdraw(entry)}
+                />
+              )
+            }
+          />
+          {entry.tracked && (
+            <ListRow
+              danger
+              icon="eye-off-outline"
+              title={text(messages.removeTrack)}
+              onPress={() => removeTrack(entry)}
+            />
+          )}
+        </Column>
+      ))}
+      {open && (
+        <Column padded>
+          <Button
+            variant={isEntered ? 'secondary' : 'primary'}
+            label={text(
+              isEntered ? messages.registerAnother : messages.register,
+            )}
+            busy={isBusy}
+            onPress={register}
+          />
+        </Column>
+      )}
+    </Section>
+  );
+};

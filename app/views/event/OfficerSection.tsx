@@ -1,0 +1,70 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Section} from '../../components/forms/Section';
+import {ListRow} from '../../components/ListRow';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useCancelEventMutation} from '../../store/eventsApi';
+import {messages} from './messages';
+
+interface OfficerSectionProps {
+  event: RaceEvent;
+}
+
+export const OfficerSection: FC<OfficerSectionProps> = ({event}) => {
+  const text = useText();
+  const {open, close} = useNavigation();
+  const {confirm} = useDialogs();
+  const [cancelEvent] = useCancelEventMutation();
+  const {id: eventId, clubId, status} = event;
+
+  const cancel = async () => {
+    const isSure = await confirm({
+      title: text(messages['cancel.title']),
+      message: text(messages['cancel.message']),
+      confirmLabel: text(messages.cancel),
+      cancelLabel: text(messages['cancel.keep']),
+      danger: true,
+    });
+    if (isSure) {
+      await cancelEvent(eventId).unwrap().then(close, showError);
+    }
+  };
+
+  return (
+    <Section flush title={text(messages.officer)}>
+      <ListRow
+        icon="flag-outline"
+        title={text(messages.control)}
+        onPress={() => open('RaceControl', {eventId})}
+      />
+      <ListRow
+        icon="clipboard-list-outline"
+        title={text(messages.registrations)}
+        onPress={() => open('Registrations', {eventId})}
+      />
+      <ListRow
+        icon="pencil-outline"
+        title={text(messages.edit)}
+        onPress={() => open('EditEvent', {clubId, event})}
+      />
+      <ListRow
+        icon="podium"
+        title={text(
+          status === 'official' ? messages.correct : messages.publish,
+        )}
+        onPress={() => open('EditResults', {event})}
+      />
+      {status === 'scheduled' && (
+        <ListRow
+          danger
+          icon="calendar-remove-outline"
+          title={text(messages.cancel)}
+          onPress={cancel}
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,36 @@
+import type {FC} from 'react';
+import type {EventProps} from '../../components/race/useEvent';
+import {Empty} from '../../components/states/Empty';
+import {Loaded} from '../../components/states/Loaded';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useRaceReplayQuery} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {messages} from './messages';
+import {RaceAgain} from './RaceAgain';
+
+export const FleetReplay: FC<EventProps> = ({eventId}) => {
+  const text = useText();
+  const {replace} = useNavigation();
+  const query = useRaceReplayQuery(eventId);
+  useTopBar(query.data?.event.name ?? text(eventWords.replay));
+  return (
+    <Loaded query={query}>
+      {replay =>
+        replay.boats.some(({track}) => track.length > 0) ? (
+          <RaceAgain replay={replay} />
+        ) : (
+          <Empty
+            icon="play-circle-outline"
+            text={text(messages.none)}
+            action={{
+              label: text(eventWords.results),
+              onPress: () => replace('Results', {eventId}),
+            }}
+          />
+        )
+      }
+    </Loaded>
+  );
+};

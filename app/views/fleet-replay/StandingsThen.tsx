@@ -1,0 +1,69 @@
+import type {RaceReplay, ReplayBoat} from '@sailtrack/core/api/live';
+import {SECOND_MS} from '@sailtrack/core/geo';
+import {standingsAt} from '@sailtrack/core/race';
+import {positionAt} from '@sailtrack/core/track';
+import type {FC} from 'react';
+import {PlaceList} from '../../components/race/PlaceList';
+import {type BoatState, usePlaceRows} from '../../components/race/usePlaceRows';
+import type {Playhead} from '../../components/replay/playhead';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNow} from '../../helpers/useNow';
+import {messages as live} from '../live-race/messages';
+
+interface StandingsThenProps {
+  replay: RaceReplay;
+  playhead: Playhead;
+  endT: number;
+}
+
+/** By the viewer's clock: at 60× a list that followed the playhead could not be read. */
+const REFRESH_MS = 500;
+
+const stateAt = (
+  {sailNumber, track, privateSpans}: ReplayBoat,
+  t: number,
+): BoatState => {
+  const fix = positionAt(track, t);
+  const positionPrivate = privateSpans.some(
+    ({from, to}) => t > (from ?? -Infinity) && t < (to ?? Infinity),
+  );
+  return {
+    sailNumber,
+    sogKn: fix?.sogKn ?? null,
+    positionPrivate,
+    noSignal: !fix && !positionPrivate,
+  };
+};
+
+/** The standings at the playhead. At the end, official results take their place. */
+export const StandingsThen: FC<StandingsThenProps> = ({
+  replay: {event, boats, results},
+  playhead,
+  endT,
+}) => {
+  const text = useText();
+  const {clock} = useFormat();
+  const {ofStanding, ofResult} = usePlaceRows();
+  useNow(REFRESH_MS);
+  const t = playhead.get();
+  const isOver = t >= endT;
+  if (results && isOver) {
+    return <PlaceList official places={results.map(ofResult)} />;
+  }
+
+  const states = new Map(boats.map(boat => [boat.boatId, stateAt(boat, t)]));
+  // A boat whose position is private may finish after the last fix that can be seen.
+  const places = standingsAt(event, boats, isOver ? Infinity : t).map(
+    standing => ofStanding(event, standing, states.get(standing.boatId)!),
+  );
+  const sinceGunS = (t - Date.parse(event.startsAt)) / SECOND_MS;
+  const time = clock(sinceGunS);
+  return (
+    <PlaceList
+      official={false}
+      places={places}
+      aside={sinceGunS < 0 ? text(live.toGun, {time}) : time}
+    />
+  );
+};

@@ -1,0 +1,72 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
+import {boundsOf} from '@sailtrack/core/chart';
+import {layoutBuoys} from '@sailtrack/core/race';
+import {type FC, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {IconButton} from '../../components/IconButton';
+import {Column} from '../../components/Layout';
+import {ChartMap} from '../../components/map';
+import {useCourseDrawing} from '../../components/race/useCourseDrawing';
+import {useText} from '../../helpers/locale';
+import {GlidingBoats} from './GlidingBoats';
+import {messages} from './messages';
+
+interface FleetChartProps {
+  event: RaceEvent;
+  boats: FleetBoat[];
+  standings: LiveStanding[];
+}
+
+/** The view changes in steps of about 200 m, and not with every position. */
+const STEPS_A_DEG = 500;
+
+const sheet = StyleSheet.create({
+  showAll: {position: 'absolute', top: 12, right: 12},
+});
+
+const cameraOn = (event: RaceEvent, boats: FleetBoat[]) => {
+  const afloat = boats.flatMap(({lat, lon, noSignal}) =>
+    lat === null || lon === null || noSignal ? [] : {lat, lon},
+  );
+  const bounds = boundsOf([...layoutBuoys(event), ...afloat]);
+  const down = (deg: number) => Math.floor(deg * STEPS_A_DEG) / STEPS_A_DEG;
+  return (
+    bounds && {
+      bounds: {
+        south: down(bounds.south),
+        west: down(bounds.west),
+        north: -down(-bounds.north),
+        east: -down(-bounds.east),
+      },
+    }
+  );
+};
+
+/** Keeps the course and the fleet in view, until the viewer moves the chart. */
+export const FleetChart: FC<FleetChartProps> = ({event, boats, standings}) => {
+  const text = useText();
+  const {lines, markers} = useCourseDrawing(event);
+  const [isFollowing, setFollowing] = useState(true);
+  return (
+    <Column grow>
+      <ChartMap
+        name={text(messages.chart)}
+        camera={isFollowing ? cameraOn(event, boats) : null}
+        lines={lines}
+        markers={markers}
+        onPan={() => setFollowing(false)}>
+        <GlidingBoats boats={boats} standings={standings} />
+      </ChartMap>
+      {!isFollowing && (
+        <IconButton
+          floating
+          icon="fit-to-screen-outline"
+          label={text(messages.showAll)}
+          onPress={() => setFollowing(true)}
+          style={sheet.showAll}
+        />
+      )}
+    </Column>
+  );
+};

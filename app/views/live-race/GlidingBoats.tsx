@@ -1,0 +1,54 @@
+import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
+import {type FC, useRef} from 'react';
+import {MarkerGlyph} from '../../components/map';
+import {fleetColor} from '../../components/race/usePlaceRows';
+import {useText} from '../../helpers/locale';
+import {useChartColors} from '../../helpers/theme/chartColors';
+import {useNow} from '../../helpers/useNow';
+import {type Glide, nextGlides, positionOn} from './glide';
+import {messages} from './messages';
+
+interface GlidingBoatsProps {
+  boats: FleetBoat[];
+  standings: LiveStanding[];
+}
+
+/** A boat crosses a few points a second, so this looks smooth and spares the battery. */
+const FRAME_MS = 100;
+
+export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
+  const text = useText();
+  const colors = useChartColors();
+  const now = useNow(FRAME_MS);
+  const glides = useRef(new Map<string, Glide>());
+  glides.current = nextGlides(glides.current, boats, now);
+  const done = new Set(
+    standings
+      .filter(({finishedAt, retired}) => finishedAt || retired)
+      .map(({boatId}) => boatId),
+  );
+
+  return boats.map(({boatId, sailNumber, cogDeg, noSignal}) => {
+    const glide = glides.current.get(boatId);
+    const isMissed = noSignal && !done.has(boatId);
+    return (
+      glide && (
+        <MarkerGlyph
+          key={boatId}
+          marker={{
+            id: boatId,
+            shape: 'boat',
+            position: positionOn(glide, now),
+            headingDeg: cogDeg,
+            color: noSignal
+              ? colors.noSignal
+              : fleetColor(colors.fleet, boatId),
+            label: isMissed
+              ? text(messages.silentBoat, {sailNumber})
+              : sailNumber,
+          }}
+        />
+      )
+    );
+  });
+};

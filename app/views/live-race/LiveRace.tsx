@@ -1,0 +1,45 @@
+import {type FC, useEffect} from 'react';
+import {Notice} from '../../components/Notice';
+import {JoinButton} from '../../components/race/JoinButton';
+import type {EventProps} from '../../components/race/useEvent';
+import {Failed} from '../../components/states/Failed';
+import {Loading} from '../../components/states/Loading';
+import {useText} from '../../helpers/locale';
+import {useIsVisible} from '../../navigation/screenContext';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useLiveRace} from '../../services/live';
+import {useEventQuery} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {FleetChart} from './FleetChart';
+import {LiveStandings} from './LiveStandings';
+import {messages} from './messages';
+
+export const LiveRace: FC<EventProps> = ({eventId}) => {
+  const text = useText();
+  const {event, boats, standings, results, fault} = useLiveRace(
+    eventId,
+    useIsVisible(),
+  );
+  const {data: mine, refetch} = useEventQuery(eventId);
+  useEffect(() => void refetch(), [event?.status, refetch]);
+  useTopBar(event?.name ?? text(eventWords.live));
+
+  if (!event || !boats || !standings || fault === 'not_found') {
+    return fault ? <Failed error={{code: fault}} /> : <Loading />;
+  }
+  // With no connection nothing is known to be current.
+  const fleet = fault ? boats.map(boat => ({...boat, noSignal: true})) : boats;
+  return (
+    <>
+      {!!fault && <Notice tone="warning" text={text(messages.reconnecting)} />}
+      <FleetChart event={event} boats={fleet} standings={standings} />
+      <LiveStandings
+        event={event}
+        boats={fleet}
+        standings={standings}
+        results={event.status === 'official' ? results : undefined}
+      />
+      {mine && <JoinButton event={{...mine, ...event}} />}
+    </>
+  );
+};

@@ -1,0 +1,60 @@
+import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
+import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
+import {DAY_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {isOpen} from '@sailtrack/core/race';
+import type {FC} from 'react';
+import {PlaceList} from '../../components/race/PlaceList';
+import {usePlaceRows} from '../../components/race/usePlaceRows';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNow} from '../../helpers/useNow';
+import {messages} from './messages';
+
+interface LiveStandingsProps {
+  event: RaceEvent;
+  boats: FleetBoat[];
+  standings: LiveStanding[];
+  results?: Result[];
+}
+
+export const LiveStandings: FC<LiveStandingsProps> = ({
+  event,
+  boats,
+  standings,
+  results,
+}) => {
+  const text = useText();
+  const {clock} = useFormat();
+  const {ofStanding, ofResult} = usePlaceRows();
+  const sinceGunMs = useNow(SECOND_MS) - Date.parse(event.startsAt);
+  const byId = new Map(boats.map(boat => [boat.boatId, boat]));
+  const places =
+    results?.map(ofResult) ??
+    standings.flatMap(standing => {
+      const boat = byId.get(standing.boatId);
+      return boat ? ofStanding(event, standing, boat) : [];
+    });
+
+  const raceClock = () => {
+    if (sinceGunMs >= 0) {
+      return event.status === 'live'
+        ? clock(sinceGunMs / SECOND_MS)
+        : undefined;
+    }
+    const time = clock(Math.ceil(-sinceGunMs / SECOND_MS));
+    return sinceGunMs > -DAY_MS ? text(messages.toGun, {time}) : undefined;
+  };
+
+  return (
+    <PlaceList
+      places={places}
+      official={!!results}
+      aside={isOpen(event.status) ? raceClock() : undefined}
+      emptyText={text(
+        messages[
+          `none.${event.status === 'official' ? 'finished' : event.status}`
+        ],
+      )}
+    />
+  );
+};

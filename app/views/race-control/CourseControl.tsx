@@ -1,0 +1,87 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {Layout} from '@sailtrack/core/race';
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Section} from '../../components/forms/Section';
+import {ListRow} from '../../components/ListRow';
+import {messages as race} from '../../components/race/messages';
+import {showError} from '../../components/Toast';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useUpdateEventMutation} from '../../store/eventsApi';
+import {messages} from './messages';
+
+interface CourseControlProps {
+  event: RaceEvent;
+}
+
+export const CourseControl: FC<CourseControlProps> = ({event}) => {
+  const text = useText();
+  const format = useFormat();
+  const {choose} = useDialogs();
+  const {open} = useNavigation();
+  const [update] = useUpdateEventMutation();
+  const {id, status, startsAt, marks, shortenedAtMark} = event;
+
+  const endings = [
+    {value: null, label: text(messages.fullCourse)},
+    ...marks.map((_, value) => ({
+      value,
+      label: text(messages.shortenAt, {number: value + 1}),
+    })),
+  ];
+
+  const shorten = async () => {
+    const mark = await choose<number | null>({
+      title: text(messages.shorten),
+      choices: endings,
+      value: shortenedAtMark,
+    });
+    if (mark !== undefined) {
+      await update({id, shortenedAtMark: mark}).unwrap().catch(showError);
+    }
+  };
+
+  const editCourse = (correction: boolean) =>
+    open('CourseEditor', {
+      layout: event,
+      onPick: (layout: Layout) => update({id, correction, ...layout}).unwrap(),
+    });
+
+  return (
+    <>
+      <Section flush title={text(messages.gun)}>
+        <ListRow
+          icon="timer-outline"
+          title={text(messages.newGun)}
+          subtitle={text(messages.newGunHint)}
+          value={format.timeWithSeconds(startsAt)}
+          onPress={() => open('NewGun', {event})}
+        />
+      </Section>
+      <Section flush title={text(race.course)}>
+        {status === 'live' && (
+          <ListRow
+            icon="cursor-move"
+            title={text(messages.move)}
+            subtitle={text(messages.moveHint)}
+            onPress={() => editCourse(false)}
+          />
+        )}
+        <ListRow
+          icon="content-cut"
+          title={text(messages.shorten)}
+          subtitle={endings.find(({value}) => value === shortenedAtMark)?.label}
+          onPress={shorten}
+        />
+        <ListRow
+          icon="pencil-outline"
+          title={text(messages.correct)}
+          subtitle={text(messages.correctHint)}
+          onPress={() => editCourse(true)}
+        />
+      </Section>
+    </>
+  );
+};

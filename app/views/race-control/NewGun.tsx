@@ -1,0 +1,66 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import {MINUTE_MS} from '@sailtrack/core/geo';
+import {type FC, useState} from 'react';
+import {Button} from '../../components/Button';
+import {barButton} from '../../components/forms/ActionBar';
+import {Form} from '../../components/forms/Form';
+import {
+  MomentFields,
+  momentOf,
+  momentRules,
+  type MomentValues,
+  momentValues,
+} from '../../components/forms/MomentFields';
+import {Section} from '../../components/forms/Section';
+import {yup} from '../../components/forms/validation';
+import {Row} from '../../components/Layout';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useUpdateEventMutation} from '../../store/eventsApi';
+import {messages} from './messages';
+
+interface NewGunProps {
+  event: RaceEvent;
+}
+
+/** One to tap on each signal: warning, preparatory, one minute and the start. */
+const SIGNALS_MIN = [5, 4, 1, 0];
+
+const schema = yup.object(momentRules);
+
+export const NewGun: FC<NewGunProps> = ({event}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const [update] = useUpdateEventMutation();
+  const [initial] = useState(momentValues(event.startsAt));
+  useTopBar(text(messages.newGun));
+
+  const save = async (values: MomentValues) => {
+    await update({id: event.id, startsAt: momentOf(values)}).unwrap();
+    await close();
+  };
+
+  return (
+    <Form initialValues={initial} schema={schema} onSubmit={save}>
+      {({setValues}) => (
+        <Section>
+          <Row gap={6}>
+            {SIGNALS_MIN.map(minutes => (
+              <Button
+                key={minutes}
+                variant="secondary"
+                label={text(messages.inMinutes, {minutes})}
+                onPress={() =>
+                  setValues(momentValues(Date.now() + minutes * MINUTE_MS))
+                }
+                style={barButton}
+              />
+            ))}
+          </Row>
+          <MomentFields timeLabel={text(messages.gunTime)} />
+        </Section>
+      )}
+    </Form>
+  );
+};

@@ -1,0 +1,72 @@
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {EventStatus} from '@sailtrack/core/limits';
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Section} from '../../components/forms/Section';
+import {messages as race} from '../../components/race/messages';
+import {Text} from '../../components/Text';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useUpdateEventMutation} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {messages} from './messages';
+
+interface StatusControlProps {
+  event: RaceEvent;
+}
+
+export const StatusControl: FC<StatusControlProps> = ({event}) => {
+  const text = useText();
+  const {confirm} = useDialogs();
+  const {open} = useNavigation();
+  const [update, {isLoading}] = useUpdateEventMutation();
+  const {id, status} = event;
+  const setStatus = (next: EventStatus) =>
+    update({id, status: next}).unwrap().catch(showError);
+
+  const finish = async () =>
+    (await confirm({
+      title: text(messages['finish.title']),
+      message: text(messages['finish.message']),
+      confirmLabel: text(messages.finish),
+    })) && setStatus('finished');
+
+  return (
+    <Section title={text(race[`status.${status}`])}>
+      <Text>{text(messages[`about.${status}`])}</Text>
+      {status === 'scheduled' && (
+        <Button
+          large
+          busy={isLoading}
+          label={text(messages.setLive)}
+          onPress={() => setStatus('live')}
+        />
+      )}
+      {status === 'live' && (
+        <Button
+          large
+          busy={isLoading}
+          label={text(messages.finish)}
+          onPress={finish}
+        />
+      )}
+      {status === 'finished' && (
+        <>
+          <Button
+            large
+            label={text(eventWords.publish)}
+            onPress={() => open('EditResults', {event})}
+          />
+          <Button
+            variant="secondary"
+            busy={isLoading}
+            label={text(messages.reopen)}
+            onPress={() => setStatus('live')}
+          />
+        </>
+      )}
+    </Section>
+  );
+};

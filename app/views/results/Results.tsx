@@ -1,0 +1,59 @@
+import type {FC} from 'react';
+import {Column} from '../../components/Layout';
+import {List} from '../../components/List';
+import {messages as race} from '../../components/race/messages';
+import {PlaceRow} from '../../components/race/PlaceRow';
+import {type EventProps, useEvent} from '../../components/race/useEvent';
+import {usePlaceRows} from '../../components/race/usePlaceRows';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useResultsQuery} from '../../store/eventsApi';
+import {messages as eventWords} from '../event/messages';
+import {messages} from './messages';
+
+export const Results: FC<EventProps> = ({eventId}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {ofResult} = usePlaceRows();
+  const {data: event} = useEvent(eventId);
+  const {data, error, refetch} = useResultsQuery(eventId);
+  const isPublished = !!data?.results.length;
+  const edit = event?.isAdmin && {
+    label: text(isPublished ? eventWords.correct : eventWords.publish),
+    onPress: () => open('EditResults', {event}),
+  };
+  const seeStandings = {
+    label: text(messages.seeStandings),
+    onPress: () => open('LiveRace', {eventId}),
+  };
+  useTopBar(
+    text(eventWords.results),
+    edit && isPublished ? [{icon: 'pencil-outline', ...edit}] : [],
+  );
+
+  return (
+    <>
+      {event && (
+        <Column padded gap={2}>
+          <Text variant="heading">{event.name}</Text>
+          {isPublished && <Text variant="caption">{text(race.official)}</Text>}
+        </Column>
+      )}
+      <List
+        role={isPublished ? 'list' : undefined}
+        items={data?.results}
+        error={error}
+        onRefresh={refetch}
+        keyExtractor={({boatId}) => boatId}
+        renderItem={({item}) => <PlaceRow {...ofResult(item)} />}
+        empty={{
+          icon: 'trophy-outline',
+          text: text(messages.none),
+          action: edit || seeStandings,
+        }}
+      />
+    </>
+  );
+};
