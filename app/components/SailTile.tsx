@@ -20,11 +20,11 @@ interface SailTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const PICTURE_INSETS = {top: 12, bottom: 72};
+const PICTURE_INSETS = {top: 28, bottom: 68};
 
 const useSheet = themedSheet(({colors}) => ({
   tile: {
-    minHeight: 232,
+    minHeight: 256,
     justifyContent: 'space-between',
     backgroundColor: colors.surface,
   },
@@ -44,7 +44,7 @@ const useSheet = themedSheet(({colors}) => ({
     backgroundColor: colors.strip,
   },
   title: {flex: 1},
-  corner: {position: 'absolute', top: 0, right: 0, maxWidth: '60%'},
+  corner: {position: 'absolute', top: 8, right: GUTTER, maxWidth: '60%'},
 }));
 
 /** A sail as a picture: its track on the chart, under its title and main figures. */

@@ -47,6 +47,10 @@ const sameFigures = (sail: Totals, totals: Totals | null) =>
   sail.endedAt === totals.endedAt &&
   sail.points === totals.points;
 
+/** Many devices call a track "0" or by its timestamp. */
+const isName = (title: string | null): title is string =>
+  /\p{L}{2}/u.test(title ?? '');
+
 const importOuting = async ({
   title,
   track,
@@ -64,7 +68,9 @@ const importOuting = async ({
     twin ??
     (await saveSail({
       track,
-      title: title?.trim().slice(0, MAX_TITLE_LENGTH) || defaultTitle(track),
+      title: isName(title)
+        ? title.trim().slice(0, MAX_TITLE_LENGTH)
+        : defaultTitle(track),
       visibility: 'private',
       edits: {trim, starts},
       fingerprint,

@@ -29,12 +29,6 @@ export const messages = scopedMessages('record', {
   empty: 'No sails yet. Record one, or bring a track from another device.',
   trySample: 'Try a sample sail',
   sample: 'Simulated sample',
-  'sync.local': 'On this phone',
-  'sync.uploading': 'Uploading',
-  'sync.synced': 'Synced',
-  'sync.failed': 'Not uploaded',
-  'delete.title': 'Delete “{title}”?',
-  'delete.message': 'Its track and analysis will be gone for good.',
 
   import: 'Import a track',
   'import.reading': 'Reading {name}: {share, number, percent}',
