@@ -34,7 +34,7 @@ export interface LiveChartProps {
   circles?: MapCircle[];
   /** Drawn in SVG over the chart: cheap to move at every frame. */
   markers?: MapMarker[];
-  /** SVG elements, drawn under the markers. They find their place with `useProjection`. */
+  /** SVG elements, drawn over the markers. They find their place with `useProjection`. */
   children?: ReactNode;
   /** What the screen lays over the chart's edges. */
   insets?: Partial<Insets>;

@@ -54,10 +54,10 @@ export const MarkerLayer: FC<MarkerLayerProps> = ({
   return (
     <View style={sheet.layer}>
       <Svg {...size}>
-        {children}
         {inSight.map(marker => (
           <MarkerGlyph key={marker.id} marker={marker} />
         ))}
+        {children}
       </Svg>
     </View>
   );
