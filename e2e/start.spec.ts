@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {destination} from '@sailtrack/core/geo';
+import {openSignedIn, signUp} from './support/accounts';
 import {answer, button, openAsGuest, openTab, screenOf} from './support/app';
 import {simulateGps} from './support/gps';
 import {expect, test} from './support/test';
@@ -17,8 +18,8 @@ const openSettings = async (page: Page) => {
 const assistantSwitch = (page: Page) =>
   page.getByRole('switch', {name: 'Start assistant'});
 
+/** From Settings. */
 const openAssistant = async (page: Page, bowOffsetM = 0) => {
-  await openAsGuest(page, 'settings');
   await assistantSwitch(page).click();
   await answer(page, 'Turn on');
   await page.getByRole('textbox', {name: 'Bow offset'}).fill(`${bowOffsetM}`);
@@ -47,6 +48,7 @@ test('Acceptance 3: Start assistant default', async ({page}) => {
 
 test('Acceptance 4: Bow offset', async ({page}) => {
   const gps = await simulateGps(page);
+  await openAsGuest(page, 'settings');
   await openAssistant(page, 5);
   // The clock then moves only with the fixes, so none goes stale on a slow machine.
   await page.clock.install();
@@ -75,6 +77,7 @@ test('Acceptance 4: Bow offset', async ({page}) => {
 
 test('Acceptance 5: Timer sync', async ({page}) => {
   await page.clock.install();
+  await openAsGuest(page, 'settings');
   await openAssistant(page);
   await page.clock.pauseAt(Date.now() + 60_000);
   await button(page, '5 min').click();
@@ -83,4 +86,39 @@ test('Acceptance 5: Timer sync', async ({page}) => {
 
   await button(page, 'Sync').click();
   await expect(figure(page, 'To the gun: 4:00')).toBeVisible();
+});
+
+test("An event's line loads, with the course on the side of its first mark", async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  const create = (path: string, body: object) =>
+    ana.call<{id: string}>('POST', path, body);
+  const boat = await create('/boats', {
+    name: 'Gaivota',
+    className: 'J/70',
+    sailNumber: 'POR 7',
+  });
+  const club = await create('/clubs', {name: 'Example Club'});
+  const event = await create(`/clubs/${club.id}/events`, {
+    name: 'Wednesday race',
+    startsAt: new Date().toISOString(),
+    startLine: {pin, boat: destination(pin, 90, 200)},
+    marks: [destination(pin, 180, 1500)],
+  });
+  await create(`/events/${event.id}/registrations`, {boatId: boat.id});
+
+  const gps = await simulateGps(page);
+  await openSignedIn(page, ana, 'settings');
+  const listed = page.waitForResponse('**/me/events');
+  await openAssistant(page);
+  await listed;
+  await button(page, 'Load the line from an event').click();
+  await page.getByRole('radio', {name: 'Wednesday race'}).click();
+  await gps.at(destination(destination(pin, 90, 100), 0, 30));
+  await expect(figure(page, 'Bow to line: 30 m')).toBeVisible();
+
+  await button(page, 'Swap the course side').click();
+  await expect(figure(page, 'OVER: -30 m')).toBeVisible();
 });

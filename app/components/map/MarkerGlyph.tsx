@@ -81,7 +81,9 @@ export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
   const {x, y} = useProjection()(marker.position);
   const size = marker.size ?? SHAPES[shape].size;
   return (
-    <G transform={`translate(${x} ${y})`} aria-label={name}>
+    <G
+      transform={`translate(${x} ${y})`}
+      {...(name && {role: 'img', 'aria-label': name})}>
       <Glyph {...{color, shape, size, headingDeg}} />
       {label ? <Label x={size / 2 + LABEL_GAP} text={label} /> : null}
     </G>

@@ -5,6 +5,7 @@ export const messages = scopedMessages('chart', {
   sog: 'SOG',
   trip: 'Trip',
   ownBoat: 'My position',
+  lastKnown: 'Last known position',
   follow: 'Follow my position',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

@@ -3,14 +3,16 @@ import {useMemo} from 'react';
 import type {MapLine, MapMarker} from '../../components/map';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
+import {selectGps} from '../../store/gps';
 import {selectRecording} from '../../store/recording';
 import {useStoreState} from '../../store/store';
 import {messages} from './messages';
 
-/** The track being recorded, and the boat: an arrow under way, a dot with no course. */
+/** The track being recorded, and the boat: an arrow under way, a dot with no course, a ring with no fix. */
 export const useOwnDrawings = (fix: Fix | null, visible: boolean) => {
   const text = useText();
   const colors = useChartColors();
+  const lastFix = useStoreState(selectGps).latest?.fix;
   const trail = useStoreState(state =>
     visible ? selectRecording(state)?.trail : undefined,
   );
@@ -18,15 +20,17 @@ export const useOwnDrawings = (fix: Fix | null, visible: boolean) => {
     () => trail?.map((points): MapLine => ({points, color: colors.track})),
     [trail, colors],
   );
-  const boat = fix && {
-    id: 'boat',
-    name: text(messages.ownBoat),
-    position: fix,
-    color: colors.ownBoat,
-    ...(fix.cogDeg === null
-      ? {shape: 'dot' as const, size: 18}
-      : {shape: 'arrow' as const, headingDeg: fix.cogDeg}),
+
+  const boat = (position: Fix): MapMarker => {
+    const dot = {id: 'boat', position, size: 18};
+    if (!fix) {
+      const label = text(messages.lastKnown);
+      return {...dot, shape: 'ring', color: colors.noSignal, label};
+    }
+    const own = {color: colors.ownBoat, name: text(messages.ownBoat)};
+    return fix.cogDeg === null
+      ? {...dot, ...own}
+      : {...dot, ...own, shape: 'arrow', size: 28, headingDeg: fix.cogDeg};
   };
-  const markers: MapMarker[] = boat ? [boat] : [];
-  return {lines, markers};
+  return {lines, markers: lastFix ? [boat(lastFix)] : []};
 };

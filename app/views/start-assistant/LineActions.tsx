@@ -4,6 +4,7 @@ import {useText} from '../../helpers/locale';
 import {clearLine, swapCourseSide} from '../../services/start';
 import {selectStartSetup} from '../../store/start';
 import {useStoreState} from '../../store/store';
+import {LoadEventLine} from './LoadEventLine';
 import {messages} from './messages';
 
 export const LineActions: FC = () => {
@@ -11,6 +12,7 @@ export const LineActions: FC = () => {
   const {pin, boat} = useStoreState(selectStartSetup);
   return (
     <>
+      <LoadEventLine />
       {pin && boat && (
         <ListRow
           icon="swap-vertical"

@@ -41,7 +41,8 @@ export const messages = scopedMessages('startAssistant', {
   windLeft: 'Wind {step}° to the left',
   windRight: 'Wind {step}° to the right',
   load: 'Load the line from an event',
-  noEvents: 'None of your events has a start line yet.',
+  noEvents:
+    'None of the events that your boats are registered for has a start line yet.',
   loaded: 'Line loaded',
   swap: 'Swap the course side',
   clear: 'Clear the line',
