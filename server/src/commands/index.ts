@@ -7,8 +7,9 @@ interface Command {
 
 export const commands: Record<string, Command> = {
   serve: {
-    usage: '[--port N] [--host H] [--data DIR]',
-    summary: 'Runs the server and the web app.',
+    usage: '[--port N] [--host H] [--data DIR] [--demo]',
+    summary:
+      'Runs the server and the web app; with --demo, on throw-away examples.',
     load: () => import('./serve'),
   },
   analyse: {

@@ -1,6 +1,7 @@
 import {parseArgs} from 'node:util';
 import {buildApp} from '../app';
 import {readConfig} from '../config';
+import {buildDemo, DEMO_NOTE} from '../demo';
 import {DATA_OPTION} from './operator';
 
 export const run = async (args: string[]) => {
@@ -10,6 +11,7 @@ export const run = async (args: string[]) => {
       ...DATA_OPTION,
       port: {type: 'string', default: '8080'},
       host: {type: 'string', default: '127.0.0.1'},
+      demo: {type: 'boolean'},
     },
   });
   const port = Number(values.port);
@@ -17,13 +19,18 @@ export const run = async (args: string[]) => {
     throw new Error('--port takes a number from 0 to 65535.');
   }
 
-  const app = await buildApp(readConfig(values.data));
+  const app = values.demo
+    ? await buildDemo()
+    : await buildApp(readConfig(values.data));
   try {
     const address = await app.listen({port, host: values.host});
     for (const signal of ['SIGINT', 'SIGTERM']) {
       process.once(signal, () => void app.close());
     }
     console.log(`Sailtrack is running at ${address}/app/`);
+    if (values.demo) {
+      console.log(DEMO_NOTE);
+    }
   } catch (error) {
     await app.close();
     throw error;
