@@ -105,7 +105,7 @@ const xcodeProject: Check = project => {
     ...findAll(text + podfile, /^\s*([A-Z_]+) = /gm),
   ];
   return [
-    ...findAll(text, /= (Sailtrack\/[^;]+);/g).flatMap(path =>
+    ...findAll(text, / = (Sailtrack\/[^;]+);/g).flatMap(path =>
       unless(
         project.exists(`ios/${path}`),
         `The Xcode project lists ${path}, which is not there.`,
