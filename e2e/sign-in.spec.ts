@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {openSignedIn, PASSWORD, signIn, signUp} from './support/accounts';
 import {
@@ -8,6 +9,7 @@ import {
   openTab,
   topBar,
 } from './support/app';
+import {COMMAND} from './support/server';
 import {expect, test} from './support/test';
 
 test('mistakes show beside their fields, and an unknown address is offered an account', async ({
@@ -50,9 +52,11 @@ test('a session outlives a reload in a cookie that no script can read, until sig
     '4',
   );
 
+  await page.context().setOffline(true);
   await button(page, /^Sign out/).click();
   await answer(page, 'Sign out');
   await expect(topBar(page)).toContainText('Sign in');
+  await page.context().setOffline(false);
   await expect.poll(() => page.context().cookies()).toEqual([]);
 });
 
@@ -61,5 +65,29 @@ test('with no account, the feed asks for one', async ({page, server}) => {
   await openTab(page, 'Feed');
   await button(page, 'Sign in').click();
   await signIn(page, (await signUp(server.url)).email, PASSWORD);
+  await expect(page).toHaveURL('/app/sail');
+});
+
+test('a reset link opens before sign-in, and its new password works', async ({
+  page,
+  server,
+}) => {
+  const {email} = await signUp(server.url);
+  await acceptDisclaimer(page);
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await button(page, 'Forgot password?').click();
+  await button(page, 'Send link').click();
+  await expect(page.getByRole('alert')).toContainText('can’t send email');
+
+  const printed = execFileSync(
+    process.execPath,
+    [COMMAND, 'reset-password', email, '--data', server.dataDir],
+    {encoding: 'utf8', env: {...process.env, DATABASE_URL: ''}},
+  );
+  await page.goto(printed.trim().split('\n')[1]);
+  await page.getByLabel('New password').fill('a new password');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Your password is changed')).toBeVisible();
+  await signIn(page, email, 'a new password');
   await expect(page).toHaveURL('/app/sail');
 });

@@ -12,13 +12,13 @@ import {openOutbox, resumeSending, sendDue} from './outbox';
 import {dropTokens, holdTokens} from './server/tokens';
 import {refreshMe} from './session';
 import {linkPreferences} from './session/preferences';
-import {expireSession} from './session/signOut';
+import {expireSession, finishSignOut} from './session/signOut';
 
 /** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
 const catchUp = () => {
-  if (currentAccount().userId) {
-    void Promise.allSettled([refreshMe(), refreshSails()]);
-  }
+  void Promise.allSettled(
+    currentAccount().userId ? [refreshMe(), refreshSails()] : [finishSignOut()],
+  );
 };
 
 const openAccount = async () => {
@@ -56,6 +56,7 @@ export const startSync = () => {
   AppState.addEventListener('change', state => {
     if (state === 'active') {
       void sendDue();
+      void queueUnsentSails(currentAccount());
       catchUp();
     }
   });

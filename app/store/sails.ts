@@ -37,8 +37,14 @@ const slice = createSlice({
   name: 'sails',
   initialState,
   reducers: {
-    libraryOpened: (_, action: PayloadAction<SailEntry[]>) =>
-      entries.getInitialState({loaded: true}, action.payload),
+    // Frozen at the top, an entry is spared immer's walk through every point of its outline.
+    libraryOpened: (_, {payload}: PayloadAction<SailEntry[]>) => ({
+      loaded: true,
+      ids: payload.map(({id}) => id),
+      entities: Object.fromEntries(
+        payload.map(entry => [entry.id, Object.freeze(entry)]),
+      ),
+    }),
     sailsStored: entries.setMany,
     sailsErased: entries.removeMany,
   },
@@ -62,7 +68,7 @@ export const selectMySails = createSelector(
   entities =>
     Object.values(entities)
       .filter(sail => !sail.deleted)
-      .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
+      .sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1)),
 );
 
 /** Also finds a sail whose deletion is on its way. */

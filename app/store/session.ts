@@ -38,6 +38,8 @@ interface SessionState {
   user: User | null;
   /** Set when the server ended the session, not the sailor. */
   expired: {email: string | null} | null;
+  /** The server has yet to hear of a sign-out, so a browser may still hold its cookie. */
+  unrevoked: boolean;
 }
 
 const initialState: SessionState = {
@@ -45,6 +47,7 @@ const initialState: SessionState = {
   serverUrl: null,
   user: null,
   expired: null,
+  unrevoked: false,
 };
 
 const slice = createSlice({
@@ -55,6 +58,7 @@ const slice = createSlice({
       ...action.payload,
       status: 'signedIn' as const,
       expired: null,
+      unrevoked: false,
     }),
     signedOut: (state, action: PayloadAction<{expired: boolean}>) => {
       state.status = 'mustSignIn';
@@ -62,6 +66,9 @@ const slice = createSlice({
         ? {email: state.user?.email ?? null}
         : null;
       state.user = null;
+    },
+    revocationChanged: (state, action: PayloadAction<{done: boolean}>) => {
+      state.unrevoked = !action.payload.done;
     },
     continuedAsGuest: state => {
       state.status = state.user ? 'signedIn' : 'guest';
@@ -88,6 +95,7 @@ const slice = createSlice({
     selectUserId: state => state.user?.id ?? null,
     selectConfirmedUser: state => state.user,
     selectExpiredSession: state => state.expired,
+    selectUnrevoked: state => state.unrevoked,
   },
 });
 
@@ -96,6 +104,7 @@ export const sessionReducer = persisted(slice, 1);
 export const {
   signedIn,
   signedOut,
+  revocationChanged,
   continuedAsGuest,
   signInRequested,
   serverChosen,
@@ -109,6 +118,7 @@ export const {
   selectUserId,
   selectConfirmedUser,
   selectExpiredSession,
+  selectUnrevoked,
 } = slice.selectors;
 
 export const selectAccount = createSelector(

@@ -1,3 +1,4 @@
+import {eventually, idle} from './launchServices';
 import {killApp, phone} from './phone';
 
 /**
@@ -19,12 +20,30 @@ export const launchApp = () => {
   );
   phone.events.once('killed', library.cleanup);
 
+  /** Queries within the screen on top. */
+  const visible = () =>
+    library.within(
+      library.screen.getAllByTestId(Mock.VISIBLE_SCREEN_TEST_ID).at(-1),
+    );
+
+  /** Unlike the library's `findBy`, it waits for the server without moving a frozen clock. */
+  const find = query =>
+    eventually(async () => {
+      await library.act(idle);
+      return query(visible());
+    });
+
+  const fire = async (query, ...event) => {
+    const element = await find(query);
+    await library.act(async () => void library.fireEvent(element, ...event));
+  };
+
   return {
     ...library,
-    /** Queries within the screen on top. */
-    visible: () =>
-      library.within(
-        library.screen.getAllByTestId(Mock.VISIBLE_SCREEN_TEST_ID).at(-1),
-      ),
+    visible,
+    shows: text => find(screen => screen.getByText(text)),
+    press: name => fire(screen => screen.getByRole('button', {name}), 'press'),
+    type: (label, text) =>
+      fire(screen => screen.getByLabelText(label), 'changeText', text),
   };
 };

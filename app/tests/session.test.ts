@@ -1,5 +1,6 @@
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
+import {ALLOWED, changeAccess, sail} from './receiver';
 import {serverForTests} from './server';
 import {
   breakRequests,
@@ -70,13 +71,13 @@ test.each([
 
 test('a session that the server ends leads to Sign-in, and the waiting sail goes up afterwards', async () => {
   await server.call('POST', '/auth/sign-out', {body: storedTokens()});
-  const sail = await app.saveSail(exampleSail());
+  const waiting = await app.saveSail(exampleSail());
   await eventually(() => expect(status()).toBe('mustSignIn'));
   expect(app.select(app.selectExpiredSession)).toEqual({email: ana.user.email});
   expect(app.sails()).toEqual([]);
 
   await app.signIn(ana);
-  expect(app.stateOf(sail)).toBe('synced');
+  expect(app.stateOf(waiting)).toBe('synced');
 });
 
 test('sign-out revokes the session on the server', async () => {
@@ -84,6 +85,24 @@ test('sign-out revokes the session on the server', async () => {
   await app.signOut();
   expect(phone.keychain.size).toBe(0);
   expect((await server.call('GET', '/me', {token})).status).toBe(401);
+});
+
+test('sign-out does not stop a recording', async () => {
+  changeAccess(ALLOWED);
+  await require('../services/recorder').startRecording();
+  await app.signOut();
+  await sail({
+    from: {lat: 38.68, lon: -9.42},
+    cogDeg: 90,
+    sogKn: 6,
+    seconds: 60,
+  });
+  expect(
+    app.select(require('../store/recording').selectRecording),
+  ).toMatchObject({
+    status: 'recording',
+    distanceNm: expect.closeTo(0.1, 1),
+  });
 });
 
 test('a reinstall does not bring back the session that iOS keeps', async () => {
@@ -96,7 +115,7 @@ test('a reinstall does not bring back the session that iOS keeps', async () => {
 
 test('another account or server neither sees nor gets a sail that is not uploaded', async () => {
   setOnline(false);
-  const sail = await app.saveSail(exampleSail());
+  const waiting = await app.saveSail(exampleSail());
   await app.signOut();
   setOnline(true);
   const seen = watchRequests();
@@ -114,11 +133,11 @@ test('another account or server neither sees nor gets a sail that is not uploade
   await idle();
   expect(app.sails()).toEqual([]);
   await app.signOut();
-  expect(seen.join()).not.toContain(sail.id);
+  expect(seen.join()).not.toContain(waiting.id);
 
   await app.chooseServer(server.address);
   await app.signIn(ana);
-  expect(app.sails()).toMatchObject([{id: sail.id, uploaded: true}]);
+  expect(app.sails()).toMatchObject([{id: waiting.id, uploaded: true}]);
 });
 
 test('an address is taken only when our server answers there', async () => {

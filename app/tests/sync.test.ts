@@ -1,3 +1,4 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {pointCount} from '@sailtrack/core/track';
 import {
   breakRequests,
@@ -112,6 +113,11 @@ describe('uploads', () => {
     mend();
     await reconnect();
     expect((await onServer(sail)).status).toBe(200);
+  });
+
+  test('a sail goes up when the phone wrongly believes that it is offline', async () => {
+    app.store.dispatch(require('../store/network').connectionChanged(false));
+    expect(app.stateOf(await save())).toBe('synced');
   });
 
   test('a refused sail is kept, holds up no other, and is not sent again unasked', async () => {
@@ -284,6 +290,19 @@ describe('a second phone', () => {
       analysis: {wind: {source: 'entered'}},
     });
     expect(app.sails()).toMatchObject([settled]);
+  });
+
+  test('whose clock is an hour slow can still hide a sail', async () => {
+    const sail = await save();
+    await app.editSail(sail.id, {visibility: 'public'});
+    await idle();
+    await pause(1100);
+
+    freezeTimers(new Date(Date.now() - 3600_000).toISOString());
+    await newPhone();
+    await app.editSail(sail.id, {visibility: 'private'});
+    await idle();
+    expect((await onServer(sail)).visibility).toBe('private');
   });
 
   test.each([

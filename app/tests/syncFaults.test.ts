@@ -34,10 +34,20 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
     replyLost: [0.08, loseReply],
     serverError: [0.05, () => reply(500, {code: 'internal_error'})],
     loginPage: [0.05, () => LOGIN_PAGE],
-    tokenExpired: [0.04, send => (expireTokens(), send())],
+    tokenExpired: [
+      0.04,
+      send => {
+        expireTokens();
+        return send();
+      },
+    ],
     appKilled: [
       0.025,
-      send => send().finally(() => ((appAlive = false), killApp())),
+      send =>
+        send().finally(() => {
+          appAlive = false;
+          killApp();
+        }),
     ],
     serverKilledMidRequest: [
       0.012,

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {isGone} from '../../services/server';
 import {Failed} from './Failed';
 import {Loading} from './Loading';
 
@@ -6,11 +7,6 @@ interface LoadedProps<Data> {
   query: {data?: Data; error?: unknown; refetch?: () => unknown};
   children: (data: Data) => ReactNode;
 }
-
-const isGone = (error: unknown) =>
-  error instanceof Object &&
-  'status' in error &&
-  [403, 404, 410].includes(Number(error.status));
 
 /** A query's data, or its loading or error state. What the server withdrew is not kept on show. */
 export const Loaded = <Data,>({

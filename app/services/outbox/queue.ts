@@ -9,6 +9,7 @@ import {
 } from '../../store/outbox';
 import type {Account} from '../../store/session';
 import {store} from '../../store/store';
+import {serverNowMs} from '../server/clock';
 
 // One file an item, so that queueing is constant work and one damaged file loses nothing else.
 
@@ -23,7 +24,7 @@ let lastChangeMs = 0;
 
 /** Now, but later than every change before it, even if the clock has been set back. */
 export const nextChangeTime = () => {
-  lastChangeMs = Math.max(Date.now(), lastChangeMs + 1);
+  lastChangeMs = Math.max(serverNowMs(), lastChangeMs + 1);
   return new Date(lastChangeMs).toISOString();
 };
 

@@ -9,7 +9,7 @@ import {
 } from '../../store/outbox';
 import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {failureOf, isRefusal, request} from '../server';
+import {callServer, failureOf, isRefusal, request} from '../server';
 import {kinds} from './kinds';
 import {photoUploader, removePhotos} from './photos';
 import {loadItems, removeItems, updateItem} from './queue';
@@ -71,9 +71,12 @@ const afterFailure = (item: OutboxItem, error: unknown, hurried: boolean) => {
 const attempt = async (current: Sender, item: OutboxItem) => {
   const {account} = current;
   current.hurried = false;
-  // It is tried even when the phone says that it is offline, since phones get that wrong.
   dispatchFor(account, sendingChanged(isOnline() ? item.id : null));
   try {
+    if (!isOnline()) {
+      // Phones get that wrong. Asking is cheap, where reading a long track is not.
+      await callServer(account.serverUrl, {url: '/health'});
+    }
     await kinds.get(item.kind)?.send(item.payload, {
       account,
       changedAt: item.changedAt,

@@ -28,7 +28,7 @@ export class FailureError extends Error implements Failure {
 }
 
 export const failureOf = (error: unknown): Failure => {
-  const {code = 'unknown', status = null} = error as Partial<Failure>;
+  const {code = 'unknown', status = null} = Object(error) as Partial<Failure>;
   return {code, status};
 };
 

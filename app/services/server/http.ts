@@ -2,6 +2,7 @@ import type {ApiErrorBody} from '@sailtrack/core/api/errors';
 import axios from 'axios';
 import {postPhoto} from '../../device/upload';
 import {parseJson} from '../../helpers/json';
+import {noteServerDate} from './clock';
 import {FailureError} from './failure';
 
 export interface Call {
@@ -20,7 +21,17 @@ const SLOW_TIMEOUT_MS = 10 * 60_000;
 /** A weak signal offshore. The timeout covers the whole request, so it must grow with the body. */
 const SLOWEST_BYTES_PER_MS = 5;
 
-const exchange = async (serverUrl: string, call: Call, token?: string) => {
+interface RawReply {
+  status: number;
+  text: string;
+  date?: unknown;
+}
+
+const exchange = async (
+  serverUrl: string,
+  call: Call,
+  token?: string,
+): Promise<RawReply> => {
   const url = serverUrl + call.url;
   const headers: Record<string, string> = token
     ? {Authorization: `Bearer ${token}`}
@@ -45,7 +56,7 @@ const exchange = async (serverUrl: string, call: Call, token?: string) => {
     responseType: 'text',
     validateStatus: null,
   });
-  return {status: reply.status, text: reply.data};
+  return {status: reply.status, text: reply.data, date: reply.headers.date};
 };
 
 /** One request. It resolves only with a reply in our server's form, and else throws a `FailureError`. */
@@ -54,15 +65,19 @@ export const callServer = async <Reply>(
   call: Call,
   token?: string,
 ): Promise<Reply> => {
-  const {status, text} = await exchange(serverUrl, call, token).catch(() => {
-    throw new FailureError('unreachable');
-  });
+  const sentAt = Date.now();
+  const {status, text, date} = await exchange(serverUrl, call, token).catch(
+    () => {
+      throw new FailureError('unreachable');
+    },
+  );
   if (status === 204) {
     return null as Reply;
   }
 
   const body = parseJson<Partial<ApiErrorBody>>(text);
   if (status < 300 && body && typeof body === 'object') {
+    noteServerDate(date, sentAt);
     return body as Reply;
   }
   throw typeof body?.code === 'string'

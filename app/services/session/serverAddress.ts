@@ -25,6 +25,7 @@ export const chooseServer = async (serverUrl: string) => {
   const options = await callServer<SignInOptions>(serverUrl, {
     url: '/auth/options',
   }).catch(error => {
+    // Ours never refuses this call, so a refusal comes from some other service.
     confirm(!isRefusal(failureOf(error)));
     throw error;
   });

@@ -1,7 +1,12 @@
 import {removePath} from '../../device/files';
+import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
 import {api} from '../../store/api';
 import {currentAccount} from '../../store/currentAccount';
-import {signedOut} from '../../store/session';
+import {
+  revocationChanged,
+  selectUnrevoked,
+  signedOut,
+} from '../../store/session';
 import {
   boatChosen,
   DEFAULT_PREFERENCES,
@@ -29,15 +34,26 @@ const leave = async (expired: boolean) => {
 
 export const expireSession = () => void leave(true);
 
-export const signOut = async () => {
-  const {serverUrl} = currentAccount();
-  const refreshToken = await leave(false);
-  // With no connection the session can't be revoked, but the phone no longer holds its tokens.
-  await callServer(serverUrl, {
+const revoke = (refreshToken: string | null) =>
+  callServer(currentAccount().serverUrl, {
     method: 'POST',
     url: '/auth/sign-out',
     body: {refreshToken},
-  }).catch(() => {});
+  });
+
+/** Only the server can remove a browser's cookie, so a sign-out made offline is repeated. */
+export const finishSignOut = async () => {
+  if (selectUnrevoked(store.getState())) {
+    await revoke(null);
+    store.dispatch(revocationChanged({done: true}));
+  }
+};
+
+export const signOut = async () => {
+  store.dispatch(revocationChanged({done: !REFRESH_TOKEN_IN_COOKIE}));
+  const refreshToken = await leave(false);
+  // With the server out of reach, a phone still leaves nothing behind: its tokens are erased.
+  await (refreshToken ? revoke(refreshToken) : finishSignOut()).catch(() => {});
 };
 
 /** For an account that the server has deleted: signs out, and removes all its files. */
