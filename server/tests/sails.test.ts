@@ -210,7 +210,7 @@ describe('a bad upload is refused with its cause', () => {
       url: `/sails/${randomUUID()}`,
       headers: {
         authorization: `Bearer ${token}`,
-        'content-length': `${2 ** 28}`,
+        'content-length': `${2 ** 29}`,
       },
       body: {},
     });

@@ -1,10 +1,11 @@
+import {Readable} from 'node:stream';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
 import {findSource} from './selection';
 import {disclosureOf, summaryOf} from './summaries';
 import type {Audience} from './tables';
-import {readTrack} from './tracks';
+import {streamTrack} from './tracks';
 import {toSail} from './views';
 
 const analysisJson = async (db: Db, sailId: string) => {
@@ -16,7 +17,7 @@ const analysisJson = async (db: Db, sailId: string) => {
   return kept?.analysis ?? 'null';
 };
 
-/** A `SailDetail`, as JSON. The track is spliced in as bytes: the main thread never parses one. */
+/** A `SailDetail`, as a stream of JSON. The track is spliced in as bytes: the main thread never parses one. */
 export const sailDetailJson = async (
   ctx: Context,
   viewerId: string,
@@ -30,13 +31,16 @@ export const sailDetailJson = async (
     summaryOf(ctx, source),
     isOwner ? analysisJson(db, id) : 'null',
     isOwner
-      ? readTrack(db, source)
-      : workers.runInTurn('discloseTrack', () => disclosureOf(db, source)),
+      ? streamTrack(db, source)
+      : workers
+          .runInTurn('discloseTrack', () => disclosureOf(db, source))
+          .then(json => [json]),
   ]);
   const fields = JSON.stringify(toSail(source, summary)).slice(1, -1);
-  return Buffer.concat([
-    Buffer.from(`{${fields},"analysis":${analysis},"track":`),
-    track,
-    Buffer.from('}'),
-  ]);
+  async function* pieces() {
+    yield `{${fields},"analysis":${analysis},"track":`;
+    yield* track;
+    yield '}';
+  }
+  return Readable.from(pieces(), {objectMode: false});
 };

@@ -45,9 +45,8 @@ export const storeTrack = async (
   return {trackId, chunks};
 };
 
-/** The track's JSON. */
-export const readTrack = async (db: Db, {trackId, chunks}: StoredTrack) => {
-  const pieces = [];
+/** The track's JSON, piece by piece. */
+export async function* streamTrack(db: Db, {trackId, chunks}: StoredTrack) {
   for await (const position of positions(chunks)) {
     const chunk = await db
       .selectFrom('trackChunks')
@@ -55,7 +54,14 @@ export const readTrack = async (db: Db, {trackId, chunks}: StoredTrack) => {
       .where('trackId', '=', trackId)
       .where('position', '=', position)
       .executeTakeFirst();
-    pieces.push(orNotFound(chunk).bytes);
+    yield orNotFound(chunk).bytes;
+  }
+}
+
+export const readTrack = async (db: Db, track: StoredTrack) => {
+  const pieces = [];
+  for await (const piece of streamTrack(db, track)) {
+    pieces.push(piece);
   }
   return Buffer.concat(pieces);
 };

@@ -3,7 +3,8 @@ import {join} from 'node:path';
 import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
 import {PACKAGE_ROOT, RUNS_FROM_SOURCE} from '../paths';
-import {HOUR_MS} from '../time';
+import {MINUTE_MS} from '../time';
+import {bulkIn} from './bulk';
 import type {Tasks} from './tasks';
 
 type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
@@ -17,16 +18,20 @@ export const createWorkerPool = () => {
       PACKAGE_ROOT,
       RUNS_FROM_SOURCE ? 'server/src/workers/fromSource.js' : 'dist/tasks.js',
     ),
+    // A thread that waits on an atomic never gets to collect the last track's garbage.
+    atomics: 'disabled',
     minThreads: 0,
     maxThreads: THREADS,
-    idleTimeout: HOUR_MS,
+    idleTimeout: 2 * MINUTE_MS,
   });
   const inTurn = pLimit(THREADS);
   const run = <Name extends keyof Tasks>(
     name: Name,
     input: Input<Name>,
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run({name, input});
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> =>
+    pool.run({name, input}, {transferList: bulkIn(input)});
   return {
+    /** A large byte array in the input is handed over: the caller cannot use it afterwards. */
     run,
     /** Loads the input only once it has its turn, so that waiting tasks hold no memory. */
     runInTurn: <Name extends keyof Tasks>(

@@ -1,10 +1,17 @@
+import {move, transferableSymbol, valueSymbol} from 'piscina';
 import {discloseSummary, discloseTrack} from '../sails/disclosure';
 import {parseUpload} from '../sails/parseUpload';
+import {bulkIn} from './bulk';
 
 /** What the worker threads can be asked to do. Each takes one argument that can be cloned. */
 const tasks = {parseUpload, discloseSummary, discloseTrack};
 
 export type Tasks = typeof tasks;
 
-export default ({name, input}: {name: keyof Tasks; input: never}) =>
-  tasks[name](input);
+export default async ({name, input}: {name: keyof Tasks; input: never}) => {
+  const output = await tasks[name](input);
+  return move({
+    [valueSymbol]: output,
+    [transferableSymbol]: bulkIn(output),
+  } as never);
+};
