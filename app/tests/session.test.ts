@@ -89,7 +89,9 @@ test('sign-out revokes the session on the server', async () => {
 
 test('sign-out does not stop a recording', async () => {
   changeAccess(ALLOWED);
-  await require('../services/recorder').startRecording();
+  const {startRecorder, startRecording} = require('../services/recorder');
+  startRecorder();
+  await startRecording();
   await app.signOut();
   await sail({
     from: {lat: 38.68, lon: -9.42},

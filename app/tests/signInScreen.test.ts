@@ -1,14 +1,10 @@
 import {launchApp} from './launchApp';
-import {freezeTimers} from './receiver';
 import {serverForTests} from './server';
 
 const club = serverForTests({address: 'https://club.example.org'});
 
-afterEach(() => jest.useRealTimers());
-
 test('a sailor types the club’s server, mistypes it first, and signs in there', async () => {
   const {credentials} = await club.signUp();
-  freezeTimers(new Date().toISOString());
   const {press, shows, type} = launchApp();
   await press('I understand');
   await press(/^Server/);

@@ -128,4 +128,4 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
       JSON.stringify([title, track]),
     );
   }
-}, 180_000);
+});
