@@ -18,6 +18,7 @@ import {limitRequestRate} from './http/rateLimit';
 import {drainOnClose} from './http/shutdown';
 import type {App} from './http/types';
 import {resources} from './resources';
+import {warmSummariesAfterChanges} from './sails/warming';
 import {MINUTE_MS} from './time';
 
 /** The whole server, not yet listening. Closing it closes its database and workers. */
@@ -44,6 +45,7 @@ export const buildApp = async (
 
   drainOnClose(app);
   scheduleHousekeeping(app);
+  warmSummariesAfterChanges(app);
   answerErrors(app);
   parseJsonBodies(app);
   logRequests(app);

@@ -151,3 +151,26 @@ describe('the privacy zone', () => {
     });
   });
 });
+
+describe('in the background', () => {
+  const warming = serverForTests({warmingDelayMs: 0});
+
+  test("a new zone's summaries are built before anyone asks, the crew's too", async () => {
+    const [skipper, crew] = [await warming.signUp(), await warming.signUp()];
+    const boatId = await registerBoat(skipper, crew);
+    await uploadSail(skipper);
+    await uploadSail(skipper, {visibility: 'private'});
+    await uploadSail(crew, {boatId});
+    const stored = warming.db
+      .selectFrom('sailSummaries')
+      .select('startedAt')
+      .where('audience', '=', 'others');
+    const storedStarts = expect.poll(() => stored.execute(), {timeout: 30_000});
+
+    await storedStarts.toEqual(
+      Array(2).fill({startedAt: '2025-06-14T12:00:00.000Z'}),
+    );
+    await setZone(skipper, 2000);
+    await storedStarts.toEqual(Array(2).fill({startedAt: null}));
+  });
+});

@@ -24,6 +24,7 @@ export const accountRoutes: Routes = async app => {
   app.patch(
     '/me',
     {
+      config: {outdatesSummaries: true},
       schema: {
         summary: 'Change my profile, settings or privacy zone',
         body: userChangesSchema,

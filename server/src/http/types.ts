@@ -39,6 +39,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The route needs no token. */
     public?: boolean;
+    /** The route may change what the caller's sails look like, to them or to others. */
+    outdatesSummaries?: boolean;
     /** For /openapi.json, where the handler reads and checks the body itself. */
     describedBody?: ZodType;
   }

@@ -34,7 +34,7 @@ const uploadRoute: Routes = async app => {
   app.put(
     '/sails/:id',
     {
-      config: {describedBody: sailUploadSchema},
+      config: {describedBody: sailUploadSchema, outdatesSummaries: true},
       schema: {
         summary: 'Upload a sail. A repeat changes nothing',
         params: idParamsSchema,
@@ -69,6 +69,7 @@ export const sailRoutes: Routes = async app => {
   app.patch(
     '/sails/:id',
     {
+      config: {outdatesSummaries: true},
       bodyLimit: MAX_ANALYSIS_BYTES,
       schema: {
         summary: 'Change my sail',

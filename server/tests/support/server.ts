@@ -7,6 +7,7 @@ import pg from 'pg';
 import {afterAll, beforeAll, inject} from 'vitest';
 import {buildApp} from '../../src/app';
 import {type Config, readConfig} from '../../src/config';
+import {HOUR_MS} from '../../src/time';
 import {clientOf, signUpAt} from './client';
 
 export const onPostgres = inject('database') === 'postgres';
@@ -31,6 +32,8 @@ export const emptyStorage = async () => ({
 export const startServer = async (overrides: Partial<Config> = {}) => {
   const config: Config = {
     ...readConfig('', {SAILTRACK_RATE_LIMIT: 'off'}),
+    // No work in the background, unless a test asks for it.
+    warmingDelayMs: HOUR_MS,
     ...(!overrides.dataDir && (await emptyStorage())),
     ...overrides,
   };
