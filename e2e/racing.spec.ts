@@ -1,0 +1,242 @@
+import type {Page} from '@playwright/test';
+import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import {destination, type LatLon} from '@sailtrack/core/geo';
+import {CASCAIS_BAY} from '@sailtrack/core/simulator';
+import {type Account, openSignedIn, signUp} from './support/accounts';
+import {answer, button, screenOf, topBar} from './support/app';
+import {simulateGps} from './support/gps';
+import {expect, test} from './support/test';
+
+const north = (runM: number) => destination(CASCAIS_BAY, 0, runM);
+const COURSE = {
+  startLine: {
+    pin: destination(CASCAIS_BAY, 270, 80),
+    boat: destination(CASCAIS_BAY, 90, 80),
+  },
+  marks: [north(300)],
+};
+
+const createBoat = (owner: Account, sailNumber: string) =>
+  owner.call<{id: string}>('POST', '/boats', {
+    name: `Boat ${sailNumber}`,
+    className: 'J/70',
+    sailNumber,
+  });
+
+/** A live race with a boat accepted for each sailor, numbered POR 1 and up. */
+const liveRace = async (
+  officer: Account,
+  sailors: Account[],
+  startsAt: string,
+) => {
+  const club = await officer.call<{id: string}>('POST', '/clubs', {
+    name: 'Example Sailing Club',
+  });
+  const {id} = await officer.call<RaceEvent>(
+    'POST',
+    `/clubs/${club.id}/events`,
+    {name: 'Race 1', startsAt, ...COURSE},
+  );
+  for (const [i, sailor] of sailors.entries()) {
+    const {id: boatId} = await createBoat(sailor, `POR ${i + 1}`);
+    await sailor.call('POST', `/events/${id}/registrations`, {boatId});
+    await officer.call('PATCH', `/events/${id}/registrations/${boatId}`, {
+      status: 'accepted',
+    });
+  }
+  await officer.call('PATCH', `/events/${id}`, {status: 'live'});
+  return `events/${id}`;
+};
+
+const joinAsBoat = async (page: Page, sailor: Account, path: string) => {
+  const gps = await simulateGps(page);
+  await openSignedIn(page, sailor, path);
+  await button(page, 'Join as boat').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'Any signed-in viewer will see the boat',
+  );
+  await answer(page, 'Join');
+  return gps;
+};
+
+/** A fix a second, on the real clock, until the returned function is called. */
+const keepSailing = (
+  gps: Awaited<ReturnType<typeof simulateGps>>,
+  from: LatLon,
+) => {
+  const startMs = Date.now();
+  let isSailing = true;
+  const sailing = (async () => {
+    while (isSailing) {
+      await gps.at({
+        ...destination(from, 0, (Date.now() - startMs) * 0.003),
+        sogKn: 5.8,
+        cogDeg: 0,
+      });
+      await new Promise(resolve => setTimeout(resolve, 1000));
+    }
+  })();
+  return () => {
+    isSailing = false;
+    return sailing;
+  };
+};
+
+const standing = (page: Page, sailNumber: string) =>
+  screenOf(page).getByRole('listitem').filter({hasText: sailNumber});
+
+test('Acceptance 8: Live fleet', async ({server, page: shore, newPage}) => {
+  const [viewer, ...sailors] = await Promise.all(
+    ['Viewer', 'One', 'Two'].map(name => signUp(server.url, name)),
+  );
+  const path = await liveRace(viewer, sailors, new Date().toISOString());
+  await openSignedIn(shore, viewer, `${path}/live`);
+  await expect(screenOf(shore)).toContainText('No boat has joined yet');
+  const phones = [await newPage(), await newPage()];
+  const receivers = await Promise.all(
+    phones.map((phone, i) => joinAsBoat(phone, sailors[i], path)),
+  );
+  const stops = receivers.map((gps, i) =>
+    keepSailing(gps, destination(CASCAIS_BAY, 90, i * 40)),
+  );
+
+  const chart = shore.getByRole('group', {name: 'The fleet'});
+  const glyph = (sailNumber: string) =>
+    chart.locator(`[aria-label^="${sailNumber}"]`);
+  const hull = (sailNumber: string) => glyph(sailNumber).locator('path');
+  const movesWithin10S = (sailNumber: string) => {
+    const places = new Set<string | null>();
+    const look = async () =>
+      places.add(await glyph(sailNumber).getAttribute('transform')).size;
+    return expect
+      .poll(look, {timeout: 10_000, intervals: [200]})
+      .toBeGreaterThan(3);
+  };
+  await Promise.all(['POR 1', 'POR 2'].map(movesWithin10S));
+  await expect(screenOf(phones[1])).toContainText(
+    'Sending your position to Race 1',
+  );
+  const fleetColor = await hull('POR 2').getAttribute('fill');
+
+  await stops[1]();
+  await phones[1].close();
+  const stoppedAt = Date.now();
+  await expect(standing(shore, 'POR 2')).toContainText('No signal', {
+    timeout: 40_000,
+  });
+  // Its last position left up to 5 s before it stopped.
+  expect(Date.now() - stoppedAt).toBeGreaterThan(22_000);
+  await expect(glyph('POR 2')).toHaveAttribute(
+    'aria-label',
+    'POR 2, no signal',
+  );
+  await expect(hull('POR 2')).not.toHaveAttribute('fill', `${fleetColor}`);
+  await expect(standing(shore, 'POR 1')).toContainText('To mark 1');
+  await stops[0]();
+});
+
+test('an officer creates a club and an event, lays its course and accepts a boat', async ({
+  server,
+  page,
+}) => {
+  const officer = await signUp(server.url, 'Officer');
+  await createBoat(officer, 'POR 7');
+  const gps = await simulateGps(page);
+  await openSignedIn(page, officer, 'clubs');
+  await button(topBar(page), 'Create a club').click();
+  await page.getByLabel('Club name').fill('Example Dinghy Club');
+  await button(page, 'Save').click();
+  await button(topBar(page), 'Create event').click();
+  await page.getByLabel('Event name').fill('Evening race');
+  await button(page, /^Date/).click();
+  await answer(page, 'Next month');
+  await button(page.getByRole('dialog'), / 15 /).click();
+  await page.getByLabel('Start time').fill('18h30');
+
+  await button(page, /Set the course/).click();
+  await gps.at(CASCAIS_BAY);
+  await button(page, 'At my position').click();
+  await button(page, 'OK').click();
+  await expect(screenOf(page)).toContainText('Place every buoy');
+  const chart = screenOf(page).getByRole('group', {name: 'Course'});
+  await chart.click({position: {x: 300, y: 170}});
+  await button(page, 'Add mark').click();
+  await chart.click({position: {x: 240, y: 40}});
+  await button(page, 'OK').click();
+  await expect(screenOf(page)).toContainText('Start line, 1 mark');
+  await button(page, 'Save').click();
+  await expect(screenOf(page)).toContainText(/ 15 \w+ \d{4}, 18:30/);
+
+  await button(page, 'Register').click();
+  await page.getByRole('radio', {name: /POR 7/}).click();
+  await expect(screenOf(page)).toContainText('Waiting to be accepted');
+  await button(page, /Registrations/).click();
+  await button(page, 'Accept Boat POR 7').click();
+  await expect(screenOf(page)).toContainText('Accepted');
+});
+
+test('a race is sailed, saved with its start, published and replayed', async ({
+  server,
+  page,
+}) => {
+  const [sailor, untracked] = [
+    await signUp(server.url),
+    await signUp(server.url),
+  ];
+  const path = await liveRace(
+    sailor,
+    [sailor, untracked],
+    new Date(Date.now() + 60_000).toISOString(),
+  );
+  const gps = await joinAsBoat(page, sailor, path);
+  await expect(async () => {
+    await gps.at(north(-200));
+    await expect(screenOf(page)).toContainText('Sending your position', {
+      timeout: 2000,
+    });
+  }).toPass();
+  // In steps, since the server's answers are what tells the phone that it is still connected.
+  let from = north(-200);
+  for (let step = 0; step < 19; step++) {
+    from = await gps.sail({
+      from,
+      cogDeg: step < 11 ? 0 : 180,
+      sogKn: 6,
+      seconds: 15,
+    });
+  }
+  await expect(page.getByRole('alert')).toContainText('You have finished');
+  await expect(screenOf(page)).not.toContainText('Sending your position');
+
+  await button(page, /Publish results/).click();
+  await expect(
+    page.getByRole('group', {name: /POR 1/}).getByLabel('Elapsed time'),
+  ).toHaveValue(/^\d:\d\d$/);
+  const second = page.getByRole('group', {name: /POR 2/});
+  await expect(second).toContainText('Not tracked');
+  await button(second, /^Code/).click();
+  await page.getByRole('radio', {name: /DNS/}).click();
+  await button(page, 'Publish').click();
+  await button(page, /Results/).click();
+  await expect(screenOf(page).getByRole('listitem')).toHaveText([
+    /^1POR 1/,
+    /^3POR 2.*DNS$/,
+  ]);
+
+  await page.goBack();
+  await button(page, /Replay/).click();
+  await page.getByRole('radio', {name: '60×'}).click();
+  await expect(screenOf(page)).toContainText('Official results');
+
+  await page.getByRole('tab', {name: 'Sail'}).click();
+  await button(page, 'Stop').click();
+  await expect(button(page, 'Event: Race 1')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect
+    .poll(
+      async () =>
+        (await sailor.call<{sails: {starts: unknown[]}[]}>('GET', '/me/sails'))
+          .sails[0]?.starts,
+    )
+    .toMatchObject([{line: COURSE.startLine}]);
+});
