@@ -1,23 +1,13 @@
 import {SECOND_MS} from '@sailtrack/core/geo';
-import {
-  appendFix,
-  createOdometer,
-  emptySegment,
-  type Fix,
-  pointCount,
-  simplifyTrack,
-  sliceSegment,
-  type Track,
-} from '@sailtrack/core/track';
+import {createOdometer, type Fix} from '@sailtrack/core/track';
 import type {Recording} from '../../store/recording';
 import type {Entry} from './journal';
-
-export const MAX_TRAIL_POINTS = 1000;
+import {createTrail} from './trail';
 
 /** What a journal's entries add up to, in memory that does not grow with them. */
 export const createProgress = (id: string) => {
   const odometer = createOdometer();
-  let trail: Track = [];
+  const trail = createTrail();
   let newestT = 0;
   const state: Omit<Recording, 'trail' | 'fault'> = {
     id,
@@ -33,17 +23,10 @@ export const createProgress = (id: string) => {
   const addFix = (fix: Fix) => {
     newestT = Math.max(newestT, fix.t);
     const step = odometer.add(fix);
-    if (!step) {
-      return;
+    if (step) {
+      state.distanceNm = step.distanceNm;
+      trail.extend(fix, step.startsSegment);
     }
-    state.distanceNm = step.distanceNm;
-    if (pointCount(trail) >= MAX_TRAIL_POINTS) {
-      trail = simplifyTrack(trail, MAX_TRAIL_POINTS / 2);
-    }
-    if (step.startsSegment) {
-      trail.push(emptySegment());
-    }
-    appendFix(trail[trail.length - 1], {...fix, sogKn: step.sogKn});
   };
 
   const halt = (t: number) => {
@@ -81,12 +64,6 @@ export const createProgress = (id: string) => {
     isRunning: () => state.status === 'recording',
     /** Only fixes later than this are news. */
     newestT: () => newestT,
-    snapshot: () => ({
-      ...state,
-      // The store freezes what it is given, and the last segment is still growing.
-      trail: trail.map((segment, index) =>
-        index < trail.length - 1 ? segment : sliceSegment(segment, 0, Infinity),
-      ),
-    }),
+    snapshot: () => ({...state, trail: trail.copy()}),
   };
 };
