@@ -1,3 +1,4 @@
+import {keepAwake} from './keepAwake.web';
 import {fixOf} from './location.reading';
 import type {
   LocationAccess,
@@ -13,6 +14,7 @@ const ACCESS: Record<PermissionState, LocationAccess> = {
 
 let listener: LocationListener | undefined;
 let watchId: number | undefined;
+let letSleep: (() => void) | undefined;
 /** Safari answers `prompt` even after the visitor has agreed. */
 let agreed = false;
 
@@ -24,7 +26,7 @@ const readAccess = async (): Promise<LocationAccess> => {
   return state === 'prompt' && agreed ? 'granted' : ACCESS[state];
 };
 
-/** A browser has no second copy of the fixes, and gives none while its tab is hidden. */
+/** A browser has no second copy of the fixes, and gives none while its screen is off. */
 export const locationDevice: LocationDevice = {
   listen: next => {
     listener = next;
@@ -34,6 +36,8 @@ export const locationDevice: LocationDevice = {
   },
 
   setMode: async mode => {
+    letSleep?.();
+    letSleep = mode === 'recording' ? keepAwake() : undefined;
     if (mode !== 'off') {
       watchId ??= navigator.geolocation.watchPosition(
         position => listener?.onFix(fixOf(position)),

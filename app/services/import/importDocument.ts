@@ -18,7 +18,7 @@ const MAX_FILE_BYTES = 100e6;
 const CHUNK_BYTES = 64 * 1024;
 
 export interface ImportOptions {
-  /** From 0 to 1. */
+  /** From 0 to 1, and at most once for each hundredth. */
   onProgress: (share: number) => void;
   signal: AbortSignal;
 }
@@ -83,11 +83,17 @@ export const importDocument = async (
   document: PickedDocument,
   {onProgress, signal}: ImportOptions,
 ) => {
+  let shownPercent = 0;
   const outings = await readTrackFile(chunksOf(document, signal), {
     name: document.name,
     sizeBytes: document.sizeBytes,
     maxBytes: MAX_FILE_BYTES,
-    onProgress,
+    onProgress: share => {
+      if (Math.floor(share * 100) > shownPercent) {
+        shownPercent = Math.floor(share * 100);
+        onProgress(share);
+      }
+    },
   }).finally(document.release);
 
   const imported: Imported[] = [];

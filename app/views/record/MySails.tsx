@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {List} from '../../components/List';
 import {Text} from '../../components/Text';
 import {showError} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
+import {GUTTER, themedSheet} from '../../helpers/theme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {addSampleSail} from '../../services/import';
 import {refreshSails, useMySails} from '../../services/library';
@@ -18,14 +18,15 @@ interface MySailsProps {
   onImport: () => void;
 }
 
-const sheet = StyleSheet.create({
+const useSheet = themedSheet(({colors}) => ({
   heading: {paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 10},
-  gap: {height: 2},
-});
+  gap: {height: 2, backgroundColor: colors.divider},
+}));
 
-const Gap: FC = () => <View style={sheet.gap} />;
+const Gap: FC = () => <View style={useSheet().gap} />;
 
 export const MySails: FC<MySailsProps> = ({onImport}) => {
+  const sheet = useSheet();
   const text = useText();
   const {open} = useNavigation();
   const {sails, loading} = useMySails();

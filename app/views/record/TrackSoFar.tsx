@@ -31,7 +31,7 @@ const steadied = ({south, west, north, east}: Bounds): Bounds => ({
 });
 
 const useSheet = themedSheet(({colors}) => ({
-  frame: {flexGrow: 1, minHeight: 150, backgroundColor: colors.surface},
+  frame: {flexGrow: 1, minHeight: 130, backgroundColor: colors.surface},
 }));
 
 export const TrackSoFar: FC<TrackSoFarProps> = ({trail, fix, drawn}) => {

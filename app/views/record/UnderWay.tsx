@@ -35,6 +35,7 @@ export const UnderWay: FC = () => {
     return null;
   }
   const {status} = recording;
+  const fix = status === 'stopped' ? null : gps.fix;
 
   const finish = async () => {
     await stopRecording();
@@ -53,8 +54,8 @@ export const UnderWay: FC = () => {
         {recording.interrupted && (
           <Notice tone="warning" text={text(messages.interrupted)} />
         )}
-        <Instruments recording={recording} fix={gps.fix} />
-        <TrackSoFar trail={recording.trail} fix={gps.fix} drawn={visible} />
+        <Instruments recording={recording} fix={fix} />
+        <TrackSoFar trail={recording.trail} fix={fix} drawn={visible} />
       </Page>
       <ActionBar>
         {status === 'recording' ? (

@@ -4,7 +4,7 @@ import {scopedMessages} from '../../helpers/messages';
 export const messages = scopedMessages('record', {
   record: 'Record',
   promise: 'Works with the screen locked and no signal.',
-  promiseInBrowser: 'In a browser, keep this tab open and the screen on.',
+  promiseInBrowser: 'In a browser, keep this tab in front.',
   'why.title': 'Sailtrack needs your location',
   'why.message':
     'It draws your track from the GPS, from Record until Stop, also while the screen is locked. A sail stays private unless you share it.',
