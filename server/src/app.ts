@@ -5,6 +5,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import {MINUTE_MS} from '@sailtrack/core/geo';
 import type {Config} from './config';
 import {closeContext, openContext} from './context';
 import {scheduleHousekeeping} from './housekeeping';
@@ -19,7 +20,6 @@ import {drainOnClose} from './http/shutdown';
 import type {App} from './http/types';
 import {resources} from './resources';
 import {warmSummariesAfterChanges} from './sails/warming';
-import {MINUTE_MS} from './time';
 
 /** The whole server, not yet listening. Closing it closes its database and workers. */
 export const buildApp = async (
@@ -49,7 +49,7 @@ export const buildApp = async (
   answerErrors(app);
   parseJsonBodies(app);
   logRequests(app);
-  await setSecurityHeaders(app);
+  setSecurityHeaders(app);
   authenticateRequests(app);
   await limitRequestRate(app);
   await describeRoutes(app);

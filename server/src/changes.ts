@@ -1,4 +1,5 @@
-import {isoNow, MINUTE_MS} from './time';
+import {MINUTE_MS} from '@sailtrack/core/geo';
+import {isoNow} from './time';
 
 /** A phone whose clock is further ahead would lock a field against its owner's other phones. */
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;

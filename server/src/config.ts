@@ -15,7 +15,14 @@ const environmentSchema = z
       .url({protocol: /^https?$/})
       .transform(url => new URL(url).origin)
       .optional(),
-    SAILTRACK_TRUST_PROXY: text,
+    SAILTRACK_TRUST_PROXY: list.pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          "must list the proxies' addresses or CIDR ranges",
+        ),
+      ),
+    ),
     SAILTRACK_RATE_LIMIT: z.stringbool().default(true),
     SAILTRACK_LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -64,7 +71,7 @@ const parseEnvironment = (environment: NodeJS.ProcessEnv) => {
   );
   if (error) {
     const [{path, message}] = error.issues;
-    throw new Error(`${path.join('.')}: ${message}`);
+    throw new Error(`${String(path[0])}: ${message}`);
   }
   return data;
 };
@@ -77,7 +84,7 @@ export const readConfig = (dataDir: string, environment = process.env) => {
     webDir: join(PACKAGE_ROOT, 'dist/web'),
     databaseUrl: env.DATABASE_URL,
     origin: env.SAILTRACK_ORIGIN,
-    trustProxy: env.SAILTRACK_TRUST_PROXY ?? false,
+    trustProxy: env.SAILTRACK_TRUST_PROXY.join() || false,
     rateLimit: env.SAILTRACK_RATE_LIMIT,
     logLevel: env.SAILTRACK_LOG_LEVEL,
     tokenTtlS: env.SAILTRACK_TOKEN_TTL_S,

@@ -1,10 +1,10 @@
+import {DAY_MS, HOUR_MS} from '@sailtrack/core/geo';
 import type {Context} from './context';
 import type {App} from './http/types';
-import {removeStrayPhotoFiles} from './media/files';
 import {removeUnusedPhotos} from './media/photos';
 import {sendRevocations} from './providers/revocations';
 import {removeTrack} from './sails/tracks';
-import {DAY_MS, HOUR_MS, isoNow} from './time';
+import {isoNow} from './time';
 
 /** A phone may upload a post's photos, and then find no signal for the post itself. */
 const UNUSED_PHOTO_LIFE_MS = 30 * DAY_MS;
@@ -33,7 +33,6 @@ export const tidyUp = async (ctx: Context) => {
   await removeUnusedPhotos(ctx, {
     uploadedBefore: isoNow(-UNUSED_PHOTO_LIFE_MS),
   });
-  await removeStrayPhotoFiles(ctx);
   await sendRevocations(ctx);
 };
 

@@ -8,6 +8,7 @@ import {expect, onTestFinished, test, vi} from 'vitest';
 import {pointCount} from '@sailtrack/core/track';
 import {clientOf, ok, signUpAt} from './support/client';
 import {sailtrack, serveInProcess} from './support/command';
+import {uploadPhoto} from './support/photos';
 import {startPostgres} from './support/postgres';
 import {BEAT, sailBody, uploadSail} from './support/sails';
 import {emptyStorage, onPostgres, startServer} from './support/server';
@@ -111,5 +112,26 @@ test.runIf(onPostgres)(
       ids.filter((_, i) => during[i].status !== 200).map(id => ok(upload(id))),
     );
     expect((await ok(sailor.get('/me/sails'))).sails).toHaveLength(31);
+  },
+);
+
+test.runIf(onPostgres)(
+  'processes that start at once on an empty database share accounts and photos',
+  async () => {
+    const storage = await emptyStorage();
+    const servers = await Promise.all(
+      [1, 2, 3].map(() => startServer(storage)),
+    );
+    onTestFinished(
+      async () => void (await Promise.all(servers.map(({remove}) => remove()))),
+    );
+    const sailor = await servers[0].signUp();
+    const {pathname, search} = new URL(await uploadPhoto(sailor));
+
+    for (const {url} of servers) {
+      const client = clientOf(url, sailor.token);
+      expect((await client.get('/me')).status).toBe(200);
+      expect((await client.get(pathname + search)).status).toBe(200);
+    }
   },
 );

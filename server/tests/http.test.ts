@@ -105,6 +105,7 @@ test('the log names routes, but no token, address or position', async () => {
 
 test.each([
   [{DATABASE_URL: 'mysql://localhost/club'}, 'DATABASE_URL'],
+  [{SAILTRACK_TRUST_PROXY: 'true'}, 'SAILTRACK_TRUST_PROXY'],
   [{SAILTRACK_RATE_LIMIT: 'sometimes'}, 'SAILTRACK_RATE_LIMIT'],
   [
     {

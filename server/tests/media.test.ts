@@ -1,13 +1,13 @@
 import {readdir} from 'node:fs/promises';
 import sharp from 'sharp';
-import {afterEach, expect, test, vi} from 'vitest';
+import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
+import {DAY_MS, HOUR_MS} from '@sailtrack/core/geo';
 import {tidyUp} from '../src/housekeeping';
 import {mediaDir} from '../src/media/files';
-import {DAY_MS, HOUR_MS} from '../src/time';
 import {registerBoat} from './support/boats';
 import {ok} from './support/client';
 import {blankPicture, formWith, uploadPhoto} from './support/photos';
-import {serverForTests} from './support/server';
+import {serverForTests, startServer} from './support/server';
 
 const server = serverForTests();
 
@@ -129,4 +129,15 @@ test('housekeeping deletes old uploads that nothing shows, and no others', async
   expect(await readdir(mediaDir(server.config))).toHaveLength(
     (await photos.execute()).length,
   );
+});
+
+test('a server started by mistake on another database leaves the photos alone', async () => {
+  const photoUrl = await uploadPhoto(await server.signUp());
+  const mistaken = await startServer();
+  onTestFinished(mistaken.remove);
+  later(31 * DAY_MS);
+  await tidyUp({...mistaken.ctx, config: server.config});
+  vi.useRealTimers();
+
+  expect(await statusOf(photoUrl)).toBe(200);
 });

@@ -1,7 +1,7 @@
 import {emailSchema} from '@sailtrack/core/api/accounts';
+import {DAY_MS} from '@sailtrack/core/geo';
 import {findUserByEmail} from '../accounts/queries';
 import {issueResetLink} from '../passwords/resets';
-import {DAY_MS} from '../time';
 import {operandAndData, withServerData} from './operator';
 
 export const run = async (args: string[]) => {

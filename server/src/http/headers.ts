@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type {App} from './types';
 
 const OWN_CONTENT = ["'self'", 'blob:', 'data:'];
 
-export const setSecurityHeaders = async (app: App) => {
+export const setSecurityHeaders = (app: App) => {
   const {origin} = app.ctx.config;
   const content = origin ? [...OWN_CONTENT, origin] : OWN_CONTENT;
-  await app.register(helmet, {
+  // Fastify's own plugin would build these anew for every request.
+  const setHeaders = helmet({
     // TLS is the proxy's business, and a club's own network may have none.
     strictTransportSecurity: false,
     contentSecurityPolicy: {
@@ -26,4 +27,7 @@ export const setSecurityHeaders = async (app: App) => {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 };

@@ -1,5 +1,5 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import {MINUTE_MS} from '../time';
+import {MINUTE_MS} from '@sailtrack/core/geo';
 import {ApiError} from './errors';
 import type {App} from './types';
 

@@ -1,8 +1,6 @@
-import {mkdir, open, readdir, rm, stat, writeFile} from 'node:fs/promises';
+import {mkdir, open, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import type {Config} from '../config';
-import type {Context} from '../context';
-import {HOUR_MS} from '../time';
 
 export const mediaDir = ({dataDir}: Config) => join(dataDir, 'media');
 
@@ -22,18 +20,4 @@ export const writePhotoFile = async (
   await writeFile(photoFile(config, id), jpeg, {flush: true});
   const folder = await open(mediaDir(config));
   await folder.sync().finally(() => folder.close());
-};
-
-/** Files with no row, left by an upload or a deletion that was cut short. */
-export const removeStrayPhotoFiles = async ({db, config}: Context) => {
-  await mkdir(mediaDir(config), {recursive: true});
-  const files = await readdir(mediaDir(config));
-  const photos = await db.selectFrom('media').select('id').execute();
-  const known = new Set(photos.map(({id}) => photoFile(config, id)));
-  for (const file of files.map(name => join(mediaDir(config), name))) {
-    // A new file's row may be on its way.
-    if (!known.has(file) && (await stat(file)).mtimeMs < Date.now() - HOUR_MS) {
-      await rm(file, {force: true});
-    }
-  }
 };

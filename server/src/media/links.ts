@@ -1,6 +1,6 @@
 import {timingSafeEqual} from 'node:crypto';
+import {MINUTE_MS} from '@sailtrack/core/geo';
 import type {Signer} from '../secrets';
-import {MINUTE_MS} from '../time';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */
 const LINK_PERIOD_MS = 30 * MINUTE_MS;

@@ -12,7 +12,12 @@ const USES = [
   ['postPhotos', 'postPhotos.photoId'],
 ] as const;
 
-/** Returns the photo's id. */
+const erasePhoto = async ({db, config}: Context, id: string) => {
+  await removePhotoFile(config, id);
+  await db.deleteFrom('media').where('id', '=', id).execute();
+};
+
+/** Returns the photo's id. Were this cut short, the photo would be one more that nothing uses. */
 export const addPhoto = async (
   ctx: Context,
   userId: string,
@@ -20,26 +25,36 @@ export const addPhoto = async (
 ) => {
   const id = randomUUID();
   const jpeg = await toPlainJpeg(upload);
-  try {
-    await writePhotoFile(ctx.config, id, jpeg);
-    await ctx.db
-      .insertInto('media')
-      .values({id, userId, createdAt: isoNow()})
-      .execute();
-  } catch (error) {
-    await removePhotoFile(ctx.config, id);
+  await ctx.db
+    .insertInto('media')
+    .values({id, userId, createdAt: isoNow()})
+    .execute();
+  await writePhotoFile(ctx.config, id, jpeg).catch(async error => {
+    await erasePhoto(ctx, id);
     throw error;
-  }
+  });
   return id;
+};
+
+export const eraseDisownedPhotos = async (ctx: Context) => {
+  const photos = await ctx.db
+    .selectFrom('media')
+    .select('id')
+    .where('userId', 'is', null)
+    .execute();
+  for (const {id} of photos) {
+    await erasePhoto(ctx, id);
+  }
 };
 
 /** Deletes the photos that nothing uses, of those given or those uploaded before a time. */
 export const removeUnusedPhotos = async (
-  {db, config}: Context,
+  ctx: Context,
   among: (string | null)[] | {uploadedBefore: string},
 ) => {
-  const removed = await db
-    .deleteFrom('media')
+  await ctx.db
+    .updateTable('media')
+    .set({userId: null})
     .where(({eb, or}) =>
       Array.isArray(among)
         ? or(among.map(id => eb('id', '=', id)))
@@ -53,9 +68,6 @@ export const removeUnusedPhotos = async (
         ),
       ),
     )
-    .returning('id')
     .execute();
-  for (const {id} of removed) {
-    await removePhotoFile(config, id);
-  }
+  await eraseDisownedPhotos(ctx);
 };

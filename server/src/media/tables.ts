@@ -1,4 +1,9 @@
 export interface MediaTables {
   /** The picture itself is a file in the data folder, named by this id. */
-  media: {id: string; userId: string; createdAt: string};
+  media: {
+    id: string;
+    /** `null` once the photo is to be deleted. The row goes after the file, so no file is forgotten. */
+    userId: string | null;
+    createdAt: string;
+  };
 }

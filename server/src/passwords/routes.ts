@@ -5,13 +5,13 @@ import {
   resetRequestSchema,
 } from '@sailtrack/core/api/accounts';
 import {noContentSchema} from '@sailtrack/core/api/common';
+import {HOUR_MS} from '@sailtrack/core/geo';
 import {findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../http/errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {createThrottle} from '../sessions/throttle';
-import {HOUR_MS} from '../time';
 import {resetMail} from './resetMail';
 import {issueResetLink, resetPassword} from './resets';
 

@@ -1,6 +1,7 @@
+import {DAY_MS} from '@sailtrack/core/geo';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {DAY_MS, isoNow} from '../time';
+import {isoNow} from '../time';
 import {revokeAppleToken} from './apple';
 
 const GIVE_UP_AFTER_MS = 30 * DAY_MS;

@@ -1,10 +1,10 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {EmailSignIn} from '@sailtrack/core/api/accounts';
+import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
 import {createUser, findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../http/errors';
 import {hashPassword, isRightPassword} from '../passwords/hashing';
-import {HOUR_MS, MINUTE_MS} from '../time';
 import {createThrottle} from './throttle';
 
 /** Gives the function that registers a user, or checks a password, and returns the user's id. */

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '@sailtrack/core/geo';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {ApiError} from '../http/errors';
 import {randomToken, sha256Hex} from '../secrets';
-import {DAY_MS, isoNow} from '../time';
+import {isoNow} from '../time';
 
 /** Counted from the last refresh, and long enough for a boat laid up all winter. */
 export const SESSION_LIFE_MS = 365 * DAY_MS;

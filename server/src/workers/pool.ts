@@ -2,8 +2,8 @@ import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
 import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
+import {MINUTE_MS} from '@sailtrack/core/geo';
 import {PACKAGE_ROOT, RUNS_FROM_SOURCE} from '../paths';
-import {MINUTE_MS} from '../time';
 import {bulkIn} from './bulk';
 import type {Tasks} from './tasks';
 

@@ -5,9 +5,9 @@ import {join} from 'node:path';
 import {PassThrough} from 'node:stream';
 import pg from 'pg';
 import {afterAll, beforeAll, inject} from 'vitest';
+import {HOUR_MS} from '@sailtrack/core/geo';
 import {buildApp} from '../../src/app';
 import {type Config, readConfig} from '../../src/config';
-import {HOUR_MS} from '../../src/time';
 import {clientOf, signUpAt} from './client';
 
 export const onPostgres = inject('database') === 'postgres';

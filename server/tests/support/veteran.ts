@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
+import {HOUR_MS} from '@sailtrack/core/geo';
 import type {Context} from '../../src/context';
 import {issueResetLink} from '../../src/passwords/resets';
-import {HOUR_MS} from '../../src/time';
 import {registerBoat} from './boats';
 import {type Account, ok, signUpAt} from './client';
 import {uploadPhoto} from './photos';

@@ -1,5 +1,11 @@
 import type {Kysely} from 'kysely';
-import {belongsTo, noChangesYet, primaryKey, required} from '../columns';
+import {
+  belongsTo,
+  noChangesYet,
+  primaryKey,
+  refersTo,
+  required,
+} from '../columns';
 import {addIndex} from './addIndex';
 
 export const up = async (db: Kysely<unknown>) => {
@@ -77,7 +83,7 @@ export const up = async (db: Kysely<unknown>) => {
   await db.schema
     .createTable('media')
     .addColumn('id', 'text', primaryKey)
-    .addColumn('userId', 'text', belongsTo('users'))
+    .addColumn('userId', 'text', refersTo('users'))
     .addColumn('createdAt', 'text', required)
     .execute();
   await addIndex(db, 'media', 'userId');
