@@ -15,6 +15,7 @@ export const tidyUp = async (ctx: Context) => {
   for (const table of [
     'sessionTokens',
     'sessions',
+    'deletedSessions',
     'passwordResets',
     'appleRevocations',
   ] as const) {

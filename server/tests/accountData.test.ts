@@ -22,8 +22,8 @@ beforeAll(async () => {
 
 test('the veteran has left rows in every table', () => {
   const empty = Object.keys(before).filter(table => before[table].length === 0);
-  // That one fills only as an account goes: see providers.test.ts.
-  expect(empty).toEqual(['appleRevocations']);
+  // Those fill only as an account goes.
+  expect(empty.sort()).toEqual(['appleRevocations', 'deletedSessions']);
 });
 
 describe('export', () => {
@@ -39,6 +39,7 @@ describe('export', () => {
     secrets: "the server's",
     sessionTokens: 'only hashes',
     passwordResets: 'only hashes',
+    deletedSessions: 'of deleted accounts',
     appleRevocations: 'of deleted accounts',
   };
 
@@ -133,9 +134,10 @@ describe('deletion', () => {
     const signIn = {email, password: PASSWORD};
 
     expect((await sailor.get('/me')).status).toBe(401);
-    expect((await sailor.post('/auth/refresh', {refreshToken})).status).toBe(
-      401,
-    );
+    expect(await sailor.post('/auth/refresh', {refreshToken})).toMatchObject({
+      status: 401,
+      body: {code: 'account_deleted'},
+    });
     expect((await sailor.post('/auth/email', signIn)).status).toBe(401);
     expect(
       (

@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   provider_not_set_up: 400,
   mail_not_set_up: 400,
   unauthorized: 401,
+  account_deleted: 401,
   bad_credentials: 401,
   bad_provider_token: 401,
   forbidden: 403,

@@ -3,6 +3,7 @@ import {eraseDeletedRows} from '../database';
 import {eraseDisownedPhotos} from '../media/photos';
 import {queueRevocations} from '../providers/revocations';
 import {removeTrack} from '../sails/tracks';
+import {markSessionsDeleted} from '../sessions/tokens';
 import {lockUser} from './queries';
 
 /**
@@ -14,6 +15,7 @@ export const deleteAccount = async (ctx: Context, userId: string) => {
   const tracks = await db.transaction().execute(async trx => {
     await lockUser(trx, userId);
     await queueRevocations(trx, userId);
+    await markSessionsDeleted(trx, userId);
     const sails = await trx
       .deleteFrom('sails')
       .where('userId', '=', userId)

@@ -46,6 +46,27 @@ export const startSession = async (
   return {userId, refreshToken, token: await issueToken(ctx, id)};
 };
 
+export const markSessionsDeleted = (trx: Db, userId: string) =>
+  trx
+    .insertInto('deletedSessions')
+    .columns(['refreshHash', 'expiresAt'])
+    .expression(
+      trx
+        .selectFrom('sessions')
+        .select(['refreshHash', 'expiresAt'])
+        .where('userId', '=', userId),
+    )
+    .execute();
+
+const refusal = async (db: Db, hashes: string[]) =>
+  (await db
+    .selectFrom('deletedSessions')
+    .select('expiresAt')
+    .where('refreshHash', 'in', hashes)
+    .executeTakeFirst())
+    ? new ApiError('account_deleted', 'The account has been deleted.')
+    : new ApiError('unauthorized', 'The session has ended. Sign in again.');
+
 /**
  * A refresh token always has the same successor, and works until that successor is used. So a
  * refresh whose reply was lost can be repeated, and a repeat that arrives late does no harm.
@@ -56,15 +77,16 @@ export const refreshSession = async (
 ): Promise<SessionTokens> => {
   const refreshToken = ctx.sign('refresh', presented);
   const refreshHash = sha256Hex(refreshToken);
+  const hashes = [sha256Hex(presented), refreshHash];
   const session = await ctx.db
     .updateTable('sessions')
     .set({refreshHash, expiresAt: isoNow(SESSION_LIFE_MS)})
-    .where('refreshHash', 'in', [sha256Hex(presented), refreshHash])
+    .where('refreshHash', 'in', hashes)
     .where('expiresAt', '>', isoNow())
     .returning(['id', 'userId'])
     .executeTakeFirst();
   if (!session) {
-    throw new ApiError('unauthorized', 'The session has ended. Sign in again.');
+    throw await refusal(ctx.db, hashes);
   }
   const token = await issueToken(ctx, session.id);
   return {userId: session.userId, refreshToken, token};

@@ -74,6 +74,12 @@ export const up = async (db: Kysely<unknown>) => {
   await addIndex(db, 'sessionTokens', 'sessionId');
 
   await db.schema
+    .createTable('deletedSessions')
+    .addColumn('refreshHash', 'text', primaryKey)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+  await db.schema
     .createTable('passwordResets')
     .addColumn('hash', 'text', primaryKey)
     .addColumn('userId', 'text', belongsTo('users'))
