@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {G, Path, Text} from 'react-native-svg';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {svgFontFamily} from './font';
+import {type LabelSide, labelSides} from './labelSides';
 import {useProjection} from './projection';
 import type {MapMarker, MarkerShape} from './types';
 
@@ -33,7 +34,8 @@ const Label = memo(({x, text}: LabelProps) => {
     fontSize: 13,
     fontWeight: '700',
     fontFamily: svgFontFamily,
-  };
+    textAnchor: x < 0 ? 'end' : 'start',
+  } as const;
   return (
     <>
       <Text {...font} stroke={halo} strokeWidth={3} strokeLinejoin="round">
@@ -74,9 +76,10 @@ export const Glyph = memo(
 
 interface MarkerGlyphProps {
   marker: MapMarker;
+  side?: LabelSide;
 }
 
-export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
+export const MarkerGlyph = ({marker, side = 'right'}: MarkerGlyphProps) => {
   const {color, shape = 'dot', headingDeg, label, name = label} = marker;
   const {x, y} = useProjection()(marker.position);
   const size = marker.size ?? SHAPES[shape].size;
@@ -85,7 +88,27 @@ export const MarkerGlyph = ({marker}: MarkerGlyphProps) => {
       transform={`translate(${x} ${y})`}
       {...(name && {role: 'img', 'aria-label': name})}>
       <Glyph {...{color, shape, size, headingDeg}} />
-      {label ? <Label x={size / 2 + LABEL_GAP} text={label} /> : null}
+      {label && side !== 'none' ? (
+        <Label
+          x={(size / 2 + LABEL_GAP) * (side === 'left' ? -1 : 1)}
+          text={label}
+        />
+      ) : null}
     </G>
   );
+};
+
+interface MarkerGlyphsProps {
+  markers: MapMarker[];
+}
+
+/** Markers whose labels keep clear of each other. In a crowd, the first keep theirs. */
+export const MarkerGlyphs = ({markers}: MarkerGlyphsProps) => {
+  const project = useProjection();
+  const sides = labelSides(
+    markers.map(({position, label}) => ({...project(position), label})),
+  );
+  return markers.map((marker, i) => (
+    <MarkerGlyph key={marker.id} marker={marker} side={sides[i]} />
+  ));
 };

@@ -4,7 +4,7 @@ import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {TOUCH_TARGET} from '../../helpers/theme';
-import {MarkerGlyph} from './MarkerGlyph';
+import {MarkerGlyphs} from './MarkerGlyph';
 import {type Projection, useProjection} from './projection';
 import type {MapMarker} from './types';
 
@@ -54,9 +54,7 @@ export const MarkerLayer: FC<MarkerLayerProps> = ({
   return (
     <View style={sheet.layer}>
       <Svg {...size}>
-        {inSight.map(marker => (
-          <MarkerGlyph key={marker.id} marker={marker} />
-        ))}
+        <MarkerGlyphs markers={inSight} />
         {children}
       </Svg>
     </View>

@@ -1,6 +1,6 @@
 export {ChartMap} from './ChartMap';
 export {Coastline} from './Coastline';
-export {MarkerGlyph} from './MarkerGlyph';
+export {MarkerGlyph, MarkerGlyphs} from './MarkerGlyph';
 export {useProjection} from './projection';
 export {clampZoom} from './surfaceTypes';
 export {linePath, TrackPicture} from './TrackPicture';

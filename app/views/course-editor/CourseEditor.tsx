@@ -1,7 +1,7 @@
 import {MIN_LINE_LENGTH_M} from '@sailtrack/core/limits';
 import type {Layout} from '@sailtrack/core/race';
+import type {FormikHelpers} from 'formik';
 import {type FC, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {Form} from '../../components/forms/Form';
 import {isComplete, layoutOf, partsOf} from '../../components/race/courseParts';
 import {messages as race} from '../../components/race/messages';
@@ -14,16 +14,13 @@ import {AddMarks} from './AddMarks';
 import {CourseChart} from './CourseChart';
 import {type Draft, firstDraft, placed} from './draft';
 import {messages} from './messages';
-import {PartRow} from './PartRow';
-import type {FormikHelpers} from 'formik';
+import {PartList} from './PartList';
 
 interface CourseEditorProps {
   layout: Layout;
   /** If it throws, the editor stays open and shows why. */
   onPick: (layout: Layout) => unknown;
 }
-
-const sheet = StyleSheet.create({parts: {flexGrow: 0, height: '30%'}});
 
 export const CourseEditor: FC<CourseEditorProps> = ({layout, onPick}) => {
   const text = useText();
@@ -53,16 +50,7 @@ export const CourseEditor: FC<CourseEditorProps> = ({layout, onPick}) => {
             draft={draft}
             onPlace={position => setValues(placed(draft, position))}
           />
-          <ScrollView style={sheet.parts}>
-            {draft.parts.map((_, index) => (
-              <PartRow
-                key={index}
-                draft={draft}
-                index={index}
-                onChange={setValues}
-              />
-            ))}
-          </ScrollView>
+          <PartList draft={draft} onChange={setValues} />
           <AddMarks draft={draft} onChange={setValues} />
         </>
       )}

@@ -24,7 +24,7 @@ const useSheet = themedSheet(({colors}) => ({
     borderBottomWidth: 1,
     borderColor: colors.surface,
   },
-  name: {width: 64},
+  name: {width: 72},
 }));
 
 export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {

@@ -9,8 +9,8 @@ export const messages = scopedMessages('course', {
   pin: 'Pin',
   boat: 'Committee boat',
   buoy: 'Buoy',
-  firstBuoy: 'First buoy',
-  secondBuoy: 'Second buoy',
+  firstBuoy: 'Buoy A',
+  secondBuoy: 'Buoy B',
   hint: '{part}, {buoy}: tap the chart to place it.',
   pickHint: 'Choose a buoy below to move it.',
   incomplete:

@@ -1,13 +1,9 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
-import {selectServerUrl} from '../../store/session';
-import {useStoreState} from '../../store/store';
 import {messages} from './messages';
 
 interface WatchSectionProps {
@@ -19,7 +15,6 @@ export const WatchSection: FC<WatchSectionProps> = ({
 }) => {
   const text = useText();
   const {open} = useNavigation();
-  const serverUrl = useStoreState(selectServerUrl);
   return (
     <>
       {isOpen(status) && (
@@ -41,12 +36,6 @@ export const WatchSection: FC<WatchSectionProps> = ({
         title={text(messages.results)}
         onPress={() => open('Results', {eventId})}
       />
-      <Column padded gap={2}>
-        <Text variant="label">{text(messages.link)}</Text>
-        <Text
-          selectable
-          variant="caption">{`${serverUrl}/app/events/${eventId}`}</Text>
-      </Column>
     </>
   );
 };

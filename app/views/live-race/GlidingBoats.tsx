@@ -1,6 +1,6 @@
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {type FC, useRef} from 'react';
-import {MarkerGlyph} from '../../components/map';
+import {type MapMarker, MarkerGlyphs} from '../../components/map';
 import {fleetColor} from '../../components/race/usePlaceRows';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
@@ -22,33 +22,31 @@ export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
   const now = useNow(FRAME_MS);
   const glides = useRef(new Map<string, Glide>());
   glides.current = nextGlides(glides.current, boats, now);
-  const done = new Set(
-    standings
-      .filter(({finishedAt, retired}) => finishedAt || retired)
-      .map(({boatId}) => boatId),
-  );
+  const byId = new Map(boats.map(boat => [boat.boatId, boat]));
 
-  return boats.map(({boatId, sailNumber, cogDeg, noSignal}) => {
-    const glide = glides.current.get(boatId);
-    const isMissed = noSignal && !done.has(boatId);
-    return (
-      glide && (
-        <MarkerGlyph
-          key={boatId}
-          marker={{
-            id: boatId,
-            shape: 'boat',
-            position: positionOn(glide, now),
-            headingDeg: cogDeg,
-            color: noSignal
-              ? colors.noSignal
-              : fleetColor(colors.fleet, boatId),
-            label: isMissed
-              ? text(messages.silentBoat, {sailNumber})
-              : sailNumber,
-          }}
-        />
-      )
-    );
-  });
+  // In the order of the standings, so that in a crowd the leaders keep their labels.
+  const markers = standings.flatMap(
+    ({boatId, finishedAt, retired}): MapMarker[] => {
+      const boat = byId.get(boatId);
+      const glide = glides.current.get(boatId);
+      if (!boat || !glide) {
+        return [];
+      }
+      const {sailNumber, cogDeg, noSignal} = boat;
+      const isMissed = noSignal && !finishedAt && !retired;
+      return [
+        {
+          id: boatId,
+          shape: 'boat',
+          position: positionOn(glide, now),
+          headingDeg: cogDeg,
+          color: noSignal ? colors.noSignal : fleetColor(colors.fleet, boatId),
+          label: isMissed
+            ? text(messages.silentBoat, {sailNumber})
+            : sailNumber,
+        },
+      ];
+    },
+  );
+  return <MarkerGlyphs markers={markers} />;
 };

@@ -19,7 +19,7 @@ export const messages = scopedMessages('control', {
   newGun: 'Set a new gun',
   newGunHint: 'After a postponement or a general recall',
   gunTime: 'Time of the gun',
-  inMinutes: '{minutes, plural, =0 {Now} other {In # min}}',
+  inMinutes: '{minutes, plural, =0 {Now} other {+#\u00a0min}}',
 
   move: 'Move a mark',
   moveHint: 'Applies from that moment',

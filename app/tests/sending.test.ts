@@ -1,0 +1,197 @@
+import {destination} from '@sailtrack/core/geo';
+import {eventually, idle, launchServices} from './launchServices';
+import {phone, reachable, switchPhone} from './phone';
+import {ALLOWED, changeAccess, freezeTimers, sail} from './receiver';
+import {serverForTests} from './server';
+
+const NodeSocket = require('../../node_modules/ws/index.js');
+
+const server = serverForTests();
+const START = {lat: 38.655, lon: -9.41};
+
+let sockets;
+let sent;
+let ana;
+let race;
+let app;
+let position;
+
+/** A real socket, to the test's server alone. Offline it fails without touching the network. */
+function PhoneSocket(address) {
+  const {origin} = new URL(address.replace(/^ws/, 'http'));
+  const isReachable = phone.online && reachable.has(origin);
+  const socket = isReachable
+    ? new NodeSocket(`${reachable.get(origin)}/live`)
+    : {close: () => {}};
+  const send = socket.send?.bind(socket);
+  socket.send = text => {
+    sent.push(JSON.parse(text));
+    send(text);
+  };
+  sockets.push(socket);
+  if (isReachable) {
+    socket.once('message', () => (socket.isHeard = true));
+  } else {
+    process.nextTick(() => socket.onerror());
+  }
+  return socket;
+}
+
+const launch = async () => {
+  sockets
+    .filter(({terminate}) => terminate)
+    .forEach(socket =>
+      socket
+        .removeAllListeners()
+        .on('error', () => {})
+        .terminate(),
+    );
+  const services = await launchServices();
+  const recorder = require('../services/recorder');
+  const live = require('../services/live');
+  recorder.startRecorder();
+  await live.startLive();
+  app = {
+    ...services,
+    ...recorder,
+    ...live,
+    racing: () => services.store.getState().racing,
+  };
+};
+
+const positionsSent = () => sent.filter(({type}) => type === 'position');
+const openSockets = () =>
+  sockets.filter(({readyState}) => readyState === NodeSocket.OPEN);
+const standings = async () =>
+  (await ana.call('GET', `/events/${race.eventId}/standings`)).standings;
+
+const sailFor = async (seconds, cogDeg = 0) => {
+  position = await sail({from: position, cogDeg, sogKn: 12, seconds});
+  await idle();
+};
+
+/** Timers are frozen, so only a fix can make it try again. */
+const connected = async () => {
+  await idle();
+  while (!sockets.at(-1).terminate) {
+    await sailFor(1);
+  }
+  await eventually(() => expect(sockets.at(-1).isHeard).toBe(true));
+};
+
+beforeEach(async () => {
+  switchPhone();
+  [sockets, sent, position] = [[], [], START];
+  globalThis.WebSocket = PhoneSocket;
+  ana = await server.signUp();
+  const boat = await ana.call('POST', '/boats', {
+    name: 'Example',
+    className: '',
+    sailNumber: '1',
+  });
+  const club = await ana.call('POST', '/clubs', {name: 'Example Club'});
+  const event = await ana.call('POST', `/clubs/${club.id}/events`, {
+    name: 'Race 1',
+    startsAt: new Date().toISOString(),
+    marks: [destination(START, 0, 5000)],
+  });
+  race = {eventId: event.id, eventName: event.name, boatId: boat.id};
+  await ana.call('POST', `/events/${event.id}/registrations`, {
+    boatId: boat.id,
+  });
+  await ana.call('PATCH', `/events/${event.id}/registrations/${boat.id}`, {
+    status: 'accepted',
+  });
+  await ana.call('PATCH', `/events/${event.id}`, {status: 'live'});
+
+  changeAccess(ALLOWED);
+  freezeTimers(new Date().toISOString());
+  await launch();
+  await app.signIn(ana);
+  await app.joinAsBoat(race);
+  await connected();
+});
+
+afterEach(async () => {
+  await app.stopSending();
+  await idle();
+  jest.useRealTimers();
+});
+
+test('with the screen locked, joining records and sends a position every 5 s', async () => {
+  await sailFor(16);
+  const times = positionsSent().map(({t}) => Date.parse(t));
+  expect(times.map(t => t - times[0])).toEqual([0, 5000, 10_000, 15_000]);
+  expect(app.store.getState().recording.current).toMatchObject({
+    status: 'recording',
+    eventId: race.eventId,
+  });
+  await eventually(() => expect(app.racing().sending).toBe('sending'));
+  expect(await standings()).toHaveLength(1);
+});
+
+test('out of range it drops positions and backs off, and then it reconnects', async () => {
+  phone.online = false;
+  openSockets()[0].terminate();
+  await eventually(() => expect(sockets[0].readyState).toBe(NodeSocket.CLOSED));
+  await sailFor(120);
+  expect(sockets.length).toBeGreaterThan(6);
+  expect(sockets.length).toBeLessThan(18);
+  expect(positionsSent()).toEqual([]);
+
+  phone.online = true;
+  const backAt = Date.now();
+  await connected();
+  await sailFor(1);
+  expect(Date.now() - backAt).toBeLessThan(25_000);
+  expect(positionsSent().map(({t}) => Date.parse(t))).toEqual([Date.now()]);
+});
+
+test('a connection that dies in silence is replaced', async () => {
+  sockets[0].pause();
+  await sailFor(28);
+  await eventually(() => expect(sockets).toHaveLength(2));
+  sockets[0].terminate();
+});
+
+test('it carries on after the phone has ended the app', async () => {
+  await sailFor(1);
+  await launch();
+  await connected();
+  await sailFor(6);
+  expect(positionsSent()).toHaveLength(3);
+});
+
+test('Pause holds it, and Stop ends it', async () => {
+  await app.pauseRecording();
+  await sailFor(10);
+  expect(app.racing().sending).toBe('paused');
+  await app.stopRecording();
+  await app.resumeRecording();
+  await sailFor(10);
+  expect([app.racing().joined, positionsSent()]).toEqual([null, []]);
+});
+
+test('Retire ends it, marks the boat and leaves the recording running', async () => {
+  await sailFor(1);
+  await app.retire(race);
+  await sailFor(10);
+  expect(positionsSent()).toHaveLength(1);
+  await eventually(async () =>
+    expect(await standings()).toMatchObject([{retired: true}]),
+  );
+  expect(app.store.getState().recording.current.status).toBe('recording');
+});
+
+test.each([
+  [
+    'the race is finished',
+    () => ana.call('PATCH', `/events/${race.eventId}`, {status: 'finished'}),
+  ],
+  ['the sailor signs out', () => app.signOut()],
+])('it ends when %s', async (_, happen) => {
+  await happen();
+  await eventually(() =>
+    expect([app.racing().joined, openSockets()]).toEqual([null, []]),
+  );
+});
