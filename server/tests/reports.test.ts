@@ -1,0 +1,91 @@
+import {expect, test} from 'vitest';
+import {ok} from './support/client';
+import {sailtrack} from './support/command';
+import {uploadPhoto} from './support/photos';
+import {publish} from './support/posts';
+import {uploadSail} from './support/sails';
+import {serverForTests} from './support/server';
+
+const server = serverForTests();
+const operator = (...args: string[]) => sailtrack(server.config, ...args);
+
+test('the operator lists a reported post and removes it for good', async () => {
+  const [author, reader] = await Promise.all([
+    server.signUp('Spammer'),
+    server.signUp(),
+  ]);
+  const photo = await uploadPhoto(author);
+  const post = {text: 'Buy now\n\u001b[2J\u009b2J', photoUrls: [photo]};
+  const postId = await publish(author, post);
+  for (const note of ['First', 'Again']) {
+    await ok(
+      reader.post('/reports', {
+        userId: author.id,
+        postId,
+        reason: 'spam',
+        note,
+      }),
+    );
+  }
+
+  const {stdout} = await operator('reports');
+  expect(stdout).toContain(`post    ${postId} "Buy now`);
+  expect(stdout).toMatch(/"Again"[^]*"Spammer"[^]*\.jpg[^]*Open reports: 1/);
+  expect(stdout.replaceAll('\n', '')).not.toMatch(/\p{Cc}/u);
+
+  expect((await operator('remove', 'post', postId)).exitCode).toBe(0);
+  expect((await reader.get(`/posts/${postId}`)).status).toBe(404);
+  expect((await reader.get(photo)).status).toBe(404);
+  expect(
+    (await author.put(`/posts/${postId}`, {type: 'photo', ...post})).status,
+  ).toBe(410);
+  expect(await server.db.selectFrom('reports').selectAll().execute()).toEqual(
+    [],
+  );
+});
+
+test('a sailor cannot escape a report by blocking, and the operator can clear their profile', async () => {
+  const [author, reader] = await Promise.all([
+    server.signUp('Rude Name'),
+    server.signUp(),
+  ]);
+  const sailId = await uploadSail(author);
+  await ok(author.put(`/users/${reader.id}/block`));
+  await ok(reader.post('/reports', {userId: author.id, reason: 'abuse'}));
+  const [{id}] = await server.db.selectFrom('reports').select('id').execute();
+
+  const [unknown] = await Promise.all([
+    operator('remove', 'account', 'nobody'),
+    operator('remove', 'profile', author.id),
+    operator('remove', 'sail', sailId),
+    operator('reports', '--dismiss', id),
+  ]);
+  expect(unknown).toMatchObject({
+    exitCode: 1,
+    stderr: 'sailtrack: None of the users has the id nobody.\n',
+  });
+  expect((await ok(author.get('/me'))).displayName).toBe('Sailor');
+  expect((await ok(author.get(`/sails/${sailId}`))).visibility).toBe('private');
+  expect(await server.db.selectFrom('reports').selectAll().execute()).toEqual(
+    [],
+  );
+});
+
+test('a post that the reporter cannot see cannot be reported', async () => {
+  const [author, reader] = await Promise.all([
+    server.signUp(),
+    server.signUp(),
+  ]);
+  const postId = await publish(author, {
+    sailId: await uploadSail(author, {visibility: 'private'}),
+  });
+  expect(
+    (
+      await reader.post('/reports', {
+        userId: author.id,
+        postId,
+        reason: 'other',
+      })
+    ).status,
+  ).toBe(404);
+});
