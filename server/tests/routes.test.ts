@@ -4,7 +4,7 @@ import {ROUTES} from './routeTable';
 import {clientOf, ok} from './support/client';
 import {BERTH} from './support/sails';
 import {serverForTests} from './support/server';
-import {SECRET, signUpVeteran} from './support/veteran';
+import {pathFor, SECRET, signUpVeteran} from './support/veteran';
 
 const registered = new Map<string, boolean>();
 subscribe('fastify.initialization', ({fastify}) =>
@@ -21,18 +21,6 @@ let veteran;
 beforeAll(async () => {
   veteran = await signUpVeteran(server);
 });
-
-const pathOf = (pattern: string) =>
-  pattern
-    .replace('/sails/:id', `/sails/${veteran.privateSailId}`)
-    .replace('/posts/:id', `/posts/${veteran.privatePostId}`)
-    .replace('/boats/:id', `/boats/${veteran.boatId}`)
-    .replace('/clubs/:id', `/clubs/${veteran.clubId}`)
-    .replace('/events/:id', `/events/${veteran.eventId}`)
-    .replace(':id', veteran.sailor.id)
-    .replace(':userId', veteran.friend.id)
-    .replace(':boatId', veteran.boatId)
-    .replace(':itemId', veteran.itemId);
 
 /** Anyone may follow, and a photo's link changes with the clock. */
 const veteransData = async () =>
@@ -71,7 +59,9 @@ describe.each(
 
   test('is refused with no token or a dead one', async () => {
     for (const caller of [server.anonymous, clientOf(server.url, 'dead')]) {
-      expect(await caller.call(method, pathOf(pattern), body)).toMatchObject({
+      expect(
+        await caller.call(method, pathFor(veteran, pattern), body),
+      ).toMatchObject({
         status: 401,
         body: {code: 'unauthorized'},
       });
@@ -81,7 +71,7 @@ describe.each(
   test(`gives a stranger ${status}, no secret and no say`, async () => {
     const stranger = await server.signUp();
     const before = await veteransData();
-    const answer = await stranger.call(method, pathOf(pattern), body);
+    const answer = await stranger.call(method, pathFor(veteran, pattern), body);
 
     expect(answer.status).toBe(status);
     for (const secret of [SECRET, veteran.sailor.email, `${BERTH.lon}`]) {

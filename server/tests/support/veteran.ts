@@ -133,3 +133,19 @@ export const signUpVeteran = async ({
     ...(await race(url, sailor, boatId)),
   };
 };
+
+/** A route's path, with the ids of the veteran's things. */
+export const pathFor = (
+  veteran: Awaited<ReturnType<typeof signUpVeteran>>,
+  pattern: string,
+) =>
+  pattern
+    .replace('/sails/:id', `/sails/${veteran.privateSailId}`)
+    .replace('/posts/:id', `/posts/${veteran.privatePostId}`)
+    .replace('/boats/:id', `/boats/${veteran.boatId}`)
+    .replace('/clubs/:id', `/clubs/${veteran.clubId}`)
+    .replace('/events/:id', `/events/${veteran.eventId}`)
+    .replace(':id', veteran.sailor.id)
+    .replace(':userId', veteran.friend.id)
+    .replace(':boatId', veteran.boatId)
+    .replace(':itemId', veteran.itemId);
