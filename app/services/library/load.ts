@@ -19,7 +19,11 @@ export interface LoadedSail {
   received?: Sail;
 }
 
-const download = async (account: Account, id: string, asOthers?: boolean) => {
+export const downloadSail = async (
+  account: Account,
+  id: string,
+  asOthers?: boolean,
+) => {
   if (!account.userId) {
     throw new FailureError('not_found');
   }
@@ -49,7 +53,7 @@ export const trackOf = async (account: Account, entry: SailEntry) => {
   if (!entry.uploaded) {
     throw new FailureError('file_missing');
   }
-  const {track} = await download(account, entry.id);
+  const {track} = await downloadSail(account, entry.id);
   await keepTrack(account, entry.id, track);
   return track;
 };
@@ -84,7 +88,7 @@ export const loadFromServer = async (
   id: string,
   asOthers: boolean,
 ): Promise<LoadedSail> => {
-  const received = await download(account, id, asOthers);
+  const received = await downloadSail(account, id, asOthers);
   const {track} = received;
   if (received.userId === account.userId && !asOthers) {
     // Mine, from another phone, and not yet listed on this one.

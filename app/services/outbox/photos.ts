@@ -9,9 +9,11 @@ import {confirm, FailureError, request} from '../server';
 import {kinds} from './kinds';
 import {updateItem} from './queue';
 
+export const photoFolder = ({folder}: Account) => `${folder}/outbox-photos`;
+
 /** Copies a picked photo out of the system's temporary folder. Put the path in the payload. */
 export const keepPhoto = async (uri: string) => {
-  const path = `${currentAccount().folder}/outbox-photos/${newId()}.jpg`;
+  const path = `${photoFolder(currentAccount())}/${newId()}.jpg`;
   await keepFile(uri, path);
   return path;
 };

@@ -144,4 +144,20 @@ const fetch = async (method, url, headers, parts) => {
   return {info: () => ({status: reply.status}), text: () => reply.data};
 };
 
-export default {fs, config: () => ({fetch}), wrap: path => WRAPPED + path};
+/** Writes the reply to the file, whatever the HTTP status. */
+const downloadTo = path => async (method, url) => {
+  const reply = await axios.request({
+    method,
+    url,
+    responseType: 'arraybuffer',
+    validateStatus: null,
+  });
+  store(path, nothing, Buffer.from(reply.data));
+  return {info: () => ({status: reply.status})};
+};
+
+export default {
+  fs,
+  config: ({path}) => ({fetch: path ? downloadTo(path) : fetch}),
+  wrap: path => WRAPPED + path,
+};

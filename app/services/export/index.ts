@@ -1,0 +1,5 @@
+export {
+  type Exported,
+  exportEverything,
+  type ExportProgress,
+} from './exportEverything';

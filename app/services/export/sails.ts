@@ -1,0 +1,60 @@
+import type {SailDetail} from '@sailtrack/core/api/sails';
+import {writeGpx} from '@sailtrack/core/formats';
+import omit from 'lodash/omit';
+import type {Archive} from '../../device/zip.types';
+import type {SailEntry} from '../../store/sails';
+import type {Account} from '../../store/session';
+import {readTrackFile, reportFor} from '../library/files';
+import {downloadSail} from '../library/load';
+
+/** Short enough for any file system, at four bytes a letter. */
+const MAX_NAME_LETTERS = 48;
+
+/** Of the title only letters and digits are kept. The number keeps names apart, and in order. */
+export const sailFileName = ({title, startedAt}: SailEntry, number: number) => {
+  const words = title.normalize().match(/[\p{L}\p{N}]+/gu) ?? [];
+  return [
+    String(number).padStart(4, '0'),
+    startedAt.slice(0, 10),
+    [...words.join('-')].slice(0, MAX_NAME_LETTERS).join(''),
+  ]
+    .filter(Boolean)
+    .join('_');
+};
+
+/** What comes from the server is not kept, so an export does not fill the phone with tracks. */
+const readSail = async (
+  account: Account,
+  entry: SailEntry,
+): Promise<{track: SailDetail['track']; analysis?: unknown}> => {
+  const track = (await readTrackFile(account.folder, entry.id))?.track;
+  if (!track) {
+    return downloadSail(account, entry.id);
+  }
+  const report = await reportFor(account.folder, entry, track);
+  return {track, analysis: report?.analysis};
+};
+
+export const addSail = async (
+  archive: Archive,
+  account: Account,
+  entry: SailEntry,
+  name: string,
+) => {
+  const {track, analysis} = await readSail(account, entry);
+  const details = omit(entry, [
+    'outline',
+    'fingerprint',
+    'sample',
+    'unsent',
+    'deleted',
+  ]);
+  await archive.addText(
+    `sails/${name}.gpx`,
+    writeGpx({title: entry.title, track}),
+  );
+  await archive.addText(
+    `sails/${name}.json`,
+    JSON.stringify({...details, analysis}, null, 2),
+  );
+};

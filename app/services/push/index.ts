@@ -1,0 +1,47 @@
+import isEqual from 'lodash/isEqual';
+import {notifier} from '../../device/notifications';
+import type {Note, Reminder} from '../../device/notifications.types';
+import {translate} from '../../helpers/locale';
+import {createTurns} from '../../helpers/turns';
+import type {PushMessage} from './gateway';
+import {createLocalGateway} from './localGateway';
+import {messages} from './messages';
+
+const takeTurn = createTurns();
+
+/** A phone that refuses notifications loses nothing else. */
+const inTurn = (task: () => Promise<void>) =>
+  takeTurn('notifier', task).catch(() => {});
+
+// The system's question comes only when there is something to tell, so that it makes sense.
+const allow = () => notifier.allow(translate(messages.channel));
+
+export const notify = (note: Note) =>
+  inTurn(async () => {
+    await allow();
+    await notifier.show(note);
+  });
+
+let remindersSet: Reminder[] | undefined;
+
+const setReminders = (reminders: Reminder[]) =>
+  inTurn(async () => {
+    if (!isEqual(reminders, remindersSet)) {
+      if (reminders.length > 0) {
+        await allow();
+      }
+      await notifier.setReminders(reminders);
+      remindersSet = reminders;
+    }
+  });
+
+const deliver = ({news, reminders}: PushMessage) => {
+  news.forEach(notify);
+  void setReminders(reminders);
+};
+
+export const startPush = () => {
+  const gateway = createLocalGateway();
+  gateway.onMessage(deliver);
+  return gateway.register();
+};

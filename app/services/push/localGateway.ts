@@ -1,0 +1,92 @@
+import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {Page} from '@sailtrack/core/api/common';
+import type {ListedSailor} from '@sailtrack/core/api/social';
+import partition from 'lodash/partition';
+import takeWhile from 'lodash/takeWhile';
+import {AppState} from 'react-native';
+import {readJson, writeJson} from '../../device/files';
+import type {Note} from '../../device/notifications.types';
+import {createTurns} from '../../helpers/turns';
+import {currentAccount, isCurrent} from '../../store/currentAccount';
+import {type Account, selectUserId} from '../../store/session';
+import {watch} from '../../store/watch';
+import {request} from '../server';
+import type {PushGateway, PushMessage} from './gateway';
+import {acceptedNotes, followerNotes, startReminders} from './notes';
+
+const CHECK_EVERY_MS = 5 * 60_000;
+
+interface Told {
+  version: 1;
+  ids: string[];
+}
+
+const fetchFacts = async (account: Account) => {
+  const [events, followers] = await Promise.all([
+    request<Page<MyEvent>>(account, {url: '/me/events'}),
+    request<Page<ListedSailor>>(account, {
+      url: `/users/${account.userId}/followers`,
+    }),
+  ]);
+  return {
+    starts: startReminders(events.items),
+    accepted: acceptedNotes(events.items),
+    followers: followerNotes(followers.items),
+  };
+};
+
+/** Compares the server's facts with those already told. `null` when another account has taken over. */
+const messageFor = async (account: Account): Promise<PushMessage | null> => {
+  const file = `${account.folder}/told.json`;
+  const {starts, accepted, followers} = await fetchFacts(account);
+  const told = await readJson<Told>(file);
+  if (!isCurrent(account)) {
+    return null;
+  }
+  const ids = [...starts, ...accepted, ...followers].map(({id}) => id);
+  await writeJson(file, {version: 1, ids} satisfies Told);
+
+  const isNew = ({id}: Note) => !told?.ids.includes(id);
+  const [due, reminders] = partition(starts, ({at}) => at <= Date.now());
+  // What happened before this phone's first look is no news. Followers come newest first.
+  const happened = told
+    ? [...accepted.filter(isNew), ...takeWhile(followers, isNew)]
+    : [];
+  return {news: [...due.filter(isNew), ...happened], reminders};
+};
+
+/** Needs no vendor: it asks our own server on a timer, and as the app comes and goes. */
+export const createLocalGateway = (): PushGateway => {
+  const listeners = new Set<(message: PushMessage) => void>();
+  const takeTurn = createTurns();
+
+  const send = (message: PushMessage | null) =>
+    message && listeners.forEach(listener => listener(message));
+
+  const check = async () => {
+    const account = currentAccount();
+    if (account.userId) {
+      // Out of reach, the reminders that are set stand, and the news keeps.
+      await takeTurn('check', () => messageFor(account)).then(
+        message => isCurrent(account) && send(message),
+        () => {},
+      );
+    }
+  };
+
+  return {
+    register: () => {
+      setInterval(check, CHECK_EVERY_MS);
+      AppState.addEventListener('change', check);
+      watch(selectUserId, () => {
+        send({news: [], reminders: []});
+        void check();
+      });
+      return check();
+    },
+    onMessage: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};

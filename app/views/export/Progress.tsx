@@ -1,0 +1,35 @@
+import type {FC} from 'react';
+import {View} from 'react-native';
+import {Column} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {themedSheet} from '../../helpers/theme';
+import type {ExportProgress} from '../../services/export';
+import {messages} from './messages';
+
+const useSheet = themedSheet(({colors}) => ({
+  groove: {backgroundColor: colors.divider},
+  bar: {height: 6, backgroundColor: colors.accent},
+}));
+
+export const Progress: FC<ExportProgress> = ({done, count}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const percent = count && Math.round((100 * done) / count);
+  const underWay = done < count ? messages.progress : messages.packing;
+  const label = text(count ? underWay : messages.preparing, {done, count});
+  return (
+    <Column
+      padded
+      gap={8}
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}>
+      <Text>{label}</Text>
+      <View style={sheet.groove}>
+        <View style={[sheet.bar, {width: `${percent}%`}]} />
+      </View>
+    </Column>
+  );
+};
