@@ -1,4 +1,5 @@
 import {Navigation} from 'react-native-navigation';
+import {notifier} from './device/notifications';
 import {listenForLinks} from './navigation/links';
 import {registerScreens} from './navigation/registerScreens';
 import {keepRootCurrent, showRoot} from './navigation/root';
@@ -11,6 +12,7 @@ export const launch = (linkPrefix: string): void => {
   startRecorder();
   registerScreens();
   listenForLinks(linkPrefix);
+  notifier.onTap(path => Navigation.handleDeepLink(linkPrefix + path));
   const started = storeRestored.then(startServices);
   let watching = false;
 

@@ -1,6 +1,10 @@
 import type {ComponentProps, FC} from 'react';
+import {AddCrew} from '../views/boat/AddCrew';
+import {Boat} from '../views/boat/Boat';
+import {NewBoat} from '../views/boat/NewBoat';
 import {Chart} from '../views/chart/Chart';
 import {ChartAreas} from '../views/chart-areas/ChartAreas';
+import {Checklist} from '../views/checklist/Checklist';
 import {AddAdmin} from '../views/club/AddAdmin';
 import {Club} from '../views/club/Club';
 import {ClubAdmins} from '../views/club/ClubAdmins';
@@ -8,18 +12,21 @@ import {Clubs} from '../views/clubs/Clubs';
 import {NewClub} from '../views/clubs/NewClub';
 import {Compose} from '../views/compose/Compose';
 import {CourseEditor} from '../views/course-editor/CourseEditor';
+import {DeleteAccount} from '../views/delete-account/DeleteAccount';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
 import {EditEvent} from '../views/edit-event/EditEvent';
 import {EditResults} from '../views/edit-results/EditResults';
 import {EditSail} from '../views/edit-sail/EditSail';
 import {EditStart} from '../views/edit-start/EditStart';
 import {Event} from '../views/event/Event';
+import {Export} from '../views/export/Export';
 import {Feed} from '../views/feed/Feed';
 import {FleetReplay} from '../views/fleet-replay/FleetReplay';
 import {LiveRace} from '../views/live-race/LiveRace';
 import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
 import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
+import {EditProfile} from '../views/profile/EditProfile';
 import {Profile} from '../views/profile/Profile';
 import {NewGun} from '../views/race-control/NewGun';
 import {RaceControl} from '../views/race-control/RaceControl';
@@ -122,6 +129,24 @@ export const screens = {
   Clubs: {view: Clubs, path: 'clubs', tab: 'clubs', needsAccount: true},
 
   Profile: {view: Profile, path: 'profile', tab: 'profile'},
+  EditProfile: {view: EditProfile, modal: true, needsAccount: true},
+  NewBoat: {view: NewBoat, modal: true, needsAccount: true},
+  Boat: {view: Boat, modal: true, needsAccount: true},
+  AddCrew: {view: AddCrew, needsAccount: true},
+  Checklist: {
+    view: Checklist,
+    path: 'boats/:boatId/checklist',
+    tab: 'profile',
+    needsAccount: true,
+  },
+  Export: {view: Export},
+  DeleteAccount: {
+    view: DeleteAccount,
+    path: 'delete-account',
+    tab: 'profile',
+    modal: true,
+    needsAccount: true,
+  },
   Settings: {view: Settings, path: 'settings', tab: 'profile'},
   PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
 

@@ -1,8 +1,11 @@
+import {startBoats} from './boats';
 import {startChartAreas} from './chartAreas';
 import {startDaylight} from './daylight';
-// For its outbox kinds, which must be known before any screen is.
+// For their outbox kinds, which must be known before any screen is.
+import './session/profile';
 import './social';
 import {startLive} from './live';
+import {startPush} from './push';
 import {startSignals} from './start';
 import {startSync} from './sync';
 
@@ -10,8 +13,10 @@ import {startSync} from './sync';
 export const startServices = async (): Promise<void> => {
   startDaylight();
   startSignals();
+  startBoats();
   void startChartAreas();
   // Not awaited: the Record button must not wait for a long list of sails.
   void startSync();
   void startLive();
+  void startPush();
 };

@@ -1,19 +1,45 @@
-import type {Boat} from '@sailtrack/core/api/boats';
+import type {Boat, ChecklistItem, CrewMember} from '@sailtrack/core/api/boats';
 import type {Page} from '@sailtrack/core/api/common';
-import type {Saved} from '../services/server';
 import {api} from './api';
 
+interface CrewChange {
+  boatId: string;
+  userId: string;
+  aboard: boolean;
+}
+
+/** Screens read boats and checklists from the `boats` slice, which these replies fill. */
 export const boatsApi = api
-  .enhanceEndpoints({addTagTypes: ['Boat']})
+  .enhanceEndpoints({addTagTypes: ['Boat', 'Crew']})
   .injectEndpoints({
     endpoints: build => ({
       /** The boats that I own or crew. */
-      myBoats: build.query<Saved<Page<Boat>>, void>({
+      myBoats: build.query<Page<Boat>, void>({
         query: () => '/boats',
-        extraOptions: {offline: true},
         providesTags: ['Boat'],
+      }),
+      checklist: build.query<Page<ChecklistItem>, string>({
+        query: boatId => `/boats/${boatId}/checklist`,
+        keepUnusedDataFor: 0,
+      }),
+      crew: build.query<Page<CrewMember>, string>({
+        query: boatId => `/boats/${boatId}/crew`,
+        keepUnusedDataFor: 0,
+        providesTags: ['Crew'],
+      }),
+      changeCrew: build.mutation<null, CrewChange>({
+        query: ({boatId, userId, aboard}) => ({
+          method: aboard ? 'PUT' : 'DELETE',
+          url: `/boats/${boatId}/crew/${userId}`,
+        }),
+        invalidatesTags: ['Crew'],
       }),
     }),
   });
 
-export const {useMyBoatsQuery} = boatsApi;
+export const {
+  useMyBoatsQuery,
+  useChecklistQuery,
+  useCrewQuery,
+  useChangeCrewMutation,
+} = boatsApi;

@@ -22,12 +22,13 @@ const slice = createSlice({
         state.position = {lat, lon};
       }
     },
+    positionForgotten: () => initialState,
   },
   selectors: {selectLastPosition: state => state.position},
 });
 
 export const lastPositionReducer = persisted(slice, 1);
 
-export const {positionSeen} = slice.actions;
+export const {positionSeen, positionForgotten} = slice.actions;
 
 export const {selectLastPosition} = slice.selectors;

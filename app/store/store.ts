@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {api} from './api';
+import {boatsReducer} from './boats';
 import {chartAreasReducer} from './chartAreas';
 import {daylightReducer} from './daylight';
 import {gpsReducer} from './gps';
@@ -20,6 +21,7 @@ import {toastReducer} from './toast';
 export const store = configureStore({
   reducer: {
     api: api.reducer,
+    boats: boatsReducer,
     chartAreas: chartAreasReducer,
     daylight: daylightReducer,
     gps: gpsReducer,

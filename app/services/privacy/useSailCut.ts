@@ -2,11 +2,11 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {cutEdits, cutTrack, hiddenTrack} from '@sailtrack/core/privacy';
 import {sliceTrack, type Track} from '@sailtrack/core/track';
 import {useMemo} from 'react';
-import {useMyBoatsQuery} from '../../store/boatsApi';
 import type {SailEntry} from '../../store/sails';
 import {selectUserId} from '../../store/session';
 import {useSailAsOthersQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {selectMyBoat} from '../boats';
 import {editsOf} from '../library';
 import {selectMyCircles} from './circles';
 
@@ -18,10 +18,10 @@ import {selectMyCircles} from './circles';
 export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
   const userId = useStoreState(selectUserId);
   const circles = useStoreState(selectMyCircles);
-  const boats = useMyBoatsQuery(entry?.boatId ? undefined : skipToken).data;
-  const onlyMyZone =
-    !entry?.boatId ||
-    boats?.items.find(({id}) => id === entry.boatId)?.ownerId === userId;
+  const boat = useStoreState(state =>
+    selectMyBoat(state, entry?.boatId ?? null),
+  );
+  const onlyMyZone = !entry?.boatId || boat?.ownerId === userId;
   const {currentData} = useSailAsOthersQuery(
     !onlyMyZone && entry?.uploaded ? entry.id : skipToken,
   );

@@ -1,5 +1,8 @@
 import {Vibration} from 'react-native';
+import {messages} from '../../components/recording/messages';
+import {translate} from '../../helpers/locale';
 import type {WriteFault} from '../../store/recording';
+import {notify} from '../push';
 
 const ALARM_PATTERN_MS = [0, 600, 300, 600, 300, 600];
 
@@ -9,6 +12,12 @@ let lastFault: WriteFault | null = null;
 export const soundAlarmOnNewFault = (fault: WriteFault | null) => {
   if (fault && !lastFault) {
     Vibration.vibrate(ALARM_PATTERN_MS);
+    void notify({
+      id: `fault ${Date.now()}`,
+      title: 'Sailtrack',
+      body: translate(messages[fault]),
+      path: 'sail',
+    });
   }
   lastFault = fault;
 };

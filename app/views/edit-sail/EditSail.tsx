@@ -1,5 +1,6 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
+import {BoatField} from '../../components/boats/BoatField';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
@@ -48,6 +49,7 @@ export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
                 <TextField name="title" label={text(messages.name)} required />
                 <VisibilityField />
                 <SharingOffers sharing={sharing} />
+                <BoatField />
                 <EventChoice track={track} />
               </Section>
             )}

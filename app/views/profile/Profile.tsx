@@ -1,13 +1,22 @@
 import type {FC} from 'react';
+import {Page} from '../../components/Page';
 import {useText} from '../../helpers/locale';
 import {messages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
+import {selectMyProfile} from '../../services/session/profile';
+import {useStoreState} from '../../store/store';
+import {SeasonFigures} from '../sailor/SeasonFigures';
 import {messages as settings} from '../settings/messages';
+import {SignInPrompt} from '../sign-in/SignInPrompt';
+import {MyProfile} from './MyProfile';
+import {selectMySeasons} from './seasons';
 
 export const Profile: FC = () => {
   const text = useText();
   const {open} = useNavigation();
+  const me = useStoreState(selectMyProfile);
+  const seasons = <SeasonFigures seasons={useStoreState(selectMySeasons)} />;
   useTopBar(text(messages.profile), [
     {
       icon: 'cog-outline',
@@ -15,5 +24,12 @@ export const Profile: FC = () => {
       onPress: () => open('Settings'),
     },
   ]);
-  return null;
+  return me ? (
+    <MyProfile me={me}>{seasons}</MyProfile>
+  ) : (
+    <Page>
+      {seasons}
+      <SignInPrompt />
+    </Page>
+  );
 };

@@ -1,5 +1,6 @@
 import {type FC, useState} from 'react';
 import {Platform, View} from 'react-native';
+import {NextBoat} from '../../components/boats/NextBoat';
 import {useDialogs} from '../../components/dialogs/useDialogs';
 import {LocationNotice} from '../../components/LocationNotice';
 import {Text} from '../../components/Text';
@@ -76,6 +77,7 @@ export const RecordPanel: FC = () => {
             </Text>
           </View>
         </Touchable>
+        <NextBoat />
         <Text variant="caption" color="onBarMuted" centered>
           {text(
             Platform.OS === 'web'

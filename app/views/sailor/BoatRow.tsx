@@ -1,5 +1,5 @@
 import type {Boat} from '@sailtrack/core/api/boats';
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/icons/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -9,6 +9,8 @@ import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
 interface BoatRowProps {
   boat: Boat;
   onPress?: () => void;
+  /** A control, at the right. */
+  children?: ReactNode;
 }
 
 const useSheet = themedSheet(({colors}) => ({
@@ -22,7 +24,7 @@ const useSheet = themedSheet(({colors}) => ({
   },
 }));
 
-export const BoatRow: FC<BoatRowProps> = ({boat, onPress}) => {
+export const BoatRow: FC<BoatRowProps> = ({boat, onPress, children}) => {
   const sheet = useSheet();
   const night = useTheme().name === 'night';
   const picture =
@@ -44,6 +46,7 @@ export const BoatRow: FC<BoatRowProps> = ({boat, onPress}) => {
       title={boat.name}
       subtitle={boat.className}
       value={boat.sailNumber}
+      trailing={children}
       onPress={onPress}
     />
   );

@@ -2,6 +2,7 @@ import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import {withEventStart} from '@sailtrack/core/race';
 import {sliceTrack} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
+import {BoatField} from '../../components/boats/BoatField';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
@@ -11,6 +12,7 @@ import {useMyEvents} from '../../components/race/useMyEvents';
 import {VisibilityField} from '../../components/VisibilityField';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
+import {sailNumberOf} from '../../services/boats';
 import {defaultTitle} from '../../services/import';
 import {selectAccount} from '../../store/session';
 import {selectLastVisibility} from '../../store/settings';
@@ -43,6 +45,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
     title: defaultTitle(roadTrim ? sliceTrack(track, roadTrim) : track),
     visibility,
     boatId,
+    sailNumber: sailNumberOf(boatId),
     eventId,
     trim: roadTrim,
   }));
@@ -68,6 +71,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
         />
         <VisibilityField />
         <SharingOffers sharing={sharing} />
+        <BoatField />
         <EventField events={events} />
       </Section>
       <OtherEndings />

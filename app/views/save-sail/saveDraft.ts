@@ -4,13 +4,14 @@ import type {Stretch} from '@sailtrack/core/track';
 import {saveSail} from '../../services/library';
 import {discardRecording} from '../../services/recorder';
 import type {RecordingDetails} from '../../store/recording';
-import {visibilityChosen} from '../../store/settings';
+import {boatChosen, visibilityChosen} from '../../store/settings';
 import {store} from '../../store/store';
 import type {Draft} from './useDraft';
 
 export interface SaveValues extends RecordingDetails {
   title: string;
   visibility: Visibility;
+  sailNumber: string | null;
   trim: Stretch | null;
 }
 
@@ -27,6 +28,7 @@ export const saveDraft = async (
     fingerprint: trackFingerprint(track),
   });
   store.dispatch(visibilityChosen(settings.visibility));
+  store.dispatch(boatChosen(settings.boatId));
   await discardRecording();
   return sail;
 };

@@ -7,6 +7,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {useDisclaimer} from '../disclaimer/useDisclaimer';
 import {PrivacySettings} from '../privacy-zone/PrivacySettings';
 import {AccountSettings} from '../sign-in/AccountSettings';
+import {DataSettings} from './DataSettings';
 import {DisplaySettings} from './DisplaySettings';
 import {messages} from './messages';
 import {RacingSettings} from './RacingSettings';
@@ -21,6 +22,7 @@ export const Settings: FC = () => {
       <RacingSettings />
       <PrivacySettings />
       <AccountSettings />
+      <DataSettings />
       <Section flush title={text(messages.about)}>
         <ListRow
           icon="alert-outline"

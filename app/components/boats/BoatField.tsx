@@ -1,0 +1,40 @@
+import {useFormikContext} from 'formik';
+import type {FC} from 'react';
+import {useText} from '../../helpers/locale';
+import {sailNumberOf} from '../../services/boats';
+import type {SailSettings} from '../../store/sails';
+import {Field} from '../forms/Field';
+import {Picker} from '../forms/Picker';
+import {messages} from './messages';
+import {useBoatChoices} from './useBoatChoices';
+
+type BoatValues = Pick<SailSettings, 'boatId' | 'sailNumber'>;
+
+/** Picks the form's `boatId`, and its `sailNumber` with it. A sail keeps the number that it was sailed under. */
+export const BoatField: FC = () => {
+  const text = useText();
+  const {values, initialValues, setValues} = useFormikContext<BoatValues>();
+  const choices = useBoatChoices(initialValues.boatId);
+  const label = text(messages.boat);
+  const pick = (boatId: string | null) =>
+    setValues({
+      ...values,
+      boatId,
+      sailNumber:
+        boatId === initialValues.boatId
+          ? initialValues.sailNumber
+          : sailNumberOf(boatId),
+    });
+  return (
+    choices.length > 0 && (
+      <Field label={label} hint={values.sailNumber ?? undefined}>
+        <Picker
+          label={label}
+          choices={choices}
+          value={values.boatId}
+          onChange={pick}
+        />
+      </Field>
+    )
+  );
+};

@@ -1,0 +1,49 @@
+import {useField} from 'formik';
+import type {FC} from 'react';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {pickPhotos} from '../../device/photos';
+import {useText} from '../../helpers/locale';
+import {Button} from '../Button';
+import {IconButton} from '../IconButton';
+import {Column, Row} from '../Layout';
+import {showError} from '../Toast';
+import {Photo} from './Photo';
+import {messages} from './PhotoField.messages';
+
+interface PhotoFieldProps {
+  /** The size and shape of the photo. */
+  frame: StyleProp<ViewStyle>;
+}
+
+const sheet = StyleSheet.create({pick: {flex: 1}});
+
+/** Picks the form's `photoUrl`. */
+export const PhotoField: FC<PhotoFieldProps> = ({frame}) => {
+  const text = useText();
+  const [{value}, , {setValue}] = useField<string | null>('photoUrl');
+  const pick = () =>
+    pickPhotos().then(([picked]) => picked && setValue(picked), showError);
+  return (
+    <Column gap={8}>
+      {!!value && (
+        <Photo source={value} label={text(messages.photo)} style={frame} />
+      )}
+      <Row gap={8}>
+        <Button
+          variant="secondary"
+          icon="image-plus-outline"
+          label={text(value ? messages.change : messages.add)}
+          onPress={pick}
+          style={sheet.pick}
+        />
+        {!!value && (
+          <IconButton
+            icon="delete-outline"
+            label={text(messages.remove)}
+            onPress={() => setValue(null)}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+};

@@ -1,0 +1,26 @@
+import {removeArchive} from '../device/zip';
+import {currentAccount} from '../store/currentAccount';
+import {positionForgotten} from '../store/lastPosition';
+import {store} from '../store/store';
+import {discardRecording} from './recorder';
+import {confirm, request} from './server';
+import {eraseAccountFromPhone} from './session';
+
+/** The same in every language. */
+export const DELETION_WORD = 'DELETE';
+
+/** The phone's copy goes only once the server has confirmed. */
+export const deleteAccount = async () => {
+  const reply = await request(currentAccount(), {
+    method: 'DELETE',
+    url: '/me',
+    body: {confirm: DELETION_WORD},
+  });
+  confirm(reply === null);
+  store.dispatch(positionForgotten());
+  await Promise.all([
+    eraseAccountFromPhone(),
+    discardRecording(),
+    removeArchive(),
+  ]);
+};

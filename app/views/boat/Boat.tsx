@@ -1,0 +1,33 @@
+import type {FC} from 'react';
+import {common} from '../../components/messages';
+import {Empty} from '../../components/states/Empty';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {selectMyBoat} from '../../services/boats';
+import {useIsMe} from '../../services/social';
+import {useStoreState} from '../../store/store';
+import {CrewedBoat} from './CrewedBoat';
+import {messages} from './messages';
+import {OwnBoat} from './OwnBoat';
+
+interface BoatProps {
+  boatId: string;
+}
+
+export const Boat: FC<BoatProps> = ({boatId}) => {
+  const text = useText();
+  const {close} = useNavigation();
+  const boat = useStoreState(state => selectMyBoat(state, boatId));
+  const View = useIsMe(boat?.ownerId) ? OwnBoat : CrewedBoat;
+  useTopBar(boat?.name ?? text(messages.title));
+  return boat ? (
+    <View boat={boat} />
+  ) : (
+    <Empty
+      icon="sail-boat"
+      text={text(messages.gone)}
+      action={{label: text(common.close), onPress: close}}
+    />
+  );
+};

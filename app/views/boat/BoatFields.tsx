@@ -1,0 +1,50 @@
+import {MAX_NAME_LENGTH, MAX_SAIL_NUMBER_LENGTH} from '@sailtrack/core/limits';
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {yup} from '../../components/forms/validation';
+import {PhotoField} from '../../components/photos/PhotoField';
+import {useText} from '../../helpers/locale';
+import {RADIUS} from '../../helpers/theme';
+import {messages} from './messages';
+
+interface BoatFieldsProps {
+  sailNumberHint?: string;
+}
+
+export const boatSchema = yup.object({
+  name: yup.string().trim().required().max(MAX_NAME_LENGTH),
+  className: yup.string().trim().max(MAX_NAME_LENGTH),
+  sailNumber: yup.string().trim().max(MAX_SAIL_NUMBER_LENGTH),
+});
+
+const PHOTO_FRAME = {aspectRatio: 2, borderRadius: RADIUS};
+
+export const BoatFields: FC<BoatFieldsProps> = ({sailNumberHint}) => {
+  const text = useText();
+  return (
+    <Section>
+      <PhotoField frame={PHOTO_FRAME} />
+      <TextField
+        name="name"
+        label={text(messages.name)}
+        required
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        name="className"
+        label={text(messages.className)}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        name="sailNumber"
+        label={text(messages.sailNumber)}
+        hint={sailNumberHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Section>
+  );
+};

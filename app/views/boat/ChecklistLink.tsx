@@ -1,0 +1,29 @@
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {ListRow} from '../../components/ListRow';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {selectChecklist} from '../../services/boats';
+import {useStoreState} from '../../store/store';
+import {messages} from '../checklist/messages';
+import {progressText} from '../checklist/progressText';
+
+interface ChecklistLinkProps {
+  boatId: string;
+}
+
+export const ChecklistLink: FC<ChecklistLinkProps> = ({boatId}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const items = useStoreState(state => selectChecklist(state, boatId));
+  return (
+    <Section flush>
+      <ListRow
+        icon="format-list-checks"
+        title={text(messages.title)}
+        value={progressText(text, items)}
+        onPress={() => open('Checklist', {boatId})}
+      />
+    </Section>
+  );
+};

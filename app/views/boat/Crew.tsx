@@ -1,0 +1,66 @@
+import type {CrewMember} from '@sailtrack/core/api/boats';
+import type {FC} from 'react';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Section} from '../../components/forms/Section';
+import {IconButton} from '../../components/IconButton';
+import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {SailorRow} from '../../components/sailors/SailorRow';
+import {Loaded} from '../../components/states/Loaded';
+import {Text} from '../../components/Text';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useChangeCrewMutation, useCrewQuery} from '../../store/boatsApi';
+import {messages} from './messages';
+
+interface CrewProps {
+  boatId: string;
+  /** By the owner. Each change takes effect at once. */
+  editable?: boolean;
+}
+
+export const Crew: FC<CrewProps> = ({boatId, editable}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const {confirm} = useDialogs();
+  const crew = useCrewQuery(boatId);
+  const [changeCrew] = useChangeCrewMutation();
+
+  const remove = async ({id: userId, displayName: name}: CrewMember) =>
+    (await confirm({
+      title: text(messages['crew.remove.title'], {name}),
+      message: text(messages['crew.remove.message']),
+      confirmLabel: text(messages['crew.remove.confirm']),
+      danger: true,
+    })) &&
+    changeCrew({boatId, userId, aboard: false}).unwrap().catch(showError);
+
+  const row = (member: CrewMember) => (
+    <SailorRow key={member.id} sailor={member}>
+      {editable && (
+        <IconButton
+          icon="account-remove-outline"
+          label={text(messages['crew.remove'], {name: member.displayName})}
+          onPress={() => remove(member)}
+        />
+      )}
+    </SailorRow>
+  );
+
+  return (
+    <Section flush title={text(messages.crew)}>
+      <Loaded query={crew}>{({items}) => items.map(row)}</Loaded>
+      {editable && (
+        <ListRow
+          icon="account-plus-outline"
+          title={text(messages['crew.add'])}
+          onPress={() => open('AddCrew', {boatId})}
+        />
+      )}
+      <Column padded>
+        <Text variant="caption">{text(messages['crew.hint'])}</Text>
+      </Column>
+    </Section>
+  );
+};

@@ -1,0 +1,31 @@
+import {type FC, useState} from 'react';
+import {Form} from '../../components/forms/Form';
+import {newId} from '../../helpers/id';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {type BoatSettings, registerBoat} from '../../services/boats';
+import {BoatFields, boatSchema} from './BoatFields';
+import {messages} from './messages';
+
+const BLANK: BoatSettings = {
+  name: '',
+  className: '',
+  sailNumber: '',
+  photoUrl: null,
+};
+
+export const NewBoat: FC = () => {
+  const text = useText();
+  const {close} = useNavigation();
+  const [id] = useState(newId);
+  useTopBar(text(messages.register));
+  return (
+    <Form
+      initialValues={BLANK}
+      schema={boatSchema}
+      onSubmit={values => registerBoat(id, values).then(close)}>
+      <BoatFields />
+    </Form>
+  );
+};

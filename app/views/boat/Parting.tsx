@@ -1,0 +1,34 @@
+import type {FC} from 'react';
+import {Button} from '../../components/Button';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {Section} from '../../components/forms/Section';
+import {showError} from '../../components/Toast';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {messages} from './messages';
+
+interface PartingProps {
+  kind: 'delete' | 'leave';
+  name: string;
+  act: () => Promise<void>;
+}
+
+/** The button that takes a boat off my list, after asking. */
+export const Parting: FC<PartingProps> = ({kind, name, act}) => {
+  const text = useText();
+  const {confirm} = useDialogs();
+  const {close} = useNavigation();
+  const label = text(messages[kind]);
+  const part = async () =>
+    (await confirm({
+      title: text(messages[`${kind}.title`], {name}),
+      message: text(messages[`${kind}.message`]),
+      confirmLabel: label,
+      danger: true,
+    })) && act().then(close, showError);
+  return (
+    <Section>
+      <Button variant="plainDanger" label={label} onPress={part} />
+    </Section>
+  );
+};

@@ -1,0 +1,55 @@
+import type {FC} from 'react';
+import {Column, Row} from '../../components/Layout';
+import {List} from '../../components/List';
+import {Empty} from '../../components/states/Empty';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {Text} from '../../components/Text';
+import {useText} from '../../helpers/locale';
+import {useTopBar} from '../../navigation/useTopBar';
+import {
+  checklistSubject,
+  selectMyBoat,
+  useChecklist,
+} from '../../services/boats';
+import {isGone} from '../../services/server';
+import {useStoreState} from '../../store/store';
+import {ItemRow} from './ItemRow';
+import {messages} from './messages';
+import {NewItem} from './NewItem';
+import {progressText} from './progressText';
+
+interface ChecklistProps {
+  boatId: string;
+}
+
+export const Checklist: FC<ChecklistProps> = ({boatId}) => {
+  const text = useText();
+  const boat = useStoreState(state => selectMyBoat(state, boatId));
+  const {data: items, error, refetch} = useChecklist(boatId);
+  useTopBar(text(messages.title));
+
+  if (error && isGone(error)) {
+    return <Empty icon="lock-outline" text={text(messages.refused)} />;
+  }
+  return (
+    <>
+      <List
+        items={items}
+        error={items ? undefined : error}
+        onRefresh={refetch}
+        renderItem={({item}) => <ItemRow boatId={boatId} item={item} />}
+        ListHeaderComponent={
+          <Row padded>
+            <Column grow gap={0}>
+              <Text variant="heading">{boat?.name}</Text>
+              <Text variant="caption">{progressText(text, items)}</Text>
+            </Column>
+            <SyncBadge subject={checklistSubject(boatId)} />
+          </Row>
+        }
+        empty={{icon: 'format-list-checks', text: text(messages.empty)}}
+      />
+      {(boat || items) && <NewItem boatId={boatId} />}
+    </>
+  );
+};

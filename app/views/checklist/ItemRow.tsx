@@ -1,0 +1,75 @@
+import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDialogs} from '../../components/dialogs/useDialogs';
+import {IconButton} from '../../components/IconButton';
+import {Icon} from '../../components/icons/Icon';
+import {Column, Row} from '../../components/Layout';
+import {common} from '../../components/messages';
+import {Text} from '../../components/Text';
+import {showError} from '../../components/Toast';
+import {Touchable} from '../../components/Touchable';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {deleteItem, type ShownItem, tickItem} from '../../services/boats';
+import {messages} from './messages';
+
+interface ItemRowProps {
+  boatId: string;
+  item: ShownItem;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  row: {
+    paddingRight: 4,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  tick: {flex: 1, minHeight: 60, paddingLeft: GUTTER, paddingVertical: 8},
+}));
+
+export const ItemRow: FC<ItemRowProps> = ({boatId, item}) => {
+  const sheet = useSheet();
+  const text = useText();
+  const {confirm} = useDialogs();
+  const {id, done, doneByName} = item;
+
+  const remove = async () =>
+    (await confirm({
+      title: text(messages['delete.title']),
+      message: item.text,
+      confirmLabel: text(common.delete),
+      danger: true,
+    })) && deleteItem(boatId, id).catch(showError);
+
+  return (
+    <Row gap={0} style={sheet.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={done}
+        onPress={() => tickItem(boatId, id, !done).catch(showError)}
+        style={sheet.tick}>
+        <Row grow>
+          <Icon
+            name={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={done ? 'accent' : 'outline'}
+            size={28}
+          />
+          <Column grow gap={0}>
+            <Text color={done ? 'textMuted' : 'text'}>{item.text}</Text>
+            {!!doneByName && (
+              <Text variant="caption">
+                {text(messages.tickedBy, {name: doneByName})}
+              </Text>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      <IconButton
+        icon="delete-outline"
+        color="textMuted"
+        label={text(messages.delete, {item: item.text})}
+        onPress={remove}
+      />
+    </Row>
+  );
+};

@@ -1,0 +1,67 @@
+import type {User} from '@sailtrack/core/api/accounts';
+import type {FC, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Section} from '../../components/forms/Section';
+import {List} from '../../components/List';
+import {PostTile} from '../../components/posts/PostTile';
+import {TILE_LIST} from '../../components/posts/tileList';
+import {SyncBadge} from '../../components/sync/SyncBadge';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useMyBoats} from '../../services/boats';
+import {meSubject} from '../../services/session';
+import {usePostsBy, useProfile, useShownPosts} from '../../services/social';
+import {messages as sailorMessages} from '../sailor/messages';
+import {ProfileHead} from '../sailor/ProfileHead';
+import {messages} from './messages';
+import {MyBoats} from './MyBoats';
+
+interface MyProfileProps {
+  me: User;
+  /** The season. */
+  children: ReactNode;
+}
+
+export const MyProfile: FC<MyProfileProps> = ({me, children}) => {
+  const text = useText();
+  const {open} = useNavigation();
+  const profile = useProfile(me.id);
+  const boats = useMyBoats();
+  const posts = usePostsBy(me.id).list;
+  const shownPosts = useShownPosts(posts.items, me.id);
+
+  const head = (
+    <View>
+      <ProfileHead sailor={me} profile={profile.data}>
+        <SyncBadge subject={meSubject('photoUrl')} />
+        <Button
+          variant="secondary"
+          label={text(messages.edit)}
+          onPress={() => open('EditProfile')}
+        />
+      </ProfileHead>
+      {children}
+      <MyBoats query={boats} />
+      <Section title={text(sailorMessages.posts)}>{null}</Section>
+    </View>
+  );
+
+  return (
+    <List
+      {...TILE_LIST}
+      {...posts}
+      items={shownPosts}
+      onRefresh={() =>
+        Promise.all([profile.refetch(), boats.refetch(), posts.onRefresh()])
+      }
+      ListHeaderComponent={head}
+      renderItem={({item}) => <PostTile post={item} opensAuthor={false} />}
+      empty={{
+        icon: 'waves',
+        text: text(messages.noPosts),
+        action: {label: text(messages.post), onPress: () => open('Compose')},
+      }}
+    />
+  );
+};

@@ -1,0 +1,32 @@
+import type {FC} from 'react';
+import {Section} from '../../components/forms/Section';
+import {ListRow} from '../../components/ListRow';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {selectSignedIn} from '../../store/session';
+import {useStoreState} from '../../store/store';
+import {messages as deletion} from '../delete-account/messages';
+import {messages} from '../export/messages';
+
+export const DataSettings: FC = () => {
+  const text = useText();
+  const {open} = useNavigation();
+  const signedIn = useStoreState(selectSignedIn);
+  return (
+    <Section flush title={text(messages.section)}>
+      <ListRow
+        icon="download-outline"
+        title={text(messages.title)}
+        onPress={() => open('Export')}
+      />
+      {signedIn && (
+        <ListRow
+          danger
+          icon="delete-outline"
+          title={text(deletion.title)}
+          onPress={() => open('DeleteAccount')}
+        />
+      )}
+    </Section>
+  );
+};
