@@ -1,6 +1,9 @@
 import {expect, test} from 'vitest';
 import {distanceM} from '@sailtrack/core/geo';
+import {crossesHidden} from '@sailtrack/core/privacy';
 import {fixAt} from '@sailtrack/core/track';
+import {loadRace} from '../src/live/race';
+import {loadReplay} from '../src/live/replay';
 import {ok} from './support/client';
 import {enterBoat, joinRace} from './support/racing';
 import {serverForTests} from './support/server';
@@ -141,4 +144,36 @@ test('a sailor removes their track from the replay and keeps their place', async
   await ok(owner.delete(`${path}/replay/${boatId}`));
   expect((await replay())[0].track).toEqual([]);
   expect(await standings()).toEqual(before);
+});
+
+test('a long replay is thinned with no shortcut across the zone', async () => {
+  const {owner, viewer, eventId, play} = await smallRace(server);
+  await ok(owner.patch('/me', zoneAt(at(0, 0))));
+  const roundTheZone = sail([
+    [-600, 0],
+    [-600, 600],
+    [600, 600],
+    [600, 0],
+  ]);
+  await play(roundTheZone);
+  const {boats} = await loadReplay(
+    server.db,
+    viewer.id,
+    await loadRace(server.db, eventId),
+    2,
+  );
+  const seen = fixesOf(boats[0]);
+  expect(seen.length).toBeLessThan(10);
+  const zone = [{center: at(0, 0), radiusM: 200}];
+  expect(
+    seen.slice(1).map((fix, i) => crossesHidden(seen[i], fix, zone)),
+  ).toEqual(Array(seen.length - 1).fill(false));
+  expect(boats[0].privateSpans).toEqual([]);
+});
+
+test("a socket that claims to send for another's boat is not told when it was last heard", async () => {
+  const {viewer, eventId, boatId, play} = await smallRace(server);
+  await play(wholeRace());
+  const spare = await joinRace(server.url, viewer, eventId, boatId);
+  await soon(() => spare.last('boat')).toMatchObject({t: null});
 });

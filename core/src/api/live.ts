@@ -71,7 +71,7 @@ export type ServerMessage =
   | {type: 'fleet'; boats: FleetBoat[]}
   | {type: 'standings'; standings: LiveStanding[]}
   | {type: 'official'; results: Result[]}
-  | {type: 'boat'; t: string; standing: LiveStanding}
+  | {type: 'boat'; t: string | null; standing: LiveStanding}
   | {type: 'error'; code: ErrorCode; message: string};
 
 const replayBoatSchema = z.object({

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {distanceM} from '../geo';
-import {gateBetween} from './course';
+import {courseCrosses, gateBetween} from './course';
 import {advance, judge, NOT_STARTED} from './progress';
 import {at, courseOf, GUN, sail, secondsFor} from './testing';
 
@@ -325,9 +325,25 @@ describe('a dropout', () => {
     ).toBeLessThan(10);
   });
 
-  test('from the gun until after the first mark is made up for', () => {
-    const lateJoiner = lap.filter(fix => fix.t > GUN + secondsFor(1500) * 1000);
-    expect(elapsedS(upAndDown, lateJoiner)).toBe(elapsedS(upAndDown, lap));
+  test('from before the gun until after the first mark is made up for', () => {
+    const heardAgain = lap.filter(({t}) => t > GUN + secondsFor(1500) * 1000);
+    expect(elapsedS(upAndDown, [lap[0], ...heardAgain])).toBe(
+      elapsedS(upAndDown, lap),
+    );
+  });
+
+  test('is not assumed of a boat that runs down to the start long after a postponed gun', () => {
+    const arriving = sail(
+      [
+        [0, 600],
+        [0, -100],
+      ],
+      {fromS: 1800},
+    );
+    expect(judge(upAndDown, arriving)).toMatchObject({
+      roundedAt: [],
+      finishedAt: null,
+    });
   });
 });
 
@@ -349,4 +365,14 @@ test('repeated and late positions change nothing', () => {
     }),
     {seed: 1, numRuns: 20},
   );
+});
+
+test('a course lies in a zone that holds a buoy, or only part of a leg', () => {
+  const crosses = (x, y) =>
+    courseCrosses(upAndDown, [{center: at(x, y), radiusM: 200}]);
+  expect([crosses(0, 1150), crosses(-150, 500), crosses(400, 500)]).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });

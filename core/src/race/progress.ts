@@ -144,12 +144,6 @@ const finishTime = (
   return isPast ? (roundedAt[marks.length - 1] ?? null) : null;
 };
 
-/** A boat first heard after the gun is taken to have started on time. */
-const atTheGun = ({startLine}: Layout, gunT: number, fix: RaceFix): RaceFix =>
-  startLine
-    ? {...fix, ...midpoint(startLine.pin, startLine.boat), t: gunT}
-    : fix;
-
 /** Takes in a boat's next fix, in constant time. A repeated or late one changes nothing. */
 export const advance = (
   course: Course,
@@ -164,8 +158,8 @@ export const advance = (
     return {...before, last: fix};
   }
   const layout = layoutAt(course, fix.t);
-  const from = before.last ?? atTheGun(layout, gunT, fix);
-  const hop = hopFrom({from, to: fix}, gunT);
+  // What a boat did before it was first heard is not guessed: the gun may have been postponed.
+  const hop = hopFrom({from: before.last ?? fix, to: fix}, gunT);
 
   let progress = roundMarks(layout, retimeRounding(layout, before, hop), hop);
   const unseen = sinceRounding(progress, hop);

@@ -40,14 +40,14 @@ export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
       ? framesFor({viewerId: userId, blockedIds: blocks.get(userId) ?? NO_ONE})
       : common;
 
-  const senderFrames = ({userId, sendingFor}: Watcher) => {
-    const last = race.boats.find(({boatId}) => boatId === sendingFor)?.last;
+  const senderFrames = ({sessionId, sendingFor}: Watcher) => {
+    const boat = race.boats.find(({boatId}) => boatId === sendingFor);
     const standing = standings.find(({boatId}) => boatId === sendingFor);
-    return standing && last?.senderId === userId
-      ? [
-          eventFrame,
-          frameOf({type: 'boat', t: new Date(last.t).toISOString(), standing}),
-        ]
+    const t =
+      boat?.phoneId === sessionId ? new Date(boat.lastT).toISOString() : null;
+    // A spare phone hears of the finish too, or it would take over on the way home.
+    return standing && (t || standing.finishedAt)
+      ? [eventFrame, frameOf({type: 'boat', t, standing})]
       : [eventFrame];
   };
 

@@ -19,6 +19,7 @@ const loadEntries = (db: Db, eventId: string) =>
       'ownerId',
       'sailNumber',
       'retired',
+      'phoneId',
       'heardAt',
       'lastT',
       'removals',

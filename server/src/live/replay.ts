@@ -1,10 +1,11 @@
 import {setImmediate} from 'node:timers/promises';
 import type {RaceReplay, ReplayBoat} from '@sailtrack/core/api/live';
-import {type Circle, cutTrack} from '@sailtrack/core/privacy';
+import {type Circle, cutTrack, simplifyVisible} from '@sailtrack/core/privacy';
 import {
   appendFix,
   BREAK_MS,
   emptySegment,
+  pointCount,
   type Segment,
   type Track,
 } from '@sailtrack/core/track';
@@ -16,12 +17,20 @@ import {loadPositions, type StoredPosition} from './positions';
 import type {Race, RacingBoat} from './race';
 import {type Audience, circlesAgainst} from './views';
 
+/** 100 boats for four hours, whole. Longer races are thinned to what a phone can hold. */
+const MAX_REPLAY_POINTS = 300_000;
+
+interface Piece {
+  track: Track;
+  circles: Circle[];
+}
+
 /** A gap, a removal or another phone ends a segment, so each is cut by one set of circles. */
-const visibleTrack = (
+const visiblePieces = (
   audience: Audience,
   boat: RacingBoat,
   positions: StoredPosition[],
-): Track => {
+): Piece[] => {
   const runs: {segment: Segment; circles: Circle[] | null}[] = [];
   positions.forEach((position, i) => {
     const previous = positions[i - 1];
@@ -38,9 +47,16 @@ const visibleTrack = (
     appendFix(runs[runs.length - 1].segment, {...position, accuracyM: null});
   });
   return runs.flatMap(({segment, circles}) =>
-    circles ? cutTrack([segment], circles) : [],
+    circles ? {track: cutTrack([segment], circles), circles} : [],
   );
 };
+
+const thinned = (pieces: Piece[], share: number): Track =>
+  pieces.flatMap(({track, circles}) =>
+    share < 1
+      ? simplifyVisible(track, Math.ceil(pointCount(track) * share), circles)
+      : track,
+  );
 
 /** Bounded by visible fixes: the time from the first hidden one would measure the way to the berth. */
 const privateSpans = (positions: StoredPosition[], track: Track) => {
@@ -64,6 +80,7 @@ export const loadReplay = async (
   db: Db,
   viewerId: string,
   race: Race,
+  maxPoints = MAX_REPLAY_POINTS,
 ): Promise<RaceReplay> => {
   const audience = {viewerId, blockedIds: await blockedWith(db, viewerId)};
   const boats: ReplayBoat[] = [];
@@ -76,16 +93,20 @@ export const loadReplay = async (
       0,
       boat.lastT,
     );
-    const track = visibleTrack(audience, boat, positions);
+    const pieces = visiblePieces(audience, boat, positions);
+    const visible = pieces.flatMap(({track}) => track);
     boats.push({
       boatId,
       sailNumber,
-      track,
+      track: thinned(
+        pieces,
+        maxPoints / race.boats.length / pointCount(visible),
+      ),
       roundedAt: progress.roundedAt.map(toIso),
       finishedAt:
         progress.finishedAt === null ? null : toIso(progress.finishedAt),
       retired: !!boat.retired,
-      privateSpans: privateSpans(positions, track),
+      privateSpans: privateSpans(positions, visible),
     });
     // SQLite answers without yielding, and a big fleet must not hold up live ones.
     await setImmediate();
