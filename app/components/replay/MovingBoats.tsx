@@ -6,7 +6,7 @@ import {
 } from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {Path} from 'react-native-svg';
-import {MarkerGlyph, useProjection} from '../map';
+import {MarkerGlyphs, useProjection} from '../map';
 import {type Playhead, useMoment} from './playhead';
 
 export interface ReplayBoat {
@@ -75,19 +75,16 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
             strokeLinejoin="round"
           />
         ))}
-      {afloat.map(({id, color, label, fix}) => (
-        <MarkerGlyph
-          key={id}
-          marker={{
-            id,
-            color,
-            label,
-            position: fix,
-            shape: 'boat',
-            headingDeg: fix.cogDeg,
-          }}
-        />
-      ))}
+      <MarkerGlyphs
+        markers={afloat.map(({id, color, label, fix}) => ({
+          id,
+          color,
+          label,
+          position: fix,
+          shape: 'boat',
+          headingDeg: fix.cogDeg,
+        }))}
+      />
     </>
   );
 };
