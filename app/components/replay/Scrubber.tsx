@@ -12,7 +12,7 @@ import {
   momentAt,
   type Playhead,
   type TimeRange,
-  useMoment,
+  useRestingMoment,
 } from './playhead';
 
 interface ScrubberProps {
@@ -40,7 +40,7 @@ export const Scrubber: FC<ScrubberProps> = ({playhead, range, children}) => {
   const text = useText();
   const format = useFormat();
   const stepMs = Math.ceil((range.toMs - range.fromMs + 1) / STEPS);
-  const t = clampTo(range, useMoment(playhead, stepMs));
+  const t = clampTo(range, useRestingMoment(playhead));
   return (
     <DragArea
       accessible

@@ -1,4 +1,4 @@
-import {useState, useSyncExternalStore} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 
 /** A span of time, in epoch milliseconds. */
 export interface TimeRange {
@@ -38,6 +38,25 @@ export const useMoment = (playhead: Playhead, stepMs = 1): number =>
     playhead.subscribe,
     () => Math.ceil(playhead.get() / stepMs) * stepMs,
   );
+
+const REST_MS = 200;
+
+/** Follows the playhead only once it has stopped, for what is too costly to redraw in every frame. */
+export const useRestingMoment = (playhead: Playhead): number => {
+  const [t, setT] = useState(playhead.get);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = playhead.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setT(playhead.get()), REST_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [playhead]);
+  return t;
+};
 
 export const clampTo = ({fromMs, toMs}: TimeRange, t: number): number =>
   Math.min(toMs, Math.max(fromMs, t));
