@@ -11,7 +11,8 @@ export interface JoinedRace {
   recordingId: string;
 }
 
-export type SendingState = 'connecting' | 'sending' | 'boatInUse' | 'paused';
+export type SendingState =
+  'connecting' | 'sending' | 'boatInUse' | 'privacyPending' | 'paused';
 
 interface RacingState {
   joined: JoinedRace | null;

@@ -1,4 +1,5 @@
 import {destination} from '@sailtrack/core/geo';
+import {breakRequests, dropRequest} from './faults';
 import {eventually, idle, launchServices} from './launchServices';
 import {phone, reachable, switchPhone} from './phone';
 import {ALLOWED, changeAccess, freezeTimers, sail} from './receiver';
@@ -145,6 +146,40 @@ test('out of range it drops positions and backs off, and then it reconnects', as
   await sailFor(1);
   expect(Date.now() - backAt).toBeLessThan(25_000);
   expect(positionsSent().map(({t}) => Date.parse(t))).toEqual([Date.now()]);
+});
+
+test('no position goes ahead of a privacy zone that the server does not have yet', async () => {
+  const {onRequest} = phone;
+  breakRequests('PATCH /me', dropRequest);
+  await app.changeMe({privacyCenter: START});
+  await sailFor(10);
+  expect([app.racing().sending, positionsSent()]).toEqual([
+    'privacyPending',
+    [],
+  ]);
+
+  phone.onRequest = onRequest;
+  await app.retrySubject(app.PRIVACY_SUBJECT);
+  await eventually(() => expect(app.select(app.selectOutbox)).toEqual([]));
+  await sailFor(1);
+  expect(positionsSent()).toHaveLength(1);
+});
+
+test('a race that version 1 left on the phone opens whole', async () => {
+  phone.keyValues.set(
+    'persist:racing',
+    JSON.stringify(require('./samples/racing-v1.json')),
+  );
+  const {store} = await launchServices();
+  expect(store.getState().racing.joined).toEqual({
+    eventId: 'event',
+    eventName: 'Race 1',
+    boatId: 'boat',
+    accountFolder: 'accounts/example',
+    recordingId: 'recording',
+  });
+  await launch();
+  expect(app.racing().joined).toBeNull();
 });
 
 test('a connection that dies in silence is replaced', async () => {

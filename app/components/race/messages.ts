@@ -35,6 +35,8 @@ export const messages = scopedMessages('race', {
     'Connecting to {event}. Positions are sent once the phone is in range.',
   'banner.boatInUse':
     'Another phone is sending for this boat. This one takes over if it falls silent.',
+  'banner.privacyPending':
+    'Nothing is sent to {event} until your privacy change has reached the server.',
   'banner.paused': 'Nothing is sent to {event} while the recording is paused.',
   leave: 'Leave race',
   retire: 'Retire',

@@ -10,17 +10,20 @@ import type {PlaceRowProps} from './PlaceRow';
 export type Place = PlaceRowProps & {boatId: string};
 
 export interface BoatState {
+  /** Its place in the list of the fleet. */
+  index: number;
   sailNumber: string;
   sogKn: number | null;
   noSignal: boolean;
   positionPrivate?: boolean;
 }
 
-/** A boat's colour follows from its id, so it keeps it as others join, live and in replay. */
-export const fleetColor = (
-  palette: readonly string[],
-  boatId: string,
-): string => palette[parseInt(boatId.slice(0, 6), 16) % palette.length];
+/** By the order of entry, which is the server's, live and in replay. */
+export const fleetColor = (palette: readonly string[], index: number): string =>
+  palette[index % palette.length];
+
+export const indexFleet = <Boat extends {boatId: string}>(boats: Boat[]) =>
+  new Map(boats.map((boat, index) => [boat.boatId, {...boat, index}]));
 
 /** Puts standings and results into words. */
 export const usePlaceRows = () => {
@@ -64,7 +67,7 @@ export const usePlaceRows = () => {
         figure: finishedAt
           ? format.clock(elapsedSince(event.startsAt, finishedAt))
           : speed,
-        color: muted ? colors.noSignal : fleetColor(colors.fleet, boatId),
+        color: muted ? colors.noSignal : fleetColor(colors.fleet, boat.index),
       };
     },
     ofResult: ({

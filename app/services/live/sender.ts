@@ -4,9 +4,11 @@ import {POSITION_INTERVAL_MS} from '@sailtrack/core/limits';
 import type {Fix} from '@sailtrack/core/track';
 import {currentAccount} from '../../store/currentAccount';
 import {eventsApi} from '../../store/eventsApi';
+import {selectNextBySubject} from '../../store/outbox';
 import {type JoinedRace, sendingChanged} from '../../store/racing';
 import {store} from '../../store/store';
 import {watchGps} from '../gps';
+import {PRIVACY_SUBJECT} from '../outbox';
 import {createLink} from './link';
 import type {messages} from './messages';
 
@@ -67,6 +69,11 @@ export const sendPositions = (
 
   const onFix = ({t, lat, lon, sogKn, cogDeg}: Fix) => {
     link.tend();
+    // The server cuts by the zone that it knows, so nothing goes ahead of a change to it.
+    if (selectNextBySubject(store.getState()).has(PRIVACY_SUBJECT)) {
+      store.dispatch(sendingChanged('privacyPending'));
+      return;
+    }
     const isDue = t - sentT >= POSITION_INTERVAL_MS - JITTER_MS;
     if (
       isDue &&

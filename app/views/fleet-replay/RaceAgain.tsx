@@ -20,11 +20,11 @@ export const RaceAgain: FC<RaceAgainProps> = ({replay}) => {
   const {lines, markers} = useCourseDrawing(event);
   const {boats, endT} = useMemo(
     () => ({
-      boats: replay.boats.map(({boatId, sailNumber, track}) => ({
+      boats: replay.boats.map(({boatId, sailNumber, track}, index) => ({
         id: boatId,
         track,
         label: sailNumber,
-        color: fleetColor(colors.fleet, boatId),
+        color: fleetColor(colors.fleet, index),
       })),
       endT: Math.max(
         ...replay.boats.map(({track}) => track.at(-1)?.t.at(-1) ?? 0),

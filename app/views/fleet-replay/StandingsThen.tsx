@@ -22,6 +22,7 @@ const REFRESH_MS = 500;
 
 const stateAt = (
   {sailNumber, track, privateSpans}: ReplayBoat,
+  index: number,
   t: number,
 ): BoatState => {
   const fix = positionAt(track, t);
@@ -29,6 +30,7 @@ const stateAt = (
     ({from, to}) => t > (from ?? -Infinity) && t < (to ?? Infinity),
   );
   return {
+    index,
     sailNumber,
     sogKn: fix?.sogKn ?? null,
     positionPrivate,
@@ -52,7 +54,9 @@ export const StandingsThen: FC<StandingsThenProps> = ({
     return <PlaceList official places={results.map(ofResult)} />;
   }
 
-  const states = new Map(boats.map(boat => [boat.boatId, stateAt(boat, t)]));
+  const states = new Map(
+    boats.map((boat, index) => [boat.boatId, stateAt(boat, index, t)]),
+  );
   // A boat whose position is private may finish after the last fix that can be seen.
   const places = standingsAt(event, boats, isOver ? Infinity : t).map(
     standing => ofStanding(event, standing, states.get(standing.boatId)!),

@@ -1,7 +1,7 @@
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {type FC, useRef} from 'react';
 import {type MapMarker, MarkerGlyphs} from '../../components/map';
-import {fleetColor} from '../../components/race/usePlaceRows';
+import {fleetColor, indexFleet} from '../../components/race/usePlaceRows';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {useNow} from '../../helpers/useNow';
@@ -22,7 +22,7 @@ export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
   const now = useNow(FRAME_MS);
   const glides = useRef(new Map<string, Glide>());
   glides.current = nextGlides(glides.current, boats, now);
-  const byId = new Map(boats.map(boat => [boat.boatId, boat]));
+  const byId = indexFleet(boats);
 
   // In the order of the standings, so that in a crowd the leaders keep their labels.
   const markers = standings.flatMap(
@@ -40,7 +40,9 @@ export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
           shape: 'boat',
           position: positionOn(glide, now),
           headingDeg: cogDeg,
-          color: noSignal ? colors.noSignal : fleetColor(colors.fleet, boatId),
+          color: noSignal
+            ? colors.noSignal
+            : fleetColor(colors.fleet, boat.index),
           label: isMissed
             ? text(messages.silentBoat, {sailNumber})
             : sailNumber,

@@ -4,7 +4,7 @@ import {DAY_MS, SECOND_MS} from '@sailtrack/core/geo';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';
-import {usePlaceRows} from '../../components/race/usePlaceRows';
+import {indexFleet, usePlaceRows} from '../../components/race/usePlaceRows';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNow} from '../../helpers/useNow';
@@ -27,7 +27,7 @@ export const LiveStandings: FC<LiveStandingsProps> = ({
   const {clock} = useFormat();
   const {ofStanding, ofResult} = usePlaceRows();
   const sinceGunMs = useNow(SECOND_MS) - Date.parse(event.startsAt);
-  const byId = new Map(boats.map(boat => [boat.boatId, boat]));
+  const byId = indexFleet(boats);
   const places =
     results?.map(ofResult) ??
     standings.flatMap(standing => {

@@ -3,6 +3,7 @@ import {MINUTE_MS} from '@sailtrack/core/geo';
 import {type FC, useState} from 'react';
 import {Button} from '../../components/Button';
 import {barButton} from '../../components/forms/ActionBar';
+import {Field} from '../../components/forms/Field';
 import {Form} from '../../components/forms/Form';
 import {
   MomentFields,
@@ -45,19 +46,21 @@ export const NewGun: FC<NewGunProps> = ({event}) => {
     <Form initialValues={initial} schema={schema} onSubmit={save}>
       {({setValues}) => (
         <Section>
-          <Row gap={6}>
-            {SIGNALS_MIN.map(minutes => (
-              <Button
-                key={minutes}
-                variant="secondary"
-                label={text(messages.inMinutes, {minutes})}
-                onPress={() =>
-                  setValues(momentValues(Date.now() + minutes * MINUTE_MS))
-                }
-                style={barButton}
-              />
-            ))}
-          </Row>
+          <Field label={text(messages.fromNow)}>
+            <Row gap={6}>
+              {SIGNALS_MIN.map(minutes => (
+                <Button
+                  key={minutes}
+                  variant="secondary"
+                  label={text(messages.inMinutes, {minutes})}
+                  onPress={() =>
+                    setValues(momentValues(Date.now() + minutes * MINUTE_MS))
+                  }
+                  style={barButton}
+                />
+              ))}
+            </Row>
+          </Field>
           <MomentFields timeLabel={text(messages.gunTime)} />
         </Section>
       )}

@@ -19,6 +19,7 @@ export const messages = scopedMessages('control', {
   newGun: 'Set a new gun',
   newGunHint: 'After a postponement or a general recall',
   gunTime: 'Time of the gun',
+  fromNow: 'Counted from the moment you tap',
   inMinutes: '{minutes, plural, =0 {Now} other {+#\u00a0min}}',
 
   move: 'Move a mark',

@@ -28,6 +28,7 @@ const loadEntries = (db: Db, eventId: string) =>
     .where('eventId', '=', eventId)
     .where('status', '=', 'accepted')
     .where('positions', '>', 0)
+    .orderBy('registrations.createdAt')
     .orderBy('boatId')
     .execute();
 
