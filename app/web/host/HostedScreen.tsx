@@ -43,6 +43,7 @@ export const HostedScreen: FC<HostedScreenProps> = ({
   return (
     <div
       className={visible ? 'screen' : 'screen covered'}
+      data-screen={data.name}
       inert={!visible}
       aria-hidden={!visible}>
       <TopBar screen={screen} canGoBack={canGoBack} />
