@@ -72,3 +72,31 @@ test('a sail made with no account goes up at sign-in, and a login page leaves it
   await button(page, 'Retry').click();
   await expect(page.getByText('Synced')).toBeVisible();
 });
+
+test('an Edit form left open does not undo another phone’s change', async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  const url = `/sails/${crypto.randomUUID()}`;
+  await ana.call('PUT', url, {title: 'Club race', visibility: 'public', track});
+  await openSignedIn(page, ana);
+  await button(page, /Club race/).click();
+  await button(screenOf(page), 'Edit').click();
+  await page.getByRole('textbox', {name: 'Title'}).fill('Second place');
+
+  await ana.call('PATCH', url, {visibility: 'private', windFromDeg: 10});
+  await page.context().setOffline(true);
+  const fetched = page.waitForResponse(/\/me\/sails/);
+  await page.context().setOffline(false);
+  await fetched;
+  await button(screenOf(page), 'Save').click();
+
+  await expect
+    .poll(() => ana.call('GET', url))
+    .toMatchObject({
+      title: 'Second place',
+      visibility: 'private',
+      windFromDeg: 10,
+    });
+});

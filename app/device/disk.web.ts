@@ -1,4 +1,5 @@
 import {openDB, type DBSchema, type IDBPObjectStore} from 'idb';
+import once from 'lodash/once';
 
 // A file is the pieces written to its path, in order, so that an append is one insert.
 
@@ -63,8 +64,16 @@ export const readBlob = async (path: string) => new Blob(await piecesOf(path));
 
 export const write = (path: string, text: string) => replace(path, text);
 
-export const append = (path: string, text: string) =>
-  change(pieces => pieces.add({path, data: text}));
+/** Or the browser may clear the files to make room. Plain HTTP has no way to ask. */
+const askToPersist = once(
+  () => window.isSecureContext && navigator.storage.persist(),
+);
+
+/** Only recordings and sails are appended to, so a mere visitor is asked nothing. */
+export const append = (path: string, text: string) => {
+  void askToPersist();
+  return change(pieces => pieces.add({path, data: text}));
+};
 
 export const copyIn = async (source: string, path: string) =>
   replace(path, await (await fetch(source)).blob());

@@ -22,6 +22,7 @@ export const messages = scopedMessages('error', {
   mail_not_set_up:
     'This server can’t send email. Ask whoever runs it to reset your password.',
   unauthorized: 'Sign in to do this.',
+  account_deleted: 'This account has been deleted.',
   bad_credentials: 'Wrong email or password.',
   bad_provider_token: 'That sign-in could not be verified. Try again.',
   provider_unreachable:

@@ -7,4 +7,6 @@ export const messages = scopedMessages('navigation', {
   clubs: 'Clubs',
   profile: 'Profile',
   crashed: 'This screen could not be shown. Your sails are safe.',
+  openElsewhere: 'Sailtrack is open in another tab of this browser.',
+  useHere: 'Use it here',
 });

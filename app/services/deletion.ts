@@ -1,7 +1,4 @@
-import {removeArchive} from '../device/zip';
 import {currentAccount} from '../store/currentAccount';
-import {positionForgotten} from '../store/lastPosition';
-import {store} from '../store/store';
 import {discardRecording} from './recorder';
 import {confirm, request} from './server';
 import {eraseAccountFromPhone} from './session';
@@ -17,10 +14,6 @@ export const deleteAccount = async () => {
     body: {confirm: DELETION_WORD},
   });
   confirm(reply === null);
-  store.dispatch(positionForgotten());
-  await Promise.all([
-    eraseAccountFromPhone(),
-    discardRecording(),
-    removeArchive(),
-  ]);
+  await discardRecording();
+  await eraseAccountFromPhone();
 };

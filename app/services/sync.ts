@@ -12,13 +12,15 @@ import {openOutbox, resumeSending, sendDue} from './outbox';
 import {dropTokens, holdTokens} from './server/tokens';
 import {refreshMe} from './session';
 import {linkPreferences} from './session/preferences';
-import {expireSession, finishSignOut} from './session/signOut';
+import {finishSignOuts} from './session/revocations';
+import {expireSession} from './session/signOut';
 
 /** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
 const catchUp = () => {
-  void Promise.allSettled(
-    currentAccount().userId ? [refreshMe(), refreshSails()] : [finishSignOut()],
-  );
+  void Promise.allSettled([
+    finishSignOuts(),
+    ...(currentAccount().userId ? [refreshMe(), refreshSails()] : []),
+  ]);
 };
 
 const openAccount = async () => {

@@ -1,6 +1,5 @@
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
-import {ALLOWED, changeAccess, sail} from './receiver';
 import {serverForTests} from './server';
 import {
   breakRequests,
@@ -87,24 +86,25 @@ test('sign-out revokes the session on the server', async () => {
   expect((await server.call('GET', '/me', {token})).status).toBe(401);
 });
 
-test('sign-out does not stop a recording', async () => {
-  changeAccess(ALLOWED);
-  const {startRecorder, startRecording} = require('../services/recorder');
-  startRecorder();
-  await startRecording();
+test('a sign-out made offline is revoked later, also under another account and past a login page', async () => {
+  const {token} = storedTokens();
+  const statusOnServer = async () =>
+    (await server.call('GET', '/me', {token})).status;
+  setOnline(false);
   await app.signOut();
-  await sail({
-    from: {lat: 38.68, lon: -9.42},
-    cogDeg: 90,
-    sogKn: 6,
-    seconds: 60,
-  });
-  expect(
-    app.select(require('../store/recording').selectRecording),
-  ).toMatchObject({
-    status: 'recording',
-    distanceNm: expect.closeTo(0.1, 1),
-  });
+
+  const mend = breakRequests('POST /auth/sign-out', () => LOGIN_PAGE);
+  setOnline(true);
+  await app.signIn(await server.signUp('Bo Example'));
+  expect(await statusOnServer()).toBe(200);
+
+  mend();
+  app = await launchServices();
+  await eventually(async () => expect(await statusOnServer()).toBe(401));
+  await idle();
+  expect([...phone.keychain.keys()]).toEqual(['sailtrack.session']);
+  await app.refreshMe();
+  expect(status()).toBe('signedIn');
 });
 
 test('a reinstall does not bring back the session that iOS keeps', async () => {

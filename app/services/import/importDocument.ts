@@ -7,7 +7,9 @@ import {
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import {sliceTrack, type Totals, trackTotals} from '@sailtrack/core/track';
 import type {PickedDocument} from '../../device/documents.types';
+import {currentAccount} from '../../store/currentAccount';
 import {type SailEntry, selectMySails} from '../../store/sails';
+import type {Account} from '../../store/session';
 import {store} from '../../store/store';
 import {saveSail} from '../library';
 import {defaultTitle} from './defaultTitle';
@@ -51,11 +53,10 @@ const sameFigures = (sail: Totals, totals: Totals | null) =>
 const isName = (title: string | null): title is string =>
   /\p{L}{2}/u.test(title ?? '');
 
-const importOuting = async ({
-  title,
-  track,
-  starts,
-}: Outing): Promise<Imported> => {
+const importOuting = async (
+  {title, track, starts}: Outing,
+  account: Account,
+): Promise<Imported> => {
   const fingerprint = trackFingerprint(track);
   const trim = suggestTrim(track);
   const totals = trackTotals(trim ? sliceTrack(track, trim) : track);
@@ -66,15 +67,18 @@ const importOuting = async ({
   );
   const sail =
     twin ??
-    (await saveSail({
-      track,
-      title: isName(title)
-        ? title.trim().slice(0, MAX_TITLE_LENGTH)
-        : defaultTitle(track),
-      visibility: 'private',
-      edits: {trim, starts},
-      fingerprint,
-    }));
+    (await saveSail(
+      {
+        track,
+        title: isName(title)
+          ? title.trim().slice(0, MAX_TITLE_LENGTH)
+          : defaultTitle(track),
+        visibility: 'private',
+        edits: {trim, starts},
+        fingerprint,
+      },
+      account,
+    ));
   return {sail, known: !!twin};
 };
 
@@ -83,6 +87,7 @@ export const importDocument = async (
   document: PickedDocument,
   {onProgress, signal}: ImportOptions,
 ) => {
+  const account = currentAccount();
   let shownPercent = 0;
   const outings = await readTrackFile(chunksOf(document, signal), {
     name: document.name,
@@ -99,7 +104,7 @@ export const importDocument = async (
   const imported: Imported[] = [];
   for (const outing of outings) {
     if (!signal.aborted) {
-      imported.push(await importOuting(outing));
+      imported.push(await importOuting(outing, account));
     }
   }
   return imported;

@@ -49,8 +49,11 @@ const liveEntry = async (account: Account, id: string) => {
 };
 
 /** Changes only the fields that differ. It is on disk when this resolves. */
-export const editSail = async (id: string, wanted: Partial<SailSettings>) => {
-  const account = currentAccount();
+export const editSail = async (
+  id: string,
+  wanted: Partial<SailSettings>,
+  account = currentAccount(),
+) => {
   const differing = (entry: SailEntry) =>
     SETTINGS_FIELDS.filter(
       field =>
@@ -83,10 +86,16 @@ export const editSail = async (id: string, wanted: Partial<SailSettings>) => {
   });
 };
 
-/** Analyses the sail and adds it to mine. It is on disk when this resolves; the upload follows. */
-export const saveSail = async (sail: NewSail): Promise<SailEntry> => {
+/**
+ * Analyses the sail and adds it to mine. It is on disk when this resolves; the upload follows. Work
+ * that began earlier names its `owner`, since a session can end at any moment.
+ */
+export const saveSail = async (
+  sail: NewSail,
+  owner?: Account,
+): Promise<SailEntry> => {
   await storeRestored;
-  const account = currentAccount();
+  const account = owner ?? currentAccount();
   const {track, id = newId(), fingerprint = null, sample = false} = sail;
   if (pointCount(track) > MAX_SAIL_POINTS) {
     throw new FailureError('too_many_points');
@@ -104,8 +113,8 @@ export const saveSail = async (sail: NewSail): Promise<SailEntry> => {
     // The app was killed as it saved. The server never changes a track, so a longer one is a new sail.
     const saved = await readTrackFile(account.folder, id);
     return saved && pointCount(saved.track) === pointCount(track)
-      ? editSail(id, settings)
-      : saveSail({...sail, id: undefined});
+      ? editSail(id, settings, account)
+      : saveSail({...sail, id: undefined}, account);
   }
 
   const {report, summary} = analysed(track, settings);

@@ -20,6 +20,7 @@ export const JOURNAL_VERSION = 1;
 
 export type Entry =
   | {type: 'version'; version: number}
+  | {type: 'owner'; folder: string | null}
   | {type: 'fix'; fix: Fix}
   | {type: 'run' | 'pause' | 'interruption' | 'stop'; t: number}
   | {type: 'details'; details: Partial<RecordingDetails>}
@@ -92,8 +93,7 @@ export const openJournal = (id: string) => {
   };
 };
 
-/** The id of the recording that has been neither saved nor discarded, if there is one. */
-export const findJournalId = async () =>
+export const listJournalIds = async () =>
   (await listFolder(FOLDER))
-    .find(name => name.endsWith(ENDING))
-    ?.slice(0, -ENDING.length);
+    .filter(name => name.endsWith(ENDING))
+    .map(name => name.slice(0, -ENDING.length));

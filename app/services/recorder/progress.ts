@@ -9,6 +9,7 @@ export const createProgress = (id: string) => {
   const odometer = createOdometer();
   const trail = createTrail();
   let newestT = 0;
+  let owner: string | null = null;
   const state: Omit<Recording, 'trail' | 'fault'> = {
     id,
     status: 'stopped',
@@ -54,6 +55,9 @@ export const createProgress = (id: string) => {
         state.status = entry.type === 'stop' ? 'stopped' : 'paused';
         state.interrupted = entry.type === 'interruption';
         return;
+      case 'owner':
+        owner = entry.folder;
+        return;
       case 'details':
         Object.assign(state, entry.details);
     }
@@ -62,6 +66,9 @@ export const createProgress = (id: string) => {
   return {
     apply,
     isRunning: () => state.status === 'recording',
+    isStopped: () => state.status === 'stopped',
+    /** The folder of its account; `null` with none. */
+    owner: () => owner,
     /** Only fixes later than this are news. */
     newestT: () => newestT,
     snapshot: () => ({...state, trail: trail.copy()}),

@@ -4,13 +4,17 @@ import type {Fix} from '@sailtrack/core/track';
 import {locationDevice} from '../../device/location';
 import {newId} from '../../helpers/id';
 import {createTurns} from '../../helpers/turns';
+import {currentAccount} from '../../store/currentAccount';
 import {recordingChanged, type RecordingDetails} from '../../store/recording';
+import {type Account, selectUserId} from '../../store/session';
 import {selectLastBoatId} from '../../store/settings';
 import {store, storeRestored} from '../../store/store';
+import {watch} from '../../store/watch';
 import {askForLocation, setGpsRecorder, startGps} from '../gps';
 import {soundAlarmOnNewFault} from './alarm';
-import {type Entry, findJournalId, JOURNAL_VERSION} from './journal';
+import {type Entry, JOURNAL_VERSION, listJournalIds} from './journal';
 import {openTake, type Take} from './take';
+import {isInReach, isMine, takeInHand, takes} from './takes';
 
 // Everything here is driven by fixes and taps, since a locked phone runs no timers.
 
@@ -21,11 +25,10 @@ const CARRY_ON_WITHIN_MS = 30 * MINUTE_MS;
 
 const takeTurn = createTurns();
 const arrived: Fix[] = [];
-let current: Take | null = null;
 let listening = false;
 
 const publish = () => {
-  const recording = current?.view() ?? null;
+  const recording = takeInHand()?.view() ?? null;
   soundAlarmOnNewFault(recording?.fault ?? null);
   store.dispatch(recordingChanged(recording));
   if (listening !== (recording?.status === 'recording')) {
@@ -39,18 +42,20 @@ const inTurn = <Result>(task: () => Promise<Result>) =>
 
 const change = (task: (take: Take) => Promise<void>) =>
   inTurn(async () => {
-    if (current) {
-      await task(current);
+    const take = takeInHand();
+    if (take) {
+      await task(take);
     }
   });
 
 const writeArrived = async () => {
   const fixes = arrived.splice(0);
-  if (current?.isRunning()) {
-    if (fixes[0].t - current.newestT() > CATCH_UP_AFTER_MS) {
-      await current.catchUp();
+  const take = takeInHand();
+  if (take?.isRunning()) {
+    if (fixes[0].t - take.newestT() > CATCH_UP_AFTER_MS) {
+      await take.catchUp();
     }
-    await current.writeFixes(fixes);
+    await take.writeFixes(fixes);
   }
 };
 
@@ -63,12 +68,26 @@ const onFix = async (fix: Fix) => {
 
 const halt = (type: 'pause' | 'stop') => {
   const t = Date.now();
-  return change(async take => {
+  return async (take: Take) => {
     if (take.isRunning()) {
       await take.catchUp();
     }
     await take.write([{type, t}]);
-  });
+  };
+};
+
+const ownership = ({userId, folder}: Account): Entry => ({
+  type: 'owner',
+  folder: userId ? folder : null,
+});
+
+const remove = async (take: Take) => {
+  await take.remove();
+  takes.delete(take);
+  if (![...takes].some(other => other.isRunning())) {
+    // Left behind, they would do no harm: no later recording takes fixes from before its start.
+    await locationDevice.forgetKeptFixes().catch(() => {});
+  }
 };
 
 /** Begins a recording, or carries on the one there is. `false` when location is not allowed. */
@@ -80,10 +99,11 @@ export const startRecording = async (
   }
   await inTurn(async () => {
     const entries: Entry[] = [];
-    if (!current) {
-      current = openTake(newId());
+    const take = takeInHand() ?? openTake(newId());
+    if (!takes.has(take)) {
       entries.push(
         {type: 'version', version: JOURNAL_VERSION},
+        ownership(currentAccount()),
         {
           type: 'details',
           details: {boatId: selectLastBoatId(store.getState())},
@@ -93,27 +113,48 @@ export const startRecording = async (
     if (Object.keys(details).length > 0) {
       entries.push({type: 'details', details});
     }
-    if (!current.isRunning()) {
+    if (!take.isRunning()) {
       entries.push({type: 'run', t: Date.now()});
     }
-    await current.write(entries);
+    await take.write(entries);
+    takes.add(take);
   });
   return true;
 };
 
 export const resumeRecording = () => startRecording();
 
-export const pauseRecording = () => halt('pause');
+export const pauseRecording = () => change(halt('pause'));
 
-/** The recording stays on the phone until it is discarded, which saving it also does. */
-export const stopRecording = () => halt('stop');
+/**
+ * The recording stays on the phone until it is discarded, which saving it also does. `false` when
+ * it has been put away for an account that is signed out.
+ */
+export const stopRecording = async () => {
+  const take = takeInHand();
+  await change(halt('stop'));
+  return !take || isMine(take);
+};
 
-export const discardRecording = () =>
-  change(async take => {
-    await take.remove();
-    current = null;
-    // Left behind, they would do no harm: no later recording takes fixes from before its start.
-    await locationDevice.forgetKeptFixes().catch(() => {});
+/** The one in hand, unless another is named. */
+export const discardRecording = (id = takeInHand()?.id) =>
+  inTurn(async () => {
+    const take = [...takes].find(other => other.id === id);
+    if (take) {
+      await remove(take);
+    }
+  });
+
+/** For a deleted account. A sail under way carries on, as one with no account. */
+export const eraseRecordingsOf = ({folder}: Account) =>
+  inTurn(async () => {
+    for (const take of takes) {
+      if (take.owner() === folder) {
+        await (take.isStopped()
+          ? remove(take)
+          : take.write([{type: 'owner', folder: null}]));
+      }
+    }
   });
 
 export const setRecordingDetails = (details: Partial<RecordingDetails>) =>
@@ -123,23 +164,44 @@ export const setRecordingDetails = (details: Partial<RecordingDetails>) =>
 export const noteStart = (key: string, start: Start | null) =>
   change(take => take.write([{type: 'start', key, start}]));
 
-export const readRecording = () => inTurn(async () => current?.read() ?? null);
+/** The recording in hand with the account to save it in, unless that account is signed out. */
+export const readRecording = () =>
+  inTurn(async () => {
+    const take = takeInHand();
+    const account = currentAccount();
+    return take && isMine(take) ? {...(await take.read()), account} : null;
+  });
+
+/** Whoever signs in gets the recording that has no account, and ends that of any other. */
+const handOver = async () => {
+  const account = currentAccount();
+  for (const take of takes) {
+    if (account.userId && take.owner() === null) {
+      await take.write([ownership(account)]);
+    } else if (!isInReach(take) && !take.isStopped()) {
+      await halt('stop')(take);
+    }
+  }
+};
 
 const recover = async () => {
   await storeRestored;
-  const id = await findJournalId();
-  if (!id) {
-    return;
-  }
-  const take = openTake(id);
-  await take.replay();
-  if (take.isRunning()) {
-    await take.catchUp();
-    if (Date.now() - take.newestT() > CARRY_ON_WITHIN_MS) {
-      await take.write([{type: 'interruption', t: take.newestT()}]);
+  watch(selectUserId, () => {
+    publish();
+    void inTurn(handOver);
+  });
+  for (const id of await listJournalIds()) {
+    const take = openTake(id);
+    await take.replay();
+    if (take.isRunning()) {
+      await take.catchUp();
+      if (Date.now() - take.newestT() > CARRY_ON_WITHIN_MS) {
+        await take.write([{type: 'interruption', t: take.newestT()}]);
+      }
     }
+    takes.add(take);
   }
-  current = take;
+  await handOver();
 };
 
 /** Picks up a recording that the last launch left, and then starts the GPS service. */

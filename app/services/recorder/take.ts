@@ -41,9 +41,12 @@ export const openTake = (id: string) => {
   };
 
   return {
+    id,
     write,
     writeFixes,
     isRunning: progress.isRunning,
+    isStopped: progress.isStopped,
+    owner: progress.owner,
     newestT: progress.newestT,
     view: (): Recording => ({...progress.snapshot(), fault}),
     replay: () => journal.read(progress.apply),

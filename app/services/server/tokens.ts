@@ -3,7 +3,7 @@ import {eraseSecret, readSecret, writeSecret} from '../../device/keychain';
 import {parseJson} from '../../helpers/json';
 import {createTurns} from '../../helpers/turns';
 import type {Account} from '../../store/session';
-import {FailureError, failureOf} from './failure';
+import {type Failure, FailureError, failureOf} from './failure';
 import {callServer, confirm} from './http';
 
 interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
@@ -14,7 +14,7 @@ interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
 
 interface Holder {
   account: Account;
-  onExpired: () => void;
+  onExpired: (why: Failure) => void;
   tokens?: Tokens | null;
   refreshing?: Promise<string>;
 }
@@ -24,6 +24,9 @@ let holder: Holder | null = null;
 const takeTurn = createTurns();
 const inKeychain = <Result>(task: () => Promise<Result>) =>
   takeTurn('keychain', task);
+
+const readTokens = () =>
+  inKeychain(async () => parseJson<Tokens>(await readSecret('session')));
 
 export const isSignedIn = (account: Account) =>
   holder?.account.folder === account.folder;
@@ -37,7 +40,7 @@ const holderOf = (account: Account) => {
 
 const tokensOf = async (held: Holder) => {
   if (held.tokens === undefined) {
-    const stored = parseJson<Tokens>(await inKeychain(readSecret));
+    const stored = await readTokens();
     held.tokens ??= stored?.folder === held.account.folder ? stored : null;
   }
   return held.tokens;
@@ -48,23 +51,24 @@ export const storeTokens = async (
   {token, refreshToken}: Session,
 ) => {
   const tokens: Tokens = {version: 1, folder, token, refreshToken};
-  await inKeychain(() => writeSecret(JSON.stringify(tokens)));
+  await inKeychain(() => writeSecret('session', JSON.stringify(tokens)));
   return tokens;
 };
 
 /** From now on, only this account's requests get a token. */
-export const holdTokens = (account: Account, onExpired: () => void) => {
+export const holdTokens = (
+  account: Account,
+  onExpired: Holder['onExpired'],
+) => {
   holder = {account, onExpired};
 };
 
-/** Erases the tokens, and hands back what a sign-out on the server needs. */
+export const storedRefreshToken = async () =>
+  (await readTokens())?.refreshToken ?? null;
+
 export const dropTokens = () => {
   holder = null;
-  return inKeychain(async () => {
-    const stored = parseJson<Tokens>(await readSecret());
-    await eraseSecret();
-    return stored?.refreshToken ?? null;
-  });
+  return inKeychain(() => eraseSecret('session'));
 };
 
 const refresh = async (held: Holder) => {
@@ -85,7 +89,7 @@ const refresh = async (held: Holder) => {
   } catch (error) {
     // Only our server's own word ends a session. After a lost reply, the old token still works.
     if (failureOf(error).status === 401 && holder === held) {
-      held.onExpired();
+      held.onExpired(failureOf(error));
     }
     throw error;
   } finally {

@@ -14,12 +14,14 @@ import {persistor, store} from '../../store/store';
 import {callServer, confirm} from '../server';
 import {storeTokens} from '../server/tokens';
 import {offerPreferences} from './preferences';
+import {revokeCookie} from './revocations';
 
 const signIn = async (
   serverUrl: string,
   url: string,
   credentials: EmailSignIn | ProviderSignIn,
 ) => {
+  await revokeCookie();
   const session = await callServer<Session>(serverUrl, {
     method: 'POST',
     url,

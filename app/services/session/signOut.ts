@@ -1,12 +1,9 @@
 import {removePath} from '../../device/files';
-import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
+import {removeArchive} from '../../device/zip';
 import {api} from '../../store/api';
 import {currentAccount} from '../../store/currentAccount';
-import {
-  revocationChanged,
-  selectUnrevoked,
-  signedOut,
-} from '../../store/session';
+import {positionForgotten} from '../../store/lastPosition';
+import {signedOut} from '../../store/session';
 import {
   boatChosen,
   DEFAULT_PREFERENCES,
@@ -14,8 +11,10 @@ import {
   visibilityChosen,
 } from '../../store/settings';
 import {persistor, store} from '../../store/store';
-import {callServer, forgetAllReplies} from '../server';
-import {dropTokens} from '../server/tokens';
+import {eraseRecordingsOf} from '../recorder';
+import {type Failure, forgetAllReplies} from '../server';
+import {dropTokens, storedRefreshToken} from '../server/tokens';
+import {finishSignOuts, noteSignOut} from './revocations';
 
 /** Leaves the account's sails and outbox on disk, for its next sign-in. */
 const leave = async (expired: boolean) => {
@@ -28,37 +27,27 @@ const leave = async (expired: boolean) => {
   store.dispatch(boatChosen(null));
   store.dispatch(visibilityChosen('private'));
   store.dispatch(preferencesChanged({startAssistEnabled, bowOffsetM}));
-  await Promise.all([forgetAllReplies(account), persistor.flush()]);
-  return dropped;
-};
-
-export const expireSession = () => void leave(true);
-
-const revoke = (refreshToken: string | null) =>
-  callServer(currentAccount().serverUrl, {
-    method: 'POST',
-    url: '/auth/sign-out',
-    body: {refreshToken},
-  });
-
-/** Only the server can remove a browser's cookie, so a sign-out made offline is repeated. */
-export const finishSignOut = async () => {
-  if (selectUnrevoked(store.getState())) {
-    await revoke(null);
-    store.dispatch(revocationChanged({done: true}));
-  }
+  await Promise.all([forgetAllReplies(account), persistor.flush(), dropped]);
 };
 
 export const signOut = async () => {
-  store.dispatch(revocationChanged({done: !REFRESH_TOKEN_IN_COOKIE}));
-  const refreshToken = await leave(false);
-  // With the server out of reach, a phone still leaves nothing behind: its tokens are erased.
-  await (refreshToken ? revoke(refreshToken) : finishSignOut()).catch(() => {});
+  await noteSignOut(currentAccount().serverUrl, await storedRefreshToken());
+  await leave(false);
+  await finishSignOuts();
 };
 
 /** For an account that the server has deleted: signs out, and removes all its files. */
 export const eraseAccountFromPhone = async () => {
-  const {folder} = currentAccount();
+  const account = currentAccount();
+  store.dispatch(positionForgotten());
   await leave(false);
-  await removePath(folder);
+  await Promise.all([
+    eraseRecordingsOf(account),
+    removePath(account.folder),
+    removeArchive(),
+  ]);
 };
+
+/** A server that merely does not know the session may have lost it, and the sails with it. */
+export const expireSession = ({code}: Failure) =>
+  void (code === 'account_deleted' ? eraseAccountFromPhone() : leave(true));

@@ -7,7 +7,7 @@ import {usePreview} from './usePreview';
 import {WindSection} from './WindSection';
 import type {SailReport} from '@sailtrack/core/analysis';
 
-interface EditFieldsProps {
+export interface EditFieldsProps {
   entry: SailEntry;
   track: Track;
   report: SailReport;

@@ -1,6 +1,8 @@
 import type {SailEdits} from '@sailtrack/core/analysis';
 import {wrap360} from '@sailtrack/core/geo';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import {decimal, parseDecimal, yup} from '../../components/forms/validation';
 import type {SailEntry, SailSettings} from '../../store/sails';
 
@@ -41,12 +43,20 @@ export const valuesOf = ({
 export const windOf = (typed: string): SailEdits['windFromDeg'] =>
   windSchema.isValidSync(typed) ? wrap360(parseDecimal(typed)) : null;
 
-export const settingsOf = ({
-  wind,
-  title,
-  ...rest
-}: EditValues): SailSettings => ({
+const settingsOf = ({wind, title, ...rest}: EditValues): SailSettings => ({
   ...rest,
   title: title.trim(),
   windFromDeg: windOf(wind),
 });
+
+/** Only what the sailor changed: the rest may have been changed on another phone meanwhile. */
+export const changesOf = (
+  opened: EditValues,
+  values: EditValues,
+): Partial<SailSettings> => {
+  const before = settingsOf(opened);
+  return pickBy(
+    settingsOf(values),
+    (value, field) => !isEqual(value, before[field as keyof SailSettings]),
+  );
+};

@@ -6,6 +6,7 @@ import {LocationNotice} from '../../components/LocationNotice';
 import {common} from '../../components/messages';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
+import {showToast} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
 import {useIsVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -38,8 +39,11 @@ export const UnderWay: FC = () => {
   const fix = status === 'stopped' ? null : gps.fix;
 
   const finish = async () => {
-    await stopRecording();
-    await open('SaveSail');
+    if (await stopRecording()) {
+      await open('SaveSail');
+    } else {
+      showToast(text(messages.keptForAccount));
+    }
   };
 
   return (

@@ -21,6 +21,8 @@ export const messages = scopedMessages('record', {
   waitingForGps: 'Waiting for the GPS. It needs a clear view of the sky.',
   interrupted:
     'The phone closed Sailtrack while it was recording. Your track up to then is safe: resume it, or stop and save.',
+  keptForAccount:
+    'This recording is kept on the phone. To save it, sign in to the account that began it.',
   'gps.searching': 'No GPS signal',
   'gps.poor': 'GPS too weak to record',
   'gps.accuracy': 'GPS ±{accuracy}',

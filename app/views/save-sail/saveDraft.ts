@@ -3,9 +3,9 @@ import type {Visibility} from '@sailtrack/core/limits';
 import type {Stretch} from '@sailtrack/core/track';
 import {saveSail} from '../../services/library';
 import {discardRecording} from '../../services/recorder';
+import {dispatchFor} from '../../store/currentAccount';
 import type {RecordingDetails} from '../../store/recording';
 import {boatChosen, visibilityChosen} from '../../store/settings';
-import {store} from '../../store/store';
 import type {Draft} from './useDraft';
 
 export interface SaveValues extends RecordingDetails {
@@ -17,18 +17,21 @@ export interface SaveValues extends RecordingDetails {
 
 /** The journal goes only once the sail is on disk. Their shared id makes a second try harmless. */
 export const saveDraft = async (
-  {id, track, starts}: Draft,
+  {id, track, starts, account}: Draft,
   {trim, ...settings}: SaveValues,
 ) => {
-  const sail = await saveSail({
-    ...settings,
-    id,
-    track,
-    edits: {trim, starts},
-    fingerprint: trackFingerprint(track),
-  });
-  store.dispatch(visibilityChosen(settings.visibility));
-  store.dispatch(boatChosen(settings.boatId));
-  await discardRecording();
+  const sail = await saveSail(
+    {
+      ...settings,
+      id,
+      track,
+      edits: {trim, starts},
+      fingerprint: trackFingerprint(track),
+    },
+    account,
+  );
+  dispatchFor(account, visibilityChosen(settings.visibility));
+  dispatchFor(account, boatChosen(settings.boatId));
+  await discardRecording(id);
   return sail;
 };

@@ -1,0 +1,45 @@
+import {type FC, useState} from 'react';
+import {BoatField} from '../../components/boats/BoatField';
+import {Form} from '../../components/forms/Form';
+import {Section} from '../../components/forms/Section';
+import {TextField} from '../../components/forms/TextField';
+import {VisibilityField} from '../../components/VisibilityField';
+import {useText} from '../../helpers/locale';
+import {useNavigation} from '../../navigation/useNavigation';
+import {editSail} from '../../services/library';
+import {SharingOffers, useSharing} from '../sharing';
+import {EditFields, type EditFieldsProps} from './EditFields';
+import {EventChoice} from './EventChoice';
+import {messages} from './messages';
+import {changesOf, editSchema, type EditValues, valuesOf} from './values';
+
+export const EditForm: FC<EditFieldsProps> = props => {
+  const {entry, track, windOnly} = props;
+  const text = useText();
+  const {close} = useNavigation();
+  const [opened] = useState(entry);
+  const initialValues = valuesOf(opened);
+  const sharing = useSharing({former: opened});
+
+  const save = async (values: EditValues) => {
+    await sharing.save({...values, getTrack: () => track}, () =>
+      editSail(entry.id, changesOf(initialValues, values)),
+    );
+    await close();
+  };
+
+  return (
+    <Form initialValues={initialValues} schema={editSchema} onSubmit={save}>
+      {!windOnly && (
+        <Section>
+          <TextField name="title" label={text(messages.name)} required />
+          <VisibilityField />
+          <SharingOffers sharing={sharing} />
+          <BoatField />
+          <EventChoice track={track} />
+        </Section>
+      )}
+      <EditFields {...props} />
+    </Form>
+  );
+};
