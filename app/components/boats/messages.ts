@@ -4,5 +4,5 @@ export const messages = scopedMessages('boatPicker', {
   boat: 'Boat',
   chosen: 'Boat: {name}',
   none: 'No boat',
-  former: 'A boat that you have left',
+  former: 'A former boat',
 });

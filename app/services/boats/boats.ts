@@ -5,7 +5,7 @@ import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {boatChosen} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
 import {defineOutboxKind, keepPhoto} from '../outbox';
-import {confirm, request} from '../server';
+import {confirm, isGone, request} from '../server';
 import {storeConfirmed} from './confirmed';
 
 export type BoatSettings = Pick<
@@ -36,9 +36,16 @@ const boatEdits = defineOutboxKind<BoatEdit>({
       changedAt,
     };
     const url = `/boats/${id}`;
-    const boat = await request<Boat>(account, {method: 'PATCH', url, body});
-    confirm(boat.id === id);
-    await storeConfirmed(account, id, boatConfirmed(boat));
+    try {
+      const boat = await request<Boat>(account, {method: 'PATCH', url, body});
+      confirm(boat.id === id);
+      await storeConfirmed(account, id, boatConfirmed(boat));
+    } catch (error) {
+      if (!isGone(error)) {
+        throw error;
+      }
+      await storeConfirmed(account, id, boatLeft(id));
+    }
   },
 });
 

@@ -1,11 +1,12 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import differenceBy from 'lodash/differenceBy';
 import {selectConfirmedBoats} from '../../store/boats';
+import {selectMySails} from '../../store/sails';
 import {boatChosen, selectLastBoatId} from '../../store/settings';
-import {store} from '../../store/store';
+import {type RootState, store} from '../../store/store';
 import {watch} from '../../store/watch';
 import {discardSubject} from '../outbox';
-import {boatSubject} from './boats';
+import {boatSubject, selectMyBoat} from './boats';
 import {checklistSubject, fetchChecklist} from './checklist';
 
 const letGo = ({id}: Boat) => {
@@ -16,12 +17,28 @@ const letGo = ({id}: Boat) => {
   }
 };
 
-/** Keeps each boat's checklist ready for use offline, and gives up what waits on a boat that I have left. */
-export const startBoats = () =>
-  watch(selectConfirmedBoats, (boats, before) => {
-    // At a sign-out there is no list, and what waits is kept for the next sign-in.
-    if (boats) {
-      differenceBy(before, boats, 'id').forEach(letGo);
-      boats.forEach(({id}) => void fetchChecklist(id));
-    }
-  });
+/** Keeps each checklist ready for use offline, and gives up what waits on a boat that I have left. */
+const followBoats = (boats: Boat[] | null, before: Boat[] | null) => {
+  // At a sign-out there is no list, and what waits is kept for the next sign-in.
+  if (boats) {
+    differenceBy(before, boats, 'id').forEach(letGo);
+    boats.forEach(({id}) => void fetchChecklist(id));
+  }
+};
+
+const selectLatestSailsBoatId = (state: RootState) => {
+  const latest = selectMySails(state).find(({sample}) => !sample);
+  return latest && selectMyBoat(state, latest.boatId)?.id;
+};
+
+/** For a phone on which no boat has been picked yet. */
+const suggestBoat = (id: string | undefined) => {
+  if (id && !selectLastBoatId(store.getState())) {
+    store.dispatch(boatChosen(id));
+  }
+};
+
+export const startBoats = () => {
+  watch(selectConfirmedBoats, followBoats);
+  watch(selectLatestSailsBoatId, suggestBoat);
+};

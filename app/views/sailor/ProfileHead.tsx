@@ -21,8 +21,8 @@ interface ProfileHeadProps {
 }
 
 const sheet = StyleSheet.create({
-  counts: {flexWrap: 'wrap', columnGap: 16},
-  count: {minHeight: TOUCH_TARGET, justifyContent: 'center'},
+  counts: {flexWrap: 'wrap'},
+  count: {minHeight: TOUCH_TARGET, justifyContent: 'center', marginRight: 16},
 });
 
 export const ProfileHead: FC<ProfileHeadProps> = ({
