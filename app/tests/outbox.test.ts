@@ -1,4 +1,4 @@
-import {PNG} from 'pngjs';
+import {EXAMPLE_PHOTO} from './examplePhoto';
 import {breakRequests, dropRequest, watchRequests} from './faults';
 import {exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
@@ -44,7 +44,7 @@ const queuePhoto = async bytes => {
 test('a photo waits through a relaunch, goes up once, and is then cleared away', async () => {
   const seen = watchRequests();
   const mend = breakRequests('PATCH /me', dropRequest);
-  await queuePhoto(PNG.sync.write(new PNG({width: 8, height: 8})));
+  await queuePhoto(EXAMPLE_PHOTO);
   mend();
   expect(keptPhotos()).toHaveLength(1);
 
