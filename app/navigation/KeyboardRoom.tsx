@@ -1,5 +1,6 @@
-import {type FC, type ReactNode, useRef, useState} from 'react';
-import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
+import type {FC, ReactNode} from 'react';
+import {KeyboardAvoidingView, Platform, StyleSheet} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 interface KeyboardRoomProps {
   children: ReactNode;
@@ -7,23 +8,13 @@ interface KeyboardRoomProps {
 
 const sheet = StyleSheet.create({fill: {flex: 1}});
 
-/** Keeps a screen above the iOS keyboard. Android shrinks the window itself. */
-export const KeyboardRoom: FC<KeyboardRoomProps> = ({children}) => {
-  const view = useRef<View>(null);
-  const [topOffset, setTopOffset] = useState(0);
-  return (
-    <View
-      ref={view}
-      style={sheet.fill}
-      onLayout={() =>
-        view.current?.measureInWindow((_, top) => setTopOffset(top))
-      }>
-      <KeyboardAvoidingView
-        behavior={Platform.OS === 'ios' ? 'padding' : undefined}
-        keyboardVerticalOffset={topOffset}
-        style={sheet.fill}>
-        {children}
-      </KeyboardAvoidingView>
-    </View>
-  );
-};
+/** Keeps a screen above the iOS keyboard. On Android, navigation shrinks the screen itself. */
+export const KeyboardRoom: FC<KeyboardRoomProps> = ({children}) => (
+  <KeyboardAvoidingView
+    behavior={Platform.OS === 'ios' ? 'padding' : undefined}
+    // The top bar's foot. Unlike a place in the window, it holds while a modal slides in.
+    keyboardVerticalOffset={useSafeAreaFrame().y}
+    style={sheet.fill}>
+    {children}
+  </KeyboardAvoidingView>
+);

@@ -1,4 +1,4 @@
-import {type FC, type ReactNode, useEffect, useState} from 'react';
+import {type FC, type ReactNode, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {Navigation} from 'react-native-navigation';
@@ -12,6 +12,7 @@ import {COLUMN_WIDTH, themedSheet, useTheme} from '../helpers/theme';
 import {selectSignedIn} from '../store/session';
 import {useStoreState} from '../store/store';
 import {AccountNeeded} from './AccountNeeded';
+import {useAppearance} from './appearance';
 import {Banners} from './Banners';
 import {themedOptions} from './barOptions';
 import {KeyboardRoom} from './KeyboardRoom';
@@ -32,28 +33,14 @@ const useSheet = themedSheet(({colors}) => ({
   column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
 }));
 
-const useAppearance = (componentId: string) => {
-  const [visible, setVisible] = useState(true);
-  useEffect(() => {
-    const listener = Navigation.events().registerComponentListener(
-      {
-        componentDidAppear: () => setVisible(true),
-        componentDidDisappear: () => setVisible(false),
-      },
-      componentId,
-    );
-    return () => listener.remove();
-  }, [componentId]);
-  return visible;
-};
-
 /** What every screen stands in. */
 export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
   const sheet = useSheet();
   const text = useText();
   const theme = useTheme();
-  const {componentId} = useScreenInfo();
-  const visible = useAppearance(componentId);
+  const screen = useScreenInfo();
+  const {componentId} = screen;
+  const visible = useAppearance(screen);
   useCloseButton();
   const signedIn = useStoreState(selectSignedIn);
 

@@ -5,6 +5,7 @@ import {Navigation, type NavigationProps} from 'react-native-navigation';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {store} from '../store/store';
+import {watchAppearance} from './appearance';
 import {entries, type ScreenPassProps} from './router';
 import {ScreenContext} from './screenContext';
 import {ScreenFrame} from './ScreenFrame';
@@ -38,6 +39,7 @@ const framed = (
   };
 
 export const registerScreens = (): void => {
+  watchAppearance();
   for (const name of Object.keys(screens) as ScreenName[]) {
     entries.set(name, screens[name]);
     Navigation.registerComponent(name, () => framed(name, screens[name]));

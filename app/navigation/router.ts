@@ -3,6 +3,7 @@ import {
   Navigation,
   OptionsModalPresentationStyle,
 } from 'react-native-navigation';
+import {once} from './once';
 import type {Destination, ScreenEntry, ScreenName} from './screens';
 import {TAB_BAR_ID, type TabId, TABS} from './tabs';
 
@@ -40,7 +41,7 @@ export const stackLayout = (
   children: [screenLayout(name, {place, first: true, viewProps})],
 });
 
-export const openFrom = (
+const show = (
   place: Place,
   name: ScreenName,
   viewProps?: object,
@@ -62,6 +63,11 @@ export const openFrom = (
     },
   });
 };
+
+export const openFrom: typeof show = (place, name, viewProps) =>
+  once(`open ${name} from ${place.stackId}`, () =>
+    show(place, name, viewProps),
+  );
 
 export const openTab = (id: TabId): void =>
   Navigation.mergeOptions(TAB_BAR_ID, {

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {Navigation} from 'react-native-navigation';
+import {once} from './once';
 import {openFrom, openTab} from './router';
 import {useScreenInfo} from './screenContext';
 import type {Destination} from './screens';
@@ -18,9 +19,11 @@ export const useNavigation = (): Navigator => {
   return useMemo(() => {
     const covered = first ? place.covers : undefined;
     const close = () =>
-      covered
-        ? Navigation.dismissModal(componentId)
-        : Navigation.pop(componentId);
+      once(`close ${componentId}`, () =>
+        covered
+          ? Navigation.dismissModal(componentId)
+          : Navigation.pop(componentId),
+      );
     return {
       open: (...[name, props]) => openFrom(place, name, props),
       close,

@@ -5,16 +5,16 @@ import {useIsVisible} from './screenContext';
 /** Runs when the screen comes back into view, or the app to the front. */
 export const useOnReturn = (onReturn: () => void) => {
   const visible = useIsVisible();
-  const wasHidden = useRef(false);
+  const wasSeen = useRef(false);
   const returned = useEffectEvent(onReturn);
   useEffect(() => {
     if (!visible) {
-      wasHidden.current = true;
       return;
     }
-    if (wasHidden.current) {
+    if (wasSeen.current) {
       returned();
     }
+    wasSeen.current = true;
     const listener = AppState.addEventListener(
       'change',
       state => state === 'active' && returned(),

@@ -13,6 +13,10 @@ export const launchApp = () => {
   const Mock = require('react-native-navigation/Mock');
   Mock.mockNativeComponents();
 
+  require('react-native-navigation')
+    .Navigation.events()
+    .registerCommandListener(require('./modal').refuseUnderDialog);
+
   library.render(
     require('react').createElement(Mock.ApplicationMock, {
       entryPoint: () => require('../index'),

@@ -11,6 +11,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 
 // A killed app's timers die with it, and so never keep Jest running.
 for (const name of ['setTimeout', 'setInterval']) {

@@ -1,4 +1,4 @@
-import type {FC, ReactNode} from 'react';
+import {createContext, type FC, type ReactNode, useContext} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {GUTTER, RADIUS, themedSheet} from '../../helpers/theme';
 import {Text} from '../Text';
@@ -9,6 +9,9 @@ interface DialogProps {
   buttons: ReactNode;
   children?: ReactNode;
 }
+
+/** Once the dialog has been answered: what to call when it has left the screen. */
+export const OnDialogGone = createContext<(() => void) | undefined>(undefined);
 
 const useSheet = themedSheet(({colors}) => ({
   scrim: {
@@ -45,8 +48,11 @@ export const Dialog: FC<DialogProps> = ({
   children,
 }) => {
   const sheet = useSheet();
+  const onGone = useContext(OnDialogGone);
   return (
     <Modal
+      visible={!onGone}
+      onDismiss={onGone}
       transparent
       statusBarTranslucent
       aria-label={title}

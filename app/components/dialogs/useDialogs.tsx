@@ -6,21 +6,28 @@ import {
   useMemo,
   useState,
 } from 'react';
+import {Platform} from 'react-native';
 import {ChoiceDialog, type Choices} from './ChoiceDialog';
 import {ConfirmDialog, type Question} from './ConfirmDialog';
+import {OnDialogGone} from './Dialog';
 
-const ShowDialog = createContext<(dialog: ReactNode) => void>(() => {});
+interface Shown {
+  dialog?: ReactNode;
+  onGone?: () => void;
+}
+
+const ShowDialog = createContext<(shown: Shown) => void>(() => {});
 
 interface DialogHostProps {
   children: ReactNode;
 }
 
 export const DialogHost: FC<DialogHostProps> = ({children}) => {
-  const [dialog, setDialog] = useState<ReactNode>(null);
+  const [{dialog, onGone}, show] = useState<Shown>({});
   return (
-    <ShowDialog value={setDialog}>
+    <ShowDialog value={show}>
       {children}
-      {dialog}
+      <OnDialogGone value={onGone}>{dialog}</OnDialogGone>
     </ShowDialog>
   );
 };
@@ -32,14 +39,22 @@ export const useDialogs = () => {
     const ask = <Answer,>(
       draw: (answer: (value: Answer) => void) => ReactNode,
     ) =>
-      new Promise<Answer>(resolve =>
-        show(
-          draw(value => {
-            show(null);
+      new Promise<Answer>(resolve => {
+        const dialog = draw(value => {
+          const onGone = () => {
+            show({});
             resolve(value);
-          }),
-        ),
-      );
+          };
+          // iOS presents one thing at a time. A screen or picker opened or closed before the
+          // dialog has left would act on the dialog instead.
+          if (Platform.OS === 'ios') {
+            show({dialog, onGone});
+          } else {
+            onGone();
+          }
+        });
+        show({dialog});
+      });
     return {
       ask,
       confirm: (question: Question) =>

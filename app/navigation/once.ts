@@ -1,0 +1,21 @@
+/** Longer than any transition. A command that the system drops never answers. */
+const PATIENCE_MS = 1000;
+
+const underWay = new Map<string, {at: number; done: Promise<unknown>}>();
+
+/**
+ * Runs a command unless the same one is still under way. The library would run both: a double tap
+ * would open or close two screens, and so would the link that starts iOS, which comes twice.
+ */
+export const once = (
+  key: string,
+  command: () => Promise<unknown>,
+): Promise<unknown> => {
+  const earlier = underWay.get(key);
+  if (earlier && Date.now() - earlier.at < PATIENCE_MS) {
+    return earlier.done;
+  }
+  const done = command().finally(() => underWay.delete(key));
+  underWay.set(key, {at: Date.now(), done});
+  return done;
+};
