@@ -81,3 +81,16 @@ test('a file that is no track is refused by its cause', async () => {
 test('backing out of the picker is no error', async () => {
   expect(await require('../services/import').pickDocument()).toBeNull();
 });
+
+test.each([
+  ['Round the Island 2025-06-14', true],
+  ['Race 3/4', true],
+  ['app-Sailing-2025-06-14T12-00-00Z', false],
+  ['Activity 0b9d6c1e-52f3-4c1a-9d0e-7a1f3b2c4d5e', false],
+  ['activity_1234567890', false],
+  ['/logs/2025/06/0001.log', false],
+  ['Track 12.gpx', false],
+  ['ACTIVE LOG 003', false],
+])('whether “%s” is kept as a title: %s', (title, kept) => {
+  expect(require('../services/import/isName').isName(title)).toBe(kept);
+});

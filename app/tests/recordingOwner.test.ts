@@ -115,6 +115,20 @@ test('a session that ends during Save leaves the sail with its account', async (
   expect(app.sails()).toMatchObject([{id}]);
 });
 
+test('a start keeps its sailor’s bow offset, on the server too', async () => {
+  await app.signIn(ana);
+  app.store.dispatch(app.preferencesChanged({bowOffsetM: 4}));
+  const id = await recordAMinute();
+  const line = {pin: A_MINUTE.from, boat: {lat: 38.681, lon: -9.42}};
+  await app.noteStart('first', {gunAt: new Date().toISOString(), line});
+  await save();
+  await eventually(async () =>
+    expect((await ana.call('GET', `/sails/${id}`)).starts).toMatchObject([
+      {bowOffsetM: 4},
+    ]),
+  );
+});
+
 describe('on another phone of the account', () => {
   const accountFiles = () =>
     [...phone.files.keys()].filter(path => path.includes('/accounts/'));

@@ -13,6 +13,7 @@ import type {Account} from '../../store/session';
 import {store} from '../../store/store';
 import {saveSail} from '../library';
 import {defaultTitle} from './defaultTitle';
+import {isName} from './isName';
 
 /** About five days of GPX at one fix a second. */
 const MAX_FILE_BYTES = 100e6;
@@ -48,10 +49,6 @@ const sameFigures = (sail: Totals, totals: Totals | null) =>
   sail.startedAt === totals?.startedAt &&
   sail.endedAt === totals.endedAt &&
   sail.points === totals.points;
-
-/** Many devices call a track "0" or by its timestamp. */
-const isName = (title: string | null): title is string =>
-  /\p{L}{2}/u.test(title ?? '');
 
 const importOuting = async (
   {title, track, starts}: Outing,

@@ -124,7 +124,8 @@ export const EditStart: FC<EditStartProps> = ({
         <PickerBar
           disabled={!line}
           onPick={() =>
-            line && onPick({line, gunAt: new Date(gun.get()).toISOString()})
+            line &&
+            onPick({...initial, line, gunAt: new Date(gun.get()).toISOString()})
           }
         />
       </Column>

@@ -5,7 +5,12 @@ import {saveSail} from '../../services/library';
 import {discardRecording} from '../../services/recorder';
 import {dispatchFor} from '../../store/currentAccount';
 import type {RecordingDetails} from '../../store/recording';
-import {boatChosen, visibilityChosen} from '../../store/settings';
+import {
+  boatChosen,
+  selectPreferences,
+  visibilityChosen,
+} from '../../store/settings';
+import {store} from '../../store/store';
 import type {Draft} from './useDraft';
 
 export interface SaveValues extends RecordingDetails {
@@ -20,12 +25,13 @@ export const saveDraft = async (
   {id, track, starts, account}: Draft,
   {trim, ...settings}: SaveValues,
 ) => {
+  const {bowOffsetM} = selectPreferences(store.getState());
   const sail = await saveSail(
     {
       ...settings,
       id,
       track,
-      edits: {trim, starts},
+      edits: {trim, starts: starts.map(start => ({...start, bowOffsetM}))},
       fingerprint: trackFingerprint(track),
     },
     account,

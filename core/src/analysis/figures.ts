@@ -81,8 +81,9 @@ export const sailFigures = ({legs, manoeuvres}: Analysis): SailFigures => {
   const ofKind = (wanted: Manoeuvre['kind']) =>
     manoeuvres.filter(({kind}) => kind === wanted);
   const tacks = ofKind('tack');
-  // A tack with a measured loss went from close-hauled to close-hauled.
-  const anglesDeg = tacks.filter(isCosted).map(({angleDeg}) => angleDeg);
+  // A tack with a measured loss went from close-hauled to close-hauled, as all do on a beat.
+  const beatOnly = legs.every(({pointOfSail}) => pointOfSail === 'upwind');
+  const anglesDeg = (beatOnly ? tacks : tacks.filter(isCosted)).map(({angleDeg}) => angleDeg);
   return {
     port: sideFigures(legs.filter(({side}) => side === 'port')),
     starboard: sideFigures(legs.filter(({side}) => side === 'starboard')),

@@ -5,6 +5,10 @@
  */
 export const FINDING_TEXTS = {
   distance: 'You covered {distanceNm}, with a top speed of {maxSogKn}.',
+  average: 'Under sail you averaged {sogKn}.',
+  tooShort: 'This track is too short to analyse.',
+  sparse:
+    'With a position only every {minutes, plural, one {minute} other {# minutes}} or so, short legs and their tacks can be missed, and the distance reads low.',
   atRest: 'The boat hardly moved, so there is no sailing to analyse.',
   noBeat:
     'This track has no beat to tell the wind from. Enter the wind direction to see your tacks, legs and VMG.',

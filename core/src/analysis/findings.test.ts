@@ -1,5 +1,6 @@
 import {expect, it} from 'vitest';
 import {beatSteps, sampleSail, simulateSail} from '../simulator';
+import {pickFixes} from '../track';
 import {analyseSail, findings, findingValues} from '.';
 import {ruledTrack, zigzag} from './testing';
 
@@ -20,7 +21,11 @@ it('leads a race with its tacks, sides, start and biggest shift', () => {
 it('says that a day had no beat, and asks for the wind', () => {
   const reach = ruledTrack([[90, 900]]);
   expect(idsOf(reach)).toEqual(['distance', 'noBeat']);
-  expect(idsOf(reach, {windFromDeg: 0})).toEqual(['noTacks', 'distance']);
+  expect(idsOf(reach, {windFromDeg: 0})).toEqual([
+    'noTacks',
+    'distance',
+    'average',
+  ]);
 });
 
 it('names the faster side and by how much', () => {
@@ -42,8 +47,26 @@ it('claims no cost, worst tack or faster side that the track does not show', () 
     'evenSides',
     'tackingAngle',
     'distance',
+    'average',
   ]);
-  expect(idsOf(ruledTrack(zigzag(2, 35)))).toEqual(['tacks', 'distance']);
+});
+
+it('still has the angle and the pace when legs are too short to cost a tack', () => {
+  expect(findingsOf(ruledTrack(zigzag(4, 40)))).toMatchObject([
+    {id: 'tacks', values: {count: 4}},
+    {id: 'tackingAngle', values: {degrees: 90}},
+    {id: 'distance'},
+    {id: 'average', values: {sogKn: expect.closeTo(5, 1)}},
+  ]);
+});
+
+it('warns that a slow tracker misses tacks', () => {
+  const [segment] = ruledTrack(zigzag(4, 1200));
+  const everyOtherMinute = segment.t.flatMap((_, i) => (i % 120 ? [] : [i]));
+  expect(findingsOf([pickFixes(segment, everyOtherMinute)])[1]).toEqual({
+    id: 'sparse',
+    values: {minutes: 2},
+  });
 });
 
 it('counts a drill’s quick tacks', () => {
@@ -53,6 +76,7 @@ it('counts a drill’s quick tacks', () => {
 
 it('has one thing to say of a boat that never left', () => {
   expect(idsOf(ruledTrack([[0, 600, 0]]))).toEqual(['atRest']);
+  expect(idsOf(ruledTrack([[0, 20, 6]]))).toEqual(['tooShort']);
 });
 
 it('puts each value into the units that its name gives', () => {

@@ -11,6 +11,10 @@ export interface Finding {
 
 const MAX_FINDINGS = 5;
 const MIN_SAIL_NM = 0.05;
+/** In less time, even a boat under way may not get that far. */
+const MIN_REST_S = 180;
+/** A tack must hold 30 s, so sparser fixes can hide a pair of them. */
+const SPARSE_FIX_S = 40;
 /** GPS can't tell smaller losses, or smaller differences between them, from none. */
 const NOTABLE_LOSS_M = 2;
 const NOTABLE_GAIN_KN = 0.1;
@@ -113,31 +117,42 @@ const aboutAngle = ({
     ? say('tackingAngle', {degrees: tackingAngleDeg, vmgKn: upwind.vmgKn})
     : [];
 
-/** What a coach would say first, in up to five sentences. Fewer where the track supports no more. */
+/** What a coach would say first, in three to five sentences; in one, where there was no sailing. */
 export const findings = ({
   analysis,
   distanceNm,
+  durationS,
   maxSogKn,
+  points,
 }: SailReport): Finding[] => {
   if (distanceNm < MIN_SAIL_NM) {
-    return say('atRest');
+    return say(durationS < MIN_REST_S ? 'tooShort' : 'atRest');
   }
   const distance = say('distance', {distanceNm, maxSogKn});
+  const fixEveryS = durationS / (points - 1);
+  const sparse =
+    fixEveryS >= SPARSE_FIX_S
+      ? say('sparse', {minutes: Math.round(fixEveryS / 60)})
+      : [];
   // Of several starts none speaks for the day: each race has its own findings.
   const start =
     analysis.starts.length === 1 ? aboutStart(analysis.starts[0]) : [];
   if (!analysis.wind) {
-    return [...distance, ...start, ...say('noBeat')];
+    return [...distance, ...sparse, ...start, ...say('noBeat')];
   }
   const figures = sailFigures(analysis);
   return [
     ...aboutTacks(figures),
+    ...sparse,
     ...aboutSides(figures),
     ...start,
     ...aboutShifts(analysis.shifts),
     ...aboutAngle(figures),
     ...aboutGybes(figures),
     ...distance,
+    ...(figures.both.all
+      ? say('average', {sogKn: figures.both.all.avgSogKn})
+      : []),
   ].slice(0, MAX_FINDINGS);
 };
 

@@ -27,6 +27,14 @@ describe('a start', () => {
     });
   });
 
+  it('is measured from the bow, where its place is known', () => {
+    const starts = [{gunAt: after(90), line, bowOffsetM: 5}];
+    expect(analyseSail(northwards, {starts}).analysis.start).toMatchObject({
+      lineDistAtGunM: 15,
+      secondsLate: 7.5,
+    });
+  });
+
   it('is negative when over early', () => {
     expect(startOf(northwards, 103)).toMatchObject({
       lineDistAtGunM: -6,

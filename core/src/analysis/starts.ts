@@ -1,5 +1,5 @@
 import {bearingDeg, MINUTE_MS, SECOND_MS} from '../geo';
-import {lineFrame, type LineFrame} from '../start';
+import {bowPosition, lineFrame, type LineFrame} from '../start';
 import {
   firstIndexFrom,
   type Fix,
@@ -19,11 +19,36 @@ const EARLIEST_MS = 2 * MINUTE_MS;
 const LATEST_MS = 10 * MINUTE_MS;
 /** The ends of a line are pinged or placed on a map, and are seldom closer than this. */
 const END_MARGIN_M = 25;
+/** With no course from the receiver, it is taken over this many fixes either way. */
+const COURSE_FIXES = 2;
 /** The next race's warning signal ends the one before. */
 const WARNING_MS = 5 * MINUTE_MS;
 
 const around = (track: Track, fromMs: number, toMs: number): Track =>
   sliceTrack(track, {from: isoTime(fromMs), to: isoTime(toMs)});
+
+/** The way that the bow went, `offsetM` ahead of the GPS. */
+const bowTrack = (track: Track, offsetM: number): Track =>
+  track.map(segment => {
+    const fixNear = (i: number) =>
+      fixAt(segment, Math.min(Math.max(i, 0), segment.t.length - 1));
+    const bows = segment.cogDeg.map((cogDeg, i) =>
+      bowPosition(
+        {
+          ...fixNear(i),
+          cogDeg:
+            cogDeg ??
+            bearingDeg(fixNear(i - COURSE_FIXES), fixNear(i + COURSE_FIXES)),
+        },
+        offsetM,
+      ),
+    );
+    return {
+      ...segment,
+      lat: bows.map(({lat}) => lat),
+      lon: bows.map(({lon}) => lon),
+    };
+  });
 
 /** The times at which the boat crossed onto the course side. */
 const crossingsMs = (track: Track, frame: LineFrame): number[] =>
@@ -49,14 +74,16 @@ const headingAwayDeg = (track: Track, atGun: Fix): number | null => {
 const summarise = (
   track: Track,
   motion: Motion,
-  {gunAt, line}: Start,
+  {gunAt, line, bowOffsetM}: Start,
 ): StartSummary | null => {
   const gunMs = Date.parse(gunAt);
-  const atGun = positionAt(track, gunMs);
+  const gpsNearGun = around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS);
+  const nearGun = bowOffsetM ? bowTrack(gpsNearGun, bowOffsetM) : gpsNearGun;
+  // A slow tracker may have no fix that near the gun.
+  const atGun = positionAt(nearGun, gunMs) ?? positionAt(track, gunMs);
   if (!atGun) {
     return null;
   }
-  const nearGun = around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS);
   const sailed = lineFrame(line, headingAwayDeg(track, atGun));
   const crossings = crossingsMs(nearGun, sailed);
   // A boat that never crossed shows nothing, and the committee boat is taken to be the starboard end.

@@ -4,6 +4,8 @@ import type {Stretch, Totals} from '../track';
 export interface Start {
   gunAt: string;
   line: Line;
+  /** From the GPS forward to the bow, where that is known. */
+  bowOffsetM?: number;
 }
 
 /** What the sailor adds to a track. The track itself never changes. */

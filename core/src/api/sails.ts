@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Analysis} from '../analysis';
 import {
+  MAX_BOW_OFFSET_M,
   MAX_SAIL_NUMBER_LENGTH,
   MAX_TITLE_LENGTH,
   VISIBILITIES,
@@ -26,7 +27,13 @@ const sailEditsSchema = z.object({
   trim: stretchSchema.nullable(),
   motoring: z.array(stretchSchema).max(MAX_MARKED_MOMENTS),
   starts: z
-    .array(z.object({gunAt: timeSchema, line: lineSchema}))
+    .array(
+      z.object({
+        gunAt: timeSchema,
+        line: lineSchema,
+        bowOffsetM: z.number().min(0).max(MAX_BOW_OFFSET_M).optional(),
+      }),
+    )
     .max(MAX_MARKED_MOMENTS),
 });
 

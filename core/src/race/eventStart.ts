@@ -24,6 +24,6 @@ export const withEventStart = (
     ...starts.filter(
       ({gunAt}) => Math.abs(Date.parse(gunAt) - gunT) > SAME_START_MS,
     ),
-    {gunAt: course.startsAt, line},
+    {...starts[0], gunAt: course.startsAt, line},
   ].sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt));
 };

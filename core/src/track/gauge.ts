@@ -1,17 +1,14 @@
 import {MPS_PER_KN} from '../geo';
 import {createSmoother, type Step} from './smoother';
 import {steadyByPositions, steadyByReceiver} from './steadiness';
+import {BERTH_M, createTether, MAX_BERTH_CROSSING_MS} from './tether';
 
 /** After a step this long, GPS noise is small beside the distance run. */
 const LONG_STEP_S = 5;
 const VELOCITY_LAG_S_PER_NOISE_M = 15;
 const MAX_VELOCITY_LAG_S = 8;
-/** Further than GPS wanders at a mooring. */
-const BERTH_M = 35;
 /** A poor fix wanders further: this many times its stated accuracy. */
 const BERTH_ACCURACIES = 4;
-/** A boat slower than this over the berth, half a knot, has stopped. */
-const MAX_BERTH_CROSSING_MS = 140_000;
 
 export interface Reading {
   distanceM: number;
@@ -65,6 +62,7 @@ export const createGauge = (
   const smooth = createSmoother(firstT, firstLat, firstLon);
   const byReceiver = steadyByReceiver();
   const byPositions = steadyByPositions();
+  const tether = createTether(reading, firstT);
   let lastKn = 0;
   // From the centre of the berth to the smoothed position, and how much of that is counted.
   let outEastM = 0;
@@ -112,6 +110,7 @@ export const createGauge = (
       outEastM = outNorthM = countedM = 0;
       berthT = t;
     }
+    tether(t, step, steady && !!sogKn && cogDeg !== null);
   };
 
   return {reading, add};

@@ -25,13 +25,34 @@ describe.each(NOISES)('with %o', noise => {
 });
 
 test.each([
-  {},
-  {noiseM: 1.5, memoryS: 60},
-  {noiseM: 3, memoryS: 60, reportsSpeed: true},
-])('a dinghy’s circles of 6 m radius keep their distance with %o', noise => {
-  const {distanceNm} = totalsOf(fixesAlong(circlingAt(3, 6), 600, noise));
-  expect(errorOf(distanceNm, nmOf(3, 600))).toBeLessThan(0.08);
-});
+  [120, {}],
+  [120, {noiseM: 1.5, memoryS: 60}],
+  [600, {noiseM: 3, memoryS: 60, reportsSpeed: true}],
+])(
+  '%d s of circles of 6 m radius keep their distance with %o',
+  (forS, noise) => {
+    const {distanceNm} = totalsOf(fixesAlong(circlingAt(3, 6), forS, noise));
+    expect(errorOf(distanceNm, nmOf(3, forS))).toBeLessThan(0.08);
+  },
+);
+
+test.each([
+  [0.3, 0.3],
+  [0.2, 0.37],
+  [0.7, 0.5],
+  [0.15, 0.1],
+])(
+  'an hour of jitter that swings smoothly, at %d and %d radians a second, is no sailing',
+  (eastRate, northRate) => {
+    const swing = atS => ({
+      x: 5 * Math.sin(atS * eastRate),
+      y: 5 * Math.cos(atS * northRate),
+    });
+    const {distanceNm, maxSogKn} = totalsOf(fixesAlong(swing, 3600));
+    expect(distanceNm).toBeLessThan(0.01);
+    expect(maxSogKn).toBe(0);
+  },
+);
 
 test.each([0.1, 1, 7])('a foiler at 48 kn, with a fix every %d s', everyS => {
   const totals = totalsOf(

@@ -1,0 +1,47 @@
+import type {Step} from './smoother';
+
+/** Further than GPS wanders at a mooring. */
+export const BERTH_M = 35;
+/** A boat slower than this over the berth, half a knot, has stopped. */
+export const MAX_BERTH_CROSSING_MS = 140_000;
+
+interface Tally {
+  distanceM: number;
+  topKn: number;
+}
+
+/**
+ * By positions alone, noise that swings smoothly is just like a penalty turn, except that it goes
+ * on. So once a boat has stayed too long in one berth, what was counted there is taken back.
+ */
+export const createTether = (tally: Tally, tiedT: number) => {
+  let eastM = 0;
+  let northM = 0;
+  let furthestM2 = 0;
+  let tiedM = 0;
+  let tiedKn = 0;
+
+  /** `vouched` when the receiver's own speed says that the boat moves. */
+  return (t: number, step: Step, vouched: boolean) => {
+    eastM += step.eastM;
+    northM += step.northM;
+    const outM2 = eastM * eastM + northM * northM;
+    if (outM2 > furthestM2) {
+      furthestM2 = outM2;
+    }
+    const free = vouched || outM2 >= BERTH_M * BERTH_M;
+    if (t - tiedT > MAX_BERTH_CROSSING_MS) {
+      tally.distanceM = Math.min(
+        tally.distanceM,
+        tiedM + Math.sqrt(furthestM2),
+      );
+      tally.topKn = free ? tally.topKn : tiedKn;
+    }
+    if (free) {
+      eastM = northM = furthestM2 = 0;
+      tiedT = t;
+      tiedM = tally.distanceM;
+      tiedKn = tally.topKn;
+    }
+  };
+};
