@@ -1,11 +1,8 @@
-import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {TextBox} from '../../components/forms/TextBox';
+import {SearchBox} from '../../components/forms/SearchBox';
 import {List} from '../../components/List';
 import {ListRow} from '../../components/ListRow';
 import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
 import {usePages} from '../../helpers/usePages';
 import {useSettled} from '../../helpers/useSettled';
 import {messages as tabs} from '../../navigation/messages';
@@ -16,10 +13,6 @@ import {selectUserId} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {messages} from './messages';
 import {NextEvents} from './NextEvents';
-
-const sheet = StyleSheet.create({
-  search: {marginHorizontal: GUTTER, marginVertical: 8},
-});
 
 export const Clubs: FC = () => {
   const text = useText();
@@ -36,15 +29,10 @@ export const Clubs: FC = () => {
 
   return (
     <>
-      <TextBox
-        autoCorrect={false}
-        inputMode="search"
-        maxLength={MAX_NAME_LENGTH}
+      <SearchBox
         label={text(messages.search)}
-        placeholder={text(messages.search)}
         value={typed}
         onChangeText={setTyped}
-        style={sheet.search}
       />
       <List
         {...list}

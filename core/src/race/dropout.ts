@@ -7,7 +7,7 @@ import {
   wrap180,
 } from '../geo';
 import {type Layout, nextTarget} from './course';
-import {type Hop, type RaceFix, ROUNDING_RADIUS_M} from './hop';
+import {type Hop, type RaceFix, roundingRadiusM} from './hop';
 
 /** Three missed positions: long enough to go round a mark unseen. */
 const DROPOUT_MS = 20 * SECOND_MS;
@@ -40,7 +40,7 @@ export const timesVia = (
   );
   const reachM =
     (speedKn * MPS_PER_KN * SPEED_MARGIN * (to.t - from.t)) / SECOND_MS;
-  return sailedM > reachM + ROUNDING_RADIUS_M
+  return sailedM > reachM + roundingRadiusM({from, to})
     ? null
     : reachedM
         .slice(0, -1)

@@ -18,7 +18,16 @@ export interface Hop {
 }
 
 /** Covers a mark laid 30 m from where it was entered, a wide rounding and GPS error. */
-export const ROUNDING_RADIUS_M = 75;
+const ROUNDING_RADIUS_M = 75;
+
+/** A fast boat turns wider still, and its hops cut more off the corner. */
+const FAST_ROUNDING_RADIUS_M = 100;
+const FAST_KN = 15;
+
+export const roundingRadiusM = ({from, to}: Hop): number =>
+  Math.max(from.sogKn ?? 0, to.sogKn ?? 0) > FAST_KN
+    ? FAST_ROUNDING_RADIUS_M
+    : ROUNDING_RADIUS_M;
 
 /** The committee boat swings on its anchor, and both ends were pinged with a phone. */
 const LINE_MARGIN_M = 15;

@@ -1,7 +1,7 @@
 export * from './calendar';
 export * from './course';
 export * from './eventStart';
-export {type RaceFix, ROUNDING_RADIUS_M} from './hop';
+export type {RaceFix} from './hop';
 export * from './progress';
 export * from './replay';
 export * from './results';

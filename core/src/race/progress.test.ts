@@ -134,6 +134,20 @@ describe('marks', () => {
     ]);
   });
 
+  test('a fast boat may round wider than a slow one', () => {
+    const wide = sogKn =>
+      sail(
+        [
+          [90, 0],
+          [90, 1200],
+        ],
+        {sogKn},
+      );
+    expect([rounded(upAndDown, wide(30)), rounded(upAndDown, wide(6))]).toEqual(
+      [1, 0],
+    );
+  });
+
   test('a moved mark applies from that moment', () => {
     const until = new Date(GUN + 400_000).toISOString();
     const moved = courseOf({

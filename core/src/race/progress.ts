@@ -13,7 +13,7 @@ import {
   type Hop,
   hopFrom,
   type RaceFix,
-  ROUNDING_RADIUS_M,
+  roundingRadiusM,
 } from './hop';
 
 /** How far a boat has got. Times are epoch milliseconds. */
@@ -57,7 +57,7 @@ const retimeRounding = (
     return progress;
   }
   const approach = closestApproach(hop, mark);
-  const hasLeft = distanceToMarkM(hop.to, mark) > ROUNDING_RADIUS_M;
+  const hasLeft = distanceToMarkM(hop.to, mark) > roundingRadiusM(hop);
   return {
     ...progress,
     roundedAt:
@@ -74,7 +74,7 @@ const sinceRounding = ({roundedAt}: Progress, hop: Hop): Hop =>
 const roundMarks = (layout: Layout, progress: Progress, hop: Hop): Progress => {
   const mark = layout.marks[progress.roundedAt.length];
   const approach = mark && closestApproach(sinceRounding(progress, hop), mark);
-  if (!approach || approach.distanceM > ROUNDING_RADIUS_M) {
+  if (!approach || approach.distanceM > roundingRadiusM(hop)) {
     return progress;
   }
   const rounded = {
