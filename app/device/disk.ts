@@ -14,7 +14,7 @@ const FORMER = '.former';
 /** iOS may move the app's folder at an update, so only relative paths are ever stored. */
 export const absolutePath = (path: string) => `${fs.dirs.DocumentDir}/${path}`;
 
-const unlinkIfThere = async (file: string) => {
+export const unlinkIfThere = async (file: string) => {
   if (await fs.exists(file)) {
     await fs.unlink(file);
   }

@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import {BEST_SPEED, zip} from 'react-native-zip-archive';
-import {absolutePath} from './disk';
+import {absolutePath, unlinkIfThere} from './disk';
 import type {Archive} from './zip.types';
 
 const {fs} = BlobUtil;
@@ -9,9 +9,6 @@ const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 const FOLDER = `${fs.dirs.CacheDir}/archive`;
 const CONTENTS = `${FOLDER}/contents`;
-
-const unlinkIfThere = async (path: string) =>
-  (await fs.exists(path)) && fs.unlink(path);
 
 const makeRoomFor = async (path: string) => {
   const file = `${CONTENTS}/${path}`;
@@ -23,9 +20,7 @@ const makeRoomFor = async (path: string) => {
 };
 
 /** Removes the last archive, finished or not. */
-export const removeArchive = async (): Promise<void> => {
-  await unlinkIfThere(FOLDER);
-};
+export const removeArchive = () => unlinkIfThere(FOLDER);
 
 /** There is one at a time. It outlives the share sheet, since the app that receives it may read it later. */
 export const openArchive = async (): Promise<Archive> => {
