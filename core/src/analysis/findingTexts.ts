@@ -4,7 +4,7 @@
  * first. The rest go in as they are.
  */
 export const FINDING_TEXTS = {
-  distance: 'You covered {distanceNm}, with a top speed of {maxSogKn}.',
+  distance: '{distanceNm} sailed, with a top speed of {maxSogKn}.',
   average: 'Under sail you averaged {sogKn}.',
   tooShort: 'This track is too short to analyse.',
   sparse:
@@ -12,7 +12,7 @@ export const FINDING_TEXTS = {
   atRest: 'The boat hardly moved, so there is no sailing to analyse.',
   noBeat:
     'This track has no beat to tell the wind from. Enter the wind direction to see your tacks, legs and VMG.',
-  noTacks: 'You sailed without tacking.',
+  noTacks: 'No tacks.',
   tacks: '{count, plural, one {# tack} other {# tacks}}.',
   tacksCost:
     '{count, plural, one {# tack, costing {lossM}} other {# tacks, costing {lossM} each on average}}.',
@@ -22,19 +22,19 @@ export const FINDING_TEXTS = {
   quickTacks:
     '{count, plural, one {# quick tack} other {# quick tacks}}, too close together to measure.',
   fasterSide:
-    'Upwind you were {gainKn} faster on {side, select, port {port} other {starboard}}.',
-  evenSides: 'Upwind you were as fast on port as on starboard, at {sogKn}.',
+    'Upwind, {gainKn} faster on {side, select, port {port} other {starboard}}.',
+  evenSides: 'Upwind, as fast on port as on starboard, at {sogKn}.',
   startLate:
-    'You crossed the line {seconds} s after the gun, which found you {distanceM} back at {sogKn}.',
-  startOnTime: 'You hit the line on the gun, at {sogKn}.',
-  startOver: 'You were {distanceM} over the line at the gun.',
-  startBehind: 'You were {distanceM} from the line at the gun.',
+    '{seconds} s late at the start: {distanceM} behind the line at the gun, doing {sogKn}.',
+  startOnTime: 'On the line at the gun, doing {sogKn}.',
+  startOver: '{distanceM} over the line at the gun.',
+  startBehind: '{distanceM} from the line at the gun.',
   shift:
     'The biggest wind shift came at {shiftAt}: {degrees}° to the {direction, select, left {left} other {right}}, {effect, select, lift {a lift} other {a header}}.',
   gybes: '{count, plural, one {# gybe} other {# gybes}}.',
   gybesCost:
     '{count, plural, one {# gybe, costing {lossM}} other {# gybes, costing {lossM} each on average}}.',
-  tackingAngle: 'You tacked through {degrees}° and made {vmgKn} to windward.',
+  tackingAngle: 'Tacking through {degrees}°, and making {vmgKn} to windward.',
 };
 
 export type FindingId = keyof typeof FINDING_TEXTS;
