@@ -64,7 +64,8 @@ export const SailTile: FC<SailTileProps> = ({
       : [
           format.distance(sail.distanceNm),
           format.duration(sail.durationS),
-          text(messages.tacks, {count: sail.tacks}),
+          // With no wind to go by, the count is zero though the boat may have tacked.
+          ...(sail.tacks > 0 ? [text(messages.tacks, {count: sail.tacks})] : []),
           text(messages.topSpeed, {speed: format.speed(sail.maxSogKn)}),
         ];
 

@@ -71,7 +71,7 @@ export const Readout: FC<ReadoutProps> = ({
       <Figure
         {...look}
         label={text(messages.cog)}
-        value={format.direction(fix?.cogDeg ?? null)}
+        value={format.direction(sogKn ? (fix?.cogDeg ?? point.cogDeg) : null)}
       />
     </Row>
   );
