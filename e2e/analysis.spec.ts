@@ -134,3 +134,19 @@ test('leaving an edit and deleting a sail both ask first', async ({page}) => {
   await answer(page, 'Delete');
   await expect(screenOf(page)).toContainText('No sails yet');
 });
+
+test('a passage’s times name their day, and its slow tracker is owned up to', async ({
+  page,
+}) => {
+  const {track} = simulateSail({
+    script: beatSteps(4, 8 * 3600),
+    fixIntervalS: 600,
+  });
+  await openAsGuest(page);
+  await importTrack(page, track, 'Passage');
+  await expect(screenOf(page)).toContainText('only every 10 minutes');
+  await expect(
+    button(screenOf(page), /^15 Jun\s+\d\d:\d\d Tack/).first(),
+  ).toBeVisible();
+  await expect(figure(page, 'COG')).toContainText(/\d{3}°/);
+});

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {METRES_PER_NM, wrap360} from '@sailtrack/core/geo';
+import {DAY_MS, METRES_PER_NM, wrap360} from '@sailtrack/core/geo';
+import type {Totals} from '@sailtrack/core/track';
 import {format as formatDate} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
 import {es} from 'date-fns/locale/es';
@@ -50,6 +51,10 @@ const direction = (deg: number | null) =>
   deg === null
     ? UNKNOWN
     : `${String(wrap360(Math.round(deg))).padStart(3, '0')}°`;
+
+/** Then the time of day alone does not name a moment. */
+export const spansDays = (from: Moment, to: Moment) =>
+  Number(new Date(to)) - Number(new Date(from)) >= DAY_MS;
 
 const selectUnits = (state: RootState) => UNITS[selectPreferences(state).units];
 
@@ -115,6 +120,10 @@ export const selectFormat = createSelector(
       duration,
       date: dated('d MMM yyyy'),
       time: dated('HH:mm'),
+      day: dated('d MMM'),
+      /** The time of a moment in this sail, with its day if need be. */
+      timeIn: ({startedAt, endedAt}: Pick<Totals, 'startedAt' | 'endedAt'>) =>
+        dated(spansDays(startedAt, endedAt) ? 'HH:mm (d\u00a0MMM)' : 'HH:mm'),
       timeWithSeconds: dated('HH:mm:ss'),
       dateTime: dated('d MMM yyyy, HH:mm'),
       /** For any other date-fns pattern. */

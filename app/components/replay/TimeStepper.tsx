@@ -13,6 +13,7 @@ interface TimeStepperProps {
   playhead: Playhead;
   range: TimeRange;
   stepMs: number;
+  withDay?: boolean;
 }
 
 const sheet = StyleSheet.create({stepper: {flexGrow: 1, minWidth: 180}});
@@ -23,6 +24,7 @@ export const TimeStepper: FC<TimeStepperProps> = ({
   playhead,
   range,
   stepMs,
+  withDay,
 }) => {
   const text = useText();
   const format = useFormat();
@@ -39,7 +41,7 @@ export const TimeStepper: FC<TimeStepperProps> = ({
       <Column grow>
         <Figure
           centered
-          label={name}
+          label={withDay ? `${name} · ${format.day(t)}` : name}
           value={format.timeWithSeconds(t)}
           size={20}
         />

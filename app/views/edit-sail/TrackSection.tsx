@@ -27,10 +27,11 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
     values: {trim, motoring},
     setFieldValue,
   } = useFormikContext<EditValues>();
+  const time = format.timeIn(preview);
   const times = ({from, to}: Stretch) =>
     text(detail['stretch.chosen'], {
-      from: format.time(from),
-      to: format.time(to),
+      from: time(from),
+      to: time(to),
     });
 
   const pickTrim = () =>

@@ -12,6 +12,7 @@ import {
 } from '../../components/replay/playhead';
 import {TimeStepper} from '../../components/replay/TimeStepper';
 import {Text} from '../../components/Text';
+import {spansDays} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
 import {messages} from './messages';
@@ -70,6 +71,7 @@ export const StretchSlider: FC<StretchSliderProps> = ({speeds, ends}) => {
             playhead={ends[index]}
             range={rooms[index]}
             stepMs={STEP_MS}
+            withDay={spansDays(range.fromMs, range.toMs)}
           />
         ))}
       </Row>

@@ -36,7 +36,9 @@ export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
       {analysis.starts.map(start => (
         <Section
           key={start.gunAt}
-          title={text(messages.start, {time: format.time(start.gunAt)})}>
+          title={text(messages.start, {
+            time: format.timeIn(report)(start.gunAt),
+          })}>
           <Touchable onPress={() => goTo(start.gunAt)}>
             <StartFigures start={start} />
           </Touchable>
@@ -44,7 +46,7 @@ export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
       ))}
       <TimeCharts study={study} playhead={playhead} />
       {analysis.legs.length > 0 && <SidesTable figures={figures} />}
-      <Moments analysis={analysis} figures={figures} onPress={goTo} />
+      <Moments report={report} figures={figures} onPress={goTo} />
       {polar.length > 0 && (
         <Section title={text(messages.polar)}>
           <Text variant="caption">{text(messages['polar.hint'])}</Text>

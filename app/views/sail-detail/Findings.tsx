@@ -38,7 +38,7 @@ export const Findings: FC<FindingsProps> = ({report, onEnterWind}) => {
     metres: format.metres,
     nauticalMiles: format.distance,
     knots: format.speed,
-    time: format.time,
+    time: format.timeIn(report),
   };
 
   return (

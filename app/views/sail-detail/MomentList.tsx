@@ -26,6 +26,7 @@ interface MomentListProps<Item> {
   title: string;
   items: Item[];
   describe: (item: Item) => Moment;
+  withDays: boolean;
   onPress: GoTo;
 }
 
@@ -55,6 +56,7 @@ export const MomentList = <Item,>({
   title,
   items,
   describe,
+  withDays,
   onPress,
 }: MomentListProps<Item>) => {
   const sheet = useSheet();
@@ -75,6 +77,7 @@ export const MomentList = <Item,>({
             onPress={() => onPress(t, durationS)}
             style={sheet.row}>
             <Text variant="caption" style={sheet.time}>
+              {withDays && `${format.day(t)}\n`}
               {format.time(t)}
             </Text>
             <View style={sheet.words}>

@@ -1,32 +1,33 @@
 import type {
-  Analysis,
   Leg,
   Manoeuvre,
   SailFigures,
+  SailReport,
   Shift,
 } from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {Chip} from '../../components/Chip';
-import {useFormat} from '../../helpers/format';
+import {spansDays, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages} from './messages';
 import {type Moment, MomentList} from './MomentList';
 import type {GoTo} from './useFocus';
 
 interface MomentsProps {
-  analysis: Analysis;
+  report: SailReport;
   figures: SailFigures;
   onPress: GoTo;
 }
 
 /** Every tack and gybe, every shift and every leg. */
 export const Moments: FC<MomentsProps> = ({
-  analysis,
+  report: {analysis, startedAt, endedAt},
   figures: {tacks, gybes},
   onPress,
 }) => {
   const text = useText();
   const format = useFormat();
+  const shared = {onPress, withDays: spansDays(startedAt, endedAt)};
 
   const rank = (manoeuvre: Manoeuvre) => {
     if (manoeuvre === tacks.best || manoeuvre === gybes.best) {
@@ -56,9 +57,10 @@ export const Moments: FC<MomentsProps> = ({
     badge: rank(manoeuvre),
     value: manoeuvre.lossM === null ? '' : cost(manoeuvre.lossM),
     details: [
-      text(messages['manoeuvre.slowest'], {
-        speed: format.speed(manoeuvre.minSogKn),
-      }),
+      manoeuvre.minSogKn !== null &&
+        text(messages['manoeuvre.slowest'], {
+          speed: format.speed(manoeuvre.minSogKn),
+        }),
       !!manoeuvre.recoveryS &&
         text(messages['manoeuvre.recovery'], {
           duration: format.duration(manoeuvre.recoveryS),
@@ -94,19 +96,19 @@ export const Moments: FC<MomentsProps> = ({
         title={text(messages.manoeuvres)}
         items={analysis.manoeuvres.filter(({kind}) => kind !== 'turn')}
         describe={describeManoeuvre}
-        onPress={onPress}
+        {...shared}
       />
       <MomentList
         title={text(messages.shifts)}
         items={analysis.shifts}
         describe={describeShift}
-        onPress={onPress}
+        {...shared}
       />
       <MomentList
         title={text(messages.legs)}
         items={analysis.legs}
         describe={describeLeg}
-        onPress={onPress}
+        {...shared}
       />
     </>
   );

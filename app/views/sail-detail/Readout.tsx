@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Figure} from '../../components/Figure';
 import {Row} from '../../components/Layout';
 import {type Playhead, useMoment} from '../../components/replay/playhead';
-import {useFormat} from '../../helpers/format';
+import {spansDays, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
 import {messages} from './messages';
@@ -52,7 +52,11 @@ export const Readout: FC<ReadoutProps> = ({
       {showTime && (
         <Figure
           {...look}
-          label={text(messages.clock)}
+          label={
+            spansDays(report.startedAt, report.endedAt)
+              ? format.day(t)
+              : text(messages.clock)
+          }
           value={format.timeWithSeconds(t)}
         />
       )}

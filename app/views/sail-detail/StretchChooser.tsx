@@ -27,6 +27,7 @@ export const StretchChooser: FC<StretchChooserProps> = ({
   const format = useFormat();
   const {choose} = useDialogs();
   const {open} = useNavigation();
+  const time = format.timeIn(whole);
   const title = text(messages.stretch);
 
   const presets: Choice<Stretch | null>[] = [
@@ -35,7 +36,7 @@ export const StretchChooser: FC<StretchChooserProps> = ({
       value: race,
       label: text(messages['stretch.race'], {
         number: index + 1,
-        time: format.time(race.from),
+        time: time(race.from),
       }),
     })),
   ];
@@ -69,8 +70,8 @@ export const StretchChooser: FC<StretchChooserProps> = ({
   const label =
     preset?.label ??
     text(messages['stretch.chosen'], {
-      from: format.time(stretch!.from),
-      to: format.time(stretch!.to),
+      from: time(stretch!.from),
+      to: time(stretch!.to),
     });
   return (
     <Button

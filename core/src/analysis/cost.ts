@@ -18,6 +18,9 @@ const MIN_LIKE_VMG = 0.7;
 /** With sparser fixes the whole manoeuvre can fall between two of them. */
 const MAX_FIX_GAP_S = 15;
 
+export const wasSeen = ({fixGapS}: Motion, {middle}: Turn): boolean =>
+  fixGapS[middle] <= MAX_FIX_GAP_S;
+
 /** Seconds from mid-turn until the boat was back to speed; `null` if it turned again first. */
 export const recoveryS = (
   {sogKn, stepS}: Motion,
@@ -70,7 +73,7 @@ export const lossM = (
   const isSteady = (span: Span) =>
     secondsIn(sailing, span) >= REFERENCE_S.least &&
     pointOfSailIn(sailing, span) === heading;
-  if (fixGapS[middle] > MAX_FIX_GAP_S || !isSteady(entry) || !isSteady(exit)) {
+  if (!wasSeen(sailing, turn) || !isSteady(entry) || !isSteady(exit)) {
     return null;
   }
 

@@ -60,10 +60,14 @@ it('still has the angle and the pace when legs are too short to cost a tack', ()
   ]);
 });
 
-it('warns that a slow tracker misses tacks', () => {
+it('warns that a slow tracker misses tacks, and invents no figures for them', () => {
   const [segment] = ruledTrack(zigzag(4, 1200));
   const everyOtherMinute = segment.t.flatMap((_, i) => (i % 120 ? [] : [i]));
-  expect(findingsOf([pickFixes(segment, everyOtherMinute)])[1]).toEqual({
+  const report = analyseSail([pickFixes(segment, everyOtherMinute)]);
+  expect(report.analysis.manoeuvres).toMatchObject(
+    Array(4).fill({lossM: null, minSogKn: null, recoveryS: null}),
+  );
+  expect(findings(report)[1]).toEqual({
     id: 'sparse',
     values: {minutes: 2},
   });

@@ -1,6 +1,6 @@
 import {firstIndexFrom, type Track} from '../track';
 import type {Board} from './boards';
-import {lossM, recoveryS} from './cost';
+import {lossM, recoveryS, wasSeen} from './cost';
 import {bestOf, rounded} from './maths';
 import {type Motion, secondsIn} from './motion';
 import {placeOf, type Sailing} from './sailing';
@@ -23,8 +23,8 @@ const manoeuvreOf = (
   kind,
   angleDeg: rounded(Math.abs(turn.angleDeg), 0),
   lossM: costM === null ? null : rounded(costM, 1),
-  minSogKn: rounded(turn.minSogKn, 2),
-  recoveryS: recoveryS(motion, turn),
+  minSogKn: wasSeen(motion, turn) ? rounded(turn.minSogKn, 2) : null,
+  recoveryS: wasSeen(motion, turn) ? recoveryS(motion, turn) : null,
 });
 
 const holds = (motion: Motion, {middle, room, angleDeg}: Turn) =>

@@ -34,7 +34,8 @@ export interface Manoeuvre extends LatLon {
   angleDeg: number;
   /** Ground lost to windward (to leeward in a gybe); `null` where the track can't tell. */
   lossM: number | null;
-  minSogKn: number;
+  /** `null`, like `recoveryS`, where the whole turn may have fallen between two fixes. */
+  minSogKn: number | null;
   recoveryS: number | null;
 }
 
