@@ -42,7 +42,7 @@ export interface SimulatedSail {
 }
 
 /** Open water in Cascais Bay. */
-export const CASCAIS_BAY: LatLon = {lat: 38.655, lon: -9.41};
+export const CASCAIS_BAY: LatLon = {lat: 38.678, lon: -9.387};
 
 const GPS_MEMORY_S = 60;
 /** Doppler speed is far better than position: about 0.1 kn where the position is 2 m out. */
