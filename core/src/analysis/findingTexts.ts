@@ -5,7 +5,7 @@
  */
 export const FINDING_TEXTS = {
   distance: '{distanceNm} sailed, with a top speed of {maxSogKn}.',
-  average: 'Under sail you averaged {sogKn}.',
+  average: 'An average of {sogKn} under sail.',
   tooShort: 'This track is too short to analyse.',
   sparse:
     'With a position only every {minutes, plural, one {minute} other {# minutes}} or so, short legs and their tacks can be missed, and the distance reads low.',
