@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {postSchema} from '@sailtrack/core/api/social';
 import {createUser} from '../src/accounts/queries';
 import {type Account, ok} from './support/client';
 import {uploadPhoto} from './support/photos';
@@ -31,8 +32,18 @@ describe('a post', () => {
       author: {displayName: 'Ana'},
       sail: {title: 'Evening beat', tacks: 4},
     });
+    expect(postSchema.parse(post)).toEqual(post);
     const paths = links => links.map(link => new URL(link).pathname);
     expect(paths(post.photoUrls)).toEqual(paths(photoUrls));
+  });
+
+  test('is the same from a stored summary as from a fresh one', async () => {
+    const sailId = await uploadSail(ana);
+    const id = await publish(ana, {sailId});
+    const [sail] = (await ok(bo.get(`/users/${ana.id}/sails`))).items;
+    expect((await ok(bo.get(`/posts/${id}`))).sail).toEqual(sail);
+    await server.db.deleteFrom('sailSummaries').execute();
+    expect((await ok(bo.get(`/posts/${id}`))).sail).toEqual(sail);
   });
 
   test('is edited in place, and a late retry undoes neither an edit nor the deletion', async () => {

@@ -10,6 +10,7 @@ import {
   segmentThrough,
   straightRun,
 } from '../../core/src/privacy/testing';
+import {firstZone} from '../src/accounts/zones';
 import {registerBoat} from './support/boats';
 import {type Account, ok} from './support/client';
 import {follow, publish} from './support/posts';
@@ -27,6 +28,16 @@ let viewer: Account;
 beforeAll(async () => {
   [ana, viewer] = await Promise.all([server.signUp('Ana'), server.signUp()]);
   await follow(viewer, ana);
+  // The one random thing here that no seed fixes. This offset leaves the least cover, to the south.
+  const zone = JSON.stringify({
+    ...firstZone(),
+    privacyOffset: {eastM: 0, northM: 149.9},
+  });
+  await server.db
+    .updateTable('users')
+    .set({zone})
+    .where('id', '=', ana.id)
+    .execute();
 });
 
 const setZone = (sailor, privacyCenter, privacyRadiusM) =>

@@ -18,6 +18,9 @@ const connect = (file: string): SqliteDatabase => {
   sqlite.pragma('foreign_keys = ON');
   // Deleted tracks and accounts are overwritten, not left in free pages.
   sqlite.pragma('secure_delete = ON');
+  // 64 MB holds the indexes that 10,000 sailors' feeds go through.
+  sqlite.pragma('cache_size = -64000');
+  sqlite.pragma('temp_store = MEMORY');
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
     // A deferred transaction would fail, not wait, when an operator's command writes meanwhile.

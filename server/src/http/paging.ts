@@ -46,7 +46,8 @@ export const fetchPage = async <Tables, From extends keyof Tables, Row>(
     .select([key.as('pageKey'), id.as('pageId')])
     .orderBy(key, direction)
     .orderBy(id, direction)
-    .limit(size + 1)
+    // Given a limit as a parameter, SQLite plans the query anew each time.
+    .limit(sql.lit(size + 1))
     .execute()) as (Row & {pageKey: string; pageId: string})[];
   const last = rows.length > size && rows[size - 1];
   return {

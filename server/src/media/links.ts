@@ -1,12 +1,19 @@
 import {timingSafeEqual} from 'node:crypto';
+import {LRUCache} from 'lru-cache';
 import {MINUTE_MS} from '@sailtrack/core/geo';
 import type {Signer} from '../secrets';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */
 const LINK_PERIOD_MS = 30 * MINUTE_MS;
 
+/** A feed page holds dozens of links, and many readers get the same ones. */
+const signatures = new LRUCache<string, string, Signer>({
+  max: 10_000,
+  memoMethod: (text, _, {context: sign}) => sign('photo', text),
+});
+
 const signature = (sign: Signer, id: string, expires: number) =>
-  sign('photo', `${id}:${expires}`);
+  signatures.memo(`${id}:${expires}`, {context: sign});
 
 export const photoLink = (sign: Signer, id: string) => {
   const expires =

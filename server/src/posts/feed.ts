@@ -1,8 +1,9 @@
-import {sql} from 'kysely';
+import {type RawBuilder, sql} from 'kysely';
 import {followedBy} from '../access';
-import type {Db} from '../database';
+import {type Db, isPostgres} from '../database';
+import {prepared} from '../database/prepared';
 import {readCursor} from '../http/paging';
-import {newestFirst, visiblePosts} from './views';
+import {newestFirst, selectPosts} from './selection';
 
 // A feed can be read in two ways. By author, it costs one index look-up for each sailor followed.
 // By time, it costs a look at everyone's posts until a page is full, which is soon when the viewer
@@ -12,47 +13,44 @@ const MANY_FOLLOWS = 300;
 /** How far the reading by time goes before it gives way, in case the many are all quiet. */
 const RECENT_POSTS = 2000;
 
-const followsMany = async (db: Db, viewerId: string) =>
-  !!(await db
+const followPastMany = prepared((db, viewerId: string) =>
+  db
     .selectFrom('follows')
     .select('followeeId')
     .where('followerId', '=', viewerId)
-    .limit(1)
-    .offset(MANY_FOLLOWS)
-    .executeTakeFirst());
+    .limit(sql.lit(1))
+    .offset(sql.lit(MANY_FOLLOWS)),
+);
 
-const pageByAuthor = (db: Db, viewerId: string, cursor?: string) =>
-  newestFirst(
-    visiblePosts(db, viewerId).where(
-      sql<boolean>`posts."userId" in (
-        select "followeeId" from follows where "followerId" = ${viewerId} and status = 'accepted'
-        union all select ${viewerId})`,
-    ),
-    cursor,
-  );
+/** What `visiblePosts` comes to for a follower, since a block ends the follow, at a fifth of its cost. */
+const openToFollower = (db: Db, viewerId: string) =>
+  sql<boolean>`(posts."userId" = ${viewerId} or not exists (
+    select 1 from sails ${isPostgres(db) ? sql`` : sql`indexed by sails_private`}
+    where sails.id = posts."sailId" and sails.visibility = 'private'))`;
 
-const pageByTime = (db: Db, viewerId: string, cursor?: string) => {
+const byAuthor = (viewerId: string) =>
+  sql<boolean>`posts."userId" in (
+    select "followeeId" from follows where "followerId" = ${viewerId} and status = 'accepted'
+    union all select ${viewerId})`;
+
+const byTime = (viewerId: string, cursor?: string) => {
   const below = cursor
     ? sql`where "createdAt" <= ${readCursor(cursor)[0]}`
     : sql``;
-  return newestFirst(
-    visiblePosts(db, viewerId)
-      .where(
-        sql<boolean>`posts."createdAt" >= coalesce((
-          select "createdAt" from posts ${below}
-          order by "createdAt" desc limit 1 offset ${sql.lit(RECENT_POSTS)}), '')`,
-      )
-      .where(
-        sql<boolean>`(posts."userId" = ${viewerId} or ${followedBy(viewerId, 'posts.userId')})`,
-      ),
-    cursor,
-  );
+  return sql<boolean>`posts."createdAt" >= coalesce((
+      select "createdAt" from posts ${below}
+      order by "createdAt" desc limit 1 offset ${sql.lit(RECENT_POSTS)}), '')
+    and (posts."userId" = ${viewerId} or ${followedBy(viewerId, 'posts.userId')})`;
 };
 
 /** The ids on one page of a viewer's feed: their own posts and those of the sailors they follow. */
 export const feedPage = async (db: Db, viewerId: string, cursor?: string) => {
-  const recent =
-    (await followsMany(db, viewerId)) &&
-    (await pageByTime(db, viewerId, cursor));
-  return recent && recent.next ? recent : pageByAuthor(db, viewerId, cursor);
+  const page = (ofFollowed: RawBuilder<boolean>) =>
+    newestFirst(
+      selectPosts(db).where(ofFollowed).where(openToFollower(db, viewerId)),
+      cursor,
+    );
+  const followsMany = (await followPastMany(db, viewerId)).length > 0;
+  const recent = followsMany ? await page(byTime(viewerId, cursor)) : null;
+  return recent?.next ? recent : page(byAuthor(viewerId));
 };

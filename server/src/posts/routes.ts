@@ -1,15 +1,19 @@
+import type {FastifyReply} from 'fastify';
 import {
   idParamsSchema,
+  type Page,
   noContentSchema,
   pageQuerySchema,
   pageSchema,
 } from '@sailtrack/core/api/common';
 import {postSchema, postUploadSchema} from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
+import {orNotFound} from '../http/errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {feedPage} from './feed';
-import {findPost, newestFirst, showPosts, visiblePosts} from './views';
+import {newestFirst, visiblePosts} from './selection';
+import {postsJson} from './views';
 import {deletePost, savePost} from './writes';
 
 export const postRoutes: Routes = async app => {
@@ -21,6 +25,25 @@ export const postRoutes: Routes = async app => {
   };
   const one = {params: idParamsSchema, response: {200: postSchema}};
 
+  const sendPage = async (
+    reply: FastifyReply,
+    {items, next}: Page<{id: string}>,
+  ) => {
+    const posts = await postsJson(ctx, reply.request.viewer, items);
+    return reply
+      .type('application/json')
+      .send(`{"items":[${posts.join()}],"next":${JSON.stringify(next)}}`);
+  };
+
+  const sendPost = async (reply: FastifyReply, id: string) => {
+    const {viewer} = reply.request;
+    const found = await visiblePosts(db, viewer.id)
+      .where('posts.id', '=', id)
+      .execute();
+    const [post] = await postsJson(ctx, viewer, found);
+    return reply.type('application/json').send(orNotFound(post));
+  };
+
   app.get(
     '/feed',
     {
@@ -29,8 +52,8 @@ export const postRoutes: Routes = async app => {
         ...list,
       },
     },
-    async ({viewer, query}) =>
-      showPosts(ctx, viewer, await feedPage(db, viewer.id, query.cursor)),
+    async ({viewer, query}, reply) =>
+      sendPage(reply, await feedPage(db, viewer.id, query.cursor)),
   );
 
   app.get(
@@ -42,21 +65,21 @@ export const postRoutes: Routes = async app => {
         ...list,
       },
     },
-    async ({viewer, params, query}) => {
+    async ({viewer, params, query}, reply) => {
       await requireVisibleUser(db, viewer.id, params.id);
       const posts = visiblePosts(db, viewer.id).where(
         'posts.userId',
         '=',
         params.id,
       );
-      return showPosts(ctx, viewer, await newestFirst(posts, query.cursor));
+      return sendPage(reply, await newestFirst(posts, query.cursor));
     },
   );
 
   app.get(
     '/posts/:id',
     {schema: {summary: 'A post', ...one}},
-    ({viewer, params}) => findPost(ctx, viewer, params.id),
+    ({params}, reply) => sendPost(reply, params.id),
   );
 
   app.put(
@@ -65,9 +88,9 @@ export const postRoutes: Routes = async app => {
       config: perMinute(120),
       schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
     },
-    async ({viewer, params, body}) => {
+    async ({viewer, params, body}, reply) => {
       await savePost(ctx, viewer.id, params.id, body);
-      return findPost(ctx, viewer, params.id);
+      return sendPost(reply, params.id);
     },
   );
 

@@ -1,49 +1,15 @@
 import {sql} from 'kysely';
-import type {Page} from '@sailtrack/core/api/common';
 import type {Post} from '@sailtrack/core/api/social';
-import {notBlocked, sailVisibleTo} from '../access';
 import {toSailor} from '../accounts/queries';
 import type {Context} from '../context';
-import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
-import {fetchPage} from '../http/paging';
+import {prepared} from '../database/prepared';
 import type {Viewer} from '../http/types';
-import {sailsSeenBy} from '../sails/views';
+import {sailJsonSeenBy} from '../sails/views';
 
-/** The ids of the posts that a viewer may see. A post with a sail is seen only where the sail is. */
-export const visiblePosts = (db: Db, viewerId: string) =>
+const readPosts = prepared((db, ...ids: string[]) =>
   db
     .selectFrom('posts')
-    .select('posts.id')
-    .where(notBlocked(viewerId, 'posts.userId'))
-    .where(
-      sql<boolean>`(posts."sailId" is null or exists (
-        select 1 from sails where sails.id = posts."sailId" and ${sailVisibleTo(viewerId)}))`,
-    );
-
-export type PostQuery = ReturnType<typeof visiblePosts>;
-
-export const newestFirst = (query: PostQuery, cursor?: string) =>
-  fetchPage(query, {
-    by: ['posts.createdAt', 'posts.id'],
-    direction: 'desc',
-    cursor,
-  });
-
-/** Fills in a page of ids from `visiblePosts`, in two queries however long it is. */
-export const showPosts = async (
-  ctx: Context,
-  viewer: Viewer,
-  {items, next}: Page<{id: string}>,
-): Promise<Page<Post>> => {
-  if (items.length === 0) {
-    return {items: [], next};
-  }
-  const ids = items.map(({id}) => id);
-  const rows = await ctx.db
-    .selectFrom('posts')
     .innerJoin('users', 'users.id', 'posts.userId')
-    .leftJoin('postPhotos', 'postPhotos.postId', 'posts.id')
     .select([
       'posts.id',
       'posts.userId',
@@ -52,45 +18,51 @@ export const showPosts = async (
       'posts.sailId',
       'posts.createdAt',
       'users.displayName',
-      'users.photoId as avatarId',
-      'postPhotos.photoId',
+      'users.photoId',
+      sql<string | null>`(select string_agg("photoId", ' ') from (
+        select "photoId" from "postPhotos" where "postId" = posts.id order by position) as photos)`.as(
+        'photoIds',
+      ),
     ])
-    .where('posts.id', 'in', ids)
-    .orderBy('postPhotos.position')
-    .execute();
-  const sails = await sailsSeenBy(ctx, viewer.id, [
-    ...new Set(rows.flatMap(({sailId}) => sailId ?? [])),
-  ]);
+    .where('posts.id', 'in', ids),
+);
 
-  const posts = new Map<string, Post>();
-  for (const {displayName, avatarId, photoId, ...row} of rows) {
-    const sail = row.sailId === null ? null : sails.get(row.sailId);
+/**
+ * Each of these posts as a `Post` in JSON, in two queries however many there are. The sails' stored
+ * summaries are spliced in as text: parsing them only to write them again would cost a third of a page.
+ */
+export const postsJson = async (
+  ctx: Context,
+  viewer: Viewer,
+  posts: {id: string}[],
+): Promise<string[]> => {
+  const ids = posts.map(({id}) => id);
+  const rows = ids.length > 0 ? await readPosts(ctx.db, ...ids) : [];
+  const sails = await sailJsonSeenBy(
+    ctx,
+    viewer.id,
+    rows.flatMap(({sailId}) => sailId ?? []),
+  );
+
+  const json = new Map<string, string>();
+  for (const row of rows) {
+    const {id, userId, type, text, sailId, createdAt, displayName, photoId} =
+      row;
+    const sail = sailId === null ? 'null' : sails.get(sailId);
     // A sail that is missing has been withdrawn since the page was chosen.
-    if (sail !== undefined) {
-      const post: Post = posts.get(row.id) ?? {
-        ...row,
-        author: toSailor(viewer, {
-          id: row.userId,
-          displayName,
-          photoId: avatarId,
-        }),
-        photoUrls: [],
-        sail,
+    if (sail) {
+      const post: Omit<Post, 'sail'> = {
+        id,
+        userId,
+        author: toSailor(viewer, {id: userId, displayName, photoId}),
+        type,
+        text,
+        photoUrls: row.photoIds?.split(' ').map(viewer.photoUrl) ?? [],
+        sailId,
+        createdAt,
       };
-      if (photoId) {
-        post.photoUrls.push(viewer.photoUrl(photoId));
-      }
-      posts.set(row.id, post);
+      json.set(id, `${JSON.stringify(post).slice(0, -1)},"sail":${sail}}`);
     }
   }
-  return {items: ids.flatMap(id => posts.get(id) ?? []), next};
-};
-
-export const findPost = async (ctx: Context, viewer: Viewer, id: string) => {
-  const items = await visiblePosts(ctx.db, viewer.id)
-    .where('posts.id', '=', id)
-    .execute();
-  return orNotFound(
-    (await showPosts(ctx, viewer, {items, next: null})).items[0],
-  );
+  return ids.flatMap(id => json.get(id) ?? []);
 };

@@ -6,7 +6,7 @@ import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
-import {visiblePosts} from '../posts/views';
+import {visiblePosts} from '../posts/selection';
 import {isoNow} from '../time';
 
 /** A second report of the same thing replaces the first. Blocking someone does not stop their report. */

@@ -23,7 +23,7 @@ import {sailDetailJson} from './detail';
 import {MAX_ANALYSIS_BYTES} from './limits';
 import {createUploadReceiver} from './receiveUpload';
 import {deleteSail, updateSail} from './update';
-import {listSails, sailsSeenBy, sailUpdates} from './views';
+import {listSails, sailJsonSeenBy, sailUpdates} from './views';
 
 const uploadRoute: Routes = async app => {
   const receiveUpload = createUploadReceiver(app.ctx.workers);
@@ -80,7 +80,8 @@ export const sailRoutes: Routes = async app => {
     },
     async ({viewer, params: {id}, body}) => {
       await updateSail(ctx.db, viewer.id, id, body);
-      return orNotFound((await sailsSeenBy(ctx, viewer.id, [id])).get(id));
+      const sails = await sailJsonSeenBy(ctx, viewer.id, [id]);
+      return JSON.parse(orNotFound(sails.get(id)));
     },
   );
 

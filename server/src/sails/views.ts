@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail, SailUpdates} from '@sailtrack/core/api/sails';
 import type {Context} from '../context';
+import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';
 import type {Summary} from './disclosure';
 import {LISTED_COLUMNS, selectSails, type Source} from './selection';
@@ -31,21 +32,36 @@ const toSails = async (ctx: Context, viewerId: string, rows: Listed[]) => {
   });
 };
 
-/** Those of these sails that the viewer may see. While their summaries are fresh, it is one query. */
-export const sailsSeenBy = async (
+const readListed = prepared((db, viewerId: string, ...ids: string[]) =>
+  selectSails(db, viewerId)
+    .clearSelect()
+    .select(['sails.id', ...LISTED_COLUMNS])
+    .where('sails.id', 'in', ids),
+);
+
+/** Those of these sails that the viewer may see, each a `Sail` in JSON. While their summaries are fresh, it is one query. */
+export const sailJsonSeenBy = async (
   ctx: Context,
   viewerId: string,
   ids: string[],
-): Promise<Map<string, Sail>> => {
-  if (ids.length === 0) {
-    return new Map();
+) => {
+  const rows = ids.length > 0 ? await readListed(ctx.db, viewerId, ...ids) : [];
+  const json = new Map<string, string>();
+  for (const {summary, ...settings} of rows) {
+    if (summary) {
+      json.set(
+        settings.id,
+        `${JSON.stringify(settings).slice(0, -1)},${summary.slice(1)}`,
+      );
+    }
   }
-  const rows = await selectSails(ctx.db, viewerId)
-    .select(LISTED_COLUMNS)
-    .where('sails.id', 'in', ids)
-    .execute();
-  const sails = await toSails(ctx, viewerId, rows);
-  return new Map(sails.map(sail => [sail.id, sail]));
+  const stale = rows.filter(({summary}) => !summary);
+  for (const sail of stale.length > 0
+    ? await toSails(ctx, viewerId, stale)
+    : []) {
+    json.set(sail.id, JSON.stringify(sail));
+  }
+  return json;
 };
 
 export const ownSails = async (ctx: Context, userId: string) => {

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {DAY_MS} from '@sailtrack/core/geo';
 import type {Context} from '../context';
 import type {Db} from '../database';
+import {prepared} from '../database/prepared';
 import {ApiError} from '../http/errors';
 import {randomToken, sha256Hex} from '../secrets';
 import {isoNow} from '../time';
@@ -102,11 +103,14 @@ export const endSession = ({db, sign}: Context, refreshToken: string) =>
     )
     .execute();
 
-export const sessionForToken = (db: Db, token: string) =>
+const readSession = prepared((db, tokenHash: string, now: string) =>
   db
     .selectFrom('sessionTokens')
     .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
     .select(['sessions.id', 'sessions.userId'])
-    .where('sessionTokens.hash', '=', sha256Hex(token))
-    .where('sessionTokens.expiresAt', '>', isoNow())
-    .executeTakeFirst();
+    .where('sessionTokens.hash', '=', tokenHash)
+    .where('sessionTokens.expiresAt', '>', now),
+);
+
+export const sessionForToken = async (db: Db, token: string) =>
+  (await readSession(db, sha256Hex(token), isoNow())).at(0);

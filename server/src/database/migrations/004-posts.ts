@@ -1,4 +1,4 @@
-import type {Kysely} from 'kysely';
+import {type Kysely, sql} from 'kysely';
 import {belongsTo, noChangesYet, primaryKey, required} from '../columns';
 import {addIndex} from './addIndex';
 
@@ -19,6 +19,14 @@ export const up = async (db: Kysely<unknown>) => {
   await addIndex(db, 'posts', 'userId', 'createdAt', 'id', 'sailId');
   await addIndex(db, 'posts', 'createdAt', 'id', 'userId', 'sailId');
   await addIndex(db, 'posts', 'sailId');
+  // These two let a feed be chosen from indexes alone.
+  await addIndex(db, 'follows', 'followerId', 'status', 'followeeId');
+  await db.schema
+    .createIndex('sails_private')
+    .on('sails')
+    .column('id')
+    .where(sql.ref('visibility'), '=', 'private')
+    .execute();
 
   await db.schema
     .createTable('postPhotos')
