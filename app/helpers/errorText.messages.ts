@@ -33,8 +33,10 @@ export const messages = scopedMessages('error', {
   email_taken: 'There is already an account with this email address.',
   limit_reached: 'You have reached the limit for these. Remove one first.',
   last_admin: 'A club needs at least one admin. Add another first.',
-  registration_closed: 'This race is over, so entries can no longer change.',
+  registration_closed:
+    'This race is over, so registrations can no longer change.',
   boat_not_accepted: 'A boat in this list is no longer accepted for the event.',
+  no_results: 'Publish the results to make them official.',
   too_large: 'This is too large for the server.',
   too_many_points: 'This track is too long for one sail.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',

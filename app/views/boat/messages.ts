@@ -25,5 +25,5 @@ export const messages = scopedMessages('boat', {
   delete: 'Delete boat',
   'delete.title': 'Delete {name}?',
   'delete.message':
-    'Its crew list, checklist and event entries go with it. Its sails stay.',
+    'Its crew list, checklist and event registrations go with it. Its sails stay.',
 });

@@ -8,7 +8,7 @@ export const messages = scopedMessages('event', {
   results: 'Results',
   link: 'Watch in a browser',
 
-  myBoats: 'My entry',
+  myBoats: 'My registration',
   register: 'Register',
   registerAnother: 'Register another boat',
   whichBoat: 'Which boat?',

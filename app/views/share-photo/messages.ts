@@ -10,7 +10,7 @@ export const messages = scopedMessages('sharePhoto', {
     'This sail lies wholly inside a privacy zone, so there is nothing to show.',
   cutPending:
     'The boat owner’s privacy zone must be cut first. Try again once you are online and the sail is uploaded.',
-  covered: 'These pictures are in full colour.',
+  covered: 'These images are in full colour.',
   uncover: 'Show them',
   save: 'Save image',
   saved: 'The image is saved.',

@@ -1,0 +1,1099 @@
+import type {Translation} from './types';
+
+/** Spanish of Spain, with tú. */
+export const es: Translation = {
+  'boat.title': 'Barco',
+  'boat.register': 'Añadir un barco',
+  'boat.name': 'Nombre',
+  'boat.className': 'Clase',
+  'boat.sailNumber': 'Número de vela',
+  'boat.sailNumber.hint':
+    'Las navegaciones anteriores conservan el número con el que se hicieron.',
+  'boat.gone': 'Este barco ya no es tuyo ni eres de su tripulación.',
+  'boat.crew': 'Tripulación',
+  'boat.crew.hint':
+    'La tripulación comparte la checklist y puede grabar con este barco. La zona de privacidad del armador también recorta esas navegaciones.',
+  'boat.crew.owner': 'Armador',
+  'boat.crew.add': 'Añadir tripulante',
+  'boat.crew.addThis': 'Añadir',
+  'boat.crew.aboard': 'A bordo',
+  'boat.crew.remove': 'Quitar a {name}',
+  'boat.crew.remove.title': '¿Quitar a {name} de la tripulación?',
+  'boat.crew.remove.message':
+    'Perderá la checklist al momento. Sus navegaciones se conservan.',
+  'boat.crew.remove.confirm': 'Quitar',
+  'boat.leave': 'Dejar la tripulación',
+  'boat.leave.title': '¿Dejar la tripulación de {name}?',
+  'boat.leave.message': 'Perderás la checklist. Tus navegaciones se conservan.',
+  'boat.delete': 'Eliminar barco',
+  'boat.delete.title': '¿Eliminar {name}?',
+  'boat.delete.message':
+    'Se eliminan también su tripulación, su checklist y sus inscripciones. Sus navegaciones se conservan.',
+
+  'boatPicker.boat': 'Barco',
+  'boatPicker.chosen': 'Barco: {name}',
+  'boatPicker.none': 'Sin barco',
+  'boatPicker.former': 'Un barco anterior',
+
+  'calendar.date': 'Fecha',
+  'calendar.timeHint':
+    'Según el reloj de este teléfono, como 14:05 o, con segundos, 14:05:30.',
+  'calendar.notTime': 'Introduce una hora como 14:05.',
+  'calendar.previous': 'Mes anterior',
+  'calendar.next': 'Mes siguiente',
+
+  'chart.cog': 'COG',
+  'chart.sog': 'SOG',
+  'chart.trip': 'Distancia',
+  'chart.ownBoat': 'Mi posición',
+  'chart.lastKnown': 'Última posición conocida',
+  'chart.follow': 'Seguir mi posición',
+  'chart.zoomIn': 'Acercar',
+  'chart.zoomOut': 'Alejar',
+  'chart.start': 'Salida',
+  'chart.noDepths': 'Aquí no hay sondas ni boyas',
+  'chart.depths': 'Sondas en metros. No se muestran rocas ni pecios.',
+
+  'chartAreas.title': 'Cartas sin conexión',
+  'chartAreas.picker': 'Área que se guardará',
+  'chartAreas.save': 'Guardar esta área',
+  'chartAreas.extent': '{width} × {height}',
+  'chartAreas.hint': '{extent}, hasta escala de puerto.',
+  'chartAreas.tooLarge':
+    'Esta área es demasiado grande. Acerca la carta para guardarla.',
+  'chartAreas.offline': 'Para guardar un área hace falta conexión.',
+  'chartAreas.none':
+    'Aún no hay áreas guardadas. Mueve la carta a donde navegas y guárdala antes de soltar amarras.',
+  'chartAreas.position':
+    '{latDeg}°{latMin}′{north, select, true {N} other {S}} {lonDeg}°{lonMin}′{east, select, true {E} other {W}}',
+  'chartAreas.kilobytes': '{size} kB',
+  'chartAreas.megabytes': '{size} MB',
+  'chartAreas.saved': '{extent} · {size} · guardada el {date}',
+  'chartAreas.saving': 'Guardando: {progress, number, percent} · {size}',
+  'chartAreas.stalled':
+    'Detenido en el {progress, number, percent}. Comprueba la conexión y el espacio libre.',
+  'chartAreas.delete': 'Eliminar {name}',
+  'chartAreas.deleteTitle': '¿Eliminar esta área?',
+  'chartAreas.deleteMessage': 'Necesitarás conexión para volver a guardarla.',
+
+  'checklist.title': 'Checklist',
+  'checklist.of': 'Checklist de {name}',
+  'checklist.progress': 'Hecho: {done, number} de {count, number}',
+  'checklist.empty':
+    'Añade lo que hay que revisar o llevar. Todos a bordo ven esta lista.',
+  'checklist.refused':
+    'Solo el armador y la tripulación pueden abrir la checklist del barco.',
+  'checklist.newItem': 'Nuevo elemento',
+  'checklist.add': 'Añadir',
+  'checklist.tickedBy': 'Marcado por {name}',
+  'checklist.delete': 'Eliminar {item}',
+  'checklist.delete.title': '¿Eliminar este elemento para todos a bordo?',
+
+  'club.title': 'Club',
+  'club.calendar': 'Calendario',
+  'club.upcoming': 'Próximos',
+  'club.past': 'Pasados',
+  'club.none.upcoming': 'No hay eventos previstos.',
+  'club.none.past': 'Aún no se ha disputado ningún evento.',
+  'club.show.upcoming': 'Ver próximos eventos',
+  'club.show.past': 'Ver eventos pasados',
+  'club.createEvent': 'Crear evento',
+  'club.admins': 'Administradores',
+  'club.noAdmins':
+    'Este club no tiene administrador. Quien gestiona el servidor puede nombrar uno.',
+  'club.addAdmin': 'Añadir administrador',
+  'club.makeAdmin': 'Nombrar',
+  'club.removeAdmin': 'Quitar a {name}',
+  'club.removeAdmin.title': '¿Quitar a {name} de los administradores?',
+  'club.removeAdmin.confirm': 'Quitar',
+
+  'clubs.search': 'Buscar clubes',
+  'clubs.myEvents': 'Mis próximos eventos',
+  'clubs.clubs': 'Clubes',
+  'clubs.none': 'Aún no hay clubes aquí.',
+  'clubs.noMatch': 'Ningún club coincide con «{name}».',
+  'clubs.create': 'Crear un club',
+  'clubs.name': 'Nombre del club',
+  'clubs.nameHint': 'Tú lo administrarás y podrás añadir a otras personas.',
+  'clubs.youAreAdmin': 'Administras este club',
+
+  'common.back': 'Atrás',
+  'common.cancel': 'Cancelar',
+  'common.close': 'Cerrar',
+  'common.delete': 'Eliminar',
+  'common.edit': 'Editar',
+  'common.loading': 'Cargando',
+  'common.ok': 'Aceptar',
+  'common.retry': 'Reintentar',
+  'common.save': 'Guardar',
+
+  'compose.title.new': 'Nueva publicación',
+  'compose.title.edit': 'Editar publicación',
+  'compose.submit': 'Publicar',
+  'compose.type': 'Tipo de publicación',
+  'compose.text': 'Texto',
+  'compose.text.placeholder': '¿Qué tal en el agua?',
+  'compose.empty': 'Escribe algo, o añade una foto o una navegación.',
+  'compose.photos': 'Fotos',
+  'compose.photos.hint': 'Hasta {max}. Se quitan sus datos de ubicación.',
+  'compose.photos.add': 'Añadir fotos',
+  'compose.photos.remove': 'Quitar foto {number}',
+  'compose.sail': 'Navegación',
+  'compose.sail.none': 'Sin navegación',
+  'compose.audience.private':
+    'Esta navegación es privada, así que nadie más verá la publicación. Puedes cambiarlo aquí.',
+  'compose.audience.public':
+    'Cualquier navegante con sesión iniciada puede ver esta publicación.',
+  'compose.audience.followers':
+    'Solo quienes te siguen pueden ver esta publicación.',
+  'compose.rules':
+    'Al publicar, te comprometes a no incluir insultos, spam ni contenido explícito. Las publicaciones se pueden denunciar y retirar.',
+
+  'control.about.scheduled':
+    'Pon la regata en directo antes de la señal de atención, para que los barcos puedan unirse.',
+  'control.about.live':
+    'Los barcos aceptados pueden enviar su posición, y cualquiera con sesión iniciada puede verlo.',
+  'control.about.finished':
+    'Los barcos ya no envían. Publica los resultados cuando estén listos.',
+  'control.about.official':
+    'Los resultados son oficiales. Aún se pueden corregir.',
+  'control.setLive': 'Poner en directo',
+  'control.finish': 'Terminar la regata',
+  'control.finish.title': '¿Terminar la regata?',
+  'control.finish.message':
+    'Todos los teléfonos dejan de enviar, también en los barcos que siguen en regata.',
+  'control.reopen': 'Volver a poner en directo',
+  'control.gun': 'Señal de salida',
+  'control.newGun': 'Fijar una nueva salida',
+  'control.newGunHint': 'Tras un aplazamiento o una llamada general',
+  'control.gunTime': 'Hora de la señal',
+  'control.fromNow': 'Desde el momento en que tocas',
+  'control.inMinutes': '{minutes, plural, =0 {Ahora} other {+#\u00a0min}}',
+  'control.move': 'Mover una baliza',
+  'control.moveHint': 'Se aplica desde ese momento',
+  'control.correct': 'Corregir el recorrido',
+  'control.correctHint': 'Se introdujo mal: se aplica a toda la regata',
+  'control.shorten': 'Acortar el recorrido',
+  'control.shortenAt': 'Llegada en la baliza {number}',
+  'control.fullCourse': 'Recorrido completo',
+
+  'course.start': 'Línea de salida',
+  'course.finish': 'Línea de llegada',
+  'course.finishAtStart': 'Si no la hay, se llega en la línea de salida.',
+  'course.mark': 'Baliza {number}',
+  'course.gate': 'Puerta {number}',
+  'course.pin': 'Pin',
+  'course.boat': 'Comité',
+  'course.buoy': 'Boya',
+  'course.firstBuoy': 'Boya A',
+  'course.secondBuoy': 'Boya B',
+  'course.hint': '{part}, {buoy}: toca la carta para fijar su posición.',
+  'course.pickHint': 'Elige abajo una boya para moverla.',
+  'course.incomplete':
+    'Coloca todas las boyas, con al menos {length} entre los extremos de cada línea o puerta.',
+  'course.here': 'En mi posición',
+  'course.noFix': 'Aún no hay posición GPS. Inténtalo en un momento.',
+  'course.addMark': 'Añadir baliza',
+  'course.addGate': 'Añadir puerta',
+  'course.roundAgain': 'Montar otra vez',
+  'course.roundWhich': '¿Qué baliza se monta otra vez?',
+  'course.remove': 'Quitar {part}',
+  'course.earlier': 'Montar {part} antes',
+
+  'deleteAccount.title': 'Eliminar cuenta',
+  'deleteAccount.goes':
+    'La cuenta {account} se elimina al momento del servidor y de este teléfono, con sus navegaciones, publicaciones, fotos, barcos y seguimientos. También las navegaciones aún sin subir. No se puede deshacer.',
+  'deleteAccount.stays':
+    'Los demás conservan sus navegaciones en tus barcos. Los resultados oficiales se mantienen, sin tu nombre.',
+  'deleteAccount.exportFirst': 'Exportar antes mis datos',
+  'deleteAccount.word': 'Escribe {word} para confirmar',
+  'deleteAccount.word.wrong': 'Escribe {word}, en mayúsculas.',
+  'deleteAccount.done': 'Tu cuenta se ha eliminado.',
+
+  'disclaimer.tagline': 'Graba lo que navegas.\nAprende de cada virada.',
+  'disclaimer.title': 'No válido para la navegación',
+  'disclaimer.body':
+    'Sailtrack no sustituye a las cartas oficiales ni a los equipos de navegación. Su carta puede ser errónea o estar desactualizada, y un teléfono puede perder la posición o quedarse sin batería. El patrón sigue siendo responsable del barco y de su tripulación.',
+  'disclaimer.accept': 'Entendido',
+
+  'editEvent.name': 'Nombre del evento',
+  'editEvent.gun': 'Hora de salida',
+  'editEvent.setCourse': 'Definir el recorrido',
+  'editEvent.courseSummary':
+    '{hasLine, select, true {Línea de salida} other {Sin línea de salida}}, {marks, plural, =0 {sin balizas} one {# baliza} other {# balizas}}',
+
+  'editResults.prefilled':
+    'Rellenado con la clasificación en tiempo real, sin compensar. Coteja cada barco con la hoja de llegadas.',
+  'editResults.noBoats': 'No se ha aceptado ningún barco en este evento.',
+  'editResults.place': 'Puesto',
+  'editResults.elapsed': 'Tiempo real',
+  'editResults.notElapsed': 'Introduce un tiempo como 42:10 o 1:02:10.',
+  'editResults.code': 'Código',
+  'editResults.noCode': 'Ninguno',
+  'editResults.untracked': 'Sin seguimiento',
+  'editResults.notSeenFinishing': 'Llegada no detectada',
+  'editResults.publish': 'Publicar',
+  'editResults.checkTimes':
+    'Algunos tiempos no se pueden leer. Están marcados arriba.',
+
+  'editSail.title': 'Editar navegación',
+  'editSail.name': 'Título',
+  'editSail.remove': 'Quitar {name}',
+  'editSail.wind': 'Viento',
+  'editSail.wind.dial': 'Rosa de los vientos',
+  'editSail.wind.from': 'Viento del (°)',
+  'editSail.wind.estimated':
+    'El track sugiere {direction}. Gira la rosa si no fue así.',
+  'editSail.wind.unknown':
+    'El track no permite saberlo. Gira la rosa hacia donde venía el viento.',
+  'editSail.wind.entered':
+    'Se usa tu viento en lugar del calculado con el track.',
+  'editSail.wind.clear': 'Borrar el viento',
+  'editSail.track': 'Track',
+  'editSail.trim': 'Recortar los extremos',
+  'editSail.trim.hint':
+    'La grabación se conserva entera y solo tú ves el resto.',
+  'editSail.trimmed': 'Recortado',
+  'editSail.motoring': 'A motor o a remolque',
+  'editSail.motoring.add': 'Marcar motor o remolque',
+  'editSail.motoring.hint': 'No cuenta para tramos, viento ni medias.',
+  'editSail.starts': 'Salidas',
+  'editSail.start.add': 'Añadir una salida',
+  'editSail.start.hint': 'Fija la línea y la señal para ver cómo saliste.',
+
+  'editStart.title': 'Línea y señal',
+  'editStart.end': 'Extremo de la línea',
+  'editStart.pin': 'Pin',
+  'editStart.boat': 'Comité',
+  'editStart.hint.pin': 'Toca la carta donde estaba el pin.',
+  'editStart.hint.boat': 'Toca la carta donde estaba el barco del comité.',
+  'editStart.gun': 'Señal',
+
+  'error.image_not_saved':
+    'La imagen no se ha guardado. Comprueba que Sailtrack puede añadir fotos y que queda espacio en el teléfono.',
+  'error.unknown': 'Algo ha fallado. Inténtalo de nuevo.',
+  'error.unreachable':
+    'El servidor no responde. Comprueba la conexión e inténtalo de nuevo.',
+  'error.unconfirmed':
+    'La respuesta no viene de un servidor de Sailtrack. Si es una wifi pública, inicia sesión en ella primero.',
+  'error.disk_full':
+    'El almacenamiento de este teléfono está lleno. Libera espacio e inténtalo de nuevo.',
+  'error.file_missing': 'Su archivo ya no está en este teléfono.',
+  'error.empty_track':
+    'No hay suficientes posiciones para crear una navegación.',
+  'error.invalid_request':
+    'El servidor no lo ha aceptado. Revisa lo que has introducido.',
+  'error.invalid_track': 'El servidor no ha aceptado este track.',
+  'error.invalid_reset_token':
+    'Este enlace ha caducado o ya se ha usado. Pide otro.',
+  'error.not_an_image': 'Ese archivo no es una foto que Sailtrack pueda leer.',
+  'error.unknown_photo':
+    'La foto no ha llegado al servidor. Inténtalo de nuevo.',
+  'error.provider_not_set_up':
+    'Este servidor no admite esa forma de iniciar sesión.',
+  'error.mail_not_set_up':
+    'Este servidor no puede enviar correos. Pide a quien lo gestiona que restablezca tu contraseña.',
+  'error.unauthorized': 'Inicia sesión para hacerlo.',
+  'error.account_deleted': 'Esta cuenta se ha eliminado.',
+  'error.bad_credentials': 'Correo o contraseña incorrectos.',
+  'error.bad_provider_token':
+    'No se ha podido verificar el inicio de sesión. Inténtalo de nuevo.',
+  'error.provider_unreachable':
+    'El servicio de inicio de sesión no responde. Inténtalo más tarde.',
+  'error.forbidden': 'No tienes permiso para hacerlo.',
+  'error.not_found':
+    'No está disponible. Puede que se haya eliminado o sea privado.',
+  'error.deleted': 'Se ha eliminado.',
+  'error.email_taken': 'Ya existe una cuenta con este correo.',
+  'error.limit_reached': 'Has llegado al límite. Quita uno antes.',
+  'error.last_admin':
+    'Un club necesita al menos un administrador. Añade otro antes.',
+  'error.registration_closed':
+    'Esta regata ha terminado y las inscripciones ya no se pueden cambiar.',
+  'error.boat_not_accepted':
+    'Un barco de esta lista ya no está aceptado en el evento.',
+  'error.no_results': 'Publica los resultados para hacerlos oficiales.',
+  'error.too_large': 'Es demasiado grande para el servidor.',
+  'error.too_many_points':
+    'Este track es demasiado largo para una sola navegación.',
+  'error.rate_limited':
+    'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+  'error.busy': 'El servidor está ocupado. Inténtalo en un momento.',
+  'error.storage_full':
+    'El almacenamiento del servidor está lleno. Avisa a quien lo gestiona.',
+
+  'event.noCourse': 'Aún no se ha definido el recorrido.',
+  'event.shortened': 'Acortado en la baliza {number}',
+  'event.live': 'Regata en directo',
+  'event.replay': 'Repetición',
+  'event.results': 'Resultados',
+  'event.link': 'Ver en un navegador',
+  'event.myBoats': 'Mi inscripción',
+  'event.register': 'Inscribirse',
+  'event.registerAnother': 'Inscribir otro barco',
+  'event.whichBoat': '¿Qué barco?',
+  'event.noBoats':
+    'Añade antes un barco en tu Perfil, o pide a su armador que te añada a la tripulación.',
+  'event.noBoatLeft': 'Todos tus barcos ya están inscritos.',
+  'event.openProfile': 'Abrir Perfil',
+  'event.withdraw': 'Anular inscripción',
+  'event.withdraw.title': '¿Anular la inscripción de {boat}?',
+  'event.withdraw.message':
+    'Puedes volver a inscribirlo, y el club tendrá que aceptarlo de nuevo.',
+  'event.removeTrack': 'Quitar mi track',
+  'event.removeTrack.title': '¿Quitar tu track de la repetición?',
+  'event.removeTrack.message':
+    'Nadie verá por dónde navegó {boat}. Su puesto en la clasificación y tu navegación guardada se conservan. No se puede deshacer.',
+  'event.removeTrack.confirm': 'Quitar',
+  'event.removeTrack.done': 'Tu track ya no está en la repetición.',
+  'event.officer': 'Comité de regatas',
+  'event.control': 'Control de regata',
+  'event.registrations': 'Inscripciones',
+  'event.edit': 'Editar evento',
+  'event.publish': 'Publicar resultados',
+  'event.correct': 'Corregir resultados',
+  'event.cancel': 'Cancelar evento',
+  'event.cancel.title': '¿Cancelar este evento?',
+  'event.cancel.message':
+    'Desaparece del calendario, con todas sus inscripciones.',
+  'event.cancel.keep': 'Mantenerlo',
+
+  'export.section': 'Tus datos',
+  'export.title': 'Exportar datos',
+  'export.about':
+    'Un archivo zip con un GPX de cada navegación, tus fotos y todo lo demás de tu cuenta, en JSON. Incluye las navegaciones aún sin subir.',
+  'export.aboutGuest':
+    'Un archivo zip con un GPX de cada navegación de este teléfono, y su análisis y tus ajustes en JSON.',
+  'export.whole':
+    'Los tracks van enteros, sin recortar la zona de privacidad. Cuida a quién das el archivo.',
+  'export.start': 'Exportar',
+  'export.preparing': 'Preparando…',
+  'export.progress': 'Hecho: {done, number} de {count, number}',
+  'export.packing': 'Creando el zip…',
+  'export.ready': 'Tu exportación está lista.',
+  'export.missing':
+    '{count, plural, one {No se ha encontrado # navegación o foto} other {No se han encontrado # navegaciones o fotos}}. El zip indica lo que falta en missing.txt.',
+  'export.share': 'Guardar o compartir',
+
+  'feed.title': 'Muro',
+  'feed.compose': 'Nueva publicación',
+  'feed.search': 'Buscar navegantes',
+  'feed.empty': 'Sigue a navegantes para ver sus navegaciones',
+  'feed.requests.one': '{name} quiere seguirte.',
+  'feed.requests.several': '{name} y otras personas quieren seguirte.',
+  'feed.requests.open': 'Responder',
+
+  'finding.distance':
+    '{distanceNm} de recorrido, con una velocidad máxima de {maxSogKn}.',
+  'finding.average': 'Media de {sogKn} a vela.',
+  'finding.tooShort': 'Este track es demasiado corto para analizarlo.',
+  'finding.sparse':
+    'Con solo una posición cada {minutes, plural, one {minuto} other {# minutos}}, más o menos, pueden perderse tramos cortos y sus viradas, y la distancia se queda corta.',
+  'finding.atRest':
+    'El barco apenas se movió, así que no hay nada que analizar.',
+  'finding.noBeat':
+    'Este track no tiene una ceñida de la que deducir el viento. Introduce su dirección para ver viradas, tramos y VMG.',
+  'finding.noTacks': 'Sin viradas.',
+  'finding.tacks': '{count, plural, one {# virada} other {# viradas}}.',
+  'finding.tacksCost':
+    '{count, plural, one {# virada, que costó {lossM}} other {# viradas, que costaron {lossM} de media cada una}}.',
+  'finding.tacksFree':
+    '{count, plural, one {# virada} other {# viradas}}, sin apenas perder terreno.',
+  'finding.worstTack': 'La peor ({turnAt}) costó {lossM}.',
+  'finding.quickTacks':
+    '{count, plural, one {# virada rápida, demasiado cerca de otra para medirla} other {# viradas rápidas, demasiado seguidas para medirlas}}.',
+  'finding.fasterSide':
+    'En ceñida, {gainKn} más rápido con amura a {side, select, port {babor} other {estribor}}.',
+  'finding.evenSides':
+    'En ceñida, igual de rápido a babor que a estribor: {sogKn}.',
+  'finding.startLate':
+    '{seconds} s de retraso en la salida: a {distanceM} de la línea en la señal, a {sogKn}.',
+  'finding.startOnTime': 'En la línea justo con la señal, a {sogKn}.',
+  'finding.startOver': '{distanceM} fuera de línea en la señal.',
+  'finding.startBehind': 'A {distanceM} de la línea en la señal.',
+  'finding.shift':
+    'La mayor rolada ({shiftAt}) fue de {degrees}° a la {direction, select, left {izquierda} other {derecha}}, {effect, select, lift {a favor} other {en contra}}.',
+  'finding.gybes':
+    '{count, plural, one {# trasluchada} other {# trasluchadas}}.',
+  'finding.gybesCost':
+    '{count, plural, one {# trasluchada, que costó {lossM}} other {# trasluchadas, que costaron {lossM} de media cada una}}.',
+  'finding.tackingAngle':
+    '{degrees}° entre bordos, ganando barlovento a {vmgKn}.',
+
+  'fleetReplay.none': 'No hay tracks que reproducir.',
+
+  'format.knots': 'kn',
+  'format.nauticalMiles': 'MN',
+  'format.kilometresPerHour': 'km/h',
+  'format.kilometres': 'km',
+  'format.milesPerHour': 'mph',
+  'format.miles': 'mi',
+  'format.metres': '{value} m',
+  'format.seconds': '{seconds} s',
+  'format.minutes': '{minutes} min',
+  'format.hoursMinutes': '{hours} h {minutes} min',
+  'format.daysHours': '{days} d {hours} h',
+
+  'forms.required': 'Rellena este campo.',
+  'forms.tooShort':
+    'Usa al menos {min, plural, one {# carácter} other {# caracteres}}.',
+  'forms.tooLong':
+    'Usa como máximo {max, plural, one {# carácter} other {# caracteres}}.',
+  'forms.notEmail': 'Introduce un correo válido.',
+  'forms.notNumber': 'Introduce un número.',
+  'forms.tooSmall': 'Introduce {min, number} o más.',
+  'forms.tooLarge': 'Introduce {max, number} o menos.',
+  'forms.discard.title': '¿Descartar los cambios?',
+  'forms.discard.confirm': 'Descartar',
+  'forms.discard.cancel': 'Seguir editando',
+
+  'gps.recordingTitle': 'Grabando tu navegación',
+  'gps.recordingText': 'La grabación continúa con la pantalla bloqueada.',
+  'gps.watchingTitle': 'Mostrando tu posición',
+  'gps.watchingText': 'No se está grabando nada.',
+
+  'live.chart': 'La flota',
+  'live.reconnecting': 'Se ha perdido la conexión. Reconectando…',
+  'live.none.scheduled':
+    'La regata aún no está en directo. Los barcos aparecerán aquí solos.',
+  'live.none.live': 'Aún no se ha unido ningún barco. Aparecerán aquí solos.',
+  'live.none.finished': 'No se siguió a ningún barco en esta regata.',
+  'live.toGun': 'Salida en {time}',
+  'live.silentBoat': '{sailNumber}, sin señal',
+  'live.showAll': 'Mostrar toda la flota',
+
+  'location.unasked': 'Sailtrack necesita tu ubicación para seguir el barco.',
+  'location.refused':
+    'Sailtrack no tiene acceso a tu ubicación y no puede seguir el barco. Permítelo en Ajustes.',
+  'location.refusedInBrowser':
+    'Este navegador bloquea tu ubicación y Sailtrack no puede seguir el barco. Permítela en los ajustes del sitio.',
+  'location.approximate':
+    'La ubicación aproximada no basta para mostrar una virada. Activa la Ubicación exacta en Ajustes.',
+  'location.switchedOff':
+    'La ubicación está desactivada en este teléfono y Sailtrack no puede seguir el barco. Actívala en Ajustes.',
+  'location.failed': 'El GPS no se ha iniciado.',
+  'location.allow': 'Permitir ubicación',
+  'location.openSettings': 'Abrir Ajustes',
+
+  'map.name': 'Carta',
+  'map.unavailableOffline': 'Carta no disponible sin conexión',
+  'map.unavailable': 'Carta no disponible: el servidor no responde',
+  'map.scale': 'Escala: {length}',
+
+  'navigation.sail': 'Navegar',
+  'navigation.chart': 'Carta',
+  'navigation.feed': 'Muro',
+  'navigation.clubs': 'Clubes',
+  'navigation.profile': 'Perfil',
+  'navigation.crashed':
+    'No se ha podido mostrar esta pantalla. Tus navegaciones están a salvo.',
+  'navigation.openElsewhere':
+    'Sailtrack está abierto en otra pestaña de este navegador.',
+  'navigation.useHere': 'Usar aquí',
+
+  'photoField.photo': 'Foto',
+  'photoField.add': 'Añadir foto',
+  'photoField.change': 'Cambiar foto',
+  'photoField.remove': 'Quitar foto',
+
+  'photos.covered': 'Toca para ver la foto',
+  'photos.missing': 'No se ha podido cargar la foto',
+
+  'photoViewer.title': 'Foto',
+  'photoViewer.previous': 'Foto anterior',
+  'photoViewer.next': 'Foto siguiente',
+
+  'pickStretch.hint': 'Arrastra cada extremo por la gráfica de velocidad.',
+  'pickStretch.from': 'Desde',
+  'pickStretch.to': 'Hasta',
+
+  'posts.type.photo': 'Foto',
+  'posts.type.training': 'Entreno',
+  'posts.type.race': 'Regata',
+  'posts.justNow': 'ahora mismo',
+  'posts.minutesAgo': 'hace {minutes} min',
+  'posts.hoursAgo': 'hace {hours} h',
+  'posts.daysAgo': '{days, plural, one {hace # día} other {hace # días}}',
+  'posts.menu': 'Más opciones de esta publicación',
+  'posts.menuTitle': 'Publicación de {name}',
+  'posts.photo': 'Foto {number} de {count}',
+  'posts.more': 'Leer más',
+  'posts.audience.private': 'Solo tú',
+  'posts.audience.followers': 'Seguidores',
+  'posts.delete.title': '¿Eliminar esta publicación?',
+  'posts.delete.keepsSail': 'La navegación se conserva.',
+
+  'privacy.section': 'Privacidad',
+  'privacy.zone': 'Zona de privacidad',
+  'privacy.zone.hint': 'Oculta tu puerto base en todo lo que compartes',
+  'privacy.zone.none': 'Ninguna',
+  'privacy.approval': 'Aprobar nuevos seguidores',
+  'privacy.approval.hint': 'Hay que pedirte permiso para seguirte.',
+  'privacy.chart': 'Carta de la zona de privacidad',
+  'privacy.centre': 'Centro de la zona',
+  'privacy.pick': 'Toca la carta en tu amarre para colocar la zona.',
+  'privacy.fromSail': 'Centrar donde empecé la última vez',
+  'privacy.fromGps': 'Centrar donde estoy ahora',
+  'privacy.radius': 'Radio',
+  'privacy.smaller': 'Zona más pequeña',
+  'privacy.larger': 'Zona más grande',
+  'privacy.preview':
+    'Toca para mover la zona. Solo tú ves las partes punteadas.',
+  'privacy.explanation':
+    'Nadie más ve tus tracks dentro de la zona, ni los antiguos ni los nuevos. El corte cae algo fuera del círculo y descentrado, para que los extremos no señalen tu amarre.',
+  'privacy.remove': 'Quitar la zona',
+  'privacy.remove.title': '¿Quitar tu zona de privacidad?',
+  'privacy.remove.message':
+    'Todas las navegaciones que has compartido mostrarán exactamente dónde empezaron y terminaron.',
+  'privacy.remove.confirm': 'Quitar',
+
+  'profile.edit': 'Editar perfil',
+  'profile.name': 'Nombre',
+  'profile.name.hint': 'Los demás navegantes ven tu nombre y tu foto.',
+  'profile.noBoats': 'Añade tu barco para tener tripulación y checklist.',
+  'profile.noPosts': 'Comparte una foto, un entreno o una regata.',
+  'profile.post': 'Escribir una publicación',
+
+  'push.channel': 'Recordatorios y novedades',
+  'push.eventSoon': 'Hora de salida: {time}.',
+  'push.accepted': 'Se ha aceptado la inscripción de {boat}.',
+  'push.follower': '{name} ha empezado a seguirte',
+
+  'race.status.scheduled': 'Programada',
+  'race.status.live': 'En directo',
+  'race.status.finished': 'Terminada',
+  'race.status.official': 'Oficial',
+  'race.registration.pending': 'Pendiente de aceptación',
+  'race.registration.accepted': 'Aceptada',
+  'race.registration.withdrawn': 'Anulada',
+  'race.code.DNF': 'No terminó',
+  'race.code.DNS': 'No salió',
+  'race.code.OCS': 'Fuera de línea en la salida',
+  'race.event': 'Evento',
+  'race.noEvent': 'Sin evento',
+  'race.course': 'Recorrido',
+  'race.start': 'Salida',
+  'race.finish': 'Llegada',
+  'race.onTheWater': 'Clasificación en tiempo real, sin compensar',
+  'race.official': 'Resultados oficiales',
+  'race.noSignal': 'Sin señal',
+  'race.positionPrivate': 'Posición privada',
+  'race.retired': 'Retirado',
+  'race.finished': 'Ha llegado',
+  'race.toMark': 'A la baliza {number}',
+  'race.toFinish': 'A la llegada',
+  'race.unnumbered': 'Sin número de vela',
+  'race.formerEntry': 'Exparticipante',
+  'race.banner.sending': 'Enviando tu posición a {event}',
+  'race.banner.connecting':
+    'Conectando con {event}. Las posiciones se enviarán cuando haya cobertura.',
+  'race.banner.boatInUse':
+    'Otro teléfono está enviando por este barco. Este lo relevará si deja de enviar.',
+  'race.banner.privacyPending':
+    'No se envía nada a {event} hasta que tu cambio de privacidad llegue al servidor.',
+  'race.banner.paused':
+    'No se envía nada a {event} mientras la grabación está en pausa.',
+  'race.leave': 'Dejar la regata',
+  'race.retire': 'Retirarse',
+  'race.retire.hint':
+    'El barco pasa al final de la clasificación. La grabación continúa.',
+  'race.stopSending': 'Solo dejar de enviar',
+  'race.stopSending.hint':
+    'Otro teléfono a bordo puede tomar el relevo. La grabación continúa.',
+  'race.retire.untold':
+    'El envío se ha detenido, pero el servidor no responde. Avisa al comité de regatas de tu retirada.',
+  'race.join': 'Unirse como barco',
+  'race.join.which': '¿En qué barco vas?',
+  'race.join.title': '¿Enviar tu posición?',
+  'race.join.message':
+    'Se inicia la grabación y se envía tu posición cada 5 segundos. Cualquiera con sesión iniciada verá el barco, en directo y en la repetición, sea cual sea la visibilidad de la navegación.',
+  'race.join.messageInZone':
+    'Se inicia la grabación y se envía tu posición cada 5 segundos. Cualquiera con sesión iniciada verá el barco, en directo y en la repetición, sea cual sea la visibilidad de la navegación.\n\nParte del recorrido está en tu zona de privacidad. Allí el barco aparece como «posición privada», pero los demás ven cuándo monta una baliza o llega.',
+  'race.join.confirm': 'Unirse',
+  'race.join.noLocation':
+    'Sailtrack necesita tu ubicación exacta para unirte a una regata. Permítela en la pestaña Navegar.',
+  'race.join.unsaved':
+    'Guarda o descarta antes tu última grabación, en la pestaña Navegar.',
+
+  'record.record': 'Grabar',
+  'record.promise': 'Funciona con la pantalla bloqueada y sin cobertura.',
+  'record.promiseInBrowser': 'En un navegador, mantén esta pestaña delante.',
+  'record.why.title': 'Sailtrack necesita tu ubicación',
+  'record.why.message':
+    'Dibuja tu track con el GPS, desde Grabar hasta Parar, también con la pantalla bloqueada. Una navegación es privada salvo que la compartas.',
+  'record.why.confirm': 'Continuar',
+  'record.pause': 'Pausa',
+  'record.resume': 'Reanudar',
+  'record.stop': 'Parar',
+  'record.time': 'Tiempo',
+  'record.distance': 'Distancia',
+  'record.sog': 'Velocidad (SOG)',
+  'record.cog': 'Rumbo (COG)',
+  'record.trackSoFar': 'Tu track hasta ahora',
+  'record.waitingForGps':
+    'Esperando al GPS. Necesita ver el cielo sin obstáculos.',
+  'record.interrupted':
+    'El teléfono cerró Sailtrack mientras grababa. Tu track hasta entonces está a salvo: reanúdalo, o para y guarda.',
+  'record.keptForAccount':
+    'Esta grabación se conserva en el teléfono. Para guardarla, inicia sesión con la cuenta que la empezó.',
+  'record.gps.searching': 'Sin señal GPS',
+  'record.gps.poor': 'GPS débil para grabar',
+  'record.gps.accuracy': 'GPS ±{accuracy}',
+  'record.mySails': 'Mis navegaciones',
+  'record.empty':
+    'Aún no hay navegaciones. Graba una o trae un track de otro dispositivo.',
+  'record.trySample': 'Probar con un ejemplo',
+  'record.sample': 'Ejemplo simulado',
+  'record.import': 'Importar un track',
+  'record.import.reading': 'Leyendo {name}: {share, number, percent}',
+  'record.import.analysing': 'Analizando {name}',
+  'record.import.failed': 'No se ha podido importar {name}',
+  'record.import.added':
+    '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}}',
+  'record.import.addedAndTrimmed':
+    '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}} Se ha recortado un viaje por carretera; puedes recuperarlo en Editar.',
+  'record.import.known':
+    '{count, plural, one {Ya tienes esta navegación.} other {Ya tienes estas # navegaciones.}}',
+
+  'recording.recording': 'Grabando',
+  'recording.paused': 'En pausa',
+  'recording.stopped': 'Sin guardar',
+  'recording.strip':
+    '{status}. Rumbo {course}, velocidad {speed}, distancia {distance}.',
+  'recording.diskFull':
+    'El almacenamiento del teléfono está lleno. Lo grabado está a salvo, pero libera espacio ya o el resto podría perderse.',
+  'recording.writeFailed':
+    'Sailtrack no puede escribir en el almacenamiento del teléfono. Lo grabado está a salvo, pero el resto podría perderse si se cierra la app.',
+
+  'registrations.none': 'Aún no se ha inscrito ningún barco.',
+  'registrations.refresh': 'Volver a comprobar',
+  'registrations.accept': 'Aceptar {boat}',
+  'registrations.decline': 'Rechazar {boat}',
+  'registrations.acceptAll':
+    '{count, plural, one {Aceptar # barco en espera} other {Aceptar los # barcos en espera}}',
+
+  'replay.chart': 'Carta de la repetición',
+  'replay.time': 'Hora',
+  'replay.play': 'Reproducir',
+  'replay.pause': 'Pausa',
+  'replay.rate': 'Velocidad de la repetición',
+  'replay.earlier': '{name}: antes',
+  'replay.later': '{name}: después',
+
+  'report.title.post': 'Denunciar publicación',
+  'report.title.sailor': 'Denunciar navegante',
+  'report.explanation':
+    'Tu denuncia llega a quien gestiona este servidor. {name} no sabrá quién la ha enviado.',
+  'report.reason': '¿Cuál es el problema?',
+  'report.reason.spam': 'Spam o publicidad',
+  'report.reason.abuse': 'Insultos o acoso',
+  'report.reason.unsuitable': 'Contenido explícito o violento',
+  'report.reason.privacy': 'Expone la vida privada de alguien',
+  'report.reason.other': 'Otro motivo',
+  'report.reason.missing': 'Elige un motivo.',
+  'report.note': 'Algo que añadir',
+  'report.submit': 'Enviar denuncia',
+  'report.sent': 'Gracias. Tu denuncia se ha enviado.',
+
+  'results.none': 'Aún no se han publicado resultados.',
+  'results.seeStandings': 'Ver la clasificación',
+
+  'sailDetail.title': 'Navegación',
+  'sailDetail.chart': 'Carta de la navegación',
+  'sailDetail.nothingVisible': 'Esta navegación no tiene track que mostrar.',
+  'sailDetail.replay': 'Repetición',
+  'sailDetail.delete.title': '¿Eliminar esta navegación?',
+  'sailDetail.delete.message':
+    '«{title}» y sus publicaciones desaparecerán para siempre, en todos tus dispositivos.',
+  'sailDetail.distance': 'Distancia',
+  'sailDetail.duration': 'Tiempo',
+  'sailDetail.topSpeed': 'Vel. máx.',
+  'sailDetail.tacks': 'Viradas',
+  'sailDetail.clock': 'Hora',
+  'sailDetail.sog': 'SOG',
+  'sailDetail.cog': 'COG',
+  'sailDetail.vmg': 'VMG',
+  'sailDetail.enlarge': 'Ampliar la carta',
+  'sailDetail.shrink': 'Reducir la carta',
+  'sailDetail.colorBySpeed': 'Colorear el track por velocidad',
+  'sailDetail.colorBySide': 'Colorear el track por babor y estribor',
+  'sailDetail.port': 'Babor',
+  'sailDetail.starboard': 'Estribor',
+  'sailDetail.windFrom': 'Viento {direction}',
+  'sailDetail.analysis': 'Análisis',
+  'sailDetail.stretch': 'Datos de',
+  'sailDetail.stretch.whole': 'Toda la navegación',
+  'sailDetail.stretch.race': 'Regata {number} ({time})',
+  'sailDetail.stretch.chosen': 'De {from} a {to}',
+  'sailDetail.stretch.choose': 'Elegir un fragmento…',
+  'sailDetail.wind.track':
+    'Viento del {direction}, calculado a partir del track.',
+  'sailDetail.wind.entered': 'Viento del {direction}, según lo introducido.',
+  'sailDetail.wind.enter': 'Introducir el viento',
+  'sailDetail.start': 'Salida: {time}',
+  'sailDetail.start.behind': 'A la línea',
+  'sailDetail.start.over': 'Fuera de línea',
+  'sailDetail.start.speed': 'En la señal',
+  'sailDetail.start.late': 'Retraso',
+  'sailDetail.start.early': 'Adelanto',
+  'sailDetail.sides': 'Babor frente a estribor',
+  'sailDetail.sides.all': 'Total',
+  'sailDetail.sides.speed': 'Vel. media',
+  'sailDetail.sides.angle': 'Ángulo al viento',
+  'sailDetail.sides.tackingAngle':
+    'Ángulo entre bordos: {angle}, sobre el fondo.',
+  'sailDetail.upwind': 'Ceñida',
+  'sailDetail.reach': 'Través',
+  'sailDetail.downwind': 'Popa',
+  'sailDetail.overTime': 'Durante la navegación',
+  'sailDetail.speed': 'Velocidad',
+  'sailDetail.windDirection': 'Dirección del viento',
+  'sailDetail.manoeuvres': 'Viradas y trasluchadas',
+  'sailDetail.tack': 'Virada',
+  'sailDetail.quickTack': 'Virada rápida',
+  'sailDetail.gybe': 'Trasluchada',
+  'sailDetail.turn': 'Maniobra',
+  'sailDetail.manoeuvre.lost': '{distance} perdidos',
+  'sailDetail.manoeuvre.gained': '{distance} ganados',
+  'sailDetail.manoeuvre.slowest': 'Mínima {speed}',
+  'sailDetail.manoeuvre.recovery': 'Recuperación en {duration}',
+  'sailDetail.manoeuvre.best': 'Mejor',
+  'sailDetail.manoeuvre.worst': 'Peor',
+  'sailDetail.shifts': 'Roladas',
+  'sailDetail.shift.left': '{angle} a la izquierda',
+  'sailDetail.shift.right': '{angle} a la derecha',
+  'sailDetail.lift': 'A favor',
+  'sailDetail.header': 'En contra',
+  'sailDetail.legs': 'Tramos',
+  'sailDetail.leg.vmg': 'VMG {speed}',
+  'sailDetail.leg.angle': '{angle} al viento',
+  'sailDetail.polar': 'Polar de velocidad',
+  'sailDetail.polar.hint':
+    'Tu velocidad media en cada ángulo, con el viento desde arriba.',
+  'sailDetail.showMore': 'Mostrar más ({count, number})',
+
+  'sailor.title': 'Navegante',
+  'sailor.menu': 'Más opciones de este perfil',
+  'sailor.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
+  'sailor.following': '{count, plural, one {# seguido} other {# seguidos}}',
+  'sailor.followsMe': 'Te sigue',
+  'sailor.season': 'Temporada {year}',
+  'sailor.season.earlier': 'Temporada anterior',
+  'sailor.season.later': 'Temporada siguiente',
+  'sailor.season.sails': 'Navegaciones',
+  'sailor.season.distance': 'Distancia',
+  'sailor.season.hours': 'Horas',
+  'sailor.boats': 'Barcos',
+  'sailor.show': 'Mostrar',
+  'sailor.sails': 'Navegaciones',
+  'sailor.posts': 'Publicaciones',
+  'sailor.sails.empty': 'No hay navegaciones que mostrar.',
+  'sailor.posts.empty': 'No hay publicaciones que mostrar.',
+
+  'sailorList.followers': 'Seguidores',
+  'sailorList.following': 'Siguiendo',
+  'sailorList.requests': 'Solicitudes',
+  'sailorList.blocked': 'Navegantes bloqueados',
+  'sailorList.followers.empty': 'Aún no hay seguidores.',
+  'sailorList.following.empty': 'Aún no hay nadie en esta lista.',
+  'sailorList.requests.empty': 'Nadie espera respuesta.',
+  'sailorList.blocked.empty': 'No has bloqueado a nadie.',
+  'sailorList.approve': 'Aprobar',
+  'sailorList.decline': 'Rechazar a {name}',
+  'sailorList.remove': 'Quitar',
+  'sailorList.unblock': 'Desbloquear',
+
+  'sailors.follow.none': 'Seguir',
+  'sailors.follow.pending': 'Pendiente',
+  'sailors.follow.accepted': 'Siguiendo',
+  'sailors.unfollow.title': '¿Dejar de seguir a {name}?',
+  'sailors.unfollow.message':
+    'Para volver a seguir a esta persona, tendrá que aprobarte de nuevo.',
+  'sailors.unfollow.confirm': 'Dejar de seguir',
+  'sailors.remove': 'Quitar seguidor',
+  'sailors.remove.title': '¿Quitar a {name} de tus seguidores?',
+  'sailors.remove.message':
+    'No se le avisará. Podrá volver a seguirte, salvo que apruebes a los nuevos seguidores.',
+  'sailors.remove.confirm': 'Quitar',
+  'sailors.block.confirm': 'Bloquear',
+  'sailors.block.title': '¿Bloquear a {name}?',
+  'sailors.block.message':
+    'Ya no podréis seguiros, encontraros ni ver vuestras navegaciones y publicaciones. No se le avisará.',
+  'sailors.block.done': 'Has bloqueado a {name}. Puedes deshacerlo en Ajustes.',
+  'sailors.report': 'Denunciar',
+
+  'sailorSearch.title': 'Buscar navegantes',
+  'sailorSearch.name': 'Buscar por nombre',
+  'sailorSearch.noMatch':
+    'Nadie se llama «{name}». Prueba con una parte del nombre.',
+  'sailorSearch.alone': 'Nadie más se ha unido aún a este servidor.',
+
+  'sailTile.tacks': '{count, plural, one {# virada} other {# viradas}}',
+  'sailTile.topSpeed': 'máx. {speed}',
+
+  'sailTitle.morning': 'Navegación de mañana',
+  'sailTitle.afternoon': 'Navegación de tarde',
+  'sailTitle.evening': 'Navegación al atardecer',
+  'sailTitle.night': 'Navegación nocturna',
+  'sailTitle.sample': 'Regata de ejemplo en Cascais',
+
+  'saveSail.screen': 'Guardar navegación',
+  'saveSail.title': 'Título',
+  'saveSail.nothing':
+    'Aún no hay nada que guardar: el GPS no ha dado un track utilizable.',
+  'saveSail.carryOn': 'Seguir grabando',
+  'saveSail.discard': 'Descartar navegación',
+  'saveSail.discard.title': '¿Descartar esta navegación?',
+  'saveSail.discard.message': 'Su track desaparecerá para siempre.',
+  'saveSail.discard.confirm': 'Descartar',
+  'saveSail.trimmed':
+    'Parte de este track parece un viaje por carretera, que podría llevar hasta tu casa. Se deja fuera: la navegación va de {from} a {to}.',
+  'saveSail.untrimmed':
+    'El viaje por carretera se conserva. Quien pueda ver esta navegación verá adónde lleva.',
+  'saveSail.undo': 'Deshacer',
+  'saveSail.trim': 'Dejarlo fuera',
+
+  'sending.finished':
+    'Has llegado. Tu posición ya no se envía y la grabación continúa.',
+  'sending.raceOver':
+    'La regata ya no está en directo y tu posición ha dejado de enviarse.',
+  'sending.refused':
+    'Ya no puedes enviar por este barco y tu posición ha dejado de enviarse.',
+
+  'settings.title': 'Ajustes',
+  'settings.display': 'Pantalla',
+  'settings.language': 'Idioma',
+  'settings.language.phone': 'Como el teléfono',
+  'settings.units': 'Unidades',
+  'settings.units.nautical': 'kn, MN',
+  'settings.units.metric': 'km/h, km',
+  'settings.units.imperial': 'mph, mi',
+  'settings.night': 'Modo nocturno',
+  'settings.night.hint':
+    'Rojo sobre negro, para cuidar tu visión nocturna. Auto sigue la puesta y la salida del sol donde estás.',
+  'settings.night.auto': 'Auto',
+  'settings.night.on': 'Sí',
+  'settings.night.off': 'No',
+  'settings.racing': 'Regatas',
+  'settings.startAssistant': 'Asistente de salida',
+  'settings.startAssistant.hint':
+    'Distancia y tiempo a la línea, desde la Carta.',
+  'settings.startAssistant.warningTitle': 'Consulta las reglas de tu clase',
+  'settings.startAssistant.warning':
+    'Muchas clases prohíben las ayudas electrónicas en regata. Consulta el anuncio de regatas y las reglas de tu clase antes de usar el asistente de salida.',
+  'settings.startAssistant.confirm': 'Activar',
+  'settings.bowOffset': 'Distancia a la proa (m)',
+  'settings.bowOffset.hint': 'Del teléfono a la proa, de 0 a {max} m.',
+  'settings.about': 'Acerca de',
+
+  'sharePhoto.title': 'Compartir foto',
+  'sharePhoto.backgrounds': 'Con fondo',
+  'sharePhoto.transparent': 'Transparente, para poner sobre una foto',
+  'sharePhoto.preview': 'Vista previa: {style}',
+  'sharePhoto.cut':
+    'Tu zona de privacidad se recorta del track y de las cifras.',
+  'sharePhoto.allHidden':
+    'Esta navegación queda entera dentro de una zona de privacidad, así que no hay nada que mostrar.',
+  'sharePhoto.cutPending':
+    'Antes hay que recortar la zona de privacidad del armador. Inténtalo cuando tengas conexión y la navegación esté subida.',
+  'sharePhoto.covered': 'Estas imágenes son a todo color.',
+  'sharePhoto.uncover': 'Mostrarlas',
+  'sharePhoto.save': 'Guardar',
+  'sharePhoto.saved': 'Imagen guardada.',
+  'sharePhoto.share': 'Compartir',
+  'sharePhoto.style.chart': 'Carta',
+  'sharePhoto.style.night': 'Noche',
+  'sharePhoto.style.compass': 'Compás',
+  'sharePhoto.style.logbook': 'Bitácora',
+  'sharePhoto.style.photo': 'Tu foto',
+  'sharePhoto.style.sunset': 'Atardecer',
+  'sharePhoto.style.blueprint': 'Plano',
+  'sharePhoto.style.signals': 'Banderas',
+  'sharePhoto.style.instrument': 'Instrumento',
+  'sharePhoto.style.postcard': 'Postal',
+  'sharePhoto.style.classic': 'Clásico',
+  'sharePhoto.style.ink': 'Tinta',
+  'sharePhoto.style.headline': 'Titular',
+  'sharePhoto.style.corner': 'Esquina',
+  'sharePhoto.style.badge': 'Insignia',
+  'sharePhoto.style.speed': 'Velocidad',
+  'sharePhoto.style.sides': 'Amuras',
+  'sharePhoto.style.trace': 'Gráfica',
+  'sharePhoto.style.neon': 'Neón',
+  'sharePhoto.style.label': 'Etiqueta',
+
+  'sharing.post': 'Publicar en el muro',
+  'sharing.zone': 'Ocultar de dónde zarpé',
+  'sharing.zone.hint':
+    'Crea una zona de privacidad de {radius} alrededor del inicio de esta navegación. Nadie más ve tus tracks dentro de ella. Puedes moverla en Ajustes.',
+  'sharing.approval': 'Aprobar nuevos seguidores',
+  'sharing.approval.hint':
+    'Sin esto, cualquiera puede seguirte y ver esta navegación.',
+  'sharing.asOthers': 'Ver como los demás',
+  'sharing.asOthers.cut': 'No ven la parte punteada del track.',
+  'sharing.asOthers.whole':
+    'Ninguna zona de privacidad oculta parte de este track.',
+  'sharing.asOthers.public':
+    'Esto es todo lo que los demás reciben de esta navegación.',
+  'sharing.asOthers.followers':
+    'Esto es todo lo que tus seguidores reciben de esta navegación.',
+  'sharing.asOthers.private':
+    'Esta navegación es privada. Si la compartieras, los demás recibirían esto.',
+  'sharing.asOthers.behind':
+    'Tus últimos cambios no han llegado al servidor, así que no se ven aquí.',
+  'sharing.followers.none': 'Aún no te sigue nadie.',
+  'sharing.followers.title': 'Quién te sigue ahora',
+  'sharing.followers.more': '{names} y más',
+
+  'signIn.signIn': 'Iniciar sesión',
+  'signIn.create': 'Crear cuenta',
+  'signIn.name': 'Tu nombre',
+  'signIn.nameHint': 'Los demás navegantes ven tu nombre, nunca tu correo.',
+  'signIn.email': 'Correo',
+  'signIn.password': 'Contraseña',
+  'signIn.passwordHint':
+    'Al menos {min, plural, one {# carácter} other {# caracteres}}.',
+  'signIn.showPassword': 'Mostrar contraseña',
+  'signIn.hidePassword': 'Ocultar contraseña',
+  'signIn.toCreate': 'Crear una cuenta',
+  'signIn.toSignIn': 'Ya tengo cuenta',
+  'signIn.offerAccount': '¿No tienes cuenta con este correo?',
+  'signIn.offerAccountAction': 'Crear una',
+  'signIn.expired':
+    'Tu sesión ha terminado. Vuelve a iniciarla: lo que faltaba por subir está a salvo en este teléfono.',
+  'signIn.provider': 'Continuar con {provider}',
+  'signIn.providerNotSetUp': '{provider}: no configurado en este servidor',
+  'signIn.providerElsewhere': '{provider}: no disponible aquí',
+  'signIn.asGuest': 'Continuar sin cuenta',
+  'signIn.asGuestHint':
+    'La grabación, el análisis y la carta funcionan sin ella. Tus navegaciones pasan a tu cuenta cuando inicies sesión.',
+  'signIn.prompt': 'Inicia sesión para navegar con otros',
+  'signIn.server.title': 'Servidor',
+  'signIn.server.address': 'Dirección del servidor',
+  'signIn.server.hint':
+    'Tu club puede tener el suyo. Tu cuenta y tus navegaciones se guardan allí.',
+  'signIn.server.invalid': 'Introduce una dirección como sail.example.org.',
+  'signIn.server.unencrypted':
+    'Esta dirección no está cifrada. Úsala solo en una red de confianza.',
+  'signIn.server.useOwn': 'Usar el servidor estándar',
+  'signIn.forgot.link': '¿Has olvidado la contraseña?',
+  'signIn.forgot.title': 'Contraseña olvidada',
+  'signIn.forgot.hint':
+    'Te enviaremos por correo un enlace para elegir una contraseña nueva.',
+  'signIn.forgot.send': 'Enviar enlace',
+  'signIn.forgot.sent':
+    'Si hay una cuenta para {email}, el enlace está en camino.',
+  'signIn.reset.title': 'Contraseña nueva',
+  'signIn.reset.password': 'Contraseña nueva',
+  'signIn.reset.done': 'Tu contraseña ha cambiado. Inicia sesión con la nueva.',
+  'signIn.account.title': 'Cuenta',
+  'signIn.account.signOut': 'Cerrar sesión',
+  'signIn.account.signOutQuestion': '¿Cerrar sesión?',
+  'signIn.account.unsent':
+    '{count, plural, one {Falta por subir # navegación o cambio. Se queda} other {Faltan por subir # navegaciones o cambios. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión con esta cuenta.',
+
+  'startAssistant.title': 'Salida',
+  'startAssistant.toGun': 'Para la señal',
+  'startAssistant.sinceGun': 'Desde la señal',
+  'startAssistant.preset': '{minutes} min',
+  'startAssistant.sync': 'Sincro',
+  'startAssistant.stop': 'Parar',
+  'startAssistant.stopTitle': '¿Parar la cuenta atrás?',
+  'startAssistant.distance': 'De proa a línea',
+  'startAssistant.over': 'FUERA',
+  'startAssistant.metres': 'm',
+  'startAssistant.seconds': 's',
+  'startAssistant.timeToLine': 'Tiempo a línea',
+  'startAssistant.timeToBurn': 'A quemar',
+  'startAssistant.late': 'Retraso',
+  'startAssistant.favoured.pin': 'Pin favorecido por {advantage}',
+  'startAssistant.favoured.boat': 'Comité favorecido por {advantage}',
+  'startAssistant.square': 'La línea está perpendicular al viento',
+  'startAssistant.needsWind':
+    'Introduce el viento para ver el extremo favorecido',
+  'startAssistant.needsLine':
+    'Ve a cada extremo de la línea y márcalo, o carga la línea de un evento.',
+  'startAssistant.needs.pin': 'Ahora marca el pin.',
+  'startAssistant.needs.boat': 'Ahora marca el comité.',
+  'startAssistant.drawing': 'La línea, de {length}, con el recorrido arriba',
+  'startAssistant.courseSide': 'Lado del recorrido',
+  'startAssistant.end.pin': 'Pin',
+  'startAssistant.end.boat': 'Comité',
+  'startAssistant.ping.pin': 'Marcar pin',
+  'startAssistant.ping.boat': 'Marcar comité',
+  'startAssistant.pinged.pin': 'Pin marcado',
+  'startAssistant.pinged.boat': 'Comité marcado',
+  'startAssistant.noFix': 'Sin marcar: aún no hay posición GPS.',
+  'startAssistant.staleFix':
+    'Sin marcar: la posición GPS es antigua. Espera una nueva.',
+  'startAssistant.poorFix':
+    'Sin marcar: la posición GPS no alcanza una precisión de {accuracy}. Deja que el teléfono vea el cielo.',
+  'startAssistant.sameSpot':
+    'Sin marcar: sigues en el otro extremo de la línea.',
+  'startAssistant.wind': 'Viento del (° verd.)',
+  'startAssistant.windRange': 'Introduce de 0 a 360.',
+  'startAssistant.windLeft': 'Viento {step}° a la izquierda',
+  'startAssistant.windRight': 'Viento {step}° a la derecha',
+  'startAssistant.load': 'Cargar la línea de un evento',
+  'startAssistant.noEvents':
+    'Ninguno de los eventos en los que están inscritos tus barcos tiene aún línea de salida.',
+  'startAssistant.loaded': 'Línea cargada',
+  'startAssistant.swap': 'Cambiar el lado del recorrido',
+  'startAssistant.clear': 'Borrar la línea',
+  'startAssistant.notRecording': 'Graba para tener un resumen de esta salida.',
+  'startAssistant.record': 'Grabar',
+
+  'sync.phoneOnly': 'En este teléfono',
+  'sync.local': 'Pendiente de subir',
+  'sync.uploading': 'Subiendo',
+  'sync.synced': 'Sincronizada',
+  'sync.failed': 'No subida',
+  'sync.offline': 'No tienes conexión. Lo que ves puede estar desactualizado.',
+  'sync.savedCopy':
+    'El servidor no responde. Así estaba el {savedAt, date, medium} ({savedAt, time, short}).',
+
+  'trackFile.empty': 'El archivo está vacío.',
+  'trackFile.tooLarge': 'El archivo supera el límite de {maxMb, number} MB.',
+  'trackFile.tooManyPoints':
+    'El archivo tiene más de {maxPoints, number} puntos.',
+  'trackFile.compressed':
+    'Es un archivo comprimido o una hoja de cálculo. Descomprímelo o guárdalo antes como CSV.',
+  'trackFile.unknownFormat':
+    'No es un archivo de track GPX, TCX, FIT, VKX, CSV ni NMEA.',
+  'trackFile.damaged':
+    'Este archivo {format} está dañado. Vuelve a exportarlo.',
+  'trackFile.routeOnly':
+    'El archivo solo tiene una ruta planificada o waypoints, no un track grabado.',
+  'trackFile.noPositions': 'El archivo no tiene posiciones GPS.',
+  'trackFile.noTimes':
+    'El track no tiene horas, así que no se pueden calcular velocidades ni viradas.',
+  'trackFile.fewTimes':
+    'Hay pocos puntos con hora ({timed, number} de {points, number}), así que no se pueden calcular velocidades ni viradas.',
+  'trackFile.wrongTimes':
+    'Las horas del track no pueden ser correctas: son del año {year}.',
+  'trackFile.tooShort':
+    'El track no tiene dos posiciones precisas entre las que un barco haya podido navegar.',
+  'trackFile.noDates': 'El archivo tiene horas, pero no fecha.',
+  'trackFile.noColumns':
+    'La tabla necesita columnas llamadas latitude, longitude y time.',
+  'trackFile.unreadableTime':
+    'No se puede leer la hora «{value}» de la fila {row}. Escríbela como 2025-06-14 13:05:00.',
+  'trackFile.unreadablePosition':
+    'No se puede leer la posición «{value}» de la fila {row}. Escríbela en grados, como 38.6912.',
+  'trackFile.ambiguousDate':
+    'La fecha «{value}» de la fila {row} puede empezar por el día o por el mes. Escríbela como 2025-06-14.',
+  'trackFile.roundedTimes':
+    'Las horas han perdido los segundos, como ocurre al guardar el archivo desde una hoja de cálculo. Usa el original.',
+
+  'visibility.label': 'Quién puede verla',
+  'visibility.public': 'Pública',
+  'visibility.followers': 'Seguidores',
+  'visibility.private': 'Privada',
+  'visibility.public.hint':
+    'Cualquier navegante con sesión iniciada puede ver esta navegación.',
+  'visibility.followers.hint':
+    'Solo quienes te siguen pueden ver esta navegación.',
+  'visibility.private.hint': 'Solo tú puedes ver esta navegación.',
+  'visibility.withoutAccount':
+    'Solo tú. Inicia sesión para compartir tus navegaciones.',
+};

@@ -1,0 +1,1089 @@
+import type {Translation} from './types';
+
+/** Italian, with tu. */
+export const it: Translation = {
+  'boat.title': 'Barca',
+  'boat.register': 'Aggiungi una barca',
+  'boat.name': 'Nome',
+  'boat.className': 'Classe',
+  'boat.sailNumber': 'Numero velico',
+  'boat.sailNumber.hint': 'Le uscite passate mantengono il numero di allora.',
+  'boat.gone': 'Questa barca non è più tua e non sei nel suo equipaggio.',
+  'boat.crew': 'Equipaggio',
+  'boat.crew.hint':
+    'L’equipaggio condivide la checklist e può registrare uscite con questa barca. La zona privata dell’armatore taglia anche quelle uscite.',
+  'boat.crew.owner': 'Armatore',
+  'boat.crew.add': 'Aggiungi equipaggio',
+  'boat.crew.addThis': 'Aggiungi',
+  'boat.crew.aboard': 'A bordo',
+  'boat.crew.remove': 'Rimuovi {name}',
+  'boat.crew.remove.title': 'Rimuovere {name} dall’equipaggio?',
+  'boat.crew.remove.message':
+    'Perde subito la checklist. Le sue uscite restano.',
+  'boat.crew.remove.confirm': 'Rimuovi',
+  'boat.leave': 'Lascia l’equipaggio',
+  'boat.leave.title': 'Lasciare l’equipaggio di {name}?',
+  'boat.leave.message': 'Perdi la checklist. Le tue uscite restano.',
+  'boat.delete': 'Elimina barca',
+  'boat.delete.title': 'Eliminare {name}?',
+  'boat.delete.message':
+    'Spariscono anche equipaggio, checklist e iscrizioni. Le sue uscite restano.',
+
+  'boatPicker.boat': 'Barca',
+  'boatPicker.chosen': 'Barca: {name}',
+  'boatPicker.none': 'Nessuna barca',
+  'boatPicker.former': 'Una barca precedente',
+
+  'calendar.date': 'Data',
+  'calendar.timeHint':
+    'Secondo l’orologio di questo telefono, come 14:05 o, al secondo, 14:05:30.',
+  'calendar.notTime': 'Inserisci un orario come 14:05.',
+  'calendar.previous': 'Mese precedente',
+  'calendar.next': 'Mese successivo',
+
+  'chart.cog': 'COG',
+  'chart.sog': 'SOG',
+  'chart.trip': 'Distanza',
+  'chart.ownBoat': 'La mia posizione',
+  'chart.lastKnown': 'Ultima posizione nota',
+  'chart.follow': 'Segui la mia posizione',
+  'chart.zoomIn': 'Ingrandisci',
+  'chart.zoomOut': 'Riduci',
+  'chart.start': 'Partenza',
+  'chart.noDepths': 'Qui niente fondali né boe',
+  'chart.depths': 'Profondità in metri. Scogli e relitti non sono indicati.',
+
+  'chartAreas.title': 'Carte offline',
+  'chartAreas.picker': 'Area da salvare',
+  'chartAreas.save': 'Salva quest’area',
+  'chartAreas.extent': '{width} × {height}',
+  'chartAreas.hint': '{extent}, fino alla scala portuale.',
+  'chartAreas.tooLarge':
+    'Quest’area è troppo grande. Ingrandisci per salvarla.',
+  'chartAreas.offline': 'Per salvare un’area serve una connessione.',
+  'chartAreas.none':
+    'Nessuna area salvata. Sposta la carta dove navighi e salvala prima di mollare gli ormeggi.',
+  'chartAreas.position':
+    '{latDeg}°{latMin}′{north, select, true {N} other {S}} {lonDeg}°{lonMin}′{east, select, true {E} other {W}}',
+  'chartAreas.kilobytes': '{size} kB',
+  'chartAreas.megabytes': '{size} MB',
+  'chartAreas.saved': '{extent} · {size} · salvata: {date}',
+  'chartAreas.saving': 'Salvataggio: {progress, number, percent} · {size}',
+  'chartAreas.stalled':
+    'Fermo a {progress, number, percent}. Controlla la connessione e lo spazio libero.',
+  'chartAreas.delete': 'Elimina {name}',
+  'chartAreas.deleteTitle': 'Eliminare quest’area?',
+  'chartAreas.deleteMessage': 'Servirà una connessione per salvarla di nuovo.',
+
+  'checklist.title': 'Checklist',
+  'checklist.of': 'Checklist di {name}',
+  'checklist.progress': 'Fatto: {done, number} su {count, number}',
+  'checklist.empty':
+    'Aggiungi cosa controllare o portare. Tutti a bordo vedono questa lista.',
+  'checklist.refused':
+    'Solo l’armatore e l’equipaggio possono aprire la checklist della barca.',
+  'checklist.newItem': 'Nuova voce',
+  'checklist.add': 'Aggiungi',
+  'checklist.tickedBy': 'Spuntata da {name}',
+  'checklist.delete': 'Elimina {item}',
+  'checklist.delete.title': 'Eliminare questa voce per tutti a bordo?',
+
+  'club.title': 'Circolo',
+  'club.calendar': 'Calendario',
+  'club.upcoming': 'Prossimi',
+  'club.past': 'Passati',
+  'club.none.upcoming': 'Nessun evento in programma.',
+  'club.none.past': 'Non si è ancora disputato nessun evento.',
+  'club.show.upcoming': 'Vedi i prossimi eventi',
+  'club.show.past': 'Vedi gli eventi passati',
+  'club.createEvent': 'Crea evento',
+  'club.admins': 'Amministratori',
+  'club.noAdmins':
+    'Questo circolo non ha amministratori. Chi gestisce il server può nominarne uno.',
+  'club.addAdmin': 'Aggiungi amministratore',
+  'club.makeAdmin': 'Nomina',
+  'club.removeAdmin': 'Rimuovi {name}',
+  'club.removeAdmin.title': 'Rimuovere {name} dagli amministratori?',
+  'club.removeAdmin.confirm': 'Rimuovi',
+
+  'clubs.search': 'Cerca circoli',
+  'clubs.myEvents': 'I miei prossimi eventi',
+  'clubs.clubs': 'Circoli',
+  'clubs.none': 'Qui non ci sono ancora circoli.',
+  'clubs.noMatch': 'Nessun circolo corrisponde a «{name}».',
+  'clubs.create': 'Crea un circolo',
+  'clubs.name': 'Nome del circolo',
+  'clubs.nameHint': 'Lo amministrerai tu e potrai aggiungere altre persone.',
+  'clubs.youAreAdmin': 'Amministri questo circolo',
+
+  'common.back': 'Indietro',
+  'common.cancel': 'Annulla',
+  'common.close': 'Chiudi',
+  'common.delete': 'Elimina',
+  'common.edit': 'Modifica',
+  'common.loading': 'Caricamento',
+  'common.ok': 'OK',
+  'common.retry': 'Riprova',
+  'common.save': 'Salva',
+
+  'compose.title.new': 'Nuovo post',
+  'compose.title.edit': 'Modifica post',
+  'compose.submit': 'Pubblica',
+  'compose.type': 'Tipo di post',
+  'compose.text': 'Testo',
+  'compose.text.placeholder': 'Com’è andata in acqua?',
+  'compose.empty': 'Scrivi qualcosa, oppure aggiungi una foto o un’uscita.',
+  'compose.photos': 'Foto',
+  'compose.photos.hint': 'Fino a {max}. I dati di posizione vengono rimossi.',
+  'compose.photos.add': 'Aggiungi foto',
+  'compose.photos.remove': 'Rimuovi foto {number}',
+  'compose.sail': 'Uscita',
+  'compose.sail.none': 'Nessuna uscita',
+  'compose.audience.private':
+    'Questa uscita è privata, quindi nessun altro vedrà il post. Puoi cambiarlo qui.',
+  'compose.audience.public':
+    'Ogni velista che ha effettuato l’accesso può vedere questo post.',
+  'compose.audience.followers': 'Solo chi ti segue può vedere questo post.',
+  'compose.rules':
+    'Pubblicando, ti impegni a evitare offese, spam e contenuti espliciti. I post possono essere segnalati e rimossi.',
+
+  'control.about.scheduled':
+    'Avvia la diretta prima del segnale di avviso, così le barche possono collegarsi.',
+  'control.about.live':
+    'Le barche accettate possono inviare la posizione, e chiunque abbia effettuato l’accesso può guardare.',
+  'control.about.finished':
+    'Le barche non trasmettono più. Pubblica i risultati quando sono pronti.',
+  'control.about.official':
+    'I risultati sono ufficiali. Si possono ancora correggere.',
+  'control.setLive': 'Avvia la diretta',
+  'control.finish': 'Concludi la regata',
+  'control.finish.title': 'Concludere la regata?',
+  'control.finish.message':
+    'Tutti i telefoni smettono di trasmettere, anche sulle barche ancora in regata.',
+  'control.reopen': 'Riavvia la diretta',
+  'control.gun': 'Via',
+  'control.newGun': 'Imposta un nuovo via',
+  'control.newGunHint': 'Dopo un differimento o un richiamo generale',
+  'control.gunTime': 'Ora del via',
+  'control.fromNow': 'Dal momento in cui tocchi',
+  'control.inMinutes': '{minutes, plural, =0 {Ora} other {+#\u00a0min}}',
+  'control.move': 'Sposta una boa',
+  'control.moveHint': 'Vale da quel momento',
+  'control.correct': 'Correggi il percorso',
+  'control.correctHint': 'Era inserito male: vale per tutta la regata',
+  'control.shorten': 'Riduci il percorso',
+  'control.shortenAt': 'Arrivo alla boa {number}',
+  'control.fullCourse': 'Percorso completo',
+
+  'course.start': 'Linea di partenza',
+  'course.finish': 'Linea di arrivo',
+  'course.finishAtStart': 'Se manca, si arriva sulla linea di partenza.',
+  'course.mark': 'Boa {number}',
+  'course.gate': 'Cancello {number}',
+  'course.pin': 'Pin',
+  'course.boat': 'Comitato',
+  'course.buoy': 'Boa',
+  'course.firstBuoy': 'Boa A',
+  'course.secondBuoy': 'Boa B',
+  'course.hint': '{part}, {buoy}: tocca la carta per fissarne la posizione.',
+  'course.pickHint': 'Scegli una boa qui sotto per spostarla.',
+  'course.incomplete':
+    'Posiziona tutte le boe, con almeno {length} tra gli estremi di ogni linea o cancello.',
+  'course.here': 'Alla mia posizione',
+  'course.noFix': 'Non c’è ancora una posizione GPS. Riprova tra poco.',
+  'course.addMark': 'Aggiungi boa',
+  'course.addGate': 'Aggiungi cancello',
+  'course.roundAgain': 'Gira di nuovo',
+  'course.roundWhich': 'Quale boa si gira di nuovo?',
+  'course.remove': 'Rimuovi {part}',
+  'course.earlier': 'Gira prima {part}',
+
+  'deleteAccount.title': 'Elimina account',
+  'deleteAccount.goes':
+    'L’account {account} viene eliminato subito dal server e da questo telefono, con uscite, post, foto, barche, follower e seguiti. Anche le uscite non ancora caricate. Non si può annullare.',
+  'deleteAccount.stays':
+    'Gli altri velisti conservano le loro uscite sulle tue barche. I risultati ufficiali restano, senza il tuo nome.',
+  'deleteAccount.exportFirst': 'Prima esporta i miei dati',
+  'deleteAccount.word': 'Scrivi {word} per confermare',
+  'deleteAccount.word.wrong': 'Scrivi {word}, in maiuscolo.',
+  'deleteAccount.done': 'Il tuo account è stato eliminato.',
+
+  'disclaimer.tagline': 'Registra un’uscita.\nImpara da ogni virata.',
+  'disclaimer.title': 'Non valido per la navigazione',
+  'disclaimer.body':
+    'Sailtrack non sostituisce le carte ufficiali né gli strumenti di navigazione. La sua carta può essere errata o non aggiornata, e un telefono può perdere la posizione o scaricarsi. Lo skipper resta responsabile della barca e dell’equipaggio.',
+  'disclaimer.accept': 'Ho capito',
+
+  'editEvent.name': 'Nome dell’evento',
+  'editEvent.gun': 'Ora di partenza',
+  'editEvent.setCourse': 'Imposta il percorso',
+  'editEvent.courseSummary':
+    '{hasLine, select, true {Linea di partenza} other {Nessuna linea di partenza}}, {marks, plural, =0 {nessuna boa} one {# boa} other {# boe}}',
+
+  'editResults.prefilled':
+    'Compilato dalla classifica in tempo reale, senza compensi. Confronta ogni barca con l’ordine di arrivo.',
+  'editResults.noBoats': 'Nessuna barca è stata accettata a questo evento.',
+  'editResults.place': 'Posto',
+  'editResults.elapsed': 'Tempo reale',
+  'editResults.notElapsed': 'Inserisci un tempo come 42:10 o 1:02:10.',
+  'editResults.code': 'Sigla',
+  'editResults.noCode': 'Nessuna',
+  'editResults.untracked': 'Non tracciata',
+  'editResults.notSeenFinishing': 'Arrivo non rilevato',
+  'editResults.publish': 'Pubblica',
+  'editResults.checkTimes':
+    'Alcuni tempi non sono leggibili. Sono indicati sopra.',
+
+  'editSail.title': 'Modifica uscita',
+  'editSail.name': 'Titolo',
+  'editSail.remove': 'Rimuovi {name}',
+  'editSail.wind': 'Vento',
+  'editSail.wind.dial': 'Rosa dei venti',
+  'editSail.wind.from': 'Vento da (°)',
+  'editSail.wind.estimated':
+    'La traccia suggerisce {direction}. Ruota la rosa per correggere.',
+  'editSail.wind.unknown':
+    'Dalla traccia non si capisce. Ruota la rosa verso la provenienza del vento.',
+  'editSail.wind.entered':
+    'Il tuo vento sostituisce quello ricavato dalla traccia.',
+  'editSail.wind.clear': 'Cancella il vento',
+  'editSail.track': 'Traccia',
+  'editSail.trim': 'Taglia inizio e fine',
+  'editSail.trim.hint':
+    'La registrazione resta intera e solo tu vedi il resto.',
+  'editSail.trimmed': 'Tagliata',
+  'editSail.motoring': 'A motore o al traino',
+  'editSail.motoring.add': 'Segna motore o traino',
+  'editSail.motoring.hint': 'Non conta per lati, vento e medie.',
+  'editSail.starts': 'Partenze',
+  'editSail.start.add': 'Aggiungi partenza',
+  'editSail.start.hint':
+    'Imposta la linea e il via per vedere com’è andata la partenza.',
+
+  'editStart.title': 'Linea e via',
+  'editStart.end': 'Estremo della linea',
+  'editStart.pin': 'Pin',
+  'editStart.boat': 'Comitato',
+  'editStart.hint.pin': 'Tocca la carta dov’era il pin.',
+  'editStart.hint.boat': 'Tocca la carta dov’era la barca comitato.',
+  'editStart.gun': 'Via',
+
+  'error.image_not_saved':
+    'L’immagine non è stata salvata. Controlla che Sailtrack possa aggiungere foto e che ci sia spazio sul telefono.',
+  'error.unknown': 'Qualcosa è andato storto. Riprova.',
+  'error.unreachable':
+    'Il server non è raggiungibile. Controlla la connessione e riprova.',
+  'error.unconfirmed':
+    'La risposta non viene da un server Sailtrack. Se è un Wi-Fi pubblico, prima accedi alla rete.',
+  'error.disk_full':
+    'La memoria di questo telefono è piena. Libera spazio e riprova.',
+  'error.file_missing': 'Il file non è più su questo telefono.',
+  'error.empty_track': 'Le posizioni sono troppo poche per creare un’uscita.',
+  'error.invalid_request':
+    'Il server non ha accettato i dati. Controlla ciò che hai inserito.',
+  'error.invalid_track': 'Il server non ha accettato questa traccia.',
+  'error.invalid_reset_token':
+    'Questo link è scaduto o è già stato usato. Richiedine uno nuovo.',
+  'error.not_an_image': 'Il file non è una foto che Sailtrack possa leggere.',
+  'error.unknown_photo': 'La foto non è arrivata al server. Riprova.',
+  'error.provider_not_set_up':
+    'Questo server non è configurato per quel tipo di accesso.',
+  'error.mail_not_set_up':
+    'Questo server non può inviare email. Chiedi a chi lo gestisce di reimpostare la tua password.',
+  'error.unauthorized': 'Accedi per continuare.',
+  'error.account_deleted': 'Questo account è stato eliminato.',
+  'error.bad_credentials': 'Email o password errata.',
+  'error.bad_provider_token': 'Impossibile verificare l’accesso. Riprova.',
+  'error.provider_unreachable':
+    'Il servizio di accesso non è raggiungibile. Riprova più tardi.',
+  'error.forbidden': 'Non hai il permesso di farlo.',
+  'error.not_found':
+    'Non è disponibile. Potrebbe essere stato eliminato o reso privato.',
+  'error.deleted': 'È stato eliminato.',
+  'error.email_taken': 'Esiste già un account con questa email.',
+  'error.limit_reached': 'Hai raggiunto il limite. Prima rimuovine uno.',
+  'error.last_admin':
+    'Un circolo deve avere almeno un amministratore. Prima aggiungine un altro.',
+  'error.registration_closed':
+    'Questa regata è conclusa e le iscrizioni non si possono più cambiare.',
+  'error.boat_not_accepted':
+    'Una barca di questo elenco non è più accettata all’evento.',
+  'error.no_results': 'Pubblica i risultati per renderli ufficiali.',
+  'error.too_large': 'È troppo grande per il server.',
+  'error.too_many_points': 'Questa traccia è troppo lunga per una sola uscita.',
+  'error.rate_limited': 'Troppi tentativi. Attendi qualche minuto e riprova.',
+  'error.busy': 'Il server è occupato. Riprova tra poco.',
+  'error.storage_full':
+    'Lo spazio del server è esaurito. Avvisa chi lo gestisce.',
+
+  'event.noCourse': 'Il percorso non è ancora stato impostato.',
+  'event.shortened': 'Ridotto alla boa {number}',
+  'event.live': 'Regata in diretta',
+  'event.replay': 'Replay',
+  'event.results': 'Risultati',
+  'event.link': 'Guarda nel browser',
+  'event.myBoats': 'La mia iscrizione',
+  'event.register': 'Iscriviti',
+  'event.registerAnother': 'Iscrivi un’altra barca',
+  'event.whichBoat': 'Quale barca?',
+  'event.noBoats':
+    'Prima aggiungi una barca nel Profilo, o chiedi all’armatore di aggiungerti all’equipaggio.',
+  'event.noBoatLeft': 'Tutte le tue barche sono già iscritte.',
+  'event.openProfile': 'Apri Profilo',
+  'event.withdraw': 'Annulla iscrizione',
+  'event.withdraw.title': 'Annullare l’iscrizione di {boat}?',
+  'event.withdraw.message':
+    'Potrai iscriverla di nuovo, e il circolo dovrà riaccettarla.',
+  'event.removeTrack': 'Rimuovi la mia traccia',
+  'event.removeTrack.title': 'Rimuovere la tua traccia dal replay?',
+  'event.removeTrack.message':
+    'Nessuno vedrà dove ha navigato {boat}. Il posto in classifica e la tua uscita salvata restano. Non si può annullare.',
+  'event.removeTrack.confirm': 'Rimuovi',
+  'event.removeTrack.done': 'La tua traccia non è più nel replay.',
+  'event.officer': 'Comitato di regata',
+  'event.control': 'Gestione regata',
+  'event.registrations': 'Iscrizioni',
+  'event.edit': 'Modifica evento',
+  'event.publish': 'Pubblica risultati',
+  'event.correct': 'Correggi risultati',
+  'event.cancel': 'Annulla evento',
+  'event.cancel.title': 'Annullare questo evento?',
+  'event.cancel.message': 'Sparisce dal calendario, con tutte le iscrizioni.',
+  'event.cancel.keep': 'Mantienilo',
+
+  'export.section': 'I tuoi dati',
+  'export.title': 'Esporta dati',
+  'export.about':
+    'Un file zip con un GPX per ogni uscita, le tue foto e tutto il resto del tuo account, in JSON. Include le uscite non ancora caricate.',
+  'export.aboutGuest':
+    'Un file zip con un GPX per ogni uscita su questo telefono, più la sua analisi e le tue impostazioni in JSON.',
+  'export.whole':
+    'Le tracce sono intere, zona privata compresa. Fai attenzione a chi riceve il file.',
+  'export.start': 'Esporta',
+  'export.preparing': 'Preparazione…',
+  'export.progress': 'Fatto: {done, number} su {count, number}',
+  'export.packing': 'Creazione dello zip…',
+  'export.ready': 'L’esportazione è pronta.',
+  'export.missing':
+    'Impossibile trovare {count, plural, one {# uscita o foto} other {# uscite o foto}}. Lo zip elenca ciò che manca in missing.txt.',
+  'export.share': 'Salva o condividi',
+
+  'feed.title': 'Feed',
+  'feed.compose': 'Nuovo post',
+  'feed.search': 'Trova velisti',
+  'feed.empty': 'Segui altri velisti per vedere le loro uscite',
+  'feed.requests.one': '{name} chiede di seguirti.',
+  'feed.requests.several': '{name} e altri chiedono di seguirti.',
+  'feed.requests.open': 'Rispondi',
+
+  'finding.distance':
+    '{distanceNm} di navigazione, con una velocità massima di {maxSogKn}.',
+  'finding.average': 'Media di {sogKn} a vela.',
+  'finding.tooShort': 'Questa traccia è troppo breve per essere analizzata.',
+  'finding.sparse':
+    'Con una sola posizione ogni {minutes, plural, one {minuto} other {# minuti}} circa, i lati brevi e le loro virate possono sfuggire, e la distanza è sottostimata.',
+  'finding.atRest':
+    'La barca si è mossa appena, quindi non c’è nulla da analizzare.',
+  'finding.noBeat':
+    'Questa traccia non ha una bolina da cui ricavare il vento. Inserisci la sua direzione per vedere virate, lati e VMG.',
+  'finding.noTacks': 'Nessuna virata.',
+  'finding.tacks': '{count, plural, one {# virata} other {# virate}}.',
+  'finding.tacksCost':
+    '{count, plural, one {# virata, costata {lossM}} other {# virate, costate in media {lossM} ciascuna}}.',
+  'finding.tacksFree':
+    '{count, plural, one {# virata} other {# virate}}, senza perdere quasi nulla.',
+  'finding.worstTack': 'La peggiore, alle {turnAt}, è costata {lossM}.',
+  'finding.quickTacks':
+    '{count, plural, one {# virata rapida, troppo vicina a un’altra per misurarla} other {# virate rapide, troppo ravvicinate per misurarle}}.',
+  'finding.fasterSide':
+    'Di bolina, {gainKn} in più con mure a {side, select, port {sinistra} other {dritta}}.',
+  'finding.evenSides': 'Di bolina, stessa velocità sulle due mure: {sogKn}.',
+  'finding.startLate':
+    '{seconds} s di ritardo in partenza: {distanceM} dietro la linea al via, a {sogKn}.',
+  'finding.startOnTime': 'Sulla linea al via, a {sogKn}.',
+  'finding.startOver': '{distanceM} oltre la linea al via.',
+  'finding.startBehind': 'A {distanceM} dalla linea al via.',
+  'finding.shift':
+    'Il salto di vento maggiore è arrivato alle {shiftAt}: {degrees}° a {direction, select, left {sinistra} other {destra}}, {effect, select, lift {un buono} other {uno scarso}}.',
+  'finding.gybes': '{count, plural, one {# strambata} other {# strambate}}.',
+  'finding.gybesCost':
+    '{count, plural, one {# strambata, costata {lossM}} other {# strambate, costate in media {lossM} ciascuna}}.',
+  'finding.tackingAngle':
+    '{degrees}° tra un bordo e l’altro, risalendo il vento a {vmgKn}.',
+
+  'fleetReplay.none': 'Non ci sono tracce da rivedere.',
+
+  'format.knots': 'kn',
+  'format.nauticalMiles': 'NM',
+  'format.kilometresPerHour': 'km/h',
+  'format.kilometres': 'km',
+  'format.milesPerHour': 'mph',
+  'format.miles': 'mi',
+  'format.metres': '{value} m',
+  'format.seconds': '{seconds} s',
+  'format.minutes': '{minutes} min',
+  'format.hoursMinutes': '{hours} h {minutes} min',
+  'format.daysHours': '{days} g {hours} h',
+
+  'forms.required': 'Compila questo campo.',
+  'forms.tooShort':
+    'Usa almeno {min, plural, one {# carattere} other {# caratteri}}.',
+  'forms.tooLong':
+    'Usa al massimo {max, plural, one {# carattere} other {# caratteri}}.',
+  'forms.notEmail': 'Inserisci un indirizzo email valido.',
+  'forms.notNumber': 'Inserisci un numero.',
+  'forms.tooSmall': 'Inserisci almeno {min, number}.',
+  'forms.tooLarge': 'Inserisci al massimo {max, number}.',
+  'forms.discard.title': 'Scartare le modifiche?',
+  'forms.discard.confirm': 'Scarta',
+  'forms.discard.cancel': 'Continua a modificare',
+
+  'gps.recordingTitle': 'Registrazione dell’uscita',
+  'gps.recordingText': 'La registrazione continua a schermo bloccato.',
+  'gps.watchingTitle': 'Posizione in uso',
+  'gps.watchingText': 'Non viene registrato nulla.',
+
+  'live.chart': 'La flotta',
+  'live.reconnecting': 'Connessione persa. Riconnessione…',
+  'live.none.scheduled':
+    'La regata non è ancora in diretta. Le barche appariranno qui da sole.',
+  'live.none.live':
+    'Nessuna barca si è ancora collegata. Appariranno qui da sole.',
+  'live.none.finished': 'Nessuna barca è stata tracciata in questa regata.',
+  'live.toGun': 'Via tra {time}',
+  'live.silentBoat': '{sailNumber}, nessun segnale',
+  'live.showAll': 'Mostra tutta la flotta',
+
+  'location.unasked':
+    'Sailtrack ha bisogno della tua posizione per seguire la barca.',
+  'location.refused':
+    'Sailtrack non ha accesso alla tua posizione e non può seguire la barca. Consentilo nelle Impostazioni.',
+  'location.refusedInBrowser':
+    'Questo browser blocca la tua posizione e Sailtrack non può seguire la barca. Consentila nelle impostazioni del sito.',
+  'location.approximate':
+    'La posizione approssimativa non basta a mostrare una virata. Attiva la Posizione esatta nelle Impostazioni.',
+  'location.switchedOff':
+    'La localizzazione è spenta su questo telefono e Sailtrack non può seguire la barca. Attivala nelle Impostazioni.',
+  'location.failed': 'Il GPS non si è avviato.',
+  'location.allow': 'Consenti posizione',
+  'location.openSettings': 'Apri Impostazioni',
+
+  'map.name': 'Carta',
+  'map.unavailableOffline': 'Carta non disponibile offline',
+  'map.unavailable': 'Carta non disponibile: il server non risponde',
+  'map.scale': 'Scala: {length}',
+
+  'navigation.sail': 'Uscita',
+  'navigation.chart': 'Carta',
+  'navigation.feed': 'Feed',
+  'navigation.clubs': 'Circoli',
+  'navigation.profile': 'Profilo',
+  'navigation.crashed':
+    'Impossibile mostrare questa schermata. Le tue uscite sono al sicuro.',
+  'navigation.openElsewhere':
+    'Sailtrack è aperto in un’altra scheda di questo browser.',
+  'navigation.useHere': 'Usalo qui',
+
+  'photoField.photo': 'Foto',
+  'photoField.add': 'Aggiungi foto',
+  'photoField.change': 'Cambia foto',
+  'photoField.remove': 'Rimuovi foto',
+
+  'photos.covered': 'Tocca per vedere la foto',
+  'photos.missing': 'Impossibile caricare la foto',
+
+  'photoViewer.title': 'Foto',
+  'photoViewer.previous': 'Foto precedente',
+  'photoViewer.next': 'Foto successiva',
+
+  'pickStretch.hint': 'Trascina gli estremi lungo il grafico della velocità.',
+  'pickStretch.from': 'Da',
+  'pickStretch.to': 'A',
+
+  'posts.type.photo': 'Foto',
+  'posts.type.training': 'Allenamento',
+  'posts.type.race': 'Regata',
+  'posts.justNow': 'adesso',
+  'posts.minutesAgo': '{minutes} min fa',
+  'posts.hoursAgo': '{hours} h fa',
+  'posts.daysAgo': '{days, plural, one {# giorno fa} other {# giorni fa}}',
+  'posts.menu': 'Altre opzioni per questo post',
+  'posts.menuTitle': 'Post di {name}',
+  'posts.photo': 'Foto {number} di {count}',
+  'posts.more': 'Leggi tutto',
+  'posts.audience.private': 'Solo tu',
+  'posts.audience.followers': 'Follower',
+  'posts.delete.title': 'Eliminare questo post?',
+  'posts.delete.keepsSail': 'L’uscita resta.',
+
+  'privacy.section': 'Privacy',
+  'privacy.zone': 'Zona privata',
+  'privacy.zone.hint': 'Nasconde il tuo porto in tutto ciò che condividi',
+  'privacy.zone.none': 'Nessuna',
+  'privacy.approval': 'Approva i nuovi follower',
+  'privacy.approval.hint': 'Per seguirti bisogna chiedertelo.',
+  'privacy.chart': 'Carta della zona privata',
+  'privacy.centre': 'Centro della zona',
+  'privacy.pick': 'Tocca la carta sul tuo ormeggio per posizionare la zona.',
+  'privacy.fromSail': 'Centra all’inizio dell’ultima uscita',
+  'privacy.fromGps': 'Centra dove sono ora',
+  'privacy.radius': 'Raggio',
+  'privacy.smaller': 'Zona più piccola',
+  'privacy.larger': 'Zona più grande',
+  'privacy.preview':
+    'Tocca per spostare la zona. Solo tu vedi le parti punteggiate.',
+  'privacy.explanation':
+    'Nessun altro vede le tue tracce dentro la zona, vecchie o nuove. Il taglio cade un po’ fuori dal cerchio e decentrato, così le estremità non indicano il tuo ormeggio.',
+  'privacy.remove': 'Rimuovi la zona',
+  'privacy.remove.title': 'Rimuovere la tua zona privata?',
+  'privacy.remove.message':
+    'Ogni uscita che hai condiviso mostrerà esattamente dove è iniziata e finita.',
+  'privacy.remove.confirm': 'Rimuovi',
+
+  'profile.edit': 'Modifica profilo',
+  'profile.name': 'Nome',
+  'profile.name.hint': 'Gli altri velisti vedono il tuo nome e la tua foto.',
+  'profile.noBoats': 'Aggiungi la tua barca per avere equipaggio e checklist.',
+  'profile.noPosts': 'Condividi una foto, un allenamento o una regata.',
+  'profile.post': 'Scrivi un post',
+
+  'push.channel': 'Promemoria e novità',
+  'push.eventSoon': 'La partenza è alle {time}.',
+  'push.accepted': 'L’iscrizione di {boat} è stata accettata.',
+  'push.follower': '{name} ha iniziato a seguirti',
+
+  'race.status.scheduled': 'In programma',
+  'race.status.live': 'In diretta',
+  'race.status.finished': 'Conclusa',
+  'race.status.official': 'Ufficiale',
+  'race.registration.pending': 'In attesa di conferma',
+  'race.registration.accepted': 'Accettata',
+  'race.registration.withdrawn': 'Annullata',
+  'race.code.DNF': 'Non arrivata',
+  'race.code.DNS': 'Non partita',
+  'race.code.OCS': 'Partenza anticipata',
+  'race.event': 'Evento',
+  'race.noEvent': 'Nessun evento',
+  'race.course': 'Percorso',
+  'race.start': 'Partenza',
+  'race.finish': 'Arrivo',
+  'race.onTheWater': 'Classifica in tempo reale, senza compensi',
+  'race.official': 'Risultati ufficiali',
+  'race.noSignal': 'Nessun segnale',
+  'race.positionPrivate': 'Posizione privata',
+  'race.retired': 'Ritirata',
+  'race.finished': 'Arrivata',
+  'race.toMark': 'Verso la boa {number}',
+  'race.toFinish': 'Verso l’arrivo',
+  'race.unnumbered': 'Senza numero velico',
+  'race.formerEntry': 'Ex concorrente',
+  'race.banner.sending': 'Invio della tua posizione a {event}',
+  'race.banner.connecting':
+    'Connessione a {event}. Le posizioni partono appena c’è campo.',
+  'race.banner.boatInUse':
+    'Un altro telefono trasmette per questa barca. Questo subentra se l’altro smette.',
+  'race.banner.privacyPending':
+    'Nulla viene inviato a {event} finché la tua modifica alla privacy non arriva al server.',
+  'race.banner.paused':
+    'Nulla viene inviato a {event} finché la registrazione è in pausa.',
+  'race.leave': 'Lascia la regata',
+  'race.retire': 'Ritirati',
+  'race.retire.hint':
+    'La barca va in fondo alla classifica. La registrazione continua.',
+  'race.stopSending': 'Interrompi solo l’invio',
+  'race.stopSending.hint':
+    'Può subentrare un altro telefono a bordo. La registrazione continua.',
+  'race.retire.untold':
+    'L’invio è interrotto, ma il server non è raggiungibile. Comunica il ritiro al comitato di regata.',
+  'race.join': 'Partecipa come barca',
+  'race.join.which': 'Su quale barca sei?',
+  'race.join.title': 'Inviare la tua posizione?',
+  'race.join.message':
+    'La registrazione parte e la tua posizione viene inviata ogni 5 secondi. Chiunque abbia effettuato l’accesso vedrà la barca, in diretta e nel replay, qualunque sia la visibilità dell’uscita.',
+  'race.join.messageInZone':
+    'La registrazione parte e la tua posizione viene inviata ogni 5 secondi. Chiunque abbia effettuato l’accesso vedrà la barca, in diretta e nel replay, qualunque sia la visibilità dell’uscita.\n\nParte del percorso è nella tua zona privata. Lì la barca appare come «posizione privata», ma gli altri vedono quando gira una boa o arriva.',
+  'race.join.confirm': 'Partecipa',
+  'race.join.noLocation':
+    'Sailtrack ha bisogno della posizione esatta per partecipare a una regata. Consentila nella scheda Uscita.',
+  'race.join.unsaved':
+    'Prima salva o scarta l’ultima registrazione, nella scheda Uscita.',
+
+  'record.record': 'Registra',
+  'record.promise': 'Funziona a schermo bloccato e senza campo.',
+  'record.promiseInBrowser': 'Nel browser, tieni questa scheda in primo piano.',
+  'record.why.title': 'Sailtrack ha bisogno della tua posizione',
+  'record.why.message':
+    'Disegna la tua traccia con il GPS, da Registra a Ferma, anche a schermo bloccato. Un’uscita resta privata finché non la condividi.',
+  'record.why.confirm': 'Continua',
+  'record.pause': 'Pausa',
+  'record.resume': 'Riprendi',
+  'record.stop': 'Ferma',
+  'record.time': 'Tempo',
+  'record.distance': 'Distanza',
+  'record.sog': 'Velocità (SOG)',
+  'record.cog': 'Rotta (COG)',
+  'record.trackSoFar': 'La tua traccia finora',
+  'record.waitingForGps':
+    'In attesa del GPS. Serve una vista libera del cielo.',
+  'record.interrupted':
+    'Il telefono ha chiuso Sailtrack durante la registrazione. La traccia fino a quel punto è al sicuro: riprendila, oppure ferma e salva.',
+  'record.keptForAccount':
+    'Questa registrazione resta sul telefono. Per salvarla, accedi all’account che l’ha iniziata.',
+  'record.gps.searching': 'Nessun segnale GPS',
+  'record.gps.poor': 'GPS troppo debole',
+  'record.gps.accuracy': 'GPS ±{accuracy}',
+  'record.mySails': 'Le mie uscite',
+  'record.empty':
+    'Ancora nessuna uscita. Registrane una, o porta una traccia da un altro dispositivo.',
+  'record.trySample': 'Prova un’uscita di esempio',
+  'record.sample': 'Esempio simulato',
+  'record.import': 'Importa una traccia',
+  'record.import.reading': 'Lettura di {name}: {share, number, percent}',
+  'record.import.analysing': 'Analisi di {name}',
+  'record.import.failed': 'Impossibile importare {name}',
+  'record.import.added':
+    '{count, plural, one {# uscita importata.} other {# uscite importate.}}',
+  'record.import.addedAndTrimmed':
+    '{count, plural, one {# uscita importata.} other {# uscite importate.}} Un tragitto su strada è stato tagliato; puoi ripristinarlo da Modifica.',
+  'record.import.known':
+    '{count, plural, one {Hai già questa uscita.} other {Hai già queste # uscite.}}',
+
+  'recording.recording': 'In corso',
+  'recording.paused': 'In pausa',
+  'recording.stopped': 'Da salvare',
+  'recording.strip':
+    '{status}. Rotta {course}, velocità {speed}, distanza {distance}.',
+  'recording.diskFull':
+    'La memoria del telefono è piena. Quanto registrato è al sicuro, ma libera subito spazio o il resto potrebbe andare perso.',
+  'recording.writeFailed':
+    'Sailtrack non riesce a scrivere nella memoria del telefono. Quanto registrato è al sicuro, ma il resto potrebbe andare perso se l’app si chiude.',
+
+  'registrations.none': 'Non si è ancora iscritta nessuna barca.',
+  'registrations.refresh': 'Ricontrolla',
+  'registrations.accept': 'Accetta {boat}',
+  'registrations.decline': 'Rifiuta {boat}',
+  'registrations.acceptAll':
+    '{count, plural, one {Accetta # barca in attesa} other {Accetta le # barche in attesa}}',
+
+  'replay.chart': 'Carta del replay',
+  'replay.time': 'Ora',
+  'replay.play': 'Riproduci',
+  'replay.pause': 'Pausa',
+  'replay.rate': 'Velocità del replay',
+  'replay.earlier': '{name}: prima',
+  'replay.later': '{name}: dopo',
+
+  'report.title.post': 'Segnala un post',
+  'report.title.sailor': 'Segnala velista',
+  'report.explanation':
+    'La segnalazione va a chi gestisce questo server. {name} non saprà chi l’ha inviata.',
+  'report.reason': 'Qual è il problema?',
+  'report.reason.spam': 'Spam o pubblicità',
+  'report.reason.abuse': 'Offese o molestie',
+  'report.reason.unsuitable': 'Contenuti espliciti o violenti',
+  'report.reason.privacy': 'Espone la vita privata di qualcuno',
+  'report.reason.other': 'Altro',
+  'report.reason.missing': 'Scegli un motivo.',
+  'report.note': 'Altri dettagli',
+  'report.submit': 'Invia segnalazione',
+  'report.sent': 'Grazie. La segnalazione è stata inviata.',
+
+  'results.none': 'Non sono ancora stati pubblicati risultati.',
+  'results.seeStandings': 'Vedi la classifica',
+
+  'sailDetail.title': 'Uscita',
+  'sailDetail.chart': 'Carta dell’uscita',
+  'sailDetail.nothingVisible': 'Questa uscita non ha una traccia da mostrare.',
+  'sailDetail.replay': 'Replay',
+  'sailDetail.delete.title': 'Eliminare questa uscita?',
+  'sailDetail.delete.message':
+    '«{title}» e i suoi post spariranno per sempre, su tutti i tuoi dispositivi.',
+  'sailDetail.distance': 'Distanza',
+  'sailDetail.duration': 'Tempo',
+  'sailDetail.topSpeed': 'Vel. max',
+  'sailDetail.tacks': 'Virate',
+  'sailDetail.clock': 'Ora',
+  'sailDetail.sog': 'SOG',
+  'sailDetail.cog': 'COG',
+  'sailDetail.vmg': 'VMG',
+  'sailDetail.enlarge': 'Allarga la carta',
+  'sailDetail.shrink': 'Riduci la carta',
+  'sailDetail.colorBySpeed': 'Colora la traccia per velocità',
+  'sailDetail.colorBySide': 'Colora la traccia per mure',
+  'sailDetail.port': 'Sinistra',
+  'sailDetail.starboard': 'Dritta',
+  'sailDetail.windFrom': 'Vento {direction}',
+  'sailDetail.analysis': 'Analisi',
+  'sailDetail.stretch': 'Dati per',
+  'sailDetail.stretch.whole': 'Tutta l’uscita',
+  'sailDetail.stretch.race': 'Regata {number}, dalle {time}',
+  'sailDetail.stretch.chosen': 'Dalle {from} alle {to}',
+  'sailDetail.stretch.choose': 'Scegli un tratto…',
+  'sailDetail.wind.track': 'Vento da {direction}, ricavato dalla traccia.',
+  'sailDetail.wind.entered': 'Vento da {direction}, come inserito.',
+  'sailDetail.wind.enter': 'Inserisci il vento',
+  'sailDetail.start': 'Partenza alle {time}',
+  'sailDetail.start.behind': 'Dalla linea',
+  'sailDetail.start.over': 'Oltre la linea',
+  'sailDetail.start.speed': 'Al via',
+  'sailDetail.start.late': 'Ritardo',
+  'sailDetail.start.early': 'Anticipo',
+  'sailDetail.sides': 'Mure a confronto',
+  'sailDetail.sides.all': 'Totale',
+  'sailDetail.sides.speed': 'Vel. media',
+  'sailDetail.sides.angle': 'Angolo al vento',
+  'sailDetail.sides.tackingAngle':
+    'Angolo tra i bordi: {angle}, rispetto al fondo.',
+  'sailDetail.upwind': 'Bolina',
+  'sailDetail.reach': 'Traverso',
+  'sailDetail.downwind': 'Poppa',
+  'sailDetail.overTime': 'Durante l’uscita',
+  'sailDetail.speed': 'Velocità',
+  'sailDetail.windDirection': 'Direzione del vento',
+  'sailDetail.manoeuvres': 'Virate e strambate',
+  'sailDetail.tack': 'Virata',
+  'sailDetail.quickTack': 'Virata rapida',
+  'sailDetail.gybe': 'Strambata',
+  'sailDetail.turn': 'Manovra',
+  'sailDetail.manoeuvre.lost': 'Persi {distance}',
+  'sailDetail.manoeuvre.gained': 'Guadagnati {distance}',
+  'sailDetail.manoeuvre.slowest': 'Minima {speed}',
+  'sailDetail.manoeuvre.recovery': 'Ripresa in {duration}',
+  'sailDetail.manoeuvre.best': 'Migliore',
+  'sailDetail.manoeuvre.worst': 'Peggiore',
+  'sailDetail.shifts': 'Salti di vento',
+  'sailDetail.shift.left': '{angle} a sinistra',
+  'sailDetail.shift.right': '{angle} a destra',
+  'sailDetail.lift': 'Buono',
+  'sailDetail.header': 'Scarso',
+  'sailDetail.legs': 'Lati',
+  'sailDetail.leg.vmg': 'VMG {speed}',
+  'sailDetail.leg.angle': '{angle} al vento',
+  'sailDetail.polar': 'Polare delle velocità',
+  'sailDetail.polar.hint':
+    'La tua velocità media a ogni angolo, con il vento dall’alto.',
+  'sailDetail.showMore': 'Mostra altro ({count, number})',
+
+  'sailor.title': 'Velista',
+  'sailor.menu': 'Altre opzioni per questo profilo',
+  'sailor.followers': '{count, number} follower',
+  'sailor.following': '{count, plural, one {# seguito} other {# seguiti}}',
+  'sailor.followsMe': 'Ti segue',
+  'sailor.season': 'Stagione {year}',
+  'sailor.season.earlier': 'Stagione precedente',
+  'sailor.season.later': 'Stagione successiva',
+  'sailor.season.sails': 'Uscite',
+  'sailor.season.distance': 'Distanza',
+  'sailor.season.hours': 'Ore',
+  'sailor.boats': 'Barche',
+  'sailor.show': 'Mostra',
+  'sailor.sails': 'Uscite',
+  'sailor.posts': 'Post',
+  'sailor.sails.empty': 'Nessuna uscita da mostrare.',
+  'sailor.posts.empty': 'Nessun post da mostrare.',
+
+  'sailorList.followers': 'Follower',
+  'sailorList.following': 'Seguiti',
+  'sailorList.requests': 'Richieste',
+  'sailorList.blocked': 'Velisti bloccati',
+  'sailorList.followers.empty': 'Ancora nessun follower.',
+  'sailorList.following.empty': 'Ancora nessun profilo seguito.',
+  'sailorList.requests.empty': 'Nessuno attende una risposta.',
+  'sailorList.blocked.empty': 'Non hai bloccato nessuno.',
+  'sailorList.approve': 'Approva',
+  'sailorList.decline': 'Rifiuta {name}',
+  'sailorList.remove': 'Rimuovi',
+  'sailorList.unblock': 'Sblocca',
+
+  'sailors.follow.none': 'Segui',
+  'sailors.follow.pending': 'In attesa',
+  'sailors.follow.accepted': 'Segui già',
+  'sailors.unfollow.title': 'Smettere di seguire {name}?',
+  'sailors.unfollow.message':
+    'Per seguire di nuovo questa persona servirà una nuova approvazione.',
+  'sailors.unfollow.confirm': 'Non seguire più',
+  'sailors.remove': 'Rimuovi follower',
+  'sailors.remove.title': 'Rimuovere {name} dai tuoi follower?',
+  'sailors.remove.message':
+    'Non riceverà avvisi. Potrà seguirti di nuovo, a meno che tu non approvi i nuovi follower.',
+  'sailors.remove.confirm': 'Rimuovi',
+  'sailors.block.confirm': 'Blocca',
+  'sailors.block.title': 'Bloccare {name}?',
+  'sailors.block.message':
+    'Non potrete più seguirvi, trovarvi né vedere le rispettive uscite e i post. Non riceverà avvisi.',
+  'sailors.block.done':
+    'Hai bloccato {name}. Puoi annullare nelle Impostazioni.',
+  'sailors.report': 'Segnala',
+
+  'sailorSearch.title': 'Trova velisti',
+  'sailorSearch.name': 'Cerca per nome',
+  'sailorSearch.noMatch':
+    'Nessun velista si chiama «{name}». Prova con una parte del nome.',
+  'sailorSearch.alone': 'Nessun altro si è ancora iscritto a questo server.',
+
+  'sailTile.tacks': '{count, plural, one {# virata} other {# virate}}',
+  'sailTile.topSpeed': 'max {speed}',
+
+  'sailTitle.morning': 'Uscita mattutina',
+  'sailTitle.afternoon': 'Uscita pomeridiana',
+  'sailTitle.evening': 'Uscita serale',
+  'sailTitle.night': 'Uscita notturna',
+  'sailTitle.sample': 'Regata di esempio a Cascais',
+
+  'saveSail.screen': 'Salva uscita',
+  'saveSail.title': 'Titolo',
+  'saveSail.nothing':
+    'Ancora nulla da salvare: il GPS non ha dato una traccia utilizzabile.',
+  'saveSail.carryOn': 'Continua a registrare',
+  'saveSail.discard': 'Scarta uscita',
+  'saveSail.discard.title': 'Scartare questa uscita?',
+  'saveSail.discard.message': 'La sua traccia sparirà per sempre.',
+  'saveSail.discard.confirm': 'Scarta',
+  'saveSail.trimmed':
+    'Parte di questa traccia sembra un tragitto su strada, che potrebbe portare a casa tua. È esclusa: l’uscita va dalle {from} alle {to}.',
+  'saveSail.untrimmed':
+    'Il tragitto su strada resta. Chi può vedere questa uscita vedrà dove porta.',
+  'saveSail.undo': 'Annulla',
+  'saveSail.trim': 'Escludilo',
+
+  'sending.finished':
+    'Hai tagliato il traguardo. La tua posizione non viene più inviata e la registrazione continua.',
+  'sending.raceOver':
+    'La regata non è più in diretta e la tua posizione non viene più inviata.',
+  'sending.refused':
+    'Non puoi più trasmettere per questa barca e la tua posizione non viene più inviata.',
+
+  'settings.title': 'Impostazioni',
+  'settings.display': 'Aspetto',
+  'settings.language': 'Lingua',
+  'settings.language.phone': 'Come il telefono',
+  'settings.units': 'Unità',
+  'settings.units.nautical': 'kn, NM',
+  'settings.units.metric': 'km/h, km',
+  'settings.units.imperial': 'mph, mi',
+  'settings.night': 'Modalità notte',
+  'settings.night.hint':
+    'Rosso su nero, per preservare la visione notturna. Auto segue tramonto e alba del luogo in cui sei.',
+  'settings.night.auto': 'Auto',
+  'settings.night.on': 'Sì',
+  'settings.night.off': 'No',
+  'settings.racing': 'Regate',
+  'settings.startAssistant': 'Assistente di partenza',
+  'settings.startAssistant.hint': 'Distanza e tempo alla linea, dalla Carta.',
+  'settings.startAssistant.warningTitle': 'Controlla le regole di classe',
+  'settings.startAssistant.warning':
+    'Molte classi vietano gli ausili elettronici in regata. Controlla il bando di regata e le regole di classe prima di usare l’assistente di partenza.',
+  'settings.startAssistant.confirm': 'Attiva',
+  'settings.bowOffset': 'Distanza dalla prua (m)',
+  'settings.bowOffset.hint': 'Dal telefono alla prua, da 0 a {max} m.',
+  'settings.about': 'Informazioni',
+
+  'sharePhoto.title': 'Condividi foto',
+  'sharePhoto.backgrounds': 'Con sfondo',
+  'sharePhoto.transparent': 'Trasparente, da sovrapporre a una foto',
+  'sharePhoto.preview': 'Anteprima: {style}',
+  'sharePhoto.cut': 'La tua zona privata è esclusa dalla traccia e dai dati.',
+  'sharePhoto.allHidden':
+    'Questa uscita è tutta dentro una zona privata, quindi non c’è nulla da mostrare.',
+  'sharePhoto.cutPending':
+    'Prima va tagliata la zona privata dell’armatore. Riprova quando sei online e l’uscita è caricata.',
+  'sharePhoto.covered': 'Queste immagini sono a colori.',
+  'sharePhoto.uncover': 'Mostrale',
+  'sharePhoto.save': 'Salva',
+  'sharePhoto.saved': 'Immagine salvata.',
+  'sharePhoto.share': 'Condividi',
+  'sharePhoto.style.chart': 'Carta',
+  'sharePhoto.style.night': 'Notte',
+  'sharePhoto.style.compass': 'Bussola',
+  'sharePhoto.style.logbook': 'Diario',
+  'sharePhoto.style.photo': 'Tua foto',
+  'sharePhoto.style.sunset': 'Tramonto',
+  'sharePhoto.style.blueprint': 'Progetto',
+  'sharePhoto.style.signals': 'Bandiere',
+  'sharePhoto.style.instrument': 'Strumento',
+  'sharePhoto.style.postcard': 'Cartolina',
+  'sharePhoto.style.classic': 'Classico',
+  'sharePhoto.style.ink': 'Inchiostro',
+  'sharePhoto.style.headline': 'Titolo',
+  'sharePhoto.style.corner': 'Angolo',
+  'sharePhoto.style.badge': 'Stemma',
+  'sharePhoto.style.speed': 'Velocità',
+  'sharePhoto.style.sides': 'Mure',
+  'sharePhoto.style.trace': 'Grafico',
+  'sharePhoto.style.neon': 'Neon',
+  'sharePhoto.style.label': 'Etichetta',
+
+  'sharing.post': 'Pubblica nel feed',
+  'sharing.zone': 'Nascondi da dove parto',
+  'sharing.zone.hint':
+    'Crea una zona privata di {radius} attorno all’inizio di questa uscita. Nessun altro vede le tue tracce al suo interno. Puoi spostarla nelle Impostazioni.',
+  'sharing.approval': 'Approva i nuovi follower',
+  'sharing.approval.hint':
+    'Altrimenti chiunque può seguirti e vedere questa uscita.',
+  'sharing.asOthers': 'Vedi come gli altri',
+  'sharing.asOthers.cut':
+    'La parte punteggiata della traccia è nascosta agli altri.',
+  'sharing.asOthers.whole':
+    'Nessuna zona privata nasconde parti di questa traccia.',
+  'sharing.asOthers.public':
+    'Questo è tutto ciò che gli altri velisti ricevono di questa uscita.',
+  'sharing.asOthers.followers':
+    'Questo è tutto ciò che i tuoi follower ricevono di questa uscita.',
+  'sharing.asOthers.private':
+    'Questa uscita è privata. Se la condividessi, gli altri riceverebbero questo.',
+  'sharing.asOthers.behind':
+    'Le ultime modifiche non sono arrivate al server, quindi qui non compaiono.',
+  'sharing.followers.none': 'Non ti segue ancora nessuno.',
+  'sharing.followers.title': 'Chi ti segue ora',
+  'sharing.followers.more': '{names} e altri',
+
+  'signIn.signIn': 'Accedi',
+  'signIn.create': 'Crea account',
+  'signIn.name': 'Il tuo nome',
+  'signIn.nameHint': 'Gli altri velisti vedono il tuo nome, mai la tua email.',
+  'signIn.email': 'Email',
+  'signIn.password': 'Password',
+  'signIn.passwordHint':
+    'Almeno {min, plural, one {# carattere} other {# caratteri}}.',
+  'signIn.showPassword': 'Mostra password',
+  'signIn.hidePassword': 'Nascondi password',
+  'signIn.toCreate': 'Crea un account',
+  'signIn.toSignIn': 'Ho già un account',
+  'signIn.offerAccount': 'Non hai un account con questo indirizzo?',
+  'signIn.offerAccountAction': 'Creane uno',
+  'signIn.expired':
+    'La sessione è terminata. Accedi di nuovo: ciò che non era ancora caricato è al sicuro su questo telefono.',
+  'signIn.provider': 'Continua con {provider}',
+  'signIn.providerNotSetUp': '{provider}: non configurato su questo server',
+  'signIn.providerElsewhere': '{provider}: non disponibile qui',
+  'signIn.asGuest': 'Continua senza account',
+  'signIn.asGuestHint':
+    'Registrazione, analisi e carta funzionano anche senza. Le tue uscite passano all’account quando accedi.',
+  'signIn.prompt': 'Accedi per navigare con gli altri',
+  'signIn.server.title': 'Server',
+  'signIn.server.address': 'Indirizzo del server',
+  'signIn.server.hint':
+    'Il tuo circolo potrebbe averne uno suo. Il tuo account e le tue uscite sono conservati lì.',
+  'signIn.server.invalid': 'Inserisci un indirizzo come sail.example.org.',
+  'signIn.server.unencrypted':
+    'Questo indirizzo non è cifrato. Usalo solo su una rete di cui ti fidi.',
+  'signIn.server.useOwn': 'Usa il server predefinito',
+  'signIn.forgot.link': 'Password dimenticata?',
+  'signIn.forgot.title': 'Password dimenticata',
+  'signIn.forgot.hint':
+    'Ti invieremo via email un link per scegliere una nuova password.',
+  'signIn.forgot.send': 'Invia link',
+  'signIn.forgot.sent':
+    'Se esiste un account per {email}, il link è in arrivo.',
+  'signIn.reset.title': 'Nuova password',
+  'signIn.reset.password': 'Nuova password',
+  'signIn.reset.done': 'La password è stata cambiata. Accedi con quella nuova.',
+  'signIn.account.title': 'Account',
+  'signIn.account.signOut': 'Esci',
+  'signIn.account.signOutQuestion': 'Uscire dall’account?',
+  'signIn.account.unsent':
+    '{count, plural, one {# uscita o modifica non è stata caricata. Resta} other {# uscite o modifiche non sono state caricate. Restano}} su questo telefono finché non accedi di nuovo a questo account.',
+
+  'startAssistant.title': 'Partenza',
+  'startAssistant.toGun': 'Al via',
+  'startAssistant.sinceGun': 'Dal via',
+  'startAssistant.preset': '{minutes} min',
+  'startAssistant.sync': 'Sincro',
+  'startAssistant.stop': 'Ferma',
+  'startAssistant.stopTitle': 'Fermare il conto alla rovescia?',
+  'startAssistant.distance': 'Da prua a linea',
+  'startAssistant.over': 'FUORI',
+  'startAssistant.metres': 'm',
+  'startAssistant.seconds': 's',
+  'startAssistant.timeToLine': 'Tempo alla linea',
+  'startAssistant.timeToBurn': 'Da bruciare',
+  'startAssistant.late': 'Ritardo',
+  'startAssistant.favoured.pin': 'Pin favorito di {advantage}',
+  'startAssistant.favoured.boat': 'Comitato favorito di {advantage}',
+  'startAssistant.square': 'La linea è perpendicolare al vento',
+  'startAssistant.needsWind':
+    'Inserisci il vento per vedere l’estremo favorito',
+  'startAssistant.needsLine':
+    'Vai a ogni estremo della linea e segnalo, o carica la linea da un evento.',
+  'startAssistant.needs.pin': 'Ora segna il pin.',
+  'startAssistant.needs.boat': 'Ora segna il comitato.',
+  'startAssistant.drawing': 'La linea, lunga {length}, con il percorso in alto',
+  'startAssistant.courseSide': 'Lato percorso',
+  'startAssistant.end.pin': 'Pin',
+  'startAssistant.end.boat': 'Comitato',
+  'startAssistant.ping.pin': 'Segna pin',
+  'startAssistant.ping.boat': 'Segna comitato',
+  'startAssistant.pinged.pin': 'Pin segnato',
+  'startAssistant.pinged.boat': 'Comitato segnato',
+  'startAssistant.noFix': 'Non segnato: non c’è ancora una posizione GPS.',
+  'startAssistant.staleFix':
+    'Non segnato: la posizione GPS è vecchia. Attendine una nuova.',
+  'startAssistant.poorFix':
+    'Non segnato: la posizione GPS non è precisa entro {accuracy}. Dai al telefono una vista libera del cielo.',
+  'startAssistant.sameSpot':
+    'Non segnato: sei ancora all’altro estremo della linea.',
+  'startAssistant.wind': 'Vento da (° veri)',
+  'startAssistant.windRange': 'Inserisci da 0 a 360.',
+  'startAssistant.windLeft': 'Vento {step}° a sinistra',
+  'startAssistant.windRight': 'Vento {step}° a destra',
+  'startAssistant.load': 'Carica la linea da un evento',
+  'startAssistant.noEvents':
+    'Nessuno degli eventi a cui sono iscritte le tue barche ha ancora una linea di partenza.',
+  'startAssistant.loaded': 'Linea caricata',
+  'startAssistant.swap': 'Inverti il lato percorso',
+  'startAssistant.clear': 'Cancella la linea',
+  'startAssistant.notRecording':
+    'Registra per avere un riepilogo di questa partenza.',
+  'startAssistant.record': 'Registra',
+
+  'sync.phoneOnly': 'Su questo telefono',
+  'sync.local': 'Da caricare',
+  'sync.uploading': 'In caricamento',
+  'sync.synced': 'Sincronizzata',
+  'sync.failed': 'Non caricata',
+  'sync.offline': 'Sei offline. Ciò che vedi potrebbe non essere aggiornato.',
+  'sync.savedCopy':
+    'Il server non è raggiungibile. Dati del giorno {savedAt, date, medium}, ore {savedAt, time, short}.',
+
+  'trackFile.empty': 'Il file è vuoto.',
+  'trackFile.tooLarge': 'Il file supera il limite di {maxMb, number} MB.',
+  'trackFile.tooManyPoints': 'Il file ha più di {maxPoints, number} punti.',
+  'trackFile.compressed':
+    'È un file compresso o un foglio di calcolo. Prima estrailo o salvalo come CSV.',
+  'trackFile.unknownFormat':
+    'Non è un file di traccia GPX, TCX, FIT, VKX, CSV o NMEA.',
+  'trackFile.damaged':
+    'Questo file {format} è danneggiato. Esportalo di nuovo.',
+  'trackFile.routeOnly':
+    'Il file contiene solo una rotta pianificata o dei waypoint, non una traccia registrata.',
+  'trackFile.noPositions': 'Il file non ha posizioni GPS.',
+  'trackFile.noTimes':
+    'La traccia non ha orari, quindi non si possono calcolare velocità e virate.',
+  'trackFile.fewTimes':
+    'Troppo pochi punti hanno un orario ({timed, number} su {points, number}), quindi non si possono calcolare velocità e virate.',
+  'trackFile.wrongTimes':
+    'Gli orari della traccia non possono essere giusti: sono dell’anno {year}.',
+  'trackFile.tooShort':
+    'La traccia non ha due posizioni precise tra cui una barca possa aver navigato.',
+  'trackFile.noDates': 'Il file ha gli orari ma non la data.',
+  'trackFile.noColumns':
+    'La tabella deve avere colonne chiamate latitude, longitude e time.',
+  'trackFile.unreadableTime':
+    'L’orario «{value}» alla riga {row} non è leggibile. Scrivilo come 2025-06-14 13:05:00.',
+  'trackFile.unreadablePosition':
+    'La posizione «{value}» alla riga {row} non è leggibile. Scrivila in gradi, come 38.6912.',
+  'trackFile.ambiguousDate':
+    'La data «{value}» alla riga {row} può iniziare con il giorno o con il mese. Scrivila come 2025-06-14.',
+  'trackFile.roundedTimes':
+    'Gli orari hanno perso i secondi, come accade quando il file viene salvato da un foglio di calcolo. Usa l’originale.',
+
+  'visibility.label': 'Chi può vederla',
+  'visibility.public': 'Pubblica',
+  'visibility.followers': 'Follower',
+  'visibility.private': 'Privata',
+  'visibility.public.hint':
+    'Ogni velista che ha effettuato l’accesso può vedere questa uscita.',
+  'visibility.followers.hint': 'Solo chi ti segue può vedere questa uscita.',
+  'visibility.private.hint': 'Solo tu puoi vedere questa uscita.',
+  'visibility.withoutAccount': 'Solo tu. Accedi per condividere le tue uscite.',
+};

@@ -1,0 +1,1087 @@
+import type {Translation} from './types';
+
+/** Polish, with Ty. No past tense speaks of the sailor, as it would need a gender. */
+export const pl: Translation = {
+  'boat.title': 'Łódź',
+  'boat.register': 'Dodaj łódź',
+  'boat.name': 'Nazwa',
+  'boat.className': 'Klasa',
+  'boat.sailNumber': 'Numer na żaglu',
+  'boat.sailNumber.hint': 'Wcześniejsze rejsy zachowują ówczesny numer.',
+  'boat.gone': 'Ta łódź nie jest już Twoja i nie należysz do jej załogi.',
+  'boat.crew': 'Załoga',
+  'boat.crew.hint':
+    'Załoga ma wspólną checklistę i może nagrywać rejsy na tej łodzi. Strefa prywatności armatora przycina także te rejsy.',
+  'boat.crew.owner': 'Armator',
+  'boat.crew.add': 'Dodaj do załogi',
+  'boat.crew.addThis': 'Dodaj',
+  'boat.crew.aboard': 'W załodze',
+  'boat.crew.remove': 'Usuń: {name}',
+  'boat.crew.remove.title': '{name}: usunąć z załogi?',
+  'boat.crew.remove.message':
+    'Ta osoba od razu straci checklistę. Jej rejsy zostaną.',
+  'boat.crew.remove.confirm': 'Usuń',
+  'boat.leave': 'Opuść załogę',
+  'boat.leave.title': 'Opuścić załogę łodzi {name}?',
+  'boat.leave.message': 'Stracisz checklistę. Twoje rejsy zostaną.',
+  'boat.delete': 'Usuń łódź',
+  'boat.delete.title': 'Usunąć łódź {name}?',
+  'boat.delete.message':
+    'Zniknie też lista załogi, checklista i zgłoszenia do regat. Rejsy zostaną.',
+
+  'boatPicker.boat': 'Łódź',
+  'boatPicker.chosen': 'Łódź: {name}',
+  'boatPicker.none': 'Bez łodzi',
+  'boatPicker.former': 'Dawna łódź',
+
+  'calendar.date': 'Data',
+  'calendar.timeHint':
+    'Według zegara telefonu, np. 14:05 lub, co do sekundy, 14:05:30.',
+  'calendar.notTime': 'Wpisz godzinę, np. 14:05.',
+  'calendar.previous': 'Poprzedni miesiąc',
+  'calendar.next': 'Następny miesiąc',
+
+  'chart.cog': 'COG',
+  'chart.sog': 'SOG',
+  'chart.trip': 'Dystans',
+  'chart.ownBoat': 'Moja pozycja',
+  'chart.lastKnown': 'Ostatnia znana pozycja',
+  'chart.follow': 'Śledź moją pozycję',
+  'chart.zoomIn': 'Przybliż',
+  'chart.zoomOut': 'Oddal',
+  'chart.start': 'Start',
+  'chart.noDepths': 'Brak tu głębokości i pław',
+  'chart.depths': 'Głębokości w metrach. Skały i wraki nie są pokazane.',
+
+  'chartAreas.title': 'Mapy offline',
+  'chartAreas.picker': 'Obszar do zapisania',
+  'chartAreas.save': 'Zapisz ten obszar',
+  'chartAreas.extent': '{width} × {height}',
+  'chartAreas.hint': '{extent}, aż do skali portowej.',
+  'chartAreas.tooLarge':
+    'Ten obszar jest za duży. Przybliż mapę, aby go zapisać.',
+  'chartAreas.offline': 'Zapisanie obszaru wymaga połączenia.',
+  'chartAreas.none':
+    'Brak zapisanych obszarów. Przesuń mapę na swój akwen i zapisz ją przed oddaniem cum.',
+  'chartAreas.position':
+    '{latDeg}°{latMin}′{north, select, true {N} other {S}} {lonDeg}°{lonMin}′{east, select, true {E} other {W}}',
+  'chartAreas.kilobytes': '{size} kB',
+  'chartAreas.megabytes': '{size} MB',
+  'chartAreas.saved': '{extent} · {size} · zapisano {date}',
+  'chartAreas.saving': 'Zapisywanie: {progress, number, percent} · {size}',
+  'chartAreas.stalled':
+    'Zatrzymano na {progress, number, percent}. Sprawdź połączenie i wolne miejsce.',
+  'chartAreas.delete': 'Usuń: {name}',
+  'chartAreas.deleteTitle': 'Usunąć ten obszar?',
+  'chartAreas.deleteMessage': 'Ponowne zapisanie będzie wymagało połączenia.',
+
+  'checklist.title': 'Checklista',
+  'checklist.of': 'Checklista łodzi {name}',
+  'checklist.progress': 'Gotowe: {done, number} z {count, number}',
+  'checklist.empty':
+    'Dodaj, co sprawdzić lub zabrać. Tę listę widzi cała załoga.',
+  'checklist.refused': 'Checklistę łodzi mogą otworzyć tylko armator i załoga.',
+  'checklist.newItem': 'Nowy punkt',
+  'checklist.add': 'Dodaj',
+  'checklist.tickedBy': 'Odhaczone: {name}',
+  'checklist.delete': 'Usuń: {item}',
+  'checklist.delete.title': 'Usunąć ten punkt dla całej załogi?',
+
+  'club.title': 'Klub',
+  'club.calendar': 'Kalendarz',
+  'club.upcoming': 'Nadchodzące',
+  'club.past': 'Minione',
+  'club.none.upcoming': 'Nie zaplanowano żadnych regat.',
+  'club.none.past': 'Nie rozegrano jeszcze żadnych regat.',
+  'club.show.upcoming': 'Zobacz nadchodzące',
+  'club.show.past': 'Zobacz minione',
+  'club.createEvent': 'Utwórz regaty',
+  'club.admins': 'Administratorzy',
+  'club.noAdmins':
+    'Ten klub nie ma administratora. Może go wyznaczyć operator serwera.',
+  'club.addAdmin': 'Dodaj administratora',
+  'club.makeAdmin': 'Wyznacz',
+  'club.removeAdmin': 'Usuń: {name}',
+  'club.removeAdmin.title': '{name}: usunąć z administratorów?',
+  'club.removeAdmin.confirm': 'Usuń',
+
+  'clubs.search': 'Szukaj klubów',
+  'clubs.myEvents': 'Moje najbliższe regaty',
+  'clubs.clubs': 'Kluby',
+  'clubs.none': 'Nie ma tu jeszcze klubów.',
+  'clubs.noMatch': 'Żaden klub nie pasuje do „{name}”.',
+  'clubs.create': 'Utwórz klub',
+  'clubs.name': 'Nazwa klubu',
+  'clubs.nameHint': 'Będziesz nim administrować i możesz dodać inne osoby.',
+  'clubs.youAreAdmin': 'Administrujesz tym klubem',
+
+  'common.back': 'Wstecz',
+  'common.cancel': 'Anuluj',
+  'common.close': 'Zamknij',
+  'common.delete': 'Usuń',
+  'common.edit': 'Edytuj',
+  'common.loading': 'Wczytywanie',
+  'common.ok': 'OK',
+  'common.retry': 'Ponów',
+  'common.save': 'Zapisz',
+
+  'compose.title.new': 'Nowy post',
+  'compose.title.edit': 'Edytuj post',
+  'compose.submit': 'Opublikuj',
+  'compose.type': 'Rodzaj posta',
+  'compose.text': 'Tekst',
+  'compose.text.placeholder': 'Jak było na wodzie?',
+  'compose.empty': 'Napisz coś albo dodaj zdjęcie lub rejs.',
+  'compose.photos': 'Zdjęcia',
+  'compose.photos.hint': 'Najwyżej {max}. Dane o lokalizacji są usuwane.',
+  'compose.photos.add': 'Dodaj zdjęcia',
+  'compose.photos.remove': 'Usuń zdjęcie {number}',
+  'compose.sail': 'Rejs',
+  'compose.sail.none': 'Bez rejsu',
+  'compose.audience.private':
+    'Ten rejs jest prywatny, więc nikt inny nie zobaczy posta. Możesz to tutaj zmienić.',
+  'compose.audience.public': 'Ten post widzi każdy zalogowany żeglarz.',
+  'compose.audience.followers':
+    'Ten post widzą tylko osoby, które Cię obserwują.',
+  'compose.rules':
+    'Publikując, zobowiązujesz się nie zamieszczać obelg, spamu ani treści nieprzyzwoitych. Posty mogą być zgłaszane i usuwane.',
+
+  'control.about.scheduled':
+    'Włącz relację przed sygnałem ostrzeżenia, aby łodzie mogły dołączyć.',
+  'control.about.live':
+    'Przyjęte łodzie mogą wysyłać pozycje, a każda zalogowana osoba może oglądać.',
+  'control.about.finished':
+    'Łodzie nie wysyłają już pozycji. Opublikuj wyniki, gdy będą gotowe.',
+  'control.about.official': 'Wyniki są oficjalne. Nadal można je poprawić.',
+  'control.setLive': 'Włącz relację na żywo',
+  'control.finish': 'Zakończ wyścig',
+  'control.finish.title': 'Zakończyć wyścig?',
+  'control.finish.message':
+    'Wszystkie telefony przestaną wysyłać, także na łodziach, które wciąż się ścigają.',
+  'control.reopen': 'Wznów relację na żywo',
+  'control.gun': 'Sygnał startu',
+  'control.newGun': 'Ustaw nowy start',
+  'control.newGunHint': 'Po odroczeniu lub falstarcie generalnym',
+  'control.gunTime': 'Godzina sygnału',
+  'control.fromNow': 'Liczone od chwili dotknięcia',
+  'control.inMinutes': '{minutes, plural, =0 {Teraz} other {+#\u00a0min}}',
+  'control.move': 'Przestaw znak',
+  'control.moveHint': 'Obowiązuje od tej chwili',
+  'control.correct': 'Popraw trasę',
+  'control.correctHint': 'Wpisano ją błędnie: dotyczy całego wyścigu',
+  'control.shorten': 'Skróć trasę',
+  'control.shortenAt': 'Meta na znaku {number}',
+  'control.fullCourse': 'Pełna trasa',
+
+  'course.start': 'Linia startu',
+  'course.finish': 'Linia mety',
+  'course.finishAtStart': 'Bez niej metą jest linia startu.',
+  'course.mark': 'Znak {number}',
+  'course.gate': 'Bramka {number}',
+  'course.pin': 'Pin',
+  'course.boat': 'Komisja',
+  'course.buoy': 'Boja',
+  'course.firstBuoy': 'Boja A',
+  'course.secondBuoy': 'Boja B',
+  'course.hint': '{part}, {buoy}: dotknij mapy, aby ustawić.',
+  'course.pickHint': 'Wybierz boję poniżej, aby ją przesunąć.',
+  'course.incomplete':
+    'Ustaw wszystkie boje. Końce linii lub bramki musi dzielić co najmniej {length}.',
+  'course.here': 'Na mojej pozycji',
+  'course.noFix': 'Nie ma jeszcze pozycji GPS. Spróbuj za chwilę.',
+  'course.addMark': 'Dodaj znak',
+  'course.addGate': 'Dodaj bramkę',
+  'course.roundAgain': 'Okrąż ponownie',
+  'course.roundWhich': 'Który znak okrążyć ponownie?',
+  'course.remove': 'Usuń: {part}',
+  'course.earlier': '{part}: okrąż wcześniej',
+
+  'deleteAccount.title': 'Usuń konto',
+  'deleteAccount.goes':
+    'Konto {account} zostanie od razu usunięte z serwera i z tego telefonu wraz z rejsami, postami, zdjęciami, łodziami i obserwacjami. Znikną też niewysłane rejsy. Nie można tego cofnąć.',
+  'deleteAccount.stays':
+    'Inni żeglarze zachowają swoje rejsy na Twoich łodziach. Oficjalne wyniki zostaną, bez Twojego nazwiska.',
+  'deleteAccount.exportFirst': 'Najpierw eksportuj dane',
+  'deleteAccount.word': 'Wpisz {word}, aby potwierdzić',
+  'deleteAccount.word.wrong': 'Wpisz {word} wielkimi literami.',
+  'deleteAccount.done': 'Twoje konto zostało usunięte.',
+
+  'disclaimer.tagline': 'Nagraj rejs.\nUcz się z każdego zwrotu.',
+  'disclaimer.title': 'Nie do celów nawigacyjnych',
+  'disclaimer.body':
+    'Sailtrack nie zastępuje oficjalnych map ani urządzeń nawigacyjnych. Mapa może być błędna lub nieaktualna, a telefon może zgubić pozycję lub się rozładować. Za łódź i załogę zawsze odpowiada skipper.',
+  'disclaimer.accept': 'Rozumiem',
+
+  'editEvent.name': 'Nazwa regat',
+  'editEvent.gun': 'Godzina startu',
+  'editEvent.setCourse': 'Ustaw trasę',
+  'editEvent.courseSummary':
+    '{hasLine, select, true {Linia startu} other {Brak linii startu}}, {marks, plural, =0 {brak znaków} one {# znak} few {# znaki} many {# znaków} other {# znaku}}',
+
+  'editResults.prefilled':
+    'Wypełniono według kolejności na wodzie, bez przelicznika. Porównaj każdą łódź z protokołem mety.',
+  'editResults.noBoats': 'Do tych regat nie przyjęto żadnej łodzi.',
+  'editResults.place': 'Miejsce',
+  'editResults.elapsed': 'Czas wyścigu',
+  'editResults.notElapsed': 'Wpisz czas, np. 42:10 lub 1:02:10.',
+  'editResults.code': 'Kod',
+  'editResults.noCode': 'Brak',
+  'editResults.untracked': 'Bez śledzenia',
+  'editResults.notSeenFinishing': 'Nie wykryto na mecie',
+  'editResults.publish': 'Opublikuj',
+  'editResults.checkTimes':
+    'Niektórych czasów nie da się odczytać. Oznaczono je powyżej.',
+
+  'editSail.title': 'Edytuj rejs',
+  'editSail.name': 'Tytuł',
+  'editSail.remove': 'Usuń: {name}',
+  'editSail.wind': 'Wiatr',
+  'editSail.wind.dial': 'Róża wiatrów',
+  'editSail.wind.from': 'Wiatr z (°)',
+  'editSail.wind.estimated':
+    'Ślad wskazuje na {direction}. Obróć różę, jeśli wiesz lepiej.',
+  'editSail.wind.unknown':
+    'Ze śladu nie da się tego ustalić. Obróć różę tam, skąd wiało.',
+  'editSail.wind.entered': 'Twój kierunek wiatru zastępuje wyliczony ze śladu.',
+  'editSail.wind.clear': 'Wyczyść wiatr',
+  'editSail.track': 'Ślad',
+  'editSail.trim': 'Przytnij końce',
+  'editSail.trim.hint': 'Całe nagranie zostaje, a resztę widzisz tylko Ty.',
+  'editSail.trimmed': 'Przycięty',
+  'editSail.motoring': 'Na silniku lub na holu',
+  'editSail.motoring.add': 'Oznacz silnik lub hol',
+  'editSail.motoring.hint': 'Nie liczy się do odcinków, wiatru ani średnich.',
+  'editSail.starts': 'Starty',
+  'editSail.start.add': 'Dodaj start',
+  'editSail.start.hint':
+    'Ustaw linię i sygnał, aby zobaczyć, jak wyszedł start.',
+
+  'editStart.title': 'Linia i sygnał',
+  'editStart.end': 'Koniec linii',
+  'editStart.pin': 'Pin',
+  'editStart.boat': 'Komisja',
+  'editStart.hint.pin': 'Dotknij mapy tam, gdzie stał pin.',
+  'editStart.hint.boat': 'Dotknij mapy tam, gdzie stał statek komisji.',
+  'editStart.gun': 'Sygnał',
+
+  'error.image_not_saved':
+    'Nie zapisano obrazu. Sprawdź, czy Sailtrack może dodawać zdjęcia i czy w telefonie jest miejsce.',
+  'error.unknown': 'Coś poszło nie tak. Spróbuj ponownie.',
+  'error.unreachable':
+    'Serwer jest nieosiągalny. Sprawdź połączenie i spróbuj ponownie.',
+  'error.unconfirmed':
+    'Odpowiedź nie pochodzi z serwera Sailtrack. Jeśli to publiczne Wi-Fi, najpierw się do niego zaloguj.',
+  'error.disk_full':
+    'Pamięć telefonu jest pełna. Zwolnij miejsce i spróbuj ponownie.',
+  'error.file_missing': 'Tego pliku nie ma już w telefonie.',
+  'error.empty_track': 'Za mało pozycji, aby utworzyć rejs.',
+  'error.invalid_request': 'Serwer tego nie przyjął. Sprawdź wpisane dane.',
+  'error.invalid_track': 'Serwer nie przyjął tego śladu.',
+  'error.invalid_reset_token':
+    'Ten link wygasł lub został już użyty. Poproś o nowy.',
+  'error.not_an_image':
+    'Ten plik nie jest zdjęciem, które Sailtrack potrafi odczytać.',
+  'error.unknown_photo': 'Zdjęcie nie dotarło na serwer. Spróbuj ponownie.',
+  'error.provider_not_set_up':
+    'Ten serwer nie obsługuje tego sposobu logowania.',
+  'error.mail_not_set_up':
+    'Ten serwer nie wysyła e-maili. Poproś jego operatora o zresetowanie hasła.',
+  'error.unauthorized': 'Zaloguj się, aby to zrobić.',
+  'error.account_deleted': 'To konto zostało usunięte.',
+  'error.bad_credentials': 'Błędny e-mail lub hasło.',
+  'error.bad_provider_token':
+    'Nie udało się potwierdzić logowania. Spróbuj ponownie.',
+  'error.provider_unreachable':
+    'Usługa logowania jest nieosiągalna. Spróbuj później.',
+  'error.forbidden': 'Nie masz do tego uprawnień.',
+  'error.not_found':
+    'Ta treść jest niedostępna. Mogła zostać usunięta lub ukryta.',
+  'error.deleted': 'Ta treść została usunięta.',
+  'error.email_taken': 'Konto z tym adresem e-mail już istnieje.',
+  'error.limit_reached': 'Osiągnięto limit. Najpierw coś usuń.',
+  'error.last_admin':
+    'Klub musi mieć co najmniej jednego administratora. Najpierw dodaj kolejnego.',
+  'error.registration_closed':
+    'Ten wyścig się zakończył, więc zgłoszeń nie można już zmieniać.',
+  'error.boat_not_accepted':
+    'Jedna z łodzi na liście nie jest już przyjęta do regat.',
+  'error.no_results': 'Opublikuj wyniki, aby stały się oficjalne.',
+  'error.too_large': 'To za duże dla serwera.',
+  'error.too_many_points': 'Ten ślad jest za długi na jeden rejs.',
+  'error.rate_limited':
+    'Za dużo prób. Odczekaj kilka minut i spróbuj ponownie.',
+  'error.busy': 'Serwer jest zajęty. Spróbuj za chwilę.',
+  'error.storage_full':
+    'Na serwerze zabrakło miejsca. Powiadom jego operatora.',
+
+  'event.noCourse': 'Trasa nie została jeszcze ustawiona.',
+  'event.shortened': 'Skrócona na znaku {number}',
+  'event.live': 'Wyścig na żywo',
+  'event.replay': 'Powtórka',
+  'event.results': 'Wyniki',
+  'event.link': 'Oglądaj w przeglądarce',
+  'event.myBoats': 'Moje zgłoszenie',
+  'event.register': 'Zgłoś łódź',
+  'event.registerAnother': 'Zgłoś kolejną łódź',
+  'event.whichBoat': 'Która łódź?',
+  'event.noBoats':
+    'Najpierw dodaj łódź w Profilu albo poproś armatora o dopisanie do załogi.',
+  'event.noBoatLeft': 'Wszystkie Twoje łodzie są już zgłoszone.',
+  'event.openProfile': 'Otwórz Profil',
+  'event.withdraw': 'Wycofaj',
+  'event.withdraw.title': 'Wycofać zgłoszenie łodzi {boat}?',
+  'event.withdraw.message':
+    'Możesz zgłosić ją ponownie, ale klub będzie musiał znów ją przyjąć.',
+  'event.removeTrack': 'Usuń mój ślad',
+  'event.removeTrack.title': 'Usunąć Twój ślad z powtórki?',
+  'event.removeTrack.message':
+    'Nikt nie zobaczy, którędy płynęła łódź {boat}. Miejsce w klasyfikacji i Twój zapisany rejs zostaną. Nie można tego cofnąć.',
+  'event.removeTrack.confirm': 'Usuń',
+  'event.removeTrack.done': 'Twojego śladu nie ma już w powtórce.',
+  'event.officer': 'Komisja regatowa',
+  'event.control': 'Prowadzenie wyścigu',
+  'event.registrations': 'Zgłoszenia',
+  'event.edit': 'Edytuj regaty',
+  'event.publish': 'Opublikuj wyniki',
+  'event.correct': 'Popraw wyniki',
+  'event.cancel': 'Odwołaj regaty',
+  'event.cancel.title': 'Odwołać te regaty?',
+  'event.cancel.message':
+    'Znikną z kalendarza razem ze wszystkimi zgłoszeniami.',
+  'event.cancel.keep': 'Zostaw',
+
+  'export.section': 'Twoje dane',
+  'export.title': 'Eksport danych',
+  'export.about':
+    'Jeden plik zip z GPX każdego rejsu, Twoimi zdjęciami i resztą danych konta w formacie JSON. Zawiera też niewysłane rejsy.',
+  'export.aboutGuest':
+    'Jeden plik zip z GPX każdego rejsu z tego telefonu oraz analizami i ustawieniami w formacie JSON.',
+  'export.whole':
+    'Ślady są pełne, bez wyciętej strefy prywatności. Uważaj, komu dajesz ten plik.',
+  'export.start': 'Eksportuj',
+  'export.preparing': 'Przygotowywanie…',
+  'export.progress': 'Gotowe: {done, number} z {count, number}',
+  'export.packing': 'Pakowanie pliku zip…',
+  'export.ready': 'Eksport jest gotowy.',
+  'export.missing':
+    'Nie znaleziono {count, plural, one {# rejsu lub zdjęcia} few {# rejsów lub zdjęć} many {# rejsów lub zdjęć} other {# rejsu lub zdjęcia}}. Lista braków jest w archiwum, w pliku missing.txt.',
+  'export.share': 'Zapisz lub udostępnij',
+
+  'feed.title': 'Tablica',
+  'feed.compose': 'Nowy post',
+  'feed.search': 'Znajdź żeglarzy',
+  'feed.empty': 'Obserwuj żeglarzy, aby widzieć ich rejsy',
+  'feed.requests.one': '{name} chce Cię obserwować.',
+  'feed.requests.several': '{name} i inni chcą Cię obserwować.',
+  'feed.requests.open': 'Odpowiedz',
+
+  'finding.distance':
+    'Przepłynięto {distanceNm}, z prędkością maksymalną {maxSogKn}.',
+  'finding.average': 'Średnio {sogKn} pod żaglami.',
+  'finding.tooShort': 'Ten ślad jest za krótki do analizy.',
+  'finding.sparse':
+    'Przy pozycji zapisanej mniej więcej co {minutes, plural, one {minutę} few {# minuty} many {# minut} other {# minuty}} krótkie odcinki i ich zwroty mogą umknąć, a dystans jest zaniżony.',
+  'finding.atRest':
+    'Łódź prawie się nie ruszała, więc nie ma czego analizować.',
+  'finding.noBeat':
+    'W tym śladzie nie ma halsówki, z której dałoby się ustalić wiatr. Wpisz jego kierunek, aby zobaczyć zwroty, odcinki i VMG.',
+  'finding.noTacks': 'Bez zwrotów przez sztag.',
+  'finding.tacks':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag.',
+  'finding.tacksCost':
+    '{count, plural, one {# zwrot przez sztag, ze stratą {lossM}} few {# zwroty przez sztag, ze stratą średnio {lossM} na każdym} many {# zwrotów przez sztag, ze stratą średnio {lossM} na każdym} other {# zwrotu przez sztag, ze stratą średnio {lossM}}}.',
+  'finding.tacksFree':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag, praktycznie bez strat.',
+  'finding.worstTack': 'Najgorszy, o {turnAt}, kosztował {lossM}.',
+  'finding.quickTacks':
+    '{count, plural, one {# szybki zwrot} few {# szybkie zwroty} many {# szybkich zwrotów} other {# szybkiego zwrotu}}, w zbyt małych odstępach, by zmierzyć stratę.',
+  'finding.fasterSide':
+    'Na wiatr o {gainKn} szybciej na {side, select, port {lewym} other {prawym}} halsie.',
+  'finding.evenSides': 'Na wiatr równie szybko na obu halsach: {sogKn}.',
+  'finding.startLate':
+    'Start spóźniony o {seconds} s: w chwili sygnału {distanceM} przed linią, z prędkością {sogKn}.',
+  'finding.startOnTime': 'Na linii równo z sygnałem, z prędkością {sogKn}.',
+  'finding.startOver': 'Falstart o {distanceM} w chwili sygnału.',
+  'finding.startBehind': '{distanceM} od linii w chwili sygnału.',
+  'finding.shift':
+    'Największa odkrętka przyszła o {shiftAt}: {degrees}° w {direction, select, left {lewo} other {prawo}}, {effect, select, lift {korzystna} other {niekorzystna}}.',
+  'finding.gybes':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez rufę.',
+  'finding.gybesCost':
+    '{count, plural, one {# zwrot przez rufę, ze stratą {lossM}} few {# zwroty przez rufę, ze stratą średnio {lossM} na każdym} many {# zwrotów przez rufę, ze stratą średnio {lossM} na każdym} other {# zwrotu przez rufę, ze stratą średnio {lossM}}}.',
+  'finding.tackingAngle':
+    'Kąt między halsami {degrees}°, prędkość na wiatr {vmgKn}.',
+
+  'fleetReplay.none': 'Brak śladów do odtworzenia.',
+
+  'format.knots': 'kn',
+  'format.nauticalMiles': 'Mm',
+  'format.kilometresPerHour': 'km/h',
+  'format.kilometres': 'km',
+  'format.milesPerHour': 'mph',
+  'format.miles': 'mi',
+  'format.metres': '{value} m',
+  'format.seconds': '{seconds} s',
+  'format.minutes': '{minutes} min',
+  'format.hoursMinutes': '{hours} h {minutes} min',
+  'format.daysHours': '{days} d {hours} h',
+
+  'forms.required': 'Wypełnij to pole.',
+  'forms.tooShort':
+    'Wpisz co najmniej {min, plural, one {# znak} few {# znaki} many {# znaków} other {# znaku}}.',
+  'forms.tooLong':
+    'Wpisz najwyżej {max, plural, one {# znak} few {# znaki} many {# znaków} other {# znaku}}.',
+  'forms.notEmail': 'Wpisz poprawny adres e-mail.',
+  'forms.notNumber': 'Wpisz liczbę.',
+  'forms.tooSmall': 'Wpisz co najmniej {min, number}.',
+  'forms.tooLarge': 'Wpisz najwyżej {max, number}.',
+  'forms.discard.title': 'Odrzucić zmiany?',
+  'forms.discard.confirm': 'Odrzuć',
+  'forms.discard.cancel': 'Edytuj dalej',
+
+  'gps.recordingTitle': 'Nagrywanie rejsu',
+  'gps.recordingText': 'Nagrywanie trwa także przy zablokowanym ekranie.',
+  'gps.watchingTitle': 'Pokazywanie Twojej pozycji',
+  'gps.watchingText': 'Nic nie jest nagrywane.',
+
+  'live.chart': 'Flota',
+  'live.reconnecting': 'Utracono połączenie. Ponowne łączenie…',
+  'live.none.scheduled':
+    'Relacja z wyścigu jeszcze się nie zaczęła. Łodzie pojawią się tu same.',
+  'live.none.live': 'Żadna łódź jeszcze nie dołączyła. Pojawią się tu same.',
+  'live.none.finished': 'W tym wyścigu nie śledzono żadnej łodzi.',
+  'live.toGun': 'Start za {time}',
+  'live.silentBoat': '{sailNumber}, brak sygnału',
+  'live.showAll': 'Pokaż całą flotę',
+
+  'location.unasked':
+    'Sailtrack potrzebuje Twojej lokalizacji, aby śledzić łódź.',
+  'location.refused':
+    'Sailtrack nie ma dostępu do lokalizacji, więc nie może śledzić łodzi. Zezwól na to w Ustawieniach.',
+  'location.refusedInBrowser':
+    'Przeglądarka blokuje lokalizację, więc Sailtrack nie może śledzić łodzi. Zezwól na nią w ustawieniach witryny.',
+  'location.approximate':
+    'Przybliżona lokalizacja nie wystarczy, aby pokazać zwrot. Włącz dokładną lokalizację w Ustawieniach.',
+  'location.switchedOff':
+    'Lokalizacja w telefonie jest wyłączona, więc Sailtrack nie może śledzić łodzi. Włącz ją w Ustawieniach.',
+  'location.failed': 'GPS się nie uruchomił.',
+  'location.allow': 'Zezwól na lokalizację',
+  'location.openSettings': 'Otwórz Ustawienia',
+
+  'map.name': 'Mapa',
+  'map.unavailableOffline': 'Mapa niedostępna offline',
+  'map.unavailable': 'Mapa niedostępna: serwer nie odpowiada',
+  'map.scale': 'Skala: {length}',
+
+  'navigation.sail': 'Rejs',
+  'navigation.chart': 'Mapa',
+  'navigation.feed': 'Tablica',
+  'navigation.clubs': 'Kluby',
+  'navigation.profile': 'Profil',
+  'navigation.crashed':
+    'Nie udało się wyświetlić tego ekranu. Twoje rejsy są bezpieczne.',
+  'navigation.openElsewhere':
+    'Sailtrack jest otwarty w innej karcie tej przeglądarki.',
+  'navigation.useHere': 'Użyj tutaj',
+
+  'photoField.photo': 'Zdjęcie',
+  'photoField.add': 'Dodaj zdjęcie',
+  'photoField.change': 'Zmień zdjęcie',
+  'photoField.remove': 'Usuń zdjęcie',
+
+  'photos.covered': 'Dotknij, aby pokazać zdjęcie',
+  'photos.missing': 'Nie udało się wczytać zdjęcia',
+
+  'photoViewer.title': 'Zdjęcie',
+  'photoViewer.previous': 'Poprzednie zdjęcie',
+  'photoViewer.next': 'Następne zdjęcie',
+
+  'pickStretch.hint': 'Przeciągnij dowolny koniec po wykresie prędkości.',
+  'pickStretch.from': 'Od',
+  'pickStretch.to': 'Do',
+
+  'posts.type.photo': 'Zdjęcie',
+  'posts.type.training': 'Trening',
+  'posts.type.race': 'Wyścig',
+  'posts.justNow': 'przed chwilą',
+  'posts.minutesAgo': '{minutes} min temu',
+  'posts.hoursAgo': '{hours} godz. temu',
+  'posts.daysAgo':
+    '{days, plural, one {# dzień temu} few {# dni temu} many {# dni temu} other {# dnia temu}}',
+  'posts.menu': 'Więcej opcji tego posta',
+  'posts.menuTitle': 'Post: {name}',
+  'posts.photo': 'Zdjęcie {number} z {count}',
+  'posts.more': 'Czytaj dalej',
+  'posts.audience.private': 'Tylko Ty',
+  'posts.audience.followers': 'Obserwujący',
+  'posts.delete.title': 'Usunąć ten post?',
+  'posts.delete.keepsSail': 'Sam rejs zostanie zachowany.',
+
+  'privacy.section': 'Prywatność',
+  'privacy.zone': 'Strefa prywatności',
+  'privacy.zone.hint': 'Ukrywa port macierzysty we wszystkim, co udostępniasz',
+  'privacy.zone.none': 'Brak',
+  'privacy.approval': 'Zatwierdzaj obserwujących',
+  'privacy.approval.hint': 'Aby Cię obserwować, trzeba poprosić o zgodę.',
+  'privacy.chart': 'Mapa strefy prywatności',
+  'privacy.centre': 'Środek strefy',
+  'privacy.pick': 'Dotknij mapy tam, gdzie cumujesz, aby ustawić strefę.',
+  'privacy.fromSail': 'Ustaw na początku ostatniego rejsu',
+  'privacy.fromGps': 'Ustaw tu, gdzie jestem',
+  'privacy.radius': 'Promień',
+  'privacy.smaller': 'Mniejsza strefa',
+  'privacy.larger': 'Większa strefa',
+  'privacy.preview':
+    'Dotknij, aby przesunąć strefę. Kropkowane części widzisz tylko Ty.',
+  'privacy.explanation':
+    'Nikt inny nie widzi Twoich śladów w strefie, ani starych, ani nowych. Cięcie wypada nieco poza okręgiem i jest przesunięte, aby urwane końce nie wskazywały, gdzie cumujesz.',
+  'privacy.remove': 'Usuń strefę',
+  'privacy.remove.title': 'Usunąć strefę prywatności?',
+  'privacy.remove.message':
+    'Każdy udostępniony rejs pokaże dokładnie, gdzie się zaczął i skończył.',
+  'privacy.remove.confirm': 'Usuń',
+
+  'profile.edit': 'Edytuj profil',
+  'profile.name': 'Imię i nazwisko',
+  'profile.name.hint': 'Inni żeglarze widzą Twoje imię, nazwisko i zdjęcie.',
+  'profile.noBoats': 'Dodaj swoją łódź, aby mieć załogę i checklistę.',
+  'profile.noPosts': 'Udostępnij zdjęcie, trening lub wyścig.',
+  'profile.post': 'Napisz post',
+
+  'push.channel': 'Przypomnienia i nowości',
+  'push.eventSoon': 'Start o {time}.',
+  'push.accepted': 'Zgłoszenie łodzi {boat} zostało przyjęte.',
+  'push.follower': '{name} zaczyna Cię obserwować',
+
+  'race.status.scheduled': 'W planie',
+  'race.status.live': 'Na żywo',
+  'race.status.finished': 'Zakończone',
+  'race.status.official': 'Oficjalne',
+  'race.registration.pending': 'Czeka na przyjęcie',
+  'race.registration.accepted': 'Przyjęte',
+  'race.registration.withdrawn': 'Wycofane',
+  'race.code.DNF': 'Nie ukończyła',
+  'race.code.DNS': 'Nie wystartowała',
+  'race.code.OCS': 'Falstart',
+  'race.event': 'Regaty',
+  'race.noEvent': 'Bez regat',
+  'race.course': 'Trasa',
+  'race.start': 'Start',
+  'race.finish': 'Meta',
+  'race.onTheWater': 'Kolejność na wodzie, bez przelicznika',
+  'race.official': 'Oficjalne wyniki',
+  'race.noSignal': 'Brak sygnału',
+  'race.positionPrivate': 'Pozycja ukryta',
+  'race.retired': 'Wycofana',
+  'race.finished': 'Na mecie',
+  'race.toMark': 'Do znaku {number}',
+  'race.toFinish': 'Do mety',
+  'race.unnumbered': 'Bez numeru na żaglu',
+  'race.formerEntry': 'Były uczestnik',
+  'race.banner.sending': 'Wysyłanie pozycji: {event}',
+  'race.banner.connecting':
+    'Łączenie: {event}. Pozycje zostaną wysłane, gdy telefon złapie zasięg.',
+  'race.banner.boatInUse':
+    'Pozycję tej łodzi wysyła inny telefon. Ten go zastąpi, gdy tamten zamilknie.',
+  'race.banner.privacyPending':
+    '{event}: nic nie jest wysyłane, dopóki zmiana prywatności nie dotrze na serwer.',
+  'race.banner.paused':
+    '{event}: podczas pauzy w nagrywaniu nic nie jest wysyłane.',
+  'race.leave': 'Opuść wyścig',
+  'race.retire': 'Wycofaj się',
+  'race.retire.hint':
+    'Łódź spada na koniec klasyfikacji. Nagrywanie trwa dalej.',
+  'race.stopSending': 'Tylko przestań wysyłać',
+  'race.stopSending.hint':
+    'Wysyłanie może przejąć inny telefon na pokładzie. Nagrywanie trwa dalej.',
+  'race.retire.untold':
+    'Wysyłanie zatrzymano, ale serwer jest nieosiągalny. Zgłoś wycofanie komisji regatowej.',
+  'race.join': 'Dołącz jako łódź',
+  'race.join.which': 'Na której łodzi płyniesz?',
+  'race.join.title': 'Wysyłać Twoją pozycję?',
+  'race.join.message':
+    'Rozpocznie się nagrywanie, a Twoja pozycja będzie wysyłana co 5 sekund. Każda zalogowana osoba zobaczy łódź na żywo i w powtórce, niezależnie od widoczności rejsu.',
+  'race.join.messageInZone':
+    'Rozpocznie się nagrywanie, a Twoja pozycja będzie wysyłana co 5 sekund. Każda zalogowana osoba zobaczy łódź na żywo i w powtórce, niezależnie od widoczności rejsu.\n\nCzęść trasy leży w Twojej strefie prywatności. Łódź ma tam status „pozycja ukryta”, ale inni nadal widzą, kiedy okrąża znak lub mija metę.',
+  'race.join.confirm': 'Dołącz',
+  'race.join.noLocation':
+    'Aby dołączyć do wyścigu, Sailtrack potrzebuje dokładnej lokalizacji. Zezwól na nią w karcie Rejs.',
+  'race.join.unsaved':
+    'Najpierw zapisz lub odrzuć ostatnie nagranie w karcie Rejs.',
+
+  'record.record': 'Nagrywaj',
+  'record.promise': 'Działa przy zablokowanym ekranie i bez zasięgu.',
+  'record.promiseInBrowser': 'W przeglądarce trzymaj tę kartę na wierzchu.',
+  'record.why.title': 'Sailtrack potrzebuje Twojej lokalizacji',
+  'record.why.message':
+    'Rysuje Twój ślad z GPS, od „Nagrywaj” do „Stop”, także przy zablokowanym ekranie. Rejs jest prywatny, dopóki go nie udostępnisz.',
+  'record.why.confirm': 'Dalej',
+  'record.pause': 'Pauza',
+  'record.resume': 'Wznów',
+  'record.stop': 'Stop',
+  'record.time': 'Czas',
+  'record.distance': 'Dystans',
+  'record.sog': 'Prędkość (SOG)',
+  'record.cog': 'Kurs (COG)',
+  'record.trackSoFar': 'Twój dotychczasowy ślad',
+  'record.waitingForGps': 'Oczekiwanie na GPS. Potrzebuje odsłoniętego nieba.',
+  'record.interrupted':
+    'Telefon zamknął Sailtrack podczas nagrywania. Dotychczasowy ślad jest bezpieczny: wznów go albo zatrzymaj i zapisz.',
+  'record.keptForAccount':
+    'To nagranie zostaje w telefonie. Aby je zapisać, zaloguj się na konto, na którym je rozpoczęto.',
+  'record.gps.searching': 'Brak sygnału GPS',
+  'record.gps.poor': 'Za słaby sygnał GPS',
+  'record.gps.accuracy': 'GPS ±{accuracy}',
+  'record.mySails': 'Moje rejsy',
+  'record.empty':
+    'Nie ma jeszcze rejsów. Nagraj pierwszy albo przenieś ślad z innego urządzenia.',
+  'record.trySample': 'Zobacz przykładowy rejs',
+  'record.sample': 'Symulowany przykład',
+  'record.import': 'Importuj ślad',
+  'record.import.reading': 'Odczyt pliku {name}: {share, number, percent}',
+  'record.import.analysing': 'Analiza pliku {name}',
+  'record.import.failed': 'Nie udało się zaimportować pliku {name}',
+  'record.import.added':
+    'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}.',
+  'record.import.addedAndTrimmed':
+    'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}. Odcięto przejazd drogą; przywrócisz go przyciskiem Edytuj.',
+  'record.import.known':
+    '{count, plural, one {Masz już ten rejs.} few {Masz już te # rejsy.} many {Masz już tych # rejsów.} other {Masz już te rejsy.}}',
+
+  'recording.recording': 'Nagrywanie',
+  'recording.paused': 'Pauza',
+  'recording.stopped': 'Niezapisany',
+  'recording.strip':
+    '{status}. Kurs {course}, prędkość {speed}, dystans {distance}.',
+  'recording.diskFull':
+    'Pamięć telefonu jest pełna. To, co nagrano, jest bezpieczne, ale zwolnij miejsce teraz, bo reszta może przepaść.',
+  'recording.writeFailed':
+    'Sailtrack nie może zapisywać w pamięci telefonu. To, co nagrano, jest bezpieczne, ale reszta może przepaść po zamknięciu aplikacji.',
+
+  'registrations.none': 'Nie zgłoszono jeszcze żadnej łodzi.',
+  'registrations.refresh': 'Sprawdź ponownie',
+  'registrations.accept': 'Przyjmij łódź {boat}',
+  'registrations.decline': 'Odrzuć łódź {boat}',
+  'registrations.acceptAll':
+    'Przyjmij {count, plural, one {# oczekującą łódź} few {# oczekujące łodzie} many {# oczekujących łodzi} other {# oczekującej łodzi}}',
+
+  'replay.chart': 'Mapa powtórki',
+  'replay.time': 'Czas',
+  'replay.play': 'Odtwórz',
+  'replay.pause': 'Pauza',
+  'replay.rate': 'Tempo powtórki',
+  'replay.earlier': '{name}: wcześniej',
+  'replay.later': '{name}: później',
+
+  'report.title.post': 'Zgłoś post',
+  'report.title.sailor': 'Zgłoś żeglarza',
+  'report.explanation':
+    'Zgłoszenie trafi do operatora tego serwera. {name} nie dowie się, kto je wysłał.',
+  'report.reason': 'Co jest nie tak?',
+  'report.reason.spam': 'Spam lub reklama',
+  'report.reason.abuse': 'Obelgi lub nękanie',
+  'report.reason.unsuitable': 'Treści nieprzyzwoite lub brutalne',
+  'report.reason.privacy': 'Narusza czyjąś prywatność',
+  'report.reason.other': 'Coś innego',
+  'report.reason.missing': 'Wybierz powód.',
+  'report.note': 'Dodatkowe uwagi',
+  'report.submit': 'Wyślij zgłoszenie',
+  'report.sent': 'Dziękujemy. Zgłoszenie zostało wysłane.',
+
+  'results.none': 'Nie opublikowano jeszcze wyników.',
+  'results.seeStandings': 'Zobacz klasyfikację',
+
+  'sailDetail.title': 'Rejs',
+  'sailDetail.chart': 'Mapa rejsu',
+  'sailDetail.nothingVisible': 'Ten rejs nie ma śladu do pokazania.',
+  'sailDetail.replay': 'Powtórka',
+  'sailDetail.delete.title': 'Usunąć ten rejs?',
+  'sailDetail.delete.message':
+    'Rejs „{title}” i jego posty znikną na zawsze ze wszystkich Twoich urządzeń.',
+  'sailDetail.distance': 'Dystans',
+  'sailDetail.duration': 'Czas',
+  'sailDetail.topSpeed': 'V maks.',
+  'sailDetail.tacks': 'Zwroty',
+  'sailDetail.clock': 'Godzina',
+  'sailDetail.sog': 'SOG',
+  'sailDetail.cog': 'COG',
+  'sailDetail.vmg': 'VMG',
+  'sailDetail.enlarge': 'Powiększ mapę',
+  'sailDetail.shrink': 'Zmniejsz mapę',
+  'sailDetail.colorBySpeed': 'Koloruj ślad według prędkości',
+  'sailDetail.colorBySide': 'Koloruj ślad według halsu',
+  'sailDetail.port': 'Lewy hals',
+  'sailDetail.starboard': 'Prawy hals',
+  'sailDetail.windFrom': 'Wiatr {direction}',
+  'sailDetail.analysis': 'Analiza',
+  'sailDetail.stretch': 'Zakres danych',
+  'sailDetail.stretch.whole': 'Cały rejs',
+  'sailDetail.stretch.race': 'Wyścig {number}, od {time}',
+  'sailDetail.stretch.chosen': 'Od {from} do {to}',
+  'sailDetail.stretch.choose': 'Wybierz fragment…',
+  'sailDetail.wind.track': 'Wiatr z {direction}, wyliczony ze śladu.',
+  'sailDetail.wind.entered': 'Wiatr z {direction}, wpisany ręcznie.',
+  'sailDetail.wind.enter': 'Wpisz wiatr',
+  'sailDetail.start': 'Start o {time}',
+  'sailDetail.start.behind': 'Do linii',
+  'sailDetail.start.over': 'Falstart',
+  'sailDetail.start.speed': 'Na sygnał',
+  'sailDetail.start.late': 'Za późno',
+  'sailDetail.start.early': 'Za wcześnie',
+  'sailDetail.sides': 'Lewy a prawy hals',
+  'sailDetail.sides.all': 'Łącznie',
+  'sailDetail.sides.speed': 'Śr. prędkość',
+  'sailDetail.sides.angle': 'Kąt do wiatru',
+  'sailDetail.sides.tackingAngle': 'Kąt między halsami: {angle}, nad dnem.',
+  'sailDetail.upwind': 'Na wiatr',
+  'sailDetail.reach': 'Półwiatr',
+  'sailDetail.downwind': 'Z wiatrem',
+  'sailDetail.overTime': 'Przebieg rejsu',
+  'sailDetail.speed': 'Prędkość',
+  'sailDetail.windDirection': 'Kierunek wiatru',
+  'sailDetail.manoeuvres': 'Zwroty przez sztag i rufę',
+  'sailDetail.tack': 'Sztag',
+  'sailDetail.quickTack': 'Szybki sztag',
+  'sailDetail.gybe': 'Rufa',
+  'sailDetail.turn': 'Zmiana kursu',
+  'sailDetail.manoeuvre.lost': 'Strata {distance}',
+  'sailDetail.manoeuvre.gained': 'Zysk {distance}',
+  'sailDetail.manoeuvre.slowest': 'Najwolniej {speed}',
+  'sailDetail.manoeuvre.recovery': 'Rozpędzenie w {duration}',
+  'sailDetail.manoeuvre.best': 'Najlepszy',
+  'sailDetail.manoeuvre.worst': 'Najgorszy',
+  'sailDetail.shifts': 'Odkrętki',
+  'sailDetail.shift.left': '{angle} w lewo',
+  'sailDetail.shift.right': '{angle} w prawo',
+  'sailDetail.lift': 'Korzystna',
+  'sailDetail.header': 'Niekorzystna',
+  'sailDetail.legs': 'Odcinki',
+  'sailDetail.leg.vmg': 'VMG {speed}',
+  'sailDetail.leg.angle': '{angle} do wiatru',
+  'sailDetail.polar': 'Biegunowa prędkości',
+  'sailDetail.polar.hint':
+    'Twoja średnia prędkość dla każdego kąta, przy wietrze z góry wykresu.',
+  'sailDetail.showMore': 'Pokaż więcej ({count, number})',
+
+  'sailor.title': 'Żeglarz',
+  'sailor.menu': 'Więcej opcji tego profilu',
+  'sailor.followers':
+    '{count, plural, one {# obserwujący} few {# obserwujących} many {# obserwujących} other {# obserwującego}}',
+  'sailor.following':
+    '{count, plural, one {# obserwowany} few {# obserwowanych} many {# obserwowanych} other {# obserwowanego}}',
+  'sailor.followsMe': 'Obserwuje Cię',
+  'sailor.season': 'Sezon {year}',
+  'sailor.season.earlier': 'Poprzedni sezon',
+  'sailor.season.later': 'Następny sezon',
+  'sailor.season.sails': 'Rejsy',
+  'sailor.season.distance': 'Dystans',
+  'sailor.season.hours': 'Godziny',
+  'sailor.boats': 'Łodzie',
+  'sailor.show': 'Pokaż',
+  'sailor.sails': 'Rejsy',
+  'sailor.posts': 'Posty',
+  'sailor.sails.empty': 'Brak rejsów do pokazania.',
+  'sailor.posts.empty': 'Brak postów do pokazania.',
+
+  'sailorList.followers': 'Obserwujący',
+  'sailorList.following': 'Obserwowani',
+  'sailorList.requests': 'Prośby o obserwowanie',
+  'sailorList.blocked': 'Zablokowani żeglarze',
+  'sailorList.followers.empty': 'Nie ma jeszcze obserwujących.',
+  'sailorList.following.empty': 'Nie ma jeszcze obserwowanych.',
+  'sailorList.requests.empty': 'Nikt nie czeka na odpowiedź.',
+  'sailorList.blocked.empty': 'Nikogo nie blokujesz.',
+  'sailorList.approve': 'Zatwierdź',
+  'sailorList.decline': 'Odrzuć: {name}',
+  'sailorList.remove': 'Usuń',
+  'sailorList.unblock': 'Odblokuj',
+
+  'sailors.follow.none': 'Obserwuj',
+  'sailors.follow.pending': 'Oczekuje',
+  'sailors.follow.accepted': 'Obserwujesz',
+  'sailors.unfollow.title': '{name}: przestać obserwować?',
+  'sailors.unfollow.message':
+    'Ponowne obserwowanie będzie wymagało nowej zgody.',
+  'sailors.unfollow.confirm': 'Nie obserwuj',
+  'sailors.remove': 'Usuń z obserwujących',
+  'sailors.remove.title': '{name}: usunąć z obserwujących?',
+  'sailors.remove.message':
+    'Ta osoba nie dostanie powiadomienia. Jeśli nie zatwierdzasz nowych obserwujących, może znów Cię obserwować.',
+  'sailors.remove.confirm': 'Usuń',
+  'sailors.block.confirm': 'Zablokuj',
+  'sailors.block.title': '{name}: zablokować?',
+  'sailors.block.message':
+    'Przestaniecie się obserwować, nie znajdziecie się i nie zobaczycie nawzajem swoich rejsów ani postów. Ta osoba nie dostanie powiadomienia.',
+  'sailors.block.done': 'Zablokowano: {name}. Możesz to cofnąć w Ustawieniach.',
+  'sailors.report': 'Zgłoś',
+
+  'sailorSearch.title': 'Znajdź żeglarzy',
+  'sailorSearch.name': 'Szukaj po nazwisku',
+  'sailorSearch.noMatch':
+    'Nikt nie nazywa się „{name}”. Wpisz część imienia lub nazwiska.',
+  'sailorSearch.alone': 'Nikt inny nie dołączył jeszcze do tego serwera.',
+
+  'sailTile.tacks':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}}',
+  'sailTile.topSpeed': 'maks. {speed}',
+
+  'sailTitle.morning': 'Poranny rejs',
+  'sailTitle.afternoon': 'Popołudniowy rejs',
+  'sailTitle.evening': 'Wieczorny rejs',
+  'sailTitle.night': 'Nocny rejs',
+  'sailTitle.sample': 'Przykładowy wyścig pod Cascais',
+
+  'saveSail.screen': 'Zapisz rejs',
+  'saveSail.title': 'Tytuł',
+  'saveSail.nothing':
+    'Nie ma jeszcze czego zapisać: GPS nie dał użytecznego śladu.',
+  'saveSail.carryOn': 'Nagrywaj dalej',
+  'saveSail.discard': 'Odrzuć rejs',
+  'saveSail.discard.title': 'Odrzucić ten rejs?',
+  'saveSail.discard.message': 'Jego ślad zniknie na zawsze.',
+  'saveSail.discard.confirm': 'Odrzuć',
+  'saveSail.trimmed':
+    'Część śladu wygląda na przejazd drogą, który może prowadzić pod Twój dom. Pominięto ją: rejs trwa od {from} do {to}.',
+  'saveSail.untrimmed':
+    'Przejazd drogą zostaje. Każdy, kto widzi ten rejs, zobaczy, dokąd prowadzi.',
+  'saveSail.undo': 'Cofnij',
+  'saveSail.trim': 'Pomiń go',
+
+  'sending.finished':
+    'Jesteś na mecie. Pozycja nie jest już wysyłana, a nagrywanie trwa dalej.',
+  'sending.raceOver':
+    'Wyścig nie jest już śledzony na żywo, więc pozycja nie jest wysyłana.',
+  'sending.refused':
+    'Nie możesz już wysyłać pozycji tej łodzi, więc wysyłanie zatrzymano.',
+
+  'settings.title': 'Ustawienia',
+  'settings.display': 'Wyświetlanie',
+  'settings.language': 'Język',
+  'settings.language.phone': 'Jak w telefonie',
+  'settings.units': 'Jednostki',
+  'settings.units.nautical': 'kn, Mm',
+  'settings.units.metric': 'km/h, km',
+  'settings.units.imperial': 'mph, mi',
+  'settings.night': 'Tryb nocny',
+  'settings.night.hint':
+    'Czerwień na czerni chroni widzenie nocne. Auto działa od zachodu do wschodu słońca tam, gdzie jesteś.',
+  'settings.night.auto': 'Auto',
+  'settings.night.on': 'Wł.',
+  'settings.night.off': 'Wył.',
+  'settings.racing': 'Regaty',
+  'settings.startAssistant': 'Asystent startu',
+  'settings.startAssistant.hint': 'Odległość i czas do linii, dostępne z Mapy.',
+  'settings.startAssistant.warningTitle': 'Sprawdź przepisy klasowe',
+  'settings.startAssistant.warning':
+    'Wiele klas zakazuje pomocy elektronicznych w wyścigu. Zanim użyjesz asystenta startu, sprawdź zawiadomienie o regatach i przepisy klasowe.',
+  'settings.startAssistant.confirm': 'Włącz',
+  'settings.bowOffset': 'Odległość do dziobu (m)',
+  'settings.bowOffset.hint': 'Od telefonu do dziobu, od 0 do {max} m.',
+  'settings.about': 'O aplikacji',
+
+  'sharePhoto.title': 'Udostępnij zdjęcie',
+  'sharePhoto.backgrounds': 'Z tłem',
+  'sharePhoto.transparent': 'Przezroczyste, do nałożenia na zdjęcie',
+  'sharePhoto.preview': 'Podgląd: {style}',
+  'sharePhoto.cut': 'Strefę prywatności wycięto ze śladu i z liczb.',
+  'sharePhoto.allHidden':
+    'Ten rejs w całości leży w strefie prywatności, więc nie ma czego pokazać.',
+  'sharePhoto.cutPending':
+    'Najpierw trzeba wyciąć strefę prywatności armatora. Spróbuj, gdy będziesz online, a rejs zostanie wysłany.',
+  'sharePhoto.covered': 'Te obrazy są w pełnym kolorze.',
+  'sharePhoto.uncover': 'Pokaż je',
+  'sharePhoto.save': 'Zapisz obraz',
+  'sharePhoto.saved': 'Obraz zapisany.',
+  'sharePhoto.share': 'Udostępnij',
+  'sharePhoto.style.chart': 'Mapa',
+  'sharePhoto.style.night': 'Noc',
+  'sharePhoto.style.compass': 'Kompas',
+  'sharePhoto.style.logbook': 'Dziennik',
+  'sharePhoto.style.photo': 'Twoje zdjęcie',
+  'sharePhoto.style.sunset': 'Zachód',
+  'sharePhoto.style.blueprint': 'Projekt',
+  'sharePhoto.style.signals': 'Flagi MKS',
+  'sharePhoto.style.instrument': 'Przyrząd',
+  'sharePhoto.style.postcard': 'Pocztówka',
+  'sharePhoto.style.classic': 'Klasyczny',
+  'sharePhoto.style.ink': 'Tusz',
+  'sharePhoto.style.headline': 'Nagłówek',
+  'sharePhoto.style.corner': 'Narożnik',
+  'sharePhoto.style.badge': 'Odznaka',
+  'sharePhoto.style.speed': 'Prędkość',
+  'sharePhoto.style.sides': 'Halsy',
+  'sharePhoto.style.trace': 'Wykres',
+  'sharePhoto.style.neon': 'Neon',
+  'sharePhoto.style.label': 'Etykieta',
+
+  'sharing.post': 'Opublikuj na tablicy',
+  'sharing.zone': 'Ukryj, skąd wypływam',
+  'sharing.zone.hint':
+    'Tworzy strefę prywatności o promieniu {radius} wokół początku tego rejsu. Nikt inny nie zobaczy w niej Twoich śladów. Możesz ją przesunąć w Ustawieniach.',
+  'sharing.approval': 'Zatwierdzaj obserwujących',
+  'sharing.approval.hint':
+    'Bez tego każdy może Cię zaobserwować i zobaczyć ten rejs.',
+  'sharing.asOthers': 'Zobacz jak inni',
+  'sharing.asOthers.cut': 'Kropkowana część śladu jest przed nimi ukryta.',
+  'sharing.asOthers.whole':
+    'Żadna strefa prywatności nie ukrywa części tego śladu.',
+  'sharing.asOthers.public': 'Tylko tyle z tego rejsu dostają inni żeglarze.',
+  'sharing.asOthers.followers':
+    'Tylko tyle z tego rejsu dostają Twoi obserwujący.',
+  'sharing.asOthers.private':
+    'Ten rejs jest prywatny. Po udostępnieniu inni dostaliby tyle.',
+  'sharing.asOthers.behind':
+    'Ostatnie zmiany nie dotarły na serwer, więc ich tu nie widać.',
+  'sharing.followers.none': 'Nikt Cię jeszcze nie obserwuje.',
+  'sharing.followers.title': 'Kto Cię teraz obserwuje',
+  'sharing.followers.more': '{names} i inni',
+
+  'signIn.signIn': 'Zaloguj się',
+  'signIn.create': 'Utwórz konto',
+  'signIn.name': 'Imię i nazwisko',
+  'signIn.nameHint':
+    'Inni żeglarze widzą Twoje imię i nazwisko, nigdy adres e-mail.',
+  'signIn.email': 'E-mail',
+  'signIn.password': 'Hasło',
+  'signIn.passwordHint':
+    'Co najmniej {min, plural, one {# znak} few {# znaki} many {# znaków} other {# znaku}}.',
+  'signIn.showPassword': 'Pokaż hasło',
+  'signIn.hidePassword': 'Ukryj hasło',
+  'signIn.toCreate': 'Załóż konto',
+  'signIn.toSignIn': 'Mam już konto',
+  'signIn.offerAccount': 'Nie masz konta z tym adresem?',
+  'signIn.offerAccountAction': 'Załóż je',
+  'signIn.expired':
+    'Sesja wygasła. Zaloguj się ponownie: niewysłane dane są bezpieczne w tym telefonie.',
+  'signIn.provider': 'Kontynuuj z {provider}',
+  'signIn.providerNotSetUp': '{provider}: nie skonfigurowano na tym serwerze',
+  'signIn.providerElsewhere': '{provider}: tutaj niedostępne',
+  'signIn.asGuest': 'Kontynuuj bez konta',
+  'signIn.asGuestHint':
+    'Nagrywanie, analiza i mapa działają bez konta. Po zalogowaniu rejsy trafią na Twoje konto.',
+  'signIn.prompt': 'Zaloguj się, aby żeglować z innymi',
+  'signIn.server.title': 'Serwer',
+  'signIn.server.address': 'Adres serwera',
+  'signIn.server.hint':
+    'Twój klub może mieć własny. Tam są przechowywane Twoje konto i rejsy.',
+  'signIn.server.invalid': 'Wpisz adres, np. sail.example.org.',
+  'signIn.server.unencrypted':
+    'Ten adres nie jest szyfrowany. Używaj go tylko w zaufanej sieci.',
+  'signIn.server.useOwn': 'Użyj domyślnego serwera',
+  'signIn.forgot.link': 'Nie pamiętasz hasła?',
+  'signIn.forgot.title': 'Reset hasła',
+  'signIn.forgot.hint': 'Wyślemy Ci e-mailem link do ustawienia nowego hasła.',
+  'signIn.forgot.send': 'Wyślij link',
+  'signIn.forgot.sent': 'Jeśli istnieje konto {email}, link jest już w drodze.',
+  'signIn.reset.title': 'Ustaw nowe hasło',
+  'signIn.reset.password': 'Nowe hasło',
+  'signIn.reset.done': 'Hasło zostało zmienione. Zaloguj się nowym.',
+  'signIn.account.title': 'Konto',
+  'signIn.account.signOut': 'Wyloguj się',
+  'signIn.account.signOutQuestion': 'Wylogować się?',
+  'signIn.account.unsent':
+    'Nie wysłano {count, plural, one {# rejsu lub zmiany} few {# rejsów lub zmian} many {# rejsów lub zmian} other {# rejsu lub zmiany}}. Dane zostaną w tym telefonie do ponownego zalogowania na to konto.',
+
+  'startAssistant.title': 'Start',
+  'startAssistant.toGun': 'Do startu',
+  'startAssistant.sinceGun': 'Od startu',
+  'startAssistant.preset': '{minutes} min',
+  'startAssistant.sync': 'Synchr.',
+  'startAssistant.stop': 'Stop',
+  'startAssistant.stopTitle': 'Zatrzymać odliczanie?',
+  'startAssistant.distance': 'Dziób do linii',
+  'startAssistant.over': 'FALSTART',
+  'startAssistant.metres': 'm',
+  'startAssistant.seconds': 's',
+  'startAssistant.timeToLine': 'Czas do linii',
+  'startAssistant.timeToBurn': 'Zapas czasu',
+  'startAssistant.late': 'Spóźnienie',
+  'startAssistant.favoured.pin': 'Pin korzystniejszy o {advantage}',
+  'startAssistant.favoured.boat': 'Komisja korzystniejsza o {advantage}',
+  'startAssistant.square': 'Linia jest prostopadła do wiatru',
+  'startAssistant.needsWind': 'Wpisz wiatr, aby zobaczyć korzystny koniec',
+  'startAssistant.needsLine':
+    'Podpłyń do obu końców linii i je zaznacz albo wczytaj linię z regat.',
+  'startAssistant.needs.pin': 'Teraz zaznacz pin.',
+  'startAssistant.needs.boat': 'Teraz zaznacz komisję.',
+  'startAssistant.drawing': 'Linia o długości {length}, z trasą powyżej',
+  'startAssistant.courseSide': 'Strona trasy',
+  'startAssistant.end.pin': 'Pin',
+  'startAssistant.end.boat': 'Komisja',
+  'startAssistant.ping.pin': 'Zaznacz pin',
+  'startAssistant.ping.boat': 'Zaznacz komisję',
+  'startAssistant.pinged.pin': 'Pin zaznaczony',
+  'startAssistant.pinged.boat': 'Komisja zaznaczona',
+  'startAssistant.noFix': 'Nie zaznaczono: nie ma jeszcze pozycji GPS.',
+  'startAssistant.staleFix':
+    'Nie zaznaczono: pozycja GPS jest nieaktualna. Poczekaj na nową.',
+  'startAssistant.poorFix':
+    'Nie zaznaczono: pozycja GPS nie ma dokładności {accuracy}. Odsłoń telefonowi niebo.',
+  'startAssistant.sameSpot':
+    'Nie zaznaczono: wciąż jesteś przy drugim końcu linii.',
+  'startAssistant.wind': 'Wiatr z (° rzecz.)',
+  'startAssistant.windRange': 'Wpisz od 0 do 360.',
+  'startAssistant.windLeft': 'Wiatr {step}° w lewo',
+  'startAssistant.windRight': 'Wiatr {step}° w prawo',
+  'startAssistant.load': 'Wczytaj linię z regat',
+  'startAssistant.noEvents':
+    'Żadne z regat, do których zgłoszono Twoje łodzie, nie mają jeszcze linii startu.',
+  'startAssistant.loaded': 'Wczytano linię',
+  'startAssistant.swap': 'Zamień stronę trasy',
+  'startAssistant.clear': 'Wyczyść linię',
+  'startAssistant.notRecording':
+    'Nagrywaj, aby dostać podsumowanie tego startu.',
+  'startAssistant.record': 'Nagrywaj',
+
+  'sync.phoneOnly': 'W tym telefonie',
+  'sync.local': 'Czeka na wysłanie',
+  'sync.uploading': 'Wysyłanie',
+  'sync.synced': 'Wysłany',
+  'sync.failed': 'Nie wysłano',
+  'sync.offline': 'Jesteś offline. Dane mogą być nieaktualne.',
+  'sync.savedCopy':
+    'Serwer jest nieosiągalny. To stan z {savedAt, date, medium}, godz. {savedAt, time, short}.',
+
+  'trackFile.empty': 'Plik jest pusty.',
+  'trackFile.tooLarge': 'Plik przekracza limit {maxMb, number} MB.',
+  'trackFile.tooManyPoints':
+    'Liczba punktów śladu w pliku przekracza {maxPoints, number}.',
+  'trackFile.compressed':
+    'To plik skompresowany lub arkusz. Najpierw go rozpakuj albo zapisz jako CSV.',
+  'trackFile.unknownFormat':
+    'To nie jest plik śladu GPX, TCX, FIT, VKX, CSV ani NMEA.',
+  'trackFile.damaged':
+    'Ten plik {format} jest uszkodzony. Wyeksportuj go ponownie.',
+  'trackFile.routeOnly':
+    'Plik zawiera tylko planowaną trasę lub punkty drogi, a nie nagrany ślad.',
+  'trackFile.noPositions': 'Plik nie zawiera pozycji GPS.',
+  'trackFile.noTimes':
+    'Ślad nie zawiera czasu, więc nie da się wyliczyć prędkości ani zwrotów.',
+  'trackFile.fewTimes':
+    'Za mało punktów ma zapisany czas ({timed, number} z {points, number}), więc nie da się wyliczyć prędkości ani zwrotów.',
+  'trackFile.wrongTimes':
+    'Czas w śladzie nie może być poprawny: wskazuje rok {year}.',
+  'trackFile.tooShort':
+    'W śladzie nie ma dwóch dokładnych pozycji, między którymi mogłaby przepłynąć łódź.',
+  'trackFile.noDates': 'Plik zawiera godziny, ale nie ma daty.',
+  'trackFile.noColumns':
+    'Tabela musi mieć kolumny o nazwach latitude, longitude i time.',
+  'trackFile.unreadableTime':
+    'Nie da się odczytać czasu „{value}” w wierszu {row}. Zapisz go jak 2025-06-14 13:05:00.',
+  'trackFile.unreadablePosition':
+    'Nie da się odczytać pozycji „{value}” w wierszu {row}. Zapisz ją w stopniach, np. 38.6912.',
+  'trackFile.ambiguousDate':
+    'Data „{value}” w wierszu {row} może zaczynać się od dnia lub od miesiąca. Zapisz ją jak 2025-06-14.',
+  'trackFile.roundedTimes':
+    'W czasach brakuje sekund, co zdarza się po zapisaniu pliku w arkuszu. Użyj oryginału.',
+
+  'visibility.label': 'Kto może zobaczyć',
+  'visibility.public': 'Publiczny',
+  'visibility.followers': 'Obserwujący',
+  'visibility.private': 'Prywatny',
+  'visibility.public.hint': 'Ten rejs widzi każdy zalogowany żeglarz.',
+  'visibility.followers.hint':
+    'Ten rejs widzą tylko osoby, które Cię obserwują.',
+  'visibility.private.hint': 'Ten rejs widzisz tylko Ty.',
+  'visibility.withoutAccount': 'Tylko Ty. Zaloguj się, aby udostępniać rejsy.',
+};

@@ -1,0 +1,1099 @@
+import type {Translation} from './types';
+
+/** European Portuguese, in the polite third person. */
+export const pt: Translation = {
+  'boat.title': 'Barco',
+  'boat.register': 'Adicionar barco',
+  'boat.name': 'Nome',
+  'boat.className': 'Classe',
+  'boat.sailNumber': 'Número de vela',
+  'boat.sailNumber.hint':
+    'As saídas anteriores mantêm o número com que foram feitas.',
+  'boat.gone': 'Este barco já não é seu, nem faz parte da tripulação.',
+  'boat.crew': 'Tripulação',
+  'boat.crew.hint':
+    'A tripulação partilha a checklist e pode gravar saídas neste barco. A zona de privacidade do armador também corta essas saídas.',
+  'boat.crew.owner': 'Armador',
+  'boat.crew.add': 'Adicionar tripulante',
+  'boat.crew.addThis': 'Adicionar',
+  'boat.crew.aboard': 'A bordo',
+  'boat.crew.remove': 'Remover {name}',
+  'boat.crew.remove.title': 'Remover {name} da tripulação?',
+  'boat.crew.remove.message':
+    'A pessoa perde logo a checklist. As saídas dela mantêm-se.',
+  'boat.crew.remove.confirm': 'Remover',
+  'boat.leave': 'Sair da tripulação',
+  'boat.leave.title': 'Sair da tripulação de {name}?',
+  'boat.leave.message': 'Perde a checklist. As suas saídas mantêm-se.',
+  'boat.delete': 'Eliminar barco',
+  'boat.delete.title': 'Eliminar {name}?',
+  'boat.delete.message':
+    'A tripulação, a checklist e as inscrições em provas também são eliminadas. As saídas mantêm-se.',
+
+  'boatPicker.boat': 'Barco',
+  'boatPicker.chosen': 'Barco: {name}',
+  'boatPicker.none': 'Sem barco',
+  'boatPicker.former': 'Um barco anterior',
+
+  'calendar.date': 'Data',
+  'calendar.timeHint':
+    'Pelo relógio deste telemóvel, como 14:05 ou, ao segundo, 14:05:30.',
+  'calendar.notTime': 'Introduza uma hora como 14:05.',
+  'calendar.previous': 'Mês anterior',
+  'calendar.next': 'Mês seguinte',
+
+  'chart.cog': 'COG',
+  'chart.sog': 'SOG',
+  'chart.trip': 'Distância',
+  'chart.ownBoat': 'A minha posição',
+  'chart.lastKnown': 'Última posição conhecida',
+  'chart.follow': 'Seguir a minha posição',
+  'chart.zoomIn': 'Aproximar',
+  'chart.zoomOut': 'Afastar',
+  'chart.start': 'Largada',
+  'chart.noDepths': 'Sem sondas nem boias aqui',
+  'chart.depths': 'Sondas em metros. Rochas e naufrágios não são mostrados.',
+
+  'chartAreas.title': 'Cartas sem rede',
+  'chartAreas.picker': 'Área a guardar',
+  'chartAreas.save': 'Guardar esta área',
+  'chartAreas.extent': '{width} × {height}',
+  'chartAreas.hint': '{extent}, até à escala de porto.',
+  'chartAreas.tooLarge':
+    'Esta área é demasiado grande. Aproxime para a guardar.',
+  'chartAreas.offline': 'É preciso ter rede para guardar uma área.',
+  'chartAreas.none':
+    'Ainda não há áreas guardadas. Mova a carta para onde veleja e guarde-a antes de largar amarras.',
+  'chartAreas.position':
+    '{latDeg}°{latMin}′{north, select, true {N} other {S}} {lonDeg}°{lonMin}′{east, select, true {E} other {W}}',
+  'chartAreas.kilobytes': '{size} kB',
+  'chartAreas.megabytes': '{size} MB',
+  'chartAreas.saved': '{extent} · {size} · guardada em {date}',
+  'chartAreas.saving': 'A guardar: {progress, number, percent} · {size}',
+  'chartAreas.stalled':
+    'Parou em {progress, number, percent}. Verifique a ligação e o espaço livre.',
+  'chartAreas.delete': 'Eliminar {name}',
+  'chartAreas.deleteTitle': 'Eliminar esta área?',
+  'chartAreas.deleteMessage': 'Vai precisar de rede para a guardar de novo.',
+
+  'checklist.title': 'Checklist',
+  'checklist.of': 'Checklist de {name}',
+  'checklist.progress': 'Feito: {done, number} de {count, number}',
+  'checklist.empty':
+    'Adicione o que verificar ou levar. Todos a bordo veem esta lista.',
+  'checklist.refused':
+    'Só o armador e a tripulação podem abrir a checklist do barco.',
+  'checklist.newItem': 'Novo item',
+  'checklist.add': 'Adicionar',
+  'checklist.tickedBy': 'Marcado por {name}',
+  'checklist.delete': 'Eliminar {item}',
+  'checklist.delete.title': 'Eliminar este item para todos a bordo?',
+
+  'club.title': 'Clube',
+  'club.calendar': 'Calendário',
+  'club.upcoming': 'Próximas',
+  'club.past': 'Passadas',
+  'club.none.upcoming': 'Não há provas marcadas.',
+  'club.none.past': 'Ainda não se disputou nenhuma prova.',
+  'club.show.upcoming': 'Ver próximas provas',
+  'club.show.past': 'Ver provas passadas',
+  'club.createEvent': 'Criar prova',
+  'club.admins': 'Administradores',
+  'club.noAdmins':
+    'Este clube não tem administrador. Quem gere o servidor pode nomear um.',
+  'club.addAdmin': 'Adicionar administrador',
+  'club.makeAdmin': 'Nomear',
+  'club.removeAdmin': 'Remover {name}',
+  'club.removeAdmin.title': 'Remover {name} dos administradores?',
+  'club.removeAdmin.confirm': 'Remover',
+
+  'clubs.search': 'Procurar clubes',
+  'clubs.myEvents': 'As minhas próximas provas',
+  'clubs.clubs': 'Clubes',
+  'clubs.none': 'Ainda não há clubes aqui.',
+  'clubs.noMatch': 'Nenhum clube corresponde a «{name}».',
+  'clubs.create': 'Criar um clube',
+  'clubs.name': 'Nome do clube',
+  'clubs.nameHint': 'Fica a administrá-lo e pode adicionar outras pessoas.',
+  'clubs.youAreAdmin': 'Administra este clube',
+
+  'common.back': 'Voltar',
+  'common.cancel': 'Cancelar',
+  'common.close': 'Fechar',
+  'common.delete': 'Eliminar',
+  'common.edit': 'Editar',
+  'common.loading': 'A carregar',
+  'common.ok': 'OK',
+  'common.retry': 'Tentar de novo',
+  'common.save': 'Guardar',
+
+  'compose.title.new': 'Nova publicação',
+  'compose.title.edit': 'Editar publicação',
+  'compose.submit': 'Publicar',
+  'compose.type': 'Tipo de publicação',
+  'compose.text': 'Texto',
+  'compose.text.placeholder': 'Como correu na água?',
+  'compose.empty': 'Escreva algo, ou adicione uma foto ou uma saída.',
+  'compose.photos': 'Fotos',
+  'compose.photos.hint': 'Até {max}. Os dados de localização são removidos.',
+  'compose.photos.add': 'Adicionar fotos',
+  'compose.photos.remove': 'Remover foto {number}',
+  'compose.sail': 'Saída',
+  'compose.sail.none': 'Sem saída associada',
+  'compose.audience.private':
+    'Esta saída é privada, por isso mais ninguém verá a publicação. Pode alterar isso aqui.',
+  'compose.audience.public':
+    'Qualquer velejador com sessão iniciada pode ver esta publicação.',
+  'compose.audience.followers':
+    'Só os seus seguidores podem ver esta publicação.',
+  'compose.rules':
+    'Ao publicar, compromete-se a não incluir insultos, spam nem conteúdo explícito. As publicações podem ser denunciadas e removidas.',
+
+  'control.about.scheduled':
+    'Ponha a regata em direto antes do sinal de advertência, para os barcos poderem entrar.',
+  'control.about.live':
+    'Os barcos aceites podem enviar a posição, e qualquer pessoa com sessão iniciada pode assistir.',
+  'control.about.finished':
+    'Os barcos já não enviam. Publique os resultados quando estiverem prontos.',
+  'control.about.official':
+    'Os resultados são oficiais. Ainda podem ser corrigidos.',
+  'control.setLive': 'Pôr em direto',
+  'control.finish': 'Terminar a regata',
+  'control.finish.title': 'Terminar a regata?',
+  'control.finish.message':
+    'Todos os telemóveis param de enviar, mesmo nos barcos ainda em regata.',
+  'control.reopen': 'Voltar a pôr em direto',
+  'control.gun': 'Sinal de largada',
+  'control.newGun': 'Marcar nova largada',
+  'control.newGunHint': 'Após um diferimento ou uma chamada geral',
+  'control.gunTime': 'Hora do sinal',
+  'control.fromNow': 'A contar do momento em que toca',
+  'control.inMinutes': '{minutes, plural, =0 {Agora} other {+#\u00a0min}}',
+  'control.move': 'Mover uma baliza',
+  'control.moveHint': 'Aplica-se a partir desse momento',
+  'control.correct': 'Corrigir o percurso',
+  'control.correctHint': 'Foi mal introduzido: aplica-se a toda a regata',
+  'control.shorten': 'Encurtar o percurso',
+  'control.shortenAt': 'Chegada na baliza {number}',
+  'control.fullCourse': 'Percurso completo',
+
+  'course.start': 'Linha de largada',
+  'course.finish': 'Linha de chegada',
+  'course.finishAtStart': 'Sem ela, os barcos chegam na linha de largada.',
+  'course.mark': 'Baliza {number}',
+  'course.gate': 'Porta {number}',
+  'course.pin': 'Boia',
+  'course.boat': 'Comissão',
+  'course.buoy': 'Boia',
+  'course.firstBuoy': 'Boia A',
+  'course.secondBuoy': 'Boia B',
+  'course.hint': '{part}, {buoy}: toque na carta para posicionar.',
+  'course.pickHint': 'Escolha uma boia abaixo para a mover.',
+  'course.incomplete':
+    'Posicione todas as boias, com pelo menos {length} entre os extremos de cada linha ou porta.',
+  'course.here': 'Na minha posição',
+  'course.noFix': 'Ainda não há posição GPS. Tente de novo daqui a pouco.',
+  'course.addMark': 'Nova baliza',
+  'course.addGate': 'Nova porta',
+  'course.roundAgain': 'Rondar de novo',
+  'course.roundWhich': 'Que baliza se ronda de novo?',
+  'course.remove': 'Remover {part}',
+  'course.earlier': 'Rondar {part} mais cedo',
+
+  'deleteAccount.title': 'Eliminar conta',
+  'deleteAccount.goes':
+    'Isto elimina de imediato a conta {account}, com as suas saídas, publicações, fotos, barcos e ligações a seguidores, do servidor e deste telemóvel. As saídas por enviar também são eliminadas. Não é possível anular.',
+  'deleteAccount.stays':
+    'Os outros velejadores mantêm as saídas que fizeram nos seus barcos. Os resultados oficiais ficam, sem o seu nome.',
+  'deleteAccount.exportFirst': 'Exportar os dados primeiro',
+  'deleteAccount.word': 'Escreva {word} para confirmar',
+  'deleteAccount.word.wrong': 'Escreva {word}, em maiúsculas.',
+  'deleteAccount.done': 'A sua conta foi eliminada.',
+
+  'disclaimer.tagline': 'Grave uma saída.\nAprenda com cada viragem.',
+  'disclaimer.title': 'Não usar para navegação',
+  'disclaimer.body':
+    'O Sailtrack não substitui as cartas oficiais nem os equipamentos de navegação. A carta pode estar errada ou desatualizada, e um telemóvel pode perder a posição ou ficar sem bateria. O skipper continua responsável pelo barco e pela tripulação.',
+  'disclaimer.accept': 'Compreendo',
+
+  'editEvent.name': 'Nome da prova',
+  'editEvent.gun': 'Hora da largada',
+  'editEvent.setCourse': 'Definir o percurso',
+  'editEvent.courseSummary':
+    '{hasLine, select, true {Linha de largada} other {Sem linha de largada}}, {marks, plural, =0 {sem balizas} one {# baliza} other {# balizas}}',
+
+  'editResults.prefilled':
+    'Preenchido com a classificação em tempo real, sem abono. Confira cada barco com a folha de chegadas.',
+  'editResults.noBoats': 'Nenhum barco foi aceite nesta prova.',
+  'editResults.place': 'Lugar',
+  'editResults.elapsed': 'Tempo real',
+  'editResults.notElapsed': 'Introduza um tempo como 42:10 ou 1:02:10.',
+  'editResults.code': 'Código',
+  'editResults.noCode': 'Nenhum',
+  'editResults.untracked': 'Sem seguimento',
+  'editResults.notSeenFinishing': 'Chegada não detetada',
+  'editResults.publish': 'Publicar',
+  'editResults.checkTimes':
+    'Há tempos que não é possível ler. Estão assinalados acima.',
+
+  'editSail.title': 'Editar saída',
+  'editSail.name': 'Título',
+  'editSail.remove': 'Remover {name}',
+  'editSail.wind': 'Vento',
+  'editSail.wind.dial': 'Rosa dos ventos',
+  'editSail.wind.from': 'Vento de (°)',
+  'editSail.wind.estimated':
+    'O trajeto sugere {direction}. Rode a rosa se souber melhor.',
+  'editSail.wind.unknown':
+    'O trajeto não permite saber. Rode a rosa para de onde vinha o vento.',
+  'editSail.wind.entered':
+    'É usado o seu vento em vez do calculado pelo trajeto.',
+  'editSail.wind.clear': 'Limpar o vento',
+  'editSail.track': 'Trajeto',
+  'editSail.trim': 'Cortar as pontas',
+  'editSail.trim.hint':
+    'A gravação completa mantém-se, e mais ninguém vê o resto.',
+  'editSail.trimmed': 'Cortado',
+  'editSail.motoring': 'A motor ou a reboque',
+  'editSail.motoring.add': 'Marcar motor ou reboque',
+  'editSail.motoring.hint': 'Não conta para pernas, vento nem médias.',
+  'editSail.starts': 'Largadas',
+  'editSail.start.add': 'Adicionar largada',
+  'editSail.start.hint': 'Defina a linha e o sinal para ver como largou.',
+
+  'editStart.title': 'Linha e sinal',
+  'editStart.end': 'Extremo da linha',
+  'editStart.pin': 'Boia',
+  'editStart.boat': 'Comissão',
+  'editStart.hint.pin': 'Toque na carta onde estava a boia.',
+  'editStart.hint.boat': 'Toque na carta onde estava o barco da comissão.',
+  'editStart.gun': 'Sinal',
+
+  'error.image_not_saved':
+    'A imagem não foi guardada. Verifique se o Sailtrack pode adicionar fotos e se o telemóvel tem espaço.',
+  'error.unknown': 'Algo correu mal. Tente de novo.',
+  'error.unreachable':
+    'Não é possível contactar o servidor. Verifique a ligação e tente de novo.',
+  'error.unconfirmed':
+    'A resposta não veio de um servidor Sailtrack. Se está num Wi-Fi público, inicie sessão nele primeiro.',
+  'error.disk_full':
+    'O armazenamento deste telemóvel está cheio. Liberte espaço e tente de novo.',
+  'error.file_missing': 'O ficheiro já não está neste telemóvel.',
+  'error.empty_track': 'Não há posições suficientes para criar uma saída.',
+  'error.invalid_request':
+    'O servidor não aceitou isto. Verifique o que introduziu.',
+  'error.invalid_track': 'O servidor não aceitou este trajeto.',
+  'error.invalid_reset_token':
+    'Esta ligação expirou ou já foi usada. Peça uma nova.',
+  'error.not_an_image':
+    'Esse ficheiro não é uma foto que o Sailtrack consiga ler.',
+  'error.unknown_photo': 'A foto não chegou ao servidor. Tente de novo.',
+  'error.provider_not_set_up':
+    'Este servidor não está configurado para essa forma de iniciar sessão.',
+  'error.mail_not_set_up':
+    'Este servidor não envia emails. Peça a quem o gere para repor a sua palavra-passe.',
+  'error.unauthorized': 'Inicie sessão para fazer isto.',
+  'error.account_deleted': 'Esta conta foi eliminada.',
+  'error.bad_credentials': 'Email ou palavra-passe incorretos.',
+  'error.bad_provider_token':
+    'Não foi possível verificar o início de sessão. Tente de novo.',
+  'error.provider_unreachable':
+    'Não é possível contactar o serviço de início de sessão. Tente mais tarde.',
+  'error.forbidden': 'Não tem permissão para fazer isto.',
+  'error.not_found':
+    'Isto não está disponível. Pode ter sido eliminado ou tornado privado.',
+  'error.deleted': 'Isto foi eliminado.',
+  'error.email_taken': 'Já existe uma conta com este email.',
+  'error.limit_reached': 'Atingiu o limite. Remova um primeiro.',
+  'error.last_admin':
+    'Um clube precisa de pelo menos um administrador. Adicione outro primeiro.',
+  'error.registration_closed':
+    'Esta regata terminou e as inscrições já não podem mudar.',
+  'error.boat_not_accepted':
+    'Um barco desta lista já não está aceite na prova.',
+  'error.no_results': 'Publique os resultados para os tornar oficiais.',
+  'error.too_large': 'Isto é demasiado grande para o servidor.',
+  'error.too_many_points': 'Este trajeto é demasiado longo para uma só saída.',
+  'error.rate_limited':
+    'Demasiadas tentativas. Aguarde uns minutos e tente de novo.',
+  'error.busy': 'O servidor está ocupado. Tente de novo daqui a pouco.',
+  'error.storage_full':
+    'O armazenamento do servidor está cheio. Avise quem o gere.',
+
+  'event.noCourse': 'O percurso ainda não foi definido.',
+  'event.shortened': 'Encurtado na baliza {number}',
+  'event.live': 'Regata em direto',
+  'event.replay': 'Repetição',
+  'event.results': 'Resultados',
+  'event.link': 'Ver num navegador',
+  'event.myBoats': 'A minha inscrição',
+  'event.register': 'Inscrever',
+  'event.registerAnother': 'Inscrever outro barco',
+  'event.whichBoat': 'Que barco?',
+  'event.noBoats':
+    'Adicione primeiro um barco no Perfil, ou peça ao armador um lugar na tripulação.',
+  'event.noBoatLeft': 'Todos os seus barcos já estão inscritos.',
+  'event.openProfile': 'Abrir Perfil',
+  'event.withdraw': 'Anular inscrição',
+  'event.withdraw.title': 'Anular a inscrição de {boat}?',
+  'event.withdraw.message':
+    'Pode voltar a inscrevê-lo, e o clube terá de o aceitar de novo.',
+  'event.removeTrack': 'Remover o meu trajeto',
+  'event.removeTrack.title': 'Remover o seu trajeto da repetição?',
+  'event.removeTrack.message':
+    'Ninguém verá por onde {boat} navegou. O lugar na classificação e a saída que guardou mantêm-se. Não é possível anular.',
+  'event.removeTrack.confirm': 'Remover',
+  'event.removeTrack.done': 'O seu trajeto já não está na repetição.',
+  'event.officer': 'Comissão de regata',
+  'event.control': 'Gestão da regata',
+  'event.registrations': 'Inscrições',
+  'event.edit': 'Editar prova',
+  'event.publish': 'Publicar resultados',
+  'event.correct': 'Corrigir resultados',
+  'event.cancel': 'Cancelar prova',
+  'event.cancel.title': 'Cancelar esta prova?',
+  'event.cancel.message': 'Sai do calendário, com todas as inscrições.',
+  'event.cancel.keep': 'Manter',
+
+  'export.section': 'Os seus dados',
+  'export.title': 'Exportar dados',
+  'export.about':
+    'Um ficheiro zip com um GPX de cada saída, as suas fotos e tudo o resto da sua conta, em JSON. Inclui as saídas por enviar.',
+  'export.aboutGuest':
+    'Um ficheiro zip com um GPX de cada saída neste telemóvel, e a respetiva análise e as suas definições em JSON.',
+  'export.whole':
+    'Os trajetos vão completos, sem o corte da zona de privacidade. Tenha cuidado com quem recebe o ficheiro.',
+  'export.start': 'Exportar',
+  'export.preparing': 'A preparar…',
+  'export.progress': 'Feito: {done, number} de {count, number}',
+  'export.packing': 'A criar o zip…',
+  'export.ready': 'A exportação está pronta.',
+  'export.missing':
+    'Não foi possível encontrar {count, plural, one {# saída ou foto} other {# saídas ou fotos}}. O zip indica o que falta em missing.txt.',
+  'export.share': 'Guardar ou partilhar',
+
+  'feed.title': 'Feed',
+  'feed.compose': 'Nova publicação',
+  'feed.search': 'Procurar velejadores',
+  'feed.empty': 'Siga velejadores para ver as saídas deles',
+  'feed.requests.one': '{name} pede para seguir o seu perfil.',
+  'feed.requests.several': '{name} e outros pedem para seguir o seu perfil.',
+  'feed.requests.open': 'Responder',
+
+  'finding.distance':
+    'Percurso de {distanceNm}, com uma velocidade máxima de {maxSogKn}.',
+  'finding.average': 'Média de {sogKn} à vela.',
+  'finding.tooShort': 'Este trajeto é demasiado curto para analisar.',
+  'finding.sparse':
+    'Com apenas uma posição {minutes, plural, one {por minuto} other {a cada # minutos}}, aproximadamente, podem escapar pernas curtas e as suas viragens, e a distância fica por baixo.',
+  'finding.atRest':
+    'O barco quase não se moveu, por isso não há nada para analisar.',
+  'finding.noBeat':
+    'Este trajeto não tem uma bolina de onde tirar o vento. Introduza a direção do vento para ver viragens, pernas e VMG.',
+  'finding.noTacks': 'Sem viragens de bordo.',
+  'finding.tacks':
+    '{count, plural, one {# viragem} other {# viragens}} de bordo.',
+  'finding.tacksCost':
+    '{count, plural, one {# viragem de bordo, que custou {lossM}} other {# viragens de bordo, que custaram em média {lossM} cada}}.',
+  'finding.tacksFree':
+    '{count, plural, one {# viragem} other {# viragens}} de bordo, praticamente sem perder terreno.',
+  'finding.worstTack': 'A pior, às {turnAt}, custou {lossM}.',
+  'finding.quickTacks':
+    '{count, plural, one {# viragem rápida, demasiado perto de outra para medir} other {# viragens rápidas, demasiado seguidas para medir}}.',
+  'finding.fasterSide':
+    'À bolina, mais {gainKn} com amuras a {side, select, port {bombordo} other {estibordo}}.',
+  'finding.evenSides': 'À bolina, a mesma velocidade nas duas amuras: {sogKn}.',
+  'finding.startLate':
+    '{seconds} s de atraso na largada: a {distanceM} da linha ao sinal, a {sogKn}.',
+  'finding.startOnTime': 'Em cima da linha ao sinal, a {sogKn}.',
+  'finding.startOver': '{distanceM} fora da linha ao sinal.',
+  'finding.startBehind': 'A {distanceM} da linha ao sinal.',
+  'finding.shift':
+    'O maior salto de vento foi às {shiftAt}: {degrees}° para a {direction, select, left {esquerda} other {direita}}, {effect, select, lift {a favor} other {contra}}.',
+  'finding.gybes': '{count, plural, one {# cambadela} other {# cambadelas}}.',
+  'finding.gybesCost':
+    '{count, plural, one {# cambadela, que custou {lossM}} other {# cambadelas, que custaram em média {lossM} cada}}.',
+  'finding.tackingAngle':
+    '{degrees}° entre bordos, a ganhar barlavento a {vmgKn}.',
+
+  'fleetReplay.none': 'Não há trajetos para rever.',
+
+  'format.knots': 'nós',
+  'format.nauticalMiles': 'MN',
+  'format.kilometresPerHour': 'km/h',
+  'format.kilometres': 'km',
+  'format.milesPerHour': 'mph',
+  'format.miles': 'mi',
+  'format.metres': '{value} m',
+  'format.seconds': '{seconds} s',
+  'format.minutes': '{minutes} min',
+  'format.hoursMinutes': '{hours} h {minutes} min',
+  'format.daysHours': '{days} d {hours} h',
+
+  'forms.required': 'Preencha este campo.',
+  'forms.tooShort':
+    'Use pelo menos {min, plural, one {# carácter} other {# caracteres}}.',
+  'forms.tooLong':
+    'Use no máximo {max, plural, one {# carácter} other {# caracteres}}.',
+  'forms.notEmail': 'Introduza um endereço de email válido.',
+  'forms.notNumber': 'Introduza um número.',
+  'forms.tooSmall': 'Introduza {min, number} ou mais.',
+  'forms.tooLarge': 'Introduza {max, number} ou menos.',
+  'forms.discard.title': 'Descartar as alterações?',
+  'forms.discard.confirm': 'Descartar',
+  'forms.discard.cancel': 'Continuar a editar',
+
+  'gps.recordingTitle': 'A gravar a sua saída',
+  'gps.recordingText': 'A gravação continua com o ecrã bloqueado.',
+  'gps.watchingTitle': 'A mostrar a sua posição',
+  'gps.watchingText': 'Nada está a ser gravado.',
+
+  'live.chart': 'A frota',
+  'live.reconnecting': 'A ligação caiu. A restabelecer…',
+  'live.none.scheduled':
+    'A regata ainda não está em direto. Os barcos aparecerão aqui automaticamente.',
+  'live.none.live':
+    'Ainda não entrou nenhum barco. Aparecerão aqui automaticamente.',
+  'live.none.finished': 'Nenhum barco foi seguido nesta regata.',
+  'live.toGun': 'Largada em {time}',
+  'live.silentBoat': '{sailNumber}, sem sinal',
+  'live.showAll': 'Mostrar toda a frota',
+
+  'location.unasked':
+    'O Sailtrack precisa da sua localização para seguir o barco.',
+  'location.refused':
+    'O Sailtrack não tem acesso à sua localização e não pode seguir o barco. Permita-o nas Definições.',
+  'location.refusedInBrowser':
+    'Este navegador bloqueia a sua localização e o Sailtrack não pode seguir o barco. Permita-a nas definições do site.',
+  'location.approximate':
+    'A localização aproximada não chega para mostrar uma viragem. Ative a Localização exata nas Definições.',
+  'location.switchedOff':
+    'A localização está desligada neste telemóvel e o Sailtrack não pode seguir o barco. Ligue-a nas Definições.',
+  'location.failed': 'O GPS não arrancou.',
+  'location.allow': 'Permitir localização',
+  'location.openSettings': 'Abrir Definições',
+
+  'map.name': 'Carta',
+  'map.unavailableOffline': 'Carta indisponível sem rede',
+  'map.unavailable': 'Carta indisponível: o servidor não responde',
+  'map.scale': 'Escala: {length}',
+
+  'navigation.sail': 'Velejar',
+  'navigation.chart': 'Carta',
+  'navigation.feed': 'Feed',
+  'navigation.clubs': 'Clubes',
+  'navigation.profile': 'Perfil',
+  'navigation.crashed':
+    'Não foi possível mostrar este ecrã. As suas saídas estão a salvo.',
+  'navigation.openElsewhere':
+    'O Sailtrack está aberto noutro separador deste navegador.',
+  'navigation.useHere': 'Usar aqui',
+
+  'photoField.photo': 'Foto',
+  'photoField.add': 'Adicionar foto',
+  'photoField.change': 'Mudar foto',
+  'photoField.remove': 'Remover foto',
+
+  'photos.covered': 'Toque para mostrar a foto',
+  'photos.missing': 'Não foi possível carregar a foto',
+
+  'photoViewer.title': 'Foto',
+  'photoViewer.previous': 'Foto anterior',
+  'photoViewer.next': 'Foto seguinte',
+
+  'pickStretch.hint': 'Arraste cada ponta ao longo do gráfico de velocidade.',
+  'pickStretch.from': 'De',
+  'pickStretch.to': 'Até',
+
+  'posts.type.photo': 'Foto',
+  'posts.type.training': 'Treino',
+  'posts.type.race': 'Regata',
+  'posts.justNow': 'agora mesmo',
+  'posts.minutesAgo': 'há {minutes} min',
+  'posts.hoursAgo': 'há {hours} h',
+  'posts.daysAgo': '{days, plural, one {há # dia} other {há # dias}}',
+  'posts.menu': 'Mais opções desta publicação',
+  'posts.menuTitle': 'Publicação de {name}',
+  'posts.photo': 'Foto {number} de {count}',
+  'posts.more': 'Ler mais',
+  'posts.audience.private': 'Só para si',
+  'posts.audience.followers': 'Seguidores',
+  'posts.delete.title': 'Eliminar esta publicação?',
+  'posts.delete.keepsSail': 'A saída mantém-se.',
+
+  'privacy.section': 'Privacidade',
+  'privacy.zone': 'Zona de privacidade',
+  'privacy.zone.hint': 'Esconde o seu porto em tudo o que partilha',
+  'privacy.zone.none': 'Nenhuma',
+  'privacy.approval': 'Aprovar novos seguidores',
+  'privacy.approval.hint':
+    'Os velejadores têm de pedir para seguir o seu perfil.',
+  'privacy.chart': 'Carta da zona de privacidade',
+  'privacy.centre': 'Centro da zona',
+  'privacy.pick':
+    'Toque na carta, no seu lugar de amarração, para colocar a zona.',
+  'privacy.fromSail': 'Centrar no início da última saída',
+  'privacy.fromGps': 'Centrar onde estou agora',
+  'privacy.radius': 'Raio',
+  'privacy.smaller': 'Zona menor',
+  'privacy.larger': 'Zona maior',
+  'privacy.preview':
+    'Toque para mover a zona. Mais ninguém vê as partes a pontilhado.',
+  'privacy.explanation':
+    'Mais ninguém vê os seus trajetos dentro da zona, em saídas antigas ou novas. O corte fica um pouco fora do círculo e descentrado, para que as pontas soltas não apontem para a sua amarração.',
+  'privacy.remove': 'Remover a zona',
+  'privacy.remove.title': 'Remover a sua zona de privacidade?',
+  'privacy.remove.message':
+    'Todas as saídas que partilhou mostrarão exatamente onde começaram e acabaram.',
+  'privacy.remove.confirm': 'Remover',
+
+  'profile.edit': 'Editar perfil',
+  'profile.name': 'Nome',
+  'profile.name.hint': 'Os outros velejadores veem o seu nome e a sua foto.',
+  'profile.noBoats': 'Adicione o seu barco para ter tripulação e checklist.',
+  'profile.noPosts': 'Partilhe uma foto, um treino ou uma regata.',
+  'profile.post': 'Escrever publicação',
+
+  'push.channel': 'Lembretes e novidades',
+  'push.eventSoon': 'A largada é às {time}.',
+  'push.accepted': 'A inscrição de {boat} foi aceite.',
+  'push.follower': '{name} começou a seguir o seu perfil',
+
+  'race.status.scheduled': 'Agendada',
+  'race.status.live': 'Em direto',
+  'race.status.finished': 'Terminada',
+  'race.status.official': 'Oficial',
+  'race.registration.pending': 'A aguardar aceitação',
+  'race.registration.accepted': 'Aceite',
+  'race.registration.withdrawn': 'Anulada',
+  'race.code.DNF': 'Não chegou',
+  'race.code.DNS': 'Não largou',
+  'race.code.OCS': 'Fora da linha na largada',
+  'race.event': 'Prova',
+  'race.noEvent': 'Sem prova',
+  'race.course': 'Percurso',
+  'race.start': 'Largada',
+  'race.finish': 'Chegada',
+  'race.onTheWater': 'Classificação em tempo real, sem abono',
+  'race.official': 'Resultados oficiais',
+  'race.noSignal': 'Sem sinal',
+  'race.positionPrivate': 'Posição privada',
+  'race.retired': 'Retirou-se',
+  'race.finished': 'Chegou',
+  'race.toMark': 'Para a baliza {number}',
+  'race.toFinish': 'Para a chegada',
+  'race.unnumbered': 'Sem número de vela',
+  'race.formerEntry': 'Ex-concorrente',
+  'race.banner.sending': 'A enviar a sua posição para {event}',
+  'race.banner.connecting':
+    'A ligar a {event}. As posições são enviadas quando houver rede.',
+  'race.banner.boatInUse':
+    'Outro telemóvel está a enviar por este barco. Este assume se o outro deixar de enviar.',
+  'race.banner.privacyPending':
+    'Nada é enviado para {event} até a sua alteração de privacidade chegar ao servidor.',
+  'race.banner.paused':
+    'Nada é enviado para {event} enquanto a gravação estiver em pausa.',
+  'race.leave': 'Sair da regata',
+  'race.retire': 'Retirar-se',
+  'race.retire.hint':
+    'O barco passa para o fim da classificação. A gravação continua.',
+  'race.stopSending': 'Só parar de enviar',
+  'race.stopSending.hint':
+    'Outro telemóvel a bordo pode assumir. A gravação continua.',
+  'race.retire.untold':
+    'O envio parou, mas não foi possível contactar o servidor. Avise a comissão de regata de que se retirou.',
+  'race.join': 'Entrar como barco',
+  'race.join.which': 'Em que barco está?',
+  'race.join.title': 'Enviar a sua posição?',
+  'race.join.message':
+    'Isto inicia a gravação e envia a sua posição a cada 5 segundos. Qualquer pessoa com sessão iniciada verá o barco, em direto e na repetição, seja qual for a visibilidade da saída.',
+  'race.join.messageInZone':
+    'Isto inicia a gravação e envia a sua posição a cada 5 segundos. Qualquer pessoa com sessão iniciada verá o barco, em direto e na repetição, seja qual for a visibilidade da saída.\n\nParte do percurso fica na sua zona de privacidade. Aí o barco aparece como «posição privada», mas os outros veem quando ronda uma baliza ou chega.',
+  'race.join.confirm': 'Entrar',
+  'race.join.noLocation':
+    'O Sailtrack precisa da sua localização exata para entrar numa regata. Permita-a no separador Velejar.',
+  'race.join.unsaved':
+    'Guarde ou descarte primeiro a última gravação, no separador Velejar.',
+
+  'record.record': 'Gravar',
+  'record.promise': 'Funciona com o ecrã bloqueado e sem rede.',
+  'record.promiseInBrowser': 'No navegador, mantenha este separador à frente.',
+  'record.why.title': 'O Sailtrack precisa da sua localização',
+  'record.why.message':
+    'Desenha o seu trajeto a partir do GPS, desde Gravar até Parar, mesmo com o ecrã bloqueado. Uma saída fica privada, a menos que a partilhe.',
+  'record.why.confirm': 'Continuar',
+  'record.pause': 'Pausa',
+  'record.resume': 'Retomar',
+  'record.stop': 'Parar',
+  'record.time': 'Tempo',
+  'record.distance': 'Distância',
+  'record.sog': 'Velocidade (SOG)',
+  'record.cog': 'Rumo (COG)',
+  'record.trackSoFar': 'O seu trajeto até agora',
+  'record.waitingForGps': 'À espera do GPS. Precisa de céu aberto.',
+  'record.interrupted':
+    'O telemóvel fechou o Sailtrack durante a gravação. O trajeto até aí está a salvo: retome-o, ou pare e guarde.',
+  'record.keptForAccount':
+    'Esta gravação fica no telemóvel. Para a guardar, inicie sessão na conta que a começou.',
+  'record.gps.searching': 'Sem sinal GPS',
+  'record.gps.poor': 'GPS fraco para gravar',
+  'record.gps.accuracy': 'GPS ±{accuracy}',
+  'record.mySails': 'As minhas saídas',
+  'record.empty':
+    'Ainda não há saídas. Grave uma, ou traga um trajeto de outro aparelho.',
+  'record.trySample': 'Ver uma saída de exemplo',
+  'record.sample': 'Exemplo simulado',
+  'record.import': 'Importar trajeto',
+  'record.import.reading': 'A ler {name}: {share, number, percent}',
+  'record.import.analysing': 'A analisar {name}',
+  'record.import.failed': 'Não foi possível importar {name}',
+  'record.import.added':
+    '{count, plural, one {# saída importada.} other {# saídas importadas.}}',
+  'record.import.addedAndTrimmed':
+    '{count, plural, one {# saída importada.} other {# saídas importadas.}} Foi cortada uma viagem por estrada; pode repô-la em Editar.',
+  'record.import.known':
+    '{count, plural, one {Já tem esta saída.} other {Já tem estas # saídas.}}',
+
+  'recording.recording': 'A gravar',
+  'recording.paused': 'Em pausa',
+  'recording.stopped': 'Por guardar',
+  'recording.strip':
+    '{status}. Rumo {course}, velocidade {speed}, distância {distance}.',
+  'recording.diskFull':
+    'O armazenamento do telemóvel está cheio. O que foi gravado está a salvo, mas liberte espaço já ou o resto pode perder-se.',
+  'recording.writeFailed':
+    'O Sailtrack não consegue escrever no armazenamento do telemóvel. O que foi gravado está a salvo, mas o resto pode perder-se se a aplicação fechar.',
+
+  'registrations.none': 'Ainda não se inscreveu nenhum barco.',
+  'registrations.refresh': 'Verificar de novo',
+  'registrations.accept': 'Aceitar {boat}',
+  'registrations.decline': 'Recusar {boat}',
+  'registrations.acceptAll':
+    '{count, plural, one {Aceitar # barco em espera} other {Aceitar os # barcos em espera}}',
+
+  'replay.chart': 'Carta da repetição',
+  'replay.time': 'Hora',
+  'replay.play': 'Reproduzir',
+  'replay.pause': 'Pausa',
+  'replay.rate': 'Velocidade da repetição',
+  'replay.earlier': '{name}: mais cedo',
+  'replay.later': '{name}: mais tarde',
+
+  'report.title.post': 'Denunciar publicação',
+  'report.title.sailor': 'Denunciar velejador',
+  'report.explanation':
+    'A denúncia vai para quem gere este servidor. {name} não fica a saber quem a enviou.',
+  'report.reason': 'Qual é o problema?',
+  'report.reason.spam': 'Spam ou publicidade',
+  'report.reason.abuse': 'Insultos ou assédio',
+  'report.reason.unsuitable': 'Conteúdo explícito ou violento',
+  'report.reason.privacy': 'Expõe a vida privada de alguém',
+  'report.reason.other': 'Outro motivo',
+  'report.reason.missing': 'Escolha um motivo.',
+  'report.note': 'Algo a acrescentar',
+  'report.submit': 'Enviar denúncia',
+  'report.sent': 'Agradecemos. A sua denúncia foi enviada.',
+
+  'results.none': 'Ainda não foram publicados resultados.',
+  'results.seeStandings': 'Ver a classificação',
+
+  'sailDetail.title': 'Saída',
+  'sailDetail.chart': 'Carta da saída',
+  'sailDetail.nothingVisible': 'Esta saída não tem trajeto para mostrar.',
+  'sailDetail.replay': 'Repetição',
+  'sailDetail.delete.title': 'Eliminar esta saída?',
+  'sailDetail.delete.message':
+    '«{title}» e as suas publicações desaparecem para sempre, em todos os seus aparelhos.',
+  'sailDetail.distance': 'Distância',
+  'sailDetail.duration': 'Tempo',
+  'sailDetail.topSpeed': 'Vel. máx.',
+  'sailDetail.tacks': 'Viragens',
+  'sailDetail.clock': 'Hora',
+  'sailDetail.sog': 'SOG',
+  'sailDetail.cog': 'COG',
+  'sailDetail.vmg': 'VMG',
+  'sailDetail.enlarge': 'Ampliar a carta',
+  'sailDetail.shrink': 'Reduzir a carta',
+  'sailDetail.colorBySpeed': 'Colorir o trajeto pela velocidade',
+  'sailDetail.colorBySide': 'Colorir o trajeto por bombordo e estibordo',
+  'sailDetail.port': 'Bombordo',
+  'sailDetail.starboard': 'Estibordo',
+  'sailDetail.windFrom': 'Vento {direction}',
+  'sailDetail.analysis': 'Análise',
+  'sailDetail.stretch': 'Dados de',
+  'sailDetail.stretch.whole': 'Toda a saída',
+  'sailDetail.stretch.race': 'Regata {number}, desde as {time}',
+  'sailDetail.stretch.chosen': 'Das {from} às {to}',
+  'sailDetail.stretch.choose': 'Escolher um troço…',
+  'sailDetail.wind.track':
+    'Vento de {direction}, calculado a partir do trajeto.',
+  'sailDetail.wind.entered': 'Vento de {direction}, tal como introduzido.',
+  'sailDetail.wind.enter': 'Introduzir o vento',
+  'sailDetail.start': 'Largada às {time}',
+  'sailDetail.start.behind': 'Da linha',
+  'sailDetail.start.over': 'Fora da linha',
+  'sailDetail.start.speed': 'Ao sinal',
+  'sailDetail.start.late': 'Atraso',
+  'sailDetail.start.early': 'Avanço',
+  'sailDetail.sides': 'Bombordo e estibordo',
+  'sailDetail.sides.all': 'Total',
+  'sailDetail.sides.speed': 'Vel. média',
+  'sailDetail.sides.angle': 'Ângulo ao vento',
+  'sailDetail.sides.tackingAngle':
+    'Ângulo entre bordos: {angle}, sobre o fundo.',
+  'sailDetail.upwind': 'Bolina',
+  'sailDetail.reach': 'Largo',
+  'sailDetail.downwind': 'Popa',
+  'sailDetail.overTime': 'Ao longo da saída',
+  'sailDetail.speed': 'Velocidade',
+  'sailDetail.windDirection': 'Direção do vento',
+  'sailDetail.manoeuvres': 'Viragens e cambadelas',
+  'sailDetail.tack': 'Viragem',
+  'sailDetail.quickTack': 'Viragem rápida',
+  'sailDetail.gybe': 'Cambadela',
+  'sailDetail.turn': 'Manobra',
+  'sailDetail.manoeuvre.lost': 'Perdeu {distance}',
+  'sailDetail.manoeuvre.gained': 'Ganhou {distance}',
+  'sailDetail.manoeuvre.slowest': 'Mínima {speed}',
+  'sailDetail.manoeuvre.recovery': 'Recuperou em {duration}',
+  'sailDetail.manoeuvre.best': 'Melhor',
+  'sailDetail.manoeuvre.worst': 'Pior',
+  'sailDetail.shifts': 'Saltos de vento',
+  'sailDetail.shift.left': '{angle} à esquerda',
+  'sailDetail.shift.right': '{angle} à direita',
+  'sailDetail.lift': 'A favor',
+  'sailDetail.header': 'Contra',
+  'sailDetail.legs': 'Pernas',
+  'sailDetail.leg.vmg': 'VMG {speed}',
+  'sailDetail.leg.angle': '{angle} ao vento',
+  'sailDetail.polar': 'Polar de velocidade',
+  'sailDetail.polar.hint':
+    'A sua velocidade média em cada ângulo, com o vento a vir de cima.',
+  'sailDetail.showMore': 'Mostrar mais ({count, number})',
+
+  'sailor.title': 'Velejador',
+  'sailor.menu': 'Mais opções deste perfil',
+  'sailor.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
+  'sailor.following': 'A seguir {count, number}',
+  'sailor.followsMe': 'Segue o seu perfil',
+  'sailor.season': 'Época {year}',
+  'sailor.season.earlier': 'Época anterior',
+  'sailor.season.later': 'Época seguinte',
+  'sailor.season.sails': 'Saídas',
+  'sailor.season.distance': 'Distância',
+  'sailor.season.hours': 'Horas',
+  'sailor.boats': 'Barcos',
+  'sailor.show': 'Mostrar',
+  'sailor.sails': 'Saídas',
+  'sailor.posts': 'Publicações',
+  'sailor.sails.empty': 'Não há saídas para mostrar.',
+  'sailor.posts.empty': 'Não há publicações para mostrar.',
+
+  'sailorList.followers': 'Seguidores',
+  'sailorList.following': 'A seguir',
+  'sailorList.requests': 'Pedidos para seguir',
+  'sailorList.blocked': 'Velejadores bloqueados',
+  'sailorList.followers.empty': 'Ainda sem seguidores.',
+  'sailorList.following.empty': 'Ainda não segue ninguém.',
+  'sailorList.requests.empty': 'Ninguém está à espera de resposta.',
+  'sailorList.blocked.empty': 'Não bloqueou ninguém.',
+  'sailorList.approve': 'Aprovar',
+  'sailorList.decline': 'Recusar {name}',
+  'sailorList.remove': 'Remover',
+  'sailorList.unblock': 'Desbloquear',
+
+  'sailors.follow.none': 'Seguir',
+  'sailors.follow.pending': 'Pendente',
+  'sailors.follow.accepted': 'A seguir',
+  'sailors.unfollow.title': 'Deixar de seguir {name}?',
+  'sailors.unfollow.message':
+    'Para voltar a seguir, precisará de nova aprovação.',
+  'sailors.unfollow.confirm': 'Deixar de seguir',
+  'sailors.remove': 'Remover seguidor',
+  'sailors.remove.title': 'Remover {name} dos seus seguidores?',
+  'sailors.remove.message':
+    'A pessoa não é avisada. Pode voltar a seguir o seu perfil, a menos que exija aprovar novos seguidores.',
+  'sailors.remove.confirm': 'Remover',
+  'sailors.block.confirm': 'Bloquear',
+  'sailors.block.title': 'Bloquear {name}?',
+  'sailors.block.message':
+    'Deixam de se seguir, de se encontrar e de ver as saídas e publicações um do outro. A pessoa não é avisada.',
+  'sailors.block.done': 'Bloqueou {name}. Pode anular nas Definições.',
+  'sailors.report': 'Denunciar',
+
+  'sailorSearch.title': 'Procurar velejadores',
+  'sailorSearch.name': 'Procurar por nome',
+  'sailorSearch.noMatch':
+    'Nenhum velejador se chama «{name}». Tente uma parte do nome.',
+  'sailorSearch.alone': 'Ainda ninguém mais se juntou a este servidor.',
+
+  'sailTile.tacks': '{count, plural, one {# viragem} other {# viragens}}',
+  'sailTile.topSpeed': 'máx. {speed}',
+
+  'sailTitle.morning': 'Saída de manhã',
+  'sailTitle.afternoon': 'Saída à tarde',
+  'sailTitle.evening': 'Saída ao fim do dia',
+  'sailTitle.night': 'Saída noturna',
+  'sailTitle.sample': 'Regata de exemplo em Cascais',
+
+  'saveSail.screen': 'Guardar saída',
+  'saveSail.title': 'Título',
+  'saveSail.nothing':
+    'Ainda não há nada para guardar: o GPS não deu um trajeto utilizável.',
+  'saveSail.carryOn': 'Continuar a gravar',
+  'saveSail.discard': 'Descartar saída',
+  'saveSail.discard.title': 'Descartar esta saída?',
+  'saveSail.discard.message': 'O trajeto desaparece para sempre.',
+  'saveSail.discard.confirm': 'Descartar',
+  'saveSail.trimmed':
+    'Parte deste trajeto parece uma viagem por estrada, que pode levar à sua porta. Fica de fora: a saída vai das {from} às {to}.',
+  'saveSail.untrimmed':
+    'A viagem por estrada mantém-se. Quem puder ver esta saída verá aonde leva.',
+  'saveSail.undo': 'Anular',
+  'saveSail.trim': 'Deixar de fora',
+
+  'sending.finished':
+    'Cortou a linha de chegada. A sua posição já não é enviada e a gravação continua.',
+  'sending.raceOver':
+    'A regata já não está em direto e a sua posição deixou de ser enviada.',
+  'sending.refused':
+    'Já não pode enviar por este barco e a sua posição deixou de ser enviada.',
+
+  'settings.title': 'Definições',
+  'settings.display': 'Apresentação',
+  'settings.language': 'Idioma',
+  'settings.language.phone': 'Como no telemóvel',
+  'settings.units': 'Unidades',
+  'settings.units.nautical': 'nós, MN',
+  'settings.units.metric': 'km/h, km',
+  'settings.units.imperial': 'mph, mi',
+  'settings.night': 'Modo noturno',
+  'settings.night.hint':
+    'Vermelho sobre preto, para poupar a visão noturna. Auto segue o pôr e o nascer do sol onde está.',
+  'settings.night.auto': 'Auto',
+  'settings.night.on': 'Ligado',
+  'settings.night.off': 'Desligado',
+  'settings.racing': 'Regatas',
+  'settings.startAssistant': 'Assistente de largada',
+  'settings.startAssistant.hint':
+    'Distância e tempo até à linha, a partir da Carta.',
+  'settings.startAssistant.warningTitle': 'Consulte as regras da classe',
+  'settings.startAssistant.warning':
+    'Muitas classes proíbem ajudas eletrónicas em regata. Consulte o anúncio de regata e as regras da classe antes de usar o assistente de largada.',
+  'settings.startAssistant.confirm': 'Ativar',
+  'settings.bowOffset': 'Distância à proa (m)',
+  'settings.bowOffset.hint': 'Do telemóvel à proa, de 0 a {max} m.',
+  'settings.about': 'Acerca',
+
+  'sharePhoto.title': 'Partilhar foto',
+  'sharePhoto.backgrounds': 'Com fundo',
+  'sharePhoto.transparent': 'Transparente, para pôr sobre uma foto',
+  'sharePhoto.preview': 'Pré-visualização: {style}',
+  'sharePhoto.cut':
+    'A sua zona de privacidade é cortada do trajeto e dos números.',
+  'sharePhoto.allHidden':
+    'Esta saída fica toda dentro de uma zona de privacidade, por isso não há nada para mostrar.',
+  'sharePhoto.cutPending':
+    'Primeiro é preciso cortar a zona de privacidade do armador. Tente de novo quando tiver rede e a saída estiver enviada.',
+  'sharePhoto.covered': 'Estas imagens são a cores.',
+  'sharePhoto.uncover': 'Mostrá-las',
+  'sharePhoto.save': 'Guardar',
+  'sharePhoto.saved': 'A imagem foi guardada.',
+  'sharePhoto.share': 'Partilhar',
+  'sharePhoto.style.chart': 'Carta',
+  'sharePhoto.style.night': 'Noite',
+  'sharePhoto.style.compass': 'Agulha',
+  'sharePhoto.style.logbook': 'Diário',
+  'sharePhoto.style.photo': 'Foto sua',
+  'sharePhoto.style.sunset': 'Pôr do sol',
+  'sharePhoto.style.blueprint': 'Plano',
+  'sharePhoto.style.signals': 'Bandeiras',
+  'sharePhoto.style.instrument': 'Instrumento',
+  'sharePhoto.style.postcard': 'Postal',
+  'sharePhoto.style.classic': 'Clássico',
+  'sharePhoto.style.ink': 'Tinta',
+  'sharePhoto.style.headline': 'Manchete',
+  'sharePhoto.style.corner': 'Canto',
+  'sharePhoto.style.badge': 'Emblema',
+  'sharePhoto.style.speed': 'Velocidade',
+  'sharePhoto.style.sides': 'Amuras',
+  'sharePhoto.style.trace': 'Gráfico',
+  'sharePhoto.style.neon': 'Néon',
+  'sharePhoto.style.label': 'Etiqueta',
+
+  'sharing.post': 'Publicar no feed',
+  'sharing.zone': 'Esconder de onde parti',
+  'sharing.zone.hint':
+    'Cria uma zona de privacidade de {radius} à volta do início desta saída. Mais ninguém vê os seus trajetos dentro dela. Pode movê-la nas Definições.',
+  'sharing.approval': 'Aprovar novos seguidores',
+  'sharing.approval.hint':
+    'Sem isto, qualquer pessoa pode seguir o seu perfil e ver esta saída.',
+  'sharing.asOthers': 'Ver como os outros',
+  'sharing.asOthers.cut':
+    'A parte a pontilhado do trajeto fica escondida deles.',
+  'sharing.asOthers.whole':
+    'Nenhuma zona de privacidade esconde parte deste trajeto.',
+  'sharing.asOthers.public':
+    'Isto é tudo o que os outros velejadores recebem desta saída.',
+  'sharing.asOthers.followers':
+    'Isto é tudo o que os seus seguidores recebem desta saída.',
+  'sharing.asOthers.private':
+    'Esta saída é privada. Se a partilhasse, os outros receberiam isto.',
+  'sharing.asOthers.behind':
+    'As últimas alterações ainda não chegaram ao servidor, por isso não aparecem aqui.',
+  'sharing.followers.none': 'Ainda não tem seguidores.',
+  'sharing.followers.title': 'Os seus seguidores atuais',
+  'sharing.followers.more': '{names} e outros',
+
+  'signIn.signIn': 'Iniciar sessão',
+  'signIn.create': 'Criar conta',
+  'signIn.name': 'O seu nome',
+  'signIn.nameHint':
+    'Os outros velejadores veem o seu nome, nunca o seu email.',
+  'signIn.email': 'Email',
+  'signIn.password': 'Palavra-passe',
+  'signIn.passwordHint':
+    'Pelo menos {min, plural, one {# carácter} other {# caracteres}}.',
+  'signIn.showPassword': 'Mostrar palavra-passe',
+  'signIn.hidePassword': 'Ocultar palavra-passe',
+  'signIn.toCreate': 'Criar uma conta',
+  'signIn.toSignIn': 'Já tenho conta',
+  'signIn.offerAccount': 'Não tem conta com este endereço?',
+  'signIn.offerAccountAction': 'Criar uma',
+  'signIn.expired':
+    'A sua sessão terminou. Inicie sessão de novo: o que está por enviar continua a salvo neste telemóvel.',
+  'signIn.provider': 'Continuar com {provider}',
+  'signIn.providerNotSetUp': '{provider}: não configurado neste servidor',
+  'signIn.providerElsewhere': '{provider}: indisponível aqui',
+  'signIn.asGuest': 'Continuar sem conta',
+  'signIn.asGuestHint':
+    'A gravação, a análise e a carta funcionam sem conta. As suas saídas passam para a conta quando iniciar sessão.',
+  'signIn.prompt': 'Inicie sessão para velejar com outros',
+  'signIn.server.title': 'Servidor',
+  'signIn.server.address': 'Endereço do servidor',
+  'signIn.server.hint':
+    'O seu clube pode ter um próprio. A sua conta e as suas saídas ficam lá guardadas.',
+  'signIn.server.invalid': 'Introduza um endereço como sail.example.org.',
+  'signIn.server.unencrypted':
+    'Este endereço não é cifrado. Use-o só numa rede de confiança.',
+  'signIn.server.useOwn': 'Usar o servidor padrão',
+  'signIn.forgot.link': 'Esqueceu-se da palavra-passe?',
+  'signIn.forgot.title': 'Repor palavra-passe',
+  'signIn.forgot.hint':
+    'Enviamos-lhe por email uma ligação para escolher uma nova palavra-passe.',
+  'signIn.forgot.send': 'Enviar ligação',
+  'signIn.forgot.sent':
+    'Se existir uma conta para {email}, a ligação vai a caminho.',
+  'signIn.reset.title': 'Nova palavra-passe',
+  'signIn.reset.password': 'Nova palavra-passe',
+  'signIn.reset.done':
+    'A palavra-passe foi alterada. Inicie sessão com a nova.',
+  'signIn.account.title': 'Conta',
+  'signIn.account.signOut': 'Terminar sessão',
+  'signIn.account.signOutQuestion': 'Terminar sessão?',
+  'signIn.account.unsent':
+    '{count, plural, one {# saída ou alteração está por enviar. Fica} other {# saídas ou alterações estão por enviar. Ficam}} neste telemóvel até voltar a iniciar sessão nesta conta.',
+
+  'startAssistant.title': 'Largada',
+  'startAssistant.toGun': 'Para o sinal',
+  'startAssistant.sinceGun': 'Desde o sinal',
+  'startAssistant.preset': '{minutes} min',
+  'startAssistant.sync': 'Acertar',
+  'startAssistant.stop': 'Parar',
+  'startAssistant.stopTitle': 'Parar a contagem?',
+  'startAssistant.distance': 'Da proa à linha',
+  'startAssistant.over': 'FORA',
+  'startAssistant.metres': 'm',
+  'startAssistant.seconds': 's',
+  'startAssistant.timeToLine': 'Tempo à linha',
+  'startAssistant.timeToBurn': 'A queimar',
+  'startAssistant.late': 'Atraso',
+  'startAssistant.favoured.pin': 'Boia favorecida em {advantage}',
+  'startAssistant.favoured.boat': 'Comissão favorecida em {advantage}',
+  'startAssistant.square': 'A linha está perpendicular ao vento',
+  'startAssistant.needsWind': 'Introduza o vento para ver o extremo favorecido',
+  'startAssistant.needsLine':
+    'Vá a cada extremo da linha e marque-o, ou carregue a linha de uma prova.',
+  'startAssistant.needs.pin': 'Agora marque a boia.',
+  'startAssistant.needs.boat': 'Agora marque a comissão.',
+  'startAssistant.drawing': 'A linha, com {length}, e o percurso por cima',
+  'startAssistant.courseSide': 'Lado do percurso',
+  'startAssistant.end.pin': 'Boia',
+  'startAssistant.end.boat': 'Comissão',
+  'startAssistant.ping.pin': 'Marcar boia',
+  'startAssistant.ping.boat': 'Marcar comissão',
+  'startAssistant.pinged.pin': 'Boia marcada',
+  'startAssistant.pinged.boat': 'Comissão marcada',
+  'startAssistant.noFix': 'Não marcado: ainda não há posição GPS.',
+  'startAssistant.staleFix':
+    'Não marcado: a posição GPS está desatualizada. Espere por uma nova.',
+  'startAssistant.poorFix':
+    'Não marcado: a posição GPS não tem uma precisão de {accuracy}. Ponha o telemóvel a céu aberto.',
+  'startAssistant.sameSpot':
+    'Não marcado: ainda está no outro extremo da linha.',
+  'startAssistant.wind': 'Vento de (° verd.)',
+  'startAssistant.windRange': 'Introduza de 0 a 360.',
+  'startAssistant.windLeft': 'Vento {step}° para a esquerda',
+  'startAssistant.windRight': 'Vento {step}° para a direita',
+  'startAssistant.load': 'Carregar a linha de uma prova',
+  'startAssistant.noEvents':
+    'Nenhuma das provas em que os seus barcos estão inscritos tem ainda linha de largada.',
+  'startAssistant.loaded': 'Linha carregada',
+  'startAssistant.swap': 'Trocar o lado do percurso',
+  'startAssistant.clear': 'Limpar a linha',
+  'startAssistant.notRecording': 'Grave para ter um resumo desta largada.',
+  'startAssistant.record': 'Gravar',
+
+  'sync.phoneOnly': 'Neste telemóvel',
+  'sync.local': 'Por enviar',
+  'sync.uploading': 'A enviar',
+  'sync.synced': 'Sincronizada',
+  'sync.failed': 'Não enviada',
+  'sync.offline': 'Está sem rede. O que vê pode estar desatualizado.',
+  'sync.savedCopy':
+    'Não é possível contactar o servidor. Estava assim em {savedAt, date, medium}, às {savedAt, time, short}.',
+
+  'trackFile.empty': 'O ficheiro está vazio.',
+  'trackFile.tooLarge': 'O ficheiro excede o limite de {maxMb, number} MB.',
+  'trackFile.tooManyPoints':
+    'O ficheiro tem mais de {maxPoints, number} pontos.',
+  'trackFile.compressed':
+    'É um ficheiro comprimido ou uma folha de cálculo. Descomprima-o, ou guarde-o como CSV, primeiro.',
+  'trackFile.unknownFormat':
+    'Não é um ficheiro de trajeto GPX, TCX, FIT, VKX, CSV ou NMEA.',
+  'trackFile.damaged':
+    'Este ficheiro {format} está danificado. Exporte-o de novo.',
+  'trackFile.routeOnly':
+    'O ficheiro só tem uma rota planeada ou waypoints, não um trajeto gravado.',
+  'trackFile.noPositions': 'O ficheiro não tem posições GPS.',
+  'trackFile.noTimes':
+    'O trajeto não tem horas, por isso não é possível calcular velocidades nem viragens.',
+  'trackFile.fewTimes':
+    'Há poucos pontos com hora ({timed, number} de {points, number}), por isso não é possível calcular velocidades nem viragens.',
+  'trackFile.wrongTimes':
+    'As horas do trajeto não podem estar certas: são do ano {year}.',
+  'trackFile.tooShort':
+    'O trajeto não tem duas posições precisas entre as quais um barco pudesse ter navegado.',
+  'trackFile.noDates': 'O ficheiro tem horas, mas não tem data.',
+  'trackFile.noColumns':
+    'A tabela precisa de colunas chamadas latitude, longitude e time.',
+  'trackFile.unreadableTime':
+    'Não é possível ler a hora «{value}» na linha {row}. Escreva-a como 2025-06-14 13:05:00.',
+  'trackFile.unreadablePosition':
+    'Não é possível ler a posição «{value}» na linha {row}. Escreva-a em graus, como 38.6912.',
+  'trackFile.ambiguousDate':
+    'A data «{value}» na linha {row} pode começar pelo dia ou pelo mês. Escreva-a como 2025-06-14.',
+  'trackFile.roundedTimes':
+    'As horas perderam os segundos, como acontece quando uma folha de cálculo guarda o ficheiro. Use o original.',
+
+  'visibility.label': 'Quem pode ver',
+  'visibility.public': 'Pública',
+  'visibility.followers': 'Seguidores',
+  'visibility.private': 'Privada',
+  'visibility.public.hint':
+    'Qualquer velejador com sessão iniciada pode ver esta saída.',
+  'visibility.followers.hint': 'Só os seus seguidores podem ver esta saída.',
+  'visibility.private.hint': 'Mais ninguém pode ver esta saída.',
+  'visibility.withoutAccount':
+    'Mais ninguém. Inicie sessão para partilhar as suas saídas.',
+};
