@@ -1,4 +1,5 @@
 import {
+  courseAt,
   firstIndexFrom,
   type Fix,
   positionAt,
@@ -76,13 +77,13 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
           />
         ))}
       <MarkerGlyphs
-        markers={afloat.map(({id, color, label, fix}) => ({
+        markers={afloat.map(({id, track, color, label, fix}) => ({
           id,
           color,
           label,
           position: fix,
           shape: 'boat',
-          headingDeg: fix.cogDeg,
+          headingDeg: courseAt(track, fix),
         }))}
       />
     </>

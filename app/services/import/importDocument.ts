@@ -15,8 +15,8 @@ import {saveSail} from '../library';
 import {defaultTitle} from './defaultTitle';
 import {isName} from './isName';
 
-/** About five days of GPX at one fix a second. */
-const MAX_FILE_BYTES = 100e6;
+/** A week of our own GPX, at one fix a second, is about 170 MB. */
+const MAX_FILE_BYTES = 180e6;
 /** Small enough that the screen gets a turn many times a second. */
 const CHUNK_BYTES = 64 * 1024;
 

@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@sailtrack/core/geo';
-import {firstIndexFrom, positionAt} from '@sailtrack/core/track';
+import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Figure} from '../../components/Figure';
@@ -75,7 +75,7 @@ export const Readout: FC<ReadoutProps> = ({
       <Figure
         {...look}
         label={text(messages.cog)}
-        value={format.direction(sogKn ? (fix?.cogDeg ?? point.cogDeg) : null)}
+        value={format.direction(fix && sogKn ? courseAt(track, fix) : null)}
       />
     </Row>
   );

@@ -9,8 +9,6 @@ export interface SeriesPoint extends LatLon {
   /** Epoch milliseconds. */
   t: number;
   sogKn: number;
-  /** From the positions; `null` at rest. */
-  cogDeg: number | null;
   /** Positive towards the wind. Like `side`, `null` outside the legs: at rest, motoring, no wind. */
   vmgKn: number | null;
   side: Side | null;
@@ -45,7 +43,6 @@ export const sailSeries = (
       lat,
       lon,
       sogKn: meanOver(sail.sogKn, near),
-      cogDeg: sail.sogKn[sample] > 0 ? wrap360(sail.courseDeg[sample]) : null,
       vmgKn: leg && meanVmgKn(sail, overlapOf(near, leg)),
       side: leg && leg.side,
       windFromDeg: wind && wrap360(wind(t[sample])),

@@ -1,6 +1,7 @@
 import {bearingDeg, MINUTE_MS, SECOND_MS} from '../geo';
 import {bowPosition, lineFrame, type LineFrame} from '../start';
 import {
+  courseAt,
   firstIndexFrom,
   type Fix,
   fixAt,
@@ -19,8 +20,6 @@ const EARLIEST_MS = 2 * MINUTE_MS;
 const LATEST_MS = 10 * MINUTE_MS;
 /** The ends of a line are pinged or placed on a map, and are seldom closer than this. */
 const END_MARGIN_M = 25;
-/** With no course from the receiver, it is taken over this many fixes either way. */
-const COURSE_FIXES = 2;
 /** The next race's warning signal ends the one before. */
 const WARNING_MS = 5 * MINUTE_MS;
 
@@ -30,19 +29,10 @@ const around = (track: Track, fromMs: number, toMs: number): Track =>
 /** The way that the bow went, `offsetM` ahead of the GPS. */
 const bowTrack = (track: Track, offsetM: number): Track =>
   track.map(segment => {
-    const fixNear = (i: number) =>
-      fixAt(segment, Math.min(Math.max(i, 0), segment.t.length - 1));
-    const bows = segment.cogDeg.map((cogDeg, i) =>
-      bowPosition(
-        {
-          ...fixNear(i),
-          cogDeg:
-            cogDeg ??
-            bearingDeg(fixNear(i - COURSE_FIXES), fixNear(i + COURSE_FIXES)),
-        },
-        offsetM,
-      ),
-    );
+    const bows = segment.t.map((_, i) => {
+      const fix = fixAt(segment, i);
+      return bowPosition({...fix, cogDeg: courseAt([segment], fix)}, offsetM);
+    });
     return {
       ...segment,
       lat: bows.map(({lat}) => lat),

@@ -1,4 +1,4 @@
-import {wrap180, wrap360} from '../geo';
+import {bearingDeg, SECOND_MS, wrap180, wrap360} from '../geo';
 import {fixAt, sliceSegment} from './segment';
 import type {Fix, Stretch, Track} from './types';
 
@@ -46,13 +46,33 @@ const between = (a: Fix, b: Fix, t: number): Fix => {
   };
 };
 
+const segmentAt = (track: Track, tMs: number) =>
+  track.find(({t}) => t[0] <= tMs && tMs <= t[t.length - 1]);
+
 /** Where the boat was at `tMs`; `null` before the track, after it and in a break. */
 export const positionAt = (track: Track, tMs: number): Fix | null => {
-  const segment = track.find(({t}) => t[0] <= tMs && tMs <= t[t.length - 1]);
+  const segment = segmentAt(track, tMs);
   if (!segment) {
     return null;
   }
   const index = firstIndexFrom(segment.t, tMs);
   const next = fixAt(segment, index);
   return next.t === tMs ? next : between(fixAt(segment, index - 1), next, tMs);
+};
+
+/** Either way from the moment: enough to steady GPS noise, and less than a tack takes. */
+const COURSE_REACH_MS = 2 * SECOND_MS;
+
+/** The course at a position on the track: the receiver's, or else that of the fixes around it. */
+export const courseAt = (track: Track, {t, cogDeg}: Fix): number | null => {
+  const segment = cogDeg === null && segmentAt(track, t);
+  if (!segment || segment.t.length < 2) {
+    return cogDeg;
+  }
+  const from = firstIndexFrom(segment.t, t - COURSE_REACH_MS + 1) - 1;
+  const to = firstIndexFrom(segment.t, t + COURSE_REACH_MS);
+  return bearingDeg(
+    fixAt(segment, Math.max(from, 0)),
+    fixAt(segment, Math.min(to, segment.t.length - 1)),
+  );
 };
