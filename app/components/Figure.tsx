@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {Platform, type StyleProp, View, type ViewStyle} from 'react-native';
 import {type ColorRole, Text} from './Text';
 
 interface FigureProps {
@@ -12,7 +12,14 @@ interface FigureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const LINE_HEIGHT = 1.25;
+/**
+ * A phone is left to set the line itself: Android crops it to the last height given, the unit's,
+ * and a fixed height does not shrink with a figure that must be made to fit.
+ */
+const sized = (fontSize: number, lineHeights: number) =>
+  Platform.OS === 'web'
+    ? {fontSize, lineHeight: fontSize * lineHeights}
+    : {fontSize, lineHeight: undefined, includeFontPadding: false};
 
 /** A number under its name, as on an instrument. */
 export const Figure: FC<FigureProps> = ({
@@ -38,16 +45,13 @@ export const Figure: FC<FigureProps> = ({
       centered={centered}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{fontSize: size, lineHeight: size * LINE_HEIGHT}}>
+      style={sized(size, 1.25)}>
       {value}
       {unit && (
         <Text
           variant="strong"
           color={color ?? 'textMuted'}
-          style={{
-            fontSize: Math.max(13, size / 3),
-            lineHeight: Math.max(13, size / 3),
-          }}>
+          style={sized(Math.max(13, size / 3), 1)}>
           {` ${unit}`}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import {type FC, useEffect} from 'react';
-import {View} from 'react-native';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {errorText} from '../helpers/errorText';
 import {GUTTER, RADIUS, themedSheet} from '../helpers/theme';
 import {store, useStoreState} from '../store/store';
@@ -11,6 +11,10 @@ const SHOWN_MS = 5000;
 /** A passing word at the foot of whichever screen is showing. */
 export const showToast = (text: string): void => {
   store.dispatch(toastChanged(text));
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
 };
 
 export const showError = (error: unknown): void => showToast(errorText(error));

@@ -7,6 +7,12 @@ import {DETAIL_ZOOM, HARBOUR_ZOOM} from '@sailtrack/core/chart';
 import type {Bounds} from '@sailtrack/core/track';
 import type {ChartPack, PackListener} from './chartPacks.types';
 
+/** The percentage is of the files known so far: 100 once the style has come, and on Android NaN before. */
+const progressOf = (status?: OfflinePackStatus) =>
+  status?.state === 'complete'
+    ? 1
+    : Math.min(0.99, (status?.percentage || 0) / 100);
+
 const packOf = (pack: OfflinePack, status?: OfflinePackStatus): ChartPack => {
   const [west, south, east, north] = pack.bounds;
   return {
@@ -14,7 +20,7 @@ const packOf = (pack: OfflinePack, status?: OfflinePackStatus): ChartPack => {
     bounds: {west, south, east, north},
     savedAt: String(pack.metadata.savedAt),
     bytes: status?.completedResourceSize ?? 0,
-    progress: (status?.percentage ?? 0) / 100,
+    progress: progressOf(status),
   };
 };
 

@@ -71,6 +71,7 @@ export const DragArea: FC<DragAreaProps> = ({
       gesture={gesture}
       touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
       <View
+        accessible
         collapsable={false}
         onLayout={({nativeEvent}) => (size.current = nativeEvent.layout)}
         {...props}

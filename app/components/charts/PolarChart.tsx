@@ -1,5 +1,6 @@
 import type {PolarPoint, Side} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
+import {View} from 'react-native';
 import Svg, {Circle, G, Line, Polyline, Text} from 'react-native-svg';
 import {useFormat} from '../../helpers/format';
 import {useTheme} from '../../helpers/theme';
@@ -56,57 +57,60 @@ export const PolarChart: FC<PolarChartProps> = ({name, points}) => {
   };
 
   return (
-    <Svg
-      role="img"
-      aria-label={name}
-      width="100%"
-      height={310}
-      viewBox="-160 -155 320 310">
-      {rings.map((speed, index) => (
-        <G key={speed}>
-          <Circle r={speed * scale} fill="none" stroke={colors.divider} />
-          <Text {...font} x={4} y={13 - speed * scale}>
-            {index === rings.length - 1 ? `${speed} ${speedUnit}` : speed}
-          </Text>
-        </G>
-      ))}
-      {SPOKES_DEG.map(deg => {
-        const [end, label] = [
-          rosePoint(deg, RADIUS),
-          rosePoint(deg, RADIUS + 17),
-        ];
-        return (
-          <G key={deg}>
-            <Line x2={end.x} y2={end.y} stroke={colors.divider} />
-            <Text {...font} x={label.x} y={label.y + 4} textAnchor="middle">
-              {angle(Math.abs(deg))}
+    <View accessible role="img" aria-label={name}>
+      <Svg width="100%" height={310} viewBox="-160 -155 320 310">
+        {rings.map((speed, index) => (
+          <G key={speed}>
+            <Circle r={speed * scale} fill="none" stroke={colors.divider} />
+            <Text {...font} x={4} y={13 - speed * scale}>
+              {index === rings.length - 1 ? `${speed} ${speedUnit}` : speed}
             </Text>
           </G>
-        );
-      })}
-      {SIDES.flatMap(side =>
-        joinedRuns(points.filter(point => point.side === side)).map(
-          (run, index) => (
-            <Polyline
-              key={side + index}
-              points={run
-                .map(place)
-                .flatMap(({x, y}) => [x, y])
-                .join(' ')}
-              fill="none"
-              stroke={colors[side]}
-              strokeWidth={2.5}
-              strokeDasharray={side === 'port' ? '5 3' : undefined}
-            />
+        ))}
+        {SPOKES_DEG.map(deg => {
+          const [end, label] = [
+            rosePoint(deg, RADIUS),
+            rosePoint(deg, RADIUS + 17),
+          ];
+          return (
+            <G key={deg}>
+              <Line x2={end.x} y2={end.y} stroke={colors.divider} />
+              <Text {...font} x={label.x} y={label.y + 4} textAnchor="middle">
+                {angle(Math.abs(deg))}
+              </Text>
+            </G>
+          );
+        })}
+        {SIDES.flatMap(side =>
+          joinedRuns(points.filter(point => point.side === side)).map(
+            (run, index) => (
+              <Polyline
+                key={side + index}
+                points={run
+                  .map(place)
+                  .flatMap(({x, y}) => [x, y])
+                  .join(' ')}
+                fill="none"
+                stroke={colors[side]}
+                strokeWidth={2.5}
+                strokeDasharray={side === 'port' ? '5 3' : undefined}
+              />
+            ),
           ),
-        ),
-      )}
-      {points.map((point, index) => {
-        const {x, y} = place(point);
-        return (
-          <Circle key={index} cx={x} cy={y} r={3.5} fill={colors[point.side]} />
-        );
-      })}
-    </Svg>
+        )}
+        {points.map((point, index) => {
+          const {x, y} = place(point);
+          return (
+            <Circle
+              key={index}
+              cx={x}
+              cy={y}
+              r={3.5}
+              fill={colors[point.side]}
+            />
+          );
+        })}
+      </Svg>
+    </View>
   );
 };

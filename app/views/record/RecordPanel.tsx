@@ -37,7 +37,7 @@ const useSheet = themedSheet(({colors}) => ({
     borderRadius: RING / 2,
     backgroundColor: colors.dangerFill,
   },
-  label: {fontSize: 26, lineHeight: 32},
+  label: {fontSize: 26},
 }));
 
 export const RecordPanel: FC = () => {
@@ -67,7 +67,7 @@ export const RecordPanel: FC = () => {
         <Touchable onPress={record} style={sheet.ring}>
           <View style={sheet.disc}>
             <Text
-              variant="strong"
+              variant="figure"
               color="onDanger"
               centered
               numberOfLines={1}

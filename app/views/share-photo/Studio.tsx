@@ -70,6 +70,7 @@ export const Studio: FC<StudioProps> = ({sail}) => {
         {size && (
           <>
             <View
+              accessible
               role="img"
               aria-label={text(messages.preview, {style: text(style.name)})}
               style={sheet.preview}>

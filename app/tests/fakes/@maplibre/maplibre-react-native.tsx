@@ -48,7 +48,8 @@ const listeners = new globalThis.Map();
 
 const statusOf = id => {
   const {percentage} = packs().get(id);
-  return {id, percentage, completedResourceSize: percentage * 10_000};
+  const state = percentage === 100 ? 'complete' : 'active';
+  return {id, state, percentage, completedResourceSize: percentage * 10_000};
 };
 
 /** A download goes on only while the app runs, and says so each time the connection fails it. */
@@ -79,7 +80,6 @@ export const OfflineManager = {
     const id = `pack-${Math.random()}`;
     packs().set(id, {options, percentage: 0});
     listeners.set(id, both);
-    void download(id);
     return packOf(id);
   }),
   getPacks: native(() => [...packs().keys()].map(packOf)),
