@@ -13,6 +13,20 @@ jest.mock(
 );
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 
+// What Hermes lacks. ESLint keeps it out of our code; this does the same for the libraries' paths that run here.
+for (const name of ['TextDecoder', 'structuredClone']) {
+  delete globalThis[name];
+}
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+
 // A killed app's timers die with it, and so never keep Jest running.
 for (const name of ['setTimeout', 'setInterval']) {
   const start = globalThis[name];

@@ -1,0 +1,192 @@
+import {analyseSail} from '@sailtrack/core/analysis';
+import {destination} from '@sailtrack/core/geo';
+import {launchApp} from './launchApp';
+import {exampleSail, idle} from './launchServices';
+import {switchPhone} from './phone';
+import {serverForTests} from './server';
+
+const server = serverForTests();
+const PIN = {lat: 38.655, lon: -9.41};
+const LAYOUT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 600}}};
+
+let app;
+let Navigation;
+let ana;
+
+const act = work =>
+  app.act(async () => {
+    await work?.();
+    await idle();
+  });
+
+const goTo = (name, props) =>
+  act(() => require('../navigation/router').goTo(name, props));
+
+/** The commands that reach the native side from now on. */
+const watchCommands = (...names) => {
+  const seen = [];
+  Navigation.events().registerCommandListener(
+    name => names.includes(name) && seen.push(name),
+  );
+  return seen;
+};
+
+beforeEach(async () => {
+  switchPhone();
+  globalThis.WebSocket = function Unanswered() {
+    return {close: () => {}};
+  };
+  ana = await server.signUp();
+  app = launchApp();
+  ({Navigation} = require('react-native-navigation'));
+  await app.press('I understand');
+  await act(() =>
+    require('../services/session').signInWithEmail(ana.credentials),
+  );
+  await app.shows('Record');
+});
+
+/** Every prop that any screen takes. */
+const exampleProps = async () => {
+  const details = exampleSail();
+  const report = analyseSail(details.track);
+  let sail;
+  await act(async () => {
+    sail = await require('../services/library').saveSail(details);
+  });
+  const boat = await ana.call('POST', '/boats', {
+    name: 'Example',
+    className: '',
+    sailNumber: '1',
+  });
+  const club = await ana.call('POST', '/clubs', {name: 'Example Club'});
+  const event = await ana.call('POST', `/clubs/${club.id}/events`, {
+    name: 'Race 1',
+    startsAt: new Date().toISOString(),
+    startLine: {pin: PIN, boat: destination(PIN, 90, 200)},
+    marks: [destination(PIN, 0, 2000)],
+  });
+  await ana.call('POST', `/events/${event.id}/registrations`, {
+    boatId: boat.id,
+  });
+  return {
+    ...details,
+    report,
+    sailId: sail.id,
+    userId: ana.user.id,
+    name: ana.user.displayName,
+    email: ana.credentials.email,
+    boatId: boat.id,
+    clubId: club.id,
+    eventId: event.id,
+    event: {...event, status: 'scheduled'},
+    layout: event,
+    list: 'followers',
+    photos: ['https://example.org/photo.jpg'],
+    index: 0,
+  };
+};
+
+/** All that is in the screen on top. */
+const hosts = () =>
+  app.screen
+    .getAllByTestId('VISIBLE_SCREEN_TEST_ID')
+    .at(-1)
+    .findAll(() => true);
+
+/** What a browser forgives and a phone does not. */
+const faultsOf = ({type, props, children}) => [
+  ...(typeof type === 'string' && !/Text/.test(type)
+    ? children
+        .filter(child => typeof child === 'string' && child !== '')
+        .map(text => `"${text}" is outside a Text`)
+    : []),
+  // Android's parser throws on these, and takes the app with it.
+  ...(type === 'RNSVGPath' &&
+  /NaN|Infinity|undefined|M(?![-\d .])/.test(props.d)
+    ? [`A path reads ${props.d.slice(0, 60)}`]
+    : []),
+];
+
+test('every screen opens, with nothing in it that only a browser can draw', async () => {
+  const props = await exampleProps();
+  const {screens} = require('../navigation/screens');
+  const {openFrom} = require('../navigation/router');
+  const {TABS} = require('../navigation/tabs');
+  const faults = [];
+  let name;
+  let stackId = TABS[0].id;
+  // A replay would never come to rest.
+  jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation(
+      (...args) => /\bact\(/.test(args[0]) || faults.push([name, ...args]),
+    );
+  await act(() =>
+    require('../store/store').store.dispatch(
+      require('../store/settings').preferencesChanged({
+        startAssistEnabled: true,
+      }),
+    ),
+  );
+
+  for (name of Object.keys(screens)) {
+    const tab = TABS.find(({screen}) => screen === name);
+    stackId = tab?.id ?? stackId;
+    await (tab ? goTo(name) : act(() => openFrom({stackId}, name, props)));
+    // Charts and pictures are drawn once they know their size.
+    for (let depth = 0; depth < 2; depth++) {
+      await act();
+      await act(() =>
+        hosts()
+          .filter(({type}) => type === 'View')
+          .forEach(view => view.props.onLayout?.({...LAYOUT, persist() {}})),
+      );
+    }
+    faults.push(
+      ...hosts()
+        .flatMap(faultsOf)
+        .map(fault => [name, fault]),
+    );
+    if (!hosts().some(({type}) => type === screens[name].view)) {
+      faults.push([name, 'It is not showing']);
+    }
+
+    if (!tab) {
+      const {componentId} = hosts().find(host => host.props.componentId).props;
+      await act(() =>
+        Navigation[screens[name].modal ? 'dismissModal' : 'pop'](componentId),
+      );
+    }
+  }
+  jest.restoreAllMocks();
+  expect(faults).toEqual([]);
+});
+
+test('a form that is discarded closes only once its dialog has left', async () => {
+  await goTo('NewClub');
+  await app.type('Club name', 'Example Club');
+  const commands = watchCommands('dismissModal');
+  await app.press('Cancel');
+  await app.press('Discard');
+  expect(commands).toEqual(['dismissModal']);
+  await app.shows('Record');
+});
+
+test('a link that arrives twice at once opens one screen', async () => {
+  const commands = watchCommands('push');
+  await act(() => {
+    Navigation.handleDeepLink('sailtrack://settings');
+    Navigation.handleDeepLink('sailtrack://settings');
+  });
+  expect(commands).toEqual(['push']);
+});
+
+test('a tab that has mounted but not appeared leaves the GPS off', async () => {
+  const {ALLOWED, changeAccess, receiver} = require('./receiver');
+  await act(() => changeAccess(ALLOWED));
+  expect(receiver().enabled).toBe(false);
+  await goTo('Chart');
+  expect(receiver().enabled).toBe(true);
+});
