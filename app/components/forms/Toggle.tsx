@@ -1,7 +1,6 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Switch from 'react-native-ui-lib/switch';
 import {TOUCH_TARGET, useTheme} from '../../helpers/theme';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -21,10 +20,12 @@ const sheet = StyleSheet.create({
     gap: 16,
   },
   words: {flex: 1},
-  drawing: {pointerEvents: 'none'},
+  track: {width: 44, padding: 3, borderRadius: 13},
+  thumb: {width: 20, height: 20, borderRadius: 10},
+  on: {alignSelf: 'flex-end'},
 });
 
-/** The whole row is the switch. */
+/** The whole row is the switch, so the knob is only a drawing. */
 export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
   const {colors} = useTheme();
   return (
@@ -38,12 +39,17 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
         <Text>{label}</Text>
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
-      <View aria-hidden style={sheet.drawing}>
-        <Switch
-          disabled
-          value={value}
-          disabledColor={value ? colors.accent : colors.outline}
-          thumbStyle={{backgroundColor: colors.background}}
+      <View
+        style={[
+          sheet.track,
+          {backgroundColor: value ? colors.accent : colors.outline},
+        ]}>
+        <View
+          style={[
+            sheet.thumb,
+            value && sheet.on,
+            {backgroundColor: colors.background},
+          ]}
         />
       </View>
     </Touchable>
