@@ -46,17 +46,19 @@ export interface LiveChartProps {
   onSettle?: (view: {viewport: Viewport; surveyed: boolean}) => void;
 }
 
-/** Round fitted bounds: room for a marker, and below for the scale bar. */
+/** Round fitted bounds: room for a marker, less on a small chart, and below for the scale bar. */
 const FIT_MARGIN = 28;
-const FIT_MARGIN_BELOW = 44;
+const FIT_MARGIN_SHARE = 0.05;
+const SCALE_BAR_HEIGHT = 16;
 
 export const LiveChart: FC<LiveChartProps> = props => {
   const {size, markers = [], interactive = true} = props;
   const {top = 0, right = 0, bottom = 0, left = 0} = props.insets ?? {};
+  const margin = Math.min(FIT_MARGIN, size.height * FIT_MARGIN_SHARE);
   const {camera, setCamera, move} = useCamera(props.camera, size, {
-    top: top + FIT_MARGIN,
+    top: top + margin,
     right: right + FIT_MARGIN,
-    bottom: bottom + FIT_MARGIN_BELOW,
+    bottom: bottom + margin + SCALE_BAR_HEIGHT,
     left: left + FIT_MARGIN,
   });
   const [restingCamera, setRestingCamera] = useState(camera);

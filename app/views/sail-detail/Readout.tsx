@@ -23,6 +23,7 @@ const SIZE = 18;
 const sheet = StyleSheet.create({
   row: {paddingHorizontal: GUTTER},
   figure: {flex: 1},
+  clock: {flex: 1.35},
 });
 
 /** The instruments, at the playhead. */
@@ -52,6 +53,7 @@ export const Readout: FC<ReadoutProps> = ({
       {showTime && (
         <Figure
           {...look}
+          style={sheet.clock}
           label={
             spansDays(report.startedAt, report.endedAt)
               ? format.day(t)

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/icons/Icon';
+import {ListRow} from '../../components/ListRow';
 import type {SwipeAction} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -22,22 +23,29 @@ const sheet = StyleSheet.create({
   label: {fontWeight: '600'},
 });
 
-export const SailActions: FC<SailActionsProps> = ({actions}) => (
-  <View style={sheet.row}>
-    {actions.map(({label, icon, danger, onPress}) => {
-      const color = danger ? 'danger' : 'accent';
-      return (
-        <Touchable
-          key={icon}
-          aria-label={label}
-          onPress={() => onPress()}
-          style={sheet.action}>
-          <Icon name={icon} color={color} />
-          <Text variant="caption" color={color} centered style={sheet.label}>
-            {label}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </View>
-);
+export const SailActions: FC<SailActionsProps> = ({actions}) =>
+  actions.length === 1 ? (
+    <ListRow
+      icon={actions[0].icon}
+      title={actions[0].label}
+      onPress={actions[0].onPress}
+    />
+  ) : (
+    <View style={sheet.row}>
+      {actions.map(({label, icon, danger, onPress}) => {
+        const color = danger ? 'danger' : 'accent';
+        return (
+          <Touchable
+            key={icon}
+            aria-label={label}
+            onPress={() => onPress()}
+            style={sheet.action}>
+            <Icon name={icon} color={color} />
+            <Text variant="caption" color={color} centered style={sheet.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
