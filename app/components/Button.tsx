@@ -31,6 +31,8 @@ interface ButtonProps {
   icon?: IconName;
   /** For use on the water. */
   large?: boolean;
+  /** For a row, where words have little room. */
+  compact?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -49,7 +51,9 @@ const sheet = StyleSheet.create({
   },
   edged: {borderWidth: 1},
   large: {minHeight: 68},
+  compact: {paddingHorizontal: 10, gap: 4},
   label: {flexShrink: 1},
+  compactLabel: {fontSize: 14, lineHeight: 18},
   largeLabel: {fontSize: 20, lineHeight: 26},
 });
 
@@ -59,6 +63,7 @@ export const Button: FC<ButtonProps> = ({
   variant = 'primary',
   icon,
   large,
+  compact,
   busy,
   disabled,
   style,
@@ -74,6 +79,7 @@ export const Button: FC<ButtonProps> = ({
       style={[
         sheet.button,
         large && sheet.large,
+        compact && sheet.compact,
         edge && [sheet.edged, {borderColor: colors[edge]}],
         fill && {backgroundColor: colors[fill]},
         style,
@@ -87,7 +93,11 @@ export const Button: FC<ButtonProps> = ({
         variant="strong"
         color={ink}
         centered
-        style={[sheet.label, large && sheet.largeLabel]}>
+        style={[
+          sheet.label,
+          large && sheet.largeLabel,
+          compact && sheet.compactLabel,
+        ]}>
         {label}
       </Text>
     </Touchable>

@@ -37,7 +37,8 @@ const useSheet = themedSheet(({colors}) => ({
   },
   words: {flex: 1},
   value: {maxWidth: '50%', textAlign: 'right'},
-  trailing: {paddingRight: 8, maxWidth: '55%'},
+  beforeTrailing: {paddingRight: 8},
+  trailing: {paddingRight: GUTTER, paddingVertical: 4, maxWidth: '55%'},
 }));
 
 export const ListRow: FC<ListRowProps> = ({
@@ -51,6 +52,7 @@ export const ListRow: FC<ListRowProps> = ({
   onPress,
 }) => {
   const sheet = useSheet();
+  const main = [sheet.main, !!trailing && sheet.beforeTrailing];
   const content = (
     <>
       {leading}
@@ -64,17 +66,19 @@ export const ListRow: FC<ListRowProps> = ({
           {value}
         </Text>
       )}
-      {onPress && !trailing && <Icon name="chevron-right" color="outline" />}
+      {onPress && !trailing && !danger && (
+        <Icon name="chevron-right" color="outline" />
+      )}
     </>
   );
   return (
     <View style={sheet.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={sheet.main}>
+        <Touchable onPress={() => onPress()} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View style={sheet.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {trailing && <View style={sheet.trailing}>{trailing}</View>}
     </View>

@@ -29,8 +29,14 @@ interface ScreenFrameProps {
 
 const useSheet = themedSheet(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
-  wide: {flex: 1},
-  column: {flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    backgroundColor: colors.background,
+  },
+  margins: {flex: 1, backgroundColor: colors.surface},
 }));
 
 /** What every screen stands in. */
@@ -64,10 +70,16 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
         <DialogHost>
           <KeyboardRoom>
             <Banners screen={name} />
-            <View style={entry.wide ? sheet.wide : sheet.column}>
-              <ErrorBoundary fallbackRender={crashed}>
-                {entry.needsAccount && !signedIn ? <AccountNeeded /> : children}
-              </ErrorBoundary>
+            <View style={sheet.margins}>
+              <View style={entry.wide ? sheet.screen : sheet.column}>
+                <ErrorBoundary fallbackRender={crashed}>
+                  {entry.needsAccount && !signedIn ? (
+                    <AccountNeeded />
+                  ) : (
+                    children
+                  )}
+                </ErrorBoundary>
+              </View>
             </View>
             {visible && <Toast />}
           </KeyboardRoom>

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
+import {ChartAndPanel} from '../ChartAndPanel';
 import {Segments} from '../forms/Segments';
 import {IconButton} from '../IconButton';
 import {Column, Row} from '../Layout';
@@ -25,17 +26,23 @@ interface ReplayProps {
   startT?: number;
   /** What shows between the chart and the controls. It follows the playhead with `useMoment`. */
   children?: (playhead: Playhead) => ReactNode;
+  /** A list that goes with the chart. */
+  panel?: (playhead: Playhead) => ReactNode;
 }
 
 const TRAIL_MS = 3 * MINUTE_MS;
 
 const sheet = StyleSheet.create({
   controls: {paddingHorizontal: GUTTER, paddingBottom: 10},
-  clock: {flex: 1, fontSize: 20},
+  clock: {flex: 1, fontSize: 18},
 });
 
 const Clock: FC<{playhead: Playhead}> = ({playhead}) => (
-  <Text variant="figure" numberOfLines={1} style={sheet.clock}>
+  <Text
+    variant="figure"
+    numberOfLines={1}
+    adjustsFontSizeToFit
+    style={sheet.clock}>
     {useFormat().timeWithSeconds(useMoment(playhead, SECOND_MS))}
   </Text>
 );
@@ -47,6 +54,7 @@ export const Replay: FC<ReplayProps> = ({
   markers,
   startT,
   children,
+  panel,
 }) => {
   const text = useText();
   const {range, camera} = useMemo(() => {
@@ -64,16 +72,18 @@ export const Replay: FC<ReplayProps> = ({
 
   return (
     <Column grow gap={8}>
-      <ChartMap
-        name={text(messages.chart)}
-        camera={camera}
-        lines={lines}
-        markers={markers}>
-        <MovingBoats boats={boats} playhead={playhead} trailMs={TRAIL_MS} />
-      </ChartMap>
+      <ChartAndPanel panel={panel?.(playhead)}>
+        <ChartMap
+          name={text(messages.chart)}
+          camera={camera}
+          lines={lines}
+          markers={markers}>
+          <MovingBoats boats={boats} playhead={playhead} trailMs={TRAIL_MS} />
+        </ChartMap>
+      </ChartAndPanel>
       {children?.(playhead)}
       <Scrubber playhead={playhead} range={range} />
-      <Row gap={10} style={sheet.controls}>
+      <Row gap={8} style={sheet.controls}>
         <IconButton
           floating
           icon={playing ? 'pause' : 'play'}

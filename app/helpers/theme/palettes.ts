@@ -54,7 +54,7 @@ export const dayPalette: Palette = {
   bar: '#000000',
   onBar: '#FFFFFF',
   onBarMuted: '#98A3AE',
-  strip: '#000000B3',
+  strip: '#03101FD9',
   onStrip: '#FFFFFF',
   scrim: '#00000099',
   port: '#C91F2B',

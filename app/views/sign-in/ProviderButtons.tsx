@@ -48,6 +48,7 @@ export const ProviderButtons: FC = () => {
           <Button
             key={provider}
             variant="secondary"
+            compact={!!obstacle}
             icon={provider}
             label={text(obstacle ?? messages.provider, {
               provider: NAMES[provider],
