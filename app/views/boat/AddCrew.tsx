@@ -28,6 +28,7 @@ export const AddCrew: FC<AddCrewProps> = ({boatId}) => {
             <Chip icon="check" label={text(messages['crew.aboard'])} />
           ) : (
             <Button
+              compact
               variant="secondary"
               label={text(messages['crew.addThis'])}
               onPress={() => add(sailor.id)}
