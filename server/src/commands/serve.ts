@@ -24,8 +24,10 @@ export const run = async (args: string[]) => {
     : await buildApp(readConfig(values.data));
   try {
     const address = await app.listen({port, host: values.host});
+    // Ctrl-C under `npm start` arrives twice: from the terminal, and passed on by npm.
+    let closing: Promise<void> | undefined;
     for (const signal of ['SIGINT', 'SIGTERM']) {
-      process.once(signal, () => void app.close());
+      process.on(signal, () => void (closing ??= app.close()));
     }
     console.log(`Sailtrack is running at ${address}/app/`);
     if (values.demo) {
