@@ -34,6 +34,8 @@ export const buildApp = async (
     frameworkErrors: sendError,
     // Long enough for a week's track over a weak signal.
     requestTimeout: 30 * MINUTE_MS,
+    // A transfer that has stalled gives back its memory.
+    connectionTimeout: 5 * MINUTE_MS,
     // Requests that arrive during shutdown are served, so that every refusal has our error shape.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

@@ -41,7 +41,11 @@ test('a backup of a running server restores to the same rows, photos and session
   const restored = await startOn(storage);
   const again = clientOf(restored.url, sailor.token);
 
-  expect(await dumpTables(restored.db)).toEqual(await dumpTables(server.db));
+  const original = await dumpTables(server.db);
+  expect(await dumpTables(restored.db)).toEqual({
+    ...original,
+    secrets: [expect.stringMatching(/^restoredAt/), ...original.secrets],
+  });
   expect(await ok(again.get(`/sails/${sailId}`))).toEqual(
     await ok(sailor.get(`/sails/${sailId}`)),
   );

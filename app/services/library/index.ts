@@ -10,8 +10,8 @@ import {needsSending, sailSubject} from './entry';
 export {deleteSail, editSail, type NewSail, saveSail} from './changes';
 export {editsOf, NO_EDITS, sailSubject, summarise} from './entry';
 export {loadTrack} from './load';
-export {refreshSails} from './pull';
 export {queueUnsentSails} from './push';
+export {refreshSails} from './refresh';
 export {openLibrary} from './shelf';
 export {useSail} from './useSail';
 

@@ -1,16 +1,12 @@
-import type {Sail, SailUpdates} from '@sailtrack/core/api/sails';
+import type {Sail} from '@sailtrack/core/api/sails';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import {readJson, writeJson} from '../../device/files';
 import {keysOf} from '../../helpers/keysOf';
 import {createTurns} from '../../helpers/turns';
-import {currentAccount} from '../../store/currentAccount';
 import type {SailEntry} from '../../store/sails';
 import type {Account} from '../../store/session';
-import {confirm, request} from '../server';
 import {editsOf, settingsOf, summaryOf, UNSYNCED} from './entry';
-import {revisionFile} from './files';
-import {eraseSails, findEntry, storeEntries, withLibrary} from './shelf';
+import {findEntry, storeEntries, withLibrary} from './shelf';
 
 const takeTurn = createTurns();
 
@@ -50,28 +46,3 @@ export const takeInSails = (account: Account, sails: Sail[]) =>
     }
     await storeEntries(account, changed);
   });
-
-const pullPage = async (account: Account) => {
-  const file = revisionFile(account.folder);
-  const since = (await readJson<number>(file)) ?? 0;
-  const {sails, deletedIds, revision, more} = await request<SailUpdates>(
-    account,
-    {url: '/me/sails', params: {since}},
-  );
-  confirm(Array.isArray(sails));
-  await takeInSails(account, sails);
-  await withLibrary(() => eraseSails(account, deletedIds));
-  if (revision !== since) {
-    await writeJson(file, revision);
-  }
-  return more;
-};
-
-/** Fetches what my other phones have saved, changed and deleted. Tracks load when first opened. */
-export const refreshSails = async () => {
-  const account = currentAccount();
-  let more = account.userId !== null;
-  while (more) {
-    more = await withServer(account, () => pullPage(account));
-  }
-};

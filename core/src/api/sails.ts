@@ -138,6 +138,12 @@ export const sailUpdatesQuerySchema = z.object({
 export const sailUpdatesSchema = z.object({
   sails: z.array(sailSchema),
   deletedIds: z.array(z.string()),
+  idsAfterRestore: z
+    .array(z.string())
+    .optional()
+    .describe(
+      'Every sail of mine that the server has, if it was restored from a backup since then',
+    ),
   revision: z.number(),
   /** Ask again at once, from `revision`. */
   more: z.boolean(),

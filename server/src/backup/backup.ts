@@ -7,6 +7,7 @@ import type {Context} from '../context';
 import {type Db, isPostgres, openDatabase} from '../database';
 import {sqliteFile} from '../database/sqlite';
 import {copyTables} from './copyTables';
+import {noteRestore} from './restoredAt';
 
 // A backup is a data folder with an SQLite database in it, whichever database the server uses.
 
@@ -78,6 +79,7 @@ export const restore = async (config: Config, folder: string) => {
   const draft = await mkdtemp(join(config.dataDir, 'restoring-'));
   try {
     await copyFile(sqliteFile(folder), sqliteFile(draft));
+    await withDatabase({dataDir: draft}, noteRestore);
     await (config.databaseUrl
       ? fillPostgres(config, draft)
       : rename(sqliteFile(draft), sqliteFile(config.dataDir)));

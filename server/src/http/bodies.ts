@@ -1,4 +1,8 @@
+import {finished, Readable} from 'node:stream';
+import type {preParsingHookHandler} from 'fastify';
+import {openLease} from '../memory';
 import {ApiError} from './errors';
+import {refuseLongLists} from './longLists';
 import type {App} from './types';
 
 /** HTTP clients label an empty body in all sorts of ways: it is accepted under any type. */
@@ -18,4 +22,25 @@ export const parseJsonBodies = (app: App) => {
         : new ApiError('unsupported_media_type', 'Send application/json.'),
     ),
   );
+  app.addHook('preValidation', (request, _reply, done) => {
+    refuseLongLists(request.body);
+    done();
+  });
+};
+
+/** A `preParsing` hook, for a route that takes bodies of over a megabyte. */
+export const meterBody: preParsingHookHandler = (
+  _request,
+  reply,
+  body,
+  done,
+) => {
+  const lease = openLease();
+  const chunks = lease.meter(body.iterator({destroyOnReturn: false}));
+  const metered = Readable.from(chunks, {objectMode: false});
+  finished(reply.raw, () => {
+    metered.destroy();
+    lease.release();
+  });
+  done(null, metered);
 };

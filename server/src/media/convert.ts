@@ -1,8 +1,14 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {ApiError} from '../http/errors';
+import {oneLargeJobAtATime} from '../memory';
 
 const MAX_SIDE_PX = 1600;
 const MAX_INPUT_PIXELS = 110_000_000;
+/** A progressive or interlaced picture is decoded whole, at up to 8 bytes a pixel. */
+const LARGE_PIXELS = 13_000_000;
+
+const twoAtATime = pLimit(2);
 
 // Only decoders for photographs: SVG, for one, is a program of sorts.
 sharp.block({operation: ['VipsForeignLoad']});
@@ -16,18 +22,24 @@ sharp.cache(false);
 /** An upright JPEG of modest size. sharp writes no metadata unless asked, so no location survives. */
 export const toPlainJpeg = async (upload: Buffer) => {
   try {
-    return await sharp(upload, {
+    const picture = sharp(upload, {
       limitInputPixels: MAX_INPUT_PIXELS,
       failOn: 'error',
-    })
-      .autoOrient()
-      .resize(MAX_SIDE_PX, MAX_SIDE_PX, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({background: 'white'})
-      .jpeg({quality: 82})
-      .toBuffer();
+    });
+    const {width, height} = await picture.metadata();
+    const inTurn =
+      width * height > LARGE_PIXELS ? oneLargeJobAtATime : twoAtATime;
+    return await inTurn(() =>
+      picture
+        .autoOrient()
+        .resize(MAX_SIDE_PX, MAX_SIDE_PX, {
+          fit: 'inside',
+          withoutEnlargement: true,
+        })
+        .flatten({background: 'white'})
+        .jpeg({quality: 82})
+        .toBuffer(),
+    );
   } catch {
     throw new ApiError(
       'not_an_image',

@@ -3,19 +3,19 @@ import multipart from '@fastify/multipart';
 import {z} from 'zod';
 import {idParamsSchema} from '@sailtrack/core/api/common';
 import {uploadedPhotoSchema} from '@sailtrack/core/api/media';
-import {ApiError, notFound} from '../http/errors';
+import {notFound} from '../http/errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
+import {openLease} from '../memory';
 import {photoFile} from './files';
 import {isLiveLink} from './links';
 import {addPhoto} from './photos';
-
-const MAX_PHOTO_BYTES = 25 * 2 ** 20;
+import {MAX_PHOTO_BYTES, receivePhoto} from './receivePhoto';
 
 export const mediaRoutes: Routes = async app => {
   const {ctx} = app;
   await app.register(multipart, {
-    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10},
+    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024},
   });
 
   app.post(
@@ -29,18 +29,14 @@ export const mediaRoutes: Routes = async app => {
       },
     },
     async request => {
-      const upload = await request
-        .file()
-        .then(file => file?.toBuffer())
-        .catch(error => {
-          // The parser's own errors, for a broken form, carry no status.
-          throw Object.assign(error, {statusCode: error.statusCode ?? 400});
-        });
-      if (!upload) {
-        throw new ApiError('invalid_request', 'The form has no file.');
+      const lease = openLease();
+      try {
+        const upload = await receivePhoto(request, lease);
+        const id = await addPhoto(ctx, request.viewer.id, upload);
+        return {url: request.viewer.photoUrl(id)};
+      } finally {
+        lease.release();
       }
-      const id = await addPhoto(ctx, request.viewer.id, upload);
-      return {url: request.viewer.photoUrl(id)};
     },
   );
 

@@ -4,6 +4,7 @@ import {type SailUpload, sailUploadSchema} from '@sailtrack/core/api/sails';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount} from '@sailtrack/core/track';
 import {ApiError} from '../http/errors';
+import {refuseLongLists} from '../http/longLists';
 import {checkTrack, tooManyPoints} from './checkTrack';
 import {decodeJson, encodeJson} from './json';
 import {MAX_ANALYSIS_BYTES} from './limits';
@@ -40,7 +41,9 @@ const parse = (body: Uint8Array): ParsedUpload => {
   if (body.length > MAX_CONTAINERS) {
     checkWeight(body);
   }
-  const {data, error} = sailUploadSchema.safeParse(decodeJson(body));
+  const json = decodeJson(body);
+  refuseLongLists(json);
+  const {data, error} = sailUploadSchema.safeParse(json);
   if (error) {
     const [{path, message}] = error.issues;
     throw new ApiError(

@@ -16,6 +16,7 @@ import {
   sailUploadSchema,
 } from '@sailtrack/core/api/sails';
 import {requireVisibleUser} from '../access';
+import {meterBody} from '../http/bodies';
 import {orNotFound} from '../http/errors';
 import type {Routes} from '../http/types';
 import {createSail} from './create';
@@ -23,7 +24,8 @@ import {sailDetailJson} from './detail';
 import {MAX_ANALYSIS_BYTES} from './limits';
 import {createUploadReceiver} from './receiveUpload';
 import {deleteSail, updateSail} from './update';
-import {listSails, sailJsonSeenBy, sailUpdates} from './views';
+import {sailUpdates} from './updates';
+import {listSails, sailJsonSeenBy} from './views';
 
 const uploadRoute: Routes = async app => {
   const receiveUpload = createUploadReceiver(app.ctx.workers);
@@ -71,6 +73,7 @@ export const sailRoutes: Routes = async app => {
     {
       config: {outdatesSummaries: true},
       bodyLimit: MAX_ANALYSIS_BYTES,
+      preParsing: meterBody,
       schema: {
         summary: 'Change my sail',
         params: idParamsSchema,

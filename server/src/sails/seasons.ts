@@ -1,7 +1,10 @@
 import type {Season} from '@sailtrack/core/api/sails';
 import type {Context} from '../context';
-import {selectSails} from './selection';
+import {selectHistory} from './history';
 import {rebuildSummaries} from './summaries';
+
+/** Past these, the most recently changed, a stale sail counts with the figures that it last showed. */
+const MAX_STALE_REBUILDS = 20;
 
 /** A sailor's totals for each year (UTC) with a sail, newest first, from what this viewer may see. */
 export const seasonsSeenBy = async (
@@ -9,18 +12,21 @@ export const seasonsSeenBy = async (
   viewerId: string,
   userId: string,
 ): Promise<Season[]> => {
-  const rows = await selectSails(ctx.db, viewerId)
+  const rows = await selectHistory(ctx, viewerId, userId)
     .select([
-      'stored.sailId',
-      'stored.startedAt',
-      'stored.distanceNm',
-      'stored.durationS',
+      'stored.sailId as freshId',
+      'latest.sailId as latestId',
+      'latest.startedAt',
+      'latest.distanceNm',
+      'latest.durationS',
     ])
-    .where('sails.userId', '=', userId)
     .orderBy('sails.revision')
     .execute();
-  const stale = rows.filter(row => !row.sailId);
-  const rebuilt = await rebuildSummaries(ctx, viewerId, stale);
+  const stale = rows.filter(row => row.latestId && !row.freshId);
+  const rebuilt = await rebuildSummaries(ctx, viewerId, [
+    ...rows.filter(row => !row.latestId),
+    ...stale.slice(-MAX_STALE_REBUILDS),
+  ]);
 
   const seasons = new Map<number, Season>();
   for (const row of rows) {

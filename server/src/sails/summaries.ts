@@ -4,7 +4,7 @@ import type {Context} from '../context';
 import type {Db} from '../database';
 import type {Disclosure, Summary} from './disclosure';
 import {findSource, type Source} from './selection';
-import {readTrack} from './tracks';
+import {maxBytesOf, readTrack} from './tracks';
 
 /** So that one long list leaves workers free for other requests. */
 const REBUILDS_AT_ONCE = 2;
@@ -20,7 +20,7 @@ export const disclosureOf = async (
 });
 
 const build = async ({db, workers}: Context, source: Source) => {
-  const summary = await workers.runInTurn('discloseSummary', () =>
+  const summary = await workers.run('discloseSummary', maxBytesOf(source), () =>
     disclosureOf(db, source),
   );
   const stored = {

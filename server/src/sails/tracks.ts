@@ -11,6 +11,8 @@ export interface StoredTrack {
   chunks: number;
 }
 
+export const maxBytesOf = ({chunks}: StoredTrack) => chunks * TRACK_CHUNK_BYTES;
+
 /** SQLite works on the main thread, so other requests get a turn between chunks. */
 async function* positions(chunks: number) {
   for (let position = 0; position < chunks; position++) {

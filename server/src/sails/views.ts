@@ -1,14 +1,13 @@
 import {sql} from 'kysely';
 import type {Page} from '@sailtrack/core/api/common';
-import type {Sail, SailUpdates} from '@sailtrack/core/api/sails';
+import type {Sail} from '@sailtrack/core/api/sails';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';
 import type {Summary} from './disclosure';
+import {selectHistory, summariseNewSails} from './history';
 import {LISTED_COLUMNS, selectSails, type Source} from './selection';
 import {rebuildSummaries} from './summaries';
-
-const UPDATES_PAGE_SIZE = 100;
 
 type Listed = Pick<Source, keyof Source & (keyof Sail | 'summary')>;
 
@@ -23,7 +22,11 @@ export const toSail = (row: Listed, summary: Summary): Sail => ({
   ...summary,
 });
 
-const toSails = async (ctx: Context, viewerId: string, rows: Listed[]) => {
+export const toSails = async (
+  ctx: Context,
+  viewerId: string,
+  rows: Listed[],
+) => {
   const stale = rows.filter(row => !row.summary);
   const rebuilt = await rebuildSummaries(ctx, viewerId, stale);
   return rows.flatMap(row => {
@@ -80,53 +83,21 @@ export const listSails = async (
   userId: string,
   cursor?: string,
 ): Promise<Page<Sail>> => {
-  const sails = selectSails(ctx.db, viewerId).where(
-    'sails.userId',
-    '=',
-    userId,
-  );
-  const stale = await sails.where('stored.sailId', 'is', null).execute();
-  await rebuildSummaries(ctx, viewerId, stale);
-  const {items, next} = await fetchPage(sails.select(LISTED_COLUMNS), {
-    by: [sql<string>`coalesce(stored."startedAt", '')`, 'sails.id'],
-    direction: 'desc',
-    cursor,
-  });
-  return {items: await toSails(ctx, viewerId, items), next};
-};
-
-export const sailUpdates = async (
-  ctx: Context,
-  userId: string,
-  since: number,
-): Promise<SailUpdates> => {
-  const {db} = ctx;
-  // Read first, so that a change made between the next two queries is left for the next call.
-  const {sailsRevision} = await db
-    .selectFrom('users')
-    .select('sailsRevision')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const rows = await selectSails(db, userId)
-    .select([...LISTED_COLUMNS, 'sails.revision'])
-    .where('sails.userId', '=', userId)
-    .where('sails.revision', '>', since)
-    .where('sails.revision', '<=', sailsRevision)
-    .orderBy('sails.revision')
-    .limit(UPDATES_PAGE_SIZE)
-    .execute();
-  const revision = rows[UPDATES_PAGE_SIZE - 1]?.revision ?? sailsRevision;
-  const deleted = await db
-    .selectFrom('deletedSails')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('revision', '>', since)
-    .where('revision', '<=', revision)
-    .execute();
-  return {
-    sails: await toSails(ctx, userId, rows),
-    deletedIds: deleted.map(({id}) => id),
-    revision,
-    more: revision < sailsRevision,
-  };
+  await summariseNewSails(ctx, viewerId, userId);
+  const sails = selectHistory(ctx, viewerId, userId).select(LISTED_COLUMNS);
+  const rebuilt = new Set<string>();
+  // Stale summaries only find the page. Rebuilding them may move a sail off it, and another on.
+  for (;;) {
+    const {items, next} = await fetchPage(sails, {
+      by: [sql<string>`coalesce(latest."startedAt", '')`, 'sails.id'],
+      direction: 'desc',
+      cursor,
+    });
+    const stale = items.filter(({id, summary}) => !summary && !rebuilt.has(id));
+    if (stale.length === 0) {
+      return {items: await toSails(ctx, viewerId, items), next};
+    }
+    stale.forEach(({id}) => rebuilt.add(id));
+    await rebuildSummaries(ctx, viewerId, stale);
+  }
 };

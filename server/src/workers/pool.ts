@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
 import {MINUTE_MS} from '@sailtrack/core/geo';
+import {LARGE_BYTES, oneLargeJobAtATime} from '../memory';
 import {PACKAGE_ROOT, RUNS_FROM_SOURCE} from '../paths';
 import {bulkIn} from './bulk';
 import type {Tasks} from './tasks';
@@ -11,9 +12,8 @@ type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
 
 const THREADS = Math.min(4, Math.max(2, availableParallelism()));
 
-/** Threads for work on whole tracks, which would hold up every other request. */
-export const createWorkerPool = () => {
-  const pool = new Piscina({
+const openThreads = (maxThreads: number) =>
+  new Piscina({
     filename: join(
       PACKAGE_ROOT,
       RUNS_FROM_SOURCE ? 'server/src/workers/fromSource.js' : 'dist/tasks.js',
@@ -21,23 +21,37 @@ export const createWorkerPool = () => {
     // A thread that waits on an atomic never gets to collect the last track's garbage.
     atomics: 'disabled',
     minThreads: 0,
-    maxThreads: THREADS,
+    maxThreads,
     idleTimeout: 2 * MINUTE_MS,
   });
+
+/** Threads for work on whole tracks, which would hold up every other request. */
+export const createWorkerPool = () => {
+  const pool = openThreads(THREADS);
   const inTurn = pLimit(THREADS);
-  const run = <Name extends keyof Tasks>(
-    name: Name,
-    input: Input<Name>,
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>> =>
-    pool.run({name, input}, {transferList: bulkIn(input)});
   return {
-    /** A large byte array in the input is handed over: the caller cannot use it afterwards. */
-    run,
-    /** Loads the input only once it has its turn, so that waiting tasks hold no memory. */
-    runInTurn: <Name extends keyof Tasks>(
+    /**
+     * Loads the input, of about this size, only once it has its turn, so that waiting tasks hold no
+     * memory. A large byte array in it is handed over: the caller cannot use it afterwards.
+     */
+    run: <Name extends keyof Tasks>(
       name: Name,
+      sizeBytes: number,
       load: () => Promise<Input<Name>>,
-    ) => inTurn(async () => run(name, await load())),
+    ): Promise<Awaited<ReturnType<Tasks[Name]>>> => {
+      const runOn = async (threads: Piscina) => {
+        const input = await load();
+        return threads.run({name, input}, {transferList: bulkIn(input)});
+      };
+      // A large task gets a thread of its own, whose memory goes back the moment it ends.
+      const runAlone = () => {
+        const thread = openThreads(1);
+        return runOn(thread).finally(() => thread.destroy());
+      };
+      return sizeBytes > LARGE_BYTES
+        ? oneLargeJobAtATime(runAlone)
+        : inTurn(runOn, pool);
+    },
     close: () => pool.destroy(),
   };
 };
