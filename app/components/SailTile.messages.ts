@@ -2,5 +2,6 @@ import {scopedMessages} from '../helpers/messages';
 
 export const messages = scopedMessages('sailTile', {
   tacks: '{count, plural, one {# tack} other {# tacks}}',
+  hidden: 'Track hidden for privacy',
   topSpeed: 'top {speed}',
 });

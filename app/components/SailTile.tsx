@@ -28,6 +28,7 @@ const useSheet = themedSheet(({colors}) => ({
     justifyContent: 'space-between',
     backgroundColor: colors.surface,
   },
+  withoutTrack: {minHeight: 128},
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,15 +61,18 @@ export const SailTile: FC<SailTileProps> = ({
   const format = useFormat();
   const figures =
     sail.startedAt === null
-      ? []
+      ? [text(messages.hidden)]
       : [
           format.distance(sail.distanceNm),
           format.duration(sail.durationS),
           // With no wind to go by, the count is zero though the boat may have tacked.
-          ...(sail.tacks > 0 ? [text(messages.tacks, {count: sail.tacks})] : []),
+          ...(sail.tacks > 0
+            ? [text(messages.tacks, {count: sail.tacks})]
+            : []),
           text(messages.topSpeed, {speed: format.speed(sail.maxSogKn)}),
         ];
 
+  const frame = [sheet.tile, !sail.outline && sheet.withoutTrack, style];
   const face = (
     <>
       <View style={StyleSheet.absoluteFill}>
@@ -102,11 +106,11 @@ export const SailTile: FC<SailTileProps> = ({
   return (
     <View>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={[sheet.tile, style]}>
+        <Touchable onPress={() => onPress()} style={frame}>
           {face}
         </Touchable>
       ) : (
-        <View style={[sheet.tile, style]}>{face}</View>
+        <View style={frame}>{face}</View>
       )}
       {corner && <View style={sheet.corner}>{corner}</View>}
     </View>

@@ -829,6 +829,7 @@ export const es: Translation = {
   'sailorSearch.alone': 'Nadie más se ha unido aún a este servidor.',
 
   'sailTile.tacks': '{count, plural, one {# virada} other {# viradas}}',
+  'sailTile.hidden': 'Track oculto por privacidad',
   'sailTile.topSpeed': 'máx. {speed}',
 
   'sailTitle.morning': 'Navegación de mañana',

@@ -835,6 +835,7 @@ export const fr: Translation = {
   'sailorSearch.alone': 'Personne d’autre n’a encore rejoint ce serveur.',
 
   'sailTile.tacks': '{count, plural, one {# virement} other {# virements}}',
+  'sailTile.hidden': 'Trace masquée (vie privée)',
   'sailTile.topSpeed': 'max. {speed}',
 
   'sailTitle.morning': 'Sortie du matin',

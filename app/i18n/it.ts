@@ -822,6 +822,7 @@ export const it: Translation = {
   'sailorSearch.alone': 'Nessun altro si è ancora iscritto a questo server.',
 
   'sailTile.tacks': '{count, plural, one {# virata} other {# virate}}',
+  'sailTile.hidden': 'Traccia nascosta per la privacy',
   'sailTile.topSpeed': 'max {speed}',
 
   'sailTitle.morning': 'Uscita mattutina',

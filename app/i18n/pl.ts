@@ -823,6 +823,7 @@ export const pl: Translation = {
 
   'sailTile.tacks':
     '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}}',
+  'sailTile.hidden': 'Ślad ukryty dla prywatności',
   'sailTile.topSpeed': 'maks. {speed}',
 
   'sailTitle.morning': 'Poranny rejs',

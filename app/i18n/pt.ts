@@ -828,6 +828,7 @@ export const pt: Translation = {
   'sailorSearch.alone': 'Ainda ninguém mais se juntou a este servidor.',
 
   'sailTile.tacks': '{count, plural, one {# viragem} other {# viragens}}',
+  'sailTile.hidden': 'Trajeto oculto por privacidade',
   'sailTile.topSpeed': 'máx. {speed}',
 
   'sailTitle.morning': 'Saída de manhã',

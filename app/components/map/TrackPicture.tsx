@@ -13,6 +13,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {Coastline} from './Coastline';
+import {graticulePath} from './graticule';
 import type {Projection} from './projection';
 import {useSize} from './useSize';
 
@@ -54,6 +55,7 @@ const Drawing = memo(({outline, size, ...covered}: DrawingProps) => {
   const end = project(points[points.length - 1]);
   return (
     <Svg {...size}>
+      <Path d={graticulePath(viewport)} stroke={colors.shore} />
       <Coastline viewport={viewport} colors={colors} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path d={track} stroke={colors.halo} strokeWidth={TRACK_WIDTH + 2} />

@@ -31,7 +31,6 @@ export const Audience: FC<AudienceProps> = ({sharing}) => {
   return (
     <>
       <Section flush>
-        {sail && <SailTile sail={sail} />}
         <Notice
           tone={visibility === 'private' ? 'warning' : 'info'}
           icon={VISIBILITY_ICONS[visibility]}
@@ -42,6 +41,11 @@ export const Audience: FC<AudienceProps> = ({sharing}) => {
         <Section>
           <VisibilityField />
           <SharingOffers sharing={sharing} />
+        </Section>
+      )}
+      {sail && (
+        <Section flush>
+          <SailTile sail={sail} />
         </Section>
       )}
     </>

@@ -1,5 +1,6 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {POST_TYPES} from '@sailtrack/core/limits';
+import {outlineLines} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {Form} from '../../components/forms/Form';
@@ -11,7 +12,7 @@ import {newId} from '../../helpers/id';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {editSail, loadTrack, useMySails} from '../../services/library';
+import {editSail, useMySails} from '../../services/library';
 import {postTypeOf, savePost} from '../../services/social';
 import {useSharing} from '../sharing';
 import {Audience} from './Audience';
@@ -51,7 +52,7 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
     const sail = sailOf(draft.sailId);
     if (sail?.visibility === 'private' && visibility !== 'private') {
       await sharing.save(
-        {visibility, trim: sail.trim, getTrack: () => loadTrack(sail)},
+        {visibility, start: outlineLines(sail.outline)[0]?.[0]},
         () => editSail(sail.id, {visibility}),
       );
     }

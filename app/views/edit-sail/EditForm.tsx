@@ -7,7 +7,7 @@ import {VisibilityField} from '../../components/VisibilityField';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {editSail} from '../../services/library';
-import {SharingOffers, useSharing} from '../sharing';
+import {SharingOffers, startOf, useSharing} from '../sharing';
 import {EditFields, type EditFieldsProps} from './EditFields';
 import {EventChoice} from './EventChoice';
 import {messages} from './messages';
@@ -22,8 +22,9 @@ export const EditForm: FC<EditFieldsProps> = props => {
   const sharing = useSharing({former: opened});
 
   const save = async (values: EditValues) => {
-    await sharing.save({...values, getTrack: () => track}, () =>
-      editSail(entry.id, changesOf(initialValues, values)),
+    await sharing.save(
+      {visibility: values.visibility, start: startOf(track, values.trim)},
+      () => editSail(entry.id, changesOf(initialValues, values)),
     );
     await close();
   };

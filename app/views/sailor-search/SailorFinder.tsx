@@ -1,11 +1,8 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
-import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
 import {type FC, type ReactElement, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {TextBox} from '../../components/forms/TextBox';
+import {SearchBox} from '../../components/forms/SearchBox';
 import {List} from '../../components/List';
 import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
 import {usePages} from '../../helpers/usePages';
 import {useSettled} from '../../helpers/useSettled';
 import {selectRelations} from '../../services/social';
@@ -17,10 +14,6 @@ interface SailorFinderProps {
   renderSailor: (sailor: ListedSailor) => ReactElement;
 }
 
-const sheet = StyleSheet.create({
-  box: {marginHorizontal: GUTTER, marginVertical: 8},
-});
-
 /** A search box over the sailors that it finds. */
 export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
   const text = useText();
@@ -30,16 +23,11 @@ export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
   const {list} = usePages(useSailorSearchInfiniteQuery(name));
   return (
     <>
-      <TextBox
+      <SearchBox
         autoFocus
-        autoCorrect={false}
-        inputMode="search"
-        maxLength={MAX_NAME_LENGTH}
         label={text(messages.name)}
-        placeholder={text(messages.name)}
         value={typed}
         onChangeText={setTyped}
-        style={sheet.box}
       />
       <List
         {...list}

@@ -17,7 +17,7 @@ import {defaultTitle} from '../../services/import';
 import {selectAccount} from '../../store/session';
 import {selectLastVisibility} from '../../store/settings';
 import {useStoreState} from '../../store/store';
-import {SharingOffers, useSharing} from '../sharing';
+import {SharingOffers, startOf, useSharing} from '../sharing';
 import {messages} from './messages';
 import {OtherEndings} from './OtherEndings';
 import {Preview} from './Preview';
@@ -53,8 +53,9 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   const save = async (values: SaveValues) => {
     const event = events.find(({id}) => id === values.eventId);
     const starts = withEventStart(draft.starts, event, track);
-    const {id} = await sharing.save({...values, getTrack: () => track}, () =>
-      saveDraft({...draft, starts}, values),
+    const {id} = await sharing.save(
+      {visibility: values.visibility, start: startOf(track, values.trim)},
+      () => saveDraft({...draft, starts}, values),
     );
     await replace('SailDetail', {sailId: id});
   };

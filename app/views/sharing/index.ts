@@ -3,3 +3,4 @@ export {SailOwner} from './SailOwner';
 export {SharingOffers} from './SharingOffers';
 export {SharingRows} from './SharingRows';
 export {useSharing} from './useSharing';
+export {startOf} from './startOf';

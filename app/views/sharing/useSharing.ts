@@ -1,5 +1,5 @@
+import type {LatLon} from '@sailtrack/core/geo';
 import type {Visibility} from '@sailtrack/core/limits';
-import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
 import {useState} from 'react';
 import {newId} from '../../helpers/id';
 import {changeMe, selectMe} from '../../services/session';
@@ -19,16 +19,8 @@ interface SharingOptions {
 
 interface SharedSail {
   visibility: Visibility;
-  trim: Stretch | null;
-  /** Called only when a zone is to be centred on its start. */
-  getTrack: () => Track | Promise<Track>;
+  start: LatLon | undefined;
 }
-
-const startOf = async ({getTrack, trim}: SharedSail) => {
-  const track = await getTrack();
-  const [{lat, lon}] = trim ? sliceTrack(track, trim) : track;
-  return {lat: lat[0], lon: lon[0]};
-};
 
 /** What a form offers as a sail is shown to others. `SharingOffers` draws it. */
 export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
@@ -63,13 +55,12 @@ export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
 
   /** Wraps the saving: the zone and approval must be in the outbox before the sail, the post after. */
   const save = async (
-    shared: SharedSail,
+    {visibility, start}: SharedSail,
     saveSail: () => Promise<SailEntry>,
   ) => {
-    const offers = offersFor(shared.visibility);
+    const offers = offersFor(visibility);
     await changeMe({
-      ...(offers.zone &&
-        answers.zone && {privacyCenter: await startOf(shared)}),
+      ...(offers.zone && answers.zone && start && {privacyCenter: start}),
       ...(offers.approval && answers.approval && {approveFollowers: true}),
     });
     const sail = await saveSail();
