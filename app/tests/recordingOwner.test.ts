@@ -115,6 +115,14 @@ test('a session that ends during Save leaves the sail with its account', async (
   expect(app.sails()).toMatchObject([{id}]);
 });
 
+test('a sign-in during a Save with no account gets the sail at once', async () => {
+  const id = await recordAMinute();
+  const draft = await app.readRecording();
+  await app.signIn(ana);
+  await save(draft);
+  expect(app.sails()).toMatchObject([{id}]);
+});
+
 test('a start keeps its sailor’s bow offset, on the server too', async () => {
   await app.signIn(ana);
   app.store.dispatch(app.preferencesChanged({bowOffsetM: 4}));

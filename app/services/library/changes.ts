@@ -88,14 +88,15 @@ export const editSail = async (
 
 /**
  * Analyses the sail and adds it to mine. It is on disk when this resolves; the upload follows. Work
- * that began earlier names its `owner`, since a session can end at any moment.
+ * that began earlier names its `owner`, since a session can end at any moment; begun with no
+ * account, it goes to whoever has signed in meanwhile.
  */
 export const saveSail = async (
   sail: NewSail,
   owner?: Account,
 ): Promise<SailEntry> => {
   await storeRestored;
-  const account = owner ?? currentAccount();
+  const account = owner?.userId ? owner : currentAccount();
   const {track, id = newId(), fingerprint = null, sample = false} = sail;
   if (pointCount(track) > MAX_SAIL_POINTS) {
     throw new FailureError('too_many_points');
