@@ -35,9 +35,9 @@ export const openLease = () => {
     resize,
     release: () => resize(0),
     /** Passes a body on, and grows with it. What is only announced holds nothing. */
-    async *meter(chunks: AsyncIterable<Buffer>) {
+    async *meter(chunks: AsyncIterable<Buffer>, weight = 1) {
       for await (const chunk of chunks) {
-        resize(ownBytes + chunk.length);
+        resize(ownBytes + chunk.length * weight);
         yield chunk;
       }
     },

@@ -75,3 +75,19 @@ test('large sails and photos wait for each other, and everyday ones do not', asy
   finish();
   await Promise.all(large);
 });
+
+test('an analysis nested too deeply to store is refused, and the edit with it', async () => {
+  const sailor = await server.signUp();
+  const path = `/sails/${await uploadSail(sailor)}`;
+  const response = await fetch(server.url + path, {
+    method: 'PATCH',
+    headers: {
+      authorization: `Bearer ${sailor.token}`,
+      'content-type': 'application/json',
+    },
+    body: `{"title":"Deep","analysis":${'['.repeat(50_000)}${']'.repeat(50_000)}}`,
+  });
+
+  expect(await response.json()).toMatchObject({code: 'invalid_request'});
+  expect((await ok(sailor.get(path))).title).toBe(sailBody().title);
+});

@@ -28,6 +28,9 @@ export const parseJsonBodies = (app: App) => {
   });
 };
 
+/** Parsed, a body of nothing but `{},` takes this many times its size. */
+const PARSED_WEIGHT = 20;
+
 /** A `preParsing` hook, for a route that takes bodies of over a megabyte. */
 export const meterBody: preParsingHookHandler = (
   _request,
@@ -36,7 +39,10 @@ export const meterBody: preParsingHookHandler = (
   done,
 ) => {
   const lease = openLease();
-  const chunks = lease.meter(body.iterator({destroyOnReturn: false}));
+  const chunks = lease.meter(
+    body.iterator({destroyOnReturn: false}),
+    PARSED_WEIGHT,
+  );
   const metered = Readable.from(chunks, {objectMode: false});
   finished(reply.raw, () => {
     metered.destroy();

@@ -5,9 +5,9 @@ import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount} from '@sailtrack/core/track';
 import {ApiError} from '../http/errors';
 import {refuseLongLists} from '../http/longLists';
+import {analysisText} from './analysisText';
 import {checkTrack, tooManyPoints} from './checkTrack';
 import {decodeJson, encodeJson} from './json';
-import {MAX_ANALYSIS_BYTES} from './limits';
 
 /** An upload whose bulky parts are already in the form that they are stored in. */
 export interface ParsedUpload {
@@ -53,13 +53,9 @@ const parse = (body: Uint8Array): ParsedUpload => {
   }
   const {track: sent, analysis: report, ...settings} = data;
   const track = checkTrack(sent);
-  const analysis = report ? JSON.stringify(report) : null;
-  if (analysis && analysis.length > MAX_ANALYSIS_BYTES) {
-    throw new ApiError('too_large', 'The analysis is too large.');
-  }
   return {
     settings,
-    analysis,
+    analysis: report ? analysisText(report) : null,
     track: {bytes: encodeJson(track), points: pointCount(track)},
   };
 };

@@ -2,6 +2,7 @@ import type {SailChanges} from '@sailtrack/core/api/sails';
 import {newerChanges} from '../changes';
 import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
+import {analysisText} from './analysisText';
 import {boatColumns} from './boat';
 import {revising} from './revisions';
 import {removeTrack} from './tracks';
@@ -57,7 +58,7 @@ export const updateSail = (
     if (analysis) {
       await trx
         .insertInto('sailAnalyses')
-        .values({sailId: id, analysis: JSON.stringify(analysis)})
+        .values({sailId: id, analysis: analysisText(analysis)})
         .execute();
     }
   });

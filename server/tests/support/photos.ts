@@ -6,7 +6,11 @@ export const blankPicture = (width = 40, height = 30) =>
 
 export const formWith = (file: Uint8Array | string) => {
   const form = new FormData();
-  form.append('file', new Blob([file], {type: 'image/jpeg'}), 'photo.jpg');
+  form.append(
+    'file',
+    new Blob([Buffer.from(file)], {type: 'image/jpeg'}),
+    'photo.jpg',
+  );
   return form;
 };
 

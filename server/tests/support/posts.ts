@@ -28,7 +28,7 @@ export const idsIn = async (
   do {
     const query = cursor && `${path.includes('?') ? '&' : '?'}cursor=${cursor}`;
     const page = await ok(viewer.get(path + query));
-    ids.push(...page.items.map(({id}) => id));
+    ids.push(...page.items.map(({id}: {id: string}) => id));
     cursor = page.next;
     await afterPage();
   } while (cursor);
