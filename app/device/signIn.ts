@@ -72,7 +72,7 @@ const askApple = (nonce: string) =>
 /** The library's free edition takes no nonce. */
 const askGoogle = async (): Promise<Proof | null> => {
   GoogleSignin.configure({
-    webClientId: config.googleWebClientId,
+    webClientId: config.googleWebClientId || undefined,
     iosClientId: config.googleIosClientId,
   });
   await GoogleSignin.hasPlayServices({showPlayServicesUpdateDialog: true});

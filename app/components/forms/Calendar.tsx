@@ -1,12 +1,10 @@
-import {
-  addDays,
-  addMonths,
-  eachWeekOfInterval,
-  endOfMonth,
-  isSameDay,
-  isSameMonth,
-  startOfMonth,
-} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {addMonths} from 'date-fns/addMonths';
+import {eachWeekOfInterval} from 'date-fns/eachWeekOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {isSameDay} from 'date-fns/isSameDay';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
 import {useFormat} from '../../helpers/format';

@@ -1,4 +1,5 @@
-import {format, set} from 'date-fns';
+import {format} from 'date-fns/format';
+import {set} from 'date-fns/set';
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../helpers/format';
