@@ -166,7 +166,7 @@ export const fr: Translation = {
     'Tous les téléphones cessent d’émettre, même sur les bateaux encore en course.',
   'control.reopen': 'Relancer le direct',
   'control.gun': 'Top départ',
-  'control.newGun': 'Fixer un nouveau départ',
+  'control.newGun': 'Nouveau départ',
   'control.newGunHint': 'Après un retard ou un rappel général',
   'control.gunTime': 'Heure du top',
   'control.fromNow': 'À compter de votre appui',
@@ -213,8 +213,7 @@ export const fr: Translation = {
   'deleteAccount.word.wrong': 'Tapez {word}, en majuscules.',
   'deleteAccount.done': 'Votre compte a été supprimé.',
 
-  'disclaimer.tagline':
-    'Enregistrez une sortie.\nProgressez à chaque virement.',
+  'disclaimer.tagline': 'Enregistrez une sortie.\nProgressez à chaque bord.',
   'disclaimer.title': 'Ne pas utiliser pour la navigation',
   'disclaimer.body':
     'Sailtrack ne remplace ni les cartes officielles ni les instruments de navigation. Sa carte peut être fausse ou périmée, et un téléphone peut perdre sa position ou se décharger. Le chef de bord reste responsable du bateau et de son équipage.',
@@ -578,7 +577,7 @@ export const fr: Translation = {
   'race.course': 'Parcours',
   'race.start': 'Départ',
   'race.finish': 'Arrivée',
-  'race.onTheWater': 'Classement en temps réel, sans handicap',
+  'race.onTheWater': 'En temps réel, sans handicap',
   'race.official': 'Résultats officiels',
   'race.noSignal': 'Pas de signal',
   'race.positionPrivate': 'Position privée',
@@ -606,14 +605,14 @@ export const fr: Translation = {
     'Un autre téléphone à bord peut prendre le relais. L’enregistrement continue.',
   'race.retire.untold':
     'L’envoi est arrêté, mais le serveur est injoignable. Signalez votre abandon au comité de course.',
-  'race.join': 'Rejoindre en bateau',
+  'race.join': 'Participer',
   'race.join.which': 'Sur quel bateau êtes-vous\u00a0?',
   'race.join.title': 'Envoyer votre position\u00a0?',
   'race.join.message':
     'L’enregistrement démarre et votre position est envoyée toutes les 5 secondes. Toute personne connectée verra le bateau, en direct et dans le replay, quelle que soit la visibilité de la sortie.',
   'race.join.messageInZone':
     'L’enregistrement démarre et votre position est envoyée toutes les 5 secondes. Toute personne connectée verra le bateau, en direct et dans le replay, quelle que soit la visibilité de la sortie.\n\nUne partie du parcours est dans votre zone privée. Le bateau y apparaît en «\u00a0position privée\u00a0», mais les autres voient quand il enroule une marque ou arrive.',
-  'race.join.confirm': 'Rejoindre',
+  'race.join.confirm': 'Participer',
   'race.join.noLocation':
     'Sailtrack a besoin de votre position exacte pour rejoindre une course. Autorisez-la dans l’onglet Sortie.',
   'race.join.unsaved':
@@ -1012,7 +1011,7 @@ export const fr: Translation = {
   'startAssistant.over': 'AU-DESSUS',
   'startAssistant.metres': 'm',
   'startAssistant.seconds': 's',
-  'startAssistant.timeToLine': 'Temps à la ligne',
+  'startAssistant.timeToLine': 'Temps ligne',
   'startAssistant.timeToBurn': 'Temps à tuer',
   'startAssistant.late': 'Retard',
   'startAssistant.favoured.pin': 'Viseur favorable de {advantage}',

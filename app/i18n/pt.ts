@@ -164,7 +164,7 @@ export const pt: Translation = {
     'Todos os telemóveis param de enviar, mesmo nos barcos ainda em regata.',
   'control.reopen': 'Voltar a pôr em direto',
   'control.gun': 'Sinal de largada',
-  'control.newGun': 'Marcar nova largada',
+  'control.newGun': 'Nova largada',
   'control.newGunHint': 'Após um diferimento ou uma chamada geral',
   'control.gunTime': 'Hora do sinal',
   'control.fromNow': 'A contar do momento em que toca',
@@ -210,7 +210,7 @@ export const pt: Translation = {
   'deleteAccount.word.wrong': 'Escreva {word}, em maiúsculas.',
   'deleteAccount.done': 'A sua conta foi eliminada.',
 
-  'disclaimer.tagline': 'Grave uma saída.\nAprenda com cada viragem.',
+  'disclaimer.tagline': 'Grave uma saída.\nAprenda a cada bordo.',
   'disclaimer.title': 'Não usar para navegação',
   'disclaimer.body':
     'O Sailtrack não substitui as cartas oficiais nem os equipamentos de navegação. A carta pode estar errada ou desatualizada, e um telemóvel pode perder a posição ou ficar sem bateria. O skipper continua responsável pelo barco e pela tripulação.',
@@ -334,7 +334,7 @@ export const pt: Translation = {
     'Adicione primeiro um barco no Perfil, ou peça ao armador um lugar na tripulação.',
   'event.noBoatLeft': 'Todos os seus barcos já estão inscritos.',
   'event.openProfile': 'Abrir Perfil',
-  'event.withdraw': 'Anular inscrição',
+  'event.withdraw': 'Retirar',
   'event.withdraw.title': 'Anular a inscrição de {boat}?',
   'event.withdraw.message':
     'Pode voltar a inscrevê-lo, e o clube terá de o aceitar de novo.',
@@ -738,7 +738,7 @@ export const pt: Translation = {
   'sailDetail.sides': 'Bombordo e estibordo',
   'sailDetail.sides.all': 'Total',
   'sailDetail.sides.speed': 'Vel. média',
-  'sailDetail.sides.angle': 'Ângulo ao vento',
+  'sailDetail.sides.angle': 'Âng. ao vento',
   'sailDetail.sides.tackingAngle':
     'Ângulo entre bordos: {angle}, sobre o fundo.',
   'sailDetail.upwind': 'Bolina',
@@ -909,7 +909,7 @@ export const pt: Translation = {
   'sharePhoto.style.sunset': 'Pôr do sol',
   'sharePhoto.style.blueprint': 'Plano',
   'sharePhoto.style.signals': 'Bandeiras',
-  'sharePhoto.style.instrument': 'Instrumento',
+  'sharePhoto.style.instrument': 'Painel',
   'sharePhoto.style.postcard': 'Postal',
   'sharePhoto.style.classic': 'Clássico',
   'sharePhoto.style.ink': 'Tinta',
