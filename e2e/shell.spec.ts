@@ -1,3 +1,5 @@
+import type {User} from '@sailtrack/core/api/accounts';
+import {openSignedIn, signUp} from './support/accounts';
 import {answer, button, openAsGuest, openTab, topBar} from './support/app';
 import {expect, test} from './support/test';
 
@@ -58,4 +60,23 @@ test('the bow offset takes a decimal comma, and keeps its value past the limit',
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await expect(offset).toHaveValue('2.5');
+});
+
+test('a setting outlasts a reload in the same instant, and reaches the account', async ({
+  page,
+  server,
+}) => {
+  const account = await signUp(server.url);
+  await openSignedIn(page, account, 'settings');
+  const nightOn = page.getByRole('radio', {name: 'On', exact: true});
+  const reloaded = page.waitForEvent('load');
+  await nightOn.evaluate((radio: HTMLElement) => {
+    radio.click();
+    location.reload();
+  });
+  await reloaded;
+  await expect(nightOn).toBeChecked();
+  await expect
+    .poll(() => account.call<User>('GET', '/me'))
+    .toMatchObject({nightMode: 'on'});
 });

@@ -11,7 +11,7 @@ import {openLibrary, queueUnsentSails, refreshSails} from './library';
 import {openOutbox, resumeSending, sendDue} from './outbox';
 import {dropTokens, holdTokens} from './server/tokens';
 import {refreshMe} from './session';
-import {linkPreferences} from './session/preferences';
+import {linkPreferences, queueUnsentPreferences} from './session/preferences';
 import {finishSignOuts} from './session/revocations';
 import {expireSession} from './session/signOut';
 
@@ -31,6 +31,7 @@ const openAccount = async () => {
   // The library opens first: a waiting upload reads its sail from there.
   await openLibrary(account);
   await openOutbox(account);
+  queueUnsentPreferences();
   await queueUnsentSails(account);
   catchUp();
 };

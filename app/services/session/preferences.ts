@@ -7,7 +7,7 @@ import {
   preferencesChanged,
   selectPreferences,
 } from '../../store/settings';
-import {store} from '../../store/store';
+import {persistor, store} from '../../store/store';
 import {watch} from '../../store/watch';
 import {changeMe, selectMe} from './me';
 
@@ -19,24 +19,33 @@ const differences = (wanted: Preferences, present: Preferences) => {
   return fields.length > 0 ? pick(wanted, fields) : null;
 };
 
+const takeFromAccount = () => {
+  const me = selectMe(store.getState());
+  const changes = me && differences(me, selectPreferences(store.getState()));
+  if (changes) {
+    store.dispatch(preferencesChanged(changes));
+  }
+};
+
+const giveToAccount = (chosen: Partial<Preferences> | null) => {
+  const me = selectMe(store.getState());
+  const changes = me && differences({...me, ...chosen}, me);
+  if (changes) {
+    // A change that can't be stored is undone on screen, where the sailor sees it.
+    changeMe(changes).catch(takeFromAccount);
+  }
+};
+
+/** Once the outbox is open: queues a choice that the app was closed too soon after to queue. */
+export const queueUnsentPreferences = () =>
+  giveToAccount(selectPreferences(store.getState()));
+
 /** Keeps the phone's preferences and the account's alike, whichever of them changes. */
 export const linkPreferences = () => {
-  const takeFromAccount = () => {
-    const me = selectMe(store.getState());
-    const changes = me && differences(me, selectPreferences(store.getState()));
-    if (changes) {
-      store.dispatch(preferencesChanged(changes));
-    }
-  };
-
   watch(selectPreferences, (preferences, former) => {
-    const me = selectMe(store.getState());
-    const changed = differences(preferences, former);
-    const changes = me && changed && differences({...me, ...changed}, me);
-    if (changes) {
-      // A change that can't be stored is undone on screen, where the sailor sees it.
-      changeMe(changes).catch(takeFromAccount);
-    }
+    // Left to its timer, the write would wait until every screen is redrawn in the new theme.
+    void persistor.flush();
+    giveToAccount(differences(preferences, former));
   });
   watch(selectMe, takeFromAccount);
 };
