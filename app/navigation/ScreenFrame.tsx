@@ -74,7 +74,7 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
               <View style={entry.wide ? sheet.screen : sheet.column}>
                 <ErrorBoundary fallbackRender={crashed}>
                   {entry.needsAccount && !signedIn ? (
-                    <AccountNeeded />
+                    <AccountNeeded tab={entry.tab} />
                   ) : (
                     children
                   )}

@@ -48,7 +48,7 @@ export interface LiveChartProps {
 
 /** Round fitted bounds: room for a marker, less on a small chart, and below for the scale bar. */
 const FIT_MARGIN = 28;
-const FIT_MARGIN_SHARE = 0.05;
+const FIT_MARGIN_SHARE = 0.07;
 const SCALE_BAR_HEIGHT = 16;
 
 export const LiveChart: FC<LiveChartProps> = props => {

@@ -9,6 +9,8 @@ export interface EmptyProps {
   icon: IconName;
   text: string;
   action?: Action;
+  /** A second way on, under the first. */
+  otherAction?: Action;
 }
 
 const sheet = StyleSheet.create({
@@ -22,10 +24,11 @@ const sheet = StyleSheet.create({
 });
 
 /** A one-line prompt, and what to do next. */
-export const Empty: FC<EmptyProps> = ({icon, text, action}) => (
+export const Empty: FC<EmptyProps> = ({icon, text, action, otherAction}) => (
   <View style={sheet.empty}>
     <Icon name={icon} size={48} color="outline" />
     <Text centered>{text}</Text>
     {action && <Button variant="secondary" {...action} />}
+    {otherAction && <Button variant="plain" {...otherAction} />}
   </View>
 );

@@ -2,6 +2,7 @@ import {boundsOfBox, type Viewport, visibleBox} from '@sailtrack/core/chart';
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/Layout';
 import {LocationNotice} from '../../components/LocationNotice';
@@ -18,6 +19,7 @@ import {selectPreferences} from '../../store/settings';
 import {useStoreState} from '../../store/store';
 import {messages as areas} from '../chart-areas/messages';
 import {useDisclaimer} from '../disclaimer/useDisclaimer';
+import {messages as record} from '../record/messages';
 import {Hud} from './Hud';
 import {messages} from './messages';
 import {useChartCamera} from './useChartCamera';
@@ -25,6 +27,7 @@ import {useOwnDrawings} from './useOwnDrawings';
 
 const sheet = StyleSheet.create({
   chart: {flex: 1},
+  signal: {position: 'absolute', top: 10, right: 10},
   controls: {position: 'absolute', right: 10, bottom: 30},
   start: {position: 'absolute', left: 10, bottom: 40, minWidth: 132},
 });
@@ -62,6 +65,17 @@ export const Chart: FC = () => {
           onSettle={setView}
           {...drawings}
         />
+        {gps.access === 'granted' && !gps.fix && (
+          <View style={sheet.signal}>
+            <Chip
+              tone="warning"
+              icon="satellite-variant"
+              label={text(
+                record[gps.quality === 'poor' ? 'gps.poor' : 'gps.searching'],
+              )}
+            />
+          </View>
+        )}
         <Column gap={8} style={sheet.controls}>
           <IconButton
             floating

@@ -1,7 +1,5 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Column} from '../../components/Layout';
 import {List} from '../../components/List';
 import {Text} from '../../components/Text';
 import {showError} from '../../components/Toast';
@@ -30,7 +28,6 @@ export const MySails: FC<MySailsProps> = ({onImport}) => {
   const text = useText();
   const {open} = useNavigation();
   const {sails, loading} = useMySails();
-  const none = !loading && sails.length === 0;
 
   const trySample = () =>
     addSampleSail().then(({id}) => open('SailDetail', {sailId: id}), showError);
@@ -57,19 +54,8 @@ export const MySails: FC<MySailsProps> = ({onImport}) => {
         icon: 'sail-boat',
         text: text(messages.empty),
         action: {label: text(messages.import), onPress: onImport},
+        otherAction: {label: text(messages.trySample), onPress: trySample},
       }}
-      ListFooterComponent={
-        none ? (
-          <Column padded>
-            <Button
-              variant="plain"
-              icon="play-circle-outline"
-              label={text(messages.trySample)}
-              onPress={trySample}
-            />
-          </Column>
-        ) : null
-      }
       onRefresh={() => refreshSails().catch(showError)}
     />
   );
