@@ -135,7 +135,7 @@ test('leaving an edit and deleting a sail both ask first', async ({page}) => {
   await expect(screenOf(page)).toContainText('No sails yet');
 });
 
-test('a passage’s times name their day, and its slow tracker is owned up to', async ({
+test('a slow tracker’s passage names its days and its limits, and can’t be trimmed to nothing', async ({
   page,
 }) => {
   const {track} = simulateSail({
@@ -149,4 +149,18 @@ test('a passage’s times name their day, and its slow tracker is owned up to', 
     button(screenOf(page), /^15 Jun\s+\d\d:\d\d Tack/).first(),
   ).toBeVisible();
   await expect(figure(page, 'COG')).toContainText(/\d{3}°/);
+
+  // One flick takes the end to the start, which leaves a single fix.
+  await button(page, 'Edit').click();
+  await button(page, /^Trim/).click();
+  const {x, y, width} = (await page
+    .getByRole('img', {name: /^Drag either end/})
+    .boundingBox())!;
+  await page.mouse.move(x + width - 5, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + 30);
+  await page.mouse.move(x + 1, y + 30);
+  await page.mouse.up();
+  await expect(screenOf(page)).toContainText('too few positions');
+  await expect(button(page, 'OK')).toBeDisabled();
 });

@@ -45,19 +45,24 @@ export const DragArea: FC<DragAreaProps> = ({
       y: share(y, size.current.height),
     });
     const drag = (event: Touch) => handlers.current.onDrag(touchOf(event));
+    // A pan starts only after some way, and a flick may by then be nearer another handle.
+    let pressed: Touch = {x: 0, y: 0};
+    const press = (event: Touch) => void (pressed = touchOf(event));
     const grab = (event: Touch) => {
-      handlers.current.onGrab?.(touchOf(event));
+      handlers.current.onGrab?.(pressed);
       drag(event);
     };
     const release = () => handlers.current.onRelease?.();
     const pan = Gesture.Pan()
       .runOnJS(true)
+      .onBegin(press)
       .onStart(grab)
       .onUpdate(drag)
       .onEnd(release);
     const tap = Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SLOP)
+      .onBegin(press)
       .onStart(grab)
       .onEnd(release);
     return Gesture.Race(

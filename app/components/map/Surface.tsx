@@ -11,7 +11,7 @@ import {
 import {wrap180} from '@sailtrack/core/geo';
 import {memo, useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Drawing} from './style/drawingLayers';
+import {type Drawing, DRAWING_TOLERANCE} from './style/drawingLayers';
 import {
   type CameraMove,
   MAX_ZOOM,
@@ -32,7 +32,7 @@ const stopOf = ({center, zoom}: CameraMove) => ({
 });
 
 const DrawingSource = memo(({id, data, layers, beforeId}: Drawing) => (
-  <GeoJSONSource id={id} data={data}>
+  <GeoJSONSource id={id} data={data} tolerance={DRAWING_TOLERANCE}>
     {layers.map(layer => (
       <Layer key={layer.id} {...layer} beforeId={beforeId} />
     ))}

@@ -11,6 +11,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {flushSync} from 'react-dom';
 import {failureCount, transformRequest} from './browserTiles.web';
+import {DRAWING_TOLERANCE} from './style/drawingLayers';
 import {DETAIL} from './style/chartStyle';
 import {
   type CameraMove,
@@ -34,7 +35,7 @@ const wholeStyle = ({mapStyle, grid, shapes}: SurfaceProps) => {
   };
   for (const {id, data, layers, beforeId} of [grid, shapes]) {
     const index = style.layers.findIndex(layer => layer.id === beforeId);
-    style.sources[id] = {type: 'geojson', data};
+    style.sources[id] = {type: 'geojson', data, tolerance: DRAWING_TOLERANCE};
     style.layers.splice(beforeId ? index : style.layers.length, 0, ...layers);
   }
   return style;

@@ -1,7 +1,6 @@
 import type {SailReport} from '@sailtrack/core/analysis';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
-import {PickerBar} from '../../components/forms/PickerBar';
 import {Column} from '../../components/Layout';
 import {
   clampTo,
@@ -42,8 +41,11 @@ export const PickStretch: FC<PickStretchProps> = ({
   return (
     <Column grow gap={8}>
       <StretchChart study={study} ends={[from, to]} />
-      <StretchSlider speeds={study.speeds} ends={[from, to]} />
-      <PickerBar onPick={() => onPick({from: isoOf(from), to: isoOf(to)})} />
+      <StretchSlider
+        study={study}
+        ends={[from, to]}
+        onPick={() => onPick({from: isoOf(from), to: isoOf(to)})}
+      />
     </Column>
   );
 };

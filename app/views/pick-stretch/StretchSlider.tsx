@@ -1,7 +1,9 @@
+import {firstIndexFrom} from '@sailtrack/core/track';
 import {type FC, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {DragArea} from '../../components/charts/DragArea';
-import {Plot, type Plotted} from '../../components/charts/Plot';
+import {Plot} from '../../components/charts/Plot';
+import {PickerBar} from '../../components/forms/PickerBar';
 import {Row} from '../../components/Layout';
 import {Needle} from '../../components/replay/Needle';
 import {
@@ -12,14 +14,17 @@ import {
 } from '../../components/replay/playhead';
 import {TimeStepper} from '../../components/replay/TimeStepper';
 import {Text} from '../../components/Text';
+import {messages as errors} from '../../helpers/errorText.messages';
 import {spansDays} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
+import type {Study} from '../sail-detail/useStudy';
 import {messages} from './messages';
 
 interface StretchSliderProps {
-  speeds: Plotted;
+  study: Study;
   ends: Playhead[];
+  onPick: () => void;
 }
 
 /** The buttons' step, and the shortest stretch. */
@@ -30,11 +35,18 @@ const sheet = StyleSheet.create({
   steppers: {flexWrap: 'wrap'},
 });
 
-export const StretchSlider: FC<StretchSliderProps> = ({speeds, ends}) => {
+export const StretchSlider: FC<StretchSliderProps> = ({
+  study: {track, speeds},
+  ends,
+  onPick,
+}) => {
   const text = useText();
   const held = useRef(0);
   const {range} = speeds;
   const [fromMs, toMs] = [useMoment(ends[0]), useMoment(ends[1])];
+  const hasLine = track.some(
+    ({t}) => firstIndexFrom(t, toMs + 1) - firstIndexFrom(t, fromMs) > 1,
+  );
   // Neither end can pass the other.
   const rooms = [
     {fromMs: range.fromMs, toMs: clampTo(range, toMs - STEP_MS)},
@@ -43,8 +55,8 @@ export const StretchSlider: FC<StretchSliderProps> = ({speeds, ends}) => {
 
   return (
     <>
-      <Text variant="caption" centered>
-        {text(messages.hint)}
+      <Text variant="caption" centered color={hasLine ? undefined : 'danger'}>
+        {text(hasLine ? messages.hint : errors.empty_track)}
       </Text>
       <DragArea
         role="img"
@@ -75,6 +87,7 @@ export const StretchSlider: FC<StretchSliderProps> = ({speeds, ends}) => {
           />
         ))}
       </Row>
+      <PickerBar disabled={!hasLine} onPick={onPick} />
     </>
   );
 };

@@ -8,6 +8,9 @@ import type {Dash} from '../types';
 import {SEA} from './chartStyle';
 
 /** A source that the app fills, with the layers that draw it. */
+/** In pixels. MapLibre drops any line shorter than this, and a broken track can be all short lines. */
+export const DRAWING_TOLERANCE = 0.02;
+
 export interface Drawing {
   id: string;
   data: FeatureCollection;
