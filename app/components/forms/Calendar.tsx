@@ -56,7 +56,7 @@ export const Calendar: FC<CalendarProps> = ({value, onPick}) => {
     return (
       <Touchable
         key={+day}
-        aria-label={dated('EEEE d MMMM yyyy')(day)}
+        aria-label={dated('PPPP')(day)}
         onPress={() => onPick(day)}
         style={[sheet.day, isChosen && sheet.chosen]}>
         <Text centered color={isChosen ? 'onAccent' : ink}>

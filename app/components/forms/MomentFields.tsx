@@ -85,7 +85,7 @@ export const MomentFields: FC<MomentFieldsProps> = ({timeLabel}) => {
       <Field label={label} required>
         <PickerButton
           label={label}
-          chosen={dated('EEEE d MMMM yyyy')(day)}
+          chosen={dated('PPPP')(day)}
           onPress={pickDay}
         />
       </Field>

@@ -38,7 +38,7 @@ export const EventHeading: FC<EventHeadingProps> = ({event}) => {
       )}
       <Column padded gap={4}>
         <Text variant="title">{name}</Text>
-        <Text>{dated(`EEEE d MMMM yyyy, ${clock}`)(startsAt)}</Text>
+        <Text>{dated(`PPPP, ${clock}`)(startsAt)}</Text>
         <Text color="textMuted">{clubName}</Text>
         <Row gap={6}>
           <Chip
