@@ -115,4 +115,10 @@ describe('the live chart', () => {
     const crowd = [0, 3, 6, 40].map(y => ({x: 100, y, label: 'POR 1'}));
     expect(labelSides(crowd)).toEqual(['right', 'left', 'none', 'right']);
   });
+
+  test('a label that would run off the chart goes left', () => {
+    const line = [{x: 190, y: 0, label: 'Largada, Chegada'}];
+    expect(labelSides(line, 320)).toEqual(['left']);
+    expect(labelSides(line, 390)).toEqual(['right']);
+  });
 });

@@ -100,13 +100,16 @@ export const MarkerGlyph = ({marker, side = 'right'}: MarkerGlyphProps) => {
 
 interface MarkerGlyphsProps {
   markers: MapMarker[];
+  /** Given this, a label that would run off the right edge goes left. */
+  chartWidth?: number;
 }
 
 /** Markers whose labels keep clear of each other. In a crowd, the first keep theirs. */
-export const MarkerGlyphs = ({markers}: MarkerGlyphsProps) => {
+export const MarkerGlyphs = ({markers, chartWidth}: MarkerGlyphsProps) => {
   const project = useProjection();
   const sides = labelSides(
     markers.map(({position, label}) => ({...project(position), label})),
+    chartWidth,
   );
   return markers.map((marker, i) => (
     <MarkerGlyph key={marker.id} marker={marker} side={sides[i]} />

@@ -54,7 +54,7 @@ export const MarkerLayer: FC<MarkerLayerProps> = ({
   return (
     <View style={sheet.layer}>
       <Svg {...size}>
-        <MarkerGlyphs markers={inSight} />
+        <MarkerGlyphs markers={inSight} chartWidth={size.width} />
         {children}
       </Svg>
     </View>

@@ -12,7 +12,10 @@ const LINE_HEIGHT = 14;
 const OFFSET = 12;
 
 /** Where each label goes so that none covers another. Earlier ones have first pick. */
-export const labelSides = (markers: Labelled[]): LabelSide[] => {
+export const labelSides = (
+  markers: Labelled[],
+  chartWidth = Infinity,
+): LabelSide[] => {
   const taken: {left: number; right: number; y: number}[] = [];
   const take = (left: number, right: number, y: number) =>
     !taken.some(
@@ -27,7 +30,8 @@ export const labelSides = (markers: Labelled[]): LabelSide[] => {
       return 'none';
     }
     const reach = OFFSET + label.length * CHARACTER_WIDTH;
-    if (take(x + OFFSET, x + reach, y)) {
+    const fitsOnlyLeft = x + reach > chartWidth && x > reach;
+    if (!fitsOnlyLeft && take(x + OFFSET, x + reach, y)) {
       return 'right';
     }
     return take(x - reach, x - OFFSET, y) ? 'left' : 'none';
