@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type Ref, useState} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -16,6 +16,7 @@ interface ListProps<Item> extends Omit<
 > {
   /** `undefined` until the first page is there. */
   items: readonly Item[] | undefined;
+  ref?: Ref<FlatList<Item>>;
   empty: EmptyProps;
   error?: unknown;
   loadingMore?: boolean;

@@ -38,13 +38,14 @@ const useSheet = themedSheet(({colors}) => ({
   },
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
     backgroundColor: colors.strip,
   },
-  title: {flex: 1},
+  title: {flexGrow: 1, flexShrink: 1},
   corner: {position: 'absolute', top: 8, right: GUTTER, maxWidth: '60%'},
 }));
 

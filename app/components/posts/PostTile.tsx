@@ -58,7 +58,8 @@ export const PostTile = memo(({post, opensAuthor}: PostTileProps) => {
   );
   return (
     <View role="article" style={sheet.post}>
-      {mine ? <SwipeRow actions={actions}>{face}</SwipeRow> : face}
+      {/* The row stretches to fill its parent, so it needs one to itself. */}
+      <View>{mine ? <SwipeRow actions={actions}>{face}</SwipeRow> : face}</View>
       {picturesSwipe && pictures}
     </View>
   );

@@ -10,6 +10,8 @@ import {relate, useSailorActions} from './useSailorActions';
 
 interface FollowButtonProps {
   sailor: ListedSailor;
+  /** In a row, beside a name. */
+  compact?: boolean;
 }
 
 const ICONS = {
@@ -18,9 +20,9 @@ const ICONS = {
   accepted: 'check',
 } as const;
 
-const sheet = StyleSheet.create({button: {minWidth: 132}});
+const sheet = StyleSheet.create({button: {minWidth: 92}});
 
-export const FollowButton: FC<FollowButtonProps> = ({sailor}) => {
+export const FollowButton: FC<FollowButtonProps> = ({sailor, compact}) => {
   const text = useText();
   const {askThen} = useSailorActions();
   const follow = useStoreState(selectRelations).followOf(sailor);
@@ -28,7 +30,8 @@ export const FollowButton: FC<FollowButtonProps> = ({sailor}) => {
   return (
     <Button
       variant={follow === 'none' ? 'primary' : 'secondary'}
-      icon={ICONS[follow]}
+      compact={compact}
+      icon={compact ? undefined : ICONS[follow]}
       label={text(messages[`follow.${follow}`])}
       onPress={() =>
         hardToUndo

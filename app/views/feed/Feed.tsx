@@ -1,5 +1,6 @@
 import type {Post} from '@sailtrack/core/api/social';
-import type {FC} from 'react';
+import {type FC, useEffect, useRef} from 'react';
+import type {FlatList} from 'react-native';
 import {List} from '../../components/List';
 import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
@@ -38,6 +39,18 @@ export const Feed: FC = () => {
     {icon: 'account-search-outline', ...search},
   ]);
 
+  const scroller = useRef<FlatList<Post>>(null);
+  const newest = posts?.[0];
+  const justWrittenId =
+    newest?.userId === userId &&
+    !list.items?.some(({id}) => id === newest.id) &&
+    newest.id;
+  useEffect(() => {
+    if (justWrittenId) {
+      scroller.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [justWrittenId]);
+
   return (
     <>
       <SavedCopyNotice savedAt={savedAt} />
@@ -45,6 +58,7 @@ export const Feed: FC = () => {
       <List
         {...TILE_LIST}
         {...list}
+        ref={scroller}
         items={posts}
         renderItem={renderPost}
         empty={{icon: 'waves', text: text(messages.empty), action: search}}

@@ -85,7 +85,7 @@ export const SailChart: FC<SailChartProps> = ({
         ? linesBySide(series, colors)
         : linesBySpeed(series, speeds, colors)),
       ...hidden.flatMap((points): MapLine[] => [
-        {points, color: chartColors.halo, width: 5},
+        {points, color: chartColors.halo, width: 3.5},
         {points, color: chartColors.trackHidden, dash: 'dotted'},
       ]),
     ],

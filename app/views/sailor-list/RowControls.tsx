@@ -26,6 +26,7 @@ export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
   if (list === 'blocked') {
     return (
       <Button
+        compact
         variant="secondary"
         label={text(messages.unblock)}
         onPress={() => relate('unblock', sailor)}
@@ -36,6 +37,7 @@ export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
     return (
       <Row gap={0}>
         <Button
+          compact
           label={text(messages.approve)}
           onPress={() => relate('approve', sailor)}
         />
@@ -51,11 +53,12 @@ export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
   if (list === 'followers' && myList) {
     return (
       <Button
+        compact
         variant="secondary"
         label={text(messages.remove)}
         onPress={() => askThen('remove', sailor)}
       />
     );
   }
-  return !isMe && <FollowButton sailor={sailor} />;
+  return !isMe && <FollowButton compact sailor={sailor} />;
 };

@@ -9,7 +9,7 @@ import {SailorFinder} from './SailorFinder';
 
 const renderSailor = (sailor: ListedSailor) => (
   <SailorRow sailor={sailor}>
-    <FollowButton sailor={sailor} />
+    <FollowButton compact sailor={sailor} />
   </SailorRow>
 );
 

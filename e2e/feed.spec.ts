@@ -1,0 +1,164 @@
+import type {Page as ListPage} from '@sailtrack/core/api/common';
+import type {Post, Profile} from '@sailtrack/core/api/social';
+import sharp from 'sharp';
+import {type Account, openSignedIn, signUp} from './support/accounts';
+import {answer, button, screenOf, topBar} from './support/app';
+import {follow, publish} from './support/social';
+import {expect, test} from './support/test';
+
+const photo = async (background: string) => ({
+  name: `${background}.jpg`,
+  mimeType: 'image/jpeg',
+  buffer: await sharp({
+    create: {width: 80, height: 60, channels: 3, background},
+  })
+    .jpeg()
+    .toBuffer(),
+});
+
+const postsOf = async (sailor: Account) =>
+  (await sailor.call<ListPage<Post>>('GET', '/feed')).items.map(
+    ({text, photoUrls}) => [text, photoUrls.length],
+  );
+
+test('a post made out of reach waits through a restart, and can then be edited and deleted', async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  const post = screenOf(page).getByRole('article');
+  await openSignedIn(page, ana, 'feed');
+  await button(page, 'New post').click();
+  await button(page, 'Post').click();
+  await expect(
+    page.getByText('Write something, or add a photo or a sail.'),
+  ).toBeVisible();
+
+  await page.route('**/media', route => route.abort());
+  await page.getByRole('textbox', {name: 'Text'}).fill('Flat water');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Add photos/).click();
+  await (
+    await chooser
+  ).setFiles(await Promise.all(['navy', 'teal'].map(photo)));
+  await button(page, 'Remove photo 2').waitFor();
+  await button(page, 'Post').click();
+  await expect(post).toContainText('Not uploaded');
+
+  await page.reload();
+  await expect(post).toContainText('Not uploaded');
+  await button(post, 'Photo 1 of 2').click();
+  await button(page, 'Next photo').click();
+  await expect(screenOf(page).getByText('Photo 2 of 2')).toBeVisible();
+  await button(topBar(page), 'Close').click();
+  expect(await postsOf(ana)).toEqual([]);
+
+  await page.unroute('**/media');
+  await button(post, 'Retry').click();
+  await expect.poll(() => postsOf(ana)).toEqual([['Flat water', 2]]);
+
+  await button(post, 'More about this post').click();
+  await answer(page, 'Edit');
+  await page.getByRole('textbox', {name: 'Text'}).fill('Short chop');
+  await button(page, 'Remove photo 1').click();
+  await button(page, 'Save').click();
+  await expect(post).toContainText('Short chop');
+  await expect.poll(() => postsOf(ana)).toEqual([['Short chop', 1]]);
+
+  await button(post, 'More about this post').click();
+  await answer(page, 'Delete');
+  await answer(page, 'Delete');
+  await expect(
+    page.getByText('Follow sailors to see their sails'),
+  ).toBeVisible();
+  await expect.poll(() => postsOf(ana)).toEqual([]);
+});
+
+test('an empty feed leads to search, a follow, an approval, a report and a block', async ({
+  page,
+  newPage,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  const lukasz = await signUp(server.url, 'Łukasz Example');
+  await lukasz.call('PATCH', '/me', {approveFollowers: true});
+  await publish(lukasz, {text: 'Buy my old sails'});
+
+  await openSignedIn(page, ana, 'feed');
+  await button(screenOf(page), 'Find sailors').click();
+  await page.getByLabel('Search by name').fill('lukasz');
+  await expect(button(page, 'Follow')).toHaveCount(1);
+  await page.context().setOffline(true);
+  await button(page, 'Follow').click();
+  await expect(button(page, 'Requested')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(
+      async () =>
+        (await ana.call<Profile>('GET', `/users/${lukasz.user.id}`)).follow,
+    )
+    .toBe('pending');
+
+  const hisPhone = await newPage();
+  await openSignedIn(hisPhone, lukasz, 'feed');
+  await button(hisPhone, 'Answer').click();
+  await button(hisPhone, 'Approve').click();
+  await expect.poll(() => postsOf(ana)).toHaveLength(1);
+
+  await button(topBar(page), 'Back').click();
+  await button(page, 'More about this post').click();
+  await answer(page, 'Report');
+  await page.getByRole('radio', {name: 'Spam or advertising'}).click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText('Your report has been sent.')).toBeVisible();
+
+  await button(page, 'More about this post').click();
+  await answer(page, 'Block');
+  await answer(page, 'Block');
+  await expect(
+    page.getByText('Follow sailors to see their sails'),
+  ).toBeVisible();
+  await expect.poll(() => postsOf(ana)).toEqual([]);
+});
+
+test('the feed scrolls on while posts arrive, and its pages open again out of reach', async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  const bo = await signUp(server.url, 'Bo Example');
+  await follow(ana, bo);
+  const expected: string[] = [];
+  for (let i = 1; i <= 30; i++) {
+    expected.unshift(`Log ${i}`);
+    await publish(bo, {text: `Log ${i}`});
+  }
+
+  const readToEnd = async () => {
+    const read = new Set<string>();
+    await expect(async () => {
+      const entries = screenOf(page).getByText(/^Log \d+$/);
+      const drawn = await entries.allTextContents();
+      expect(new Set(drawn).size).toBe(drawn.length);
+      drawn.forEach(text => read.add(text));
+      await entries.last().scrollIntoViewIfNeeded();
+      expect(read).toContain('Log 1');
+    }).toPass({intervals: [100], timeout: 30_000});
+    return [...read];
+  };
+
+  await page.route('**/feed?cursor=*', async route => {
+    await publish(bo, {text: 'Log 99'});
+    await route.continue();
+  });
+  await openSignedIn(page, ana, 'feed');
+  expect(await readToEnd()).toEqual(expected);
+
+  await page.route(
+    ({pathname}) => pathname === '/feed',
+    route => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText(/This is how it was on/)).toBeVisible();
+  expect(await readToEnd()).toEqual(expected);
+});
