@@ -73,8 +73,9 @@ export const shapesDrawing = (
       'line-color': colors.halo,
       'line-width': ['+', ['get', 'width'], 2],
     }),
-    stroke('dotted', 'dotted', {'line-dasharray': [0.1, 2]}),
     stroke('dashed', 'dashed', {'line-dasharray': [2, 2]}),
     stroke('solid', 'solid', {}),
+    // On top, since it marks the hidden part of a track that is also drawn whole.
+    stroke('dotted', 'dotted', {'line-dasharray': [0.1, 2]}),
   ],
 });
