@@ -1,4 +1,6 @@
 import type {User} from '@sailtrack/core/api/accounts';
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import {keysOf} from '../../helpers/keysOf';
 import {
@@ -19,10 +21,17 @@ const differences = (wanted: Preferences, present: Preferences) => {
   return fields.length > 0 ? pick(wanted, fields) : null;
 };
 
-const takeFromAccount = () => {
+/** What was chosen here and not confirmed when the app last closed, until the outbox is open. */
+let unconfirmed: string[] = [];
+
+const accountDifferences = () => {
   const me = selectMe(store.getState());
-  const changes = me && differences(me, selectPreferences(store.getState()));
-  if (changes) {
+  return me && differences(me, selectPreferences(store.getState()));
+};
+
+const takeFromAccount = () => {
+  const changes = omit(accountDifferences(), unconfirmed);
+  if (!isEmpty(changes)) {
     store.dispatch(preferencesChanged(changes));
   }
 };
@@ -37,11 +46,15 @@ const giveToAccount = (chosen: Partial<Preferences> | null) => {
 };
 
 /** Once the outbox is open: queues a choice that the app was closed too soon after to queue. */
-export const queueUnsentPreferences = () =>
-  giveToAccount(selectPreferences(store.getState()));
+export const queueUnsentPreferences = () => {
+  const chosen = pick(selectPreferences(store.getState()), unconfirmed);
+  unconfirmed = [];
+  giveToAccount(chosen);
+};
 
 /** Keeps the phone's preferences and the account's alike, whichever of them changes. */
 export const linkPreferences = () => {
+  unconfirmed = Object.keys(accountDifferences() ?? {});
   watch(selectPreferences, (preferences, former) => {
     // Left to its timer, the write would wait until every screen is redrawn in the new theme.
     void persistor.flush();
