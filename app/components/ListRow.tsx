@@ -35,8 +35,16 @@ const useSheet = themedSheet(({colors}) => ({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  words: {flex: 1},
-  value: {maxWidth: '50%', textAlign: 'right'},
+  // A value goes under the words when it would squeeze them.
+  wordsAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  value: {flexShrink: 1},
   beforeTrailing: {paddingRight: 8},
   trailing: {paddingRight: GUTTER, paddingVertical: 4, maxWidth: '55%'},
 }));
@@ -57,15 +65,17 @@ export const ListRow: FC<ListRowProps> = ({
     <>
       {leading}
       {icon && <Icon name={icon} color={danger ? 'danger' : 'textMuted'} />}
-      <View style={sheet.words}>
-        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      <View style={sheet.wordsAndValue}>
+        <View style={sheet.words}>
+          <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+          {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        </View>
+        {!!value && (
+          <Text color="textMuted" style={sheet.value}>
+            {value}
+          </Text>
+        )}
       </View>
-      {!!value && (
-        <Text color="textMuted" style={sheet.value}>
-          {value}
-        </Text>
-      )}
       {onPress && !trailing && !danger && (
         <Icon name="chevron-right" color="outline" />
       )}

@@ -7,6 +7,7 @@ import type {ChooserProps} from './RadioList';
 const useSheet = themedSheet(({colors}) => ({
   segments: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS,
     backgroundColor: colors.surface,
   },

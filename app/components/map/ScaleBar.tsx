@@ -56,7 +56,11 @@ export const ScaleBar: FC<ScaleBarProps> = ({camera}) => {
     : `${format.number(round, round < 1 ? 1 : 0)}\u00a0${format.distanceUnit}`;
   return (
     <View accessible role="img" aria-label={text(messages.scale, {length})}>
-      <Text style={[sheet.length, {backgroundColor: plate}]}>{length}</Text>
+      <Text
+        allowFontScaling={false}
+        style={[sheet.length, {backgroundColor: plate}]}>
+        {length}
+      </Text>
       <View style={[sheet.bar, {width: (MAX_WIDTH * round) / limit}]}>
         <View style={sheet.half} />
       </View>

@@ -11,14 +11,20 @@ interface SailActionsProps {
 }
 
 const sheet = StyleSheet.create({
-  row: {flexDirection: 'row', marginTop: 8, paddingHorizontal: 4},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: 8,
+    paddingHorizontal: 4,
+  },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 64,
     minHeight: 56,
     alignItems: 'center',
     gap: 2,
     paddingTop: 8,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
   },
   label: {fontWeight: '600'},
 });
