@@ -1,9 +1,9 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-const isOurs = file =>
-  file.startsWith(path.join(__dirname, path.sep)) &&
-  !file.includes('node_modules');
+// device/ stays lazy, so that Facebook's library never starts for a sailor who does not choose it.
+const loadsInOrder = file =>
+  !/^(\.\.|node_modules|device)[\\/]/.test(path.relative(__dirname, file));
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // core/ and the hoisted node_modules/ are above this folder.
@@ -14,7 +14,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     getTransformOptions: async () => ({
       transform: {
         inlineRequires: {
-          blockList: new Proxy({}, {has: (_, file) => isOurs(file)}),
+          blockList: new Proxy({}, {has: (_, file) => loadsInOrder(file)}),
         },
       },
     }),
