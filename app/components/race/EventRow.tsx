@@ -1,8 +1,10 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
+import {Chip} from '../Chip';
 import {ListRow} from '../ListRow';
 import {messages} from './messages';
 
@@ -22,14 +24,16 @@ export const EventRow: FC<EventRowProps> = ({
 }) => {
   const text = useText();
   const {open} = useNavigation();
+  const label = text(messages[`status.${status}`]);
+  const icon = ICONS[status];
   return (
     <ListRow
-      icon={ICONS[status]}
+      {...(status === 'live'
+        ? {leading: <Chip tone="accent" icon={icon} label={label} />}
+        : {icon})}
       title={name}
       subtitle={useFormat().dated('EEE d MMM yyyy, HH:mm')(startsAt)}
-      value={
-        status === 'scheduled' ? undefined : text(messages[`status.${status}`])
-      }
+      value={isOpen(status) ? undefined : label}
       onPress={() => open('Event', {eventId: id})}
     />
   );

@@ -16,8 +16,7 @@ interface PlaceListProps {
 }
 
 const useSheet = themedSheet(({colors}) => ({
-  // A fixed share, so that the chart above does not move as boats join.
-  panel: {height: '32%'},
+  panel: {flex: 1},
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,6 +23,7 @@ export const AddAdmin: FC<AddAdminProps> = ({clubId}) => {
       renderSailor={sailor => (
         <SailorRow sailor={sailor}>
           <Button
+            compact
             variant="secondary"
             disabled={isLoading}
             label={text(messages.makeAdmin)}

@@ -24,7 +24,12 @@ export const AddMarks: FC<AddMarksProps> = ({draft, onChange}) => {
       : [],
   );
   const isFull = draft.parts.length - 2 >= MAX_COURSE_MARKS;
-  const look = {variant: 'plain', disabled: isFull, style: barButton} as const;
+  const look = {
+    variant: 'plain',
+    compact: true,
+    disabled: isFull,
+    style: barButton,
+  } as const;
 
   const roundAgain = async () => {
     const buoys = await choose({title: text(messages.roundWhich), choices});

@@ -43,6 +43,7 @@ export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
         {part.buoys.map((buoy, end) => (
           <Button
             key={end}
+            compact
             variant={
               draft.slot?.[0] === index && draft.slot[1] === end
                 ? 'primary'

@@ -39,6 +39,7 @@ export const MyEntries: FC<MyEntriesProps> = ({event}) => {
               open &&
               entry.status !== 'withdrawn' && (
                 <Button
+                  compact
                   variant="plainDanger"
                   label={text(messages.withdraw)}
                   onPress={() => withdraw(entry)}

@@ -5,6 +5,7 @@ import {type FC, useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';
 import {fleetColor} from '../../components/race/usePlaceRows';
+import type {Playhead} from '../../components/replay/playhead';
 import {Replay} from '../../components/replay/Replay';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {StandingsThen} from './StandingsThen';
@@ -43,16 +44,17 @@ export const RaceAgain: FC<RaceAgainProps> = ({replay}) => {
       size: 8,
     }));
   const preStartT = Date.parse(event.startsAt) - MINUTE_MS;
+  const drawStandings = (playhead: Playhead) => (
+    <StandingsThen replay={replay} playhead={playhead} endT={endT} />
+  );
 
   return (
     <Replay
       boats={boats}
       lines={lines}
       markers={[...formerBuoys, ...markers]}
-      startT={preStartT < endT ? preStartT : undefined}>
-      {playhead => (
-        <StandingsThen replay={replay} playhead={playhead} endT={endT} />
-      )}
-    </Replay>
+      startT={preStartT < endT ? preStartT : undefined}
+      panel={drawStandings}
+    />
   );
 };

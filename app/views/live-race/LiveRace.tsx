@@ -1,4 +1,5 @@
 import {type FC, useEffect} from 'react';
+import {ChartAndPanel} from '../../components/ChartAndPanel';
 import {Notice} from '../../components/Notice';
 import {JoinButton} from '../../components/race/JoinButton';
 import type {EventProps} from '../../components/race/useEvent';
@@ -32,13 +33,17 @@ export const LiveRace: FC<EventProps> = ({eventId}) => {
   return (
     <>
       {!!fault && <Notice tone="warning" text={text(messages.reconnecting)} />}
-      <FleetChart event={event} boats={fleet} standings={standings} />
-      <LiveStandings
-        event={event}
-        boats={fleet}
-        standings={standings}
-        results={event.status === 'official' ? results : undefined}
-      />
+      <ChartAndPanel
+        panel={
+          <LiveStandings
+            event={event}
+            boats={fleet}
+            standings={standings}
+            results={event.status === 'official' ? results : undefined}
+          />
+        }>
+        <FleetChart event={event} boats={fleet} standings={standings} />
+      </ChartAndPanel>
       {mine && <JoinButton event={{...mine, ...event}} />}
     </>
   );
