@@ -1,6 +1,6 @@
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Page} from '@sailtrack/core/api/common';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useOnReturn} from '../navigation/useOnReturn';
 import type {Saved} from '../services/server';
 import type {Cursor} from '../store/paging';
@@ -31,6 +31,18 @@ export const usePages = <Item>(query: PagedQuery<Item>) => {
     () => (pages?.length ?? 0) <= PAGES_RELOADED_ON_RETURN && refetch(true),
   );
 
+  // A list says only once that its end is near, and a reload may be under way just then.
+  const [wantsMore, setWantsMore] = useState(false);
+  const {isFetching, hasNextPage, fetchNextPage} = query;
+  useEffect(() => {
+    if (wantsMore && !isFetching) {
+      setWantsMore(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [fetchNextPage, hasNextPage, isFetching, wantsMore]);
+
   return {
     savedAt: pages?.[0].savedAt,
     list: {
@@ -41,10 +53,7 @@ export const usePages = <Item>(query: PagedQuery<Item>) => {
       onRetry: () =>
         query.isFetchNextPageError ? query.fetchNextPage() : refetch(false),
       onEndReached: () =>
-        query.hasNextPage &&
-        !query.isFetching &&
-        !query.error &&
-        query.fetchNextPage(),
+        !query.error && !query.isFetchingNextPage && setWantsMore(true),
     },
   };
 };

@@ -818,7 +818,7 @@ export const es: Translation = {
   'sailors.block.confirm': 'Bloquear',
   'sailors.block.title': '¿Bloquear a {name}?',
   'sailors.block.message':
-    'Ya no podréis seguiros, encontraros ni ver vuestras navegaciones y publicaciones. No se le avisará.',
+    'Ya no podréis seguiros, encontraros ni ver vuestras navegaciones y publicaciones. Ninguno de los dos seguirá en la tripulación del otro. No se le avisará.',
   'sailors.block.done': 'Has bloqueado a {name}. Puedes deshacerlo en Ajustes.',
   'sailors.report': 'Denunciar',
 

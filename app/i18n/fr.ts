@@ -822,7 +822,7 @@ export const fr: Translation = {
   'sailors.block.confirm': 'Bloquer',
   'sailors.block.title': 'Bloquer {name}\u00a0?',
   'sailors.block.message':
-    'Vous ne pourrez plus vous suivre, vous trouver ni voir vos sorties et publications respectives. Cette personne n’est pas prévenue.',
+    'Vous ne pourrez plus vous suivre, vous trouver ni voir vos sorties et publications respectives. Aucun de vous ne reste dans l’équipage de l’autre. Cette personne n’est pas prévenue.',
   'sailors.block.done':
     'Vous avez bloqué {name}. Vous pouvez annuler dans les Réglages.',
   'sailors.report': 'Signaler',

@@ -810,7 +810,7 @@ export const it: Translation = {
   'sailors.block.confirm': 'Blocca',
   'sailors.block.title': 'Bloccare {name}?',
   'sailors.block.message':
-    'Non potrete più seguirvi, trovarvi né vedere le rispettive uscite e i post. Non riceverà avvisi.',
+    'Non potrete più seguirvi, trovarvi né vedere le rispettive uscite e i post. Nessuno dei due resterà nell’equipaggio dell’altro. Non riceverà avvisi.',
   'sailors.block.done':
     'Hai bloccato {name}. Puoi annullare nelle Impostazioni.',
   'sailors.report': 'Segnala',

@@ -811,7 +811,7 @@ export const pl: Translation = {
   'sailors.block.confirm': 'Zablokuj',
   'sailors.block.title': '{name}: zablokować?',
   'sailors.block.message':
-    'Przestaniecie się obserwować, nie znajdziecie się i nie zobaczycie nawzajem swoich rejsów ani postów. Ta osoba nie dostanie powiadomienia.',
+    'Przestaniecie się obserwować, nie znajdziecie się i nie zobaczycie nawzajem swoich rejsów ani postów. Żadne z was nie zostanie w załodze drugiej osoby. Ta osoba nie dostanie powiadomienia.',
   'sailors.block.done': 'Zablokowano: {name}. Możesz to cofnąć w Ustawieniach.',
   'sailors.report': 'Zgłoś',
 

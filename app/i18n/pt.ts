@@ -817,7 +817,7 @@ export const pt: Translation = {
   'sailors.block.confirm': 'Bloquear',
   'sailors.block.title': 'Bloquear {name}?',
   'sailors.block.message':
-    'Deixam de se seguir, de se encontrar e de ver as saídas e publicações um do outro. A pessoa não é avisada.',
+    'Deixam de se seguir, de se encontrar e de ver as saídas e publicações um do outro. Nenhum dos dois fica na tripulação do outro. A pessoa não é avisada.',
   'sailors.block.done': 'Bloqueou {name}. Pode anular nas Definições.',
   'sailors.report': 'Denunciar',
 

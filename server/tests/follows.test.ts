@@ -1,4 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {registerBoat} from './support/boats';
 import {type Account, ok} from './support/client';
 import {follow, idsIn, publish} from './support/posts';
 import {BEAT, uploadSail} from './support/sails';
@@ -64,6 +65,7 @@ test('a block works both ways on every path, and undoing it brings no follow bac
     made.set(sailor, {
       sailId: await uploadSail(sailor),
       postId: await publish(sailor),
+      boatId: await registerBoat(sailor, other),
     });
   }
   await ok(ana.put(`/users/${bo.id}/block`));
@@ -72,7 +74,7 @@ test('a block works both ways on every path, and undoing it brings no follow bac
     [ana, bo],
     [bo, ana],
   ]) {
-    const {sailId, postId} = made.get(other);
+    const {sailId, postId, boatId} = made.get(other);
     const lists = [
       '',
       '/sails',
@@ -85,6 +87,7 @@ test('a block works both ways on every path, and undoing it brings no follow bac
       ...lists.map(list => `/users/${other.id}${list}`),
       `/sails/${sailId}`,
       `/posts/${postId}`,
+      `/boats/${boatId}/checklist`,
     ]) {
       expect([path, (await viewer.get(path)).status]).toEqual([path, 404]);
     }

@@ -1,6 +1,8 @@
 import {useEffect, useState} from 'react';
 import {fileUri} from '../../device/files';
 import {photoKind} from '../../helpers/photoSource';
+import {selectOnline} from '../../store/network';
+import {useStoreState} from '../../store/store';
 
 /** The `Image` props for a link, a picked photo or a kept file, and whether it failed to load. */
 export const useImage = (source: string | null) => {
@@ -16,6 +18,13 @@ export const useImage = (source: string | null) => {
       );
     }
   }, [kept, source]);
+
+  const online = useStoreState(selectOnline);
+  useEffect(() => {
+    if (online) {
+      setFailedSource(undefined);
+    }
+  }, [online]);
 
   const uri = kept ? found?.source === source && found.uri : source;
   const failed = failedSource === source;

@@ -15,7 +15,7 @@ export const messages = scopedMessages('sailors', {
   'block.confirm': 'Block',
   'block.title': 'Block {name}?',
   'block.message':
-    'You will no longer follow or find each other, nor see each other’s sails and posts. They are not told.',
+    'You will no longer follow or find each other, nor see each other’s sails and posts. Neither of you stays in the other’s crew. They are not told.',
   'block.done': '{name} is blocked. You can undo this in Settings.',
   report: 'Report',
 });

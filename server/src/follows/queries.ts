@@ -69,6 +69,18 @@ export const endFollow = (db: Db, followerId: string, followeeId: string) =>
     .where('followeeId', '=', followeeId)
     .execute();
 
+const putAshore = (db: Db, userId: string, ownerId: string) =>
+  db
+    .deleteFrom('crew')
+    .where('userId', '=', userId)
+    .where(
+      'boatId',
+      'in',
+      db.selectFrom('boats').select('id').where('ownerId', '=', ownerId),
+    )
+    .execute();
+
+/** Ends every tie between the two. The feed relies on there being no follow across a block. */
 export const block = (db: Db, blockerId: string, blockedId: string) =>
   between(db, [blockerId, blockedId], async trx => {
     await trx
@@ -78,6 +90,8 @@ export const block = (db: Db, blockerId: string, blockedId: string) =>
       .execute();
     await endFollow(trx, blockerId, blockedId);
     await endFollow(trx, blockedId, blockerId);
+    await putAshore(trx, blockerId, blockedId);
+    await putAshore(trx, blockedId, blockerId);
   });
 
 export const unblock = (db: Db, blockerId: string, blockedId: string) =>
