@@ -1,5 +1,7 @@
 import {beforeAll, expect, test} from 'vitest';
 import {ROUTES} from './routeTable';
+import {publish} from './support/posts';
+import {uploadSail} from './support/sails';
 import {serverForTests} from './support/server';
 import {pathFor, signUpVeteran} from './support/veteran';
 
@@ -9,6 +11,8 @@ const TEXTS = [
   'nul\0',
   'half \ud83d',
   '\u202e<b>',
+  '../../sailtrack.db',
+  'a\r\nBcc: b@example.org\u001b[2J',
   'x'.repeat(6000),
 ];
 const VALUES = [...TEXTS, null, -1, 1e308, [[]], {toString: 1}];
@@ -39,6 +43,15 @@ const callsWithOddValues = (route: string) => {
   const path = pathFor(veteran, pattern);
   const {query, body} = fieldsOf(method, pattern);
   return [
+    ...(pattern.match(/:\w+|\*/g) ?? []).flatMap(part =>
+      TEXTS.map(text => [
+        method,
+        pathFor(
+          veteran,
+          pattern.replace(part, encodeURIComponent(text.toWellFormed())),
+        ),
+      ]),
+    ),
     ...query.flatMap(name =>
       TEXTS.map(text => [
         method,
@@ -64,4 +77,21 @@ test('any value in any field of any route is taken or refused, and never fails t
   expect(failed).toEqual([]);
   expect((await veteran.sailor.get('/me/export')).status).toBe(200);
   expect((await veteran.friend.get('/feed')).status).toBe(200);
+}, 180_000);
+
+test.each([
+  "'; drop table users; --",
+  '<img src=x>',
+  '../..\\%_',
+  '\u202eשלום ⛵',
+])('the text %j comes back as it was typed', async text => {
+  const sailor = await server.signUp(text);
+  await publish(sailor, {
+    text,
+    sailId: await uploadSail(sailor, {title: text}),
+  });
+
+  expect((await sailor.get('/feed')).body.items).toMatchObject([
+    {text, author: {displayName: text}, sail: {title: text}},
+  ]);
 });

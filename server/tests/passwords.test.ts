@@ -92,3 +92,12 @@ test("the operator's command gives a link while the server runs", async () => {
 
   expect(await signInStatus(email, 'a new password')).toBe(200);
 });
+
+test('neither an address nor a name can add a line to the mail', async () => {
+  const header = '\r\nBcc: other@example.org';
+  const sailor = await server.signUp(`Ana${header}`);
+
+  expect((await forgot({email: sailor.email + header})).status).toBe(400);
+  await ok(forgot({email: sailor.email}));
+  expect(await mailTo(sailor.email)).not.toContain('other@example.org');
+});
