@@ -5,7 +5,7 @@ import {useFormat} from '../helpers/format';
 import {useText} from '../helpers/locale';
 import {GUTTER, themedSheet} from '../helpers/theme';
 import {Chip} from './Chip';
-import {TrackPicture} from './map';
+import {TrackPicture, useSize} from './map';
 import {messages} from './SailTile.messages';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -20,7 +20,10 @@ interface SailTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const PICTURE_INSETS = {top: 28, bottom: 68};
+const CHIP_MARGIN = 8;
+const BADGES_HEIGHT = 28;
+/** The figures and the title, until they are measured: long words or large text make more lines. */
+const USUAL_FOOT_HEIGHT = 78;
 
 const useSheet = themedSheet(({colors}) => ({
   tile: {
@@ -34,7 +37,7 @@ const useSheet = themedSheet(({colors}) => ({
     flexWrap: 'wrap',
     gap: 4,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8,
+    paddingVertical: CHIP_MARGIN,
   },
   strip: {
     flexDirection: 'row',
@@ -60,6 +63,7 @@ export const SailTile: FC<SailTileProps> = ({
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
+  const [foot, onFootLayout] = useSize();
   const figures =
     sail.startedAt === null
       ? [text(messages.hidden)]
@@ -77,10 +81,16 @@ export const SailTile: FC<SailTileProps> = ({
   const face = (
     <>
       <View style={StyleSheet.absoluteFill}>
-        <TrackPicture outline={sail.outline} insets={PICTURE_INSETS} />
+        <TrackPicture
+          outline={sail.outline}
+          insets={{
+            top: BADGES_HEIGHT,
+            bottom: (foot?.height ?? USUAL_FOOT_HEIGHT) - CHIP_MARGIN,
+          }}
+        />
       </View>
       <View style={sheet.chips}>{badges}</View>
-      <View>
+      <View onLayout={onFootLayout}>
         <View style={sheet.chips}>
           {figures.map(figure => (
             <Chip key={figure} label={figure} tone="overPicture" />

@@ -27,7 +27,13 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-const useSheet = themedSheet(({colors}) => ({
+const useSheet = themedSheet(({name, colors}) => ({
+  // At night the bars are as black as what lies between them.
+  edges: {
+    borderTopWidth: name === 'night' ? 1 : 0,
+    borderBottomWidth: name === 'night' ? 1 : 0,
+    borderColor: colors.divider,
+  },
   screen: {flex: 1, backgroundColor: colors.background},
   column: {
     flex: 1,
@@ -66,7 +72,9 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
 
   return (
     <VisibleContext value={visible}>
-      <SafeAreaView edges={['left', 'right', 'bottom']} style={sheet.screen}>
+      <SafeAreaView
+        edges={['left', 'right', 'bottom']}
+        style={[sheet.screen, sheet.edges]}>
         <DialogHost>
           <KeyboardRoom>
             <Banners screen={name} />

@@ -27,7 +27,7 @@ const useSheet = themedSheet(({colors}) => ({
     maxHeight: '85%',
     borderRadius: RADIUS,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     backgroundColor: colors.background,
   },
   title: {padding: GUTTER, paddingBottom: 8},

@@ -20,14 +20,17 @@ const sheet = StyleSheet.create({
     gap: 16,
   },
   words: {flex: 1},
-  track: {width: 44, padding: 3, borderRadius: 13},
-  thumb: {width: 20, height: 20, borderRadius: 10},
+  track: {width: 46, padding: 3, borderWidth: 2, borderRadius: 14},
+  thumb: {width: 18, height: 18, borderRadius: 9},
   on: {alignSelf: 'flex-end'},
 });
 
 /** The whole row is the switch, so the knob is only a drawing. */
 export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
   const {colors} = useTheme();
+  const [track, edge, thumb] = value
+    ? [colors.accent, colors.accent, colors.background]
+    : [colors.surface, colors.outline, colors.outline];
   return (
     <Touchable
       role="switch"
@@ -39,17 +42,9 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
         <Text>{label}</Text>
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
-      <View
-        style={[
-          sheet.track,
-          {backgroundColor: value ? colors.accent : colors.outline},
-        ]}>
+      <View style={[sheet.track, {backgroundColor: track, borderColor: edge}]}>
         <View
-          style={[
-            sheet.thumb,
-            value && sheet.on,
-            {backgroundColor: colors.background},
-          ]}
+          style={[sheet.thumb, value && sheet.on, {backgroundColor: thumb}]}
         />
       </View>
     </Touchable>

@@ -6,3 +6,4 @@ export {clampZoom} from './surfaceTypes';
 export {linePath, TrackPicture} from './TrackPicture';
 export type * from './types';
 export {useCoast} from './useCoast';
+export {useSize} from './useSize';

@@ -1,5 +1,7 @@
 import type {SailReport, Start} from '@sailtrack/core/analysis';
+import {boundsOf} from '@sailtrack/core/chart';
 import {
+  destination,
   distanceM,
   type LatLon,
   type Line,
@@ -37,6 +39,14 @@ interface EditStartProps {
 const ENDS = ['pin', 'boat'] as const;
 const MIN_LINE_M = 1;
 
+/** A line, with room to move each end by its length. */
+const boundsRound = ({pin, boat}: Line) =>
+  boundsOf(
+    [pin, boat].flatMap(end =>
+      [45, 225].map(deg => destination(end, deg, distanceM(pin, boat))),
+    ),
+  )!;
+
 const sheet = StyleSheet.create({controls: {paddingHorizontal: GUTTER}});
 
 /** Sets a start afterwards: the line on the chart, the gun on the scrubber. */
@@ -61,7 +71,9 @@ export const EditStart: FC<EditStartProps> = ({
       pin && boat && distanceM(pin, boat) >= MIN_LINE_M ? {pin, boat} : null,
     [pin, boat],
   );
-  const camera = useMemo(() => ({bounds: trackBounds(study.track)!}), [study]);
+  const [camera] = useState(() => ({
+    bounds: initial ? boundsRound(initial.line) : trackBounds(study.track)!,
+  }));
   const boats = useMemo(
     () => [{id: 'boat', track: study.track, color: ownBoat}],
     [study, ownBoat],

@@ -31,6 +31,7 @@ interface StretchSliderProps {
 const STEP_MS = 10_000;
 
 const sheet = StyleSheet.create({
+  hint: {marginHorizontal: GUTTER},
   area: {height: 72, marginHorizontal: GUTTER},
   steppers: {flexWrap: 'wrap'},
 });
@@ -55,7 +56,11 @@ export const StretchSlider: FC<StretchSliderProps> = ({
 
   return (
     <>
-      <Text variant="caption" centered color={hasLine ? undefined : 'danger'}>
+      <Text
+        variant="caption"
+        centered
+        color={hasLine ? undefined : 'danger'}
+        style={sheet.hint}>
         {text(hasLine ? messages.hint : errors.empty_track)}
       </Text>
       <DragArea

@@ -3,7 +3,12 @@ import {type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
+import {
+  type CameraGoal,
+  ChartMap,
+  type MapLine,
+  useSize,
+} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
 import type {Playhead} from '../../components/replay/playhead';
 import {useText} from '../../helpers/locale';
@@ -29,16 +34,17 @@ interface SailChartProps {
   button: ReactNode;
 }
 
-const INSETS = {top: 36};
+const KEY_HEIGHT = 28;
+const EDGE = 8;
 
 const useSheet = themedSheet(({colors}) => ({
   chart: {flex: 1},
   key: {
     position: 'absolute',
-    top: 8,
-    left: 8,
-    maxWidth: '80%',
-    minHeight: 28,
+    top: EDGE,
+    left: EDGE,
+    maxWidth: '77%',
+    minHeight: KEY_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -48,7 +54,7 @@ const useSheet = themedSheet(({colors}) => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-  buttons: {position: 'absolute', top: 8, right: 8, gap: 8},
+  buttons: {position: 'absolute', top: EDGE, right: EDGE, gap: 8},
 }));
 
 export const SailChart: FC<SailChartProps> = ({
@@ -65,6 +71,7 @@ export const SailChart: FC<SailChartProps> = ({
   const {colors} = useTheme();
   const chartColors = useChartColors();
   const {wind} = report.analysis;
+  const [key, onKeyLayout] = useSize();
   const [wantsSides, setWantsSides] = useState(true);
   const bySide = wantsSides && wind !== null;
 
@@ -97,12 +104,12 @@ export const SailChart: FC<SailChartProps> = ({
       <ChartMap
         name={text(messages.chart)}
         camera={focus ?? whole}
-        insets={INSETS}
+        insets={{top: EDGE + (key?.height ?? KEY_HEIGHT)}}
         lines={lines}
         markers={markers}>
         <MovingBoats boats={boats} playhead={playhead} />
       </ChartMap>
-      <View style={sheet.key}>
+      <View onLayout={onKeyLayout} style={sheet.key}>
         {wind && <WindArrow fromDeg={wind.fromDeg} />}
         {bySide ? <SidesLegend /> : <SpeedLegend {...speeds} />}
       </View>
