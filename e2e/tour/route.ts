@@ -113,11 +113,12 @@ const profile = async ({find, tab, stop, detour, answer}: Guide) => {
   });
 };
 
-/** The first minutes of the sample race. */
-export const sailedSoFar = (minutes: number) => {
+/** A part of the sample race. */
+export const raceMinutes = (from: number, to: number) => {
   const {track} = sampleSail();
-  const after = (ms: number) => new Date(track[0].t[0] + ms).toISOString();
-  return sliceTrack(track, {from: after(0), to: after(minutes * MINUTE_MS)});
+  const after = (minutes: number) =>
+    new Date(track[0].t[0] + minutes * MINUTE_MS).toISOString();
+  return sliceTrack(track, {from: after(from), to: after(to)});
 };
 
 /** Last, since the simulated GPS winds the page's clock on. */
@@ -125,7 +126,7 @@ const onTheWater = async ({gps, tab, tap, stop, back, detour}: Guide) => {
   await tab('Sail');
   await back();
   await tap('Record');
-  await gps.play(sailedSoFar(20));
+  await gps.play(raceMinutes(0, 20));
   await stop('Record', 'recording');
   await tab('Profile');
   await stop('Profile', 'recording');
