@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import {beatSteps, CASCAIS_BAY, simulateSail} from '@sailtrack/core/simulator';
@@ -88,26 +89,53 @@ test('the own-photo style opens the picker, and the photo is in the image', asyn
   ).toBeGreaterThan(0.99);
 });
 
-test('the privacy zone is cut from a share image’s figures', async ({
-  page,
-  server,
-}) => {
-  const ana = await signUp(server.url);
-  await ana.call('PATCH', '/me', {
-    privacyCenter: CASCAIS_BAY,
-    privacyRadiusM: 1000,
-  });
-  await openSignedIn(page, ana);
-  const {track} = simulateSail({
-    origin: CASCAIS_BAY,
-    script: [{courseDeg: 180, sogKn: 6, forS: 1200}],
-  });
-  await importTrack(page, track, 'Two miles south');
-  await button(page, 'Share photo').click();
+const ZONE = {privacyCenter: CASCAIS_BAY, privacyRadiusM: 1000};
+const {track: TWO_MILES_SOUTH} = simulateSail({
+  origin: CASCAIS_BAY,
+  script: [{courseDeg: 180, sogKn: 6, forS: 1200}],
+});
 
+const expectZoneCut = async (page: Page) => {
+  await button(page, 'Share photo').click();
   await expect(screenOf(page)).toContainText('Your privacy zone is cut');
   // 2 nm, less the 1,000 to 1,300 m that the hidden circle reaches.
   await expect(page.getByRole('img', {name: 'Preview: Chart'})).toContainText(
     /Distance1\.[234]\d\snm/,
   );
+};
+
+test('the privacy zone is cut from a share image’s figures', async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  await ana.call('PATCH', '/me', ZONE);
+  await openSignedIn(page, ana);
+  await importTrack(page, TWO_MILES_SOUTH, 'Two miles south');
+  await expectZoneCut(page);
+});
+
+test('so is the boat owner’s zone, even once the boat is gone', async ({
+  page,
+  server,
+}) => {
+  const [owner, crew] = [await signUp(server.url), await signUp(server.url)];
+  await owner.call('PATCH', '/me', ZONE);
+  const {id: boatId} = await owner.call<{id: string}>('POST', '/boats', {
+    name: 'Gaivota',
+    className: 'J/70',
+    sailNumber: 'POR 7',
+  });
+  await owner.call('PUT', `/boats/${boatId}/crew/${crew.user.id}`);
+  const id = randomUUID();
+  await crew.call('PUT', `/sails/${id}`, {
+    title: 'Crewing',
+    visibility: 'private',
+    boatId,
+    track: TWO_MILES_SOUTH,
+  });
+  await owner.call('DELETE', `/boats/${boatId}`);
+
+  await openSignedIn(page, crew, `sails/${id}`);
+  await expectZoneCut(page);
 });

@@ -21,6 +21,8 @@ export interface SailEntry extends SailSettings, SailSummary {
   fingerprint: string | null;
   /** Simulated: never uploaded, never counted. */
   sample: boolean;
+  /** As the server last said. It stays so after the boat has gone, when `boatId` no longer tells. */
+  onOthersBoat?: boolean;
   /** The server has confirmed every point. */
   uploaded: boolean;
   /** The fields whose change the server has yet to confirm, and when each was changed. */

@@ -140,6 +140,21 @@ describe('the privacy zone', () => {
     }
   });
 
+  test("the crew's sails stay cut when the boat's owner deletes their account", async () => {
+    const [skipper, crew, other] = await signUpAll(3);
+    await setZone(skipper);
+    const boatId = await registerBoat(skipper, crew);
+    const path = `/sails/${await uploadSail(crew, {boatId})}`;
+    const before = await ok(other.get(path));
+    await ok(skipper.call('DELETE', '/me', {confirm: 'DELETE'}));
+
+    expect(await ok(other.get(path))).toEqual({...before, boatId: null});
+    expect(await ok(crew.get(path))).toMatchObject({
+      points: pointCount(BEAT),
+      onOthersBoat: true,
+    });
+  });
+
   test("naming a stranger's boat reveals nothing of its owner's zone", async () => {
     const [skipper, prober] = await signUpAll(2);
     await setZone(skipper);

@@ -18,7 +18,7 @@ export const withServer = <Result>(
 
 /** The server's word holds, except in the fields whose change it has yet to hear of. */
 const merge = (sail: Sail, mine: SailEntry | undefined): SailEntry => {
-  const settings = settingsOf(sail);
+  const settings = {...settingsOf(sail), onOthersBoat: sail.onOthersBoat};
   if (!mine) {
     const origin = {id: sail.id, fingerprint: null, sample: false};
     return {

@@ -21,7 +21,9 @@ export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
   const boat = useStoreState(state =>
     selectMyBoat(state, entry?.boatId ?? null),
   );
-  const onlyMyZone = !entry?.boatId || boat?.ownerId === userId;
+  const onlyMyZone = entry?.boatId
+    ? boat?.ownerId === userId
+    : !entry?.onOthersBoat;
   const {currentData} = useSailAsOthersQuery(
     !onlyMyZone && entry?.uploaded ? entry.id : skipToken,
   );

@@ -126,7 +126,13 @@ const newResultSchema = z.object({
     .int()
     .min(1)
     .max(MAX_EVENT_BOATS + 1),
-  elapsedS: z.int().min(0).max(MAX_ELAPSED_S).nullish(),
+  /** Standings give finishes to the millisecond; results are in whole seconds. */
+  elapsedS: z
+    .number()
+    .min(0)
+    .max(MAX_ELAPSED_S)
+    .overwrite(Math.round)
+    .nullish(),
   code: z.enum(RESULT_CODES).nullish(),
 });
 export type NewResult = z.infer<typeof newResultSchema>;

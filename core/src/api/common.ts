@@ -21,6 +21,10 @@ export const textSchema = (maxLength: number) =>
 export const requiredTextSchema = (maxLength: number) =>
   textSchema(maxLength).min(1);
 
+/** A list that may be left out, or be `null` as other optional fields may. */
+export const orNone = <Item extends z.ZodType>(list: z.ZodArray<Item>) =>
+  list.nullish().transform(items => items ?? []);
+
 export const latLonSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),

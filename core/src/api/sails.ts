@@ -11,6 +11,7 @@ import {
   changedAtSchema,
   idSchema,
   lineSchema,
+  orNone,
   requiredTextSchema,
   textSchema,
   timeSchema,
@@ -64,7 +65,12 @@ export const trackSchema = z
 export const sailUploadSchema = sailSettingsSchema
   .partial()
   .required({title: true, visibility: true})
-  .extend({track: trackSchema, analysis: keptAnalysisSchema.optional()});
+  .extend({
+    motoring: orNone(sailEditsSchema.shape.motoring).optional(),
+    starts: orNone(sailEditsSchema.shape.starts).optional(),
+    track: trackSchema,
+    analysis: keptAnalysisSchema.optional(),
+  });
 export type SailUpload = z.infer<typeof sailUploadSchema>;
 
 /** Proof that the sail is on this server's disk. `points` counts every fix that was sent. */
@@ -105,6 +111,12 @@ const sailWith = <Shape extends z.ZodRawShape>(shape: Shape) => {
   const sail = sailSettingsSchema.extend({
     id: z.string(),
     userId: z.string(),
+    onOthersBoat: z
+      .boolean()
+      .optional()
+      .describe(
+        "For the sail's owner: a boat owner's zone may cut it too, even with `boatId` gone",
+      ),
   });
   return z.union([
     z.object({...sail.shape, ...sailSummarySchema.shape, ...shape}),

@@ -8,7 +8,13 @@ import {
   REPORT_REASONS,
 } from '../limits';
 import {sailorSchema} from './accounts';
-import {changedAtSchema, idSchema, pageQuerySchema, textSchema} from './common';
+import {
+  changedAtSchema,
+  idSchema,
+  orNone,
+  pageQuerySchema,
+  textSchema,
+} from './common';
 import {photoUrlSchema} from './media';
 import {sailSchema, seasonSchema} from './sails';
 
@@ -44,7 +50,7 @@ export const postUploadSchema = z
   .object({
     type: z.enum(POST_TYPES),
     text: textSchema(MAX_POST_TEXT_LENGTH).default(''),
-    photoUrls: z.array(photoUrlSchema).max(MAX_POST_PHOTOS).default([]),
+    photoUrls: orNone(z.array(photoUrlSchema).max(MAX_POST_PHOTOS)),
     sailId: idSchema.nullable().default(null),
     changedAt: changedAtSchema,
   })

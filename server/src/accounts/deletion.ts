@@ -2,6 +2,7 @@ import type {Context} from '../context';
 import {eraseDeletedRows} from '../database';
 import {eraseDisownedPhotos} from '../media/photos';
 import {queueRevocations} from '../providers/revocations';
+import {keepBerthHidden} from '../sails/boat';
 import {removeTrack} from '../sails/tracks';
 import {markSessionsDeleted} from '../sessions/tokens';
 import {lockUser} from './queries';
@@ -21,6 +22,7 @@ export const deleteAccount = async (ctx: Context, userId: string) => {
       .where('userId', '=', userId)
       .returning('trackId')
       .execute();
+    await keepBerthHidden(trx, userId);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
     return sails;
   });

@@ -3,7 +3,11 @@ import {ERROR_STATUS, type ErrorCode} from '@sailtrack/core/api/errors';
 import {ApiError, notFound} from './errors';
 import type {App} from './types';
 
-type Failure = Error & {code?: string; statusCode?: number};
+type Failure = Error & {
+  code?: string;
+  statusCode?: number;
+  validationContext?: string;
+};
 
 /** Failures of the disk, SQLite and PostgreSQL, by their code or, where pg gives none, their words. */
 const STORAGE_FAILURES: [RegExp, ErrorCode, string][] = [
@@ -32,6 +36,10 @@ export const toApiError = (error: Failure): ApiError => {
     return error;
   }
   const {statusCode = 500, code, message} = error;
+  // A path with a malformed id or tile number names nothing.
+  if (error.validationContext === 'params') {
+    return notFound();
+  }
   if (statusCode < 500) {
     return new ApiError(
       CODE_BY_STATUS[statusCode] ?? 'invalid_request',

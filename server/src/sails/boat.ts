@@ -1,5 +1,13 @@
 import {findBoatAboard} from '../access';
+import {circlesOf} from '../accounts/zones';
 import type {Db} from '../database';
+
+const NO_BOAT = {
+  boatId: null,
+  boatOwnerId: null,
+  keptCircles: null,
+  sailNumber: null,
+};
 
 /**
  * How a sail records the boat that it names. A sail may be uploaded days late, by which time the
@@ -11,11 +19,16 @@ export const boatColumns = async (
   boatId: string | null,
 ) => {
   if (boatId === null) {
-    return {boatId, boatOwnerId: null, sailNumber: null};
+    return NO_BOAT;
   }
   const boat = await findBoatAboard(db, userId, boatId);
   if (boat) {
-    return {boatId, boatOwnerId: boat.ownerId, sailNumber: boat.sailNumber};
+    return {
+      ...NO_BOAT,
+      boatId,
+      boatOwnerId: boat.ownerId,
+      sailNumber: boat.sailNumber,
+    };
   }
   const former = await db
     .selectFrom('crewHistory')
@@ -23,5 +36,19 @@ export const boatColumns = async (
     .where('userId', '=', userId)
     .where('boatId', '=', boatId)
     .executeTakeFirst();
-  return {boatId: null, boatOwnerId: former?.ownerId ?? null, sailNumber: null};
+  return {...NO_BOAT, boatOwnerId: former?.ownerId ?? null};
+};
+
+/** Before an owner's account goes: the crew's sails stay cut as they are, by a circle that names no one. */
+export const keepBerthHidden = async (db: Db, ownerId: string) => {
+  const owner = await db
+    .selectFrom('users')
+    .select('zone')
+    .where('id', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('sails')
+    .set({keptCircles: JSON.stringify(circlesOf(owner.zone))})
+    .where('boatOwnerId', '=', ownerId)
+    .execute();
 };

@@ -1,5 +1,5 @@
 import {analyseSail, type SailEdits} from '@sailtrack/core/analysis';
-import type {NoSummary, SailSummary} from '@sailtrack/core/api/sails';
+import type {NoSummary, Sail, SailSummary} from '@sailtrack/core/api/sails';
 import {
   type Circle,
   cutEdits,
@@ -18,9 +18,12 @@ export interface Disclosure {
   audience: Audience;
   /** The zones of the sailor and of the boat's owner. */
   circles: Circle[];
+  onOthersBoat: boolean;
 }
 
-export type Summary = (SailSummary | NoSummary) & SailEdits;
+export type Summary = (SailSummary | NoSummary) &
+  SailEdits &
+  Pick<Sail, 'onOthersBoat'>;
 
 const NO_SUMMARY: NoSummary = {
   startedAt: null,
@@ -50,8 +53,12 @@ export const discloseSummary = (sail: Disclosure): Summary => {
   const {track, edits, circles} = disclose(sail);
   const clean = cleanTrack(track);
   const report = analyseSail(clean, edits);
+  const rest = {
+    ...edits,
+    ...(sail.audience === 'owner' && sail.onOthersBoat && {onOthersBoat: true}),
+  };
   if (!report) {
-    return {...NO_SUMMARY, ...edits};
+    return {...NO_SUMMARY, ...rest};
   }
   return {
     startedAt: report.startedAt,
@@ -62,6 +69,6 @@ export const discloseSummary = (sail: Disclosure): Summary => {
     maxSogKn: report.maxSogKn,
     tacks: report.analysis.tacks,
     outline: visibleOutline(clean, circles),
-    ...edits,
+    ...rest,
   };
 };

@@ -56,6 +56,8 @@ export const findSource = (
     .select([
       'sails.trackId',
       'sails.edits',
+      'sails.boatOwnerId',
+      'sails.keptCircles',
       'tracks.chunks',
       'sailor.zone as sailorZone',
       'boatOwner.zone as boatOwnerZone',

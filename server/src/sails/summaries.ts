@@ -16,7 +16,13 @@ export const disclosureOf = async (
   trackJson: await readTrack(db, source),
   edits: JSON.parse(source.edits),
   audience: source.audience,
-  circles: circlesOf(source.sailorZone, source.boatOwnerZone),
+  circles: [
+    ...circlesOf(source.sailorZone, source.boatOwnerZone),
+    ...JSON.parse(source.keptCircles ?? '[]'),
+  ],
+  onOthersBoat:
+    !!source.keptCircles ||
+    (source.boatOwnerId ?? source.userId) !== source.userId,
 });
 
 const build = async ({db, workers}: Context, source: Source) => {

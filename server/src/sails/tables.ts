@@ -21,6 +21,8 @@ export interface SailTables {
     boatId: string | null;
     /** Whose zone also cuts this sail. It stays when the boat is deleted. */
     boatOwnerId: string | null;
+    /** What that zone hid when its account was deleted, as JSON: the berth is still there. */
+    keptCircles: string | null;
     sailNumber: string | null;
     eventId: string | null;
     /** `SailEdits`, as JSON. */

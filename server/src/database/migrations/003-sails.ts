@@ -34,6 +34,7 @@ export const up = async (db: Kysely<unknown>) => {
     .addColumn('visibility', 'text', required)
     .addColumn('boatId', 'text', refersTo('boats'))
     .addColumn('boatOwnerId', 'text', refersTo('users'))
+    .addColumn('keptCircles', 'text')
     .addColumn('sailNumber', 'text')
     .addColumn('eventId', 'text')
     .addColumn('edits', 'text', required)
