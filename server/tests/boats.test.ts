@@ -16,6 +16,21 @@ beforeEach(async () => {
 const itemsAt = async (sailor, path) => (await ok(sailor.get(path))).items;
 
 describe('boats and crew', () => {
+  test('a block, from either side, keeps crew off the boat until it is undone', async () => {
+    for (const [blocker, blocked] of [
+      [owner, crew],
+      [crew, owner],
+    ]) {
+      await ok(blocker.put(`/users/${blocked.id}/block`));
+      expect((await crew.get(checklist)).status).toBe(404);
+      expect((await crew.post(checklist, {text: 'Hello'})).status).toBe(404);
+      expect(await itemsAt(owner, `${boat}/crew`)).toEqual([]);
+
+      await ok(blocker.delete(`/users/${blocked.id}/block`));
+      expect(await itemsAt(crew, checklist)).toEqual([]);
+    }
+  });
+
   test('my boats are those that I own or crew; a profile shows those owned', async () => {
     await registerBoat(crew);
 

@@ -1,15 +1,16 @@
-import {requireBoatAboard, requireVisibleUser} from '../access';
+import {notBlocked, requireBoatAboard, requireVisibleUser} from '../access';
 import type {Db} from '../database';
 import {ApiError} from '../http/errors';
 import {isoNow} from '../time';
 import {requireOwnBoat} from './queries';
 
-export const selectCrew = (db: Db, boatId: string) =>
+export const selectCrew = (db: Db, viewerId: string, boatId: string) =>
   db
     .selectFrom('crew')
     .innerJoin('users', 'users.id', 'crew.userId')
     .select(['users.id', 'users.displayName', 'users.photoId', 'crew.addedAt'])
-    .where('crew.boatId', '=', boatId);
+    .where('crew.boatId', '=', boatId)
+    .where(notBlocked(viewerId, 'users.id'));
 
 export const addCrew = (
   db: Db,

@@ -34,7 +34,7 @@ export const crewRoutes: Routes = async app => {
     },
     async ({viewer, params, query}) => {
       await requireBoatAboard(db, viewer.id, params.id);
-      const crew = await fetchPage(selectCrew(db, params.id), {
+      const crew = await fetchPage(selectCrew(db, viewer.id, params.id), {
         by: ['crew.addedAt', 'users.id'],
         direction: 'asc',
         size: CREW_PAGE_SIZE,
