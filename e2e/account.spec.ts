@@ -4,7 +4,7 @@ import type {Page} from '@playwright/test';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
 import {strFromU8, unzipSync} from 'fflate';
 import sharp from 'sharp';
-import {openSignedIn, PASSWORD, signIn, signUp} from './support/accounts';
+import {openSignedIn, signIn, signUp} from './support/accounts';
 import {button, openAsGuest, openTab, screenOf, topBar} from './support/app';
 import {importFile, importTrack} from './support/importTrack';
 import {expect, test} from './support/test';
@@ -107,13 +107,9 @@ test('Acceptance 12: Delete account', async ({page, server}) => {
 
   await signIn(page, ana.email);
   await expect(page.getByText('Wrong email or password.')).toBeVisible();
-  await ana.call('POST', '/auth/email', {
-    email: ana.email,
-    password: PASSWORD,
-    create: true,
-    displayName: 'Ana Again',
-  });
-  await signIn(page, ana.email);
+  await button(page, 'Create one').click();
+  await page.getByRole('textbox', {name: 'Your name'}).fill('Ana Again');
+  await button(screenOf(page), 'Create account').click();
   await expect(button(screenOf(page), 'Import a track')).toBeVisible();
   await openTab(page, 'Profile');
   await expect(page.getByText(/^Register your boat/)).toBeVisible();

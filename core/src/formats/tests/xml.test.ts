@@ -127,6 +127,34 @@ describe('writeGpx', () => {
     ]);
   });
 
+  test('puts each element where GPX 1.1 allows it, and anything else under extensions', () => {
+    const parser = new SaxesParser({xmlns: true});
+    const open = [];
+    const paths = new Set();
+    parser.on('opentag', ({uri, local}) => {
+      open.push(uri === 'http://www.topografix.com/GPX/1/1' ? local : '*');
+      paths.add(open.join('/'));
+    });
+    parser.on('closetag', () => open.pop());
+    const gpx = writeGpx({title: 'Race 1', track: [segmentOf(fixes)]});
+    parser.write(gpx).close();
+
+    expect(gpx).toMatch(/<gpx version="1.1" creator="\w+"/);
+    // In the order of the schema's sequences.
+    expect([...paths]).toEqual([
+      'gpx',
+      'gpx/trk',
+      'gpx/trk/name',
+      'gpx/trk/type',
+      'gpx/trk/trkseg',
+      'gpx/trk/trkseg/trkpt',
+      'gpx/trk/trkseg/trkpt/time',
+      'gpx/trk/trkseg/trkpt/extensions',
+      'gpx/trk/trkseg/trkpt/extensions/*',
+      'gpx/trk/trkseg/trkpt/extensions/*/*',
+    ]);
+  });
+
   test('any title stays text in well-formed XML', () => {
     const pieces = fc.constantFrom(
       '</name>',
