@@ -54,7 +54,7 @@ const applyMode = async (access: LocationAccess) => {
 };
 
 /** Brings the GPS into line with what is wanted and allowed now. */
-export const refreshGps = () =>
+const refreshGps = () =>
   inTurn(async () => applyMode(await locationDevice.readAccess()));
 
 /** Puts the system's question, if it is still open. */

@@ -7,7 +7,7 @@ import {
 import {type RootState, useStoreState} from '../../store/store';
 import {needsSending, sailSubject} from './entry';
 
-export {deleteSail, editSail, type NewSail, saveSail} from './changes';
+export {deleteSail, editSail, saveSail} from './changes';
 export {editsOf, NO_EDITS, sailSubject, summarise} from './entry';
 export {loadTrack} from './load';
 export {queueUnsentSails} from './push';

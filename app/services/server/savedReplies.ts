@@ -55,7 +55,7 @@ const revise = (
   }).catch(() => {});
 
 /** Drops the saved replies from this address and those below it. */
-export const forgetReplies = (account: Account, url: string) =>
+const forgetReplies = (account: Account, url: string) =>
   revise(account, saved => `${saved.url}/`.startsWith(`${url}/`));
 
 export const forgetAllReplies = (account: Account) =>

@@ -11,7 +11,7 @@ export interface Board extends Span {
 /** This near head to wind or dead downwind, the course can't tell the side: the last one stands. */
 const UNSURE_DEG = 10;
 /** A shorter change of side is a luff or a wave. */
-export const MIN_BOARD_S = 8;
+const MIN_BOARD_S = 8;
 
 const changesOfSide = (anglesDeg: Float64Array, spell: Span): Board[] => {
   const boards: Board[] = [];

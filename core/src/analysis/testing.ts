@@ -1,7 +1,7 @@
 import {destination, type LatLon, MPS_PER_KN, SECOND_MS} from '../geo';
 import {appendFix, emptySegment, type Track} from '../track';
 
-export const START_MS = Date.parse('2025-06-14T13:00:00Z');
+const START_MS = Date.parse('2025-06-14T13:00:00Z');
 export const ORIGIN = {lat: 38.655, lon: -9.41};
 
 /** The ISO time this many seconds into a test's sail. */

@@ -25,7 +25,7 @@ export interface Insets {
 /** In world units. Across the antimeridian, `left` is below 0 or `right` above 1. */
 export type WorldBox = Insets;
 
-export const TILE_PX = 512;
+const TILE_PX = 512;
 
 export const worldPx = (zoom: number) => TILE_PX * 2 ** zoom;
 

@@ -20,7 +20,7 @@ export interface Approach {
   timeToLineS: number | null;
 }
 
-export const MIN_CLOSING_KN = 0.2;
+const MIN_CLOSING_KN = 0.2;
 
 /** With no course to go by, the bow could be anywhere round the phone, so it stays there. */
 export const bowPosition = (

@@ -9,7 +9,7 @@ type EventRow = EventTables['events'];
 
 const MAX_COURSE_MOVES = 200;
 
-export const lockEvent = async (trx: Db, id: string) =>
+const lockEvent = async (trx: Db, id: string) =>
   orNotFound(
     await trx
       .selectFrom('events')

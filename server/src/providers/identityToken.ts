@@ -20,7 +20,7 @@ export const badToken = () =>
     'The provider did not issue that token for this app and sign-in.',
   );
 
-export const unreachable = () =>
+const unreachable = () =>
   new ApiError(
     'provider_unreachable',
     'The provider cannot be reached. Try again shortly.',

@@ -11,7 +11,7 @@ const exec = promisify(execFile);
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
 /** Debian keeps the server's programs off the PATH. */
-export const postgresProgram = (name: string) => {
+const postgresProgram = (name: string) => {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME) : [];
   const newest = Math.max(...versions.map(Number));
   return versions.length ? join(DEBIAN_HOME, `${newest}`, 'bin', name) : name;
