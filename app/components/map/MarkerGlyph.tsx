@@ -79,7 +79,7 @@ interface MarkerGlyphProps {
   side?: LabelSide;
 }
 
-export const MarkerGlyph = ({marker, side = 'right'}: MarkerGlyphProps) => {
+const MarkerGlyph = ({marker, side = 'right'}: MarkerGlyphProps) => {
   const {color, shape = 'dot', headingDeg, label, name = label} = marker;
   const {x, y} = useProjection()(marker.position);
   const size = marker.size ?? SHAPES[shape].size;
