@@ -33,7 +33,12 @@ const listedScreens = () => {
 };
 
 const accessFaults = async (page: Page) => {
-  const {violations} = await new AxeBuilder({page})
+  // Sending axe to the page takes longer than running it, so it is sent once.
+  const axeSource = (await page.evaluate(() => 'axe' in window))
+    ? ';'
+    : undefined;
+  const {violations} = await new AxeBuilder({page, axeSource})
+    .options({resultTypes: ['violations']})
     .withTags(WCAG)
     .exclude('.covered')
     // There are no frames, for which the other mode opens a page of its own each time.

@@ -1,4 +1,4 @@
-import type {FC, ReactNode} from 'react';
+import type {FC, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, themedSheet} from '../helpers/theme';
 import {Icon, type IconName} from './icons/Icon';
@@ -8,8 +8,8 @@ import {Touchable} from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** The current choice or a figure, at the right. */
-  value?: string;
+  /** The current choice, a figure or a chip, at the right. */
+  value?: string | ReactElement;
   icon?: IconName;
   leading?: ReactNode;
   /** A control of its own, beside the part that is tapped. */
@@ -70,10 +70,12 @@ export const ListRow: FC<ListRowProps> = ({
           <Text color={danger ? 'danger' : 'text'}>{title}</Text>
           {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         </View>
-        {!!value && (
+        {typeof value === 'string' ? (
           <Text color="textMuted" style={sheet.value}>
             {value}
           </Text>
+        ) : (
+          value
         )}
       </View>
       {onPress && !trailing && !danger && (

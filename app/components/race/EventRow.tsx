@@ -1,5 +1,4 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
-import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
@@ -25,15 +24,13 @@ export const EventRow: FC<EventRowProps> = ({
   const text = useText();
   const {open} = useNavigation();
   const label = text(messages[`status.${status}`]);
-  const icon = ICONS[status];
+  const mark = status === 'live' ? <Chip tone="accent" label={label} /> : label;
   return (
     <ListRow
-      {...(status === 'live'
-        ? {leading: <Chip tone="accent" icon={icon} label={label} />}
-        : {icon})}
+      icon={ICONS[status]}
       title={name}
       subtitle={useFormat().dated('EEE d MMM yyyy, HH:mm')(startsAt)}
-      value={isOpen(status) ? undefined : label}
+      value={status === 'scheduled' ? undefined : mark}
       onPress={() => open('Event', {eventId: id})}
     />
   );
