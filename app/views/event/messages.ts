@@ -8,6 +8,7 @@ export const messages = scopedMessages('event', {
   results: 'Results',
   link: 'Watch in a browser',
 
+  shareLink: 'Share the link',
   myBoats: 'My registration',
   register: 'Register',
   registerAnother: 'Register another boat',
