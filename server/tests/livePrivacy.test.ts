@@ -123,6 +123,39 @@ test('an admin cannot find a hidden boat by trying marks afterwards', async () =
   expect(await standings()).toMatchObject([{marksRounded: 0}]);
 });
 
+test.each([false, true])(
+  'nor by putting a mark on a boat that sends from its berth (as a correction: %s), though it counts under way',
+  async correction => {
+    const {admin, owner, path, play, standings} = await smallRace(server);
+    const berth = at(2000, 0);
+    await ok(owner.patch('/me', zoneAt(berth)));
+    const moored = (fromS: number) =>
+      sail(
+        [
+          [2000, 0],
+          [2010, 0],
+        ],
+        {sogKn: 0.5, fromS},
+      );
+    await play(moored(10));
+    await ok(admin.patch(path, {marks: [berth], correction}));
+    await play(moored(100));
+    expect(await standings()).toMatchObject([{marksRounded: 0}]);
+
+    await ok(admin.patch(path, {marks: [at(2000, 150)], correction}));
+    await play(
+      sail(
+        [
+          [2000, 0],
+          [2000, 150],
+        ],
+        {fromS: 140},
+      ),
+    );
+    expect(await standings()).toMatchObject([{marksRounded: 1}]);
+  },
+);
+
 test('a block hides the position from that viewer alone', async () => {
   const {admin, owner, viewer, eventId, boatId, shore, play, replay} =
     await smallRace(server);

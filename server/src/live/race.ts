@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {LatLon} from '@sailtrack/core/geo';
 import {type Circle, isHidden} from '@sailtrack/core/privacy';
 import {advance, NOT_STARTED, type Progress} from '@sailtrack/core/race';
 import {circlesOf} from '../accounts/zones';
@@ -9,6 +10,7 @@ import {requireEventRow, toEvent} from '../events/queries';
 import {loadResults, type ResultRow} from '../events/results';
 import {sha256Hex} from '../secrets';
 import {loadPositions, type StoredPosition} from './positions';
+import {courseChangeTimes, restingPlace} from './resting';
 
 const loadEntries = (db: Db, eventId: string) =>
   db
@@ -39,6 +41,8 @@ export interface RacingBoat extends Entry {
   last: StoredPosition;
   /** Its last position that everyone may see. */
   seen: StoredPosition | null;
+  /** Where it has lain since the course last changed, if it has not sailed on. */
+  restingAt: LatLon | null;
   /** For each user who has sent for it: what hides their positions from others. */
   circlesBySender: Map<string, Circle[]>;
   /** The course, zones and removals that all this was worked out from. */
@@ -98,6 +102,7 @@ export const loadRace = async (
       row.correctedUntil,
     ].join(),
   );
+  const changeTimes = courseChangeTimes(event, row.correctedUntil);
   const known = new Map(before?.boats.map(boat => [boat.boatId, boat]));
   const zonesOf = zoneReader(db);
   await zonesOf([
@@ -135,16 +140,19 @@ export const loadRace = async (
       progress = NOT_STARTED,
       last,
       seen = null,
+      restingAt = null,
     } = kept ?? ({} as Partial<RacingBoat>);
-    for (last of positions) {
+    for (const position of positions) {
+      restingAt = restingPlace(restingAt, changeTimes, last, position);
+      last = position;
       const circles =
         circlesBySender.get(last.senderId) ??
         circlesOf(...(await zonesOf([last.senderId, entry.ownerId])));
       circlesBySender.set(last.senderId, circles);
       const isPublic = !last.removed && !isHidden(last, circles);
       seen = isPublic ? last : seen;
-      // Or an admin could find a berth by correcting marks until the boat had rounded one.
-      if (isPublic || last.t > row.correctedUntil) {
+      // Or an admin could find a berth by moving marks until the boat had rounded one.
+      if (isPublic || (last.t > row.correctedUntil && !restingAt)) {
         progress = advance(event, progress, last);
       }
     }
@@ -153,7 +161,7 @@ export const loadRace = async (
     }
     const madeFrom = await sourceOf(entry, circlesBySender.keys());
     return last
-      ? {...entry, progress, last, seen, circlesBySender, madeFrom}
+      ? {...entry, progress, last, seen, restingAt, circlesBySender, madeFrom}
       : null;
   };
 
