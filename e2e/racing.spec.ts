@@ -240,3 +240,37 @@ test('a race is sailed, saved with its start, published and replayed', async ({
     )
     .toMatchObject([{line: COURSE.startLine}]);
 });
+
+test('an officer ties two boats, the tie outlasts a correction, and the link is shared', async ({
+  server,
+  page,
+}) => {
+  const officer = await signUp(server.url);
+  const path = await liveRace(
+    officer,
+    [officer, officer, officer],
+    new Date().toISOString(),
+  );
+  const shared: unknown[] = [];
+  await page.exposeFunction('share', (data: unknown) => shared.push(data));
+  await page.addInitScript('navigator.share = data => share(data)');
+  await openSignedIn(page, officer, path);
+  const boat = (n: number) => page.getByRole('group', {name: `POR ${n}`});
+
+  await button(page, /Publish results/).click();
+  await button(boat(2), 'Place: 2').click();
+  await page.getByRole('radio', {name: /Tied with the boat above/}).click();
+  await button(page, 'Publish').click();
+  await button(page, /Correct results/).click();
+  await expect(button(boat(2), 'Place: =1')).toBeVisible();
+  await boat(3).getByLabel('Elapsed time').fill('42:10');
+  await button(page, 'Publish').click();
+  await expect
+    .poll(() => officer.call('GET', `/${path}/results`))
+    .toMatchObject({
+      results: [{place: 1}, {place: 1}, {place: 3, elapsedS: 2530}],
+    });
+
+  await button(page, 'Share the link').click();
+  await expect.poll(() => shared).toEqual([{url: `${server.url}/app/${path}`}]);
+});

@@ -16,6 +16,10 @@ export const shareFile = async ({uri, type}: SharedFile): Promise<void> => {
   await Share.open({url: uri, type, failOnCancel: false});
 };
 
+/** `null` where there is no share sheet. */
+export const shareLink: ((url: string) => Promise<unknown>) | null = url =>
+  Share.open({url, failOnCancel: false});
+
 /** Into the phone's photo library, which names it. */
 export const saveImage = async ({uri}: SharedFile): Promise<void> => {
   if (Platform.OS === 'android' && Platform.Version < ANDROID_10) {

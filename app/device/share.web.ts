@@ -21,4 +21,14 @@ export const shareFile = async (file: SharedFile): Promise<void> => {
     .catch(error => (error.name === 'AbortError' ? undefined : download(file)));
 };
 
+export const shareLink =
+  'share' in navigator
+    ? (url: string) =>
+        navigator.share({url}).catch(error => {
+          if (error.name !== 'AbortError') {
+            throw error;
+          }
+        })
+    : null;
+
 export const saveImage = download;

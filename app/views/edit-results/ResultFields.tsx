@@ -1,4 +1,5 @@
 import {RESULT_CODES} from '@sailtrack/core/limits';
+import {placeResults} from '@sailtrack/core/race';
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
@@ -18,6 +19,8 @@ interface ResultFieldsProps {
   index: number;
 }
 
+const TIE = 0;
+
 const sheet = StyleSheet.create({
   name: {flex: 1},
   fields: {alignItems: 'flex-start'},
@@ -29,7 +32,23 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
   const text = useText();
   const [{value: rows}, , {setValue}] = useField<ResultRow[]>('rows');
   const row = rows[index];
-  const placed = rows.filter(({code}) => !code);
+  const placed = placeResults(rows).filter(({code}) => !code);
+  const line = placed.findIndex(({boatId}) => boatId === row.boatId);
+  const above = placed[line - 1];
+  const places = [
+    ...(above
+      ? [{value: TIE, label: `=${above.place}`, hint: text(messages.tie)}]
+      : []),
+    ...placed.map((_, i) => ({value: i + 1, label: `${i + 1}`})),
+  ];
+  const setPlace = (place: number) =>
+    setValue(
+      place === TIE
+        ? rows.map(other =>
+            other === row ? {...row, tiedWith: above.boatId} : other,
+          )
+        : movedTo(rows, row, place),
+    );
   const name =
     [row.sailNumber, row.boatName].filter(Boolean).join(' · ') ||
     text(race.formerEntry);
@@ -57,12 +76,9 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
             <Field label={text(messages.place)}>
               <Picker
                 label={text(messages.place)}
-                choices={placed.map((_, i) => ({
-                  value: i + 1,
-                  label: `${i + 1}`,
-                }))}
-                value={placed.indexOf(row) + 1}
-                onChange={place => setValue(movedTo(rows, row, place))}
+                choices={places}
+                value={above && row.tiedWith === above.boatId ? TIE : line + 1}
+                onChange={setPlace}
               />
             </Field>
           )}

@@ -10,6 +10,7 @@ export interface ResultRow extends Pick<
   /** As typed. */
   elapsed: string;
   code: ResultCode | null;
+  tiedWith?: string;
   /** Why the officer should look twice. */
   doubt?: 'untracked' | 'notSeenFinishing';
 }
@@ -48,20 +49,26 @@ export const firstRows = (
       };
     },
   );
-  return [...published, ...drafts].map(({elapsedS, code = null, ...row}) => ({
+  const official = published.map((row, i) => {
+    const above = published[i - 1];
+    return above?.place === row.place && !row.code
+      ? {...row, tiedWith: above.boatId}
+      : row;
+  });
+  return [...official, ...drafts].map(({elapsedS, code = null, ...row}) => ({
     ...row,
     code,
     elapsed: elapsedS ? clock(elapsedS) : '',
   }));
 };
 
-/** Moves a boat to a place among those without a code. */
+/** Moves a boat to a place of its own among those without a code. */
 export const movedTo = (
   rows: ResultRow[],
   row: ResultRow,
   place: number,
 ): ResultRow[] => {
   const placed = rows.filter(other => other !== row && !other.code);
-  placed.splice(place - 1, 0, row);
+  placed.splice(place - 1, 0, {...row, tiedWith: undefined});
   return [...placed, ...rows.filter(({code}) => code)];
 };

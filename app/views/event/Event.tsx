@@ -1,18 +1,14 @@
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
 import {Page} from '../../components/Page';
 import {JoinButton} from '../../components/race/JoinButton';
 import {messages as race} from '../../components/race/messages';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
 import {Loaded} from '../../components/states/Loaded';
 import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
-import {Text} from '../../components/Text';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
-import {selectServerUrl} from '../../store/session';
-import {useStoreState} from '../../store/store';
 import {EventHeading} from './EventHeading';
-import {messages} from './messages';
+import {EventLink} from './EventLink';
 import {MyEntries} from './MyEntries';
 import {OfficerSection} from './OfficerSection';
 import {WatchSection} from './WatchSection';
@@ -20,7 +16,6 @@ import {WatchSection} from './WatchSection';
 export const Event: FC<EventProps> = ({eventId}) => {
   const query = useEvent(eventId);
   const text = useText();
-  const serverUrl = useStoreState(selectServerUrl);
   useTopBar(text(race.event));
   return (
     <Loaded query={query}>
@@ -32,11 +27,7 @@ export const Event: FC<EventProps> = ({eventId}) => {
           <WatchSection event={event} />
           <MyEntries event={event} />
           {event.isAdmin && <OfficerSection event={event} />}
-          <Section title={text(messages.link)}>
-            <Text
-              selectable
-              variant="caption">{`${serverUrl}/app/events/${eventId}`}</Text>
-          </Section>
+          <EventLink eventId={eventId} />
         </Page>
       )}
     </Loaded>

@@ -39,12 +39,28 @@ export const draftResults = (
   ].map(draft);
 };
 
+interface Unplaced {
+  boatId: string;
+  code: ResultCode | null;
+  /** The boat whose place it shares. It holds only while that is the boat above. */
+  tiedWith?: string;
+}
+
 /** Places in list order. Boats with a code go last, scored as entries plus one (racing rule A5.2). */
-export const placeResults = <Row extends {code: ResultCode | null}>(
+export const placeResults = <Row extends Unplaced>(
   rows: readonly Row[],
-): (Row & {place: number})[] => [
-  ...rows.filter(({code}) => !code).map((row, i) => ({...row, place: i + 1})),
-  ...rows
-    .filter(({code}) => code)
-    .map(row => ({...row, place: rows.length + 1})),
-];
+): (Row & {place: number})[] => {
+  let place = 0;
+  return [
+    ...rows
+      .filter(({code}) => !code)
+      .map((row, i, placed) => {
+        const isTied = i > 0 && row.tiedWith === placed[i - 1].boatId;
+        place = isTied ? place : i + 1;
+        return {...row, place};
+      }),
+    ...rows
+      .filter(({code}) => code)
+      .map(row => ({...row, place: rows.length + 1})),
+  ];
+};
