@@ -4,6 +4,7 @@ import {
   type OfflinePackStatus,
 } from '@maplibre/maplibre-react-native';
 import {DETAIL_ZOOM, HARBOUR_ZOOM} from '@sailtrack/core/chart';
+import {isoNow} from '@sailtrack/core/time';
 import type {Bounds} from '@sailtrack/core/track';
 import type {ChartPack, PackListener} from './chartPacks.types';
 
@@ -45,7 +46,7 @@ export const createPack = async (
         bounds: [west, south, east, north],
         minZoom: DETAIL_ZOOM,
         maxZoom: HARBOUR_ZOOM,
-        metadata: {savedAt: new Date().toISOString()},
+        metadata: {savedAt: isoNow()},
       },
       ignore,
       ignore,

@@ -6,6 +6,7 @@ import {
   tilePath,
   tileUrl,
 } from '@sailtrack/core/chart';
+import {isoNow} from '@sailtrack/core/time';
 import type {Bounds} from '@sailtrack/core/track';
 import {type DBSchema, openDB} from 'idb';
 import {newId} from '../helpers/id';
@@ -84,7 +85,7 @@ export const createPack = async (
   serverUrl: string,
   bounds: Bounds,
 ): Promise<ChartPack> => {
-  const savedAt = new Date().toISOString();
+  const savedAt = isoNow();
   const pack = {id: newId(), bounds, savedAt, bytes: 0, progress: 0};
   await (await database).add('packs', {...pack, serverUrl, filesDone: 0});
   return pack;

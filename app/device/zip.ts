@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@sailtrack/core/time';
 import BlobUtil from 'react-native-blob-util';
 import {BEST_SPEED, zip} from 'react-native-zip-archive';
 import {absolutePath, unlinkIfThere} from './disk';
@@ -5,7 +6,7 @@ import type {Archive} from './zip.types';
 
 const {fs} = BlobUtil;
 
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const FOLDER = `${fs.dirs.CacheDir}/archive`;
 const CONTENTS = `${FOLDER}/contents`;

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {DAY_MS, METRES_PER_NM, wrap360} from '@sailtrack/core/geo';
+import {METRES_PER_MILE, METRES_PER_NM, wrap360} from '@sailtrack/core/geo';
+import {DAY_MS} from '@sailtrack/core/time';
 import type {Totals} from '@sailtrack/core/track';
 import {format as formatDate} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
@@ -16,7 +17,6 @@ import {selectIntl, selectLanguage} from './locale';
 /** What stands in for a figure that is not known. */
 export const UNKNOWN = '—';
 
-const METRES_PER_MILE = 1609.344;
 const DATE_LOCALES = {en: enGB, es, fr, it, pl, pt};
 
 const UNITS = {

@@ -1,5 +1,5 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
 import {isNight} from '@sailtrack/core/sun';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {AppState} from 'react-native';
 import {darknessChanged, selectDarkOutside} from '../store/daylight';
 import {selectLastPosition} from '../store/lastPosition';

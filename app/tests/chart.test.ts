@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@sailtrack/core/geo';
+import {HOUR_MS} from '@sailtrack/core/time';
 import {launchApp} from './launchApp';
 import {killApp, phone, setOnline, switchPhone} from './phone';
 import {ALLOWED, changeAccess, freezeTimers, sail, settle} from './receiver';

@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers';
-import {DAY_MS, destination, MPS_PER_KN} from '@sailtrack/core/geo';
+import {destination, MPS_PER_KN} from '@sailtrack/core/geo';
+import {DAY_MS} from '@sailtrack/core/time';
 import {
   AuthorizationStatus,
   LocationFilterPolicy,

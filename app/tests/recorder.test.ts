@@ -1,7 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {analyseSail} from '@sailtrack/core/analysis';
-import {destination, HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
+import {destination} from '@sailtrack/core/geo';
 import {seededRandom} from '@sailtrack/core/simulator';
+import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import {pointCount, trackBounds, trackTotals} from '@sailtrack/core/track';
 import {killApp, phone, switchPhone} from './phone';
 import {

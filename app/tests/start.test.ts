@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
-import {destination, HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
+import {destination} from '@sailtrack/core/geo';
+import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import {killApp, phone, switchPhone} from './phone';
 import {
   ALLOWED,

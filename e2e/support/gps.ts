@@ -1,10 +1,6 @@
 import type {Page} from '@playwright/test';
-import {
-  destination,
-  type LatLon,
-  MPS_PER_KN,
-  SECOND_MS,
-} from '@sailtrack/core/geo';
+import {destination, type LatLon, MPS_PER_KN} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {Fix, Track} from '@sailtrack/core/track';
 
 type Position = LatLon & Partial<Fix>;

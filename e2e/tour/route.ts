@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {sampleSail} from '@sailtrack/core/simulator';
-import {MINUTE_MS} from '@sailtrack/core/geo';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {sliceTrack} from '@sailtrack/core/track';
 import {createGuide, type Guide, type TourOptions} from './guide';
 

@@ -1,11 +1,11 @@
 import type {Writable} from 'node:stream';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import Fastify, {LogController} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import type {Config} from './config';
 import {closeContext, openContext} from './context';
 import {scheduleHousekeeping} from './housekeeping';

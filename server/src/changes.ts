@@ -1,5 +1,4 @@
-import {MINUTE_MS} from '@sailtrack/core/geo';
-import {isoNow} from './time';
+import {isoNow, MINUTE_MS} from '@sailtrack/core/time';
 
 /** A phone whose clock is further ahead would lock a field against its owner's other phones. */
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;

@@ -1,10 +1,9 @@
-import {DAY_MS, HOUR_MS} from '@sailtrack/core/geo';
+import {DAY_MS, HOUR_MS, isoNow} from '@sailtrack/core/time';
 import type {Context} from './context';
 import type {App} from './http/types';
 import {removeUnusedPhotos} from './media/photos';
 import {sendRevocations} from './providers/revocations';
 import {removeTrack} from './sails/tracks';
-import {isoNow} from './time';
 
 /** A phone may upload a post's photos, and then find no signal for the post itself. */
 const UNUSED_PHOTO_LIFE_MS = 30 * DAY_MS;

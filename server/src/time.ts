@@ -1,3 +1,1 @@
-/** Now, or so long from now, as the database stores a time: ISO 8601 in UTC. */
-export const isoNow = (aheadMs = 0) =>
-  new Date(Date.now() + aheadMs).toISOString();
+export {isoNow} from '@sailtrack/core/time';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {isoNow} from '@sailtrack/core/time';
 import {describe, expect, test, vi} from 'vitest';
 import {run as giveClub} from '../src/commands/giveClub';
-import {isoNow} from '../src/time';
 import {ok} from './support/client';
 import {enterBoat} from './support/racing';
 import {serverForTests} from './support/server';

@@ -1,7 +1,7 @@
 import {readdir} from 'node:fs/promises';
+import {DAY_MS, HOUR_MS} from '@sailtrack/core/time';
 import sharp from 'sharp';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
-import {DAY_MS, HOUR_MS} from '@sailtrack/core/geo';
 import {tidyUp} from '../src/housekeeping';
 import {mediaDir} from '../src/media/files';
 import {registerBoat} from './support/boats';

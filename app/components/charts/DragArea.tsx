@@ -1,3 +1,4 @@
+import {clamp} from '@sailtrack/core/maths';
 import {type FC, type ReactNode, useLayoutEffect, useMemo, useRef} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -22,8 +23,7 @@ interface DragAreaProps extends DragHandlers, ViewProps {
 
 const SLOP = 6;
 
-const share = (part: number, whole: number) =>
-  Math.min(1, Math.max(0, part / whole));
+const share = (part: number, whole: number) => clamp(part / whole, 0, 1);
 
 /** Follows a finger that taps or drags. */
 export const DragArea: FC<DragAreaProps> = ({

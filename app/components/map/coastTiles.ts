@@ -1,9 +1,10 @@
 import {type CoastTile, type Tile, tilePath} from '@sailtrack/core/chart';
+import {SECOND_MS} from '@sailtrack/core/time';
 import axios from 'axios';
 
 /** A few screens of a list. Beyond that the system's HTTP cache has them, also offline. */
 const TILES_KEPT = 48;
-const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15 * SECOND_MS;
 
 interface Entry {
   loading: Promise<void>;

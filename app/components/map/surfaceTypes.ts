@@ -1,14 +1,14 @@
 import type {StyleSpecification} from '@maplibre/maplibre-react-native';
 import type {Camera} from '@sailtrack/core/chart';
 import type {LatLon} from '@sailtrack/core/geo';
+import {clamp} from '@sailtrack/core/maths';
 import type {Ref} from 'react';
 import type {Drawing} from './style/drawingLayers';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
 
-export const clampZoom = (zoom: number) =>
-  Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
+export const clampZoom = (zoom: number) => clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 
 /** Each new object moves the camera once. */
 export interface CameraMove extends Camera {

@@ -7,6 +7,7 @@ import {
   visibleBox,
   worldPx,
 } from '@sailtrack/core/chart';
+import {clamp} from '@sailtrack/core/maths';
 import {useEffect, useMemo, useState} from 'react';
 import {selectOnline} from '../../store/network';
 import {selectServerUrl} from '../../store/session';
@@ -22,7 +23,7 @@ export interface PlacedCoast {
 }
 
 const placedTiles = (viewport: Viewport) => {
-  const z = Math.max(0, Math.min(HARBOUR_ZOOM, Math.floor(viewport.zoom)));
+  const z = clamp(Math.floor(viewport.zoom), 0, HARBOUR_ZOOM);
   const box = visibleBox(viewport);
   const px = worldPx(viewport.zoom);
   return tilesIn(box, z).map(tile => ({

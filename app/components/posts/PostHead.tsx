@@ -1,6 +1,6 @@
 import type {Post} from '@sailtrack/core/api/social';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
 import type {PostType} from '@sailtrack/core/limits';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../helpers/format';

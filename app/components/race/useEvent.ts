@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {useIsVisible} from '../../navigation/screenContext';
 import {useOnReturn} from '../../navigation/useOnReturn';
 import {useEventQuery} from '../../store/eventsApi';

@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {trackBounds} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo} from 'react';
 import {StyleSheet} from 'react-native';

@@ -1,3 +1,4 @@
+import {clamp} from '@sailtrack/core/maths';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 
 /** A span of time, in epoch milliseconds. */
@@ -59,7 +60,7 @@ export const useRestingMoment = (playhead: Playhead): number => {
 };
 
 export const clampTo = ({fromMs, toMs}: TimeRange, t: number): number =>
-  Math.min(toMs, Math.max(fromMs, t));
+  clamp(t, fromMs, toMs);
 
 export const fractionOf = (range: TimeRange, t: number): number =>
   (clampTo(range, t) - range.fromMs) / (range.toMs - range.fromMs || 1);

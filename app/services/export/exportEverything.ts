@@ -1,3 +1,4 @@
+import {isoNow} from '@sailtrack/core/time';
 import {isFull} from '../../device/disk';
 import type {SharedFile} from '../../device/share';
 import {openArchive, removeArchive} from '../../device/zip';
@@ -47,7 +48,7 @@ const writeArchive = async ({onProgress, signal}: ExportOptions) => {
   if (missing.length > 0) {
     await archive.addText('missing.txt', missing.join('\n'));
   }
-  const today = new Date().toISOString().slice(0, 10);
+  const today = isoNow().slice(0, 10);
   const file = await archive.finish(`sailtrack-${today}.zip`);
   return {file, missing: missing.length};
 };

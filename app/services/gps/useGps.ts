@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {MAX_ACCURACY_M} from '@sailtrack/core/track';
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';

@@ -1,5 +1,6 @@
 import type {SailEdits, SailReport} from '@sailtrack/core/analysis';
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
+import {isoNow} from '@sailtrack/core/time';
 import {outlineOf, sliceTrack, type Track} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
 import {keysOf} from '../../helpers/keysOf';
@@ -51,7 +52,7 @@ export const summaryOf = (sail: Sail): SailSummary => {
   if (sail.startedAt !== null) {
     return pick(sail, [...TOTALS_FIELDS, 'tacks', 'outline']);
   }
-  const now = new Date().toISOString();
+  const now = isoNow();
   return {
     startedAt: now,
     endedAt: now,

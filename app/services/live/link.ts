@@ -1,5 +1,5 @@
 import type {ClientMessage, ServerMessage} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {parseJson} from '../../helpers/json';
 import type {Account} from '../../store/session';
 import {sessionToken} from '../server';

@@ -1,6 +1,7 @@
 import type {ErrorCode} from '@sailtrack/core/api/errors';
 import type {ServerMessage} from '@sailtrack/core/api/live';
 import {POSITION_INTERVAL_MS} from '@sailtrack/core/limits';
+import {isoTime} from '@sailtrack/core/time';
 import type {Fix} from '@sailtrack/core/track';
 import {currentAccount} from '../../store/currentAccount';
 import {eventsApi} from '../../store/eventsApi';
@@ -81,7 +82,7 @@ export const sendPositions = (
         type: 'position',
         eventId,
         boatId,
-        t: new Date(t).toISOString(),
+        t: isoTime(t),
         lat,
         lon,
         sogKn,

@@ -1,7 +1,7 @@
 import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
 import type {ErrorCode} from '@sailtrack/core/api/errors';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {useEffect, useState} from 'react';
 import {selectAccount} from '../../store/session';
 import {useStoreState} from '../../store/store';

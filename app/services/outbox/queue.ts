@@ -1,3 +1,4 @@
+import {isoTime} from '@sailtrack/core/time';
 import {listFolder, readJson, removePath, writeJson} from '../../device/files';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {
@@ -25,7 +26,7 @@ let lastChangeMs = 0;
 /** Now, but later than every change before it, even if the clock has been set back. */
 export const nextChangeTime = () => {
   lastChangeMs = Math.max(serverNowMs(), lastChangeMs + 1);
-  return new Date(lastChangeMs).toISOString();
+  return isoTime(lastChangeMs);
 };
 
 export const loadItems = async (account: Account) => {

@@ -1,3 +1,4 @@
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {selectOnline} from '../../store/network';
 import {
@@ -14,8 +15,8 @@ import {kinds} from './kinds';
 import {photoUploader, removePhotos} from './photos';
 import {loadItems, removeItems, updateItem} from './queue';
 
-const FIRST_RETRY_MS = 30_000;
-const LONGEST_RETRY_MS = 30 * 60_000;
+const FIRST_RETRY_MS = 30 * SECOND_MS;
+const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 
 interface Sender {
   account: Account;

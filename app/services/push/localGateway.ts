@@ -1,6 +1,7 @@
 import type {MyEvent} from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
 import type {ListedSailor} from '@sailtrack/core/api/social';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import {AppState} from 'react-native';
@@ -14,7 +15,7 @@ import {request} from '../server';
 import type {PushGateway, PushMessage} from './gateway';
 import {acceptedNotes, followerNotes, startReminders} from './notes';
 
-const CHECK_EVERY_MS = 5 * 60_000;
+const CHECK_EVERY_MS = 5 * MINUTE_MS;
 
 interface Told {
   version: 1;

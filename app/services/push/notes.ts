@@ -1,5 +1,6 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {MyEvent} from '@sailtrack/core/api/clubs';
+import {HOUR_MS} from '@sailtrack/core/time';
 import {format} from 'date-fns/format';
 import type {Note, Reminder} from '../../device/notifications.types';
 import {translate} from '../../helpers/locale';
@@ -7,7 +8,7 @@ import {messages} from './messages';
 
 // A note's id names the fact that it tells, so the same fact is never told twice.
 
-const REMINDER_LEAD_MS = 3600_000;
+const REMINDER_LEAD_MS = HOUR_MS;
 
 const isToCome = ({status, startsAt}: MyEvent) =>
   (status === 'scheduled' || status === 'live') &&

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {createOdometer, type Fix} from '@sailtrack/core/track';
 import type {Recording} from '../../store/recording';
 import type {Entry} from './journal';

@@ -1,5 +1,5 @@
 import type {Start} from '@sailtrack/core/analysis';
-import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {Fix} from '@sailtrack/core/track';
 import {locationDevice} from '../../device/location';
 import {newId} from '../../helpers/id';

@@ -1,5 +1,5 @@
 import type {Start} from '@sailtrack/core/analysis';
-import {DAY_MS} from '@sailtrack/core/geo';
+import {DAY_MS} from '@sailtrack/core/time';
 import {
   appendFix,
   cleanTrack,

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {
   appendFix,
   emptySegment,

@@ -1,4 +1,4 @@
-import clamp from 'lodash/clamp';
+import {clamp} from '@sailtrack/core/maths';
 
 // Of two changes the server keeps the later, so a phone whose clock is wrong must not date its own.
 

@@ -1,4 +1,5 @@
 import type {ApiErrorBody} from '@sailtrack/core/api/errors';
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import axios from 'axios';
 import {postPhoto} from '../../device/upload';
 import {parseJson} from '../../helpers/json';
@@ -16,8 +17,8 @@ export interface Call {
   slow?: boolean;
 }
 
-const TIMEOUT_MS = 20_000;
-const SLOW_TIMEOUT_MS = 10 * 60_000;
+const TIMEOUT_MS = 20 * SECOND_MS;
+const SLOW_TIMEOUT_MS = 10 * MINUTE_MS;
 /** A weak signal offshore. The timeout covers the whole request, so it must grow with the body. */
 const SLOWEST_BYTES_PER_MS = 5;
 

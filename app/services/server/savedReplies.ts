@@ -1,3 +1,4 @@
+import {isoNow} from '@sailtrack/core/time';
 import {readJson, removePath, writeJson} from '../../device/files';
 import {idFor} from '../../helpers/id';
 import {createTurns} from '../../helpers/turns';
@@ -71,7 +72,7 @@ export const requestOrRecall = async (account: Account, call: Call) => {
         // A fresh first page outdates the rest: they may hold what has since been withdrawn.
         saved =>
           saved.url === call.url && saved.laterPage && !listing.laterPage,
-        {listing, reply: {...reply, savedAt: new Date().toISOString()}},
+        {listing, reply: {...reply, savedAt: isoNow()}},
       );
     }
     return reply;

@@ -1,5 +1,5 @@
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import {syncedGunMs} from '@sailtrack/core/start';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {newId} from '../../helpers/id';
 import {noteStart} from '../recorder';
 import {changeSetup, currentSetup, noteCurrentStart} from './setup';

@@ -3,10 +3,10 @@ import {
   distanceM,
   type LatLon,
   type Line,
-  SECOND_MS,
   wrap360,
 } from '@sailtrack/core/geo';
 import {MIN_LINE_LENGTH_M} from '@sailtrack/core/limits';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {selectGps} from '../../store/gps';
 import {selectLineFrame, type StartSetup} from '../../store/start';
 import {store} from '../../store/store';

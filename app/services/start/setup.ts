@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@sailtrack/core/geo';
+import {HOUR_MS, isoTime} from '@sailtrack/core/time';
 import {
   selectStartLine,
   selectStartSetup,
@@ -31,7 +31,7 @@ export const noteCurrentStart = () => {
   const {countdown} = currentSetup();
   const line = selectStartLine(store.getState());
   if (countdown?.running) {
-    const gunAt = new Date(countdown.gunMs).toISOString();
+    const gunAt = isoTime(countdown.gunMs);
     void noteStart(countdown.key, line && {gunAt, line});
   }
 };

@@ -5,9 +5,8 @@ import {
   distanceM,
   type LatLon,
   type Line,
-  MINUTE_MS,
-  SECOND_MS,
 } from '@sailtrack/core/geo';
+import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -136,8 +135,7 @@ export const EditStart: FC<EditStartProps> = ({
         <PickerBar
           disabled={!line}
           onPick={() =>
-            line &&
-            onPick({...initial, line, gunAt: new Date(gun.get()).toISOString()})
+            line && onPick({...initial, line, gunAt: isoTime(gun.get())})
           }
         />
       </Column>

@@ -1,6 +1,6 @@
 import type {RaceReplay} from '@sailtrack/core/api/live';
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import {layoutBuoys} from '@sailtrack/core/race';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {type FC, useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';

@@ -1,6 +1,6 @@
 import type {RaceReplay, ReplayBoat} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
 import {standingsAt} from '@sailtrack/core/race';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {positionAt} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';

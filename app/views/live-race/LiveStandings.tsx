@@ -1,7 +1,7 @@
 import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
-import {DAY_MS, SECOND_MS} from '@sailtrack/core/geo';
 import {isOpen} from '@sailtrack/core/race';
+import {DAY_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';
 import {indexFleet, usePlaceRows} from '../../components/race/usePlaceRows';

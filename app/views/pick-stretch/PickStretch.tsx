@@ -1,4 +1,5 @@
 import type {SailReport} from '@sailtrack/core/analysis';
+import {isoTime} from '@sailtrack/core/time';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {Column} from '../../components/Layout';
@@ -21,7 +22,7 @@ interface PickStretchProps {
   onPick: (stretch: Stretch) => void;
 }
 
-const isoOf = (end: Playhead) => new Date(end.get()).toISOString();
+const isoOf = (end: Playhead) => isoTime(end.get());
 
 export const PickStretch: FC<PickStretchProps> = ({
   title,

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {type FC, useMemo} from 'react';
 import {Path} from 'react-native-svg';
 import {trackBounds} from '@sailtrack/core/track';

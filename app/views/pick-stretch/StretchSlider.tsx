@@ -1,3 +1,4 @@
+import {SECOND_MS} from '@sailtrack/core/time';
 import {firstIndexFrom} from '@sailtrack/core/track';
 import {type FC, useRef} from 'react';
 import {StyleSheet} from 'react-native';
@@ -28,7 +29,7 @@ interface StretchSliderProps {
 }
 
 /** The buttons' step, and the shortest stretch. */
-const STEP_MS = 10_000;
+const STEP_MS = 10 * SECOND_MS;
 
 const sheet = StyleSheet.create({
   hint: {marginHorizontal: GUTTER},

@@ -1,5 +1,5 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
-import {MINUTE_MS} from '@sailtrack/core/geo';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {type FC, useState} from 'react';
 import {Button} from '../../components/Button';
 import {barButton} from '../../components/forms/ActionBar';

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {Fix} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';

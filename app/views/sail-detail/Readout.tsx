@@ -1,4 +1,4 @@
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';

@@ -1,4 +1,5 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
+import {clamp} from '@sailtrack/core/maths';
 import {runsOf} from '../../helpers/runs';
 import type {MapLine} from '../../components/map';
 import type {Palette} from '../../helpers/theme';
@@ -39,7 +40,7 @@ export const speedColor = (
   const step = Math.floor(
     ((sogKn - slowKn) / (fastKn - slowKn || 1)) * scale.length,
   );
-  return scale[Math.max(0, Math.min(scale.length - 1, step))];
+  return scale[clamp(step, 0, scale.length - 1)];
 };
 
 export const linesBySpeed = (

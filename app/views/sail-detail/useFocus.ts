@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/geo';
+import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {sliceTrack, trackBounds} from '@sailtrack/core/track';
 import {useCallback, useEffect, useState} from 'react';
 import type {CameraGoal} from '../../components/map';
@@ -24,10 +24,8 @@ export const useFocus = ({track, range}: Study) => {
   const goTo: GoTo = useCallback(
     (t, durationS = 0) => {
       const atMs = Date.parse(t);
-      const from = new Date(atMs - CONTEXT_MS).toISOString();
-      const to = new Date(
-        atMs + durationS * SECOND_MS + CONTEXT_MS,
-      ).toISOString();
+      const from = isoTime(atMs - CONTEXT_MS);
+      const to = isoTime(atMs + durationS * SECOND_MS + CONTEXT_MS);
       const bounds = trackBounds(sliceTrack(track, {from, to}));
       playhead.set(atMs);
       setFocus(bounds && {bounds});

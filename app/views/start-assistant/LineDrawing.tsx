@@ -1,4 +1,5 @@
 import type {LatLon, Line, Point} from '@sailtrack/core/geo';
+import {clamp} from '@sailtrack/core/maths';
 import type {LineFrame} from '@sailtrack/core/start';
 import type {FC} from 'react';
 import {View} from 'react-native';
@@ -19,8 +20,7 @@ const EDGE = 12;
 const HALF_HULL = 12;
 const WIND_ARROW = 'M0-13V13M-6 5L0 13L6 5';
 
-const within = (value: number, max: number) =>
-  Math.max(EDGE, Math.min(max - EDGE, value));
+const within = (value: number, max: number) => clamp(value, EDGE, max - EDGE);
 
 /** To the line's own scale. A boat out of the picture waits at its edge. */
 const place = ({x, y}: Point, lengthM: number): Point => {

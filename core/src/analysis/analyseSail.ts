@@ -1,9 +1,10 @@
 import {wrap360} from '../geo';
+import {rounded} from '../maths';
+import {isoTime} from '../time';
 import {cleanTrack, sliceTrack, type Track, trackTotals} from '../track';
 import {findBoards} from './boards';
 import {legSpansOf, measureLeg} from './legs';
 import {findManoeuvres, plainTurns} from './manoeuvres';
-import {isoTime, rounded} from './maths';
 import {type Motion, motionOf, withoutStretches} from './motion';
 import {findShifts} from './shifts';
 import {summariseStarts} from './starts';

@@ -1,4 +1,4 @@
-import {bestOf, median, sumOf} from './maths';
+import {bestOf, median, sumOf} from '../maths';
 import type {Analysis, Leg, Manoeuvre, Side} from './types';
 
 /** Averages over time. VMG is a positive figure, upwind and downwind alike. */
@@ -83,7 +83,9 @@ export const sailFigures = ({legs, manoeuvres}: Analysis): SailFigures => {
   const tacks = ofKind('tack');
   // A tack with a measured loss went from close-hauled to close-hauled, as all do on a beat.
   const beatOnly = legs.every(({pointOfSail}) => pointOfSail === 'upwind');
-  const anglesDeg = (beatOnly ? tacks : tacks.filter(isCosted)).map(({angleDeg}) => angleDeg);
+  const anglesDeg = (beatOnly ? tacks : tacks.filter(isCosted)).map(
+    ({angleDeg}) => angleDeg,
+  );
   return {
     port: sideFigures(legs.filter(({side}) => side === 'port')),
     starboard: sideFigures(legs.filter(({side}) => side === 'starboard')),

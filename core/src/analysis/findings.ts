@@ -1,6 +1,6 @@
+import {bestOf} from '../maths';
 import {type ManoeuvreFigures, type SailFigures, sailFigures} from './figures';
 import type {FindingId} from './findingTexts';
-import {bestOf} from './maths';
 import type {SailReport, Shift, StartSummary} from './types';
 
 /** One sentence: `FINDING_TEXTS[id]`, filled with `values`. */

@@ -1,6 +1,7 @@
 import {RAD_PER_DEG} from '../geo';
+import {rounded} from '../maths';
+import {isoTime} from '../time';
 import {type Board, foldSpans} from './boards';
-import {isoTime, rounded} from './maths';
 import {meanOver, piecesOf, secondsIn, type Span} from './motion';
 import type {Sailing, WindwardMotion} from './sailing';
 import type {Leg, PointOfSail, Side} from './types';

@@ -1,7 +1,7 @@
+import {bestOf, rounded} from '../maths';
 import {firstIndexFrom, type Track} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS, wasSeen} from './cost';
-import {bestOf, rounded} from './maths';
 import {type Motion, secondsIn} from './motion';
 import {placeOf, type Sailing} from './sailing';
 import type {Turn} from './turns';

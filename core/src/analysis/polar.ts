@@ -1,5 +1,5 @@
+import {quantile, sumOf} from '../maths';
 import type {Track} from '../track';
-import {quantile, sumOf} from './maths';
 import {piecesOf} from './motion';
 import {type Revisit, revisit, stretchOf} from './revisit';
 import type {SailReport, Side} from './types';

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '../geo';
+import {SECOND_MS} from '../time';
 import {cleanTrack, sliceTrack, type Stretch, type Track} from '../track';
 import type {LegSpan} from './legs';
 import {motionOf, spanOf} from './motion';

@@ -1,6 +1,7 @@
 import type {LatLon} from '../geo';
+import {rounded} from '../maths';
+import {isoTime} from '../time';
 import {positionAt, type Track} from '../track';
-import {isoTime, rounded} from './maths';
 import type {Motion} from './motion';
 import type {PointingAngles} from './wind';
 

@@ -1,6 +1,6 @@
 import {wrap180} from '../geo';
+import {rounded, sumOf} from '../maths';
 import type {LegSpan} from './legs';
-import {rounded, sumOf} from './maths';
 import {
   courseOver,
   meanOver,

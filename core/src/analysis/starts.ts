@@ -1,5 +1,7 @@
-import {bearingDeg, MINUTE_MS, SECOND_MS} from '../geo';
+import {bearingDeg} from '../geo';
+import {rounded} from '../maths';
 import {bowPosition, lineFrame, type LineFrame} from '../start';
+import {isoTime, MINUTE_MS, SECOND_MS} from '../time';
 import {
   courseAt,
   firstIndexFrom,
@@ -10,7 +12,6 @@ import {
   type Stretch,
   type Track,
 } from '../track';
-import {isoTime, rounded} from './maths';
 import type {Motion} from './motion';
 import type {SailReport, Start, StartSummary} from './types';
 

@@ -1,8 +1,9 @@
 import {meanDirectionDeg} from '../geo';
+import {rounded} from '../maths';
+import {isoTime} from '../time';
 import {type Stretch, type Track, trackTotals} from '../track';
 import {countsOf} from './analyseSail';
 import {measureLeg} from './legs';
-import {isoTime, rounded} from './maths';
 import {revisit} from './revisit';
 import type {SailReport} from './types';
 

@@ -1,4 +1,5 @@
-import {destination, type LatLon, MPS_PER_KN, SECOND_MS} from '../geo';
+import {destination, type LatLon, MPS_PER_KN} from '../geo';
+import {isoTime, SECOND_MS} from '../time';
 import {appendFix, emptySegment, type Track} from '../track';
 
 const START_MS = Date.parse('2025-06-14T13:00:00Z');
@@ -6,7 +7,7 @@ export const ORIGIN = {lat: 38.655, lon: -9.41};
 
 /** The ISO time this many seconds into a test's sail. */
 export const after = (seconds: number): string =>
-  new Date(START_MS + seconds * SECOND_MS).toISOString();
+  isoTime(START_MS + seconds * SECOND_MS);
 
 export const secondsInto = (time: string): number =>
   (Date.parse(time) - START_MS) / SECOND_MS;

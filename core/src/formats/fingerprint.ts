@@ -1,4 +1,4 @@
-import {SECOND_MS} from '../geo';
+import {SECOND_MS} from '../time';
 import {fixAt, type Fix, type Track} from '../track';
 
 const STEPS_PER_DEG = 100_000;

@@ -1,4 +1,5 @@
-import {bearingDeg, distanceM, MPS_PER_KN, SECOND_MS, wrap180} from '../geo';
+import {bearingDeg, distanceM, MPS_PER_KN, wrap180} from '../geo';
+import {SECOND_MS} from '../time';
 import {firstIndexFrom, fixAt, type Segment} from '../track';
 
 const SAMPLES = 200;

@@ -1,6 +1,6 @@
 import {parseUnsafeNmeaSentence} from 'nmea-simple';
-import {DAY_MS} from '../geo';
 import {MAX_SAIL_POINTS} from '../limits';
+import {DAY_MS} from '../time';
 import type {Fix} from '../track';
 import {TrackFileError} from './errors';
 import {blankFix, type Log} from './log';

@@ -1,5 +1,5 @@
-import {DAY_MS, HOUR_MS} from '../geo';
 import {MAX_TITLE_LENGTH} from '../limits';
+import {DAY_MS, HOUR_MS} from '../time';
 import {
   cleanTrack,
   firstIndexFrom,

@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../geo';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
 import {EARLIEST_MS, LATEST_MS} from './log';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');

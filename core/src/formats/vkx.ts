@@ -1,4 +1,5 @@
 import {distanceM, type LatLon, RAD_PER_DEG, wrap360} from '../geo';
+import {isoTime} from '../time';
 import {joinBytes} from './bytes';
 import {TrackFileError} from './errors';
 import {EARLIEST_MS, LATEST_MS, type Log} from './log';
@@ -55,7 +56,7 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
     const [pin, boat] = ends;
     const timely = t >= EARLIEST_MS && t < LATEST_MS;
     if (timely && isNear(pin) && isNear(boat) && distanceM(pin, boat) > 0) {
-      log.starts.push({gunAt: new Date(t).toISOString(), line: {pin, boat}});
+      log.starts.push({gunAt: isoTime(t), line: {pin, boat}});
     }
   };
 

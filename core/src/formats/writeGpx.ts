@@ -1,4 +1,5 @@
 import {MPS_PER_KN} from '../geo';
+import {isoTime} from '../time';
 import {fixAt, type Fix, type Segment, type Track} from '../track';
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
@@ -32,7 +33,7 @@ const pointOf = ({t, lat, lon, sogKn, cogDeg, accuracyM}: Fix): string => {
     figure('sailtrack:accuracy', accuracyM, 2);
   // GPX's longitudes stop short of 180.
   const east = decimal(lon, 9).replace(/^180$/, '-180');
-  return `<trkpt lat="${decimal(lat, 9)}" lon="${east}"><time>${new Date(t).toISOString()}</time>${element('extensions', extensions)}</trkpt>\n`;
+  return `<trkpt lat="${decimal(lat, 9)}" lon="${east}"><time>${isoTime(t)}</time>${element('extensions', extensions)}</trkpt>\n`;
 };
 
 const segmentOf = (segment: Segment): string =>

@@ -1,5 +1,7 @@
 export const RAD_PER_DEG = Math.PI / 180;
 
+export const cosDeg = (deg: number): number => Math.cos(deg * RAD_PER_DEG);
+
 /** To [0, 360). */
 export const wrap360 = (deg: number): number => ((deg % 360) + 360) % 360;
 

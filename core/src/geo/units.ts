@@ -1,7 +1,4 @@
 export const METRES_PER_NM = 1852;
+export const METRES_PER_MILE = 1609.344;
 export const MPS_PER_KN = METRES_PER_NM / 3600;
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';

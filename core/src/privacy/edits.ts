@@ -1,8 +1,7 @@
 import type {SailEdits} from '../analysis';
+import {isoTime} from '../time';
 import type {Track} from '../track';
 import {type Circle, crossesHidden} from './zone';
-
-const iso = (ms: number): string => new Date(ms).toISOString();
 
 /**
  * The edits that may go to others with `visible`, the track from `cutTrack`. A time is as telling
@@ -23,7 +22,7 @@ export const cutEdits = (
       return spans.flatMap(span => {
         const fromMs = Math.max(span.fromMs, beganMs);
         const toMs = Math.min(span.toMs, endedMs);
-        return fromMs < toMs ? {from: iso(fromMs), to: iso(toMs)} : [];
+        return fromMs < toMs ? {from: isoTime(fromMs), to: isoTime(toMs)} : [];
       });
     }),
     starts: edits.starts.filter(({gunAt, line}) => {

@@ -1,5 +1,5 @@
-import {HOUR_MS} from '../geo';
 import type {EventStatus} from '../limits';
+import {HOUR_MS} from '../time';
 
 /** An event that was never set live counts as past this long after its gun. */
 export const STILL_UPCOMING_MS = 12 * HOUR_MS;

@@ -1,11 +1,5 @@
-import {
-  bearingDeg,
-  distanceM,
-  type LatLon,
-  MPS_PER_KN,
-  SECOND_MS,
-  wrap180,
-} from '../geo';
+import {bearingDeg, distanceM, type LatLon, MPS_PER_KN, wrap180} from '../geo';
+import {SECOND_MS} from '../time';
 import {type Layout, nextTarget} from './course';
 import {type Hop, type RaceFix, roundingRadiusM} from './hop';
 

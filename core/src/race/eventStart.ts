@@ -1,5 +1,5 @@
 import type {Start} from '../analysis';
-import {MINUTE_MS} from '../geo';
+import {MINUTE_MS} from '../time';
 import type {Track} from '../track';
 import {type Course, layoutAt} from './course';
 

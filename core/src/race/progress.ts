@@ -1,4 +1,5 @@
-import {bearingDeg, distanceM, SECOND_MS} from '../geo';
+import {bearingDeg, distanceM} from '../geo';
+import {SECOND_MS} from '../time';
 import {
   type Course,
   distanceToMarkM,

@@ -1,5 +1,5 @@
-import {SECOND_MS} from '../geo';
 import type {ResultCode} from '../limits';
+import {SECOND_MS} from '../time';
 import type {Standing} from './standings';
 
 export interface DraftResult {

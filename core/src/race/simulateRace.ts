@@ -1,4 +1,4 @@
-import {destination, distanceM, type LatLon, SECOND_MS} from '../geo';
+import {destination, distanceM, type LatLon} from '../geo';
 import {
   type BoatKind,
   CASCAIS_BAY,
@@ -7,6 +7,7 @@ import {
   type Step,
 } from '../simulator';
 import {lineFrame} from '../start';
+import {SECOND_MS} from '../time';
 import {fixAt, type Segment} from '../track';
 import {type Course, gateBetween} from './course';
 import type {RaceFix} from './hop';

@@ -1,5 +1,6 @@
 import {distanceM, type LatLon} from '../geo';
 import {lineFrame} from '../start';
+import {isoTime} from '../time';
 import {type Course, distanceToMarkM, type Layout, layoutAt} from './course';
 
 export interface Contender {
@@ -69,7 +70,7 @@ export const rank = (
       place: i + 1,
       marksRounded: roundedAt.length,
       ...(finishedAt !== null && {
-        finishedAt: new Date(finishedAt).toISOString(),
+        finishedAt: isoTime(finishedAt),
       }),
       ...(retired && {retired}),
     }));

@@ -1,11 +1,5 @@
-import {
-  bearingDeg,
-  distanceM,
-  type LatLon,
-  MPS_PER_KN,
-  planeAt,
-  SECOND_MS,
-} from '../geo';
+import {bearingDeg, distanceM, type LatLon, MPS_PER_KN, planeAt} from '../geo';
+import {isoTime, SECOND_MS} from '../time';
 import type {Course} from './course';
 import type {RaceFix} from './hop';
 
@@ -16,7 +10,7 @@ export const at = (x: number, y: number): LatLon =>
   planeAt({lat: 38.65, lon: -9.4}).toLatLon({x, y});
 
 export const courseOf = (changes: Partial<Course>): Course => ({
-  startsAt: new Date(GUN).toISOString(),
+  startsAt: isoTime(GUN),
   startLine: {pin: at(-100, 0), boat: at(100, 0)},
   marks: [at(0, 1000)],
   finishLine: null,

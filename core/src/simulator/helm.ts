@@ -6,6 +6,7 @@ import {
   RAD_PER_DEG,
   wrap180,
 } from '../geo';
+import {clamp} from '../maths';
 import {type BoatModel, polarKn} from './boats';
 import type {Random} from './random';
 import type {MarkStep, Step} from './script';
@@ -63,10 +64,7 @@ const markHelm = (step: MarkStep, {boat, plane, random}: Crew): Helm => {
     }
     const directDeg = wrap180(now.windFromDeg - directionDeg(east, north));
     const offWindDeg = Math.abs(directDeg);
-    const nearestDeg = Math.min(
-      boat.runDeg,
-      Math.max(boat.beatDeg, offWindDeg),
-    );
+    const nearestDeg = clamp(offWindDeg, boat.beatDeg, boat.runDeg);
     const shortDeg = Math.abs(nearestDeg - offWindDeg);
     const markSide = directDeg < 0 ? -1 : 1;
 

@@ -1,5 +1,6 @@
 import type {Start} from '../analysis/types';
-import {destination, type LatLon, SECOND_MS} from '../geo';
+import {destination, type LatLon} from '../geo';
+import {isoTime, SECOND_MS} from '../time';
 import type {Step} from './script';
 import {CASCAIS_BAY, type SimulatedSail, simulateSail} from './simulateSail';
 import type {WindPlan} from './wind';
@@ -64,9 +65,7 @@ export const sampleSail = (startedAt = '2025-06-14T13:00:00Z'): SampleSail => {
         {to: beyondFinish, boardS: 190},
       ],
     }),
-    starts: [
-      {gunAt: new Date(t[last] - LATE_S * SECOND_MS).toISOString(), line},
-    ],
+    starts: [{gunAt: isoTime(t[last] - LATE_S * SECOND_MS), line}],
     marks: [windward, leeward, windward],
   };
 };

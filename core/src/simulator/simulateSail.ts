@@ -5,9 +5,10 @@ import {
   MPS_PER_KN,
   planeAt,
   RAD_PER_DEG,
-  SECOND_MS,
 } from '../geo';
-import type {Segment, Track} from '../track';
+import {rounded} from '../maths';
+import {SECOND_MS} from '../time';
+import {emptySegment, type Track} from '../track';
 import {type BoatKind, BOATS} from './boats';
 import {seededRandom, wander} from './random';
 import type {Step} from './script';
@@ -49,9 +50,6 @@ const GPS_MEMORY_S = 60;
 const SPEED_NOISE_KN_PER_M = 0.05;
 const BEST_ACCURACY_M = 3;
 
-const rounded = (value: number, scale: number) =>
-  Math.round(value * scale) / scale;
-
 /** A recording of a scripted sail, with what really happened. The same input gives the same sail. */
 export const simulateSail = ({
   script,
@@ -72,14 +70,7 @@ export const simulateSail = ({
   const errorEastM = wander(gps, noiseM, GPS_MEMORY_S, fixIntervalS);
   const errorNorthM = wander(gps, noiseM, GPS_MEMORY_S, fixIntervalS);
   const errorKn = () => gps.normal() * noiseM * SPEED_NOISE_KN_PER_M;
-  const segment: Segment = {
-    t: [],
-    lat: [],
-    lon: [],
-    sogKn: [],
-    cogDeg: [],
-    accuracyM: [],
-  };
+  const segment = emptySegment();
   let sailedM = 0;
 
   const manoeuvres = sailScript(
@@ -104,13 +95,13 @@ export const simulateSail = ({
       const eastKn = sogKn * Math.sin(headingDeg * RAD_PER_DEG) + errorKn();
       const northKn = sogKn * Math.cos(headingDeg * RAD_PER_DEG) + errorKn();
       segment.t.push(startMs + atS * SECOND_MS);
-      segment.lat.push(rounded(lat, 1e7));
-      segment.lon.push(rounded(lon, 1e7));
+      segment.lat.push(rounded(lat, 7));
+      segment.lon.push(rounded(lon, 7));
       segment.sogKn.push(
-        positionsOnly ? null : rounded(Math.hypot(eastKn, northKn), 100),
+        positionsOnly ? null : rounded(Math.hypot(eastKn, northKn), 2),
       );
       segment.cogDeg.push(
-        positionsOnly ? null : rounded(directionDeg(eastKn, northKn), 10) % 360,
+        positionsOnly ? null : rounded(directionDeg(eastKn, northKn), 1) % 360,
       );
       segment.accuracyM.push(
         positionsOnly ? null : Math.max(BEST_ACCURACY_M, 2 * noiseM),

@@ -1,4 +1,5 @@
 import {MPS_PER_KN, RAD_PER_DEG, wrap180, wrap360} from '../geo';
+import {clamp} from '../maths';
 import {type Crew, helmFor, type Order, type Situation} from './helm';
 import {wander} from './random';
 import type {Step} from './script';
@@ -85,7 +86,7 @@ export const sailScript = (
     const limitDeg = boat.turnDegPerS * TICK_S;
     const wantedDeg = wrap180(headingDeg - now.headingDeg);
     now.headingDeg = wrap360(
-      now.headingDeg + Math.min(limitDeg, Math.max(-limitDeg, wantedDeg)),
+      now.headingDeg + clamp(wantedDeg, -limitDeg, limitDeg),
     );
     now.sogKn =
       now.atS < turn.untilS

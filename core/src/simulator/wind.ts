@@ -1,4 +1,5 @@
 import {wrap360} from '../geo';
+import {clamp} from '../maths';
 
 export interface WindPlan {
   fromDeg: number;
@@ -18,7 +19,7 @@ export const windFromDegAt = (plan: WindPlan, atS: number): number => {
   }
   for (const shift of plan.shifts ?? []) {
     const arrived = (atS - shift.atS) / SHIFT_S + 0.5;
-    fromDeg += shift.deltaDeg * Math.min(1, Math.max(0, arrived));
+    fromDeg += shift.deltaDeg * clamp(arrived, 0, 1);
   }
   return wrap360(fromDeg);
 };

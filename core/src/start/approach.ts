@@ -5,6 +5,7 @@ import {
   MPS_PER_KN,
   RAD_PER_DEG,
 } from '../geo';
+import {clamp} from '../maths';
 import type {Fix} from '../track';
 import type {LineFrame} from './lineFrame';
 
@@ -37,7 +38,7 @@ export const approachTo = (
   const bow = bowPosition(motion, bowOffsetM);
   const distanceM = frame.distanceM(bow);
   const {x, y} = frame.toPoint(bow);
-  const nearestX = Math.min(Math.max(x, 0), frame.lengthM);
+  const nearestX = clamp(x, 0, frame.lengthM);
   const toLineDeg = frame.courseDeg + directionDeg(nearestX - x, -y);
   const closingKn =
     motion.sogKn === null || motion.cogDeg === null

@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '../geo';
+import {MINUTE_MS, SECOND_MS} from '../time';
 
 // A countdown is only the gun's timestamp, so no lock screen or restart can put it wrong.
 

@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
+import {HOUR_MS, MINUTE_MS} from '../time';
 import {isNight} from '.';
-import {HOUR_MS, MINUTE_MS} from '../geo';
 
 const london = {lat: 51.507, lon: -0.128};
 const sydney = {lat: -33.868, lon: 151.209};

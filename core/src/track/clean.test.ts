@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {DAY_MS} from '../time';
 import {cleanTrack, createOdometer, pointCount, trackTotals} from '.';
-import {DAY_MS, destination} from '../geo';
+import {destination} from '../geo';
 import {eastAt, fixesAlong, nmOf, segmentOf} from './testing';
 
 const sail = fixesAlong(eastAt(5), 600);

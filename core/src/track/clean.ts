@@ -1,4 +1,5 @@
-import {MPS_PER_KN, SECOND_MS} from '../geo';
+import {MPS_PER_KN} from '../geo';
+import {SECOND_MS} from '../time';
 import {BREAK_MS, createGate, isPlainlySound, MAX_SPEED_MPS} from './gate';
 import {fixAt, pickFixes} from './segment';
 import type {Segment, Track} from './types';

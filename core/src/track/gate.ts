@@ -1,4 +1,5 @@
-import {METRES_PER_DEG, MINUTE_MS, RAD_PER_DEG, wrap180} from '../geo';
+import {METRES_PER_DEG, RAD_PER_DEG, wrap180} from '../geo';
+import {MINUTE_MS, SECOND_MS} from '../time';
 import type {Fix, Segment} from './types';
 
 export const MAX_ACCURACY_M = 50;
@@ -71,7 +72,7 @@ const runFrom = (fix: Fix): Run => ({
 
 /** How far `fix` is from the end of `run`; `Infinity` if the boat can't have got there. */
 const hopM = ({last, speedMps}: Run, fix: Fix): number => {
-  const dtS = (fix.t - last.t) / 1000;
+  const dtS = (fix.t - last.t) / SECOND_MS;
   const north = fix.lat - last.lat;
   const east = wrap180(fix.lon - last.lon) * Math.cos(fix.lat * RAD_PER_DEG);
   const metres = Math.sqrt(east * east + north * north) * METRES_PER_DEG;
@@ -86,7 +87,7 @@ const hopM = ({last, speedMps}: Run, fix: Fix): number => {
 };
 
 const extend = (run: Run, fix: Fix, metres: number): void => {
-  const hopMps = (metres * 1000) / (fix.t - run.last.t);
+  const hopMps = (metres * SECOND_MS) / (fix.t - run.last.t);
   run.speedMps = run.count > 1 ? (run.speedMps + hopMps) / 2 : hopMps;
   run.last = fix;
   run.count++;

@@ -1,4 +1,5 @@
-import {directionDeg, METRES_PER_NM, MPS_PER_KN, SECOND_MS} from '../geo';
+import {directionDeg, METRES_PER_NM, MPS_PER_KN} from '../geo';
+import {SECOND_MS} from '../time';
 import {knownCogDeg, knownSogKn} from './clean';
 import {BREAK_MS, createGate} from './gate';
 import {createGauge} from './gauge';

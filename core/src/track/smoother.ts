@@ -1,4 +1,5 @@
-import {METRES_PER_DEG, RAD_PER_DEG, SECOND_MS, wrap180} from '../geo';
+import {METRES_PER_DEG, RAD_PER_DEG, wrap180} from '../geo';
+import {SECOND_MS} from '../time';
 
 /** Faster fixes are skipped: they add noise and work, and no distance. */
 const MIN_STEP_MS = 900;

@@ -5,9 +5,9 @@ import {
   MPS_PER_KN,
   planeAt,
   type Point,
-  SECOND_MS,
 } from '../geo';
 import {CASCAIS_BAY, seededRandom, wander} from '../simulator';
+import {SECOND_MS} from '../time';
 import {appendFix, emptySegment} from './segment';
 import type {Fix, Segment} from './types';
 

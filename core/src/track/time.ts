@@ -1,4 +1,5 @@
-import {bearingDeg, SECOND_MS, wrap180, wrap360} from '../geo';
+import {bearingDeg, wrap180, wrap360} from '../geo';
+import {SECOND_MS} from '../time';
 import {fixAt, sliceSegment} from './segment';
 import type {Fix, Stretch, Track} from './types';
 

@@ -1,4 +1,5 @@
-import {METRES_PER_NM, SECOND_MS} from '../geo';
+import {METRES_PER_NM} from '../geo';
+import {isoTime, SECOND_MS} from '../time';
 import {createGauge} from './gauge';
 import {pointCount} from './segment';
 import type {Totals, Track} from './types';
@@ -24,8 +25,8 @@ export const trackTotals = (track: Track): Totals | null => {
     maxSogKn = Math.max(maxSogKn, reading.topKn);
   }
   return {
-    startedAt: new Date(segments[0].t[0]).toISOString(),
-    endedAt: new Date(endMs).toISOString(),
+    startedAt: isoTime(segments[0].t[0]),
+    endedAt: isoTime(endMs),
     points: pointCount(segments),
     durationS: durationMs / SECOND_MS,
     distanceNm: distanceM / METRES_PER_NM,

@@ -1,11 +1,11 @@
 import type {AccountExport} from '@sailtrack/core/api/export';
+import {isoNow} from '@sailtrack/core/time';
 import {exportBoats} from '../boats/export';
 import type {Context} from '../context';
 import {exportRacing} from '../events/exportRacing';
 import type {Viewer} from '../http/types';
 import {exportSocial} from '../posts/export';
 import {ownSails} from '../sails/views';
-import {isoNow} from '../time';
 import {findUser} from './queries';
 
 export const exportAccount = async (

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Sailor, User, UserChanges} from '@sailtrack/core/api/accounts';
 import {foldName} from '@sailtrack/core/text';
+import {isoNow} from '@sailtrack/core/time';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
@@ -9,7 +10,6 @@ import {ApiError, orNotFound} from '../http/errors';
 import type {Viewer} from '../http/types';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
-import {isoNow} from '../time';
 import {firstZone, readZone} from './zones';
 
 interface NewUser {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isoNow} from '@sailtrack/core/time';
 import type {Selectable} from 'kysely';
 import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
 import {notBlocked} from '../access';
@@ -9,7 +10,6 @@ import {orNotFound} from '../http/errors';
 import type {Viewer} from '../http/types';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
-import {isoNow} from '../time';
 import type {BoatTables} from './tables';
 
 export const toBoat = (

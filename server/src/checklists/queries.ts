@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isoNow} from '@sailtrack/core/time';
 import type {InferResult} from 'kysely';
 import type {
   ChecklistItem,
@@ -10,7 +11,6 @@ import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
 import {ApiError, orNotFound} from '../http/errors';
 import {fetchPage, mapPage} from '../http/paging';
-import {isoNow} from '../time';
 
 // The routes have already checked that the caller is aboard.
 

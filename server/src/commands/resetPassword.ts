@@ -1,5 +1,5 @@
 import {emailSchema} from '@sailtrack/core/api/accounts';
-import {DAY_MS} from '@sailtrack/core/geo';
+import {DAY_MS} from '@sailtrack/core/time';
 import {findUserByEmail} from '../accounts/queries';
 import {issueResetLink} from '../passwords/resets';
 import {operandAndData, withServerData} from './operator';

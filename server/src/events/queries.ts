@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {isoNow} from '@sailtrack/core/time';
 import {type Selectable, sql} from 'kysely';
 import type {
   CalendarQuery,
@@ -13,7 +14,6 @@ import {requireAdmin} from '../clubs/queries';
 import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
 import {fetchPage, mapPage} from '../http/paging';
-import {isoNow} from '../time';
 import {registrationsAboard} from './registrations';
 import type {EventTables} from './tables';
 

@@ -4,13 +4,13 @@ import type {
 } from '@sailtrack/core/api/clubs';
 import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
 import {isOpen} from '@sailtrack/core/race';
+import {isoNow} from '@sailtrack/core/time';
 import {findBoatAboard, isAboard} from '../access';
 import {isAdmin} from '../clubs/queries';
 import type {Db} from '../database';
 import {toFlag} from '../database/columns';
 import {isOneOf} from '../database/isOneOf';
 import {ApiError, notFound, orNotFound} from '../http/errors';
-import {isoNow} from '../time';
 
 interface EventState {
   id: string;

@@ -1,5 +1,6 @@
 import type {EventChanges} from '@sailtrack/core/api/clubs';
 import type {Course, Layout} from '@sailtrack/core/race';
+import {isoTime} from '@sailtrack/core/time';
 import {type Db, lockRows} from '../database';
 import {ApiError, orNotFound} from '../http/errors';
 import {loadResults} from './results';
@@ -51,7 +52,7 @@ const layoutHistory = async (
   }
   earlier.push({
     ...JSON.parse(event.layout),
-    until: new Date(nowT).toISOString(),
+    until: isoTime(nowT),
   });
   return {earlierLayouts: JSON.stringify(earlier)};
 };

@@ -1,5 +1,5 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import {MINUTE_MS} from '@sailtrack/core/geo';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {ApiError} from './errors';
 import type {App} from './types';
 

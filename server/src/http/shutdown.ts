@@ -1,6 +1,7 @@
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {App} from './types';
 
-const GRACE_MS = 10_000;
+const GRACE_MS = 10 * SECOND_MS;
 const SWEEP_MS = 50;
 
 /** On closing, requests in progress get a while to finish. One that is cut off was never confirmed. */

@@ -1,3 +1,4 @@
+import {isoTime} from '@sailtrack/core/time';
 import type {Db} from '../database';
 import {toResult} from '../events/results';
 import {blocksOf, liveSessionIds, NO_ONE, sessionEnded} from './onlookers';
@@ -43,8 +44,7 @@ export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
   const senderFrames = ({sessionId, sendingFor}: Watcher) => {
     const boat = race.boats.find(({boatId}) => boatId === sendingFor);
     const standing = standings.find(({boatId}) => boatId === sendingFor);
-    const t =
-      boat?.phoneId === sessionId ? new Date(boat.lastT).toISOString() : null;
+    const t = boat?.phoneId === sessionId ? isoTime(boat.lastT) : null;
     // A spare phone hears of the finish too, or it would take over on the way home.
     return standing && (t || standing.finishedAt)
       ? [eventFrame, frameOf({type: 'boat', t, standing})]

@@ -1,6 +1,6 @@
 import type {WebSocket} from '@fastify/websocket';
 import {clientMessageSchema, type Position} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {requireEventRow} from '../events/queries';
 import {toApiError} from '../http/errorHandler';
 import {ApiError} from '../http/errors';

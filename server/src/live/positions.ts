@@ -1,6 +1,6 @@
 import type {Position} from '@sailtrack/core/api/live';
-import {DAY_MS} from '@sailtrack/core/geo';
 import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
+import {DAY_MS} from '@sailtrack/core/time';
 import {findBoatAboard} from '../access';
 import {type Db, lockRows} from '../database';
 import {requireEventRow} from '../events/queries';

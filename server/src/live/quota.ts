@@ -1,5 +1,5 @@
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {LRUCache} from 'lru-cache';
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import {ApiError} from '../http/errors';
 
 const SOCKETS_A_USER = 200;

@@ -1,6 +1,6 @@
+import {SECOND_MS} from '@sailtrack/core/time';
 import {sql} from 'kysely';
 import pg from 'pg';
-import {SECOND_MS} from '@sailtrack/core/geo';
 import type {Db} from '../database';
 
 const CHANNEL = 'race_changed';

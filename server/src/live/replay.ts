@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import type {RaceReplay, ReplayBoat} from '@sailtrack/core/api/live';
 import {type Circle, cutTrack, simplifyVisible} from '@sailtrack/core/privacy';
+import {isoTime} from '@sailtrack/core/time';
 import {
   appendFix,
   BREAK_MS,
@@ -74,8 +75,6 @@ const privateSpans = (positions: StoredPosition[], track: Track) => {
   return spans;
 };
 
-const toIso = (t: number) => new Date(t).toISOString();
-
 export const loadReplay = async (
   db: Db,
   viewerId: string,
@@ -102,9 +101,9 @@ export const loadReplay = async (
         pieces,
         maxPoints / race.boats.length / pointCount(visible),
       ),
-      roundedAt: progress.roundedAt.map(toIso),
+      roundedAt: progress.roundedAt.map(isoTime),
       finishedAt:
-        progress.finishedAt === null ? null : toIso(progress.finishedAt),
+        progress.finishedAt === null ? null : isoTime(progress.finishedAt),
       retired: !!boat.retired,
       privateSpans: privateSpans(positions, visible),
     });

@@ -1,6 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import websocket, {type WebSocket} from '@fastify/websocket';
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {App} from '../http/types';
 import {converse} from './conversation';
 import type {Hub} from './hub';

@@ -1,8 +1,8 @@
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
 import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
 import {type Circle, isHidden} from '@sailtrack/core/privacy';
 import {rank} from '@sailtrack/core/race';
+import {isoTime, SECOND_MS} from '@sailtrack/core/time';
 import {type ResultRow, toResult} from '../events/results';
 import {NO_ONE} from './onlookers';
 import type {StoredPosition} from './positions';
@@ -55,7 +55,7 @@ export const fleetOf = (
       boatId,
       sailNumber,
       ...(circles && !isHidden(last, circles)
-        ? {t: new Date(t).toISOString(), lat, lon, sogKn, cogDeg}
+        ? {t: isoTime(t), lat, lon, sogKn, cogDeg}
         : PRIVATE),
       noSignal: now - heardAt >= NO_SIGNAL_MS,
     };
@@ -76,7 +76,7 @@ const officialStandings = (
       boatId,
       place,
       marksRounded: rounded.get(boatId) ?? 0,
-      finishedAt: finishT ? new Date(finishT).toISOString() : undefined,
+      finishedAt: finishT ? isoTime(finishT) : undefined,
       code: code ?? undefined,
     };
   });

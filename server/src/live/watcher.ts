@@ -1,6 +1,6 @@
 import type {WebSocket} from '@fastify/websocket';
 import type {ServerMessage} from '@sailtrack/core/api/live';
-import {SECOND_MS} from '@sailtrack/core/geo';
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {ApiError} from '../http/errors';
 import type {Onlooker} from './onlookers';
 

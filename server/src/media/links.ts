@@ -1,6 +1,6 @@
 import {timingSafeEqual} from 'node:crypto';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import {LRUCache} from 'lru-cache';
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import type {Signer} from '../secrets';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {isoNow} from '@sailtrack/core/time';
 import {sql} from 'kysely';
 import type {Context} from '../context';
-import {isoNow} from '../time';
 import {toPlainJpeg} from './convert';
 import {removePhotoFile, writePhotoFile} from './files';
 

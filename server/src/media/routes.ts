@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import multipart from '@fastify/multipart';
+import {SECOND_MS} from '@sailtrack/core/time';
 import {z} from 'zod';
 import {idParamsSchema} from '@sailtrack/core/api/common';
 import {uploadedPhotoSchema} from '@sailtrack/core/api/media';
@@ -60,7 +61,7 @@ export const mediaRoutes: Routes = async app => {
       const jpeg = await readFile(photoFile(ctx.config, id)).catch(error => {
         throw error.code === 'ENOENT' ? notFound() : error;
       });
-      const lifeS = Math.floor((query.expires - Date.now()) / 1000);
+      const lifeS = Math.floor((query.expires - Date.now()) / SECOND_MS);
       reply
         .type('image/jpeg')
         .header('cache-control', `private, max-age=${lifeS}`);

@@ -1,8 +1,8 @@
+import {isoNow} from '@sailtrack/core/time';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {ApiError} from '../http/errors';
 import {randomToken, sha256Hex} from '../secrets';
-import {isoNow} from '../time';
 import {hashPassword} from './hashing';
 
 /** The link starts at the configured origin, never at a Host header, which its sender chooses. */

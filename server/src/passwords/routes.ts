@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@sailtrack/core/time';
 import {createTransport} from 'nodemailer';
 import {
   passwordResetSchema,
@@ -5,7 +6,6 @@ import {
   resetRequestSchema,
 } from '@sailtrack/core/api/accounts';
 import {noContentSchema} from '@sailtrack/core/api/common';
-import {HOUR_MS} from '@sailtrack/core/geo';
 import {findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../http/errors';

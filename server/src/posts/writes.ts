@@ -1,4 +1,5 @@
 import type {PostUpload} from '@sailtrack/core/api/social';
+import {isoTime} from '@sailtrack/core/time';
 import {lockUser} from '../accounts/queries';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
@@ -12,7 +13,7 @@ let latestMs = 0;
 /** Never the same twice, so that posts made within a millisecond keep their order. */
 const postingTime = () => {
   latestMs = Math.max(Date.now(), latestMs + 1);
-  return new Date(latestMs).toISOString();
+  return isoTime(latestMs);
 };
 
 const wasDeleted = async (db: Db, userId: string, id: string) =>

@@ -1,3 +1,4 @@
+import {SECOND_MS} from '@sailtrack/core/time';
 import {
   createRemoteJWKSet,
   errors,
@@ -26,7 +27,7 @@ const unreachable = () =>
     'The provider cannot be reached. Try again shortly.',
   );
 
-const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10 * SECOND_MS;
 const CLOCK_TOLERANCE_S = 30;
 
 export const callProvider = async (

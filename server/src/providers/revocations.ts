@@ -1,7 +1,6 @@
-import {DAY_MS} from '@sailtrack/core/geo';
+import {DAY_MS, isoNow} from '@sailtrack/core/time';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {isoNow} from '../time';
 import {revokeAppleToken} from './apple';
 
 const GIVE_UP_AFTER_MS = 30 * DAY_MS;

@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {noContentSchema} from '@sailtrack/core/api/common';
 import {type NewReport, newReportSchema} from '@sailtrack/core/api/social';
+import {isoNow} from '@sailtrack/core/time';
 import {lockUser} from '../accounts/queries';
 import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {visiblePosts} from '../posts/selection';
-import {isoNow} from '../time';
 
 /** A second report of the same thing replaces the first. Blocking someone does not stop their report. */
 const fileReport = (db: Db, reporterId: string, report: NewReport) =>

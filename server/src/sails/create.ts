@@ -1,8 +1,8 @@
 import type {SailEdits} from '@sailtrack/core/analysis';
 import type {SailReceipt} from '@sailtrack/core/api/sails';
+import {isoNow} from '@sailtrack/core/time';
 import type {Db} from '../database';
 import {ApiError, notFound} from '../http/errors';
-import {isoNow} from '../time';
 import {boatColumns} from './boat';
 import {TRACK_CHUNK_BYTES} from './limits';
 import type {ParsedUpload} from './parseUpload';

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
+import {isoNow} from '@sailtrack/core/time';
 import type {Db} from '../database';
 import {orNotFound} from '../http/errors';
-import {isoNow} from '../time';
 import {TRACK_CHUNK_BYTES} from './limits';
 import type {ParsedUpload} from './parseUpload';
 

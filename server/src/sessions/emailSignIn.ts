@@ -1,6 +1,6 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {EmailSignIn} from '@sailtrack/core/api/accounts';
-import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/geo';
+import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import {createUser, findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../http/errors';

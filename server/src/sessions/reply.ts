@@ -1,3 +1,4 @@
+import {SECOND_MS} from '@sailtrack/core/time';
 import type {FastifyReply} from 'fastify';
 import type {Session} from '@sailtrack/core/api/accounts';
 import {findUser} from '../accounts/queries';
@@ -20,7 +21,7 @@ export const sessionReply = async (
       httpOnly: true,
       sameSite: 'strict',
       secure: config.origin?.startsWith('https:') || 'auto',
-      maxAge: SESSION_LIFE_MS / 1000,
+      maxAge: SESSION_LIFE_MS / SECOND_MS,
     });
   }
   return {

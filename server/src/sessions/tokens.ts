@@ -1,11 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS} from '@sailtrack/core/geo';
+import {DAY_MS, isoNow, SECOND_MS} from '@sailtrack/core/time';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {prepared} from '../database/prepared';
 import {ApiError} from '../http/errors';
 import {randomToken, sha256Hex} from '../secrets';
-import {isoNow} from '../time';
 
 /** Counted from the last refresh, and long enough for a boat laid up all winter. */
 export const SESSION_LIFE_MS = 365 * DAY_MS;
@@ -23,7 +22,7 @@ const issueToken = async ({db, config}: Context, sessionId: string) => {
     .values({
       hash: sha256Hex(token),
       sessionId,
-      expiresAt: isoNow(config.tokenTtlS * 1000),
+      expiresAt: isoNow(config.tokenTtlS * SECOND_MS),
     })
     .execute();
   return token;

@@ -1,8 +1,8 @@
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
+import {MINUTE_MS} from '@sailtrack/core/time';
 import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
-import {MINUTE_MS} from '@sailtrack/core/geo';
 import {LARGE_BYTES, oneLargeJobAtATime} from '../memory';
 import {PACKAGE_ROOT, RUNS_FROM_SOURCE} from '../paths';
 import {bulkIn} from './bulk';

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {HOUR_MS} from '@sailtrack/core/geo';
+import {HOUR_MS} from '@sailtrack/core/time';
 import type {Context} from '../../src/context';
 import {issueResetLink} from '../../src/passwords/resets';
 import {registerBoat} from './boats';

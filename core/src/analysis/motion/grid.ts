@@ -1,6 +1,7 @@
-import {METRES_PER_DEG, SECOND_MS, wrap180} from '../../geo';
+import {cosDeg, METRES_PER_DEG, wrap180} from '../../geo';
+import {sumOf} from '../../maths';
+import {SECOND_MS} from '../../time';
 import {pointCount, type Segment, type Track} from '../../track';
-import {cosDeg, sumOf} from '../maths';
 
 /** A run of samples, both ends included. */
 export interface Span {

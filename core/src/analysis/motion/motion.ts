@@ -1,6 +1,6 @@
 import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../../geo';
+import {quantile} from '../../maths';
 import type {Track} from '../../track';
-import {quantile} from '../maths';
 import {chordM, type Grid, gridOf, type Span} from './grid';
 import {spellsUnderWay} from './spells';
 

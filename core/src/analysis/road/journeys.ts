@@ -1,5 +1,6 @@
-import {meanDirectionDeg, MINUTE_MS, MPS_PER_KN, wrap180} from '../../geo';
-import {quantile, sumOf} from '../maths';
+import {meanDirectionDeg, MPS_PER_KN, wrap180} from '../../geo';
+import {quantile, sumOf} from '../../maths';
+import {MINUTE_MS} from '../../time';
 import {
   chordM,
   meanOver,

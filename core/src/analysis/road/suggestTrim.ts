@@ -1,5 +1,6 @@
+import {bestOf, sumOf} from '../../maths';
+import {isoTime} from '../../time';
 import {cleanTrack, type Stretch, type Track} from '../../track';
-import {bestOf, isoTime, sumOf} from '../maths';
 import {
   chordM,
   type Motion,

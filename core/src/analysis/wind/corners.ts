@@ -1,5 +1,5 @@
 import {wrap180} from '../../geo';
-import {ramp, sumOf} from '../maths';
+import {ramp, sumOf} from '../../maths';
 import {type Motion, secondsIn} from '../motion';
 import {bisectorDeg, dipOf, isZigzag, type Turn} from '../turns';
 

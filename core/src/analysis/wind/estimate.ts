@@ -1,5 +1,5 @@
 import {meanDirectionDeg, wrap180} from '../../geo';
-import {median, sumOf} from '../maths';
+import {median, sumOf} from '../../maths';
 import type {Motion, Span} from '../motion';
 import {bisectorDeg, type Turn} from '../turns';
 import {type Corner, findCorners} from './corners';

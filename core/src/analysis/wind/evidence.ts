@@ -1,5 +1,5 @@
 import {MPS_PER_KN, wrap360} from '../../geo';
-import {ramp} from '../maths';
+import {ramp} from '../../maths';
 import {
   chordM,
   courseOver,

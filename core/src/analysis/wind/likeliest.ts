@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../../geo';
+import {MINUTE_MS} from '../../time';
 import type {Motion} from '../motion';
 import {curveThrough, type WindCurve, type WindReading} from './curve';
 import {BIN_DEG, BINS, type Clue} from './evidence';

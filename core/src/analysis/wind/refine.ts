@@ -1,5 +1,6 @@
-import {MINUTE_MS, SECOND_MS, wrap180, wrap360} from '../../geo';
-import {clamp, ramp} from '../maths';
+import {wrap180, wrap360} from '../../geo';
+import {clamp, ramp} from '../../maths';
+import {MINUTE_MS, SECOND_MS} from '../../time';
 import {
   courseOver,
   meanOver,

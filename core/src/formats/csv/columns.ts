@@ -1,4 +1,4 @@
-import {METRES_PER_NM, MPS_PER_KN} from '../../geo';
+import {METRES_PER_MILE, METRES_PER_NM, MPS_PER_KN} from '../../geo';
 import {foldName} from '../../text';
 
 /** Where each value is in a row; -1 for one that the table lacks. */
@@ -55,17 +55,19 @@ const SPEEDS: [RegExp, number][] = [
   [named(`sog|speedoverground|(?:${SPEED})(?:kn|kts?|knots)`, ''), 1],
   [named(`(?:${SPEED})(?:ms|mps)`, ''), 1 / MPS_PER_KN],
   [named(`(?:${SPEED})(?:kmh|kph)`, ''), 1000 / METRES_PER_NM],
-  [named(`(?:${SPEED})mph`, ''), 1609.344 / METRES_PER_NM],
+  [named(`(?:${SPEED})mph`, ''), METRES_PER_MILE / METRES_PER_NM],
 ];
 const COURSES = [
   named('cog|courseoverground', DEGREES),
   named('course', DEGREES),
 ];
 const ACCURACY = named('(?:horizontal)?accuracy|hacc', 'm');
-const MAX_NAME_LENGTH = 40;
+const MAX_HEADING_LENGTH = 40;
 
 const plainName = (cell: string) =>
-  cell.length > MAX_NAME_LENGTH ? '' : foldName(cell).replace(/[^a-z\d]/g, '');
+  cell.length > MAX_HEADING_LENGTH
+    ? ''
+    : foldName(cell).replace(/[^a-z\d]/g, '');
 
 /** The columns that `row` names, if it is a header with a position in it. */
 export const findColumns = (row: string[]): Columns | null => {

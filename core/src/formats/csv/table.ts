@@ -1,4 +1,4 @@
-import {SECOND_MS} from '../../geo';
+import {SECOND_MS} from '../../time';
 import {TrackFileError} from '../errors';
 import type {Log} from '../log';
 import {numberOf, orNull, thousandths} from '../numbers';

@@ -1,5 +1,6 @@
 import {FitBaseType, FitEncoder} from 'fit-file-parser/encoder';
 import {MPS_PER_KN, RAD_PER_DEG} from '../../geo';
+import {isoTime} from '../../time';
 import {type Fix, fixAt, type Track} from '../../track';
 import {joinBytes} from '../bytes';
 
@@ -13,7 +14,7 @@ export const chunksOf = (bytes: Uint8Array, size: number): Uint8Array[] =>
     bytes.subarray(i * size, (i + 1) * size),
   );
 
-const iso = ({t}: Fix) => new Date(t).toISOString();
+const iso = ({t}: Fix) => isoTime(t);
 const mps = ({sogKn}: Fix) => (sogKn ?? 0) * MPS_PER_KN;
 
 export const gpxPoint = (fix: Fix): string =>

@@ -1,8 +1,8 @@
 import {gzipSync} from 'node:zlib';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {DAY_MS, HOUR_MS} from '../../time';
 import {readTrackFile, trackFingerprint, TrackFileError} from '..';
-import {DAY_MS, HOUR_MS} from '../../geo';
 import {MAX_SAIL_POINTS} from '../../limits';
 import {cleanTrack, trackTotals} from '../../track';
 import {Log} from '../log';

@@ -1,13 +1,9 @@
-import {RAD_PER_DEG} from '../geo';
-
 export const clamp = (value: number, low: number, high: number): number =>
   value < low ? low : value > high ? high : value;
 
 /** 0 at `from`, 1 at `to`, straight between them and level beyond. */
 export const ramp = (value: number, from: number, to: number): number =>
   clamp((value - from) / (to - from), 0, 1);
-
-export const cosDeg = (deg: number): number => Math.cos(deg * RAD_PER_DEG);
 
 export const sumOf = <Item>(
   items: readonly Item[],
@@ -33,5 +29,3 @@ export const bestOf = <Item>(
 /** Adding zero turns -0, which JSON can't keep, into 0. */
 export const rounded = (value: number, decimals: number): number =>
   Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
-
-export const isoTime = (ms: number): string => new Date(ms).toISOString();
