@@ -36,13 +36,12 @@ export const sailVisibleTo = (viewerId: string) =>
       or (sails.visibility = 'followers' and ${followedBy(viewerId, 'sails.userId')}))
     and ${notBlocked(viewerId, 'sails.userId')}))`;
 
-/** For a query on `boats`: those that the user owns or crews. A block keeps crew ashore while it lasts. */
+/** For a query on `boats`: those that the user owns or crews. */
 export const isAboard = (userId: string) =>
-  sql<boolean>`(boats.id in (
+  sql<boolean>`boats.id in (
     select id from boats where "ownerId" = ${userId}
     union all
-    select "boatId" from crew where "userId" = ${userId})
-    and ${notBlocked(userId, 'boats.ownerId')})`;
+    select "boatId" from crew where "userId" = ${userId})`;
 
 export const findBoatAboard = (db: Db, userId: string, boatId: string) =>
   db
