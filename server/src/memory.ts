@@ -18,6 +18,7 @@ const held = {large: 0, all: 0};
 /** One transfer's share of the memory that all bodies on their way in or out may fill. */
 export const openLease = () => {
   let ownBytes = 0;
+  let isReleased = false;
   const largePart = (bytes: number) => (bytes > LARGE_BYTES ? bytes : 0);
   const resize = (bytes: number) => {
     const large = held.large + largePart(bytes) - largePart(ownBytes);
@@ -33,11 +34,15 @@ export const openLease = () => {
   };
   return {
     resize,
-    release: () => resize(0),
+    release: () => {
+      isReleased = true;
+      resize(0);
+    },
     /** Passes a body on, and grows with it. What is only announced holds nothing. */
     async *meter(chunks: AsyncIterable<Buffer>, weight = 1) {
       for await (const chunk of chunks) {
-        resize(ownBytes + chunk.length * weight);
+        // What was already read can still come through after the client has gone.
+        resize(isReleased ? 0 : ownBytes + chunk.length * weight);
         yield chunk;
       }
     },

@@ -48,6 +48,10 @@ test('transfers share one budget, keep room for everyday ones, and give back wha
     await sailor.post('/media', formWith(new Uint8Array(4 * MB))),
   ];
   expect(refusals.map(({body}) => body.code)).toEqual(['busy', 'busy', 'busy']);
+  // Hanging up would cut off a client that is still sending, before it hears why.
+  expect(refusals.map(({headers}) => headers.get('connection'))).not.toContain(
+    'close',
+  );
 
   leases.forEach(({release}) => release());
   await ok(sailor.patch(path, {title: 'Renamed'}));

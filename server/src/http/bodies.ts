@@ -1,5 +1,6 @@
 import {finished, Readable} from 'node:stream';
-import type {preParsingHookHandler} from 'fastify';
+import {buffer} from 'node:stream/consumers';
+import type {preParsingAsyncHookHandler} from 'fastify';
 import {openLease} from '../memory';
 import {ApiError} from './errors';
 import {refuseLongLists} from './longLists';
@@ -31,22 +32,26 @@ export const parseJsonBodies = (app: App) => {
 /** Parsed, a body of nothing but `{},` takes this many times its size. */
 const PARSED_WEIGHT = 20;
 
-/** A `preParsing` hook, for a route that takes bodies of over a megabyte. */
-export const meterBody: preParsingHookHandler = (
-  _request,
+/**
+ * A `preParsing` hook, for a route that takes bodies of over a megabyte. It reads the body itself:
+ * on a refusal Fastify's reader hangs up, and a client that is still sending never hears why.
+ */
+export const meterBody: preParsingAsyncHookHandler = async (
+  {headers, routeOptions},
   reply,
   body,
-  done,
 ) => {
   const lease = openLease();
-  const chunks = lease.meter(
-    body.iterator({destroyOnReturn: false}),
-    PARSED_WEIGHT,
-  );
-  const metered = Readable.from(chunks, {objectMode: false});
-  finished(reply.raw, () => {
-    metered.destroy();
-    lease.release();
-  });
-  done(null, metered);
+  finished(reply.raw, lease.release);
+  try {
+    if (Number(headers['content-length']) > routeOptions.bodyLimit) {
+      throw new ApiError('too_large', 'The body is too large.');
+    }
+    const chunks = body.iterator({destroyOnReturn: false});
+    return Readable.from(await buffer(lease.meter(chunks, PARSED_WEIGHT)), {
+      objectMode: false,
+    });
+  } finally {
+    body.resume();
+  }
 };
