@@ -14,7 +14,7 @@ const worklets = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        exclude: /node_modules\/(?!react-native-ui-lib)/,
+        exclude: /node_modules\/(?!.*ReanimatedSwipeable)/,
       },
       code: 'react-native-reanimated',
     },

@@ -65,8 +65,12 @@ test('a post made out of reach waits through a restart, and can then be edited a
   await expect(post).toContainText('Short chop');
   await expect.poll(() => postsOf(ana)).toEqual([['Short chop', 1]]);
 
-  await button(post, 'More about this post').click();
-  await answer(page, 'Delete');
+  const {y} = (await post.boundingBox())!;
+  await page.mouse.move(320, y + 200);
+  await page.mouse.down();
+  await page.mouse.move(60, y + 200, {steps: 10});
+  await page.mouse.up();
+  await post.getByText('Delete').click();
   await answer(page, 'Delete');
   await expect(
     page.getByText('Follow sailors to see their sails'),

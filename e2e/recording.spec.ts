@@ -77,6 +77,7 @@ test('the sample sail is labelled, and a swipe deletes it', async ({page}) => {
   await page.mouse.down();
   await page.mouse.move(150, y + 120, {steps: 10});
   await page.mouse.up();
+  await expect(tile).toBeVisible();
   await screenOf(page).getByText('Delete').click();
   await answer(page, 'Delete');
   await expect(screenOf(page).getByText(/No sails yet/)).toBeVisible();

@@ -1,7 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
-import Drawer from 'react-native-ui-lib/drawer';
 import {useTheme} from '../helpers/theme';
+import {Drawer} from './Drawer';
 import {Icon, type IconName} from './icons/Icon';
 import type {Action} from './Notice';
 import {Text} from './Text';
@@ -38,7 +38,7 @@ export const SwipeRow: FC<SwipeRowProps> = ({actions, children}) => {
     };
   });
   return (
-    <Drawer rightItems={items} itemsMinWidth={88} disableHaptic>
+    <Drawer items={items} itemWidth={88}>
       {children}
     </Drawer>
   );

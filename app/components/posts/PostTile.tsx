@@ -58,8 +58,7 @@ export const PostTile = memo(({post, opensAuthor}: PostTileProps) => {
   );
   return (
     <View role="article" style={sheet.post}>
-      {/* The row stretches to fill its parent, so it needs one to itself. */}
-      <View>{mine ? <SwipeRow actions={actions}>{face}</SwipeRow> : face}</View>
+      {mine ? <SwipeRow actions={actions}>{face}</SwipeRow> : face}
       {picturesSwipe && pictures}
     </View>
   );
