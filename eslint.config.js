@@ -17,6 +17,10 @@ const noViews = {
   group: ['**/views/**'],
   message: 'Views use the store, services and components, not the reverse.',
 };
+const noOtherViews = {
+  regex: '^\\.\\./(?!\\.\\./|[^/]+/messages$)',
+  message: 'What two screens share belongs in components/ or helpers/.',
+};
 const noPhoneLibraries = {
   group: [
     '@invertase/*',
@@ -104,6 +108,10 @@ export default [
     files: ['app/{views,navigation}/**'],
     ignores: tests,
     rules: forbid(noServer, noNode, noPhoneLibraries),
+  },
+  {
+    files: ['app/views/*/*'],
+    rules: forbid(noServer, noNode, noPhoneLibraries, noOtherViews),
   },
   {
     files: ['app/{components,helpers,services,store}/**'],

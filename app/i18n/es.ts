@@ -30,10 +30,11 @@ export const es: Translation = {
   'boat.delete.message':
     'Se eliminan también su tripulación, su checklist y sus inscripciones. Sus navegaciones se conservan.',
 
-  'boatPicker.boat': 'Barco',
-  'boatPicker.chosen': 'Barco: {name}',
-  'boatPicker.none': 'Sin barco',
-  'boatPicker.former': 'Un barco anterior',
+  'boats.boat': 'Barco',
+  'boats.chosen': 'Barco: {name}',
+  'boats.none': 'Sin barco',
+  'boats.former': 'Un barco anterior',
+  'boats.checklistProgress': 'Hecho: {done, number} de {count, number}',
 
   'calendar.date': 'Fecha',
   'calendar.timeHint':
@@ -42,9 +43,6 @@ export const es: Translation = {
   'calendar.previous': 'Mes anterior',
   'calendar.next': 'Mes siguiente',
 
-  'chart.cog': 'COG',
-  'chart.sog': 'SOG',
-  'chart.trip': 'Distancia',
   'chart.ownBoat': 'Mi posición',
   'chart.lastKnown': 'Última posición conocida',
   'chart.follow': 'Seguir mi posición',
@@ -78,7 +76,6 @@ export const es: Translation = {
 
   'checklist.title': 'Checklist',
   'checklist.of': 'Checklist de {name}',
-  'checklist.progress': 'Hecho: {done, number} de {count, number}',
   'checklist.empty':
     'Añade lo que hay que revisar o llevar. Todos a bordo ven esta lista.',
   'checklist.refused':
@@ -211,9 +208,6 @@ export const es: Translation = {
   'deleteAccount.done': 'Tu cuenta se ha eliminado.',
 
   'disclaimer.tagline': 'Graba lo que navegas.\nAprende de cada virada.',
-  'disclaimer.title': 'No válido para la navegación',
-  'disclaimer.body':
-    'Sailtrack no sustituye a las cartas oficiales ni a los equipos de navegación. Su carta puede ser errónea o estar desactualizada, y un teléfono puede perder la posición o quedarse sin batería. El patrón sigue siendo responsable del barco y de su tripulación.',
   'disclaimer.accept': 'Entendido',
 
   'editEvent.name': 'Nombre del evento',
@@ -454,6 +448,10 @@ export const es: Translation = {
   'gps.watchingTitle': 'Mostrando tu posición',
   'gps.watchingText': 'No se está grabando nada.',
 
+  'hud.cog': 'COG',
+  'hud.sog': 'SOG',
+  'hud.trip': 'Distancia',
+
   'live.chart': 'La flota',
   'live.reconnecting': 'Se ha perdido la conexión. Reconectando…',
   'live.none.scheduled':
@@ -492,6 +490,10 @@ export const es: Translation = {
   'navigation.openElsewhere':
     'Sailtrack está abierto en otra pestaña de este navegador.',
   'navigation.useHere': 'Usar aquí',
+
+  'notForNavigation.title': 'No válido para la navegación',
+  'notForNavigation.body':
+    'Sailtrack no sustituye a las cartas oficiales ni a los equipos de navegación. Su carta puede ser errónea o estar desactualizada, y un teléfono puede perder la posición o quedarse sin batería. El patrón sigue siendo responsable del barco y de su tripulación.',
 
   'photoField.photo': 'Foto',
   'photoField.add': 'Añadir foto',
@@ -700,21 +702,22 @@ export const es: Translation = {
   'results.none': 'Aún no se han publicado resultados.',
   'results.seeStandings': 'Ver la clasificación',
 
+  'sail.nothingVisible': 'Esta navegación no tiene track que mostrar.',
+  'sail.delete.title': '¿Eliminar esta navegación?',
+  'sail.delete.message':
+    '«{title}» y sus publicaciones desaparecerán para siempre, en todos tus dispositivos.',
+  'sail.distance': 'Distancia',
+  'sail.duration': 'Tiempo',
+  'sail.topSpeed': 'Vel. máx.',
+  'sail.tacks': 'Viradas',
+  'sail.clock': 'Hora',
+  'sail.sog': 'SOG',
+  'sail.cog': 'COG',
+  'sail.vmg': 'VMG',
+
   'sailDetail.title': 'Navegación',
   'sailDetail.chart': 'Carta de la navegación',
-  'sailDetail.nothingVisible': 'Esta navegación no tiene track que mostrar.',
   'sailDetail.replay': 'Repetición',
-  'sailDetail.delete.title': '¿Eliminar esta navegación?',
-  'sailDetail.delete.message':
-    '«{title}» y sus publicaciones desaparecerán para siempre, en todos tus dispositivos.',
-  'sailDetail.distance': 'Distancia',
-  'sailDetail.duration': 'Tiempo',
-  'sailDetail.topSpeed': 'Vel. máx.',
-  'sailDetail.tacks': 'Viradas',
-  'sailDetail.clock': 'Hora',
-  'sailDetail.sog': 'SOG',
-  'sailDetail.cog': 'COG',
-  'sailDetail.vmg': 'VMG',
   'sailDetail.enlarge': 'Ampliar la carta',
   'sailDetail.shrink': 'Reducir la carta',
   'sailDetail.colorBySpeed': 'Colorear el track por velocidad',
@@ -776,15 +779,6 @@ export const es: Translation = {
 
   'sailor.title': 'Navegante',
   'sailor.menu': 'Más opciones de este perfil',
-  'sailor.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
-  'sailor.following': '{count, plural, one {# seguido} other {# seguidos}}',
-  'sailor.followsMe': 'Te sigue',
-  'sailor.season': 'Temporada {year}',
-  'sailor.season.earlier': 'Temporada anterior',
-  'sailor.season.later': 'Temporada siguiente',
-  'sailor.season.sails': 'Navegaciones',
-  'sailor.season.distance': 'Distancia',
-  'sailor.season.hours': 'Horas',
   'sailor.boats': 'Barcos',
   'sailor.show': 'Mostrar',
   'sailor.sails': 'Navegaciones',
@@ -823,12 +817,21 @@ export const es: Translation = {
     'Ya no podréis seguiros, encontraros ni ver vuestras navegaciones y publicaciones. Ninguno de los dos seguirá en la tripulación del otro. No se le avisará.',
   'sailors.block.done': 'Has bloqueado a {name}. Puedes deshacerlo en Ajustes.',
   'sailors.report': 'Denunciar',
+  'sailors.search.name': 'Buscar por nombre',
+  'sailors.search.noMatch':
+    'Nadie se llama «{name}». Prueba con una parte del nombre.',
+  'sailors.search.alone': 'Nadie más se ha unido aún a este servidor.',
+  'sailors.followsMe': 'Te sigue',
+  'sailors.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
+  'sailors.following': '{count, plural, one {# seguido} other {# seguidos}}',
+  'sailors.season': 'Temporada {year}',
+  'sailors.season.earlier': 'Temporada anterior',
+  'sailors.season.later': 'Temporada siguiente',
+  'sailors.season.sails': 'Navegaciones',
+  'sailors.season.distance': 'Distancia',
+  'sailors.season.hours': 'Horas',
 
   'sailorSearch.title': 'Buscar navegantes',
-  'sailorSearch.name': 'Buscar por nombre',
-  'sailorSearch.noMatch':
-    'Nadie se llama «{name}». Prueba con una parte del nombre.',
-  'sailorSearch.alone': 'Nadie más se ha unido aún a este servidor.',
 
   'sailTile.tacks': '{count, plural, one {# virada} other {# viradas}}',
   'sailTile.hidden': 'Track oculto por privacidad',
@@ -888,6 +891,11 @@ export const es: Translation = {
   'settings.bowOffset': 'Distancia a la proa (m)',
   'settings.bowOffset.hint': 'Del teléfono a la proa, de 0 a {max} m.',
   'settings.about': 'Acerca de',
+  'settings.account.title': 'Cuenta',
+  'settings.account.signOut': 'Cerrar sesión',
+  'settings.account.signOutQuestion': '¿Cerrar sesión?',
+  'settings.account.unsent':
+    '{count, plural, one {Falta por subir # navegación o cambio. Se queda} other {Faltan por subir # navegaciones o cambios. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión con esta cuenta.',
 
   'sharePhoto.title': 'Compartir foto',
   'sharePhoto.backgrounds': 'Con fondo',
@@ -948,7 +956,6 @@ export const es: Translation = {
   'sharing.followers.title': 'Quién te sigue ahora',
   'sharing.followers.more': '{names} y más',
 
-  'signIn.signIn': 'Iniciar sesión',
   'signIn.create': 'Crear cuenta',
   'signIn.name': 'Tu nombre',
   'signIn.nameHint': 'Los demás navegantes ven tu nombre, nunca tu correo.',
@@ -970,7 +977,6 @@ export const es: Translation = {
   'signIn.asGuest': 'Continuar sin cuenta',
   'signIn.asGuestHint':
     'La grabación, el análisis y la carta funcionan sin ella. Tus navegaciones pasan a tu cuenta cuando inicies sesión.',
-  'signIn.prompt': 'Inicia sesión para navegar con otros',
   'signIn.server.title': 'Servidor',
   'signIn.server.address': 'Dirección del servidor',
   'signIn.server.hint':
@@ -989,11 +995,9 @@ export const es: Translation = {
   'signIn.reset.title': 'Contraseña nueva',
   'signIn.reset.password': 'Contraseña nueva',
   'signIn.reset.done': 'Tu contraseña ha cambiado. Inicia sesión con la nueva.',
-  'signIn.account.title': 'Cuenta',
-  'signIn.account.signOut': 'Cerrar sesión',
-  'signIn.account.signOutQuestion': '¿Cerrar sesión?',
-  'signIn.account.unsent':
-    '{count, plural, one {Falta por subir # navegación o cambio. Se queda} other {Faltan por subir # navegaciones o cambios. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión con esta cuenta.',
+
+  'signInPrompt.text': 'Inicia sesión para navegar con otros',
+  'signInPrompt.signIn': 'Iniciar sesión',
 
   'startAssistant.title': 'Salida',
   'startAssistant.toGun': 'Para la señal',

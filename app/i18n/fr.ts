@@ -30,10 +30,11 @@ export const fr: Translation = {
   'boat.delete.message':
     'Son équipage, sa check-list et ses inscriptions disparaissent avec lui. Ses sorties restent.',
 
-  'boatPicker.boat': 'Bateau',
-  'boatPicker.chosen': 'Bateau\u00a0: {name}',
-  'boatPicker.none': 'Aucun bateau',
-  'boatPicker.former': 'Un ancien bateau',
+  'boats.boat': 'Bateau',
+  'boats.chosen': 'Bateau\u00a0: {name}',
+  'boats.none': 'Aucun bateau',
+  'boats.former': 'Un ancien bateau',
+  'boats.checklistProgress': 'Fait\u00a0: {done, number} sur {count, number}',
 
   'calendar.date': 'Date',
   'calendar.timeHint':
@@ -42,9 +43,6 @@ export const fr: Translation = {
   'calendar.previous': 'Mois précédent',
   'calendar.next': 'Mois suivant',
 
-  'chart.cog': 'COG',
-  'chart.sog': 'SOG',
-  'chart.trip': 'Distance',
   'chart.ownBoat': 'Ma position',
   'chart.lastKnown': 'Dernière position connue',
   'chart.follow': 'Suivre ma position',
@@ -80,7 +78,6 @@ export const fr: Translation = {
 
   'checklist.title': 'Check-list',
   'checklist.of': 'Check-list de {name}',
-  'checklist.progress': 'Fait\u00a0: {done, number} sur {count, number}',
   'checklist.empty':
     'Ajoutez ce qu’il faut vérifier ou emporter. Tout l’équipage voit cette liste.',
   'checklist.refused':
@@ -214,9 +211,6 @@ export const fr: Translation = {
   'deleteAccount.done': 'Votre compte a été supprimé.',
 
   'disclaimer.tagline': 'Enregistrez une sortie.\nProgressez à chaque bord.',
-  'disclaimer.title': 'Ne pas utiliser pour la navigation',
-  'disclaimer.body':
-    'Sailtrack ne remplace ni les cartes officielles ni les instruments de navigation. Sa carte peut être fausse ou périmée, et un téléphone peut perdre sa position ou se décharger. Le chef de bord reste responsable du bateau et de son équipage.',
   'disclaimer.accept': 'J’ai compris',
 
   'editEvent.name': 'Nom de l’épreuve',
@@ -452,6 +446,10 @@ export const fr: Translation = {
   'gps.watchingTitle': 'Affichage de votre position',
   'gps.watchingText': 'Rien n’est enregistré.',
 
+  'hud.cog': 'COG',
+  'hud.sog': 'SOG',
+  'hud.trip': 'Distance',
+
   'live.chart': 'La flotte',
   'live.reconnecting': 'Connexion perdue. Reconnexion…',
   'live.none.scheduled':
@@ -492,6 +490,10 @@ export const fr: Translation = {
   'navigation.openElsewhere':
     'Sailtrack est ouvert dans un autre onglet de ce navigateur.',
   'navigation.useHere': 'L’utiliser ici',
+
+  'notForNavigation.title': 'Ne pas utiliser pour la navigation',
+  'notForNavigation.body':
+    'Sailtrack ne remplace ni les cartes officielles ni les instruments de navigation. Sa carte peut être fausse ou périmée, et un téléphone peut perdre sa position ou se décharger. Le chef de bord reste responsable du bateau et de son équipage.',
 
   'photoField.photo': 'Photo',
   'photoField.add': 'Ajouter une photo',
@@ -704,21 +706,22 @@ export const fr: Translation = {
   'results.none': 'Aucun résultat n’a encore été publié.',
   'results.seeStandings': 'Voir le classement',
 
+  'sail.nothingVisible': 'Cette sortie n’a pas de trace à afficher.',
+  'sail.delete.title': 'Supprimer cette sortie\u00a0?',
+  'sail.delete.message':
+    '«\u00a0{title}\u00a0» et ses publications disparaîtront pour de bon, sur tous vos appareils.',
+  'sail.distance': 'Distance',
+  'sail.duration': 'Durée',
+  'sail.topSpeed': 'Vit. max.',
+  'sail.tacks': 'Virements',
+  'sail.clock': 'Heure',
+  'sail.sog': 'SOG',
+  'sail.cog': 'COG',
+  'sail.vmg': 'VMG',
+
   'sailDetail.title': 'Sortie',
   'sailDetail.chart': 'Carte de la sortie',
-  'sailDetail.nothingVisible': 'Cette sortie n’a pas de trace à afficher.',
   'sailDetail.replay': 'Replay',
-  'sailDetail.delete.title': 'Supprimer cette sortie\u00a0?',
-  'sailDetail.delete.message':
-    '«\u00a0{title}\u00a0» et ses publications disparaîtront pour de bon, sur tous vos appareils.',
-  'sailDetail.distance': 'Distance',
-  'sailDetail.duration': 'Durée',
-  'sailDetail.topSpeed': 'Vit. max.',
-  'sailDetail.tacks': 'Virements',
-  'sailDetail.clock': 'Heure',
-  'sailDetail.sog': 'SOG',
-  'sailDetail.cog': 'COG',
-  'sailDetail.vmg': 'VMG',
   'sailDetail.enlarge': 'Agrandir la carte',
   'sailDetail.shrink': 'Réduire la carte',
   'sailDetail.colorBySpeed': 'Colorer la trace selon la vitesse',
@@ -779,16 +782,6 @@ export const fr: Translation = {
 
   'sailor.title': 'Marin',
   'sailor.menu': 'Plus d’options pour ce profil',
-  'sailor.followers': '{count, plural, one {# abonné} other {# abonnés}}',
-  'sailor.following':
-    '{count, plural, one {# abonnement} other {# abonnements}}',
-  'sailor.followsMe': 'Vous suit',
-  'sailor.season': 'Saison {year}',
-  'sailor.season.earlier': 'Saison précédente',
-  'sailor.season.later': 'Saison suivante',
-  'sailor.season.sails': 'Sorties',
-  'sailor.season.distance': 'Distance',
-  'sailor.season.hours': 'Heures',
   'sailor.boats': 'Bateaux',
   'sailor.show': 'Afficher',
   'sailor.sails': 'Sorties',
@@ -828,12 +821,22 @@ export const fr: Translation = {
   'sailors.block.done':
     'Vous avez bloqué {name}. Vous pouvez annuler dans les Réglages.',
   'sailors.report': 'Signaler',
+  'sailors.search.name': 'Rechercher par nom',
+  'sailors.search.noMatch':
+    'Aucun marin ne s’appelle «\u00a0{name}\u00a0». Essayez une partie du nom.',
+  'sailors.search.alone': 'Personne d’autre n’a encore rejoint ce serveur.',
+  'sailors.followsMe': 'Vous suit',
+  'sailors.followers': '{count, plural, one {# abonné} other {# abonnés}}',
+  'sailors.following':
+    '{count, plural, one {# abonnement} other {# abonnements}}',
+  'sailors.season': 'Saison {year}',
+  'sailors.season.earlier': 'Saison précédente',
+  'sailors.season.later': 'Saison suivante',
+  'sailors.season.sails': 'Sorties',
+  'sailors.season.distance': 'Distance',
+  'sailors.season.hours': 'Heures',
 
   'sailorSearch.title': 'Trouver des marins',
-  'sailorSearch.name': 'Rechercher par nom',
-  'sailorSearch.noMatch':
-    'Aucun marin ne s’appelle «\u00a0{name}\u00a0». Essayez une partie du nom.',
-  'sailorSearch.alone': 'Personne d’autre n’a encore rejoint ce serveur.',
 
   'sailTile.tacks': '{count, plural, one {# virement} other {# virements}}',
   'sailTile.hidden': 'Trace masquée (vie privée)',
@@ -893,6 +896,11 @@ export const fr: Translation = {
   'settings.bowOffset': 'Distance à l’étrave (m)',
   'settings.bowOffset.hint': 'Du téléphone à l’étrave, de 0 à {max} m.',
   'settings.about': 'À propos',
+  'settings.account.title': 'Compte',
+  'settings.account.signOut': 'Se déconnecter',
+  'settings.account.signOutQuestion': 'Se déconnecter\u00a0?',
+  'settings.account.unsent':
+    '{count, plural, one {# sortie ou modification n’a pas été envoyée. Elle reste} other {# sorties ou modifications n’ont pas été envoyées. Elles restent}} sur ce téléphone jusqu’à votre prochaine connexion à ce compte.',
 
   'sharePhoto.title': 'Partager une photo',
   'sharePhoto.backgrounds': 'Avec un fond',
@@ -953,7 +961,6 @@ export const fr: Translation = {
   'sharing.followers.title': 'Qui vous suit actuellement',
   'sharing.followers.more': '{names} et d’autres',
 
-  'signIn.signIn': 'Se connecter',
   'signIn.create': 'Créer le compte',
   'signIn.name': 'Votre nom',
   'signIn.nameHint':
@@ -976,7 +983,6 @@ export const fr: Translation = {
   'signIn.asGuest': 'Continuer sans compte',
   'signIn.asGuestHint':
     'L’enregistrement, l’analyse et la carte fonctionnent sans compte. Vos sorties rejoindront votre compte à la connexion.',
-  'signIn.prompt': 'Connectez-vous pour naviguer avec les autres',
   'signIn.server.title': 'Serveur',
   'signIn.server.address': 'Adresse du serveur',
   'signIn.server.hint':
@@ -996,11 +1002,9 @@ export const fr: Translation = {
   'signIn.reset.password': 'Nouveau mot de passe',
   'signIn.reset.done':
     'Votre mot de passe est changé. Connectez-vous avec le nouveau.',
-  'signIn.account.title': 'Compte',
-  'signIn.account.signOut': 'Se déconnecter',
-  'signIn.account.signOutQuestion': 'Se déconnecter\u00a0?',
-  'signIn.account.unsent':
-    '{count, plural, one {# sortie ou modification n’a pas été envoyée. Elle reste} other {# sorties ou modifications n’ont pas été envoyées. Elles restent}} sur ce téléphone jusqu’à votre prochaine connexion à ce compte.',
+
+  'signInPrompt.text': 'Connectez-vous pour naviguer avec les autres',
+  'signInPrompt.signIn': 'Se connecter',
 
   'startAssistant.title': 'Départ',
   'startAssistant.toGun': 'Avant le top',

@@ -29,10 +29,11 @@ export const it: Translation = {
   'boat.delete.message':
     'Spariscono anche equipaggio, checklist e iscrizioni. Le sue uscite restano.',
 
-  'boatPicker.boat': 'Barca',
-  'boatPicker.chosen': 'Barca: {name}',
-  'boatPicker.none': 'Nessuna barca',
-  'boatPicker.former': 'Una barca precedente',
+  'boats.boat': 'Barca',
+  'boats.chosen': 'Barca: {name}',
+  'boats.none': 'Nessuna barca',
+  'boats.former': 'Una barca precedente',
+  'boats.checklistProgress': 'Fatto: {done, number} su {count, number}',
 
   'calendar.date': 'Data',
   'calendar.timeHint':
@@ -41,9 +42,6 @@ export const it: Translation = {
   'calendar.previous': 'Mese precedente',
   'calendar.next': 'Mese successivo',
 
-  'chart.cog': 'COG',
-  'chart.sog': 'SOG',
-  'chart.trip': 'Distanza',
   'chart.ownBoat': 'La mia posizione',
   'chart.lastKnown': 'Ultima posizione nota',
   'chart.follow': 'Segui la mia posizione',
@@ -77,7 +75,6 @@ export const it: Translation = {
 
   'checklist.title': 'Checklist',
   'checklist.of': 'Checklist di {name}',
-  'checklist.progress': 'Fatto: {done, number} su {count, number}',
   'checklist.empty':
     'Aggiungi cosa controllare o portare. Tutti a bordo vedono questa lista.',
   'checklist.refused':
@@ -209,9 +206,6 @@ export const it: Translation = {
   'deleteAccount.done': 'Il tuo account è stato eliminato.',
 
   'disclaimer.tagline': 'Registra un’uscita.\nImpara da ogni virata.',
-  'disclaimer.title': 'Non valido per la navigazione',
-  'disclaimer.body':
-    'Sailtrack non sostituisce le carte ufficiali né gli strumenti di navigazione. La sua carta può essere errata o non aggiornata, e un telefono può perdere la posizione o scaricarsi. Lo skipper resta responsabile della barca e dell’equipaggio.',
   'disclaimer.accept': 'Ho capito',
 
   'editEvent.name': 'Nome dell’evento',
@@ -445,6 +439,10 @@ export const it: Translation = {
   'gps.watchingTitle': 'Posizione in uso',
   'gps.watchingText': 'Non viene registrato nulla.',
 
+  'hud.cog': 'COG',
+  'hud.sog': 'SOG',
+  'hud.trip': 'Distanza',
+
   'live.chart': 'La flotta',
   'live.reconnecting': 'Connessione persa. Riconnessione…',
   'live.none.scheduled':
@@ -485,6 +483,10 @@ export const it: Translation = {
   'navigation.openElsewhere':
     'Sailtrack è aperto in un’altra scheda di questo browser.',
   'navigation.useHere': 'Usalo qui',
+
+  'notForNavigation.title': 'Non valido per la navigazione',
+  'notForNavigation.body':
+    'Sailtrack non sostituisce le carte ufficiali né gli strumenti di navigazione. La sua carta può essere errata o non aggiornata, e un telefono può perdere la posizione o scaricarsi. Lo skipper resta responsabile della barca e dell’equipaggio.',
 
   'photoField.photo': 'Foto',
   'photoField.add': 'Aggiungi foto',
@@ -693,21 +695,22 @@ export const it: Translation = {
   'results.none': 'Non sono ancora stati pubblicati risultati.',
   'results.seeStandings': 'Vedi la classifica',
 
+  'sail.nothingVisible': 'Questa uscita non ha una traccia da mostrare.',
+  'sail.delete.title': 'Eliminare questa uscita?',
+  'sail.delete.message':
+    '«{title}» e i suoi post spariranno per sempre, su tutti i tuoi dispositivi.',
+  'sail.distance': 'Distanza',
+  'sail.duration': 'Tempo',
+  'sail.topSpeed': 'Vel. max',
+  'sail.tacks': 'Virate',
+  'sail.clock': 'Ora',
+  'sail.sog': 'SOG',
+  'sail.cog': 'COG',
+  'sail.vmg': 'VMG',
+
   'sailDetail.title': 'Uscita',
   'sailDetail.chart': 'Carta dell’uscita',
-  'sailDetail.nothingVisible': 'Questa uscita non ha una traccia da mostrare.',
   'sailDetail.replay': 'Replay',
-  'sailDetail.delete.title': 'Eliminare questa uscita?',
-  'sailDetail.delete.message':
-    '«{title}» e i suoi post spariranno per sempre, su tutti i tuoi dispositivi.',
-  'sailDetail.distance': 'Distanza',
-  'sailDetail.duration': 'Tempo',
-  'sailDetail.topSpeed': 'Vel. max',
-  'sailDetail.tacks': 'Virate',
-  'sailDetail.clock': 'Ora',
-  'sailDetail.sog': 'SOG',
-  'sailDetail.cog': 'COG',
-  'sailDetail.vmg': 'VMG',
   'sailDetail.enlarge': 'Allarga la carta',
   'sailDetail.shrink': 'Riduci la carta',
   'sailDetail.colorBySpeed': 'Colora la traccia per velocità',
@@ -768,15 +771,6 @@ export const it: Translation = {
 
   'sailor.title': 'Velista',
   'sailor.menu': 'Altre opzioni per questo profilo',
-  'sailor.followers': '{count, number} follower',
-  'sailor.following': '{count, plural, one {# seguito} other {# seguiti}}',
-  'sailor.followsMe': 'Ti segue',
-  'sailor.season': 'Stagione {year}',
-  'sailor.season.earlier': 'Stagione precedente',
-  'sailor.season.later': 'Stagione successiva',
-  'sailor.season.sails': 'Uscite',
-  'sailor.season.distance': 'Distanza',
-  'sailor.season.hours': 'Ore',
   'sailor.boats': 'Barche',
   'sailor.show': 'Mostra',
   'sailor.sails': 'Uscite',
@@ -816,12 +810,21 @@ export const it: Translation = {
   'sailors.block.done':
     'Hai bloccato {name}. Puoi annullare nelle Impostazioni.',
   'sailors.report': 'Segnala',
+  'sailors.search.name': 'Cerca per nome',
+  'sailors.search.noMatch':
+    'Nessun velista si chiama «{name}». Prova con una parte del nome.',
+  'sailors.search.alone': 'Nessun altro si è ancora iscritto a questo server.',
+  'sailors.followsMe': 'Ti segue',
+  'sailors.followers': '{count, number} follower',
+  'sailors.following': '{count, plural, one {# seguito} other {# seguiti}}',
+  'sailors.season': 'Stagione {year}',
+  'sailors.season.earlier': 'Stagione precedente',
+  'sailors.season.later': 'Stagione successiva',
+  'sailors.season.sails': 'Uscite',
+  'sailors.season.distance': 'Distanza',
+  'sailors.season.hours': 'Ore',
 
   'sailorSearch.title': 'Trova velisti',
-  'sailorSearch.name': 'Cerca per nome',
-  'sailorSearch.noMatch':
-    'Nessun velista si chiama «{name}». Prova con una parte del nome.',
-  'sailorSearch.alone': 'Nessun altro si è ancora iscritto a questo server.',
 
   'sailTile.tacks': '{count, plural, one {# virata} other {# virate}}',
   'sailTile.hidden': 'Traccia nascosta per la privacy',
@@ -880,6 +883,11 @@ export const it: Translation = {
   'settings.bowOffset': 'Distanza dalla prua (m)',
   'settings.bowOffset.hint': 'Dal telefono alla prua, da 0 a {max} m.',
   'settings.about': 'Informazioni',
+  'settings.account.title': 'Account',
+  'settings.account.signOut': 'Esci',
+  'settings.account.signOutQuestion': 'Uscire dall’account?',
+  'settings.account.unsent':
+    '{count, plural, one {# uscita o modifica non è stata caricata. Resta} other {# uscite o modifiche non sono state caricate. Restano}} su questo telefono finché non accedi di nuovo a questo account.',
 
   'sharePhoto.title': 'Condividi foto',
   'sharePhoto.backgrounds': 'Con sfondo',
@@ -940,7 +948,6 @@ export const it: Translation = {
   'sharing.followers.title': 'Chi ti segue ora',
   'sharing.followers.more': '{names} e altri',
 
-  'signIn.signIn': 'Accedi',
   'signIn.create': 'Crea account',
   'signIn.name': 'Il tuo nome',
   'signIn.nameHint': 'Gli altri velisti vedono il tuo nome, mai la tua email.',
@@ -962,7 +969,6 @@ export const it: Translation = {
   'signIn.asGuest': 'Continua senza account',
   'signIn.asGuestHint':
     'Registrazione, analisi e carta funzionano anche senza. Le tue uscite passano all’account quando accedi.',
-  'signIn.prompt': 'Accedi per navigare con gli altri',
   'signIn.server.title': 'Server',
   'signIn.server.address': 'Indirizzo del server',
   'signIn.server.hint':
@@ -981,11 +987,9 @@ export const it: Translation = {
   'signIn.reset.title': 'Nuova password',
   'signIn.reset.password': 'Nuova password',
   'signIn.reset.done': 'La password è stata cambiata. Accedi con quella nuova.',
-  'signIn.account.title': 'Account',
-  'signIn.account.signOut': 'Esci',
-  'signIn.account.signOutQuestion': 'Uscire dall’account?',
-  'signIn.account.unsent':
-    '{count, plural, one {# uscita o modifica non è stata caricata. Resta} other {# uscite o modifiche non sono state caricate. Restano}} su questo telefono finché non accedi di nuovo a questo account.',
+
+  'signInPrompt.text': 'Accedi per navigare con gli altri',
+  'signInPrompt.signIn': 'Accedi',
 
   'startAssistant.title': 'Partenza',
   'startAssistant.toGun': 'Al via',

@@ -29,10 +29,11 @@ export const pl: Translation = {
   'boat.delete.message':
     'Zniknie też lista załogi, checklista i zgłoszenia do regat. Rejsy zostaną.',
 
-  'boatPicker.boat': 'Łódź',
-  'boatPicker.chosen': 'Łódź: {name}',
-  'boatPicker.none': 'Bez łodzi',
-  'boatPicker.former': 'Dawna łódź',
+  'boats.boat': 'Łódź',
+  'boats.chosen': 'Łódź: {name}',
+  'boats.none': 'Bez łodzi',
+  'boats.former': 'Dawna łódź',
+  'boats.checklistProgress': 'Gotowe: {done, number} z {count, number}',
 
   'calendar.date': 'Data',
   'calendar.timeHint':
@@ -41,9 +42,6 @@ export const pl: Translation = {
   'calendar.previous': 'Poprzedni miesiąc',
   'calendar.next': 'Następny miesiąc',
 
-  'chart.cog': 'COG',
-  'chart.sog': 'SOG',
-  'chart.trip': 'Dystans',
   'chart.ownBoat': 'Moja pozycja',
   'chart.lastKnown': 'Ostatnia znana pozycja',
   'chart.follow': 'Śledź moją pozycję',
@@ -77,7 +75,6 @@ export const pl: Translation = {
 
   'checklist.title': 'Checklista',
   'checklist.of': 'Checklista łodzi {name}',
-  'checklist.progress': 'Gotowe: {done, number} z {count, number}',
   'checklist.empty':
     'Dodaj, co sprawdzić lub zabrać. Tę listę widzi cała załoga.',
   'checklist.refused': 'Checklistę łodzi mogą otworzyć tylko armator i załoga.',
@@ -207,9 +204,6 @@ export const pl: Translation = {
   'deleteAccount.done': 'Twoje konto zostało usunięte.',
 
   'disclaimer.tagline': 'Nagraj rejs.\nUcz się z każdego zwrotu.',
-  'disclaimer.title': 'Nie do celów nawigacyjnych',
-  'disclaimer.body':
-    'Sailtrack nie zastępuje oficjalnych map ani urządzeń nawigacyjnych. Mapa może być błędna lub nieaktualna, a telefon może zgubić pozycję lub się rozładować. Za łódź i załogę zawsze odpowiada skipper.',
   'disclaimer.accept': 'Rozumiem',
 
   'editEvent.name': 'Nazwa regat',
@@ -446,6 +440,10 @@ export const pl: Translation = {
   'gps.watchingTitle': 'Pokazywanie Twojej pozycji',
   'gps.watchingText': 'Nic nie jest nagrywane.',
 
+  'hud.cog': 'COG',
+  'hud.sog': 'SOG',
+  'hud.trip': 'Dystans',
+
   'live.chart': 'Flota',
   'live.reconnecting': 'Utracono połączenie. Ponowne łączenie…',
   'live.none.scheduled':
@@ -485,6 +483,10 @@ export const pl: Translation = {
   'navigation.openElsewhere':
     'Sailtrack jest otwarty w innej karcie tej przeglądarki.',
   'navigation.useHere': 'Użyj tutaj',
+
+  'notForNavigation.title': 'Nie do celów nawigacyjnych',
+  'notForNavigation.body':
+    'Sailtrack nie zastępuje oficjalnych map ani urządzeń nawigacyjnych. Mapa może być błędna lub nieaktualna, a telefon może zgubić pozycję lub się rozładować. Za łódź i załogę zawsze odpowiada skipper.',
 
   'photoField.photo': 'Zdjęcie',
   'photoField.add': 'Dodaj zdjęcie',
@@ -693,21 +695,22 @@ export const pl: Translation = {
   'results.none': 'Nie opublikowano jeszcze wyników.',
   'results.seeStandings': 'Zobacz klasyfikację',
 
+  'sail.nothingVisible': 'Ten rejs nie ma śladu do pokazania.',
+  'sail.delete.title': 'Usunąć ten rejs?',
+  'sail.delete.message':
+    'Rejs „{title}” i jego posty znikną na zawsze ze wszystkich Twoich urządzeń.',
+  'sail.distance': 'Dystans',
+  'sail.duration': 'Czas',
+  'sail.topSpeed': 'V maks.',
+  'sail.tacks': 'Zwroty',
+  'sail.clock': 'Godzina',
+  'sail.sog': 'SOG',
+  'sail.cog': 'COG',
+  'sail.vmg': 'VMG',
+
   'sailDetail.title': 'Rejs',
   'sailDetail.chart': 'Mapa rejsu',
-  'sailDetail.nothingVisible': 'Ten rejs nie ma śladu do pokazania.',
   'sailDetail.replay': 'Powtórka',
-  'sailDetail.delete.title': 'Usunąć ten rejs?',
-  'sailDetail.delete.message':
-    'Rejs „{title}” i jego posty znikną na zawsze ze wszystkich Twoich urządzeń.',
-  'sailDetail.distance': 'Dystans',
-  'sailDetail.duration': 'Czas',
-  'sailDetail.topSpeed': 'V maks.',
-  'sailDetail.tacks': 'Zwroty',
-  'sailDetail.clock': 'Godzina',
-  'sailDetail.sog': 'SOG',
-  'sailDetail.cog': 'COG',
-  'sailDetail.vmg': 'VMG',
   'sailDetail.enlarge': 'Powiększ mapę',
   'sailDetail.shrink': 'Zmniejsz mapę',
   'sailDetail.colorBySpeed': 'Koloruj ślad według prędkości',
@@ -767,17 +770,6 @@ export const pl: Translation = {
 
   'sailor.title': 'Żeglarz',
   'sailor.menu': 'Więcej opcji tego profilu',
-  'sailor.followers':
-    '{count, plural, one {# obserwujący} few {# obserwujących} many {# obserwujących} other {# obserwującego}}',
-  'sailor.following':
-    '{count, plural, one {# obserwowany} few {# obserwowanych} many {# obserwowanych} other {# obserwowanego}}',
-  'sailor.followsMe': 'Obserwuje Cię',
-  'sailor.season': 'Sezon {year}',
-  'sailor.season.earlier': 'Poprzedni sezon',
-  'sailor.season.later': 'Następny sezon',
-  'sailor.season.sails': 'Rejsy',
-  'sailor.season.distance': 'Dystans',
-  'sailor.season.hours': 'Godziny',
   'sailor.boats': 'Łodzie',
   'sailor.show': 'Pokaż',
   'sailor.sails': 'Rejsy',
@@ -816,12 +808,23 @@ export const pl: Translation = {
     'Przestaniecie się obserwować, nie znajdziecie się i nie zobaczycie nawzajem swoich rejsów ani postów. Żadne z was nie zostanie w załodze drugiej osoby. Ta osoba nie dostanie powiadomienia.',
   'sailors.block.done': 'Zablokowano: {name}. Możesz to cofnąć w Ustawieniach.',
   'sailors.report': 'Zgłoś',
+  'sailors.search.name': 'Szukaj po nazwisku',
+  'sailors.search.noMatch':
+    'Nikt nie nazywa się „{name}”. Wpisz część imienia lub nazwiska.',
+  'sailors.search.alone': 'Nikt inny nie dołączył jeszcze do tego serwera.',
+  'sailors.followsMe': 'Obserwuje Cię',
+  'sailors.followers':
+    '{count, plural, one {# obserwujący} few {# obserwujących} many {# obserwujących} other {# obserwującego}}',
+  'sailors.following':
+    '{count, plural, one {# obserwowany} few {# obserwowanych} many {# obserwowanych} other {# obserwowanego}}',
+  'sailors.season': 'Sezon {year}',
+  'sailors.season.earlier': 'Poprzedni sezon',
+  'sailors.season.later': 'Następny sezon',
+  'sailors.season.sails': 'Rejsy',
+  'sailors.season.distance': 'Dystans',
+  'sailors.season.hours': 'Godziny',
 
   'sailorSearch.title': 'Znajdź żeglarzy',
-  'sailorSearch.name': 'Szukaj po nazwisku',
-  'sailorSearch.noMatch':
-    'Nikt nie nazywa się „{name}”. Wpisz część imienia lub nazwiska.',
-  'sailorSearch.alone': 'Nikt inny nie dołączył jeszcze do tego serwera.',
 
   'sailTile.tacks':
     '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}}',
@@ -881,6 +884,11 @@ export const pl: Translation = {
   'settings.bowOffset': 'Odległość do dziobu (m)',
   'settings.bowOffset.hint': 'Od telefonu do dziobu, od 0 do {max} m.',
   'settings.about': 'O aplikacji',
+  'settings.account.title': 'Konto',
+  'settings.account.signOut': 'Wyloguj się',
+  'settings.account.signOutQuestion': 'Wylogować się?',
+  'settings.account.unsent':
+    'Nie wysłano {count, plural, one {# rejsu lub zmiany} few {# rejsów lub zmian} many {# rejsów lub zmian} other {# rejsu lub zmiany}}. Dane zostaną w tym telefonie do ponownego zalogowania na to konto.',
 
   'sharePhoto.title': 'Udostępnij zdjęcie',
   'sharePhoto.backgrounds': 'Z tłem',
@@ -939,7 +947,6 @@ export const pl: Translation = {
   'sharing.followers.title': 'Kto Cię teraz obserwuje',
   'sharing.followers.more': '{names} i inni',
 
-  'signIn.signIn': 'Zaloguj się',
   'signIn.create': 'Utwórz konto',
   'signIn.name': 'Imię i nazwisko',
   'signIn.nameHint':
@@ -962,7 +969,6 @@ export const pl: Translation = {
   'signIn.asGuest': 'Kontynuuj bez konta',
   'signIn.asGuestHint':
     'Nagrywanie, analiza i mapa działają bez konta. Po zalogowaniu rejsy trafią na Twoje konto.',
-  'signIn.prompt': 'Zaloguj się, aby żeglować z innymi',
   'signIn.server.title': 'Serwer',
   'signIn.server.address': 'Adres serwera',
   'signIn.server.hint':
@@ -979,11 +985,9 @@ export const pl: Translation = {
   'signIn.reset.title': 'Ustaw nowe hasło',
   'signIn.reset.password': 'Nowe hasło',
   'signIn.reset.done': 'Hasło zostało zmienione. Zaloguj się nowym.',
-  'signIn.account.title': 'Konto',
-  'signIn.account.signOut': 'Wyloguj się',
-  'signIn.account.signOutQuestion': 'Wylogować się?',
-  'signIn.account.unsent':
-    'Nie wysłano {count, plural, one {# rejsu lub zmiany} few {# rejsów lub zmian} many {# rejsów lub zmian} other {# rejsu lub zmiany}}. Dane zostaną w tym telefonie do ponownego zalogowania na to konto.',
+
+  'signInPrompt.text': 'Zaloguj się, aby żeglować z innymi',
+  'signInPrompt.signIn': 'Zaloguj się',
 
   'startAssistant.title': 'Start',
   'startAssistant.toGun': 'Do startu',

@@ -30,10 +30,11 @@ export const pt: Translation = {
   'boat.delete.message':
     'A tripulação, a checklist e as inscrições em provas também são eliminadas. As saídas mantêm-se.',
 
-  'boatPicker.boat': 'Barco',
-  'boatPicker.chosen': 'Barco: {name}',
-  'boatPicker.none': 'Sem barco',
-  'boatPicker.former': 'Um barco anterior',
+  'boats.boat': 'Barco',
+  'boats.chosen': 'Barco: {name}',
+  'boats.none': 'Sem barco',
+  'boats.former': 'Um barco anterior',
+  'boats.checklistProgress': 'Feito: {done, number} de {count, number}',
 
   'calendar.date': 'Data',
   'calendar.timeHint':
@@ -42,9 +43,6 @@ export const pt: Translation = {
   'calendar.previous': 'Mês anterior',
   'calendar.next': 'Mês seguinte',
 
-  'chart.cog': 'COG',
-  'chart.sog': 'SOG',
-  'chart.trip': 'Distância',
   'chart.ownBoat': 'A minha posição',
   'chart.lastKnown': 'Última posição conhecida',
   'chart.follow': 'Seguir a minha posição',
@@ -78,7 +76,6 @@ export const pt: Translation = {
 
   'checklist.title': 'Checklist',
   'checklist.of': 'Checklist de {name}',
-  'checklist.progress': 'Feito: {done, number} de {count, number}',
   'checklist.empty':
     'Adicione o que verificar ou levar. Todos a bordo veem esta lista.',
   'checklist.refused':
@@ -211,9 +208,6 @@ export const pt: Translation = {
   'deleteAccount.done': 'A sua conta foi eliminada.',
 
   'disclaimer.tagline': 'Grave uma saída.\nAprenda a cada bordo.',
-  'disclaimer.title': 'Não usar para navegação',
-  'disclaimer.body':
-    'O Sailtrack não substitui as cartas oficiais nem os equipamentos de navegação. A carta pode estar errada ou desatualizada, e um telemóvel pode perder a posição ou ficar sem bateria. O skipper continua responsável pelo barco e pela tripulação.',
   'disclaimer.accept': 'Compreendo',
 
   'editEvent.name': 'Nome da prova',
@@ -450,6 +444,10 @@ export const pt: Translation = {
   'gps.watchingTitle': 'A mostrar a sua posição',
   'gps.watchingText': 'Nada está a ser gravado.',
 
+  'hud.cog': 'COG',
+  'hud.sog': 'SOG',
+  'hud.trip': 'Distância',
+
   'live.chart': 'A frota',
   'live.reconnecting': 'A ligação caiu. A restabelecer…',
   'live.none.scheduled':
@@ -490,6 +488,10 @@ export const pt: Translation = {
   'navigation.openElsewhere':
     'O Sailtrack está aberto noutro separador deste navegador.',
   'navigation.useHere': 'Usar aqui',
+
+  'notForNavigation.title': 'Não usar para navegação',
+  'notForNavigation.body':
+    'O Sailtrack não substitui as cartas oficiais nem os equipamentos de navegação. A carta pode estar errada ou desatualizada, e um telemóvel pode perder a posição ou ficar sem bateria. O skipper continua responsável pelo barco e pela tripulação.',
 
   'photoField.photo': 'Foto',
   'photoField.add': 'Adicionar foto',
@@ -699,21 +701,22 @@ export const pt: Translation = {
   'results.none': 'Ainda não foram publicados resultados.',
   'results.seeStandings': 'Ver a classificação',
 
+  'sail.nothingVisible': 'Esta saída não tem trajeto para mostrar.',
+  'sail.delete.title': 'Eliminar esta saída?',
+  'sail.delete.message':
+    '«{title}» e as suas publicações desaparecem para sempre, em todos os seus aparelhos.',
+  'sail.distance': 'Distância',
+  'sail.duration': 'Tempo',
+  'sail.topSpeed': 'Vel. máx.',
+  'sail.tacks': 'Viragens',
+  'sail.clock': 'Hora',
+  'sail.sog': 'SOG',
+  'sail.cog': 'COG',
+  'sail.vmg': 'VMG',
+
   'sailDetail.title': 'Saída',
   'sailDetail.chart': 'Carta da saída',
-  'sailDetail.nothingVisible': 'Esta saída não tem trajeto para mostrar.',
   'sailDetail.replay': 'Repetição',
-  'sailDetail.delete.title': 'Eliminar esta saída?',
-  'sailDetail.delete.message':
-    '«{title}» e as suas publicações desaparecem para sempre, em todos os seus aparelhos.',
-  'sailDetail.distance': 'Distância',
-  'sailDetail.duration': 'Tempo',
-  'sailDetail.topSpeed': 'Vel. máx.',
-  'sailDetail.tacks': 'Viragens',
-  'sailDetail.clock': 'Hora',
-  'sailDetail.sog': 'SOG',
-  'sailDetail.cog': 'COG',
-  'sailDetail.vmg': 'VMG',
   'sailDetail.enlarge': 'Ampliar a carta',
   'sailDetail.shrink': 'Reduzir a carta',
   'sailDetail.colorBySpeed': 'Colorir o trajeto pela velocidade',
@@ -775,15 +778,6 @@ export const pt: Translation = {
 
   'sailor.title': 'Velejador',
   'sailor.menu': 'Mais opções deste perfil',
-  'sailor.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
-  'sailor.following': 'A seguir {count, number}',
-  'sailor.followsMe': 'Segue o seu perfil',
-  'sailor.season': 'Época {year}',
-  'sailor.season.earlier': 'Época anterior',
-  'sailor.season.later': 'Época seguinte',
-  'sailor.season.sails': 'Saídas',
-  'sailor.season.distance': 'Distância',
-  'sailor.season.hours': 'Horas',
   'sailor.boats': 'Barcos',
   'sailor.show': 'Mostrar',
   'sailor.sails': 'Saídas',
@@ -822,12 +816,21 @@ export const pt: Translation = {
     'Deixam de se seguir, de se encontrar e de ver as saídas e publicações um do outro. Nenhum dos dois fica na tripulação do outro. A pessoa não é avisada.',
   'sailors.block.done': 'Bloqueou {name}. Pode anular nas Definições.',
   'sailors.report': 'Denunciar',
+  'sailors.search.name': 'Procurar por nome',
+  'sailors.search.noMatch':
+    'Nenhum velejador se chama «{name}». Tente uma parte do nome.',
+  'sailors.search.alone': 'Ainda ninguém mais se juntou a este servidor.',
+  'sailors.followsMe': 'Segue o seu perfil',
+  'sailors.followers': '{count, plural, one {# seguidor} other {# seguidores}}',
+  'sailors.following': 'A seguir {count, number}',
+  'sailors.season': 'Época {year}',
+  'sailors.season.earlier': 'Época anterior',
+  'sailors.season.later': 'Época seguinte',
+  'sailors.season.sails': 'Saídas',
+  'sailors.season.distance': 'Distância',
+  'sailors.season.hours': 'Horas',
 
   'sailorSearch.title': 'Procurar velejadores',
-  'sailorSearch.name': 'Procurar por nome',
-  'sailorSearch.noMatch':
-    'Nenhum velejador se chama «{name}». Tente uma parte do nome.',
-  'sailorSearch.alone': 'Ainda ninguém mais se juntou a este servidor.',
 
   'sailTile.tacks': '{count, plural, one {# viragem} other {# viragens}}',
   'sailTile.hidden': 'Trajeto oculto por privacidade',
@@ -887,6 +890,11 @@ export const pt: Translation = {
   'settings.bowOffset': 'Distância à proa (m)',
   'settings.bowOffset.hint': 'Do telemóvel à proa, de 0 a {max} m.',
   'settings.about': 'Acerca',
+  'settings.account.title': 'Conta',
+  'settings.account.signOut': 'Terminar sessão',
+  'settings.account.signOutQuestion': 'Terminar sessão?',
+  'settings.account.unsent':
+    '{count, plural, one {# saída ou alteração está por enviar. Fica} other {# saídas ou alterações estão por enviar. Ficam}} neste telemóvel até voltar a iniciar sessão nesta conta.',
 
   'sharePhoto.title': 'Partilhar foto',
   'sharePhoto.backgrounds': 'Com fundo',
@@ -948,7 +956,6 @@ export const pt: Translation = {
   'sharing.followers.title': 'Os seus seguidores atuais',
   'sharing.followers.more': '{names} e outros',
 
-  'signIn.signIn': 'Iniciar sessão',
   'signIn.create': 'Criar conta',
   'signIn.name': 'O seu nome',
   'signIn.nameHint':
@@ -971,7 +978,6 @@ export const pt: Translation = {
   'signIn.asGuest': 'Continuar sem conta',
   'signIn.asGuestHint':
     'A gravação, a análise e a carta funcionam sem conta. As suas saídas passam para a conta quando iniciar sessão.',
-  'signIn.prompt': 'Inicie sessão para velejar com outros',
   'signIn.server.title': 'Servidor',
   'signIn.server.address': 'Endereço do servidor',
   'signIn.server.hint':
@@ -991,11 +997,9 @@ export const pt: Translation = {
   'signIn.reset.password': 'Nova palavra-passe',
   'signIn.reset.done':
     'A palavra-passe foi alterada. Inicie sessão com a nova.',
-  'signIn.account.title': 'Conta',
-  'signIn.account.signOut': 'Terminar sessão',
-  'signIn.account.signOutQuestion': 'Terminar sessão?',
-  'signIn.account.unsent':
-    '{count, plural, one {# saída ou alteração está por enviar. Fica} other {# saídas ou alterações estão por enviar. Ficam}} neste telemóvel até voltar a iniciar sessão nesta conta.',
+
+  'signInPrompt.text': 'Inicie sessão para velejar com outros',
+  'signInPrompt.signIn': 'Iniciar sessão',
 
   'startAssistant.title': 'Largada',
   'startAssistant.toGun': 'Para o sinal',

@@ -3,10 +3,10 @@ import type {Message} from '../helpers/messages';
 
 /** Every file of English messages. A new one is added here. */
 type MessageFile =
+  | typeof import('../components/Hud.messages')
   | typeof import('../components/LocationNotice.messages')
-  | typeof import('../components/SailTile.messages')
-  | typeof import('../components/VisibilityField.messages')
   | typeof import('../components/boats/messages')
+  | typeof import('../components/dialogs/useDisclaimer.messages')
   | typeof import('../components/forms/Calendar.messages')
   | typeof import('../components/forms/messages')
   | typeof import('../components/map/messages')
@@ -18,6 +18,11 @@ type MessageFile =
   | typeof import('../components/recording/messages')
   | typeof import('../components/replay/messages')
   | typeof import('../components/sailors/messages')
+  | typeof import('../components/sails/SailTile.messages')
+  | typeof import('../components/sails/messages')
+  | typeof import('../components/sharing/VisibilityField.messages')
+  | typeof import('../components/sharing/messages')
+  | typeof import('../components/states/SignInPrompt.messages')
   | typeof import('../components/sync/messages')
   | typeof import('../helpers/errorText.messages')
   | typeof import('../helpers/format.messages')
@@ -61,7 +66,6 @@ type MessageFile =
   | typeof import('../views/save-sail/messages')
   | typeof import('../views/settings/messages')
   | typeof import('../views/share-photo/messages')
-  | typeof import('../views/sharing/messages')
   | typeof import('../views/sign-in/messages')
   | typeof import('../views/start-assistant/messages');
 

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
+import {SignInPrompt} from '../components/states/SignInPrompt';
 import {useText} from '../helpers/locale';
-import {SignInPrompt} from '../views/sign-in/SignInPrompt';
 import {messages} from './messages';
 import type {TabId} from './tabs';
 import {useTopBar} from './useTopBar';

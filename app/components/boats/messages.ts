@@ -1,8 +1,9 @@
 import {scopedMessages} from '../../helpers/messages';
 
-export const messages = scopedMessages('boatPicker', {
+export const messages = scopedMessages('boats', {
   boat: 'Boat',
   chosen: 'Boat: {name}',
   none: 'No boat',
   former: 'A former boat',
+  checklistProgress: '{done, number} of {count, number} done',
 });

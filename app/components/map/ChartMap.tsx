@@ -3,9 +3,9 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {unpackOverview} from '../../device/chartOverview';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
+import {useSize} from '../../helpers/useSize';
 import {LiveChart, type LiveChartProps} from './LiveChart';
 import {messages} from './messages';
-import {useSize} from './useSize';
 
 interface ChartMapProps extends Omit<LiveChartProps, 'size'> {
   /** What a screen reader calls it. */

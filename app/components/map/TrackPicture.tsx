@@ -12,10 +12,10 @@ import {type FC, memo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {useChartColors} from '../../helpers/theme/chartColors';
+import {useSize} from '../../helpers/useSize';
 import {Coastline} from './Coastline';
 import {graticulePath} from './graticule';
 import type {Projection} from './projection';
-import {useSize} from './useSize';
 
 const MARGIN = 18;
 const TRACK_WIDTH = 2.5;

@@ -5,4 +5,3 @@ export {useProjection} from './projection';
 export {clampZoom} from './surfaceTypes';
 export {linePath, TrackPicture} from './TrackPicture';
 export type * from './types';
-export {useSize} from './useSize';

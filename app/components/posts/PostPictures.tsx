@@ -8,8 +8,8 @@ import type {SailEntry} from '../../store/sails';
 import {Chip} from '../Chip';
 import {Pager} from '../photos/Pager';
 import {Photo} from '../photos/Photo';
-import {SailTile} from '../SailTile';
-import {VISIBILITY_ICONS} from '../VisibilityField';
+import {SailTile} from '../sails/SailTile';
+import {VISIBILITY_ICONS} from '../sharing/VisibilityField';
 import {messages} from './messages';
 
 interface PostPicturesProps {

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {progressText} from '../../components/boats/progressText';
 import {Section} from '../../components/forms/Section';
 import {ListRow} from '../../components/ListRow';
 import {useText} from '../../helpers/locale';
@@ -6,7 +7,6 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {selectChecklist} from '../../services/boats';
 import {useStoreState} from '../../store/store';
 import {messages} from '../checklist/messages';
-import {progressText} from '../checklist/progressText';
 
 interface ChecklistLinkProps {
   boatId: string;

@@ -1,9 +1,6 @@
 import {scopedMessages} from '../../helpers/messages';
 
 export const messages = scopedMessages('chart', {
-  cog: 'COG',
-  sog: 'SOG',
-  trip: 'Trip',
   ownBoat: 'My position',
   lastKnown: 'Last known position',
   follow: 'Follow my position',

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {progressText} from '../../components/boats/progressText';
 import {Column, Row} from '../../components/Layout';
 import {List} from '../../components/List';
 import {Empty} from '../../components/states/Empty';
@@ -16,7 +17,6 @@ import {useStoreState} from '../../store/store';
 import {ItemRow} from './ItemRow';
 import {messages} from './messages';
 import {NewItem} from './NewItem';
-import {progressText} from './progressText';
 
 interface ChecklistProps {
   boatId: string;

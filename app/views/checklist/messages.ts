@@ -3,7 +3,6 @@ import {scopedMessages} from '../../helpers/messages';
 export const messages = scopedMessages('checklist', {
   title: 'Checklist',
   of: 'Checklist of {name}',
-  progress: '{done, number} of {count, number} done',
   empty: 'Add what to check or bring. Everyone aboard sees this list.',
   refused: 'Only the boat’s owner and crew can open its checklist.',
   newItem: 'New item',

@@ -2,16 +2,16 @@ import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {Section} from '../../components/forms/Section';
 import {Notice} from '../../components/Notice';
-import {SailTile} from '../../components/SailTile';
+import {SailTile} from '../../components/sails/SailTile';
+import {SharingOffers} from '../../components/sharing';
+import type {Sharing} from '../../components/sharing/useSharing';
 import {
   VISIBILITY_ICONS,
   VisibilityField,
-} from '../../components/VisibilityField';
+} from '../../components/sharing/VisibilityField';
 import {useText} from '../../helpers/locale';
 import {selectMySail} from '../../store/sails';
 import {useStoreState} from '../../store/store';
-import {SharingOffers} from '../sharing';
-import type {Sharing} from '../sharing/useSharing';
 import {messages} from './messages';
 import type {ComposeValues} from './values';
 

@@ -2,7 +2,5 @@ import {scopedMessages} from '../../helpers/messages';
 
 export const messages = scopedMessages('disclaimer', {
   tagline: 'Record a sail.\nLearn from every tack.',
-  title: 'Not for navigation',
-  body: 'Sailtrack does not replace official charts or navigation equipment. Its chart may be wrong or out of date, and a phone can lose its position or its power. The skipper stays responsible for the boat and its crew.',
   accept: 'I understand',
 });

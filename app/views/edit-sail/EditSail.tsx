@@ -1,8 +1,8 @@
 import type {FC} from 'react';
+import {LoadedSail} from '../../components/sails/LoadedSail';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
-import {LoadedSail} from '../sail-detail/LoadedSail';
 import {EditForm} from './EditForm';
 import {messages} from './messages';
 

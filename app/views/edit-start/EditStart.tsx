@@ -20,11 +20,11 @@ import {MovingBoats} from '../../components/replay/MovingBoats';
 import {clampTo, usePlayhead} from '../../components/replay/playhead';
 import {Scrubber} from '../../components/replay/Scrubber';
 import {TimeStepper} from '../../components/replay/TimeStepper';
+import {useStudy} from '../../components/sails/useStudy';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {useTopBar} from '../../navigation/useTopBar';
-import {useStudy} from '../sail-detail/useStudy';
 import {messages} from './messages';
 
 interface EditStartProps {

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useSize} from '../../components/map/useSize';
+import {useSize} from '../../helpers/useSize';
 
 interface PinchableProps {
   children: ReactNode;

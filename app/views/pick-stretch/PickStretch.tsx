@@ -8,8 +8,8 @@ import {
   type Playhead,
   usePlayhead,
 } from '../../components/replay/playhead';
+import {useStudy} from '../../components/sails/useStudy';
 import {useTopBar} from '../../navigation/useTopBar';
-import {useStudy} from '../sail-detail/useStudy';
 import {StretchChart} from './StretchChart';
 import {StretchSlider} from './StretchSlider';
 

@@ -5,8 +5,8 @@ import {trackBounds} from '@sailtrack/core/track';
 import {ChartMap, linePath, useProjection} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
 import {type Playhead, useMoment} from '../../components/replay/playhead';
+import type {Study} from '../../components/sails/useStudy';
 import {useChartColors} from '../../helpers/theme/chartColors';
-import type {Study} from '../sail-detail/useStudy';
 
 interface StretchChartProps {
   study: Study;

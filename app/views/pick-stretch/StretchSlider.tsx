@@ -14,12 +14,12 @@ import {
   useMoment,
 } from '../../components/replay/playhead';
 import {TimeStepper} from '../../components/replay/TimeStepper';
+import type {Study} from '../../components/sails/useStudy';
 import {Text} from '../../components/Text';
 import {messages as errors} from '../../helpers/errorText.messages';
 import {spansDays} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
-import type {Study} from '../sail-detail/useStudy';
 import {messages} from './messages';
 
 interface StretchSliderProps {

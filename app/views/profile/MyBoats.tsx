@@ -1,5 +1,6 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import {type FC, Fragment} from 'react';
+import {BoatRow} from '../../components/boats/BoatRow';
 import {Section} from '../../components/forms/Section';
 import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/Layout';
@@ -12,7 +13,6 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {boatSubject, type useMyBoats} from '../../services/boats';
 import {messages as boatMessages} from '../boat/messages';
 import {messages as checklistMessages} from '../checklist/messages';
-import {BoatRow} from '../sailor/BoatRow';
 import {messages as sailorMessages} from '../sailor/messages';
 import {messages} from './messages';
 

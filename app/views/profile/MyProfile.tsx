@@ -6,6 +6,7 @@ import {Section} from '../../components/forms/Section';
 import {List} from '../../components/List';
 import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
+import {ProfileHead} from '../../components/sailors/ProfileHead';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -13,7 +14,6 @@ import {useMyBoats} from '../../services/boats';
 import {meSubject} from '../../services/session';
 import {usePostsBy, useProfile, useShownPosts} from '../../services/social';
 import {messages as sailorMessages} from '../sailor/messages';
-import {ProfileHead} from '../sailor/ProfileHead';
 import {messages} from './messages';
 import {MyBoats} from './MyBoats';
 

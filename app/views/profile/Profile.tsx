@@ -1,14 +1,14 @@
 import type {FC} from 'react';
 import {Page} from '../../components/Page';
+import {SeasonFigures} from '../../components/sailors/SeasonFigures';
+import {SignInPrompt} from '../../components/states/SignInPrompt';
 import {useText} from '../../helpers/locale';
 import {messages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectMyProfile} from '../../services/session/profile';
 import {useStoreState} from '../../store/store';
-import {SeasonFigures} from '../sailor/SeasonFigures';
 import {messages as settings} from '../settings/messages';
-import {SignInPrompt} from '../sign-in/SignInPrompt';
 import {MyProfile} from './MyProfile';
 import {selectMySeasons} from './seasons';
 

@@ -3,6 +3,7 @@ import {memo, useMemo} from 'react';
 import {PolarChart} from '../../components/charts/PolarChart';
 import {Section} from '../../components/forms/Section';
 import type {Playhead} from '../../components/replay/playhead';
+import type {Study} from '../../components/sails/useStudy';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../helpers/format';
@@ -14,7 +15,6 @@ import {SidesTable} from './SidesTable';
 import {StartFigures} from './StartFigures';
 import {TimeCharts} from './TimeCharts';
 import type {GoTo} from './useFocus';
-import type {Study} from './useStudy';
 
 interface BreakdownProps {
   study: Study;

@@ -3,12 +3,12 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {Row} from '../../components/Layout';
+import type {SpeedRange} from '../../components/sails/trackLines';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useTheme} from '../../helpers/theme';
 import {messages} from './messages';
-import type {SpeedRange} from './trackLines';
 
 const sheet = StyleSheet.create({
   name: {fontWeight: '600', flexShrink: 1},

@@ -3,22 +3,22 @@ import {type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {
-  type CameraGoal,
-  ChartMap,
-  type MapLine,
-  useSize,
-} from '../../components/map';
+import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
 import type {Playhead} from '../../components/replay/playhead';
+import {
+  linesBySide,
+  linesBySpeed,
+  speedRangeOf,
+} from '../../components/sails/trackLines';
+import type {Study} from '../../components/sails/useStudy';
 import {useText} from '../../helpers/locale';
 import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
 import {useChartColors} from '../../helpers/theme/chartColors';
+import {useSize} from '../../helpers/useSize';
 import {SidesLegend, SpeedLegend} from './Legend';
 import {messages} from './messages';
-import {linesBySide, linesBySpeed, speedRangeOf} from './trackLines';
 import {useEventMarkers} from './useEventMarkers';
-import type {Study} from './useStudy';
 import {WindArrow} from './WindArrow';
 
 interface SailChartProps {

@@ -1,6 +1,9 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {common} from '../../components/messages';
+import {LoadedSail} from '../../components/sails/LoadedSail';
+import {useDeleteSail} from '../../components/sails/useDeleteSail';
+import {AsOthersNotice, SailOwner, SharingRows} from '../../components/sharing';
 import type {SwipeAction} from '../../components/SwipeRow';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -8,13 +11,10 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
 import {messages as shareMessages} from '../share-photo/messages';
-import {AsOthersNotice, SailOwner, SharingRows} from '../sharing';
-import {LoadedSail} from './LoadedSail';
 import {messages} from './messages';
 import {SailActions} from './SailActions';
 import {SailHeading} from './SailHeading';
 import {SailStudy} from './SailStudy';
-import {useDeleteSail} from './useDeleteSail';
 
 interface SailDetailProps {
   sailId: string;

@@ -4,17 +4,17 @@ import {type FC, type ReactNode, useState} from 'react';
 import {Plot} from '../../components/charts/Plot';
 import {Section} from '../../components/forms/Section';
 import {Scrubber} from '../../components/replay/Scrubber';
+import {Readout} from '../../components/sails/Readout';
+import {Totals} from '../../components/sails/Totals';
+import {useStudy} from '../../components/sails/useStudy';
 import {useText} from '../../helpers/locale';
 import {Breakdown} from './Breakdown';
 import {Findings} from './Findings';
 import {messages} from './messages';
-import {Readout} from './Readout';
 import {SailChart} from './SailChart';
 import {StretchChooser} from './StretchChooser';
 import {StudyLayout} from './StudyLayout';
-import {Totals} from './Totals';
 import {useFocus} from './useFocus';
-import {useStudy} from './useStudy';
 
 interface SailStudyProps {
   track: Track;

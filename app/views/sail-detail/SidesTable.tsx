@@ -7,6 +7,7 @@ import type {
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Section} from '../../components/forms/Section';
+import {messages as sailMessages} from '../../components/sails/messages';
 import {Text} from '../../components/Text';
 import {UNKNOWN, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
@@ -39,10 +40,10 @@ const GROUPS: {
 ];
 
 const FIELDS = {
-  durationS: {name: 'duration', show: 'duration'},
-  avgSogKn: {name: 'sides.speed', show: 'speed'},
-  vmgKn: {name: 'vmg', show: 'speed'},
-  windAngleDeg: {name: 'sides.angle', show: 'angle'},
+  durationS: {name: sailMessages.duration, show: 'duration'},
+  avgSogKn: {name: messages['sides.speed'], show: 'speed'},
+  vmgKn: {name: sailMessages.vmg, show: 'speed'},
+  windAngleDeg: {name: messages['sides.angle'], show: 'angle'},
 } as const;
 
 const useSheet = themedSheet(({colors}) => ({
@@ -98,7 +99,7 @@ export const SidesTable: FC<SidesTableProps> = ({figures}) => {
             ))}
             {fields.map(field =>
               row(
-                <Text>{text(messages[FIELDS[field].name])}</Text>,
+                <Text>{text(FIELDS[field].name)}</Text>,
                 side => figure(figures[side][key], field),
                 field,
               ),

@@ -3,11 +3,12 @@ import {TimeChart} from '../../components/charts/TimeChart';
 import {Section} from '../../components/forms/Section';
 import {Column} from '../../components/Layout';
 import type {Playhead} from '../../components/replay/playhead';
+import {messages as sailMessages} from '../../components/sails/messages';
+import {vmgPlot, windPlot} from '../../components/sails/plots';
+import type {Study} from '../../components/sails/useStudy';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages} from './messages';
-import {vmgPlot, windPlot} from './plots';
-import type {Study} from './useStudy';
 
 interface TimeChartsProps {
   study: Study;
@@ -29,7 +30,7 @@ export const TimeCharts: FC<TimeChartsProps> = ({
         ? []
         : [
             {
-              title: messages.vmg,
+              title: sailMessages.vmg,
               showValue: format.speed,
               plotted: vmgPlot(coarseSeries, range),
             },

@@ -6,20 +6,7 @@ export const findingMessages = scopedMessages('finding', FINDING_TEXTS);
 export const messages = scopedMessages('sailDetail', {
   title: 'Sail',
   chart: 'Chart of the sail',
-  nothingVisible: 'This sail has no track to show.',
   replay: 'Replay',
-  'delete.title': 'Delete this sail?',
-  'delete.message':
-    '“{title}” and its posts will be gone for good, on all your devices.',
-
-  distance: 'Distance',
-  duration: 'Time',
-  topSpeed: 'Top speed',
-  tacks: 'Tacks',
-  clock: 'At',
-  sog: 'SOG',
-  cog: 'COG',
-  vmg: 'VMG',
 
   enlarge: 'Enlarge the chart',
   shrink: 'Shrink the chart',

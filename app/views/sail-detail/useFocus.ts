@@ -3,7 +3,7 @@ import {sliceTrack, trackBounds} from '@sailtrack/core/track';
 import {useCallback, useEffect, useState} from 'react';
 import type {CameraGoal} from '../../components/map';
 import {usePlayhead} from '../../components/replay/playhead';
-import type {Study} from './useStudy';
+import type {Study} from '../../components/sails/useStudy';
 
 export type GoTo = (t: string, durationS?: number) => void;
 

@@ -2,14 +2,14 @@ import type {SailReport} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {Replay} from '../../components/replay/Replay';
+import {LoadedSail} from '../../components/sails/LoadedSail';
+import {Readout} from '../../components/sails/Readout';
+import {useStudy} from '../../components/sails/useStudy';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
-import {LoadedSail} from '../sail-detail/LoadedSail';
 import {messages} from '../sail-detail/messages';
-import {Readout} from '../sail-detail/Readout';
-import {useStudy} from '../sail-detail/useStudy';
 
 interface OneBoatProps {
   track: Track;

@@ -1,11 +1,11 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {FollowButton} from '../../components/sailors/FollowButton';
+import {SailorFinder} from '../../components/sailors/SailorFinder';
 import {SailorRow} from '../../components/sailors/SailorRow';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
 import {messages} from './messages';
-import {SailorFinder} from './SailorFinder';
 
 const renderSailor = (sailor: ListedSailor) => (
   <SailorRow sailor={sailor}>

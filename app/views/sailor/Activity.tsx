@@ -7,7 +7,7 @@ import {Column} from '../../components/Layout';
 import {List} from '../../components/List';
 import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
-import {SailTile} from '../../components/SailTile';
+import {SailTile} from '../../components/sails/SailTile';
 import {useText} from '../../helpers/locale';
 import {usePages} from '../../helpers/usePages';
 import {useNavigation} from '../../navigation/useNavigation';

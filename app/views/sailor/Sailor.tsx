@@ -1,8 +1,11 @@
 import type {Profile} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
+import {BoatRow} from '../../components/boats/BoatRow';
 import {useMenu} from '../../components/dialogs/useMenu';
 import {Section} from '../../components/forms/Section';
 import {FollowButton} from '../../components/sailors/FollowButton';
+import {ProfileHead} from '../../components/sailors/ProfileHead';
+import {SeasonFigures} from '../../components/sailors/SeasonFigures';
 import {useSailorActions} from '../../components/sailors/useSailorActions';
 import {Loaded} from '../../components/states/Loaded';
 import {useText} from '../../helpers/locale';
@@ -11,10 +14,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {useIsMe, useProfile} from '../../services/social';
 import {useSailorBoatsQuery} from '../../store/socialApi';
 import {Activity} from './Activity';
-import {BoatRow} from './BoatRow';
 import {messages} from './messages';
-import {ProfileHead} from './ProfileHead';
-import {SeasonFigures} from './SeasonFigures';
 
 interface SailorProps {
   userId: string;

@@ -2,7 +2,7 @@ import {analyseSail} from '@sailtrack/core/analysis';
 import {useFormikContext} from 'formik';
 import {type FC, useMemo} from 'react';
 import {Notice} from '../../components/Notice';
-import {SailTile} from '../../components/SailTile';
+import {SailTile} from '../../components/sails/SailTile';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {NO_EDITS, summarise} from '../../services/library';

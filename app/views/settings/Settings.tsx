@@ -1,15 +1,15 @@
 import type {FC} from 'react';
+import {useDisclaimer} from '../../components/dialogs/useDisclaimer';
 import {Section} from '../../components/forms/Section';
 import {ListRow} from '../../components/ListRow';
 import {Page} from '../../components/Page';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
-import {useDisclaimer} from '../disclaimer/useDisclaimer';
-import {PrivacySettings} from '../privacy-zone/PrivacySettings';
-import {AccountSettings} from '../sign-in/AccountSettings';
+import {AccountSettings} from './AccountSettings';
 import {DataSettings} from './DataSettings';
 import {DisplaySettings} from './DisplaySettings';
 import {messages} from './messages';
+import {PrivacySettings} from './PrivacySettings';
 import {RacingSettings} from './RacingSettings';
 
 export const Settings: FC = () => {

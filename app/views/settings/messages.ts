@@ -25,4 +25,9 @@ export const messages = scopedMessages('settings', {
   bowOffset: 'Bow offset (m)',
   'bowOffset.hint': 'From the phone to the bow, 0 to {max} m.',
   about: 'About',
+  'account.title': 'Account',
+  'account.signOut': 'Sign out',
+  'account.signOutQuestion': 'Sign out?',
+  'account.unsent':
+    '{count, plural, one {# sail or change has not been uploaded. It stays} other {# sails or changes have not been uploaded. They stay}} on this phone until you sign in to this account again.',
 });

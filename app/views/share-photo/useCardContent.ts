@@ -5,6 +5,7 @@ import {
 } from '@sailtrack/core/analysis';
 import {type Track, trackBounds} from '@sailtrack/core/track';
 import {useMemo} from 'react';
+import {messages as sailMessages} from '../../components/sails/messages';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages as detail} from '../sail-detail/messages';
@@ -31,13 +32,19 @@ export const useCardContent = (
       date: format.date(report.startedAt),
       figures: [
         {
-          label: text(detail.distance),
+          label: text(sailMessages.distance),
           value: format.distance(report.distanceNm),
         },
-        {label: text(detail.duration), value: format.clock(report.durationS)},
-        {label: text(detail.topSpeed), value: format.speed(report.maxSogKn)},
+        {
+          label: text(sailMessages.duration),
+          value: format.clock(report.durationS),
+        },
+        {
+          label: text(sailMessages.topSpeed),
+          value: format.speed(report.maxSogKn),
+        },
         tacks > 0
-          ? {label: text(detail.tacks), value: format.number(tacks)}
+          ? {label: text(sailMessages.tacks), value: format.number(tacks)}
           : {
               label: text(detail['sides.speed']),
               value: format.speed(

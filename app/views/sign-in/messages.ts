@@ -1,7 +1,6 @@
 import {scopedMessages} from '../../helpers/messages';
 
 export const messages = scopedMessages('signIn', {
-  signIn: 'Sign in',
   create: 'Create account',
   name: 'Your name',
   nameHint: 'Other sailors see your name, never your email address.',
@@ -23,7 +22,6 @@ export const messages = scopedMessages('signIn', {
   asGuest: 'Continue without an account',
   asGuestHint:
     'Recording, analysis and the chart work without one. Your sails move into your account when you sign in.',
-  prompt: 'Sign in to sail with others',
 
   'server.title': 'Server',
   'server.address': 'Server address',
@@ -43,10 +41,4 @@ export const messages = scopedMessages('signIn', {
   'reset.title': 'Choose a new password',
   'reset.password': 'New password',
   'reset.done': 'Your password is changed. Sign in with the new one.',
-
-  'account.title': 'Account',
-  'account.signOut': 'Sign out',
-  'account.signOutQuestion': 'Sign out?',
-  'account.unsent':
-    '{count, plural, one {# sail or change has not been uploaded. It stays} other {# sails or changes have not been uploaded. They stay}} on this phone until you sign in to this account again.',
 });

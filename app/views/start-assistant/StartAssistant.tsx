@@ -1,5 +1,6 @@
 import {approachTo} from '@sailtrack/core/start';
 import {type FC, useEffect} from 'react';
+import {Hud} from '../../components/Hud';
 import {Column} from '../../components/Layout';
 import {LocationNotice} from '../../components/LocationNotice';
 import {Notice} from '../../components/Notice';
@@ -16,7 +17,6 @@ import {selectRecordingStatus} from '../../store/recording';
 import {selectPreferences} from '../../store/settings';
 import {selectLineFrame} from '../../store/start';
 import {useStoreState} from '../../store/store';
-import {Hud} from '../chart/Hud';
 import {ApproachFigures} from './ApproachFigures';
 import {Countdown} from './Countdown';
 import {LineActions} from './LineActions';

@@ -1,8 +1,8 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
 import {clamp} from '@sailtrack/core/maths';
 import {runsOf} from '../../helpers/runs';
-import type {MapLine} from '../../components/map';
 import type {Palette} from '../../helpers/theme';
+import type {MapLine} from '../map';
 
 export interface SpeedRange {
   slowKn: number;

@@ -1,14 +1,15 @@
 import type {NoSummary, SailSummary} from '@sailtrack/core/api/sails';
 import type {FC, ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {useFormat} from '../helpers/format';
-import {useText} from '../helpers/locale';
-import {GUTTER, themedSheet} from '../helpers/theme';
-import {Chip} from './Chip';
-import {TrackPicture, useSize} from './map';
+import {useFormat} from '../../helpers/format';
+import {useText} from '../../helpers/locale';
+import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useSize} from '../../helpers/useSize';
+import {Chip} from '../Chip';
+import {TrackPicture} from '../map';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 import {messages} from './SailTile.messages';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface SailTileProps {
   sail: {title: string} & (SailSummary | NoSummary);

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
-import {ListRow} from '../../components/ListRow';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
+import {ListRow} from '../ListRow';
 import {messages} from './messages';
 
 interface SharingRowsProps {

@@ -11,8 +11,8 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {PRIVACY_SUBJECT} from '../../services/outbox';
 import {changeMe, selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
+import {messages} from '../privacy-zone/messages';
 import {messages as listMessages} from '../sailor-list/messages';
-import {messages} from './messages';
 
 const LISTS = [
   {list: 'followers', icon: 'account-multiple-outline'},

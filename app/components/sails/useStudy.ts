@@ -6,8 +6,8 @@ import {
 } from '@sailtrack/core/analysis';
 import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
 import {useMemo} from 'react';
-import type {Plotted} from '../../components/charts/Plot';
-import {rangeOf, type TimeRange} from '../../components/replay/playhead';
+import type {Plotted} from '../charts/Plot';
+import {rangeOf, type TimeRange} from '../replay/playhead';
 import {speedPlot} from './plots';
 
 /** A sail, or one stretch of it, with all that its screen draws from. */

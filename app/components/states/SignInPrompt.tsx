@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {Empty} from '../../components/states/Empty';
 import {useText} from '../../helpers/locale';
 import {signInRequested} from '../../store/session';
 import {useStoreDispatch} from '../../store/store';
-import {messages} from './messages';
+import {Empty} from './Empty';
+import {messages} from './SignInPrompt.messages';
 
 /** Stands in for whatever needs an account. */
 export const SignInPrompt: FC = () => {
@@ -12,7 +12,7 @@ export const SignInPrompt: FC = () => {
   return (
     <Empty
       icon="account-group-outline"
-      text={text(messages.prompt)}
+      text={text(messages.text)}
       action={{
         label: text(messages.signIn),
         onPress: () => dispatch(signInRequested()),

@@ -1,13 +1,13 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {type FC, type ReactElement, useState} from 'react';
-import {SearchBox} from '../../components/forms/SearchBox';
-import {List} from '../../components/List';
 import {useText} from '../../helpers/locale';
 import {usePages} from '../../helpers/usePages';
 import {useSettled} from '../../helpers/useSettled';
 import {selectRelations} from '../../services/social';
 import {useSailorSearchInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {SearchBox} from '../forms/SearchBox';
+import {List} from '../List';
 import {messages} from './messages';
 
 interface SailorFinderProps {
@@ -25,7 +25,7 @@ export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
     <>
       <SearchBox
         autoFocus
-        label={text(messages.name)}
+        label={text(messages['search.name'])}
         value={typed}
         onChangeText={setTyped}
       />
@@ -40,7 +40,10 @@ export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
         renderItem={({item}) => renderSailor(item)}
         empty={{
           icon: 'account-search-outline',
-          text: text(name ? messages.noMatch : messages.alone, {name}),
+          text: text(
+            name ? messages['search.noMatch'] : messages['search.alone'],
+            {name},
+          ),
         }}
       />
     </>

@@ -2,14 +2,14 @@ import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {Profile} from '@sailtrack/core/api/social';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {Column, Row} from '../../components/Layout';
-import {Avatar} from '../../components/photos/Avatar';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
 import {useText} from '../../helpers/locale';
 import {TOUCH_TARGET} from '../../helpers/theme';
 import {useNavigation} from '../../navigation/useNavigation';
+import {Chip} from '../Chip';
+import {Column, Row} from '../Layout';
+import {Avatar} from '../photos/Avatar';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 import {messages} from './messages';
 
 interface ProfileHeadProps {

@@ -1,8 +1,8 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
 import {wrap180} from '@sailtrack/core/geo';
-import type {Curve, Plotted} from '../../components/charts/Plot';
-import type {TimeRange} from '../../components/replay/playhead';
 import {runsOf} from '../../helpers/runs';
+import type {Curve, Plotted} from '../charts/Plot';
+import type {TimeRange} from '../replay/playhead';
 
 /** A steady wind is drawn as steady, not blown up to fill the plot. */
 const MIN_WIND_SWING_DEG = 10;

@@ -1,9 +1,9 @@
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {common} from '../../components/messages';
-import {showError} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
 import {deleteSail} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
+import {useDialogs} from '../dialogs/useDialogs';
+import {common} from '../messages';
+import {showError} from '../Toast';
 import {messages} from './messages';
 
 /** Asks first. */

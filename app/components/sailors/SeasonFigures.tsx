@@ -1,13 +1,13 @@
 import type {Season} from '@sailtrack/core/api/sails';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
+import {Figure} from '../Figure';
+import {IconButton} from '../IconButton';
+import {Row} from '../Layout';
+import {Text} from '../Text';
 import {messages} from './messages';
 
 interface SeasonFiguresProps {

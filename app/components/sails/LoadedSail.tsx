@@ -2,12 +2,12 @@ import type {SailReport} from '@sailtrack/core/analysis';
 import type {Sail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import type {ReactNode} from 'react';
-import {Empty} from '../../components/states/Empty';
-import {Failed} from '../../components/states/Failed';
-import {Loading} from '../../components/states/Loading';
 import {useText} from '../../helpers/locale';
 import type {useSail} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
+import {Empty} from '../states/Empty';
+import {Failed} from '../states/Failed';
+import {Loading} from '../states/Loading';
 import {messages} from './messages';
 
 interface LoadedSailProps {

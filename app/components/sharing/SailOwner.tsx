@@ -1,6 +1,6 @@
 import type {FC} from 'react';
-import {SailorRow} from '../../components/sailors/SailorRow';
 import {useProfile} from '../../services/social';
+import {SailorRow} from '../sailors/SailorRow';
 
 interface SailOwnerProps {
   userId: string;

@@ -1,11 +1,11 @@
 import type {Fix} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
-import {messages} from './messages';
+import {useFormat} from '../helpers/format';
+import {useText} from '../helpers/locale';
+import {themedSheet} from '../helpers/theme';
+import {Figure} from './Figure';
+import {messages} from './Hud.messages';
 
 const useSheet = themedSheet(({colors}) => ({
   hud: {

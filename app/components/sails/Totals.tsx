@@ -1,10 +1,10 @@
 import type {SailReport} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {Row} from '../../components/Layout';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
+import {Figure} from '../Figure';
+import {Row} from '../Layout';
 import {messages} from './messages';
 
 interface TotalsProps {

@@ -2,12 +2,12 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {Row} from '../../components/Layout';
-import {type Playhead, useMoment} from '../../components/replay/playhead';
 import {spansDays, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
+import {Figure} from '../Figure';
+import {Row} from '../Layout';
+import {type Playhead, useMoment} from '../replay/playhead';
 import {messages} from './messages';
 import type {Study} from './useStudy';
 

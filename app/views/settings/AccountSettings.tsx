@@ -2,6 +2,7 @@ import type {FC, ReactNode} from 'react';
 import {useDialogs} from '../../components/dialogs/useDialogs';
 import {Section} from '../../components/forms/Section';
 import {ListRow} from '../../components/ListRow';
+import {messages as prompt} from '../../components/states/SignInPrompt.messages';
 import {showError} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
 import {selectMe, signOut} from '../../services/session';
@@ -49,7 +50,7 @@ export const AccountSettings: FC<AccountSettingsProps> = ({children}) => {
       ) : (
         <ListRow
           icon="login"
-          title={text(messages.signIn)}
+          title={text(prompt.signIn)}
           onPress={() => dispatch(signInRequested())}
         />
       )}

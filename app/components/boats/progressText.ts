@@ -5,7 +5,7 @@ import {messages} from './messages';
 /** Nothing for an empty list. */
 export const progressText = (text: Translate, items: ShownItem[] = []) =>
   items.length > 0
-    ? text(messages.progress, {
+    ? text(messages.checklistProgress, {
         done: items.filter(({done}) => done).length,
         count: items.length,
       })

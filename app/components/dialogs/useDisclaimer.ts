@@ -1,7 +1,7 @@
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import type {Action} from '../../components/Notice';
 import {useText} from '../../helpers/locale';
-import {messages} from './messages';
+import type {Action} from '../Notice';
+import {useDialogs} from './useDialogs';
+import {messages} from './useDisclaimer.messages';
 
 /** The action that shows the disclaimer again. */
 export const useDisclaimer = (): Action => {

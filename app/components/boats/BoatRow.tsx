@@ -1,10 +1,10 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../../components/icons/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Photo} from '../../components/photos/Photo';
 import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
+import {Icon} from '../icons/Icon';
+import {ListRow} from '../ListRow';
+import {Photo} from '../photos/Photo';
 
 interface BoatRowProps {
   boat: Boat;

@@ -1,14 +1,14 @@
 import type {FC} from 'react';
-import {Icon} from '../../components/icons/Icon';
-import {Column, Row} from '../../components/Layout';
-import {Avatar} from '../../components/photos/Avatar';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
 import {errorText} from '../../helpers/errorText';
 import {useText} from '../../helpers/locale';
 import {RADIUS, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useSailorList} from '../../services/social';
+import {Icon} from '../icons/Icon';
+import {Column, Row} from '../Layout';
+import {Avatar} from '../photos/Avatar';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 import {messages} from './messages';
 
 interface CurrentFollowersProps {

@@ -1,0 +1,16 @@
+import {scopedMessages} from '../../helpers/messages';
+
+export const messages = scopedMessages('sail', {
+  nothingVisible: 'This sail has no track to show.',
+  'delete.title': 'Delete this sail?',
+  'delete.message':
+    '“{title}” and its posts will be gone for good, on all your devices.',
+  distance: 'Distance',
+  duration: 'Time',
+  topSpeed: 'Top speed',
+  tacks: 'Tacks',
+  clock: 'At',
+  sog: 'SOG',
+  cog: 'COG',
+  vmg: 'VMG',
+});
