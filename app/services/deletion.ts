@@ -1,6 +1,6 @@
 import {currentAccount} from '../store/currentAccount';
 import {discardRecording} from './recorder';
-import {confirm, request} from './server';
+import {request, requireProof} from './server';
 import {eraseAccountFromPhone} from './session';
 
 /** The same in every language. */
@@ -13,7 +13,7 @@ export const deleteAccount = async () => {
     url: '/me',
     body: {confirm: DELETION_WORD},
   });
-  confirm(reply === null);
+  requireProof(reply === null);
   await discardRecording();
   await eraseAccountFromPhone();
 };

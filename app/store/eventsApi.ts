@@ -14,7 +14,7 @@ import type {Saved} from '../services/server';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';
 
-export interface Entry {
+export interface RaceEntry {
   eventId: string;
   boatId: string;
 }
@@ -89,7 +89,7 @@ export const eventsApi = api
         query: id => ({method: 'DELETE', url: `/events/${id}`}),
         ...CHANGES,
       }),
-      register: build.mutation<Registration, Entry>({
+      register: build.mutation<Registration, RaceEntry>({
         query: ({eventId, boatId}) => ({
           method: 'POST',
           url: `/events/${eventId}/registrations`,
@@ -99,7 +99,7 @@ export const eventsApi = api
       }),
       updateRegistration: build.mutation<
         Registration,
-        Entry & RegistrationChanges
+        RaceEntry & RegistrationChanges
       >({
         query: ({eventId, boatId, ...body}) => ({
           method: 'PATCH',
@@ -119,7 +119,7 @@ export const eventsApi = api
         }),
         ...CHANGES,
       }),
-      removeFromReplay: build.mutation<null, Entry>({
+      removeFromReplay: build.mutation<null, RaceEntry>({
         query: ({eventId, boatId}) => ({
           method: 'DELETE',
           url: `/events/${eventId}/replay/${boatId}`,

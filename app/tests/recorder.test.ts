@@ -172,7 +172,7 @@ describe('on the water', () => {
     await first.noteStart('race 2', gun(40));
     await first.noteStart('race 3', gun(55));
     await first.noteStart('race 3', null);
-    await first.setRecordingDetails({eventId: 'regatta'});
+    await first.startRecording({eventId: 'regatta'});
 
     const app = await launch();
     expect((await app.readRecording()).starts).toEqual([gun(15), gun(40)]);

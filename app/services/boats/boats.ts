@@ -5,7 +5,7 @@ import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {boatChosen} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
 import {defineOutboxKind, keepPhoto} from '../outbox';
-import {confirm, isGone, request} from '../server';
+import {isGone, request, requireProof} from '../server';
 import {storeConfirmed} from './confirmed';
 
 export type BoatSettings = Pick<
@@ -38,7 +38,7 @@ const boatEdits = defineOutboxKind<BoatEdit>({
     const url = `/boats/${id}`;
     try {
       const boat = await request<Boat>(account, {method: 'PATCH', url, body});
-      confirm(boat.id === id);
+      requireProof(boat.id === id);
       await storeConfirmed(account, id, boatConfirmed(boat));
     } catch (error) {
       if (!isGone(error)) {
@@ -87,7 +87,7 @@ export const registerBoat = async (
     url: '/boats',
     body,
   });
-  confirm(boat.id === id);
+  requireProof(boat.id === id);
   await storeConfirmed(account, id, boatConfirmed(boat));
   dispatchFor(account, boatChosen(id));
   if (photoUrl) {

@@ -5,7 +5,7 @@ import {itemConfirmed, selectConfirmedItems} from '../../store/boats';
 import {boatsApi} from '../../store/boatsApi';
 import {store} from '../../store/store';
 import {defineOutboxKind} from '../outbox';
-import {type Call, confirm, isGone} from '../server';
+import {type Call, isGone, requireProof} from '../server';
 import {selectMe} from '../session';
 import {storeConfirmed} from './confirmed';
 
@@ -53,7 +53,9 @@ const itemChanges = defineOutboxKind<ItemChange>({
       const item = await request<ChecklistItem | null>(
         callFor(change, changedAt),
       );
-      confirm(change.action === 'delete' ? item === null : item?.id === id);
+      requireProof(
+        change.action === 'delete' ? item === null : item?.id === id,
+      );
       await storeConfirmed(account, boatId, itemConfirmed({boatId, id, item}));
     } catch (error) {
       if (!isGone(error)) {

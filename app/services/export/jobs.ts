@@ -9,7 +9,7 @@ import {store} from '../../store/store';
 import {refreshSails} from '../library';
 import {withLibrary} from '../library/shelf';
 import {photoFolder} from '../outbox/photos';
-import {confirm, FailureError, request} from '../server';
+import {FailureError, request, requireProof} from '../server';
 import {addSail, sailFileName} from './sails';
 
 /** Puts one thing into the archive. */
@@ -38,7 +38,7 @@ export const serverJobs = async (account: Account) => {
     url: '/me/export',
     slow: true,
   });
-  confirm(held.user?.id === account.userId);
+  requireProof(held.user?.id === account.userId);
   await refreshSails();
   return [
     jsonJob('account.json', held),

@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 import type {Archive} from '../../device/zip.types';
 import type {SailEntry} from '../../store/sails';
 import type {Account} from '../../store/session';
-import {readTrackFile, reportFor} from '../library/files';
+import {readStoredTrack, reportFor} from '../library/files';
 import {downloadSail} from '../library/load';
 
 /** Short enough for any file system, at four bytes a letter. */
@@ -27,7 +27,7 @@ const readSail = async (
   account: Account,
   entry: SailEntry,
 ): Promise<{track: SailDetail['track']; analysis?: unknown}> => {
-  const track = (await readTrackFile(account.folder, entry.id))?.track;
+  const track = (await readStoredTrack(account.folder, entry.id))?.track;
   if (!track) {
     return downloadSail(account, entry.id);
   }

@@ -1,4 +1,4 @@
-import {analyseSail, type SailEdits} from '@sailtrack/core/analysis';
+import {analyseSail, NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
@@ -11,8 +11,13 @@ import type {Account} from '../../store/session';
 import {storeRestored} from '../../store/store';
 import {nextChangeTime} from '../outbox';
 import {FailureError} from '../server';
-import {editsOf, NO_EDITS, SETTINGS_FIELDS, summarise, UNSYNCED} from './entry';
-import {keepReport, readTrackFile, removeFiles, writeTrackFile} from './files';
+import {editsOf, SETTINGS_FIELDS, summarise, UNSYNCED} from './entry';
+import {
+  keepReport,
+  readStoredTrack,
+  removeFiles,
+  writeStoredTrack,
+} from './files';
 import {trackOf} from './load';
 import {queueSail} from './push';
 import {eraseSails, findEntry, storeEntries, withLibrary} from './shelf';
@@ -112,7 +117,7 @@ export const saveSail = async (
 
   if (await withLibrary(() => findEntry(account, id))) {
     // The app was killed as it saved. The server never changes a track, so a longer one is a new sail.
-    const saved = await readTrackFile(account.folder, id);
+    const saved = await readStoredTrack(account.folder, id);
     return saved && pointCount(saved.track) === pointCount(track)
       ? editSail(id, settings, account)
       : saveSail({...sail, id: undefined}, account);
@@ -121,7 +126,7 @@ export const saveSail = async (
   const {report, summary} = analysed(track, settings);
   const entry = {id, fingerprint, sample, ...UNSYNCED, ...settings, ...summary};
   await withLibrary(async () => {
-    await writeTrackFile(account.folder, {entry, track});
+    await writeStoredTrack(account.folder, {entry, track});
     await storeEntries(account, [entry]);
     await keepReport(account.folder, entry, report);
     await queueSail(account, entry);

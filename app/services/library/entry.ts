@@ -1,17 +1,14 @@
-import type {SailEdits, SailReport} from '@sailtrack/core/analysis';
+import {
+  NO_EDITS,
+  type SailEdits,
+  type SailReport,
+} from '@sailtrack/core/analysis';
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
 import {isoNow} from '@sailtrack/core/time';
 import {outlineOf, sliceTrack, type Track} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
 import {keysOf} from '../../helpers/keysOf';
 import type {SailEntry, SailSettings} from '../../store/sails';
-
-export const NO_EDITS: SailEdits = {
-  windFromDeg: null,
-  trim: null,
-  motoring: [],
-  starts: [],
-};
 
 export const SETTINGS_FIELDS: (keyof SailSettings)[] = [
   'title',

@@ -38,16 +38,16 @@ export const listIds = async (folder: string, shelf: Shelf) =>
     .filter(name => name.endsWith(ENDING))
     .map(name => decodeURIComponent(name.slice(0, -ENDING.length)));
 
-interface TrackFile {
+interface StoredTrack {
   /** As it was at first: enough to list the sail again should its own file be lost. */
   entry: SailEntry;
   track: Track;
 }
 
-export const readTrackFile = (folder: string, id: string) =>
-  readJson<TrackFile>(sailFile(folder, 'tracks', id));
+export const readStoredTrack = (folder: string, id: string) =>
+  readJson<StoredTrack>(sailFile(folder, 'tracks', id));
 
-export const writeTrackFile = (folder: string, file: TrackFile) =>
+export const writeStoredTrack = (folder: string, file: StoredTrack) =>
   writeJson(sailFile(folder, 'tracks', file.entry.id), {
     version: VERSION,
     ...file,

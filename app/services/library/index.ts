@@ -8,7 +8,7 @@ import {type RootState, useStoreState} from '../../store/store';
 import {needsSending, sailSubject} from './entry';
 
 export {deleteSail, editSail, saveSail} from './changes';
-export {editsOf, NO_EDITS, sailSubject, summarise} from './entry';
+export {editsOf, sailSubject, summarise} from './entry';
 export {loadTrack} from './load';
 export {queueUnsentSails} from './push';
 export {refreshSails} from './refresh';

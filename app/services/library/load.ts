@@ -5,9 +5,9 @@ import isEqual from 'lodash/isEqual';
 import {currentAccount} from '../../store/currentAccount';
 import type {SailEntry} from '../../store/sails';
 import type {Account} from '../../store/session';
-import {confirm, FailureError, request} from '../server';
+import {FailureError, request, requireProof} from '../server';
 import {editsOf, summarise} from './entry';
-import {readTrackFile, reportFor, writeTrackFile} from './files';
+import {readStoredTrack, reportFor, writeStoredTrack} from './files';
 import {takeInSails} from './pull';
 import {findEntry, reviseEntry, withLibrary} from './shelf';
 
@@ -32,7 +32,7 @@ export const downloadSail = async (
     params: asOthers ? {as: 'others'} : undefined,
     slow: true,
   });
-  confirm(sail.id === id && Array.isArray(sail.track));
+  requireProof(sail.id === id && Array.isArray(sail.track));
   return sail;
 };
 
@@ -41,12 +41,12 @@ const keepTrack = (account: Account, id: string, track: Track) =>
     const entry = await findEntry(account, id);
     if (entry && !entry.deleted) {
       // With no room for it, it is fetched again the next time.
-      await writeTrackFile(account.folder, {entry, track}).catch(() => {});
+      await writeStoredTrack(account.folder, {entry, track}).catch(() => {});
     }
   });
 
 export const trackOf = async (account: Account, entry: SailEntry) => {
-  const file = await readTrackFile(account.folder, entry.id);
+  const file = await readStoredTrack(account.folder, entry.id);
   if (file) {
     return file.track;
   }

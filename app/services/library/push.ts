@@ -1,3 +1,4 @@
+import {NO_EDITS} from '@sailtrack/core/analysis';
 import type {
   Sail,
   SailChanges,
@@ -16,9 +17,15 @@ import {type SailEntry, selectSailEntry} from '../../store/sails';
 import type {Account} from '../../store/session';
 import {store} from '../../store/store';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
-import {confirm, FailureError, failureOf, isGone, request} from '../server';
-import {needsSending, NO_EDITS, sailSubject, settingsOf} from './entry';
-import {readTrackFile, reportFor} from './files';
+import {
+  FailureError,
+  failureOf,
+  isGone,
+  request,
+  requireProof,
+} from '../server';
+import {needsSending, sailSubject, settingsOf} from './entry';
+import {readStoredTrack, reportFor} from './files';
 import {takeInSails, withServer} from './pull';
 import {eraseSails, reviseEntry, withLibrary} from './shelf';
 
@@ -28,7 +35,7 @@ import {eraseSails, reviseEntry, withLibrary} from './shelf';
 const urlOf = ({id}: SailEntry) => `/sails/${id}`;
 
 const upload = async (account: Account, entry: SailEntry) => {
-  const track = (await readTrackFile(account.folder, entry.id))?.track;
+  const track = (await readStoredTrack(account.folder, entry.id))?.track;
   if (!track) {
     throw new FailureError('file_missing');
   }
@@ -44,12 +51,14 @@ const upload = async (account: Account, entry: SailEntry) => {
     url: urlOf(entry),
     body,
   });
-  confirm(receipt?.id === entry.id && receipt.points === pointCount(track));
+  requireProof(
+    receipt?.id === entry.id && receipt.points === pointCount(track),
+  );
   await reviseEntry(account, entry.id, () => ({uploaded: true}));
 };
 
 const analysisOf = async ({folder}: Account, entry: SailEntry) => {
-  const track = (await readTrackFile(folder, entry.id))?.track;
+  const track = (await readStoredTrack(folder, entry.id))?.track;
   return track && (await reportFor(folder, entry, track))?.analysis;
 };
 
@@ -76,7 +85,7 @@ const sendChanges = async (account: Account, entry: SailEntry) => {
       url: urlOf(entry),
       body,
     });
-    confirm(sail.id === entry.id);
+    requireProof(sail.id === entry.id);
     await reviseEntry(account, entry.id, now => ({
       unsent: pick(
         now.unsent,
@@ -92,7 +101,7 @@ const push = async (account: Account, entry: SailEntry) => {
   try {
     if (entry.deleted) {
       const call = {method: 'DELETE', url: urlOf(entry)} as const;
-      confirm((await request(account, call)) === null);
+      requireProof((await request(account, call)) === null);
       return await erase();
     }
     if (!entry.uploaded) {
@@ -110,7 +119,7 @@ const push = async (account: Account, entry: SailEntry) => {
       throw error;
     }
     // Either deleted from another phone, or lost by the server. An upload tells which.
-    if (await readTrackFile(account.folder, entry.id)) {
+    if (await readStoredTrack(account.folder, entry.id)) {
       return push(account, {...entry, uploaded: false});
     }
     await erase();

@@ -5,7 +5,7 @@ import {
   journalFile,
   listIds,
   readEntry,
-  readTrackFile,
+  readStoredTrack,
   revisionFile,
   writeEntry,
 } from './files';
@@ -18,7 +18,7 @@ const indexFile = (folder: string) => `${folder}/index.json`;
 const recoverEntry = async (folder: string, id: string) => {
   // If the server has this sail, the next fetch of all its changes brings the true entry.
   await removePath(revisionFile(folder));
-  const first = (await readTrackFile(folder, id))?.entry;
+  const first = (await readStoredTrack(folder, id))?.entry;
   if (!first) {
     return undefined;
   }

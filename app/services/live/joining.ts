@@ -1,6 +1,6 @@
 import {translate} from '../../helpers/locale';
 import {currentAccount} from '../../store/currentAccount';
-import {type Entry, eventsApi} from '../../store/eventsApi';
+import {eventsApi, type RaceEntry} from '../../store/eventsApi';
 import {
   type JoinedRace,
   joinedRaceChanged,
@@ -22,13 +22,13 @@ const setJoined = (race: JoinedRace | null) => {
   return persistor.flush();
 };
 
-const setRetired = ({eventId, boatId}: Entry, retired: boolean) =>
+const setRetired = ({eventId, boatId}: RaceEntry, retired: boolean) =>
   store.dispatch(
     eventsApi.endpoints.updateRegistration.initiate({eventId, boatId, retired}),
   );
 
 /** Starts recording and sending. `false` when location is not allowed. */
-export const joinAsBoat = async (race: Entry & {eventName: string}) => {
+export const joinAsBoat = async (race: RaceEntry & {eventName: string}) => {
   const {eventId, boatId} = race;
   const recording =
     (await startRecording({eventId, boatId})) &&
@@ -49,7 +49,7 @@ export const joinAsBoat = async (race: Entry & {eventName: string}) => {
 export const stopSending = () => setJoined(null);
 
 /** Sending ends at once, even if this then throws because the server could not be told. */
-export const retire = async (race: Entry) => {
+export const retire = async (race: RaceEntry) => {
   await stopSending();
   await setRetired(race, true).unwrap();
 };

@@ -5,7 +5,7 @@ import {currentAccount} from '../../store/currentAccount';
 import {type OutboxItem, selectOutbox} from '../../store/outbox';
 import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {confirm, FailureError, request} from '../server';
+import {FailureError, request, requireProof} from '../server';
 import {kinds} from './kinds';
 import {updateItem} from './queue';
 
@@ -43,7 +43,7 @@ export const photoUploader = (account: Account, item: OutboxItem) => {
         url: '/media',
         photoPath: path,
       });
-      confirm(typeof url === 'string');
+      requireProof(typeof url === 'string');
       photoUrls[path] = url;
       await updateItem(account, item.id, {photoUrls: {...photoUrls}});
     }

@@ -1,2 +1,1 @@
 export {useSailCut} from './useSailCut';
-export {selectMyCircles} from './circles';

@@ -7,6 +7,7 @@ import {
   readLines,
   removePath,
 } from '../../device/files';
+import {parseJson} from '../../helpers/json';
 import type {RecordingDetails, WriteFault} from '../../store/recording';
 
 // A recording is one file of JSON lines that only ever grows. Each append begins with a line break,
@@ -18,7 +19,7 @@ const LINES_PER_WRITE = 200;
 
 export const JOURNAL_VERSION = 1;
 
-export type Entry =
+export type JournalEntry =
   | {type: 'version'; version: number}
   | {type: 'owner'; folder: string | null}
   | {type: 'fix'; fix: Fix}
@@ -26,10 +27,12 @@ export type Entry =
   | {type: 'details'; details: Partial<RecordingDetails>}
   | {type: 'start'; key: string; start: Start | null};
 
+type FixLine = [t: number, lat: number, lon: number, ...(number | null)[]];
+
 const rounded = (value: number | null, decimals: number) =>
   value === null ? null : Number(value.toFixed(decimals));
 
-const lineOf = (entry: Entry) => {
+const lineOf = (entry: JournalEntry) => {
   if (entry.type !== 'fix') {
     return JSON.stringify(entry);
   }
@@ -44,17 +47,13 @@ const lineOf = (entry: Entry) => {
   ]);
 };
 
-const entryOf = (line: string): Entry | null => {
-  try {
-    const value = JSON.parse(line);
-    if (!Array.isArray(value)) {
-      return value;
-    }
-    const [t, lat, lon, sogKn, cogDeg, accuracyM] = value;
-    return {type: 'fix', fix: {t, lat, lon, sogKn, cogDeg, accuracyM}};
-  } catch {
-    return null;
+const entryOf = (line: string): JournalEntry | null => {
+  const value = parseJson<JournalEntry | FixLine>(line);
+  if (!Array.isArray(value)) {
+    return value;
   }
+  const [t, lat, lon, sogKn, cogDeg, accuracyM] = value;
+  return {type: 'fix', fix: {t, lat, lon, sogKn, cogDeg, accuracyM}};
 };
 
 /** Calls on one journal must not overlap. */
@@ -64,7 +63,7 @@ export const openJournal = (id: string) => {
   const unwritten: string[] = [];
 
   return {
-    append: async (entries: Entry[]): Promise<WriteFault | null> => {
+    append: async (entries: JournalEntry[]): Promise<WriteFault | null> => {
       entries.forEach(entry => unwritten.push(lineOf(entry)));
       try {
         while (unwritten.length > 0) {
@@ -78,7 +77,7 @@ export const openJournal = (id: string) => {
       }
     },
 
-    read: async (onEntry: (entry: Entry) => void) => {
+    read: async (onEntry: (entry: JournalEntry) => void) => {
       const onLine = (line: string) => {
         const entry = entryOf(line);
         if (entry) {

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@sailtrack/core/time';
 import {createOdometer, type Fix} from '@sailtrack/core/track';
 import type {Recording} from '../../store/recording';
-import type {Entry} from './journal';
+import type {JournalEntry} from './journal';
 import {createTrail} from './trail';
 
 /** What a journal's entries add up to, in memory that does not grow with them. */
@@ -35,7 +35,7 @@ export const createProgress = (id: string) => {
     state.runningSince = null;
   };
 
-  const apply = (entry: Entry) => {
+  const apply = (entry: JournalEntry) => {
     switch (entry.type) {
       case 'fix':
         return addFix(entry.fix);

@@ -12,7 +12,7 @@ import {store, storeRestored} from '../../store/store';
 import {watch} from '../../store/watch';
 import {askForLocation, setGpsRecorder, startGps} from '../gps';
 import {soundAlarmOnNewFault} from './alarm';
-import {type Entry, JOURNAL_VERSION, listJournalIds} from './journal';
+import {JOURNAL_VERSION, type JournalEntry, listJournalIds} from './journal';
 import {openTake, type Take} from './take';
 import {isInReach, isMine, takeInHand, takes} from './takes';
 
@@ -76,7 +76,7 @@ const halt = (type: 'pause' | 'stop') => {
   };
 };
 
-const ownership = ({userId, folder}: Account): Entry => ({
+const ownership = ({userId, folder}: Account): JournalEntry => ({
   type: 'owner',
   folder: userId ? folder : null,
 });
@@ -98,7 +98,7 @@ export const startRecording = async (
     return false;
   }
   await inTurn(async () => {
-    const entries: Entry[] = [];
+    const entries: JournalEntry[] = [];
     const take = takeInHand() ?? openTake(newId());
     if (!takes.has(take)) {
       entries.push(
@@ -156,9 +156,6 @@ export const eraseRecordingsOf = ({folder}: Account) =>
       }
     }
   });
-
-export const setRecordingDetails = (details: Partial<RecordingDetails>) =>
-  change(take => take.write([{type: 'details', details}]));
 
 /** The same `key` replaces a start, as after a recall, and `null` withdraws it. */
 export const noteStart = (key: string, start: Start | null) =>

@@ -8,7 +8,7 @@ import {
 } from '@sailtrack/core/track';
 import {locationDevice} from '../../device/location';
 import type {Recording, WriteFault} from '../../store/recording';
-import {type Entry, openJournal} from './journal';
+import {type JournalEntry, openJournal} from './journal';
 import {createProgress} from './progress';
 
 export type Take = ReturnType<typeof openTake>;
@@ -19,14 +19,14 @@ export const openTake = (id: string) => {
   const progress = createProgress(id);
   let fault: WriteFault | null = null;
 
-  const write = async (entries: Entry[]) => {
+  const write = async (entries: JournalEntry[]) => {
     fault = await journal.append(entries);
     entries.forEach(progress.apply);
   };
 
   /** Leaves out repeats, late fixes, and a date so wrong that every later fix would seem late. */
   const writeFixes = async (fixes: Fix[]) => {
-    const entries: Entry[] = [];
+    const entries: JournalEntry[] = [];
     const latestT = Date.now() + DAY_MS;
     let newestT = progress.newestT();
     for (const fix of fixes) {

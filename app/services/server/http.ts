@@ -87,7 +87,7 @@ export const callServer = async <Reply>(
 };
 
 /** Throws unless the reply shows that the server did what was asked. */
-export const confirm = (shown: boolean) => {
+export const requireProof = (shown: boolean) => {
   if (!shown) {
     throw new FailureError('unconfirmed');
   }

@@ -4,7 +4,7 @@ import {parseJson} from '../../helpers/json';
 import {createTurns} from '../../helpers/turns';
 import type {Account} from '../../store/session';
 import {type Failure, FailureError, failureOf} from './failure';
-import {callServer, confirm} from './http';
+import {callServer, requireProof} from './http';
 
 interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
   version: 1;
@@ -79,7 +79,7 @@ const refresh = async (held: Holder) => {
       url: '/auth/refresh',
       body: {refreshToken: (await tokensOf(held))?.refreshToken},
     });
-    confirm(typeof session.token === 'string');
+    requireProof(typeof session.token === 'string');
     // In a browser, another tab may have put another account's session in the cookie.
     if (session.user.id !== account.userId || holder !== held) {
       throw new FailureError('unauthorized', 401);

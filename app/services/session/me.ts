@@ -12,7 +12,7 @@ import {
 } from '../../store/session';
 import {persistor} from '../../store/store';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
-import {confirm, request} from '../server';
+import {request, requireProof} from '../server';
 
 type Field = Exclude<keyof UserChanges, 'changedAt'>;
 
@@ -36,7 +36,7 @@ export const syncMe = (account: Account, changes?: UserChanges) =>
       url: '/me',
       body: changes,
     });
-    confirm(user.id === account.userId);
+    requireProof(user.id === account.userId);
     dispatchFor(account, userConfirmed(user));
     await persistor.flush();
     if (changes) {

@@ -9,7 +9,7 @@ import {createTurns} from '../../helpers/turns';
 import {currentAccount} from '../../store/currentAccount';
 import {revocationChanged, selectUnrevoked} from '../../store/session';
 import {store} from '../../store/store';
-import {callServer, confirm} from '../server';
+import {callServer, requireProof} from '../server';
 
 // A sign-out is noted first and sent when it can be, so that one made offline still ends the session.
 
@@ -50,7 +50,7 @@ const revoke = async (serverUrl: string, refreshToken: string | null) => {
     url: '/auth/sign-out',
     body: {refreshToken},
   });
-  confirm(reply === null);
+  requireProof(reply === null);
 };
 
 /** Only the server can remove a browser's cookie. A sign-in must wait, or its own would go. */

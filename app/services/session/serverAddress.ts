@@ -1,7 +1,7 @@
 import type {SignInOptions} from '@sailtrack/core/api/accounts';
 import {serverChosen} from '../../store/session';
 import {persistor, store} from '../../store/store';
-import {callServer, confirm, failureOf, isRefusal} from '../server';
+import {callServer, failureOf, isRefusal, requireProof} from '../server';
 
 const ADDRESS =
   /^(?:(https?):\/\/)?([\p{L}\d.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#].*)?$/u;
@@ -26,10 +26,10 @@ export const chooseServer = async (serverUrl: string) => {
     url: '/auth/options',
   }).catch(error => {
     // Ours never refuses this call, so a refusal comes from some other service.
-    confirm(!isRefusal(failureOf(error)));
+    requireProof(!isRefusal(failureOf(error)));
     throw error;
   });
-  confirm(Array.isArray(options.providers));
+  requireProof(Array.isArray(options.providers));
   store.dispatch(serverChosen(serverUrl));
   await persistor.flush();
 };

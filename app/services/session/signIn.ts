@@ -11,7 +11,7 @@ import {currentAccount} from '../../store/currentAccount';
 import {accountOf, signedIn} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
 import {persistor, store} from '../../store/store';
-import {callServer, confirm} from '../server';
+import {callServer, requireProof} from '../server';
 import {storeTokens} from '../server/tokens';
 import {offerPreferences} from './preferences';
 import {revokeCookie} from './revocations';
@@ -27,7 +27,7 @@ const signIn = async (
     url,
     body: {...credentials, useCookie: REFRESH_TOKEN_IN_COOKIE},
   });
-  confirm(typeof session.token === 'string');
+  requireProof(typeof session.token === 'string');
 
   const {user} = session;
   await storeTokens(accountOf(serverUrl, user.id), session);

@@ -10,7 +10,7 @@ import {
   keepPhoto,
   PRIVACY_SUBJECT,
 } from '../outbox';
-import {confirm, failureOf, isGone} from '../server';
+import {failureOf, isGone, requireProof} from '../server';
 import {reloadShown} from './reload';
 
 export type PostDraft = Pick<Post, 'type' | 'text' | 'photoUrls' | 'sailId'>;
@@ -43,7 +43,7 @@ const upload = async (
   }
   const body: PostUpload = {...draft, photoUrls, changedAt};
   const post = await request<Post>({method: 'PUT', url: `/posts/${id}`, body});
-  confirm(post.id === id);
+  requireProof(post.id === id);
 };
 
 /** The post is deleted, or its sail is, so nothing is left to send. */

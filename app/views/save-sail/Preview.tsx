@@ -1,11 +1,11 @@
-import {analyseSail} from '@sailtrack/core/analysis';
+import {analyseSail, NO_EDITS} from '@sailtrack/core/analysis';
 import {useFormikContext} from 'formik';
 import {type FC, useMemo} from 'react';
 import {Notice} from '../../components/Notice';
 import {SailTile} from '../../components/sails/SailTile';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
-import {NO_EDITS, summarise} from '../../services/library';
+import {summarise} from '../../services/library';
 import {messages} from './messages';
 import type {SaveValues} from './saveDraft';
 import type {Draft} from './useDraft';

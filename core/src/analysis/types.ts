@@ -18,6 +18,13 @@ export interface SailEdits {
   starts: Start[];
 }
 
+export const NO_EDITS: SailEdits = {
+  windFromDeg: null,
+  trim: null,
+  motoring: [],
+  starts: [],
+};
+
 export type Side = 'port' | 'starboard';
 export type PointOfSail = 'upwind' | 'reach' | 'downwind';
 

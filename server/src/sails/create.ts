@@ -1,4 +1,4 @@
-import type {SailEdits} from '@sailtrack/core/analysis';
+import {NO_EDITS} from '@sailtrack/core/analysis';
 import type {SailReceipt} from '@sailtrack/core/api/sails';
 import {isoNow} from '@sailtrack/core/time';
 import type {Db} from '../database';
@@ -8,13 +8,6 @@ import {TRACK_CHUNK_BYTES} from './limits';
 import type {ParsedUpload} from './parseUpload';
 import {revising} from './revisions';
 import {storeTrack} from './tracks';
-
-const NO_EDITS: SailEdits = {
-  windFromDeg: null,
-  trim: null,
-  motoring: [],
-  starts: [],
-};
 
 /** The receipt for an earlier upload under this id, if there was one. */
 const earlierReceipt = async (db: Db, userId: string, id: string) => {
