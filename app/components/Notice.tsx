@@ -1,14 +1,10 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, useTheme} from '../helpers/theme';
+import type {Action} from './actions';
 import {Icon, type IconName} from './icons/Icon';
 import {type ColorRole, Text} from './Text';
 import {Touchable} from './Touchable';
-
-export interface Action {
-  label: string;
-  onPress: () => void;
-}
 
 const TONES = {
   info: {fill: 'accentSoft', ink: 'text', icon: 'information-outline'},

@@ -1,19 +1,14 @@
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../helpers/theme';
+import type {IconAction} from './actions';
 import {Drawer} from './Drawer';
-import {Icon, type IconName} from './icons/Icon';
-import type {Action} from './Notice';
+import {Icon} from './icons/Icon';
 import {Text} from './Text';
-
-export interface SwipeAction extends Action {
-  icon: IconName;
-  danger?: boolean;
-}
 
 interface SwipeRowProps {
   /** Each is also a visible button on the row's own screen. */
-  actions: SwipeAction[];
+  actions: IconAction[];
   children: ReactNode;
 }
 

@@ -33,6 +33,10 @@ const UNITS = {
   },
 };
 
+/** Several facts on one line. Empty ones are left out. */
+export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');
+
 type Moment = string | number | Date;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -58,7 +62,7 @@ export const spansDays = (from: Moment, to: Moment) =>
 
 const selectUnits = (state: RootState) => UNITS[selectPreferences(state).units];
 
-export const selectFormat = createSelector(
+const selectFormat = createSelector(
   [selectIntl, selectLanguage, selectUnits],
   (intl, language, units) => {
     const number = (value: number | null, decimals = 0) =>
@@ -132,7 +136,5 @@ export const selectFormat = createSelector(
   },
 );
 
-export type Format = ReturnType<typeof selectFormat>;
-
 /** Figures and dates in the sailor's language, units and time zone. */
-export const useFormat = (): Format => useStoreState(selectFormat);
+export const useFormat = () => useStoreState(selectFormat);

@@ -3,7 +3,7 @@ import {Navigation} from 'react-native-navigation';
 import {useBarButtonPress, useScreenInfo} from './screenContext';
 
 /** The library's own ids for the bar's arrow and for Android's button. */
-export const BACK_ARROW_ID = 'RNN.back';
+const BACK_ARROW_ID = 'RNN.back';
 export const HARDWARE_BACK_ID = 'RNN.hardwareBackButton';
 
 const takeovers = new Map<string, () => void>();

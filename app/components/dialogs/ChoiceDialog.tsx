@@ -1,7 +1,4 @@
-import {useText} from '../../helpers/locale';
-import {Button} from '../Button';
 import {type Choice, RadioList} from '../forms/RadioList';
-import {common} from '../messages';
 import {Dialog} from './Dialog';
 
 export interface Choices<Value> {
@@ -19,23 +16,14 @@ export const ChoiceDialog = <Value,>({
   choices,
   value,
   onAnswer,
-}: ChoiceDialogProps<Value>) => {
-  const text = useText();
-  const dismiss = () => onAnswer(undefined);
-  return (
-    <Dialog
-      title={title}
-      onDismiss={dismiss}
-      buttons={
-        <Button variant="plain" label={text(common.cancel)} onPress={dismiss} />
-      }>
-      <RadioList
-        padded
-        label={title}
-        choices={choices}
-        value={value}
-        onChange={onAnswer}
-      />
-    </Dialog>
-  );
-};
+}: ChoiceDialogProps<Value>) => (
+  <Dialog title={title} onDismiss={() => onAnswer(undefined)}>
+    <RadioList
+      padded
+      label={title}
+      choices={choices}
+      value={value}
+      onChange={onAnswer}
+    />
+  </Dialog>
+);

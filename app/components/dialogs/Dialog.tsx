@@ -1,12 +1,16 @@
 import {createContext, type FC, type ReactNode, useContext} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useText} from '../../helpers/locale';
 import {GUTTER, RADIUS, themedSheet} from '../../helpers/theme';
+import {Button} from '../Button';
+import {common} from '../messages';
 import {Text} from '../Text';
 
 interface DialogProps {
   title: string;
   onDismiss: () => void;
-  buttons: ReactNode;
+  /** Left out, there is a lone Cancel. */
+  buttons?: ReactNode;
   children?: ReactNode;
 }
 
@@ -48,6 +52,7 @@ export const Dialog: FC<DialogProps> = ({
   children,
 }) => {
   const sheet = useSheet();
+  const text = useText();
   const onGone = useContext(OnDialogGone);
   return (
     <Modal
@@ -72,7 +77,15 @@ export const Dialog: FC<DialogProps> = ({
           <ScrollView keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
-          <View style={sheet.buttons}>{buttons}</View>
+          <View style={sheet.buttons}>
+            {buttons ?? (
+              <Button
+                variant="plain"
+                label={text(common.cancel)}
+                onPress={onDismiss}
+              />
+            )}
+          </View>
         </View>
       </View>
     </Modal>

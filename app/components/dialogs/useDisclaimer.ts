@@ -1,5 +1,5 @@
 import {useText} from '../../helpers/locale';
-import type {Action} from '../Notice';
+import type {Action} from '../actions';
 import {useDialogs} from './useDialogs';
 import {messages} from './useDisclaimer.messages';
 

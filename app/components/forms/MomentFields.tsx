@@ -5,10 +5,8 @@ import type {FC} from 'react';
 import {useFormat} from '../../helpers/format';
 import {translate, useText} from '../../helpers/locale';
 import {parseTimeOfDay} from '../../helpers/typedTime';
-import {Button} from '../Button';
 import {Dialog} from '../dialogs/Dialog';
 import {useDialogs} from '../dialogs/useDialogs';
-import {common} from '../messages';
 import {Calendar} from './Calendar';
 import {messages} from './Calendar.messages';
 import {Field} from './Field';
@@ -65,16 +63,7 @@ export const MomentFields: FC<MomentFieldsProps> = ({timeLabel}) => {
   const pickDay = async () =>
     setValue(
       await ask<Date>(answer => (
-        <Dialog
-          title={label}
-          onDismiss={() => answer(day)}
-          buttons={
-            <Button
-              variant="plain"
-              label={text(common.cancel)}
-              onPress={() => answer(day)}
-            />
-          }>
+        <Dialog title={label} onDismiss={() => answer(day)}>
           <Calendar value={day} onPick={answer} />
         </Dialog>
       )),

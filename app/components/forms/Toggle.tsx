@@ -1,4 +1,3 @@
-import {useField} from 'formik';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TOUCH_TARGET, useTheme} from '../../helpers/theme';
@@ -49,13 +48,4 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
       </View>
     </Touchable>
   );
-};
-
-interface ToggleFieldProps extends Pick<ToggleProps, 'label' | 'hint'> {
-  name: string;
-}
-
-export const ToggleField: FC<ToggleFieldProps> = ({name, ...props}) => {
-  const [{value}, , {setValue}] = useField<boolean>(name);
-  return <Toggle {...props} value={value} onChange={on => setValue(on)} />;
 };

@@ -10,7 +10,6 @@ yup.setLocale({
   string: {
     min: ({min}) => translate(messages.tooShort, {min}),
     max: ({max}) => translate(messages.tooLong, {max}),
-    email: () => translate(messages.notEmail),
   },
   number: {
     min: ({min}) => translate(messages.tooSmall, {min}),
@@ -21,6 +20,9 @@ yup.setLocale({
 /** A number as people type it: 2,5 and 2.5 are the same. */
 export const parseDecimal = (typed: string): number =>
   typed.trim() === '' ? NaN : Number(typed.replace(',', '.'));
+
+export const requiredText = (maxLength: number) =>
+  yup.string().trim().required().max(maxLength);
 
 export const decimal = () =>
   yup

@@ -6,7 +6,6 @@ import {
   projectionOf,
   type Size,
 } from '@sailtrack/core/chart';
-import type {LatLon} from '@sailtrack/core/geo';
 import {type Outline, outlineLines} from '@sailtrack/core/track';
 import {type FC, memo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
@@ -15,20 +14,10 @@ import {useChartColors} from '../../helpers/theme/chartColors';
 import {useSize} from '../../helpers/useSize';
 import {Coastline} from './Coastline';
 import {graticulePath} from './graticule';
-import type {Projection} from './projection';
+import {linePath} from './projection';
 
 const MARGIN = 18;
 const TRACK_WIDTH = 2.5;
-
-/** Lines as one SVG path. */
-export const linePath = (lines: LatLon[][], project: Projection) =>
-  lines
-    .flatMap(line =>
-      line
-        .map(project)
-        .map(({x, y}, i) => `${i ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`),
-    )
-    .join('');
 
 interface DrawingProps extends Insets {
   outline: Outline;

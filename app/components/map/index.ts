@@ -1,7 +1,7 @@
 export {ChartMap} from './ChartMap';
 export {Coastline} from './Coastline';
 export {MarkerGlyphs} from './MarkerGlyph';
-export {useProjection} from './projection';
+export {linePath, useProjection} from './projection';
 export {clampZoom} from './surfaceTypes';
-export {linePath, TrackPicture} from './TrackPicture';
+export {TrackPicture} from './TrackPicture';
 export type * from './types';

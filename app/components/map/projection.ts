@@ -13,3 +13,13 @@ export const useProjection = (): Projection => {
   }
   return projection;
 };
+
+/** Lines as one SVG path. */
+export const linePath = (lines: LatLon[][], project: Projection) =>
+  lines
+    .flatMap(line =>
+      line
+        .map(project)
+        .map(({x, y}, i) => `${i ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`),
+    )
+    .join('');

@@ -8,19 +8,19 @@ import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
 import {useNow} from '../../helpers/useNow';
 import {useNavigation} from '../../navigation/useNavigation';
+import type {IconAction} from '../actions';
 import {useMenu} from '../dialogs/useMenu';
 import {IconButton} from '../IconButton';
 import {Icon, type IconName} from '../icons/Icon';
 import {Column, Row} from '../Layout';
 import {Avatar} from '../photos/Avatar';
-import type {SwipeAction} from '../SwipeRow';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {messages} from './messages';
 
 interface PostHeadProps {
   post: Post;
-  actions: SwipeAction[];
+  actions: IconAction[];
   /** False on the author's own profile. */
   opensAuthor: boolean;
 }

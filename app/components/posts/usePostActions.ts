@@ -2,14 +2,14 @@ import type {Post} from '@sailtrack/core/api/social';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {deletePost} from '../../services/social';
+import type {IconAction} from '../actions';
 import {useDialogs} from '../dialogs/useDialogs';
 import {common} from '../messages';
 import {useSailorActions} from '../sailors/useSailorActions';
-import type {SwipeAction} from '../SwipeRow';
 import {showError} from '../Toast';
 import {messages} from './messages';
 
-export const usePostActions = (post: Post, mine: boolean): SwipeAction[] => {
+export const usePostActions = (post: Post, mine: boolean): IconAction[] => {
   const text = useText();
   const {open} = useNavigation();
   const {confirm} = useDialogs();

@@ -1,7 +1,7 @@
 import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
 import type {LiveStanding} from '@sailtrack/core/api/live';
 import {elapsedSince, layoutAt} from '@sailtrack/core/race';
-import {useFormat} from '../../helpers/format';
+import {joinFacts, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useChartColors} from '../../helpers/theme/chartColors';
 import {messages} from './messages';
@@ -83,7 +83,7 @@ export const usePlaceRows = () => {
       place,
       muted: !!code,
       name: sailNumber || boatName || text(messages.formerEntry),
-      detail: [sailNumber && boatName, ownerName].filter(Boolean).join(' · '),
+      detail: joinFacts(sailNumber && boatName, ownerName),
       figure: code ?? (elapsedS ? format.clock(elapsedS) : undefined),
     }),
   };

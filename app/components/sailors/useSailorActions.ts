@@ -2,8 +2,8 @@ import type {Sailor} from '@sailtrack/core/api/accounts';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {changeRelation, type RelationAction} from '../../services/social';
+import type {IconAction} from '../actions';
 import {useDialogs} from '../dialogs/useDialogs';
-import type {SwipeAction} from '../SwipeRow';
 import {showError, showToast} from '../Toast';
 import {messages} from './messages';
 
@@ -32,18 +32,18 @@ export const useSailorActions = () => {
 
   return {
     askThen,
-    remove: (sailor: Sailor): SwipeAction => ({
+    remove: (sailor: Sailor): IconAction => ({
       icon: 'account-remove-outline',
       label: text(messages.remove),
       onPress: () => askThen('remove', sailor),
     }),
-    report: (sailor: Sailor, postId?: string): SwipeAction => ({
+    report: (sailor: Sailor, postId?: string): IconAction => ({
       icon: 'flag-outline',
       label: text(messages.report),
       onPress: () =>
         open('Report', {userId: sailor.id, name: sailor.displayName, postId}),
     }),
-    block: (sailor: Sailor, onBlocked?: () => void): SwipeAction => ({
+    block: (sailor: Sailor, onBlocked?: () => void): IconAction => ({
       icon: 'cancel',
       label: text(messages['block.confirm']),
       danger: true,

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Action} from '../actions';
 import {Button} from '../Button';
 import {Icon, type IconName} from '../icons/Icon';
-import type {Action} from '../Notice';
 import {Text} from '../Text';
 
 export interface EmptyProps {

@@ -2,7 +2,7 @@ import {MAX_NAME_LENGTH, MAX_SAIL_NUMBER_LENGTH} from '@sailtrack/core/limits';
 import type {FC} from 'react';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {PhotoField} from '../../components/photos/PhotoField';
 import {useText} from '../../helpers/locale';
 import {RADIUS} from '../../helpers/theme';
@@ -13,7 +13,7 @@ interface BoatFieldsProps {
 }
 
 export const boatSchema = yup.object({
-  name: yup.string().trim().required().max(MAX_NAME_LENGTH),
+  name: requiredText(MAX_NAME_LENGTH),
   className: yup.string().trim().max(MAX_NAME_LENGTH),
   sailNumber: yup.string().trim().max(MAX_SAIL_NUMBER_LENGTH),
 });

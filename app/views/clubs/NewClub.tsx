@@ -3,7 +3,7 @@ import type {FC} from 'react';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -16,7 +16,7 @@ interface NewClubProps {
 }
 
 const schema = yup.object({
-  name: yup.string().trim().required().max(MAX_NAME_LENGTH),
+  name: requiredText(MAX_NAME_LENGTH),
 });
 
 export const NewClub: FC<NewClubProps> = ({name = ''}) => {

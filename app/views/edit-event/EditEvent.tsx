@@ -12,7 +12,7 @@ import {
 } from '../../components/forms/MomentFields';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {ListRow} from '../../components/ListRow';
 import {messages as race} from '../../components/race/messages';
 import {useText} from '../../helpers/locale';
@@ -39,7 +39,7 @@ interface EventValues extends MomentValues {
 
 const schema = yup.object({
   ...momentRules,
-  name: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+  name: requiredText(MAX_TITLE_LENGTH),
 });
 
 const valuesOf = (event?: RaceEvent): EventValues => {

@@ -11,6 +11,7 @@ import {TextField} from '../../components/forms/TextField';
 import {Column, Row} from '../../components/Layout';
 import {messages as race} from '../../components/race/messages';
 import {Text} from '../../components/Text';
+import {joinFacts} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages} from './messages';
 import {movedTo, type ResultRow} from './rows';
@@ -50,8 +51,7 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
         : movedTo(rows, row, place),
     );
   const name =
-    [row.sailNumber, row.boatName].filter(Boolean).join(' · ') ||
-    text(race.formerEntry);
+    joinFacts(row.sailNumber, row.boatName) || text(race.formerEntry);
   const codes = [
     {value: null, label: text(messages.noCode)},
     ...RESULT_CODES.map(value => ({

@@ -29,10 +29,3 @@ export const EditRow: FC<EditRowProps> = ({onRemove, ...row}) => {
     />
   );
 };
-
-/** The list with the item at `index` replaced, removed or, past the end, added. */
-export const withItem = <Item,>(
-  list: Item[],
-  index: number,
-  ...item: Item[]
-): Item[] => [...list.slice(0, index), ...item, ...list.slice(index + 1)];

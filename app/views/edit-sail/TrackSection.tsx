@@ -10,9 +10,9 @@ import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {messages as detail} from '../sail-detail/messages';
-import {EditRow, withItem} from './EditRow';
+import {EditRow} from './EditRow';
 import {messages} from './messages';
-import type {EditValues} from './values';
+import {type EditValues, withItem} from './values';
 
 interface TrackSectionProps {
   track: Track;

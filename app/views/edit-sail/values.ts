@@ -3,7 +3,12 @@ import {wrap360} from '@sailtrack/core/geo';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import {decimal, parseDecimal, yup} from '../../components/forms/validation';
+import {
+  decimal,
+  parseDecimal,
+  requiredText,
+  yup,
+} from '../../components/forms/validation';
 import type {SailEntry, SailSettings} from '../../store/sails';
 
 export interface EditValues extends Omit<SailSettings, 'windFromDeg'> {
@@ -14,7 +19,7 @@ export interface EditValues extends Omit<SailSettings, 'windFromDeg'> {
 const windSchema = decimal().min(0).max(360);
 
 export const editSchema = yup.object({
-  title: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+  title: requiredText(MAX_TITLE_LENGTH),
   wind: windSchema,
 });
 
@@ -60,3 +65,10 @@ export const changesOf = (
     (value, field) => !isEqual(value, before[field as keyof SailSettings]),
   );
 };
+
+/** The list with the item at `index` replaced, removed or, past the end, added. */
+export const withItem = <Item>(
+  list: Item[],
+  index: number,
+  ...item: Item[]
+): Item[] => [...list.slice(0, index), ...item, ...list.slice(index + 1)];

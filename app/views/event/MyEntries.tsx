@@ -6,6 +6,7 @@ import {Section} from '../../components/forms/Section';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {messages as race} from '../../components/race/messages';
+import {joinFacts} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages} from './messages';
 import {useEntryActions} from './useEntryActions';
@@ -31,9 +32,7 @@ export const MyEntries: FC<MyEntriesProps> = ({event}) => {
         <Column key={entry.boatId} gap={0}>
           <ListRow
             icon="sail-boat"
-            title={[entry.boatName, entry.sailNumber]
-              .filter(Boolean)
-              .join(' · ')}
+            title={joinFacts(entry.boatName, entry.sailNumber)}
             subtitle={text(race[`registration.${entry.status}`])}
             trailing={
               open &&

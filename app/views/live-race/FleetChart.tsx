@@ -1,6 +1,6 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
-import {boundsOf} from '@sailtrack/core/chart';
+import {boundsOf, steadyBounds} from '@sailtrack/core/chart';
 import {layoutBuoys} from '@sailtrack/core/race';
 import {type FC, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -18,9 +18,6 @@ interface FleetChartProps {
   standings: LiveStanding[];
 }
 
-/** The view changes in steps of about 200 m, and not with every position. */
-const STEPS_A_DEG = 500;
-
 const sheet = StyleSheet.create({
   showAll: {position: 'absolute', top: 12, right: 12},
 });
@@ -30,17 +27,7 @@ const cameraOn = (event: RaceEvent, boats: FleetBoat[]) => {
     lat === null || lon === null || noSignal ? [] : {lat, lon},
   );
   const bounds = boundsOf([...layoutBuoys(event), ...afloat]);
-  const down = (deg: number) => Math.floor(deg * STEPS_A_DEG) / STEPS_A_DEG;
-  return (
-    bounds && {
-      bounds: {
-        south: down(bounds.south),
-        west: down(bounds.west),
-        north: -down(-bounds.north),
-        east: -down(-bounds.east),
-      },
-    }
-  );
+  return bounds && {bounds: steadyBounds(bounds)};
 };
 
 /** Keeps the course and the fleet in view, until the viewer moves the chart. */

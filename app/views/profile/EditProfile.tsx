@@ -4,7 +4,7 @@ import {changedValues} from '../../components/forms/changedValues';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {PhotoField} from '../../components/photos/PhotoField';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -18,7 +18,7 @@ import {useStoreState} from '../../store/store';
 import {messages} from './messages';
 
 const schema = yup.object({
-  displayName: yup.string().trim().required().max(MAX_NAME_LENGTH),
+  displayName: requiredText(MAX_NAME_LENGTH),
 });
 
 const PORTRAIT = {

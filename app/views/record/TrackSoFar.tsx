@@ -1,9 +1,5 @@
-import {
-  type Bounds,
-  type Fix,
-  type Track,
-  trackBounds,
-} from '@sailtrack/core/track';
+import {steadyBounds} from '@sailtrack/core/chart';
+import {type Fix, type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {View} from 'react-native';
 import {ChartMap} from '../../components/map';
@@ -19,16 +15,6 @@ interface TrackSoFarProps {
   /** A chart that nobody sees would only drain the battery. */
   drawn: boolean;
 }
-
-const GRID_DEG = 0.002;
-
-/** Widened to a grid of about 200 m, so that the chart moves now and then, not with every fix. */
-const steadied = ({south, west, north, east}: Bounds): Bounds => ({
-  south: Math.floor(south / GRID_DEG) * GRID_DEG,
-  west: Math.floor(west / GRID_DEG) * GRID_DEG,
-  north: Math.ceil(north / GRID_DEG) * GRID_DEG,
-  east: Math.ceil(east / GRID_DEG) * GRID_DEG,
-});
 
 const useSheet = themedSheet(({colors}) => ({
   frame: {flexGrow: 1, minHeight: 130, backgroundColor: colors.surface},
@@ -53,7 +39,7 @@ export const TrackSoFar: FC<TrackSoFarProps> = ({trail, fix, drawn}) => {
         <ChartMap
           name={text(messages.trackSoFar)}
           interactive={false}
-          camera={{bounds: steadied(bounds)}}
+          camera={{bounds: steadyBounds(bounds)}}
           lines={lines}
           markers={
             fix

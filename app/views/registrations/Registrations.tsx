@@ -9,6 +9,7 @@ import {ListRow} from '../../components/ListRow';
 import {messages as race} from '../../components/race/messages';
 import type {EventProps} from '../../components/race/useEvent';
 import {showError} from '../../components/Toast';
+import {joinFacts} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
@@ -34,10 +35,12 @@ export const Registrations: FC<EventProps> = ({eventId}) => {
     const {boatName: boat, sailNumber, className, ownerName, status} = entry;
     return (
       <ListRow
-        title={[boat, sailNumber].filter(Boolean).join(' · ')}
-        subtitle={[ownerName, className, text(race[`registration.${status}`])]
-          .filter(Boolean)
-          .join(' · ')}
+        title={joinFacts(boat, sailNumber)}
+        subtitle={joinFacts(
+          ownerName,
+          className,
+          text(race[`registration.${status}`]),
+        )}
         trailing={
           <Row gap={0}>
             {status !== 'accepted' && (

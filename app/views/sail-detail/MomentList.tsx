@@ -5,7 +5,7 @@ import {Section} from '../../components/forms/Section';
 import {Row} from '../../components/Layout';
 import {type ColorRole, Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useFormat} from '../../helpers/format';
+import {joinFacts, useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER, themedSheet} from '../../helpers/theme';
 import {messages} from './messages';
@@ -89,9 +89,7 @@ export const MomentList = <Item,>({
                 <Text style={sheet.value}>{value}</Text>
               </Row>
               {details && (
-                <Text variant="caption">
-                  {details.filter(Boolean).join(' · ')}
-                </Text>
+                <Text variant="caption">{joinFacts(...details)}</Text>
               )}
             </View>
           </Touchable>

@@ -1,13 +1,13 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {IconAction} from '../../components/actions';
 import {Icon} from '../../components/icons/Icon';
 import {ListRow} from '../../components/ListRow';
-import type {SwipeAction} from '../../components/SwipeRow';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 
 interface SailActionsProps {
-  actions: SwipeAction[];
+  actions: IconAction[];
 }
 
 const sheet = StyleSheet.create({

@@ -1,10 +1,10 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
+import type {IconAction} from '../../components/actions';
 import {common} from '../../components/messages';
 import {LoadedSail} from '../../components/sails/LoadedSail';
 import {useDeleteSail} from '../../components/sails/useDeleteSail';
 import {AsOthersNotice, SailOwner, SharingRows} from '../../components/sharing';
-import type {SwipeAction} from '../../components/SwipeRow';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -33,7 +33,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
   const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
   useTopBar(state.sail?.title ?? text(messages.title));
 
-  const actions: SwipeAction[] = [
+  const actions: IconAction[] = [
     {
       icon: 'play-circle-outline',
       label: text(messages.replay),

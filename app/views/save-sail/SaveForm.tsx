@@ -6,7 +6,7 @@ import {BoatField} from '../../components/boats/BoatField';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {EventField} from '../../components/race/EventField';
 import {useMyEvents} from '../../components/race/useMyEvents';
 import {SharingOffers, startOf, useSharing} from '../../components/sharing';
@@ -29,7 +29,7 @@ interface SaveFormProps {
 }
 
 const schema = yup.object({
-  title: yup.string().trim().required().max(MAX_TITLE_LENGTH),
+  title: requiredText(MAX_TITLE_LENGTH),
 });
 
 export const SaveForm: FC<SaveFormProps> = ({draft}) => {

@@ -6,15 +6,13 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '@sailtrack/core/limits';
 import {messages} from '../../components/forms/messages';
-import {yup} from '../../components/forms/validation';
+import {requiredText, yup} from '../../components/forms/validation';
 import {translate} from '../../helpers/locale';
 
-export const emailRule = yup
-  .string()
-  .trim()
-  .required()
-  .max(MAX_EMAIL_LENGTH)
-  .matches(EMAIL_PATTERN, () => translate(messages.notEmail));
+export const emailRule = requiredText(MAX_EMAIL_LENGTH).matches(
+  EMAIL_PATTERN,
+  () => translate(messages.notEmail),
+);
 
 export const passwordRule = yup
   .string()
@@ -22,4 +20,4 @@ export const passwordRule = yup
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);
 
-export const nameRule = yup.string().trim().required().max(MAX_NAME_LENGTH);
+export const nameRule = requiredText(MAX_NAME_LENGTH);

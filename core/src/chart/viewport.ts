@@ -103,3 +103,13 @@ export const boundsOf = (positions: LatLon[]): Bounds | null =>
       lon: positions.map(({lon}) => lon),
     },
   ]);
+
+const STEPS_A_DEG = 500;
+
+/** Widened to a grid of about 200 m, so that a chart that follows them moves now and then, not with every fix. */
+export const steadyBounds = ({south, west, north, east}: Bounds): Bounds => ({
+  south: Math.floor(south * STEPS_A_DEG) / STEPS_A_DEG,
+  west: Math.floor(west * STEPS_A_DEG) / STEPS_A_DEG,
+  north: Math.ceil(north * STEPS_A_DEG) / STEPS_A_DEG,
+  east: Math.ceil(east * STEPS_A_DEG) / STEPS_A_DEG,
+});

@@ -7,10 +7,10 @@ import type {ChartColors} from '../../../helpers/theme/chartColors';
 import type {Dash} from '../types';
 import {SEA} from './chartStyle';
 
-/** A source that the app fills, with the layers that draw it. */
 /** In pixels. MapLibre drops any line shorter than this, and a broken track can be all short lines. */
 export const DRAWING_TOLERANCE = 0.02;
 
+/** A source that the app fills, with the layers that draw it. */
 export interface Drawing {
   id: string;
   data: FeatureCollection;
