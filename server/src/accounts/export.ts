@@ -2,7 +2,7 @@ import type {AccountExport} from '@sailtrack/core/api/export';
 import {isoNow} from '@sailtrack/core/time';
 import {exportBoats} from '../boats/export';
 import type {Context} from '../context';
-import {exportRacing} from '../events/exportRacing';
+import {exportRacing} from '../events/export';
 import type {Viewer} from '../http/types';
 import {exportSocial} from '../posts/export';
 import {ownSails} from '../sails/views';

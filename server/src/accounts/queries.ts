@@ -12,6 +12,9 @@ import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
 import {firstZone, readZone} from './zones';
 
+/** For a sailor whose provider gives no name, or whose name an operator has removed. */
+export const NEUTRAL_NAME = 'Sailor';
+
 interface NewUser {
   displayName: string;
   email?: string;

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {sql} from 'kysely';
 import type {Club, ClubPage} from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
 import {foldName} from '@sailtrack/core/text';
@@ -7,6 +6,7 @@ import {notBlocked} from '../access';
 import {toSailor} from '../accounts/queries';
 import {type Db, lockRows} from '../database';
 import {isOneOf} from '../database/isOneOf';
+import {isLike} from '../database/like';
 import {ApiError, orNotFound} from '../http/errors';
 import {fetchPage, mapPage} from '../http/paging';
 import type {Viewer} from '../http/types';
@@ -97,12 +97,11 @@ export const searchClubs = async (
   viewerId: string,
   {q = '', cursor}: {q?: string; cursor?: string},
 ): Promise<Page<Club>> => {
-  const pattern = `%${foldName(q).replace(/[!%_]/g, '!$&')}%`;
   const page = await fetchPage(
     db
       .selectFrom('clubs')
       .select(['id', 'name'])
-      .where(sql<boolean>`"searchName" like ${pattern} escape '!'`),
+      .where(isLike('searchName', '%?%', foldName(q))),
     {by: ['searchName', 'id'], direction: 'asc', cursor},
   );
   const admins = await adminsOf(

@@ -1,19 +1,14 @@
-import {parseArgs} from 'node:util';
 import {cellsFolder, writeCell} from '../chart/cellFiles';
 import {readS57} from '../chart/s57';
-import {DATA_OPTION} from './operator';
+import {readOperands} from './operator';
 
 export const run = async (args: string[]) => {
-  const {values, positionals} = parseArgs({
-    args,
-    options: DATA_OPTION,
-    allowPositionals: true,
-  });
-  const [action, ...paths] = positionals;
+  const {operands, dataDir} = readOperands(args);
+  const [action, ...paths] = operands;
   if (action !== 'add' || paths.length === 0) {
     throw new Error('Name the cells to add: sailtrack chart add CELL.000');
   }
-  const folder = cellsFolder(values.data);
+  const folder = cellsFolder(dataDir);
   for (const path of paths) {
     const cell = await readS57(path);
     await writeCell(folder, cell);

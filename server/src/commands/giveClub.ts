@@ -1,8 +1,7 @@
-import {parseArgs} from 'node:util';
 import {addAdmin} from '../clubs/queries';
 import type {Db} from '../database';
 import {foldName} from '@sailtrack/core/text';
-import {DATA_OPTION, withServerData} from './operator';
+import {readOperands, withServerData} from './operator';
 
 const findOneClub = async (db: Db, idOrName: string) => {
   const clubs = await db
@@ -24,18 +23,14 @@ const findOneClub = async (db: Db, idOrName: string) => {
 };
 
 export const run = async (args: string[]) => {
-  const {values, positionals} = parseArgs({
-    args,
-    options: DATA_OPTION,
-    allowPositionals: true,
-  });
-  if (positionals.length !== 2) {
+  const {operands, dataDir} = readOperands(args);
+  if (operands.length !== 2) {
     throw new Error(
       'Name a club, then the email address or id of its new admin.',
     );
   }
-  const [clubName, account] = positionals;
-  await withServerData(values.data, async ({db}) => {
+  const [clubName, account] = operands;
+  await withServerData(dataDir, async ({db}) => {
     const club = await findOneClub(db, clubName);
     const user = await db
       .selectFrom('users')

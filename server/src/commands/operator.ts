@@ -6,17 +6,23 @@ import {sqliteFile} from '../database/sqlite';
 
 export const DATA_OPTION = {data: {type: 'string', default: 'data'}} as const;
 
-/** The arguments of a command that takes one operand and `--data`. */
-export const operandAndData = (args: string[], wanted: string) => {
+/** The arguments of a command whose only option is `--data`. */
+export const readOperands = (args: string[]) => {
   const {values, positionals} = parseArgs({
     args,
     options: DATA_OPTION,
     allowPositionals: true,
   });
-  if (positionals.length !== 1) {
+  return {operands: positionals, dataDir: values.data};
+};
+
+/** The arguments of a command that takes one operand and `--data`. */
+export const operandAndData = (args: string[], wanted: string) => {
+  const {operands, dataDir} = readOperands(args);
+  if (operands.length !== 1) {
     throw new Error(`Give ${wanted}.`);
   }
-  return [positionals[0], values.data];
+  return [operands[0], dataDir];
 };
 
 /** Runs an operator's job on a server's data, whether or not that server is running. */

@@ -1,12 +1,9 @@
-import {parseArgs} from 'node:util';
 import {deleteAccount} from '../accounts/deletion';
-import {updateUser} from '../accounts/queries';
+import {NEUTRAL_NAME, updateUser} from '../accounts/queries';
 import type {Context} from '../context';
 import {deletePost} from '../posts/writes';
 import {updateSail} from '../sails/update';
-import {DATA_OPTION, withServerData} from './operator';
-
-const NEUTRAL_NAME = 'Sailor';
+import {readOperands, withServerData} from './operator';
 
 const ownerOf = async (
   {db}: Context,
@@ -51,18 +48,14 @@ const REMOVALS: Record<string, (ctx: Context, id: string) => Promise<string>> =
   };
 
 export const run = async (args: string[]) => {
-  const {values, positionals} = parseArgs({
-    args,
-    options: DATA_OPTION,
-    allowPositionals: true,
-  });
-  const [kind, id] = positionals;
-  if (positionals.length !== 2 || !Object.hasOwn(REMOVALS, kind)) {
+  const {operands, dataDir} = readOperands(args);
+  const [kind, id] = operands;
+  if (operands.length !== 2 || !Object.hasOwn(REMOVALS, kind)) {
     throw new Error(
       `Name one of ${Object.keys(REMOVALS).join(', ')}, then its id.`,
     );
   }
-  await withServerData(values.data, async ctx =>
+  await withServerData(dataDir, async ctx =>
     console.log(await REMOVALS[kind](ctx, id)),
   );
 };

@@ -97,7 +97,7 @@ export const outcomeRoutes = (app: App, hub: Hub) => {
     async ({viewer, params: {id, boatId}}, reply) => {
       await removeFromReplay(db, viewer.id, id, boatId);
       await hub.announce(id);
-      return reply.code(204).send(undefined);
+      reply.code(204);
     },
   );
 };

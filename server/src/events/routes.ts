@@ -106,7 +106,7 @@ export const eventRoutes = (app: App, hub: Hub) => {
       }
       await db.deleteFrom('events').where('id', '=', id).execute();
       await hub.announce(id);
-      return reply.code(204).send(undefined);
+      reply.code(204);
     },
   );
 };

@@ -10,7 +10,7 @@ import type {Hub} from './hub';
 import {type Onlooker, sessionEnded} from './onlookers';
 import {storePositions} from './positions';
 import type {Quota} from './quota';
-import {createWatcher, frameOf, hangUp, sendError} from './watcher';
+import {createWatcher, frameOf, hangUp, sendRefusal} from './watcher';
 
 const JOIN_WITHIN_MS = 10 * SECOND_MS;
 
@@ -52,7 +52,7 @@ export const converse = (
     }
     const isFinal =
       !joined || error.code === 'unauthorized' || error.code === 'rate_limited';
-    (isFinal ? hangUp : sendError)(socket, error);
+    (isFinal ? hangUp : sendRefusal)(socket, error);
   };
 
   const join = async (text: string) => {

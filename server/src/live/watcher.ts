@@ -27,14 +27,14 @@ const POLICY_VIOLATION = 1008;
 const isKeepingUp = (socket: WebSocket) =>
   socket.bufferedAmount <= MAX_BACKLOG_BYTES;
 
-export const sendError = (socket: WebSocket, {code, message}: ApiError) => {
+export const sendRefusal = (socket: WebSocket, {code, message}: ApiError) => {
   if (isKeepingUp(socket)) {
     socket.send(frameOf({type: 'error', code, message}).text);
   }
 };
 
 export const hangUp = (socket: WebSocket, error: ApiError) => {
-  sendError(socket, error);
+  sendRefusal(socket, error);
   socket.close(POLICY_VIOLATION, error.code);
 };
 

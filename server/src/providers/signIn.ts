@@ -1,6 +1,6 @@
 import {PROVIDERS, type ProviderSignIn} from '@sailtrack/core/api/accounts';
 import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
-import {createUser} from '../accounts/queries';
+import {createUser, NEUTRAL_NAME} from '../accounts/queries';
 import type {Config} from '../config';
 import type {Context} from '../context';
 import type {Db} from '../database';
@@ -9,9 +9,6 @@ import {createAppleVerifier} from './apple';
 import {createFacebookVerifier} from './facebook';
 import {createGoogleVerifier} from './google';
 import type {Identity} from './identityToken';
-
-/** For a sailor whose provider gives no name, until they type one. */
-const UNNAMED = 'Sailor';
 
 export const providersSetUp = (config: Config) =>
   PROVIDERS.filter(provider => config[provider].clientIds.length > 0);
@@ -34,7 +31,8 @@ const userIdFor = (
       return known.userId;
     }
     const userId = await createUser(trx, {
-      displayName: displayName || name?.slice(0, MAX_NAME_LENGTH) || UNNAMED,
+      displayName:
+        displayName || name?.slice(0, MAX_NAME_LENGTH) || NEUTRAL_NAME,
     });
     await trx
       .insertInto('identities')

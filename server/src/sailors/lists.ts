@@ -4,6 +4,7 @@ import {foldName} from '@sailtrack/core/text';
 import {notBlocked} from '../access';
 import {toSailor} from '../accounts/queries';
 import type {Db} from '../database';
+import {isLike} from '../database/like';
 import {fetchPage, mapPage} from '../http/paging';
 import type {Viewer} from '../http/types';
 
@@ -40,7 +41,7 @@ export const toListedSailor = (
 });
 
 const nameIsLike = (pattern: string, words: string) =>
-  sql<boolean>`users."searchName" like ${pattern.replace('?', () => words.replace(/[!%_]/g, '!$&'))} escape '!'`;
+  isLike('users.searchName', pattern, words);
 
 /** Names that hold every word: first those that begin so, then those with a later word that does. */
 export const searchSailors = async (

@@ -1,1 +1,0 @@
-export {isoNow} from '@sailtrack/core/time';
