@@ -1,9 +1,8 @@
-import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
+import {serve} from '../../e2e/support/serve';
 import buildConfig from '../build.config.json';
 import {reachable} from './phone';
 
@@ -27,28 +26,11 @@ export const serverForTests = ({
     url: '',
 
     start: async () => {
-      child = spawn(
-        process.execPath,
-        [COMMAND, 'serve', '--port', '0', '--data', dataDir],
-        {
-          env: {
-            ...process.env,
-            DATABASE_URL: '',
-            SAILTRACK_RATE_LIMIT: 'off',
-            ...env,
-          },
-          stdio: ['ignore', 'pipe', 'inherit'],
-        },
-      );
-      server.url = await new Promise((resolve, reject) => {
-        child.once('exit', () =>
-          reject(new Error('The server did not start.')),
-        );
-        createInterface(child.stdout).on('line', line => {
-          const [origin] = /http:\/\/[\d.:]+/.exec(line) ?? [];
-          return origin && resolve(origin);
-        });
-      });
+      ({child, url: server.url} = await serve(
+        COMMAND,
+        ['--data', dataDir],
+        env,
+      ));
       reachable.set(address, server.url).set(server.url, server.url);
     },
 

@@ -1,10 +1,15 @@
 import {execSync} from 'node:child_process';
 import {join} from 'node:path';
 
-/** Builds the server and the web app, so that nothing runs against a stale copy. */
-export default function build(): void {
-  execSync('npm run --silent build', {
+const runScript = (name: string) =>
+  void execSync(`npm run --silent ${name}`, {
     cwd: join(import.meta.dirname, '../..'),
     stdio: 'inherit',
   });
+
+export const buildServer = (): void => runScript('build:server');
+
+/** Builds the server and the web app, so that nothing runs against a stale copy. */
+export default function build(): void {
+  runScript('build');
 }

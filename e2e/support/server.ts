@@ -1,8 +1,8 @@
-import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {serve} from './serve';
 
 export const COMMAND = join(
   import.meta.dirname,
@@ -23,31 +23,8 @@ export const startServer = async (
   env: NodeJS.ProcessEnv = {},
 ): Promise<RunningServer> => {
   const dataDir = mkdtempSync(join(tmpdir(), 'sailtrack-'));
-  const child = spawn(
-    process.execPath,
-    [COMMAND, 'serve', '--port', '0', '--data', dataDir, ...args],
-    {
-      env: {
-        ...process.env,
-        DATABASE_URL: '',
-        SAILTRACK_RATE_LIMIT: 'off',
-        ...env,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
+  const {child, url} = await serve(COMMAND, ['--data', dataDir, ...args], env);
   const exited = once(child, 'exit');
-
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', printed => {
-      const origin = /http:\/\/[\d.:]+/.exec(String(printed));
-      if (origin) {
-        resolve(origin[0]);
-      }
-    });
-    void exited.then(() => reject(new Error('The server did not start.')));
-  });
-
   const stop = async () => {
     child.kill();
     await exited;

@@ -47,8 +47,10 @@ export const positionMessage = (
   t: new Date(fix.t).toISOString(),
 });
 
+export const liveUrl = (url: string) => `${url.replace('http', 'ws')}/live`;
+
 export const openSocket = async (url: string) => {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
+  const socket = new WebSocket(liveUrl(url));
   const messages: ServerMessage[] = [];
   socket.on('message', data => messages.push(JSON.parse(`${data}`)));
   const closed = new Promise<number>(resolve => socket.once('close', resolve));

@@ -1,11 +1,11 @@
-import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {HOUR_MS} from '@sailtrack/core/time';
+import {HOUR_MS, isoNow, MINUTE_MS} from '@sailtrack/core/time';
 import type {Context} from '../../src/context';
 import {issueResetLink} from '../../src/passwords/resets';
 import {registerBoat} from './boats';
 import {type Account, ok, signUpAt} from './client';
 import {uploadPhoto} from './photos';
+import {follow, publish} from './posts';
 import {joinRace, liveEvent} from './racing';
 import {BERTH, uploadSail} from './sails';
 
@@ -16,15 +16,12 @@ export const SECRET = 'Segredo';
 /** The latitude of the position that the veteran sends in the race. */
 export const RACING_LAT = 38.123456;
 
-const post = async (author: Account, fields: object) => {
-  const id = randomUUID();
-  await ok(author.put(`/posts/${id}`, {type: 'photo', ...fields}));
-  return id;
-};
+const post = (author: Account, fields: object) =>
+  publish(author, {type: 'photo', ...fields});
 
 const race = async (url: string, sailor: Account, boatId: string) => {
   const eventId = await liveEvent(sailor, {
-    startsAt: new Date(Date.now() - 60_000).toISOString(),
+    startsAt: isoNow(-MINUTE_MS),
     marks: [{lat: 38.2, lon: -9}],
   });
   const event = `/events/${eventId}`;
@@ -98,8 +95,8 @@ export const signUpVeteran = async ({
   await ok(sailor.delete(`/sails/${await uploadSail(sailor, hidden)}`));
   await ok(sailor.get(`/sails/${friendsSailId}`));
 
-  await ok(sailor.put(`/users/${friend.id}/follow`));
-  await ok(friend.put(`/users/${sailor.id}/follow`));
+  await follow(sailor, friend);
+  await follow(friend, sailor);
   await post(sailor, {
     text: MARK,
     sailId,
