@@ -1,4 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
+import {unlinkIfThere} from './disk';
 
 const {fs} = BlobUtil;
 
@@ -15,9 +16,7 @@ export const unpackOverview = async () => {
     return;
   }
   const unfinished = `${file}.unfinished`;
-  if (await fs.exists(unfinished)) {
-    await fs.unlink(unfinished);
-  }
+  await unlinkIfThere(unfinished);
   await fs.cp(fs.asset(NAME), unfinished);
   await fs.mv(unfinished, file);
 };

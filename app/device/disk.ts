@@ -14,6 +14,9 @@ const FORMER = '.former';
 /** iOS may move the app's folder at an update, so only relative paths are ever stored. */
 export const absolutePath = (path: string) => `${fs.dirs.DocumentDir}/${path}`;
 
+export const fileOfUri = (fileUri: string) =>
+  decodeURI(fileUri).replace(/^file:\/\//, '');
+
 export const unlinkIfThere = async (file: string) => {
   if (await fs.exists(file)) {
     await fs.unlink(file);
@@ -86,7 +89,7 @@ export const append = async (path: string, text: string) => {
 export const copyIn = async (uri: string, path: string) => {
   const file = absolutePath(path);
   await makeFolderOf(file);
-  await fs.cp(decodeURI(uri).replace(/^file:\/\//, ''), file);
+  await fs.cp(fileOfUri(uri), file);
 };
 
 export const move = async (from: string, to: string) => {

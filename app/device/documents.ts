@@ -6,6 +6,7 @@ import {
 } from '@react-native-documents/picker';
 import {toByteArray} from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
+import {fileOfUri} from './disk';
 import type {PickedDocument} from './documents.types';
 
 const {fs} = BlobUtil;
@@ -31,7 +32,7 @@ export const pickDocument = async (): Promise<PickedDocument | null> => {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  const path = decodeURI(copy.localUri).replace(/^file:\/\//, '');
+  const path = fileOfUri(copy.localUri);
   const slicePath = `${path}.slice`;
   return {
     name: picked.name ?? '',
