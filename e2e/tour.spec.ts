@@ -32,6 +32,7 @@ const listedScreens = () => {
   return source.match(/(?<=^ {2})\w+(?=: \{\s*view:)/gm)!;
 };
 
+/** Axe judges the contrast only of what is scrolled into view. */
 const accessFaults = async (page: Page) => {
   // Sending axe to the page takes longer than running it, so it is sent once.
   const axeSource = (await page.evaluate(() => 'axe' in window))
@@ -62,7 +63,8 @@ test('every screen is on the tour, and meets WCAG AA by day', async ({
     night: false,
     visit: async ({screen, name}) => {
       seen.add(screen);
-      expect.soft(await accessFaults(page), name).toEqual([]);
+      const faults = await screenfuls(page, () => accessFaults(page));
+      expect.soft(faults.flat(), name).toEqual([]);
     },
   });
   expect([...seen].sort()).toEqual(listedScreens().sort());
@@ -74,10 +76,10 @@ test('at night every screen meets WCAG AA, and has no green or blue', async ({
   await takeTour(page, {
     night: true,
     visit: async ({screen, name}) => {
-      expect.soft(await accessFaults(page), name).toEqual([]);
-      const levels = await Promise.all(
-        (await screenfuls(page)).map(greenOrBlue),
-      );
+      const levels = await screenfuls(page, async () => {
+        expect.soft(await accessFaults(page), name).toEqual([]);
+        return greenOrBlue(await page.screenshot());
+      });
       // Only a photo that the sailor has uncovered keeps its colours.
       expect
         .soft(Math.max(...levels) > NOTICEABLE, `${name}: ${levels}`)

@@ -17,12 +17,15 @@ const scrollBy = (page: Page, screenfuls: number) =>
     return moved.length > 0;
   }, screenfuls);
 
-/** Screenshots from the top of a screen to its foot, after which it is at the top again. */
-export const screenfuls = async (page: Page): Promise<Buffer[]> => {
-  const shots = [await page.screenshot()];
+/** Looks at a screen from its top to its foot, and leaves it at the top again. */
+export const screenfuls = async <Seen>(
+  page: Page,
+  look: () => Promise<Seen>,
+): Promise<Seen[]> => {
+  const seen = [await look()];
   while (await scrollBy(page, 0.95)) {
-    shots.push(await page.screenshot());
+    seen.push(await look());
   }
-  await scrollBy(page, -2 * shots.length);
-  return shots;
+  await scrollBy(page, -2 * seen.length);
+  return seen;
 };
