@@ -5,16 +5,6 @@ import {orNotFound} from './http/errors';
 // Who may see what. The rules are SQL conditions, so that a list is filtered before it is paged.
 // A `column` names a user id in the query that uses the condition, such as 'posts.userId'.
 
-export interface AccessTables {
-  follows: {
-    followerId: string;
-    followeeId: string;
-    status: 'pending' | 'accepted';
-    createdAt: string;
-  };
-  blocks: {blockerId: string; blockedId: string; createdAt: string};
-}
-
 /** A block works both ways. */
 export const notBlocked = (viewerId: string, column: string) =>
   sql<boolean>`not exists (

@@ -1,5 +1,5 @@
 import type {Generated} from 'kysely';
-import type {PostType, ReportReason} from '@sailtrack/core/limits';
+import type {PostType} from '@sailtrack/core/limits';
 
 export interface PostTables {
   posts: {
@@ -13,14 +13,4 @@ export interface PostTables {
   };
   postPhotos: {postId: string; position: number; photoId: string};
   deletedPosts: {userId: string; id: string};
-  /** Open reports only. One goes when the operator deals with it, or with what it is about. */
-  reports: {
-    id: string;
-    reporterId: string;
-    userId: string;
-    postId: string | null;
-    reason: ReportReason;
-    note: string;
-    createdAt: string;
-  };
 }
