@@ -9,6 +9,7 @@ import {
   projectionOf,
   tilePath,
   tilesIn,
+  steadyBounds,
 } from '.';
 
 const size = {width: 400, height: 300};
@@ -43,4 +44,11 @@ it('fits a single position at harbour scale', () => {
   const viewport = fitViewport(point, size, evenInsets(20));
   // 40,030 km × cos 60° over 512 × 2^16 pixels.
   expect(metresPerPx(viewport)).toBeCloseTo(0.5965, 3);
+});
+
+it('widens bounds so that they stay put while the track grows a little', () => {
+  const bounds = {south: 38.6811, west: -9.4013, north: 38.6829, east: -9.3991};
+  const steady = {south: 38.68, west: -9.402, north: 38.684, east: -9.398};
+  expect(steadyBounds(bounds)).toEqual(steady);
+  expect(steadyBounds({...bounds, north: 38.6838})).toEqual(steady);
 });
