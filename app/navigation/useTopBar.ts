@@ -4,7 +4,7 @@ import {useTheme} from '../helpers/theme';
 import {barIcon, type BarIconName} from './barIcons';
 import {useBarButtonPress, useScreenInfo} from './screenContext';
 
-export interface BarButton {
+interface BarButton {
   icon: BarIconName;
   label: string;
   onPress: () => void;

@@ -15,7 +15,7 @@ interface BoatsState {
   checklists: Record<string, ChecklistItem[] | undefined>;
 }
 
-export interface ItemOutcome {
+interface ItemOutcome {
   boatId: string;
   id: string;
   /** `null` once it is deleted. */

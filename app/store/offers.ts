@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {persisted} from './persisted';
 
 /** What sharing a sail offers only the first time. */
-export type Offer = 'zone' | 'approval';
+type Offer = 'zone' | 'approval';
 
 /** The users who have answered each offer on this phone. */
 const initialState: Record<Offer, Record<string, true>> = {

@@ -11,7 +11,7 @@ export interface JoinedRace {
   recordingId: string;
 }
 
-export type SendingState =
+type SendingState =
   'connecting' | 'sending' | 'boatInUse' | 'privacyPending' | 'paused';
 
 interface RacingState {

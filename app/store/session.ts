@@ -8,7 +8,7 @@ import {OWN_SERVER_URL} from '../device/serverAddress';
 import {idFor} from '../helpers/id';
 import {persisted} from './persisted';
 
-export type SessionStatus = 'mustSignIn' | 'guest' | 'signedIn';
+type SessionStatus = 'mustSignIn' | 'guest' | 'signedIn';
 
 /** Whose data is in use. Work that takes time holds on to it, so that it never lands in another's. */
 export interface Account {

@@ -139,7 +139,7 @@ const onTheWater = async ({gps, tab, tap, stop, back, detour}: Guide) => {
   await stop('SaveSail');
 };
 
-export const LEGS = [arriving, sails, feed, clubs, profile, onTheWater];
+const LEGS = [arriving, sails, feed, clubs, profile, onTheWater];
 
 /** Walks a first launch through every screen, as the demo server's Ana. */
 export const takeTour = async (page: Page, options: TourOptions) => {

@@ -14,7 +14,7 @@ import {selectServerUrl} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {keptCoast, loadCoast} from './coastTiles';
 
-export interface PlacedCoast {
+interface PlacedCoast {
   paths: CoastTile;
   /** Where the tile's corner lies on the screen, and the points to each of its units. */
   x: number;

@@ -20,7 +20,7 @@ const MAX_FILE_BYTES = 180e6;
 /** Small enough that the screen gets a turn many times a second. */
 const CHUNK_BYTES = 64 * 1024;
 
-export interface ImportOptions {
+interface ImportOptions {
   /** From 0 to 1, and at most once for each hundredth. */
   onProgress: (share: number) => void;
   signal: AbortSignal;

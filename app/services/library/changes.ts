@@ -22,7 +22,7 @@ import {trackOf} from './load';
 import {queueSail} from './push';
 import {eraseSails, findEntry, storeEntries, withLibrary} from './shelf';
 
-export interface NewSail extends Partial<Omit<SailSettings, keyof SailEdits>> {
+interface NewSail extends Partial<Omit<SailSettings, keyof SailEdits>> {
   /** Already cleaned. */
   track: Track;
   title: string;

@@ -7,7 +7,7 @@ import {selectAccount} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {createLink} from './link';
 
-export interface LiveRaceState {
+interface LiveRaceState {
   event?: RaceEvent;
   boats?: FleetBoat[];
   standings?: LiveStanding[];

@@ -15,7 +15,7 @@ import {changeSetup, currentSetup, noteComingStart} from './setup';
 const MAX_PING_AGE_MS = 4 * SECOND_MS;
 export const MAX_PING_ACCURACY_M = 15;
 
-export type PingRefusal = 'noFix' | 'staleFix' | 'poorFix' | 'sameSpot';
+type PingRefusal = 'noFix' | 'staleFix' | 'poorFix' | 'sameSpot';
 
 const changeLine = (changes: Partial<StartSetup>) => {
   changeSetup(changes);

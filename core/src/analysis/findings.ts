@@ -4,7 +4,7 @@ import type {FindingId} from './findingTexts';
 import type {SailReport, Shift, StartSummary} from './types';
 
 /** One sentence: `FINDING_TEXTS[id]`, filled with `values`. */
-export interface Finding {
+interface Finding {
   id: FindingId;
   values: Record<string, number | string>;
 }

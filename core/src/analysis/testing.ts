@@ -12,7 +12,7 @@ export const after = (seconds: number): string =>
 export const secondsInto = (time: string): number =>
   (Date.parse(time) - START_MS) / SECOND_MS;
 
-export type Run = [courseDeg: number, forS: number, sogKn?: number];
+type Run = [courseDeg: number, forS: number, sogKn?: number];
 
 /** Straight lines with square corners and no noise: a check that owes nothing to the simulator. */
 export const ruledTrack = (runs: Run[], origin: LatLon = ORIGIN): Track => {

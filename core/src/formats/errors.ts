@@ -28,7 +28,7 @@ export const TRACK_FILE_MESSAGES = {
     'The times have lost their seconds, as happens when a spreadsheet saves the file. Use the original.',
 } as const;
 
-export type TrackFileErrorCode = keyof typeof TRACK_FILE_MESSAGES;
+type TrackFileErrorCode = keyof typeof TRACK_FILE_MESSAGES;
 
 export class TrackFileError extends Error {
   readonly code: TrackFileErrorCode;

@@ -8,7 +8,7 @@ import type {Outing, Reader} from './types';
 /** Enough to tell the format, and to find a table's header under its titles. */
 const HEAD_BYTES = 16_384;
 
-export interface TrackFileOptions {
+interface TrackFileOptions {
   /** The file's name: the title of an outing that has none of its own. */
   name?: string;
   /** Where it is known, a file over the limit is refused unread. */

@@ -49,7 +49,7 @@ export const hopFrom = ({from, to}: Hop, t: number): Hop => {
 const timeAt = ({from, to}: Hop, fraction: number): number =>
   Math.round(from.t + (to.t - from.t) * fraction);
 
-export interface Approach {
+interface Approach {
   t: number;
   distanceM: number;
 }

@@ -3,7 +3,7 @@ import type {Course} from './course';
 import {rank, type Standing} from './standings';
 
 /** A boat's race. Its track may have parts cut out; its roundings and finish are whole. */
-export interface RacedBoat {
+interface RacedBoat {
   boatId: string;
   track: Track;
   roundedAt: string[];

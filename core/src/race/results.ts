@@ -2,7 +2,7 @@ import type {ResultCode} from '../limits';
 import {SECOND_MS} from '../time';
 import type {Standing} from './standings';
 
-export interface DraftResult {
+interface DraftResult {
   boatId: string;
   elapsedS: number | null;
   code: ResultCode | null;

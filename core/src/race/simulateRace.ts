@@ -12,7 +12,7 @@ import {fixAt, type Segment} from '../track';
 import {type Course, gateBetween} from './course';
 import type {RaceFix} from './hop';
 
-export interface RacePlan {
+interface RacePlan {
   boats: number;
   startsAt: string;
   /** Dealt out to the boats in turn. */
@@ -21,7 +21,7 @@ export interface RacePlan {
   seed?: number;
 }
 
-export interface SimulatedRacer {
+interface SimulatedRacer {
   /** As a phone sends them: 5 s apart, with GPS error. */
   fixes: RaceFix[];
   /** When it really crossed the finish line. */

@@ -3,7 +3,7 @@ import {lineFrame} from '../start';
 import {isoTime} from '../time';
 import {type Course, distanceToMarkM, type Layout, layoutAt} from './course';
 
-export interface Contender {
+interface Contender {
   boatId: string;
   roundedAt: readonly number[];
   finishedAt: number | null;

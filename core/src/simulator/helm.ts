@@ -26,7 +26,7 @@ export interface Order {
 }
 
 /** Says how to steer now, or `null` once its step is done. */
-export type Helm = (now: Situation) => Order | null;
+type Helm = (now: Situation) => Order | null;
 
 export interface Crew {
   boat: BoatModel;

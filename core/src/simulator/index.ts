@@ -3,4 +3,3 @@ export * from './random';
 export * from './sampleSail';
 export * from './script';
 export * from './simulateSail';
-export type {WindPlan} from './wind';

@@ -5,7 +5,7 @@ import type {Step} from './script';
 import {CASCAIS_BAY, type SimulatedSail, simulateSail} from './simulateSail';
 import type {WindPlan} from './wind';
 
-export interface SampleSail extends SimulatedSail {
+interface SampleSail extends SimulatedSail {
   starts: Start[];
   /** In the order of rounding. */
   marks: LatLon[];

@@ -15,7 +15,7 @@ export interface TrueManoeuvre {
   lossM: number;
 }
 
-export interface Conditions extends Crew {
+interface Conditions extends Crew {
   wind: WindPlan;
   turnLoss: boolean;
   /** 0 for a perfect helm in a steady breeze, 1 for an ordinary day. */

@@ -9,7 +9,7 @@ import {clamp} from '../maths';
 import type {Fix} from '../track';
 import type {LineFrame} from './lineFrame';
 
-export type Motion = Pick<Fix, 'lat' | 'lon' | 'sogKn' | 'cogDeg'>;
+type Motion = Pick<Fix, 'lat' | 'lon' | 'sogKn' | 'cogDeg'>;
 
 export interface Approach {
   bow: LatLon;

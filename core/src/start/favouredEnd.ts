@@ -1,6 +1,6 @@
 import {type Line, planeAt, RAD_PER_DEG} from '../geo';
 
-export interface Bias {
+interface Bias {
   /** `null` on a square line. */
   end: keyof Line | null;
   advantageM: number;

@@ -16,7 +16,7 @@ const MIN_RIVAL_FIXES = 3;
 /** The start of the year 10000, where ISO 8601 times change their form. */
 const END_OF_TIME_MS = 253_402_300_800_000;
 
-export type Verdict =
+type Verdict =
   /** Continues the line. */
   | 'joins'
   /** Starts a line: the first fix, or the first after a gap. */

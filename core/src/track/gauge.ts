@@ -10,7 +10,7 @@ const MAX_VELOCITY_LAG_S = 8;
 /** A poor fix wanders further: this many times its stated accuracy. */
 const BERTH_ACCURACIES = 4;
 
-export interface Reading {
+interface Reading {
   distanceM: number;
   topKn: number;
   /** Velocity from positions alone. */

@@ -5,7 +5,7 @@ import {BREAK_MS, createGate} from './gate';
 import {createGauge} from './gauge';
 import type {Fix} from './types';
 
-export interface OdometerStep {
+interface OdometerStep {
   /** The line is broken before this fix, or this is the first. */
   startsSegment: boolean;
   distanceNm: number;
@@ -14,7 +14,7 @@ export interface OdometerStep {
   cogDeg: number | null;
 }
 
-export interface Odometer {
+interface Odometer {
   /** `null` for a fix that is rejected. */
   add: (fix: Fix) => OdometerStep | null;
   /** Ends the segment, as a pause does: the way to the next fix is not counted. */

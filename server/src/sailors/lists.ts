@@ -73,7 +73,7 @@ const FOLLOW_LISTS = {
   requests: {owner: 'followeeId', listed: 'followerId', status: 'pending'},
 } as const;
 
-export type FollowList = keyof typeof FOLLOW_LISTS;
+type FollowList = keyof typeof FOLLOW_LISTS;
 
 const onList = (db: Db, viewerId: string, list: FollowList, userId: string) => {
   const {owner, listed, status} = FOLLOW_LISTS[list];

@@ -6,7 +6,7 @@ import {orNotFound} from '../http/errors';
 import {TRACK_CHUNK_BYTES} from './limits';
 import type {ParsedUpload} from './parseUpload';
 
-export interface StoredTrack {
+interface StoredTrack {
   trackId: string;
   chunks: number;
 }

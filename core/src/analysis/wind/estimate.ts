@@ -16,7 +16,7 @@ export interface PointingAngles {
   noGoDeg: number;
 }
 
-export interface WindEstimate {
+interface WindEstimate {
   /** The mean over the time spent beating. */
   fromDeg: number;
   readings: WindReading[];

@@ -13,7 +13,7 @@ import type {Corner} from './corners';
 import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 
 /** How this boat sailed close-hauled, over the ground. */
-export interface Beat {
+interface Beat {
   angleDeg: number;
   sogKn: number;
 }
