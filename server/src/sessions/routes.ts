@@ -19,7 +19,9 @@ import {endSession, refreshSession, startSession} from './tokens';
 const config = {public: true, ...perMinute(600)};
 
 const refreshTokenOf = (
-  request: FastifyRequest<{Body: {refreshToken?: string | null}}>,
+  request: Pick<FastifyRequest, 'cookies'> & {
+    body: {refreshToken?: string | null};
+  },
 ) => request.body.refreshToken ?? request.cookies[REFRESH_COOKIE] ?? '';
 
 export const sessionRoutes: Routes = async app => {
