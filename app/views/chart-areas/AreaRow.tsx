@@ -33,13 +33,13 @@ export const AreaRow: FC<AreaRowProps> = ({area, onPress}) => {
   const state = area.progress < 1 ? unfinished : 'saved';
 
   const remove = async () => {
-    const sure = await confirm({
+    const confirmed = await confirm({
       title: text(messages.deleteTitle),
       message: text(messages.deleteMessage),
       confirmLabel: text(common.delete),
       danger: true,
     });
-    if (sure) {
+    if (confirmed) {
       await deleteArea(area.id).catch(showError);
     }
   };

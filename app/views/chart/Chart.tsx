@@ -11,7 +11,7 @@ import {LocationNotice} from '../../components/LocationNotice';
 import {ChartMap} from '../../components/map';
 import {Notice} from '../../components/Notice';
 import {useText} from '../../helpers/locale';
-import {messages as tabs} from '../../navigation/messages';
+import {messages as navigationMessages} from '../../navigation/messages';
 import {useIsVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -19,8 +19,8 @@ import {askForLocation, useGps} from '../../services/gps';
 import {selectLastPosition} from '../../store/lastPosition';
 import {selectPreferences} from '../../store/settings';
 import {useStoreState} from '../../store/store';
-import {messages as areas} from '../chart-areas/messages';
-import {messages as record} from '../record/messages';
+import {messages as chartAreasMessages} from '../chart-areas/messages';
+import {messages as recordMessages} from '../record/messages';
 import {messages} from './messages';
 import {useChartCamera} from './useChartCamera';
 import {useOwnDrawings} from './useOwnDrawings';
@@ -43,7 +43,7 @@ export const Chart: FC = () => {
   const [view, setView] = useState<{viewport: Viewport; surveyed: boolean}>();
   const camera = useChartCamera(gps.fix, lastPosition, view?.viewport ?? null);
   const drawings = useOwnDrawings(gps.fix, visible);
-  useTopBar(text(tabs.chart));
+  useTopBar(text(navigationMessages.chart));
 
   const follow = () => {
     camera.follow();
@@ -71,7 +71,9 @@ export const Chart: FC = () => {
               tone="warning"
               icon="satellite-variant"
               label={text(
-                record[gps.quality === 'poor' ? 'gps.poor' : 'gps.searching'],
+                recordMessages[
+                  gps.quality === 'poor' ? 'gps.poor' : 'gps.searching'
+                ],
               )}
             />
           </View>
@@ -80,7 +82,7 @@ export const Chart: FC = () => {
           <IconButton
             floating
             icon="download-outline"
-            label={text(areas.title)}
+            label={text(chartAreasMessages.title)}
             onPress={openAreas}
           />
           <IconButton

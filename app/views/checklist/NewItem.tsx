@@ -2,7 +2,7 @@ import {MAX_CHECKLIST_TEXT_LENGTH} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
 import {Button} from '../../components/Button';
 import {ActionBar} from '../../components/forms/ActionBar';
-import {messages as formMessages} from '../../components/forms/messages';
+import {messages as formsMessages} from '../../components/forms/messages';
 import {TextBox} from '../../components/forms/TextBox';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
@@ -45,7 +45,7 @@ export const NewItem: FC<NewItemProps> = ({boatId}) => {
         />
         {tooLong && (
           <Text variant="caption" color="danger" role="alert">
-            {text(formMessages.tooLong, {max: MAX_CHECKLIST_TEXT_LENGTH})}
+            {text(formsMessages.tooLong, {max: MAX_CHECKLIST_TEXT_LENGTH})}
           </Text>
         )}
       </Column>

@@ -26,12 +26,12 @@ export const ClubAdmins: FC<ClubAdminsProps> = ({clubId}) => {
   useTopBar(text(messages.admins));
 
   const remove = async ({id, displayName: name}: Sailor) => {
-    const isSure = await confirm({
+    const confirmed = await confirm({
       title: text(messages['removeAdmin.title'], {name}),
       confirmLabel: text(messages['removeAdmin.confirm']),
       danger: true,
     });
-    if (isSure) {
+    if (confirmed) {
       await setAdmin({clubId, userId: id, isAdmin: false})
         .unwrap()
         .catch(showError);

@@ -5,7 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {useText} from '../../helpers/locale';
 import {usePages} from '../../helpers/usePages';
 import {useSettled} from '../../helpers/useSettled';
-import {messages as tabs} from '../../navigation/messages';
+import {messages as navigationMessages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useClubsInfiniteQuery} from '../../store/clubsApi';
@@ -25,7 +25,7 @@ export const Clubs: FC = () => {
     label: text(messages.create),
     onPress: () => open('NewClub', {name}),
   };
-  useTopBar(text(tabs.clubs), [{icon: 'plus', ...create}]);
+  useTopBar(text(navigationMessages.clubs), [{icon: 'plus', ...create}]);
 
   return (
     <>

@@ -6,7 +6,7 @@ import {ChoiceField} from '../../components/forms/ChoiceField';
 import {Form} from '../../components/forms/Form';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {messages as postMessages} from '../../components/posts/messages';
+import {messages as postsMessages} from '../../components/posts/messages';
 import {useSharing} from '../../components/sharing';
 import {Text} from '../../components/Text';
 import {newId} from '../../helpers/id';
@@ -72,7 +72,7 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
           label={text(messages.type)}
           choices={POST_TYPES.map(value => ({
             value,
-            label: text(postMessages[`type.${value}`]),
+            label: text(postsMessages[`type.${value}`]),
           }))}
         />
         <TextField

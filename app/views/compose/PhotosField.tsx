@@ -6,7 +6,7 @@ import {Field} from '../../components/forms/Field';
 import {IconButton} from '../../components/IconButton';
 import {Icon} from '../../components/icons/Icon';
 import {Photo} from '../../components/photos/Photo';
-import {messages as postMessages} from '../../components/posts/messages';
+import {messages as postsMessages} from '../../components/posts/messages';
 import {Text} from '../../components/Text';
 import {showError} from '../../components/Toast';
 import {Touchable} from '../../components/Touchable';
@@ -62,7 +62,7 @@ export const PhotosField: FC = () => {
             <Photo
               small
               source={source}
-              label={text(postMessages.photo, {
+              label={text(postsMessages.photo, {
                 number: index + 1,
                 count: photos.length,
               })}

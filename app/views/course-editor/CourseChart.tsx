@@ -7,7 +7,7 @@ import {LocationNotice} from '../../components/LocationNotice';
 import {type CameraGoal, ChartMap, type MapMarker} from '../../components/map';
 import {Notice} from '../../components/Notice';
 import {type CoursePart, laidBuoys} from '../../components/race/courseParts';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {usePartsDrawing} from '../../components/race/useCourseDrawing';
 import {showToast} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
@@ -67,7 +67,7 @@ export const CourseChart: FC<CourseChartProps> = ({
   return (
     <Column grow gap={0}>
       <ChartMap
-        name={text(race.course)}
+        name={text(raceMessages.course)}
         camera={camera}
         lines={lines}
         markers={[...own, ...markers]}

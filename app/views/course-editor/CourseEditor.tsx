@@ -4,7 +4,7 @@ import type {FormikHelpers} from 'formik';
 import {type FC, useState} from 'react';
 import {Form} from '../../components/forms/Form';
 import {isComplete, layoutOf, partsOf} from '../../components/race/courseParts';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {common} from '../../components/messages';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
@@ -27,7 +27,7 @@ export const CourseEditor: FC<CourseEditorProps> = ({layout, onPick}) => {
   const {metres} = useFormat();
   const {close} = useNavigation();
   const [initial] = useState(() => firstDraft(partsOf(layout)));
-  useTopBar(text(race.course));
+  useTopBar(text(raceMessages.course));
 
   const accept = async ({parts}: Draft, {setStatus}: FormikHelpers<Draft>) => {
     if (parts.every(isComplete)) {

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {messages as disclaimer} from '../../components/dialogs/useDisclaimer.messages';
+import {messages as notForNavigationMessages} from '../../components/dialogs/useDisclaimer.messages';
 import {ActionBar, barButton} from '../../components/forms/ActionBar';
 import {Section} from '../../components/forms/Section';
 import {Logo} from '../../components/icons/Logo';
@@ -31,8 +31,8 @@ export const Disclaimer: FC = () => {
             {text(messages.tagline)}
           </Text>
         </Column>
-        <Section title={text(disclaimer.title)}>
-          <Text>{text(disclaimer.body)}</Text>
+        <Section title={text(notForNavigationMessages.title)}>
+          <Text>{text(notForNavigationMessages.body)}</Text>
         </Section>
       </Page>
       <ActionBar>

@@ -14,7 +14,7 @@ import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
 import {requiredText, yup} from '../../components/forms/validation';
 import {ListRow} from '../../components/ListRow';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -22,8 +22,8 @@ import {
   useCreateEventMutation,
   useUpdateEventMutation,
 } from '../../store/eventsApi';
-import {messages as club} from '../club/messages';
-import {messages as eventWords} from '../event/messages';
+import {messages as clubMessages} from '../club/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 
 interface EditEventProps {
@@ -61,7 +61,7 @@ export const EditEvent: FC<EditEventProps> = ({clubId, event}) => {
   const [createEvent] = useCreateEventMutation();
   const [updateEvent] = useUpdateEventMutation();
   const [initial] = useState(valuesOf(event));
-  useTopBar(text(event ? eventWords.edit : club.createEvent));
+  useTopBar(text(event ? eventMessages.edit : clubMessages.createEvent));
 
   const save = async ({name, layout, ...moment}: EventValues) => {
     const startsAt = momentOf(moment);
@@ -92,7 +92,7 @@ export const EditEvent: FC<EditEventProps> = ({clubId, event}) => {
             <TextField name="name" required label={text(messages.name)} />
             <MomentFields timeLabel={text(messages.gun)} />
           </Section>
-          <Section flush title={text(race.course)}>
+          <Section flush title={text(raceMessages.course)}>
             <ListRow
               icon="map-marker-path"
               title={text(messages.setCourse)}

@@ -8,7 +8,7 @@ import {
   useResultsQuery,
   useStandingsQuery,
 } from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {ResultsForm} from './ResultsForm';
 
 interface EditResultsProps {
@@ -23,7 +23,9 @@ export const EditResults: FC<EditResultsProps> = ({
   const results = useResultsQuery(id);
   const queries = [registrations, standings, results];
   useTopBar(
-    useText()(status === 'official' ? eventWords.correct : eventWords.publish),
+    useText()(
+      status === 'official' ? eventMessages.correct : eventMessages.publish,
+    ),
   );
 
   const query = {

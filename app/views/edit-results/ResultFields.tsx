@@ -9,7 +9,7 @@ import {Field} from '../../components/forms/Field';
 import {Picker} from '../../components/forms/Picker';
 import {TextField} from '../../components/forms/TextField';
 import {Column, Row} from '../../components/Layout';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {Text} from '../../components/Text';
 import {joinFacts} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
@@ -51,13 +51,13 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
         : movedTo(rows, row, place),
     );
   const name =
-    joinFacts(row.sailNumber, row.boatName) || text(race.formerEntry);
+    joinFacts(row.sailNumber, row.boatName) || text(raceMessages.formerEntry);
   const codes = [
     {value: null, label: text(messages.noCode)},
     ...RESULT_CODES.map(value => ({
       value,
       label: value,
-      hint: text(race[`code.${value}`]),
+      hint: text(raceMessages[`code.${value}`]),
     })),
   ];
   return (

@@ -10,7 +10,7 @@ import {translate, useText} from '../../helpers/locale';
 import {parseElapsed} from '../../helpers/typedTime';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePublishResultsMutation} from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 import {ResultFields} from './ResultFields';
 import {firstRows, type ResultRow, type ResultSources} from './rows';
@@ -55,7 +55,7 @@ export const ResultsForm: FC<ResultsFormProps> = ({eventId, sources}) => {
 
   if (initial.rows.length === 0) {
     const action = {
-      label: text(eventWords.registrations),
+      label: text(eventMessages.registrations),
       onPress: () => replace('Registrations', {eventId}),
     };
     return (

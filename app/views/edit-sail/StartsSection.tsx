@@ -7,7 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
-import {messages as detail} from '../sail-detail/messages';
+import {messages as sailDetailMessages} from '../sail-detail/messages';
 import {EditRow} from './EditRow';
 import {messages} from './messages';
 import {withItem} from './values';
@@ -38,7 +38,9 @@ export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
         <EditRow
           key={index}
           icon="flag-outline"
-          title={text(detail.start, {time: format.timeWithSeconds(gunAt)})}
+          title={text(sailDetailMessages.start, {
+            time: format.timeWithSeconds(gunAt),
+          })}
           onPress={() => edit(index)}
           onRemove={() => setValue(withItem(starts, index))}
         />

@@ -9,7 +9,7 @@ import {Totals} from '../../components/sails/Totals';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
-import {messages as detail} from '../sail-detail/messages';
+import {messages as sailDetailMessages} from '../sail-detail/messages';
 import {EditRow} from './EditRow';
 import {messages} from './messages';
 import {type EditValues, withItem} from './values';
@@ -29,7 +29,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   } = useFormikContext<EditValues>();
   const time = format.timeIn(preview);
   const times = ({from, to}: Stretch) =>
-    text(detail['stretch.chosen'], {
+    text(sailDetailMessages['stretch.chosen'], {
       from: time(from),
       to: time(to),
     });

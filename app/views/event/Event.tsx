@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Page} from '../../components/Page';
 import {JoinButton} from '../../components/race/JoinButton';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
 import {Loaded} from '../../components/states/Loaded';
 import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
@@ -16,7 +16,7 @@ import {WatchSection} from './WatchSection';
 export const Event: FC<EventProps> = ({eventId}) => {
   const query = useEvent(eventId);
   const text = useText();
-  useTopBar(text(race.event));
+  useTopBar(text(raceMessages.event));
   return (
     <Loaded query={query}>
       {event => (

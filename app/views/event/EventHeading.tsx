@@ -5,7 +5,7 @@ import {Chip} from '../../components/Chip';
 import {Column, Row} from '../../components/Layout';
 import {ChartMap} from '../../components/map';
 import {Notice} from '../../components/Notice';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../helpers/format';
@@ -29,7 +29,7 @@ export const EventHeading: FC<EventHeadingProps> = ({event}) => {
       {drawing.camera ? (
         <ChartMap
           {...drawing}
-          name={text(race.course)}
+          name={text(raceMessages.course)}
           interactive={false}
           style={sheet.chart}
         />
@@ -43,7 +43,7 @@ export const EventHeading: FC<EventHeadingProps> = ({event}) => {
         <Row gap={6}>
           <Chip
             tone={status === 'live' ? 'accent' : 'neutral'}
-            label={text(race[`status.${status}`])}
+            label={text(raceMessages[`status.${status}`])}
           />
           {shortenedAtMark !== null && (
             <Chip

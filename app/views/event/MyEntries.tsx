@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Section} from '../../components/forms/Section';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {joinFacts} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {messages} from './messages';
@@ -33,7 +33,7 @@ export const MyEntries: FC<MyEntriesProps> = ({event}) => {
           <ListRow
             icon="sail-boat"
             title={joinFacts(entry.boatName, entry.sailNumber)}
-            subtitle={text(race[`registration.${entry.status}`])}
+            subtitle={text(raceMessages[`registration.${entry.status}`])}
             trailing={
               open &&
               entry.status !== 'withdrawn' && (

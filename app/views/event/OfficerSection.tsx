@@ -21,14 +21,14 @@ export const OfficerSection: FC<OfficerSectionProps> = ({event}) => {
   const {id: eventId, clubId, status} = event;
 
   const cancel = async () => {
-    const isSure = await confirm({
+    const confirmed = await confirm({
       title: text(messages['cancel.title']),
       message: text(messages['cancel.message']),
       confirmLabel: text(messages.cancel),
       cancelLabel: text(messages['cancel.keep']),
       danger: true,
     });
-    if (isSure) {
+    if (confirmed) {
       await cancelEvent(eventId).unwrap().then(close, showError);
     }
   };

@@ -58,13 +58,13 @@ export const useEntryActions = ({id: eventId, myRegistrations}: MyEvent) => {
     })) && update({eventId, boatId, status: 'withdrawn'}).unwrap();
 
   const removeTrack = async ({boatId, boatName: boat}: Registration) => {
-    const isSure = await confirm({
+    const confirmed = await confirm({
       title: text(messages['removeTrack.title']),
       message: text(messages['removeTrack.message'], {boat}),
       confirmLabel: text(messages['removeTrack.confirm']),
       danger: true,
     });
-    if (isSure) {
+    if (confirmed) {
       await remove({eventId, boatId}).unwrap();
       showToast(text(messages['removeTrack.done']));
     }

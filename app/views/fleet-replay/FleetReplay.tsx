@@ -6,7 +6,7 @@ import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useRaceReplayQuery} from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 import {RaceAgain} from './RaceAgain';
 
@@ -14,7 +14,7 @@ export const FleetReplay: FC<EventProps> = ({eventId}) => {
   const text = useText();
   const {replace} = useNavigation();
   const query = useRaceReplayQuery(eventId);
-  useTopBar(query.data?.event.name ?? text(eventWords.replay));
+  useTopBar(query.data?.event.name ?? text(eventMessages.replay));
   return (
     <Loaded query={query}>
       {replay =>
@@ -25,7 +25,7 @@ export const FleetReplay: FC<EventProps> = ({eventId}) => {
             icon="play-circle-outline"
             text={text(messages.none)}
             action={{
-              label: text(eventWords.results),
+              label: text(eventMessages.results),
               onPress: () => replace('Results', {eventId}),
             }}
           />

@@ -9,7 +9,7 @@ import type {Playhead} from '../../components/replay/playhead';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {useNow} from '../../helpers/useNow';
-import {messages as live} from '../live-race/messages';
+import {messages as liveMessages} from '../live-race/messages';
 
 interface StandingsThenProps {
   replay: RaceReplay;
@@ -67,7 +67,7 @@ export const StandingsThen: FC<StandingsThenProps> = ({
     <PlaceList
       official={false}
       places={places}
-      aside={sinceGunS < 0 ? text(live.toGun, {time}) : time}
+      aside={sinceGunS < 0 ? text(liveMessages.toGun, {time}) : time}
     />
   );
 };

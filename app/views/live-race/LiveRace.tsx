@@ -10,7 +10,7 @@ import {useIsVisible} from '../../navigation/screenContext';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useLiveRace} from '../../services/live';
 import {useEventQuery} from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {FleetChart} from './FleetChart';
 import {LiveStandings} from './LiveStandings';
 import {messages} from './messages';
@@ -23,7 +23,7 @@ export const LiveRace: FC<EventProps> = ({eventId}) => {
   );
   const {data: mine, refetch} = useEventQuery(eventId);
   useEffect(() => void refetch(), [event?.status, refetch]);
-  useTopBar(event?.name ?? text(eventWords.live));
+  useTopBar(event?.name ?? text(eventMessages.live));
 
   if (!event || !boats || !standings || fault === 'not_found') {
     return fault ? <Failed error={{code: fault}} /> : <Loading />;

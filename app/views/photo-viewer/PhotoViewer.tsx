@@ -4,7 +4,7 @@ import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Layout';
 import {Pager, type PagerPosition} from '../../components/photos/Pager';
 import {Photo} from '../../components/photos/Photo';
-import {messages as postMessages} from '../../components/posts/messages';
+import {messages as postsMessages} from '../../components/posts/messages';
 import {Text} from '../../components/Text';
 import {useText} from '../../helpers/locale';
 import {themedSheet} from '../../helpers/theme';
@@ -34,7 +34,7 @@ export const PhotoViewer: FC<PhotoViewerProps> = ({photos, index: opened}) => {
   const text = useText();
   useTopBar(text(messages.title));
   const nameOf = (index: number) =>
-    text(postMessages.photo, {number: index + 1, count: photos.length});
+    text(postsMessages.photo, {number: index + 1, count: photos.length});
 
   const controls = ({index, turnTo}: PagerPosition) =>
     photos.length > 1 && (

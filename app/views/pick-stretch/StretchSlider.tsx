@@ -16,7 +16,7 @@ import {
 import {TimeStepper} from '../../components/replay/TimeStepper';
 import type {Study} from '../../components/sails/useStudy';
 import {Text} from '../../components/Text';
-import {messages as errors} from '../../helpers/errorText.messages';
+import {messages as errorMessages} from '../../helpers/errorText.messages';
 import {spansDays} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
@@ -62,7 +62,7 @@ export const StretchSlider: FC<StretchSliderProps> = ({
         centered
         color={hasLine ? undefined : 'danger'}
         style={sheet.hint}>
-        {text(hasLine ? messages.hint : errors.empty_track)}
+        {text(hasLine ? messages.hint : errorMessages.empty_track)}
       </Text>
       <DragArea
         role="img"

@@ -8,7 +8,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectMyProfile} from '../../services/session/profile';
 import {useStoreState} from '../../store/store';
-import {messages as settings} from '../settings/messages';
+import {messages as settingsMessages} from '../settings/messages';
 import {MyProfile} from './MyProfile';
 import {selectMySeasons} from './seasons';
 
@@ -20,7 +20,7 @@ export const Profile: FC = () => {
   useTopBar(text(messages.profile), [
     {
       icon: 'cog-outline',
-      label: text(settings.title),
+      label: text(settingsMessages.title),
       onPress: () => open('Settings'),
     },
   ]);

@@ -4,7 +4,7 @@ import type {FC} from 'react';
 import {useDialogs} from '../../components/dialogs/useDialogs';
 import {Section} from '../../components/forms/Section';
 import {ListRow} from '../../components/ListRow';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {showError} from '../../components/Toast';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
@@ -60,7 +60,7 @@ export const CourseControl: FC<CourseControlProps> = ({event}) => {
           onPress={() => open('NewGun', {event})}
         />
       </Section>
-      <Section flush title={text(race.course)}>
+      <Section flush title={text(raceMessages.course)}>
         {status === 'live' && (
           <ListRow
             icon="cursor-move"

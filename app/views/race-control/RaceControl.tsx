@@ -4,13 +4,13 @@ import {type EventProps, useEvent} from '../../components/race/useEvent';
 import {Loaded} from '../../components/states/Loaded';
 import {useText} from '../../helpers/locale';
 import {useTopBar} from '../../navigation/useTopBar';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {CourseControl} from './CourseControl';
 import {StatusControl} from './StatusControl';
 
 export const RaceControl: FC<EventProps> = ({eventId}) => {
   const query = useEvent(eventId);
-  useTopBar(useText()(eventWords.control));
+  useTopBar(useText()(eventMessages.control));
   return (
     <Loaded query={query}>
       {event => (

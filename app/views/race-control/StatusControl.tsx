@@ -4,13 +4,13 @@ import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {useDialogs} from '../../components/dialogs/useDialogs';
 import {Section} from '../../components/forms/Section';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {Text} from '../../components/Text';
 import {showError} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useUpdateEventMutation} from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 
 interface StatusControlProps {
@@ -34,7 +34,7 @@ export const StatusControl: FC<StatusControlProps> = ({event}) => {
     })) && setStatus('finished');
 
   return (
-    <Section title={text(race[`status.${status}`])}>
+    <Section title={text(raceMessages[`status.${status}`])}>
       <Text>{text(messages[`about.${status}`])}</Text>
       {status === 'scheduled' && (
         <Button
@@ -56,7 +56,7 @@ export const StatusControl: FC<StatusControlProps> = ({event}) => {
         <>
           <Button
             large
-            label={text(eventWords.publish)}
+            label={text(eventMessages.publish)}
             onPress={() => open('EditResults', {event})}
           />
           <Button

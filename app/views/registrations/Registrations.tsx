@@ -6,7 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
 import {List} from '../../components/List';
 import {ListRow} from '../../components/ListRow';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import type {EventProps} from '../../components/race/useEvent';
 import {showError} from '../../components/Toast';
 import {joinFacts} from '../../helpers/format';
@@ -16,7 +16,7 @@ import {
   useRegistrationsQuery,
   useUpdateRegistrationMutation,
 } from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 
 export const Registrations: FC<EventProps> = ({eventId}) => {
@@ -24,7 +24,7 @@ export const Registrations: FC<EventProps> = ({eventId}) => {
   const {data, error, refetch} = useRegistrationsQuery(eventId);
   const [update] = useUpdateRegistrationMutation();
   const waiting = data?.items.filter(({status}) => status === 'pending') ?? [];
-  useTopBar(text(eventWords.registrations));
+  useTopBar(text(eventMessages.registrations));
 
   const decide = (entries: Registration[], status: RegistrationStatus) =>
     Promise.all(
@@ -39,7 +39,7 @@ export const Registrations: FC<EventProps> = ({eventId}) => {
         subtitle={joinFacts(
           ownerName,
           className,
-          text(race[`registration.${status}`]),
+          text(raceMessages[`registration.${status}`]),
         )}
         trailing={
           <Row gap={0}>

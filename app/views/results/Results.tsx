@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Column} from '../../components/Layout';
 import {List} from '../../components/List';
-import {messages as race} from '../../components/race/messages';
+import {messages as raceMessages} from '../../components/race/messages';
 import {PlaceRow} from '../../components/race/PlaceRow';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
 import {usePlaceRows} from '../../components/race/usePlaceRows';
@@ -10,7 +10,7 @@ import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useResultsQuery} from '../../store/eventsApi';
-import {messages as eventWords} from '../event/messages';
+import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 
 export const Results: FC<EventProps> = ({eventId}) => {
@@ -21,7 +21,7 @@ export const Results: FC<EventProps> = ({eventId}) => {
   const {data, error, refetch} = useResultsQuery(eventId);
   const isPublished = !!data?.results.length;
   const edit = event?.isAdmin && {
-    label: text(isPublished ? eventWords.correct : eventWords.publish),
+    label: text(isPublished ? eventMessages.correct : eventMessages.publish),
     onPress: () => open('EditResults', {event}),
   };
   const seeStandings = {
@@ -29,7 +29,7 @@ export const Results: FC<EventProps> = ({eventId}) => {
     onPress: () => open('LiveRace', {eventId}),
   };
   useTopBar(
-    text(eventWords.results),
+    text(eventMessages.results),
     edit && isPublished ? [{icon: 'pencil-outline', ...edit}] : [],
   );
 
@@ -38,7 +38,9 @@ export const Results: FC<EventProps> = ({eventId}) => {
       {event && (
         <Column padded gap={2}>
           <Text variant="heading">{event.name}</Text>
-          {isPublished && <Text variant="caption">{text(race.official)}</Text>}
+          {isPublished && (
+            <Text variant="caption">{text(raceMessages.official)}</Text>
+          )}
         </Column>
       )}
       <List

@@ -10,7 +10,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
-import {messages as shareMessages} from '../share-photo/messages';
+import {messages as sharePhotoMessages} from '../share-photo/messages';
 import {messages} from './messages';
 import {SailActions} from './SailActions';
 import {SailHeading} from './SailHeading';
@@ -44,7 +44,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
     actions.push(
       {
         icon: 'share-variant-outline',
-        label: text(shareMessages.title),
+        label: text(sharePhotoMessages.title),
         onPress: () => open('SharePhoto', {sailId}),
       },
       {

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {Row} from '../../components/Layout';
 import {VISIBILITY_ICONS} from '../../components/sharing/VisibilityField';
-import {messages as visibilities} from '../../components/sharing/VisibilityField.messages';
+import {messages as visibilityMessages} from '../../components/sharing/VisibilityField.messages';
 import {SailSyncBadge} from '../../components/sync/SyncBadge';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../helpers/format';
@@ -32,7 +32,7 @@ export const SailHeading: FC<SailHeadingProps> = ({sail, startedAt}) => {
       {mine && (
         <Chip
           icon={VISIBILITY_ICONS[sail.visibility]}
-          label={text(visibilities[sail.visibility])}
+          label={text(visibilityMessages[sail.visibility])}
         />
       )}
       {mine && <SailSyncBadge sailId={sail.id} />}

@@ -6,7 +6,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsMe, useSailorList} from '../../services/social';
 import type {SailorListName} from '../../store/socialApi';
-import {messages as searchMessages} from '../sailor-search/messages';
+import {messages as sailorSearchMessages} from '../sailor-search/messages';
 import {messages} from './messages';
 import {RowControls} from './RowControls';
 
@@ -28,7 +28,7 @@ export const SailorList: FC<SailorListName> = ({list, userId}) => {
         text: text(messages[`${list}.empty`]),
         action: leadsToSearch
           ? {
-              label: text(searchMessages.title),
+              label: text(sailorSearchMessages.title),
               onPress: () => open('SailorSearch'),
             }
           : undefined,

@@ -15,13 +15,13 @@ export const OtherEndings: FC = () => {
   const {confirm} = useDialogs();
 
   const discard = async () => {
-    const sure = await confirm({
+    const confirmed = await confirm({
       title: text(messages['discard.title']),
       message: text(messages['discard.message']),
       confirmLabel: text(messages['discard.confirm']),
       danger: true,
     });
-    if (sure) {
+    if (confirmed) {
       await discardRecording().then(close, showError);
     }
   };

@@ -2,7 +2,7 @@ import type {FC, ReactNode} from 'react';
 import {useDialogs} from '../../components/dialogs/useDialogs';
 import {Section} from '../../components/forms/Section';
 import {ListRow} from '../../components/ListRow';
-import {messages as prompt} from '../../components/states/SignInPrompt.messages';
+import {messages as signInPromptMessages} from '../../components/states/SignInPrompt.messages';
 import {showError} from '../../components/Toast';
 import {useText} from '../../helpers/locale';
 import {selectMe, signOut} from '../../services/session';
@@ -50,7 +50,7 @@ export const AccountSettings: FC<AccountSettingsProps> = ({children}) => {
       ) : (
         <ListRow
           icon="login"
-          title={text(prompt.signIn)}
+          title={text(signInPromptMessages.signIn)}
           onPress={() => dispatch(signInRequested())}
         />
       )}

@@ -5,7 +5,7 @@ import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {messages as deletion} from '../delete-account/messages';
+import {messages as deleteAccountMessages} from '../delete-account/messages';
 import {messages} from '../export/messages';
 
 export const DataSettings: FC = () => {
@@ -23,7 +23,7 @@ export const DataSettings: FC = () => {
         <ListRow
           danger
           icon="delete-outline"
-          title={text(deletion.title)}
+          title={text(deleteAccountMessages.title)}
           onPress={() => open('DeleteAccount')}
         />
       )}

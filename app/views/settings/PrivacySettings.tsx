@@ -12,7 +12,7 @@ import {PRIVACY_SUBJECT} from '../../services/outbox';
 import {changeMe, selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
 import {messages} from '../privacy-zone/messages';
-import {messages as listMessages} from '../sailor-list/messages';
+import {messages as sailorListMessages} from '../sailor-list/messages';
 
 const LISTS = [
   {list: 'followers', icon: 'account-multiple-outline'},
@@ -43,7 +43,7 @@ export const PrivacySettings: FC = () => {
           <ListRow
             key={list}
             icon={icon}
-            title={text(listMessages[list])}
+            title={text(sailorListMessages[list])}
             onPress={() => open('SailorList', {list, userId: me.id})}
           />
         ))}

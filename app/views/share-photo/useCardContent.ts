@@ -8,7 +8,7 @@ import {useMemo} from 'react';
 import {messages as sailMessages} from '../../components/sails/messages';
 import {useFormat} from '../../helpers/format';
 import {useText} from '../../helpers/locale';
-import {messages as detail} from '../sail-detail/messages';
+import {messages as sailDetailMessages} from '../sail-detail/messages';
 import type {CardContent} from './parts/card';
 
 const TRACK_POINTS = 1200;
@@ -46,7 +46,7 @@ export const useCardContent = (
         tacks > 0
           ? {label: text(sailMessages.tacks), value: format.number(tacks)}
           : {
-              label: text(detail['sides.speed']),
+              label: text(sailDetailMessages['sides.speed']),
               value: format.speed(
                 (report.distanceNm * 3600) / (report.durationS || 1),
               ),

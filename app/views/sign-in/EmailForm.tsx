@@ -7,7 +7,7 @@ import {TextField} from '../../components/forms/TextField';
 import {yup} from '../../components/forms/validation';
 import {Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {messages as prompt} from '../../components/states/SignInPrompt.messages';
+import {messages as signInPromptMessages} from '../../components/states/SignInPrompt.messages';
 import {errorText} from '../../helpers/errorText';
 import {useText} from '../../helpers/locale';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -68,7 +68,7 @@ export const EmailForm: FC<EmailFormProps> = ({initialEmail}) => {
   });
   const {create, email} = form.values;
   const code: FailureCode | undefined = form.status;
-  const title = text(create ? messages.create : prompt.signIn);
+  const title = text(create ? messages.create : signInPromptMessages.signIn);
   useTopBar(title);
 
   const toggle = () =>
