@@ -31,7 +31,12 @@ const sheet = StyleSheet.create({
     paddingHorizontal: 8,
     paddingBottom: 4,
   },
-  attribution: {flexShrink: 1, fontSize: 10, lineHeight: 14, paddingHorizontal: 3},
+  attribution: {
+    flexShrink: 1,
+    fontSize: 10,
+    lineHeight: 14,
+    paddingHorizontal: 3,
+  },
 });
 
 /** The banner for a missing chart, the scale bar and the data's credit. */
@@ -39,7 +44,7 @@ export const Furniture = memo(
   ({camera, coverage, ...insets}: FurnitureProps) => {
     const text = useText();
     const {plate} = useChartColors();
-const online = useStoreState(selectOnline);
+    const online = useStoreState(selectOnline);
     const missing =
       coverage === 'missing' || (coverage === 'awaited' && !online);
     return (
