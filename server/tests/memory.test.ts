@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {gunzipSync} from 'node:zlib';
 import {expect, onTestFinished, test, vi} from 'vitest';
+import {gzipToKeep} from '../src/chart/gzipToKeep';
 import {LARGE_BYTES, MB, oneLargeJobAtATime, openLease} from '../src/memory';
 import {ok} from './support/client';
 import {blankPicture, formWith} from './support/photos';
@@ -16,6 +18,13 @@ const hold = (bytes: number) => {
 };
 
 const LARGE = {padding: ' '.repeat(LARGE_BYTES)};
+
+test('a cached tile holds no more memory than its own bytes', async () => {
+  const tile = await gzipToKeep('open sea');
+
+  expect(String(gunzipSync(tile))).toBe('open sea');
+  expect(tile.buffer.byteLength).toBe(tile.length);
+});
 
 test('a list far past its limit is refused as one fault, not item by item', async () => {
   const sailor = await server.signUp();

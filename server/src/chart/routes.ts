@@ -1,6 +1,5 @@
 import {join} from 'node:path';
-import {promisify} from 'node:util';
-import {gunzipSync, gzip} from 'node:zlib';
+import {gunzipSync} from 'node:zlib';
 import {
   CHART_FONT,
   detailSource,
@@ -18,6 +17,7 @@ import {cellsFolder} from './cellFiles';
 import {watchCells} from './cells';
 import {coastPaths} from './coastPaths';
 import {encodeTile} from './cutter';
+import {gzipToKeep} from './gzipToKeep';
 import {openWorld} from './world';
 
 export const WORLD_ARCHIVE = join(
@@ -50,9 +50,8 @@ export const chartRoutes: Routes = async app => {
     maxSize: CACHE_BYTES,
     sizeCalculation: ({length}) => length + ENTRY_BYTES,
     ignoreFetchAbort: true,
-    // Copied, since zlib's result holds on to a buffer of 16 KB.
     fetchMethod: async (_key, _stale, {context: make}) =>
-      Buffer.from(await promisify(gzip)(await make())),
+      gzipToKeep(await make()),
   });
 
   const send = async (reply: FastifyReply, key: string, make: Make) => {

@@ -1,5 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {join} from 'node:path';
+import type {ResourceLimits} from 'node:worker_threads';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import pLimit from 'p-limit';
 import {Piscina} from 'piscina';
@@ -12,7 +13,10 @@ type Input<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0];
 
 const THREADS = Math.min(4, Math.max(2, availableParallelism()));
 
-const openThreads = (maxThreads: number) =>
+/** Half of V8's default, which each lasting thread would grow into after minutes of work. */
+const LASTING_THREAD: ResourceLimits = {maxYoungGenerationSizeMb: 24};
+
+const openThreads = (maxThreads: number, resourceLimits?: ResourceLimits) =>
   new Piscina({
     filename: join(
       PACKAGE_ROOT,
@@ -22,12 +26,13 @@ const openThreads = (maxThreads: number) =>
     atomics: 'disabled',
     minThreads: 0,
     maxThreads,
+    resourceLimits,
     idleTimeout: 2 * MINUTE_MS,
   });
 
 /** Threads for work on whole tracks, which would hold up every other request. */
 export const createWorkerPool = () => {
-  const pool = openThreads(THREADS);
+  const pool = openThreads(THREADS, LASTING_THREAD);
   const inTurn = pLimit(THREADS);
   return {
     /**
