@@ -1,5 +1,7 @@
+import {exec} from 'node:child_process';
+import {setPriority} from 'node:os';
 import {installPrograms} from './programs.js';
-import {installPackages, run} from './setup.js';
+import {installPackages, ROOT, run} from './setup.js';
 
 const STEPS = [
   'lint',
@@ -8,12 +10,23 @@ const STEPS = [
   'test:core',
   'test:server',
   'test:phone',
-  'check:native',
   'test:browser',
 ];
+const LOWEST_PRIORITY = 19;
 
 installPackages();
 installPrograms();
+
+// Bundling is long and waits for nothing, so it takes the processor time that the tests leave.
+const nativeCheck = exec(
+  'npm run --silent check:native',
+  {cwd: ROOT},
+  (error, printed, complaints) => {
+    console.log(`${printed}${complaints}${error ? '✗' : '✓'} check:native`);
+    process.exitCode = error ? 1 : 0;
+  },
+);
+setPriority(nativeCheck.pid, LOWEST_PRIORITY);
 
 for (const step of STEPS) {
   const startMs = Date.now();
