@@ -55,8 +55,13 @@ export const MarkerLayer: FC<MarkerLayerProps> = ({
     <View style={sheet.layer}>
       <Svg {...size}>
         <MarkerGlyphs markers={inSight} chartWidth={size.width} />
-        {children}
       </Svg>
+      {/* A drawing is redone whole, so what moves in every frame has one of its own. */}
+      {children && (
+        <Svg {...size} style={sheet.layer}>
+          {children}
+        </Svg>
+      )}
     </View>
   );
 };

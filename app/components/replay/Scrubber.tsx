@@ -12,7 +12,7 @@ import {
   momentAt,
   type Playhead,
   type TimeRange,
-  useRestingMoment,
+  useMomentEvery,
 } from './playhead';
 
 interface ScrubberProps {
@@ -24,6 +24,7 @@ interface ScrubberProps {
 
 /** A screen reader crosses the whole range in this many steps. */
 const STEPS = 100;
+const ANNOUNCE_MS = 500;
 const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const useSheet = themedSheet(({colors}) => ({
@@ -40,7 +41,7 @@ export const Scrubber: FC<ScrubberProps> = ({playhead, range, children}) => {
   const text = useText();
   const format = useFormat();
   const stepMs = Math.ceil((range.toMs - range.fromMs + 1) / STEPS);
-  const t = clampTo(range, useRestingMoment(playhead));
+  const t = clampTo(range, useMomentEvery(playhead, ANNOUNCE_MS));
   return (
     <DragArea
       accessible

@@ -40,22 +40,26 @@ export const useMoment = (playhead: Playhead, stepMs = 1): number =>
     () => Math.ceil(playhead.get() / stepMs) * stepMs,
   );
 
-const REST_MS = 200;
-
-/** Follows the playhead only once it has stopped, for what is too costly to redraw in every frame. */
-export const useRestingMoment = (playhead: Playhead): number => {
+/** Follows the playhead at most once a period, for words and figures that no one reads at every frame. */
+export const useMomentEvery = (
+  playhead: Playhead,
+  periodMs: number,
+): number => {
   const [t, setT] = useState(playhead.get);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const catchUp = () => {
+      timer = undefined;
+      setT(playhead.get());
+    };
     const stop = playhead.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => setT(playhead.get()), REST_MS);
+      timer ??= setTimeout(catchUp, periodMs);
     });
     return () => {
       stop();
       clearTimeout(timer);
     };
-  }, [playhead]);
+  }, [playhead, periodMs]);
   return t;
 };
 

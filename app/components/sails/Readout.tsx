@@ -1,4 +1,3 @@
-import {SECOND_MS} from '@sailtrack/core/time';
 import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
@@ -7,7 +6,7 @@ import {useText} from '../../helpers/locale';
 import {GUTTER} from '../../helpers/theme';
 import {Figure} from '../Figure';
 import {Row} from '../Layout';
-import {type Playhead, useMoment} from '../replay/playhead';
+import {type Playhead, useMomentEvery} from '../replay/playhead';
 import {messages} from './messages';
 import type {Study} from './useStudy';
 
@@ -19,6 +18,7 @@ interface ReadoutProps {
 }
 
 const SIZE = 18;
+const REDRAW_MS = 100;
 
 const sheet = StyleSheet.create({
   row: {paddingHorizontal: GUTTER},
@@ -39,8 +39,8 @@ export const Readout: FC<ReadoutProps> = ({
     return {points: all, times: all.map(({t}) => t)};
   }, [series]);
 
-  const t = useMoment(playhead, SECOND_MS);
-  const fix = positionAt(track, t) ?? positionAt(track, playhead.get());
+  const t = useMomentEvery(playhead, REDRAW_MS);
+  const fix = positionAt(track, t);
   const point =
     fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
   // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it.
