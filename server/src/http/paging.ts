@@ -8,7 +8,10 @@ const PAGE_SIZE = 20;
 
 const cursorSchema = z.tuple([textSchema(300), textSchema(100)]);
 
-export const readCursor = (cursor: string) => {
+export const readCursor = (cursor?: string): string[] => {
+  if (!cursor) {
+    return [];
+  }
   try {
     return cursorSchema.parse(
       JSON.parse(Buffer.from(cursor, 'base64url').toString()),
@@ -20,35 +23,49 @@ export const readCursor = (cursor: string) => {
 
 type TextColumn = string | Expression<string>;
 
-interface Paging {
+export interface Paging {
   /** What to sort by, then a unique column. Both go into the cursor, so the viewer must be free to see them. */
   by: [TextColumn, TextColumn];
   direction: 'asc' | 'desc';
-  cursor?: string;
   size?: number;
 }
 
-/** A page by key, not by offset: rows added meanwhile neither shift nor repeat any. */
-export const fetchPage = async <Tables, From extends keyof Tables, Row>(
+interface Place {
+  pageKey: string;
+  pageId: string;
+}
+
+/** The rows beyond `after`, which is a cursor's two values or none, and one more than a page holds. */
+export const selectPage = <Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
-  {by, direction, cursor, size = PAGE_SIZE}: Paging,
-): Promise<Page<Row>> => {
+  {by, direction, size = PAGE_SIZE}: Paging,
+  after: string[],
+) => {
   const [key, id] = by.map(column =>
     typeof column === 'string' ? sql.ref(column) : sql`${column}`,
   );
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  const rest = cursor
-    ? query.where(
-        sql<boolean>`(${key}, ${id}) ${beyond} (${sql.join(readCursor(cursor))})`,
-      )
-    : query;
-  const rows = (await rest
-    .select([key.as('pageKey'), id.as('pageId')])
-    .orderBy(key, direction)
-    .orderBy(id, direction)
-    // Given a limit as a parameter, SQLite plans the query anew each time.
-    .limit(sql.lit(size + 1))
-    .execute()) as (Row & {pageKey: string; pageId: string})[];
+  const rest =
+    after.length > 0
+      ? query.where(
+          sql<boolean>`(${key}, ${id}) ${beyond} (${sql.join(after)})`,
+        )
+      : query;
+  return (
+    rest
+      .select([key.as('pageKey'), id.as('pageId')])
+      .orderBy(key, direction)
+      .orderBy(id, direction)
+      // Given a limit as a parameter, SQLite plans the query anew each time.
+      .limit(sql.lit(size + 1))
+      .$castTo<Row & Place>()
+  );
+};
+
+export const toPage = <Row>(
+  rows: (Row & Place)[],
+  size = PAGE_SIZE,
+): Page<Row> => {
   const last = rows.length > size && rows[size - 1];
   return {
     items: rows.slice(0, size),
@@ -59,6 +76,16 @@ export const fetchPage = async <Tables, From extends keyof Tables, Row>(
       : null,
   };
 };
+
+/** A page by key, not by offset: rows added meanwhile neither shift nor repeat any. */
+export const fetchPage = async <Tables, From extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, From, Row>,
+  paging: Paging & {cursor?: string},
+) =>
+  toPage<Row>(
+    await selectPage(query, paging, readCursor(paging.cursor)).execute(),
+    paging.size,
+  );
 
 export const mapPage = <From, To>(
   {items, next}: Page<From>,

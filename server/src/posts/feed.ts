@@ -2,8 +2,8 @@ import {type RawBuilder, sql} from 'kysely';
 import {followedBy} from '../access';
 import {type Db, isPostgres} from '../database';
 import {prepared} from '../database/prepared';
-import {readCursor} from '../http/paging';
-import {newestFirst, selectPosts} from './selection';
+import {readCursor, selectPage, toPage} from '../http/paging';
+import {NEWEST_FIRST, selectPosts} from './selection';
 
 // A feed can be read in two ways. By author, it costs one index look-up for each sailor followed.
 // By time, it costs a look at everyone's posts until a page is full, which is soon when the viewer
@@ -18,6 +18,7 @@ const followPastMany = prepared((db, viewerId: string) =>
     .selectFrom('follows')
     .select('followeeId')
     .where('followerId', '=', viewerId)
+    .where('status', '=', sql.lit('accepted'))
     .limit(sql.lit(1))
     .offset(sql.lit(MANY_FOLLOWS)),
 );
@@ -33,24 +34,38 @@ const byAuthor = (viewerId: string) =>
     select "followeeId" from follows where "followerId" = ${viewerId} and status = 'accepted'
     union all select ${viewerId})`;
 
-const byTime = (viewerId: string, cursor?: string) => {
-  const below = cursor
-    ? sql`where "createdAt" <= ${readCursor(cursor)[0]}`
-    : sql``;
+const byTime = (viewerId: string, [createdAt]: string[]) => {
+  const below = createdAt ? sql`where "createdAt" <= ${createdAt}` : sql``;
   return sql<boolean>`posts."createdAt" >= coalesce((
       select "createdAt" from posts ${below}
       order by "createdAt" desc limit 1 offset ${sql.lit(RECENT_POSTS)}), '')
     and (posts."userId" = ${viewerId} or ${followedBy(viewerId, 'posts.userId')})`;
 };
 
+const feedReader = (
+  ofFollowed: (viewerId: string, after: string[]) => RawBuilder<boolean>,
+) =>
+  prepared((db, viewerId: string, ...after: string[]) =>
+    selectPage(
+      selectPosts(db)
+        .where(ofFollowed(viewerId, after))
+        .where(openToFollower(db, viewerId)),
+      NEWEST_FIRST,
+      after,
+    ),
+  );
+
+const readByAuthor = feedReader(byAuthor);
+const readByTime = feedReader(byTime);
+
 /** The ids on one page of a viewer's feed: their own posts and those of the sailors they follow. */
 export const feedPage = async (db: Db, viewerId: string, cursor?: string) => {
-  const page = (ofFollowed: RawBuilder<boolean>) =>
-    newestFirst(
-      selectPosts(db).where(ofFollowed).where(openToFollower(db, viewerId)),
-      cursor,
-    );
+  const after = readCursor(cursor);
   const followsMany = (await followPastMany(db, viewerId)).length > 0;
-  const recent = followsMany ? await page(byTime(viewerId, cursor)) : null;
-  return recent?.next ? recent : page(byAuthor(viewerId));
+  const recent = followsMany
+    ? toPage(await readByTime(db, viewerId, ...after))
+    : null;
+  return recent?.next
+    ? recent
+    : toPage(await readByAuthor(db, viewerId, ...after));
 };

@@ -9,10 +9,11 @@ import {
 import {postSchema, postUploadSchema} from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
 import {orNotFound} from '../http/errors';
+import {fetchPage} from '../http/paging';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {feedPage} from './feed';
-import {newestFirst, visiblePosts} from './selection';
+import {NEWEST_FIRST, visiblePosts} from './selection';
 import {postsJson} from './views';
 import {deletePost, savePost} from './writes';
 
@@ -30,9 +31,11 @@ export const postRoutes: Routes = async app => {
     {items, next}: Page<{id: string}>,
   ) => {
     const posts = await postsJson(ctx, reply.request.viewer, items);
+    const json = `{"items":[${posts.join()}],"next":${JSON.stringify(next)}}`;
+    // Sent as a string, it would be gone through twice: for its length, and to encode it.
     return reply
-      .type('application/json')
-      .send(`{"items":[${posts.join()}],"next":${JSON.stringify(next)}}`);
+      .type('application/json; charset=utf-8')
+      .send(Buffer.from(json));
   };
 
   const sendPost = async (reply: FastifyReply, id: string) => {
@@ -72,7 +75,10 @@ export const postRoutes: Routes = async app => {
         '=',
         params.id,
       );
-      return sendPage(reply, await newestFirst(posts, query.cursor));
+      return sendPage(
+        reply,
+        await fetchPage(posts, {...NEWEST_FIRST, cursor: query.cursor}),
+      );
     },
   );
 

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {notBlocked, sailVisibleTo} from '../access';
 import type {Db} from '../database';
-import {fetchPage} from '../http/paging';
+import type {Paging} from '../http/paging';
 
 export const selectPosts = (db: Db) =>
   db.selectFrom('posts').select('posts.id');
@@ -15,12 +15,7 @@ export const visiblePosts = (db: Db, viewerId: string) =>
         select 1 from sails where sails.id = posts."sailId" and ${sailVisibleTo(viewerId)}))`,
     );
 
-export const newestFirst = (
-  posts: ReturnType<typeof selectPosts>,
-  cursor?: string,
-) =>
-  fetchPage(posts, {
-    by: ['posts.createdAt', 'posts.id'],
-    direction: 'desc',
-    cursor,
-  });
+export const NEWEST_FIRST: Paging = {
+  by: ['posts.createdAt', 'posts.id'],
+  direction: 'desc',
+};
