@@ -3,7 +3,9 @@ import {run} from './setup.js';
 
 /** Debian's name for each program that the tests need, and how to tell that it is there. */
 const PROGRAMS = {
-  chromium: 'test -n "$CHROMIUM_PATH" || command -v chromium',
+  // With the fonts that the screens were laid out and measured in.
+  'chromium fonts-roboto-unhinted fonts-noto-core':
+    'test -n "$CHROMIUM_PATH" || command -v chromium',
   postgresql: 'ls /usr/lib/postgresql/*/bin/initdb || command -v initdb',
   'gdal-bin': 'command -v ogr2ogr',
 };
