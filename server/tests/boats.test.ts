@@ -25,6 +25,21 @@ describe('boats and crew', () => {
     expect(await itemsAt(owner, `${boat}/crew`)).toHaveLength(2);
   });
 
+  test('nor do they see each other’s names on the checklist', async () => {
+    const mate = await server.signUp('Mate');
+    await ok(owner.put(`${boat}/crew/${mate.id}`));
+    const {id} = await ok(mate.post(`${boat}/checklist`, {text: 'Flares'}));
+    await ok(mate.patch(`${boat}/checklist/${id}`, {done: true}));
+    await ok(mate.put(`/users/${crew.id}/block`));
+
+    expect(await itemsAt(crew, `${boat}/checklist`)).toMatchObject([
+      {done: true, doneByName: null},
+    ]);
+    expect(await itemsAt(owner, `${boat}/checklist`)).toMatchObject([
+      {doneByName: 'Mate'},
+    ]);
+  });
+
   test('my boats are those that I own or crew; a profile shows those owned', async () => {
     await registerBoat(crew);
 

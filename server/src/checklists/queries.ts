@@ -6,6 +6,7 @@ import type {
   ChecklistTick,
   NewChecklistItem,
 } from '@sailtrack/core/api/boats';
+import {notBlocked} from '../access';
 import {newerChanges} from '../changes';
 import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
@@ -21,10 +22,14 @@ interface ItemKey {
   id: string;
 }
 
-const selectItems = (db: Db, boatId: string) =>
+const selectItems = (db: Db, viewerId: string, boatId: string) =>
   db
     .selectFrom('checklistItems as items')
-    .leftJoin('users', 'users.id', 'items.doneBy')
+    .leftJoin('users', join =>
+      join
+        .onRef('users.id', '=', 'items.doneBy')
+        .on(notBlocked(viewerId, 'users.id')),
+    )
     .selectAll('items')
     .select('users.displayName as doneByName')
     .where('items.boatId', '=', boatId)
@@ -38,16 +43,21 @@ const toItem = (row: ItemRow): ChecklistItem => ({
   done: row.done === 1,
 });
 
-const findItem = async (db: Db, {boatId, id}: ItemKey) => {
-  const row = await selectItems(db, boatId)
+const findItem = async (db: Db, viewerId: string, {boatId, id}: ItemKey) => {
+  const row = await selectItems(db, viewerId, boatId)
     .where('items.id', '=', id)
     .executeTakeFirst();
   return row && toItem(row);
 };
 
-export const listItems = async (db: Db, boatId: string, cursor?: string) =>
+export const listItems = async (
+  db: Db,
+  viewerId: string,
+  boatId: string,
+  cursor?: string,
+) =>
   mapPage(
-    await fetchPage(selectItems(db, boatId), {
+    await fetchPage(selectItems(db, viewerId, boatId), {
       by: ['items.createdAt', 'items.id'],
       direction: 'asc',
       size: CHECKLIST_PAGE_SIZE,
@@ -76,7 +86,7 @@ export const addItem = async (
     })
     .onConflict(conflict => conflict.doNothing())
     .execute();
-  const item = await findItem(db, {boatId, id});
+  const item = await findItem(db, userId, {boatId, id});
   if (!item) {
     throw new ApiError('deleted', 'That item has been deleted.');
   }
@@ -111,7 +121,7 @@ export const tickItem = (
         .where(({and}) => and(key))
         .execute();
     }
-    return orNotFound(await findItem(trx, key));
+    return orNotFound(await findItem(trx, userId, key));
   });
 
 export const deleteItem = (db: Db, key: ItemKey) =>

@@ -36,7 +36,8 @@ export const checklistRoutes: Routes = async app => {
         response: {200: pageSchema(checklistItemSchema)},
       },
     },
-    ({params, query}) => listItems(db, params.id, query.cursor),
+    ({viewer, params, query}) =>
+      listItems(db, viewer.id, params.id, query.cursor),
   );
 
   app.post(
