@@ -1,7 +1,7 @@
 import {type Layout, Navigation} from 'react-native-navigation';
 import {selectLanguage} from '../helpers/locale';
 import {selectTheme} from '../helpers/theme';
-import {store} from '../store/store';
+import {persistor, store} from '../store/store';
 import {watch} from '../store/watch';
 import {tabOptions, themedOptions} from './barOptions';
 import {GATE_STACK_ID, selectGate} from './gate';
@@ -49,7 +49,8 @@ const repaintBars = () => {
 };
 
 export const keepRootCurrent = (): void => {
-  watch(selectGate, showRoot);
+  // Stored first, so that a gate once passed is not back after an instant restart.
+  watch(selectGate, () => persistor.flush().then(showRoot));
   watch(selectTheme, repaintBars);
   watch(selectLanguage, repaintBars);
 };
