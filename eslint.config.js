@@ -1,26 +1,15 @@
 import reactNative from '@react-native/eslint-config/flat';
+import importSort from 'eslint-plugin-simple-import-sort';
 
 const forbid = (...patterns) => ({
   'no-restricted-imports': ['error', {patterns}],
 });
 
-const noServer = {
-  group: ['@sailtrack/server', '**/server/src/**'],
-  message: 'Only the tests and benchmarks reach into the server.',
-};
-const noApp = {
-  group: ['@sailtrack/app', '**/../app/**', 'react', 'react-native*'],
-  message: 'Only the tests and benchmarks reach into the app.',
+const noReact = {
+  group: ['react', 'react-native*'],
+  message: 'Only the app draws screens.',
 };
 const noNode = {group: ['node:*'], message: 'This code runs on the phone.'};
-const noViews = {
-  group: ['**/views/**'],
-  message: 'Views use the store, services and components, not the reverse.',
-};
-const noOtherViews = {
-  regex: '^\\.\\./(?!\\.\\./|[^/]+/messages$)',
-  message: 'What two screens share belongs in components/ or helpers/.',
-};
 const noPhoneLibraries = {
   group: [
     '@invertase/*',
@@ -93,11 +82,21 @@ export default [
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
-  {files: ['server/src/**'], rules: forbid(noApp)},
+  {
+    files: ['app/**'],
+    plugins: {sort: importSort},
+    rules: {
+      'sort/imports': [
+        'error',
+        {groups: [['^\\u0000', '^node:', '^@?\\w', '^']]},
+      ],
+    },
+  },
+  {files: ['server/src/**'], rules: forbid(noReact)},
   {
     files: ['core/src/**'],
     ignores: tests,
-    rules: {...forbid(noApp, noServer, noNode), ...missingInHermes},
+    rules: {...forbid(noReact, noNode), ...missingInHermes},
   },
   {
     files: ['app/**/*.ts', 'app/**/*.tsx'],
@@ -105,26 +104,16 @@ export default [
     rules: missingInHermes,
   },
   {
-    files: ['app/{views,navigation}/**'],
+    files: ['app/*/**'],
     ignores: tests,
-    rules: forbid(noServer, noNode, noPhoneLibraries),
+    rules: forbid(noNode, noPhoneLibraries),
   },
   {
-    files: ['app/views/*/*'],
-    rules: forbid(noServer, noNode, noPhoneLibraries, noOtherViews),
+    files: ['app/{device,web}/**', 'app/components/map/**'],
+    rules: forbid(noNode),
   },
   {
-    files: ['app/{components,helpers,services,store}/**'],
-    ignores: tests,
-    rules: forbid(noServer, noNode, noViews, noPhoneLibraries),
-  },
-  {
-    files: ['app/device/**', 'app/components/map/**'],
-    ignores: tests,
-    rules: forbid(noServer, noNode, noViews),
-  },
-  {
-    files: ['app/{views,components}/**'],
+    files: ['app/{shell,views,components,ui}/**'],
     ignores: tests,
     rules: {
       'no-restricted-syntax': [

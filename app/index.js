@@ -1,4 +1,4 @@
-import './helpers/polyfills';
-import {launch} from './launch';
+import './shell/polyfills';
+import {launch} from './shell/launch';
 
 launch('sailtrack://');

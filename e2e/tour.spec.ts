@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {startServer} from './support/server';
-import {test as base, expect} from './support/test';
+import {expect, test as base} from './support/test';
 import {takeTour} from './tour/route';
 import {screenfuls} from './tour/screenfuls';
 
@@ -26,7 +26,7 @@ test.describe.configure({timeout: 600_000});
 /** Read as text, since importing the list would import React Native. */
 const listedScreens = () => {
   const source = readFileSync(
-    join(import.meta.dirname, '../app/navigation/screens.ts'),
+    join(import.meta.dirname, '../app/shell/screens.ts'),
     'utf8',
   );
   return source.match(/(?<=^ {2})\w+(?=: \{\s*view:)/gm)!;

@@ -8,7 +8,7 @@ import {
   LOGO_SAIL,
   LOGO_TRACK,
   LOGO_TRACK_WIDTH,
-} from '../app/components/icons/logoPaths';
+} from '../app/ui/icons/logoPaths';
 
 const ANDROID = 'app/android/app/src/main/res';
 const IOS = 'app/ios/Sailtrack/Images.xcassets';

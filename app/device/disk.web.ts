@@ -1,4 +1,4 @@
-import {openDB, type DBSchema, type IDBPObjectStore} from 'idb';
+import {type DBSchema, type IDBPObjectStore, openDB} from 'idb';
 import once from 'lodash/once';
 
 // A file is the pieces written to its path, in order, so that an append is one insert.

@@ -1,7 +1,5 @@
-import type {Translation} from './types';
-
 /** Spanish of Spain, with tú. */
-export const es: Translation = {
+export const es = {
   'boat.title': 'Barco',
   'boat.register': 'Añadir un barco',
   'boat.name': 'Nombre',
@@ -898,6 +896,7 @@ export const es: Translation = {
     '{count, plural, one {Falta por subir # navegación o cambio. Se queda} other {Faltan por subir # navegaciones o cambios. Se quedan}} en este teléfono hasta que vuelvas a iniciar sesión con esta cuenta.',
 
   'sharePhoto.title': 'Compartir foto',
+  'sharePhoto.averageSpeed': 'Vel. media',
   'sharePhoto.backgrounds': 'Con fondo',
   'sharePhoto.transparent': 'Transparente, para poner sobre una foto',
   'sharePhoto.preview': 'Vista previa: {style}',

@@ -1,7 +1,5 @@
-import type {Translation} from './types';
-
 /** French, with vous, and a no-break space before : ; ? ! and inside « ». */
-export const fr: Translation = {
+export const fr = {
   'boat.title': 'Bateau',
   'boat.register': 'Ajouter un bateau',
   'boat.name': 'Nom',
@@ -903,6 +901,7 @@ export const fr: Translation = {
     '{count, plural, one {# sortie ou modification n’a pas été envoyée. Elle reste} other {# sorties ou modifications n’ont pas été envoyées. Elles restent}} sur ce téléphone jusqu’à votre prochaine connexion à ce compte.',
 
   'sharePhoto.title': 'Partager une photo',
+  'sharePhoto.averageSpeed': 'Vit. moyenne',
   'sharePhoto.backgrounds': 'Avec un fond',
   'sharePhoto.transparent': 'Transparent, à poser sur une photo',
   'sharePhoto.preview': 'Aperçu\u00a0: {style}',

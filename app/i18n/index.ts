@@ -6,11 +6,7 @@ import {pl} from './pl';
 import {pt} from './pt';
 
 /** English needs no map: it stands beside each screen. */
-export const translations: Record<Language, Record<string, string>> = {
-  en: {},
-  es,
-  fr,
-  it,
-  pl,
-  pt,
-};
+export const translations = {en: {}, es, fr, it, pl, pt} satisfies Record<
+  Language,
+  Record<string, string>
+>;

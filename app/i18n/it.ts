@@ -1,7 +1,5 @@
-import type {Translation} from './types';
-
 /** Italian, with tu. */
-export const it: Translation = {
+export const it = {
   'boat.title': 'Barca',
   'boat.register': 'Aggiungi una barca',
   'boat.name': 'Nome',
@@ -890,6 +888,7 @@ export const it: Translation = {
     '{count, plural, one {# uscita o modifica non è stata caricata. Resta} other {# uscite o modifiche non sono state caricate. Restano}} su questo telefono finché non accedi di nuovo a questo account.',
 
   'sharePhoto.title': 'Condividi foto',
+  'sharePhoto.averageSpeed': 'Vel. media',
   'sharePhoto.backgrounds': 'Con sfondo',
   'sharePhoto.transparent': 'Trasparente, da sovrapporre a una foto',
   'sharePhoto.preview': 'Anteprima: {style}',

@@ -1,7 +1,5 @@
-import type {Translation} from './types';
-
 /** Polish, with Ty. No past tense speaks of the sailor, as it would need a gender. */
-export const pl: Translation = {
+export const pl = {
   'boat.title': 'Łódź',
   'boat.register': 'Dodaj łódź',
   'boat.name': 'Nazwa',
@@ -891,6 +889,7 @@ export const pl: Translation = {
     'Nie wysłano {count, plural, one {# rejsu lub zmiany} few {# rejsów lub zmian} many {# rejsów lub zmian} other {# rejsu lub zmiany}}. Dane zostaną w tym telefonie do ponownego zalogowania na to konto.',
 
   'sharePhoto.title': 'Udostępnij zdjęcie',
+  'sharePhoto.averageSpeed': 'Śr. prędkość',
   'sharePhoto.backgrounds': 'Z tłem',
   'sharePhoto.transparent': 'Przezroczyste, do nałożenia na zdjęcie',
   'sharePhoto.preview': 'Podgląd: {style}',

@@ -1,7 +1,5 @@
-import type {Translation} from './types';
-
 /** European Portuguese, in the polite third person. */
-export const pt: Translation = {
+export const pt = {
   'boat.title': 'Barco',
   'boat.register': 'Adicionar barco',
   'boat.name': 'Nome',
@@ -897,6 +895,7 @@ export const pt: Translation = {
     '{count, plural, one {# saída ou alteração está por enviar. Fica} other {# saídas ou alterações estão por enviar. Ficam}} neste telemóvel até voltar a iniciar sessão nesta conta.',
 
   'sharePhoto.title': 'Partilhar foto',
+  'sharePhoto.averageSpeed': 'Vel. média',
   'sharePhoto.backgrounds': 'Com fundo',
   'sharePhoto.transparent': 'Transparente, para pôr sobre uma foto',
   'sharePhoto.preview': 'Pré-visualização: {style}',

@@ -3,8 +3,8 @@ import {
   Navigation,
   OptionsModalPresentationStyle,
 } from 'react-native-navigation';
+import type {Destination, ScreenEntry, ScreenName} from './destinations';
 import {once} from './once';
-import type {Destination, ScreenEntry, ScreenName} from './screens';
 import {TAB_BAR_ID, type TabId, TABS} from './tabs';
 
 /** The stack that a screen is in and, for a modal, the place that it covers. */

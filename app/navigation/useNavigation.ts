@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {Navigation} from 'react-native-navigation';
+import type {Destination} from './destinations';
 import {once} from './once';
 import {openFrom, openTab} from './router';
 import {useScreenInfo} from './screenContext';
-import type {Destination} from './screens';
 import type {TabId} from './tabs';
 
 interface Navigator {

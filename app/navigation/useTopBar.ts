@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Navigation, type OptionsTopBarButton} from 'react-native-navigation';
-import {useTheme} from '../helpers/theme';
+import {useTheme} from '../theme';
 import {barIcon, type BarIconName} from './barIcons';
 import {useBarButtonPress, useScreenInfo} from './screenContext';
 

@@ -1,9 +1,9 @@
-import {startBoats} from './boats';
-import {startChartAreas} from './chartAreas';
-import {startDaylight} from './daylight';
 // For their outbox kinds, which must be known before any screen is.
 import './session/profile';
 import './social';
+import {startBoats} from './boats';
+import {startChartAreas} from './chartAreas';
+import {startDaylight} from './daylight';
 import {startLive} from './live';
 import {startPush} from './push';
 import {startSignals} from './start';

@@ -133,7 +133,7 @@ test('automatic night follows the sun at the last known position, also after a r
   const launch = async () => {
     const launched = await launchStore();
     require('../services/daylight').startDaylight();
-    const {selectTheme} = require('../helpers/theme');
+    const {selectTheme} = require('../theme');
     return {
       ...launched,
       theme: () => selectTheme(launched.store.getState()).name,

@@ -1,6 +1,6 @@
-import {isComplete, layoutOf, partsOf} from '../components/race/courseParts';
 import {labelSides} from '../components/map/labelSides';
-import {parseElapsed, parseTimeOfDay} from '../helpers/typedTime';
+import {isComplete, layoutOf, partsOf} from '../components/race/courseParts';
+import {parseElapsed, parseTimeOfDay} from '../locale/typedTime';
 import {
   firstDraft,
   placed,

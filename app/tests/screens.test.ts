@@ -113,7 +113,7 @@ const faultsOf = ({type, props, children}) => [
 
 test('every screen opens, with nothing in it that only a browser can draw', async () => {
   const props = await exampleProps();
-  const {screens} = require('../navigation/screens');
+  const {screens} = require('../shell/screens');
   const {openFrom} = require('../navigation/router');
   const {TABS} = require('../navigation/tabs');
   const faults = [];

@@ -1,6 +1,3 @@
-import {eventually, exampleSail, idle, launchServices} from './launchServices';
-import {phone, setOnline, switchPhone} from './phone';
-import {serverForTests} from './server';
 import {
   breakRequests,
   expireTokens,
@@ -8,6 +5,9 @@ import {
   loseReply,
   watchRequests,
 } from './faults';
+import {eventually, exampleSail, idle, launchServices} from './launchServices';
+import {phone, setOnline, switchPhone} from './phone';
+import {serverForTests} from './server';
 
 const server = serverForTests();
 const clubServer = serverForTests({address: 'https://club.example.org'});

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Empty} from '../components/states/Empty';
-import {useText} from '../helpers/locale';
-import {themedSheet} from '../helpers/theme';
+import {useText} from '../locale/text';
 import {messages} from '../navigation/messages';
+import {themedSheet} from '../theme';
+import {Empty} from '../ui/states/Empty';
 import {takeOver} from './oneTab';
 
 const useSheet = themedSheet(({colors}) => ({

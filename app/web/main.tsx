@@ -1,8 +1,8 @@
+import './dragIsNoClick';
 import {createRoot} from 'react-dom/client';
 import {Provider} from 'react-redux';
-import {launch} from '../launch';
+import {launch} from '../shell/launch';
 import {persistor, store} from '../store/store';
-import './dragIsNoClick';
 import {followWithHistory, LINK_PREFIX} from './host/history';
 import {Host} from './host/Host';
 import {replaceNativeSide} from './host/nativeSide';

@@ -3,7 +3,7 @@ import {topBar} from '../support/app';
 import {simulateGps} from '../support/gps';
 
 export interface Stop {
-  /** Its name in app/navigation/screens.ts. */
+  /** Its name in app/shell/screens.ts. */
   screen: string;
   /** The screen and, where it is visited more than once, the state that it is in. */
   name: string;

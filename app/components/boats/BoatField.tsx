@@ -1,10 +1,10 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {sailNumberOf} from '../../services/boats';
 import type {SailSettings} from '../../store/sails';
-import {Field} from '../forms/Field';
-import {Picker} from '../forms/Picker';
+import {Field} from '../../ui/forms/Field';
+import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 import {useBoatChoices} from './useBoatChoices';
 

@@ -1,9 +1,9 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
-import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
-import {Icon} from '../icons/Icon';
-import {ListRow} from '../ListRow';
+import {RADIUS, themedSheet, useTheme} from '../../theme';
+import {Icon} from '../../ui/icons/Icon';
+import {ListRow} from '../../ui/lists/ListRow';
 import {Photo} from '../photos/Photo';
 
 interface BoatRowProps {

@@ -1,13 +1,13 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {TOUCH_TARGET} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {boatChosen, selectLastBoatId} from '../../store/settings';
 import {useStoreDispatch, useStoreState} from '../../store/store';
-import {useDialogs} from '../dialogs/useDialogs';
-import {Icon} from '../icons/Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {TOUCH_TARGET} from '../../theme';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Icon} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 import {useBoatChoices} from './useBoatChoices';
 

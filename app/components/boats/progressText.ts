@@ -1,4 +1,4 @@
-import type {Translate} from '../../helpers/locale';
+import type {Translate} from '../../locale/text';
 import type {ShownItem} from '../../services/boats';
 import {messages} from './messages';
 

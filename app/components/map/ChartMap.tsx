@@ -1,9 +1,9 @@
 import {type FC, useEffect, useState} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {unpackOverview} from '../../device/chartOverview';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
-import {useSize} from '../../helpers/useSize';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
+import {useSize} from '../../ui/useSize';
 import {LiveChart, type LiveChartProps} from './LiveChart';
 import {messages} from './messages';
 

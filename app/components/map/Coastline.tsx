@@ -1,7 +1,7 @@
 import type {CoastLayer, Viewport} from '@sailtrack/core/chart';
 import type {FC} from 'react';
 import {G, Path} from 'react-native-svg';
-import type {CoastColors} from '../../helpers/theme/chartColors';
+import type {CoastColors} from '../../theme/chartColors';
 import {useCoast} from './useCoast';
 
 const SHORE_WIDTH = 9;

@@ -5,12 +5,12 @@ import {
 } from '@sailtrack/core/chart';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
 import {selectOnline} from '../../store/network';
 import {useStoreState} from '../../store/store';
-import {Notice} from '../Notice';
-import {Text} from '../Text';
+import {useChartColors} from '../../theme/chartColors';
+import {Notice} from '../../ui/Notice';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 import {ScaleBar} from './ScaleBar';
 import type {Coverage} from './useCoverage';

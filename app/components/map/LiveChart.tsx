@@ -16,7 +16,7 @@ import {
   useState,
 } from 'react';
 import {Furniture} from './Furniture';
-import {MarkerLayer, markerAt} from './MarkerLayer';
+import {markerAt, MarkerLayer} from './MarkerLayer';
 import {ProjectionContext} from './projection';
 import {Surface} from './Surface';
 import type {SurfaceHandle} from './surfaceTypes';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {G, Path, Text} from 'react-native-svg';
-import {useChartColors} from '../../helpers/theme/chartColors';
-import {svgFontFamily} from './font';
+import {useChartColors} from '../../theme/chartColors';
+import {svgFontFamily} from '../../theme/font';
 import {type LabelSide, labelSides} from './labelSides';
 import {useProjection} from './projection';
 import type {MapMarker, MarkerShape} from './types';

@@ -3,7 +3,7 @@ import type {LatLon} from '@sailtrack/core/geo';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
-import {TOUCH_TARGET} from '../../helpers/theme';
+import {TOUCH_TARGET} from '../../theme';
 import {MarkerGlyphs} from './MarkerGlyph';
 import {type Projection, useProjection} from './projection';
 import type {MapMarker} from './types';

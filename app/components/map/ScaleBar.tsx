@@ -2,11 +2,11 @@ import {type Camera, metresPerPx} from '@sailtrack/core/chart';
 import {METRES_PER_NM} from '@sailtrack/core/geo';
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
-import {useChartColors} from '../../helpers/theme/chartColors';
-import {Text} from '../Text';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {useChartColors} from '../../theme/chartColors';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 const MAX_WIDTH = 110;

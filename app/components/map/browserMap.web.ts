@@ -1,3 +1,4 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
 import {wrap180} from '@sailtrack/core/geo';
 import {
   type GeoJSONSource,
@@ -8,11 +9,10 @@ import {
   type StyleSpecification,
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import {flushSync} from 'react-dom';
 import {failureCount, transformRequest} from './browserTiles.web';
-import {DRAWING_TOLERANCE} from './style/drawingLayers';
 import {DETAIL} from './style/chartStyle';
+import {DRAWING_TOLERANCE} from './style/drawingLayers';
 import {
   type CameraMove,
   MAX_ZOOM,

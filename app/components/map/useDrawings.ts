@@ -1,9 +1,9 @@
 import type {Viewport} from '@sailtrack/core/chart';
 import {useMemo} from 'react';
 import {overviewUrl} from '../../device/chartOverview';
-import {useChartColors} from '../../helpers/theme/chartColors';
 import {selectServerUrl} from '../../store/session';
 import {useStoreState} from '../../store/store';
+import {useChartColors} from '../../theme/chartColors';
 import {gridFeatures, gridPatch, shapeFeatures} from './features';
 import {chartStyle} from './style/chartStyle';
 import {gridDrawing, shapesDrawing} from './style/drawingLayers';

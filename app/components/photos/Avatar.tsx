@@ -1,8 +1,8 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {FC} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {themedSheet, useTheme} from '../../helpers/theme';
-import {Text} from '../Text';
+import {themedSheet, useTheme} from '../../theme';
+import {Text} from '../../ui/Text';
 import {useImage} from './useImage';
 
 interface AvatarProps {

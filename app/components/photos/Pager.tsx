@@ -1,6 +1,6 @@
 import {type FC, type ReactElement, useRef, useState} from 'react';
 import {FlatList, type StyleProp, View, type ViewStyle} from 'react-native';
-import {useSize} from '../../helpers/useSize';
+import {useSize} from '../../ui/useSize';
 
 export interface PagerPosition {
   index: number;

@@ -6,11 +6,11 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import {useText} from '../../helpers/locale';
-import {themedSheet, useTheme} from '../../helpers/theme';
-import {Icon} from '../icons/Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {useText} from '../../locale/text';
+import {themedSheet, useTheme} from '../../theme';
+import {Icon} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 import {useImage} from './useImage';
 

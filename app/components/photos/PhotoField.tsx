@@ -2,11 +2,11 @@ import {useField} from 'formik';
 import type {FC} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {pickPhotos} from '../../device/photos';
-import {useText} from '../../helpers/locale';
-import {Button} from '../Button';
-import {IconButton} from '../IconButton';
-import {Column, Row} from '../Layout';
-import {showError} from '../Toast';
+import {useText} from '../../locale/text';
+import {Button} from '../../ui/Button';
+import {IconButton} from '../../ui/IconButton';
+import {Column, Row} from '../../ui/Layout';
+import {showError} from '../../ui/Toast';
 import {Photo} from './Photo';
 import {messages} from './PhotoField.messages';
 

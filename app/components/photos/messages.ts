@@ -1,4 +1,4 @@
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('photos', {
   covered: 'Tap to show the photo',

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {fileUri} from '../../device/files';
-import {photoKind} from '../../helpers/photoSource';
+import {photoKind} from '../../device/photoSource';
 import {selectOnline} from '../../store/network';
 import {useStoreState} from '../../store/store';
 

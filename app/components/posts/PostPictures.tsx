@@ -1,11 +1,11 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {COLUMN_WIDTH, GUTTER} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
-import {Chip} from '../Chip';
+import {COLUMN_WIDTH, GUTTER} from '../../theme';
+import {Chip} from '../../ui/Chip';
 import {Pager} from '../photos/Pager';
 import {Photo} from '../photos/Photo';
 import {SailTile} from '../sails/SailTile';

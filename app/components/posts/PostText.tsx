@@ -1,9 +1,9 @@
 import {type FC, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {useText} from '../../locale/text';
+import {GUTTER} from '../../theme';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 
 interface PostTextProps {

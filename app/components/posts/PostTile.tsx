@@ -1,12 +1,12 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {GUTTER, themedSheet} from '../../helpers/theme';
 import {postSubject, useIsMe} from '../../services/social';
 import {selectSyncState} from '../../store/outbox';
 import {selectSailEntry} from '../../store/sails';
 import {useStoreState} from '../../store/store';
-import {SwipeRow} from '../SwipeRow';
+import {GUTTER, themedSheet} from '../../theme';
+import {SwipeRow} from '../../ui/lists/SwipeRow';
 import {SyncBadge} from '../sync/SyncBadge';
 import {PostHead} from './PostHead';
 import {PostPictures} from './PostPictures';

@@ -1,12 +1,12 @@
 import type {Post} from '@sailtrack/core/api/social';
-import {useText} from '../../helpers/locale';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {deletePost} from '../../services/social';
-import type {IconAction} from '../actions';
-import {useDialogs} from '../dialogs/useDialogs';
-import {common} from '../messages';
+import type {IconAction} from '../../ui/actions';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError} from '../../ui/Toast';
 import {useSailorActions} from '../sailors/useSailorActions';
-import {showError} from '../Toast';
 import {messages} from './messages';
 
 export const usePostActions = (post: Post, mine: boolean): IconAction[] => {

@@ -1,10 +1,10 @@
 import type {MyEvent} from '@sailtrack/core/api/clubs';
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {Field} from '../forms/Field';
-import {Picker} from '../forms/Picker';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Field} from '../../ui/forms/Field';
+import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 
 interface EventFieldProps {

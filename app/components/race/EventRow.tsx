@@ -1,10 +1,10 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {FC} from 'react';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
-import {Chip} from '../Chip';
-import {ListRow} from '../ListRow';
+import {Chip} from '../../ui/Chip';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from './messages';
 
 interface EventRowProps {

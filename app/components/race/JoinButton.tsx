@@ -2,16 +2,16 @@ import type {MyEvent} from '@sailtrack/core/api/clubs';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {courseCrosses} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {joinAsBoat} from '../../services/live';
 import {selectMe} from '../../services/session';
 import {selectJoinedRace} from '../../store/racing';
 import {selectRecording} from '../../store/recording';
 import {useStoreState} from '../../store/store';
-import {Button} from '../Button';
-import {useDialogs} from '../dialogs/useDialogs';
-import {Column} from '../Layout';
-import {showError, showToast} from '../Toast';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Column} from '../../ui/Layout';
+import {showError, showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface JoinButtonProps {

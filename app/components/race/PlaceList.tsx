@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {FlatList, View} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
-import {Text} from '../Text';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 import {PlaceRow} from './PlaceRow';
 import type {Place} from './usePlaceRows';

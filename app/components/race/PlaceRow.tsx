@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {GUTTER, themedSheet} from '../../helpers/theme';
-import {Text} from '../Text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Text} from '../../ui/Text';
 
 export interface PlaceRowProps {
   place: number;

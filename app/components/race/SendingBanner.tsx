@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {retire, stopSending} from '../../services/live';
 import {selectJoinedRace, selectSending} from '../../store/racing';
 import {useStoreState} from '../../store/store';
-import {useDialogs} from '../dialogs/useDialogs';
-import {Notice} from '../Notice';
-import {showToast} from '../Toast';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Notice} from '../../ui/Notice';
+import {showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 const WAYS_OUT = ['retire', 'stopSending'] as const;

@@ -6,8 +6,8 @@ import {
   midpoint,
 } from '@sailtrack/core/race';
 import {useMemo} from 'react';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
 import type {MapLine, MapMarker, MarkerShape} from '../map';
 import {type CoursePart, laidBuoys, partsOf} from './courseParts';
 import {messages} from './messages';

@@ -1,9 +1,9 @@
 import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
 import type {LiveStanding} from '@sailtrack/core/api/live';
 import {elapsedSince, layoutAt} from '@sailtrack/core/race';
-import {joinFacts, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {joinFacts, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
 import {messages} from './messages';
 import type {PlaceRowProps} from './PlaceRow';
 

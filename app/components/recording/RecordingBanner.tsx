@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {messages} from '../../services/recorder/messages';
 import {selectRecording, selectRecordingStatus} from '../../store/recording';
 import {useStoreState} from '../../store/store';
-import {Notice} from '../Notice';
-import {messages} from './messages';
+import {Notice} from '../../ui/Notice';
 import {RecordingStrip} from './RecordingStrip';
 
 interface RecordingBannerProps {

@@ -1,13 +1,13 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useGps} from '../../services/gps';
+import {messages} from '../../services/recorder/messages';
 import type {Recording} from '../../store/recording';
-import {Icon, type IconName} from '../icons/Icon';
-import {Text} from '../Text';
-import {messages} from './messages';
+import {GUTTER, themedSheet} from '../../theme';
+import {Icon, type IconName} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
 
 export const RECORDING_ICONS: Record<Recording['status'], IconName> = {
   recording: 'record-circle',

@@ -7,8 +7,8 @@ import {
 } from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {Path} from 'react-native-svg';
+import {type Playhead, useMoment} from '../../ui/charts/playhead';
 import {MarkerGlyphs, useProjection} from '../map';
-import {type Playhead, useMoment} from './playhead';
 
 export interface ReplayBoat {
   id: string;

@@ -1,11 +1,9 @@
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
-import {DragArea} from '../charts/DragArea';
-import {messages} from './messages';
-import {Needle} from './Needle';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet, TOUCH_TARGET} from '../../theme';
+import {Needle} from '../../ui/charts/Needle';
 import {
   clampTo,
   fractionOf,
@@ -13,7 +11,9 @@ import {
   type Playhead,
   type TimeRange,
   useMomentEvery,
-} from './playhead';
+} from '../../ui/charts/playhead';
+import {DragArea} from '../../ui/DragArea';
+import {messages} from './messages';
 
 interface ScrubberProps {
   playhead: Playhead;

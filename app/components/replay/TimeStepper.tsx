@@ -1,12 +1,17 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {Figure} from '../Figure';
-import {IconButton} from '../IconButton';
-import {Column, Row} from '../Layout';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {
+  clampTo,
+  type Playhead,
+  type TimeRange,
+  useMoment,
+} from '../../ui/charts/playhead';
+import {Figure} from '../../ui/Figure';
+import {IconButton} from '../../ui/IconButton';
+import {Column, Row} from '../../ui/Layout';
 import {messages} from './messages';
-import {clampTo, type Playhead, type TimeRange, useMoment} from './playhead';
 
 interface TimeStepperProps {
   name: string;

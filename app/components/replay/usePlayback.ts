@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useIsVisible} from '../../navigation/screenContext';
-import type {Playhead, TimeRange} from './playhead';
+import type {Playhead, TimeRange} from '../../ui/charts/playhead';
 
 export const RATES = [1, 10, 60];
 

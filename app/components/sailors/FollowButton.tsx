@@ -1,10 +1,10 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectRelations} from '../../services/social';
 import {useStoreState} from '../../store/store';
-import {Button} from '../Button';
+import {Button} from '../../ui/Button';
 import {messages} from './messages';
 import {relate, useSailorActions} from './useSailorActions';
 

@@ -2,14 +2,14 @@ import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {Profile} from '@sailtrack/core/api/social';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {useText} from '../../helpers/locale';
-import {TOUCH_TARGET} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
-import {Chip} from '../Chip';
-import {Column, Row} from '../Layout';
+import {TOUCH_TARGET} from '../../theme';
+import {Chip} from '../../ui/Chip';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {Avatar} from '../photos/Avatar';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 import {messages} from './messages';
 
 interface ProfileHeadProps {

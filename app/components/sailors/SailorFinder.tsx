@@ -1,13 +1,13 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {type FC, type ReactElement, useState} from 'react';
-import {useText} from '../../helpers/locale';
-import {usePages} from '../../helpers/usePages';
-import {useSettled} from '../../helpers/useSettled';
+import {useText} from '../../locale/text';
 import {selectRelations} from '../../services/social';
 import {useSailorSearchInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
-import {SearchBox} from '../forms/SearchBox';
-import {List} from '../List';
+import {SearchBox} from '../../ui/forms/SearchBox';
+import {List} from '../../ui/lists/List';
+import {usePages} from '../../ui/lists/usePages';
+import {useSettled} from '../../ui/useSettled';
 import {messages} from './messages';
 
 interface SailorFinderProps {

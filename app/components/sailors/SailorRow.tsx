@@ -1,7 +1,7 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {FC, ReactNode} from 'react';
 import {useNavigation} from '../../navigation/useNavigation';
-import {ListRow} from '../ListRow';
+import {ListRow} from '../../ui/lists/ListRow';
 import {Avatar} from '../photos/Avatar';
 
 interface SailorRowProps {

@@ -1,13 +1,13 @@
 import type {Season} from '@sailtrack/core/api/sails';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
-import {Figure} from '../Figure';
-import {IconButton} from '../IconButton';
-import {Row} from '../Layout';
-import {Text} from '../Text';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet, TOUCH_TARGET} from '../../theme';
+import {Figure} from '../../ui/Figure';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface SeasonFiguresProps {

@@ -1,10 +1,10 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {changeRelation, type RelationAction} from '../../services/social';
-import type {IconAction} from '../actions';
-import {useDialogs} from '../dialogs/useDialogs';
-import {showError, showToast} from '../Toast';
+import type {IconAction} from '../../ui/actions';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError, showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 export const relate = (action: RelationAction, {id}: Sailor) =>

@@ -2,12 +2,12 @@ import type {SailReport} from '@sailtrack/core/analysis';
 import type {Sail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import type {ReactNode} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import type {useSail} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
-import {Empty} from '../states/Empty';
-import {Failed} from '../states/Failed';
-import {Loading} from '../states/Loading';
+import {Empty} from '../../ui/states/Empty';
+import {Failed} from '../../ui/states/Failed';
+import {Loading} from '../../ui/states/Loading';
 import {messages} from './messages';
 
 interface LoadedSailProps {

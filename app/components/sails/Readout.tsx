@@ -1,12 +1,12 @@
 import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {spansDays, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
-import {Figure} from '../Figure';
-import {Row} from '../Layout';
-import {type Playhead, useMomentEvery} from '../replay/playhead';
+import {spansDays, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER} from '../../theme';
+import {type Playhead, useMomentEvery} from '../../ui/charts/playhead';
+import {Figure} from '../../ui/Figure';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 import type {Study} from './useStudy';
 

@@ -1,14 +1,14 @@
 import type {NoSummary, SailSummary} from '@sailtrack/core/api/sails';
 import type {FC, ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
-import {useSize} from '../../helpers/useSize';
-import {Chip} from '../Chip';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Chip} from '../../ui/Chip';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
+import {useSize} from '../../ui/useSize';
 import {TrackPicture} from '../map';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 import {messages} from './SailTile.messages';
 
 interface SailTileProps {

@@ -1,10 +1,10 @@
 import type {SailReport} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {Figure} from '../Figure';
-import {Row} from '../Layout';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Figure} from '../../ui/Figure';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface TotalsProps {

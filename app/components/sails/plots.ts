@@ -1,8 +1,8 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
 import {wrap180} from '@sailtrack/core/geo';
-import {runsOf} from '../../helpers/runs';
-import type {Curve, Plotted} from '../charts/Plot';
-import type {TimeRange} from '../replay/playhead';
+import type {TimeRange} from '../../ui/charts/playhead';
+import type {Curve, Plotted} from '../../ui/charts/Plot';
+import {runsOf} from './runs';
 
 /** A steady wind is drawn as steady, not blown up to fill the plot. */
 const MIN_WIND_SWING_DEG = 10;

@@ -1,8 +1,8 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
 import {clamp} from '@sailtrack/core/maths';
-import {runsOf} from '../../helpers/runs';
-import type {Palette} from '../../helpers/theme';
+import type {Palette} from '../../theme';
 import type {MapLine} from '../map';
+import {runsOf} from './runs';
 
 export interface SpeedRange {
   slowKn: number;

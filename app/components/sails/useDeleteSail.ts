@@ -1,9 +1,9 @@
-import {useText} from '../../helpers/locale';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {deleteSail} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
-import {useDialogs} from '../dialogs/useDialogs';
-import {common} from '../messages';
-import {showError} from '../Toast';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 /** Asks first. */

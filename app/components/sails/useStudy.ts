@@ -6,8 +6,8 @@ import {
 } from '@sailtrack/core/analysis';
 import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
 import {useMemo} from 'react';
-import type {Plotted} from '../charts/Plot';
-import {rangeOf, type TimeRange} from '../replay/playhead';
+import {rangeOf, type TimeRange} from '../../ui/charts/playhead';
+import type {Plotted} from '../../ui/charts/Plot';
 import {speedPlot} from './plots';
 
 /** A sail, or one stretch of it, with all that its screen draws from. */

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {sailSubject} from '../../services/library';
 import {PRIVACY_SUBJECT} from '../../services/outbox';
 import {selectNextBySubject} from '../../store/outbox';
 import {selectMySail} from '../../store/sails';
 import {useStoreState} from '../../store/store';
-import {Notice} from '../Notice';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 interface AsOthersNoticeProps {

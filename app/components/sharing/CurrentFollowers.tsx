@@ -1,14 +1,14 @@
 import type {FC} from 'react';
-import {errorText} from '../../helpers/errorText';
-import {useText} from '../../helpers/locale';
-import {RADIUS, themedSheet, TOUCH_TARGET} from '../../helpers/theme';
+import {errorText} from '../../locale/errorText';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useSailorList} from '../../services/social';
-import {Icon} from '../icons/Icon';
-import {Column, Row} from '../Layout';
+import {RADIUS, themedSheet, TOUCH_TARGET} from '../../theme';
+import {Icon} from '../../ui/icons/Icon';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {Avatar} from '../photos/Avatar';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
 import {messages} from './messages';
 
 interface CurrentFollowersProps {

@@ -1,11 +1,11 @@
 import type {Visibility} from '@sailtrack/core/limits';
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
-import {Toggle} from '../forms/Toggle';
+import {Toggle} from '../../ui/forms/Toggle';
 import {CurrentFollowers} from './CurrentFollowers';
 import {messages} from './messages';
 import type {Answers, Sharing} from './useSharing';

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {ListRow} from '../ListRow';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from './messages';
 
 interface SharingRowsProps {

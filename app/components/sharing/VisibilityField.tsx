@@ -1,13 +1,13 @@
 import {VISIBILITIES, type Visibility} from '@sailtrack/core/limits';
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectAccount} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {ChoiceField} from '../forms/ChoiceField';
-import {Field} from '../forms/Field';
-import type {IconName} from '../icons/Icon';
-import {Text} from '../Text';
+import {ChoiceField} from '../../ui/forms/ChoiceField';
+import {Field} from '../../ui/forms/Field';
+import type {IconName} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
 import {messages} from './VisibilityField.messages';
 
 export const VISIBILITY_ICONS: Record<Visibility, IconName> = {

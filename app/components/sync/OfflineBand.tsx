@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectOnline} from '../../store/network';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {Notice} from '../Notice';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 export const OfflineBand: FC = () => {

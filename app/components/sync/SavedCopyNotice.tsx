@@ -1,8 +1,8 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectOnline} from '../../store/network';
 import {useStoreState} from '../../store/store';
-import {Notice} from '../Notice';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 interface SavedCopyNoticeProps {

@@ -1,7 +1,10 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {errorText} from '../../locale/errorText';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {sailSubject, selectSailSyncState} from '../../services/library';
 import {retrySubject} from '../../services/outbox';
+import {isRefusal} from '../../services/server';
 import {
   selectSyncFailure,
   selectSyncState,
@@ -10,13 +13,10 @@ import {
 import {selectMySail} from '../../store/sails';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {isRefusal} from '../../services/server';
-import {errorText} from '../../helpers/errorText';
-import {Button} from '../Button';
-import {Chip} from '../Chip';
-import {Column, Row} from '../Layout';
-import {common} from '../messages';
-import {Text} from '../Text';
+import {Button} from '../../ui/Button';
+import {Chip} from '../../ui/Chip';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 const ICONS = {

@@ -1,5 +1,5 @@
 import type {Track} from '@sailtrack/core/track';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import {messages} from './messages';
 
 /** By the hour, on the phone's clock, at which the track begins. */

@@ -1,5 +1,5 @@
 import {sampleSail} from '@sailtrack/core/simulator';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import {saveSail} from '../library';
 import {messages} from './messages';
 

@@ -1,6 +1,6 @@
 import {
-  ANALYSIS_VERSION,
   analyseSail,
+  ANALYSIS_VERSION,
   type SailEdits,
   type SailReport,
 } from '@sailtrack/core/analysis';

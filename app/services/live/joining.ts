@@ -1,4 +1,4 @@
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import {currentAccount} from '../../store/currentAccount';
 import {eventsApi, type RaceEntry} from '../../store/eventsApi';
 import {
@@ -8,10 +8,10 @@ import {
   sendingChanged,
 } from '../../store/racing';
 import {selectRecording} from '../../store/recording';
+import {selectAccount} from '../../store/session';
 import {persistor, type RootState, store} from '../../store/store';
 import {toastChanged} from '../../store/toast';
 import {watch} from '../../store/watch';
-import {selectAccount} from '../../store/session';
 import {readRecording, startRecording} from '../recorder';
 import {messages} from './messages';
 import {type Ending, sendPositions} from './sender';

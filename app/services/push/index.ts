@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import {notifier} from '../../device/notifications';
 import type {Note, Reminder} from '../../device/notifications.types';
-import {translate} from '../../helpers/locale';
 import {createTurns} from '../../helpers/turns';
+import {translate} from '../../locale/text';
 import type {PushMessage} from './gateway';
 import {createLocalGateway} from './localGateway';
 import {messages} from './messages';

@@ -3,7 +3,7 @@ import type {MyEvent} from '@sailtrack/core/api/clubs';
 import {HOUR_MS} from '@sailtrack/core/time';
 import {format} from 'date-fns/format';
 import type {Note, Reminder} from '../../device/notifications.types';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import {messages} from './messages';
 
 // A note's id names the fact that it tells, so the same fact is never told twice.

@@ -1,8 +1,8 @@
 import {Vibration} from 'react-native';
-import {messages} from '../../components/recording/messages';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import type {WriteFault} from '../../store/recording';
 import {notify} from '../push';
+import {messages} from './messages';
 
 const ALARM_PATTERN_MS = [0, 600, 300, 600, 300, 600];
 

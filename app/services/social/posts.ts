@@ -1,6 +1,6 @@
 import type {Post, PostUpload} from '@sailtrack/core/api/social';
 import {fileExists} from '../../device/files';
-import {photoKind} from '../../helpers/photoSource';
+import {photoKind} from '../../device/photoSource';
 import {type SailEntry, selectMySail} from '../../store/sails';
 import {store} from '../../store/store';
 import {sailSubject} from '../library';

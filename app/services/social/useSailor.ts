@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {usePages} from '../../helpers/usePages';
 import {useOnReturn} from '../../navigation/useOnReturn';
 import {selectUserId} from '../../store/session';
 import {
@@ -11,6 +10,7 @@ import {
   useSailorProfileQuery,
 } from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {usePages} from '../../ui/lists/usePages';
 import {type Relations, selectRelations} from './relations';
 
 export const useIsMe = (userId: string | undefined) =>

@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
 import {SailorFinder} from '../../components/sailors/SailorFinder';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useChangeCrewMutation, useCrewQuery} from '../../store/boatsApi';
+import {Button} from '../../ui/Button';
+import {Chip} from '../../ui/Chip';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface AddCrewProps {

@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {common} from '../../components/messages';
-import {Empty} from '../../components/states/Empty';
-import {useText} from '../../helpers/locale';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectMyBoat} from '../../services/boats';
 import {useIsMe} from '../../services/social';
 import {useStoreState} from '../../store/store';
+import {Empty} from '../../ui/states/Empty';
 import {CrewedBoat} from './CrewedBoat';
 import {messages} from './messages';
 import {OwnBoat} from './OwnBoat';

@@ -1,11 +1,11 @@
 import {MAX_NAME_LENGTH, MAX_SAIL_NUMBER_LENGTH} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {requiredText, yup} from '../../components/forms/validation';
 import {PhotoField} from '../../components/photos/PhotoField';
-import {useText} from '../../helpers/locale';
-import {RADIUS} from '../../helpers/theme';
+import {useText} from '../../locale/text';
+import {RADIUS} from '../../theme';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
+import {requiredText, yup} from '../../ui/forms/validation';
 import {messages} from './messages';
 
 interface BoatFieldsProps {

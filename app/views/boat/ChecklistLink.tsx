@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {progressText} from '../../components/boats/progressText';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {selectChecklist} from '../../services/boats';
 import {useStoreState} from '../../store/store';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from '../checklist/messages';
 
 interface ChecklistLinkProps {

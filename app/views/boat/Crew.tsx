@@ -1,17 +1,17 @@
 import type {CrewMember} from '@sailtrack/core/api/boats';
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {IconButton} from '../../components/IconButton';
-import {Column} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {Loaded} from '../../components/states/Loaded';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useChangeCrewMutation, useCrewQuery} from '../../store/boatsApi';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {IconButton} from '../../ui/IconButton';
+import {Column} from '../../ui/Layout';
+import {ListRow} from '../../ui/lists/ListRow';
+import {Loaded} from '../../ui/states/Loaded';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface CrewProps {

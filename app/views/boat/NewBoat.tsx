@@ -1,10 +1,10 @@
 import {type FC, useState} from 'react';
-import {Form} from '../../components/forms/Form';
 import {newId} from '../../helpers/id';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {type BoatSettings, registerBoat} from '../../services/boats';
+import {Form} from '../../ui/forms/Form';
 import {BoatFields, boatSchema} from './BoatFields';
 import {messages} from './messages';
 

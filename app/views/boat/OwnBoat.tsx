@@ -1,11 +1,11 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import pick from 'lodash/pick';
 import {type FC, useState} from 'react';
-import {changedValues} from '../../components/forms/changedValues';
-import {Form} from '../../components/forms/Form';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {type BoatSettings, deleteBoat, editBoat} from '../../services/boats';
+import {changedValues} from '../../ui/forms/changedValues';
+import {Form} from '../../ui/forms/Form';
 import {BoatFields, boatSchema} from './BoatFields';
 import {ChecklistLink} from './ChecklistLink';
 import {Crew} from './Crew';

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface PartingProps {

@@ -1,14 +1,14 @@
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
-import {common} from '../../components/messages';
-import {showError} from '../../components/Toast';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {deleteArea, resumeArea} from '../../services/chartAreas';
 import type {ChartArea} from '../../store/chartAreas';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {useAreaWords} from './useAreaWords';
 

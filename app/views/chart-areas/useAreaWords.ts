@@ -1,7 +1,7 @@
 import {distanceM, METRES_PER_NM, wrap180} from '@sailtrack/core/geo';
 import type {Bounds} from '@sailtrack/core/track';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {messages} from './messages';
 
 const middleOf = ({west, south, east, north}: Bounds) => ({

@@ -1,11 +1,11 @@
 import type {Fix} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import type {MapLine, MapMarker} from '../../components/map';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
 import {selectGps} from '../../store/gps';
 import {selectRecording} from '../../store/recording';
 import {useStoreState} from '../../store/store';
+import {useChartColors} from '../../theme/chartColors';
 import {messages} from './messages';
 
 /** The track being recorded, and the boat: an arrow under way, a dot with no course, a ring with no fix. */

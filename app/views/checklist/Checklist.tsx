@@ -1,11 +1,7 @@
 import type {FC} from 'react';
 import {progressText} from '../../components/boats/progressText';
-import {Column, Row} from '../../components/Layout';
-import {List} from '../../components/List';
-import {Empty} from '../../components/states/Empty';
 import {SyncBadge} from '../../components/sync/SyncBadge';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
   checklistSubject,
@@ -14,6 +10,10 @@ import {
 } from '../../services/boats';
 import {isGone} from '../../services/server';
 import {useStoreState} from '../../store/store';
+import {Column, Row} from '../../ui/Layout';
+import {List} from '../../ui/lists/List';
+import {Empty} from '../../ui/states/Empty';
+import {Text} from '../../ui/Text';
 import {ItemRow} from './ItemRow';
 import {messages} from './messages';
 import {NewItem} from './NewItem';

@@ -1,16 +1,16 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {IconButton} from '../../components/IconButton';
-import {Icon} from '../../components/icons/Icon';
-import {Column, Row} from '../../components/Layout';
-import {common} from '../../components/messages';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
-import {Touchable} from '../../components/Touchable';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {deleteItem, type ShownItem, tickItem} from '../../services/boats';
+import {GUTTER, themedSheet} from '../../theme';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {IconButton} from '../../ui/IconButton';
+import {Icon} from '../../ui/icons/Icon';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 
 interface ItemRowProps {

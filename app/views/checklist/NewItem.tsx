@@ -1,14 +1,14 @@
 import {MAX_CHECKLIST_TEXT_LENGTH} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
-import {Button} from '../../components/Button';
-import {ActionBar} from '../../components/forms/ActionBar';
-import {messages as formsMessages} from '../../components/forms/messages';
-import {TextBox} from '../../components/forms/TextBox';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {addItem} from '../../services/boats';
+import {Button} from '../../ui/Button';
+import {ActionBar} from '../../ui/forms/ActionBar';
+import {messages as formsMessages} from '../../ui/forms/messages';
+import {TextBox} from '../../ui/forms/TextBox';
+import {Column} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface NewItemProps {

@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
 import {SailorFinder} from '../../components/sailors/SailorFinder';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSetAdminMutation} from '../../store/clubsApi';
+import {Button} from '../../ui/Button';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface AddAdminProps {

@@ -1,15 +1,15 @@
 import {type FC, useState} from 'react';
-import {Segments} from '../../components/forms/Segments';
-import {Column} from '../../components/Layout';
-import {List} from '../../components/List';
-import {ListRow} from '../../components/ListRow';
 import {EventRow} from '../../components/race/EventRow';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
-import {usePages} from '../../helpers/usePages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useCalendarInfiniteQuery} from '../../store/eventsApi';
+import {Segments} from '../../ui/forms/Segments';
+import {Column} from '../../ui/Layout';
+import {List} from '../../ui/lists/List';
+import {ListRow} from '../../ui/lists/ListRow';
+import {usePages} from '../../ui/lists/usePages';
+import {Loaded} from '../../ui/states/Loaded';
 import {messages} from './messages';
 import {useClub} from './useClub';
 

@@ -1,15 +1,15 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {IconButton} from '../../components/IconButton';
-import {List} from '../../components/List';
-import {ListRow} from '../../components/ListRow';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSetAdminMutation} from '../../store/clubsApi';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {IconButton} from '../../ui/IconButton';
+import {List} from '../../ui/lists/List';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {useClub} from './useClub';
 

@@ -1,16 +1,16 @@
 import {type FC, useState} from 'react';
-import {SearchBox} from '../../components/forms/SearchBox';
-import {List} from '../../components/List';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
-import {usePages} from '../../helpers/usePages';
-import {useSettled} from '../../helpers/useSettled';
+import {useText} from '../../locale/text';
 import {messages as navigationMessages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useClubsInfiniteQuery} from '../../store/clubsApi';
 import {selectUserId} from '../../store/session';
 import {useStoreState} from '../../store/store';
+import {SearchBox} from '../../ui/forms/SearchBox';
+import {List} from '../../ui/lists/List';
+import {ListRow} from '../../ui/lists/ListRow';
+import {usePages} from '../../ui/lists/usePages';
+import {useSettled} from '../../ui/useSettled';
 import {messages} from './messages';
 import {NextEvents} from './NextEvents';
 

@@ -1,13 +1,13 @@
 import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {requiredText, yup} from '../../components/forms/validation';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useCreateClubMutation} from '../../store/clubsApi';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
+import {requiredText, yup} from '../../ui/forms/validation';
 import {messages} from './messages';
 
 interface NewClubProps {

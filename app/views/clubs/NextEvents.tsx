@@ -1,10 +1,10 @@
 import {isUpcoming} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
 import {EventRow} from '../../components/race/EventRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useOnReturn} from '../../navigation/useOnReturn';
 import {useMyEventsQuery} from '../../store/eventsApi';
+import {Section} from '../../ui/forms/Section';
 import {messages} from './messages';
 
 const MAX_SHOWN = 3;

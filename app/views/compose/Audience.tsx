@@ -1,7 +1,5 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
-import {Notice} from '../../components/Notice';
 import {SailTile} from '../../components/sails/SailTile';
 import {SharingOffers} from '../../components/sharing';
 import type {Sharing} from '../../components/sharing/useSharing';
@@ -9,9 +7,11 @@ import {
   VISIBILITY_ICONS,
   VisibilityField,
 } from '../../components/sharing/VisibilityField';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectMySail} from '../../store/sails';
 import {useStoreState} from '../../store/store';
+import {Section} from '../../ui/forms/Section';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 import type {ComposeValues} from './values';
 

@@ -1,11 +1,11 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
-import {Field} from '../../components/forms/Field';
-import {Picker} from '../../components/forms/Picker';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useMySails} from '../../services/library';
 import {postTypeOf} from '../../services/social';
+import {Field} from '../../ui/forms/Field';
+import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 import type {ComposeValues} from './values';
 

@@ -1,7 +1,7 @@
 import {MAX_POST_TEXT_LENGTH, type Visibility} from '@sailtrack/core/limits';
-import {yup} from '../../components/forms/validation';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
 import type {PostDraft} from '../../services/social';
+import {yup} from '../../ui/forms/validation';
 import {messages} from './messages';
 
 export interface ComposeValues extends PostDraft {

@@ -1,11 +1,11 @@
 import {MAX_COURSE_MARKS} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {barButton} from '../../components/forms/ActionBar';
-import {Row} from '../../components/Layout';
 import {isComplete} from '../../components/race/courseParts';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {barButton} from '../../ui/forms/ActionBar';
+import {Row} from '../../ui/Layout';
 import {type Draft, withMark} from './draft';
 import {messages} from './messages';
 import {partName} from './names';

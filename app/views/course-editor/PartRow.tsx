@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {barButton} from '../../components/forms/ActionBar';
-import {IconButton} from '../../components/IconButton';
-import {Column, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Button} from '../../ui/Button';
+import {barButton} from '../../ui/forms/ActionBar';
+import {IconButton} from '../../ui/IconButton';
+import {Column, Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {type Draft, withMarkEarlier, without} from './draft';
 import {messages} from './messages';
 import {buoyName, partName} from './names';

@@ -1,5 +1,5 @@
 import type {CoursePart} from '../../components/race/courseParts';
-import type {Translate} from '../../helpers/locale';
+import type {Translate} from '../../locale/text';
 import {messages} from './messages';
 
 export const partName = (

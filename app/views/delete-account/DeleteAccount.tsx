@@ -1,17 +1,17 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {yup} from '../../components/forms/validation';
-import {Text} from '../../components/Text';
-import {showToast} from '../../components/Toast';
-import {translate, useText} from '../../helpers/locale';
+import {translate, useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {deleteAccount, DELETION_WORD as word} from '../../services/deletion';
 import {selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
+import {yup} from '../../ui/forms/validation';
+import {Text} from '../../ui/Text';
+import {showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 const schema = yup.object({

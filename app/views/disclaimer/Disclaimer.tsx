@@ -1,17 +1,17 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {messages as notForNavigationMessages} from '../../components/dialogs/useDisclaimer.messages';
-import {ActionBar, barButton} from '../../components/forms/ActionBar';
-import {Section} from '../../components/forms/Section';
-import {Logo} from '../../components/icons/Logo';
-import {Column} from '../../components/Layout';
-import {Page} from '../../components/Page';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
+import {messages as notForNavigationMessages} from '../../components/map/useDisclaimer.messages';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {disclaimerAccepted} from '../../store/settings';
 import {useStoreDispatch} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {Section} from '../../ui/forms/Section';
+import {Logo} from '../../ui/icons/Logo';
+import {Column} from '../../ui/Layout';
+import {Page} from '../../ui/Page';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 const sheet = StyleSheet.create({

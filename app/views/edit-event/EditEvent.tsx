@@ -2,26 +2,26 @@ import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import type {Layout} from '@sailtrack/core/race';
 import {type FC, useState} from 'react';
-import {Form} from '../../components/forms/Form';
-import {
-  MomentFields,
-  momentOf,
-  momentRules,
-  type MomentValues,
-  momentValues,
-} from '../../components/forms/MomentFields';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {requiredText, yup} from '../../components/forms/validation';
-import {ListRow} from '../../components/ListRow';
 import {messages as raceMessages} from '../../components/race/messages';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
   useCreateEventMutation,
   useUpdateEventMutation,
 } from '../../store/eventsApi';
+import {Form} from '../../ui/forms/Form';
+import {
+  MomentFields,
+  momentOf,
+  momentRules,
+  type MomentValues,
+  momentValues,
+} from '../../ui/forms/MomentFields';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
+import {requiredText, yup} from '../../ui/forms/validation';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages as clubMessages} from '../club/messages';
 import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';

@@ -1,13 +1,13 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {FC} from 'react';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
   useRegistrationsQuery,
   useResultsQuery,
   useStandingsQuery,
 } from '../../store/eventsApi';
+import {Loaded} from '../../ui/states/Loaded';
 import {messages as eventMessages} from '../event/messages';
 import {ResultsForm} from './ResultsForm';
 

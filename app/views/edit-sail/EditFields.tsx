@@ -1,3 +1,4 @@
+import type {SailReport} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import type {SailEntry} from '../../store/sails';
@@ -5,7 +6,6 @@ import {StartsSection} from './StartsSection';
 import {TrackSection} from './TrackSection';
 import {usePreview} from './usePreview';
 import {WindSection} from './WindSection';
-import type {SailReport} from '@sailtrack/core/analysis';
 
 export interface EditFieldsProps {
   entry: SailEntry;

@@ -1,13 +1,13 @@
 import {type FC, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
 import {SharingOffers, startOf, useSharing} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {editSail} from '../../services/library';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
 import {EditFields, type EditFieldsProps} from './EditFields';
 import {EventChoice} from './EventChoice';
 import {messages} from './messages';

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
-import {IconButton} from '../../components/IconButton';
-import type {IconName} from '../../components/icons/Icon';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {IconButton} from '../../ui/IconButton';
+import type {IconName} from '../../ui/icons/Icon';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from './messages';
 
 interface EditRowProps {

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {LoadedSail} from '../../components/sails/LoadedSail';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {EditForm} from './EditForm';

@@ -2,12 +2,12 @@ import type {Wind} from '@sailtrack/core/analysis';
 import {type Outline, outlineLines} from '@sailtrack/core/track';
 import {useField} from 'formik';
 import {type FC, useMemo} from 'react';
-import {Button} from '../../components/Button';
-import {WindDial} from '../../components/charts/WindDial';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {WindDial} from '../../components/wind/WindDial';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Button} from '../../ui/Button';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
 import {messages} from './messages';
 import {windOf} from './values';
 

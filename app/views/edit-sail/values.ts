@@ -3,13 +3,13 @@ import {wrap360} from '@sailtrack/core/geo';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
+import type {SailEntry, SailSettings} from '../../store/sails';
 import {
   decimal,
   parseDecimal,
   requiredText,
   yup,
-} from '../../components/forms/validation';
-import type {SailEntry, SailSettings} from '../../store/sails';
+} from '../../ui/forms/validation';
 
 export interface EditValues extends Omit<SailSettings, 'windFromDeg'> {
   /** As typed. Empty leaves the wind to the track. */

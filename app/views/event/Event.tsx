@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {Page} from '../../components/Page';
 import {JoinButton} from '../../components/race/JoinButton';
 import {messages as raceMessages} from '../../components/race/messages';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
-import {Loaded} from '../../components/states/Loaded';
 import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
+import {Page} from '../../ui/Page';
+import {Loaded} from '../../ui/states/Loaded';
 import {EventHeading} from './EventHeading';
 import {EventLink} from './EventLink';
 import {MyEntries} from './MyEntries';

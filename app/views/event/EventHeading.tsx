@@ -1,15 +1,15 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {Column, Row} from '../../components/Layout';
 import {ChartMap} from '../../components/map';
-import {Notice} from '../../components/Notice';
 import {messages as raceMessages} from '../../components/race/messages';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Chip} from '../../ui/Chip';
+import {Column, Row} from '../../ui/Layout';
+import {Notice} from '../../ui/Notice';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface EventHeadingProps {

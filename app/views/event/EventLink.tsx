@@ -1,13 +1,13 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Section} from '../../components/forms/Section';
 import type {EventProps} from '../../components/race/useEvent';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
 import {shareLink} from '../../device/share';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {selectServerUrl} from '../../store/session';
 import {useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {Section} from '../../ui/forms/Section';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 export const EventLink: FC<EventProps> = ({eventId}) => {

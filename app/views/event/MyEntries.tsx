@@ -1,13 +1,13 @@
 import type {MyEvent} from '@sailtrack/core/api/clubs';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Section} from '../../components/forms/Section';
-import {Column} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
 import {messages as raceMessages} from '../../components/race/messages';
-import {joinFacts} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {joinFacts} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Button} from '../../ui/Button';
+import {Section} from '../../ui/forms/Section';
+import {Column} from '../../ui/Layout';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from './messages';
 import {useEntryActions} from './useEntryActions';
 

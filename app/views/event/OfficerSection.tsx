@@ -1,12 +1,12 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useCancelEventMutation} from '../../store/eventsApi';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface OfficerSectionProps {

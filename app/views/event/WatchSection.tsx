@@ -1,9 +1,9 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages} from './messages';
 
 interface WatchSectionProps {

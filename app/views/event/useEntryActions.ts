@@ -1,7 +1,5 @@
 import type {MyEvent, Registration} from '@sailtrack/core/api/clubs';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {showError, showToast} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useMyBoatsQuery} from '../../store/boatsApi';
 import {
@@ -9,6 +7,8 @@ import {
   useRemoveFromReplayMutation,
   useUpdateRegistrationMutation,
 } from '../../store/eventsApi';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError, showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 /** What a sailor does with their boats in an event. Each asks first, and shows its own failure. */

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import type {ExportProgress} from '../../services/export';
+import {themedSheet} from '../../theme';
+import {Column} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 const useSheet = themedSheet(({colors}) => ({

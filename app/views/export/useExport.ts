@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {showError} from '../../components/Toast';
 import {keepAwake} from '../../device/keepAwake';
 import {shareFile} from '../../device/share';
 import {
@@ -7,6 +6,7 @@ import {
   exportEverything,
   type ExportProgress,
 } from '../../services/export';
+import {showError} from '../../ui/Toast';
 
 interface ExportState {
   progress?: ExportProgress;

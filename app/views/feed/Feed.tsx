@@ -1,18 +1,18 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {type FC, useEffect, useRef} from 'react';
 import type {FlatList} from 'react-native';
-import {List} from '../../components/List';
 import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
 import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
-import {useText} from '../../helpers/locale';
-import {usePages} from '../../helpers/usePages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useShownPosts} from '../../services/social';
 import {selectUserId} from '../../store/session';
 import {useFeedInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {List} from '../../ui/lists/List';
+import {usePages} from '../../ui/lists/usePages';
 import {messages} from './messages';
 import {RequestsNotice} from './RequestsNotice';
 

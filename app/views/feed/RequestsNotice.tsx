@@ -1,8 +1,8 @@
 import type {FC} from 'react';
-import {Notice} from '../../components/Notice';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useSailorList} from '../../services/social';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 interface RequestsNoticeProps {

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import type {EventProps} from '../../components/race/useEvent';
-import {Empty} from '../../components/states/Empty';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useRaceReplayQuery} from '../../store/eventsApi';
+import {Empty} from '../../ui/states/Empty';
+import {Loaded} from '../../ui/states/Loaded';
 import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 import {RaceAgain} from './RaceAgain';

@@ -5,9 +5,9 @@ import {type FC, useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';
 import {fleetColor} from '../../components/race/usePlaceRows';
-import type {Playhead} from '../../components/replay/playhead';
 import {Replay} from '../../components/replay/Replay';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useChartColors} from '../../theme/chartColors';
+import type {Playhead} from '../../ui/charts/playhead';
 import {StandingsThen} from './StandingsThen';
 
 interface RaceAgainProps {

@@ -5,10 +5,10 @@ import {positionAt} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';
 import {type BoatState, usePlaceRows} from '../../components/race/usePlaceRows';
-import type {Playhead} from '../../components/replay/playhead';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
 import {useNow} from '../../helpers/useNow';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import type {Playhead} from '../../ui/charts/playhead';
 import {messages as liveMessages} from '../live-race/messages';
 
 interface StandingsThenProps {

@@ -4,11 +4,11 @@ import {boundsOf, steadyBounds} from '@sailtrack/core/chart';
 import {layoutBuoys} from '@sailtrack/core/race';
 import {type FC, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {Column} from '../../components/Layout';
 import {ChartMap} from '../../components/map';
 import {useCourseDrawing} from '../../components/race/useCourseDrawing';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {IconButton} from '../../ui/IconButton';
+import {Column} from '../../ui/Layout';
 import {GlidingBoats} from './GlidingBoats';
 import {messages} from './messages';
 

@@ -2,9 +2,9 @@ import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {type FC, useRef} from 'react';
 import {type MapMarker, MarkerGlyphs} from '../../components/map';
 import {fleetColor, indexFleet} from '../../components/race/usePlaceRows';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
 import {useNow} from '../../helpers/useNow';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
 import {type Glide, nextGlides, positionOn} from './glide';
 import {messages} from './messages';
 

@@ -5,9 +5,9 @@ import {DAY_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';
 import {indexFleet, usePlaceRows} from '../../components/race/usePlaceRows';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
 import {useNow} from '../../helpers/useNow';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {messages} from './messages';
 
 interface LiveStandingsProps {

@@ -1,14 +1,14 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
 import {Pager, type PagerPosition} from '../../components/photos/Pager';
 import {Photo} from '../../components/photos/Photo';
 import {messages as postsMessages} from '../../components/posts/messages';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
+import {themedSheet} from '../../theme';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 import {Pinchable} from './Pinchable';
 

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useSize} from '../../helpers/useSize';
+import {useSize} from '../../ui/useSize';
 
 interface PinchableProps {
   children: ReactNode;

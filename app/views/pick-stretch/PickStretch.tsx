@@ -2,14 +2,10 @@ import type {SailReport} from '@sailtrack/core/analysis';
 import {isoTime} from '@sailtrack/core/time';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
-import {Column} from '../../components/Layout';
-import {
-  clampTo,
-  type Playhead,
-  usePlayhead,
-} from '../../components/replay/playhead';
 import {useStudy} from '../../components/sails/useStudy';
 import {useTopBar} from '../../navigation/useTopBar';
+import {clampTo, type Playhead, usePlayhead} from '../../ui/charts/playhead';
+import {Column} from '../../ui/Layout';
 import {StretchChart} from './StretchChart';
 import {StretchSlider} from './StretchSlider';
 

@@ -1,12 +1,12 @@
 import {SECOND_MS} from '@sailtrack/core/time';
+import {trackBounds} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {Path} from 'react-native-svg';
-import {trackBounds} from '@sailtrack/core/track';
 import {ChartMap, linePath, useProjection} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
-import {type Playhead, useMoment} from '../../components/replay/playhead';
 import type {Study} from '../../components/sails/useStudy';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useChartColors} from '../../theme/chartColors';
+import {type Playhead, useMoment} from '../../ui/charts/playhead';
 
 interface StretchChartProps {
   study: Study;

@@ -2,24 +2,24 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import {firstIndexFrom} from '@sailtrack/core/track';
 import {type FC, useRef} from 'react';
 import {StyleSheet} from 'react-native';
-import {DragArea} from '../../components/charts/DragArea';
-import {Plot} from '../../components/charts/Plot';
-import {PickerBar} from '../../components/forms/PickerBar';
-import {Row} from '../../components/Layout';
-import {Needle} from '../../components/replay/Needle';
+import {TimeStepper} from '../../components/replay/TimeStepper';
+import type {Study} from '../../components/sails/useStudy';
+import {messages as errorMessages} from '../../locale/errorText.messages';
+import {spansDays} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER} from '../../theme';
+import {Needle} from '../../ui/charts/Needle';
 import {
   clampTo,
   momentAt,
   type Playhead,
   useMoment,
-} from '../../components/replay/playhead';
-import {TimeStepper} from '../../components/replay/TimeStepper';
-import type {Study} from '../../components/sails/useStudy';
-import {Text} from '../../components/Text';
-import {messages as errorMessages} from '../../helpers/errorText.messages';
-import {spansDays} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
+} from '../../ui/charts/playhead';
+import {Plot} from '../../ui/charts/Plot';
+import {DragArea} from '../../ui/DragArea';
+import {PickerBar} from '../../ui/forms/PickerBar';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface StretchSliderProps {

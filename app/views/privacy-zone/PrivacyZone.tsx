@@ -1,16 +1,16 @@
 import type {ZoneSettings} from '@sailtrack/core/privacy';
 import pick from 'lodash/pick';
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Form} from '../../components/forms/Form';
-import {yup} from '../../components/forms/validation';
-import {ListRow} from '../../components/ListRow';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {changeMe, selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Form} from '../../ui/forms/Form';
+import {yup} from '../../ui/forms/validation';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {ZoneFields} from './ZoneFields';
 

@@ -4,11 +4,11 @@ import {
 } from '@sailtrack/core/limits';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Figure} from '../../ui/Figure';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface RadiusStepperProps {

@@ -10,8 +10,8 @@ import {
 import {type FC, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
 import {messages} from './messages';
 import {useNearbyTracks} from './useNearbyTracks';
 

@@ -1,12 +1,7 @@
 import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
-import {changedValues} from '../../components/forms/changedValues';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {TextField} from '../../components/forms/TextField';
-import {requiredText, yup} from '../../components/forms/validation';
 import {PhotoField} from '../../components/photos/PhotoField';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
@@ -15,6 +10,11 @@ import {
   selectMyProfile,
 } from '../../services/session/profile';
 import {useStoreState} from '../../store/store';
+import {changedValues} from '../../ui/forms/changedValues';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
+import {requiredText, yup} from '../../ui/forms/validation';
 import {messages} from './messages';
 
 const schema = yup.object({

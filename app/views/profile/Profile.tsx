@@ -1,13 +1,13 @@
 import type {FC} from 'react';
-import {Page} from '../../components/Page';
 import {SeasonFigures} from '../../components/sailors/SeasonFigures';
-import {SignInPrompt} from '../../components/states/SignInPrompt';
-import {useText} from '../../helpers/locale';
+import {SignInPrompt} from '../../components/sailors/SignInPrompt';
+import {useText} from '../../locale/text';
 import {messages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectMyProfile} from '../../services/session/profile';
 import {useStoreState} from '../../store/store';
+import {Page} from '../../ui/Page';
 import {messages as settingsMessages} from '../settings/messages';
 import {MyProfile} from './MyProfile';
 import {selectMySeasons} from './seasons';

@@ -1,15 +1,15 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {Layout} from '@sailtrack/core/race';
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
 import {messages as raceMessages} from '../../components/race/messages';
-import {showError} from '../../components/Toast';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useUpdateEventMutation} from '../../store/eventsApi';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface CourseControlProps {

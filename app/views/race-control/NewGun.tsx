@@ -1,24 +1,24 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import {type FC, useState} from 'react';
-import {Button} from '../../components/Button';
-import {barButton} from '../../components/forms/ActionBar';
-import {Field} from '../../components/forms/Field';
-import {Form} from '../../components/forms/Form';
+import {useText} from '../../locale/text';
+import {useNavigation} from '../../navigation/useNavigation';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useUpdateEventMutation} from '../../store/eventsApi';
+import {Button} from '../../ui/Button';
+import {barButton} from '../../ui/forms/ActionBar';
+import {Field} from '../../ui/forms/Field';
+import {Form} from '../../ui/forms/Form';
 import {
   MomentFields,
   momentOf,
   momentRules,
   type MomentValues,
   momentValues,
-} from '../../components/forms/MomentFields';
-import {Section} from '../../components/forms/Section';
-import {yup} from '../../components/forms/validation';
-import {Row} from '../../components/Layout';
-import {useText} from '../../helpers/locale';
-import {useNavigation} from '../../navigation/useNavigation';
-import {useTopBar} from '../../navigation/useTopBar';
-import {useUpdateEventMutation} from '../../store/eventsApi';
+} from '../../ui/forms/MomentFields';
+import {Section} from '../../ui/forms/Section';
+import {yup} from '../../ui/forms/validation';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface NewGunProps {

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {Page} from '../../components/Page';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
+import {Page} from '../../ui/Page';
+import {Loaded} from '../../ui/states/Loaded';
 import {messages as eventMessages} from '../event/messages';
 import {CourseControl} from './CourseControl';
 import {StatusControl} from './StatusControl';

@@ -1,15 +1,15 @@
 import type {RaceEvent} from '@sailtrack/core/api/clubs';
 import type {EventStatus} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
 import {messages as raceMessages} from '../../components/race/messages';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useUpdateEventMutation} from '../../store/eventsApi';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
 import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {common} from '../../components/messages';
-import {Notice} from '../../components/Notice';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 export interface ImportProgressProps {

@@ -2,12 +2,12 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import type {Fix} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {COLUMN_WIDTH, themedSheet} from '../../helpers/theme';
 import {useNow} from '../../helpers/useNow';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {elapsedMs, type Recording} from '../../store/recording';
+import {COLUMN_WIDTH, themedSheet} from '../../theme';
+import {Figure} from '../../ui/Figure';
 import {messages} from './messages';
 
 interface InstrumentsProps {

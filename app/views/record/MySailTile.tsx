@@ -1,15 +1,15 @@
 import {memo} from 'react';
-import {Chip} from '../../components/Chip';
-import {common} from '../../components/messages';
 import {SailTile} from '../../components/sails/SailTile';
 import {useDeleteSail} from '../../components/sails/useDeleteSail';
 import {VISIBILITY_ICONS} from '../../components/sharing/VisibilityField';
 import {messages as visibilityMessages} from '../../components/sharing/VisibilityField.messages';
-import {SwipeRow} from '../../components/SwipeRow';
 import {SailSyncBadge} from '../../components/sync/SyncBadge';
-import {useText} from '../../helpers/locale';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
+import {Chip} from '../../ui/Chip';
+import {SwipeRow} from '../../ui/lists/SwipeRow';
 import {messages} from './messages';
 
 interface MySailTileProps {

@@ -1,13 +1,13 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {List} from '../../components/List';
-import {Text} from '../../components/Text';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {addSampleSail} from '../../services/import';
 import {refreshSails, useMySails} from '../../services/library';
+import {GUTTER, themedSheet} from '../../theme';
+import {List} from '../../ui/lists/List';
+import {Text} from '../../ui/Text';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {MySailTile} from './MySailTile';
 import {RecordPanel} from './RecordPanel';

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {messages as navigationMessages} from '../../navigation/messages';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectRecordingStatus} from '../../store/recording';

@@ -1,15 +1,15 @@
 import {type FC, useState} from 'react';
 import {Platform, View} from 'react-native';
 import {NextBoat} from '../../components/boats/NextBoat';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {LocationNotice} from '../../components/LocationNotice';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {LocationNotice} from '../../components/gps/LocationNotice';
+import {useText} from '../../locale/text';
 import {startRecording} from '../../services/recorder';
 import {selectLocationAccess} from '../../store/gps';
 import {useStoreState} from '../../store/store';
+import {GUTTER, themedSheet} from '../../theme';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 
 const RING = 156;

@@ -1,15 +1,15 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {Icon, type IconName} from '../../components/icons/Icon';
-import {messages as recordingMessages} from '../../components/recording/messages';
 import {RECORDING_ICONS} from '../../components/recording/RecordingStrip';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import type {GpsQuality} from '../../services/gps';
+import {messages as recordingMessages} from '../../services/recorder/messages';
 import type {Recording} from '../../store/recording';
+import {GUTTER, themedSheet} from '../../theme';
+import {Chip} from '../../ui/Chip';
+import {Icon, type IconName} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface StatusLineProps {

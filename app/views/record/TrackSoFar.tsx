@@ -3,10 +3,10 @@ import {type Fix, type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, useMemo} from 'react';
 import {View} from 'react-native';
 import {ChartMap} from '../../components/map';
-import {Empty} from '../../components/states/Empty';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {useChartColors} from '../../theme/chartColors';
+import {Empty} from '../../ui/states/Empty';
 import {messages} from './messages';
 
 interface TrackSoFarProps {

@@ -1,13 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {ActionBar, barButton} from '../../components/forms/ActionBar';
-import {LocationNotice} from '../../components/LocationNotice';
-import {common} from '../../components/messages';
-import {Notice} from '../../components/Notice';
-import {Page} from '../../components/Page';
-import {showToast} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {LocationNotice} from '../../components/gps/LocationNotice';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {useIsVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useGps} from '../../services/gps';
@@ -18,6 +13,11 @@ import {
 } from '../../services/recorder';
 import {selectRecording} from '../../store/recording';
 import {useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {Notice} from '../../ui/Notice';
+import {Page} from '../../ui/Page';
+import {showToast} from '../../ui/Toast';
 import {Instruments} from './Instruments';
 import {messages} from './messages';
 import {StatusLine} from './StatusLine';

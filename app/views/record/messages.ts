@@ -1,5 +1,5 @@
 import {TRACK_FILE_MESSAGES} from '@sailtrack/core/formats';
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('record', {
   record: 'Record',

@@ -1,15 +1,15 @@
 import {TrackFileError} from '@sailtrack/core/formats';
 import {useState} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {showError, showToast} from '../../components/Toast';
-import {errorText} from '../../helpers/errorText';
-import {useText} from '../../helpers/locale';
+import {errorText} from '../../locale/errorText';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {
   importDocument,
   type Imported,
   pickDocument,
 } from '../../services/import';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError, showToast} from '../../ui/Toast';
 import type {ImportProgressProps} from './ImportProgress';
 import {messages, trackFileMessages} from './messages';
 

@@ -1,21 +1,21 @@
 import type {Registration} from '@sailtrack/core/api/clubs';
 import type {RegistrationStatus} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
-import {Column, Row} from '../../components/Layout';
-import {List} from '../../components/List';
-import {ListRow} from '../../components/ListRow';
 import {messages as raceMessages} from '../../components/race/messages';
 import type {EventProps} from '../../components/race/useEvent';
-import {showError} from '../../components/Toast';
-import {joinFacts} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {joinFacts} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {
   useRegistrationsQuery,
   useUpdateRegistrationMutation,
 } from '../../store/eventsApi';
+import {Button} from '../../ui/Button';
+import {IconButton} from '../../ui/IconButton';
+import {Column, Row} from '../../ui/Layout';
+import {List} from '../../ui/lists/List';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 

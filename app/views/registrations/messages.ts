@@ -1,4 +1,4 @@
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('registrations', {
   none: 'No boat has registered yet.',

@@ -1,15 +1,15 @@
 import type {FC} from 'react';
-import {Column} from '../../components/Layout';
-import {List} from '../../components/List';
 import {messages as raceMessages} from '../../components/race/messages';
 import {PlaceRow} from '../../components/race/PlaceRow';
 import {type EventProps, useEvent} from '../../components/race/useEvent';
 import {usePlaceRows} from '../../components/race/usePlaceRows';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useResultsQuery} from '../../store/eventsApi';
+import {Column} from '../../ui/Layout';
+import {List} from '../../ui/lists/List';
+import {Text} from '../../ui/Text';
 import {messages as eventMessages} from '../event/messages';
 import {messages} from './messages';
 

@@ -4,12 +4,12 @@ import {
   type SailReport,
 } from '@sailtrack/core/analysis';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {Button} from '../../ui/Button';
+import {Column} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {findingMessages, messages} from './messages';
 
 interface FindingsProps {

@@ -2,12 +2,12 @@ import type {Side} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
-import {Row} from '../../components/Layout';
 import type {SpeedRange} from '../../components/sails/trackLines';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {useTheme} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {useTheme} from '../../theme';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 const sheet = StyleSheet.create({

@@ -1,13 +1,13 @@
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/Button';
-import {Section} from '../../components/forms/Section';
-import {Row} from '../../components/Layout';
-import {type ColorRole, Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {joinFacts, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {joinFacts, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Button} from '../../ui/Button';
+import {Section} from '../../ui/forms/Section';
+import {Row} from '../../ui/Layout';
+import {type ColorRole, Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 import type {GoTo} from './useFocus';
 

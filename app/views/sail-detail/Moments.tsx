@@ -6,9 +6,9 @@ import type {
   Shift,
 } from '@sailtrack/core/analysis';
 import type {FC} from 'react';
-import {Chip} from '../../components/Chip';
-import {spansDays, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {spansDays, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Chip} from '../../ui/Chip';
 import {messages} from './messages';
 import {type Moment, MomentList} from './MomentList';
 import type {GoTo} from './useFocus';

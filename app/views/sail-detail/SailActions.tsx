@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {IconAction} from '../../components/actions';
-import {Icon} from '../../components/icons/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import type {IconAction} from '../../ui/actions';
+import {Icon} from '../../ui/icons/Icon';
+import {ListRow} from '../../ui/lists/ListRow';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 
 interface SailActionsProps {
   actions: IconAction[];

@@ -2,20 +2,20 @@ import type {Start} from '@sailtrack/core/analysis';
 import {type Track, trackBounds} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
 import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
-import type {Playhead} from '../../components/replay/playhead';
 import {
   linesBySide,
   linesBySpeed,
   speedRangeOf,
 } from '../../components/sails/trackLines';
 import type {Study} from '../../components/sails/useStudy';
-import {useText} from '../../helpers/locale';
-import {RADIUS, themedSheet, useTheme} from '../../helpers/theme';
-import {useChartColors} from '../../helpers/theme/chartColors';
-import {useSize} from '../../helpers/useSize';
+import {useText} from '../../locale/text';
+import {RADIUS, themedSheet, useTheme} from '../../theme';
+import {useChartColors} from '../../theme/chartColors';
+import type {Playhead} from '../../ui/charts/playhead';
+import {IconButton} from '../../ui/IconButton';
+import {useSize} from '../../ui/useSize';
 import {SidesLegend, SpeedLegend} from './Legend';
 import {messages} from './messages';
 import {useEventMarkers} from './useEventMarkers';

@@ -1,15 +1,15 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
-import type {IconAction} from '../../components/actions';
-import {common} from '../../components/messages';
 import {LoadedSail} from '../../components/sails/LoadedSail';
 import {useDeleteSail} from '../../components/sails/useDeleteSail';
 import {AsOthersNotice, SailOwner, SharingRows} from '../../components/sharing';
-import {useText} from '../../helpers/locale';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
+import type {IconAction} from '../../ui/actions';
 import {messages as sharePhotoMessages} from '../share-photo/messages';
 import {messages} from './messages';
 import {SailActions} from './SailActions';

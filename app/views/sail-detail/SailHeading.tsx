@@ -1,16 +1,16 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Chip} from '../../components/Chip';
-import {Row} from '../../components/Layout';
 import {VISIBILITY_ICONS} from '../../components/sharing/VisibilityField';
 import {messages as visibilityMessages} from '../../components/sharing/VisibilityField.messages';
 import {SailSyncBadge} from '../../components/sync/SyncBadge';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {GUTTER} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import type {SailEntry} from '../../store/sails';
+import {GUTTER} from '../../theme';
+import {Chip} from '../../ui/Chip';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 
 interface SailHeadingProps {
   sail: Sail | SailEntry;

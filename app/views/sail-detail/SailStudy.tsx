@@ -1,13 +1,13 @@
 import type {SailReport, Start} from '@sailtrack/core/analysis';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useState} from 'react';
-import {Plot} from '../../components/charts/Plot';
-import {Section} from '../../components/forms/Section';
 import {Scrubber} from '../../components/replay/Scrubber';
 import {Readout} from '../../components/sails/Readout';
 import {Totals} from '../../components/sails/Totals';
 import {useStudy} from '../../components/sails/useStudy';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {Plot} from '../../ui/charts/Plot';
+import {Section} from '../../ui/forms/Section';
 import {Breakdown} from './Breakdown';
 import {Findings} from './Findings';
 import {messages} from './messages';

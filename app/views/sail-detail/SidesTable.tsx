@@ -6,12 +6,12 @@ import type {
 } from '@sailtrack/core/analysis';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Section} from '../../components/forms/Section';
 import {messages as sailMessages} from '../../components/sails/messages';
-import {Text} from '../../components/Text';
-import {UNKNOWN, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {UNKNOWN, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {Section} from '../../ui/forms/Section';
+import {Text} from '../../ui/Text';
 import {SideKey} from './Legend';
 import {messages} from './messages';
 

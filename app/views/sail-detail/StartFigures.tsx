@@ -1,10 +1,10 @@
 import type {StartSummary} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {Row} from '../../components/Layout';
-import {UNKNOWN, useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {UNKNOWN, useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Figure} from '../../ui/Figure';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface StartFiguresProps {

@@ -1,12 +1,12 @@
 import {racesOf, type SailReport} from '@sailtrack/core/analysis';
 import {type Stretch, type Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import type {Choice} from '../../components/forms/RadioList';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import type {Choice} from '../../ui/RadioList';
 import {messages} from './messages';
 
 interface StretchChooserProps {

@@ -5,11 +5,11 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import {IconButton} from '../../components/IconButton';
 import type {CameraGoal} from '../../components/map';
-import {Page} from '../../components/Page';
-import {useText} from '../../helpers/locale';
-import {themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
+import {themedSheet} from '../../theme';
+import {IconButton} from '../../ui/IconButton';
+import {Page} from '../../ui/Page';
 import {messages} from './messages';
 
 interface StudyLayoutProps {

@@ -1,13 +1,13 @@
 import {type FC, useMemo} from 'react';
-import {TimeChart} from '../../components/charts/TimeChart';
-import {Section} from '../../components/forms/Section';
-import {Column} from '../../components/Layout';
-import type {Playhead} from '../../components/replay/playhead';
 import {messages as sailMessages} from '../../components/sails/messages';
 import {vmgPlot, windPlot} from '../../components/sails/plots';
 import type {Study} from '../../components/sails/useStudy';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import type {Playhead} from '../../ui/charts/playhead';
+import {TimeChart} from '../../ui/charts/TimeChart';
+import {Section} from '../../ui/forms/Section';
+import {Column} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface TimeChartsProps {

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../../components/icons/Icon';
-import {Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Icon} from '../../ui/icons/Icon';
+import {Row} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface WindArrowProps {

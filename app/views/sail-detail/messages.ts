@@ -1,5 +1,5 @@
 import {FINDING_TEXTS} from '@sailtrack/core/analysis';
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const findingMessages = scopedMessages('finding', FINDING_TEXTS);
 

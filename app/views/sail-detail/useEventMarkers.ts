@@ -1,10 +1,10 @@
 import type {Analysis} from '@sailtrack/core/analysis';
 import {useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
-import type {Playhead} from '../../components/replay/playhead';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {useTheme} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {useTheme} from '../../theme';
+import type {Playhead} from '../../ui/charts/playhead';
 import {messages} from './messages';
 
 /** More would hide the track. The lists still lead to each one, and a shorter stretch shows them again. */

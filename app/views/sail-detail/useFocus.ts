@@ -2,8 +2,8 @@ import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {sliceTrack, trackBounds} from '@sailtrack/core/track';
 import {useCallback, useEffect, useState} from 'react';
 import type {CameraGoal} from '../../components/map';
-import {usePlayhead} from '../../components/replay/playhead';
 import type {Study} from '../../components/sails/useStudy';
+import {usePlayhead} from '../../ui/charts/playhead';
 
 export type GoTo = (t: string, durationS?: number) => void;
 

@@ -5,10 +5,10 @@ import {Replay} from '../../components/replay/Replay';
 import {LoadedSail} from '../../components/sails/LoadedSail';
 import {Readout} from '../../components/sails/Readout';
 import {useStudy} from '../../components/sails/useStudy';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
+import {useChartColors} from '../../theme/chartColors';
 import {messages} from '../sail-detail/messages';
 
 interface OneBoatProps {

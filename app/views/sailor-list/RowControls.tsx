@@ -1,16 +1,16 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
 import {FollowButton} from '../../components/sailors/FollowButton';
 import {
   relate,
   useSailorActions,
 } from '../../components/sailors/useSailorActions';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useIsMe} from '../../services/social';
 import type {SailorListName} from '../../store/socialApi';
+import {Button} from '../../ui/Button';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface RowControlsProps extends SailorListName {

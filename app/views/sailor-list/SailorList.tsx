@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {List} from '../../components/List';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsMe, useSailorList} from '../../services/social';
 import type {SailorListName} from '../../store/socialApi';
+import {List} from '../../ui/lists/List';
 import {messages as sailorSearchMessages} from '../sailor-search/messages';
 import {messages} from './messages';
 import {RowControls} from './RowControls';

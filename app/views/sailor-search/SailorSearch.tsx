@@ -3,7 +3,7 @@ import type {FC} from 'react';
 import {FollowButton} from '../../components/sailors/FollowButton';
 import {SailorFinder} from '../../components/sailors/SailorFinder';
 import {SailorRow} from '../../components/sailors/SailorRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {messages} from './messages';
 

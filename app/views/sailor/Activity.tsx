@@ -2,17 +2,17 @@ import type {Sail} from '@sailtrack/core/api/sails';
 import type {Post} from '@sailtrack/core/api/social';
 import {type FC, type ReactNode, useState} from 'react';
 import {View} from 'react-native';
-import {Segments} from '../../components/forms/Segments';
-import {Column} from '../../components/Layout';
-import {List} from '../../components/List';
 import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
 import {SailTile} from '../../components/sails/SailTile';
-import {useText} from '../../helpers/locale';
-import {usePages} from '../../helpers/usePages';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePostsBy, useShownPosts} from '../../services/social';
 import {useSailorSailsInfiniteQuery} from '../../store/socialApi';
+import {Segments} from '../../ui/forms/Segments';
+import {Column} from '../../ui/Layout';
+import {List} from '../../ui/lists/List';
+import {usePages} from '../../ui/lists/usePages';
 import {messages} from './messages';
 
 interface ActivityProps {

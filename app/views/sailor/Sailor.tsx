@@ -1,18 +1,18 @@
 import type {Profile} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {BoatRow} from '../../components/boats/BoatRow';
-import {useMenu} from '../../components/dialogs/useMenu';
-import {Section} from '../../components/forms/Section';
 import {FollowButton} from '../../components/sailors/FollowButton';
 import {ProfileHead} from '../../components/sailors/ProfileHead';
 import {SeasonFigures} from '../../components/sailors/SeasonFigures';
 import {useSailorActions} from '../../components/sailors/useSailorActions';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsMe, useProfile} from '../../services/social';
 import {useSailorBoatsQuery} from '../../store/socialApi';
+import {useMenu} from '../../ui/dialogs/useMenu';
+import {Section} from '../../ui/forms/Section';
+import {Loaded} from '../../ui/states/Loaded';
 import {Activity} from './Activity';
 import {messages} from './messages';
 

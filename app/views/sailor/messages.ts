@@ -1,4 +1,4 @@
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('sailor', {
   title: 'Sailor',

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Column} from '../../components/Layout';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {discardRecording, resumeRecording} from '../../services/recorder';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Column} from '../../ui/Layout';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 /** What can be done with a stopped recording, other than saving it. */

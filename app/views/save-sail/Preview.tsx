@@ -1,11 +1,11 @@
 import {analyseSail, NO_EDITS} from '@sailtrack/core/analysis';
 import {useFormikContext} from 'formik';
 import {type FC, useMemo} from 'react';
-import {Notice} from '../../components/Notice';
 import {SailTile} from '../../components/sails/SailTile';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {summarise} from '../../services/library';
+import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 import type {SaveValues} from './saveDraft';
 import type {Draft} from './useDraft';

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {Page} from '../../components/Page';
-import {Empty} from '../../components/states/Empty';
-import {Loaded} from '../../components/states/Loaded';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
+import {Page} from '../../ui/Page';
+import {Empty} from '../../ui/states/Empty';
+import {Loaded} from '../../ui/states/Loaded';
 import {messages} from './messages';
 import {OtherEndings} from './OtherEndings';
 import {SaveForm} from './SaveForm';

@@ -1,14 +1,14 @@
 import type {FC, ReactNode} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
-import {messages as signInPromptMessages} from '../../components/states/SignInPrompt.messages';
-import {showError} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {messages as signInPromptMessages} from '../../components/sailors/SignInPrompt.messages';
+import {useText} from '../../locale/text';
 import {selectMe, signOut} from '../../services/session';
 import {selectNextBySubject} from '../../store/outbox';
 import {signInRequested} from '../../store/session';
 import {useStoreDispatch, useStoreState} from '../../store/store';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface AccountSettingsProps {

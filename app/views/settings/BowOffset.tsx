@@ -1,10 +1,10 @@
 import {MAX_BOW_OFFSET_M} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
-import {Field} from '../../components/forms/Field';
-import {TextBox} from '../../components/forms/TextBox';
-import {decimal} from '../../components/forms/validation';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {Field} from '../../ui/forms/Field';
+import {TextBox} from '../../ui/forms/TextBox';
+import {decimal} from '../../ui/forms/validation';
 import {messages} from './messages';
 import {usePreferences} from './usePreferences';
 

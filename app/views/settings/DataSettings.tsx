@@ -1,10 +1,10 @@
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
 import {messages as deleteAccountMessages} from '../delete-account/messages';
 import {messages} from '../export/messages';
 

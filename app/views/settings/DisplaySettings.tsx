@@ -5,11 +5,11 @@ import {
   UNIT_SYSTEMS,
 } from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {Field} from '../../components/forms/Field';
-import {Picker} from '../../components/forms/Picker';
-import {Section} from '../../components/forms/Section';
-import {Segments} from '../../components/forms/Segments';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {Field} from '../../ui/forms/Field';
+import {Picker} from '../../ui/forms/Picker';
+import {Section} from '../../ui/forms/Section';
+import {Segments} from '../../ui/forms/Segments';
 import {messages} from './messages';
 import {usePreferences} from './usePreferences';
 

@@ -1,16 +1,16 @@
 import type {FC} from 'react';
-import {Section} from '../../components/forms/Section';
-import {Toggle} from '../../components/forms/Toggle';
-import {Column} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
 import {SyncBadge} from '../../components/sync/SyncBadge';
-import {showError} from '../../components/Toast';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {PRIVACY_SUBJECT} from '../../services/outbox';
 import {changeMe, selectMe} from '../../services/session';
 import {useStoreState} from '../../store/store';
+import {Section} from '../../ui/forms/Section';
+import {Toggle} from '../../ui/forms/Toggle';
+import {Column} from '../../ui/Layout';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showError} from '../../ui/Toast';
 import {messages} from '../privacy-zone/messages';
 import {messages as sailorListMessages} from '../sailor-list/messages';
 

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Section} from '../../components/forms/Section';
-import {Toggle} from '../../components/forms/Toggle';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Section} from '../../ui/forms/Section';
+import {Toggle} from '../../ui/forms/Toggle';
 import {BowOffset} from './BowOffset';
 import {messages} from './messages';
 import {usePreferences} from './usePreferences';

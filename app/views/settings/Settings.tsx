@@ -1,10 +1,10 @@
 import type {FC} from 'react';
-import {useDisclaimer} from '../../components/dialogs/useDisclaimer';
-import {Section} from '../../components/forms/Section';
-import {ListRow} from '../../components/ListRow';
-import {Page} from '../../components/Page';
-import {useText} from '../../helpers/locale';
+import {useDisclaimer} from '../../components/map/useDisclaimer';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
+import {Section} from '../../ui/forms/Section';
+import {ListRow} from '../../ui/lists/ListRow';
+import {Page} from '../../ui/Page';
 import {AccountSettings} from './AccountSettings';
 import {DataSettings} from './DataSettings';
 import {DisplaySettings} from './DisplaySettings';

@@ -1,7 +1,7 @@
 import {memo, type Ref, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
-import {CHEQUER} from '../../helpers/theme/cardInks';
+import {CHEQUER} from '../../theme/cardInks';
 import type {CardStyle} from './cardStyles';
 import {CARD, type CardContent, CardContext} from './parts/card';
 

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Section} from '../../components/forms/Section';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {Section} from '../../ui/forms/Section';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {Card} from './Card';
 import {type CardStyle, TRANSPARENT, WITH_BACKGROUND} from './cardStyles';
 import {messages} from './messages';

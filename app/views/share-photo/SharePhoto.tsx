@@ -1,12 +1,12 @@
 import {type FC, useState} from 'react';
-import {Notice} from '../../components/Notice';
 import {LoadedSail} from '../../components/sails/LoadedSail';
-import {Empty} from '../../components/states/Empty';
-import {useText} from '../../helpers/locale';
-import {useTheme} from '../../helpers/theme';
+import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
+import {useTheme} from '../../theme';
+import {Notice} from '../../ui/Notice';
+import {Empty} from '../../ui/states/Empty';
 import {messages} from './messages';
 import {Studio} from './Studio';
 import {useCardContent} from './useCardContent';

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
-import type {Message} from '../../helpers/messages';
-import {type Ink, INKS} from '../../helpers/theme/cardInks';
+import type {Message} from '../../i18n/scopedMessages';
+import {type Ink, INKS} from '../../theme/cardInks';
 import * as clear from './cards/transparent';
 import * as filled from './cards/withBackground';
 import {messages} from './messages';

@@ -1,7 +1,8 @@
-import {scopedMessages} from '../../helpers/messages';
+import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('sharePhoto', {
   title: 'Share photo',
+  averageSpeed: 'Average speed',
   backgrounds: 'With a background',
   transparent: 'Transparent, to lay over a photo',
   preview: 'Preview: {style}',

@@ -6,9 +6,9 @@ import {
 import {type Track, trackBounds} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import {messages as sailMessages} from '../../components/sails/messages';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {messages as sailDetailMessages} from '../sail-detail/messages';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {messages} from './messages';
 import type {CardContent} from './parts/card';
 
 const TRACK_POINTS = 1200;
@@ -46,7 +46,7 @@ export const useCardContent = (
         tacks > 0
           ? {label: text(sailMessages.tacks), value: format.number(tacks)}
           : {
-              label: text(sailDetailMessages['sides.speed']),
+              label: text(messages.averageSpeed),
               value: format.speed(
                 (report.distanceNm * 3600) / (report.durationS || 1),
               ),

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
-import {TextField} from '../../components/forms/TextField';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
+import {TextField} from '../../ui/forms/TextField';
 import {messages} from './messages';
 
 interface EmailFieldProps {

@@ -1,13 +1,13 @@
 import type {FC} from 'react';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {yup} from '../../components/forms/validation';
-import {showToast} from '../../components/Toast';
-import {selectLanguage, useText} from '../../helpers/locale';
+import {selectLanguage, useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useAskForResetMutation} from '../../store/signInApi';
 import {useStoreState} from '../../store/store';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {yup} from '../../ui/forms/validation';
+import {showToast} from '../../ui/Toast';
 import {EmailField} from './EmailField';
 import {messages} from './messages';
 import {emailRule} from './rules';

@@ -2,10 +2,10 @@ import {MIN_PASSWORD_LENGTH} from '@sailtrack/core/limits';
 import {useFormikContext} from 'formik';
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TextField} from '../../components/forms/TextField';
-import {IconButton} from '../../components/IconButton';
-import {useText} from '../../helpers/locale';
-import {TOUCH_TARGET} from '../../helpers/theme';
+import {useText} from '../../locale/text';
+import {TOUCH_TARGET} from '../../theme';
+import {TextField} from '../../ui/forms/TextField';
+import {IconButton} from '../../ui/IconButton';
 import {messages} from './messages';
 
 interface PasswordFieldProps {

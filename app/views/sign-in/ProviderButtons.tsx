@@ -1,16 +1,16 @@
 import type {Provider} from '@sailtrack/core/api/accounts';
 import {type FC, useState} from 'react';
-import {Button} from '../../components/Button';
-import {Column} from '../../components/Layout';
-import {showError} from '../../components/Toast';
 import {OWN_SERVER_URL} from '../../device/serverAddress';
 import {canAskProvider} from '../../device/signIn';
 import {keysOf} from '../../helpers/keysOf';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {signInWithProvider} from '../../services/session';
 import {selectServerUrl} from '../../store/session';
 import {useSignInOptionsQuery} from '../../store/signInApi';
 import {useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {Column} from '../../ui/Layout';
+import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 const NAMES: Record<Provider, string> = {

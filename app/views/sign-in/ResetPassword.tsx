@@ -1,12 +1,12 @@
 import type {FC} from 'react';
-import {Form} from '../../components/forms/Form';
-import {Section} from '../../components/forms/Section';
-import {yup} from '../../components/forms/validation';
-import {showToast} from '../../components/Toast';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useResetPasswordMutation} from '../../store/signInApi';
+import {Form} from '../../ui/forms/Form';
+import {Section} from '../../ui/forms/Section';
+import {yup} from '../../ui/forms/validation';
+import {showToast} from '../../ui/Toast';
 import {messages} from './messages';
 import {PasswordField} from './PasswordField';
 import {passwordRule} from './rules';

@@ -1,14 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {Logo} from '../../components/icons/Logo';
-import {Column, Row} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
-import {Page} from '../../components/Page';
-import {Text} from '../../components/Text';
 import {CAN_CHOOSE_SERVER} from '../../device/serverAddress';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {
   continuedAsGuest,
@@ -16,6 +9,13 @@ import {
   selectServerUrl,
 } from '../../store/session';
 import {useStoreDispatch, useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {Logo} from '../../ui/icons/Logo';
+import {Column, Row} from '../../ui/Layout';
+import {ListRow} from '../../ui/lists/ListRow';
+import {Notice} from '../../ui/Notice';
+import {Page} from '../../ui/Page';
+import {Text} from '../../ui/Text';
 import {EmailForm} from './EmailForm';
 import {messages} from './messages';
 import {ProviderButtons} from './ProviderButtons';

@@ -5,9 +5,9 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '@sailtrack/core/limits';
-import {messages} from '../../components/forms/messages';
-import {requiredText, yup} from '../../components/forms/validation';
-import {translate} from '../../helpers/locale';
+import {translate} from '../../locale/text';
+import {messages} from '../../ui/forms/messages';
+import {requiredText, yup} from '../../ui/forms/validation';
 
 export const emailRule = requiredText(MAX_EMAIL_LENGTH).matches(
   EMAIL_PATTERN,

@@ -1,10 +1,10 @@
 import {type Approach, timeToBurnS} from '@sailtrack/core/start';
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Figure} from '../../components/Figure';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {RADIUS, themedSheet} from '../../helpers/theme';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {RADIUS, themedSheet} from '../../theme';
+import {Figure} from '../../ui/Figure';
 import {messages} from './messages';
 
 const useSheet = themedSheet(({colors}) => ({

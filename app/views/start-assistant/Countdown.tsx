@@ -1,17 +1,17 @@
 import {COUNTDOWN_PRESETS_MIN} from '@sailtrack/core/start';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {Figure} from '../../components/Figure';
-import {Column, Row} from '../../components/Layout';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {
   startCountdown,
   stopCountdown,
   syncCountdown,
 } from '../../services/start';
+import {Button} from '../../ui/Button';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {Figure} from '../../ui/Figure';
+import {Column, Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 /** Any later, Sync would move the gun of a race already under way. */

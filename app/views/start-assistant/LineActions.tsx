@@ -1,9 +1,9 @@
 import type {FC} from 'react';
-import {ListRow} from '../../components/ListRow';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {clearLine, swapCourseSide} from '../../services/start';
 import {selectStartSetup} from '../../store/start';
 import {useStoreState} from '../../store/store';
+import {ListRow} from '../../ui/lists/ListRow';
 import {LoadEventLine} from './LoadEventLine';
 import {messages} from './messages';
 

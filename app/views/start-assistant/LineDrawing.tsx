@@ -4,11 +4,11 @@ import type {LineFrame} from '@sailtrack/core/start';
 import type {FC} from 'react';
 import {View} from 'react-native';
 import Svg, {G, Path, Rect, Text} from 'react-native-svg';
-import {svgFontFamily} from '../../components/map/font';
 import {Glyph} from '../../components/map/MarkerGlyph';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
-import {useChartColors} from '../../helpers/theme/chartColors';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
+import {svgFontFamily} from '../../theme/font';
 import {messages} from './messages';
 
 const WIDTH = 360;

@@ -1,16 +1,16 @@
 import type {LatLon} from '@sailtrack/core/geo';
 import {favouredEnd} from '@sailtrack/core/start';
 import type {FC} from 'react';
-import {Column} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {
   selectLineFrame,
   selectStartLine,
   selectStartSetup,
 } from '../../store/start';
 import {useStoreState} from '../../store/store';
+import {Column} from '../../ui/Layout';
+import {Text} from '../../ui/Text';
 import {LineDrawing} from './LineDrawing';
 import {messages} from './messages';
 

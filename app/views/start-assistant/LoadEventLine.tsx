@@ -1,11 +1,11 @@
 import {type FC, useState} from 'react';
-import {useDialogs} from '../../components/dialogs/useDialogs';
-import {ListRow} from '../../components/ListRow';
 import {useMyEvents} from '../../components/race/useMyEvents';
-import {showToast} from '../../components/Toast';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {loadLine} from '../../services/start';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {ListRow} from '../../ui/lists/ListRow';
+import {showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 export const LoadEventLine: FC = () => {

@@ -1,14 +1,14 @@
 import type {Line} from '@sailtrack/core/geo';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {Row} from '../../components/Layout';
-import {showToast} from '../../components/Toast';
-import {useFormat} from '../../helpers/format';
-import {useText} from '../../helpers/locale';
+import {useFormat} from '../../locale/format';
+import {useText} from '../../locale/text';
 import {MAX_PING_ACCURACY_M, pingEnd} from '../../services/start';
 import {selectStartSetup} from '../../store/start';
 import {useStoreState} from '../../store/store';
+import {Button} from '../../ui/Button';
+import {Row} from '../../ui/Layout';
+import {showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
 const ENDS = ['pin', 'boat'] as const;

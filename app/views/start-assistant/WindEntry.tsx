@@ -1,15 +1,15 @@
 import {wrap360} from '@sailtrack/core/geo';
 import {type FC, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Field} from '../../components/forms/Field';
-import {TextBox} from '../../components/forms/TextBox';
-import {parseDecimal} from '../../components/forms/validation';
-import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Layout';
-import {useText} from '../../helpers/locale';
+import {useText} from '../../locale/text';
 import {enterWind} from '../../services/start';
 import {selectStartSetup} from '../../store/start';
 import {useStoreState} from '../../store/store';
+import {Field} from '../../ui/forms/Field';
+import {TextBox} from '../../ui/forms/TextBox';
+import {parseDecimal} from '../../ui/forms/validation';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 const STEP_DEG = 5;

@@ -1,8 +1,8 @@
 import {type FC, useEffect, useSyncExternalStore} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {selectLanguage} from '../../helpers/locale';
-import {useTheme} from '../../helpers/theme';
+import {selectLanguage} from '../../locale/text';
 import {useStoreState} from '../../store/store';
+import {useTheme} from '../../theme';
 import {HostedScreen} from './HostedScreen';
 import {layoutStore, trailOf} from './layout';
 import {TabBar} from './TabBar';

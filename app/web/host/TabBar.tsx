@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../../components/icons/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {themedSheet} from '../../helpers/theme';
+import {themedSheet} from '../../theme';
+import {Icon} from '../../ui/icons/Icon';
+import {Text} from '../../ui/Text';
+import {Touchable} from '../../ui/Touchable';
 import {type HostLayout, layoutActions, layoutStore} from './layout';
 
 interface TabBarProps {

@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {common} from '../../components/messages';
-import {Text} from '../../components/Text';
-import {useText} from '../../helpers/locale';
-import {GUTTER, themedSheet} from '../../helpers/theme';
+import {common} from '../../locale/messages';
+import {useText} from '../../locale/text';
+import {GUTTER, themedSheet} from '../../theme';
+import {IconButton} from '../../ui/IconButton';
+import {Text} from '../../ui/Text';
 import {goBack} from './history';
 import type {HostButton, LayoutNode} from './layout';
 import {emit} from './nativeSide';

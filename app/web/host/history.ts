@@ -1,7 +1,7 @@
 // Keeps one browser history entry for each screen that Back leads through.
 import {type Layout, Navigation} from 'react-native-navigation';
+import type {ScreenName} from '../../navigation/destinations';
 import {entries, type ScreenPassProps} from '../../navigation/router';
-import type {ScreenName} from '../../navigation/screens';
 import {HARDWARE_BACK_ID} from '../../navigation/useBackPress';
 import {layoutActions, layoutStore, trailOf} from './layout';
 import {emit} from './nativeSide';

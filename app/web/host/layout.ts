@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import mergeWith from 'lodash/mergeWith';
-import type {IconName} from '../../components/icons/Icon';
+import type {IconName} from '../../ui/icons/Icon';
 
 export interface HostButton {
   id: string;

@@ -4,7 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
 import {type CellLayer, CHART_FONT} from '@sailtrack/core/chart';
-import type {ChartColors} from '../../../helpers/theme/chartColors';
+import type {ChartColors} from '../../../theme/chartColors';
 import {coastPaint} from './coastLayers';
 
 export const SURVEYED: CellLayer[] = ['depthArea', 'surveyedLand'];

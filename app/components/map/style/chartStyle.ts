@@ -1,6 +1,6 @@
 import type {StyleSpecification} from '@maplibre/maplibre-react-native';
 import {DETAIL_ZOOM, detailSource, glyphsUrl} from '@sailtrack/core/chart';
-import type {ChartColors} from '../../../helpers/theme/chartColors';
+import type {ChartColors} from '../../../theme/chartColors';
 import {cellLayers} from './cellLayers';
 import {coastLayers} from './coastLayers';
 

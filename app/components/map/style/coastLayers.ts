@@ -3,7 +3,7 @@ import type {
   LineLayerSpecification,
 } from '@maplibre/maplibre-react-native';
 import type {CoastLayer} from '@sailtrack/core/chart';
-import type {ChartColors} from '../../../helpers/theme/chartColors';
+import type {ChartColors} from '../../../theme/chartColors';
 
 type LinePaint = NonNullable<LineLayerSpecification['paint']>;
 

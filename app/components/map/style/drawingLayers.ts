@@ -3,7 +3,7 @@ import type {
   LineLayerSpecification,
 } from '@maplibre/maplibre-react-native';
 import type {FeatureCollection} from 'geojson';
-import type {ChartColors} from '../../../helpers/theme/chartColors';
+import type {ChartColors} from '../../../theme/chartColors';
 import type {Dash} from '../types';
 import {SEA} from './chartStyle';
 

@@ -1,6 +1,6 @@
 import {Path, Rect} from 'react-native-svg';
 import {speedColor, speedRangeOf} from '../../../components/sails/trackLines';
-import {INKS, SIDE_INKS, SPEED_INKS} from '../../../helpers/theme/cardInks';
+import {INKS, SIDE_INKS, SPEED_INKS} from '../../../theme/cardInks';
 import {box, useCard} from '../parts/card';
 import {Figures} from '../parts/Figures';
 import {Rose, SpeedTrace} from '../parts/ornaments';

@@ -7,11 +7,8 @@ import {
   Rect,
   Stop,
 } from 'react-native-svg';
-import {INKS, SUNSET_SKY} from '../../../helpers/theme/cardInks';
-import {
-  dayChartColors,
-  nightChartColors,
-} from '../../../helpers/theme/chartColors';
+import {INKS, SUNSET_SKY} from '../../../theme/cardInks';
+import {dayChartColors, nightChartColors} from '../../../theme/chartColors';
 import {box, CARD, useCard} from '../parts/card';
 import {Figures} from '../parts/Figures';
 import {AirmailEdge, Rose, Ruling, SignalHoist} from '../parts/ornaments';

@@ -3,8 +3,8 @@ import {fitViewport, projectionOf} from '@sailtrack/core/chart';
 import type {FC} from 'react';
 import {Circle, G, Path} from 'react-native-svg';
 import {Coastline, linePath} from '../../../components/map';
-import {runsOf} from '../../../helpers/runs';
-import type {CoastColors} from '../../../helpers/theme/chartColors';
+import {runsOf} from '../../../components/sails/runs';
+import type {CoastColors} from '../../../theme/chartColors';
 import {type Box, CARD, useCard} from './card';
 
 interface RouteProps {

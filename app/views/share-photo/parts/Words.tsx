@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {G, Text} from 'react-native-svg';
-import {LogoShape} from '../../../components/icons/Logo';
-import {svgFontFamily} from '../../../components/map/font';
+import {svgFontFamily} from '../../../theme/font';
+import {LogoShape} from '../../../ui/icons/Logo';
 import {useCard} from './card';
 import {fitText} from './fitText';
 

@@ -1,7 +1,7 @@
 import type {SeriesPoint} from '@sailtrack/core/analysis';
 import type {Bounds} from '@sailtrack/core/track';
 import {createContext, useContext} from 'react';
-import type {Ink} from '../../../helpers/theme/cardInks';
+import type {Ink} from '../../../theme/cardInks';
 
 /** Every style is drawn on this page, and scaled from it. */
 export const CARD = {width: 360, height: 450};

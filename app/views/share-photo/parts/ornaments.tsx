@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
-import {rosePoint} from '../../../components/charts/rose';
-import {SIGNAL_COLORS} from '../../../helpers/theme/cardInks';
+import {rosePoint} from '../../../components/wind/rose';
+import {SIGNAL_COLORS} from '../../../theme/cardInks';
 import {type Box, CARD, useCard} from './card';
 
 const steps = (count: number) =>

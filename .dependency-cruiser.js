@@ -1,0 +1,74 @@
+/** The app's folders, from the top. Each imports only from those after it. */
+const APP_LAYERS = [
+  'web',
+  'shell',
+  'views',
+  'components',
+  'ui',
+  'navigation',
+  'services',
+  'theme',
+  'locale',
+  'store',
+  'device',
+  'i18n',
+  'helpers',
+];
+
+const forbid = (name, from, to, more) => ({
+  name,
+  severity: 'error',
+  from,
+  to,
+  ...more,
+});
+
+const downwardOnly = (root, layers) =>
+  layers
+    .slice(1)
+    .map((layer, index) =>
+      forbid(
+        'imports-point-down',
+        {path: `^${root}/${layer}/`},
+        {path: `^${root}/(${layers.slice(0, index + 1).join('|')})/`},
+      ),
+    );
+
+export default {
+  forbidden: [
+    ...downwardOnly('app', APP_LAYERS),
+    forbid(
+      'no-circle-of-folders',
+      {path: '^app/', pathNot: '^app/(store|services/server)$'},
+      {circular: true},
+      {scope: 'folder'},
+    ),
+    forbid(
+      'packages-share-only-core',
+      {path: '^(app|server|core)/'},
+      {path: '^(app|server)/', pathNot: '^$1/'},
+    ),
+    forbid(
+      'views-share-only-messages',
+      {path: '^app/views/([^/]+)/'},
+      {path: '^app/views/', pathNot: ['^app/views/$1/', '/messages\\.ts$']},
+    ),
+  ],
+  options: {
+    exclude: [
+      'node_modules',
+      '^app/(android|ios|tests)/',
+      '\\.test\\.',
+      '/tests/',
+      '/testing\\.ts$',
+    ],
+    // A type import ties two folders together as any other does.
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'default'],
+      extensions: ['.ts', '.tsx', '.js', '.json'],
+    },
+    skipAnalysisNotInRules: true,
+  },
+};

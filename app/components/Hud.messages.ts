@@ -1,7 +1,0 @@
-import {scopedMessages} from '../helpers/messages';
-
-export const messages = scopedMessages('hud', {
-  cog: 'COG',
-  sog: 'SOG',
-  trip: 'Trip',
-});

@@ -1,0 +1,176 @@
+import type {ScreenEntry} from '../navigation/destinations';
+import {AddCrew} from '../views/boat/AddCrew';
+import {Boat} from '../views/boat/Boat';
+import {NewBoat} from '../views/boat/NewBoat';
+import {Chart} from '../views/chart/Chart';
+import {ChartAreas} from '../views/chart-areas/ChartAreas';
+import {Checklist} from '../views/checklist/Checklist';
+import {AddAdmin} from '../views/club/AddAdmin';
+import {Club} from '../views/club/Club';
+import {ClubAdmins} from '../views/club/ClubAdmins';
+import {Clubs} from '../views/clubs/Clubs';
+import {NewClub} from '../views/clubs/NewClub';
+import {Compose} from '../views/compose/Compose';
+import {CourseEditor} from '../views/course-editor/CourseEditor';
+import {DeleteAccount} from '../views/delete-account/DeleteAccount';
+import {Disclaimer} from '../views/disclaimer/Disclaimer';
+import {EditEvent} from '../views/edit-event/EditEvent';
+import {EditResults} from '../views/edit-results/EditResults';
+import {EditSail} from '../views/edit-sail/EditSail';
+import {EditStart} from '../views/edit-start/EditStart';
+import {Event} from '../views/event/Event';
+import {Export} from '../views/export/Export';
+import {Feed} from '../views/feed/Feed';
+import {FleetReplay} from '../views/fleet-replay/FleetReplay';
+import {LiveRace} from '../views/live-race/LiveRace';
+import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
+import {PickStretch} from '../views/pick-stretch/PickStretch';
+import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
+import {EditProfile} from '../views/profile/EditProfile';
+import {Profile} from '../views/profile/Profile';
+import {NewGun} from '../views/race-control/NewGun';
+import {RaceControl} from '../views/race-control/RaceControl';
+import {Record as RecordView} from '../views/record/Record';
+import {Registrations} from '../views/registrations/Registrations';
+import {Report} from '../views/report/Report';
+import {Results} from '../views/results/Results';
+import {SailDetail} from '../views/sail-detail/SailDetail';
+import {SailReplay} from '../views/sail-replay/SailReplay';
+import {Sailor} from '../views/sailor/Sailor';
+import {SailorList} from '../views/sailor-list/SailorList';
+import {SailorSearch} from '../views/sailor-search/SailorSearch';
+import {SaveSail} from '../views/save-sail/SaveSail';
+import {Settings} from '../views/settings/Settings';
+import {SharePhoto} from '../views/share-photo/SharePhoto';
+import {ForgotPassword} from '../views/sign-in/ForgotPassword';
+import {ResetPassword} from '../views/sign-in/ResetPassword';
+import {ServerAddress} from '../views/sign-in/ServerAddress';
+import {SignIn} from '../views/sign-in/SignIn';
+import {StartAssistant} from '../views/start-assistant/StartAssistant';
+
+export const screens = {
+  Disclaimer: {view: Disclaimer},
+  SignIn: {view: SignIn},
+  ServerAddress: {view: ServerAddress, modal: true},
+  ForgotPassword: {view: ForgotPassword, modal: true},
+  ResetPassword: {
+    view: ResetPassword,
+    path: 'reset-password',
+    modal: true,
+    beforeSignIn: true,
+  },
+
+  Record: {view: RecordView, path: 'sail', tab: 'sail', ownInstruments: true},
+  SaveSail: {view: SaveSail, modal: true, ownInstruments: true},
+  SailDetail: {
+    view: SailDetail,
+    path: 'sails/:sailId',
+    tab: 'sail',
+    wide: true,
+  },
+  SailReplay: {
+    view: SailReplay,
+    path: 'sails/:sailId/replay',
+    tab: 'sail',
+    wide: true,
+  },
+  SharePhoto: {view: SharePhoto, modal: true},
+  EditSail: {view: EditSail, modal: true},
+  EditStart: {view: EditStart, modal: true, wide: true},
+  PickStretch: {view: PickStretch, modal: true, wide: true},
+
+  Chart: {
+    view: Chart,
+    path: 'chart',
+    tab: 'chart',
+    wide: true,
+    ownInstruments: true,
+  },
+  ChartAreas: {view: ChartAreas},
+  StartAssistant: {view: StartAssistant, ownInstruments: true},
+
+  Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
+  Compose: {view: Compose, modal: true, needsAccount: true},
+  PhotoViewer: {view: PhotoViewer, modal: true, wide: true},
+  SailorSearch: {
+    view: SailorSearch,
+    path: 'sailors',
+    tab: 'feed',
+    needsAccount: true,
+  },
+  Sailor: {
+    view: Sailor,
+    path: 'sailors/:userId',
+    tab: 'feed',
+    needsAccount: true,
+  },
+  SailorList: {view: SailorList, needsAccount: true},
+  Report: {view: Report, modal: true, needsAccount: true},
+
+  Clubs: {view: Clubs, path: 'clubs', tab: 'clubs', needsAccount: true},
+
+  Profile: {view: Profile, path: 'profile', tab: 'profile'},
+  EditProfile: {view: EditProfile, modal: true, needsAccount: true},
+  NewBoat: {view: NewBoat, modal: true, needsAccount: true},
+  Boat: {view: Boat, modal: true, needsAccount: true},
+  AddCrew: {view: AddCrew, needsAccount: true},
+  Checklist: {
+    view: Checklist,
+    path: 'boats/:boatId/checklist',
+    tab: 'profile',
+    needsAccount: true,
+  },
+  Export: {view: Export},
+  DeleteAccount: {
+    view: DeleteAccount,
+    path: 'delete-account',
+    tab: 'profile',
+    modal: true,
+    needsAccount: true,
+  },
+  Settings: {view: Settings, path: 'settings', tab: 'profile'},
+  PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
+
+  Club: {view: Club, path: 'clubs/:clubId', tab: 'clubs', needsAccount: true},
+  NewClub: {view: NewClub, modal: true},
+  ClubAdmins: {view: ClubAdmins, needsAccount: true},
+  AddAdmin: {view: AddAdmin, needsAccount: true},
+  Event: {
+    view: Event,
+    path: 'events/:eventId',
+    tab: 'clubs',
+    needsAccount: true,
+  },
+  EditEvent: {view: EditEvent, modal: true},
+  CourseEditor: {view: CourseEditor, modal: true},
+  Registrations: {view: Registrations, needsAccount: true},
+  RaceControl: {view: RaceControl, needsAccount: true},
+  NewGun: {view: NewGun, modal: true},
+  Results: {
+    view: Results,
+    path: 'events/:eventId/results',
+    tab: 'clubs',
+    needsAccount: true,
+  },
+  EditResults: {view: EditResults, modal: true},
+  LiveRace: {
+    view: LiveRace,
+    path: 'events/:eventId/live',
+    tab: 'clubs',
+    wide: true,
+    needsAccount: true,
+  },
+  FleetReplay: {
+    view: FleetReplay,
+    path: 'events/:eventId/replay',
+    tab: 'clubs',
+    wide: true,
+    needsAccount: true,
+  },
+} satisfies Record<string, ScreenEntry>;
+
+type ListedScreens = typeof screens;
+
+declare module '../navigation/destinations' {
+  interface Screens extends ListedScreens {}
+}

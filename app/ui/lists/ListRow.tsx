@@ -1,0 +1,98 @@
+import type {FC, ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GUTTER, themedSheet} from '../../theme';
+import {Icon, type IconName} from '../icons/Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current choice, a figure or a chip, at the right. */
+  value?: string | ReactElement;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A control of its own, beside the part that is tapped. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  onPress?: () => void;
+}
+
+const useSheet = themedSheet(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.background,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  // A value goes under the words when it would squeeze them.
+  wordsAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  value: {flexShrink: 1},
+  beforeTrailing: {paddingRight: 8},
+  trailing: {paddingRight: GUTTER, paddingVertical: 4, maxWidth: '55%'},
+}));
+
+export const ListRow: FC<ListRowProps> = ({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  danger,
+  onPress,
+}) => {
+  const sheet = useSheet();
+  const main = [sheet.main, !!trailing && sheet.beforeTrailing];
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={danger ? 'danger' : 'textMuted'} />}
+      <View style={sheet.wordsAndValue}>
+        <View style={sheet.words}>
+          <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+          {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        </View>
+        {typeof value === 'string' ? (
+          <Text color="textMuted" style={sheet.value}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+      {onPress && !trailing && !danger && (
+        <Icon name="chevron-right" color="outline" />
+      )}
+    </>
+  );
+  return (
+    <View style={sheet.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={main}>{content}</View>
+      )}
+      {trailing && <View style={sheet.trailing}>{trailing}</View>}
+    </View>
+  );
+};
