@@ -1,5 +1,6 @@
 import {readTrackFile, trackFingerprint} from '@sailtrack/core/formats';
 import {unzipSync} from 'fflate';
+import {withInstruments} from '../../core/src/track/testing';
 import {EXAMPLE_PHOTO} from './examplePhoto';
 import {breakRequests, LOGIN_PAGE, reply} from './faults';
 import {eventually, exampleSail, launchServices} from './launchServices';
@@ -66,6 +67,15 @@ test('with no account, any title makes a safe file of its own that imports back'
   }
   const identity = ({title, track}) => `${title} ${trackFingerprint(track)}`;
   expect(imported.map(identity).sort()).toEqual(sails.map(identity).sort());
+});
+
+test('a sail reads back from the export with its instruments', async () => {
+  const track = withInstruments(exampleSail().track);
+  await app.saveSail(exampleSail({track}));
+  const {files, under} = await runExport();
+  const [path] = under('sails/').filter(name => name.endsWith('.gpx'));
+  const [outing] = await readTrackFile([files[path]], {maxBytes: 1e7});
+  expect(outing.track).toEqual(track);
 });
 
 test('it holds what only the server has and what only the phone has', async () => {

@@ -1,5 +1,6 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {pointCount} from '@sailtrack/core/track';
+import {withInstruments} from '../../core/src/track/testing';
 import {
   breakRequests,
   dropRequest,
@@ -254,8 +255,9 @@ describe('privacy comes first', () => {
 });
 
 describe('a second phone', () => {
-  test('lists my sails, and fetches a track once, when it is wanted', async () => {
-    const sail = await save();
+  test('lists my sails, and fetches a track with its instruments once, when it is wanted', async () => {
+    const track = withInstruments(exampleSail().track);
+    const sail = await save({track});
     await newPhone();
     const seen = watchRequests();
     const [listed] = app.sails();
@@ -266,7 +268,7 @@ describe('a second phone', () => {
     });
 
     await app.loadTrack(listed);
-    expect(await app.loadTrack(listed)).toEqual(exampleSail().track);
+    expect(await app.loadTrack(listed)).toEqual(track);
     expect(seen).toEqual([`GET /sails/${sail.id}`]);
   });
 

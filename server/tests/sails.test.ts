@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {analyseSail} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount} from '@sailtrack/core/track';
+import {withInstruments} from '../../core/src/track/testing';
 import {registerBoat} from './support/boats';
 import {ok} from './support/client';
 import {BEAT, sailBody, uploadSail} from './support/sails';
@@ -47,6 +48,17 @@ describe('uploading', () => {
       tacks: 4,
       userId: sailor.id,
     });
+  });
+
+  test('instruments reach the owner and a viewer, and unknown columns nobody', async () => {
+    const [owner, viewer] = [await server.signUp(), await server.signUp()];
+    const track = withInstruments(BEAT);
+    const id = await uploadSail(owner, {
+      track: [{...track[0], heartRate: track[0].heelDeg}],
+    });
+    for (const sailor of [owner, viewer]) {
+      expect((await ok(sailor.get(`/sails/${id}`))).track).toEqual(track);
+    }
   });
 
   test('repeats, even at the same moment, leave one unchanged sail', async () => {
@@ -150,6 +162,8 @@ describe('a bad upload is refused with its cause', () => {
     [[{...good, t: [2000, 1000]}], 'track[0].t[1]'],
     [[{...good, t: [0, 1e18]}], 'track[0].t[1]'],
     [[{...good, sogKn: [{}, 1]}], 'track[0].sogKn[0]'],
+    [[{...good, heelDeg: [1]}], 'track[0].heelDeg must be an array'],
+    [[{...good, windKn: [1, '2']}], 'track[0].windKn[1]'],
   ])('track %#', async (track, cause) => {
     const sailor = await server.signUp();
     expect(

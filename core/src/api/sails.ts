@@ -6,7 +6,7 @@ import {
   MAX_TITLE_LENGTH,
   VISIBILITIES,
 } from '../limits';
-import type {Outline, Track} from '../track';
+import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
 import {
   changedAtSchema,
   idSchema,
@@ -59,7 +59,7 @@ export const trackSchema = z
   .custom<Track>(Array.isArray)
   .meta({type: 'array'})
   .describe(
-    'Segments, each of the parallel arrays t (epoch milliseconds), lat, lon, sogKn, cogDeg and accuracyM',
+    `Segments, each of the parallel arrays ${COLUMN_NAMES.join(', ')}. t is in epoch milliseconds. The last ${CHANNELS.length} are there only where instruments gave them`,
   );
 
 export const sailUploadSchema = sailSettingsSchema

@@ -1,8 +1,10 @@
-import type {Fix} from '../track';
+import {CHANNELS, type Fix} from '../track';
 import {blankFix, type Log} from './log';
 import {knotsOf, numberOf, orNull} from './numbers';
 import {writtenTimeMs} from './times';
 import type {XmlDialect} from './types';
+
+const OWN_FIELDS = new Map(CHANNELS.map(name => [name.toLowerCase(), name]));
 
 /** GPX 1.0 has speed and course; in 1.1 each maker puts them in an extension of its own. */
 const readField = (fix: Fix, name: string, text: string): void => {
@@ -21,6 +23,13 @@ const readField = (fix: Fix, name: string, text: string): void => {
     case 'accuracy':
     case 'accuracy_horizontal':
       fix.accuracyM = orNull(numberOf(text));
+      break;
+    default: {
+      const channel = OWN_FIELDS.get(name);
+      if (channel) {
+        fix[channel] = orNull(numberOf(text));
+      }
+    }
   }
 };
 

@@ -4,8 +4,10 @@ import {appendFix, emptySegment, type Fix, type Segment} from '../track';
 import {TrackFileError} from './errors';
 
 /** No GPS track is older than GPS time. */
-export const EARLIEST_MS = Date.UTC(1980, 0, 6);
-export const LATEST_MS = Date.UTC(2100, 0, 1);
+const EARLIEST_MS = Date.UTC(1980, 0, 6);
+const LATEST_MS = Date.UTC(2100, 0, 1);
+
+export const isBelievable = (t: number) => t >= EARLIEST_MS && t < LATEST_MS;
 
 export interface Part {
   title: string | null;
@@ -42,7 +44,7 @@ export class Log {
     if (++this.points > MAX_SAIL_POINTS) {
       throw new TrackFileError('tooManyPoints', {maxPoints: MAX_SAIL_POINTS});
     }
-    if (fix.t >= EARLIEST_MS && fix.t < LATEST_MS) {
+    if (isBelievable(fix.t)) {
       if (!this.segment) {
         this.segment = emptySegment();
         this.parts.push({title: this.title, segment: this.segment});

@@ -1,5 +1,5 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
-import {EARLIEST_MS, LATEST_MS} from './log';
+import {isBelievable} from './log';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
@@ -82,7 +82,7 @@ const COUNTS = [
 export const countedTimeMs = (count: number): number => {
   for (const {unitMs, fromMs} of COUNTS) {
     const ms = Math.round(count * unitMs + fromMs);
-    if (ms >= EARLIEST_MS && ms < LATEST_MS) {
+    if (isBelievable(ms)) {
       return ms;
     }
   }

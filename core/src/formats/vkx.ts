@@ -2,7 +2,7 @@ import {distanceM, type LatLon, RAD_PER_DEG, wrap360} from '../geo';
 import {isoTime} from '../time';
 import {joinBytes} from './bytes';
 import {TrackFileError} from './errors';
-import {EARLIEST_MS, LATEST_MS, type Log} from './log';
+import {isBelievable, type Log} from './log';
 import {knotsOf, thousandths} from './numbers';
 import type {Reader} from './types';
 
@@ -54,8 +54,12 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
 
   const addStart = (t: number) => {
     const [pin, boat] = ends;
-    const timely = t >= EARLIEST_MS && t < LATEST_MS;
-    if (timely && isNear(pin) && isNear(boat) && distanceM(pin, boat) > 0) {
+    if (
+      isBelievable(t) &&
+      isNear(pin) &&
+      isNear(boat) &&
+      distanceM(pin, boat) > 0
+    ) {
       log.starts.push({gunAt: isoTime(t), line: {pin, boat}});
     }
   };

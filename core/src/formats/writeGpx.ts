@@ -1,6 +1,13 @@
 import {MPS_PER_KN} from '../geo';
 import {isoTime} from '../time';
-import {fixAt, type Fix, type Segment, type Track} from '../track';
+import {
+  type Channel,
+  CHANNELS,
+  fixAt,
+  type Fix,
+  type Segment,
+  type Track,
+} from '../track';
 
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Sailtrack" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2" xmlns:sailtrack="urn:sailtrack:gpx:1">`;
@@ -24,22 +31,28 @@ const element = (name: string, content: string): string =>
 const figure = (name: string, value: number | null, digits: number): string =>
   value === null ? '' : element(name, decimal(value, digits));
 
-const pointOf = ({t, lat, lon, sogKn, cogDeg, accuracyM}: Fix): string => {
+const pointOf = (fix: Fix, channels: Channel[]): string => {
+  const {t, lat, lon, sogKn, cogDeg, accuracyM} = fix;
   const motion =
     figure('gpxtpx:speed', sogKn && sogKn * MPS_PER_KN, 4) +
     figure('gpxtpx:course', cogDeg, 3);
   const extensions =
     element('gpxtpx:TrackPointExtension', motion) +
-    figure('sailtrack:accuracy', accuracyM, 2);
+    figure('sailtrack:accuracy', accuracyM, 2) +
+    channels
+      .map(name => figure(`sailtrack:${name}`, fix[name] ?? null, 3))
+      .join('');
   // GPX's longitudes stop short of 180.
   const east = decimal(lon, 9).replace(/^180$/, '-180');
   return `<trkpt lat="${decimal(lat, 9)}" lon="${east}"><time>${isoTime(t)}</time>${element('extensions', extensions)}</trkpt>\n`;
 };
 
-const segmentOf = (segment: Segment): string =>
-  `<trkseg>\n${segment.t.map((_, i) => pointOf(fixAt(segment, i))).join('')}</trkseg>\n`;
+const segmentOf = (segment: Segment): string => {
+  const channels = CHANNELS.filter(name => segment[name]);
+  return `<trkseg>\n${segment.t.map((_, i) => pointOf(fixAt(segment, i), channels)).join('')}</trkseg>\n`;
+};
 
-/** GPX 1.1, with speed and course in Garmin's extension, which most programs read. */
+/** GPX 1.1, with speed and course in Garmin's extension, which most programs read, and the rest in ours. */
 export const writeGpx = ({
   title,
   track,

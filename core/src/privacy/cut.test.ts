@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {destination, distanceM} from '../geo';
+import {withInstruments} from '../track/testing';
 import {cutTrack, hiddenTrack} from './cut';
 import {cutEdits} from './edits';
 import {
@@ -152,4 +153,13 @@ test('edits tell others of no time or place that the track hides', () => {
     motoring: [{from: second(5), to: second(6)}],
     starts: [{gunAt: second(5), line: outside}],
   });
+});
+
+test('instruments are cut with their fixes, and leave no trace of hidden readings', () => {
+  const visible = cutTrack(passage, circles);
+  expect(cutTrack(withInstruments(passage), circles)).toEqual(
+    withInstruments(visible),
+  );
+  const heelDeg = [null, null, 5, 5, 5, null, null];
+  expect(cutTrack([{...passage[0], heelDeg}], circles)).toStrictEqual(visible);
 });

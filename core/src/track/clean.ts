@@ -1,20 +1,13 @@
-import {MPS_PER_KN} from '../geo';
 import {SECOND_MS} from '../time';
-import {BREAK_MS, createGate, isPlainlySound, MAX_SPEED_MPS} from './gate';
-import {fixAt, pickFixes} from './segment';
+import {COLUMNS, knownReading, READINGS} from './columns';
+import {BREAK_MS, createFixFilter, isPlainlySound} from './fixFilter';
+import {buildSegment, fixAt, pickFixes} from './segment';
 import type {Segment, Track} from './types';
 
-const MAX_SOG_KN = MAX_SPEED_MPS / MPS_PER_KN;
 /** "About once a minute", with room for a tracker's uneven clock. */
 const SLOW_TRACKER_MS = 40 * SECOND_MS;
 const MISSED_REPORTS_PER_BREAK = 12;
 const INTERVAL_SAMPLES = 101;
-
-export const knownSogKn = (kn: number | null): number | null =>
-  kn !== null && kn >= 0 && kn <= MAX_SOG_KN ? kn : null;
-
-export const knownCogDeg = (deg: number | null): number | null =>
-  deg !== null && deg >= 0 && deg <= 360 ? deg % 360 : null;
 
 /** The gap that is a dropout, and not this tracker's usual silence. */
 const breakMsOf = (times: number[]): number => {
@@ -34,7 +27,7 @@ const breakMsOf = (times: number[]): number => {
 
 /** The indexes of the fixes to keep, a list for each unbroken line. */
 const findLines = (segment: Segment, afterMs: number): number[][] => {
-  const judge = createGate({
+  const judge = createFixFilter({
     breakMs: breakMsOf(segment.t),
     patienceMs: BREAK_MS,
     afterMs,
@@ -79,21 +72,27 @@ const cleanSegment = (segment: Segment, afterMs: number): Track => {
   });
 };
 
-const withKnownMotion = (segment: Segment): Segment => {
-  const {sogKn, cogDeg} = segment;
-  for (let i = 0; i < sogKn.length; i++) {
-    const kn = sogKn[i] ?? 0;
-    const deg = cogDeg[i] ?? 0;
-    if (!(kn >= 0 && kn <= MAX_SOG_KN && deg >= 0 && deg < 360)) {
-      return {
-        ...segment,
-        sogKn: sogKn.map(knownSogKn),
-        cogDeg: cogDeg.map(knownCogDeg),
-      };
+const areAllKnown = (values: (number | null)[], min: number, max: number) => {
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i] ?? 0;
+    if (!(value >= min && value < max)) {
+      return false;
     }
   }
-  return segment;
+  return true;
 };
+
+const withKnownReadings = (segment: Segment): Segment =>
+  READINGS.reduce((known, name) => {
+    const values = segment[name];
+    return !values || areAllKnown(values, COLUMNS[name].min, COLUMNS[name].max)
+      ? known
+      : buildSegment(column =>
+          column === name
+            ? values.map(value => knownReading(name, value))
+            : known[column],
+        );
+  }, segment);
 
 /**
  * Drops inaccurate, impossible, repeated and late fixes, and breaks the line at gaps and jumps.
@@ -104,7 +103,7 @@ export const cleanTrack = (track: Track): Track => {
   let endMs = -1;
   for (const segment of track) {
     for (const piece of cleanSegment(segment, endMs)) {
-      cleaned.push(withKnownMotion(piece));
+      cleaned.push(withKnownReadings(piece));
       endMs = piece.t[piece.t.length - 1];
     }
   }

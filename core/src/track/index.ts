@@ -1,6 +1,7 @@
 export * from './bounds';
 export {cleanTrack} from './clean';
-export {BREAK_MS, MAX_ACCURACY_M} from './gate';
+export * from './columns';
+export {BREAK_MS, MAX_ACCURACY_M} from './fixFilter';
 export * from './odometer';
 export * from './outline';
 export * from './segment';

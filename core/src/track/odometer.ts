@@ -1,8 +1,8 @@
 import {directionDeg, METRES_PER_NM, MPS_PER_KN} from '../geo';
 import {SECOND_MS} from '../time';
-import {knownCogDeg, knownSogKn} from './clean';
-import {BREAK_MS, createGate} from './gate';
-import {createGauge} from './gauge';
+import {knownReading} from './columns';
+import {BREAK_MS, createFixFilter} from './fixFilter';
+import {createDistanceMeter} from './distanceMeter';
 import type {Fix} from './types';
 
 interface OdometerStep {
@@ -24,13 +24,13 @@ interface Odometer {
 /** Shorter than for a finished track, because the boat stands still on screen meanwhile. */
 const PATIENCE_MS = 5 * SECOND_MS;
 
-const gateAfter = (afterMs: number) =>
-  createGate({breakMs: BREAK_MS, patienceMs: PATIENCE_MS, afterMs});
+const filterAfter = (afterMs: number) =>
+  createFixFilter({breakMs: BREAK_MS, patienceMs: PATIENCE_MS, afterMs});
 
 /** `cleanTrack` and `trackTotals` for fixes as they arrive, in constant time and memory. */
 export const createOdometer = (): Odometer => {
-  let judge = gateAfter(-1);
-  let gauge: ReturnType<typeof createGauge> | null = null;
+  let judge = filterAfter(-1);
+  let meter: ReturnType<typeof createDistanceMeter> | null = null;
   let earlierM = 0;
   let lastT = -1;
 
@@ -38,13 +38,13 @@ export const createOdometer = (): Odometer => {
     const verdict = judge(fix);
     const startsSegment =
       verdict === 'starts' || verdict === 'jumps' || verdict === 'replaces';
-    const reportedKn = knownSogKn(fix.sogKn);
-    const reportedDeg = knownCogDeg(fix.cogDeg);
+    const reportedKn = knownReading('sogKn', fix.sogKn);
+    const reportedDeg = knownReading('cogDeg', fix.cogDeg);
     if (startsSegment) {
-      earlierM += gauge && verdict !== 'replaces' ? gauge.reading.distanceM : 0;
-      gauge = createGauge(fix.t, fix.lat, fix.lon);
-    } else if (gauge && verdict === 'joins') {
-      gauge.add(
+      earlierM += meter && verdict !== 'replaces' ? meter.reading.distanceM : 0;
+      meter = createDistanceMeter(fix.t, fix.lat, fix.lon);
+    } else if (meter && verdict === 'joins') {
+      meter.add(
         fix.t,
         fix.lat,
         fix.lon,
@@ -56,7 +56,7 @@ export const createOdometer = (): Odometer => {
       return null;
     }
     lastT = fix.t;
-    const {distanceM, eastMps, northMps, underWay} = gauge.reading;
+    const {distanceM, eastMps, northMps, underWay} = meter.reading;
     const seenKn = underWay ? Math.hypot(eastMps, northMps) / MPS_PER_KN : 0;
     return {
       startsSegment,
@@ -69,7 +69,7 @@ export const createOdometer = (): Odometer => {
   };
 
   const breakLine = () => {
-    judge = gateAfter(lastT);
+    judge = filterAfter(lastT);
   };
 
   return {add, breakLine};

@@ -1,15 +1,39 @@
+import {CHANNELS, type Column, COLUMN_NAMES, COLUMNS} from './columns';
 import type {Fix, Segment, Track} from './types';
 
-export const emptySegment = (): Segment => ({
-  t: [],
-  lat: [],
-  lon: [],
-  sogKn: [],
-  cogDeg: [],
-  accuracyM: [],
-});
+type Values = (number | null)[];
+
+/** A segment of the columns that `valuesOf` gives, less any channel with no value in it. */
+export const buildSegment = (
+  valuesOf: (name: Column) => Values | undefined,
+): Segment => {
+  const segment: Partial<Record<Column, Values>> = {};
+  for (const name of COLUMN_NAMES) {
+    const values = valuesOf(name);
+    // An empty channel would also tell a viewer that it had values in a hidden part.
+    if (
+      COLUMNS[name].kind !== 'channel' ||
+      values?.some(value => value !== null)
+    ) {
+      segment[name] = values;
+    }
+  }
+  return segment as Segment;
+};
+
+export const emptySegment = (): Segment => buildSegment(() => []);
+
+// These two run for every fix on an engine with no JIT, so they spell out the columns that are
+// always there.
 
 export const appendFix = (segment: Segment, fix: Fix): void => {
+  for (let c = 0; c < CHANNELS.length; c++) {
+    const value = fix[CHANNELS[c]] ?? null;
+    if (value !== null) {
+      segment[CHANNELS[c]] ??= segment.t.map(() => null);
+    }
+    segment[CHANNELS[c]]?.push(value);
+  }
   segment.t.push(fix.t);
   segment.lat.push(fix.lat);
   segment.lon.push(fix.lon);
@@ -18,36 +42,36 @@ export const appendFix = (segment: Segment, fix: Fix): void => {
   segment.accuracyM.push(fix.accuracyM);
 };
 
-export const fixAt = (segment: Segment, index: number): Fix => ({
-  t: segment.t[index],
-  lat: segment.lat[index],
-  lon: segment.lon[index],
-  sogKn: segment.sogKn[index],
-  cogDeg: segment.cogDeg[index],
-  accuracyM: segment.accuracyM[index],
-});
+export const fixAt = (segment: Segment, index: number): Fix => {
+  const fix: Fix = {
+    t: segment.t[index],
+    lat: segment.lat[index],
+    lon: segment.lon[index],
+    sogKn: segment.sogKn[index],
+    cogDeg: segment.cogDeg[index],
+    accuracyM: segment.accuracyM[index],
+  };
+  for (let c = 0; c < CHANNELS.length; c++) {
+    const values = segment[CHANNELS[c]];
+    if (values) {
+      fix[CHANNELS[c]] = values[index];
+    }
+  }
+  return fix;
+};
 
 export const pointCount = (track: Track): number =>
   track.reduce((count, segment) => count + segment.t.length, 0);
-
-const mapColumns = (
-  segment: Segment,
-  change: <Value>(column: Value[]) => Value[],
-): Segment => ({
-  t: change(segment.t),
-  lat: change(segment.lat),
-  lon: change(segment.lon),
-  sogKn: change(segment.sogKn),
-  cogDeg: change(segment.cogDeg),
-  accuracyM: change(segment.accuracyM),
-});
 
 /** The fixes from `start` up to, but not including, `end`. */
 export const sliceSegment = (
   segment: Segment,
   start: number,
   end: number,
-): Segment => mapColumns(segment, column => column.slice(start, end));
+): Segment => buildSegment(name => segment[name]?.slice(start, end));
 
 export const pickFixes = (segment: Segment, indexes: number[]): Segment =>
-  mapColumns(segment, column => indexes.map(index => column[index]));
+  buildSegment(name => {
+    const values = segment[name];
+    return values && indexes.map(index => values[index]);
+  });

@@ -8,8 +8,9 @@ import {
 } from '../geo';
 import {CASCAIS_BAY, seededRandom, wander} from '../simulator';
 import {SECOND_MS} from '../time';
+import {CHANNELS} from './columns';
 import {appendFix, emptySegment} from './segment';
-import type {Fix, Segment} from './types';
+import type {Fix, Segment, Track} from './types';
 
 export const START_MS = Date.UTC(2025, 5, 14, 13);
 
@@ -77,3 +78,15 @@ export const segmentOf = (fixes: Fix[]): Segment => {
   fixes.forEach(fix => appendFix(segment, fix));
   return segment;
 };
+
+/** A track with every channel, whose values name their own fix: the seconds of its minute. */
+export const withInstruments = (track: Track): Track =>
+  track.map(segment => ({
+    ...segment,
+    ...Object.fromEntries(
+      CHANNELS.map((name, c) => [
+        name,
+        segment.t.map(t => (Math.floor(t / SECOND_MS) % 60) + c / 8),
+      ]),
+    ),
+  }));

@@ -1,5 +1,6 @@
 import {bearingDeg, wrap180, wrap360} from '../geo';
 import {SECOND_MS} from '../time';
+import {COLUMNS, READINGS} from './columns';
 import {fixAt, sliceSegment} from './segment';
 import type {Fix, Stretch, Track} from './types';
 
@@ -31,20 +32,23 @@ export const sliceTrack = (track: Track, stretch: Stretch): Track => {
 
 const between = (a: Fix, b: Fix, t: number): Fix => {
   const share = (t - a.t) / (b.t - a.t);
-  return {
+  const fix = {
+    ...a,
     t,
     lat: a.lat + (b.lat - a.lat) * share,
     lon: wrap180(a.lon + wrap180(b.lon - a.lon) * share),
-    sogKn:
-      a.sogKn === null || b.sogKn === null
-        ? null
-        : a.sogKn + (b.sogKn - a.sogKn) * share,
-    cogDeg:
-      a.cogDeg === null || b.cogDeg === null
-        ? null
-        : wrap360(a.cogDeg + wrap180(b.cogDeg - a.cogDeg) * share),
-    accuracyM: (share < 0.5 ? a : b).accuracyM,
   };
+  for (const name of READINGS) {
+    const [from, to] = [a[name], b[name]];
+    if (typeof from === 'number' && typeof to === 'number') {
+      fix[name] = COLUMNS[name].circular
+        ? wrap360(from + wrap180(to - from) * share)
+        : from + (to - from) * share;
+    } else if (from !== undefined) {
+      fix[name] = null;
+    }
+  }
+  return fix;
 };
 
 const segmentAt = (track: Track, tMs: number) =>

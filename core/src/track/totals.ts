@@ -1,6 +1,6 @@
 import {METRES_PER_NM} from '../geo';
 import {isoTime, SECOND_MS} from '../time';
-import {createGauge} from './gauge';
+import {createDistanceMeter} from './distanceMeter';
 import {pointCount} from './segment';
 import type {Totals, Track} from './types';
 
@@ -15,7 +15,7 @@ export const trackTotals = (track: Track): Totals | null => {
   let distanceM = 0;
   let maxSogKn = 0;
   for (const {t, lat, lon, sogKn, cogDeg, accuracyM} of segments) {
-    const {add, reading} = createGauge(t[0], lat[0], lon[0]);
+    const {add, reading} = createDistanceMeter(t[0], lat[0], lon[0]);
     for (let i = 1; i < t.length; i++) {
       add(t[i], lat[i], lon[i], sogKn[i], cogDeg[i], accuracyM[i]);
     }

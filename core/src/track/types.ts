@@ -1,15 +1,12 @@
-import type {LatLon} from '../geo';
+import type {Channel, ColumnOf} from './columns';
 
-/** One GPS reading. `t` is epoch milliseconds; `null` is a value that the source did not give. */
-export interface Fix extends LatLon {
-  t: number;
-  sogKn: number | null;
-  cogDeg: number | null;
-  accuracyM: number | null;
-}
+/** One GPS reading, with the instruments' at that moment. `null` is a value that the source did not give. */
+export type Fix = Record<ColumnOf<'position'>, number> &
+  Record<ColumnOf<'receiver'>, number | null> &
+  Partial<Record<Channel, number | null>>;
 
 /** An unbroken run of fixes, in time order, as parallel arrays. */
-export type Segment = {[Field in keyof Fix]: Fix[Field][]};
+export type Segment = {[Name in keyof Fix]: Exclude<Fix[Name], undefined>[]};
 
 /** A pause, a gap and the privacy cut each end a segment. */
 export type Track = Segment[];

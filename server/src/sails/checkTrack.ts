@@ -1,9 +1,13 @@
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
-import {pointCount, type Segment, type Track} from '@sailtrack/core/track';
+import {
+  buildSegment,
+  type Column,
+  COLUMNS,
+  pointCount,
+  type Segment,
+  type Track,
+} from '@sailtrack/core/track';
 import {ApiError} from '../http/errors';
-
-/** Past it, ISO 8601 times no longer sort as text. */
-const LAST_TIME_MS = Date.UTC(9999, 0);
 
 export const tooManyPoints = () =>
   new ApiError(
@@ -11,52 +15,43 @@ export const tooManyPoints = () =>
     `A sail may have up to ${MAX_SAIL_POINTS} points.`,
   );
 
-const isWithin = (value: unknown, min: number, max: number) =>
-  typeof value === 'number' && value >= min && value <= max;
-
-const isReading = (value: unknown) => value === null || Number.isFinite(value);
-
-type Rule = (value: unknown, index: number, all: number[]) => boolean;
-
-/** An implausible speed or course is no reason to refuse a sail: `cleanTrack` ignores it. */
-const RULES: Record<keyof Segment, [Rule, string]> = {
-  t: [
-    (t, i, all) => isWithin(t, i > 0 ? all[i - 1] : 0, LAST_TIME_MS),
-    'a time in epoch milliseconds, no earlier than the one before',
-  ],
-  lat: [lat => isWithin(lat, -90, 90), 'a latitude'],
-  lon: [lon => isWithin(lon, -180, 180), 'a longitude'],
-  sogKn: [isReading, 'a number or null'],
-  cogDeg: [isReading, 'a number or null'],
-  accuracyM: [isReading, 'a number or null'],
+const EXPECTED: Partial<Record<Column, string>> = {
+  t: 'a time in epoch milliseconds, no earlier than the one before',
+  lat: 'a latitude',
+  lon: 'a longitude',
 };
+
+/** An implausible reading is no reason to refuse a sail: `cleanTrack` ignores it. */
+const isReading = (value: unknown) => value === null || Number.isFinite(value);
 
 const checkSegment = (sent: Partial<Segment> | null, index: number) => {
   const length = Array.isArray(sent?.t) ? sent.t.length : 0;
-  const columns = Object.entries(RULES).map(([field, [rule, expected]]) => {
-    const given = sent?.[field as keyof Segment];
-    const values =
-      rule === isReading ? (given ?? Array(length).fill(null)) : given;
-    const name = `track[${index}].${field}`;
+  return buildSegment(name => {
+    const {kind, min, max} = COLUMNS[name];
+    const values: unknown =
+      sent?.[name] ?? (kind === 'receiver' ? Array(length).fill(null) : null);
+    if (kind === 'channel' && values === null) {
+      return undefined;
+    }
+    const refusal = (fault: string) =>
+      new ApiError('invalid_track', `track[${index}].${name}${fault}.`);
     if (!Array.isArray(values) || values.length !== length) {
-      throw new ApiError(
-        'invalid_track',
-        `${name} must be an array, as long as t.`,
-      );
+      throw refusal(' must be an array, as long as t');
     }
-    const bad = values.findIndex((value, i) => !rule(value, i, values));
+    const isInRange = (value: unknown, i: number) =>
+      typeof value === 'number' &&
+      value >= (name === 't' && i > 0 ? values[i - 1] : min) &&
+      value <= max;
+    const isRight = kind === 'position' ? isInRange : isReading;
+    const bad = values.findIndex((value, i) => !isRight(value, i));
     if (bad >= 0) {
-      throw new ApiError(
-        'invalid_track',
-        `${name}[${bad}] must be ${expected}.`,
-      );
+      throw refusal(`[${bad}] must be ${EXPECTED[name] ?? 'a number or null'}`);
     }
-    return [field, values];
+    return values;
   });
-  return Object.fromEntries(columns) as Segment;
 };
 
-/** The track that a client sent, with nothing in it but its six columns. */
+/** The track that a client sent, with nothing in it but the columns that a track can have. */
 export const checkTrack = (sent: (Partial<Segment> | null)[]): Track => {
   const track = sent.map(checkSegment).filter(({t}) => t.length > 0);
   if (track.length === 0) {

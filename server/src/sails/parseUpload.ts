@@ -2,7 +2,7 @@ import {z} from 'zod';
 import type {ApiErrorBody} from '@sailtrack/core/api/errors';
 import {type SailUpload, sailUploadSchema} from '@sailtrack/core/api/sails';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
-import {pointCount} from '@sailtrack/core/track';
+import {COLUMN_NAMES, pointCount} from '@sailtrack/core/track';
 import {ApiError} from '../http/errors';
 import {refuseLongLists} from '../http/longLists';
 import {analysisText} from './analysisText';
@@ -17,7 +17,7 @@ export interface ParsedUpload {
 }
 
 const MAX_CONTAINERS = 1_000_000;
-const MAX_VALUES = 6 * MAX_SAIL_POINTS + MAX_CONTAINERS;
+const MAX_VALUES = COLUMN_NAMES.length * MAX_SAIL_POINTS + MAX_CONTAINERS;
 const [COMMA, BRACKET, BRACE, QUOTE] = Buffer.from(',[{"');
 
 /** Parsed, a body of nothing but `{},` would take twenty times its size in memory. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {SaxesParser} from 'saxes';
 import {describe, expect, test} from 'vitest';
 import {writeGpx} from '..';
-import {segmentOf} from '../../track/testing';
+import {segmentOf, withInstruments} from '../../track/testing';
 import {fixesOf, gpxFile, gpxPoint, tcxFile} from './files';
 import {
   expectSamePlaces,
@@ -105,7 +105,10 @@ describe('writeGpx', () => {
     const unknown = fixes
       .slice(110)
       .map(fix => ({...fix, sogKn: null, cogDeg: null, accuracyM: null}));
-    const track = [segmentOf(fixes.slice(0, 100)), segmentOf(unknown)];
+    const track = [
+      ...withInstruments([segmentOf(fixes.slice(0, 100))]),
+      segmentOf(unknown),
+    ];
     expect(await read(writeGpx({title: 'Race 1', track}))).toEqual([
       {title: 'Race 1', track, starts: []},
     ]);

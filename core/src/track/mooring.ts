@@ -14,12 +14,12 @@ interface Tally {
  * By positions alone, noise that swings smoothly is just like a penalty turn, except that it goes
  * on. So once a boat has stayed too long in one berth, what was counted there is taken back.
  */
-export const createTether = (tally: Tally, tiedT: number) => {
+export const createMooringCheck = (tally: Tally, arrivedT: number) => {
   let eastM = 0;
   let northM = 0;
   let furthestM2 = 0;
-  let tiedM = 0;
-  let tiedKn = 0;
+  let arrivalM = 0;
+  let arrivalKn = 0;
 
   /** `vouched` when the receiver's own speed says that the boat moves. */
   return (t: number, step: Step, vouched: boolean) => {
@@ -30,18 +30,18 @@ export const createTether = (tally: Tally, tiedT: number) => {
       furthestM2 = outM2;
     }
     const free = vouched || outM2 >= BERTH_M * BERTH_M;
-    if (t - tiedT > MAX_BERTH_CROSSING_MS) {
+    if (t - arrivedT > MAX_BERTH_CROSSING_MS) {
       tally.distanceM = Math.min(
         tally.distanceM,
-        tiedM + Math.sqrt(furthestM2),
+        arrivalM + Math.sqrt(furthestM2),
       );
-      tally.topKn = free ? tally.topKn : tiedKn;
+      tally.topKn = free ? tally.topKn : arrivalKn;
     }
     if (free) {
       eastM = northM = furthestM2 = 0;
-      tiedT = t;
-      tiedM = tally.distanceM;
-      tiedKn = tally.topKn;
+      arrivedT = t;
+      arrivalM = tally.distanceM;
+      arrivalKn = tally.topKn;
     }
   };
 };

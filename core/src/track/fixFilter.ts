@@ -1,20 +1,18 @@
 import {METRES_PER_DEG, RAD_PER_DEG, wrap180} from '../geo';
 import {MINUTE_MS, SECOND_MS} from '../time';
+import {COLUMNS, MAX_SPEED_MPS} from './columns';
 import type {Fix, Segment} from './types';
 
 export const MAX_ACCURACY_M = 50;
 /** A gap this long is a break in the line. */
 export const BREAK_MS = MINUTE_MS;
 
-/** Above a motorway's, so that a drive home survives to be recognised and trimmed. */
-export const MAX_SPEED_MPS = 60;
 const MAX_ACCELERATION_MPS2 = 4;
 const MAX_SPEED_GAIN_MPS = 25;
 /** What GPS noise alone can put between two good fixes. */
 const NOISE_M = 30;
 const MIN_RIVAL_FIXES = 3;
-/** The start of the year 10000, where ISO 8601 times change their form. */
-const END_OF_TIME_MS = 253_402_300_800_000;
+const LAST_TIME_MS = COLUMNS.t.max;
 
 type Verdict =
   /** Continues the line. */
@@ -31,7 +29,7 @@ type Verdict =
   /** The rival line has outgrown the line, which was itself the error. */
   | 'replaces';
 
-interface GateRules {
+interface FilterRules {
   /** A gap this long starts a new line. */
   breakMs: number;
   /** How long a rival line must last to be believed. */
@@ -55,7 +53,7 @@ const isUsable = (
   accuracyM: number | null,
 ): boolean =>
   t >= 0 &&
-  t < END_OF_TIME_MS &&
+  t <= LAST_TIME_MS &&
   lat >= -90 &&
   lat <= 90 &&
   lon >= -180 &&
@@ -94,7 +92,7 @@ const extend = (run: Run, fix: Fix, metres: number): void => {
 };
 
 /**
- * Whether a gate would take every fix without a second look, as it does on most tracks that are
+ * Whether the filter would take every fix without a second look, as it does on most tracks that are
  * already clean. This is a third of the work of asking it.
  */
 export const isPlainlySound = (segment: Segment, afterMs: number): boolean => {
@@ -120,7 +118,11 @@ export const isPlainlySound = (segment: Segment, afterMs: number): boolean => {
 };
 
 /** Judges the fixes of one segment as they come, in constant time and memory. */
-export const createGate = ({breakMs, patienceMs, afterMs}: GateRules) => {
+export const createFixFilter = ({
+  breakMs,
+  patienceMs,
+  afterMs,
+}: FilterRules) => {
   let line: Run | null = null;
   let rival: Run | null = null;
   let floorMs = afterMs;

@@ -1,7 +1,7 @@
 import {MPS_PER_KN} from '../geo';
 import {createSmoother, type Step} from './smoother';
 import {steadyByPositions, steadyByReceiver} from './steadiness';
-import {BERTH_M, createTether, MAX_BERTH_CROSSING_MS} from './tether';
+import {BERTH_M, createMooringCheck, MAX_BERTH_CROSSING_MS} from './mooring';
 
 /** After a step this long, GPS noise is small beside the distance run. */
 const LONG_STEP_S = 5;
@@ -47,7 +47,7 @@ const speedKnOf = ({eastMps, northMps}: Reading, sogKn: number | null) => {
  * Summing hops would count noise as distance. So the smoothed path counts only while the boat moves
  * steadily. Otherwise only straight progress out of a berth-sized circle counts, which keeps a drift.
  */
-export const createGauge = (
+export const createDistanceMeter = (
   firstT: number,
   firstLat: number,
   firstLon: number,
@@ -62,7 +62,7 @@ export const createGauge = (
   const smooth = createSmoother(firstT, firstLat, firstLon);
   const byReceiver = steadyByReceiver();
   const byPositions = steadyByPositions();
-  const tether = createTether(reading, firstT);
+  const takeBackIfMoored = createMooringCheck(reading, firstT);
   let lastKn = 0;
   // From the centre of the berth to the smoothed position, and how much of that is counted.
   let outEastM = 0;
@@ -110,7 +110,7 @@ export const createGauge = (
       outEastM = outNorthM = countedM = 0;
       berthT = t;
     }
-    tether(t, step, steady && !!sogKn && cogDeg !== null);
+    takeBackIfMoored(t, step, steady && !!sogKn && cogDeg !== null);
   };
 
   return {reading, add};
