@@ -2,12 +2,12 @@ import {EXAMPLE_PHOTO} from './examplePhoto';
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
 import stored from './samples/boats-v1.json';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
-let bo;
+let ana: Sailor;
+let bo: Sailor;
 let boatId;
 let url;
 let flares;

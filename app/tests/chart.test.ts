@@ -123,7 +123,7 @@ test('an area cut short offline is finished at the next launch, and can be delet
   expect(app.areas()).toMatchObject([
     {stalled: false, progress: 1, bytes: 1e6, bounds: BAY},
   ]);
-  expect([...phone.kept.chartPacks.values()][0].options.maxZoom).toBe(14);
+  expect([...phone.kept.chartPacks!.values()][0].options.maxZoom).toBe(14);
 
   await app.deleteArea(app.areas()[0].id);
   expect((await launch()).areas()).toEqual([]);

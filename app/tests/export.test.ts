@@ -1,4 +1,8 @@
-import {readTrackFile, trackFingerprint} from '@sailtrack/core/formats';
+import {
+  type Outing,
+  readTrackFile,
+  trackFingerprint,
+} from '@sailtrack/core/formats';
 import {unzipSync} from 'fflate';
 import {withInstruments} from '../../core/src/track/testing';
 import {EXAMPLE_PHOTO} from './examplePhoto';
@@ -22,7 +26,7 @@ const runExport = async (options = {}) => {
     signal: new AbortController().signal,
     ...options,
   });
-  const files = unzipSync(phone.files.get(file.uri.replace('file://', '')));
+  const files = unzipSync(phone.files.get(file.uri.replace('file://', ''))!);
   const text = path => Buffer.from(files[path]).toString();
   const under = start =>
     Object.keys(files).filter(path => path.startsWith(start));
@@ -57,7 +61,7 @@ test('with no account, any title makes a safe file of its own that imports back'
 
   expect(file.uri).toMatch(/^file:\/\/\/cache\/.*\.zip$/);
   expect(cached()).toHaveLength(1);
-  const imported = [];
+  const imported: Outing[] = [];
   for (const path of under('sails/')) {
     expect(path).toMatch(/^sails\/\d[\p{L}\p{N}_-]+\.(gpx|json)$/u);
     expect(Buffer.byteLength(path)).toBeLessThan(255);

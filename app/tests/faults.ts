@@ -39,7 +39,7 @@ export const breakRequests = (start, fault) =>
 
 /** A list that fills with the names of the requests made from now on. */
 export const watchRequests = () => {
-  const seen = [];
+  const seen: string[] = [];
   intercept((request, send) => seen.push(nameOf(request)) && send());
   return seen;
 };

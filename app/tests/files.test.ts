@@ -15,7 +15,7 @@ test('appends land in the order made, and a torn last line is handed back', asyn
   await Promise.all(written.map(line => appendText('a/log', `${line}\n`)));
   await appendText('a/log', 'torn');
 
-  const lines = [];
+  const lines: string[] = [];
   expect(await readLines('a/log', line => lines.push(line))).toBe('torn');
   expect(lines).toEqual(written);
 });

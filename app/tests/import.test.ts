@@ -60,7 +60,7 @@ test('a long file is read in steps, and can be cancelled between them', async ()
   const app = await launchServices();
   const gpx = writeGpx({title: 'Long', track: outing(undefined, 1500)});
   const control = new AbortController();
-  const shares = [];
+  const shares: number[] = [];
   const onProgress = share => shares.push(share) === 5 && control.abort();
 
   await expect(

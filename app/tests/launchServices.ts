@@ -1,5 +1,8 @@
 import {setTimeout as pause} from 'node:timers/promises';
+import type {Visibility} from '@sailtrack/core/limits';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import type * as Store from '../store/store';
+import type * as DataLayer from './dataLayer';
 import {killApp, phone} from './phone';
 
 const realNow = performance.now.bind(performance);
@@ -29,19 +32,14 @@ export const idle = async () => {
 /** Kills the app, if it runs, and starts its data layer with no screens. */
 export const launchServices = async () => {
   killApp();
-  const {store, storeRestored} = require('../store/store');
+  const {store, storeRestored}: typeof Store = require('../store/store');
   await storeRestored;
   await require('../services/sync').startSync();
-  const app = {
-    ...require('../services/library'),
-    ...require('../services/outbox'),
-    ...require('../services/session'),
-    ...require('../store/outbox'),
-    ...require('../store/sails'),
-    ...require('../store/session'),
-    ...require('../store/settings'),
-  };
-  const select = (selector, ...args) => selector(store.getState(), ...args);
+  const app: typeof DataLayer = require('./dataLayer');
+  const select = <Args extends unknown[], Value>(
+    selector: (state: Store.RootState, ...args: Args) => Value,
+    ...args: Args
+  ) => selector(store.getState(), ...args);
   return {
     ...app,
     store,
@@ -65,9 +63,16 @@ export const launchServices = async () => {
 };
 
 /** A short beat with two tacks, ready for `saveSail`. */
-export const exampleSail = (details = {}, seed = 1) => ({
+export const exampleSail = <
+  Details extends Partial<Parameters<typeof DataLayer.saveSail>[0]>,
+>(
+  details?: Details,
+  seed = 1,
+) => ({
   track: simulateSail({script: beatSteps(2, 60), seed}).track,
   title: 'Evening sail',
-  visibility: 'private',
-  ...details,
+  visibility: 'private' as Visibility,
+  ...(details as Details),
 });
+
+export type Services = Awaited<ReturnType<typeof launchServices>>;

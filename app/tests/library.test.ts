@@ -1,8 +1,13 @@
 import {sliceSegment} from '@sailtrack/core/track';
-import {exampleSail, idle, launchServices} from './launchServices';
+import {
+  exampleSail,
+  idle,
+  launchServices,
+  type Services,
+} from './launchServices';
 import {phone, switchPhone} from './phone';
 
-let app;
+let app: Services;
 
 beforeEach(async () => {
   switchPhone();
@@ -18,7 +23,7 @@ const titles = () =>
     .sort();
 
 const saveThree = async () => {
-  const sails = [];
+  const sails: {id: string}[] = [];
   for (const title of ['A', 'B', 'C']) {
     sails.push(await app.saveSail(exampleSail({title, visibility: 'public'})));
   }
@@ -50,7 +55,7 @@ test.each([
   ['lost', path => phone.files.delete(path)],
   [
     'cut short',
-    path => phone.files.set(path, phone.files.get(path).subarray(0, 99)),
+    path => phone.files.set(path, phone.files.get(path)!.subarray(0, 99)),
   ],
   ['not a list', path => phone.files.set(path, Buffer.from('{"entries": 7}'))],
 ])('a list of sails that is %s is rebuilt', async (_, damage) => {

@@ -5,11 +5,11 @@ import {launchApp} from './launchApp';
 import {idle} from './launchServices';
 import {setOnline, switchPhone} from './phone';
 import {ALLOWED, changeAccess, freezeTimers, play, sail} from './receiver';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
+let ana: Sailor;
 let app;
 
 const onServer = async () => (await ana.call('GET', '/me/sails')).sails;

@@ -1,14 +1,19 @@
 import {EXAMPLE_PHOTO} from './examplePhoto';
 import {breakRequests, dropRequest, watchRequests} from './faults';
-import {exampleSail, idle, launchServices} from './launchServices';
+import {
+  exampleSail,
+  idle,
+  launchServices,
+  type Services,
+} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
 import {freezeTimers} from './receiver';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
-let app;
+let ana: Sailor;
+let app: Services;
 
 beforeEach(async () => {
   switchPhone();
@@ -58,7 +63,7 @@ test('a photo waits through a relaunch, goes up once, and is then cleared away',
 
 test('a refused item says why, and can be given up', async () => {
   await queuePhoto(Buffer.from('not a picture'));
-  expect(app.select(app.selectSyncFailure, 'portrait').code).toBe(
+  expect(app.select(app.selectSyncFailure, 'portrait')?.code).toBe(
     'not_an_image',
   );
 
@@ -68,7 +73,7 @@ test('a refused item says why, and can be given up', async () => {
 });
 
 test('items on one subject keep their order, though the clock is set back between launches', async () => {
-  const sent = [];
+  const sent: unknown[] = [];
   const defineNote = () =>
     app.defineOutboxKind({
       name: 'note',

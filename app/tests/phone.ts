@@ -22,7 +22,16 @@ const newPhone = () => ({
   onRequest: (request, send) => send(),
   requestsUnderWay: 0,
   /** What other fakes keep across launches, under their own names. */
-  kept: {},
+  kept: {} as {
+    screenAwake?: boolean;
+    chartPacks?: Map<string, {options: {maxZoom: number}}>;
+    document?: {name: string; bytes: string | Uint8Array};
+    chosenPhotos?: Buffer[];
+    pickCount?: number;
+    provider?: ((nonce?: string) => unknown) | null;
+    notifee?: object;
+    receiver?: object;
+  },
   launch: Symbol(),
 });
 

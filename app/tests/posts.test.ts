@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
-let bo;
+let ana: Sailor;
+let bo: Sailor;
 let app;
 
 const launch = async () => {
@@ -105,7 +105,7 @@ test('a follower removed at sea is gone before that day’s sail goes up', async
   const sail = await app.saveSail(exampleSail({visibility: 'followers'}));
   await app.changeRelation('remove', bo.user.id);
   await idle();
-  const answers = [];
+  const answers: number[] = [];
   phone.onRequest = async (_, send) => {
     const reply = await send();
     answers.push((await bo.call('GET', `/sails/${sail.id}`)).status);

@@ -50,7 +50,7 @@ test.each([
   ['google', 'android', unbound, {}],
   ['facebook', 'ios', plain, {nonce: expect.any(String)}],
   ['facebook', 'android', unbound, {}],
-])(
+] as const)(
   '%s on %s: backing out sends nothing, and a token goes with its nonce',
   async (provider, platform, tokenOf, extras) => {
     const app = await launchOn(platform);
@@ -78,7 +78,7 @@ test.each([
 test('a provider’s token never goes to a typed server', async () => {
   const app = await launchOn('ios');
   app.store.dispatch(app.serverChosen('https://club.example.org'));
-  const sentTo = [];
+  const sentTo: string[] = [];
   breakRequests('POST', (send, {url}) => sentTo.push(url) && send());
   answerProvider(() => 'token');
 

@@ -1,8 +1,8 @@
 import {launchApp} from './launchApp';
-import {idle, launchServices} from './launchServices';
+import {idle, launchServices, type Services} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
 import stored from './samples/told-v1.json';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
@@ -10,9 +10,9 @@ const MINUTE_MS = 60_000;
 const inMinutes = count =>
   new Date(Date.now() + count * MINUTE_MS).toISOString();
 
-let ana;
-let bo;
-let app;
+let ana: Sailor;
+let bo: Sailor;
+let app: Services;
 
 const tray = () => require('@notifee/react-native').tray();
 const shown = () => tray().shown.map(({title, body}) => body ?? title);
@@ -60,7 +60,7 @@ test('with nothing new, nothing is shown or asked', async () => {
 test('news comes on the timer, keeps while offline, and is told once', async () => {
   const timer = jest.spyOn(globalThis, 'setInterval');
   await relaunch();
-  const [tick] = timer.mock.calls.find(([, ms]) => ms === 5 * MINUTE_MS);
+  const [tick] = timer.mock.calls.find(([, ms]) => ms === 5 * MINUTE_MS)!;
   const {id, entry} = await enterRace(inMinutes(600));
   await bo.call('PATCH', entry, {status: 'accepted'});
   await follow(bo);
@@ -120,7 +120,7 @@ test('what version 1 noted as told is not told again', async () => {
   await follow(bo);
   const path = [...phone.files.keys()].find(name => name.endsWith('told.json'));
   const text = JSON.stringify(stored).replace('USER', bo.user.id);
-  phone.files.set(path, Buffer.from(text));
+  phone.files.set(path!, Buffer.from(text));
   await follow(await server.signUp('Cy Example'));
   await relaunch();
   expect(shown()).toEqual(['Cy Example now follows you']);

@@ -88,13 +88,20 @@ describe('laying a course', () => {
 });
 
 describe('the live chart', () => {
+  const boat = {
+    boatId: 'a',
+    sailNumber: 'POR 1',
+    sogKn: null,
+    cogDeg: null,
+    noSignal: false,
+  };
   const heard = (step, s) => [
-    {boatId: 'a', ...at(step), t: new Date(s * 1000).toISOString()},
+    {...boat, ...at(step), t: new Date(s * 1000).toISOString()},
   ];
   const first = nextGlides(new Map(), heard(0, 0), 0);
 
   test('a boat glides to its new position, and no further', () => {
-    const glide = nextGlides(first, heard(2, 5), 5000).get('a');
+    const glide = nextGlides(first, heard(2, 5), 5000).get('a')!;
     expect(positionOn(glide, 7500).lat).toBeCloseTo(at(1).lat, 8);
     expect(positionOn(glide, 60_000).lat).toBeCloseTo(at(2).lat, 8);
   });
@@ -102,12 +109,13 @@ describe('the live chart', () => {
   test('no way is drawn across a private stretch', () => {
     const hidden = nextGlides(
       first,
-      [{boatId: 'a', t: null, lat: null, lon: null}],
+      [{...boat, t: null, lat: null, lon: null}],
       5000,
     );
     expect(hidden.size).toBe(0);
     expect(
-      positionOn(nextGlides(hidden, heard(9, 10), 10_000).get('a'), 10_000).lat,
+      positionOn(nextGlides(hidden, heard(9, 10), 10_000).get('a')!, 10_000)
+        .lat,
     ).toBe(at(9).lat);
   });
 

@@ -1,11 +1,13 @@
 import {setImmediate} from 'node:timers';
 import {destination, MPS_PER_KN} from '@sailtrack/core/geo';
 import {DAY_MS} from '@sailtrack/core/time';
+import type {Fix} from '@sailtrack/core/track';
 import {
   AuthorizationStatus,
   LocationFilterPolicy,
   PersistMode,
 } from '@transistorsoft/background-geolocation-types';
+import type {Config} from 'react-native-background-geolocation';
 import {phone} from './phone';
 
 // The native side of react-native-background-geolocation, and the tests' hand on it. It punishes
@@ -16,24 +18,26 @@ export const REFUSED = {status: AuthorizationStatus.DeniedAlways};
 
 const STOP_TIMEOUT_FIXES = 300;
 
+const newReceiver = () => ({
+  provider: {
+    enabled: true,
+    status: AuthorizationStatus.NotDetermined as number,
+    accuracyAuthorization: 0,
+  },
+  /** What the sailor will answer when asked. */
+  answer: ALLOWED as object,
+  config: {} as Config,
+  enabled: false,
+  isMoving: false,
+  stillFixes: 0,
+  /** `app`; `headless` once Android has closed the window; `nobody` while JavaScript is suspended. */
+  deliversTo: 'app',
+  stored: [] as {uuid: string; timestamp: string}[],
+  recordsRead: 0,
+});
+
 export const receiver = () =>
-  (phone.kept.receiver ??= {
-    provider: {
-      enabled: true,
-      status: AuthorizationStatus.NotDetermined,
-      accuracyAuthorization: 0,
-    },
-    /** What the sailor will answer when asked. */
-    answer: ALLOWED,
-    config: {},
-    enabled: false,
-    isMoving: false,
-    stillFixes: 0,
-    /** `app`; `headless` once Android has closed the window; `nobody` while JavaScript is suspended. */
-    deliversTo: 'app',
-    stored: [],
-    recordsRead: 0,
-  });
+  (phone.kept.receiver ??= newReceiver()) as ReturnType<typeof newReceiver>;
 
 /** As in the phone's settings. */
 export const changeAccess = change => {
@@ -49,7 +53,7 @@ export const settle = () => new Promise(resolve => setImmediate(resolve));
 export const freezeTimers = (now = '2026-06-13T10:00:00Z') =>
   jest.useFakeTimers({now: new Date(now), doNotFake: ['nextTick']});
 
-const passes = ({geolocation = {}, activity = {}}, fix) => {
+const passes = ({geolocation = {}, activity = {}}: Config, fix) => {
   const keepsGoing =
     activity.disableStopDetection &&
     geolocation.pausesLocationUpdatesAutomatically === false;
@@ -66,7 +70,7 @@ const passes = ({geolocation = {}, activity = {}}, fix) => {
   );
 };
 
-const store = ({persistence = {}}, reading) => {
+const store = ({persistence = {}}: Config, reading) => {
   const {stored} = receiver();
   if (persistence.persistMode !== PersistMode.None && !reading.sample) {
     stored.push(reading);
@@ -78,7 +82,10 @@ const store = ({persistence = {}}, reading) => {
 };
 
 /** One reading from the satellites. The phone always believes that it is lying still. */
-export const receive = async ({sample = false, ...given}) => {
+export const receive = async ({
+  sample = false,
+  ...given
+}: Partial<Fix> & {sample?: boolean}) => {
   const fix = {t: Date.now(), accuracyM: 4, ...given};
   if (fix.t > Date.now() && 'clock' in setTimeout) {
     jest.setSystemTime(fix.t);

@@ -21,7 +21,7 @@ const launch = async () => {
   const {act: actReact, fireEvent, screen, visible} = launchApp();
   // The testing library resets the frozen clock as it loads.
   jest.setSystemTime(nowMs);
-  const act = work =>
+  const act = (work?) =>
     actReact(async () => {
       await work?.();
       await settle();
@@ -77,7 +77,7 @@ test('a sail is recorded, paused, picked up after a kill, saved and analysed', a
   expect(app.visible().getByLabelText(/Speed \(SOG\): \d\.\d kn/)).toBeTruthy();
 
   await app.press('Pause');
-  expect(receiver().config.app.stopOnTerminate).toBe(true);
+  expect(receiver().config.app?.stopOnTerminate).toBe(true);
   await app.press('Resume');
   await app.act(() => play([sliceSegment(beat, 300, 400)]));
   app = await launch();
@@ -91,7 +91,7 @@ test('a sail is recorded, paused, picked up after a kill, saved and analysed', a
   expect(app.sails()).toMatchObject([
     {title: 'Tuning up', visibility: 'private', points: beat.t.length},
   ]);
-  expect(receiver().config.app.stopOnTerminate).toBe(true);
+  expect(receiver().config.app?.stopOnTerminate).toBe(true);
   expect(receiver().stored).toEqual([]);
 });
 

@@ -3,7 +3,12 @@ import {analyseSail} from '@sailtrack/core/analysis';
 import {destination} from '@sailtrack/core/geo';
 import {seededRandom} from '@sailtrack/core/simulator';
 import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
-import {pointCount, trackBounds, trackTotals} from '@sailtrack/core/track';
+import {
+  type Fix,
+  pointCount,
+  trackBounds,
+  trackTotals,
+} from '@sailtrack/core/track';
 import {killApp, phone, switchPhone} from './phone';
 import {
   changeAccess,
@@ -68,7 +73,7 @@ describe('on the water', () => {
       await receive({t: inASecond(), ...jittered});
     }
 
-    const report = analyseSail(await app.track());
+    const report = analyseSail(await app.track())!;
     expect(app.state().distanceNm).toBeLessThan(0.05);
     expect(report.distanceNm).toBeLessThan(0.05);
     expect(report.analysis.tacks).toBe(0);
@@ -93,7 +98,7 @@ describe('on the water', () => {
     await receive(badFix(halfway));
     await sail({...EAST_AT_5_KN, from: halfway, seconds: 60});
 
-    const totals = trackTotals(await app.track());
+    const totals = trackTotals(await app.track())!;
     expect(totals.points).toBe(120);
     expect(totals.maxSogKn).toBeCloseTo(5, 1);
     expect(totals.distanceNm).toBeCloseTo((5 * 119) / 3600, 2);
@@ -132,7 +137,7 @@ describe('on the water', () => {
 
     const track = await app.track();
     expect(track.map(({t}) => t.length)).toEqual([360, 360]);
-    expect(trackTotals(track).distanceNm).toBeCloseTo(1, 1);
+    expect(trackTotals(track)!.distanceNm).toBeCloseTo(1, 1);
     expect(app.state()).toMatchObject({bankedMs: 720_000, status: 'stopped'});
     expect(app.state().distanceNm).toBeCloseTo(1, 1);
     expect(app.state().trail).toHaveLength(2);
@@ -159,7 +164,7 @@ describe('on the water', () => {
     await receive({t: inASecond(), lat: -17, lon: 179.999});
     await receive({t: Date.now() + 50_000, lat: -17, lon: -179.999});
 
-    const {east, west} = trackBounds(app.state().trail);
+    const {east, west} = trackBounds(app.state().trail)!;
     expect(app.state().distanceNm * 1852).toBeCloseTo(213, 0);
     expect(east - west).toBeCloseTo(0.002, 6);
   });
@@ -182,7 +187,7 @@ describe('on the water', () => {
   test('each fix costs the same in hour 24 as in minute 1', async () => {
     const app = await record();
     const aMinute = async () => {
-      const written = [];
+      const written: number[] = [];
       const readBefore = receiver().recordsRead;
       phone.onWrite = (_, bytes) => void written.push(bytes.length);
       await sail({...EAST_AT_5_KN, seconds: 60});
@@ -318,7 +323,7 @@ describe('what stays on the phone', () => {
 
   test('showing a position stores no track, and ends with its last watcher', async () => {
     const app = await launch();
-    const seen = [];
+    const seen: Fix[] = [];
     await app.askForLocation();
     const release = app.watchGps(fix => seen.push(fix));
     await settle();

@@ -2,7 +2,7 @@ import {pointCount} from '@sailtrack/core/track';
 import {eventually, idle, launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
 import {ALLOWED, changeAccess, freezeTimers, sail} from './receiver';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
@@ -13,8 +13,8 @@ const A_MINUTE = {
   seconds: 60,
 };
 
-let ana;
-let bo;
+let ana: Sailor;
+let bo: Sailor;
 let app;
 
 const launch = async () => {
@@ -36,7 +36,7 @@ const recordAMinute = async () => {
   return shown().id;
 };
 
-const save = async draft =>
+const save = async (draft?) =>
   require('../views/save-sail/saveDraft').saveDraft(
     draft ?? (await app.readRecording()),
     {title: 'Evening sail', visibility: 'private', trim: null},

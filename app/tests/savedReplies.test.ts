@@ -1,13 +1,18 @@
 import {breakRequests, LOGIN_PAGE} from './faults';
-import {exampleSail, idle, launchServices} from './launchServices';
+import {
+  exampleSail,
+  idle,
+  launchServices,
+  type Services,
+} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
-let bo;
-let app;
+let ana: Sailor;
+let bo: Sailor;
+let app: Services;
 let sailId;
 
 beforeEach(async () => {

@@ -3,7 +3,7 @@ import {destination} from '@sailtrack/core/geo';
 import {launchApp} from './launchApp';
 import {exampleSail, idle} from './launchServices';
 import {switchPhone} from './phone';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 const PIN = {lat: 38.655, lon: -9.41};
@@ -14,20 +14,20 @@ jest.setTimeout(360_000);
 
 let app;
 let Navigation;
-let ana;
+let ana: Sailor;
 
-const act = work =>
+const act = (work?) =>
   app.act(async () => {
     await work?.();
     await idle();
   });
 
-const goTo = (name, props) =>
+const goTo = (name, props?) =>
   act(() => require('../navigation/router').goTo(name, props));
 
 /** The commands that reach the native side from now on. */
 const watchCommands = (...names) => {
-  const seen = [];
+  const seen: string[] = [];
   Navigation.events().registerCommandListener(
     name => names.includes(name) && seen.push(name),
   );
@@ -36,9 +36,11 @@ const watchCommands = (...names) => {
 
 beforeEach(async () => {
   switchPhone();
-  globalThis.WebSocket = function Unanswered() {
-    return {close: () => {}};
-  };
+  Object.assign(globalThis, {
+    WebSocket: function Unanswered() {
+      return {close: () => {}};
+    },
+  });
   ana = await server.signUp();
   app = launchApp();
   ({Navigation} = require('react-native-navigation'));
@@ -116,7 +118,7 @@ test('every screen opens, with nothing in it that only a browser can draw', asyn
   const {screens} = require('../shell/screens');
   const {openFrom} = require('../navigation/router');
   const {TABS} = require('../navigation/tabs');
-  const faults = [];
+  const faults: unknown[] = [];
   let name;
   let stackId = TABS[0].id;
   // A replay would never come to rest.

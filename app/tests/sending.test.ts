@@ -3,7 +3,7 @@ import {breakRequests, dropRequest} from './faults';
 import {eventually, idle, launchServices} from './launchServices';
 import {phone, reachable, switchPhone} from './phone';
 import {ALLOWED, changeAccess, freezeTimers, sail} from './receiver';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const NodeSocket = require('../../node_modules/ws/index.js');
 
@@ -12,7 +12,7 @@ const START = {lat: 38.655, lon: -9.41};
 
 let sockets;
 let sent;
-let ana;
+let ana: Sailor;
 let race;
 let app;
 let position;
@@ -83,7 +83,7 @@ const connected = async () => {
 beforeEach(async () => {
   switchPhone();
   [sockets, sent, position] = [[], [], START];
-  globalThis.WebSocket = PhoneSocket;
+  Object.assign(globalThis, {WebSocket: PhoneSocket});
   ana = await server.signUp();
   const boat = await ana.call('POST', '/boats', {
     name: 'Example',

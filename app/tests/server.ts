@@ -44,7 +44,11 @@ export const serverForTests = ({
     },
 
     /** A request from outside the phone. */
-    call: async (method, path, {token, body} = {}) => {
+    call: async (
+      method,
+      path,
+      {token, body}: {token?: string; body?: object} = {},
+    ) => {
       const reply = await fetch(server.url + path, {
         method,
         headers: {
@@ -68,7 +72,7 @@ export const serverForTests = ({
       const {token, user} = await server.call('POST', '/auth/email', {
         body: {...credentials, create: true, displayName},
       });
-      const call = (method, path, body) =>
+      const call = (method, path, body?) =>
         server.call(method, path, {token, body});
       return {credentials, user, call};
     },
@@ -81,3 +85,7 @@ export const serverForTests = ({
   });
   return server;
 };
+
+export type Sailor = Awaited<
+  ReturnType<ReturnType<typeof serverForTests>['signUp']>
+>;

@@ -5,15 +5,21 @@ import {
   loseReply,
   watchRequests,
 } from './faults';
-import {eventually, exampleSail, idle, launchServices} from './launchServices';
+import {
+  eventually,
+  exampleSail,
+  idle,
+  launchServices,
+  type Services,
+} from './launchServices';
 import {phone, setOnline, switchPhone} from './phone';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 const clubServer = serverForTests({address: 'https://club.example.org'});
 
-let ana;
-let app;
+let ana: Sailor;
+let app: Services;
 
 beforeEach(async () => {
   switchPhone();

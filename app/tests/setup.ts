@@ -25,7 +25,7 @@ for (const name of [
 ]) {
   delete Intl[name];
 }
-delete Intl.NumberFormat.prototype.formatToParts;
+Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
 
 // A killed app's timers die with it, and so never keep Jest running.
 for (const name of ['setTimeout', 'setInterval']) {

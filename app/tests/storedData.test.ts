@@ -11,7 +11,7 @@ test('what version 1 left on a phone opens whole', async () => {
   }
   phone.keyValues = new Map(Object.entries(stored.keyValues));
   phone.keychain = new Map(Object.entries(stored.keychain));
-  const tried = [];
+  const tried: string[] = [];
   breakRequests('', (_, request) => {
     tried.push(`${nameOf(request)} ${request.headers.Authorization}`);
     return reply(503, {code: 'busy'});

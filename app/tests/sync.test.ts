@@ -9,15 +9,20 @@ import {
   reply,
   watchRequests,
 } from './faults';
-import {exampleSail, idle, launchServices} from './launchServices';
+import {
+  exampleSail,
+  idle,
+  launchServices,
+  type Services,
+} from './launchServices';
 import {setOnline, switchPhone} from './phone';
 import {freezeTimers} from './receiver';
-import {serverForTests} from './server';
+import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
 
-let ana;
-let app;
+let ana: Sailor;
+let app: Services;
 
 const newPhone = async () => {
   const former = switchPhone();
@@ -32,7 +37,7 @@ const takeUp = async other => {
   await idle();
 };
 
-const save = async details => {
+const save = async (details?) => {
   const sail = await app.saveSail(exampleSail(details));
   await idle();
   return sail;
@@ -67,7 +72,7 @@ describe('uploads', () => {
 
   test('retries come at 30 s, doubling to 30 min, and Retry does not wait', async () => {
     freezeTimers();
-    const triedAtS = [];
+    const triedAtS: number[] = [];
     const startMs = Date.now();
     const mend = breakRequests('PUT', () => {
       triedAtS.push((Date.now() - startMs) / 1000);
@@ -108,7 +113,7 @@ describe('uploads', () => {
     const sail = await save();
     expect(app.stateOf(sail)).toBe('failed');
     expect(
-      app.select(app.selectSyncFailure, app.sailSubject(sail.id)).code,
+      app.select(app.selectSyncFailure, app.sailSubject(sail.id))?.code,
     ).toBe('unconfirmed');
 
     mend();
@@ -208,7 +213,7 @@ describe('privacy comes first', () => {
     const sail = await save({visibility: 'public'});
     await app.editSail(sail.id, {visibility: 'private'});
     await idle();
-    const sent = [];
+    const sent: string[] = [];
     breakRequests(
       'P',
       (send, {data}) => sent.push(JSON.parse(data).visibility) && send(),
@@ -231,7 +236,7 @@ describe('privacy comes first', () => {
       await app.editSail(sail.id, {[field]: changes[field]});
     }
     await idle();
-    const sent = [];
+    const sent: string[] = [];
     breakRequests(
       'PATCH',
       (send, {data}) => sent.push(Object.keys(JSON.parse(data))[0]) && send(),

@@ -116,8 +116,8 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
   await eventually(() => expect(app.select(app.selectOutbox)).toEqual([]));
   expect(app.sails().map(app.stateOf)).toEqual(Array(SAILS).fill('synced'));
 
-  const arrived = [];
-  for (let page = {more: true, revision: 0}; page.more;) {
+  const arrived: string[] = [];
+  for (let page = {more: true, revision: 0, sails: []}; page.more;) {
     page = await ana.call('GET', `/me/sails?since=${page.revision}`);
     arrived.push(...page.sails.map(({id}) => id));
   }

@@ -1,8 +1,13 @@
 import {readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {parse, TYPE} from '@formatjs/icu-messageformat-parser';
+import {
+  parse,
+  type PluralOrSelectOption,
+  TYPE,
+} from '@formatjs/icu-messageformat-parser';
 import {LANGUAGES} from '@sailtrack/core/limits';
 import {translations} from '../i18n';
+import type {Message} from '../i18n/scopedMessages';
 
 const APP = join(__dirname, '..');
 const NOT_SOURCE = ['android', 'ios', 'node_modules', 'tests'];
@@ -10,19 +15,19 @@ const NOT_SOURCE = ['android', 'ios', 'node_modules', 'tests'];
 const english = readdirSync(APP, {withFileTypes: true})
   .filter(entry => entry.isDirectory() && !NOT_SOURCE.includes(entry.name))
   .flatMap(({name}) =>
-    readdirSync(join(APP, name), {recursive: true})
+    readdirSync(join(APP, name), {recursive: true, encoding: 'utf8'})
       .filter(file => /\bmessages\.ts$/.test(file))
       .map(file => join(APP, name, file)),
   )
-  .flatMap(file => Object.values(require(file)))
+  .flatMap(file => Object.values<Record<string, Message>>(require(file)))
   .flatMap(scope => Object.values(scope));
 const ids = english.map(({id}) => id);
 
 const flatten = elements =>
   elements.flatMap(element => [
     element,
-    ...Object.values(element.options ?? {}).flatMap(({value}) =>
-      flatten(value),
+    ...Object.values<PluralOrSelectOption>(element.options ?? {}).flatMap(
+      ({value}) => flatten(value),
     ),
   ]);
 

@@ -36,7 +36,7 @@ const merge = (sail: Sail, mine: SailEntry | undefined): SailEntry => {
 
 export const takeInSails = (account: Account, sails: Sail[]) =>
   withLibrary(async () => {
-    const changed = [];
+    const changed: SailEntry[] = [];
     for (const sail of sails) {
       const mine = await findEntry(account, sail.id);
       const merged = merge(sail, mine);

@@ -31,8 +31,8 @@ const listenTo = event => listener => {
 };
 
 const isAllowed = () =>
-  [AuthorizationStatus.Always, AuthorizationStatus.WhenInUse].includes(
-    receiver().provider.status,
+  [AuthorizationStatus.Always, AuthorizationStatus.WhenInUse].some(
+    status => status === receiver().provider.status,
   );
 
 export default {

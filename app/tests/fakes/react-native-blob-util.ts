@@ -19,7 +19,7 @@ const bytesOf = path => {
   if (!phone.files.has(path)) {
     throw new Error(`ENOENT: no such file '${path}'`);
   }
-  return phone.files.get(path);
+  return phone.files.get(path)!;
 };
 
 const makeFolder = folder => {
@@ -58,7 +58,7 @@ const under = folder =>
   );
 
 const readStream = (path, encoding, chunkBytes) => {
-  const on = {};
+  const on: Record<string, (chunk?: string) => void> = {};
   return {
     onData: listener => (on.data = listener),
     onError: listener => (on.error = listener),
@@ -131,7 +131,11 @@ const fetch = async (method, url, headers, parts) => {
   const data = new FormData();
   for (const part of parts) {
     const bytes = bytesOf(part.data.slice(WRAPPED.length));
-    data.append(part.name, new Blob([bytes], {type: part.type}), part.filename);
+    data.append(
+      part.name,
+      new Blob([new Uint8Array(bytes)], {type: part.type}),
+      part.filename,
+    );
   }
   const reply = await axios.request({
     method,

@@ -22,8 +22,8 @@ const mostlyWrong = (verdicts: boolean[]) =>
  */
 export const withCredibleMotion = (segment: Segment): Segment => {
   const {t} = segment;
-  const speedsRight = [];
-  const coursesRight = [];
+  const speedsRight: boolean[] = [];
+  const coursesRight: boolean[] = [];
   for (let i = 0; i < t.length; i += Math.ceil(t.length / SAMPLES)) {
     const end = firstIndexFrom(t, t[i] + STRETCH_MS);
     if (end === t.length || t[end] - t[i] > MAX_STRETCH_MS) {

@@ -41,9 +41,9 @@ describe('on the sphere', () => {
   });
 
   test('179.999 to -179.999 at 17° S is 213 m east', () => {
-    const ends = [179.999, -179.999].map(lon => ({lat: -17, lon}));
-    expect(distanceM(...ends)).toBeCloseTo(213, 0);
-    expect(bearingDeg(...ends)).toBeCloseTo(90, 2);
+    const [west, east] = [179.999, -179.999].map(lon => ({lat: -17, lon}));
+    expect(distanceM(west, east)).toBeCloseTo(213, 0);
+    expect(bearingDeg(west, east)).toBeCloseTo(90, 2);
   });
 
   test('distance agrees with the chord', () => {
@@ -96,9 +96,9 @@ describe('on a plane', () => {
     [{x: -3, y: 4}, 0, 5],
     [{x: 22, y: -5}, 1, 13],
   ])('%o is nearest at %d of a 10 m segment, %d m off', (point, share, m) => {
-    const ends = [0, 10].map(x => ({x, y: 0}));
-    expect(closestFraction(point, ...ends)).toBeCloseTo(share);
-    expect(distanceToSegmentM(point, ...ends)).toBeCloseTo(m);
+    const [a, b] = [0, 10].map(x => ({x, y: 0}));
+    expect(closestFraction(point, a, b)).toBeCloseTo(share);
+    expect(distanceToSegmentM(point, a, b)).toBeCloseTo(m);
   });
 
   test('a segment of no length is a point', () => {

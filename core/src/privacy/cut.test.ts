@@ -12,7 +12,7 @@ import {
 } from './testing';
 
 const rest = (track, ...cut) =>
-  hiddenTrack(cutTrack(track, [], cut[1]), cutTrack(track, ...cut));
+  hiddenTrack(cutTrack(track, [], cut[1]), cutTrack(track, cut[0], cut[1]));
 
 const home = {lat: 38.69, lon: -9.42};
 const circles = [{center: home, radiusM: 500}];

@@ -1,9 +1,10 @@
 import {expect, test} from 'vitest';
+import {emptySegment} from '../track';
 import {withEventStart} from './eventStart';
 import {at, courseOf, GUN} from './testing';
 
 const after = s => new Date(GUN + s * 1000).toISOString();
-const sailed = [{t: [GUN - 600_000, GUN + 7_200_000]}];
+const sailed = [{...emptySegment(), t: [GUN - 600_000, GUN + 7_200_000]}];
 const course = courseOf({});
 const pinged = {pin: at(-90, 5), boat: at(90, 5)};
 

@@ -18,7 +18,7 @@ const twoLaps = courseOf({marks: [at(0, 1000), at(0, -200), at(0, 1000)]});
 
 describe('marks', () => {
   test('a mark rounded twice counts once a lap, and the line counts only at the end', () => {
-    const laps = [
+    const laps: [number, number][] = [
       [0, 0],
       [0, 1000],
       [0, -200],
@@ -154,7 +154,7 @@ describe('marks', () => {
       marks: [at(500, 1000)],
       earlierLayouts: [{...upAndDown, until}],
     });
-    const toOldMark = [
+    const toOldMark: [number, number][] = [
       [0, 0],
       [0, 1010],
     ];
@@ -335,7 +335,7 @@ describe('a dropout', () => {
       300,
     );
     expect(
-      Math.abs(elapsedS(upAndDown, fixes) - secondsFor(2000)),
+      Math.abs(elapsedS(upAndDown, fixes)! - secondsFor(2000)),
     ).toBeLessThan(10);
   });
 

@@ -112,7 +112,7 @@ test.each([1, 2, 3, 4])(
     );
     const errorsS = standings.map(
       ({boatId, finishedAt}) =>
-        Math.abs(Date.parse(finishedAt) - race.racers[boatId].finishedAt) /
+        Math.abs(Date.parse(finishedAt!) - race.racers[boatId].finishedAt) /
         1000,
     );
     expect(Math.max(...errorsS)).toBeLessThan(3);

@@ -39,7 +39,10 @@ describe('simulateSail', () => {
   it('gives as a tack’s loss the ground that a boat standing on gains', () => {
     const northM = script => {
       const {track} = simulateSail({script, noiseM: 0});
-      return distanceM(CASCAIS_BAY, {...CASCAIS_BAY, lat: track[0].lat.at(-1)});
+      return distanceM(CASCAIS_BAY, {
+        ...CASCAIS_BAY,
+        lat: track[0].lat.at(-1)!,
+      });
     };
     const {truth} = simulateSail({script: beatSteps(1), noiseM: 0});
     expect(truth.manoeuvres[0].lossM).toBeGreaterThan(3);
@@ -49,13 +52,16 @@ describe('simulateSail', () => {
     );
   });
 
-  it.each(Object.keys(BOATS))('takes a %s to a mark on any bearing', boat => {
-    for (let courseDeg = 0; courseDeg < 360; courseDeg += 45) {
-      const to = destination(CASCAIS_BAY, courseDeg, 1000);
-      const {track} = simulateSail({boat, script: [{to, boardS: 90}]});
-      expect(distanceM(positionOf(track[0], -1), to)).toBeLessThan(80);
-    }
-  });
+  it.each(Object.keys(BOATS) as (keyof typeof BOATS)[])(
+    'takes a %s to a mark on any bearing',
+    boat => {
+      for (let courseDeg = 0; courseDeg < 360; courseDeg += 45) {
+        const to = destination(CASCAIS_BAY, courseDeg, 1000);
+        const {track} = simulateSail({boat, script: [{to, boardS: 90}]});
+        expect(distanceM(positionOf(track[0], -1), to)).toBeLessThan(80);
+      }
+    },
+  );
 });
 
 it('takes the sample sail round each of its marks', () => {

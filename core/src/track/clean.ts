@@ -12,7 +12,7 @@ const INTERVAL_SAMPLES = 101;
 /** The gap that is a dropout, and not this tracker's usual silence. */
 const breakMsOf = (times: number[]): number => {
   const stride = Math.ceil(times.length / INTERVAL_SAMPLES);
-  const intervalsMs = [];
+  const intervalsMs: number[] = [];
   for (let i = 1; i < times.length; i += stride) {
     if (times[i] > times[i - 1]) {
       intervalsMs.push(times[i] - times[i - 1]);

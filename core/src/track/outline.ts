@@ -22,7 +22,7 @@ export const outlineOf = (track: Track): Outline =>
 
 export const outlineLines = (outline: Outline): LatLon[][] =>
   outline.map(changes => {
-    const line = [];
+    const line: LatLon[] = [];
     let lat = 0;
     let lon = 0;
     for (let i = 0; i < changes.length; i += 2) {

@@ -82,7 +82,7 @@ export const simplifyTrack = (track: Track, maxPoints: number): Track => {
   }
   const bestDropped = sorted.sort()[sorted.length - maxPoints - 1] ?? -1;
   return segments.map((segment, s) => {
-    const indexes = [];
+    const indexes: number[] = [];
     for (let i = 0; i < ranks[s].length; i++) {
       if (ranks[s][i] > bestDropped) {
         indexes.push(i);

@@ -5,7 +5,7 @@ import {nativeCalls, phone} from '../../phone';
 // Draws nothing. A test finds what the map was given in the props of `map`, `source-<id>` and `layer-<id>`.
 
 const native = nativeCalls();
-const MapEvents = createContext(null);
+const MapEvents = createContext<Record<string, (event: object) => void>>({});
 
 const packs = () => (phone.kept.chartPacks ??= new globalThis.Map());
 

@@ -1,17 +1,20 @@
+import type {Notification} from '@notifee/react-native';
 import {nativeCalls, phone} from '../../phone';
 
 const native = nativeCalls();
 
+const newTray = () => ({
+  asked: 0,
+  channels: new Set(),
+  shown: [] as Notification[],
+  triggers: [] as (Notification & {timestamp: number})[],
+  /** The notification whose tap starts the app. */
+  initial: null as Notification | null,
+});
+
 /** The system's side, which outlives the app. */
 export const tray = () =>
-  (phone.kept.notifee ??= {
-    asked: 0,
-    channels: new Set(),
-    shown: [],
-    triggers: [],
-    /** The notification whose tap starts the app. */
-    initial: null,
-  });
+  (phone.kept.notifee ??= newTray()) as ReturnType<typeof newTray>;
 
 export const EventType = {DISMISSED: 0, PRESS: 1};
 export const TriggerType = {TIMESTAMP: 0};

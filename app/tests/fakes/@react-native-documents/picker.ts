@@ -22,7 +22,7 @@ export const pick = native(() => {
 
 export const keepLocalCopy = native(({files: [{uri, fileName}]}) => {
   const path = `/cache/a copy/${fileName}`;
-  phone.files.set(path, Buffer.from(phone.kept.document.bytes));
+  phone.files.set(path, Buffer.from(phone.kept.document!.bytes));
   return [
     {status: 'success', sourceUri: uri, localUri: encodeURI(`file://${path}`)},
   ];

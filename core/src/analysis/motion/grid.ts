@@ -124,7 +124,7 @@ export const piecesOf = (
   const count = Math.max(1, Math.round((to - from) / stepsIn(grid, seconds)));
   const edge = (piece: number) =>
     from + Math.round(((to - from) * piece) / count);
-  const pieces = [];
+  const pieces: Span[] = [];
   for (let piece = 0; piece < count; piece++) {
     pieces.push({from: edge(piece), to: edge(piece + 1)});
   }

@@ -21,7 +21,7 @@ const WOBBLE_SAMPLES = 101;
 const wobbleOf = (grid: Grid, {from, to}: Span): number => {
   const {x, y} = grid;
   const stride = Math.ceil((to - from) / WOBBLE_SAMPLES);
-  const wobbles = [];
+  const wobbles: number[] = [];
   for (let i = from + 1; i < to; i += stride) {
     const bendM = Math.hypot(
       x[i - 1] + x[i + 1] - 2 * x[i],

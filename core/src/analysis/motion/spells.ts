@@ -22,7 +22,7 @@ const leaves = ({x, y}: Grid, from: number, to: number, radiusM: number) => {
 
 const spellsOf = (grid: Grid, segment: Span): Span[] => {
   const restSteps = stepsIn(grid, REST_S);
-  const spells = [];
+  const spells: Span[] = [];
   let from = segment.from;
   for (let i = from; i < segment.to;) {
     const left = leaves(grid, i, segment.to, REST_RADIUS_M);
