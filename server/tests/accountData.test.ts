@@ -7,20 +7,25 @@ import {ok, PASSWORD} from './support/client';
 import {BEAT} from './support/sails';
 import {serverForTests} from './support/server';
 import {dumpTables} from './support/tables';
-import {MARK, RACING_LAT, signUpVeteran} from './support/veteran';
+import {
+  type FullAccount,
+  TRACE,
+  RACING_LAT,
+  signUpFullAccount,
+} from './support/fullAccount';
 
 // The tables come from the database, so a new one fails these tests until it is provided for.
 
 const server = serverForTests();
 
-let veteran;
-let before;
+let account: FullAccount;
+let before: Record<string, string[]>;
 beforeAll(async () => {
-  veteran = await signUpVeteran(server);
+  account = await signUpFullAccount(server);
   before = await dumpTables(server.db);
 });
 
-test('the veteran has left rows in every table', () => {
+test('a full account has left rows in every table', () => {
   const empty = Object.keys(before).filter(table => before[table].length === 0);
   // Those fill only as an account goes.
   expect(empty.sort()).toEqual(['appleRevocations', 'deletedSessions']);
@@ -44,7 +49,7 @@ describe('export', () => {
   };
 
   test('has rows of every table, or a reason why not', async () => {
-    const exported = await ok(veteran.sailor.get('/me/export'));
+    const exported = await ok(account.sailor.get('/me/export'));
     const missing = Object.keys(before).filter(
       table => !exported[table]?.length,
     );
@@ -53,13 +58,13 @@ describe('export', () => {
   });
 
   test('has the private sails and working photo links, but no credentials', async () => {
-    const {sailor, friend} = veteran;
+    const {sailor, friend} = account;
     const exported = await ok(sailor.get('/me/export'));
 
     expect(exported.user).toEqual(await ok(sailor.get('/me')));
     expect(exported.sails).toMatchObject([
       {visibility: 'private'},
-      {title: MARK, tacks: 4},
+      {title: TRACE, tacks: 4},
     ]);
     expect(exported.media).toHaveLength(3);
     for (const {url} of exported.media) {
@@ -73,23 +78,24 @@ describe('export', () => {
 
 describe('deletion', () => {
   beforeAll(async () => {
-    const {sailor} = veteran;
+    const {sailor} = account;
     expect((await sailor.delete('/me', {confirm: 'delete'})).status).toBe(400);
     await ok(sailor.delete('/me', {confirm: 'DELETE'}));
   });
 
   test('leaves no trace in any table or file', async () => {
-    const {sailor, sailId, privateSailId, boatId} = veteran;
+    const {sailor, sailId, privateSailId, boatId} = account;
     const traces = [
       sailor.id,
       sailor.email,
       sailId,
       privateSailId,
       boatId,
-      MARK,
+      TRACE,
       `${RACING_LAT}`,
     ];
-    const tracesIn = text => traces.filter(trace => text.includes(trace));
+    const tracesIn = (text: string | Buffer) =>
+      traces.filter(trace => text.includes(trace));
     const after = await dumpTables(server.db);
     const {dataDir} = server.config;
 
@@ -114,7 +120,7 @@ describe('deletion', () => {
   });
 
   test("keeps other people's sails, checklists and results", async () => {
-    const {friend, friendsSailId, friendsChecklist, eventId} = veteran;
+    const {friend, friendsSailId, friendsChecklist, eventId} = account;
 
     expect(await ok(friend.get(`/sails/${friendsSailId}`))).toMatchObject({
       points: pointCount(BEAT),
@@ -129,7 +135,7 @@ describe('deletion', () => {
   });
 
   test('ends every session and frees the address for an empty account', async () => {
-    const {sailor} = veteran;
+    const {sailor} = account;
     const {email, refreshToken} = sailor;
     const signIn = {email, password: PASSWORD};
 

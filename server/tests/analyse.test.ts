@@ -10,15 +10,15 @@ import {afterAll, beforeAll, describe, expect, inject, test} from 'vitest';
 
 const SERVER = join(import.meta.dirname, '..');
 
-const beat = (tacks, startedAt?) =>
+const beat = (tacks: number, startedAt?: string) =>
   simulateSail({script: beatSteps(tacks), wind: {fromDeg: 225}, startedAt})
     .track;
 
 // The command uses no database, so one run is enough.
 describe.runIf(inject('database') === 'sqlite')('sailtrack analyse', () => {
-  let folder;
+  let folder: string;
 
-  const analyse = (...args) =>
+  const analyse = (...args: string[]) =>
     new Promise<{code: unknown; out: string; err: string}>(resolve => {
       execFile(
         process.execPath,

@@ -4,7 +4,9 @@ import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import {pointCount} from '@sailtrack/core/track';
 import {restore} from '../src/backup/backup';
-import {clientOf, ok, PASSWORD} from './support/client';
+import type {Config} from '../src/config';
+import type {Db} from '../src/database';
+import {type Client, clientOf, ok, PASSWORD} from './support/client';
 import {sailtrack} from './support/command';
 import {
   emptyStorage,
@@ -13,20 +15,20 @@ import {
   temporaryDir,
 } from './support/server';
 import {dumpTables} from './support/tables';
-import {MARK, signUpVeteran} from './support/veteran';
+import {TRACE, signUpFullAccount} from './support/fullAccount';
 
 const server = serverForTests();
 
 const SAMPLES = join(import.meta.dirname, 'samples');
 
-const startOn = async storage => {
+const startOn = async (storage: Partial<Config>) => {
   const restored = await startServer(storage);
   onTestFinished(restored.remove);
   return restored;
 };
 
 test('a backup of a running server restores to the same rows, photos and sessions', async () => {
-  const {sailor, sailId} = await signUpVeteran(server);
+  const {sailor, sailId} = await signUpFullAccount(server);
   const [folder, storage] = [await temporaryDir(), await emptyStorage()];
   onTestFinished(() => rm(folder, {recursive: true}));
 
@@ -49,8 +51,8 @@ test('a backup of a running server restores to the same rows, photos and session
   expect(await ok(again.get(`/sails/${sailId}`))).toEqual(
     await ok(sailor.get(`/sails/${sailId}`)),
   );
-  const photoOf = async client =>
-    ok(client.get((await ok(client.get('/me'))).photoUrl));
+  const photoOf = async (client: Client) =>
+    client.download((await ok(client.get('/me'))).photoUrl!);
   expect(await photoOf(again)).toEqual(await photoOf(sailor));
   await expect(restore(restored.config, folder)).rejects.toThrow(
     'There is a database here already',
@@ -63,24 +65,24 @@ test.each(versions)(
   'the data folder of version %s opens whole',
   async version => {
     const storage = await emptyStorage();
-    await restore(storage, join(SAMPLES, version));
+    await restore({...server.config, ...storage}, join(SAMPLES, version));
     const {db, url, anonymous} = await startOn(storage);
     const {email} = await db
       .selectFrom('users')
       .select('email')
-      .where('displayName', '=', `Example ${MARK}`)
+      .where('displayName', '=', `Example ${TRACE}`)
       .executeTakeFirstOrThrow();
     const {token} = await ok(
       anonymous.post('/auth/email', {email, password: PASSWORD}),
     );
     const sailor = clientOf(url, token);
     const {user, sails, posts, results} = await ok(sailor.get('/me/export'));
-    const path = `/sails/${sails[1].id}`;
+    const path = `/sails/${sails[1].id}` as const;
     const [whole, cut] = [
       await ok(sailor.get(path)),
       await ok(sailor.get(`${path}?as=others`)),
     ];
-    const columnsOf = async database =>
+    const columnsOf = async (database: Db) =>
       (await database.introspection.getTables())
         .flatMap(({name, columns}) =>
           columns.map(column => `${name}.${column.name} ${column.dataType}`),
@@ -91,11 +93,11 @@ test.each(versions)(
     expect(await columnsOf(db)).toEqual(await columnsOf(server.db));
     expect([sails.length, posts.length, results.length]).toEqual([2, 2, 1]);
     expect(whole).toMatchObject({
-      title: MARK,
+      title: TRACE,
       tacks: 4,
       points: pointCount(whole.track),
     });
-    expect(pointCount(cut.track)).toBeLessThan(whole.points);
-    await ok(sailor.get(user.photoUrl));
+    expect(pointCount(cut.track)).toBeLessThan(whole.points!);
+    await sailor.download(user.photoUrl!);
   },
 );

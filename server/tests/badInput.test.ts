@@ -1,9 +1,14 @@
 import {beforeAll, expect, test} from 'vitest';
 import {ROUTES} from './routeTable';
 import {publish} from './support/posts';
+import type {ApiDescription} from './support/replies';
 import {uploadSail} from './support/sails';
 import {serverForTests} from './support/server';
-import {pathFor, signUpVeteran} from './support/veteran';
+import {
+  type FullAccount,
+  pathFor,
+  signUpFullAccount,
+} from './support/fullAccount';
 
 const TEXTS = [
   "'; drop table users; --",
@@ -19,13 +24,13 @@ const VALUES = [...TEXTS, null, -1, 1e308, [[]], {toString: 1}];
 
 const server = serverForTests();
 
-let veteran;
+let account: FullAccount;
 beforeAll(async () => {
-  veteran = await signUpVeteran(server);
+  account = await signUpFullAccount(server);
 });
 
 const fieldsOf = (method: string, pattern: string) => {
-  const {paths} = server.app.swagger();
+  const {paths} = server.app.swagger() as ApiDescription;
   const {parameters = [], requestBody} =
     paths[pattern.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()] ?? {};
   return {
@@ -38,28 +43,34 @@ const fieldsOf = (method: string, pattern: string) => {
   };
 };
 
-const callsWithOddValues = (route: string) => {
+type Call = [method: string, path: string, body?: object];
+
+const callsWithOddValues = (route: string): Call[] => {
   const [method, pattern] = route.split(' ');
-  const path = pathFor(veteran, pattern);
+  const path = pathFor(account, pattern);
   const {query, body} = fieldsOf(method, pattern);
   return [
     ...(pattern.match(/:\w+|\*/g) ?? []).flatMap(part =>
-      TEXTS.map(text => [
+      TEXTS.map((text): Call => [
         method,
         pathFor(
-          veteran,
-          pattern.replace(part, encodeURIComponent(text.toWellFormed())),
+          account,
+          pattern.replace(part, encodeURIComponent(`${Buffer.from(text)}`)),
         ),
       ]),
     ),
     ...query.flatMap(name =>
-      TEXTS.map(text => [
+      TEXTS.map((text): Call => [
         method,
         `${path}?${new URLSearchParams({[name]: text})}`,
       ]),
     ),
     ...body.flatMap(name =>
-      VALUES.map(value => [method, path, {...ROUTES[route][1], [name]: value}]),
+      VALUES.map((value): Call => [
+        method,
+        path,
+        {...ROUTES[route][1], [name]: value},
+      ]),
     ),
   ];
 };
@@ -68,15 +79,15 @@ test('any value in any field of any route is taken or refused, and never fails t
   const calls = Object.keys(ROUTES).flatMap(callsWithOddValues);
   const failed = [];
   for (const call of calls) {
-    if ((await veteran.sailor.call(...call)).status >= 500) {
+    if ((await account.sailor.call(...call)).status >= 500) {
       failed.push(call);
     }
   }
 
   expect(calls.length).toBeGreaterThan(1000);
   expect(failed).toEqual([]);
-  expect((await veteran.sailor.get('/me/export')).status).toBe(200);
-  expect((await veteran.friend.get('/feed')).status).toBe(200);
+  expect((await account.sailor.get('/me/export')).status).toBe(200);
+  expect((await account.friend.get('/feed')).status).toBe(200);
 }, 180_000);
 
 test.each([

@@ -1,19 +1,24 @@
 import {randomUUID} from 'node:crypto';
+import type {Page} from '@sailtrack/core/api/common';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {registerBoat} from './support/boats';
-import {ok} from './support/client';
+import {type Account, ok} from './support/client';
 import {serverForTests} from './support/server';
 
 const server = serverForTests();
 
-let owner, crew, boat, checklist;
+let owner: Account;
+let crew: Account;
+let boat: `/boats/${string}`;
+let checklist: `${typeof boat}/checklist`;
 beforeEach(async () => {
   [owner, crew] = [await server.signUp('Owner'), await server.signUp('Crew')];
   boat = `/boats/${await registerBoat(owner, crew)}`;
   checklist = `${boat}/checklist`;
 });
 
-const itemsAt = async (sailor, path) => (await ok(sailor.get(path))).items;
+const itemsAt = async (sailor: Account, path: string) =>
+  (await ok(sailor.call<Page<object>>('GET', path))).items;
 
 describe('boats and crew', () => {
   test('shipmates with a block between them are not listed to each other', async () => {
@@ -100,7 +105,7 @@ describe('the checklist', () => {
 
   test('a retry neither doubles an item, nor undoes a newer tick, nor brings it back', async () => {
     const body = {id: randomUUID(), text: 'Flares'};
-    const item = `${checklist}/${body.id}`;
+    const item = `${checklist}/${body.id}` as const;
     const changedAt = new Date(Date.now() - 1000).toISOString();
     await ok(crew.post(checklist, body));
     await ok(owner.patch(item, {done: true}));
@@ -125,7 +130,8 @@ describe('the checklist', () => {
   test("an item cannot be reached through another boat's checklist", async () => {
     const {id} = await ok(owner.post(checklist, {text: 'Flares'}));
     const stranger = await server.signUp();
-    const detour = `/boats/${await registerBoat(stranger)}/checklist/${id}`;
+    const detour =
+      `/boats/${await registerBoat(stranger)}/checklist/${id}` as const;
     await stranger.patch(detour, {done: true});
     await stranger.delete(detour);
 

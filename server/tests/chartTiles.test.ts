@@ -1,4 +1,6 @@
-import {toWorld} from '@sailtrack/core/chart';
+import type {VectorTileLayer} from '@mapbox/vector-tile';
+import {type Tile, toWorld} from '@sailtrack/core/chart';
+import type {LatLon} from '@sailtrack/core/geo';
 import {expect, it} from 'vitest';
 import {fetchLayers, sidesOf, tileOf} from './support/chart';
 import {ok} from './support/client';
@@ -8,13 +10,13 @@ const server = serverForTests();
 const EXTENT = 8192;
 
 /** Where a shape's outline crosses the meridian `x` of its tile. */
-const crossings = (layer, x: number) =>
+const crossings = (layer: VectorTileLayer, x: number) =>
   sidesOf(layer)
     .filter(([a, b]) => a.x <= x !== b.x <= x)
     .map(([a, b]) => a.y + ((x - a.x) / (b.x - a.x)) * (b.y - a.y))
     .sort((a, b) => a - b);
 
-const layersUnder = async (position, z: number) => {
+const layersUnder = async (position: LatLon, z: number) => {
   const layers = await fetchLayers(server, tileOf(position, z));
   const {x, y} = toWorld(position);
   const within = (world: number) => ((world * 2 ** z) % 1) * EXTENT;
@@ -84,14 +86,14 @@ it("opens Sydney's Heads, and marks no mouth on a plain coast", async () => {
 });
 
 it("gives a coast as SVG, without the tile's own border", async () => {
-  const coast = ({z, x, y}) =>
+  const coast = ({z, x, y}: Tile) =>
     ok(server.anonymous.get(`/chart/coast/${z}/${x}/${y}.json`));
   const sahara = await coast(tileOf({lat: 23, lon: 5}, 12));
   const cascais = await coast(tileOf({lat: 38.69, lon: -9.42}, 12));
 
-  expect(sahara.land.area).toMatch(/^M-?\d+ -?\d+l[-\d ]+$/);
-  expect(sahara.land.edge).toBe('');
-  expect(cascais.land.edge).toMatch(/^(M-?\d+ -?\d+l[-\d ]+)+$/);
+  expect(sahara.land?.area).toMatch(/^M-?\d+ -?\d+l[-\d ]+$/);
+  expect(sahara.land?.edge).toBe('');
+  expect(cascais.land?.edge).toMatch(/^(M-?\d+ -?\d+l[-\d ]+)+$/);
   expect(await coast(tileOf({lat: 35, lon: -40}, 12))).toEqual({});
 });
 
@@ -120,18 +122,20 @@ it.each(['15/0/0', '3/8/0', '3/0/-1', '3/1.5/0', 'a/b/c'])(
 
 it('names tiles and glyphs for an offline pack that it really serves', async () => {
   const style = await ok(
-    server.anonymous.get(`/chart/pack.json?server=${server.url}`),
+    server.anonymous.call<{
+      layers: {layout: {'text-font': string[]}}[];
+      glyphs: string;
+      sources: {detail: {tiles: string[]}};
+    }>('GET', `/chart/pack.json?server=${server.url}`),
   );
   const [font] = style.layers[0].layout['text-font'];
   const glyphs = (range: string) =>
-    ok(
-      server.anonymous.get(
-        style.glyphs.replace('{fontstack}', font).replace('{range}', range),
-      ),
+    server.anonymous.download(
+      style.glyphs.replace('{fontstack}', font).replace('{range}', range),
     );
   const tile = style.sources.detail.tiles[0].replace('{z}/{x}/{y}', '8/121/98');
 
-  expect((await ok(server.anonymous.get(tile))).length).toBeGreaterThan(1000);
+  expect((await server.anonymous.download(tile)).length).toBeGreaterThan(1000);
   expect((await glyphs('0-255')).length).toBeGreaterThan(10_000);
   expect(await glyphs('256-511')).toHaveLength(0);
 });

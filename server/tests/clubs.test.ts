@@ -2,15 +2,15 @@ import {randomUUID} from 'node:crypto';
 import {isoNow} from '@sailtrack/core/time';
 import {describe, expect, test, vi} from 'vitest';
 import {run as giveClub} from '../src/commands/giveClub';
-import {ok} from './support/client';
+import {type Account, type Answer, codeOf, ok} from './support/client';
 import {enterBoat} from './support/racing';
 import {serverForTests} from './support/server';
 import {at, smallRace, soon, wholeRace} from './support/smallRace';
 
 const server = serverForTests();
 const DAY_MS = 86_400_000;
-const namesIn = async call => (await ok(call)).items.map(({name}) => name);
-const codeOf = async call => (await call).body.code;
+const namesIn = async (call: Promise<Answer<{items: {name: string}[]}>>) =>
+  (await ok(call)).items.map(({name}) => name);
 
 describe('clubs', () => {
   test('are found by any part of the name, whatever its case and accents', async () => {
@@ -26,7 +26,7 @@ describe('clubs', () => {
   test('admins add admins, and the last one cannot leave', async () => {
     const [founder, other] = [await server.signUp(), await server.signUp()];
     const club = await ok(founder.post('/clubs', {name: 'Admins'}));
-    const admin = ({id}) => `/clubs/${club.id}/admins/${id}`;
+    const admin = ({id}: Account) => `/clubs/${club.id}/admins/${id}` as const;
     expect(await codeOf(other.put(admin(other)))).toBe('forbidden');
     expect(await codeOf(founder.delete(admin(founder)))).toBe('last_admin');
     await ok(founder.put(admin(other)));
@@ -56,7 +56,8 @@ describe('clubs', () => {
 describe('events', () => {
   test('a calendar lists those to come, soonest first, apart from past ones', async () => {
     const admin = await server.signUp();
-    const calendar = `/clubs/${(await ok(admin.post('/clubs', {name: 'Calendar'}))).id}/events`;
+    const calendar =
+      `/clubs/${(await ok(admin.post('/clubs', {name: 'Calendar'}))).id}/events` as const;
     for (const days of [7, -7, 1, -1]) {
       await ok(
         admin.post(calendar, {
@@ -104,8 +105,8 @@ describe('events', () => {
 
 test('sailors register and withdraw; only admins list and accept', async () => {
   const {admin, owner, viewer, path, boatId} = await smallRace(server);
-  const list = `${path}/registrations`;
-  const entry = `${list}/${boatId}`;
+  const list = `${path}/registrations` as const;
+  const entry = `${list}/${boatId}` as const;
   expect(await codeOf(viewer.post(list, {boatId}))).toBe('not_found');
   expect(await codeOf(viewer.patch(entry, {status: 'withdrawn'}))).toBe(
     'not_found',

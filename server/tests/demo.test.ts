@@ -38,7 +38,7 @@ test.skipIf(onPostgres)(
       'official',
     ]);
     const {results} = await ok(ana.get(`/events/${events[2].id}/results`));
-    expect(results.filter(({elapsedS}) => elapsedS > 0)).toHaveLength(9);
+    expect(results.filter(({elapsedS}) => elapsedS! > 0)).toHaveLength(9);
 
     const shore = await joinRace(url, session, events[1].id);
     const latestT = () =>

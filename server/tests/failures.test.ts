@@ -54,7 +54,7 @@ test.skipIf(onPostgres)(
     onTestFinished(server.remove);
     const sailor = await server.signUp();
     const earlier = await uploadSail(sailor);
-    const path = `/sails/${randomUUID()}`;
+    const path = `/sails/${randomUUID()}` as const;
     // SQLite then fails just as it does on a full disk.
     await sql`pragma max_page_count = 1`.execute(server.db);
 
@@ -84,7 +84,7 @@ test.runIf(onPostgres)(
     const sailor = await server.signUp();
     await uploadSail(sailor);
     const ids = Array.from({length: 30}, () => randomUUID());
-    const upload = id => sailor.put(`/sails/${id}`, sailBody());
+    const upload = (id: string) => sailor.put(`/sails/${id}`, sailBody());
     const [during] = await Promise.all([
       Promise.all(ids.map(upload)),
       postgres.stop(),

@@ -55,7 +55,7 @@ test('with approval on, a request gives nothing until it is approved', async () 
 
 test('a block works both ways on every path, and undoing it brings no follow back', async () => {
   const friend = await server.signUp();
-  const made = new Map();
+  const made = new Map<Account, Record<string, string>>();
   for (const [sailor, other] of [
     [ana, bo],
     [bo, ana],
@@ -74,7 +74,7 @@ test('a block works both ways on every path, and undoing it brings no follow bac
     [ana, bo],
     [bo, ana],
   ]) {
-    const {sailId, postId, boatId} = made.get(other);
+    const {sailId, postId, boatId} = made.get(other)!;
     const lists = [
       '',
       '/sails',
@@ -138,7 +138,7 @@ test('a profile totals each year, from the sails that the viewer may see', async
 });
 
 describe('search', () => {
-  const found = async name =>
+  const found = async (name: string) =>
     (await ok(ana.get(`/users?q=${encodeURIComponent(name)}`))).items.map(
       ({displayName}) => displayName,
     );

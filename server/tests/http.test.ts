@@ -5,7 +5,7 @@ import {afterAll, describe, expect, test} from 'vitest';
 import {readConfig} from '../src/config';
 import {ok, PASSWORD} from './support/client';
 import {uploadPhoto} from './support/photos';
-import {serverForTests, temporaryDir} from './support/server';
+import {serverForTests, temporaryDir, type TestServer} from './support/server';
 
 const webDir = await temporaryDir();
 await mkdir(join(webDir, 'assets'));
@@ -123,7 +123,7 @@ describe('behind a proxy', () => {
   const proxied = serverForTests({trustProxy: '127.0.0.1'});
 
   test('forwarded headers count only where the proxy is trusted', async () => {
-    const originSeenBy = async host => {
+    const originSeenBy = async (host: TestServer) => {
       const sailor = await host.signUp();
       const response = await host.app.inject({
         method: 'PATCH',

@@ -7,6 +7,7 @@ import {
   enterBoat,
   joinRace,
   liveEvent,
+  type LiveSocket,
   openSocket,
   positionMessage,
 } from './support/racing';
@@ -23,7 +24,7 @@ import {
 } from './support/smallRace';
 
 const server = serverForTests({rateLimit: true});
-const errorOf = live => () => live.last('error')?.code;
+const errorOf = (live: LiveSocket) => () => live.last('error')?.code;
 
 test('a 50-boat, two-lap race played through the socket gives the true order and times', async () => {
   const {course, racers} = simulateRace({
@@ -150,7 +151,7 @@ describe('the race officer', () => {
     await ok(admin.patch(path, {shortenedAtMark: 0}));
     const [{finishedAt}] = await standings();
     expect(
-      Math.abs((Date.parse(finishedAt) - GUN) / 1000 - secondsFor(1000)),
+      Math.abs((Date.parse(finishedAt!) - GUN) / 1000 - secondsFor(1000)),
     ).toBeLessThan(3);
 
     const startsAt = new Date(GUN + 1_201_000).toISOString();

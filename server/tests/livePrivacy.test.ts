@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
-import {distanceM} from '@sailtrack/core/geo';
+import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import {crossesHidden} from '@sailtrack/core/privacy';
-import {fixAt} from '@sailtrack/core/track';
+import {fixAt, type Track} from '@sailtrack/core/track';
 import {loadRace} from '../src/live/race';
 import {loadReplay} from '../src/live/replay';
 import {ok} from './support/client';
@@ -26,10 +26,13 @@ const PRIVATE = {
   cogDeg: null,
   positionPrivate: true,
 };
-const zoneAt = privacyCenter => ({privacyCenter, privacyRadiusM: 200});
-const fixesOf = ({track}) =>
+const zoneAt = (privacyCenter: LatLon) => ({
+  privacyCenter,
+  privacyRadiusM: 200,
+});
+const fixesOf = ({track}: {track: Track}) =>
   track.flatMap(segment => segment.t.map((_, i) => fixAt(segment, i)));
-const nearestM = (fixes, position) =>
+const nearestM = (fixes: LatLon[], position: LatLon) =>
   Math.min(...fixes.map(fix => distanceM(fix, position)));
 
 test('a boat in its zone is private, live and in replay, while its rounding and finish count', async () => {
@@ -56,7 +59,13 @@ test('a boat in its zone is private, live and in replay, while its rounding and 
     message.type === 'fleet' ? message.boats : [],
   );
   expect(
-    nearestM([...fixesOf(boat), ...heard.filter(({lat}) => lat)], at(0, 1000)),
+    nearestM(
+      [
+        ...fixesOf(boat),
+        ...heard.flatMap(({lat, lon}) => (lat && lon ? {lat, lon} : [])),
+      ],
+      at(0, 1000),
+    ),
   ).toBeGreaterThan(200);
   expect(boat.track).toHaveLength(2);
   expect(boat.privateSpans).toEqual([

@@ -11,8 +11,10 @@ import {serverForTests, startServer} from './support/server';
 
 const server = serverForTests();
 
-const statusOf = async url => (await server.anonymous.get(url)).status;
-const later = ms => vi.useFakeTimers({toFake: ['Date'], now: Date.now() + ms});
+const statusOf = async (url: string) =>
+  (await server.anonymous.get(url)).status;
+const later = (ms: number) =>
+  vi.useFakeTimers({toFake: ['Date'], now: Date.now() + ms});
 afterEach(() => void vi.useRealTimers());
 
 test('a photo is turned upright, made smaller and stripped of all metadata', async () => {
@@ -26,7 +28,7 @@ test('a photo is turned upright, made smaller and stripped of all metadata', asy
     .jpeg()
     .toBuffer();
   const {url} = await ok(sailor.post('/media', formWith(original)));
-  const served = await ok(server.anonymous.get(url));
+  const served = await server.anonymous.download(url);
   const {width, height, exif, xmp, iptc} = await sharp(served).metadata();
 
   expect(original.includes('Home port')).toBe(true);
@@ -103,7 +105,7 @@ test("a profile or a boat takes only its owner's uploads", async () => {
 
 test('a replaced photo is deleted, unless something else shows it', async () => {
   const sailor = await server.signUp();
-  const boat = `/boats/${await registerBoat(sailor)}`;
+  const boat = `/boats/${await registerBoat(sailor)}` as const;
   const photoUrl = await uploadPhoto(sailor);
   await ok(sailor.patch('/me', {photoUrl}));
   await ok(sailor.patch(boat, {photoUrl}));

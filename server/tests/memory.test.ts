@@ -44,7 +44,7 @@ test('a list far past its limit is refused as one fault, not item by item', asyn
 
 test('transfers share one budget, keep room for everyday ones, and give back what they took', async () => {
   const sailor = await server.signUp();
-  const path = `/sails/${randomUUID()}`;
+  const path = `/sails/${randomUUID()}` as const;
   const leases = [hold(256 * MB)];
 
   expect((await sailor.put(path, sailBody(LARGE))).body.code).toBe('busy');
@@ -73,8 +73,10 @@ test('transfers share one budget, keep room for everyday ones, and give back wha
 test('large sails and photos wait for each other, and everyday ones do not', async () => {
   const sailor = await server.signUp();
   const photo = await blankPicture(4000, 4000).jpeg().toBuffer();
-  let finish;
-  void oneLargeJobAtATime(() => new Promise(resolve => (finish = resolve)));
+  let finish = () => {};
+  void oneLargeJobAtATime(
+    () => new Promise<void>(resolve => (finish = resolve)),
+  );
   const large = [
     uploadSail(sailor, LARGE),
     ok(sailor.post('/media', formWith(photo))),
@@ -91,7 +93,7 @@ test('large sails and photos wait for each other, and everyday ones do not', asy
 
 test('an analysis nested too deeply to store is refused, and the edit with it', async () => {
   const sailor = await server.signUp();
-  const path = `/sails/${await uploadSail(sailor)}`;
+  const path = `/sails/${await uploadSail(sailor)}` as const;
   const response = await fetch(server.url + path, {
     method: 'PATCH',
     headers: {

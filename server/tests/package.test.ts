@@ -12,7 +12,7 @@ const read = (path: string) => readFileSync(join(PACKAGE_ROOT, path), 'utf8');
 const PINS = ['light-my-request'];
 
 const packedFiles = (): string[] => {
-  const [{files}] = JSON.parse(
+  const [{files}]: [{files: {path: string}[]}] = JSON.parse(
     execFileSync('npm', ['pack', '--dry-run', '--json'], {
       cwd: PACKAGE_ROOT,
       env: {...process.env, SAILTRACK_SKIP_BUILD: '1'},

@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 import {afterAll, expect, test, vi} from 'vitest';
@@ -25,23 +26,25 @@ afterAll(() => void smtp.close());
 const server = serverForTests({
   origin: 'https://club.example.org',
   mail: {
-    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     from: 'club@example.org',
   },
 });
 
-const forgot = body => server.anonymous.post('/auth/forgot-password', body);
-const mailTo = email => vi.waitUntil(() => inboxes.get(email), 10_000);
-const tokenIn = words =>
+const forgot = (body: object) =>
+  server.anonymous.post('/auth/forgot-password', body);
+const mailTo = (email: string) =>
+  vi.waitUntil(() => inboxes.get(email), 10_000);
+const tokenIn = (words: string) =>
   words.match(
     /https:\/\/club\.example\.org\/app\/reset-password\?token=([\w-]+)/,
-  )[1];
-const reset = token =>
+  )![1];
+const reset = (token: string) =>
   server.anonymous.post('/auth/reset-password', {
     token,
     password: 'a new password',
   });
-const signInStatus = async (email, password) =>
+const signInStatus = async (email: string, password: string) =>
   (await server.anonymous.post('/auth/email', {email, password})).status;
 
 test("the mail is in the sailor's language; its link works once and ends every session", async () => {
@@ -88,7 +91,7 @@ test('an unknown address gets the same answer, and no address can be flooded', a
 test("the operator's command gives a link while the server runs", async () => {
   const {email} = await server.signUp();
   const {stdout} = await sailtrack(server.config, 'reset-password', email);
-  await ok(reset(stdout.match(/token=(\S+)/)[1]));
+  await ok(reset(stdout.match(/token=(\S+)/)![1]));
 
   expect(await signInStatus(email, 'a new password')).toBe(200);
 });

@@ -33,7 +33,8 @@ describe('a post', () => {
       sail: {title: 'Evening beat', tacks: 4},
     });
     expect(postSchema.parse(post)).toEqual(post);
-    const paths = links => links.map(link => new URL(link).pathname);
+    const paths = (links: string[]) =>
+      links.map(link => new URL(link).pathname);
     expect(paths(post.photoUrls)).toEqual(paths(photoUrls));
   });
 
@@ -47,10 +48,12 @@ describe('a post', () => {
   });
 
   test('is edited in place, and a late retry undoes neither an edit nor the deletion', async () => {
-    const at = minute => ({changedAt: `2025-06-14T12:0${minute}:00Z`});
+    const at = (minute: number) => ({
+      changedAt: `2025-06-14T12:0${minute}:00Z`,
+    });
     const id = await publish(ana, at(1));
     const later = await publish(ana);
-    const send = (text, minute) =>
+    const send = (text: string, minute: number) =>
       ana.put(`/posts/${id}`, {type: 'photo', text, ...at(minute)});
 
     await ok(send('Edited', 2));
@@ -74,7 +77,7 @@ describe('a post', () => {
 
   test('is refused when empty, overfull, or made of what is another sailor’s', async () => {
     const photo = await uploadPhoto(ana);
-    const codeOf = async (fields, id = randomUUID()) =>
+    const codeOf = async (fields: object, id = randomUUID()) =>
       (await bo.put(`/posts/${id}`, {type: 'photo', text: 'Hello', ...fields}))
         .body.code;
     const anas = await publish(ana);
@@ -93,7 +96,7 @@ describe('a post', () => {
 
 describe('a post with a sail is seen only where the sail is', () => {
   /** Whether Bo gets it by id, in the feed and on Ana's profile, and how many sails her season has. */
-  const seen = async id => [
+  const seen = async (id: string) => [
     (await bo.get(`/posts/${id}`)).status === 200,
     (await idsIn(bo, '/feed')).includes(id),
     (await idsIn(bo, `/users/${ana.id}/posts`)).includes(id),
@@ -104,9 +107,10 @@ describe('a post with a sail is seen only where the sail is', () => {
   test.each([
     [
       'making the sail private',
-      sailId => ana.patch(`/sails/${sailId}`, {visibility: 'private'}),
+      (sailId: string) =>
+        ana.patch(`/sails/${sailId}`, {visibility: 'private'}),
     ],
-    ['deleting the sail', sailId => ana.delete(`/sails/${sailId}`)],
+    ['deleting the sail', (sailId: string) => ana.delete(`/sails/${sailId}`)],
     ['unfollowing', () => bo.delete(`/users/${ana.id}/follow`)],
     ['removing the follower', () => ana.delete(`/me/followers/${bo.id}`)],
   ])('%s withdraws it on the very next request', async (_, withdraw) => {
@@ -129,7 +133,7 @@ describe.each([
   ['few', 0],
   ['many', 301],
 ])('the feed of someone who follows %s', (_, quietFollows) => {
-  const addSailors = count =>
+  const addSailors = (count: number) =>
     server.db
       .transaction()
       .execute(trx =>
@@ -144,7 +148,7 @@ describe.each([
     const follows = (await addSailors(quietFollows)).map(followeeId => ({
       followerId: bo.id,
       followeeId,
-      status: 'accepted',
+      status: 'accepted' as const,
       createdAt: '',
     }));
     if (follows.length > 0) {
@@ -170,14 +174,15 @@ describe.each([
   test('reaches posts that thousands by strangers have buried', async () => {
     const buried = await publish(ana);
     const [userId] = await addSailors(1);
-    const createdAt = i => new Date(Date.now() + 1000 + i).toISOString();
+    const createdAt = (i: number) =>
+      new Date(Date.now() + 1000 + i).toISOString();
     await server.db
       .insertInto('posts')
       .values(
         Array.from({length: 2100}, (_unused, i) => ({
           id: randomUUID(),
           userId,
-          type: 'photo',
+          type: 'photo' as const,
           text: 'Elsewhere',
           createdAt: createdAt(i),
         })),

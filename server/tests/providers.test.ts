@@ -1,4 +1,5 @@
-import {generateKeyPair, UnsecuredJWT, decodeJwt} from 'jose';
+import {type Provider, PROVIDERS} from '@sailtrack/core/api/accounts';
+import {type CryptoKey, generateKeyPair, UnsecuredJWT, decodeJwt} from 'jose';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {tidyUp} from '../src/housekeeping';
 import {sha256Hex} from '../src/secrets';
@@ -11,17 +12,17 @@ const server = serverForTests(providers.config);
 
 const NONCE = 'once';
 
-const signIn = (body, to = server) =>
+const signIn = (body: object, to = server) =>
   to.anonymous.post('/auth/token', {nonce: NONCE, ...body});
 
-const tokenFrom = (provider, claims = {}, key?) =>
+const tokenFrom = (provider: Provider, claims = {}, key?: CryptoKey) =>
   providers.idToken(
     provider,
     {nonce: provider === 'apple' ? sha256Hex(NONCE) : NONCE, ...claims},
     key,
   );
 
-describe.each(['apple', 'google', 'facebook'])('%s', provider => {
+describe.each(PROVIDERS)('%s', provider => {
   test('a good token makes an account, and later finds it again', async () => {
     const idToken = await tokenFrom(provider);
     const first = await ok(signIn({provider, idToken, displayName: 'Inês'}));
@@ -83,7 +84,7 @@ test("Facebook's access token must be valid, and for our app", async () => {
 test('accounts are never joined, by email address or by subject', async () => {
   const {id, email} = await server.signUp();
   const ids = new Set([id]);
-  for (const provider of ['apple', 'google']) {
+  for (const provider of ['apple', 'google'] as const) {
     const idToken = await tokenFrom(provider, {
       sub: 'twin',
       email,
@@ -95,7 +96,7 @@ test('accounts are never joined, by email address or by subject', async () => {
 });
 
 test("deleting an account revokes Apple's token, later if Apple is down", async () => {
-  const deleteAppleAccount = async (sub, down) => {
+  const deleteAppleAccount = async (sub: string, down: boolean) => {
     const idToken = await tokenFrom('apple', {sub});
     const {token} = await ok(
       signIn({provider: 'apple', idToken, authorizationCode: sub}),
@@ -132,7 +133,7 @@ test('a provider that is down, or not set up, is told apart from a bad token', a
     providers.state.down = false;
     await googleOnly.remove();
   });
-  const codeFor = async provider =>
+  const codeFor = async (provider: Provider) =>
     (await signIn({provider, idToken: await tokenFrom(provider)}, googleOnly))
       .body.code;
 

@@ -1,30 +1,39 @@
 import {subscribe} from 'node:diagnostics_channel';
 import {beforeAll, describe, expect, test} from 'vitest';
+import type {App} from '../src/http/types';
 import {ROUTES} from './routeTable';
 import {clientOf, ok} from './support/client';
 import {BERTH} from './support/sails';
 import {serverForTests} from './support/server';
-import {pathFor, SECRET, signUpVeteran} from './support/veteran';
+import {
+  type FullAccount,
+  pathFor,
+  SECRET,
+  signUpFullAccount,
+} from './support/fullAccount';
 
 const registered = new Map<string, boolean>();
-subscribe('fastify.initialization', ({fastify}) =>
-  fastify.addHook('onRoute', ({method, url, config}) => {
-    for (const verb of [method].flat().filter(each => each !== 'HEAD')) {
-      registered.set(`${verb} ${url}`, config?.public ?? false);
-    }
-  }),
+subscribe('fastify.initialization', message =>
+  (message as {fastify: App}).fastify.addHook(
+    'onRoute',
+    ({method, url, config}) => {
+      for (const verb of [method].flat().filter(each => each !== 'HEAD')) {
+        registered.set(`${verb} ${url}`, config?.public ?? false);
+      }
+    },
+  ),
 );
 
 const server = serverForTests();
 
-let veteran;
+let account: FullAccount;
 beforeAll(async () => {
-  veteran = await signUpVeteran(server);
+  account = await signUpFullAccount(server);
 });
 
 /** Anyone may follow, and a photo's link changes with the clock. */
-const veteransData = async () =>
-  JSON.stringify(await ok(veteran.sailor.get('/me/export')), (key, value) =>
+const accountsData = async () =>
+  JSON.stringify(await ok(account.sailor.get('/me/export')), (key, value) =>
     /^(exportedAt|follows|url|photoUrl)$/.test(key) ? undefined : value,
   );
 
@@ -60,7 +69,7 @@ describe.each(
   test('is refused with no token or a dead one', async () => {
     for (const caller of [server.anonymous, clientOf(server.url, 'dead')]) {
       expect(
-        await caller.call(method, pathFor(veteran, pattern), body),
+        await caller.call(method, pathFor(account, pattern), body),
       ).toMatchObject({
         status: 401,
         body: {code: 'unauthorized'},
@@ -70,14 +79,14 @@ describe.each(
 
   test(`gives a stranger ${status}, no secret and no say`, async () => {
     const stranger = await server.signUp();
-    const before = await veteransData();
-    const answer = await stranger.call(method, pathFor(veteran, pattern), body);
+    const before = await accountsData();
+    const answer = await stranger.call(method, pathFor(account, pattern), body);
 
     expect(answer.status).toBe(status);
-    for (const secret of [SECRET, veteran.sailor.email, `${BERTH.lon}`]) {
+    for (const secret of [SECRET, account.sailor.email, `${BERTH.lon}`]) {
       expect(JSON.stringify(answer.body)).not.toContain(secret);
     }
-    expect(await veteransData()).toBe(before);
+    expect(await accountsData()).toBe(before);
     if (status === 404) {
       expect(answer.body).toEqual((await stranger.get('/nowhere')).body);
     }

@@ -1,21 +1,21 @@
 import {describe, expect, test} from 'vitest';
 import {distanceM} from '@sailtrack/core/geo';
-import {pointCount} from '@sailtrack/core/track';
+import {pointCount, type Track} from '@sailtrack/core/track';
 import {seasonsSeenBy} from '../src/sails/seasons';
 import {registerBoat} from './support/boats';
-import {ok} from './support/client';
+import {type Account, ok} from './support/client';
 import {BEAT, BERTH, uploadSail} from './support/sails';
 import {serverForTests} from './support/server';
 
 const server = serverForTests();
 
-const signUpAll = count =>
+const signUpAll = (count: number) =>
   Promise.all(Array.from({length: count}, () => server.signUp()));
 
-const setZone = (sailor, privacyRadiusM = 200) =>
+const setZone = (sailor: Account, privacyRadiusM = 200) =>
   ok(sailor.patch('/me', {privacyCenter: BERTH, privacyRadiusM}));
 
-const nearestToBerthM = ({track}) =>
+const nearestToBerthM = ({track}: {track: Track}) =>
   Math.min(
     ...track.flatMap(({lat, lon}) =>
       lat.map((_, i) => distanceM(BERTH, {lat: lat[i], lon: lon[i]})),
@@ -34,7 +34,7 @@ test.each([
   ],
 ])(
   'who sees a %s sail, by id, in the list and in the season',
-  async (visibility, expected) => {
+  async (visibility, expected: Record<string, boolean>) => {
     const [owner, stranger, pending, follower, blocked] = await signUpAll(5);
     const id = await uploadSail(owner, {visibility});
     const tie = {followeeId: owner.id, createdAt: ''};
@@ -76,12 +76,13 @@ describe('the privacy zone', () => {
   test('cuts the track and figures for others, and the owner can see that', async () => {
     const [owner, other] = await signUpAll(2);
     await setZone(owner);
-    const path = `/sails/${await uploadSail(owner, {analysis: {tacks: 4}, windFromDeg: 10})}`;
+    const path =
+      `/sails/${await uploadSail(owner, {analysis: {tacks: 4}, windFromDeg: 10})}` as const;
     const [whole, cut] = [await ok(owner.get(path)), await ok(other.get(path))];
 
     expect(pointCount(whole.track)).toBe(pointCount(BEAT));
     expect(nearestToBerthM(cut)).toBeGreaterThan(200);
-    expect(cut.distanceNm).toBeLessThan(whole.distanceNm - 0.1);
+    expect(cut.distanceNm).toBeLessThan(whole.distanceNm! - 0.1);
     expect(cut).toMatchObject({
       startedAt: new Date(cut.track[0].t[0]).toISOString(),
       analysis: null,
@@ -92,7 +93,7 @@ describe('the privacy zone', () => {
 
   test('a stored summary is never served after the zone or the trim has changed', async () => {
     const [owner, other] = await signUpAll(2);
-    const path = `/sails/${await uploadSail(owner)}`;
+    const path = `/sails/${await uploadSail(owner)}` as const;
     const seenNm = async () => {
       const [season] = await seasonsSeenBy(server.ctx, other.id, owner.id);
       const {items} = await ok(other.get(`/users/${owner.id}/sails`));
@@ -111,8 +112,8 @@ describe('the privacy zone', () => {
     const trimmedNm = await seenNm();
     await setZone(owner, 2000);
 
-    expect(cutNm).toBeLessThan(wholeNm);
-    expect(trimmedNm).toBeLessThan(cutNm);
+    expect(cutNm).toBeLessThan(wholeNm!);
+    expect(trimmedNm).toBeLessThan(cutNm!);
     expect(await seenNm()).toBeNull();
     expect(await ok(other.get(path))).toMatchObject({
       track: [],
@@ -144,7 +145,7 @@ describe('the privacy zone', () => {
     const [skipper, crew, other] = await signUpAll(3);
     await setZone(skipper);
     const boatId = await registerBoat(skipper, crew);
-    const path = `/sails/${await uploadSail(crew, {boatId})}`;
+    const path = `/sails/${await uploadSail(crew, {boatId})}` as const;
     const before = await ok(other.get(path));
     await ok(skipper.call('DELETE', '/me', {confirm: 'DELETE'}));
 

@@ -4,10 +4,10 @@ import {serverForTests} from './support/server';
 
 const server = serverForTests();
 
-const signIn = body => server.anonymous.post('/auth/email', body);
-const refresh = refreshToken =>
+const signIn = (body: object) => server.anonymous.post('/auth/email', body);
+const refresh = (refreshToken: string | null) =>
   server.anonymous.post('/auth/refresh', {refreshToken});
-const statusWith = async token =>
+const statusWith = async (token: string) =>
   (await clientOf(server.url, token).get('/me')).status;
 
 describe('email and password', () => {
@@ -121,7 +121,11 @@ describe('refreshing', () => {
 
 describe('with rate limits on', () => {
   const limited = serverForTests({rateLimit: true});
-  const attempt = (email, password, remoteAddress = '127.0.0.1') =>
+  const attempt = (
+    email: string,
+    password: string,
+    remoteAddress = '127.0.0.1',
+  ) =>
     limited.app.inject({
       method: 'POST',
       url: '/auth/email',

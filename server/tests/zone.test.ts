@@ -1,8 +1,16 @@
+import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
+import type {Post, Profile} from '@sailtrack/core/api/social';
 import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
-import {bearingDeg, destination, distanceM} from '@sailtrack/core/geo';
+import {
+  bearingDeg,
+  destination,
+  distanceM,
+  type LatLon,
+  type Line,
+} from '@sailtrack/core/geo';
 import {hiddenCircles} from '@sailtrack/core/privacy';
-import {outlineLines} from '@sailtrack/core/track';
+import {outlineLines, type Segment} from '@sailtrack/core/track';
 import {
   fitCircleCenter,
   linesOf,
@@ -20,7 +28,7 @@ import {serverForTests} from './support/server';
 const server = serverForTests();
 const HOME = {lat: 38.69, lon: -9.42};
 const START_MS = Date.UTC(2026, 5, 1, 10);
-const iso = ms => new Date(ms).toISOString();
+const iso = (ms: number) => new Date(ms).toISOString();
 
 let ana: Account;
 let viewer: Account;
@@ -40,11 +48,14 @@ beforeAll(async () => {
     .execute();
 });
 
-const setZone = (sailor, privacyCenter, privacyRadiusM) =>
-  ok(sailor.patch('/me', {privacyCenter, privacyRadiusM}));
+const setZone = (
+  sailor: Account,
+  privacyCenter: LatLon | null,
+  privacyRadiusM: number,
+) => ok(sailor.patch('/me', {privacyCenter, privacyRadiusM}));
 
 /** Posts a sail, reads every reply that could tell the viewer of it, and deletes it again. */
-const repliesAbout = async (sailor, fields) => {
+const repliesAbout = async (sailor: Account, fields: object) => {
   const sailId = await uploadSail(sailor, fields);
   const postId = await publish(sailor, {sailId});
   const paths = [
@@ -61,30 +72,40 @@ const repliesAbout = async (sailor, fields) => {
   const text = JSON.stringify(replies)
     .replaceAll(sailId, 'sail')
     .replaceAll(postId, 'post')
-    .replaceAll(replies[1].createdAt, 'posted');
-  return JSON.parse(text);
+    .replaceAll((replies[1] as Post).createdAt, 'posted');
+  return JSON.parse(text) as [Sail, Post, unknown, unknown, Profile];
 };
 
 /** Every line and lone position in a reply, wherever it stands. */
-const linesIn = value => {
+const linesIn = (value: unknown): LatLon[][] => {
   if (!value || typeof value !== 'object') {
     return [];
   }
   if ('lat' in value) {
-    return Array.isArray(value.lat) ? linesOf([value]) : [[value]];
+    return Array.isArray(value.lat)
+      ? linesOf([value as Segment])
+      : [[value as LatLon]];
   }
-  const {outline, pin, boat, ...rest} = value;
+  const {outline, pin, boat, ...rest} = value as Partial<Line & SailSummary>;
   return [
     ...outlineLines(outline ?? []),
-    ...(pin ? [[pin, boat]] : []),
+    ...(pin && boat ? [[pin, boat]] : []),
     ...Object.values(rest).flatMap(linesIn),
   ];
 };
 
+interface Scene {
+  center: LatLon;
+  radiusM: number;
+  stepM: number;
+  /** Each a bearing, and a percentage of the radius. */
+  stops: [number, number][];
+}
+
 const STEPS_M = [15, 60, 200, 900];
 
 /** Legs between random spots in and round a zone: leaving, returning and passing through. */
-const scenes = fc.record({
+const scenes = fc.record<Scene>({
   center: fc.constantFrom(
     HOME,
     {lat: 70, lon: 19},
@@ -99,7 +120,7 @@ const scenes = fc.record({
   }),
 });
 
-const sailOf = ({center, radiusM, stepM, stops}) => {
+const sailOf = ({center, radiusM, stepM, stops}: Scene) => {
   const spots = stops.map(([deg, percent]) =>
     destination(center, deg, (radiusM * percent) / 100),
   );
@@ -178,7 +199,7 @@ test('two sails that differ only inside the circle give identical replies', asyn
 test('trimmed points, and where the trim falls, reach no one else', async () => {
   await setZone(ana, null, 500);
   const sailed = straightRun(HOME, 180, 2000, 30);
-  const drive = straightRun(sailed.at(-1), 90, 9000, 200);
+  const drive = straightRun(sailed.at(-1)!, 90, 9000, 200);
   const endMs = START_MS + (sailed.length - 1) * 10_000;
   const trimmed = {
     track: [segmentThrough([...sailed, ...drive], START_MS, 10_000)],
@@ -232,7 +253,7 @@ test('a circle fitted to the cut ends of 30 sails misses the centre, and no edit
       }),
     ),
   );
-  const fit = async radiusM => {
+  const fit = async (radiusM: number) => {
     await setZone(sailor, HOME, radiusM);
     const sails = await Promise.all(
       sailIds.map(id => ok(viewer.get(`/sails/${id}`))),

@@ -12,5 +12,5 @@ export const registerBoat = async (owner: Account, ...crew: Account[]) => {
   for (const member of crew) {
     await ok(owner.put(`/boats/${id}/crew/${member.id}`));
   }
-  return id as string;
+  return id;
 };

@@ -1,37 +1,42 @@
 import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {VectorTile} from '@mapbox/vector-tile';
-import {toWorld} from '@sailtrack/core/chart';
+import {VectorTile, type VectorTileLayer} from '@mapbox/vector-tile';
+import {type Tile, toWorld} from '@sailtrack/core/chart';
+import type {LatLon} from '@sailtrack/core/geo';
 import {PbfReader} from 'pbf';
-import {ok} from './client';
+import type {TestServer} from './server';
 
-export const tileOf = (position, z: number) => {
+export const tileOf = (position: LatLon, z: number) => {
   const {x, y} = toWorld(position);
   return {z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z)};
 };
 
-export const fetchLayers = async (server, {z, x, y}) => {
-  const bytes = await ok(
-    server.anonymous.get(`/chart/tiles/${z}/${x}/${y}.pbf`),
-  );
+export const fetchLayers = async ({anonymous}: TestServer, {z, x, y}: Tile) => {
+  const bytes = await anonymous.download(`/chart/tiles/${z}/${x}/${y}.pbf`);
   return new VectorTile(new PbfReader(bytes)).layers;
 };
 
-export const featuresOf = layer =>
-  Array.from({length: layer?.length ?? 0}, (_, i) => layer.feature(i));
+export const featuresOf = (layer?: VectorTileLayer) =>
+  Array.from({length: layer?.length ?? 0}, (_, i) => layer!.feature(i));
 
-export const sidesOf = layer =>
+export const sidesOf = (layer: VectorTileLayer) =>
   featuresOf(layer)
     .flatMap(feature => feature.loadGeometry())
     .flatMap(ring => ring.slice(1).map((to, i) => [ring[i], to]));
 
-const node = (RCNM, RCID, coordinates) => ({
+const node = (RCNM: number, RCID: number, coordinates: number[]) => ({
   properties: {RCNM, RCID, RVER: 1, RUIN: 1},
   geometry: {type: 'Point', coordinates},
 });
 
-const object = (RCID, OBJL, PRIM, [kind, id], attributes) => ({
+const object = (
+  RCID: number,
+  OBJL: number,
+  PRIM: number,
+  [kind, id]: number[],
+  attributes: object,
+) => ({
   properties: {
     ...{RCID, OBJL, PRIM, GRUP: 2, RVER: 1, AGEN: 1, FIDN: RCID, FIDS: 1},
     ...{NAME_RCNM: [kind], NAME_RCID: [id], ORNT: [1], USAG: [1], MASK: [255]},
@@ -43,8 +48,11 @@ const object = (RCID, OBJL, PRIM, [kind, id], attributes) => ({
 const [ISOLATED, CONNECTED, EDGE] = [110, 120, 130];
 
 /** Has GDAL write a harbour cell round a position: a depth area, soundings and a lit buoy. */
-export const makeCell = (folder: string, {lat, lon}) => {
-  const at = (east, north) => [lon + east / 1000, lat + north / 1000];
+export const makeCell = (folder: string, {lat, lon}: LatLon) => {
+  const at = (east: number, north: number) => [
+    lon + east / 1000,
+    lat + north / 1000,
+  ];
   const soundings = [
     [...at(1, 0), 4.3],
     [...at(-1, 0), 33.8],

@@ -1,10 +1,23 @@
 import {randomUUID} from 'node:crypto';
+import type {ApiErrorBody} from '@sailtrack/core/api/errors';
+import type {ReplyTo} from './replies';
 
 export const PASSWORD = 'fair winds';
 
-/** Calls a server over HTTP. Each call resolves to `{status, body, headers}`, whatever the status. */
+export interface Answer<Reply = unknown> {
+  status: number;
+  headers: Headers;
+  /** Parsed, if it is JSON, and otherwise a `Buffer`. */
+  body: Reply & Partial<ApiErrorBody>;
+}
+
+/** Calls a server over HTTP. Each call resolves to its answer, whatever the status. */
 export const clientOf = (url: string, token?: string) => {
-  const call = async (method: string, path: string, body?: unknown) => {
+  const call = async <Reply = unknown>(
+    method: string,
+    path: string,
+    body?: unknown,
+  ): Promise<Answer<Reply>> => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(new URL(path, url), {
       method,
@@ -20,26 +33,35 @@ export const clientOf = (url: string, token?: string) => {
     const gaveJson = headers.get('content-type')?.includes('json');
     return {status, headers, body: gaveJson ? JSON.parse(`${bytes}`) : bytes};
   };
+  const by =
+    <Method extends string>(method: Method) =>
+    <Path extends string>(path: Path, body?: unknown) =>
+      call<ReplyTo<`${Method} ${Path}`>>(method, path, body);
   return {
     call,
-    get: (path: string) => call('GET', path),
-    post: (path: string, body?: unknown) => call('POST', path, body),
-    put: (path: string, body?: unknown) => call('PUT', path, body),
-    patch: (path: string, body?: unknown) => call('PATCH', path, body),
-    delete: (path: string, body?: unknown) => call('DELETE', path, body),
+    get: by('GET'),
+    post: by('POST'),
+    put: by('PUT'),
+    patch: by('PATCH'),
+    delete: by('DELETE'),
+    download: (link: string) => ok(call<Buffer>('GET', link)),
   };
 };
 
 export type Client = ReturnType<typeof clientOf>;
 
 /** The body of a call that has to succeed. */
-export const ok = async (call: ReturnType<Client['call']>) => {
+export const ok = async <Reply>(
+  call: Promise<Answer<Reply>>,
+): Promise<Reply> => {
   const {status, body} = await call;
   if (status >= 300) {
     throw new Error(`Refused with ${status}: ${JSON.stringify(body)}`);
   }
   return body;
 };
+
+export const codeOf = async (call: Promise<Answer>) => (await call).body.code;
 
 /** A new account, as a client that is signed in to it. */
 export const signUpAt = async (url: string, displayName = 'Example Sailor') => {
@@ -52,7 +74,7 @@ export const signUpAt = async (url: string, displayName = 'Example Sailor') => {
       displayName,
     }),
   );
-  const id: string = user.id;
+  const {id} = user;
   return {...clientOf(url, token), id, email, token, refreshToken, displayName};
 };
 

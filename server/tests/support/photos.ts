@@ -15,7 +15,7 @@ export const formWith = (file: Uint8Array | string) => {
 };
 
 /** Returns the photo's link. */
-export const uploadPhoto = async (sailor: Account): Promise<string> => {
+export const uploadPhoto = async (sailor: Account) => {
   const jpeg = await blankPicture().jpeg().toBuffer();
   return (await ok(sailor.post('/media', formWith(jpeg)))).url;
 };

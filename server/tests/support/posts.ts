@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Page} from '@sailtrack/core/api/common';
 import {type Account, type Client, ok} from './client';
 
 /** Returns the post's id. */
@@ -24,11 +25,12 @@ export const idsIn = async (
   afterPage = async () => {},
 ) => {
   const ids: string[] = [];
-  let cursor = '';
+  let cursor: string | null = '';
   do {
-    const query = cursor && `${path.includes('?') ? '&' : '?'}cursor=${cursor}`;
-    const page = await ok(viewer.get(path + query));
-    ids.push(...page.items.map(({id}: {id: string}) => id));
+    const query: string =
+      cursor && `${path.includes('?') ? '&' : '?'}cursor=${cursor}`;
+    const page = await ok(viewer.call<Page<{id: string}>>('GET', path + query));
+    ids.push(...page.items.map(({id}) => id));
     cursor = page.next;
     await afterPage();
   } while (cursor);

@@ -11,7 +11,7 @@ export const liveEvent = async (admin: Account, course: object) => {
     admin.post(`/clubs/${club.id}/events`, {name: 'Race 1', ...course}),
   );
   await ok(admin.patch(`/events/${event.id}`, {status: 'live'}));
-  return event.id as string;
+  return event.id;
 };
 
 /** A new boat, registered and accepted. Returns its id. */
@@ -32,7 +32,7 @@ export const enterBoat = async (
   await ok(
     admin.patch(`/events/${eventId}/registrations/${id}`, {status: 'accepted'}),
   );
-  return id as string;
+  return id;
 };
 
 export const positionMessage = (
@@ -71,6 +71,8 @@ export const openSocket = async (url: string) => {
       last('fleet')?.boats.find(boat => boat.boatId === boatId),
   };
 };
+
+export type LiveSocket = Awaited<ReturnType<typeof openSocket>>;
 
 /** A socket whose join has been answered. */
 export const joinRace = async (

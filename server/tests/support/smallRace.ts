@@ -34,7 +34,7 @@ export const smallRace = async ({url, signUp}: TestServer) => {
   const {startsAt, startLine, marks} = courseOf({});
   const eventId = await liveEvent(admin, {startsAt, startLine, marks});
   const boatId = await enterBoat(admin, eventId, owner);
-  const path = `/events/${eventId}`;
+  const path = `/events/${eventId}` as const;
   const standings = async () =>
     (await ok(viewer.get(`${path}/standings`))).standings;
   const replay = async (as = viewer) =>

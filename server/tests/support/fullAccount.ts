@@ -9,11 +9,11 @@ import {follow, publish} from './posts';
 import {joinRace, liveEvent} from './racing';
 import {BERTH, uploadSail} from './sails';
 
-/** It is in all that the veteran types, other than for a club or for a friend's boat. */
-export const MARK = 'Veterano';
-/** It is in all that the veteran shows to no stranger. */
+/** It is in all that the sailor types, other than for a club or a friend's boat, and in the released samples. */
+export const TRACE = 'Veterano';
+/** It is in all that the sailor shows to no stranger. */
 export const SECRET = 'Segredo';
-/** The latitude of the position that the veteran sends in the race. */
+/** The latitude of the position that the sailor sends in the race. */
 export const RACING_LAT = 38.123456;
 
 const post = (author: Account, fields: object) =>
@@ -24,7 +24,7 @@ const race = async (url: string, sailor: Account, boatId: string) => {
     startsAt: isoNow(-MINUTE_MS),
     marks: [{lat: 38.2, lon: -9}],
   });
-  const event = `/events/${eventId}`;
+  const event = `/events/${eventId}` as const;
   await ok(sailor.post(`${event}/registrations`, {boatId}));
   await ok(
     sailor.patch(`${event}/registrations/${boatId}`, {status: 'accepted'}),
@@ -38,18 +38,18 @@ const race = async (url: string, sailor: Account, boatId: string) => {
   }
   live.socket.close();
   await ok(sailor.put(`${event}/results`, {results: [{boatId, place: 1}]}));
-  return {eventId, clubId: (await ok(sailor.get(event))).clubId as string};
+  return {eventId, clubId: (await ok(sailor.get(event))).clubId};
 };
 
 /** A sailor who has used every feature, and a friend whose data is bound up with theirs. */
-export const signUpVeteran = async ({
+export const signUpFullAccount = async ({
   url,
   ctx,
 }: {
   url: string;
   ctx: Context;
 }) => {
-  const sailor = await signUpAt(url, `Example ${MARK}`);
+  const sailor = await signUpAt(url, `Example ${TRACE}`);
   const friend = await signUpAt(url, 'Example Friend');
   const rival = await signUpAt(url, 'Example Rival');
   await ok(
@@ -71,23 +71,24 @@ export const signUpVeteran = async ({
     .execute();
 
   const boatId = await registerBoat(sailor, friend);
-  const boat = `/boats/${boatId}`;
+  const boat = `/boats/${boatId}` as const;
   await ok(
-    sailor.patch(boat, {name: MARK, photoUrl: await uploadPhoto(sailor)}),
+    sailor.patch(boat, {name: TRACE, photoUrl: await uploadPhoto(sailor)}),
   );
   const item = await ok(
-    sailor.post(`${boat}/checklist`, {text: `${MARK} ${SECRET}`}),
+    sailor.post(`${boat}/checklist`, {text: `${TRACE} ${SECRET}`}),
   );
-  const friendsChecklist = `/boats/${await registerBoat(friend, sailor)}/checklist`;
+  const friendsChecklist =
+    `/boats/${await registerBoat(friend, sailor)}/checklist` as const;
   const {id: flares} = await ok(
     sailor.post(friendsChecklist, {text: 'Flares'}),
   );
   await ok(sailor.patch(`${friendsChecklist}/${flares}`, {done: true}));
 
-  const hidden = {title: `${MARK} ${SECRET}`, visibility: 'private'};
+  const hidden = {title: `${TRACE} ${SECRET}`, visibility: 'private'};
   const privateSailId = await uploadSail(sailor, hidden);
   const sailId = await uploadSail(sailor, {
-    title: MARK,
+    title: TRACE,
     boatId,
     analysis: {tacks: 4},
   });
@@ -98,7 +99,7 @@ export const signUpVeteran = async ({
   await follow(sailor, friend);
   await follow(friend, sailor);
   await post(sailor, {
-    text: MARK,
+    text: TRACE,
     sailId,
     photoUrls: [await uploadPhoto(sailor)],
   });
@@ -106,7 +107,7 @@ export const signUpVeteran = async ({
     text: hidden.title,
     sailId: privateSailId,
   });
-  await ok(sailor.delete(`/posts/${await post(sailor, {text: MARK})}`));
+  await ok(sailor.delete(`/posts/${await post(sailor, {text: TRACE})}`));
   await ok(friend.get('/feed'));
   await ok(
     sailor.post('/reports', {
@@ -121,7 +122,7 @@ export const signUpVeteran = async ({
     sailor,
     friend,
     boatId,
-    itemId: item.id as string,
+    itemId: item.id,
     sailId,
     privateSailId,
     privatePostId,
@@ -131,18 +132,17 @@ export const signUpVeteran = async ({
   };
 };
 
-/** A route's path, with the ids of the veteran's things. */
-export const pathFor = (
-  veteran: Awaited<ReturnType<typeof signUpVeteran>>,
-  pattern: string,
-) =>
+export type FullAccount = Awaited<ReturnType<typeof signUpFullAccount>>;
+
+/** A route's path, with the ids of the account's things. */
+export const pathFor = (account: FullAccount, pattern: string) =>
   pattern
-    .replace('/sails/:id', `/sails/${veteran.privateSailId}`)
-    .replace('/posts/:id', `/posts/${veteran.privatePostId}`)
-    .replace('/boats/:id', `/boats/${veteran.boatId}`)
-    .replace('/clubs/:id', `/clubs/${veteran.clubId}`)
-    .replace('/events/:id', `/events/${veteran.eventId}`)
-    .replace(':id', veteran.sailor.id)
-    .replace(':userId', veteran.friend.id)
-    .replace(':boatId', veteran.boatId)
-    .replace(':itemId', veteran.itemId);
+    .replace('/sails/:id', `/sails/${account.privateSailId}`)
+    .replace('/posts/:id', `/posts/${account.privatePostId}`)
+    .replace('/boats/:id', `/boats/${account.boatId}`)
+    .replace('/clubs/:id', `/clubs/${account.clubId}`)
+    .replace('/events/:id', `/events/${account.eventId}`)
+    .replace(':id', account.sailor.id)
+    .replace(':userId', account.friend.id)
+    .replace(':boatId', account.boatId)
+    .replace(':itemId', account.itemId);
