@@ -28,6 +28,8 @@ export const MAX_POST_PHOTOS = 10;
 
 export const MIN_PRIVACY_RADIUS_M = 200;
 export const MAX_PRIVACY_RADIUS_M = 2000;
+/** The home port included. */
+export const MAX_ZONES = 50;
 export const MAX_BOW_OFFSET_M = 30;
 
 /** 23 days at one fix a second. */

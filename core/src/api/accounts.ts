@@ -6,9 +6,7 @@ import {
   MAX_EMAIL_LENGTH,
   MAX_NAME_LENGTH,
   MAX_PASSWORD_LENGTH,
-  MAX_PRIVACY_RADIUS_M,
   MIN_PASSWORD_LENGTH,
-  MIN_PRIVACY_RADIUS_M,
   NIGHT_MODES,
   UNIT_SYSTEMS,
 } from '../limits';
@@ -19,6 +17,7 @@ import {
   textSchema,
 } from './common';
 import {photoUrlSchema} from './media';
+import {zoneSchema} from './zones';
 
 /** What anyone who is signed in may know of a user. */
 export const sailorSchema = z.object({
@@ -37,10 +36,7 @@ const userSettingsSchema = z.object({
   startAssistEnabled: z.boolean(),
   bowOffsetM: z.number().min(0).max(MAX_BOW_OFFSET_M),
   privacyCenter: latLonSchema.nullable(),
-  privacyRadiusM: z
-    .number()
-    .min(MIN_PRIVACY_RADIUS_M)
-    .max(MAX_PRIVACY_RADIUS_M),
+  privacyRadiusM: zoneSchema.shape.radiusM,
   approveFollowers: z.boolean(),
 });
 
@@ -49,8 +45,13 @@ export const userSchema = userSettingsSchema.extend({
   id: z.string(),
   /** `null` for an account that signs in through a provider. */
   email: z.string().nullable(),
-  /** From the zone's centre to the hidden circle's. Drawn once, with the account. */
-  privacyOffset: z.object({eastM: z.number(), northM: z.number()}),
+  /** From the home port's centre to its hidden circle's. */
+  privacyOffset: zoneSchema.shape.offset,
+  zones: z.array(zoneSchema).optional().describe('All but the home port'),
+  formerZones: z
+    .array(zoneSchema.pick({center: true, offset: true}))
+    .optional()
+    .describe('A new zone near one of these gets its offset'),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;

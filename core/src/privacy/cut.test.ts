@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {destination, distanceM} from '../geo';
 import {withInstruments} from '../track/testing';
+import {crossesHidden} from './circles';
 import {cutTrack, hiddenTrack} from './cut';
 import {cutEdits} from './edits';
 import {
@@ -114,6 +115,44 @@ describe('over random zones and tracks', () => {
         );
       }),
       {seed: 3, numRuns: 300},
+    );
+  });
+
+  test('a long track past 50 circles loses just the fixes and hops that touch one', () => {
+    const spots = fc.array(fc.tuple(bearing, fc.nat(30_000)), {
+      minLength: 50,
+      maxLength: 50,
+    });
+    fc.assert(
+      fc.property(
+        scene,
+        spots,
+        bearing,
+        fc.constantFrom(20, 90),
+        ({circle}, around, deg, stepM) => {
+          const many = around.map(([towards, awayM]) => ({
+            ...circle,
+            center: destination(circle.center, towards, awayM),
+          }));
+          const positions = straightRun(
+            destination(circle.center, deg + 180, 25_000),
+            deg,
+            50_000,
+            stepM,
+          );
+          const hops = (line: typeof positions) =>
+            line.slice(1).map((to, i) => [line[i], to]);
+
+          expect(
+            linesOf(cutTrack([segmentThrough(positions)], many)).flatMap(hops),
+          ).toEqual(
+            hops(positions).filter(
+              ([from, to]) => !crossesHidden(from, to, many),
+            ),
+          );
+        },
+      ),
+      {seed: 7, numRuns: 25},
     );
   });
 

@@ -6,20 +6,40 @@ import {
   sliceTrack,
   type Stretch,
   type Track,
+  trackBounds,
 } from '../track';
-import {type Circle, crossesHidden, isHidden} from './zone';
+import {type Circle, circlesNear, crossesHidden, isHidden} from './circles';
+
+/** So many fixes at a time are tested against only the circles near them. */
+const BATCH = 256;
+
+/** The batch includes the fix before it, since the line from there is tested too. */
+const circlesNearBatch = (
+  {lat, lon}: Segment,
+  start: number,
+  circles: readonly Circle[],
+) => {
+  const batch = (column: number[]) =>
+    column.slice(Math.max(0, start - 1), start + BATCH);
+  const bounds = trackBounds([{lat: batch(lat), lon: batch(lon)}]);
+  return bounds ? circlesNear(bounds, circles) : [];
+};
 
 const cutSegment = (segment: Segment, circles: readonly Circle[]): Track => {
   const {lat, lon} = segment;
   const runs: {start: number; end: number}[] = [];
   let previous: LatLon | null = null;
+  let near = circles;
   for (let i = 0; i < lat.length; i++) {
+    if (i % BATCH === 0) {
+      near = circlesNearBatch(segment, i, circles);
+    }
     const position = {lat: lat[i], lon: lon[i]};
-    if (isHidden(position, circles)) {
+    if (isHidden(position, near)) {
       previous = null;
       continue;
     }
-    if (previous && !crossesHidden(previous, position, circles)) {
+    if (previous && !crossesHidden(previous, position, near)) {
       runs[runs.length - 1].end = i + 1;
     } else {
       runs.push({start: i, end: i + 1});

@@ -1,7 +1,7 @@
 import type {SailEdits} from '../analysis';
 import {isoTime} from '../time';
 import type {Track} from '../track';
-import {type Circle, crossesHidden} from './zone';
+import {type Circle, crossesHidden} from './circles';
 
 /**
  * The edits that may go to others with `visible`, the track from `cutTrack`. A time is as telling

@@ -1,3 +1,4 @@
+export * from './circles';
 export * from './cut';
 export * from './edits';
 export * from './zone';

@@ -10,7 +10,7 @@ import {
   type Track,
 } from '../track';
 import {cutTrack} from './cut';
-import {type Circle, crossesHidden} from './zone';
+import {type Circle, crossesHidden} from './circles';
 
 /** Room in an outline for the fixes that lead its line round a circle. */
 const SPARE_POINTS = 20;

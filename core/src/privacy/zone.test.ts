@@ -1,9 +1,18 @@
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {destination, distanceM} from '../geo';
+import {crossesHidden, isHidden} from './circles';
 import {cutTrack} from './cut';
 import {fitCircleCenter, linesOf, segmentThrough, straightRun} from './testing';
-import {crossesHidden, drawZoneOffset, hiddenCircles, isHidden} from './zone';
+import {
+  allZones,
+  drawZoneOffset,
+  hiddenCircles,
+  HOME_ZONE_ID,
+  withoutZone,
+  withZone,
+  type ZoneSettings,
+} from './zone';
 
 const home = {lat: 38.69, lon: -9.42};
 const offsetFrom = (...draws) => drawZoneOffset(() => draws.pop());
@@ -68,4 +77,58 @@ test('a circle fitted to the cut ends of 30 sails misses the centre, whatever th
   };
   expect(distanceM(fit(500), home)).toBeGreaterThan(50);
   expect(distanceM(fit(500), fit(1000))).toBeLessThan(2);
+});
+
+describe('further zones', () => {
+  const horta = {lat: 38.531, lon: -28.625};
+  const [homeOffset, first, second] = [0.1, 0.4, 0.7].map(n =>
+    offsetFrom(n, n),
+  );
+  const settled: ZoneSettings = {
+    privacyCenter: home,
+    privacyRadiusM: 500,
+    privacyOffset: homeOffset,
+  };
+  const at = (center, offset) => ({center, offset, radiusM: 300, name: null});
+  const offsets = account => allZones(account).map(({offset}) => offset);
+  const away = withZone(settled, 'a', at(horta, first));
+
+  test("have offsets of their own, and leave the home port's circle as it was", () => {
+    const three = withZone(away, 'b', at({lat: 32.6, lon: -16.9}, second));
+
+    expect(offsets(three)).toEqual([homeOffset, first, second]);
+    expect(hiddenCircles(three)[0]).toEqual(hiddenCircles(settled)[0]);
+  });
+
+  test('keep their offset when moved, however far', () => {
+    expect(offsets(withZone(away, 'a', at({lat: 0, lon: 0}, second)))).toEqual([
+      homeOffset,
+      first,
+    ]);
+  });
+
+  test('get the same offset each time that one is deleted and added again nearby', () => {
+    let account = away;
+    for (let step = 1; step <= 10; step++) {
+      const center = destination(horta, 90, step * 900);
+      account = withZone(withoutZone(account, 'a'), 'a', at(center, second));
+      expect(offsets(account)).toEqual([homeOffset, first]);
+    }
+  });
+
+  test('share the offset of another zone about the same berth, whichever came first', () => {
+    const besideHome = at(destination(home, 0, 80), second);
+
+    expect(offsets(withZone(settled, 'b', besideHome))).toEqual([
+      homeOffset,
+      homeOffset,
+    ]);
+    const moved = withZone(away, HOME_ZONE_ID, at(horta, second));
+    expect(offsets(moved)).toEqual([first, first]);
+    expect(
+      hiddenCircles(
+        withZone(moved, HOME_ZONE_ID, {...at(home, second), radiusM: 500}),
+      ),
+    ).toEqual(hiddenCircles(away));
+  });
 });

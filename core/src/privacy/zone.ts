@@ -1,35 +1,39 @@
-import {
-  closestFraction,
-  destination,
-  directionDeg,
-  distanceM,
-  type LatLon,
-  METRES_PER_DEG,
-  RAD_PER_DEG,
-  wrap180,
-} from '../geo';
+import {destination, directionDeg, distanceM, type LatLon} from '../geo';
+import {rounded} from '../maths';
+import type {Circle} from './circles';
 
-export interface Circle {
-  center: LatLon;
-  radiusM: number;
-}
-
-/** How far an account's hidden circle sits from its chosen centre. A secret, drawn once. */
+/** How far a zone's hidden circle sits from its chosen centre. A secret, drawn once. */
 export interface ZoneOffset {
   eastM: number;
   northM: number;
 }
 
-/** The fields of an account that decide what is hidden. */
+/** The circle that a sailor chose. */
+export interface Zone extends Circle {
+  id: string;
+  name: string | null;
+  offset: ZoneOffset;
+}
+
+/** The fields of an account that decide what is hidden. The first three are the home port's. */
 export interface ZoneSettings {
   privacyCenter: LatLon | null;
   privacyRadiusM: number;
   privacyOffset: ZoneOffset;
+  /** All but the home port. */
+  zones?: Zone[];
+  /** Roughly where zones have been, latest last, so that a new one there gets the same offset. */
+  formerZones?: Pick<Zone, 'center' | 'offset'>[];
 }
 
-const MIN_OFFSET_M = 50;
+export const HOME_ZONE_ID = 'home';
+
+export const MIN_OFFSET_M = 50;
 /** The largest offset, and so the extra radius that keeps the chosen circle covered. */
 export const ZONE_MARGIN_M = 150;
+/** Two zones this close may be about one berth. */
+const SAME_PLACE_M = 2000;
+const MAX_FORMER_ZONES = 200;
 
 /** `random` gives [0, 1) and must be unpredictable. Every spot in the ring is equally likely. */
 export const drawZoneOffset = (random: () => number): ZoneOffset => {
@@ -40,65 +44,89 @@ export const drawZoneOffset = (random: () => number): ZoneOffset => {
   return {eastM: lengthM * Math.sin(angle), northM: lengthM * Math.cos(angle)};
 };
 
-/**
- * What these accounts' zones hide: a sailor's, and on a boat also its owner's. Cut ends give away
- * the centre of the circle that cut them, so that is never the centre that the sailor chose.
- */
+/** The home port first. */
+export const allZones = ({
+  privacyCenter: center,
+  privacyRadiusM: radiusM,
+  privacyOffset: offset,
+  zones = [],
+}: ZoneSettings): Zone[] =>
+  center
+    ? [{id: HOME_ZONE_ID, name: null, center, radiusM, offset}, ...zones]
+    : zones;
+
+/** Cut ends give away the centre of the circle that cut them, so that is never the chosen one. */
+export const hiddenCircle = ({
+  center,
+  radiusM,
+  offset: {eastM, northM},
+}: Circle & Pick<Zone, 'offset'>): Circle => ({
+  center: destination(
+    center,
+    directionDeg(eastM, northM),
+    Math.hypot(eastM, northM),
+  ),
+  radiusM: radiusM + ZONE_MARGIN_M,
+});
+
+/** What these accounts' zones hide: a sailor's, and on a boat also its owner's. */
 export const hiddenCircles = (
   ...accounts: (ZoneSettings | null | undefined)[]
 ): Circle[] =>
-  accounts.flatMap(account => {
-    if (!account?.privacyCenter) {
-      return [];
-    }
-    const {eastM, northM} = account.privacyOffset;
-    return {
-      center: destination(
-        account.privacyCenter,
-        directionDeg(eastM, northM),
-        Math.hypot(eastM, northM),
-      ),
-      radiusM: account.privacyRadiusM + ZONE_MARGIN_M,
-    };
-  });
-
-const contains = ({center, radiusM}: Circle, position: LatLon): boolean =>
-  // Latitude alone clears most of a track, with no trigonometry.
-  Math.abs(position.lat - center.lat) * METRES_PER_DEG <= radiusM &&
-  distanceM(center, position) <= radiusM;
-
-const touches = (circle: Circle, from: LatLon, to: LatLon): boolean => {
-  const {center, radiusM} = circle;
-  const radiusDeg = radiusM / METRES_PER_DEG;
-  if (
-    Math.min(from.lat, to.lat) > center.lat + radiusDeg ||
-    Math.max(from.lat, to.lat) < center.lat - radiusDeg
-  ) {
-    return false;
-  }
-  // Measured from the line's own start, so that it goes the short way round wherever the circle is.
-  const lonScale = Math.cos(center.lat * RAD_PER_DEG);
-  const runLon = wrap180(to.lon - from.lon);
-  const runLat = to.lat - from.lat;
-  const fraction = closestFraction(
-    {x: wrap180(center.lon - from.lon) * lonScale, y: center.lat - from.lat},
-    {x: 0, y: 0},
-    {x: runLon * lonScale, y: runLat},
+  accounts.flatMap(account =>
+    account ? allZones(account).map(hiddenCircle) : [],
   );
-  return contains(circle, {
-    lat: from.lat + runLat * fraction,
-    lon: from.lon + runLon * fraction,
-  });
+
+/** Two offsets about one berth could be averaged, so a place keeps the first that it had. */
+const offsetUsedNear = (account: ZoneSettings, place: LatLon) =>
+  [...allZones(account), ...(account.formerZones ?? [])]
+    .map(({center, offset}) => ({offset, awayM: distanceM(center, place)}))
+    .filter(({awayM}) => awayM <= SAME_PLACE_M)
+    .sort((a, b) => a.awayM - b.awayM)[0]?.offset;
+
+export const withoutZone = <Account extends ZoneSettings>(
+  account: Account,
+  id: string,
+): Account => {
+  const {zones = [], formerZones = []} = account;
+  const zone = allZones(account).find(each => each.id === id);
+  if (!zone) {
+    return account;
+  }
+  const center = {
+    lat: rounded(zone.center.lat, 3),
+    lon: rounded(zone.center.lon, 3),
+  };
+  return {
+    ...account,
+    privacyCenter: id === HOME_ZONE_ID ? null : account.privacyCenter,
+    zones: zones.filter(each => each !== zone),
+    formerZones: [
+      ...formerZones.filter(former => distanceM(former.center, center) > 1),
+      {center, offset: zone.offset},
+    ].slice(-MAX_FORMER_ZONES),
+  };
 };
 
-export const isHidden = (
-  position: LatLon,
-  circles: readonly Circle[],
-): boolean => circles.some(circle => contains(circle, position));
-
-/** Whether any of the straight line between two positions is hidden. */
-export const crossesHidden = (
-  from: LatLon,
-  to: LatLon,
-  circles: readonly Circle[],
-): boolean => circles.some(circle => touches(circle, from, to));
+/** Adds or changes a zone. `offset` is a fresh draw, which serves only a new zone in a new place. */
+export const withZone = <Account extends ZoneSettings>(
+  account: Account,
+  id: string,
+  {center, radiusM, name, offset: fresh}: Omit<Zone, 'id'>,
+): Account => {
+  const {zones = [], privacyOffset} = account;
+  const before = zones.find(each => each.id === id);
+  const own = id === HOME_ZONE_ID ? privacyOffset : before?.offset;
+  const offset = offsetUsedNear(account, center) ?? own ?? fresh;
+  const zone = {id, name, center, radiusM, offset};
+  return {
+    ...withoutZone(account, id),
+    ...(id === HOME_ZONE_ID
+      ? {privacyCenter: center, privacyRadiusM: radiusM, privacyOffset: offset}
+      : {
+          zones: before
+            ? zones.map(each => (each === before ? zone : each))
+            : [...zones, zone],
+        }),
+  };
+};

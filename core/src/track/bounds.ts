@@ -1,5 +1,5 @@
 import {wrap180} from '../geo';
-import type {Track} from './types';
+import type {Segment} from './types';
 
 /** `west` is within ±180°; across the antimeridian `east` goes past 180°, so it is never the smaller. */
 export interface Bounds {
@@ -10,7 +10,9 @@ export interface Bounds {
 }
 
 /** The box round a track; `null` if it has no fixes. */
-export const trackBounds = (track: Track): Bounds | null => {
+export const trackBounds = (
+  track: Pick<Segment, 'lat' | 'lon'>[],
+): Bounds | null => {
   let unwrapped = track.find(({lon}) => lon.length > 0)?.lon[0];
   if (unwrapped === undefined) {
     return null;
