@@ -136,16 +136,13 @@ test('a newer analysis is applied when the sail is next opened, also in the list
   const {id} = await app.saveSail(exampleSail());
   jest.doMock('@sailtrack/core/analysis', () => {
     const real = jest.requireActual('@sailtrack/core/analysis');
-    const analyseSail = (...args) => {
-      const report = real.analyseSail(...args);
-      return {...report, analysis: {...report.analysis, tacks: 9}};
-    };
+    const analyseSail = (...args) => ({...real.analyseSail(...args), tacks: 9});
     return {...real, analyseSail, ANALYSIS_VERSION: real.ANALYSIS_VERSION + 1};
   });
   app = await launchServices();
   jest.dontMock('@sailtrack/core/analysis');
 
   const {result, waitFor} = app.renderHook(() => app.useSail(id));
-  await waitFor(() => expect(result.current.report.analysis.tacks).toBe(9));
+  await waitFor(() => expect(result.current.analysed.tacks).toBe(9));
   await waitFor(() => expect(result.current.entry.tacks).toBe(9));
 });

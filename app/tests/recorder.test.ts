@@ -73,10 +73,10 @@ describe('on the water', () => {
       await receive({t: inASecond(), ...jittered});
     }
 
-    const report = analyseSail(await app.track())!;
+    const analysed = analyseSail(await app.track())!;
     expect(app.state().distanceNm).toBeLessThan(0.05);
-    expect(report.distanceNm).toBeLessThan(0.05);
-    expect(report.analysis.tacks).toBe(0);
+    expect(analysed.distanceNm).toBeLessThan(0.05);
+    expect(analysed.tacks).toBe(0);
   });
 
   test.each([

@@ -88,7 +88,7 @@ test('sign-out drops every saved reply, also one on its way', async () => {
 
 test('another’s sail is analysed here, never stored, and gone once withdrawn', async () => {
   const {result, waitFor, act} = app.renderHook(() => app.useSail(sailId));
-  await waitFor(() => expect(result.current.report.analysis.tacks).toBe(2));
+  await waitFor(() => expect(result.current.analysed.tacks).toBe(2));
   expect(result.current.entry).toBeNull();
   expect(onDisk()).toBe(false);
 
@@ -98,7 +98,7 @@ test('another’s sail is analysed here, never stored, and gone once withdrawn',
     expect(result.current).toMatchObject({
       sail: null,
       track: null,
-      report: null,
+      analysed: null,
       error: {code: 'not_found'},
     }),
   );

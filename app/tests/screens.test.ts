@@ -54,7 +54,7 @@ beforeEach(async () => {
 /** Every prop that any screen takes. */
 const exampleProps = async () => {
   const details = exampleSail();
-  const report = analyseSail(details.track);
+  const analysed = analyseSail(details.track);
   let sail;
   await act(async () => {
     sail = await require('../services/library').saveSail(details);
@@ -76,7 +76,7 @@ const exampleProps = async () => {
   });
   return {
     ...details,
-    report,
+    analysed,
     sailId: sail.id,
     userId: ana.user.id,
     name: ana.user.displayName,

@@ -2,7 +2,7 @@ import {execFile, execFileSync} from 'node:child_process';
 import {mkdtempSync, rmSync, truncateSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {analyseSail} from '@sailtrack/core/analysis';
+import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
 import {MAX_TRACK_FILE_BYTES} from '@sailtrack/core/limits';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
@@ -57,7 +57,7 @@ describe.runIf(inject('database') === 'sqlite')('sailtrack analyse', () => {
     const {code, out, err} = await analyse('beat.gpx', '--json');
     expect({code, err}).toEqual({code: 0, err: ''});
     expect(JSON.parse(out)).toMatchObject(
-      JSON.parse(JSON.stringify(analyseSail(beat(4)))),
+      JSON.parse(JSON.stringify(reportOf(analyseSail(beat(4))!))),
     );
     expect(JSON.parse(out).analysis).toMatchObject({
       tacks: 4,

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail} from '@sailtrack/core/api/sails';
 import {describe, expect, test} from 'vitest';
-import {analyseSail} from '@sailtrack/core/analysis';
+import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount} from '@sailtrack/core/track';
 import {withInstruments} from '../../core/src/track/testing';
@@ -34,7 +34,7 @@ const straightTrack = (points: number) => {
 describe('uploading', () => {
   test('the owner gets back every point, the figures and the analysis', async () => {
     const sailor = await server.signUp();
-    const report = analyseSail(BEAT)!;
+    const report = reportOf(analyseSail(BEAT)!);
     const id = randomUUID();
     const body = sailBody({
       title: 'Tom & Zé <3 "x"',

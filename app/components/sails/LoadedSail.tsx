@@ -1,4 +1,4 @@
-import type {SailReport} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Sail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import type {ReactNode} from 'react';
@@ -15,13 +15,13 @@ interface LoadedSailProps {
   children: (loaded: {
     sail: Sail | SailEntry;
     track: Track;
-    report: SailReport;
+    analysed: AnalysedSail;
   }) => ReactNode;
 }
 
 /** A sail with its track and analysis, or the reason that there is none. */
 export const LoadedSail = ({
-  state: {sail, track, report, error, reload},
+  state: {sail, track, analysed, error, reload},
   children,
 }: LoadedSailProps): ReactNode => {
   const text = useText();
@@ -31,8 +31,8 @@ export const LoadedSail = ({
   if (!sail || !track) {
     return <Loading />;
   }
-  return report ? (
-    children({sail, track, report})
+  return analysed ? (
+    children({sail, track, analysed})
   ) : (
     <Empty icon="map-marker-off-outline" text={text(messages.nothingVisible)} />
   );

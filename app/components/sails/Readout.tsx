@@ -28,7 +28,7 @@ const sheet = StyleSheet.create({
 
 /** The instruments, at the playhead. */
 export const Readout: FC<ReadoutProps> = ({
-  study: {track, series, report},
+  study: {series, analysed},
   playhead,
   showTime = true,
 }) => {
@@ -40,11 +40,11 @@ export const Readout: FC<ReadoutProps> = ({
   }, [series]);
 
   const t = useMomentEvery(playhead, REDRAW_MS);
-  const fix = positionAt(track, t);
+  const fix = positionAt(analysed.track, t);
   const point =
     fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
   // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it.
-  const sogKn = point && Math.min(point.sogKn, report.maxSogKn);
+  const sogKn = point && Math.min(point.sogKn, analysed.maxSogKn);
   const vmgKn = point?.vmgKn ?? null;
   const look = {size: SIZE, style: sheet.figure};
 
@@ -55,7 +55,7 @@ export const Readout: FC<ReadoutProps> = ({
           {...look}
           style={sheet.clock}
           label={
-            spansDays(report.startedAt, report.endedAt)
+            spansDays(analysed.startedAt, analysed.endedAt)
               ? format.day(t)
               : text(messages.clock)
           }
@@ -77,7 +77,9 @@ export const Readout: FC<ReadoutProps> = ({
       <Figure
         {...look}
         label={text(messages.cog)}
-        value={format.direction(fix && sogKn ? courseAt(track, fix) : null)}
+        value={format.direction(
+          fix && sogKn ? courseAt(analysed.track, fix) : null,
+        )}
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import type {SailReport} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../locale/format';
@@ -8,7 +8,7 @@ import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface TotalsProps {
-  report: SailReport;
+  analysed: AnalysedSail;
 }
 
 const SIZE = 22;
@@ -18,7 +18,7 @@ const sheet = StyleSheet.create({
 });
 
 export const Totals: FC<TotalsProps> = ({
-  report: {distanceNm, durationS, maxSogKn, analysis},
+  analysed: {distanceNm, durationS, maxSogKn, wind, tacks},
 }) => {
   const text = useText();
   const format = useFormat();
@@ -44,7 +44,7 @@ export const Totals: FC<TotalsProps> = ({
       <Figure
         size={SIZE}
         label={text(messages.tacks)}
-        value={format.number(analysis.wind && analysis.tacks)}
+        value={format.number(wind && tacks)}
       />
     </Row>
   );

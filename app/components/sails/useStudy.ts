@@ -1,10 +1,10 @@
 import {
-  analyseStretch,
-  type SailReport,
+  type AnalysedSail,
   sailSeries,
   type SeriesPoint,
+  sliceSail,
 } from '@sailtrack/core/analysis';
-import {sliceTrack, type Stretch, type Track} from '@sailtrack/core/track';
+import type {Stretch} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import {rangeOf, type TimeRange} from '../../ui/charts/playhead';
 import type {Plotted} from '../../ui/charts/Plot';
@@ -12,8 +12,7 @@ import {speedPlot} from './plots';
 
 /** A sail, or one stretch of it, with all that its screen draws from. */
 export interface Study {
-  track: Track;
-  report: SailReport;
+  analysed: AnalysedSail;
   range: TimeRange;
   /** Fine enough for the chart, and for the figures under the scrubber. */
   series: SeriesPoint[][];
@@ -26,25 +25,18 @@ const CHART_POINTS = 5000;
 const PLOT_POINTS = 360;
 
 export const useStudy = (
-  recorded: Track,
-  whole: SailReport,
-  stretch: Stretch | null,
+  whole: AnalysedSail,
+  stretch: Stretch | null = null,
 ): Study =>
   useMemo(() => {
-    const report =
-      (stretch && analyseStretch(recorded, whole, stretch)) ?? whole;
-    const track = sliceTrack(recorded, {
-      from: report.startedAt,
-      to: report.endedAt,
-    });
-    const range = rangeOf(report.startedAt, report.endedAt);
-    const coarseSeries = sailSeries(track, report, PLOT_POINTS);
+    const analysed = (stretch && sliceSail(whole, stretch)) ?? whole;
+    const range = rangeOf(analysed.startedAt, analysed.endedAt);
+    const coarseSeries = sailSeries(analysed, PLOT_POINTS);
     return {
-      track,
-      report,
+      analysed,
       range,
-      series: sailSeries(track, report, CHART_POINTS),
+      series: sailSeries(analysed, CHART_POINTS),
       coarseSeries,
       speeds: speedPlot(coarseSeries, range),
     };
-  }, [recorded, whole, stretch]);
+  }, [whole, stretch]);

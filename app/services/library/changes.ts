@@ -1,4 +1,9 @@
-import {analyseSail, NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
+import {
+  analyseSail,
+  NO_EDITS,
+  reportOf,
+  type SailEdits,
+} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
@@ -35,11 +40,11 @@ interface NewSail extends Partial<Omit<SailSettings, keyof SailEdits>> {
 }
 
 const analysed = (track: Track, edits: SailEdits) => {
-  const report = analyseSail(track, editsOf(edits));
-  if (!report) {
+  const sail = analyseSail(track, editsOf(edits));
+  if (!sail) {
     throw new FailureError('empty_track');
   }
-  return {report, summary: summarise(track, edits, report)};
+  return {report: reportOf(sail), summary: summarise(track, edits, sail)};
 };
 
 const isSynced = (account: Account, entry: SailEntry) =>

@@ -1,7 +1,7 @@
 import {
+  type AnalysedSail,
   NO_EDITS,
   type SailEdits,
-  type SailReport,
 } from '@sailtrack/core/analysis';
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
 import {isoNow} from '@sailtrack/core/time';
@@ -37,10 +37,10 @@ const TOTALS_FIELDS = [
 export const summarise = (
   track: Track,
   {trim}: SailEdits,
-  report: SailReport,
+  analysed: AnalysedSail,
 ): SailSummary => ({
-  ...pick(report, TOTALS_FIELDS),
-  tacks: report.analysis.tacks,
+  ...pick(analysed, TOTALS_FIELDS),
+  tacks: analysed.tacks,
   outline: outlineOf(trim ? sliceTrack(track, trim) : track),
 });
 

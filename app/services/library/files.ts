@@ -1,6 +1,7 @@
 import {
   analyseSail,
   ANALYSIS_VERSION,
+  reportOf,
   type SailEdits,
   type SailReport,
 } from '@sailtrack/core/analysis';
@@ -101,7 +102,8 @@ export const reportFor = async (
   if (kept?.key === reportKey(entry)) {
     return kept.report;
   }
-  const report = analyseSail(track, editsOf(entry));
+  const sail = analyseSail(track, editsOf(entry));
+  const report = sail && reportOf(sail);
   if (report) {
     await keepReport(folder, entry, report);
   }

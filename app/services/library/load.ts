@@ -1,4 +1,4 @@
-import {analyseSail, type SailReport} from '@sailtrack/core/analysis';
+import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import isEqual from 'lodash/isEqual';
@@ -7,14 +7,14 @@ import type {SailEntry} from '../../store/sails';
 import type {Account} from '../../store/session';
 import {FailureError, request, requireProof} from '../server';
 import {editsOf, summarise} from './entry';
-import {readStoredTrack, reportFor, writeStoredTrack} from './files';
+import {readStoredTrack, writeStoredTrack} from './files';
 import {takeInSails} from './pull';
 import {findEntry, reviseEntry, withLibrary} from './shelf';
 
 export interface LoadedSail {
   track: Track;
   /** `null` when the track holds nothing to analyse. */
-  report: SailReport | null;
+  analysed: AnalysedSail | null;
   /** Only of a sail that came from the server as others get it. */
   received?: Sail;
 }
@@ -66,20 +66,19 @@ export const loadMySail = async (
   entry: SailEntry,
 ): Promise<LoadedSail> => {
   const track = await trackOf(account, entry);
-  const report = await reportFor(account.folder, entry, track);
+  const analysed = analyseSail(track, entry);
   if (
-    report &&
-    (report.distanceNm !== entry.distanceNm ||
-      report.analysis.tacks !== entry.tacks)
+    analysed &&
+    (analysed.distanceNm !== entry.distanceNm || analysed.tacks !== entry.tacks)
   ) {
     // The list shows the figures of an older analysis. Mending them must not hold up the screen.
     reviseEntry(account, entry.id, now =>
       isEqual(editsOf(now), editsOf(entry))
-        ? summarise(track, entry, report)
+        ? summarise(track, entry, analysed)
         : {},
     ).catch(() => {});
   }
-  return {track, report};
+  return {track, analysed};
 };
 
 /** Another's sail is never stored, so that it is gone as soon as its owner withdraws it. */
@@ -95,5 +94,5 @@ export const loadFromServer = async (
     await takeInSails(account, [received]);
     await keepTrack(account, id, track);
   }
-  return {track, report: analyseSail(track, editsOf(received)), received};
+  return {track, analysed: analyseSail(track, editsOf(received)), received};
 };

@@ -76,7 +76,7 @@ export const useSail = (id: string, {asOthers = false} = {}) => {
     sail,
     entry: entry ?? null,
     track: loaded?.track ?? null,
-    report: loaded?.report ?? null,
+    analysed: loaded?.analysed ?? null,
     loading: !loaded && !error,
     error,
     reload,

@@ -1,4 +1,4 @@
-import type {SailReport} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import type {SailEntry} from '../../store/sails';
@@ -10,7 +10,7 @@ import {WindSection} from './WindSection';
 export interface EditFieldsProps {
   entry: SailEntry;
   track: Track;
-  report: SailReport;
+  analysed: AnalysedSail;
   windOnly?: boolean;
 }
 
@@ -18,15 +18,15 @@ export interface EditFieldsProps {
 export const EditFields: FC<EditFieldsProps> = ({
   entry,
   track,
-  report,
+  analysed,
   windOnly,
 }) => {
-  const preview = usePreview(track) ?? report;
+  const preview = usePreview(track) ?? analysed;
   return (
     <>
-      <WindSection outline={entry.outline} wind={preview.analysis.wind} />
+      <WindSection outline={entry.outline} wind={preview.wind} />
       {!windOnly && <TrackSection track={track} preview={preview} />}
-      {!windOnly && <StartsSection track={track} preview={preview} />}
+      {!windOnly && <StartsSection preview={preview} />}
     </>
   );
 };

@@ -19,12 +19,12 @@ export const EditSail: FC<EditSailProps> = ({sailId, windOnly}) => {
 
   return (
     <LoadedSail state={state}>
-      {({track, report}) =>
+      {({track, analysed}) =>
         entry && (
           <EditForm
             entry={entry}
             track={track}
-            report={report}
+            analysed={analysed}
             windOnly={windOnly}
           />
         )

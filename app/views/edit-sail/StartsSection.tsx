@@ -1,5 +1,4 @@
-import type {SailReport, Start} from '@sailtrack/core/analysis';
-import type {Track} from '@sailtrack/core/track';
+import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
@@ -13,11 +12,10 @@ import {messages} from './messages';
 import {withItem} from './values';
 
 interface StartsSectionProps {
-  track: Track;
-  preview: SailReport;
+  preview: AnalysedSail;
 }
 
-export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
+export const StartsSection: FC<StartsSectionProps> = ({preview}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
@@ -25,8 +23,7 @@ export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
 
   const edit = (index: number) =>
     open('EditStart', {
-      track,
-      report: preview,
+      analysed: preview,
       // The next race usually starts on the same line.
       initial: starts[index] ?? starts.at(-1),
       onPick: (start: Start) => setValue(withItem(starts, index, start)),

@@ -1,4 +1,4 @@
-import {analyseSail, type SailReport} from '@sailtrack/core/analysis';
+import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
@@ -16,7 +16,7 @@ import {type EditValues, withItem} from './values';
 
 interface TrackSectionProps {
   track: Track;
-  preview: SailReport;
+  preview: AnalysedSail;
 }
 
 export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
@@ -37,8 +37,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   const pickTrim = () =>
     open('PickStretch', {
       title: text(messages.trim),
-      track,
-      report: trim ? analyseSail(track)! : preview,
+      analysed: trim ? analyseSail(track)! : preview,
       initial: trim,
       onPick: (kept: Stretch) => setFieldValue('trim', kept),
     });
@@ -46,8 +45,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   const pickMotoring = (index: number) =>
     open('PickStretch', {
       title: text(messages.motoring),
-      track,
-      report: preview,
+      analysed: preview,
       initial: motoring[index] ?? null,
       onPick: (stretch: Stretch) =>
         setFieldValue('motoring', withItem(motoring, index, stretch)),
@@ -56,7 +54,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   return (
     <Section flush title={text(messages.track)}>
       <Column padded>
-        <Totals report={preview} />
+        <Totals analysed={preview} />
       </Column>
       {trim ? (
         <EditRow

@@ -1,5 +1,5 @@
-import type {Wind} from '@sailtrack/core/analysis';
 import {type Outline, outlineLines} from '@sailtrack/core/track';
+import type {Wind} from '@sailtrack/core/wind';
 import {useField} from 'formik';
 import {type FC, useMemo} from 'react';
 import {WindDial} from '../../components/wind/WindDial';

@@ -1,11 +1,11 @@
-import {analyseSail, type SailReport} from '@sailtrack/core/analysis';
+import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';
 import {useDeferredValue, useMemo} from 'react';
 import {type EditValues, windOf} from './values';
 
 /** The sail as it would read if the form were saved now. */
-export const usePreview = (track: Track): SailReport | null => {
+export const usePreview = (track: Track): AnalysedSail | null => {
   const {wind, trim, motoring} = useDeferredValue(
     useFormikContext<EditValues>().values,
   );

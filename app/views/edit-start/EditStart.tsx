@@ -1,4 +1,4 @@
-import type {SailReport, Start} from '@sailtrack/core/analysis';
+import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
 import {boundsOf} from '@sailtrack/core/chart';
 import {
   destination,
@@ -7,7 +7,7 @@ import {
   type Line,
 } from '@sailtrack/core/geo';
 import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
-import {type Track, trackBounds} from '@sailtrack/core/track';
+import {trackBounds} from '@sailtrack/core/track';
 import {type FC, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChartMap, type MapMarker} from '../../components/map';
@@ -28,8 +28,7 @@ import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
 interface EditStartProps {
-  track: Track;
-  report: SailReport;
+  analysed: AnalysedSail;
   /** Left out for a sail's first start. */
   initial?: Start;
   onPick: (start: Start) => void;
@@ -49,17 +48,12 @@ const boundsRound = ({pin, boat}: Line) =>
 const sheet = StyleSheet.create({controls: {paddingHorizontal: GUTTER}});
 
 /** Sets a start afterwards: the line on the chart, the gun on the scrubber. */
-export const EditStart: FC<EditStartProps> = ({
-  track,
-  report,
-  initial,
-  onPick,
-}) => {
+export const EditStart: FC<EditStartProps> = ({analysed, initial, onPick}) => {
   const text = useText();
   const {trackHidden, ownBoat, startLine, mark} = useChartColors();
-  const study = useStudy(track, report, null);
+  const study = useStudy(analysed);
   const gun = usePlayhead(
-    clampTo(study.range, Date.parse(initial?.gunAt ?? report.startedAt)),
+    clampTo(study.range, Date.parse(initial?.gunAt ?? analysed.startedAt)),
   );
   const [{pin, boat}, setEnds] = useState<Partial<Line>>(initial?.line ?? {});
   const [end, setEnd] = useState<keyof Line>('pin');
@@ -71,11 +65,11 @@ export const EditStart: FC<EditStartProps> = ({
     [pin, boat],
   );
   const [camera] = useState(() => ({
-    bounds: initial ? boundsRound(initial.line) : trackBounds(study.track)!,
+    bounds: initial ? boundsRound(initial.line) : trackBounds(analysed.track)!,
   }));
   const boats = useMemo(
-    () => [{id: 'boat', track: study.track, color: ownBoat}],
-    [study, ownBoat],
+    () => [{id: 'boat', track: analysed.track, color: ownBoat}],
+    [analysed, ownBoat],
   );
   const lines = useMemo(
     () => [

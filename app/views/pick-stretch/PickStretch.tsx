@@ -1,6 +1,6 @@
-import type {SailReport} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import {isoTime} from '@sailtrack/core/time';
-import type {Stretch, Track} from '@sailtrack/core/track';
+import type {Stretch} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {useStudy} from '../../components/sails/useStudy';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -11,9 +11,8 @@ import {StretchSlider} from './StretchSlider';
 
 interface PickStretchProps {
   title: string;
-  track: Track;
   /** Its start and end are the limits of the choice. */
-  report: SailReport;
+  analysed: AnalysedSail;
   initial: Stretch | null;
   onPick: (stretch: Stretch) => void;
 }
@@ -22,17 +21,16 @@ const isoOf = (end: Playhead) => isoTime(end.get());
 
 export const PickStretch: FC<PickStretchProps> = ({
   title,
-  track,
-  report,
+  analysed,
   initial,
   onPick,
 }) => {
-  const study = useStudy(track, report, null);
+  const study = useStudy(analysed);
   const from = usePlayhead(
-    clampTo(study.range, Date.parse(initial?.from ?? report.startedAt)),
+    clampTo(study.range, Date.parse(initial?.from ?? analysed.startedAt)),
   );
   const to = usePlayhead(
-    clampTo(study.range, Date.parse(initial?.to ?? report.endedAt)),
+    clampTo(study.range, Date.parse(initial?.to ?? analysed.endedAt)),
   );
   useTopBar(title);
   return (

@@ -39,13 +39,13 @@ export const StretchChart: FC<StretchChartProps> = ({study, ends}) => {
   const {trackHidden, ownBoat} = useChartColors();
   const {camera, lines, boats} = useMemo(
     () => ({
-      camera: {bounds: trackBounds(study.track)!},
+      camera: {bounds: trackBounds(study.analysed.track)!},
       lines: study.series.map(points => ({
         points,
         color: trackHidden,
         width: 1.5,
       })),
-      boats: [{id: 'boat', track: study.track, color: ownBoat}],
+      boats: [{id: 'boat', track: study.analysed.track, color: ownBoat}],
     }),
     [study, trackHidden, ownBoat],
   );

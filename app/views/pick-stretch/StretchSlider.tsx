@@ -38,7 +38,10 @@ const sheet = StyleSheet.create({
 });
 
 export const StretchSlider: FC<StretchSliderProps> = ({
-  study: {track, speeds},
+  study: {
+    analysed: {track},
+    speeds,
+  },
   ends,
   onPick,
 }) => {

@@ -1,4 +1,5 @@
-import {sailFigures, speedPolar} from '@sailtrack/core/analysis';
+import {speedPolar} from '@sailtrack/core/analysis';
+import {sailFigures} from '@sailtrack/core/debrief';
 import {memo, useMemo} from 'react';
 import type {Study} from '../../components/sails/useStudy';
 import {PolarChart} from '../../components/wind/PolarChart';
@@ -26,27 +27,26 @@ interface BreakdownProps {
 export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
   const text = useText();
   const format = useFormat();
-  const {track, report} = study;
-  const {analysis} = report;
-  const figures = useMemo(() => sailFigures(analysis), [analysis]);
-  const polar = useMemo(() => speedPolar(track, report), [track, report]);
+  const {analysed} = study;
+  const figures = useMemo(() => sailFigures(analysed), [analysed]);
+  const polar = useMemo(() => speedPolar(analysed), [analysed]);
 
   return (
     <>
-      {analysis.starts.map(start => (
+      {analysed.starts.map(start => (
         <Section
           key={start.gunAt}
           title={text(messages.start, {
-            time: format.timeIn(report)(start.gunAt),
+            time: format.timeIn(analysed)(start.gunAt),
           })}>
-          <Touchable onPress={() => goTo(start.gunAt)}>
+          <Touchable onPress={() => goTo(Date.parse(start.gunAt))}>
             <StartFigures start={start} />
           </Touchable>
         </Section>
       ))}
       <TimeCharts study={study} playhead={playhead} />
-      {analysis.legs.length > 0 && <SidesTable figures={figures} />}
-      <Moments report={report} figures={figures} onPress={goTo} />
+      {analysed.legs.length > 0 && <SidesTable figures={figures} />}
+      <Moments analysed={analysed} figures={figures} onPress={goTo} />
       {polar.length > 0 && (
         <Section title={text(messages.polar)}>
           <Text variant="caption">{text(messages['polar.hint'])}</Text>

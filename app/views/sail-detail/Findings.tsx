@@ -1,8 +1,5 @@
-import {
-  findings,
-  findingValues,
-  type SailReport,
-} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
+import {findings, findingValues} from '@sailtrack/core/debrief';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -13,7 +10,7 @@ import {Text} from '../../ui/Text';
 import {findingMessages, messages} from './messages';
 
 interface FindingsProps {
-  report: SailReport;
+  analysed: AnalysedSail;
   /** Only the sail's owner can. */
   onEnterWind?: () => void;
 }
@@ -28,17 +25,17 @@ const useSheet = themedSheet(({colors}) => ({
 }));
 
 /** What a coach would say first. */
-export const Findings: FC<FindingsProps> = ({report, onEnterWind}) => {
+export const Findings: FC<FindingsProps> = ({analysed, onEnterWind}) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
-  const {wind} = report.analysis;
-  const found = findings(report);
+  const {wind} = analysed;
+  const found = findings(analysed);
   const formats = {
     metres: format.metres,
     nauticalMiles: format.distance,
     knots: format.speed,
-    time: format.timeIn(report),
+    time: format.timeIn(analysed),
   };
 
   return (

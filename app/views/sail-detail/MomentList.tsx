@@ -12,7 +12,7 @@ import {messages} from './messages';
 import type {GoTo} from './useFocus';
 
 export interface Moment {
-  t: string;
+  t: number;
   /** How long it lasted, if it was more than an instant. */
   durationS?: number;
   title: string;

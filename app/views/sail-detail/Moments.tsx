@@ -1,10 +1,10 @@
 import type {
+  AnalysedSail,
   Leg,
   Manoeuvre,
-  SailFigures,
-  SailReport,
   Shift,
 } from '@sailtrack/core/analysis';
+import type {SailFigures} from '@sailtrack/core/debrief';
 import type {FC} from 'react';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -14,14 +14,14 @@ import {type Moment, MomentList} from './MomentList';
 import type {GoTo} from './useFocus';
 
 interface MomentsProps {
-  report: SailReport;
+  analysed: AnalysedSail;
   figures: SailFigures;
   onPress: GoTo;
 }
 
 /** Every tack and gybe, every shift and every leg. */
 export const Moments: FC<MomentsProps> = ({
-  report: {analysis, startedAt, endedAt},
+  analysed: {manoeuvres, shifts, legs, startedAt, endedAt},
   figures: {tacks, gybes},
   onPress,
 }) => {
@@ -77,7 +77,7 @@ export const Moments: FC<MomentsProps> = ({
   });
 
   const describeLeg = (leg: Leg): Moment => ({
-    t: leg.startedAt,
+    t: leg.t,
     durationS: leg.durationS,
     title: `${text(messages[leg.side])} · ${text(messages[leg.pointOfSail])}`,
     color: leg.side,
@@ -94,19 +94,19 @@ export const Moments: FC<MomentsProps> = ({
     <>
       <MomentList
         title={text(messages.manoeuvres)}
-        items={analysis.manoeuvres.filter(({kind}) => kind !== 'turn')}
+        items={manoeuvres.filter(({kind}) => kind !== 'turn')}
         describe={describeManoeuvre}
         {...shared}
       />
       <MomentList
         title={text(messages.shifts)}
-        items={analysis.shifts}
+        items={shifts}
         describe={describeShift}
         {...shared}
       />
       <MomentList
         title={text(messages.legs)}
-        items={analysis.legs}
+        items={legs}
         describe={describeLeg}
         {...shared}
       />

@@ -58,7 +58,7 @@ const useSheet = themedSheet(({colors}) => ({
 }));
 
 export const SailChart: FC<SailChartProps> = ({
-  study: {track, report, series},
+  study: {analysed, series},
   starts,
   hidden,
   playhead,
@@ -70,7 +70,7 @@ export const SailChart: FC<SailChartProps> = ({
   const text = useText();
   const {colors} = useTheme();
   const chartColors = useChartColors();
-  const {wind} = report.analysis;
+  const {track, wind} = analysed;
   const [key, onKeyLayout] = useSize();
   const [wantsSides, setWantsSides] = useState(true);
   const bySide = wantsSides && wind !== null;
@@ -81,7 +81,7 @@ export const SailChart: FC<SailChartProps> = ({
     () => [{id: 'boat', track, color: chartColors.ownBoat}],
     [track, chartColors],
   );
-  const markers = useEventMarkers(report.analysis, playhead);
+  const markers = useEventMarkers(analysed, playhead);
   const lines = useMemo(
     (): MapLine[] => [
       ...starts.map(({line}) => ({

@@ -65,16 +65,15 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
     <>
       {asOthers && <AsOthersNotice sailId={sailId} />}
       <LoadedSail state={state}>
-        {({sail, track, report}) => (
+        {({sail, analysed}) => (
           <SailStudy
-            track={track}
-            report={report}
+            analysed={analysed}
             starts={sail.starts}
             hidden={hidden}
             heading={
               <>
                 {'userId' in sail && <SailOwner userId={sail.userId} />}
-                <SailHeading sail={sail} startedAt={report.startedAt} />
+                <SailHeading sail={sail} startedAt={analysed.startedAt} />
               </>
             }
             actions={

@@ -1,4 +1,4 @@
-import type {SailReport, Start} from '@sailtrack/core/analysis';
+import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useState} from 'react';
 import {Scrubber} from '../../components/replay/Scrubber';
@@ -17,8 +17,7 @@ import {StudyLayout} from './StudyLayout';
 import {useFocus} from './useFocus';
 
 interface SailStudyProps {
-  track: Track;
-  report: SailReport;
+  analysed: AnalysedSail;
   starts: Start[];
   hidden: Track;
   /** Above the analysis, and below its findings. */
@@ -29,8 +28,7 @@ interface SailStudyProps {
 
 /** The chart, its scrubber and all that was found in a sail. */
 export const SailStudy: FC<SailStudyProps> = ({
-  track,
-  report,
+  analysed,
   starts,
   hidden,
   heading,
@@ -39,7 +37,7 @@ export const SailStudy: FC<SailStudyProps> = ({
 }) => {
   const text = useText();
   const [stretch, setStretch] = useState<Stretch | null>(null);
-  const study = useStudy(track, report, stretch);
+  const study = useStudy(analysed, stretch);
   const {playhead, focus, goTo, showAll} = useFocus(study);
 
   const chart = (button?: ReactNode) => (
@@ -67,14 +65,13 @@ export const SailStudy: FC<SailStudyProps> = ({
         title={text(messages.analysis)}
         aside={
           <StretchChooser
-            track={track}
-            whole={report}
+            whole={analysed}
             stretch={stretch}
             onChange={setStretch}
           />
         }>
-        <Totals report={study.report} />
-        <Findings report={study.report} onEnterWind={onEnterWind} />
+        <Totals analysed={study.analysed} />
+        <Findings analysed={study.analysed} onEnterWind={onEnterWind} />
       </Section>
       {actions}
       <Breakdown study={study} playhead={playhead} goTo={goTo} />

@@ -1,9 +1,5 @@
-import type {
-  Pace,
-  SailFigures,
-  Side,
-  SideFigures,
-} from '@sailtrack/core/analysis';
+import type {Side} from '@sailtrack/core/analysis';
+import type {Pace, SailFigures, SideFigures} from '@sailtrack/core/debrief';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {messages as sailMessages} from '../../components/sails/messages';

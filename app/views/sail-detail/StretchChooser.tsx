@@ -1,5 +1,5 @@
-import {racesOf, type SailReport} from '@sailtrack/core/analysis';
-import {type Stretch, type Track} from '@sailtrack/core/track';
+import {type AnalysedSail, racesOf} from '@sailtrack/core/analysis';
+import type {Stretch} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -10,15 +10,13 @@ import type {Choice} from '../../ui/RadioList';
 import {messages} from './messages';
 
 interface StretchChooserProps {
-  track: Track;
-  whole: SailReport;
+  whole: AnalysedSail;
   stretch: Stretch | null;
   onChange: (stretch: Stretch | null) => void;
 }
 
 /** The whole sail, one of its races, or any stretch picked on the chart. */
 export const StretchChooser: FC<StretchChooserProps> = ({
-  track,
   whole,
   stretch,
   onChange,
@@ -57,8 +55,7 @@ export const StretchChooser: FC<StretchChooserProps> = ({
     if (picked === 'other') {
       await open('PickStretch', {
         title,
-        track,
-        report: whole,
+        analysed: whole,
         initial: stretch,
         onPick: onChange,
       });

@@ -16,12 +16,12 @@ interface TimeChartsProps {
 }
 
 export const TimeCharts: FC<TimeChartsProps> = ({
-  study: {coarseSeries, range, report, speeds},
+  study: {coarseSeries, range, analysed, speeds},
   playhead,
 }) => {
   const text = useText();
   const format = useFormat();
-  const windDeg = report.analysis.wind?.fromDeg;
+  const windDeg = analysed.wind?.fromDeg;
 
   const charts = useMemo(
     () => [

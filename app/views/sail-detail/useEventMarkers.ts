@@ -1,4 +1,4 @@
-import type {Analysis} from '@sailtrack/core/analysis';
+import type {AnalysedSail, Moment} from '@sailtrack/core/analysis';
 import {useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
 import {useFormat} from '../../locale/format';
@@ -12,7 +12,7 @@ const MAX_MARKERS = 150;
 
 /** A ring for each tack, a dot for each gybe and a diamond for each wind shift. */
 export const useEventMarkers = (
-  {manoeuvres, shifts}: Analysis,
+  {manoeuvres, shifts}: AnalysedSail,
   playhead: Playhead,
 ): MapMarker[] => {
   const text = useText();
@@ -20,14 +20,11 @@ export const useEventMarkers = (
   const {colors} = useTheme();
 
   return useMemo(() => {
-    const marker = (
-      {t, lat, lon}: Analysis['shifts' | 'manoeuvres'][number],
-      name: string,
-    ) => ({
+    const marker = ({t, lat, lon}: Moment, name: string) => ({
       id: `${name} ${t}`,
       name: `${name}, ${format.time(t)}`,
       position: {lat, lon},
-      onPress: () => playhead.set(Date.parse(t)),
+      onPress: () => playhead.set(t),
     });
     const markers = [
       ...manoeuvres

@@ -5,13 +5,13 @@ import type {CameraGoal} from '../../components/map';
 import type {Study} from '../../components/sails/useStudy';
 import {usePlayhead} from '../../ui/charts/playhead';
 
-export type GoTo = (t: string, durationS?: number) => void;
+export type GoTo = (atMs: number, durationS?: number) => void;
 
 /** Enough of the track on each side to see what led to a moment and what came of it. */
 const CONTEXT_MS = MINUTE_MS;
 
 /** The moment that the sailor is looking at, and the part of the chart round it. */
-export const useFocus = ({track, range}: Study) => {
+export const useFocus = ({analysed: {track}, range}: Study) => {
   const playhead = usePlayhead(range.fromMs);
   const [focus, setFocus] = useState<CameraGoal | null>(null);
   const showAll = useCallback(() => setFocus(null), []);
@@ -22,8 +22,7 @@ export const useFocus = ({track, range}: Study) => {
   }, [playhead, range, showAll]);
 
   const goTo: GoTo = useCallback(
-    (t, durationS = 0) => {
-      const atMs = Date.parse(t);
+    (atMs, durationS = 0) => {
       const from = isoTime(atMs - CONTEXT_MS);
       const to = isoTime(atMs + durationS * SECOND_MS + CONTEXT_MS);
       const bounds = trackBounds(sliceTrack(track, {from, to}));

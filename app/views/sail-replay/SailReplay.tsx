@@ -1,5 +1,4 @@
-import type {SailReport} from '@sailtrack/core/analysis';
-import type {Track} from '@sailtrack/core/track';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import {type FC, useMemo} from 'react';
 import {Replay} from '../../components/replay/Replay';
 import {LoadedSail} from '../../components/sails/LoadedSail';
@@ -12,16 +11,15 @@ import {useChartColors} from '../../theme/chartColors';
 import {messages} from '../sail-detail/messages';
 
 interface OneBoatProps {
-  track: Track;
-  report: SailReport;
+  analysed: AnalysedSail;
 }
 
-const OneBoat: FC<OneBoatProps> = ({track, report}) => {
+const OneBoat: FC<OneBoatProps> = ({analysed}) => {
   const {ownBoat, noSignal} = useChartColors();
-  const study = useStudy(track, report, null);
+  const study = useStudy(analysed);
   const boats = useMemo(
-    () => [{id: 'boat', track: study.track, color: ownBoat}],
-    [study, ownBoat],
+    () => [{id: 'boat', track: analysed.track, color: ownBoat}],
+    [analysed, ownBoat],
   );
   const lines = useMemo(
     () => study.series.map(points => ({points, color: noSignal, width: 1})),
@@ -44,7 +42,7 @@ export const SailReplay: FC<SailReplayProps> = ({sailId}) => {
   useTopBar(useText()(messages.replay));
   return (
     <LoadedSail state={useSail(sailId)}>
-      {({track, report}) => <OneBoat track={track} report={report} />}
+      {({analysed}) => <OneBoat analysed={analysed} />}
     </LoadedSail>
   );
 };

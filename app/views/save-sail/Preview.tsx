@@ -22,8 +22,8 @@ export const Preview: FC<PreviewProps> = ({draft: {track, roadTrim}}) => {
   const {title, trim} = values;
   const summary = useMemo(() => {
     const edits = {...NO_EDITS, trim};
-    const report = analyseSail(track, edits);
-    return report && summarise(track, edits, report);
+    const analysed = analyseSail(track, edits);
+    return analysed && summarise(track, edits, analysed);
   }, [track, trim]);
 
   return (

@@ -22,37 +22,37 @@ export const useCardContent = (
   const text = useText();
   const format = useFormat();
   return useMemo(() => {
-    const report = analyseSail(visible, edits);
-    if (!report) {
+    const analysed = analyseSail(visible, edits);
+    if (!analysed) {
       return null;
     }
-    const {tacks} = report.analysis;
+    const {tacks} = analysed;
     return {
       title,
-      date: format.date(report.startedAt),
+      date: format.date(analysed.startedAt),
       figures: [
         {
           label: text(sailMessages.distance),
-          value: format.distance(report.distanceNm),
+          value: format.distance(analysed.distanceNm),
         },
         {
           label: text(sailMessages.duration),
-          value: format.clock(report.durationS),
+          value: format.clock(analysed.durationS),
         },
         {
           label: text(sailMessages.topSpeed),
-          value: format.speed(report.maxSogKn),
+          value: format.speed(analysed.maxSogKn),
         },
         tacks > 0
           ? {label: text(sailMessages.tacks), value: format.number(tacks)}
           : {
               label: text(messages.averageSpeed),
               value: format.speed(
-                (report.distanceNm * 3600) / (report.durationS || 1),
+                (analysed.distanceNm * 3600) / (analysed.durationS || 1),
               ),
             },
       ],
-      series: sailSeries(visible, report, TRACK_POINTS),
+      series: sailSeries(analysed, TRACK_POINTS),
       bounds: trackBounds(visible)!,
     };
   }, [title, visible, edits, text, format]);

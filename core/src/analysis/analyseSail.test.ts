@@ -1,4 +1,5 @@
 import {expect, it} from 'vitest';
+import {findings} from '../debrief';
 import {destination} from '../geo';
 import {
   beatSteps,
@@ -10,13 +11,20 @@ import {
 import {sliceTrack} from '../track';
 import {
   analyseSail,
-  analyseStretch,
-  findings,
+  reportOf,
   sailSeries,
+  sliceSail,
   speedPolar,
   suggestTrim,
 } from '.';
-import {after, ORIGIN, ruledTrack, secondsInto, zigzag} from './testing';
+import {
+  after,
+  analyse,
+  ORIGIN,
+  ruledTrack,
+  secondsInto,
+  zigzag,
+} from './testing';
 
 it('has nothing to report without a fix, and no sailing to report with one', () => {
   expect(analyseSail([])).toBeNull();
@@ -27,37 +35,37 @@ it('has nothing to report without a fix, and no sailing to report with one', () 
   ).toBeNull();
   expect(analyseSail(ruledTrack([]), {windFromDeg: 0})).toMatchObject({
     points: 1,
-    analysis: {legs: []},
+    legs: [],
   });
 });
 
 it('takes every figure from the trimmed part, and leaves the track as it was', () => {
   const track = ruledTrack(zigzag(6, 100));
-  const report = analyseSail(track, {trim: {from: after(150), to: after(450)}});
-  expect(report).toMatchObject({
+  const sail = analyse(track, {trim: {from: after(150), to: after(450)}});
+  expect(sail).toMatchObject({
     startedAt: after(150),
     endedAt: after(450),
-    analysis: {tacks: 3},
+    tacks: 3,
   });
   expect(track).toEqual(ruledTrack(zigzag(6, 100)));
 });
 
 it('draws no leg or tack across a break in the line', () => {
   const track = ruledTrack(zigzag(4, 200));
-  const {analysis} = analyseSail([
+  const sail = analyse([
     ...sliceTrack(track, {from: after(0), to: after(350)}),
     ...sliceTrack(track, {from: after(450), to: after(1000)}),
   ]);
-  expect(analysis.tacks).toBe(3);
-  expect(analysis.legs.reduce((sum, leg) => sum + leg.durationS, 0)).toBe(900);
+  expect(sail.tacks).toBe(3);
+  expect(sail.legs.reduce((sum, leg) => sum + leg.durationS, 0)).toBe(900);
 });
 
 it.each([
   ['across the antimeridian', {lat: -17, lon: 179.9995}],
   ['off Svalbard', {lat: 79, lon: 11}],
 ])('reads a beat %s', (_, origin) => {
-  const {analysis} = analyseSail(ruledTrack(zigzag(4, 100, [45, 135]), origin));
-  expect(analysis).toMatchObject({
+  const sail = analyse(ruledTrack(zigzag(4, 100, [45, 135]), origin));
+  expect(sail).toMatchObject({
     tacks: 4,
     wind: {fromDeg: expect.closeTo(90, 0)},
   });
@@ -72,7 +80,7 @@ it.each([0.25, 30, 60, 600])(
       wind: {fromDeg: 90},
       fixIntervalS,
     });
-    expect(analyseSail(track).analysis).toMatchObject({
+    expect(analyseSail(track)).toMatchObject({
       tacks: 4,
       wind: {fromDeg: expect.closeTo(90, -1)},
     });
@@ -104,7 +112,7 @@ it('gives finite, ordered figures that survive JSON for any sail and any edits',
       noiseM: pick([0, 2, 10]),
       positionsOnly: uniform() < 0.5,
     });
-    const report = analyseSail(track, {
+    const sail = analyse(track, {
       windFromDeg: pick([null, uniform() * 360]),
       motoring: pick([[], [stretch(), stretch()]]),
       starts: [
@@ -114,22 +122,22 @@ it('gives finite, ordered figures that survive JSON for any sail and any edits',
         },
       ],
     });
-    const part = analyseStretch(track, report, stretch());
+    const part = sliceSail(sail, stretch());
     const all = [
-      report,
-      part,
-      findings(report),
-      sailSeries(track, report, 50),
-      speedPolar(track, report),
+      reportOf(sail),
+      part && reportOf(part),
+      findings(sail),
+      sailSeries(sail, 50),
+      speedPolar(sail),
       suggestTrim(track),
     ];
     expect(JSON.parse(JSON.stringify(all))).toEqual(all);
 
     let endS = 0;
-    for (const {startedAt, durationS} of report.analysis.legs) {
-      expect(secondsInto(startedAt)).toBeGreaterThanOrEqual(endS);
+    for (const {t, durationS} of sail.legs) {
+      expect(secondsInto(t)).toBeGreaterThanOrEqual(endS);
       expect(durationS).toBeGreaterThan(0);
-      endS = secondsInto(startedAt) + durationS;
+      endS = secondsInto(t) + durationS;
     }
   }
 });

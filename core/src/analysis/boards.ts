@@ -1,4 +1,4 @@
-import {type Motion, secondsIn, type Span} from './motion';
+import {type Timeline, secondsIn, type Span} from '../timeline';
 import type {Side} from './types';
 
 /** A spell of sailing with the wind on one side. */
@@ -64,12 +64,12 @@ export const foldSpans = <Kind extends Span>(
 };
 
 export const findBoards = (
-  motion: Motion,
+  timeline: Timeline,
   anglesDeg: Float64Array,
   spell: Span,
 ): Board[] =>
   foldSpans(
     changesOfSide(anglesDeg, spell),
-    board => secondsIn(motion, board) >= MIN_BOARD_S,
+    board => secondsIn(timeline, board) >= MIN_BOARD_S,
     (a, b) => a.side === b.side,
   ).map((board, i) => (i > 0 ? board : {...board, through: null}));

@@ -1,8 +1,15 @@
 import {RAD_PER_DEG} from '../geo';
 import {pointOfSailIn} from './legs';
-import {type Motion, overlapOf, secondsIn, type Span, stepsIn} from './motion';
+import {
+  bisectorDeg,
+  overlapOf,
+  secondsIn,
+  type Span,
+  stepsIn,
+  type Timeline,
+  type Turn,
+} from '../timeline';
 import type {Sailing} from './sailing';
-import {bisectorDeg, type Turn} from './turns';
 
 /** A boat is back to speed at this share of what it had, or of what it settles at. */
 const RECOVERED_SHARE = 0.95;
@@ -18,12 +25,12 @@ const MIN_LIKE_VMG = 0.7;
 /** With sparser fixes the whole manoeuvre can fall between two of them. */
 const MAX_FIX_GAP_S = 15;
 
-export const wasSeen = ({fixGapS}: Motion, {middle}: Turn): boolean =>
+export const wasSeen = ({fixGapS}: Timeline, {middle}: Turn): boolean =>
   fixGapS[middle] <= MAX_FIX_GAP_S;
 
 /** Seconds from mid-turn until the boat was back to speed; `null` if it turned again first. */
 export const recoveryS = (
-  {sogKn, stepS}: Motion,
+  {sogKn, stepS}: Timeline,
   turn: Turn,
 ): number | null => {
   const {before, after, middle, minSogKn} = turn;

@@ -1,10 +1,9 @@
-export {analyseSail, ANALYSIS_VERSION} from './analyseSail';
-export * from './figures';
-export * from './findings';
-export * from './findingTexts';
+export type {Start} from '../start';
+export * from './analyseSail';
 export * from './polar';
-export * from './series';
-export {racesOf} from './starts';
-export * from './stretch';
+export * from './report';
 export * from './road/suggestTrim';
+export * from './series';
+export * from './slice';
+export {racesOf} from './starts';
 export * from './types';

@@ -1,16 +1,9 @@
 import {RAD_PER_DEG} from '../geo';
 import {rounded} from '../maths';
-import {isoTime} from '../time';
 import {type Board, foldSpans} from './boards';
-import {meanOver, piecesOf, secondsIn, type Span} from './motion';
-import type {Sailing, WindwardMotion} from './sailing';
-import type {Leg, PointOfSail, Side} from './types';
-
-/** A spell on one side and one point of sail. */
-export interface LegSpan extends Span {
-  side: Side;
-  pointOfSail: PointOfSail;
-}
+import {meanOver, piecesOf, secondsIn, type Span} from '../timeline';
+import type {Sailing} from './sailing';
+import type {Leg, LegSpan, PointOfSail, WindwardTimeline} from './types';
 
 interface Run extends Span {
   pointOfSail: PointOfSail | null;
@@ -71,7 +64,7 @@ export const legSpansOf = (sailing: Sailing, board: Board): LegSpan[] => {
 
 /** Positive towards the wind. */
 export const meanVmgKn = (
-  {sogKn, anglesDeg}: WindwardMotion,
+  {sogKn, anglesDeg}: WindwardTimeline,
   {from, to}: Span,
 ): number => {
   let sumKn = 0;
@@ -81,16 +74,15 @@ export const meanVmgKn = (
   return sumKn / (to - from + 1);
 };
 
-export const measureLeg = (motion: WindwardMotion, leg: LegSpan): Leg => {
+export const measureLeg = (timeline: WindwardTimeline, leg: LegSpan): Leg => {
   // The last sample is the next leg's first.
   const own = {from: leg.from, to: leg.to - 1};
   return {
-    side: leg.side,
-    pointOfSail: leg.pointOfSail,
-    startedAt: isoTime(motion.t[leg.from]),
-    durationS: secondsIn(motion, leg),
-    avgSogKn: rounded(meanOver(motion.sogKn, own), 2),
-    vmgKn: rounded(meanVmgKn(motion, own), 2),
-    windAngleDeg: rounded(meanAngleDeg(motion.anglesDeg, own), 1),
+    ...leg,
+    t: timeline.t[leg.from],
+    durationS: secondsIn(timeline, leg),
+    avgSogKn: rounded(meanOver(timeline.sogKn, own), 2),
+    vmgKn: rounded(meanVmgKn(timeline, own), 2),
+    windAngleDeg: rounded(meanAngleDeg(timeline.anglesDeg, own), 1),
   };
 };

@@ -7,10 +7,8 @@ import {
   seededRandom,
   simulateSail,
 } from '../simulator';
-import {analyseSail} from '.';
-import {ruledTrack, secondsInto, zigzag} from './testing';
+import {analyse, ruledTrack, secondsInto, zigzag} from './testing';
 
-const analyse = (track, edits?) => analyseSail(track, edits).analysis;
 const kindsOf = (track, edits?) =>
   analyse(track, edits).manoeuvres.map(m => m.kind);
 const mean = values => values.reduce((a, b) => a + b) / values.length;

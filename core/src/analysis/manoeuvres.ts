@@ -1,11 +1,10 @@
 import {bestOf, rounded} from '../maths';
-import {firstIndexFrom, type Track} from '../track';
+import {firstIndexFrom} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS, wasSeen} from './cost';
-import {type Motion, secondsIn} from './motion';
-import {placeOf, type Sailing} from './sailing';
-import type {Turn} from './turns';
-import type {Manoeuvre} from './types';
+import {secondsIn, type Timeline, type Turn} from '../timeline';
+import {momentOf, type Sailing} from './sailing';
+import type {AnalysedSail, Manoeuvre} from './types';
 
 /** A turn counts once the new course, or the new side, has held this long. */
 const HOLD_S = 30;
@@ -13,40 +12,35 @@ const HOLD_S = 30;
 const MIN_TURN_DEG = 30;
 
 const manoeuvreOf = (
-  track: Track,
-  motion: Motion,
+  timeline: Timeline,
   turn: Turn,
   kind: Manoeuvre['kind'],
   costM: number | null = null,
 ): Manoeuvre => ({
-  ...placeOf(track, motion, turn.middle),
+  ...momentOf(timeline, turn.middle),
   kind,
   angleDeg: rounded(Math.abs(turn.angleDeg), 0),
   lossM: costM === null ? null : rounded(costM, 1),
-  minSogKn: wasSeen(motion, turn) ? rounded(turn.minSogKn, 2) : null,
-  recoveryS: wasSeen(motion, turn) ? recoveryS(motion, turn) : null,
+  minSogKn: wasSeen(timeline, turn) ? rounded(turn.minSogKn, 2) : null,
+  recoveryS: wasSeen(timeline, turn) ? recoveryS(timeline, turn) : null,
 });
 
-const holds = (motion: Motion, {middle, room, angleDeg}: Turn) =>
-  secondsIn(motion, {from: middle, to: room.to}) >= HOLD_S &&
+const holds = (timeline: Timeline, {middle, room, angleDeg}: Turn) =>
+  secondsIn(timeline, {from: middle, to: room.to}) >= HOLD_S &&
   Math.abs(angleDeg) >= MIN_TURN_DEG;
 
 /** With no wind to go by, a turn is only a turn. */
-export const plainTurns = (
-  track: Track,
-  motion: Motion,
-  turns: Turn[],
-): Manoeuvre[] =>
+export const plainTurns = (timeline: Timeline, turns: Turn[]): Manoeuvre[] =>
   turns
-    .filter(turn => holds(motion, turn))
-    .map(turn => manoeuvreOf(track, motion, turn, 'turn'));
+    .filter(turn => holds(timeline, turn))
+    .map(turn => manoeuvreOf(timeline, turn, 'turn'));
 
 /** The boards that held, on the other side from the last one that did. */
-const lastingChanges = (motion: Motion, boards: Board[]): Set<Board> => {
+const lastingChanges = (timeline: Timeline, boards: Board[]): Set<Board> => {
   const lasting = new Set<Board>();
   let held = boards[0];
   for (const board of boards) {
-    if (board.through === null || secondsIn(motion, board) >= HOLD_S) {
+    if (board.through === null || secondsIn(timeline, board) >= HOLD_S) {
       if (board.side !== held.side) {
         lasting.add(board);
       }
@@ -88,9 +82,9 @@ export const findManoeuvres = (
     }
     others.delete(turn);
     const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({
-      ...manoeuvreOf(sailing.track, sailing, turn, kind, costM),
+      ...manoeuvreOf(sailing, turn, kind, costM),
       // A rounding and a tack can be one long turn, whose middle is not the tack.
-      ...placeOf(sailing.track, sailing, board.from),
+      ...momentOf(sailing, board.from),
     });
     if (board.through === 'stern') {
       return named('gybe', lossM(sailing, turn, 'downwind'));
@@ -99,7 +93,14 @@ export const findManoeuvres = (
       ? named('tack', lossM(sailing, turn, 'upwind'))
       : named('quickTack');
   });
-  return [...changes, ...plainTurns(sailing.track, sailing, [...others])].sort(
-    (a, b) => Date.parse(a.t) - Date.parse(b.t),
+  return [...changes, ...plainTurns(sailing, [...others])].sort(
+    (a, b) => a.t - b.t,
   );
 };
+
+export const countsOf = (
+  manoeuvres: Manoeuvre[],
+): Pick<AnalysedSail, 'tacks' | 'gybes'> => ({
+  tacks: manoeuvres.filter(({kind}) => kind === 'tack').length,
+  gybes: manoeuvres.filter(({kind}) => kind === 'gybe').length,
+});

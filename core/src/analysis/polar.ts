@@ -1,8 +1,6 @@
 import {quantile, sumOf} from '../maths';
-import type {Track} from '../track';
-import {piecesOf} from './motion';
-import {type Revisit, revisit, stretchOf} from './revisit';
-import type {SailReport, Side} from './types';
+import {piecesOf} from '../timeline';
+import type {AnalysedSail, Side} from './types';
 
 export interface PolarPoint {
   side: Side;
@@ -21,12 +19,12 @@ const STEADY = {forS: 10, withinDeg: 15};
 const MIN_SECTOR_S = 30;
 const BEST_SHARE = 0.9;
 
-const polarOn = (sail: Revisit, side: Side): PolarPoint[] => {
-  const {courseDeg, anglesDeg, sogKn, stepS} = sail;
+const polarOn = ({timeline, legs}: AnalysedSail, side: Side): PolarPoint[] => {
+  const {courseDeg, anglesDeg, sogKn, stepS} = timeline;
   const sectors = Array.from({length: SECTORS}, (): number[] => []);
-  const steady = sail.legs
+  const steady = legs
     .filter(leg => leg.side === side)
-    .flatMap(leg => piecesOf(sail, leg, STEADY.forS))
+    .flatMap(leg => piecesOf(timeline, leg, STEADY.forS))
     .filter(
       ({from, to}) =>
         Math.abs(courseDeg[to] - courseDeg[from]) <= STEADY.withinDeg,
@@ -51,7 +49,7 @@ const polarOn = (sail: Revisit, side: Side): PolarPoint[] => {
 };
 
 /** Speed by angle to the wind, port first, each side from close-hauled to a run. */
-export const speedPolar = (track: Track, report: SailReport): PolarPoint[] => {
-  const sail = revisit(track, report.analysis, stretchOf(report));
-  return [...polarOn(sail, 'port'), ...polarOn(sail, 'starboard')];
-};
+export const speedPolar = (sail: AnalysedSail): PolarPoint[] => [
+  ...polarOn(sail, 'port'),
+  ...polarOn(sail, 'starboard'),
+];

@@ -1,13 +1,10 @@
-import {type LatLon, wrap360} from '../geo';
-import {firstIndexFrom, positionAt, type Track} from '../track';
+import {wrap360} from '../geo';
+import {firstIndexFrom, positionAt} from '../track';
 import {meanVmgKn} from './legs';
-import {meanOver, overlapOf, type Span} from './motion';
-import {revisit, stretchOf} from './revisit';
-import type {SailReport, Side} from './types';
+import {meanOver, overlapOf, type Span} from '../timeline';
+import type {AnalysedSail, Moment, Side} from './types';
 
-export interface SeriesPoint extends LatLon {
-  /** Epoch milliseconds. */
-  t: number;
+export interface SeriesPoint extends Moment {
   sogKn: number;
   /** Positive towards the wind. Like `side`, `null` outside the legs: at rest, motoring, no wind. */
   vmgKn: number | null;
@@ -23,18 +20,16 @@ const samplesOf = ({from, to}: Span, stride: number): number[] =>
 
 /** For charts and track colours: about `maxPoints` in all, in one list for each unbroken line. */
 export const sailSeries = (
-  track: Track,
-  report: SailReport,
+  {timeline, span, legs, wind}: AnalysedSail,
   maxPoints = 600,
 ): SeriesPoint[][] => {
-  const sail = revisit(track, report.analysis, stretchOf(report));
-  const {t, legs, wind} = sail;
-  const stride = Math.ceil(t.length / maxPoints);
+  const {t, track, sogKn} = timeline;
+  const stride = Math.ceil((span.to - span.from + 1) / maxPoints);
   const reach = Math.floor(stride / 2);
   const legStarts = legs.map(({from}) => from);
 
   const pointAt = (segment: Span, sample: number): SeriesPoint => {
-    const {lat, lon} = positionAt(sail.track, t[sample])!;
+    const {lat, lon} = positionAt(track, t[sample])!;
     const near = overlapOf({from: sample - reach, to: sample + reach}, segment);
     const latest = legs[firstIndexFrom(legStarts, sample + 1) - 1];
     const leg = latest && sample <= latest.to ? latest : null;
@@ -42,13 +37,16 @@ export const sailSeries = (
       t: t[sample],
       lat,
       lon,
-      sogKn: meanOver(sail.sogKn, near),
-      vmgKn: leg && meanVmgKn(sail, overlapOf(near, leg)),
+      sogKn: meanOver(sogKn, near),
+      vmgKn: leg && meanVmgKn(timeline, overlapOf(near, leg)),
       side: leg && leg.side,
-      windFromDeg: wind && wrap360(wind(t[sample])),
+      windFromDeg: wind && wrap360(wind.fromDegAt(t[sample])),
     };
   };
-  return sail.segments.map(segment =>
-    samplesOf(segment, stride).map(sample => pointAt(segment, sample)),
-  );
+  return timeline.segments
+    .map(segment => overlapOf(segment, span))
+    .filter(({from, to}) => from <= to)
+    .map(segment =>
+      samplesOf(segment, stride).map(sample => pointAt(segment, sample)),
+    );
 };

@@ -1,9 +1,8 @@
 import {expect, it} from 'vitest';
 import {beatSteps, simulateSail} from '../simulator';
-import {analyseSail} from '.';
-import {ruledTrack, secondsInto} from './testing';
+import {analyse, ruledTrack, secondsInto} from './testing';
 
-const shiftsOf = (track, edits?) => analyseSail(track, edits).analysis.shifts;
+const shiftsOf = (track, edits?) => analyse(track, edits).shifts;
 const NORTHERLY = {windFromDeg: 0};
 
 it.each([

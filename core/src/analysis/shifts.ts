@@ -1,16 +1,15 @@
 import {wrap180} from '../geo';
 import {rounded, sumOf} from '../maths';
-import type {LegSpan} from './legs';
 import {
   courseOver,
   meanOver,
-  type Motion,
+  type Timeline,
   piecesOf,
   type Span,
   stepsIn,
-} from './motion';
-import {placeOf, type Sailing} from './sailing';
-import type {Shift} from './types';
+} from '../timeline';
+import {momentOf, type Sailing} from './sailing';
+import type {LegSpan, Shift} from './types';
 
 /** A shift is a change of heading of 8° or more over two minutes, on one tack. */
 const SHIFT_DEG = 8;
@@ -36,14 +35,15 @@ interface Candidate {
 const isLift = ({side}: LegSpan, deltaDeg: number) =>
   deltaDeg > 0 === (side === 'starboard');
 
-const changeDeg = (motion: Motion, before: Span, after: Span) =>
-  wrap180(courseOver(motion, after) - courseOver(motion, before));
+const changeDeg = (timeline: Timeline, before: Span, after: Span) =>
+  wrap180(courseOver(timeline, after) - courseOver(timeline, before));
 
 /** The standard deviation of the course. */
-const weavingDeg = (motion: Motion, span: Span): number => {
-  const pieces = piecesOf(motion, span, PIECE_S);
+const weavingDeg = (timeline: Timeline, span: Span): number => {
+  const pieces = piecesOf(timeline, span, PIECE_S);
   return Math.sqrt(
-    sumOf(pieces, piece => changeDeg(motion, span, piece) ** 2) / pieces.length,
+    sumOf(pieces, piece => changeDeg(timeline, span, piece) ** 2) /
+      pieces.length,
   );
 };
 
@@ -109,7 +109,7 @@ const shiftsOn = (sailing: Sailing, leg: LegSpan): Shift[] => {
   return found
     .filter(({sample}) => !wasSteered(sailing, leg, ...windowsAt(sample, near)))
     .map(({sample, deltaDeg}) => ({
-      ...placeOf(sailing.track, sailing, sample),
+      ...momentOf(sailing, sample),
       deltaDeg: rounded(deltaDeg, 0),
       effect: isLift(leg, deltaDeg) ? 'lift' : 'header',
     }));

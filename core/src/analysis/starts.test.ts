@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {destination, MPS_PER_KN} from '../geo';
-import {analyseSail, racesOf} from '.';
-import {after, ORIGIN, ruledTrack} from './testing';
+import {racesOf, reportOf} from '.';
+import {after, analyse, ORIGIN, ruledTrack} from './testing';
 
 const TWO_MPS = 2 / MPS_PER_KN;
 const lineAt = northM => {
@@ -15,7 +15,7 @@ const lineAt = northM => {
 const line = lineAt(200);
 const northwards = ruledTrack([[0, 3000, TWO_MPS]]);
 const startOf = (track, gunS, at = line) =>
-  analyseSail(track, {starts: [{gunAt: after(gunS), line: at}]}).analysis.start;
+  analyse(track, {starts: [{gunAt: after(gunS), line: at}]}).starts[0];
 
 describe('a start', () => {
   it('is late by the time from the gun to the line', () => {
@@ -29,7 +29,7 @@ describe('a start', () => {
 
   it('is measured from the bow, where its place is known', () => {
     const starts = [{gunAt: after(90), line, bowOffsetM: 5}];
-    expect(analyseSail(northwards, {starts}).analysis.start).toMatchObject({
+    expect(analyse(northwards, {starts}).starts[0]).toMatchObject({
       lineDistAtGunM: 15,
       secondsLate: 7.5,
     });
@@ -81,22 +81,20 @@ describe('a start', () => {
   });
 
   it('has no summary if the gun went before the recording', () => {
-    expect(startOf(northwards, -60)).toBeNull();
+    expect(startOf(northwards, -60)).toBeUndefined();
   });
 });
 
 it('sums up each of several starts, and ends a race at the next warning signal', () => {
-  const report = analyseSail(northwards, {
+  const sail = analyse(northwards, {
     starts: [
       {gunAt: after(1998), line: lineAt(4000)},
       {gunAt: after(94), line},
     ],
   });
-  expect(report.analysis.starts.map(start => start.secondsLate)).toEqual([
-    6, 2,
-  ]);
-  expect(report.analysis.start).toBe(report.analysis.starts[0]);
-  expect(racesOf(report)).toEqual([
+  expect(sail.starts.map(start => start.secondsLate)).toEqual([6, 2]);
+  expect(reportOf(sail).analysis.start).toBe(sail.starts[0]);
+  expect(racesOf(sail)).toEqual([
     {from: after(94), to: after(1698)},
     {from: after(1998), to: after(3000)},
   ]);

@@ -1,6 +1,6 @@
 import {bearingDeg} from '../geo';
 import {rounded} from '../maths';
-import {bowPosition, lineFrame, type LineFrame} from '../start';
+import {bowPosition, lineFrame, type LineFrame, type Start} from '../start';
 import {isoTime, MINUTE_MS, SECOND_MS} from '../time';
 import {
   courseAt,
@@ -12,8 +12,8 @@ import {
   type Stretch,
   type Track,
 } from '../track';
-import type {Motion} from './motion';
-import type {SailReport, Start, StartSummary} from './types';
+import type {Timeline} from '../timeline';
+import type {AnalysedSail, StartSummary} from './types';
 
 /** By now even a boat that went back is on its way, which shows the side that the course is on. */
 const ON_COURSE_MS = 3 * MINUTE_MS;
@@ -64,7 +64,7 @@ const headingAwayDeg = (track: Track, atGun: Fix): number | null => {
 
 const summarise = (
   track: Track,
-  motion: Motion,
+  timeline: Timeline,
   {gunAt, line, bowOffsetM}: Start,
 ): StartSummary | null => {
   const gunMs = Date.parse(gunAt);
@@ -85,13 +85,13 @@ const summarise = (
   const crossedMs: number | undefined =
     crossings[distanceM < 0 ? next - 1 : next];
   const sample = Math.min(
-    firstIndexFrom(motion.t, gunMs - SECOND_MS),
-    motion.t.length - 1,
+    firstIndexFrom(timeline.t, gunMs - SECOND_MS),
+    timeline.t.length - 1,
   );
   return {
     gunAt: isoTime(gunMs),
     lineDistAtGunM: rounded(distanceM, 1),
-    speedAtGunKn: rounded(atGun.sogKn || (motion.sogKn[sample] ?? 0), 2),
+    speedAtGunKn: rounded(atGun.sogKn || (timeline.sogKn[sample] ?? 0), 2),
     secondsLate:
       crossedMs === undefined
         ? null
@@ -102,15 +102,15 @@ const summarise = (
 /** In time order. A gun that went while nothing was being recorded has no summary. */
 export const summariseStarts = (
   track: Track,
-  motion: Motion,
+  timeline: Timeline,
   starts: Start[],
 ): StartSummary[] =>
   starts
-    .flatMap(start => summarise(track, motion, start) ?? [])
+    .flatMap(start => summarise(track, timeline, start) ?? [])
     .sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt));
 
 /** Each race of a recording: from its gun to the next warning signal, or to the end. */
-export const racesOf = ({analysis: {starts}, endedAt}: SailReport): Stretch[] =>
+export const racesOf = ({starts, endedAt}: AnalysedSail): Stretch[] =>
   starts.map(({gunAt}, i) => {
     if (i === starts.length - 1) {
       return {from: gunAt, to: endedAt};

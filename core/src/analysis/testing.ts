@@ -1,6 +1,7 @@
 import {destination, type LatLon, MPS_PER_KN} from '../geo';
 import {isoTime, SECOND_MS} from '../time';
 import {appendFix, emptySegment, type Track} from '../track';
+import {analyseSail} from './analyseSail';
 
 const START_MS = Date.parse('2025-06-14T13:00:00Z');
 export const ORIGIN = {lat: 38.655, lon: -9.41};
@@ -9,8 +10,8 @@ export const ORIGIN = {lat: 38.655, lon: -9.41};
 export const after = (seconds: number): string =>
   isoTime(START_MS + seconds * SECOND_MS);
 
-export const secondsInto = (time: string): number =>
-  (Date.parse(time) - START_MS) / SECOND_MS;
+export const secondsInto = (tMs: number): number =>
+  (tMs - START_MS) / SECOND_MS;
 
 type Run = [courseDeg: number, forS: number, sogKn?: number];
 
@@ -42,3 +43,7 @@ export const zigzag = (
   forS: number,
   courses = [315, 45],
 ): Run[] => Array.from({length: turns + 1}, (_, i) => [courses[i % 2], forS]);
+
+/** For a track that is known to hold a fix. */
+export const analyse = (...args: Parameters<typeof analyseSail>) =>
+  analyseSail(...args)!;

@@ -1,12 +1,8 @@
-import type {LatLon, Line} from '../geo';
-import type {Stretch, Totals} from '../track';
-
-export interface Start {
-  gunAt: string;
-  line: Line;
-  /** From the GPS forward to the bow, where that is known. */
-  bowOffsetM?: number;
-}
+import type {LatLon} from '../geo';
+import type {Start} from '../start';
+import type {Span, Timeline} from '../timeline';
+import type {Stretch, Totals, Track} from '../track';
+import type {Wind} from '../wind';
 
 /** What the sailor adds to a track. The track itself never changes. */
 export interface SailEdits {
@@ -28,14 +24,19 @@ export const NO_EDITS: SailEdits = {
 export type Side = 'port' | 'starboard';
 export type PointOfSail = 'upwind' | 'reach' | 'downwind';
 
-export interface Wind {
-  fromDeg: number;
-  source: 'track' | 'entered';
+/** A track seen against the wind. */
+export interface WindwardTimeline extends Timeline {
+  /** Between course and wind; positive on starboard tack. */
+  anglesDeg: Float64Array;
 }
 
-export interface Manoeuvre extends LatLon {
-  /** Mid-turn. */
-  t: string;
+/** When and where. Like every `t` of an analysed sail, it is in epoch milliseconds. */
+export interface Moment extends LatLon {
+  t: number;
+}
+
+/** Its moment is mid-turn. */
+export interface Manoeuvre extends Moment {
   kind: 'tack' | 'quickTack' | 'gybe' | 'turn';
   /** Between the settled courses before and after. */
   angleDeg: number;
@@ -46,10 +47,15 @@ export interface Manoeuvre extends LatLon {
   recoveryS: number | null;
 }
 
-export interface Leg {
+/** A spell on one side and one point of sail. */
+export interface LegSpan extends Span {
   side: Side;
   pointOfSail: PointOfSail;
-  startedAt: string;
+}
+
+export interface Leg extends LegSpan {
+  /** Its start. */
+  t: number;
   durationS: number;
   avgSogKn: number;
   /** Positive towards the wind. */
@@ -57,8 +63,7 @@ export interface Leg {
   windAngleDeg: number;
 }
 
-export interface Shift extends LatLon {
-  t: string;
+export interface Shift extends Moment {
   /** Positive when the wind veered (went right). */
   deltaDeg: number;
   effect: 'lift' | 'header';
@@ -73,19 +78,20 @@ export interface StartSummary {
   secondsLate: number | null;
 }
 
-export interface Analysis {
-  version: number;
+/** All that a track tells of a sail, or of a slice of one. Screens read it; nothing works it out again. */
+export interface AnalysedSail extends Totals {
+  /** Clean and trimmed. */
+  track: Track;
+  /** Always the whole sail's. */
+  timeline: WindwardTimeline;
+  /** The samples that this covers. */
+  span: Span;
+  /** `null` where there is no telling. */
   wind: Wind | null;
-  windSeries: {t: string; fromDeg: number}[];
   tacks: number;
   gybes: number;
   manoeuvres: Manoeuvre[];
   legs: Leg[];
   shifts: Shift[];
   starts: StartSummary[];
-  start: StartSummary | null;
-}
-
-export interface SailReport extends Totals {
-  analysis: Analysis;
 }

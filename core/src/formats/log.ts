@@ -1,5 +1,5 @@
-import type {Start} from '../analysis/types';
 import {MAX_SAIL_POINTS} from '../limits';
+import type {Start} from '../start';
 import {appendFix, emptySegment, type Fix, type Segment} from '../track';
 import {TrackFileError} from './errors';
 

@@ -1,4 +1,4 @@
-import type {Start} from '../analysis/types';
+import type {Start} from '../start';
 import type {Track} from '../track';
 
 export interface Outing {

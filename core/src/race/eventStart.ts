@@ -1,4 +1,4 @@
-import type {Start} from '../analysis';
+import type {Start} from '../start';
 import {MINUTE_MS} from '../time';
 import type {Track} from '../track';
 import {type Course, layoutAt} from './course';

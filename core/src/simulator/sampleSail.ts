@@ -1,5 +1,5 @@
-import type {Start} from '../analysis/types';
 import {destination, type LatLon} from '../geo';
+import type {Start} from '../start';
 import {isoTime, SECOND_MS} from '../time';
 import type {Step} from './script';
 import {CASCAIS_BAY, type SimulatedSail, simulateSail} from './simulateSail';

@@ -2,3 +2,4 @@ export * from './approach';
 export * from './countdown';
 export * from './favouredEnd';
 export * from './lineFrame';
+export * from './types';

@@ -15,7 +15,7 @@ const beat = (origin: LatLon, startedAt: string) =>
 const summaryOf = (
   track = beat(CASCAIS_BAY, isoTime(0)),
   edits: Partial<SailEdits> = {},
-) => summariseSail(track, analyseSail(track, edits)!);
+) => summariseSail(analyseSail(track, edits)!);
 
 test('a summary and its outline keep to the trim', () => {
   const track = beat(CASCAIS_BAY, '2025-06-14T13:00:00Z');

@@ -1,8 +1,8 @@
-import {ANALYSIS_VERSION, type SailReport} from '../analysis';
+import {type AnalysedSail, ANALYSIS_VERSION} from '../analysis';
 import type {SailSummary} from '../api/sails';
 import {type Circle, visibleOutline} from '../privacy';
 import {timeZoneAt} from '../time';
-import {outlineLines, sliceTrack, type Track} from '../track';
+import {outlineLines} from '../track';
 
 /**
  * A summary made under any other version is stale. Raise the first number with any change to the
@@ -10,26 +10,19 @@ import {outlineLines, sliceTrack, type Track} from '../track';
  */
 export const SUMMARY_VERSION = `2.${ANALYSIS_VERSION}`;
 
-/**
- * The few figures of a sail that lists and seasons keep. `report` is the analysis of `track`, which
- * is clean. A cut track comes with the circles that cut it.
- */
+/** The few figures of a sail that lists and seasons keep. A cut one comes with the circles that cut it. */
 export const summariseSail = (
-  track: Track,
-  report: SailReport,
+  sail: AnalysedSail,
   circles: readonly Circle[] = [],
 ): SailSummary => ({
-  startedAt: report.startedAt,
-  endedAt: report.endedAt,
-  points: report.points,
-  durationS: report.durationS,
-  distanceNm: report.distanceNm,
-  maxSogKn: report.maxSogKn,
-  tacks: report.analysis.tacks,
-  outline: visibleOutline(
-    sliceTrack(track, {from: report.startedAt, to: report.endedAt}),
-    circles,
-  ),
+  startedAt: sail.startedAt,
+  endedAt: sail.endedAt,
+  points: sail.points,
+  durationS: sail.durationS,
+  distanceNm: sail.distanceNm,
+  maxSogKn: sail.maxSogKn,
+  tacks: sail.tacks,
+  outline: visibleOutline(sail.track, circles),
 });
 
 /** Where the sail was sailed. It is read off the outline, so it rests on no point that a viewer lacks. */

@@ -1,19 +1,18 @@
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import {
-  type Analysis,
   FINDING_TEXTS,
   type FindingFormats,
   findings,
   findingValues,
   sailFigures,
-  type SailReport,
-} from '@sailtrack/core/analysis';
+} from '@sailtrack/core/debrief';
 import {inEnglish} from './english';
 
 const FORMATS: FindingFormats = {
   metres: metres => `${Math.round(metres)} m`,
   nauticalMiles: nm => `${nm.toFixed(2)} nm`,
   knots: kn => `${kn.toFixed(1)} kn`,
-  time: iso => new Date(iso).toLocaleTimeString('en-GB', {timeStyle: 'short'}),
+  time: ms => new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short'}),
 };
 
 const spanOf = (seconds: number): string => {
@@ -26,15 +25,15 @@ const spanOf = (seconds: number): string => {
     : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 };
 
-const summary = (report: SailReport): string[] => {
-  const {wind} = report.analysis;
-  const began = new Date(report.startedAt).toLocaleString('en-GB', {
+const summary = (sail: AnalysedSail): string[] => {
+  const {wind} = sail;
+  const began = new Date(sail.startedAt).toLocaleString('en-GB', {
     dateStyle: 'medium',
     timeStyle: 'long',
   });
   const lines = [
-    `${began}, ${spanOf(report.durationS)}`,
-    `${FORMATS.nauticalMiles(report.distanceNm)}, top speed ${FORMATS.knots(report.maxSogKn)}`,
+    `${began}, ${spanOf(sail.durationS)}`,
+    `${FORMATS.nauticalMiles(sail.distanceNm)}, top speed ${FORMATS.knots(sail.maxSogKn)}`,
   ];
   const source = wind?.source === 'entered' ? 'as entered' : 'from the track';
   return wind
@@ -42,8 +41,8 @@ const summary = (report: SailReport): string[] => {
     : lines;
 };
 
-const sentences = (report: SailReport): string[] =>
-  findings(report).map(finding => {
+const sentences = (sail: AnalysedSail): string[] =>
+  findings(sail).map(finding => {
     const text = inEnglish(
       FINDING_TEXTS[finding.id],
       findingValues(finding, FORMATS),
@@ -51,8 +50,8 @@ const sentences = (report: SailReport): string[] =>
     return finding.id === 'noBeat' ? `${text} (Use --wind DEG.)` : text;
   });
 
-const sideTable = (analysis: Analysis): string[] => {
-  const figures = sailFigures(analysis);
+const sideTable = (sail: AnalysedSail): string[] => {
+  const figures = sailFigures(sail);
   const rows = (['upwind', 'downwind'] as const).flatMap(point =>
     (['port', 'starboard'] as const).flatMap(side => {
       const pace = figures[side][point];
@@ -77,16 +76,12 @@ const sideTable = (analysis: Analysis): string[] => {
     : [];
 };
 
-/** The report in sailor's words, with times in this computer's zone. */
+/** The sail in sailor's words, with times in this computer's zone. */
 export const describeSail = (
   title: string | null,
-  report: SailReport,
+  sail: AnalysedSail,
 ): string =>
-  [
-    [title ?? 'Sail', ...summary(report)],
-    sentences(report),
-    sideTable(report.analysis),
-  ]
+  [[title ?? 'Sail', ...summary(sail)], sentences(sail), sideTable(sail)]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))
     .join('\n\n');

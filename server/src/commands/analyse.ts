@@ -1,5 +1,5 @@
 import {parseArgs} from 'node:util';
-import {analyseSail} from '@sailtrack/core/analysis';
+import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import type {Outing} from '@sailtrack/core/formats';
 import {trackTotals} from '@sailtrack/core/track';
 import {readOutings} from '../analyse/readOutings';
@@ -54,8 +54,8 @@ export const run = async (args: string[]) => {
   const outings = await readOutings(path);
   const index = chooseOuting(outings, sail);
   const {title, track, starts} = outings[index];
-  const report = analyseSail(track, {windFromDeg, starts});
-  if (!report) {
+  const analysed = analyseSail(track, {windFromDeg, starts});
+  if (!analysed) {
     throw new Error('The file has no GPS positions.');
   }
 
@@ -68,9 +68,11 @@ export const run = async (args: string[]) => {
   }
   if (json) {
     const place = {sail: index + 1, sails: outings.length};
-    console.log(JSON.stringify({title, ...place, ...report}, null, 2));
+    console.log(
+      JSON.stringify({title, ...place, ...reportOf(analysed)}, null, 2),
+    );
   } else {
     const {describeSail} = await import('../analyse/describeSail');
-    console.log(describeSail(title, report));
+    console.log(describeSail(title, analysed));
   }
 };

@@ -67,7 +67,7 @@ export const discloseSummary = (sail: Disclosure): Summary => {
     durationS: report.durationS,
     distanceNm: report.distanceNm,
     maxSogKn: report.maxSogKn,
-    tacks: report.analysis.tacks,
+    tacks: report.tacks,
     outline: visibleOutline(clean, circles),
     ...rest,
   };

@@ -2,15 +2,16 @@ import {meanDirectionDeg, MPS_PER_KN, wrap180} from '../../geo';
 import {quantile, sumOf} from '../../maths';
 import {MINUTE_MS} from '../../time';
 import {
+  bisectorDeg,
   chordM,
+  findTurns,
   meanOver,
-  type Motion,
   overlapOf,
   piecesOf,
   secondsIn,
   type Span,
-} from '../motion';
-import {bisectorDeg, findTurns} from '../turns';
+  type Timeline,
+} from '../../timeline';
 
 /** A few seconds under way. */
 export interface Piece extends Span {
@@ -41,10 +42,10 @@ const HALT_KN = 2;
 const PIECE_S = 10;
 const TOP_SHARE = 0.9;
 
-export const piecesUnderWay = (motion: Motion): Piece[] =>
-  motion.spells
-    .flatMap(spell => piecesOf(motion, spell, PIECE_S))
-    .map(span => ({...span, sogKn: meanOver(motion.sogKn, span)}));
+export const piecesUnderWay = (timeline: Timeline): Piece[] =>
+  timeline.spells
+    .flatMap(spell => piecesOf(timeline, spell, PIECE_S))
+    .map(span => ({...span, sogKn: meanOver(timeline.sogKn, span)}));
 
 export const piecesIn = (pieces: Piece[], span: Span): Piece[] =>
   pieces.filter(({from, to}) => from >= span.from && to <= span.to);
@@ -56,7 +57,7 @@ export const topKnOf = (pieces: Piece[]): number =>
   );
 
 /** Spells at road speed, hold-ups included. */
-const fastRuns = ({t}: Motion, pieces: Piece[]): Span[] => {
+const fastRuns = ({t}: Timeline, pieces: Piece[]): Span[] => {
   const runs: Span[] = [];
   for (const {from, to} of pieces.filter(({sogKn}) => sogKn >= ROAD_KN)) {
     const last = runs[runs.length - 1];
@@ -69,7 +70,7 @@ const fastRuns = ({t}: Motion, pieces: Piece[]): Span[] => {
   return runs;
 };
 
-const haltsIn = ({sogKn}: Motion, {from, to}: Span): number => {
+const haltsIn = ({sogKn}: Timeline, {from, to}: Span): number => {
   let halts = 0;
   let driving = false;
   for (const kn of sogKn.subarray(from, to)) {
@@ -79,11 +80,11 @@ const haltsIn = ({sogKn}: Motion, {from, to}: Span): number => {
   return halts;
 };
 
-const zigzagsAtSpeed = (motion: Motion, run: Span): boolean => {
-  const spells = motion.spells
+const zigzagsAtSpeed = (timeline: Timeline, run: Span): boolean => {
+  const spells = timeline.spells
     .map(spell => overlapOf(spell, run))
     .filter(({from, to}) => from < to);
-  const turns = findTurns(motion, spells);
+  const turns = findTurns(timeline, spells);
   // Doubled, so that a tack's middle and a gybe's, 180° apart, fall together.
   const axesDeg = turns
     .filter(({minSogKn}) => minSogKn >= CORNERING_KN)
@@ -95,18 +96,19 @@ const zigzagsAtSpeed = (motion: Motion, run: Span): boolean => {
   return sailed.length > Math.max(1, turns.length / 2);
 };
 
-export const findJourneys = (motion: Motion, pieces: Piece[]): Journey[] =>
-  fastRuns(motion, pieces).flatMap(run => {
+export const findJourneys = (timeline: Timeline, pieces: Piece[]): Journey[] =>
+  fastRuns(timeline, pieces).flatMap(run => {
     const own = piecesIn(pieces, run);
     const topKn = topKnOf(own);
     const runM = sumOf(
       own,
-      piece => piece.sogKn * MPS_PER_KN * secondsIn(motion, piece),
+      piece => piece.sogKn * MPS_PER_KN * secondsIn(timeline, piece),
     );
     const isOneWay =
-      chordM(motion, run.from, run.to) >
+      chordM(timeline, run.from, run.to) >
       Math.max(MIN_JOURNEY_M, runM * MIN_DIRECTNESS);
-    return isOneWay && (topKn > BEYOND_SAIL_KN || !zigzagsAtSpeed(motion, run))
-      ? {...run, topKn, halts: haltsIn(motion, run)}
+    return isOneWay &&
+      (topKn > BEYOND_SAIL_KN || !zigzagsAtSpeed(timeline, run))
+      ? {...run, topKn, halts: haltsIn(timeline, run)}
       : [];
   });

@@ -22,7 +22,7 @@ const TOWN_S = 600;
 
 const keptS = (script, boat = 'keelboat') => {
   const trim = suggestTrim(simulateSail({script, boat}).track);
-  return trim && [secondsInto(trim.from), secondsInto(trim.to)];
+  return trim && [trim.from, trim.to].map(Date.parse).map(secondsInto);
 };
 const near = seconds => expect.closeTo(seconds, -2);
 

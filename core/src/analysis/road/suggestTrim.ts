@@ -3,12 +3,12 @@ import {isoTime} from '../../time';
 import {cleanTrack, type Stretch, type Track} from '../../track';
 import {
   chordM,
-  type Motion,
-  motionOf,
+  type Timeline,
+  timelineOf,
   overlapOf,
   secondsIn,
   type Span,
-} from '../motion';
+} from '../../timeline';
 import {
   BEYOND_SAIL_KN,
   findJourneys,
@@ -30,30 +30,30 @@ const SHORTEST_SAIL_S = 120;
 /** The slow first or last streets, between the boat and the open road. */
 const MAX_CRAWL_S = 300;
 
-const underWayS = (motion: Motion, span: Span): number =>
-  sumOf(motion.spells, spell =>
-    Math.max(0, secondsIn(motion, overlapOf(spell, span))),
+const underWayS = (timeline: Timeline, span: Span): number =>
+  sumOf(timeline.spells, spell =>
+    Math.max(0, secondsIn(timeline, overlapOf(spell, span))),
   );
 
 /** From the first to the last time afloat between the journeys. */
-const sailBetween = (motion: Motion, journeys: Journey[]): Span | null => {
+const sailBetween = (timeline: Timeline, journeys: Journey[]): Span | null => {
   const gaps = [...journeys, null].map((next, i) => ({
     from: journeys[i - 1]?.to ?? 0,
-    to: next?.from ?? motion.t.length - 1,
+    to: next?.from ?? timeline.t.length - 1,
   }));
-  const sure = gaps.filter(gap => underWayS(motion, gap) >= SURE_SAIL_S);
+  const sure = gaps.filter(gap => underWayS(timeline, gap) >= SURE_SAIL_S);
   if (sure.length > 0) {
     return {from: sure[0].from, to: sure[sure.length - 1].to};
   }
-  const longest = bestOf(gaps, gap => underWayS(motion, gap));
-  return longest && underWayS(motion, longest) >= SHORTEST_SAIL_S
+  const longest = bestOf(gaps, gap => underWayS(timeline, gap));
+  return longest && underWayS(timeline, longest) >= SHORTEST_SAIL_S
     ? longest
     : null;
 };
 
 /** The stop nearest to this end of the sail, where the sailor changed between boat and car. */
-const landingAt = (motion: Motion, sail: Span, end: End): number | null => {
-  const stops = motion.spells
+const landingAt = (timeline: Timeline, sail: Span, end: End): number | null => {
+  const stops = timeline.spells
     .map(spell => spell[end])
     .filter(i => i >= sail.from && i <= sail.to);
   const stop = bestOf(stops, i => -Math.abs(i - sail[end]));
@@ -64,15 +64,15 @@ const landingAt = (motion: Motion, sail: Span, end: End): number | null => {
     from: Math.min(stop, sail[end]),
     to: Math.max(stop, sail[end]),
   };
-  return underWayS(motion, crawl) <=
-    Math.min(MAX_CRAWL_S, underWayS(motion, sail) / 2)
+  return underWayS(timeline, crawl) <=
+    Math.min(MAX_CRAWL_S, underWayS(timeline, sail) / 2)
     ? stop
     : null;
 };
 
 /** Where to cut off the journeys beyond one end of the sail; `null` if a boat could have made them. */
 const cutAt = (
-  motion: Motion,
+  timeline: Timeline,
   afloat: Piece[],
   sail: Span,
   end: End,
@@ -85,10 +85,10 @@ const cutAt = (
     return null;
   }
   const roadKn = Math.max(...journeys.map(({topKn}) => topKn));
-  const landing = landingAt(motion, sail, end);
+  const landing = landingAt(timeline, sail, end);
   // A fast last leg comes back to where the boat has been; a road leads away.
   const leadsAway = afloat.every(
-    ({from}) => chordM(motion, from, outermost[end]) > MIN_JOURNEY_M / 2,
+    ({from}) => chordM(timeline, from, outermost[end]) > MIN_JOURNEY_M / 2,
   );
   const isUnlikeTheBoat =
     roadKn > 2 * topKnOf(afloat) || sumOf(journeys, ({halts}) => halts) >= 2;
@@ -103,23 +103,23 @@ const cutAt = (
 /** The part to keep of a recording that began or ended on the road; `null` if it did neither. */
 export const suggestTrim = (recorded: Track): Stretch | null => {
   const track = cleanTrack(recorded);
-  const motion = motionOf(track);
-  const pieces = piecesUnderWay(motion);
-  const journeys = findJourneys(motion, pieces);
-  const sail = sailBetween(motion, journeys);
+  const timeline = timelineOf(track);
+  const pieces = piecesUnderWay(timeline);
+  const journeys = findJourneys(timeline, pieces);
+  const sail = sailBetween(timeline, journeys);
   if (!sail) {
     return null;
   }
   const afloat = piecesIn(pieces, sail);
   const from = cutAt(
-    motion,
+    timeline,
     afloat,
     sail,
     'from',
     journeys.filter(journey => journey.to <= sail.from),
   );
   const to = cutAt(
-    motion,
+    timeline,
     afloat,
     sail,
     'to',
@@ -130,7 +130,7 @@ export const suggestTrim = (recorded: Track): Stretch | null => {
   }
   const lastTimes = track[track.length - 1].t;
   return {
-    from: isoTime(from === null ? track[0].t[0] : motion.t[from]),
-    to: isoTime(to === null ? lastTimes[lastTimes.length - 1] : motion.t[to]),
+    from: isoTime(from === null ? track[0].t[0] : timeline.t[from]),
+    to: isoTime(to === null ? lastTimes[lastTimes.length - 1] : timeline.t[to]),
   };
 };

@@ -1,16 +1,8 @@
 import {describe, expect, it} from 'vitest';
-import {analyseSail} from '..';
-import {wrap180} from '../../geo';
-import {
-  beatSteps,
-  BOATS,
-  restStep,
-  runSteps,
-  simulateSail,
-} from '../../simulator';
-import {after, ruledTrack, secondsInto, zigzag} from '../testing';
+import {wrap180} from '../geo';
+import {beatSteps, BOATS, restStep, runSteps, simulateSail} from '../simulator';
+import {after, analyse, ruledTrack, secondsInto, zigzag} from './testing';
 
-const analyse = (track, edits?) => analyseSail(track, edits).analysis;
 const apartDeg = (a, b) => Math.abs(wrap180(a - b));
 
 describe('the wind from a track', () => {
@@ -22,9 +14,9 @@ describe('the wind from a track', () => {
   ])(
     'on a clean beat at %i° and %i° is their mean, within 1°',
     (a, b, meanDeg) => {
-      const {wind, windSeries} = analyse(ruledTrack(zigzag(3, 150, [a, b])));
+      const {wind} = analyse(ruledTrack(zigzag(3, 150, [a, b])));
       expect(wind.source).toBe('track');
-      for (const {fromDeg} of [wind, ...windSeries]) {
+      for (const {fromDeg} of [wind, ...wind!.series]) {
         expect(apartDeg(fromDeg, meanDeg)).toBeLessThan(1);
       }
     },
@@ -38,11 +30,11 @@ describe('the wind from a track', () => {
         ...beatSteps(3, 120, boat),
         ...runSteps(3, 120, boat),
       ];
-      const {windSeries} = analyse(
+      const {wind} = analyse(
         simulateSail({boat, script, wind: {fromDeg: 120}}).track,
       );
       expect(
-        Math.max(...windSeries.map(({fromDeg}) => apartDeg(fromDeg, 120))),
+        Math.max(...wind!.series.map(({fromDeg}) => apartDeg(fromDeg, 120))),
       ).toBeLessThan(8);
     },
   );
@@ -69,10 +61,8 @@ describe('the wind from a track', () => {
       script: beatSteps(25, 240),
       wind: {fromDeg: 330, shifts},
     });
-    for (const {t, fromDeg} of analyse(track).windSeries) {
-      expect(
-        apartDeg(fromDeg, truth.windFromDegAt(Date.parse(t))),
-      ).toBeLessThan(5);
+    for (const {t, fromDeg} of analyse(track).wind!.series) {
+      expect(apartDeg(fromDeg, truth.windFromDegAt(t))).toBeLessThan(5);
     }
   });
 
@@ -81,10 +71,10 @@ describe('the wind from a track', () => {
       script: [...beatSteps(8), restStep(3600), ...beatSteps(8)],
       wind: {fromDeg: 0, shifts: [{atS: 3000, deltaDeg: 170}]},
     });
-    const {tacks, windSeries} = analyse(track);
+    const {tacks, wind} = analyse(track);
     expect(tacks).toBe(16);
-    expect(apartDeg(windSeries[0].fromDeg, 0)).toBeLessThan(5);
-    expect(apartDeg(windSeries.at(-1).fromDeg, 170)).toBeLessThan(5);
+    expect(apartDeg(wind!.series[0].fromDeg, 0)).toBeLessThan(5);
+    expect(apartDeg(wind!.series.at(-1).fromDeg, 170)).toBeLessThan(5);
   });
 
   it('holds through an hour’s reach, and through motoring into it unmarked', () => {
@@ -97,7 +87,7 @@ describe('the wind from a track', () => {
     });
     const {wind, legs} = analyse(track);
     expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(5);
-    expect(secondsInto(legs[0].startedAt)).toBeGreaterThan(880);
+    expect(secondsInto(legs[0].t)).toBeGreaterThan(880);
     expect(legs.at(-1)).toMatchObject({side: 'port', pointOfSail: 'reach'});
   });
 
@@ -116,7 +106,6 @@ describe('the wind from a track', () => {
   ])('is unknown after %s', (_, runs) => {
     expect(analyse(ruledTrack(runs))).toMatchObject({
       wind: null,
-      windSeries: [],
       tacks: 0,
       legs: [],
     });
@@ -129,18 +118,17 @@ describe('the wind from a track', () => {
     });
     expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(1);
     expect(tacks).toBe(2);
-    expect(secondsInto(legs[0].startedAt)).toBeGreaterThanOrEqual(900);
+    expect(secondsInto(legs[0].t)).toBeGreaterThanOrEqual(900);
   });
 });
 
 describe('an entered wind', () => {
   it('wins, even against the track', () => {
-    const {wind, windSeries, tacks, gybes, legs} = analyse(
-      ruledTrack(zigzag(4, 100)),
-      {windFromDeg: 180},
-    );
-    expect(wind).toEqual({fromDeg: 180, source: 'entered'});
-    expect(new Set(windSeries.map(({fromDeg}) => fromDeg))).toEqual(
+    const {wind, tacks, gybes, legs} = analyse(ruledTrack(zigzag(4, 100)), {
+      windFromDeg: 180,
+    });
+    expect(wind).toMatchObject({fromDeg: 180, source: 'entered'});
+    expect(new Set(wind!.series.map(({fromDeg}) => fromDeg))).toEqual(
       new Set([180]),
     );
     expect({tacks, gybes}).toEqual({tacks: 0, gybes: 4});

@@ -1,10 +1,10 @@
 import {expect, it} from 'vitest';
+import {analyse, ruledTrack, zigzag} from '../analysis/testing';
 import {beatSteps, sampleSail, simulateSail} from '../simulator';
 import {pickFixes} from '../track';
-import {analyseSail, findings, findingValues} from '.';
-import {ruledTrack, zigzag} from './testing';
+import {findings, findingValues} from '.';
 
-const findingsOf = (track, edits?) => findings(analyseSail(track, edits));
+const findingsOf = (track, edits?) => findings(analyse(track, edits));
 const idsOf = (track, edits?) => findingsOf(track, edits).map(({id}) => id);
 
 it('leads a race with its tacks, sides, start and biggest shift', () => {
@@ -63,11 +63,11 @@ it('still has the angle and the pace when legs are too short to cost a tack', ()
 it('warns that a slow tracker misses tacks, and invents no figures for them', () => {
   const [segment] = ruledTrack(zigzag(4, 1200));
   const everyOtherMinute = segment.t.flatMap((_, i) => (i % 120 ? [] : [i]));
-  const report = analyseSail([pickFixes(segment, everyOtherMinute)]);
-  expect(report.analysis.manoeuvres).toMatchObject(
+  const sail = analyse([pickFixes(segment, everyOtherMinute)]);
+  expect(sail.manoeuvres).toMatchObject(
     Array(4).fill({lossM: null, minSogKn: null, recoveryS: null}),
   );
-  expect(findings(report)[1]).toEqual({
+  expect(findings(sail)[1]).toEqual({
     id: 'sparse',
     values: {minutes: 2},
   });
@@ -90,7 +90,7 @@ it('puts each value into the units that its name gives', () => {
     lossM: 9,
     distanceNm: 2,
     gainKn: 1,
-    turnAt: 'noon',
+    turnAt: 12,
   };
   const formats = {
     metres: m => `${m} m`,
@@ -104,6 +104,6 @@ it('puts each value into the units that its name gives', () => {
     lossM: '9 m',
     distanceNm: '2 nm',
     gainKn: '1 kn',
-    turnAt: 'at noon',
+    turnAt: 'at 12',
   });
 });

@@ -1,5 +1,5 @@
+import type {AnalysedSail, Leg, Manoeuvre, Side} from '../analysis';
 import {bestOf, median, sumOf} from '../maths';
-import type {Analysis, Leg, Manoeuvre, Side} from './types';
 
 /** Averages over time. VMG is a positive figure, upwind and downwind alike. */
 export interface Pace {
@@ -77,7 +77,7 @@ const manoeuvreFigures = (manoeuvres: Manoeuvre[]): ManoeuvreFigures => {
 };
 
 /** Port against starboard, and the tacks and gybes summed up. */
-export const sailFigures = ({legs, manoeuvres}: Analysis): SailFigures => {
+export const sailFigures = ({legs, manoeuvres}: AnalysedSail): SailFigures => {
   const ofKind = (wanted: Manoeuvre['kind']) =>
     manoeuvres.filter(({kind}) => kind === wanted);
   const tacks = ofKind('tack');

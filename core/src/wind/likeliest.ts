@@ -1,5 +1,5 @@
-import {MINUTE_MS} from '../../time';
-import type {Motion} from '../motion';
+import {MINUTE_MS} from '../time';
+import type {Timeline} from '../timeline';
 import {curveThrough, type WindCurve, type WindReading} from './curve';
 import {BIN_DEG, BINS, type Clue} from './evidence';
 
@@ -39,7 +39,7 @@ const spread = (
  * The wind through the day that best explains all the clues: the Viterbi path of a hidden Markov
  * model. A swing costs by its size, however slow, so a long reach is no reason for the wind to wander.
  */
-export const likeliestWind = ({t}: Motion, clues: Clue[]): WindCurve => {
+export const likeliestWind = ({t}: Timeline, clues: Clue[]): WindCurve => {
   const totals = new Float32Array(BINS);
   const origins = new Uint8Array(clues.length * BINS);
   clues.forEach(({from, scores}, i) => {

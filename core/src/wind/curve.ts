@@ -1,5 +1,5 @@
-import {wrap180} from '../../geo';
-import {firstIndexFrom} from '../../track';
+import {wrap180} from '../geo';
+import {firstIndexFrom} from '../track';
 
 /** A direction through the day: straight between its readings, level before and after them. */
 export type WindCurve = (tMs: number) => number;

@@ -1,4 +1,4 @@
-import type {Motion, Span} from '../motion';
+import type {Timeline, Span} from '../timeline';
 import type {WindCurve} from './curve';
 
 /** The wind moves too slowly to need looking up at every sample. */
@@ -6,7 +6,7 @@ const LOOK_UP_STEPS = 5;
 
 /** The angle between course and wind at each sample of the spans; positive on starboard tack. */
 export const windAnglesDeg = (
-  {t, courseDeg}: Motion,
+  {t, courseDeg}: Timeline,
   spans: Span[],
   wind: WindCurve,
 ): Float64Array => {

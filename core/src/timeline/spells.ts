@@ -1,4 +1,4 @@
-import {firstIndexFrom, type Stretch} from '../../track';
+import {firstIndexFrom, type Stretch} from '../track';
 import {type Grid, type Span, stepsIn} from './grid';
 
 /** A boat that takes over a minute to get this far, at under 0.8 kn, is at rest. */
@@ -41,9 +41,10 @@ export const spellsUnderWay = (grid: Grid): Span[] =>
     .flatMap(segment => spellsOf(grid, segment))
     .filter(({from, to}) => leaves(grid, from, to, MIN_VOYAGE_M) <= to);
 
-export const spanOf = ({t}: Grid, fromMs: number, toMs: number): Span => ({
-  from: firstIndexFrom(t, fromMs),
-  to: firstIndexFrom(t, toMs + 1) - 1,
+/** The samples within a stretch of time. */
+export const spanOf = ({t}: Grid, {from, to}: Stretch): Span => ({
+  from: firstIndexFrom(t, Date.parse(from)),
+  to: firstIndexFrom(t, Date.parse(to) + 1) - 1,
 });
 
 export const withoutStretches = (
@@ -52,7 +53,7 @@ export const withoutStretches = (
   stretches: Stretch[],
 ): Span[] =>
   stretches
-    .map(({from, to}) => spanOf(grid, Date.parse(from), Date.parse(to)))
+    .map(stretch => spanOf(grid, stretch))
     .reduce(
       (kept, cut) =>
         kept

@@ -1,12 +1,12 @@
-import {meanDirectionDeg, wrap180} from '../../geo';
-import {median, sumOf} from '../../maths';
-import type {Motion, Span} from '../motion';
-import {bisectorDeg, type Turn} from '../turns';
+import {meanDirectionDeg, wrap180} from '../geo';
+import {median, sumOf} from '../maths';
+import {bisectorDeg, type Span, type Timeline, type Turn} from '../timeline';
 import {type Corner, findCorners} from './corners';
-import type {WindCurve, WindReading} from './curve';
+import type {WindCurve} from './curve';
 import {gatherClues, NO_GO_DEG} from './evidence';
 import {likeliestWind} from './likeliest';
 import {followCourses, ROUGH_DEG, windAtCorners} from './refine';
+import {type Wind, windThrough} from './wind';
 
 /** To the wind, over the ground. */
 export interface PointingAngles {
@@ -17,9 +17,7 @@ export interface PointingAngles {
 }
 
 interface WindEstimate {
-  /** The mean over the time spent beating. */
-  fromDeg: number;
-  readings: WindReading[];
+  wind: Wind;
   pointing: PointingAngles;
 }
 
@@ -29,7 +27,7 @@ const USUAL_BEAT_DEG = 45;
 
 /** The corners whose middle lies at `offWindDeg`: 0 for the tacks, 180 for the gybes. */
 const cornersFacing = (
-  {t}: Motion,
+  {t}: Timeline,
   corners: Corner[],
   wind: WindCurve,
   offWindDeg: number,
@@ -52,58 +50,61 @@ const beatDegOf = (tacks: Corner[]) =>
  * courses between them its shifts. `null` where the track holds no beat to tell it by.
  */
 export const estimateWind = (
-  motion: Motion,
+  timeline: Timeline,
   spells: Span[],
   turns: Turn[],
 ): WindEstimate | null => {
-  const corners = findCorners(motion, turns);
+  const corners = findCorners(timeline, turns);
   if (corners.length === 0) {
     return null;
   }
-  const rough = likeliestWind(motion, gatherClues(motion, spells, corners));
-  const tacks = cornersFacing(motion, corners, rough, 0);
+  const rough = likeliestWind(timeline, gatherClues(timeline, spells, corners));
+  const tacks = cornersFacing(timeline, corners, rough, 0);
   if (!makeABeat(tacks)) {
     return null;
   }
-  const gybes = cornersFacing(motion, corners, rough, 180);
+  const gybes = cornersFacing(timeline, corners, rough, 180);
   const beat = {
     angleDeg: beatDegOf(tacks),
     sogKn: median(tacks.map(({before}) => before.sogKn)),
   };
   const readings = followCourses(
-    motion,
+    timeline,
     spells,
     beat,
-    windAtCorners(motion, tacks, gybes, beat, rough),
+    windAtCorners(timeline, tacks, gybes, beat, rough),
   );
   const beating = readings.filter(({closeHauled}) => closeHauled);
   return {
-    fromDeg: meanDirectionDeg(
-      (beating.length > 0 ? beating : readings).map(({fromDeg}) => fromDeg),
+    wind: windThrough(
+      readings,
+      'track',
+      meanDirectionDeg(
+        (beating.length > 0 ? beating : readings).map(({fromDeg}) => fromDeg),
+      ),
     ),
-    readings,
     pointing: {beatDeg: beat.angleDeg, noGoDeg: NO_GO_DEG.full},
   };
 };
 
 /** The sailor's own figure holds all day. */
 export const enteredWind = (
-  motion: Motion,
+  timeline: Timeline,
   turns: Turn[],
   fromDeg: number,
 ): WindEstimate => {
   const tacks = cornersFacing(
-    motion,
-    findCorners(motion, turns),
+    timeline,
+    findCorners(timeline, turns),
     () => fromDeg,
     0,
   );
+  const series = timeline.segments.flatMap(({from, to}) => [
+    {t: timeline.t[from], fromDeg},
+    {t: timeline.t[to], fromDeg},
+  ]);
   return {
-    fromDeg,
-    readings: motion.segments.flatMap(({from, to}) => [
-      {t: motion.t[from], fromDeg},
-      {t: motion.t[to], fromDeg},
-    ]),
+    wind: windThrough(series, 'entered', fromDeg),
     // An entered wind is seldom exact, so no course is ruled out by it.
     pointing: {
       beatDeg: makeABeat(tacks) ? beatDegOf(tacks) : USUAL_BEAT_DEG,

@@ -1,10 +1,13 @@
-import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../../geo';
-import {quantile} from '../../maths';
-import type {Track} from '../../track';
-import {chordM, type Grid, gridOf, type Span} from './grid';
+import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../geo';
+import {quantile} from '../maths';
+import type {Track} from '../track';
+import {chordM, type Frame, type Grid, gridOf, type Span} from './grid';
 import {spellsUnderWay} from './spells';
 
-export interface Motion extends Grid {
+/** A track resampled once. All analysis, and every screen, reads its samples. */
+export interface Timeline extends Grid {
+  /** The clean fixes that it was made from. */
+  track: Track;
   /** 0 at rest. */
   sogKn: Float64Array;
   /** Not wrapped: a full circle to starboard adds 360, so that a difference is a turn. */
@@ -54,9 +57,9 @@ const steady = (grid: Grid, spell: Span) => {
   }
 };
 
-const differentiate = (motion: Motion, {from, to}: Span) => {
-  const {x, y, reportedKn, sogKn, courseDeg} = motion;
-  const stepKn = 1 / (motion.stepS * MPS_PER_KN);
+const differentiate = (timeline: Timeline, {from, to}: Span) => {
+  const {x, y, reportedKn, sogKn, courseDeg} = timeline;
+  const stepKn = 1 / (timeline.stepS * MPS_PER_KN);
   let lastDeg = 0;
   let lastM = 0;
   for (let i = from; i <= to; i++) {
@@ -78,20 +81,21 @@ const differentiate = (motion: Motion, {from, to}: Span) => {
   }
 };
 
-/** Speed and course through a clean track. */
-export const motionOf = (track: Track): Motion => {
-  const grid = gridOf(track);
-  const motion = {
+/** Speed and course through a clean track, in a frame of its own or one that it shares. */
+export const timelineOf = (track: Track, shared?: Frame): Timeline => {
+  const grid = gridOf(track, shared);
+  const timeline = {
     ...grid,
+    track,
     sogKn: new Float64Array(grid.t.length),
     courseDeg: new Float64Array(grid.t.length),
     spells: spellsUnderWay(grid),
   };
-  for (const spell of motion.spells) {
-    steady(motion, spell);
-    differentiate(motion, spell);
+  for (const spell of timeline.spells) {
+    steady(timeline, spell);
+    differentiate(timeline, spell);
   }
-  return motion;
+  return timeline;
 };
 
 export const meanOver = (values: Float64Array, {from, to}: Span): number => {

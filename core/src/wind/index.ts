@@ -1,3 +1,3 @@
 export * from './angles';
-export {curveThrough, type WindCurve} from './curve';
 export * from './estimate';
+export * from './wind';

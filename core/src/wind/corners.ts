@@ -1,7 +1,13 @@
-import {wrap180} from '../../geo';
-import {ramp, sumOf} from '../../maths';
-import {type Motion, secondsIn} from '../motion';
-import {bisectorDeg, dipOf, isZigzag, type Turn} from '../turns';
+import {wrap180} from '../geo';
+import {ramp, sumOf} from '../maths';
+import {
+  bisectorDeg,
+  dipOf,
+  isZigzag,
+  secondsIn,
+  type Timeline,
+  type Turn,
+} from '../timeline';
 
 /** A turn that may be a tack on a beat or a gybe on a run: either way, the wind blows along its middle. */
 export interface Corner extends Turn {
@@ -47,12 +53,12 @@ const evennessOf = ({before, after}: Turn) =>
   (Math.max(before.sogKn, after.sogKn) || 1);
 
 /** The same speed, and a steady course, on both sides of a turn of about a right angle. */
-const shapeOf = (motion: Motion, turn: Turn): number =>
+const shapeOf = (timeline: Timeline, turn: Turn): number =>
   ramp(Math.abs(turn.angleDeg), ...NARROW_DEG) *
   ramp(Math.abs(turn.angleDeg), ...WIDE_DEG) *
   ramp(evennessOf(turn), ...EVEN_SPEED) *
   ramp(
-    Math.min(secondsIn(motion, turn.before), secondsIn(motion, turn.after)),
+    Math.min(secondsIn(timeline, turn.before), secondsIn(timeline, turn.after)),
     ...SETTLED_S,
   );
 
@@ -74,8 +80,8 @@ const seriesSizes = (turns: Turn[]): number[] => {
   return sizes;
 };
 
-export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
-  const shaped = turns.filter(turn => shapeOf(motion, turn) > 0);
+export const findCorners = (timeline: Timeline, turns: Turn[]): Corner[] => {
+  const shaped = turns.filter(turn => shapeOf(timeline, turn) > 0);
   const usualKn = sumOf(shaped, speedOf) / shaped.length;
   const usualDip = sumOf(shaped, dipOf) / shaped.length;
   const sizes = seriesSizes(shaped);
@@ -95,7 +101,7 @@ export const findCorners = (motion: Motion, turns: Turn[]): Corner[] => {
     return {
       ...turn,
       likeness:
-        shapeOf(motion, turn) *
+        shapeOf(timeline, turn) *
         (zigzags ? 1 : Math.max(dipped, LONE_TURN_LIKENESS)),
       leaning: leaning * Math.min(1, INDEPENDENT_CORNERS / sizes[i]),
     };

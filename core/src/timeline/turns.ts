@@ -1,15 +1,7 @@
 import {wrap180} from '../geo';
-import {
-  courseOver,
-  meanOver,
-  lowestIn,
-  type Motion,
-  overlapOf,
-  secondsIn,
-  type Span,
-  stepsIn,
-} from './motion';
+import {overlapOf, secondsIn, type Span, stepsIn} from './grid';
 import {findSwings, type Swing} from './swings';
+import {courseOver, lowestIn, meanOver, type Timeline} from './timeline';
 
 /** How the boat sailed once it had settled, just before or after a turn. */
 export interface Settled extends Span {
@@ -34,42 +26,43 @@ const MIN_SETTLED_S = 6;
 const SAME_AXIS_DEG = 25;
 
 /** Where turns come too fast for the usual window, the middle of the board has to do. */
-const settledIn = (motion: Motion, wanted: Span, board: Span): Settled => {
+const settledIn = (timeline: Timeline, wanted: Span, board: Span): Settled => {
   const margin = Math.min(
-    stepsIn(motion, ENTRY_S.near),
+    stepsIn(timeline, ENTRY_S.near),
     Math.floor((board.to - board.from) / 3),
   );
   const clear = {from: board.from + margin, to: board.to - margin};
   const shared = overlapOf(wanted, clear);
-  const span = secondsIn(motion, shared) >= MIN_SETTLED_S ? shared : clear;
+  const span = secondsIn(timeline, shared) >= MIN_SETTLED_S ? shared : clear;
   return {
     ...span,
-    courseDeg: courseOver(motion, span),
-    sogKn: meanOver(motion.sogKn, span),
+    courseDeg: courseOver(timeline, span),
+    sogKn: meanOver(timeline.sogKn, span),
   };
 };
 
-const turnsOf = (motion: Motion, spell: Span): Turn[] =>
-  findSwings(motion, spell).map((swing, i, swings) => {
+const turnsOf = (timeline: Timeline, spell: Span): Turn[] =>
+  findSwings(timeline, spell).map((swing, i, swings) => {
     const {middle} = swing;
-    const steps = (seconds: number) => stepsIn(motion, seconds);
+    const steps = (seconds: number) => stepsIn(timeline, seconds);
     const room = {
       from: swings[i - 1]?.middle ?? spell.from,
       to: swings[i + 1]?.middle ?? spell.to,
     };
     const before = settledIn(
-      motion,
+      timeline,
       {from: middle - steps(ENTRY_S.far), to: middle - steps(ENTRY_S.near)},
       {from: room.from, to: middle},
     );
     const after = settledIn(
-      motion,
+      timeline,
       {from: middle + steps(EXIT_S.near), to: middle + steps(EXIT_S.far)},
       {from: middle, to: room.to},
     );
     // The settled courses give the angle; the way between them says which way round it went.
     const sweptDeg =
-      meanOver(motion.courseDeg, after) - meanOver(motion.courseDeg, before);
+      meanOver(timeline.courseDeg, after) -
+      meanOver(timeline.courseDeg, before);
     return {
       ...swing,
       room,
@@ -77,12 +70,12 @@ const turnsOf = (motion: Motion, spell: Span): Turn[] =>
       after,
       angleDeg:
         sweptDeg + wrap180(after.courseDeg - before.courseDeg - sweptDeg),
-      minSogKn: lowestIn(motion.sogKn, {from: before.to, to: after.from}),
+      minSogKn: lowestIn(timeline.sogKn, {from: before.to, to: after.from}),
     };
   });
 
-export const findTurns = (motion: Motion, spells: Span[]): Turn[] =>
-  spells.flatMap(spell => turnsOf(motion, spell));
+export const findTurns = (timeline: Timeline, spells: Span[]): Turn[] =>
+  spells.flatMap(spell => turnsOf(timeline, spell));
 
 /** The course halfway through a turn: the wind's direction, if it was a tack on a beat. */
 export const bisectorDeg = ({before, angleDeg}: Turn): number =>

@@ -1,7 +1,7 @@
-import {cosDeg, METRES_PER_DEG, wrap180} from '../../geo';
-import {sumOf} from '../../maths';
-import {SECOND_MS} from '../../time';
-import {pointCount, type Segment, type Track} from '../../track';
+import {cosDeg, type LatLon, METRES_PER_DEG, wrap180} from '../geo';
+import {sumOf} from '../maths';
+import {SECOND_MS} from '../time';
+import {pointCount, type Segment, type Track} from '../track';
 
 /** A run of samples, both ends included. */
 export interface Span {
@@ -9,11 +9,16 @@ export interface Span {
   to: number;
 }
 
-/** A track at even steps of time, so that no rule depends on how often the device reported. */
-export interface Grid {
+/** A clock and a plane. Boats in one frame are sampled at the same moments, in the same metres. */
+export interface Frame {
   stepS: number;
+  origin: LatLon;
+}
+
+/** A track at even steps of time, so that no rule depends on how often the device reported. */
+export interface Grid extends Frame {
   t: Float64Array;
-  /** Metres run east and north. Only their differences mean anything. */
+  /** Metres east and north of the origin. */
   x: Float64Array;
   y: Float64Array;
   /** The receiver's own speed, or 0 where it gave none. */
@@ -28,7 +33,21 @@ const FINEST_STEP_S = 2;
 /** Keeps the work in step with the number of fixes when a tracker reports only now and then. */
 const MAX_SAMPLES_PER_FIX = 4;
 
-const durationS = ({t}: Segment) => (t[t.length - 1] - t[0]) / SECOND_MS;
+const linesOf = (track: Track) => track.filter(({t}) => t.length > 1);
+
+/** The frame that suits these tracks. */
+export const frameFor = (tracks: Track[]): Frame => {
+  const lines = tracks.flatMap(linesOf);
+  const durationS = sumOf(lines, ({t}) => t[t.length - 1] - t[0]) / SECOND_MS;
+  const fixIntervalS = durationS / (pointCount(lines) || 1);
+  return {
+    stepS: Math.max(
+      FINEST_STEP_S,
+      Math.round(fixIntervalS / MAX_SAMPLES_PER_FIX),
+    ),
+    origin: {lat: lines[0]?.lat[0] ?? 0, lon: lines[0]?.lon[0] ?? 0},
+  };
+};
 
 /** Where the last segment ended, so that the next is measured from there. */
 interface Easting {
@@ -39,15 +58,16 @@ interface Easting {
 const resample = (
   grid: Grid,
   {t, lat, lon, sogKn}: Segment,
-  span: Span,
-  origin: Easting,
+  span: Span & {firstMs: number},
+  last: Easting,
 ): Easting => {
   const {x, y, reportedKn, fixGapS} = grid;
   const stepMs = grid.stepS * SECOND_MS;
+  const originLat = grid.origin.lat;
   let next = 1;
-  let lastLon = origin.lon;
-  let eastM = origin.eastM;
-  for (let i = span.from, ms = t[0]; i <= span.to; i++, ms += stepMs) {
+  let lastLon = last.lon;
+  let eastM = last.eastM;
+  for (let i = span.from, ms = span.firstMs; i <= span.to; i++, ms += stepMs) {
     while (t[next] < ms && next < t.length - 1) {
       next++;
     }
@@ -62,7 +82,7 @@ const resample = (
     const toKn = sogKn[next];
     grid.t[i] = ms;
     x[i] = eastM;
-    y[i] = nowLat * METRES_PER_DEG;
+    y[i] = (nowLat - originLat) * METRES_PER_DEG;
     reportedKn[i] = fromKn && toKn ? fromKn + (toKn - fromKn) * share : 0;
     fixGapS[i] = gapMs / SECOND_MS;
     lastLon = nowLon;
@@ -70,30 +90,30 @@ const resample = (
   return {lon: lastLon, eastM};
 };
 
-export const gridOf = (track: Track): Grid => {
-  const lines = track.filter(({t}) => t.length > 1);
-  const fixIntervalS = sumOf(lines, durationS) / (pointCount(lines) || 1);
-  const stepS = Math.max(
-    FINEST_STEP_S,
-    Math.round(fixIntervalS / MAX_SAMPLES_PER_FIX),
-  );
+/** In a shared frame the samples fall on its clock's ticks; alone, each line's first is at its first fix. */
+export const gridOf = (track: Track, shared?: Frame): Grid => {
+  const {stepS, origin} = shared ?? frameFor([track]);
+  const stepMs = stepS * SECOND_MS;
   let count = 0;
-  const segments = lines.map(line => {
+  const lines = linesOf(track).flatMap(line => {
+    const {t} = line;
+    const firstMs = shared ? Math.ceil(t[0] / stepMs) * stepMs : t[0];
     const from = count;
-    count += Math.floor(durationS(line) / stepS) + 1;
-    return {from, to: count - 1};
+    count += Math.floor((t[t.length - 1] - firstMs) / stepMs) + 1;
+    return count > from ? {line, from, to: count - 1, firstMs} : [];
   });
   const grid = {
     stepS,
+    origin,
     t: new Float64Array(count),
     x: new Float64Array(count),
     y: new Float64Array(count),
     reportedKn: new Float64Array(count),
     fixGapS: new Float32Array(count),
-    segments,
+    segments: lines.map(({from, to}) => ({from, to})),
   };
-  lines.reduce((origin, line, i) => resample(grid, line, segments[i], origin), {
-    lon: lines[0]?.lon[0],
+  lines.reduce((last, span) => resample(grid, span.line, span, last), {
+    lon: origin.lon,
     eastM: 0,
   });
   return grid;

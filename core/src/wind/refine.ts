@@ -1,14 +1,14 @@
-import {wrap180, wrap360} from '../../geo';
-import {clamp, ramp} from '../../maths';
-import {MINUTE_MS, SECOND_MS} from '../../time';
+import {wrap180, wrap360} from '../geo';
+import {clamp, ramp} from '../maths';
+import {MINUTE_MS, SECOND_MS} from '../time';
 import {
+  bisectorDeg,
   courseOver,
   meanOver,
-  type Motion,
   piecesOf,
   type Span,
-} from '../motion';
-import {bisectorDeg} from '../turns';
+  type Timeline,
+} from '../timeline';
 import type {Corner} from './corners';
 import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 
@@ -39,7 +39,7 @@ const SHARE_OF_BEAT_SPEED = [0.3, 0.6] as const;
 
 /** The wind from corner to corner: at each the mean of its two courses, steadied by its neighbours. */
 export const windAtCorners = (
-  {t}: Motion,
+  {t}: Timeline,
   tacks: Corner[],
   gybes: Corner[],
   beat: Beat,
@@ -81,26 +81,29 @@ export const windAtCorners = (
 
 /** Close-hauled, a boat's course follows the wind, which fills in the shifts between the tacks. */
 export const followCourses = (
-  motion: Motion,
+  timeline: Timeline,
   spells: Span[],
   beat: Beat,
   expected: WindCurve,
 ): (WindReading & {closeHauled: boolean})[] => {
   const points = spells
-    .flatMap(spell => piecesOf(motion, spell, READING_S))
+    .flatMap(spell => piecesOf(timeline, spell, READING_S))
     .map(span => {
-      const t = motion.t[Math.round((span.from + span.to) / 2)];
+      const t = timeline.t[Math.round((span.from + span.to) / 2)];
       const expectedDeg = expected(t);
-      const angleDeg = wrap180(expectedDeg - courseOver(motion, span));
+      const angleDeg = wrap180(expectedDeg - courseOver(timeline, span));
       const belowDeg = Math.abs(angleDeg) - beat.angleDeg;
       const turnedDeg = Math.abs(
-        motion.courseDeg[span.to] - motion.courseDeg[span.from],
+        timeline.courseDeg[span.to] - timeline.courseDeg[span.from],
       );
       const weight =
         ramp(belowDeg, ...BELOW_BEAT_DEG) *
         ramp(-belowDeg, ...ABOVE_BEAT_DEG) *
         ramp(turnedDeg, ...TURNED_DEG) *
-        ramp(meanOver(motion.sogKn, span) / beat.sogKn, ...SHARE_OF_BEAT_SPEED);
+        ramp(
+          meanOver(timeline.sogKn, span) / beat.sogKn,
+          ...SHARE_OF_BEAT_SPEED,
+        );
       return {t, expectedDeg, value: -Math.sign(angleDeg) * belowDeg, weight};
     });
   const shiftsDeg = blur(points, COURSE_MEMORY_MS, EXPECTED_WEIGHT);

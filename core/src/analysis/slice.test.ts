@@ -1,14 +1,9 @@
 import {describe, expect, it} from 'vitest';
+import {sailFigures} from '../debrief';
 import {beatSteps, BOATS, restStep, runSteps, simulateSail} from '../simulator';
 import {sliceTrack} from '../track';
-import {
-  analyseSail,
-  analyseStretch,
-  sailFigures,
-  sailSeries,
-  speedPolar,
-} from '.';
-import {after, ruledTrack} from './testing';
+import {sailSeries, sliceSail, speedPolar} from '.';
+import {after, analyse, ruledTrack} from './testing';
 
 // Starboard is a knot faster upwind; the second tack is slow; then a run on both gybes.
 const track = ruledTrack([
@@ -20,10 +15,10 @@ const track = ruledTrack([
   [140, 300, 7],
   [220, 300, 8],
 ]);
-const report = analyseSail(track);
+const sail = analyse(track);
 
 describe('sailFigures', () => {
-  const figures = sailFigures(report.analysis);
+  const figures = sailFigures(sail);
 
   it('sets port against starboard, upwind and downwind apart', () => {
     const {port, starboard} = figures;
@@ -38,7 +33,7 @@ describe('sailFigures', () => {
 
   it('marks the best and the worst tack, but not of one gybe', () => {
     expect(figures.tacks).toMatchObject({count: 3, measured: 3});
-    expect(figures.tacks.worst).toBe(report.analysis.manoeuvres[1]);
+    expect(figures.tacks.worst).toBe(sail.manoeuvres[1]);
     expect(figures.tacks.best.lossM).toBeLessThan(2);
     expect(figures.gybes).toMatchObject({count: 1, best: null, worst: null});
   });
@@ -49,53 +44,49 @@ describe('sailFigures', () => {
       [0, 1800, 0],
       [315, 300, 6],
     ]);
-    const {starboard} = sailFigures(
-      analyseSail(paused, {windFromDeg: 0}).analysis,
-    );
+    const {starboard} = sailFigures(analyse(paused, {windFromDeg: 0}));
     expect(starboard.all.avgSogKn).toBeCloseTo(6, 0.6);
     expect(starboard.all.durationS).toBeLessThan(620);
   });
 });
 
-describe('analyseStretch', () => {
+describe('sliceSail', () => {
   it('keeps the day’s wind for a run that alone would pass for a beat', () => {
-    const {analysis, distanceNm} = analyseStretch(track, report, {
+    const part = sliceSail(sail, {
       from: after(1250),
       to: after(1750),
     });
-    expect(analysis).toMatchObject({tacks: 0, gybes: 1});
-    expect(analysis.legs.map(leg => [leg.side, leg.pointOfSail])).toEqual([
+    expect(part).toMatchObject({tacks: 0, gybes: 1});
+    expect(part.legs.map(leg => [leg.side, leg.pointOfSail])).toEqual([
       ['port', 'downwind'],
       ['starboard', 'downwind'],
     ]);
-    expect(distanceNm).toBeCloseTo((250 * 7 + 250 * 8) / 3600, 1);
+    expect(part.distanceNm).toBeCloseTo((250 * 7 + 250 * 8) / 3600, 1);
   });
 
   it('measures only its own part of a leg', () => {
-    const {analysis} = analyseStretch(track, report, {
-      from: after(701),
-      to: after(801),
+    const part = sliceSail(sail, {
+      from: after(700),
+      to: after(800),
     });
-    expect(analysis.legs).toMatchObject([{durationS: 100, avgSogKn: 6}]);
+    expect(part.legs).toMatchObject([{durationS: 100, avgSogKn: 6}]);
   });
 
   it('gives the whole sail’s legs for the whole sail, and nothing outside it', () => {
-    const whole = analyseStretch(track, report, {
+    const whole = sliceSail(sail, {
       from: after(-99),
       to: after(9999),
     });
-    expect(whole.analysis.legs.map(leg => leg.durationS)).toEqual(
-      report.analysis.legs.map(leg => leg.durationS),
+    expect(whole.legs.map(leg => leg.durationS)).toEqual(
+      sail.legs.map(leg => leg.durationS),
     );
-    expect(
-      analyseStretch(track, report, {from: after(5000), to: after(6000)}),
-    ).toBeNull();
+    expect(sliceSail(sail, {from: after(5000), to: after(6000)})).toBeNull();
   });
 });
 
 describe('sailSeries', () => {
   it('thins the sail to speed, VMG, side and wind', () => {
-    const [points] = sailSeries(track, report, 100);
+    const [points] = sailSeries(sail, 100);
     expect(points.length).toBeLessThanOrEqual(101);
     expect([points[0].t, points.at(-1).t]).toEqual([
       track[0].t[0],
@@ -121,7 +112,7 @@ describe('sailSeries', () => {
       trim: {from: after(100), to: after(1500)},
       motoring: [{from: after(1200), to: after(1800)}],
     };
-    const lines = sailSeries(broken, analyseSail(broken, edits));
+    const lines = sailSeries(analyse(broken, edits));
     expect(
       lines.map(line =>
         [line[0].t, line.at(-1).t].map(t => new Date(t).toISOString()),
@@ -144,8 +135,8 @@ it('draws a polar of the angles that the boat held, and of no others', () => {
     ...runSteps(1, 200),
     restStep(300),
   ];
-  const sail = simulateSail({boat: 'dinghy', script, noiseM: 0}).track;
-  const polar = speedPolar(sail, analyseSail(sail));
+  const dinghy = simulateSail({boat: 'dinghy', script, noiseM: 0});
+  const polar = speedPolar(analyse(dinghy.track));
   expect(polar.map(({side, windAngleDeg}) => [side, windAngleDeg])).toEqual([
     ['port', 45],
     ['port', 145],

@@ -1,15 +1,15 @@
-import {MPS_PER_KN, wrap360} from '../../geo';
-import {ramp} from '../../maths';
+import {MPS_PER_KN, wrap360} from '../geo';
+import {ramp} from '../maths';
 import {
+  bisectorDeg,
   chordM,
   courseOver,
   meanOver,
-  type Motion,
   piecesOf,
   secondsIn,
   type Span,
-} from '../motion';
-import {bisectorDeg} from '../turns';
+  type Timeline,
+} from '../timeline';
 import type {Corner} from './corners';
 
 // Every score here is a log-likelihood: it adds up, and 1 is worth odds of about 3 to 1.
@@ -54,17 +54,17 @@ const addAround = (
   }
 };
 
-const addCourse = (scores: Float32Array, motion: Motion, span: Span) => {
-  const seconds = secondsIn(motion, span);
-  const madeGoodMps = chordM(motion, span.from, span.to) / seconds;
+const addCourse = (scores: Float32Array, timeline: Timeline, span: Span) => {
+  const seconds = secondsIn(timeline, span);
+  const madeGoodMps = chordM(timeline, span.from, span.to) / seconds;
   const straightness =
-    madeGoodMps / (meanOver(motion.sogKn, span) * MPS_PER_KN || 1);
+    madeGoodMps / (meanOver(timeline.sogKn, span) * MPS_PER_KN || 1);
   const weight =
     ramp(madeGoodMps, STEERAGE_MPS.none, STEERAGE_MPS.full) *
     ramp(straightness, STRAIGHTNESS.none, STRAIGHTNESS.full);
   addAround(
     scores,
-    courseOver(motion, span),
+    courseOver(timeline, span),
     -NO_GO_PER_S * seconds * weight,
     NO_GO_DEG,
   );
@@ -79,17 +79,17 @@ const addCorner = (scores: Float32Array, corner: Corner) => {
 };
 
 export const gatherClues = (
-  motion: Motion,
+  timeline: Timeline,
   spells: Span[],
   corners: Corner[],
 ): Clue[] => {
-  const spans = spells.flatMap(spell => piecesOf(motion, spell, CLUE_S));
+  const spans = spells.flatMap(spell => piecesOf(timeline, spell, CLUE_S));
   const table = new Float32Array(spans.length * BINS);
   let next = 0;
   return spans.map((span, i) => {
     const scores = table.subarray(i * BINS, (i + 1) * BINS);
-    for (const piece of piecesOf(motion, span, COURSE_S)) {
-      addCourse(scores, motion, piece);
+    for (const piece of piecesOf(timeline, span, COURSE_S)) {
+      addCourse(scores, timeline, piece);
     }
     while (next < corners.length && corners[next].middle <= span.to) {
       addCorner(scores, corners[next++]);

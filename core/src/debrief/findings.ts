@@ -1,7 +1,7 @@
+import type {AnalysedSail, Shift, StartSummary} from '../analysis';
 import {bestOf} from '../maths';
 import {type ManoeuvreFigures, type SailFigures, sailFigures} from './figures';
 import type {FindingId} from './findingTexts';
-import type {SailReport, Shift, StartSummary} from './types';
 
 /** One sentence: `FINDING_TEXTS[id]`, filled with `values`. */
 interface Finding {
@@ -118,13 +118,8 @@ const aboutAngle = ({
     : [];
 
 /** What a coach would say first, in three to five sentences; in one, where there was no sailing. */
-export const findings = ({
-  analysis,
-  distanceNm,
-  durationS,
-  maxSogKn,
-  points,
-}: SailReport): Finding[] => {
+export const findings = (sail: AnalysedSail): Finding[] => {
+  const {distanceNm, durationS, maxSogKn, points} = sail;
   if (distanceNm < MIN_SAIL_NM) {
     return say(durationS < MIN_REST_S ? 'tooShort' : 'atRest');
   }
@@ -135,18 +130,17 @@ export const findings = ({
       ? say('sparse', {minutes: Math.round(fixEveryS / 60)})
       : [];
   // Of several starts none speaks for the day: each race has its own findings.
-  const start =
-    analysis.starts.length === 1 ? aboutStart(analysis.starts[0]) : [];
-  if (!analysis.wind) {
+  const start = sail.starts.length === 1 ? aboutStart(sail.starts[0]) : [];
+  if (!sail.wind) {
     return [...distance, ...sparse, ...start, ...say('noBeat')];
   }
-  const figures = sailFigures(analysis);
+  const figures = sailFigures(sail);
   return [
     ...aboutTacks(figures),
     ...sparse,
     ...aboutSides(figures),
     ...start,
-    ...aboutShifts(analysis.shifts),
+    ...aboutShifts(sail.shifts),
     ...aboutAngle(figures),
     ...aboutGybes(figures),
     ...distance,
@@ -160,7 +154,7 @@ export interface FindingFormats {
   metres: (metres: number) => string;
   nauticalMiles: (nm: number) => string;
   knots: (kn: number) => string;
-  time: (iso: string) => string;
+  time: (ms: number) => string;
 }
 
 /** A finding's values as its text wants them, in the reader's own units and clock. */
@@ -170,7 +164,10 @@ export const findingValues = (
 ): Finding['values'] => {
   const show = (name: string, value: number | string) => {
     if (typeof value === 'string') {
-      return name.endsWith('At') ? formats.time(value) : value;
+      return value;
+    }
+    if (name.endsWith('At')) {
+      return formats.time(value);
     }
     if (name.endsWith('Kn')) {
       return formats.knots(value);

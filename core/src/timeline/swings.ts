@@ -1,4 +1,5 @@
-import {type Motion, type Span, stepsIn} from './motion';
+import {type Span, stepsIn} from './grid';
+import type {Timeline} from './timeline';
 
 /** The samples over which the course swung one way, far and fast enough to be a turn. */
 export interface Swing extends Span {
@@ -16,7 +17,7 @@ interface OpenSwing extends Span {
 
 /** Mid-turn is where the course was halfway round. */
 const closed = (
-  {courseDeg}: Motion,
+  {courseDeg}: Timeline,
   {from, to, steepest, peakDeg}: OpenSwing,
 ): Swing => {
   const halfwayDeg = courseDeg[steepest.from] + peakDeg / 2;
@@ -32,13 +33,13 @@ const closed = (
 };
 
 /** In time order, each with a middle of its own. */
-export const findSwings = (motion: Motion, spell: Span): Swing[] => {
-  const {courseDeg, fixGapS, stepS} = motion;
-  const wholeReach = stepsIn(motion, TURN_S / 2);
-  const halfReach = stepsIn(motion, TURN_S / 4);
+export const findSwings = (timeline: Timeline, spell: Span): Swing[] => {
+  const {courseDeg, fixGapS, stepS} = timeline;
+  const wholeReach = stepsIn(timeline, TURN_S / 2);
+  const halfReach = stepsIn(timeline, TURN_S / 4);
   const swings: Swing[] = [];
   const close = (open: OpenSwing) => {
-    const swing = closed(motion, open);
+    const swing = closed(timeline, open);
     if (swing.middle > (swings[swings.length - 1]?.middle ?? spell.from)) {
       swings.push(swing);
     }

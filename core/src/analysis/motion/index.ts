@@ -1,3 +1,0 @@
-export * from './grid';
-export * from './motion';
-export * from './spells';

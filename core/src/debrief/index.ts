@@ -1,0 +1,3 @@
+export * from './figures';
+export * from './findings';
+export * from './findingTexts';

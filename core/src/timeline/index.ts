@@ -1,0 +1,4 @@
+export * from './grid';
+export * from './spells';
+export * from './timeline';
+export * from './turns';
