@@ -10,6 +10,7 @@ const APP_LAYERS = [
   'theme',
   'locale',
   'store',
+  'client',
   'device',
   'i18n',
   'helpers',
@@ -39,7 +40,7 @@ export default {
     ...downwardOnly('app', APP_LAYERS),
     forbid(
       'no-circle-of-folders',
-      {path: '^app/', pathNot: '^app/(store|services/server)$'},
+      {path: '^app/'},
       {circular: true},
       {scope: 'folder'},
     ),

@@ -1,5 +1,5 @@
 import {parseJson} from '../helpers/json';
-import {createTurns} from '../helpers/turns';
+import {withLock} from '../helpers/lock';
 import * as disk from './disk';
 
 // The app's own files. Paths are relative, such as `recordings/a.log`, and folders are made as
@@ -9,18 +9,16 @@ export class DiskFullError extends Error {
   readonly code = 'disk_full';
 }
 
-const takeTurn = createTurns();
-
-const inTurn = <Result>(path: string, task: () => Promise<Result>) =>
-  takeTurn(path, task).catch((error: Error) => {
+const inOrder = <Result>(path: string, task: () => Promise<Result>) =>
+  withLock(path, task).catch((error: Error) => {
     throw disk.isFull(error) ? new DiskFullError(error.message) : error;
   });
 
 export const fileExists = (path: string) =>
-  inTurn(path, () => disk.exists(path));
+  inOrder(path, () => disk.exists(path));
 
 /** `null` when there is no such file. */
-export const readText = (path: string) => inTurn(path, () => disk.read(path));
+export const readText = (path: string) => inOrder(path, () => disk.read(path));
 
 /**
  * Reads a file of ASCII lines a chunk at a time. Resolves with what follows the last line break:
@@ -31,7 +29,7 @@ export const readLines = async (
   onLine: (line: string) => void,
 ) => {
   let rest = '';
-  await inTurn(path, () =>
+  await inOrder(path, () =>
     disk.readChunks(path, chunk => {
       const lines = (rest + chunk).split('\n');
       rest = lines.pop() ?? '';
@@ -43,11 +41,11 @@ export const readLines = async (
 
 /** Replaces the file. However the write ends, the file holds the old text or the new, whole. */
 export const writeText = (path: string, text: string) =>
-  inTurn(path, () => disk.write(path, text));
+  inOrder(path, () => disk.write(path, text));
 
 /** Constant work. A kill or a full disk may leave only the first part of `text` in the file. */
 export const appendText = (path: string, text: string) =>
-  inTurn(path, () => disk.append(path, text));
+  inOrder(path, () => disk.append(path, text));
 
 /** `null` when the file is missing or damaged. */
 export const readJson = async <Value>(path: string) =>
@@ -58,19 +56,19 @@ export const writeJson = (path: string, value: unknown) =>
 
 /** Keeps a copy of a temporary file, such as a picked photo, under a path not yet used. */
 export const keepFile = (uri: string, path: string) =>
-  inTurn(path, () => disk.copyIn(uri, path));
+  inOrder(path, () => disk.copyIn(uri, path));
 
 /** An address that an `Image` can show. It holds until the app closes: store the path instead. */
-export const fileUri = (path: string) => inTurn(path, () => disk.uri(path));
+export const fileUri = (path: string) => inOrder(path, () => disk.uri(path));
 
 /** Replaces `to`. Does nothing when `from` is missing. */
 export const moveFile = (from: string, to: string) =>
-  inTurn(from, () => takeTurn(to, () => disk.move(from, to)));
+  inOrder(from, () => withLock(to, () => disk.move(from, to)));
 
 /** Removes a file, or a folder with all that is in it. Does nothing when it is missing. */
 export const removePath = (path: string) =>
-  inTurn(path, () => disk.remove(path));
+  inOrder(path, () => disk.remove(path));
 
 /** The names in a folder, in no set order; none when it is missing. */
 export const listFolder = (folder: string) =>
-  inTurn(folder, () => disk.list(folder));
+  inOrder(folder, () => disk.list(folder));

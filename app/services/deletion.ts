@@ -1,6 +1,6 @@
+import {assertConfirmed, request} from '../client';
 import {currentAccount} from '../store/currentAccount';
 import {discardRecording} from './recorder';
-import {request, requireProof} from './server';
 import {eraseAccountFromPhone} from './session';
 
 /** The same in every language. */
@@ -13,7 +13,7 @@ export const deleteAccount = async () => {
     url: '/me',
     body: {confirm: DELETION_WORD},
   });
-  requireProof(reply === null);
+  assertConfirmed(reply === null);
   await discardRecording();
   await eraseAccountFromPhone();
 };

@@ -1,4 +1,5 @@
 import {AppState} from 'react-native';
+import {dropTokens, holdTokens} from '../client/tokens';
 import {watchConnection} from '../device/network';
 import {api} from '../store/api';
 import {currentAccount} from '../store/currentAccount';
@@ -9,7 +10,6 @@ import {store} from '../store/store';
 import {watch} from '../store/watch';
 import {openLibrary, queueUnsentSails, refreshSails} from './library';
 import {openOutbox, resumeSending, sendDue} from './outbox';
-import {dropTokens, holdTokens} from './server/tokens';
 import {refreshMe} from './session';
 import {linkPreferences, queueUnsentPreferences} from './session/preferences';
 import {finishSignOuts} from './session/revocations';

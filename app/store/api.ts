@@ -1,8 +1,11 @@
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
-import {type Failure, failureOf} from '../services/server/failure';
-import type {Call} from '../services/server/http';
-import {request} from '../services/server/request';
-import {requestOrRecall} from '../services/server/savedReplies';
+import {
+  type Call,
+  type Failure,
+  failureOf,
+  request,
+  requestOrRecall,
+} from '../client';
 import {selectAccount} from './session';
 
 interface QueryOptions {

@@ -1,7 +1,7 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {Boat, ChecklistItem} from '@sailtrack/core/api/boats';
 import pick from 'lodash/pick';
-import {isGone} from '../services/server/failure';
+import {isGone} from '../client';
 import {boatsApi} from './boatsApi';
 import {persisted} from './persisted';
 import {signedIn, signedOut} from './session';

@@ -1,5 +1,6 @@
 import type {Action} from '@reduxjs/toolkit';
-import {type Account, selectAccount} from './session';
+import type {Account} from '../client';
+import {selectAccount} from './session';
 import {store} from './store';
 
 export const currentAccount = () => selectAccount(store.getState());

@@ -10,7 +10,7 @@ import type {
 } from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
-import type {Saved} from '../services/server';
+import type {Saved} from '../client';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';
 

@@ -5,7 +5,7 @@ import {
   isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type {Failure} from '../services/server/failure';
+import type {Failure} from '../client';
 import {signedIn, signedOut} from './session';
 
 // A mirror of the outbox's files, which services/outbox keeps.

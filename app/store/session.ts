@@ -4,31 +4,11 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {User} from '@sailtrack/core/api/accounts';
+import {accountOf} from '../client';
 import {OWN_SERVER_URL} from '../device/serverAddress';
-import {idFor} from '../helpers/id';
 import {persisted} from './persisted';
 
 type SessionStatus = 'mustSignIn' | 'guest' | 'signedIn';
-
-/** Whose data is in use. Work that takes time holds on to it, so that it never lands in another's. */
-export interface Account {
-  serverUrl: string;
-  /** `null` with no account. */
-  userId: string | null;
-  /** Holds all of this account's files. */
-  folder: string;
-}
-
-export const GUEST_FOLDER = 'guest';
-
-export const accountOf = (
-  serverUrl: string,
-  userId: string | null,
-): Account => ({
-  serverUrl,
-  userId,
-  folder: userId ? `accounts/${idFor(`${serverUrl} ${userId}`)}` : GUEST_FOLDER,
-});
 
 interface SessionState {
   status: SessionStatus;

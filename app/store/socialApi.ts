@@ -7,7 +7,7 @@ import type {
   Post,
   Profile,
 } from '@sailtrack/core/api/social';
-import type {Saved} from '../services/server';
+import type {Saved} from '../client';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';
 

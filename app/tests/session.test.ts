@@ -47,7 +47,7 @@ test('tokens live in the keychain alone, and outlast a relaunch', async () => {
 });
 
 test('calls in flight share one refresh', async () => {
-  const {request} = require('../services/server');
+  const {request} = require('../client');
   const account = app.select(app.selectAccount);
   expireTokens();
   const seen = watchRequests();

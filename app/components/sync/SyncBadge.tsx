@@ -1,10 +1,10 @@
 import type {FC} from 'react';
+import {isRefusal} from '../../client';
 import {errorText} from '../../locale/errorText';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
 import {sailSubject, selectSailSyncState} from '../../services/library';
 import {retrySubject} from '../../services/outbox';
-import {isRefusal} from '../../services/server';
 import {
   selectSyncFailure,
   selectSyncState,

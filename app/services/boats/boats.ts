@@ -1,11 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
+import {assertConfirmed, isGone, request} from '../../client';
 import {boatConfirmed, boatLeft, selectConfirmedBoats} from '../../store/boats';
 import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {boatChosen} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
 import {defineOutboxKind, keepPhoto} from '../outbox';
-import {isGone, request, requireProof} from '../server';
 import {storeConfirmed} from './confirmed';
 
 export type BoatSettings = Pick<
@@ -38,7 +38,7 @@ const boatEdits = defineOutboxKind<BoatEdit>({
     const url = `/boats/${id}`;
     try {
       const boat = await request<Boat>(account, {method: 'PATCH', url, body});
-      requireProof(boat.id === id);
+      assertConfirmed(boat.id === id);
       await storeConfirmed(account, id, boatConfirmed(boat));
     } catch (error) {
       if (!isGone(error)) {
@@ -87,7 +87,7 @@ export const registerBoat = async (
     url: '/boats',
     body,
   });
-  requireProof(boat.id === id);
+  assertConfirmed(boat.id === id);
   await storeConfirmed(account, id, boatConfirmed(boat));
   dispatchFor(account, boatChosen(id));
   if (photoUrl) {

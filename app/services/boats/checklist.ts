@@ -1,11 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {ChecklistItem} from '@sailtrack/core/api/boats';
+import {assertConfirmed, type Call, isGone} from '../../client';
 import {newId} from '../../helpers/id';
 import {itemConfirmed, selectConfirmedItems} from '../../store/boats';
 import {boatsApi} from '../../store/boatsApi';
 import {store} from '../../store/store';
 import {defineOutboxKind} from '../outbox';
-import {type Call, isGone, requireProof} from '../server';
 import {selectMe} from '../session';
 import {storeConfirmed} from './confirmed';
 
@@ -53,7 +53,7 @@ const itemChanges = defineOutboxKind<ItemChange>({
       const item = await request<ChecklistItem | null>(
         callFor(change, changedAt),
       );
-      requireProof(
+      assertConfirmed(
         change.action === 'delete' ? item === null : item?.id === id,
       );
       await storeConfirmed(account, boatId, itemConfirmed({boatId, id, item}));

@@ -1,7 +1,7 @@
 import type {Action} from '@reduxjs/toolkit';
+import type {Account} from '../../client';
 import {boatsApi} from '../../store/boatsApi';
 import {dispatchFor} from '../../store/currentAccount';
-import type {Account} from '../../store/session';
 import {persistor, store} from '../../store/store';
 
 /** Stores a change that the server has confirmed, after any read that began before it and would undo it. */

@@ -1,10 +1,10 @@
 import {isoNow} from '@sailtrack/core/time';
+import {FailureError, failureOf} from '../../client';
 import {isFull} from '../../device/disk';
 import type {SharedFile} from '../../device/share';
 import {openArchive, removeArchive} from '../../device/zip';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {currentAccount} from '../../store/currentAccount';
-import {FailureError, failureOf} from '../server';
 import {phoneJobs, serverJobs} from './jobs';
 
 export interface ExportProgress {
@@ -53,11 +53,9 @@ const writeArchive = async ({onProgress, signal}: ExportOptions) => {
   return {file, missing: missing.length};
 };
 
-const takeTurn = createTurns();
-
 /** Zips all that the server and this phone hold on me, with one sail in memory at a time. */
 export const exportEverything = (options: ExportOptions): Promise<Exported> =>
-  takeTurn('export', () =>
+  withLock('export', () =>
     writeArchive(options).catch(async error => {
       await removeArchive();
       throw isFull(error) ? new FailureError('disk_full') : error;

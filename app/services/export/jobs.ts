@@ -1,15 +1,19 @@
 import type {AccountExport} from '@sailtrack/core/api/export';
+import {
+  type Account,
+  assertConfirmed,
+  FailureError,
+  request,
+} from '../../client';
 import {listFolder} from '../../device/files';
 import type {Archive} from '../../device/zip.types';
 import {selectOutbox} from '../../store/outbox';
 import {selectMySails} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
 import {store} from '../../store/store';
 import {refreshSails} from '../library';
 import {withLibrary} from '../library/shelf';
 import {photoFolder} from '../outbox/photos';
-import {FailureError, request, requireProof} from '../server';
 import {addSail, sailFileName} from './sails';
 
 /** Puts one thing into the archive. */
@@ -38,7 +42,7 @@ export const serverJobs = async (account: Account) => {
     url: '/me/export',
     slow: true,
   });
-  requireProof(held.user?.id === account.userId);
+  assertConfirmed(held.user?.id === account.userId);
   await refreshSails();
   return [
     jsonJob('account.json', held),

@@ -1,9 +1,9 @@
 import type {SailDetail} from '@sailtrack/core/api/sails';
 import {writeGpx} from '@sailtrack/core/formats';
 import omit from 'lodash/omit';
+import type {Account} from '../../client';
 import type {Archive} from '../../device/zip.types';
 import type {SailEntry} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {readStoredTrack, reportFor} from '../library/files';
 import {downloadSail} from '../library/load';
 

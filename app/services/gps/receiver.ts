@@ -2,7 +2,7 @@ import {createOdometer, type Fix} from '@sailtrack/core/track';
 import {AppState} from 'react-native';
 import {locationDevice} from '../../device/location';
 import type {LocationAccess, TrackingMode} from '../../device/location.types';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {translate} from '../../locale/text';
 import {gpsChanged} from '../../store/gps';
 import {positionSeen} from '../../store/lastPosition';
@@ -16,7 +16,6 @@ type Recorder = (fix: Fix) => Promise<void>;
 
 const watchers = new Set<{onFix?: FixListener}>();
 const odometer = createOdometer();
-const takeTurn = createTurns();
 let recorder: Recorder | null = null;
 
 const wantedMode = (access: LocationAccess): TrackingMode => {
@@ -41,7 +40,7 @@ const noticeFor = (mode: TrackingMode) =>
         text: translate(messages.watchingText),
       };
 
-const inTurn = <Result>(task: () => Promise<Result>) => takeTurn('gps', task);
+const inOrder = <Result>(task: () => Promise<Result>) => withLock('gps', task);
 
 const applyMode = async (access: LocationAccess) => {
   const mode = wantedMode(access);
@@ -55,11 +54,11 @@ const applyMode = async (access: LocationAccess) => {
 
 /** Brings the GPS into line with what is wanted and allowed now. */
 const refreshGps = () =>
-  inTurn(async () => applyMode(await locationDevice.readAccess()));
+  inOrder(async () => applyMode(await locationDevice.readAccess()));
 
 /** Puts the system's question, if it is still open. */
 export const askForLocation = () =>
-  inTurn(async () => {
+  inOrder(async () => {
     const access = await applyMode(await locationDevice.readAccess());
     return access === 'unasked'
       ? applyMode(await locationDevice.requestAccess())
@@ -107,14 +106,14 @@ export const setGpsRecorder = (next: Recorder | null) => {
  * `recovered` settles, so that a recording under way is never switched off.
  */
 export const startGps = (recovered: Promise<unknown>) => {
-  void inTurn(() => recovered);
+  void inOrder(() => recovered);
   locationDevice.listen({
     onFix: async fix => {
       const written = recorder?.(fix);
       share(fix);
       await written;
     },
-    onAccess: access => void inTurn(() => applyMode(access)),
+    onAccess: access => void inOrder(() => applyMode(access)),
   });
   AppState.addEventListener('change', state => {
     if (state === 'active') {

@@ -6,10 +6,10 @@ import {
 } from '@sailtrack/core/formats';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import {sliceTrack, type Totals, trackTotals} from '@sailtrack/core/track';
+import type {Account} from '../../client';
 import type {PickedDocument} from '../../device/documents.types';
 import {currentAccount} from '../../store/currentAccount';
 import {type SailEntry, selectMySails} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
 import {saveSail} from '../library';
 import {defaultTitle} from './defaultTitle';

@@ -9,13 +9,12 @@ import {pointCount, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import {type Account, FailureError} from '../../client';
 import {newId} from '../../helpers/id';
 import {currentAccount} from '../../store/currentAccount';
 import type {SailEntry, SailSettings} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {storeRestored} from '../../store/store';
 import {nextChangeTime} from '../outbox';
-import {FailureError} from '../server';
 import {editsOf, SETTINGS_FIELDS, summarise, UNSYNCED} from './entry';
 import {
   keepReport,

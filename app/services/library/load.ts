@@ -2,10 +2,14 @@ import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import isEqual from 'lodash/isEqual';
+import {
+  type Account,
+  assertConfirmed,
+  FailureError,
+  request,
+} from '../../client';
 import {currentAccount} from '../../store/currentAccount';
 import type {SailEntry} from '../../store/sails';
-import type {Account} from '../../store/session';
-import {FailureError, request, requireProof} from '../server';
 import {editsOf, summarise} from './entry';
 import {readStoredTrack, writeStoredTrack} from './files';
 import {takeInSails} from './pull';
@@ -32,7 +36,7 @@ export const downloadSail = async (
     params: asOthers ? {as: 'others'} : undefined,
     slow: true,
   });
-  requireProof(sail.id === id && Array.isArray(sail.track));
+  assertConfirmed(sail.id === id && Array.isArray(sail.track));
   return sail;
 };
 

@@ -1,20 +1,18 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import type {Account} from '../../client';
 import {keysOf} from '../../helpers/keysOf';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import type {SailEntry} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {editsOf, settingsOf, summaryOf, UNSYNCED} from './entry';
 import {findEntry, storeEntries, withLibrary} from './shelf';
-
-const takeTurn = createTurns();
 
 /** One exchange about my sails at a time, so that no reply is older than one already taken in. */
 export const withServer = <Result>(
   account: Account,
   task: () => Promise<Result>,
-) => takeTurn(account.folder, task);
+) => withLock(`sails of ${account.folder}`, task);
 
 /** The server's word holds, except in the fields whose change it has yet to hear of. */
 const merge = (sail: Sail, mine: SailEntry | undefined): SailEntry => {

@@ -9,21 +9,21 @@ import {pointCount} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import {
+  type Account,
+  assertConfirmed,
+  FailureError,
+  failureOf,
+  isGone,
+  request,
+} from '../../client';
 import {keysOf} from '../../helpers/keysOf';
 import {api} from '../../store/api';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {selectSyncState} from '../../store/outbox';
 import {type SailEntry, selectSailEntry} from '../../store/sails';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
-import {
-  FailureError,
-  failureOf,
-  isGone,
-  request,
-  requireProof,
-} from '../server';
 import {needsSending, sailSubject, settingsOf} from './entry';
 import {readStoredTrack, reportFor} from './files';
 import {takeInSails, withServer} from './pull';
@@ -51,7 +51,7 @@ const upload = async (account: Account, entry: SailEntry) => {
     url: urlOf(entry),
     body,
   });
-  requireProof(
+  assertConfirmed(
     receipt?.id === entry.id && receipt.points === pointCount(track),
   );
   await reviseEntry(account, entry.id, () => ({uploaded: true}));
@@ -85,7 +85,7 @@ const sendChanges = async (account: Account, entry: SailEntry) => {
       url: urlOf(entry),
       body,
     });
-    requireProof(sail.id === entry.id);
+    assertConfirmed(sail.id === entry.id);
     await reviseEntry(account, entry.id, now => ({
       unsent: pick(
         now.unsent,
@@ -101,7 +101,7 @@ const push = async (account: Account, entry: SailEntry) => {
   try {
     if (entry.deleted) {
       const call = {method: 'DELETE', url: urlOf(entry)} as const;
-      requireProof((await request(account, call)) === null);
+      assertConfirmed((await request(account, call)) === null);
       return await erase();
     }
     if (!entry.uploaded) {

@@ -1,8 +1,7 @@
 import type {SailUpdates} from '@sailtrack/core/api/sails';
+import {type Account, assertConfirmed, request} from '../../client';
 import {readJson, writeJson} from '../../device/files';
 import {currentAccount} from '../../store/currentAccount';
-import type {Account} from '../../store/session';
-import {request, requireProof} from '../server';
 import {UNSYNCED} from './entry';
 import {listIds, revisionFile} from './files';
 import {takeInSails, withServer} from './pull';
@@ -27,7 +26,7 @@ const pullPage = async (account: Account) => {
   const since = (await readJson<number>(file)) ?? 0;
   const {sails, deletedIds, idsAfterRestore, revision, more} =
     await request<SailUpdates>(account, {url: '/me/sails', params: {since}});
-  requireProof(Array.isArray(sails));
+  assertConfirmed(Array.isArray(sails));
   await takeInSails(account, sails);
   await withLibrary(() => eraseSails(account, deletedIds));
   if (idsAfterRestore) {

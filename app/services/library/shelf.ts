@@ -1,5 +1,6 @@
+import {type Account, GUEST_FOLDER} from '../../client';
 import {moveFile, removePath} from '../../device/files';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {
   libraryOpened,
@@ -8,7 +9,6 @@ import {
   sailsStored,
   selectSailEntry,
 } from '../../store/sails';
-import {type Account, GUEST_FOLDER} from '../../store/session';
 import {store} from '../../store/store';
 import {
   listIds,
@@ -20,11 +20,9 @@ import {
 } from './files';
 import {readIndex} from './readIndex';
 
-const takeTurn = createTurns();
-
 /** Runs one change to the library at a time, so that each builds on the one before. */
 export const withLibrary = <Result>(task: () => Promise<Result>) =>
-  takeTurn('library', task);
+  withLock('library', task);
 
 const adoptGuestSails = async (folder: string) => {
   for (const shelf of SHELVES) {

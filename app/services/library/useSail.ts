@@ -1,5 +1,6 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import {useCallback, useEffect, useState} from 'react';
+import {type Failure, FailureError, failureOf} from '../../client';
 import {selectOnline} from '../../store/network';
 import {
   type SailEntry,
@@ -10,7 +11,6 @@ import {
 import {selectAccount} from '../../store/session';
 import {store, useStoreState} from '../../store/store';
 import {watch} from '../../store/watch';
-import {type Failure, FailureError, failureOf} from '../server';
 import {editsOf} from './entry';
 import {type LoadedSail, loadFromServer, loadMySail} from './load';
 

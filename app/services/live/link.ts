@@ -1,8 +1,7 @@
 import type {ClientMessage, ServerMessage} from '@sailtrack/core/api/live';
 import {SECOND_MS} from '@sailtrack/core/time';
+import {type Account, sessionToken} from '../../client';
 import {parseJson} from '../../helpers/json';
-import type {Account} from '../../store/session';
-import {sessionToken} from '../server';
 
 const FIRST_RETRY_MS = SECOND_MS;
 const LONGEST_RETRY_MS = 20 * SECOND_MS;

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {type Account, FailureError} from '../../client';
 import {newId} from '../../helpers/id';
 import {currentAccount} from '../../store/currentAccount';
 import {
@@ -6,9 +7,7 @@ import {
   selectNextBySubject,
   selectOutbox,
 } from '../../store/outbox';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {FailureError} from '../server';
 import {kinds, type OutboxKind} from './kinds';
 import {removePhotos} from './photos';
 import {addItem, nextChangeTime, removeItems} from './queue';

@@ -1,5 +1,4 @@
-import type {Account} from '../../store/session';
-import type {Call} from '../server';
+import type {Account, Call} from '../../client';
 
 /** What sending an item needs, tied to the account that queued it. */
 export interface Delivery {

@@ -1,11 +1,15 @@
 import type {UploadedPhoto} from '@sailtrack/core/api/media';
+import {
+  type Account,
+  assertConfirmed,
+  FailureError,
+  request,
+} from '../../client';
 import {fileExists, keepFile, removePath} from '../../device/files';
 import {newId} from '../../helpers/id';
 import {currentAccount} from '../../store/currentAccount';
 import {type OutboxItem, selectOutbox} from '../../store/outbox';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {FailureError, request, requireProof} from '../server';
 import {kinds} from './kinds';
 import {updateItem} from './queue';
 
@@ -43,7 +47,7 @@ export const photoUploader = (account: Account, item: OutboxItem) => {
         url: '/media',
         photoPath: path,
       });
-      requireProof(typeof url === 'string');
+      assertConfirmed(typeof url === 'string');
       photoUrls[path] = url;
       await updateItem(account, item.id, {photoUrls: {...photoUrls}});
     }

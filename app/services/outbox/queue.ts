@@ -1,4 +1,6 @@
 import {isoTime} from '@sailtrack/core/time';
+import type {Account} from '../../client';
+import {serverNowMs} from '../../client/clock';
 import {listFolder, readJson, removePath, writeJson} from '../../device/files';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {
@@ -8,9 +10,7 @@ import {
   type OutboxItem,
   selectOutboxItem,
 } from '../../store/outbox';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {serverNowMs} from '../server/clock';
 
 // One file an item, so that queueing is constant work and one damaged file loses nothing else.
 

@@ -1,4 +1,11 @@
 import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
+import {
+  type Account,
+  callServer,
+  failureOf,
+  isRefusal,
+  request,
+} from '../../client';
 import {dispatchFor, isCurrent} from '../../store/currentAccount';
 import {selectOnline} from '../../store/network';
 import {
@@ -8,9 +15,7 @@ import {
   selectOutbox,
   sendingChanged,
 } from '../../store/outbox';
-import type {Account} from '../../store/session';
 import {store} from '../../store/store';
-import {callServer, failureOf, isRefusal, request} from '../server';
 import {kinds} from './kinds';
 import {photoUploader, removePhotos} from './photos';
 import {loadItems, removeItems, updateItem} from './queue';

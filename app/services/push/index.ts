@@ -1,23 +1,21 @@
 import isEqual from 'lodash/isEqual';
 import {notifier} from '../../device/notifications';
 import type {Note, Reminder} from '../../device/notifications.types';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {translate} from '../../locale/text';
 import type {PushMessage} from './gateway';
 import {createLocalGateway} from './localGateway';
 import {messages} from './messages';
 
-const takeTurn = createTurns();
-
 /** A phone that refuses notifications loses nothing else. */
-const inTurn = (task: () => Promise<void>) =>
-  takeTurn('notifier', task).catch(() => {});
+const inOrder = (task: () => Promise<void>) =>
+  withLock('notifier', task).catch(() => {});
 
 // The system's question comes only when there is something to tell, so that it makes sense.
 const allow = () => notifier.allow(translate(messages.channel));
 
 export const notify = (note: Note) =>
-  inTurn(async () => {
+  inOrder(async () => {
     await allow();
     await notifier.show(note);
   });
@@ -25,7 +23,7 @@ export const notify = (note: Note) =>
 let remindersSet: Reminder[] | undefined;
 
 const setReminders = (reminders: Reminder[]) =>
-  inTurn(async () => {
+  inOrder(async () => {
     if (!isEqual(reminders, remindersSet)) {
       if (reminders.length > 0) {
         await allow();

@@ -5,13 +5,13 @@ import {MINUTE_MS} from '@sailtrack/core/time';
 import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import {AppState} from 'react-native';
+import {type Account, request} from '../../client';
 import {readJson, writeJson} from '../../device/files';
 import type {Note} from '../../device/notifications.types';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {currentAccount, isCurrent} from '../../store/currentAccount';
-import {type Account, selectUserId} from '../../store/session';
+import {selectUserId} from '../../store/session';
 import {watch} from '../../store/watch';
-import {request} from '../server';
 import type {PushGateway, PushMessage} from './gateway';
 import {acceptedNotes, followerNotes, startReminders} from './notes';
 
@@ -59,7 +59,6 @@ const messageFor = async (account: Account): Promise<PushMessage | null> => {
 /** Needs no vendor: it asks our own server on a timer, and as the app comes and goes. */
 export const createLocalGateway = (): PushGateway => {
   const listeners = new Set<(message: PushMessage) => void>();
-  const takeTurn = createTurns();
 
   const send = (message: PushMessage | null) =>
     message && listeners.forEach(listener => listener(message));
@@ -68,7 +67,7 @@ export const createLocalGateway = (): PushGateway => {
     const account = currentAccount();
     if (account.userId) {
       // Out of reach, the reminders that are set stand, and the news keeps.
-      await takeTurn('check', () => messageFor(account)).then(
+      await withLock('news', () => messageFor(account)).then(
         message => isCurrent(account) && send(message),
         () => {},
       );

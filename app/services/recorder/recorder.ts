@@ -1,20 +1,21 @@
 import type {Start} from '@sailtrack/core/analysis';
 import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {Fix} from '@sailtrack/core/track';
+import type {Account} from '../../client';
 import {locationDevice} from '../../device/location';
 import {newId} from '../../helpers/id';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {currentAccount} from '../../store/currentAccount';
 import {recordingChanged, type RecordingDetails} from '../../store/recording';
-import {type Account, selectUserId} from '../../store/session';
+import {selectUserId} from '../../store/session';
 import {selectLastBoatId} from '../../store/settings';
 import {store, storeRestored} from '../../store/store';
 import {watch} from '../../store/watch';
 import {askForLocation, setGpsRecorder, startGps} from '../gps';
 import {soundAlarmOnNewFault} from './alarm';
 import {JOURNAL_VERSION, type JournalEntry, listJournalIds} from './journal';
-import {openTake, type Take} from './take';
-import {isInReach, isMine, takeInHand, takes} from './takes';
+import {currentRecording, isInReach, isMine, unsaved} from './ownership';
+import {openRecording, type UnsavedRecording} from './unsavedRecording';
 
 // Everything here is driven by fixes and taps, since a locked phone runs no timers.
 
@@ -23,56 +24,55 @@ const CATCH_UP_AFTER_MS = 3 * SECOND_MS;
 /** Found later than this, a recording waits to be resumed: its sailor may be at home by now. */
 const CARRY_ON_WITHIN_MS = 30 * MINUTE_MS;
 
-const takeTurn = createTurns();
 const arrived: Fix[] = [];
 let listening = false;
 
 const publish = () => {
-  const recording = takeInHand()?.view() ?? null;
-  soundAlarmOnNewFault(recording?.fault ?? null);
-  store.dispatch(recordingChanged(recording));
-  if (listening !== (recording?.status === 'recording')) {
+  const shown = currentRecording()?.view() ?? null;
+  soundAlarmOnNewFault(shown?.fault ?? null);
+  store.dispatch(recordingChanged(shown));
+  if (listening !== (shown?.status === 'recording')) {
     listening = !listening;
     setGpsRecorder(listening ? onFix : null);
   }
 };
 
-const inTurn = <Result>(task: () => Promise<Result>) =>
-  takeTurn('recorder', () => task().finally(publish));
+const inOrder = <Result>(task: () => Promise<Result>) =>
+  withLock('recorder', () => task().finally(publish));
 
-const change = (task: (take: Take) => Promise<void>) =>
-  inTurn(async () => {
-    const take = takeInHand();
-    if (take) {
-      await task(take);
+const change = (task: (recording: UnsavedRecording) => Promise<void>) =>
+  inOrder(async () => {
+    const recording = currentRecording();
+    if (recording) {
+      await task(recording);
     }
   });
 
 const writeArrived = async () => {
   const fixes = arrived.splice(0);
-  const take = takeInHand();
-  if (take?.isRunning()) {
-    if (fixes[0].t - take.newestT() > CATCH_UP_AFTER_MS) {
-      await take.catchUp();
+  const recording = currentRecording();
+  if (recording?.isRunning()) {
+    if (fixes[0].t - recording.newestT() > CATCH_UP_AFTER_MS) {
+      await recording.catchUp();
     }
-    await take.writeFixes(fixes);
+    await recording.writeFixes(fixes);
   }
 };
 
 /** Fixes that come while the disk is busy share one write. */
 const onFix = async (fix: Fix) => {
   if (arrived.push(fix) === 1) {
-    await inTurn(writeArrived);
+    await inOrder(writeArrived);
   }
 };
 
 const halt = (type: 'pause' | 'stop') => {
   const t = Date.now();
-  return async (take: Take) => {
-    if (take.isRunning()) {
-      await take.catchUp();
+  return async (recording: UnsavedRecording) => {
+    if (recording.isRunning()) {
+      await recording.catchUp();
     }
-    await take.write([{type, t}]);
+    await recording.write([{type, t}]);
   };
 };
 
@@ -81,10 +81,10 @@ const ownership = ({userId, folder}: Account): JournalEntry => ({
   folder: userId ? folder : null,
 });
 
-const remove = async (take: Take) => {
-  await take.remove();
-  takes.delete(take);
-  if (![...takes].some(other => other.isRunning())) {
+const remove = async (recording: UnsavedRecording) => {
+  await recording.remove();
+  unsaved.delete(recording);
+  if (![...unsaved].some(other => other.isRunning())) {
     // Left behind, they would do no harm: no later recording takes fixes from before its start.
     await locationDevice.forgetKeptFixes().catch(() => {});
   }
@@ -97,10 +97,10 @@ export const startRecording = async (
   if ((await askForLocation()) !== 'granted') {
     return false;
   }
-  await inTurn(async () => {
+  await inOrder(async () => {
     const entries: JournalEntry[] = [];
-    const take = takeInHand() ?? openTake(newId());
-    if (!takes.has(take)) {
+    const recording = currentRecording() ?? openRecording(newId());
+    if (!unsaved.has(recording)) {
       entries.push(
         {type: 'version', version: JOURNAL_VERSION},
         ownership(currentAccount()),
@@ -113,11 +113,11 @@ export const startRecording = async (
     if (Object.keys(details).length > 0) {
       entries.push({type: 'details', details});
     }
-    if (!take.isRunning()) {
+    if (!recording.isRunning()) {
       entries.push({type: 'run', t: Date.now()});
     }
-    await take.write(entries);
-    takes.add(take);
+    await recording.write(entries);
+    unsaved.add(recording);
   });
   return true;
 };
@@ -131,52 +131,54 @@ export const pauseRecording = () => change(halt('pause'));
  * it has been put away for an account that is signed out.
  */
 export const stopRecording = async () => {
-  const take = takeInHand();
+  const recording = currentRecording();
   await change(halt('stop'));
-  return !take || isMine(take);
+  return !recording || isMine(recording);
 };
 
-/** The one in hand, unless another is named. */
-export const discardRecording = (id = takeInHand()?.id) =>
-  inTurn(async () => {
-    const take = [...takes].find(other => other.id === id);
-    if (take) {
-      await remove(take);
+/** The current one, unless another is named. */
+export const discardRecording = (id = currentRecording()?.id) =>
+  inOrder(async () => {
+    const recording = [...unsaved].find(other => other.id === id);
+    if (recording) {
+      await remove(recording);
     }
   });
 
 /** For a deleted account. A sail under way carries on, as one with no account. */
 export const eraseRecordingsOf = ({folder}: Account) =>
-  inTurn(async () => {
-    for (const take of takes) {
-      if (take.owner() === folder) {
-        await (take.isStopped()
-          ? remove(take)
-          : take.write([{type: 'owner', folder: null}]));
+  inOrder(async () => {
+    for (const recording of unsaved) {
+      if (recording.owner() === folder) {
+        await (recording.isStopped()
+          ? remove(recording)
+          : recording.write([{type: 'owner', folder: null}]));
       }
     }
   });
 
 /** The same `key` replaces a start, as after a recall, and `null` withdraws it. */
 export const noteStart = (key: string, start: Start | null) =>
-  change(take => take.write([{type: 'start', key, start}]));
+  change(recording => recording.write([{type: 'start', key, start}]));
 
-/** The recording in hand with the account to save it in, unless that account is signed out. */
+/** The current recording with the account to save it in, unless that account is signed out. */
 export const readRecording = () =>
-  inTurn(async () => {
-    const take = takeInHand();
+  inOrder(async () => {
+    const recording = currentRecording();
     const account = currentAccount();
-    return take && isMine(take) ? {...(await take.read()), account} : null;
+    return recording && isMine(recording)
+      ? {...(await recording.read()), account}
+      : null;
   });
 
 /** Whoever signs in gets the recording that has no account, and ends that of any other. */
 const handOver = async () => {
   const account = currentAccount();
-  for (const take of takes) {
-    if (account.userId && take.owner() === null) {
-      await take.write([ownership(account)]);
-    } else if (!isInReach(take) && !take.isStopped()) {
-      await halt('stop')(take);
+  for (const recording of unsaved) {
+    if (account.userId && recording.owner() === null) {
+      await recording.write([ownership(account)]);
+    } else if (!isInReach(recording) && !recording.isStopped()) {
+      await halt('stop')(recording);
     }
   }
 };
@@ -185,21 +187,21 @@ const recover = async () => {
   await storeRestored;
   watch(selectUserId, () => {
     publish();
-    void inTurn(handOver);
+    void inOrder(handOver);
   });
   for (const id of await listJournalIds()) {
-    const take = openTake(id);
-    await take.replay();
-    if (take.isRunning()) {
-      await take.catchUp();
-      if (Date.now() - take.newestT() > CARRY_ON_WITHIN_MS) {
-        await take.write([{type: 'interruption', t: take.newestT()}]);
+    const recording = openRecording(id);
+    await recording.replay();
+    if (recording.isRunning()) {
+      await recording.catchUp();
+      if (Date.now() - recording.newestT() > CARRY_ON_WITHIN_MS) {
+        await recording.write([{type: 'interruption', t: recording.newestT()}]);
       }
     }
-    takes.add(take);
+    unsaved.add(recording);
   }
   await handOver();
 };
 
 /** Picks up a recording that the last launch left, and then starts the GPS service. */
-export const startRecorder = () => startGps(inTurn(recover));
+export const startRecorder = () => startGps(inOrder(recover));

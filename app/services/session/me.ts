@@ -1,18 +1,14 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {User, UserChanges} from '@sailtrack/core/api/accounts';
 import pick from 'lodash/pick';
+import {type Account, assertConfirmed, request} from '../../client';
 import {keysOf} from '../../helpers/keysOf';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {api} from '../../store/api';
 import {currentAccount, dispatchFor} from '../../store/currentAccount';
-import {
-  type Account,
-  selectConfirmedUser,
-  userConfirmed,
-} from '../../store/session';
+import {selectConfirmedUser, userConfirmed} from '../../store/session';
 import {persistor} from '../../store/store';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
-import {request, requireProof} from '../server';
 
 type Field = Exclude<keyof UserChanges, 'changedAt'>;
 
@@ -26,17 +22,15 @@ const PRIVACY_FIELDS: Field[] = [
 export const meSubject = (field: Field) =>
   PRIVACY_FIELDS.includes(field) ? PRIVACY_SUBJECT : `me:${field}`;
 
-const takeTurn = createTurns();
-
 /** Reads the account, after making any changes. One call at a time, so no older reply comes last. */
 export const syncMe = (account: Account, changes?: UserChanges) =>
-  takeTurn(account.folder, async () => {
+  withLock(`me of ${account.folder}`, async () => {
     const user = await request<User>(account, {
       method: changes ? 'PATCH' : 'GET',
       url: '/me',
       body: changes,
     });
-    requireProof(user.id === account.userId);
+    assertConfirmed(user.id === account.userId);
     dispatchFor(account, userConfirmed(user));
     await persistor.flush();
     if (changes) {

@@ -1,3 +1,4 @@
+import {assertConfirmed, callServer} from '../../client';
 import {
   eraseSecret,
   readSecret,
@@ -5,11 +6,10 @@ import {
   writeSecret,
 } from '../../device/keychain';
 import {parseJson} from '../../helpers/json';
-import {createTurns} from '../../helpers/turns';
+import {withLock} from '../../helpers/lock';
 import {currentAccount} from '../../store/currentAccount';
 import {revocationChanged, selectUnrevoked} from '../../store/session';
 import {store} from '../../store/store';
-import {callServer, requireProof} from '../server';
 
 // A sign-out is noted first and sent when it can be, so that one made offline still ends the session.
 
@@ -20,13 +20,11 @@ interface Unrevoked {
   refreshToken: string | null;
 }
 
-const takeTurn = createTurns();
-
 const readList = async () =>
   parseJson<Unrevoked[]>(await readSecret('unrevoked')) ?? [];
 
 const changeList = (change: (list: Unrevoked[]) => Unrevoked[]) =>
-  takeTurn('list', async () => {
+  withLock('sign-outs', async () => {
     const list = change(await readList());
     await (list.length > 0
       ? writeSecret('unrevoked', JSON.stringify(list))
@@ -50,12 +48,12 @@ const revoke = async (serverUrl: string, refreshToken: string | null) => {
     url: '/auth/sign-out',
     body: {refreshToken},
   });
-  requireProof(reply === null);
+  assertConfirmed(reply === null);
 };
 
 /** Only the server can remove a browser's cookie. A sign-in must wait, or its own would go. */
 export const revokeCookie = () =>
-  takeTurn('cookie', async () => {
+  withLock('cookie', async () => {
     if (selectUnrevoked(store.getState())) {
       await revoke(currentAccount().serverUrl, null);
       store.dispatch(revocationChanged({done: true}));
@@ -71,6 +69,6 @@ const revokeToken = async ({serverUrl, refreshToken}: Unrevoked) => {
 
 /** What is out of reach stays noted for the next call. */
 export const finishSignOuts = async () => {
-  const list = await takeTurn('list', readList);
+  const list = await withLock('sign-outs', readList);
   await Promise.allSettled([revokeCookie(), ...list.map(revokeToken)]);
 };

@@ -1,7 +1,7 @@
 import type {SignInOptions} from '@sailtrack/core/api/accounts';
+import {assertConfirmed, callServer, failureOf, isRefusal} from '../../client';
 import {serverChosen} from '../../store/session';
 import {persistor, store} from '../../store/store';
-import {callServer, failureOf, isRefusal, requireProof} from '../server';
 
 const ADDRESS =
   /^(?:(https?):\/\/)?([\p{L}\d.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#].*)?$/u;
@@ -26,10 +26,10 @@ export const chooseServer = async (serverUrl: string) => {
     url: '/auth/options',
   }).catch(error => {
     // Ours never refuses this call, so a refusal comes from some other service.
-    requireProof(!isRefusal(failureOf(error)));
+    assertConfirmed(!isRefusal(failureOf(error)));
     throw error;
   });
-  requireProof(Array.isArray(options.providers));
+  assertConfirmed(Array.isArray(options.providers));
   store.dispatch(serverChosen(serverUrl));
   await persistor.flush();
 };

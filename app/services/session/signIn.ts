@@ -4,15 +4,15 @@ import type {
   ProviderSignIn,
   Session,
 } from '@sailtrack/core/api/accounts';
+import {accountOf, assertConfirmed, callServer} from '../../client';
+import {storeTokens} from '../../client/tokens';
 import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
 import {OWN_SERVER_URL} from '../../device/serverAddress';
 import {askProvider} from '../../device/signIn';
 import {currentAccount} from '../../store/currentAccount';
-import {accountOf, signedIn} from '../../store/session';
+import {signedIn} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
 import {persistor, store} from '../../store/store';
-import {callServer, requireProof} from '../server';
-import {storeTokens} from '../server/tokens';
 import {offerPreferences} from './preferences';
 import {revokeCookie} from './revocations';
 
@@ -27,7 +27,7 @@ const signIn = async (
     url,
     body: {...credentials, useCookie: REFRESH_TOKEN_IN_COOKIE},
   });
-  requireProof(typeof session.token === 'string');
+  assertConfirmed(typeof session.token === 'string');
 
   const {user} = session;
   await storeTokens(accountOf(serverUrl, user.id), session);

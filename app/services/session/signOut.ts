@@ -1,3 +1,5 @@
+import {type Failure, forgetAllReplies} from '../../client';
+import {dropTokens, storedRefreshToken} from '../../client/tokens';
 import {removePath} from '../../device/files';
 import {removeArchive} from '../../device/zip';
 import {api} from '../../store/api';
@@ -12,8 +14,6 @@ import {
 } from '../../store/settings';
 import {persistor, store} from '../../store/store';
 import {eraseRecordingsOf} from '../recorder';
-import {type Failure, forgetAllReplies} from '../server';
-import {dropTokens, storedRefreshToken} from '../server/tokens';
 import {finishSignOuts, noteSignOut} from './revocations';
 
 /** Leaves the account's sails and outbox on disk, for its next sign-in. */

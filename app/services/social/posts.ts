@@ -1,4 +1,5 @@
 import type {Post, PostUpload} from '@sailtrack/core/api/social';
+import {assertConfirmed, failureOf, isGone} from '../../client';
 import {fileExists} from '../../device/files';
 import {photoKind} from '../../device/photoSource';
 import {type SailEntry, selectMySail} from '../../store/sails';
@@ -10,7 +11,6 @@ import {
   keepPhoto,
   PRIVACY_SUBJECT,
 } from '../outbox';
-import {failureOf, isGone, requireProof} from '../server';
 import {reloadShown} from './reload';
 
 export type PostDraft = Pick<Post, 'type' | 'text' | 'photoUrls' | 'sailId'>;
@@ -43,7 +43,7 @@ const upload = async (
   }
   const body: PostUpload = {...draft, photoUrls, changedAt};
   const post = await request<Post>({method: 'PUT', url: `/posts/${id}`, body});
-  requireProof(post.id === id);
+  assertConfirmed(post.id === id);
 };
 
 /** The post is deleted, or its sail is, so nothing is left to send. */

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Follow, ListedSailor} from '@sailtrack/core/api/social';
+import {isGone} from '../../client';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
-import {isGone} from '../server';
 import {reloadShown} from './reload';
 
 const CALLS = {

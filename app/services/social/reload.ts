@@ -1,5 +1,5 @@
+import type {Account} from '../../client';
 import {dispatchFor} from '../../store/currentAccount';
-import type {Account} from '../../store/session';
 import {socialApi} from '../../store/socialApi';
 import {store} from '../../store/store';
 

@@ -1,8 +1,8 @@
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Page} from '@sailtrack/core/api/common';
 import {useEffect, useMemo, useState} from 'react';
+import type {Saved} from '../../client';
 import {useOnReturn} from '../../navigation/useOnReturn';
-import type {Saved} from '../../services/server';
 import type {Cursor} from '../../store/paging';
 
 interface PagedQuery<Item> {

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {isGone} from '../../services/server';
+import {isGone} from '../../client';
 import {Failed} from './Failed';
 import {Loading} from './Loading';
 

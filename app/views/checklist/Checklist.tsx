@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {isGone} from '../../client';
 import {progressText} from '../../components/boats/progressText';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {useText} from '../../locale/text';
@@ -8,7 +9,6 @@ import {
   selectMyBoat,
   useChecklist,
 } from '../../services/boats';
-import {isGone} from '../../services/server';
 import {useStoreState} from '../../store/store';
 import {Column, Row} from '../../ui/Layout';
 import {List} from '../../ui/lists/List';

@@ -1,12 +1,12 @@
 import {FormikProvider, useFormik} from 'formik';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {type FailureCode, failureOf} from '../../client';
 import {messages as signInPromptMessages} from '../../components/sailors/SignInPrompt.messages';
 import {errorText} from '../../locale/errorText';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {type FailureCode, failureOf} from '../../services/server';
 import {signInWithEmail} from '../../services/session';
 import {Button} from '../../ui/Button';
 import {Section} from '../../ui/forms/Section';

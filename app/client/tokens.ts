@@ -1,10 +1,10 @@
 import type {Session} from '@sailtrack/core/api/accounts';
-import {eraseSecret, readSecret, writeSecret} from '../../device/keychain';
-import {parseJson} from '../../helpers/json';
-import {createTurns} from '../../helpers/turns';
-import type {Account} from '../../store/session';
+import {eraseSecret, readSecret, writeSecret} from '../device/keychain';
+import {parseJson} from '../helpers/json';
+import {withLock} from '../helpers/lock';
+import type {Account} from './account';
 import {type Failure, FailureError, failureOf} from './failure';
-import {callServer, requireProof} from './http';
+import {assertConfirmed, callServer} from './http';
 
 interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
   version: 1;
@@ -21,9 +21,8 @@ interface Holder {
 
 let holder: Holder | null = null;
 
-const takeTurn = createTurns();
 const inKeychain = <Result>(task: () => Promise<Result>) =>
-  takeTurn('keychain', task);
+  withLock('keychain', task);
 
 const readTokens = () =>
   inKeychain(async () => parseJson<Tokens>(await readSecret('session')));
@@ -79,7 +78,7 @@ const refresh = async (held: Holder) => {
       url: '/auth/refresh',
       body: {refreshToken: (await tokensOf(held))?.refreshToken},
     });
-    requireProof(typeof session.token === 'string');
+    assertConfirmed(typeof session.token === 'string');
     // In a browser, another tab may have put another account's session in the cookie.
     if (session.user.id !== account.userId || holder !== held) {
       throw new FailureError('unauthorized', 401);

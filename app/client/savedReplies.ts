@@ -1,8 +1,8 @@
 import {isoNow} from '@sailtrack/core/time';
-import {readJson, removePath, writeJson} from '../../device/files';
-import {idFor} from '../../helpers/id';
-import {createTurns} from '../../helpers/turns';
-import type {Account} from '../../store/session';
+import {readJson, removePath, writeJson} from '../device/files';
+import {idFor} from '../helpers/id';
+import {withLock} from '../helpers/lock';
+import type {Account} from './account';
 import {failureOf, isGone, isRefusal} from './failure';
 import type {Call} from './http';
 import {request} from './request';
@@ -18,8 +18,6 @@ interface Listing {
 }
 
 const MAX_SAVED_REPLIES = 200;
-
-const takeTurn = createTurns();
 
 const folderOf = (account: Account) => `${account.folder}/replies-1`;
 const fileOf = (account: Account, name: string) =>
@@ -37,7 +35,7 @@ const revise = (
   isOutdated: (listing: Listing) => boolean,
   added?: {listing: Listing; reply: object},
 ) =>
-  takeTurn(account.folder, async () => {
+  withLock(`replies of ${account.folder}`, async () => {
     const listFile = fileOf(account, 'list');
     const listed = ((await readJson<Listing[]>(listFile)) ?? []).filter(
       ({name}) => name !== added?.listing.name,
@@ -60,7 +58,7 @@ const forgetReplies = (account: Account, url: string) =>
   revise(account, saved => `${saved.url}/`.startsWith(`${url}/`));
 
 export const forgetAllReplies = (account: Account) =>
-  takeTurn(account.folder, () => removePath(folderOf(account)));
+  withLock(`replies of ${account.folder}`, () => removePath(folderOf(account)));
 
 export const requestOrRecall = async (account: Account, call: Call) => {
   const listing = listingOf(call);
@@ -82,7 +80,7 @@ export const requestOrRecall = async (account: Account, call: Call) => {
     }
     const saved =
       !isRefusal(failureOf(error)) &&
-      (await takeTurn(account.folder, () =>
+      (await withLock(`replies of ${account.folder}`, () =>
         readJson<object>(fileOf(account, listing.name)),
       ));
     if (!saved) {

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './failure';
 export * from './http';
 export * from './request';

@@ -11,10 +11,10 @@ import type {Recording, WriteFault} from '../../store/recording';
 import {type JournalEntry, openJournal} from './journal';
 import {createProgress} from './progress';
 
-export type Take = ReturnType<typeof openTake>;
+export type UnsavedRecording = ReturnType<typeof openRecording>;
 
 /** One recording: its journal, and what that adds up to. Calls must not overlap. */
-export const openTake = (id: string) => {
+export const openRecording = (id: string) => {
   const journal = openJournal(id);
   const progress = createProgress(id);
   let fault: WriteFault | null = null;

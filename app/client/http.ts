@@ -1,8 +1,8 @@
 import type {ApiErrorBody} from '@sailtrack/core/api/errors';
 import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import axios from 'axios';
-import {postPhoto} from '../../device/upload';
-import {parseJson} from '../../helpers/json';
+import {postPhoto} from '../device/upload';
+import {parseJson} from '../helpers/json';
 import {noteServerDate} from './clock';
 import {FailureError} from './failure';
 
@@ -87,7 +87,7 @@ export const callServer = async <Reply>(
 };
 
 /** Throws unless the reply shows that the server did what was asked. */
-export const requireProof = (shown: boolean) => {
+export const assertConfirmed = (shown: boolean) => {
   if (!shown) {
     throw new FailureError('unconfirmed');
   }

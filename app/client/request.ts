@@ -1,4 +1,4 @@
-import type {Account} from '../../store/session';
+import type {Account} from './account';
 import {failureOf} from './failure';
 import {type Call, callServer} from './http';
 import {sessionToken} from './tokens';
