@@ -13,26 +13,21 @@ export interface Project {
 /** Gives what is wrong, a sentence each. */
 export type Check = (project: Project) => string[];
 
-const CODE_FOLDERS = [
-  'components',
-  'device',
-  'helpers',
-  'navigation',
-  'services',
-  'store',
-  'views',
-];
+const NOT_PHONE_CODE = /^(android|ios|node_modules|tests|web)$/;
 
 export const openProject = (appFolder: string): Project => {
   const exists = (path: string) => existsSync(join(appFolder, path));
   const read = (path: string) =>
     exists(path) ? readFileSync(join(appFolder, path), 'utf8') : '';
-  const sources = CODE_FOLDERS.flatMap(folder =>
-    readdirSync(join(appFolder, folder), {
-      recursive: true,
-      encoding: 'utf8',
-    }).map(file => join(folder, file)),
-  ).filter(file => /\.tsx?$/.test(file) && !file.includes('.web.'));
+  const sources = readdirSync(appFolder, {withFileTypes: true})
+    .filter(entry => entry.isDirectory() && !NOT_PHONE_CODE.test(entry.name))
+    .flatMap(({name}) =>
+      readdirSync(join(appFolder, name), {
+        recursive: true,
+        encoding: 'utf8',
+      }).map(file => join(name, file)),
+    )
+    .filter(file => /\.tsx?$/.test(file) && !file.includes('.web.'));
   return {
     read,
     exists,
