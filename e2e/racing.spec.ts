@@ -5,6 +5,7 @@ import {CASCAIS_BAY} from '@sailtrack/core/simulator';
 import {type Account, openSignedIn, signUp} from './support/accounts';
 import {answer, button, screenOf, topBar} from './support/app';
 import {simulateGps} from './support/gps';
+import {type RunningServer, startServer} from './support/server';
 import {expect, test} from './support/test';
 
 const north = (runM: number) => destination(CASCAIS_BAY, 0, runM);
@@ -85,55 +86,72 @@ const keepSailing = (
 const standing = (page: Page, sailNumber: string) =>
   screenOf(page).getByRole('listitem').filter({hasText: sailNumber});
 
-test('Acceptance 8: Live fleet', async ({server, page: shore, newPage}) => {
-  const [viewer, ...sailors] = await Promise.all(
-    ['Viewer', 'One', 'Two'].map(name => signUp(server.url, name)),
-  );
-  const path = await liveRace(viewer, sailors, new Date().toISOString());
-  await openSignedIn(shore, viewer, `${path}/live`);
-  await expect(screenOf(shore)).toContainText('No boat has joined yet');
-  const phones = [await newPage(), await newPage()];
-  const receivers = await Promise.all(
-    phones.map((phone, i) => joinAsBoat(phone, sailors[i], path)),
-  );
-  const stops = receivers.map((gps, i) =>
-    keepSailing(gps, destination(CASCAIS_BAY, 90, i * 40)),
-  );
+/** Most of the 30 s that a boat must be silent for, but too little to grey one that still sends. */
+const LEAP_MS = 20_000;
 
-  const chart = shore.getByRole('group', {name: 'The fleet'});
-  const glyph = (sailNumber: string) =>
-    chart.locator(`[aria-label^="${sailNumber}"]`);
-  const hull = (sailNumber: string) => glyph(sailNumber).locator('path');
-  const movesWithin10S = (sailNumber: string) => {
-    const places = new Set<string | null>();
-    const look = async () =>
-      places.add(await glyph(sailNumber).getAttribute('transform')).size;
-    return expect
-      .poll(look, {timeout: 10_000, intervals: [200]})
-      .toBeGreaterThan(3);
-  };
-  await Promise.all(['POR 1', 'POR 2'].map(movesWithin10S));
-  await expect(screenOf(phones[1])).toContainText(
-    'Sending your position to Race 1',
-  );
-  const fleetColor = await hull('POR 2').getAttribute('fill');
-
-  await stops[1]();
-  await phones[1].close();
-  const stoppedAt = Date.now();
-  await expect(standing(shore, 'POR 2')).toContainText('No signal', {
-    timeout: 40_000,
-  });
-  // Its last position left up to 5 s before it stopped.
-  expect(Date.now() - stoppedAt).toBeGreaterThan(22_000);
-  await expect(glyph('POR 2')).toHaveAttribute(
-    'aria-label',
-    'POR 2, no signal',
-  );
-  await expect(hull('POR 2')).not.toHaveAttribute('fill', `${fleetColor}`);
-  await expect(standing(shore, 'POR 1')).toContainText('To mark 1');
-  await stops[0]();
+const withLeapingClock = test.extend<{leaping: RunningServer}>({
+  leaping: async ({}, provide) => {
+    const server = await startServer([], {
+      NODE_OPTIONS: `--import=${new URL('./support/clock.js', import.meta.url)}`,
+      CLOCK_LEAP_MS: `${LEAP_MS}`,
+    });
+    await provide(server);
+    await server.stop();
+  },
+  baseURL: ({leaping}, provide) => provide(leaping.url),
 });
+
+withLeapingClock(
+  'Acceptance 8: Live fleet',
+  async ({leaping: server, page: shore, newPage}) => {
+    const [viewer, ...sailors] = await Promise.all(
+      ['Viewer', 'One', 'Two'].map(name => signUp(server.url, name)),
+    );
+    const path = await liveRace(viewer, sailors, new Date().toISOString());
+    await openSignedIn(shore, viewer, `${path}/live`);
+    await expect(screenOf(shore)).toContainText('No boat has joined yet');
+    const phones = [await newPage(), await newPage()];
+    const receivers = await Promise.all(
+      phones.map((phone, i) => joinAsBoat(phone, sailors[i], path)),
+    );
+    const stops = receivers.map((gps, i) =>
+      keepSailing(gps, destination(CASCAIS_BAY, 90, i * 40)),
+    );
+
+    const chart = shore.getByRole('group', {name: 'The fleet'});
+    const glyph = (sailNumber: string) =>
+      chart.locator(`[aria-label^="${sailNumber}"]`);
+    const hull = (sailNumber: string) => glyph(sailNumber).locator('path');
+    const movesWithin10S = (sailNumber: string) => {
+      const places = new Set<string | null>();
+      const look = async () =>
+        places.add(await glyph(sailNumber).getAttribute('transform')).size;
+      return expect
+        .poll(look, {timeout: 10_000, intervals: [200]})
+        .toBeGreaterThan(3);
+    };
+    await Promise.all(['POR 1', 'POR 2'].map(movesWithin10S));
+    await expect(screenOf(phones[1])).toContainText(
+      'Sending your position to Race 1',
+    );
+    const fleetColor = await hull('POR 2').getAttribute('fill');
+
+    await stops[1]();
+    const stoppedAt = Date.now() - LEAP_MS;
+    await phones[1].close();
+    process.kill(server.pid, 'SIGUSR2');
+    await expect(standing(shore, 'POR 2')).toContainText('No signal');
+    // Its last position left up to 5 s before it stopped.
+    expect(Date.now() - stoppedAt).toBeGreaterThan(22_000);
+    await expect(glyph('POR 2')).toHaveAttribute(
+      'aria-label',
+      'POR 2, no signal',
+    );
+    await expect(hull('POR 2')).not.toHaveAttribute('fill', `${fleetColor}`);
+    await expect(standing(shore, 'POR 1')).toContainText('To mark 1');
+    await stops[0]();
+  },
+);
 
 test('an officer creates a club and an event, lays its course and accepts a boat', async ({
   server,

@@ -9,7 +9,9 @@ const runScript = (name: string) =>
 
 export const buildServer = (): void => runScript('build:server');
 
-/** Builds the server and the web app, so that nothing runs against a stale copy. */
+/** Builds the server and the web app, so that nothing runs against a stale copy. `npm test` has built them already. */
 export default function build(): void {
-  runScript('build');
+  if (!process.env.SAILTRACK_SKIP_BUILD) {
+    runScript('build');
+  }
 }
