@@ -16,6 +16,9 @@ const APP_LAYERS = [
   'helpers',
 ];
 
+/** A sail's way through core, from the end. */
+const CORE_LAYERS = ['debrief', 'analysis', 'wind', 'timeline', 'track'];
+
 const forbid = (name, from, to, more) => ({
   name,
   severity: 'error',
@@ -38,9 +41,10 @@ const downwardOnly = (root, layers) =>
 export default {
   forbidden: [
     ...downwardOnly('app', APP_LAYERS),
+    ...downwardOnly('core/src', CORE_LAYERS),
     forbid(
       'no-circle-of-folders',
-      {path: '^app/'},
+      {path: '^(app|core)/'},
       {circular: true},
       {scope: 'folder'},
     ),

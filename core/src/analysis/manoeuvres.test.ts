@@ -1,13 +1,14 @@
 import {describe, expect, it} from 'vitest';
 import {
   beatSteps,
-  BOATS,
+  BOAT_KINDS,
   restStep,
   runSteps,
   seededRandom,
   simulateSail,
 } from '../simulator';
-import {analyse, ruledTrack, secondsInto, zigzag} from './testing';
+import type {Track} from '../track';
+import {analyse, ruledTrack, type Run, secondsInto, zigzag} from './testing';
 
 const kindsOf = (track, edits?) =>
   analyse(track, edits).manoeuvres.map(m => m.kind);
@@ -47,8 +48,8 @@ describe('what counts as a turn', () => {
   });
 
   it('is not a slow curve through the wind', () => {
-    const curve = Array.from({length: 45}, (_, i) => [315 + 2 * i, 1]);
-    const slowly = curve.map(([deg]) => [deg, 2]);
+    const curve = Array.from({length: 45}, (_, i): Run => [315 + 2 * i, 1]);
+    const slowly = curve.map(([deg]): Run => [deg, 2]);
     const quickly = curve.filter((_, i) => i % 3 === 0);
     expect(
       kindsOf(ruledTrack([[315, 90], ...slowly, [45, 90]]), NORTHERLY),
@@ -69,7 +70,7 @@ describe('what counts as a turn', () => {
   });
 
   it('does not count a penalty turn as a tack', () => {
-    const circle = Array.from({length: 18}, (_, i) => [315 + 20 * i, 1]);
+    const circle = Array.from({length: 18}, (_, i): Run => [315 + 20 * i, 1]);
     const {tacks, gybes} = analyse(
       ruledTrack([[315, 90], ...circle, [315, 90]]),
       NORTHERLY,
@@ -97,7 +98,7 @@ describe('a drill of 20 tacks', () => {
   });
 });
 
-describe.each(Object.keys(BOATS))('a %s', boat => {
+describe.each(BOAT_KINDS)('a %s', boat => {
   const lap = [...beatSteps(5, 100, boat), ...runSteps(3, 100, boat)];
 
   it.each([1, 3, 7])('has each tack found at one fix in %i s', fixIntervalS => {
@@ -127,7 +128,7 @@ describe.each(Object.keys(BOATS))('a %s', boat => {
       noiseM: 0,
     });
     const [{lossM}] = truth.manoeuvres;
-    expect(Math.abs(analyse(track).manoeuvres[0].lossM - lossM)).toBeLessThan(
+    expect(Math.abs(analyse(track).manoeuvres[0].lossM! - lossM)).toBeLessThan(
       Math.max(0.5, lossM * 0.15),
     );
   });
@@ -150,7 +151,7 @@ describe('the cost of a manoeuvre', () => {
     });
     const [gybe] = analyse(track, NORTHERLY).manoeuvres;
     expect(gybe.kind).toBe('gybe');
-    expect(gybe.lossM / truth.manoeuvres[0].lossM).toBeCloseTo(1, 0.7);
+    expect(gybe.lossM! / truth.manoeuvres[0].lossM).toBeCloseTo(1, 0.7);
   });
 
   it('gives the lowest speed and the time to get it back', () => {
@@ -161,9 +162,9 @@ describe('the cost of a manoeuvre', () => {
     ]);
     const [tack] = analyse(track, NORTHERLY).manoeuvres;
     expect(tack.minSogKn).toBeCloseTo(3, 1);
-    expect(Math.abs(tack.recoveryS - 16)).toBeLessThanOrEqual(2);
+    expect(Math.abs(tack.recoveryS! - 16)).toBeLessThanOrEqual(2);
     // 3 kn short for 16 s, at 45° to the wind.
-    expect(Math.abs(tack.lossM - 17.5)).toBeLessThan(1);
+    expect(Math.abs(tack.lossM! - 17.5)).toBeLessThan(1);
   });
 
   it('is left open for a tack onto a reach', () => {
@@ -179,7 +180,7 @@ describe('the cost of a manoeuvre', () => {
 });
 
 describe('5 m of GPS jitter', () => {
-  const jittered = ([segment]) => {
+  const jittered = ([segment]: Track) => {
     const random = seededRandom(5);
     const shake = metresPerDeg => deg =>
       deg + (5 * random.normal()) / metresPerDeg;

@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 import {beatSteps, simulateSail} from '../simulator';
-import {analyse, ruledTrack, secondsInto} from './testing';
+import {analyse, ruledTrack, type Run, secondsInto} from './testing';
 
 const shiftsOf = (track, edits?) => analyse(track, edits).shifts;
 const NORTHERLY = {windFromDeg: 0};
@@ -46,13 +46,13 @@ it('takes 8° or more', () => {
 });
 
 it('finds a shift that takes the whole two minutes', () => {
-  const bend = Array.from({length: 12}, (_, i) => [46 + i, 10]);
+  const bend = Array.from({length: 12}, (_, i): Run => [46 + i, 10]);
   expect(
     shiftsOf(ruledTrack([[45, 300], ...bend, [57, 300]]), NORTHERLY),
   ).toMatchObject([{effect: 'header'}]);
 });
 
-it.each([
+it.each<[string, Run[]]>([
   [
     'a bear-away onto a reach',
     [

@@ -22,19 +22,19 @@ describe('sailFigures', () => {
 
   it('sets port against starboard, upwind and downwind apart', () => {
     const {port, starboard} = figures;
-    expect(port.upwind.avgSogKn).toBeCloseTo(5, 1);
-    expect(port.upwind.vmgKn).toBeCloseTo(3.54, 1);
-    expect(port.upwind.windAngleDeg).toBeCloseTo(45, 0);
-    expect(starboard.upwind.avgSogKn).toBeCloseTo(5.92, 1);
-    expect(starboard.downwind.vmgKn).toBeCloseTo(6.13, 1);
-    expect(port.all.durationS + starboard.all.durationS).toBe(1800);
+    expect(port.upwind!.avgSogKn).toBeCloseTo(5, 1);
+    expect(port.upwind!.vmgKn).toBeCloseTo(3.54, 1);
+    expect(port.upwind!.windAngleDeg).toBeCloseTo(45, 0);
+    expect(starboard.upwind!.avgSogKn).toBeCloseTo(5.92, 1);
+    expect(starboard.downwind!.vmgKn).toBeCloseTo(6.13, 1);
+    expect(port.all!.durationS + starboard.all!.durationS).toBe(1800);
     expect(figures.tackingAngleDeg).toBe(90);
   });
 
   it('marks the best and the worst tack, but not of one gybe', () => {
     expect(figures.tacks).toMatchObject({count: 3, measured: 3});
     expect(figures.tacks.worst).toBe(sail.manoeuvres[1]);
-    expect(figures.tacks.best.lossM).toBeLessThan(2);
+    expect(figures.tacks.best!.lossM).toBeLessThan(2);
     expect(figures.gybes).toMatchObject({count: 1, best: null, worst: null});
   });
 
@@ -45,8 +45,8 @@ describe('sailFigures', () => {
       [315, 300, 6],
     ]);
     const {starboard} = sailFigures(analyse(paused, {windFromDeg: 0}));
-    expect(starboard.all.avgSogKn).toBeCloseTo(6, 0.6);
-    expect(starboard.all.durationS).toBeLessThan(620);
+    expect(starboard.all!.avgSogKn).toBeCloseTo(6, 0.6);
+    expect(starboard.all!.durationS).toBeLessThan(620);
   });
 });
 
@@ -55,7 +55,7 @@ describe('sliceSail', () => {
     const part = sliceSail(sail, {
       from: after(1250),
       to: after(1750),
-    });
+    })!;
     expect(part).toMatchObject({tacks: 0, gybes: 1});
     expect(part.legs.map(leg => [leg.side, leg.pointOfSail])).toEqual([
       ['port', 'downwind'],
@@ -68,7 +68,7 @@ describe('sliceSail', () => {
     const part = sliceSail(sail, {
       from: after(700),
       to: after(800),
-    });
+    })!;
     expect(part.legs).toMatchObject([{durationS: 100, avgSogKn: 6}]);
   });
 
@@ -76,7 +76,7 @@ describe('sliceSail', () => {
     const whole = sliceSail(sail, {
       from: after(-99),
       to: after(9999),
-    });
+    })!;
     expect(whole.legs.map(leg => leg.durationS)).toEqual(
       sail.legs.map(leg => leg.durationS),
     );
@@ -88,7 +88,7 @@ describe('sailSeries', () => {
   it('thins the sail to speed, VMG, side and wind', () => {
     const [points] = sailSeries(sail, 100);
     expect(points.length).toBeLessThanOrEqual(101);
-    expect([points[0].t, points.at(-1).t]).toEqual([
+    expect([points[0].t, points.at(-1)!.t]).toEqual([
       track[0].t[0],
       track[0].t.at(-1),
     ]);
@@ -115,7 +115,7 @@ describe('sailSeries', () => {
     const lines = sailSeries(analyse(broken, edits));
     expect(
       lines.map(line =>
-        [line[0].t, line.at(-1).t].map(t => new Date(t).toISOString()),
+        [line[0].t, line.at(-1)!.t].map(t => new Date(t).toISOString()),
       ),
     ).toEqual([
       [after(100), after(700)],

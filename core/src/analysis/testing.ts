@@ -13,7 +13,7 @@ export const after = (seconds: number): string =>
 export const secondsInto = (tMs: number): number =>
   (tMs - START_MS) / SECOND_MS;
 
-type Run = [courseDeg: number, forS: number, sogKn?: number];
+export type Run = [courseDeg: number, forS: number, sogKn?: number];
 
 /** Straight lines with square corners and no noise: a check that owes nothing to the simulator. */
 export const ruledTrack = (runs: Run[], origin: LatLon = ORIGIN): Track => {

@@ -1,7 +1,20 @@
 import {describe, expect, it} from 'vitest';
 import {wrap180} from '../geo';
-import {beatSteps, BOATS, restStep, runSteps, simulateSail} from '../simulator';
-import {after, analyse, ruledTrack, secondsInto, zigzag} from './testing';
+import {
+  beatSteps,
+  BOAT_KINDS,
+  restStep,
+  runSteps,
+  simulateSail,
+} from '../simulator';
+import {
+  after,
+  analyse,
+  ruledTrack,
+  type Run,
+  secondsInto,
+  zigzag,
+} from './testing';
 
 const apartDeg = (a, b) => Math.abs(wrap180(a - b));
 
@@ -15,14 +28,14 @@ describe('the wind from a track', () => {
     'on a clean beat at %i° and %i° is their mean, within 1°',
     (a, b, meanDeg) => {
       const {wind} = analyse(ruledTrack(zigzag(3, 150, [a, b])));
-      expect(wind.source).toBe('track');
-      for (const {fromDeg} of [wind, ...wind!.series]) {
+      expect(wind!.source).toBe('track');
+      for (const {fromDeg} of [wind!, ...wind!.series]) {
         expect(apartDeg(fromDeg, meanDeg)).toBeLessThan(1);
       }
     },
   );
 
-  it.each(Object.keys(BOATS))(
+  it.each(BOAT_KINDS)(
     'is not reversed for a %s that runs more than it beats',
     boat => {
       const script = [
@@ -74,7 +87,7 @@ describe('the wind from a track', () => {
     const {tacks, wind} = analyse(track);
     expect(tacks).toBe(16);
     expect(apartDeg(wind!.series[0].fromDeg, 0)).toBeLessThan(5);
-    expect(apartDeg(wind!.series.at(-1).fromDeg, 170)).toBeLessThan(5);
+    expect(apartDeg(wind!.series.at(-1)!.fromDeg, 170)).toBeLessThan(5);
   });
 
   it('holds through an hour’s reach, and through motoring into it unmarked', () => {
@@ -86,12 +99,12 @@ describe('the wind from a track', () => {
       ],
     });
     const {wind, legs} = analyse(track);
-    expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(5);
+    expect(apartDeg(wind!.fromDeg, 0)).toBeLessThan(5);
     expect(secondsInto(legs[0].t)).toBeGreaterThan(880);
     expect(legs.at(-1)).toMatchObject({side: 'port', pointOfSail: 'reach'});
   });
 
-  it.each([
+  it.each<[string, Run[]]>([
     ['a straight passage', [[80, 1200]]],
     ['a reach out and back', zigzag(5, 200, [90, 270])],
     [
@@ -116,7 +129,7 @@ describe('the wind from a track', () => {
     const {wind, tacks, legs} = analyse(track, {
       motoring: [{from: after(0), to: after(900)}],
     });
-    expect(apartDeg(wind.fromDeg, 0)).toBeLessThan(1);
+    expect(apartDeg(wind!.fromDeg, 0)).toBeLessThan(1);
     expect(tacks).toBe(2);
     expect(secondsInto(legs[0].t)).toBeGreaterThanOrEqual(900);
   });

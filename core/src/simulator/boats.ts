@@ -23,6 +23,7 @@ export const BOATS = {
 } satisfies Record<string, BoatModel>;
 
 export type BoatKind = keyof typeof BOATS;
+export const BOAT_KINDS = Object.keys(BOATS) as BoatKind[];
 
 const IN_IRONS_DEG = 20;
 const FASTEST_DEG = 100;

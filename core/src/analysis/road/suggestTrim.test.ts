@@ -1,6 +1,12 @@
 import {describe, expect, it} from 'vitest';
 import {suggestTrim} from '..';
-import {beatSteps, restStep, runSteps, simulateSail} from '../../simulator';
+import {
+  beatSteps,
+  type BoatKind,
+  restStep,
+  runSteps,
+  simulateSail,
+} from '../../simulator';
 import {secondsInto} from '../testing';
 
 const drive = (courseDeg, sogKn, forS) => ({courseDeg, sogKn, forS});
@@ -20,7 +26,7 @@ const TOWN = [
 ];
 const TOWN_S = 600;
 
-const keptS = (script, boat = 'keelboat') => {
+const keptS = (script, boat: BoatKind = 'keelboat') => {
   const trim = suggestTrim(simulateSail({script, boat}).track);
   return trim && [trim.from, trim.to].map(Date.parse).map(secondsInto);
 };
