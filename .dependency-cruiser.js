@@ -19,6 +19,20 @@ const APP_LAYERS = [
 /** A sail's way through core, from the end. */
 const CORE_LAYERS = ['debrief', 'analysis', 'wind', 'timeline', 'track'];
 
+/** What the server's subjects (accounts, sails, posts…) stand on, from the top. */
+const SERVER_FOUNDATION = [
+  'http|access',
+  'context',
+  'workers|secrets',
+  'database',
+  'config|errors|memory|paths|changes|longLists',
+];
+
+/** What puts the subjects together, and so is imported by none of them. */
+const SERVER_ENTRIES = 'cli|commands|demo|app|resources|housekeeping';
+
+const inServer = (...names) => `^server/src/(${names.join('|')})\\b`;
+
 const forbid = (name, from, to, more) => ({
   name,
   severity: 'error',
@@ -42,9 +56,24 @@ export default {
   forbidden: [
     ...downwardOnly('app', APP_LAYERS),
     ...downwardOnly('core/src', CORE_LAYERS),
+    ...SERVER_FOUNDATION.map((layer, index) =>
+      forbid(
+        'imports-point-down',
+        {path: inServer(layer)},
+        {
+          path: '^server/',
+          pathNot: inServer(...SERVER_FOUNDATION.slice(index)),
+        },
+      ),
+    ),
+    forbid(
+      'imports-point-down',
+      {path: '^server/', pathNot: inServer(SERVER_ENTRIES)},
+      {path: inServer(SERVER_ENTRIES)},
+    ),
     forbid(
       'no-circle-of-folders',
-      {path: '^(app|core)/'},
+      {path: '^(app|core|server)/'},
       {circular: true},
       {scope: 'folder'},
     ),

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {Db} from './database';
-import {orNotFound} from './http/errors';
+import {isOneOf} from './database/isOneOf';
+import {orNotFound} from './errors';
 
 // Who may see what. The rules are SQL conditions, so that a list is filtered before it is paged.
 // A `column` names a user id in the query that uses the condition, such as 'posts.userId'.
@@ -60,3 +61,30 @@ export const requireVisibleUser = async (
       .where(notBlocked(viewerId, 'users.id'))
       .executeTakeFirst(),
   );
+
+export const NO_ONE: ReadonlySet<string> = new Set();
+
+/** The blocks that these users are part of, as whom each side may not see. */
+export const blocksOf = async (db: Db, userIds: string[]) => {
+  const blocks = await db
+    .selectFrom('blocks')
+    .select(['blockerId', 'blockedId'])
+    .where(({or}) =>
+      or([
+        isOneOf(db, 'blockerId', userIds),
+        isOneOf(db, 'blockedId', userIds),
+      ]),
+    )
+    .execute();
+  const unseen = new Map<string, Set<string>>();
+  const hide = (from: string, userId: string) =>
+    unseen.set(from, (unseen.get(from) ?? new Set<string>()).add(userId));
+  for (const {blockerId, blockedId} of blocks) {
+    hide(blockerId, blockedId);
+    hide(blockedId, blockerId);
+  }
+  return unseen;
+};
+
+export const blockedWith = async (db: Db, userId: string) =>
+  (await blocksOf(db, [userId])).get(userId) ?? NO_ONE;

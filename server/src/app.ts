@@ -9,7 +9,6 @@ import {
 import type {Config} from './config';
 import {closeContext, openContext} from './context';
 import {scheduleHousekeeping} from './housekeeping';
-import {authenticateRequests} from './http/authentication';
 import {parseJsonBodies} from './http/bodies';
 import {answerErrors, sendError} from './http/errorHandler';
 import {setSecurityHeaders} from './http/headers';
@@ -20,6 +19,7 @@ import {drainOnClose} from './http/shutdown';
 import type {App} from './http/types';
 import {resources} from './resources';
 import {warmSummariesAfterChanges} from './sails/warming';
+import {authenticateRequests} from './sessions/authentication';
 
 /** The whole server, not yet listening. Closing it closes its database and workers. */
 export const buildApp = async (

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import {ApiError} from './http/errors';
+import {ApiError} from './errors';
 
 // What keeps the whole process within the memory that docs/server.md asks for.
 

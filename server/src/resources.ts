@@ -4,12 +4,13 @@ import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
 import {checklistRoutes} from './checklists/routes';
 import {clubRoutes} from './clubs/routes';
-import {racingRoutes} from './events';
 import {followRoutes} from './follows/routes';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
+import {racingRoutes} from './live';
 import {mediaRoutes} from './media/routes';
 import {passwordRoutes} from './passwords/routes';
+import {personalDataRoutes} from './personalData/routes';
 import {postRoutes} from './posts/routes';
 import {reportRoutes} from './reports/routes';
 import {sailorRoutes} from './sailors/routes';
@@ -23,6 +24,7 @@ export const resources = [
   sessionRoutes,
   passwordRoutes,
   accountRoutes,
+  personalDataRoutes,
   sailRoutes,
   mediaRoutes,
   boatRoutes,

@@ -1,10 +1,6 @@
 import {createHash, createHmac, randomBytes} from 'node:crypto';
 import type {Db} from './database';
 
-export interface SecretTables {
-  secrets: {name: string; value: string};
-}
-
 export const randomToken = () => randomBytes(32).toString('base64url');
 
 export const sha256Hex = (text: string) =>

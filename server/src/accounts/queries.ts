@@ -6,7 +6,7 @@ import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
-import {ApiError, orNotFound} from '../http/errors';
+import {ApiError, orNotFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';

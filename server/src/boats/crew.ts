@@ -1,7 +1,7 @@
 import {isoNow} from '@sailtrack/core/time';
 import {notBlocked, requireBoatAboard, requireVisibleUser} from '../access';
 import type {Db} from '../database';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {requireOwnBoat} from './queries';
 
 export const selectCrew = (db: Db, viewerId: string, boatId: string) =>

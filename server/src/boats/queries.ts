@@ -6,11 +6,11 @@ import {notBlocked} from '../access';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
-import {orNotFound} from '../http/errors';
+import type {BoatTables} from '../database/tables/boats';
+import {orNotFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
-import type {BoatTables} from './tables';
 
 export const toBoat = (
   viewer: Viewer,

@@ -10,7 +10,7 @@ import {
   pageSchema,
 } from '@sailtrack/core/api/common';
 import {isAboard, requireVisibleUser} from '../access';
-import {orNotFound} from '../http/errors';
+import {orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 import type {Routes, Viewer} from '../http/types';
 import {

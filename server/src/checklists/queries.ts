@@ -10,7 +10,7 @@ import {notBlocked} from '../access';
 import {newerChanges} from '../changes';
 import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
-import {ApiError, orNotFound} from '../http/errors';
+import {ApiError, orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 
 // The routes have already checked that the caller is aboard.

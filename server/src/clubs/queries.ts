@@ -7,7 +7,7 @@ import {toSailor} from '../accounts/queries';
 import {type Db, lockRows} from '../database';
 import {isOneOf} from '../database/isOneOf';
 import {isLike} from '../database/like';
-import {ApiError, orNotFound} from '../http/errors';
+import {ApiError, orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 import type {Viewer} from '../http/types';
 

@@ -1,6 +1,6 @@
-import {deleteAccount} from '../accounts/deletion';
 import {NEUTRAL_NAME, updateUser} from '../accounts/queries';
 import type {Context} from '../context';
+import {deleteAccount} from '../personalData/deletion';
 import {deletePost} from '../posts/writes';
 import {updateSail} from '../sails/update';
 import {readOperands, withServerData} from './operator';

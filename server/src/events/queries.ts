@@ -12,10 +12,10 @@ import {type Layout, STILL_UPCOMING_MS} from '@sailtrack/core/race';
 import {isAboard} from '../access';
 import {requireAdmin} from '../clubs/queries';
 import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
+import type {EventTables} from '../database/tables/events';
+import {orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 import {registrationsAboard} from './registrations';
-import type {EventTables} from './tables';
 
 /** A season of racing, so that the phone has it all from one request. */
 const MY_EVENTS_A_PAGE = 200;

@@ -6,15 +6,15 @@ import {
 import {idParamsSchema, idSchema, pageSchema} from '@sailtrack/core/api/common';
 import {requireBoatAboard} from '../access';
 import {isAdmin} from '../clubs/queries';
-import {notFound} from '../http/errors';
+import {notFound} from '../errors';
 import type {App} from '../http/types';
-import type {Hub} from '../live/hub';
 import {requireEventRow} from './queries';
 import {listRegistrations, register, updateRegistration} from './registrations';
+import type {Announce} from './routes';
 
 const response = {200: registrationSchema};
 
-export const registrationRoutes = (app: App, hub: Hub) => {
+export const registrationRoutes = (app: App, announce: Announce) => {
   const {db} = app.ctx;
 
   app.get(
@@ -70,7 +70,7 @@ export const registrationRoutes = (app: App, hub: Hub) => {
         boatId,
         body,
       );
-      await hub.announce(id);
+      await announce(id);
       return registration;
     },
   );

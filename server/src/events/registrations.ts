@@ -10,7 +10,7 @@ import {isAdmin} from '../clubs/queries';
 import type {Db} from '../database';
 import {toFlag} from '../database/columns';
 import {isOneOf} from '../database/isOneOf';
-import {ApiError, notFound, orNotFound} from '../http/errors';
+import {ApiError, notFound, orNotFound} from '../errors';
 
 interface EventState {
   id: string;

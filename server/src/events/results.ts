@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {NewResult, Result} from '@sailtrack/core/api/clubs';
 import type {Db} from '../database';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 
 export const loadResults = (db: Db, eventId: string) =>
   db

@@ -10,9 +10,8 @@ import {
   pageSchema,
 } from '@sailtrack/core/api/common';
 import {requireAdmin, requireClub} from '../clubs/queries';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import type {App} from '../http/types';
-import type {Hub} from '../live/hub';
 import {
   clubCalendar,
   createEvent,
@@ -29,7 +28,10 @@ const calendar = {
   response: {200: pageSchema(myEventSchema)},
 };
 
-export const eventRoutes = (app: App, hub: Hub) => {
+/** Tells those who watch an event that it has changed. */
+export type Announce = (eventId: string) => Promise<void>;
+
+export const eventRoutes = (app: App, announce: Announce) => {
   const {db} = app.ctx;
 
   app.get(
@@ -82,7 +84,7 @@ export const eventRoutes = (app: App, hub: Hub) => {
     async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
       await updateEvent(db, id, body);
-      await hub.announce(id);
+      await announce(id);
       return findEvent(db, viewer.id, id);
     },
   );
@@ -105,7 +107,7 @@ export const eventRoutes = (app: App, hub: Hub) => {
         );
       }
       await db.deleteFrom('events').where('id', '=', id).execute();
-      await hub.announce(id);
+      await announce(id);
       reply.code(204);
     },
   );

@@ -2,9 +2,9 @@ import type {EventChanges} from '@sailtrack/core/api/clubs';
 import type {Course, Layout} from '@sailtrack/core/race';
 import {isoTime} from '@sailtrack/core/time';
 import {type Db, lockRows} from '../database';
-import {ApiError, orNotFound} from '../http/errors';
+import type {EventTables} from '../database/tables/events';
+import {ApiError, orNotFound} from '../errors';
 import {loadResults} from './results';
-import type {EventTables} from './tables';
 
 type EventRow = EventTables['events'];
 

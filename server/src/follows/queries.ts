@@ -2,7 +2,7 @@ import {isoNow} from '@sailtrack/core/time';
 import {requireVisibleUser} from '../access';
 import {lockUser} from '../accounts/queries';
 import type {Db} from '../database';
-import {ApiError, orNotFound} from '../http/errors';
+import {ApiError, orNotFound} from '../errors';
 
 /** Changes between two sailors take turns, so that no follow slips in beside a block. */
 const between = <Result>(

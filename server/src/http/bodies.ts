@@ -1,9 +1,9 @@
 import {finished, Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import type {preParsingAsyncHookHandler} from 'fastify';
+import {ApiError} from '../errors';
+import {refuseLongLists} from '../longLists';
 import {openLease} from '../memory';
-import {ApiError} from './errors';
-import {refuseLongLists} from './longLists';
 import type {App} from './types';
 
 /** HTTP clients label an empty body in all sorts of ways: it is accepted under any type. */

@@ -1,6 +1,6 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {ERROR_STATUS, type ErrorCode} from '@sailtrack/core/api/errors';
-import {ApiError, notFound} from './errors';
+import {ApiError, notFound} from '../errors';
 import type {App} from './types';
 
 type Failure = Error & {

@@ -1,6 +1,6 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import {MINUTE_MS} from '@sailtrack/core/time';
-import {ApiError} from './errors';
+import {ApiError} from '../errors';
 import type {App} from './types';
 
 const REQUESTS_A_MINUTE_PER_USER = 3000;

@@ -1,7 +1,8 @@
 import {isoTime} from '@sailtrack/core/time';
+import {blocksOf, NO_ONE} from '../access';
 import type {Db} from '../database';
 import {toResult} from '../events/results';
-import {blocksOf, liveSessionIds, NO_ONE, sessionEnded} from './onlookers';
+import {liveSessionIds, sessionEnded} from './onlookers';
 import {peopleOf, type Race} from './race';
 import {type Audience, EVERYONE, fleetOf, standingsOf} from './views';
 import {type Frame, frameOf, hangUp, type Watcher} from './watcher';

@@ -1,9 +1,9 @@
 import type {WebSocket} from '@fastify/websocket';
 import {clientMessageSchema, type Position} from '@sailtrack/core/api/live';
 import {SECOND_MS} from '@sailtrack/core/time';
+import {ApiError} from '../errors';
 import {requireEventRow} from '../events/queries';
 import {toApiError} from '../http/errorHandler';
-import {ApiError} from '../http/errors';
 import type {App} from '../http/types';
 import {sessionForToken} from '../sessions/tokens';
 import type {Hub} from './hub';

@@ -1,5 +1,5 @@
 import {LRUCache} from 'lru-cache';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import type {App} from '../http/types';
 import {broadcast} from './broadcast';
 import {loadRace, type Race} from './race';

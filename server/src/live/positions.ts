@@ -3,8 +3,8 @@ import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
 import {DAY_MS} from '@sailtrack/core/time';
 import {findBoatAboard} from '../access';
 import {type Db, lockRows} from '../database';
+import {ApiError} from '../errors';
 import {requireEventRow} from '../events/queries';
-import {ApiError} from '../http/errors';
 import {type Onlooker, liveSessionIds, sessionEnded} from './onlookers';
 
 /** A month at one position every 5 s. */

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@sailtrack/core/time';
 import {LRUCache} from 'lru-cache';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 
 const SOCKETS_A_USER = 200;
 

@@ -10,10 +10,10 @@ import {
   type Segment,
   type Track,
 } from '@sailtrack/core/track';
+import {blockedWith} from '../access';
 import type {Db} from '../database';
+import {notFound} from '../errors';
 import {toResult} from '../events/results';
-import {notFound} from '../http/errors';
-import {blockedWith} from './onlookers';
 import {loadPositions, type StoredPosition} from './positions';
 import type {Race, RacingBoat} from './race';
 import {type Audience, circlesAgainst} from './views';

@@ -3,8 +3,8 @@ import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
 import {type Circle, isHidden} from '@sailtrack/core/privacy';
 import {rank} from '@sailtrack/core/race';
 import {isoTime, SECOND_MS} from '@sailtrack/core/time';
+import {NO_ONE} from '../access';
 import {type ResultRow, toResult} from '../events/results';
-import {NO_ONE} from './onlookers';
 import type {StoredPosition} from './positions';
 import type {Race, RacingBoat} from './race';
 

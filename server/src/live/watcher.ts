@@ -1,7 +1,7 @@
 import type {WebSocket} from '@fastify/websocket';
 import type {ServerMessage} from '@sailtrack/core/api/live';
 import {SECOND_MS} from '@sailtrack/core/time';
-import type {ApiError} from '../http/errors';
+import type {ApiError} from '../errors';
 import type {Onlooker} from './onlookers';
 
 /** A message, written out once for all who get it. */

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {oneLargeJobAtATime} from '../memory';
 
 const MAX_SIDE_PX = 1600;

@@ -1,5 +1,5 @@
 import type {Db} from '../database';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {photoIdInLink} from './links';
 
 /** The id of the photo behind a link, which must be one of this user's own uploads. */

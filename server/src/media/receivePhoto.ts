@@ -1,6 +1,6 @@
 import {buffer} from 'node:stream/consumers';
 import type {FastifyRequest} from 'fastify';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {type Lease, MB} from '../memory';
 
 export const MAX_PHOTO_BYTES = 25 * MB;

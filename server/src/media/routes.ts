@@ -4,7 +4,7 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import {z} from 'zod';
 import {idParamsSchema} from '@sailtrack/core/api/common';
 import {uploadedPhotoSchema} from '@sailtrack/core/api/media';
-import {notFound} from '../http/errors';
+import {notFound} from '../errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {openLease} from '../memory';

@@ -1,7 +1,7 @@
 import {isoNow} from '@sailtrack/core/time';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {randomToken, sha256Hex} from '../secrets';
 import {hashPassword} from './hashing';
 

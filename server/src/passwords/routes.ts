@@ -8,10 +8,10 @@ import {
 import {noContentSchema} from '@sailtrack/core/api/common';
 import {findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {perMinute} from '../http/rateLimit';
+import {createThrottle} from '../http/throttle';
 import type {Routes} from '../http/types';
-import {createThrottle} from '../sessions/throttle';
 import {resetMail} from './resetMail';
 import {issueResetLink, resetPassword} from './resets';
 

@@ -8,7 +8,7 @@ import {
 } from '@sailtrack/core/api/common';
 import {postSchema, postUploadSchema} from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
-import {orNotFound} from '../http/errors';
+import {orNotFound} from '../errors';
 import {fetchPage} from '../http/paging';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';

@@ -4,7 +4,7 @@ import {lockUser} from '../accounts/queries';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {ApiError, notFound, orNotFound} from '../http/errors';
+import {ApiError, notFound, orNotFound} from '../errors';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
 

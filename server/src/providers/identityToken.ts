@@ -5,7 +5,7 @@ import {
   jwtVerify,
   type JWTVerifyGetKey,
 } from 'jose';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 
 /** Who a provider says the caller is. */
 export interface Identity {

@@ -4,7 +4,7 @@ import {createUser, NEUTRAL_NAME} from '../accounts/queries';
 import type {Config} from '../config';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {createAppleVerifier} from './apple';
 import {createFacebookVerifier} from './facebook';
 import {createGoogleVerifier} from './google';

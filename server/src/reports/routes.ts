@@ -4,7 +4,7 @@ import {type NewReport, newReportSchema} from '@sailtrack/core/api/social';
 import {isoNow} from '@sailtrack/core/time';
 import {lockUser} from '../accounts/queries';
 import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
+import {orNotFound} from '../errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {visiblePosts} from '../posts/selection';

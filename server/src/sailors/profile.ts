@@ -1,7 +1,7 @@
 import type {Profile} from '@sailtrack/core/api/social';
 import {followedBy} from '../access';
 import type {Context} from '../context';
-import {orNotFound} from '../http/errors';
+import {orNotFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {seasonsSeenBy} from '../sails/seasons';
 import {countFollows, toListedSailor, visibleSailors} from './lists';

@@ -2,10 +2,10 @@ import {NO_EDITS} from '@sailtrack/core/analysis';
 import type {SailReceipt} from '@sailtrack/core/api/sails';
 import {isoNow} from '@sailtrack/core/time';
 import type {Db} from '../database';
-import {ApiError, notFound} from '../http/errors';
+import {ApiError, notFound} from '../errors';
+import type {ParsedUpload} from '../workers/parseUpload';
 import {boatColumns} from './boat';
 import {TRACK_CHUNK_BYTES} from './limits';
-import type {ParsedUpload} from './parseUpload';
 import {revising} from './revisions';
 import {storeTrack} from './tracks';
 

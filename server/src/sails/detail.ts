@@ -1,11 +1,11 @@
 import {Readable} from 'node:stream';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
+import type {Audience} from '../database/tables/sails';
+import {orNotFound} from '../errors';
 import {openLease} from '../memory';
 import {findSource} from './selection';
 import {disclosureOf, summaryOf} from './summaries';
-import type {Audience} from './tables';
 import {maxBytesOf, streamTrack} from './tracks';
 import {toSail} from './views';
 

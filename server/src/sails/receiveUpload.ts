@@ -1,9 +1,9 @@
 import type {IncomingMessage} from 'node:http';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {openLease} from '../memory';
+import type {ParsedUpload} from '../workers/parseUpload';
 import type {WorkerPool} from '../workers/pool';
 import {MAX_UPLOAD_BYTES} from './limits';
-import type {ParsedUpload} from './parseUpload';
 
 const checkSize = (bytes: number) => {
   if (bytes > MAX_UPLOAD_BYTES) {

@@ -16,12 +16,12 @@ import {
   sailUploadSchema,
 } from '@sailtrack/core/api/sails';
 import {requireVisibleUser} from '../access';
+import {orNotFound} from '../errors';
 import {meterBody} from '../http/bodies';
-import {orNotFound} from '../http/errors';
 import type {Routes} from '../http/types';
+import {MAX_ANALYSIS_BYTES} from '../workers/analysisText';
 import {createSail} from './create';
 import {sailDetailJson} from './detail';
-import {MAX_ANALYSIS_BYTES} from './limits';
 import {createUploadReceiver} from './receiveUpload';
 import {deleteSail, updateSail} from './update';
 import {sailUpdates} from './updates';

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {ANALYSIS_VERSION} from '@sailtrack/core/analysis';
 import {sailVisibleTo} from '../access';
 import type {Db} from '../database';
-import type {Audience} from './tables';
+import type {Audience} from '../database/tables/sails';
 
 /** Raise it with any change to the cut, the totals or the outline: stored summaries then go stale. */
 const SUMMARY_VERSION = 1;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {circlesOf} from '../accounts/zones';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import type {Disclosure, Summary} from './disclosure';
+import type {Disclosure, Summary} from '../workers/disclosure';
 import {findSource, type Source} from './selection';
 import {maxBytesOf, readTrack} from './tracks';
 

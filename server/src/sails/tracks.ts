@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {isoNow} from '@sailtrack/core/time';
 import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
+import {orNotFound} from '../errors';
+import type {ParsedUpload} from '../workers/parseUpload';
 import {TRACK_CHUNK_BYTES} from './limits';
-import type {ParsedUpload} from './parseUpload';
 
 interface StoredTrack {
   trackId: string;

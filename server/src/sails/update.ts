@@ -1,8 +1,8 @@
 import type {SailChanges} from '@sailtrack/core/api/sails';
 import {newerChanges} from '../changes';
 import type {Db} from '../database';
-import {orNotFound} from '../http/errors';
-import {analysisText} from './analysisText';
+import {orNotFound} from '../errors';
+import {analysisText} from '../workers/analysisText';
 import {boatColumns} from './boat';
 import {revising} from './revisions';
 import {removeTrack} from './tracks';

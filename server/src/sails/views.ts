@@ -4,7 +4,7 @@ import type {Sail} from '@sailtrack/core/api/sails';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';
-import type {Summary} from './disclosure';
+import type {Summary} from '../workers/disclosure';
 import {selectHistory, summariseNewSails} from './history';
 import {LISTED_COLUMNS, selectSails, type Source} from './selection';
 import {rebuildSummaries} from './summaries';

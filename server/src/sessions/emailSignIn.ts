@@ -3,9 +3,9 @@ import type {EmailSignIn} from '@sailtrack/core/api/accounts';
 import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import {createUser, findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
+import {createThrottle} from '../http/throttle';
 import {hashPassword, isRightPassword} from '../passwords/hashing';
-import {createThrottle} from './throttle';
 
 /** Gives the function that registers a user, or checks a password, and returns the user's id. */
 export const createEmailSignIn = ({db, config}: Context) => {

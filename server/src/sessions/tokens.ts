@@ -3,7 +3,7 @@ import {DAY_MS, isoNow, SECOND_MS} from '@sailtrack/core/time';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {prepared} from '../database/prepared';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 import {randomToken, sha256Hex} from '../secrets';
 
 /** Counted from the last refresh, and long enough for a boat laid up all winter. */

@@ -1,7 +1,7 @@
 import {move, transferableSymbol, valueSymbol} from 'piscina';
-import {discloseSummary, discloseTrack} from '../sails/disclosure';
-import {parseUpload} from '../sails/parseUpload';
 import {bulkIn} from './bulk';
+import {discloseSummary, discloseTrack} from './disclosure';
+import {parseUpload} from './parseUpload';
 
 /** What the worker threads can be asked to do. Each takes one argument that can be cloned. */
 const tasks = {parseUpload, discloseSummary, discloseTrack};

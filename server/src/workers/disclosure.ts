@@ -7,8 +7,8 @@ import {
   visibleOutline,
 } from '@sailtrack/core/privacy';
 import {cleanTrack, type Track} from '@sailtrack/core/track';
+import type {Audience} from '../database/tables/sails';
 import {decodeJson, encodeJson} from './json';
-import type {Audience} from './tables';
 
 // These run in a worker.
 

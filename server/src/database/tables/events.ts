@@ -3,7 +3,7 @@ import type {
   RegistrationStatus,
   ResultCode,
 } from '@sailtrack/core/limits';
-import type {Flag} from '../database/columns';
+import type {Flag} from '../columns';
 
 export interface EventTables {
   events: {

@@ -1,5 +1,5 @@
 import type {Generated} from 'kysely';
-import type {Flag} from '../database/columns';
+import type {Flag} from '../columns';
 
 export interface ChecklistTables {
   checklistItems: {

@@ -1,5 +1,5 @@
 import {LRUCache} from 'lru-cache';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 
 /** Allows `max` attempts for a key within a window that starts at the first. */
 export const createThrottle = (max: number, windowMs: number) => {

@@ -1,3 +1,4 @@
+import {lockUser} from '../accounts/queries';
 import type {Context} from '../context';
 import {eraseDeletedRows} from '../database';
 import {eraseDisownedPhotos} from '../media/photos';
@@ -5,7 +6,6 @@ import {queueRevocations} from '../providers/revocations';
 import {keepBerthHidden} from '../sails/boat';
 import {removeTrack} from '../sails/tracks';
 import {markSessionsDeleted} from '../sessions/tokens';
-import {lockUser} from './queries';
 
 /**
  * The schema's foreign keys decide what goes with the user and what stays for other people. Tracks

@@ -1,5 +1,7 @@
-import {ApiError} from '../http/errors';
-import {MAX_ANALYSIS_BYTES} from './limits';
+import {ApiError} from '../errors';
+import {MB} from '../memory';
+
+export const MAX_ANALYSIS_BYTES = 8 * MB;
 
 const stringify = (analysis: object) => {
   try {

@@ -1,6 +1,6 @@
 import type {Generated} from 'kysely';
 import type {Language, NightMode, UnitSystem} from '@sailtrack/core/limits';
-import type {Flag} from '../database/columns';
+import type {Flag} from '../columns';
 
 export interface AccountTables {
   users: {

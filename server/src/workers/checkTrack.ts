@@ -7,7 +7,7 @@ import {
   type Segment,
   type Track,
 } from '@sailtrack/core/track';
-import {ApiError} from '../http/errors';
+import {ApiError} from '../errors';
 
 export const tooManyPoints = () =>
   new ApiError(

@@ -1,8 +1,8 @@
 import type {FastifyRequest} from 'fastify';
+import {ApiError} from '../errors';
+import type {App, Viewer} from '../http/types';
 import {photoLink} from '../media/links';
-import {sessionForToken} from '../sessions/tokens';
-import {ApiError} from './errors';
-import type {App, Viewer} from './types';
+import {sessionForToken} from './tokens';
 
 export const viewerOf = (request: FastifyRequest, id: string): Viewer => {
   const {config, sign} = request.server.ctx;

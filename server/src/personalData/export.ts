@@ -1,12 +1,12 @@
 import type {AccountExport} from '@sailtrack/core/api/export';
 import {isoNow} from '@sailtrack/core/time';
+import {findUser} from '../accounts/queries';
 import {exportBoats} from '../boats/export';
 import type {Context} from '../context';
 import {exportRacing} from '../events/export';
 import type {Viewer} from '../http/types';
 import {exportSocial} from '../posts/export';
 import {ownSails} from '../sails/views';
-import {findUser} from './queries';
 
 export const exportAccount = async (
   ctx: Context,

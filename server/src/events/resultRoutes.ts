@@ -1,0 +1,51 @@
+import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/clubs';
+import {idParamsSchema} from '@sailtrack/core/api/common';
+import {blockedWith} from '../access';
+import type {App} from '../http/types';
+import {requireEventAsAdmin, requireEventRow} from './queries';
+import {loadResults, publishResults, toResult} from './results';
+import type {Announce} from './routes';
+
+const params = idParamsSchema;
+const response = {200: resultsSchema};
+
+export const resultRoutes = (app: App, announce: Announce) => {
+  const {db} = app.ctx;
+
+  const resultsFor = async (viewerId: string, eventId: string) => {
+    const {status} = await requireEventRow(db, eventId);
+    const rows = status === 'official' ? await loadResults(db, eventId) : [];
+    const blockedIds = await blockedWith(db, viewerId);
+    return {results: rows.map(row => toResult(row, blockedIds))};
+  };
+
+  app.get(
+    '/events/:id/results',
+    {
+      schema: {
+        summary: 'Official results; none until published',
+        params,
+        response,
+      },
+    },
+    ({viewer, params: {id}}) => resultsFor(viewer.id, id),
+  );
+
+  app.put(
+    '/events/:id/results',
+    {
+      schema: {
+        summary: 'Publish or correct the official results',
+        params,
+        body: newResultsSchema,
+        response,
+      },
+    },
+    async ({viewer, params: {id}, body}) => {
+      await requireEventAsAdmin(db, viewer.id, id);
+      await publishResults(db, id, body.results);
+      await announce(id);
+      return resultsFor(viewer.id, id);
+    },
+  );
+};
