@@ -14,12 +14,7 @@ export const ScreenContext = createContext<ScreenInfo>({
   first: true,
 });
 
-export const VisibleContext = createContext(true);
-
 export const useScreenInfo = (): ScreenInfo => useContext(ScreenContext);
-
-/** False while another screen or tab covers this one. Screens stay mounted there. */
-export const useIsVisible = (): boolean => useContext(VisibleContext);
 
 export const useBarButtonPress = (
   onPress: (buttonId: string) => void,

@@ -1,10 +1,9 @@
 import {AppState} from 'react-native';
 import {dropTokens, holdTokens} from '../client/tokens';
 import {watchConnection} from '../device/network';
-import {api} from '../store/api';
 import {currentAccount} from '../store/currentAccount';
 import {selectGps} from '../store/gps';
-import {connectionChanged} from '../store/network';
+import {cameBack, connectionChanged} from '../store/network';
 import {selectUserId} from '../store/session';
 import {store} from '../store/store';
 import {watch} from '../store/watch';
@@ -47,10 +46,9 @@ export const startSync = () => {
 
   watchConnection(online => {
     store.dispatch(connectionChanged(online));
-    const {onOnline, onOffline} = api.internalActions;
-    store.dispatch(online ? onOnline() : onOffline());
     if (online) {
       resumeSending();
+      store.dispatch(cameBack());
       catchUp();
     }
   });
@@ -60,6 +58,7 @@ export const startSync = () => {
     if (state === 'active') {
       void sendDue();
       void queueUnsentSails(currentAccount());
+      store.dispatch(cameBack());
       catchUp();
     }
   });

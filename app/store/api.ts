@@ -1,4 +1,8 @@
-import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryFn,
+  buildCreateApi,
+  coreModule,
+} from '@reduxjs/toolkit/query/react';
 import {
   type Call,
   type Failure,
@@ -6,6 +10,7 @@ import {
   request,
   requestOrRecall,
 } from '../client';
+import {queryHooks} from './queryHooks';
 import {selectAccount} from './session';
 
 interface QueryOptions {
@@ -31,6 +36,8 @@ const baseQuery: BaseQueryFn<
   }
 };
 
+const createApi = buildCreateApi(coreModule(), queryHooks);
+
 /**
  * The server's state. Each topic adds its endpoints with `injectEndpoints`. `Sail` and `Me` are
  * invalidated when the server confirms a change to one of my sails or to my account.
@@ -38,6 +45,6 @@ const baseQuery: BaseQueryFn<
 export const api = createApi({
   baseQuery,
   tagTypes: ['Sail', 'Me'],
-  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

@@ -1,6 +1,6 @@
 import {DETAIL_ZOOM, type Viewport} from '@sailtrack/core/chart';
 import {type RefObject, useEffect, useRef, useState} from 'react';
-import {useIsVisible} from '../../navigation/screenContext';
+import {useIsVisible} from '../../helpers/visibility';
 import {selectOnline} from '../../store/network';
 import {useStoreState} from '../../store/store';
 import {SURVEYED} from './style/cellLayers';

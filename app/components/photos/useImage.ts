@@ -1,8 +1,7 @@
 import {useEffect, useState} from 'react';
 import {fileUri} from '../../device/files';
 import {photoKind} from '../../device/photoSource';
-import {selectOnline} from '../../store/network';
-import {useStoreState} from '../../store/store';
+import {useRecheck} from '../../store/useRecheck';
 
 /** The `Image` props for a link, a picked photo or a kept file, and whether it failed to load. */
 export const useImage = (source: string | null) => {
@@ -19,12 +18,7 @@ export const useImage = (source: string | null) => {
     }
   }, [kept, source]);
 
-  const online = useStoreState(selectOnline);
-  useEffect(() => {
-    if (online) {
-      setFailedSource(undefined);
-    }
-  }, [online]);
+  useRecheck(() => setFailedSource(undefined));
 
   const uri = kept ? found?.source === source && found.uri : source;
   const failed = failedSource === source;

@@ -1,6 +1,4 @@
 import {SECOND_MS} from '@sailtrack/core/time';
-import {useIsVisible} from '../../navigation/screenContext';
-import {useOnReturn} from '../../navigation/useOnReturn';
 import {useEventQuery} from '../../store/eventsApi';
 
 /** A sailor waits on this screen to be accepted, and for the race to go live. */
@@ -11,11 +9,5 @@ export interface EventProps {
 }
 
 /** An event, kept fresh while its screen is in view. */
-export const useEvent = (eventId: string) => {
-  const query = useEventQuery(eventId, {
-    refetchOnMountOrArgChange: true,
-    pollingInterval: useIsVisible() ? REFRESH_MS : 0,
-  });
-  useOnReturn(query.refetch);
-  return query;
-};
+export const useEvent = (eventId: string) =>
+  useEventQuery(eventId, {pollingInterval: REFRESH_MS});

@@ -7,10 +7,7 @@ import {useStoreState} from '../../store/store';
 /** Events that my boats are registered for, those nearest to a moment first. It works offline. */
 export const useMyEvents = (nearT: number): MyEvent[] => {
   const skip = !useStoreState(selectSignedIn);
-  const {data} = useMyEventsQuery(undefined, {
-    skip,
-    refetchOnMountOrArgChange: true,
-  });
+  const {data} = useMyEventsQuery(undefined, {skip});
   return useMemo(() => {
     const awayMs = ({startsAt}: MyEvent) =>
       Math.abs(Date.parse(startsAt) - nearT);

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useIsVisible} from '../../navigation/screenContext';
+import {useIsVisible} from '../../helpers/visibility';
 import type {Playhead, TimeRange} from '../../ui/charts/playhead';
 
 export const RATES = [1, 10, 60];

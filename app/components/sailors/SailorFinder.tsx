@@ -4,9 +4,9 @@ import {useText} from '../../locale/text';
 import {selectRelations} from '../../services/social';
 import {useSailorSearchInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {usePages} from '../../store/usePages';
 import {SearchBox} from '../../ui/forms/SearchBox';
 import {List} from '../../ui/lists/List';
-import {usePages} from '../../ui/lists/usePages';
 import {useSettled} from '../../ui/useSettled';
 import {messages} from './messages';
 

@@ -1,5 +1,4 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useOnReturn} from '../../navigation/useOnReturn';
 import {selectUserId} from '../../store/session';
 import {
   type SailorListName,
@@ -10,7 +9,7 @@ import {
   useSailorProfileQuery,
 } from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
-import {usePages} from '../../ui/lists/usePages';
+import {usePages} from '../../store/usePages';
 import {type Relations, selectRelations} from './relations';
 
 export const useIsMe = (userId: string | undefined) =>
@@ -18,18 +17,14 @@ export const useIsMe = (userId: string | undefined) =>
 
 export const useProfile = (userId: string | undefined) => {
   const useQuery = useIsMe(userId) ? useOwnProfileQuery : useSailorProfileQuery;
-  const query = useQuery(userId ?? skipToken, {
-    refetchOnMountOrArgChange: true,
-  });
-  useOnReturn(() => userId && query.refetch());
-  return query;
+  return useQuery(userId ?? skipToken);
 };
 
 export const usePostsBy = (userId: string) => {
   const useQuery = useIsMe(userId)
     ? useOwnPostsInfiniteQuery
     : useSailorPostsInfiniteQuery;
-  return usePages(useQuery(userId, {refetchOnMountOrArgChange: true}));
+  return usePages(useQuery(userId));
 };
 
 const hasLeft = (
@@ -48,9 +43,7 @@ const hasLeft = (
 export const useSailorList = (name: SailorListName) => {
   const mine = useIsMe(name.userId);
   const relations = useStoreState(selectRelations);
-  const {list} = usePages(
-    useSailorListInfiniteQuery(name, {refetchOnMountOrArgChange: true}),
-  );
+  const {list} = usePages(useSailorListInfiniteQuery(name));
   return {
     ...list,
     items: list.items?.filter(

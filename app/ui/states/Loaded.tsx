@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {isGone} from '../../client';
 import {Failed} from './Failed';
 import {Loading} from './Loading';
 
@@ -8,12 +7,12 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's data, or its loading or error state. What the server withdrew is not kept on show. */
+/** A query's data, or its loading or error state. */
 export const Loaded = <Data,>({
   query: {data, error, refetch},
   children,
 }: LoadedProps<Data>) => {
-  if (data !== undefined && !isGone(error)) {
+  if (data !== undefined) {
     return children(data);
   }
   return error ? <Failed error={error} onRetry={refetch} /> : <Loading />;

@@ -2,7 +2,6 @@ import {isUpcoming} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {EventRow} from '../../components/race/EventRow';
 import {useText} from '../../locale/text';
-import {useOnReturn} from '../../navigation/useOnReturn';
 import {useMyEventsQuery} from '../../store/eventsApi';
 import {Section} from '../../ui/forms/Section';
 import {messages} from './messages';
@@ -12,10 +11,7 @@ const MAX_SHOWN = 3;
 /** The way to today's race, in one tap and with no connection. */
 export const NextEvents: FC = () => {
   const text = useText();
-  const {data, refetch} = useMyEventsQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
-  useOnReturn(refetch);
+  const {data} = useMyEventsQuery();
   const events = (data?.items ?? [])
     .filter(event => isUpcoming(event, Date.now()))
     .reverse()

@@ -11,8 +11,8 @@ import {useShownPosts} from '../../services/social';
 import {selectUserId} from '../../store/session';
 import {useFeedInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
+import {usePages} from '../../store/usePages';
 import {List} from '../../ui/lists/List';
-import {usePages} from '../../ui/lists/usePages';
 import {messages} from './messages';
 import {RequestsNotice} from './RequestsNotice';
 

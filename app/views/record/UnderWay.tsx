@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {LocationNotice} from '../../components/gps/LocationNotice';
+import {useIsVisible} from '../../helpers/visibility';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
-import {useIsVisible} from '../../navigation/screenContext';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useGps} from '../../services/gps';
 import {

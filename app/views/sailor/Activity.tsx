@@ -9,10 +9,10 @@ import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {usePostsBy, useShownPosts} from '../../services/social';
 import {useSailorSailsInfiniteQuery} from '../../store/socialApi';
+import {usePages} from '../../store/usePages';
 import {Segments} from '../../ui/forms/Segments';
 import {Column} from '../../ui/Layout';
 import {List} from '../../ui/lists/List';
-import {usePages} from '../../ui/lists/usePages';
 import {messages} from './messages';
 
 interface ActivityProps {

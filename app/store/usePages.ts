@@ -1,9 +1,8 @@
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Page} from '@sailtrack/core/api/common';
 import {useEffect, useMemo, useState} from 'react';
-import type {Saved} from '../../client';
-import {useOnReturn} from '../../navigation/useOnReturn';
-import type {Cursor} from '../../store/paging';
+import type {Saved} from '../client';
+import type {Cursor} from './paging';
 
 interface PagedQuery<Item> {
   data?: InfiniteData<Saved<Page<Item>>, Cursor>;
@@ -17,19 +16,12 @@ interface PagedQuery<Item> {
   refetch: (options?: {refetchCachedPages?: boolean}) => unknown;
 }
 
-/** Any deeper, and a return to the screen would cost many requests and move what is being read. */
-const PAGES_RELOADED_ON_RETURN = 3;
-
 /** An `infiniteQuery` as the props of a `List`, and when its copy was saved if it came from disk. */
 export const usePages = <Item>(query: PagedQuery<Item>) => {
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  const refetch = (refetchCachedPages: boolean) =>
-    !query.isUninitialized && query.refetch({refetchCachedPages});
-
-  useOnReturn(
-    () => (pages?.length ?? 0) <= PAGES_RELOADED_ON_RETURN && refetch(true),
-  );
+  const reloadFromTop = () =>
+    !query.isUninitialized && query.refetch({refetchCachedPages: false});
 
   // A list says only once that its end is near, and a reload may be under way just then.
   const [wantsMore, setWantsMore] = useState(false);
@@ -49,9 +41,9 @@ export const usePages = <Item>(query: PagedQuery<Item>) => {
       items,
       error: query.error,
       loadingMore: query.isFetchingNextPage,
-      onRefresh: () => refetch(false),
+      onRefresh: reloadFromTop,
       onRetry: () =>
-        query.isFetchNextPageError ? query.fetchNextPage() : refetch(false),
+        query.isFetchNextPageError ? query.fetchNextPage() : reloadFromTop(),
       onEndReached: () =>
         !query.error && !query.isFetchingNextPage && setWantsMore(true),
     },
