@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import {destination, type LatLon} from '@sailtrack/core/geo';
 import {CASCAIS_BAY} from '@sailtrack/core/simulator';
 import {type Account, openSignedIn, signUp} from './support/accounts';

@@ -1,15 +1,16 @@
+import type {Page} from '@sailtrack/core/api/common';
 import type {
   CalendarQuery,
   EventChanges,
   MyEvent,
   NewEvent,
-  NewResult,
+} from '@sailtrack/core/api/events';
+import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
+import type {
   Registration,
   RegistrationChanges,
-  Result,
-} from '@sailtrack/core/api/clubs';
-import type {Page} from '@sailtrack/core/api/common';
-import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
+} from '@sailtrack/core/api/registrations';
+import type {NewResult, Result} from '@sailtrack/core/api/results';
 import type {Saved} from '../client';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';

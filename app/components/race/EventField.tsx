@@ -1,4 +1,4 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {useField} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';

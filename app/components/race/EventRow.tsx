@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';

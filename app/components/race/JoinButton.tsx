@@ -1,4 +1,4 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {courseCrosses} from '@sailtrack/core/race';
 import type {FC} from 'react';

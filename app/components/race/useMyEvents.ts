@@ -1,4 +1,4 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {useMemo} from 'react';
 import {useMyEventsQuery} from '../../store/eventsApi';
 import {selectSignedIn} from '../../store/session';

@@ -1,5 +1,6 @@
-import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {LiveStanding} from '@sailtrack/core/api/live';
+import type {Result} from '@sailtrack/core/api/results';
 import {elapsedSince, layoutAt} from '@sailtrack/core/race';
 import {joinFacts, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';

@@ -1,6 +1,7 @@
-import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
 import type {ErrorCode} from '@sailtrack/core/api/errors';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
+import type {Result} from '@sailtrack/core/api/results';
 import {SECOND_MS} from '@sailtrack/core/time';
 import {useEffect, useState} from 'react';
 import {selectAccount} from '../../store/session';

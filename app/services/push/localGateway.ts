@@ -1,5 +1,5 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import partition from 'lodash/partition';

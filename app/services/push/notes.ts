@@ -1,5 +1,5 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {HOUR_MS} from '@sailtrack/core/time';
 import {format} from 'date-fns/format';
 import type {Note, Reminder} from '../../device/notifications.types';

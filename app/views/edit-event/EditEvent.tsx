@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import type {Layout} from '@sailtrack/core/race';
 import {type FC, useState} from 'react';

@@ -1,5 +1,6 @@
-import type {Registration, Result} from '@sailtrack/core/api/clubs';
 import type {LiveStanding} from '@sailtrack/core/api/live';
+import type {Registration} from '@sailtrack/core/api/registrations';
+import type {Result} from '@sailtrack/core/api/results';
 import type {ResultCode} from '@sailtrack/core/limits';
 import {draftResults} from '@sailtrack/core/race';
 

@@ -1,4 +1,4 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {withEventStart} from '@sailtrack/core/race';
 import type {Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';

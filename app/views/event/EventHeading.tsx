@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChartMap} from '../../components/map';

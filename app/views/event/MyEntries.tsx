@@ -1,4 +1,4 @@
-import type {MyEvent} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';

@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import {isOpen} from '@sailtrack/core/race';
 import type {FC} from 'react';
 import {useText} from '../../locale/text';

@@ -1,4 +1,5 @@
-import type {MyEvent, Registration} from '@sailtrack/core/api/clubs';
+import type {MyEvent} from '@sailtrack/core/api/events';
+import type {Registration} from '@sailtrack/core/api/registrations';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useMyBoatsQuery} from '../../store/boatsApi';

@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {boundsOf, steadyBounds} from '@sailtrack/core/chart';
 import {layoutBuoys} from '@sailtrack/core/race';

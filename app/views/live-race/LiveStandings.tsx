@@ -1,5 +1,6 @@
-import type {RaceEvent, Result} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
+import type {Result} from '@sailtrack/core/api/results';
 import {isOpen} from '@sailtrack/core/race';
 import {DAY_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';

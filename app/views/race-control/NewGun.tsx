@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import {type FC, useState} from 'react';
 import {useText} from '../../locale/text';

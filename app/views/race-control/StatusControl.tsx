@@ -1,4 +1,4 @@
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {EventStatus} from '@sailtrack/core/limits';
 import type {FC} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';

@@ -1,4 +1,4 @@
-import type {Registration} from '@sailtrack/core/api/clubs';
+import type {Registration} from '@sailtrack/core/api/registrations';
 import type {RegistrationStatus} from '@sailtrack/core/limits';
 import type {FC} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';

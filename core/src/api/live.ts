@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {RESULT_CODES} from '../limits';
-import {eventSchema, type RaceEvent, type Result, resultSchema} from './clubs';
+import {eventSchema, type RaceEvent} from './events';
+import {type Result, resultSchema} from './results';
 import {idSchema, latLonSchema, timeSchema} from './common';
 import type {ErrorCode} from './errors';
 import {trackSchema} from './sails';

@@ -6,7 +6,7 @@ import type {
   MyEvent,
   NewEvent,
   RaceEvent,
-} from '@sailtrack/core/api/clubs';
+} from '@sailtrack/core/api/events';
 import type {Page} from '@sailtrack/core/api/common';
 import {type Layout, STILL_UPCOMING_MS} from '@sailtrack/core/race';
 import {isAboard} from '../access';

@@ -2,7 +2,7 @@ import {
   newRegistrationSchema,
   registrationChangesSchema,
   registrationSchema,
-} from '@sailtrack/core/api/clubs';
+} from '@sailtrack/core/api/registrations';
 import {idParamsSchema, idSchema, pageSchema} from '@sailtrack/core/api/common';
 import {requireBoatAboard} from '../access';
 import {isAdmin} from '../clubs/queries';

@@ -1,7 +1,7 @@
 import type {
   Registration,
   RegistrationChanges,
-} from '@sailtrack/core/api/clubs';
+} from '@sailtrack/core/api/registrations';
 import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
 import {isOpen} from '@sailtrack/core/race';
 import {isoNow} from '@sailtrack/core/time';

@@ -1,4 +1,4 @@
-import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/clubs';
+import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/results';
 import {idParamsSchema} from '@sailtrack/core/api/common';
 import {blockedWith} from '../access';
 import type {App} from '../http/types';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {NewResult, Result} from '@sailtrack/core/api/clubs';
+import type {NewResult, Result} from '@sailtrack/core/api/results';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
 

@@ -3,7 +3,7 @@ import {
   eventChangesSchema,
   myEventSchema,
   newEventSchema,
-} from '@sailtrack/core/api/clubs';
+} from '@sailtrack/core/api/events';
 import {
   idParamsSchema,
   noContentSchema,

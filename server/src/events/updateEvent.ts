@@ -1,4 +1,4 @@
-import type {EventChanges} from '@sailtrack/core/api/clubs';
+import type {EventChanges} from '@sailtrack/core/api/events';
 import type {Course, Layout} from '@sailtrack/core/race';
 import {isoTime} from '@sailtrack/core/time';
 import {type Db, lockRows} from '../database';

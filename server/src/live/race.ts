@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import type {RaceEvent} from '@sailtrack/core/api/clubs';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {LatLon} from '@sailtrack/core/geo';
 import {type Circle, isHidden} from '@sailtrack/core/privacy';
 import {advance, NOT_STARTED, type Progress} from '@sailtrack/core/race';
