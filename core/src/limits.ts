@@ -31,6 +31,7 @@ export const MAX_PRIVACY_RADIUS_M = 2000;
 /** The home port included. */
 export const MAX_ZONES = 50;
 export const MAX_BOW_OFFSET_M = 30;
+export const MAX_WIND_KN = 99;
 
 /** 23 days at one fix a second. */
 export const MAX_SAIL_POINTS = 2_000_000;

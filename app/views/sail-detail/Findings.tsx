@@ -47,9 +47,12 @@ export const Findings: FC<FindingsProps> = ({analysed, onEnterWind}) => {
       ))}
       {wind && (
         <Text variant="caption">
-          {text(messages[`wind.${wind.source}`], {
-            direction: format.direction(wind.fromDeg),
-          })}
+          {text(
+            messages[wind.source === 'entered' ? 'wind.entered' : 'wind.track'],
+            {
+              direction: format.direction(wind.fromDeg),
+            },
+          )}
         </Text>
       )}
       {onEnterWind && found.some(({id}) => id === 'noBeat') && (

@@ -1,56 +1,49 @@
 import {
   findTurns,
+  type Span,
   type Timeline,
   timelineOf,
+  type Turn,
   withoutStretches,
 } from '../timeline';
-import {cleanTrack, sliceTrack, type Track, trackTotals} from '../track';
-import {enteredWind, estimateWind, windAnglesDeg} from '../wind';
+import {cleanTrack, sliceTrack, type Track} from '../track';
+import {findWinds, pointingIn, type Wind, windAnglesDeg} from '../wind';
 import {findBoards} from './boards';
+import {currentOver} from './current';
+import {windKnOver} from './instruments';
 import {legSpansOf, measureLeg} from './legs';
 import {countsOf, findManoeuvres, plainTurns} from './manoeuvres';
 import {findShifts} from './shifts';
 import {summariseStarts} from './starts';
+import {sailTotals} from './totals';
 import type {AnalysedSail, SailEdits} from './types';
 
-type Seamanship = Pick<
-  AnalysedSail,
-  'timeline' | 'wind' | 'manoeuvres' | 'legs' | 'shifts'
->;
-
-const readSailing = (
+/** All that depends on the wind. */
+const sailingIn = (
   timeline: Timeline,
-  {windFromDeg = null, motoring = []}: Partial<SailEdits>,
-): Seamanship => {
-  const spells = withoutStretches(timeline, timeline.spells, motoring);
-  const turns = findTurns(timeline, spells);
-  const estimate =
-    windFromDeg === null
-      ? estimateWind(timeline, spells, turns)
-      : enteredWind(timeline, turns, windFromDeg);
-  if (!estimate) {
-    return {
-      timeline: {...timeline, anglesDeg: new Float64Array(0)},
-      wind: null,
-      manoeuvres: plainTurns(timeline, turns),
-      legs: [],
-      shifts: [],
-    };
-  }
-
-  const {wind, pointing} = estimate;
+  spells: Span[],
+  turns: Turn[],
+  wind: Wind,
+) => {
   const anglesDeg = windAnglesDeg(timeline, spells, wind.fromDegAt);
-  const sailing = {...timeline, anglesDeg, ...pointing};
+  const sailing = {
+    ...timeline,
+    anglesDeg,
+    ...pointingIn(timeline, turns, wind),
+  };
   const boards = spells.flatMap(spell =>
     findBoards(timeline, anglesDeg, spell),
   );
   const legs = boards
     .flatMap(board => legSpansOf(sailing, board))
     .map(leg => measureLeg(sailing, leg));
+  const manoeuvres = findManoeuvres(sailing, turns, boards);
   return {
     timeline: sailing,
     wind,
-    manoeuvres: findManoeuvres(sailing, turns, boards),
+    current: currentOver(sailing, legs),
+    ...countsOf(manoeuvres),
+    manoeuvres,
     legs,
     shifts: findShifts(sailing, legs),
   };
@@ -64,18 +57,40 @@ export const analyseSail = (
   const track = cleanTrack(
     edits.trim ? sliceTrack(recorded, edits.trim) : recorded,
   );
-  const totals = trackTotals(track);
+  const {motoring = []} = edits;
+  const totals = sailTotals(track, motoring);
   if (!totals) {
     return null;
   }
   const timeline = timelineOf(track);
-  const sailing = readSailing(timeline, edits);
-  return {
+  const span = {from: 0, to: timeline.t.length - 1};
+  const spells = withoutStretches(timeline, timeline.spells, motoring);
+  const turns = findTurns(timeline, spells);
+  const sail = {
     ...totals,
     track,
-    span: {from: 0, to: timeline.t.length - 1},
-    ...sailing,
-    ...countsOf(sailing.manoeuvres),
+    span,
+    motoring,
+    windKn: edits.windKn ?? windKnOver(timeline, span),
     starts: summariseStarts(track, timeline, edits.starts ?? []),
   };
+  const candidates = findWinds(timeline, spells, turns, edits).map(wind => ({
+    ...sail,
+    ...sailingIn(timeline, spells, turns, wind),
+    candidates: [],
+  }));
+  return (
+    candidates.find(({wind}) => wind.sure) ?? {
+      ...sail,
+      timeline: {...timeline, anglesDeg: new Float64Array(0)},
+      wind: null,
+      candidates,
+      current: null,
+      tacks: 0,
+      gybes: 0,
+      manoeuvres: plainTurns(timeline, turns),
+      legs: [],
+      shifts: [],
+    }
+  );
 };

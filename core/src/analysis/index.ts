@@ -1,6 +1,7 @@
 export type {Start} from '../start';
 export * from './analyseSail';
 export * from './polar';
+export * from './question';
 export * from './report';
 export * from './road/suggestTrim';
 export * from './series';

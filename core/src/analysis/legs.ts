@@ -2,6 +2,7 @@ import {RAD_PER_DEG} from '../geo';
 import {rounded} from '../maths';
 import {type Board, foldSpans} from './boards';
 import {meanOver, piecesOf, secondsIn, type Span} from '../timeline';
+import {heelDegOver, windKnOver} from './instruments';
 import type {Sailing} from './sailing';
 import type {Leg, LegSpan, PointOfSail, WindwardTimeline} from './types';
 
@@ -84,5 +85,7 @@ export const measureLeg = (timeline: WindwardTimeline, leg: LegSpan): Leg => {
     avgSogKn: rounded(meanOver(timeline.sogKn, own), 2),
     vmgKn: rounded(meanVmgKn(timeline, own), 2),
     windAngleDeg: rounded(meanAngleDeg(timeline.anglesDeg, own), 1),
+    windKn: windKnOver(timeline, own),
+    heelDeg: heelDegOver(timeline, own),
   };
 };

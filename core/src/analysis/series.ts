@@ -1,5 +1,6 @@
 import {wrap360} from '../geo';
 import {firstIndexFrom, positionAt} from '../track';
+import {heelDegOver, windKnOver} from './instruments';
 import {meanVmgKn} from './legs';
 import {meanOver, overlapOf, type Span} from '../timeline';
 import type {AnalysedSail, Moment, Side} from './types';
@@ -10,6 +11,9 @@ export interface SeriesPoint extends Moment {
   vmgKn: number | null;
   side: Side | null;
   windFromDeg: number | null;
+  /** Both are `null` without an instrument. */
+  windKn: number | null;
+  heelDeg: number | null;
 }
 
 /** Every `stride`th sample, and the last. */
@@ -41,6 +45,8 @@ export const sailSeries = (
       vmgKn: leg && meanVmgKn(timeline, overlapOf(near, leg)),
       side: leg && leg.side,
       windFromDeg: wind && wrap360(wind.fromDegAt(t[sample])),
+      windKn: windKnOver(timeline, near),
+      heelDeg: heelDegOver(timeline, near),
     };
   };
   return timeline.segments

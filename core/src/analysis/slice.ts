@@ -1,9 +1,11 @@
-import {meanDirectionDeg} from '../geo';
 import {overlapOf, spanOf} from '../timeline';
-import {sliceTrack, type Stretch, trackTotals} from '../track';
-import {compassDeg} from '../wind';
+import {sliceTrack, type Stretch} from '../track';
+import {meanWindDeg} from '../wind';
+import {currentOver} from './current';
+import {windKnOver} from './instruments';
 import {measureLeg} from './legs';
 import {countsOf} from './manoeuvres';
+import {sailTotals} from './totals';
 import type {AnalysedSail} from './types';
 
 /**
@@ -16,7 +18,7 @@ export const sliceSail = (
 ): AnalysedSail | null => {
   const {timeline, wind} = sail;
   const track = sliceTrack(sail.track, stretch);
-  const totals = trackTotals(track);
+  const totals = sailTotals(track, sail.motoring);
   if (!totals) {
     return null;
   }
@@ -24,22 +26,30 @@ export const sliceSail = (
   const [fromMs, toMs] = [stretch.from, stretch.to].map(Date.parse);
   const isWithin = ({t}: {t: number}) => fromMs <= t && t <= toMs;
   const manoeuvres = sail.manoeuvres.filter(isWithin);
-  const windsDeg = wind?.series.filter(isWithin).map(({fromDeg}) => fromDeg);
+  const readings = wind?.series.filter(isWithin);
+  const legs = sail.legs
+    .map(leg => ({...leg, ...overlapOf(leg, span)}))
+    .filter(({from, to}) => from < to)
+    .map(leg => measureLeg(timeline, leg));
+  const isMeasured = sail.windKn === windKnOver(timeline, sail.span);
   return {
     ...totals,
     track,
     timeline,
     span,
+    motoring: sail.motoring,
     wind:
-      wind && windsDeg?.length
-        ? {...wind, fromDeg: compassDeg(meanDirectionDeg(windsDeg))}
+      wind && readings?.length
+        ? {...wind, fromDeg: meanWindDeg(readings)}
         : wind,
+    candidates: sail.candidates.map(candidate =>
+      sliceSail(candidate, stretch)!,
+    ),
+    windKn: isMeasured ? windKnOver(timeline, span) : sail.windKn,
+    current: currentOver(timeline, legs),
     ...countsOf(manoeuvres),
     manoeuvres,
-    legs: sail.legs
-      .map(leg => ({...leg, ...overlapOf(leg, span)}))
-      .filter(({from, to}) => from < to)
-      .map(leg => measureLeg(timeline, leg)),
+    legs,
     shifts: sail.shifts.filter(isWithin),
     starts: sail.starts.filter(({gunAt}) => isWithin({t: Date.parse(gunAt)})),
   };

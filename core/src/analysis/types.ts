@@ -2,11 +2,12 @@ import type {LatLon} from '../geo';
 import type {Start} from '../start';
 import type {Span, Timeline} from '../timeline';
 import type {Stretch, Totals, Track} from '../track';
-import type {Wind} from '../wind';
+import type {Wind, WindTold} from '../wind';
 
 /** What the sailor adds to a track. The track itself never changes. */
-export interface SailEdits {
-  windFromDeg: number | null;
+export interface SailEdits extends WindTold {
+  /** The wind's strength, as typed. */
+  windKn?: number | null;
   /** The part to keep. */
   trim: Stretch | null;
   /** Under engine or on tow. */
@@ -16,6 +17,8 @@ export interface SailEdits {
 
 export const NO_EDITS: SailEdits = {
   windFromDeg: null,
+  windAnswerDeg: null,
+  windKn: null,
   trim: null,
   motoring: [],
   starts: [],
@@ -61,12 +64,21 @@ export interface Leg extends LegSpan {
   /** Positive towards the wind. */
   vmgKn: number;
   windAngleDeg: number;
+  /** Both are means, and `null` without an instrument. Heel is to either side. */
+  windKn: number | null;
+  heelDeg: number | null;
 }
 
 export interface Shift extends Moment {
   /** Positive when the wind veered (went right). */
   deltaDeg: number;
   effect: 'lift' | 'header';
+}
+
+/** The mean set and drift of the water. */
+export interface Current {
+  towardsDeg: number;
+  kn: number;
 }
 
 export interface StartSummary {
@@ -86,8 +98,15 @@ export interface AnalysedSail extends Totals {
   timeline: WindwardTimeline;
   /** The samples that this covers. */
   span: Span;
-  /** `null` where there is no telling. */
+  /** As marked, in the whole sail. */
+  motoring: Stretch[];
+  /** `null` where there is no telling, or two winds fit. Then nothing that depends on it is here either. */
   wind: Wind | null;
+  /** Where two winds fit, the sail as it reads under each, the likelier first. Otherwise none. */
+  candidates: AnalysedSail[];
+  /** As typed, or else the instruments' mean. */
+  windKn: number | null;
+  current: Current | null;
   tacks: number;
   gybes: number;
   manoeuvres: Manoeuvre[];

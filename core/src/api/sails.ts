@@ -4,6 +4,7 @@ import {
   MAX_BOW_OFFSET_M,
   MAX_SAIL_NUMBER_LENGTH,
   MAX_TITLE_LENGTH,
+  MAX_WIND_KN,
   VISIBILITIES,
 } from '../limits';
 import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
@@ -25,6 +26,15 @@ const stretchSchema = z
 
 const sailEditsSchema = z.object({
   windFromDeg: z.number().min(0).max(360).nullable(),
+  windAnswerDeg: z
+    .number()
+    .min(0)
+    .max(360)
+    .nullish()
+    .describe(
+      'Roughly where the wind came from: it picks one of two winds that fit the track',
+    ),
+  windKn: z.number().min(0).max(MAX_WIND_KN).nullish(),
   trim: stretchSchema.nullable(),
   motoring: z.array(stretchSchema).max(MAX_MARKED_MOMENTS),
   starts: z

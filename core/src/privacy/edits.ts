@@ -15,6 +15,8 @@ export const cutEdits = (
   const spans = visible.map(({t}) => ({fromMs: t[0], toMs: t[t.length - 1]}));
   return {
     windFromDeg: edits.windFromDeg,
+    windAnswerDeg: edits.windAnswerDeg,
+    windKn: edits.windKn,
     trim: null,
     motoring: edits.motoring.flatMap(stretch => {
       const beganMs = Date.parse(stretch.from);

@@ -1,3 +1,4 @@
+export * from './channels';
 export * from './grid';
 export * from './spells';
 export * from './timeline';

@@ -1,6 +1,7 @@
 import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../geo';
 import {quantile} from '../maths';
 import type {Track} from '../track';
+import {type Channels, channelsOf} from './channels';
 import {chordM, type Frame, type Grid, gridOf, type Span} from './grid';
 import {spellsUnderWay} from './spells';
 
@@ -13,6 +14,7 @@ export interface Timeline extends Grid {
   /** Not wrapped: a full circle to starboard adds 360, so that a difference is a turn. */
   courseDeg: Float64Array;
   spells: Span[];
+  channels: Channels;
 }
 
 /** Wobble of this share of a step's length leaves the course good to about 5°. */
@@ -90,6 +92,7 @@ export const timelineOf = (track: Track, shared?: Frame): Timeline => {
     sogKn: new Float64Array(grid.t.length),
     courseDeg: new Float64Array(grid.t.length),
     spells: spellsUnderWay(grid),
+    channels: channelsOf(track, grid),
   };
   for (const spell of timeline.spells) {
     steady(timeline, spell);

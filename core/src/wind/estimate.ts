@@ -1,12 +1,12 @@
-import {meanDirectionDeg, wrap180} from '../geo';
-import {median, sumOf} from '../maths';
+import {wrap180} from '../geo';
+import {bestOf, median, sumOf} from '../maths';
 import {bisectorDeg, type Span, type Timeline, type Turn} from '../timeline';
 import {type Corner, findCorners} from './corners';
 import type {WindCurve} from './curve';
 import {gatherClues, NO_GO_DEG} from './evidence';
 import {likeliestWind} from './likeliest';
 import {followCourses, ROUGH_DEG, windAtCorners} from './refine';
-import {type Wind, windThrough} from './wind';
+import {meanWindDeg, type Wind, windThrough} from './wind';
 
 /** To the wind, over the ground. */
 export interface PointingAngles {
@@ -14,11 +14,6 @@ export interface PointingAngles {
   beatDeg: number;
   /** Any higher, and it was motoring or drifting. */
   noGoDeg: number;
-}
-
-interface WindEstimate {
-  wind: Wind;
-  pointing: PointingAngles;
 }
 
 /** One fair tack makes a beat; a couple of doubtful corners don't. */
@@ -45,28 +40,18 @@ const makeABeat = (tacks: Corner[]) =>
 const beatDegOf = (tacks: Corner[]) =>
   median(tacks.map(({angleDeg}) => Math.abs(angleDeg))) / 2;
 
-/**
- * A rough wind tells the tacks from the gybes; they then give the wind to a few degrees, and the
- * courses between them its shifts. `null` where the track holds no beat to tell it by.
- */
-export const estimateWind = (
+/** The tacks and gybes give the wind to a few degrees, and the courses between them its shifts. */
+const refined = (
   timeline: Timeline,
   spells: Span[],
-  turns: Turn[],
-): WindEstimate | null => {
-  const corners = findCorners(timeline, turns);
-  if (corners.length === 0) {
-    return null;
-  }
-  const rough = likeliestWind(timeline, gatherClues(timeline, spells, corners));
+  corners: Corner[],
+  rough: WindCurve,
+): Wind => {
   const tacks = cornersFacing(timeline, corners, rough, 0);
-  if (!makeABeat(tacks)) {
-    return null;
-  }
   const gybes = cornersFacing(timeline, corners, rough, 180);
   const beat = {
-    angleDeg: beatDegOf(tacks),
-    sogKn: median(tacks.map(({before}) => before.sogKn)),
+    angleDeg: tacks.length > 0 ? beatDegOf(tacks) : USUAL_BEAT_DEG,
+    sogKn: median(tacks.map(({before}) => before.sogKn)) ?? 1,
   };
   const readings = followCourses(
     timeline,
@@ -75,40 +60,53 @@ export const estimateWind = (
     windAtCorners(timeline, tacks, gybes, beat, rough),
   );
   const beating = readings.filter(({closeHauled}) => closeHauled);
-  return {
-    wind: windThrough(
-      readings,
-      'track',
-      meanDirectionDeg(
-        (beating.length > 0 ? beating : readings).map(({fromDeg}) => fromDeg),
-      ),
-    ),
-    pointing: {beatDeg: beat.angleDeg, noGoDeg: NO_GO_DEG.full},
-  };
+  return windThrough(
+    readings,
+    'track',
+    meanWindDeg(beating.length > 0 ? beating : readings),
+  );
 };
 
-/** The sailor's own figure holds all day. */
-export const enteredWind = (
+/** The winds that fit the track, the likelier first. */
+export const estimateWinds = (
+  timeline: Timeline,
+  spells: Span[],
+  turns: Turn[],
+  answerDeg: number | null,
+): Wind[] => {
+  const corners = findCorners(timeline, turns);
+  if (corners.length === 0) {
+    return [];
+  }
+  const rough = likeliestWind(timeline, gatherClues(timeline, spells, corners));
+  if (makeABeat(cornersFacing(timeline, corners, rough, 0))) {
+    return [refined(timeline, spells, corners, rough)];
+  }
+  if (!makeABeat(cornersFacing(timeline, corners, rough, 180))) {
+    return [];
+  }
+  const winds = [0, 180].map(turnedDeg =>
+    refined(timeline, spells, corners, t => rough(t) + turnedDeg),
+  );
+  return answerDeg === null
+    ? winds.map(wind => ({...wind, sure: false}))
+    : [bestOf(winds, ({fromDeg}) => -Math.abs(wrap180(fromDeg - answerDeg)))!];
+};
+
+export const pointingIn = (
   timeline: Timeline,
   turns: Turn[],
-  fromDeg: number,
-): WindEstimate => {
+  {source, fromDegAt}: Wind,
+): PointingAngles => {
   const tacks = cornersFacing(
     timeline,
     findCorners(timeline, turns),
-    () => fromDeg,
+    fromDegAt,
     0,
   );
-  const series = timeline.segments.flatMap(({from, to}) => [
-    {t: timeline.t[from], fromDeg},
-    {t: timeline.t[to], fromDeg},
-  ]);
   return {
-    wind: windThrough(series, 'entered', fromDeg),
+    beatDeg: makeABeat(tacks) ? beatDegOf(tacks) : USUAL_BEAT_DEG,
     // An entered wind is seldom exact, so no course is ruled out by it.
-    pointing: {
-      beatDeg: makeABeat(tacks) ? beatDegOf(tacks) : USUAL_BEAT_DEG,
-      noGoDeg: 0,
-    },
+    noGoDeg: source === 'entered' ? 0 : NO_GO_DEG.full,
   };
 };

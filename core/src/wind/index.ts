@@ -1,3 +1,4 @@
 export * from './angles';
-export * from './estimate';
+export {type PointingAngles, pointingIn} from './estimate';
+export * from './findWinds';
 export * from './wind';
