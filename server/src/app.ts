@@ -18,7 +18,7 @@ import {limitRequestRate} from './http/rateLimit';
 import {drainOnClose} from './http/shutdown';
 import type {App} from './http/types';
 import {resources} from './resources';
-import {warmSummariesAfterChanges} from './sails/warming';
+import {rebuildStaleSummaries} from './sails/rebuilding';
 import {authenticateRequests} from './sessions/authentication';
 
 /** The whole server, not yet listening. Closing it closes its database and workers. */
@@ -47,7 +47,7 @@ export const buildApp = async (
 
   drainOnClose(app);
   scheduleHousekeeping(app);
-  warmSummariesAfterChanges(app);
+  rebuildStaleSummaries(app);
   answerErrors(app);
   parseJsonBodies(app);
   logRequests(app);

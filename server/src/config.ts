@@ -88,7 +88,7 @@ export const readConfig = (dataDir: string, environment = process.env) => {
     rateLimit: env.SAILTRACK_RATE_LIMIT,
     logLevel: env.SAILTRACK_LOG_LEVEL,
     tokenTtlS: env.SAILTRACK_TOKEN_TTL_S,
-    warmingDelayMs: 3000,
+    rebuildDelayMs: 3000,
     mail: {smtpUrl: env.SAILTRACK_SMTP_URL, from: env.SAILTRACK_MAIL_FROM},
     apple: {
       clientIds: env.SAILTRACK_APPLE_CLIENT_IDS,

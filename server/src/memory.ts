@@ -20,7 +20,9 @@ export const openLease = () => {
   let ownBytes = 0;
   let isReleased = false;
   const largePart = (bytes: number) => (bytes > LARGE_BYTES ? bytes : 0);
-  const resize = (bytes: number) => {
+  const resize = (wanted: number) => {
+    // Work that was under way can still come through after the client has gone.
+    const bytes = isReleased ? 0 : wanted;
     const large = held.large + largePart(bytes) - largePart(ownBytes);
     const all = held.all + bytes - ownBytes;
     if (large > LARGE_BUDGET_BYTES || all > BUDGET_BYTES) {
@@ -41,8 +43,7 @@ export const openLease = () => {
     /** Passes a body on, and grows with it. What is only announced holds nothing. */
     async *meter(chunks: AsyncIterable<Buffer>, weight = 1) {
       for await (const chunk of chunks) {
-        // What was already read can still come through after the client has gone.
-        resize(isReleased ? 0 : ownBytes + chunk.length * weight);
+        resize(ownBytes + chunk.length * weight);
         yield chunk;
       }
     },

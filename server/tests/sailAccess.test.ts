@@ -169,7 +169,7 @@ describe('the privacy zone', () => {
 });
 
 describe('in the background', () => {
-  const warming = serverForTests({warmingDelayMs: 0});
+  const warming = serverForTests({rebuildDelayMs: 0});
 
   test("a new zone's summaries are built before anyone asks, the crew's too", async () => {
     const [skipper, crew] = [await warming.signUp(), await warming.signUp()];

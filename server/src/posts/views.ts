@@ -4,7 +4,7 @@ import {toSailor} from '../accounts/queries';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';
 import type {Viewer} from '../http/types';
-import {sailJsonSeenBy} from '../sails/views';
+import {sailsSeenBy} from '../sails/views';
 
 const readPosts = prepared((db, ...ids: string[]) =>
   db
@@ -27,10 +27,7 @@ const readPosts = prepared((db, ...ids: string[]) =>
     .where('posts.id', 'in', ids),
 );
 
-/**
- * Each of these posts as a `Post` in JSON, in two queries however many there are. The sails' stored
- * summaries are spliced in as text: parsing them only to write them again would cost a third of a page.
- */
+/** Each of these posts as a `Post` in JSON, in two queries however many there are. */
 export const postsJson = async (
   ctx: Context,
   viewer: Viewer,
@@ -38,7 +35,7 @@ export const postsJson = async (
 ): Promise<string[]> => {
   const ids = posts.map(({id}) => id);
   const rows = ids.length > 0 ? await readPosts(ctx.db, ...ids) : [];
-  const sails = await sailJsonSeenBy(
+  const sails = await sailsSeenBy(
     ctx,
     viewer.id,
     rows.flatMap(({sailId}) => sailId ?? []),
@@ -48,9 +45,9 @@ export const postsJson = async (
   for (const row of rows) {
     const {id, userId, type, text, sailId, createdAt, displayName, photoId} =
       row;
-    const sail = sailId === null ? 'null' : sails.get(sailId);
+    const sail = sailId === null ? null : sails.get(sailId);
     // A sail that is missing has been withdrawn since the page was chosen.
-    if (sail) {
+    if (sail !== undefined) {
       const post: Omit<Post, 'sail'> = {
         id,
         userId,
@@ -61,7 +58,7 @@ export const postsJson = async (
         sailId,
         createdAt,
       };
-      json.set(id, `${JSON.stringify(post).slice(0, -1)},"sail":${sail}}`);
+      json.set(id, JSON.stringify({...post, sail}));
     }
   }
   return ids.flatMap(id => json.get(id) ?? []);

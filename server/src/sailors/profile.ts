@@ -1,4 +1,5 @@
 import type {Profile} from '@sailtrack/core/api/social';
+import {emptySeason} from '@sailtrack/core/summary';
 import {followedBy} from '../access';
 import type {Context} from '../context';
 import {orNotFound} from '../errors';
@@ -36,11 +37,6 @@ export const findProfile = async (
     followerCount,
     followingCount,
     seasons,
-    season: seasons[0] ?? {
-      year: new Date().getUTCFullYear(),
-      sails: 0,
-      distanceNm: 0,
-      hours: 0,
-    },
+    season: seasons[0] ?? emptySeason(new Date().getUTCFullYear()),
   };
 };

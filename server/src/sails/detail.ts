@@ -1,58 +1,45 @@
-import {Readable} from 'node:stream';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import type {Audience} from '../database/tables/sails';
 import {orNotFound} from '../errors';
-import {openLease} from '../memory';
+import type {Lease} from '../memory';
 import {findSource} from './selection';
-import {disclosureOf, summaryOf} from './summaries';
-import {maxBytesOf, streamTrack} from './tracks';
-import {toSail} from './views';
+import {disclosureOf, keepSummary} from './summaries';
+import {maxBytesOf} from './tracks';
+import {settingsOf} from './views';
 
-const analysisJson = async (db: Db, sailId: string) => {
+const readAnalysis = async (db: Db, sailId: string) => {
   const kept = await db
     .selectFrom('sailAnalyses')
     .select('analysis')
     .where('sailId', '=', sailId)
     .executeTakeFirst();
-  return kept?.analysis ?? 'null';
+  return kept?.analysis ?? null;
 };
 
-/** A `SailDetail`, as a stream of JSON. The track is spliced in as bytes: the main thread never parses one. */
+/** A `SailDetail` in JSON, written by a worker. `lease` covers it until it has been sent. */
 export const sailDetailJson = async (
-  ctx: Context,
+  {db, workers}: Context,
+  lease: Lease,
   viewerId: string,
   id: string,
   as?: Audience,
 ) => {
-  const {db, workers} = ctx;
   const source = orNotFound(await findSource(db, viewerId, id, as));
-  const isOwner = source.audience === 'owner';
-  // The owner's track streams from the database, but a cut one is held until it has been sent.
-  const lease = openLease();
-  lease.resize(isOwner || source.chunks === 1 ? 0 : maxBytesOf(source));
-  const [summary, analysis, track] = await Promise.all([
-    summaryOf(ctx, source),
-    isOwner ? analysisJson(db, id) : 'null',
-    isOwner
-      ? streamTrack(db, source)
-      : workers
-          .run('discloseTrack', maxBytesOf(source), () =>
-            disclosureOf(db, source),
-          )
-          .then(json => [json]),
-  ]).catch(error => {
-    lease.release();
-    throw error;
-  });
-  const fields = JSON.stringify(toSail(source, summary)).slice(1, -1);
-  async function* pieces() {
-    yield `{${fields},"analysis":${analysis},"track":`;
-    yield* track;
-    yield '}';
-  }
-  return Readable.from(pieces(), {objectMode: false}).once(
-    'close',
-    lease.release,
+  lease.resize(source.chunks === 1 ? 0 : maxBytesOf(source));
+  const {summary, json} = await workers.run(
+    'discloseDetail',
+    maxBytesOf(source),
+    async () => ({
+      ...(await disclosureOf(db, source)),
+      settings: settingsOf(source),
+      summaryJson: source.summary,
+      analysisJson:
+        source.audience === 'owner' ? await readAnalysis(db, id) : null,
+    }),
   );
+  if (!source.summary) {
+    await keepSummary(db, source, summary);
+  }
+  return json;
 };

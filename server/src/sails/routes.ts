@@ -1,3 +1,4 @@
+import {finished} from 'node:stream';
 import type {FastifyReply} from 'fastify';
 import {
   idParamsSchema,
@@ -20,12 +21,13 @@ import {orNotFound} from '../errors';
 import {meterBody} from '../http/bodies';
 import type {Routes} from '../http/types';
 import {MAX_ANALYSIS_BYTES} from '../workers/analysisText';
+import {openLease} from '../memory';
 import {createSail} from './create';
 import {sailDetailJson} from './detail';
 import {createUploadReceiver} from './receiveUpload';
 import {deleteSail, updateSail} from './update';
 import {sailUpdates} from './updates';
-import {listSails, sailJsonSeenBy} from './views';
+import {listSails, sailsSeenBy} from './views';
 
 const uploadRoute: Routes = async app => {
   const receiveUpload = createUploadReceiver(app.ctx.workers);
@@ -63,7 +65,15 @@ export const sailRoutes: Routes = async app => {
       },
     },
     async ({viewer, params, query}, reply) => {
-      const json = await sailDetailJson(ctx, viewer.id, params.id, query.as);
+      const lease = openLease();
+      finished(reply.raw, lease.release);
+      const json = await sailDetailJson(
+        ctx,
+        lease,
+        viewer.id,
+        params.id,
+        query.as,
+      );
       return (reply as FastifyReply).type('application/json').send(json);
     },
   );
@@ -83,8 +93,8 @@ export const sailRoutes: Routes = async app => {
     },
     async ({viewer, params: {id}, body}) => {
       await updateSail(ctx.db, viewer.id, id, body);
-      const sails = await sailJsonSeenBy(ctx, viewer.id, [id]);
-      return JSON.parse(orNotFound(sails.get(id)));
+      const sails = await sailsSeenBy(ctx, viewer.id, [id]);
+      return orNotFound(sails.get(id));
     },
   );
 

@@ -1,12 +1,8 @@
 import {sql} from 'kysely';
-import {ANALYSIS_VERSION} from '@sailtrack/core/analysis';
+import {SUMMARY_VERSION} from '@sailtrack/core/summary';
 import {sailVisibleTo} from '../access';
 import type {Db} from '../database';
 import type {Audience} from '../database/tables/sails';
-
-/** Raise it with any change to the cut, the totals or the outline: stored summaries then go stale. */
-const SUMMARY_VERSION = 1;
-const ALGORITHM = sql.lit(`${SUMMARY_VERSION}.${ANALYSIS_VERSION}`);
 
 /**
  * The sails that a viewer may see, each joined to its summary for that viewer. The join is on all
@@ -16,7 +12,7 @@ export const selectSails = (db: Db, viewerId: string, as?: Audience) => {
   const audience = as
     ? sql.lit(as)
     : sql<Audience>`case when sails."userId" = ${viewerId} then 'owner' else 'others' end`;
-  const madeFrom = sql<string>`${ALGORITHM} || ':' || sails."editsVersion" ||
+  const madeFrom = sql<string>`sails."editsVersion" ||
     case when ${audience} = 'owner' then ''
     else ':' || sailor."zoneVersion" || ':' || coalesce("boatOwner"."zoneVersion", -1) end`;
   return db
@@ -27,6 +23,7 @@ export const selectSails = (db: Db, viewerId: string, as?: Audience) => {
       join
         .onRef('stored.sailId', '=', 'sails.id')
         .on('stored.audience', '=', audience)
+        .on('stored.version', '=', sql.lit(SUMMARY_VERSION))
         .on('stored.madeFrom', '=', madeFrom),
     )
     .where(sailVisibleTo(viewerId))

@@ -1,3 +1,4 @@
+import {seasonShare, SUMMARY_VERSION} from '@sailtrack/core/summary';
 import pLimit from 'p-limit';
 import {circlesOf} from '../accounts/zones';
 import type {Context} from '../context';
@@ -25,15 +26,15 @@ export const disclosureOf = async (
     (source.boatOwnerId ?? source.userId) !== source.userId,
 });
 
-const build = async ({db, workers}: Context, source: Source) => {
-  const summary = await workers.run('discloseSummary', maxBytesOf(source), () =>
-    disclosureOf(db, source),
-  );
+export const keepSummary = async (db: Db, source: Source, summary: Summary) => {
+  const share = summary.startedAt === null ? null : seasonShare(summary);
   const stored = {
+    version: SUMMARY_VERSION,
     madeFrom: source.madeFrom,
     startedAt: summary.startedAt,
+    year: share?.year ?? null,
     distanceNm: summary.distanceNm,
-    durationS: summary.durationS,
+    hours: share?.hours ?? null,
     summary: JSON.stringify(summary),
   };
   await db
@@ -43,6 +44,13 @@ const build = async ({db, workers}: Context, source: Source) => {
     .execute()
     // It is only a cache: a full disk or a sail deleted meanwhile must not fail a read.
     .catch(() => {});
+};
+
+const build = async ({db, workers}: Context, source: Source) => {
+  const summary = await workers.run('discloseSummary', maxBytesOf(source), () =>
+    disclosureOf(db, source),
+  );
+  await keepSummary(db, source, summary);
   return summary;
 };
 

@@ -47,8 +47,9 @@ export const storeTrack = async (
   return {trackId, chunks};
 };
 
-/** The track's JSON, piece by piece. */
-export async function* streamTrack(db: Db, {trackId, chunks}: StoredTrack) {
+/** The track's JSON. */
+export const readTrack = async (db: Db, {trackId, chunks}: StoredTrack) => {
+  const pieces = [];
   for await (const position of positions(chunks)) {
     const chunk = await db
       .selectFrom('trackChunks')
@@ -56,14 +57,7 @@ export async function* streamTrack(db: Db, {trackId, chunks}: StoredTrack) {
       .where('trackId', '=', trackId)
       .where('position', '=', position)
       .executeTakeFirst();
-    yield orNotFound(chunk).bytes;
-  }
-}
-
-export const readTrack = async (db: Db, track: StoredTrack) => {
-  const pieces = [];
-  for await (const piece of streamTrack(db, track)) {
-    pieces.push(piece);
+    pieces.push(orNotFound(chunk).bytes);
   }
   return Buffer.concat(pieces);
 };

@@ -4,14 +4,13 @@ import type {Sail} from '@sailtrack/core/api/sails';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';
-import type {Summary} from '../workers/disclosure';
 import {selectHistory, summariseNewSails} from './history';
 import {LISTED_COLUMNS, selectSails, type Source} from './selection';
 import {rebuildSummaries} from './summaries';
 
 type Listed = Pick<Source, keyof Source & (keyof Sail | 'summary')>;
 
-export const toSail = (row: Listed, summary: Summary): Sail => ({
+export const settingsOf = (row: Listed) => ({
   id: row.id,
   userId: row.userId,
   title: row.title,
@@ -19,19 +18,18 @@ export const toSail = (row: Listed, summary: Summary): Sail => ({
   boatId: row.boatId,
   sailNumber: row.sailNumber,
   eventId: row.eventId,
-  ...summary,
 });
 
 export const toSails = async (
   ctx: Context,
   viewerId: string,
   rows: Listed[],
-) => {
+): Promise<Sail[]> => {
   const stale = rows.filter(row => !row.summary);
   const rebuilt = await rebuildSummaries(ctx, viewerId, stale);
   return rows.flatMap(row => {
     const summary = row.summary ? JSON.parse(row.summary) : rebuilt.get(row.id);
-    return summary ? toSail(row, summary) : [];
+    return summary ? {...settingsOf(row), ...summary} : [];
   });
 };
 
@@ -42,29 +40,15 @@ const readListed = prepared((db, viewerId: string, ...ids: string[]) =>
     .where('sails.id', 'in', ids),
 );
 
-/** Those of these sails that the viewer may see, each a `Sail` in JSON. While their summaries are fresh, it is one query. */
-export const sailJsonSeenBy = async (
+/** Those of these sails that the viewer may see, by id. While their summaries are fresh, it is one query. */
+export const sailsSeenBy = async (
   ctx: Context,
   viewerId: string,
   ids: string[],
 ) => {
   const rows = ids.length > 0 ? await readListed(ctx.db, viewerId, ...ids) : [];
-  const json = new Map<string, string>();
-  for (const {summary, ...settings} of rows) {
-    if (summary) {
-      json.set(
-        settings.id,
-        `${JSON.stringify(settings).slice(0, -1)},${summary.slice(1)}`,
-      );
-    }
-  }
-  const stale = rows.filter(({summary}) => !summary);
-  for (const sail of stale.length > 0
-    ? await toSails(ctx, viewerId, stale)
-    : []) {
-    json.set(sail.id, JSON.stringify(sail));
-  }
-  return json;
+  const sails = await toSails(ctx, viewerId, rows);
+  return new Map(sails.map(sail => [sail.id, sail]));
 };
 
 export const ownSails = async (ctx: Context, userId: string) => {

@@ -1,12 +1,13 @@
 import {analyseSail, type SailEdits} from '@sailtrack/core/analysis';
-import type {NoSummary, Sail, SailSummary} from '@sailtrack/core/api/sails';
-import {
-  type Circle,
-  cutEdits,
-  cutTrack,
-  visibleOutline,
-} from '@sailtrack/core/privacy';
-import {cleanTrack, type Track} from '@sailtrack/core/track';
+import type {
+  NoSummary,
+  Sail,
+  SailDetail,
+  SailSummary,
+} from '@sailtrack/core/api/sails';
+import {type Circle, cutEdits, cutTrack} from '@sailtrack/core/privacy';
+import {summariseSail} from '@sailtrack/core/summary';
+import type {Track} from '@sailtrack/core/track';
 import type {Audience} from '../database/tables/sails';
 import {decodeJson, encodeJson} from './json';
 
@@ -37,38 +38,54 @@ const NO_SUMMARY: NoSummary = {
 };
 
 /** All that an audience may know of a sail. Whatever others get is made from this and nothing else. */
-const disclose = ({trackJson, edits, audience, circles}: Disclosure) => {
+const disclose = ({
+  trackJson,
+  edits,
+  audience,
+  circles,
+  onOthersBoat,
+}: Disclosure) => {
   const whole = decodeJson<Track>(trackJson);
   if (audience === 'owner') {
-    return {track: cutTrack(whole, [], edits.trim), edits, circles: []};
+    return {
+      track: whole,
+      circles: [],
+      edits: {...edits, ...(onOthersBoat && {onOthersBoat})},
+    };
   }
   const track = cutTrack(whole, circles, edits.trim);
-  return {track, edits: cutEdits(edits, track, circles), circles};
+  return {track, circles, edits: cutEdits(edits, track, circles)};
 };
 
-export const discloseTrack = (sail: Disclosure) =>
-  encodeJson(disclose(sail).track);
+const summarise = ({
+  track,
+  edits,
+  circles,
+}: ReturnType<typeof disclose>): Summary => {
+  const sail = analyseSail(track, edits);
+  return {...(sail ? summariseSail(sail, circles) : NO_SUMMARY), ...edits};
+};
 
-export const discloseSummary = (sail: Disclosure): Summary => {
-  const {track, edits, circles} = disclose(sail);
-  const clean = cleanTrack(track);
-  const report = analyseSail(clean, edits);
-  const rest = {
-    ...edits,
-    ...(sail.audience === 'owner' && sail.onOthersBoat && {onOthersBoat: true}),
+export const discloseSummary = (sail: Disclosure) => summarise(disclose(sail));
+
+interface DetailDisclosure extends Disclosure {
+  settings: Omit<SailDetail, keyof Summary | 'track' | 'analysis'>;
+  /** Each as it is stored, or `null`. */
+  summaryJson: string | null;
+  analysisJson: string | null;
+}
+
+/** A `SailDetail` in JSON, with its summary in case that had to be made. */
+export const discloseDetail = (sail: DetailDisclosure) => {
+  const disclosed = disclose(sail);
+  const summary: Summary = sail.summaryJson
+    ? JSON.parse(sail.summaryJson)
+    : summarise(disclosed);
+  const detail: SailDetail = {
+    ...sail.settings,
+    ...summary,
+    analysis: sail.analysisJson && JSON.parse(sail.analysisJson),
+    track: disclosed.track,
   };
-  if (!report) {
-    return {...NO_SUMMARY, ...rest};
-  }
-  return {
-    startedAt: report.startedAt,
-    endedAt: report.endedAt,
-    points: report.points,
-    durationS: report.durationS,
-    distanceNm: report.distanceNm,
-    maxSogKn: report.maxSogKn,
-    tacks: report.tacks,
-    outline: visibleOutline(clean, circles),
-    ...rest,
-  };
+  return {summary, json: encodeJson(detail)};
 };

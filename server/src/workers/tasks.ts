@@ -1,10 +1,10 @@
 import {move, transferableSymbol, valueSymbol} from 'piscina';
 import {bulkIn} from './bulk';
-import {discloseSummary, discloseTrack} from './disclosure';
+import {discloseDetail, discloseSummary} from './disclosure';
 import {parseUpload} from './parseUpload';
 
 /** What the worker threads can be asked to do. Each takes one argument that can be cloned. */
-const tasks = {parseUpload, discloseSummary, discloseTrack};
+const tasks = {parseUpload, discloseDetail, discloseSummary};
 
 export type Tasks = typeof tasks;
 

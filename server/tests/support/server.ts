@@ -33,7 +33,7 @@ export const startServer = async (overrides: Partial<Config> = {}) => {
   const config: Config = {
     ...readConfig('', {SAILTRACK_RATE_LIMIT: 'off'}),
     // No work in the background, unless a test asks for it.
-    warmingDelayMs: HOUR_MS,
+    rebuildDelayMs: HOUR_MS,
     ...(!overrides.dataDir && (await emptyStorage())),
     ...overrides,
   };

@@ -4,6 +4,7 @@ import * as boats from './002-boats';
 import * as sails from './003-sails';
 import * as posts from './004-posts';
 import * as racing from './005-racing';
+import * as seasons from './010-seasons';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '003-sails': sails,
   '004-posts': posts,
   '005-racing': racing,
+  '010-seasons': seasons,
 };

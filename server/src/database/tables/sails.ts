@@ -38,11 +38,15 @@ export interface SailTables {
   sailSummaries: {
     sailId: string;
     audience: Audience;
-    /** The versions of the algorithm, edits and zones that gave it. */
+    /** The `SUMMARY_VERSION` that gave it. */
+    version: string;
+    /** The versions of the edits and zones that gave it. */
     madeFrom: string;
     startedAt: string | null;
+    /** Its share of a season. */
+    year: number | null;
     distanceNm: number | null;
-    durationS: number | null;
+    hours: number | null;
     /** The figures and edits that this audience gets, as JSON. */
     summary: string;
   };
