@@ -60,6 +60,34 @@ describe('a start', () => {
     });
   });
 
+  it.each([line, {pin: line.boat, boat: line.pin}])(
+    'is behind the line on a lap so short that she is soon back below it',
+    at => {
+      const lap = ruledTrack([
+        [0, 182, TWO_MPS],
+        [180, 600, TWO_MPS],
+      ]);
+      expect(startOf(lap, 95.5, at)).toMatchObject({
+        lineDistAtGunM: 9,
+        secondsLate: 4.5,
+      });
+    },
+  );
+
+  it('is behind the line for a boat that dips it from above', () => {
+    const dip = ruledTrack(
+      [
+        [180, 60, TWO_MPS],
+        [0, 300, TWO_MPS],
+      ],
+      destination(ORIGIN, 0, 300),
+    );
+    expect(startOf(dip, 65)).toMatchObject({
+      lineDistAtGunM: 10,
+      secondsLate: 5,
+    });
+  });
+
   it('has no time for a boat that never crosses, or passes outside the ends', () => {
     expect(startOf(ruledTrack([[0, 80, TWO_MPS]]), 60)).toMatchObject({
       lineDistAtGunM: 80,
@@ -89,6 +117,7 @@ it('sums up each of several starts, and ends a race at the next warning signal',
   const sail = analyse(northwards, {
     starts: [
       {gunAt: after(1998), line: lineAt(4000)},
+      {gunAt: after(94), line},
       {gunAt: after(94), line},
     ],
   });

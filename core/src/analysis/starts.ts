@@ -1,11 +1,10 @@
-import {bearingDeg} from '../geo';
+import type {Line} from '../geo';
 import {rounded} from '../maths';
 import {bowPosition, lineFrame, type LineFrame, type Start} from '../start';
 import {isoTime, MINUTE_MS, SECOND_MS} from '../time';
 import {
   courseAt,
   firstIndexFrom,
-  type Fix,
   fixAt,
   positionAt,
   sliceTrack,
@@ -15,8 +14,10 @@ import {
 import type {Timeline} from '../timeline';
 import type {AnalysedSail, StartSummary} from './types';
 
-/** By now even a boat that went back is on its way, which shows the side that the course is on. */
-const ON_COURSE_MS = 3 * MINUTE_MS;
+/** A boat that has started keeps going away from the line; one that dips it or goes back does not. */
+const LEAVING = {forMs: MINUTE_MS, stepMs: 10 * SECOND_MS, clearM: 20};
+/** A crossing before this is far more often part of the wait for the gun than a start. */
+const JUMPED_MS = 30 * SECOND_MS;
 const EARLIEST_MS = 2 * MINUTE_MS;
 const LATEST_MS = 10 * MINUTE_MS;
 /** The ends of a line are pinged or placed on a map, and are seldom closer than this. */
@@ -41,8 +42,12 @@ const bowTrack = (track: Track, offsetM: number): Track =>
     };
   });
 
-/** The times at which the boat crossed onto the course side. */
-const crossingsMs = (track: Track, frame: LineFrame): number[] =>
+interface TimedCrossing {
+  t: number;
+  toCourseSide: boolean;
+}
+
+const crossingsOf = (track: Track, frame: LineFrame): TimedCrossing[] =>
   track.flatMap(segment =>
     segment.t.slice(1).flatMap((toMs, i) => {
       const from = fixAt(segment, i);
@@ -51,15 +56,39 @@ const crossingsMs = (track: Track, frame: LineFrame): number[] =>
         fixAt(segment, i + 1),
         END_MARGIN_M,
       );
-      return crossing?.toCourseSide
-        ? from.t + (toMs - from.t) * crossing.fraction
+      return crossing
+        ? {...crossing, t: from.t + (toMs - from.t) * crossing.fraction}
         : [];
     }),
   );
 
-const headingAwayDeg = (track: Track, atGun: Fix): number | null => {
-  const away = around(track, atGun.t + 1, atGun.t + ON_COURSE_MS).pop();
-  return away ? bearingDeg(atGun, fixAt(away, away.t.length - 1)) : null;
+/**
+ * The course is on the side to which the boat first crossed and sailed away: later she may be
+ * anywhere. If she never did, the committee boat is taken to be the starboard end.
+ */
+const frameAsSailed = (track: Track, line: Line, gunMs: number): LineFrame => {
+  const usual = lineFrame(line);
+  const leftAfter = ({t, toCourseSide}: TimedCrossing) => {
+    const clearM: number[] = [];
+    const untilMs = Math.max(t, gunMs) + LEAVING.forMs;
+    for (let ms = t + LEAVING.stepMs; ms <= untilMs; ms += LEAVING.stepMs) {
+      const position = positionAt(track, ms);
+      if (position) {
+        clearM.push(usual.toPoint(position).y * (toCourseSide ? 1 : -1));
+      }
+    }
+    const lastM = clearM.at(-1) ?? 0;
+    return (
+      Math.min(...clearM) > 0 &&
+      lastM >= Math.max(LEAVING.clearM, Math.max(...clearM) - LEAVING.clearM)
+    );
+  };
+  const departures = crossingsOf(track, usual).filter(leftAfter);
+  const start =
+    departures.find(({t}) => t >= gunMs - JUMPED_MS) ?? departures.at(-1);
+  return start?.toCourseSide === false
+    ? lineFrame(line, usual.courseDeg + 180)
+    : usual;
 };
 
 const summarise = (
@@ -75,12 +104,11 @@ const summarise = (
   if (!atGun) {
     return null;
   }
-  const sailed = lineFrame(line, headingAwayDeg(track, atGun));
-  const crossings = crossingsMs(nearGun, sailed);
-  // A boat that never crossed shows nothing, and the committee boat is taken to be the starboard end.
-  const distanceM = (crossings.length > 0 ? sailed : lineFrame(line)).distanceM(
-    atGun,
-  );
+  const frame = frameAsSailed(nearGun, line, gunMs);
+  const distanceM = frame.distanceM(atGun);
+  const crossings = crossingsOf(nearGun, frame)
+    .filter(({toCourseSide}) => toCourseSide)
+    .map(({t}) => t);
   const next = firstIndexFrom(crossings, gunMs);
   const crossedMs: number | undefined =
     crossings[distanceM < 0 ? next - 1 : next];
@@ -99,7 +127,7 @@ const summarise = (
   };
 };
 
-/** In time order. A gun that went while nothing was being recorded has no summary. */
+/** In time order, each once. A gun that went while nothing was being recorded has no summary. */
 export const summariseStarts = (
   track: Track,
   timeline: Timeline,
@@ -107,7 +135,8 @@ export const summariseStarts = (
 ): StartSummary[] =>
   starts
     .flatMap(start => summarise(track, timeline, start) ?? [])
-    .sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt));
+    .sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt))
+    .filter(({gunAt}, i, all) => gunAt !== all[i - 1]?.gunAt);
 
 /** Each race of a recording: from its gun to the next warning signal, or to the end. */
 export const racesOf = ({starts, endedAt}: AnalysedSail): Stretch[] =>

@@ -1,10 +1,6 @@
-import type {Start} from '../start';
-import {MINUTE_MS} from '../time';
+import {isSameStart, type Start} from '../start';
 import type {Track} from '../track';
 import {type Course, layoutAt} from './course';
-
-/** Closer than this, two guns are one start timed twice: a sequence takes at least three minutes. */
-const SAME_START_MS = 2 * MINUTE_MS;
 
 /** A sail's starts, with the race's line and final gun in place of the sailor's own timing of it. */
 export const withEventStart = (
@@ -21,9 +17,7 @@ export const withEventStart = (
     return starts;
   }
   return [
-    ...starts.filter(
-      ({gunAt}) => Math.abs(Date.parse(gunAt) - gunT) > SAME_START_MS,
-    ),
+    ...starts.filter(({gunAt}) => !isSameStart(gunAt, gunT)),
     {...starts[0], gunAt: course.startsAt, line},
   ].sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt));
 };
