@@ -73,7 +73,7 @@ test('a trim changes the figures at once, and can be taken off again', async ({
   await page.getByRole('button', {name: /^Mark motoring/}).click();
   await drag(
     page.getByRole('img', {name: /^Drag either end/}),
-    [0.95, 0.5],
+    [0.1, 0.5],
     [0.36, 0.5],
   );
   await button(page, 'OK').click();
@@ -88,11 +88,11 @@ test('a track with no beat asks for the wind, and the dial gives it', async ({
   await openAsGuest(page);
   await importTrack(page, track, 'Straight reach');
   await button(page, 'Enter the wind').click();
-  await drag(
-    page.getByRole('img', {name: 'Wind dial'}),
-    [0.5, 0.1],
-    [0.9, 0.5],
-  );
+  // The handle is half as wide as the dial's radius. A swipe from the middle of the dial misses it.
+  const handle = page.getByRole('img', {name: 'Handle of the wind dial'});
+  await drag(handle, [0.5, 2.5], [2, 4]);
+  await expect(page.getByRole('textbox', {name: 'Wind from'})).toHaveValue('');
+  await drag(handle, [0.5, 0.5], [2.6, 2.6]);
   await expect(page.getByRole('textbox', {name: 'Wind from'})).toHaveValue(
     '90',
   );
@@ -119,6 +119,36 @@ test('a start set afterwards gets its summary and its own race', async ({
   await button(page, 'The whole sail').click();
   await page.getByRole('radio', {name: 'Race 1, from 10:05'}).click();
   await expect(figure(page, 'Tacks')).toContainText('4');
+
+  await button(page, 'Edit').click();
+  await button(page, /^Add a start/).click();
+  await expect(screenOf(page)).toContainText('There is already a start here');
+  await expect(button(page, 'OK')).toBeDisabled();
+  await button(page, 'Cancel').click();
+
+  await button(page, /^Trim the ends/).click();
+  const ends = page.getByRole('img', {name: /^Drag either end/});
+  await drag(ends, [0.05, 0.5], [0.6, 0.5]);
+  await button(page, 'OK').click();
+  await expect(screenOf(page)).toContainText('leaves out the start at 10:05');
+  await button(page, 'Keep it').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'The whole sail')).toBeVisible();
+  await expect(figure(page, 'From the line')).toBeVisible();
+});
+
+test('a replay skips a pause', async ({page}) => {
+  const [before, after] = ['10:00', '10:46'].flatMap(
+    time =>
+      simulateSail({
+        script: beatSteps(1, 15),
+        startedAt: `2026-01-10T${time}:00Z`,
+      }).track,
+  );
+  await openAsGuest(page);
+  await importTrack(page, [before, after], 'Lunch');
+  await button(page, 'Replay').click();
+  await expect(screenOf(page)).toContainText(/10:46:\d\d/);
 });
 
 test('leaving an edit and deleting a sail both ask first', async ({page}) => {

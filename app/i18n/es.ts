@@ -233,12 +233,12 @@ export const es = {
   'editSail.name': 'Título',
   'editSail.remove': 'Quitar {name}',
   'editSail.wind': 'Viento',
-  'editSail.wind.dial': 'Rosa de los vientos',
+  'editSail.wind.dial': 'Tirador de la rosa de los vientos',
   'editSail.wind.from': 'Viento del (°)',
   'editSail.wind.estimated':
-    'El track sugiere {direction}. Gira la rosa si no fue así.',
+    'El track sugiere {direction}. Arrastra la flecha si no fue así.',
   'editSail.wind.unknown':
-    'El track no permite saberlo. Gira la rosa hacia donde venía el viento.',
+    'El track no permite saberlo. Arrastra la flecha hacia donde venía el viento.',
   'editSail.wind.entered':
     'Se usa tu viento en lugar del calculado con el track.',
   'editSail.wind.clear': 'Borrar el viento',
@@ -246,10 +246,13 @@ export const es = {
   'editSail.trim': 'Recortar los extremos',
   'editSail.trim.hint':
     'La grabación se conserva entera y solo tú ves el resto.',
+  'editSail.trim.cutsStart': 'La salida ({time}) queda fuera.',
+  'editSail.trim.keepStart': 'Conservarla',
   'editSail.trimmed': 'Recortado',
   'editSail.motoring': 'A motor o a remolque',
   'editSail.motoring.add': 'Marcar motor o remolque',
-  'editSail.motoring.hint': 'No cuenta para tramos, viento ni medias.',
+  'editSail.motoring.hint':
+    'No cuenta para tramos, viento, medias ni velocidad máxima.',
   'editSail.starts': 'Salidas',
   'editSail.start.add': 'Añadir una salida',
   'editSail.start.hint': 'Fija la línea y la señal para ver cómo saliste.',
@@ -261,6 +264,8 @@ export const es = {
   'editStart.hint.pin': 'Toca la carta donde estaba el pin.',
   'editStart.hint.boat': 'Toca la carta donde estaba el barco del comité.',
   'editStart.gun': 'Señal',
+  'editStart.taken':
+    'Ya hay una salida aquí. Mueve la señal a la siguiente regata.',
 
   'error.image_not_saved':
     'La imagen no se ha guardado. Comprueba que Sailtrack puede añadir fotos y que queda espacio en el teléfono.',

@@ -236,22 +236,25 @@ export const fr = {
   'editSail.name': 'Titre',
   'editSail.remove': 'Retirer {name}',
   'editSail.wind': 'Vent',
-  'editSail.wind.dial': 'Rose des vents',
+  'editSail.wind.dial': 'Poignée de la rose des vents',
   'editSail.wind.from': 'Vent du (°)',
   'editSail.wind.estimated':
-    'La trace suggère {direction}. Tournez la rose pour corriger.',
+    'La trace suggère {direction}. Faites glisser la flèche pour corriger.',
   'editSail.wind.unknown':
-    'La trace ne permet pas de le dire. Tournez la rose vers l’origine du vent.',
+    'La trace ne permet pas de le dire. Faites glisser la flèche vers l’origine du vent.',
   'editSail.wind.entered': 'Votre vent remplace celui déduit de la trace.',
   'editSail.wind.clear': 'Effacer le vent',
   'editSail.track': 'Trace',
   'editSail.trim': 'Couper le début et la fin',
   'editSail.trim.hint':
     'Tout l’enregistrement est conservé, et personne d’autre ne voit le reste.',
+  'editSail.trim.cutsStart': 'Le départ de {time} est coupé.',
+  'editSail.trim.keepStart': 'Le garder',
   'editSail.trimmed': 'Coupée',
   'editSail.motoring': 'Au moteur ou en remorque',
   'editSail.motoring.add': 'Marquer moteur ou remorquage',
-  'editSail.motoring.hint': 'Exclu des bords, du vent et des moyennes.',
+  'editSail.motoring.hint':
+    'Exclu des bords, du vent, des moyennes et de la vitesse de pointe.',
   'editSail.starts': 'Départs',
   'editSail.start.add': 'Ajouter un départ',
   'editSail.start.hint':
@@ -264,6 +267,8 @@ export const fr = {
   'editStart.hint.pin': 'Touchez la carte là où était le viseur.',
   'editStart.hint.boat': 'Touchez la carte là où était le bateau comité.',
   'editStart.gun': 'Top',
+  'editStart.taken':
+    'Il y a déjà un départ ici. Placez le top sur la course suivante.',
 
   'error.image_not_saved':
     'L’image n’a pas été enregistrée. Vérifiez que Sailtrack peut ajouter des photos et qu’il reste de la place.',

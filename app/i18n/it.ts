@@ -231,12 +231,12 @@ export const it = {
   'editSail.name': 'Titolo',
   'editSail.remove': 'Rimuovi {name}',
   'editSail.wind': 'Vento',
-  'editSail.wind.dial': 'Rosa dei venti',
+  'editSail.wind.dial': 'Maniglia della rosa dei venti',
   'editSail.wind.from': 'Vento da (°)',
   'editSail.wind.estimated':
-    'La traccia suggerisce {direction}. Ruota la rosa per correggere.',
+    'La traccia suggerisce {direction}. Trascina la freccia per correggere.',
   'editSail.wind.unknown':
-    'Dalla traccia non si capisce. Ruota la rosa verso la provenienza del vento.',
+    'Dalla traccia non si capisce. Trascina la freccia verso la provenienza del vento.',
   'editSail.wind.entered':
     'Il tuo vento sostituisce quello ricavato dalla traccia.',
   'editSail.wind.clear': 'Cancella il vento',
@@ -244,10 +244,13 @@ export const it = {
   'editSail.trim': 'Taglia inizio e fine',
   'editSail.trim.hint':
     'La registrazione resta intera e solo tu vedi il resto.',
+  'editSail.trim.cutsStart': 'La partenza delle {time} resta fuori.',
+  'editSail.trim.keepStart': 'Tienila',
   'editSail.trimmed': 'Tagliata',
   'editSail.motoring': 'A motore o al traino',
   'editSail.motoring.add': 'Segna motore o traino',
-  'editSail.motoring.hint': 'Non conta per lati, vento e medie.',
+  'editSail.motoring.hint':
+    'Non conta per lati, vento, medie e velocità massima.',
   'editSail.starts': 'Partenze',
   'editSail.start.add': 'Aggiungi partenza',
   'editSail.start.hint':
@@ -260,6 +263,8 @@ export const it = {
   'editStart.hint.pin': 'Tocca la carta dov’era il pin.',
   'editStart.hint.boat': 'Tocca la carta dov’era la barca comitato.',
   'editStart.gun': 'Via',
+  'editStart.taken':
+    'Qui c’è già una partenza. Sposta il via alla regata successiva.',
 
   'error.image_not_saved':
     'L’immagine non è stata salvata. Controlla che Sailtrack possa aggiungere foto e che ci sia spazio sul telefono.',

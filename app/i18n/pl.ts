@@ -229,21 +229,24 @@ export const pl = {
   'editSail.name': 'Tytuł',
   'editSail.remove': 'Usuń: {name}',
   'editSail.wind': 'Wiatr',
-  'editSail.wind.dial': 'Róża wiatrów',
+  'editSail.wind.dial': 'Uchwyt róży wiatrów',
   'editSail.wind.from': 'Wiatr z (°)',
   'editSail.wind.estimated':
-    'Ślad wskazuje na {direction}. Obróć różę, jeśli wiesz lepiej.',
+    'Ślad wskazuje na {direction}. Przeciągnij strzałkę, jeśli wiesz lepiej.',
   'editSail.wind.unknown':
-    'Ze śladu nie da się tego ustalić. Obróć różę tam, skąd wiało.',
+    'Ze śladu nie da się tego ustalić. Przeciągnij strzałkę tam, skąd wiało.',
   'editSail.wind.entered': 'Twój kierunek wiatru zastępuje wyliczony ze śladu.',
   'editSail.wind.clear': 'Wyczyść wiatr',
   'editSail.track': 'Ślad',
   'editSail.trim': 'Przytnij końce',
   'editSail.trim.hint': 'Całe nagranie zostaje, a resztę widzisz tylko Ty.',
+  'editSail.trim.cutsStart': 'Start o {time} zostaje odcięty.',
+  'editSail.trim.keepStart': 'Zachowaj',
   'editSail.trimmed': 'Przycięty',
   'editSail.motoring': 'Na silniku lub na holu',
   'editSail.motoring.add': 'Oznacz silnik lub hol',
-  'editSail.motoring.hint': 'Nie liczy się do odcinków, wiatru ani średnich.',
+  'editSail.motoring.hint':
+    'Nie liczy się do odcinków, wiatru, średnich ani prędkości maksymalnej.',
   'editSail.starts': 'Starty',
   'editSail.start.add': 'Dodaj start',
   'editSail.start.hint':
@@ -256,6 +259,7 @@ export const pl = {
   'editStart.hint.pin': 'Dotknij mapy tam, gdzie stał pin.',
   'editStart.hint.boat': 'Dotknij mapy tam, gdzie stał statek komisji.',
   'editStart.gun': 'Sygnał',
+  'editStart.taken': 'Tu już jest start. Przesuń sygnał na następny wyścig.',
 
   'error.image_not_saved':
     'Nie zapisano obrazu. Sprawdź, czy Sailtrack może dodawać zdjęcia i czy w telefonie jest miejsce.',

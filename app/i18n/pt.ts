@@ -233,12 +233,12 @@ export const pt = {
   'editSail.name': 'Título',
   'editSail.remove': 'Remover {name}',
   'editSail.wind': 'Vento',
-  'editSail.wind.dial': 'Rosa dos ventos',
+  'editSail.wind.dial': 'Pega da rosa dos ventos',
   'editSail.wind.from': 'Vento de (°)',
   'editSail.wind.estimated':
-    'O trajeto sugere {direction}. Rode a rosa se souber melhor.',
+    'O trajeto sugere {direction}. Arraste a seta se souber melhor.',
   'editSail.wind.unknown':
-    'O trajeto não permite saber. Rode a rosa para de onde vinha o vento.',
+    'O trajeto não permite saber. Arraste a seta para de onde vinha o vento.',
   'editSail.wind.entered':
     'É usado o seu vento em vez do calculado pelo trajeto.',
   'editSail.wind.clear': 'Limpar o vento',
@@ -246,10 +246,13 @@ export const pt = {
   'editSail.trim': 'Cortar as pontas',
   'editSail.trim.hint':
     'A gravação completa mantém-se, e mais ninguém vê o resto.',
+  'editSail.trim.cutsStart': 'A largada das {time} fica de fora.',
+  'editSail.trim.keepStart': 'Manter',
   'editSail.trimmed': 'Cortado',
   'editSail.motoring': 'A motor ou a reboque',
   'editSail.motoring.add': 'Marcar motor ou reboque',
-  'editSail.motoring.hint': 'Não conta para pernas, vento nem médias.',
+  'editSail.motoring.hint':
+    'Não conta para pernas, vento, médias nem velocidade máxima.',
   'editSail.starts': 'Largadas',
   'editSail.start.add': 'Adicionar largada',
   'editSail.start.hint': 'Defina a linha e o sinal para ver como largou.',
@@ -261,6 +264,8 @@ export const pt = {
   'editStart.hint.pin': 'Toque na carta onde estava a boia.',
   'editStart.hint.boat': 'Toque na carta onde estava o barco da comissão.',
   'editStart.gun': 'Sinal',
+  'editStart.taken':
+    'Já há uma largada aqui. Mova o sinal para a regata seguinte.',
 
   'error.image_not_saved':
     'A imagem não foi guardada. Verifique se o Sailtrack pode adicionar fotos e se o telemóvel tem espaço.',

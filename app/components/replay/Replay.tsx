@@ -57,18 +57,24 @@ export const Replay: FC<ReplayProps> = ({
   panel,
 }) => {
   const text = useText();
-  const {range, camera} = useMemo(() => {
+  const {range, recorded, camera} = useMemo(() => {
     const segments = boats.flatMap(({track}) => track);
+    const spans = segments.map(({t}) => ({fromMs: t[0], toMs: t.at(-1)!}));
     return {
+      recorded: spans,
       camera: {bounds: trackBounds(segments)!},
       range: {
-        fromMs: Math.min(...segments.map(({t}) => t[0])),
-        toMs: Math.max(...segments.map(({t}) => t.at(-1)!)),
+        fromMs: Math.min(...spans.map(({fromMs}) => fromMs)),
+        toMs: Math.max(...spans.map(({toMs}) => toMs)),
       },
     };
   }, [boats]);
   const playhead = usePlayhead(Math.max(range.fromMs, startT ?? 0));
-  const {playing, toggle, rate, setRate} = usePlayback(playhead, range);
+  const {playing, toggle, rate, setRate} = usePlayback(
+    playhead,
+    range,
+    recorded,
+  );
 
   return (
     <Column grow gap={8}>

@@ -7,7 +7,20 @@ export const RATES = [1, 10, 60];
 /** A longer wait between frames means that the app was away, and the replay waits for it. */
 const MAX_FRAME_MS = 250;
 
-export const usePlayback = (playhead: Playhead, {fromMs, toMs}: TimeRange) => {
+/** `t` itself while a boat is out, or else the moment when the next one is. */
+const pastPause = (recorded: TimeRange[], t: number) =>
+  Math.min(
+    ...recorded.map(({fromMs, toMs}) =>
+      t > toMs ? Infinity : Math.max(t, fromMs),
+    ),
+  );
+
+/** Plays what was `recorded` within the range, and skips the pauses between. */
+export const usePlayback = (
+  playhead: Playhead,
+  {fromMs, toMs}: TimeRange,
+  recorded: TimeRange[],
+) => {
   const [playing, setPlaying] = useState(true);
   const [rate, setRate] = useState(10);
   const visible = useIsVisible();
@@ -20,7 +33,8 @@ export const usePlayback = (playhead: Playhead, {fromMs, toMs}: TimeRange) => {
     const advance = (frameMs: number) => {
       const elapsedMs = Math.min(MAX_FRAME_MS, frameMs - (lastMs ?? frameMs));
       lastMs = frameMs;
-      playhead.set(Math.min(toMs, playhead.get() + elapsedMs * rate));
+      const t = playhead.get() + elapsedMs * rate;
+      playhead.set(Math.min(toMs, pastPause(recorded, t)));
       if (playhead.get() < toMs) {
         frame = requestAnimationFrame(advance);
       } else {
@@ -29,7 +43,7 @@ export const usePlayback = (playhead: Playhead, {fromMs, toMs}: TimeRange) => {
     };
     let frame = requestAnimationFrame(advance);
     return () => cancelAnimationFrame(frame);
-  }, [playhead, playing, rate, toMs, visible]);
+  }, [playhead, playing, rate, recorded, toMs, visible]);
 
   const toggle = () => {
     if (playhead.get() >= toMs) {

@@ -1,11 +1,19 @@
-import {directionDeg, type LatLon, planeAt} from '@sailtrack/core/geo';
-import {type FC, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {
+  directionDeg,
+  type LatLon,
+  planeAt,
+  type Point,
+} from '@sailtrack/core/geo';
+import {type FC, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
-import {useTheme} from '../../theme';
-import {DragArea, type Touch} from '../../ui/DragArea';
+import {TOUCH_TARGET, useTheme} from '../../theme';
+import {rosePoint} from './rose';
+import {WindBadge} from './WindBadge';
 
 interface WindDialProps {
+  /** Of the handle. */
   name: string;
   fromDeg: number | null;
   /** Drawn in the middle, north up, to lay the wind against. */
@@ -14,13 +22,19 @@ interface WindDialProps {
   onChange: (fromDeg: number) => void;
 }
 
-const SIZE = 240;
+const SIZE = 248;
 const RIM = 100;
 const TRACK_RADIUS = 66;
 const TICKS_DEG = Array.from({length: 36}, (_, i) => i * 10);
 
 const sheet = StyleSheet.create({
   dial: {width: SIZE, height: SIZE, alignSelf: 'center'},
+  handle: {
+    position: 'absolute',
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    margin: (SIZE - TOUCH_TARGET) / 2,
+  },
 });
 
 const trackPath = (lines: LatLon[][]) => {
@@ -44,6 +58,7 @@ const trackPath = (lines: LatLon[][]) => {
     .join('');
 };
 
+/** Only its handle drags, so that a swipe across the rest scrolls the page. */
 export const WindDial: FC<WindDialProps> = ({
   name,
   fromDeg,
@@ -52,27 +67,29 @@ export const WindDial: FC<WindDialProps> = ({
 }) => {
   const {colors} = useTheme();
   const [heldDeg, setHeldDeg] = useState<number | null>(null);
-  const lastDeg = useRef(0);
   const path = useMemo(() => trackPath(lines), [lines]);
   const shownDeg = heldDeg ?? fromDeg;
 
-  const turn = ({x, y}: Touch) => {
-    lastDeg.current = Math.round(directionDeg(x - 0.5, 0.5 - y)) % 360;
-    setHeldDeg(lastDeg.current);
-  };
-  const release = () => {
-    onChange(lastDeg.current);
-    setHeldDeg(null);
-  };
+  // The target stays put until the finger lifts, and the finger is measured from its corner.
+  const handle = rosePoint(fromDeg ?? 0, RIM);
+  const degAt = ({x, y}: Point) =>
+    Math.round(
+      directionDeg(
+        handle.x + x - TOUCH_TARGET / 2,
+        TOUCH_TARGET / 2 - handle.y - y,
+      ),
+    ) % 360;
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(1)
+    .onUpdate(finger => setHeldDeg(degAt(finger)))
+    .onEnd((finger, lifted) => lifted && onChange(degAt(finger)))
+    .onFinalize(() => setHeldDeg(null));
 
   return (
-    <DragArea
-      role="img"
-      aria-label={name}
-      onDrag={turn}
-      onRelease={release}
-      style={sheet.dial}>
+    <View style={sheet.dial}>
       <Svg
+        aria-hidden
         width={SIZE}
         height={SIZE}
         viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
@@ -94,25 +111,27 @@ export const WindDial: FC<WindDialProps> = ({
           strokeWidth={1.5}
           strokeLinejoin="round"
         />
-        {shownDeg !== null && (
-          <G transform={`rotate(${shownDeg})`}>
+        <G transform={`rotate(${shownDeg ?? 0})`}>
+          {shownDeg !== null && (
             <Line
               y1={-RIM}
               y2={RIM}
               stroke={colors.wind}
               strokeDasharray="3 5"
             />
-            <Circle cy={-RIM} r={18} fill={colors.wind} />
-            <Path
-              d={`M0 ${-RIM - 10}v19m-7-8l7 8l7-8`}
-              fill="none"
-              stroke={colors.background}
-              strokeWidth={3}
-              strokeLinecap="round"
-            />
-          </G>
-        )}
+          )}
+          <WindBadge y={-RIM} hollow={shownDeg === null} />
+        </G>
       </Svg>
-    </DragArea>
+      <GestureDetector gesture={drag}>
+        <View
+          accessible
+          role="img"
+          aria-label={name}
+          collapsable={false}
+          style={[sheet.handle, {left: handle.x, top: handle.y}]}
+        />
+      </GestureDetector>
+    </View>
   );
 };

@@ -26,7 +26,7 @@ export const EditFields: FC<EditFieldsProps> = ({
     <>
       <WindSection outline={entry.outline} wind={preview.wind} />
       {!windOnly && <TrackSection track={track} preview={preview} />}
-      {!windOnly && <StartsSection preview={preview} />}
+      {!windOnly && <StartsSection track={track} preview={preview} />}
     </>
   );
 };

@@ -1,5 +1,10 @@
-import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
-import {useField} from 'formik';
+import {
+  type AnalysedSail,
+  analyseSail,
+  type Start,
+} from '@sailtrack/core/analysis';
+import type {Track} from '@sailtrack/core/track';
+import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -9,21 +14,26 @@ import {ListRow} from '../../ui/lists/ListRow';
 import {messages as sailDetailMessages} from '../sail-detail/messages';
 import {EditRow} from './EditRow';
 import {messages} from './messages';
-import {withItem} from './values';
+import {type EditValues, withItem} from './values';
 
 interface StartsSectionProps {
+  track: Track;
   preview: AnalysedSail;
 }
 
-export const StartsSection: FC<StartsSectionProps> = ({preview}) => {
+export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
-  const [{value: starts}, , {setValue}] = useField<Start[]>('starts');
+  const {values, setFieldValue} = useFormikContext<EditValues>();
+  const {starts} = values;
+  const setValue = (changed: Start[]) => setFieldValue('starts', changed);
 
   const edit = (index: number) =>
     open('EditStart', {
-      analysed: preview,
+      // Untrimmed, or a gun that the trim leaves out would be moved into it.
+      analysed: values.trim ? analyseSail(track)! : preview,
+      others: withItem(starts, index),
       // The next race usually starts on the same line.
       initial: starts[index] ?? starts.at(-1),
       onPick: (start: Start) => setValue(withItem(starts, index, start)),

@@ -1,4 +1,5 @@
 import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
+import {isoTime} from '@sailtrack/core/time';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
@@ -6,10 +7,12 @@ import {Totals} from '../../components/sails/Totals';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
+import {momentAt, rangeOf} from '../../ui/charts/playhead';
 import {Section} from '../../ui/forms/Section';
 import {Column} from '../../ui/Layout';
 import {ListRow} from '../../ui/lists/ListRow';
 import {messages as sailDetailMessages} from '../sail-detail/messages';
+import {CutStarts} from './CutStarts';
 import {EditRow} from './EditRow';
 import {messages} from './messages';
 import {type EditValues, withItem} from './values';
@@ -19,12 +22,26 @@ interface TrackSectionProps {
   preview: AnalysedSail;
 }
 
+const TOW_SHARE = 0.1;
+
+/** Where a new stretch of motoring opens: on the way out, or on the way home once that is marked. */
+const likelyTow = (
+  {startedAt, endedAt}: AnalysedSail,
+  marked: Stretch[],
+): Stretch => {
+  const at = (share: number) =>
+    isoTime(momentAt(rangeOf(startedAt, endedAt), share));
+  return marked.some(({from}) => from < at(TOW_SHARE))
+    ? {from: at(1 - TOW_SHARE), to: endedAt}
+    : {from: startedAt, to: at(TOW_SHARE)};
+};
+
 export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
   const {
-    values: {trim, motoring},
+    values: {trim, motoring, starts},
     setFieldValue,
   } = useFormikContext<EditValues>();
   const time = format.timeIn(preview);
@@ -46,7 +63,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
     open('PickStretch', {
       title: text(messages.motoring),
       analysed: preview,
-      initial: motoring[index] ?? null,
+      initial: motoring[index] ?? likelyTow(preview, motoring),
       onPick: (stretch: Stretch) =>
         setFieldValue('motoring', withItem(motoring, index, stretch)),
     });
@@ -70,6 +87,14 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
           title={text(messages.trim)}
           subtitle={text(messages['trim.hint'])}
           onPress={pickTrim}
+        />
+      )}
+      {trim && (
+        <CutStarts
+          starts={starts}
+          trim={trim}
+          time={time}
+          onTrim={kept => setFieldValue('trim', kept)}
         />
       )}
       {motoring.map((stretch, index) => (

@@ -6,22 +6,24 @@ export const messages = scopedMessages('editSail', {
   remove: 'Remove {name}',
 
   wind: 'Wind',
-  'wind.dial': 'Wind dial',
+  'wind.dial': 'Handle of the wind dial',
   'wind.from': 'Wind from (°)',
   'wind.estimated':
-    'The track suggests {direction}. Turn the dial if you know better.',
+    'The track suggests {direction}. Drag the arrow if you know better.',
   'wind.unknown':
-    'The track can’t tell. Turn the dial to where the wind came from.',
+    'The track can’t tell. Drag the arrow to where the wind came from.',
   'wind.entered': 'Your wind is used in place of the track’s.',
   'wind.clear': 'Clear the wind',
 
   track: 'Track',
   trim: 'Trim the ends',
   'trim.hint': 'The whole recording is kept, and only you can see the rest.',
+  'trim.cutsStart': 'This leaves out the start at {time}.',
+  'trim.keepStart': 'Keep it',
   trimmed: 'Trimmed',
   motoring: 'Motoring or towed',
   'motoring.add': 'Mark motoring or a tow',
-  'motoring.hint': 'It stays out of legs, wind and averages.',
+  'motoring.hint': 'It stays out of legs, wind, averages and the top speed.',
 
   starts: 'Starts',
   'start.add': 'Add a start',

@@ -6,9 +6,10 @@ import {
   type LatLon,
   type Line,
 } from '@sailtrack/core/geo';
+import {isSameStart} from '@sailtrack/core/start';
 import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {trackBounds} from '@sailtrack/core/track';
-import {type FC, useMemo, useState} from 'react';
+import {type FC, useMemo, useState, useSyncExternalStore} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChartMap, type MapMarker} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
@@ -31,6 +32,8 @@ interface EditStartProps {
   analysed: AnalysedSail;
   /** Left out for a sail's first start. */
   initial?: Start;
+  /** The sail's other starts, whose guns are taken. */
+  others: Start[];
   onPick: (start: Start) => void;
 }
 
@@ -48,7 +51,12 @@ const boundsRound = ({pin, boat}: Line) =>
 const sheet = StyleSheet.create({controls: {paddingHorizontal: GUTTER}});
 
 /** Sets a start afterwards: the line on the chart, the gun on the scrubber. */
-export const EditStart: FC<EditStartProps> = ({analysed, initial, onPick}) => {
+export const EditStart: FC<EditStartProps> = ({
+  analysed,
+  initial,
+  others,
+  onPick,
+}) => {
   const text = useText();
   const {trackHidden, ownBoat, startLine, mark} = useChartColors();
   const study = useStudy(analysed);
@@ -57,6 +65,9 @@ export const EditStart: FC<EditStartProps> = ({analysed, initial, onPick}) => {
   );
   const [{pin, boat}, setEnds] = useState<Partial<Line>>(initial?.line ?? {});
   const [end, setEnd] = useState<keyof Line>('pin');
+  const taken = useSyncExternalStore(gun.subscribe, () =>
+    others.some(({gunAt}) => isSameStart(gunAt, gun.get())),
+  );
   useTopBar(text(messages.title));
 
   const line = useMemo(
@@ -100,7 +111,10 @@ export const EditStart: FC<EditStartProps> = ({analysed, initial, onPick}) => {
 
   return (
     <Column grow gap={0}>
-      <Notice text={text(messages[`hint.${end}`])} />
+      <Notice
+        tone={taken ? 'warning' : 'info'}
+        text={text(messages[taken ? 'taken' : (`hint.${end}` as const)])}
+      />
       <Column grow gap={8}>
         <ChartMap
           camera={camera}
@@ -127,7 +141,7 @@ export const EditStart: FC<EditStartProps> = ({analysed, initial, onPick}) => {
           />
         </Column>
         <PickerBar
-          disabled={!line}
+          disabled={!line || taken}
           onPick={() =>
             line && onPick({...initial, line, gunAt: isoTime(gun.get())})
           }

@@ -8,4 +8,5 @@ export const messages = scopedMessages('editStart', {
   'hint.pin': 'Tap the chart where the pin lay.',
   'hint.boat': 'Tap the chart where the committee boat lay.',
   gun: 'Gun',
+  taken: 'There is already a start here. Move the gun to the next race.',
 });

@@ -1,6 +1,6 @@
 import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
-import type {Stretch, Track} from '@sailtrack/core/track';
-import {type FC, type ReactNode, useState} from 'react';
+import type {Track} from '@sailtrack/core/track';
+import type {FC, ReactNode} from 'react';
 import {Scrubber} from '../../components/replay/Scrubber';
 import {Readout} from '../../components/sails/Readout';
 import {Totals} from '../../components/sails/Totals';
@@ -15,6 +15,7 @@ import {SailChart} from './SailChart';
 import {StretchChooser} from './StretchChooser';
 import {StudyLayout} from './StudyLayout';
 import {useFocus} from './useFocus';
+import {useStretch} from './useStretch';
 
 interface SailStudyProps {
   analysed: AnalysedSail;
@@ -36,7 +37,7 @@ export const SailStudy: FC<SailStudyProps> = ({
   onEnterWind,
 }) => {
   const text = useText();
-  const [stretch, setStretch] = useState<Stretch | null>(null);
+  const [stretch, setStretch] = useStretch(analysed);
   const study = useStudy(analysed, stretch);
   const {playhead, focus, goTo, showAll} = useFocus(study);
 
