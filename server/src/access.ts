@@ -1,3 +1,5 @@
+import type {LatLon} from '@sailtrack/core/geo';
+import {type Circle, isHidden} from '@sailtrack/core/privacy';
 import {sql} from 'kysely';
 import type {Db} from './database';
 import {isOneOf} from './database/isOneOf';
@@ -26,6 +28,11 @@ export const sailVisibleTo = (viewerId: string) =>
     (sails.visibility = 'public'
       or (sails.visibility = 'followers' and ${followedBy(viewerId, 'sails.userId')}))
     and ${notBlocked(viewerId, 'sails.userId')}))`;
+
+/** For a query on `posts`. One with a sail is seen only where the sail is. */
+export const postVisibleTo = (viewerId: string) =>
+  sql<boolean>`(case when posts."sailId" is null then ${notBlocked(viewerId, 'posts.userId')}
+    else exists (select 1 from sails where sails.id = posts."sailId" and ${sailVisibleTo(viewerId)}) end)`;
 
 /** For a query on `boats`: those that the user owns or crews. */
 export const isAboard = (userId: string) =>
@@ -62,10 +69,27 @@ export const requireVisibleUser = async (
       .executeTakeFirst(),
   );
 
-export const NO_ONE: ReadonlySet<string> = new Set();
+export const isClubAdmin = async (db: Db, userId: string, clubId: string) =>
+  !!(await db
+    .selectFrom('clubAdmins')
+    .select('userId')
+    .where('clubId', '=', clubId)
+    .where('userId', '=', userId)
+    .executeTakeFirst());
 
-/** The blocks that these users are part of, as whom each side may not see. */
-export const blocksOf = async (db: Db, userIds: string[]) => {
+// A race is judged once, in memory, for all who watch it. So its rules are functions.
+
+export interface RaceViewer {
+  id: string | null;
+  /** Those on the other side of a block. */
+  blockedIds: ReadonlySet<string>;
+}
+
+/** Any viewer who sends for no boat and is in no block. */
+export const ANYONE: RaceViewer = {id: null, blockedIds: new Set()};
+
+/** These users, if they are in a block, and those on its other side, by id. */
+export const viewersInBlocks = async (db: Db, userIds: string[]) => {
   const blocks = await db
     .selectFrom('blocks')
     .select(['blockerId', 'blockedId'])
@@ -76,15 +100,58 @@ export const blocksOf = async (db: Db, userIds: string[]) => {
       ]),
     )
     .execute();
-  const unseen = new Map<string, Set<string>>();
-  const hide = (from: string, userId: string) =>
-    unseen.set(from, (unseen.get(from) ?? new Set<string>()).add(userId));
+  const viewers = new Map<string, {id: string; blockedIds: Set<string>}>();
+  const part = (id: string, otherId: string) => {
+    const viewer = viewers.get(id) ?? {id, blockedIds: new Set()};
+    viewers.set(id, viewer);
+    viewer.blockedIds.add(otherId);
+  };
   for (const {blockerId, blockedId} of blocks) {
-    hide(blockerId, blockedId);
-    hide(blockedId, blockerId);
+    part(blockerId, blockedId);
+    part(blockedId, blockerId);
   }
-  return unseen;
+  return viewers;
 };
 
-export const blockedWith = async (db: Db, userId: string) =>
-  (await blocksOf(db, [userId])).get(userId) ?? NO_ONE;
+export const raceViewer = async (db: Db, id: string): Promise<RaceViewer> =>
+  (await viewersInBlocks(db, [id])).get(id) ?? {...ANYONE, id};
+
+export const seesSailor = ({blockedIds}: RaceViewer, id: string | null) =>
+  id !== null && !blockedIds.has(id);
+
+export interface GuardedBoat {
+  ownerId: string;
+  /** For each user who has sent for it: their zones and the owner's. */
+  circlesBySender: Map<string, Circle[]>;
+}
+
+interface SentPosition extends LatLon {
+  senderId: string;
+  removed: number;
+}
+
+/** The circles that cut a sender's positions, live and in replay, or `null` where none may be seen. */
+export const circlesAgainst = (
+  viewer: RaceViewer,
+  {ownerId, circlesBySender}: GuardedBoat,
+  {senderId, removed}: SentPosition,
+): Circle[] | null => {
+  if (removed) {
+    return null;
+  }
+  if (senderId === viewer.id) {
+    return [];
+  }
+  return seesSailor(viewer, senderId) && seesSailor(viewer, ownerId)
+    ? (circlesBySender.get(senderId) ?? null)
+    : null;
+};
+
+export const seesPosition = (
+  viewer: RaceViewer,
+  boat: GuardedBoat,
+  position: SentPosition,
+) => {
+  const circles = circlesAgainst(viewer, boat, position);
+  return circles !== null && !isHidden(position, circles);
+};

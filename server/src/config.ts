@@ -89,6 +89,12 @@ export const readConfig = (dataDir: string, environment = process.env) => {
     logLevel: env.SAILTRACK_LOG_LEVEL,
     tokenTtlS: env.SAILTRACK_TOKEN_TTL_S,
     rebuildDelayMs: 3000,
+    live: {
+      /** Positions are gathered for this long, so traffic does not grow with the square of the fleet. */
+      broadcastEveryMs: 800,
+      /** With no news, a race is still read this often, for changed zones and ended sessions. */
+      checkEveryMs: 2000,
+    },
     mail: {smtpUrl: env.SAILTRACK_SMTP_URL, from: env.SAILTRACK_MAIL_FROM},
     apple: {
       clientIds: env.SAILTRACK_APPLE_CLIENT_IDS,

@@ -1,4 +1,4 @@
-import {execFile, execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {mkdtempSync, rmSync, truncateSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -6,7 +6,7 @@ import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
 import {MAX_TRACK_FILE_BYTES} from '@sailtrack/core/limits';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
-import {afterAll, beforeAll, describe, expect, inject, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 const SERVER = join(import.meta.dirname, '..');
 
@@ -14,8 +14,7 @@ const beat = (tacks: number, startedAt?: string) =>
   simulateSail({script: beatSteps(tacks), wind: {fromDeg: 225}, startedAt})
     .track;
 
-// The command uses no database, so one run is enough.
-describe.runIf(inject('database') === 'sqlite')('sailtrack analyse', () => {
+describe('sailtrack analyse', () => {
   let folder: string;
 
   const analyse = (...args: string[]) =>
@@ -29,7 +28,6 @@ describe.runIf(inject('database') === 'sqlite')('sailtrack analyse', () => {
     });
 
   beforeAll(() => {
-    execFileSync(process.execPath, [join(SERVER, 'build.js')]);
     folder = mkdtempSync(join(tmpdir(), 'sailtrack-'));
     const days = [
       [2, 14],

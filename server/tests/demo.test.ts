@@ -3,48 +3,51 @@ import {buildDemo} from '../src/demo';
 import {DEMO_EMAIL, DEMO_PASSWORD} from '../src/demo/sailors';
 import {clientOf, ok} from './support/client';
 import {joinRace} from './support/racing';
-import {onPostgres} from './support/server';
 import {soon} from './support/smallRace';
 
-test.skipIf(onPostgres)(
-  'the demo has a labelled feed, official results and a race under way, in a database of its own',
-  async () => {
-    vi.stubEnv('DATABASE_URL', 'postgres:///never-opened');
-    const app = await buildDemo();
-    onTestFinished(() => app.close());
-    expect(app.ctx.config.databaseUrl).toBeUndefined();
-    const url = await app.listen({port: 0, host: '127.0.0.1'});
-    const session = await ok(
-      clientOf(url).post('/auth/email', {
-        email: DEMO_EMAIL,
-        password: DEMO_PASSWORD,
-      }),
-    );
-    const ana = clientOf(url, session.token);
+test('the demo has a labelled feed, official results and a race under way, in a database of its own', async () => {
+  vi.stubEnv('DATABASE_URL', 'postgres:///never-opened');
+  const app = await buildDemo();
+  onTestFinished(() => app.close());
+  expect(app.ctx.config.databaseUrl).toBeUndefined();
+  const url = await app.listen({port: 0, host: '127.0.0.1'});
+  const session = await ok(
+    clientOf(url).post('/auth/email', {
+      email: DEMO_EMAIL,
+      password: DEMO_PASSWORD,
+    }),
+  );
+  const ana = clientOf(url, session.token);
 
-    const {items: posts} = await ok(ana.get('/feed'));
-    expect(posts.length).toBeGreaterThan(5);
-    for (const {text, author} of posts) {
-      expect([text, author.displayName]).toEqual([
-        expect.stringMatching(/^Example/),
-        expect.stringMatching(/ Example$/),
-      ]);
-    }
-
-    const {items: events} = await ok(ana.get('/me/events'));
-    expect(events.map(({status}) => status)).toEqual([
-      'scheduled',
-      'live',
-      'official',
+  const {items: posts} = await ok(ana.get('/feed'));
+  expect(posts.length).toBeGreaterThan(5);
+  for (const {text, author} of posts) {
+    expect([text, author.displayName]).toEqual([
+      expect.stringMatching(/^Example/),
+      expect.stringMatching(/ Example$/),
     ]);
-    const {results} = await ok(ana.get(`/events/${events[2].id}/results`));
-    expect(results.filter(({elapsedS}) => elapsedS! > 0)).toHaveLength(9);
+  }
 
-    const shore = await joinRace(url, session, events[1].id);
-    const latestT = () =>
-      Math.max(
-        ...(shore.last('fleet')?.boats ?? []).map(({t}) => Date.parse(`${t}`)),
-      );
-    await soon(latestT).toBeGreaterThan(Date.now());
-  },
-);
+  const {items: events} = await ok(ana.get('/me/events'));
+  expect(events.map(({status}) => status)).toEqual([
+    'scheduled',
+    'live',
+    'official',
+  ]);
+  const {results} = await ok(ana.get(`/events/${events[2].id}/results`));
+  expect(results.filter(({elapsedS}) => elapsedS! > 0)).toHaveLength(9);
+
+  const shore = await joinRace(url, session, events[1].id);
+  const latestT = () =>
+    Math.max(
+      ...(shore.last('fleet')?.boats ?? []).map(({t}) => Date.parse(`${t}`)),
+    );
+  const now = Date.now();
+  vi.useFakeTimers({
+    toFake: ['Date'],
+    now: now + 10_000,
+    shouldAdvanceTime: true,
+  });
+  onTestFinished(() => void vi.useRealTimers());
+  await soon(latestT).toBeGreaterThan(now);
+});

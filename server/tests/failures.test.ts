@@ -7,7 +7,7 @@ import {sql} from 'kysely';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {pointCount} from '@sailtrack/core/track';
 import {clientOf, ok, signUpAt} from './support/client';
-import {sailtrack, serveInProcess} from './support/command';
+import {sailtrack, serveInChildProcess} from './support/command';
 import {uploadPhoto} from './support/photos';
 import {startPostgres} from './support/postgres';
 import {BEAT, sailBody, uploadSail} from './support/sails';
@@ -16,12 +16,12 @@ import {emptyStorage, onPostgres, startServer} from './support/server';
 test('a confirmed sail survives kill -9, and a shutdown lets an upload finish', async () => {
   const storage = await emptyStorage();
   onTestFinished(() => rm(storage.dataDir, {recursive: true}));
-  const killed = await serveInProcess(storage);
+  const killed = await serveInChildProcess(storage);
   const sailor = await signUpAt(killed.url);
   const id = await uploadSail(sailor);
   await killed.signal('SIGKILL');
 
-  const {url, signal} = await serveInProcess(storage);
+  const {url, signal} = await serveInChildProcess(storage);
   const kept = await ok(clientOf(url, sailor.token).get(`/sails/${id}`));
   const upload = request(`${url}/sails/${randomUUID()}`, {
     method: 'PUT',

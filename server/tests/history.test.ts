@@ -3,7 +3,7 @@ import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
 import {SUMMARY_VERSION} from '@sailtrack/core/summary';
 import {type Db, openDatabase} from '../src/database';
 import {clientOf, ok, signUpAt} from './support/client';
-import {serveInProcess} from './support/command';
+import {serveInChildProcess} from './support/command';
 import {idsIn} from './support/posts';
 import {BEAT, BERTH, uploadSail} from './support/sails';
 import {emptyStorage, serverForTests, startServer} from './support/server';
@@ -71,7 +71,7 @@ const summariesForOthers = (db: Db) =>
 test('killed in the midst of a change of zone, the server gives whole seasons and carries on unasked', async () => {
   const COUNT = 100;
   const storage = await emptyStorage();
-  const killed = await serveInProcess(storage);
+  const killed = await serveInChildProcess(storage);
   const db = await openDatabase(storage);
   onTestFinished(() => db.destroy());
   const [asked, unasked, follower] = [

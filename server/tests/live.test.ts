@@ -208,7 +208,7 @@ describe('who may send', () => {
 
     await server.db
       .updateTable('registrations')
-      .set({heardAt: Date.now() - 29_500})
+      .set({heardAt: Date.now() - 30_000})
       .where('boatId', '=', boatId)
       .execute();
     await soon(() => shore.boat(boatId)?.noSignal).toBe(true);

@@ -4,7 +4,6 @@ import {isBuiltin} from 'node:module';
 import {join} from 'node:path';
 import {describe, expect, test} from 'vitest';
 import {PACKAGE_ROOT} from '../src/paths';
-import {onPostgres} from './support/server';
 
 const read = (path: string) => readFileSync(join(PACKAGE_ROOT, path), 'utf8');
 
@@ -33,7 +32,7 @@ const packagesUsedBy = (code: string) =>
     .map(([, name]) => name)
     .filter(name => !isBuiltin(name));
 
-describe.skipIf(onPostgres)('the package, once built', () => {
+describe('the package, once built', () => {
   test('holds what an install runs and nothing else, and depends on just what that imports', () => {
     const {dependencies, bin} = JSON.parse(read('package.json'));
     const files = packedFiles();

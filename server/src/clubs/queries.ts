@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Club, ClubPage} from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
 import {foldName} from '@sailtrack/core/text';
-import {notBlocked} from '../access';
+import {isClubAdmin, notBlocked} from '../access';
 import {toSailor} from '../accounts/queries';
 import {type Db, lockRows} from '../database';
 import {isOneOf} from '../database/isOneOf';
@@ -17,16 +17,8 @@ const selectClub = (db: Db, id: string) =>
 export const requireClub = async (db: Db, id: string) =>
   orNotFound(await selectClub(db, id).executeTakeFirst());
 
-export const isAdmin = async (db: Db, userId: string, clubId: string) =>
-  !!(await db
-    .selectFrom('clubAdmins')
-    .select('userId')
-    .where('clubId', '=', clubId)
-    .where('userId', '=', userId)
-    .executeTakeFirst());
-
 export const requireAdmin = async (db: Db, userId: string, clubId: string) => {
-  if (!(await isAdmin(db, userId, clubId))) {
+  if (!(await isClubAdmin(db, userId, clubId))) {
     await requireClub(db, clubId);
     throw new ApiError('forbidden', "Only the club's admins can do that.");
   }

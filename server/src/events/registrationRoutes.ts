@@ -4,8 +4,7 @@ import {
   registrationSchema,
 } from '@sailtrack/core/api/registrations';
 import {idParamsSchema, idSchema, pageSchema} from '@sailtrack/core/api/common';
-import {requireBoatAboard} from '../access';
-import {isAdmin} from '../clubs/queries';
+import {isClubAdmin, requireBoatAboard} from '../access';
 import {notFound} from '../errors';
 import type {App} from '../http/types';
 import {requireEventRow} from './queries';
@@ -28,7 +27,7 @@ export const registrationRoutes = (app: App, announce: Announce) => {
     },
     async ({viewer, params: {id}}) => {
       const {clubId} = await requireEventRow(db, id);
-      if (!(await isAdmin(db, viewer.id, clubId))) {
+      if (!(await isClubAdmin(db, viewer.id, clubId))) {
         throw notFound();
       }
       return {items: await listRegistrations(db, id), next: null};

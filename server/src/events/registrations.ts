@@ -5,8 +5,7 @@ import type {
 import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
 import {isOpen} from '@sailtrack/core/race';
 import {isoNow} from '@sailtrack/core/time';
-import {findBoatAboard, isAboard} from '../access';
-import {isAdmin} from '../clubs/queries';
+import {findBoatAboard, isAboard, isClubAdmin} from '../access';
 import type {Db} from '../database';
 import {toFlag} from '../database/columns';
 import {isOneOf} from '../database/isOneOf';
@@ -128,7 +127,7 @@ export const updateRegistration = async (
   boatId: string,
   {status, retired}: RegistrationChanges,
 ) => {
-  if (!(await isAdmin(db, userId, event.clubId))) {
+  if (!(await isClubAdmin(db, userId, event.clubId))) {
     if (!(await findBoatAboard(db, userId, boatId))) {
       throw notFound();
     }

@@ -1,6 +1,6 @@
 import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/results';
 import {idParamsSchema} from '@sailtrack/core/api/common';
-import {blockedWith} from '../access';
+import {raceViewer} from '../access';
 import type {App} from '../http/types';
 import {requireEventAsAdmin, requireEventRow} from './queries';
 import {loadResults, publishResults, toResult} from './results';
@@ -15,8 +15,8 @@ export const resultRoutes = (app: App, announce: Announce) => {
   const resultsFor = async (viewerId: string, eventId: string) => {
     const {status} = await requireEventRow(db, eventId);
     const rows = status === 'official' ? await loadResults(db, eventId) : [];
-    const blockedIds = await blockedWith(db, viewerId);
-    return {results: rows.map(row => toResult(row, blockedIds))};
+    const viewer = await raceViewer(db, viewerId);
+    return {results: rows.map(row => toResult(row, viewer))};
   };
 
   app.get(

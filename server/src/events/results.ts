@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {NewResult, Result} from '@sailtrack/core/api/results';
+import {type RaceViewer, seesSailor} from '../access';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
 
@@ -29,17 +30,14 @@ export type ResultRow = Awaited<ReturnType<typeof loadResults>>[number];
 /** Once its boat is deleted, a result goes by its own id, so that it can still be corrected. */
 const boatIdOf = ({boatId, id}: ResultRow) => boatId ?? id;
 
-export const toResult = (
-  row: ResultRow,
-  blockedIds: ReadonlySet<string>,
-): Result => ({
+export const toResult = (row: ResultRow, viewer: RaceViewer): Result => ({
   boatId: boatIdOf(row),
   place: row.place,
   elapsedS: row.elapsedS,
   code: row.code,
   boatName: row.boatName,
   sailNumber: row.sailNumber,
-  ownerName: row.ownerId && blockedIds.has(row.ownerId) ? null : row.ownerName,
+  ownerName: seesSailor(viewer, row.ownerId) ? row.ownerName : null,
 });
 
 /** Replaces the event's results. A boat keeps the name and number under which it was first published. */

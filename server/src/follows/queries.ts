@@ -80,7 +80,7 @@ const putAshore = (db: Db, userId: string, ownerId: string) =>
     )
     .execute();
 
-/** Ends every tie between the two. The feed relies on there being no follow across a block. */
+/** Ends every tie between the two. */
 export const block = (db: Db, blockerId: string, blockedId: string) =>
   between(db, [blockerId, blockedId], async trx => {
     await trx

@@ -1,5 +1,6 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import {MINUTE_MS} from '@sailtrack/core/time';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
 import {ApiError} from '../errors';
 import type {App} from './types';
 
@@ -11,6 +12,22 @@ const REQUESTS_A_MINUTE_PER_ADDRESS = 30_000;
 export const perMinute = (max: number) => ({
   rateLimit: {max, timeWindow: MINUTE_MS},
 });
+
+/** For what is not a request: so many `points` for a key in `duration` seconds, or at once where that is 0. */
+export const createLimit = (
+  allowance: {points: number; duration: number},
+  refusal = 'Too many attempts. Try again later.',
+) => {
+  const limiter = new RateLimiterMemory(allowance);
+  return {
+    take: (key: string, points = 1) =>
+      limiter.consume(key, points).catch(() => {
+        throw new ApiError('rate_limited', refusal);
+      }),
+    giveBack: (key: string) => limiter.reward(key),
+    reset: (key: string) => limiter.delete(key),
+  };
+};
 
 export const limitRequestRate = async (app: App) => {
   if (!app.ctx.config.rateLimit) {

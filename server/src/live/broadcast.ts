@@ -1,16 +1,17 @@
 import {isoTime} from '@sailtrack/core/time';
-import {blocksOf, NO_ONE} from '../access';
+import {ANYONE, type RaceViewer, viewersInBlocks} from '../access';
 import type {Db} from '../database';
 import {toResult} from '../events/results';
-import {liveSessionIds, sessionEnded} from './onlookers';
-import {peopleOf, type Race} from './race';
-import {type Audience, EVERYONE, fleetOf, standingsOf} from './views';
+import type {Race} from './race';
+import {openSessionIds, sessionEnded} from './sessions';
+import {fleetOf, standingsOf} from './views';
 import {type Frame, frameOf, hangUp, type Watcher} from './watcher';
+import {peopleOf} from './zones';
 
 /** Shows each watcher the race as they may see it now: sessions and blocks are read afresh. */
 export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
-  const sessionIds = await liveSessionIds(db, watchers);
-  const blocks = await blocksOf(db, [
+  const sessionIds = await openSessionIds(db, watchers);
+  const inBlocks = await viewersInBlocks(db, [
     ...race.boats.flatMap(peopleOf),
     ...(race.results ?? []).flatMap(({ownerId}) => ownerId ?? []),
   ]);
@@ -19,27 +20,25 @@ export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
   const eventFrame = frameOf({type: 'event', event: race.event});
   const standingsFrame = frameOf({type: 'standings', standings});
 
-  const framesFor = (audience: Audience): Frame[] => {
-    const results = race.results?.map(row =>
-      toResult(row, audience.blockedIds),
-    );
+  const framesFor = (viewer: RaceViewer): Frame[] => {
+    const results = race.results?.map(row => toResult(row, viewer));
     return [
       eventFrame,
-      frameOf({type: 'fleet', boats: fleetOf(race, audience, now)}),
+      frameOf({type: 'fleet', boats: fleetOf(race, viewer, now)}),
       standingsFrame,
       ...(results ? [frameOf({type: 'official', results})] : []),
     ];
   };
-  const common = framesFor(EVERYONE);
+  const common = framesFor(ANYONE);
   const hiddenSenderIds = new Set(
     race.boats
       .filter(({last, seen}) => last !== seen)
-      .map(({last}) => last.senderId),
+      .map(({last}) => last?.senderId),
   );
 
   const viewerFrames = ({userId}: Watcher) =>
-    blocks.has(userId) || hiddenSenderIds.has(userId)
-      ? framesFor({viewerId: userId, blockedIds: blocks.get(userId) ?? NO_ONE})
+    inBlocks.has(userId) || hiddenSenderIds.has(userId)
+      ? framesFor(inBlocks.get(userId) ?? {...ANYONE, id: userId})
       : common;
 
   const senderFrames = ({sessionId, sendingFor}: Watcher) => {

@@ -4,15 +4,31 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import {ApiError} from '../errors';
 import {requireEventRow} from '../events/queries';
 import {toApiError} from '../http/errorHandler';
+import {createLimit} from '../http/rateLimit';
 import type {App} from '../http/types';
 import {sessionForToken} from '../sessions/tokens';
 import type {Hub} from './hub';
-import {type Onlooker, sessionEnded} from './onlookers';
 import {storePositions} from './positions';
-import type {Quota} from './quota';
+import {type SocketSession, sessionEnded} from './sessions';
 import {createWatcher, frameOf, hangUp, sendRefusal} from './watcher';
 
 const JOIN_WITHIN_MS = 10 * SECOND_MS;
+
+const SOCKETS_A_USER = 200;
+
+/** A boat sends 12. This many lets one account play in a whole fleet's recorded race. */
+const MESSAGES_A_MINUTE_PER_USER = 60_000;
+
+export const createSocketLimits = () => ({
+  sockets: createLimit(
+    {points: SOCKETS_A_USER, duration: 0},
+    `An account can have ${SOCKETS_A_USER} sockets open.`,
+  ),
+  messages: createLimit(
+    {points: MESSAGES_A_MINUTE_PER_USER, duration: 60},
+    'Too many messages. Try again in a minute.',
+  ),
+});
 
 const invalid = (message: string) => new ApiError('invalid_request', message);
 const joinFirst = () =>
@@ -35,10 +51,10 @@ const readMessage = (text: string) => {
 export const converse = (
   {ctx: {db}, log}: App,
   hub: Hub,
-  quota: Quota,
+  limits: ReturnType<typeof createSocketLimits> | null,
   socket: WebSocket,
 ) => {
-  let joined: (Onlooker & {eventId: string}) | undefined;
+  let joined: (SocketSession & {eventId: string}) | undefined;
   const patience = setTimeout(
     () => hangUp(socket, joinFirst()),
     JOIN_WITHIN_MS,
@@ -65,25 +81,26 @@ export const converse = (
     if (!session) {
       throw sessionEnded();
     }
-    const onlooker = {userId: session.userId, sessionId: session.id};
+    const signedIn = {userId: session.userId, sessionId: session.id};
     await requireEventRow(db, eventId);
     if (socket.readyState === socket.OPEN) {
-      socket.once('close', quota.takeSocket(onlooker.userId));
+      socket.once('close', () => limits?.sockets.giveBack(session.userId));
+      await limits?.sockets.take(session.userId);
       clearTimeout(patience);
       socket.send(frameOf({type: 'joined'}).text);
       socket.once(
         'close',
-        hub.watch(eventId, createWatcher(socket, onlooker, sendingFor)),
+        hub.watch(eventId, createWatcher(socket, signedIn, sendingFor)),
       );
     }
-    joined = {...onlooker, eventId};
+    joined = {...signedIn, eventId};
   };
 
   const takePositions = async (
-    sender: Onlooker & {eventId: string},
+    sender: SocketSession & {eventId: string},
     texts: string[],
   ) => {
-    quota.countMessages(sender.userId, texts.length);
+    await limits?.messages.take(sender.userId, texts.length);
     const byBoat = new Map<string, Position[]>();
     for (const message of texts.map(readMessage)) {
       if (message instanceof ApiError) {

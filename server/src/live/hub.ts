@@ -49,7 +49,8 @@ export const createHub = ({ctx: {db, config}, log}: App) => {
     /** Returns the way to leave. */
     watch: (eventId: string, watcher: Watcher) => {
       const room =
-        rooms.get(eventId) ?? createRoom(watchers => update(eventId, watchers));
+        rooms.get(eventId) ??
+        createRoom(config.live, watchers => update(eventId, watchers));
       rooms.set(eventId, room);
       room.enter(watcher);
       return () => {

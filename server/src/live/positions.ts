@@ -5,7 +5,7 @@ import {findBoatAboard} from '../access';
 import {type Db, lockRows} from '../database';
 import {ApiError} from '../errors';
 import {requireEventRow} from '../events/queries';
-import {type Onlooker, liveSessionIds, sessionEnded} from './onlookers';
+import {type SocketSession, openSessionIds, sessionEnded} from './sessions';
 
 /** A month at one position every 5 s. */
 const MAX_POSITIONS_A_BOAT = 520_000;
@@ -22,10 +22,10 @@ const inOrder = (positions: Position[], afterT: number) => {
 
 const requireMaySend = async (
   db: Db,
-  sender: Onlooker,
+  sender: SocketSession,
   {eventId, boatId}: Position,
 ) => {
-  if ((await liveSessionIds(db, [sender])).size === 0) {
+  if ((await openSessionIds(db, [sender])).size === 0) {
     throw sessionEnded();
   }
   if (!(await findBoatAboard(db, sender.userId, boatId))) {
@@ -44,7 +44,7 @@ const requireMaySend = async (
 /** Stores positions of one boat. Resolves to the number refused for lying far in the future. */
 export const storePositions = (
   db: Db,
-  sender: Onlooker,
+  sender: SocketSession,
   positions: Position[],
 ) =>
   db.transaction().execute(async trx => {

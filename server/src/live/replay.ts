@@ -10,13 +10,12 @@ import {
   type Segment,
   type Track,
 } from '@sailtrack/core/track';
-import {blockedWith} from '../access';
+import {circlesAgainst, type RaceViewer, raceViewer} from '../access';
 import type {Db} from '../database';
 import {notFound} from '../errors';
 import {toResult} from '../events/results';
 import {loadPositions, type StoredPosition} from './positions';
 import type {Race, RacingBoat} from './race';
-import {type Audience, circlesAgainst} from './views';
 
 /** 100 boats for four hours, whole. Longer races are thinned to what a phone can hold. */
 const MAX_REPLAY_POINTS = 300_000;
@@ -28,7 +27,7 @@ interface Piece {
 
 /** A gap, a removal or another phone ends a segment, so each is cut by one set of circles. */
 const visiblePieces = (
-  audience: Audience,
+  viewer: RaceViewer,
   boat: RacingBoat,
   positions: StoredPosition[],
 ): Piece[] => {
@@ -42,7 +41,7 @@ const visiblePieces = (
     if (!continues) {
       runs.push({
         segment: emptySegment(),
-        circles: circlesAgainst(audience, boat, position),
+        circles: circlesAgainst(viewer, boat, position),
       });
     }
     appendFix(runs[runs.length - 1].segment, {...position, accuracyM: null});
@@ -81,7 +80,7 @@ export const loadReplay = async (
   race: Race,
   maxPoints = MAX_REPLAY_POINTS,
 ): Promise<RaceReplay> => {
-  const audience = {viewerId, blockedIds: await blockedWith(db, viewerId)};
+  const viewer = await raceViewer(db, viewerId);
   const boats: ReplayBoat[] = [];
   for (const boat of race.boats) {
     const {boatId, sailNumber, progress} = boat;
@@ -92,7 +91,7 @@ export const loadReplay = async (
       0,
       boat.lastT,
     );
-    const pieces = visiblePieces(audience, boat, positions);
+    const pieces = visiblePieces(viewer, boat, positions);
     const visible = pieces.flatMap(({track}) => track);
     boats.push({
       boatId,
@@ -113,8 +112,7 @@ export const loadReplay = async (
   return {
     event: race.event,
     boats,
-    results:
-      race.results?.map(row => toResult(row, audience.blockedIds)) ?? null,
+    results: race.results?.map(row => toResult(row, viewer)) ?? null,
   };
 };
 

@@ -1,12 +1,7 @@
 import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
+import type {Config} from '../config';
 import type {Race} from './race';
 import type {Watcher} from './watcher';
-
-/** Positions are gathered for this long, so the traffic does not grow with the square of the fleet. */
-const BROADCAST_EVERY_MS = 800;
-
-/** With no news, the race is still read this often, for changed zones and ended sessions. */
-const CHECK_EVERY_MS = 2000;
 
 /** A crowd that reconnects at once is served in groups. */
 const GREET_AFTER_MS = 30;
@@ -15,7 +10,10 @@ const GREET_AFTER_MS = 30;
 type Update = (watchers: Watcher[]) => Promise<Race | null>;
 
 /** Decides when those who watch one race, on this process, hear of it. */
-export const createRoom = (update: Update) => {
+export const createRoom = (
+  {broadcastEveryMs, checkEveryMs}: Config['live'],
+  update: Update,
+) => {
   const watchers = new Set<Watcher>();
   const newcomers = new Set<Watcher>();
   let timer: NodeJS.Timeout | undefined;
@@ -35,7 +33,7 @@ export const createRoom = (update: Update) => {
   };
 
   const wakeBy = (t: number) => {
-    const soonest = Math.max(t, broadcastAt + BROADCAST_EVERY_MS);
+    const soonest = Math.max(t, broadcastAt + broadcastEveryMs);
     if (soonest < dueAt) {
       dueAt = soonest;
       plan();
@@ -47,7 +45,7 @@ export const createRoom = (update: Update) => {
     const isDue = now >= dueAt;
     if (isDue) {
       broadcastAt = now;
-      dueAt = now + CHECK_EVERY_MS;
+      dueAt = now + checkEveryMs;
     }
     const recipients = [...(isDue ? watchers : newcomers)];
     newcomers.clear();

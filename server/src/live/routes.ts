@@ -1,37 +1,27 @@
-import {setImmediate} from 'node:timers/promises';
+import {Writable} from 'node:stream';
 import websocket, {type WebSocket} from '@fastify/websocket';
 import {SECOND_MS} from '@sailtrack/core/time';
 import type {App} from '../http/types';
-import {converse} from './conversation';
+import {converse, createSocketLimits} from './conversation';
 import type {Hub} from './hub';
-import {createQuota} from './quota';
 
 const MAX_MESSAGE_BYTES = 4096;
-const MESSAGES_A_TURN = 500;
+const MAX_WAITING_MESSAGES = 500;
 const PING_EVERY_MS = 30 * SECOND_MS;
 
-/** Hands messages over in order, several at a time. A sender that gets far ahead is made to wait. */
-const readInTurns = (
+/** Hands messages over in order, those that have piled up at once. A sender far ahead is made to wait. */
+const readInBatches = (
   socket: WebSocket,
   handle: (texts: string[]) => Promise<void>,
 ) => {
-  const waiting: string[] = [];
-  let isReading = false;
-  socket.on('message', async data => {
-    if (waiting.push(data.toString()) > MESSAGES_A_TURN) {
-      socket.pause();
-    }
-    if (isReading) {
-      return;
-    }
-    isReading = true;
-    while (waiting.length > 0) {
-      await setImmediate();
-      await handle(waiting.splice(0, MESSAGES_A_TURN));
-    }
-    isReading = false;
-    socket.resume();
-  });
+  const inbox = new Writable({
+    objectMode: true,
+    highWaterMark: MAX_WAITING_MESSAGES,
+    // SQLite answers without yielding, and one busy socket must not hold up the rest.
+    writev: (batch, done) =>
+      handle(batch.map(({chunk}) => `${chunk}`)).then(() => setImmediate(done)),
+  }).on('drain', () => socket.resume());
+  socket.on('message', data => inbox.write(data) || socket.pause());
 };
 
 /** A phone that sails out of range says no goodbye. */
@@ -50,7 +40,7 @@ const dropWhenDead = (socket: WebSocket) => {
 };
 
 export const liveRoute = async (app: App, hub: Hub) => {
-  const quota = createQuota(app.ctx.config.rateLimit);
+  const limits = app.ctx.config.rateLimit ? createSocketLimits() : null;
   await app.register(websocket, {
     options: {maxPayload: MAX_MESSAGE_BYTES},
     // These are the client's faults, such as a message that is too long, and `ws` closes by itself.
@@ -66,6 +56,6 @@ export const liveRoute = async (app: App, hub: Hub) => {
   // The token comes in the first message: a browser cannot set a socket's headers.
   app.get('/live', {websocket: true, config: {public: true}}, socket => {
     dropWhenDead(socket);
-    readInTurns(socket, converse(app, hub, quota, socket));
+    readInBatches(socket, converse(app, hub, limits, socket));
   });
 };

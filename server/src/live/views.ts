@@ -1,37 +1,10 @@
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
-import {type Circle, isHidden} from '@sailtrack/core/privacy';
-import {rank} from '@sailtrack/core/race';
+import {type RaceFix, rank} from '@sailtrack/core/race';
 import {isoTime, SECOND_MS} from '@sailtrack/core/time';
-import {NO_ONE} from '../access';
+import {ANYONE, type RaceViewer, seesPosition} from '../access';
 import {type ResultRow, toResult} from '../events/results';
-import type {StoredPosition} from './positions';
-import type {Race, RacingBoat} from './race';
-
-export interface Audience {
-  /** `null` for everyone who sends for no boat and is in no block. */
-  viewerId: string | null;
-  blockedIds: ReadonlySet<string>;
-}
-
-export const EVERYONE: Audience = {viewerId: null, blockedIds: NO_ONE};
-
-/** The one rule for positions, live and in replay: the circles that cut them, or `null` for none at all. */
-export const circlesAgainst = (
-  {viewerId, blockedIds}: Audience,
-  {ownerId, circlesBySender}: RacingBoat,
-  {senderId, removed}: StoredPosition,
-): Circle[] | null => {
-  if (removed) {
-    return null;
-  }
-  if (senderId === viewerId) {
-    return [];
-  }
-  return blockedIds.has(senderId) || blockedIds.has(ownerId)
-    ? null
-    : (circlesBySender.get(senderId) ?? null);
-};
+import type {Race} from './race';
 
 const PRIVATE = {
   t: null,
@@ -42,21 +15,25 @@ const PRIVATE = {
   positionPrivate: true,
 } as const;
 
+const fixOf = ({t, lat, lon, sogKn, cogDeg}: RaceFix) => ({
+  t: isoTime(t),
+  lat,
+  lon,
+  sogKn,
+  cogDeg,
+});
+
 export const fleetOf = (
   race: Race,
-  audience: Audience,
+  viewer: RaceViewer,
   now: number,
 ): FleetBoat[] =>
   race.boats.map(boat => {
     const {boatId, sailNumber, heardAt, last} = boat;
-    const {t, lat, lon, sogKn, cogDeg} = last;
-    const circles = circlesAgainst(audience, boat, last);
     return {
       boatId,
       sailNumber,
-      ...(circles && !isHidden(last, circles)
-        ? {t: isoTime(t), lat, lon, sogKn, cogDeg}
-        : PRIVATE),
+      ...(last && seesPosition(viewer, boat, last) ? fixOf(last) : PRIVATE),
       noSignal: now - heardAt >= NO_SIGNAL_MS,
     };
   });
@@ -69,7 +46,7 @@ const officialStandings = (
     boats.map(({boatId, progress}) => [boatId, progress.roundedAt.length]),
   );
   return results.map(row => {
-    const {boatId, place, elapsedS, code} = toResult(row, NO_ONE);
+    const {boatId, place, elapsedS, code} = toResult(row, ANYONE);
     const finishT =
       elapsedS && Date.parse(event.startsAt) + elapsedS * SECOND_MS;
     return {

@@ -2,7 +2,7 @@ import type {WebSocket} from '@fastify/websocket';
 import type {ServerMessage} from '@sailtrack/core/api/live';
 import {SECOND_MS} from '@sailtrack/core/time';
 import type {ApiError} from '../errors';
-import type {Onlooker} from './onlookers';
+import type {SocketSession} from './sessions';
 
 /** A message, written out once for all who get it. */
 export interface Frame {
@@ -38,7 +38,7 @@ export const hangUp = (socket: WebSocket, error: ApiError) => {
   socket.close(POLICY_VIOLATION, error.code);
 };
 
-export interface Watcher extends Onlooker {
+export interface Watcher extends SocketSession {
   socket: WebSocket;
   sendingFor?: string;
   /** Sends those of the frames that it doesn't have yet. */
@@ -47,13 +47,13 @@ export interface Watcher extends Onlooker {
 
 export const createWatcher = (
   socket: WebSocket,
-  onlooker: Onlooker,
+  session: SocketSession,
   sendingFor?: string,
 ): Watcher => {
   const shown: Partial<Record<Frame['type'], string>> = {};
   let shownAt = 0;
   return {
-    ...onlooker,
+    ...session,
     socket,
     sendingFor,
     show: (frames, now) => {

@@ -27,9 +27,9 @@ export const toPlainJpeg = async (upload: Buffer) => {
       failOn: 'error',
     });
     const {width, height} = await picture.metadata();
-    const inTurn =
+    const queue =
       width * height > LARGE_PIXELS ? oneLargeJobAtATime : twoAtATime;
-    return await inTurn(() =>
+    return await queue(() =>
       picture
         .autoOrient()
         .resize(MAX_SIDE_PX, MAX_SIDE_PX, {

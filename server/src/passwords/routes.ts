@@ -9,8 +9,7 @@ import {noContentSchema} from '@sailtrack/core/api/common';
 import {findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../errors';
-import {perMinute} from '../http/rateLimit';
-import {createThrottle} from '../http/throttle';
+import {createLimit, perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {resetMail} from './resetMail';
 import {issueResetLink, resetPassword} from './resets';
@@ -33,7 +32,7 @@ const mailResetLink = async (ctx: Context, {email, language}: ResetRequest) => {
 export const passwordRoutes: Routes = async app => {
   const {ctx} = app;
   const config = {public: true, ...perMinute(60)};
-  const mailsSent = createThrottle(MAILS_AN_HOUR, HOUR_MS);
+  const mailsSent = createLimit({points: MAILS_AN_HOUR, duration: 3600});
 
   app.post(
     '/auth/forgot-password',
@@ -52,7 +51,7 @@ export const passwordRoutes: Routes = async app => {
           'This server sends no mail. Ask its operator.',
         );
       }
-      mailsSent.attempt(body.email);
+      await mailsSent.take(body.email);
       // Not awaited, so that the time taken does not tell whether the account exists.
       mailResetLink(ctx, body).catch(err => log.error({err}, 'mail_not_sent'));
       reply.code(204);

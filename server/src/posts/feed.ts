@@ -1,9 +1,9 @@
 import {type RawBuilder, sql} from 'kysely';
 import {followedBy} from '../access';
-import {type Db, isPostgres} from '../database';
+import type {Db} from '../database';
 import {prepared} from '../database/prepared';
 import {readCursor, selectPage, toPage} from '../http/paging';
-import {NEWEST_FIRST, selectPosts} from './selection';
+import {NEWEST_FIRST, visiblePosts} from './selection';
 
 // A feed can be read in two ways. By author, it costs one index look-up for each sailor followed.
 // By time, it costs a look at everyone's posts until a page is full, which is soon when the viewer
@@ -23,12 +23,6 @@ const followPastMany = prepared((db, viewerId: string) =>
     .offset(sql.lit(MANY_FOLLOWS)),
 );
 
-/** What `visiblePosts` comes to for a follower, since a block ends the follow, at a fifth of its cost. */
-const openToFollower = (db: Db, viewerId: string) =>
-  sql<boolean>`(posts."userId" = ${viewerId} or not exists (
-    select 1 from sails ${isPostgres(db) ? sql`` : sql`indexed by sails_private`}
-    where sails.id = posts."sailId" and sails.visibility = 'private'))`;
-
 const byAuthor = (viewerId: string) =>
   sql<boolean>`posts."userId" in (
     select "followeeId" from follows where "followerId" = ${viewerId} and status = 'accepted'
@@ -47,9 +41,7 @@ const feedReader = (
 ) =>
   prepared((db, viewerId: string, ...after: string[]) =>
     selectPage(
-      selectPosts(db)
-        .where(ofFollowed(viewerId, after))
-        .where(openToFollower(db, viewerId)),
+      visiblePosts(db, viewerId).where(ofFollowed(viewerId, after)),
       NEWEST_FIRST,
       after,
     ),

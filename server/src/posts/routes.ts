@@ -1,4 +1,3 @@
-import type {FastifyReply} from 'fastify';
 import {
   idParamsSchema,
   type Page,
@@ -11,10 +10,10 @@ import {requireVisibleUser} from '../access';
 import {orNotFound} from '../errors';
 import {fetchPage} from '../http/paging';
 import {perMinute} from '../http/rateLimit';
-import type {Routes} from '../http/types';
+import type {Routes, Viewer} from '../http/types';
 import {feedPage} from './feed';
 import {NEWEST_FIRST, visiblePosts} from './selection';
-import {postsJson} from './views';
+import {toPosts} from './views';
 import {deletePost, savePost} from './writes';
 
 export const postRoutes: Routes = async app => {
@@ -26,25 +25,16 @@ export const postRoutes: Routes = async app => {
   };
   const one = {params: idParamsSchema, response: {200: postSchema}};
 
-  const sendPage = async (
-    reply: FastifyReply,
-    {items, next}: Page<{id: string}>,
-  ) => {
-    const posts = await postsJson(ctx, reply.request.viewer, items);
-    const json = `{"items":[${posts.join()}],"next":${JSON.stringify(next)}}`;
-    // Sent as a string, it would be gone through twice: for its length, and to encode it.
-    return reply
-      .type('application/json; charset=utf-8')
-      .send(Buffer.from(json));
-  };
+  const inFull = async (viewer: Viewer, {items, next}: Page<{id: string}>) => ({
+    items: await toPosts(ctx, viewer, items),
+    next,
+  });
 
-  const sendPost = async (reply: FastifyReply, id: string) => {
-    const {viewer} = reply.request;
+  const findPost = async (viewer: Viewer, id: string) => {
     const found = await visiblePosts(db, viewer.id)
       .where('posts.id', '=', id)
       .execute();
-    const [post] = await postsJson(ctx, viewer, found);
-    return reply.type('application/json').send(orNotFound(post));
+    return orNotFound((await toPosts(ctx, viewer, found))[0]);
   };
 
   app.get(
@@ -55,8 +45,8 @@ export const postRoutes: Routes = async app => {
         ...list,
       },
     },
-    async ({viewer, query}, reply) =>
-      sendPage(reply, await feedPage(db, viewer.id, query.cursor)),
+    async ({viewer, query}) =>
+      inFull(viewer, await feedPage(db, viewer.id, query.cursor)),
   );
 
   app.get(
@@ -68,15 +58,15 @@ export const postRoutes: Routes = async app => {
         ...list,
       },
     },
-    async ({viewer, params, query}, reply) => {
+    async ({viewer, params, query}) => {
       await requireVisibleUser(db, viewer.id, params.id);
       const posts = visiblePosts(db, viewer.id).where(
         'posts.userId',
         '=',
         params.id,
       );
-      return sendPage(
-        reply,
+      return inFull(
+        viewer,
         await fetchPage(posts, {...NEWEST_FIRST, cursor: query.cursor}),
       );
     },
@@ -85,7 +75,7 @@ export const postRoutes: Routes = async app => {
   app.get(
     '/posts/:id',
     {schema: {summary: 'A post', ...one}},
-    ({params}, reply) => sendPost(reply, params.id),
+    ({viewer, params}) => findPost(viewer, params.id),
   );
 
   app.put(
@@ -94,9 +84,9 @@ export const postRoutes: Routes = async app => {
       config: perMinute(120),
       schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
     },
-    async ({viewer, params, body}, reply) => {
+    async ({viewer, params, body}) => {
       await savePost(ctx, viewer.id, params.id, body);
-      return sendPost(reply, params.id);
+      return findPost(viewer, params.id);
     },
   );
 

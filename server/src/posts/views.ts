@@ -24,42 +24,34 @@ const readPosts = prepared((db, ...ids: string[]) =>
         'photoIds',
       ),
     ])
-    .where('posts.id', 'in', ids),
+    .where('posts.id', 'in', ids)
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc'),
 );
 
-/** Each of these posts as a `Post` in JSON, in two queries however many there are. */
-export const postsJson = async (
+/** These posts in full, newest first, in two queries however many there are. */
+export const toPosts = async (
   ctx: Context,
   viewer: Viewer,
-  posts: {id: string}[],
-): Promise<string[]> => {
-  const ids = posts.map(({id}) => id);
+  chosen: {id: string}[],
+): Promise<Post[]> => {
+  const ids = chosen.map(({id}) => id);
   const rows = ids.length > 0 ? await readPosts(ctx.db, ...ids) : [];
   const sails = await sailsSeenBy(
     ctx,
     viewer.id,
     rows.flatMap(({sailId}) => sailId ?? []),
   );
-
-  const json = new Map<string, string>();
-  for (const row of rows) {
-    const {id, userId, type, text, sailId, createdAt, displayName, photoId} =
-      row;
-    const sail = sailId === null ? null : sails.get(sailId);
+  return rows.flatMap(({displayName, photoId, photoIds, ...post}) => {
+    const sail = post.sailId === null ? null : sails.get(post.sailId);
     // A sail that is missing has been withdrawn since the page was chosen.
-    if (sail !== undefined) {
-      const post: Omit<Post, 'sail'> = {
-        id,
-        userId,
-        author: toSailor(viewer, {id: userId, displayName, photoId}),
-        type,
-        text,
-        photoUrls: row.photoIds?.split(' ').map(viewer.photoUrl) ?? [],
-        sailId,
-        createdAt,
-      };
-      json.set(id, JSON.stringify({...post, sail}));
-    }
-  }
-  return ids.flatMap(id => json.get(id) ?? []);
+    return sail === undefined
+      ? []
+      : {
+          ...post,
+          author: toSailor(viewer, {id: post.userId, displayName, photoId}),
+          photoUrls: photoIds?.split(' ').map(viewer.photoUrl) ?? [],
+          sail,
+        };
+  });
 };

@@ -1,17 +1,16 @@
 import {normalizeIP} from '@fastify/rate-limit';
 import type {EmailSignIn} from '@sailtrack/core/api/accounts';
-import {HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import {createUser, findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../errors';
-import {createThrottle} from '../http/throttle';
+import {createLimit} from '../http/rateLimit';
 import {hashPassword, isRightPassword} from '../passwords/hashing';
 
 /** Gives the function that registers a user, or checks a password, and returns the user's id. */
 export const createEmailSignIn = ({db, config}: Context) => {
   // The tight limit is by network address too, so that a stranger's guesses don't lock the owner out.
-  const fromOneAddress = createThrottle(10, 15 * MINUTE_MS);
-  const fromAnywhere = createThrottle(100, HOUR_MS);
+  const fromOneAddress = createLimit({points: 10, duration: 15 * 60});
+  const fromAnywhere = createLimit({points: 100, duration: 3600});
 
   return async (
     {email, password, create, displayName = ''}: EmailSignIn,
@@ -24,14 +23,14 @@ export const createEmailSignIn = ({db, config}: Context) => {
     const guesser = `${normalizeIP(ip)} ${email}`;
     const user = await findUserByEmail(db, email);
     if (config.rateLimit) {
-      fromOneAddress.attempt(guesser);
-      fromAnywhere.attempt(email);
+      await fromOneAddress.take(guesser);
+      await fromAnywhere.take(email);
     }
     if (!(await isRightPassword(password, user?.passwordHash)) || !user) {
       throw new ApiError('bad_credentials', 'Wrong email or password.');
     }
-    fromOneAddress.forgive(guesser);
-    fromAnywhere.forgive(email);
+    await fromOneAddress.reset(guesser);
+    await fromAnywhere.reset(email);
     return user.id;
   };
 };

@@ -9,16 +9,12 @@ interface Storage {
   databaseUrl?: string;
 }
 
-const CLI = join(import.meta.dirname, '../../src/cli.ts');
+const CLI = join(import.meta.dirname, '../../bin/sailtrack.js');
 
 const start = ({dataDir, databaseUrl = ''}: Storage, args: string[]) => {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', CLI, ...args, '--data', dataDir],
-    {
-      env: {...process.env, DATABASE_URL: databaseUrl},
-    },
-  );
+  const child = spawn(process.execPath, [CLI, ...args, '--data', dataDir], {
+    env: {...process.env, DATABASE_URL: databaseUrl},
+  });
   onTestFinished(() => void child.kill('SIGKILL'));
   return child;
 };
@@ -35,7 +31,7 @@ export const sailtrack = async (storage: Storage, ...args: string[]) => {
 };
 
 /** `sailtrack serve` in a process of its own, which lasts until the test ends. */
-export const serveInProcess = async (storage: Storage) => {
+export const serveInChildProcess = async (storage: Storage) => {
   const child = start(storage, ['serve', '--port', '0']);
   const [printed] = await once(child.stdout, 'data');
   return {

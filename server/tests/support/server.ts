@@ -34,6 +34,7 @@ export const startServer = async (overrides: Partial<Config> = {}) => {
     ...readConfig('', {SAILTRACK_RATE_LIMIT: 'off'}),
     // No work in the background, unless a test asks for it.
     rebuildDelayMs: HOUR_MS,
+    live: {broadcastEveryMs: 20, checkEveryMs: 100},
     ...(!overrides.dataDir && (await emptyStorage())),
     ...overrides,
   };

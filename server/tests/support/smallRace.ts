@@ -1,4 +1,4 @@
-import {expect} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 import {courseOf, sail} from '../../../core/src/race/testing';
 import {ok} from './client';
 import {enterBoat, joinRace, liveEvent} from './racing';
@@ -40,6 +40,8 @@ export const smallRace = async ({url, signUp}: TestServer) => {
   const replay = async (as = viewer) =>
     (await ok(as.get(`${path}/replay`))).boats;
   const phone = await joinRace(url, owner, eventId);
+  const shore = await joinRace(url, viewer, eventId);
+  onTestFinished(() => [phone, shore].forEach(({socket}) => socket.close()));
   return {
     admin,
     owner,
@@ -50,7 +52,7 @@ export const smallRace = async ({url, signUp}: TestServer) => {
     standings,
     replay,
     phone,
-    shore: await joinRace(url, viewer, eventId),
+    shore,
     /** Resolves once the server has them all. */
     play: async (fixes: ReturnType<typeof sail>) => {
       phone.sail(boatId, fixes);

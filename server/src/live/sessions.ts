@@ -3,7 +3,7 @@ import {isOneOf} from '../database/isOneOf';
 import {ApiError} from '../errors';
 
 /** Someone on a socket. It outlasts their token, but not the session that gave it. */
-export interface Onlooker {
+export interface SocketSession {
   userId: string;
   sessionId: string;
 }
@@ -14,13 +14,11 @@ export const sessionEnded = () =>
     'The token has expired or its session has ended.',
   );
 
-export const liveSessionIds = async (db: Db, onlookers: Onlooker[]) => {
+export const openSessionIds = async (db: Db, sockets: SocketSession[]) => {
   const sessions = await db
     .selectFrom('sessions')
     .select('id')
-    .where(
-      isOneOf(db, 'id', new Set(onlookers.map(({sessionId}) => sessionId))),
-    )
+    .where(isOneOf(db, 'id', new Set(sockets.map(({sessionId}) => sessionId))))
     .execute();
   return new Set(sessions.map(({id}) => id));
 };
