@@ -1,4 +1,5 @@
 import {accountRoutes} from './accounts/routes';
+import {zoneRoutes} from './accounts/zoneRoutes';
 import {crewRoutes} from './boats/crewRoutes';
 import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
@@ -24,6 +25,7 @@ export const resources = [
   sessionRoutes,
   passwordRoutes,
   accountRoutes,
+  zoneRoutes,
   personalDataRoutes,
   sailRoutes,
   mediaRoutes,

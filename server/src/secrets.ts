@@ -1,7 +1,10 @@
-import {createHash, createHmac, randomBytes} from 'node:crypto';
+import {createHash, createHmac, randomBytes, randomInt} from 'node:crypto';
 import type {Db} from './database';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
+
+/** As `Math.random`, but unpredictable. */
+export const secretRandom = () => randomInt(2 ** 47) / 2 ** 47;
 
 export const sha256Hex = (text: string) =>
   createHash('sha256').update(text).digest('hex');

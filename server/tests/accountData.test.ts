@@ -39,6 +39,7 @@ describe('export', () => {
     trackChunks: 'GET /sails/:id',
     sailAnalyses: 'GET /sails/:id',
     sailSummaries: 'under `sails`',
+    crewCircles: "of boat owners' zones",
     clubs: "a club's, not a user's",
     events: "a club's, not a user's",
     secrets: "the server's",

@@ -2,6 +2,7 @@ import {readdirSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
+import {hiddenCircles} from '@sailtrack/core/privacy';
 import {pointCount} from '@sailtrack/core/track';
 import {restore} from '../src/backup/backup';
 import type {Config} from '../src/config';
@@ -48,9 +49,10 @@ test('a backup of a running server restores to the same rows, photos and session
     ...original,
     secrets: [expect.stringMatching(/^restoredAt/), ...original.secrets],
   });
-  expect(await ok(again.get(`/sails/${sailId}`))).toEqual(
-    await ok(sailor.get(`/sails/${sailId}`)),
-  );
+  expect(await ok(again.get(`/sails/${sailId}`))).toEqual({
+    ...(await ok(sailor.get(`/sails/${sailId}`))),
+    owner: expect.objectContaining({id: sailor.id}),
+  });
   const photoOf = async (client: Client) =>
     client.download((await ok(client.get('/me'))).photoUrl!);
   expect(await photoOf(again)).toEqual(await photoOf(sailor));
@@ -97,7 +99,21 @@ test.each(versions)(
       tacks: 4,
       points: pointCount(whole.track),
     });
-    expect(pointCount(cut.track)).toBeLessThan(whole.points!);
+    // The circle and the cut are those that 0.1.0 itself gave.
+    expect(hiddenCircles(user)).toEqual([
+      {
+        center: {lat: 38.678699558627855, lon: -9.386482375966528},
+        radiusM: 350,
+      },
+    ]);
+    expect([whole.points, pointCount(cut.track)]).toEqual([601, 479]);
+    const lateCuts = await db
+      .selectFrom('crewCircles')
+      .select('circles')
+      .execute();
+    expect(lateCuts.flatMap(({circles}) => JSON.parse(circles))).toMatchObject([
+      {radiusM: 650},
+    ]);
     await sailor.download(user.photoUrl!);
   },
 );

@@ -30,6 +30,9 @@ export const ROUTES: Record<string, Row> = {
   'GET /me': [200],
   'PATCH /me': [200, {displayName: name}],
   'DELETE /me': [204, {confirm: 'DELETE'}],
+  'GET /me/zones': [200],
+  'PUT /me/zones/:id': [200, {center: {lat: 0, lon: 0}, radiusM: 500}],
+  'DELETE /me/zones/:id': [204],
   'GET /me/export': [200],
   'POST /media': [400],
 

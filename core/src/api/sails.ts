@@ -8,6 +8,7 @@ import {
   VISIBILITIES,
 } from '../limits';
 import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
+import {sailorSchema} from './accounts';
 import {
   changedAtSchema,
   idSchema,
@@ -143,6 +144,7 @@ export type Sail = z.infer<typeof sailSchema>;
 
 /** The owner gets every point, trimmed ones too. Others get the cut track and no analysis. */
 export const sailDetailSchema = sailWith({
+  owner: sailorSchema,
   track: trackSchema,
   analysis: keptAnalysisSchema,
 });

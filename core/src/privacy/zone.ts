@@ -77,6 +77,19 @@ export const hiddenCircles = (
     account ? allZones(account).map(hiddenCircle) : [],
   );
 
+/**
+ * The account's hidden circles, each moved a further 100 to 300 m and widened to match: they hide
+ * as much, and whoever traces one has not found the account's own.
+ */
+export const blurredCircles = (
+  account: ZoneSettings,
+  random: () => number,
+): Circle[] =>
+  hiddenCircles(account).map(circle => {
+    const offset = drawZoneOffset(random);
+    return hiddenCircle({...hiddenCircle({...circle, offset}), offset});
+  });
+
 /** Two offsets about one berth could be averaged, so a place keeps the first that it had. */
 const offsetUsedNear = (account: ZoneSettings, place: LatLon) =>
   [...allZones(account), ...(account.formerZones ?? [])]

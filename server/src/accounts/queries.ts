@@ -1,5 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {Sailor, User, UserChanges} from '@sailtrack/core/api/accounts';
+import {
+  HOME_ZONE_ID,
+  withoutZone,
+  withZone,
+  type ZoneSettings,
+} from '@sailtrack/core/privacy';
 import {foldName} from '@sailtrack/core/text';
 import {isoNow} from '@sailtrack/core/time';
 import {newerChanges} from '../changes';
@@ -10,7 +16,7 @@ import {ApiError, orNotFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
-import {firstZone, readZone} from './zones';
+import {firstZone, readZone, saveZones} from './zones';
 
 /** For a sailor whose provider gives no name, or whose name an operator has removed. */
 export const NEUTRAL_NAME = 'Sailor';
@@ -88,6 +94,27 @@ export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
 export const lockUser = async (trx: Db, id: string) =>
   orNotFound(await selectUser(trx, id).$call(lockRows(trx)).executeTakeFirst());
 
+const withHomePort = (
+  zones: ZoneSettings,
+  {
+    privacyCenter: center,
+    privacyRadiusM: radiusM = zones.privacyRadiusM,
+  }: UserChanges,
+) => {
+  const resized = {...zones, privacyRadiusM: radiusM};
+  if (center === undefined) {
+    return resized;
+  }
+  return center
+    ? withZone(resized, HOME_ZONE_ID, {
+        center,
+        radiusM,
+        name: null,
+        offset: zones.privacyOffset,
+      })
+    : withoutZone(resized, HOME_ZONE_ID);
+};
+
 export const updateUser = async (
   ctx: Context,
   id: string,
@@ -96,16 +123,19 @@ export const updateUser = async (
   const before = await ctx.db.transaction().execute(async trx => {
     const user = await lockUser(trx, id);
     const {changes, changeTimes} = newerChanges(user.changeTimes, requested);
-    const current = readZone(user.zone);
     const {
-      privacyCenter = current.privacyCenter,
-      privacyRadiusM = current.privacyRadiusM,
+      privacyCenter,
+      privacyRadiusM,
       startAssistEnabled = user.startAssistEnabled === 1,
       approveFollowers = user.approveFollowers === 1,
       photoUrl,
       ...plain
     } = changes;
-    const zone = JSON.stringify({...current, privacyCenter, privacyRadiusM});
+    await saveZones(
+      trx,
+      user,
+      withHomePort(readZone(user.zone), {privacyCenter, privacyRadiusM}),
+    );
     await trx
       .updateTable('users')
       .set({
@@ -114,8 +144,6 @@ export const updateUser = async (
         photoId: photoUrl && (await ownPhotoId(trx, id, photoUrl)),
         startAssistEnabled: toFlag(startAssistEnabled),
         approveFollowers: toFlag(approveFollowers),
-        zone,
-        zoneVersion: user.zoneVersion + Number(zone !== user.zone),
         changeTimes,
       })
       .where('id', '=', id)

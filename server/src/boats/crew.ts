@@ -1,5 +1,6 @@
 import {isoNow} from '@sailtrack/core/time';
 import {notBlocked, requireBoatAboard, requireVisibleUser} from '../access';
+import {noteCirclesForCrew} from '../accounts/zones';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
 import {requireOwnBoat} from './queries';
@@ -29,11 +30,7 @@ export const addCrew = (
       .values({boatId, userId, addedAt: isoNow()})
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    await trx
-      .insertInto('crewHistory')
-      .values({boatId, userId, ownerId})
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    await noteCirclesForCrew(trx, ownerId);
   });
 
 /** The owner removes anyone; a crew member can only leave. */

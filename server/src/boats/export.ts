@@ -13,11 +13,6 @@ export const exportBoats = async ({db}: Context, viewer: Viewer) => {
       .selectAll()
       .where(eb => eb('userId', '=', viewer.id).or('boatId', 'in', ownedIds))
       .execute(),
-    crewHistory: await db
-      .selectFrom('crewHistory')
-      .selectAll()
-      .where('userId', '=', viewer.id)
-      .execute(),
     checklistItems: await db
       .selectFrom('checklistItems')
       .select([

@@ -1,6 +1,7 @@
 import {findBoatAboard} from '../access';
 import {circlesOf} from '../accounts/zones';
 import type {Db} from '../database';
+import {sha256Hex} from '../secrets';
 
 const NO_BOAT = {
   boatId: null,
@@ -11,7 +12,7 @@ const NO_BOAT = {
 
 /**
  * How a sail records the boat that it names. A sail may be uploaded days late, by which time the
- * boat is gone or the sailor has left it: the link is then dropped, but not its owner's zone.
+ * boat is gone or the sailor has left it: the link is then dropped, but its berth stays hidden.
  */
 export const boatColumns = async (
   db: Db,
@@ -31,12 +32,12 @@ export const boatColumns = async (
     };
   }
   const former = await db
-    .selectFrom('crewHistory')
-    .select('ownerId')
+    .selectFrom('crewCircles')
+    .select('circles')
     .where('userId', '=', userId)
-    .where('boatId', '=', boatId)
+    .where('boatHash', '=', sha256Hex(boatId))
     .executeTakeFirst();
-  return {...NO_BOAT, boatOwnerId: former?.ownerId ?? null};
+  return {...NO_BOAT, keptCircles: former?.circles ?? null};
 };
 
 /** Before an owner's account goes: the crew's sails stay cut as they are, by a circle that names no one. */

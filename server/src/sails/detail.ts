@@ -1,7 +1,9 @@
+import {toSailor} from '../accounts/queries';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import type {Audience} from '../database/tables/sails';
 import {orNotFound} from '../errors';
+import type {Viewer} from '../http/types';
 import type {Lease} from '../memory';
 import {findSource} from './selection';
 import {disclosureOf, keepSummary} from './summaries';
@@ -21,18 +23,21 @@ const readAnalysis = async (db: Db, sailId: string) => {
 export const sailDetailJson = async (
   {db, workers}: Context,
   lease: Lease,
-  viewerId: string,
+  viewer: Viewer,
   id: string,
   as?: Audience,
 ) => {
-  const source = orNotFound(await findSource(db, viewerId, id, as));
+  const source = orNotFound(await findSource(db, viewer.id, id, as));
   lease.resize(source.chunks === 1 ? 0 : maxBytesOf(source));
   const {summary, json} = await workers.run(
     'discloseDetail',
     maxBytesOf(source),
     async () => ({
       ...(await disclosureOf(db, source)),
-      settings: settingsOf(source),
+      settings: {
+        ...settingsOf(source),
+        owner: toSailor(viewer, {...source, id: source.userId}),
+      },
       summaryJson: source.summary,
       analysisJson:
         source.audience === 'owner' ? await readAnalysis(db, id) : null,

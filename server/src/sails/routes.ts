@@ -70,7 +70,7 @@ export const sailRoutes: Routes = async app => {
       const json = await sailDetailJson(
         ctx,
         lease,
-        viewer.id,
+        viewer,
         params.id,
         query.as,
       );

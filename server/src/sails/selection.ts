@@ -56,6 +56,8 @@ export const findSource = (
       'sails.boatOwnerId',
       'sails.keptCircles',
       'tracks.chunks',
+      'sailor.displayName',
+      'sailor.photoId',
       'sailor.zone as sailorZone',
       'boatOwner.zone as boatOwnerZone',
     ])

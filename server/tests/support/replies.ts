@@ -16,6 +16,7 @@ import type {
 } from '@sailtrack/core/api/sails';
 import type {ListedSailor, Post, Profile} from '@sailtrack/core/api/social';
 import type {CoastTile} from '@sailtrack/core/chart';
+import type {Zone} from '@sailtrack/core/privacy';
 
 type Id = string;
 
@@ -34,6 +35,8 @@ type Replies = [
   ['GET /openapi.json', ApiDescription],
   [`POST /auth/${'email' | 'token' | 'refresh'}`, Session],
   [`${'GET' | 'PATCH'} /me`, User],
+  ['GET /me/zones', Page<Zone>],
+  [`PUT /me/zones/${Id}`, Zone],
   ['GET /me/export', AccountExport & Record<string, object[]>],
   ['POST /media', UploadedPhoto],
   [`GET /chart/coast/${string}`, CoastTile],

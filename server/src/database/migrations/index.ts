@@ -5,6 +5,7 @@ import * as sails from './003-sails';
 import * as posts from './004-posts';
 import * as racing from './005-racing';
 import * as seasons from './010-seasons';
+import * as crewCircles from './011-crew-circles';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-posts': posts,
   '005-racing': racing,
   '010-seasons': seasons,
+  '011-crew-circles': crewCircles,
 };

@@ -12,6 +12,9 @@ export interface BoatTables {
     createdAt: string;
   };
   crew: {boatId: string; userId: string; addedAt: string};
-  /** Outlives the crew place and the boat: a sail uploaded late is still cut by the owner's zone. */
-  crewHistory: {userId: string; boatId: string; ownerId: string};
+  /**
+   * What cuts a sail that is uploaded after the crew place has ended. It outlives the boat and its
+   * owner's account, so it names neither: `boatHash` is the SHA-256 of the boat's id.
+   */
+  crewCircles: {userId: string; boatHash: string; circles: string};
 }

@@ -19,9 +19,9 @@ export interface SailTables {
     title: string;
     visibility: Visibility;
     boatId: string | null;
-    /** Whose zone also cuts this sail. It stays when the boat is deleted. */
+    /** Whose zones also cut this sail. It stays when the boat is deleted. */
     boatOwnerId: string | null;
-    /** What that zone hid when its account was deleted, as JSON: the berth is still there. */
+    /** Circles in their place, as JSON, once that account is deleted or if the sailor had left the crew. */
     keptCircles: string | null;
     sailNumber: string | null;
     eventId: string | null;
