@@ -4,8 +4,8 @@ const PATIENCE_MS = 1000;
 const underWay = new Map<string, {at: number; done: Promise<unknown>}>();
 
 /**
- * Runs a command unless the same one is still under way. The library would run both: a double tap
- * would open or close two screens, and so would the link that starts iOS, which comes twice.
+ * Runs a command unless the same one is still under way. The library would run both, and no double
+ * tap is needed: the link that starts iOS comes twice, and a slow phone invites another try.
  */
 export const once = (
   key: string,

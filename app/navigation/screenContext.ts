@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect, useEffectEvent} from 'react';
 import {Navigation} from 'react-native-navigation';
+import {acceptUnplacedTap} from './doubleTap';
 import type {Place} from './router';
 
 export interface ScreenInfo {
@@ -16,11 +17,16 @@ export const ScreenContext = createContext<ScreenInfo>({
 
 export const useScreenInfo = (): ScreenInfo => useContext(ScreenContext);
 
+/** Takes what each button does, by its id. */
 export const useBarButtonPress = (
-  onPress: (buttonId: string) => void,
+  actions: Partial<Record<string, () => void>>,
 ): void => {
   const {componentId} = useScreenInfo();
-  const press = useEffectEvent(onPress);
+  const press = useEffectEvent((id: string) => {
+    if (actions[id] && acceptUnplacedTap(`${componentId} ${id}`)) {
+      actions[id]();
+    }
+  });
   useEffect(() => {
     const listener = Navigation.events().registerComponentListener(
       {navigationButtonPressed: ({buttonId}) => press(buttonId)},

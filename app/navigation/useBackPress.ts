@@ -34,9 +34,5 @@ export const useBackPress = (onBack: () => void): void => {
     };
   }, [componentId]);
 
-  useBarButtonPress(id => {
-    if (id === BACK_ARROW_ID || id === HARDWARE_BACK_ID) {
-      onBack();
-    }
-  });
+  useBarButtonPress({[BACK_ARROW_ID]: onBack, [HARDWARE_BACK_ID]: onBack});
 };

@@ -35,5 +35,7 @@ export const useTopBar = (title: string, buttons: BarButton[] = []): void => {
     });
   }, [componentId, title, faces, color]);
 
-  useBarButtonPress(id => buttons.find(({icon}) => icon === id)?.onPress());
+  useBarButtonPress(
+    Object.fromEntries(buttons.map(({icon, onPress}) => [icon, onPress])),
+  );
 };

@@ -27,9 +27,5 @@ export const useCloseButton = (): void => {
     }
   }, [componentId, wanted, accessibilityLabel, color]);
 
-  useBarButtonPress(id => {
-    if (id === CLOSE_ID) {
-      (backTakeover(componentId) ?? close)();
-    }
-  });
+  useBarButtonPress({[CLOSE_ID]: () => (backTakeover(componentId) ?? close)()});
 };

@@ -72,7 +72,7 @@ export const Button: FC<ButtonProps> = ({
   const {ink, edge, fill}: Look = LOOKS[variant];
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || busy}
       aria-label={label}
       aria-busy={busy}

@@ -13,6 +13,7 @@ interface IconButtonProps {
   color?: ColorRole;
   /** On a plate of its own, to stand over a chart or a picture. */
   floating?: boolean;
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -35,18 +36,16 @@ const useSheet = themedSheet(({colors}) => ({
 export const IconButton: FC<IconButtonProps> = ({
   icon,
   label,
-  onPress,
   color = 'accent',
   floating,
-  disabled,
   style,
+  ...props
 }) => {
   const sheet = useSheet();
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
+      {...props}
       style={[sheet.button, floating && sheet.floating, style]}>
       <Icon name={icon} color={color} />
     </Touchable>

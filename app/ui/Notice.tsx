@@ -54,7 +54,7 @@ export const Notice: FC<NoticeProps> = ({
         {text}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={sheet.action}>
+        <Touchable onPress={action.onPress} style={sheet.action}>
           <Text variant="strong" color={ink} centered style={sheet.actionLabel}>
             {action.label}
           </Text>

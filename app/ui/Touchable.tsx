@@ -6,8 +6,12 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import {acceptTap} from '../navigation/doubleTap';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  onPress?: () => void;
+  /** Every tap counts, however quick, as on a stepper. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -17,10 +21,16 @@ const sheet = StyleSheet.create({
   disabled: {opacity: 0.45},
 });
 
-/** Anything that can be tapped, and shows that it was. */
-export const Touchable: FC<TouchableProps> = ({style, ...props}) => (
+/** Anything that can be tapped, and shows that it was. A double tap counts once. */
+export const Touchable: FC<TouchableProps> = ({
+  onPress,
+  repeats,
+  style,
+  ...props
+}) => (
   <Pressable
     role="button"
+    onPress={event => acceptTap(event, repeats) && onPress?.()}
     style={({pressed}) => [
       style,
       pressed && sheet.pressed,

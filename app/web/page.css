@@ -50,3 +50,11 @@ textarea:focus-visible {
 .covered * {
   visibility: hidden !important;
 }
+
+/* See navigation/doubleTap.web.ts. Dialogs lie at 9999. */
+.tapped {
+  position: fixed;
+  z-index: 10000;
+  cursor: pointer;
+  touch-action: none;
+}

@@ -64,7 +64,7 @@ export const Photo: FC<PhotoProps> = ({
       accessible
       role={press ? 'button' : 'img'}
       aria-label={note || label}
-      {...(press && {onPress: () => press()})}
+      {...(press && {onPress: press})}
       style={[sheet.frame, !whole && sheet.filled, style]}>
       {note ? (
         <>

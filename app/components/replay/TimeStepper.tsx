@@ -39,6 +39,7 @@ export const TimeStepper: FC<TimeStepperProps> = ({
   return (
     <Row gap={0} style={sheet.stepper}>
       <IconButton
+        repeats
         icon="minus"
         label={text(messages.earlier, {name})}
         onPress={() => step(-1)}
@@ -52,6 +53,7 @@ export const TimeStepper: FC<TimeStepperProps> = ({
         />
       </Column>
       <IconButton
+        repeats
         icon="plus"
         label={text(messages.later, {name})}
         onPress={() => step(1)}

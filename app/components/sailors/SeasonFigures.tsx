@@ -46,12 +46,14 @@ export const SeasonFigures: FC<SeasonFiguresProps> = ({seasons}) => {
         {seasons.length > 1 && (
           <>
             <IconButton
+              repeats
               icon="chevron-left"
               label={text(messages['season.earlier'])}
               disabled={index === seasons.length - 1}
               onPress={() => choose(index + 1)}
             />
             <IconButton
+              repeats
               icon="chevron-right"
               label={text(messages['season.later'])}
               disabled={index === 0}

@@ -1,10 +1,11 @@
 import {createContext, type FC, type ReactNode, useContext} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
 import {GUTTER, RADIUS, themedSheet} from '../../theme';
 import {Button} from '../Button';
 import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 
 interface DialogProps {
   title: string;
@@ -64,7 +65,7 @@ export const Dialog: FC<DialogProps> = ({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}>
       <View style={sheet.scrim}>
-        <Pressable
+        <Touchable
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}

@@ -70,6 +70,7 @@ export const Calendar: FC<CalendarProps> = ({value, onPick}) => {
     <View>
       <Row>
         <IconButton
+          repeats
           icon="chevron-left"
           label={text(messages.previous)}
           onPress={() => setMonth(addMonths(month, -1))}
@@ -78,6 +79,7 @@ export const Calendar: FC<CalendarProps> = ({value, onPick}) => {
           {dated('LLLL yyyy')(month)}
         </Text>
         <IconButton
+          repeats
           icon="chevron-right"
           label={text(messages.next)}
           onPress={() => setMonth(addMonths(month, 1))}

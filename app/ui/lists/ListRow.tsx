@@ -86,7 +86,7 @@ export const ListRow: FC<ListRowProps> = ({
   return (
     <View style={sheet.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={main}>
+        <Touchable onPress={onPress} style={main}>
           {content}
         </Touchable>
       ) : (

@@ -20,7 +20,7 @@ export const SwipeRow: FC<SwipeRowProps> = ({actions, children}) => {
     const ink = danger ? 'onDanger' : 'onAccent';
     return {
       text: label,
-      onPress: () => onPress(),
+      onPress,
       background: danger ? colors.dangerFill : colors.accentFill,
       customElement: (
         <View style={centered}>

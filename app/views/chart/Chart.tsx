@@ -87,12 +87,14 @@ export const Chart: FC = () => {
           />
           <IconButton
             floating
+            repeats
             icon="plus"
             label={text(messages.zoomIn)}
             onPress={() => camera.zoomBy(1)}
           />
           <IconButton
             floating
+            repeats
             icon="minus"
             label={text(messages.zoomOut)}
             onPress={() => camera.zoomBy(-1)}

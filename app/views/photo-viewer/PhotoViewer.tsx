@@ -40,6 +40,7 @@ export const PhotoViewer: FC<PhotoViewerProps> = ({photos, index: opened}) => {
     photos.length > 1 && (
       <Row style={sheet.controls}>
         <IconButton
+          repeats
           icon="chevron-left"
           color="onStrip"
           label={text(messages.previous)}
@@ -48,6 +49,7 @@ export const PhotoViewer: FC<PhotoViewerProps> = ({photos, index: opened}) => {
         />
         <Text color="onStrip">{nameOf(index)}</Text>
         <IconButton
+          repeats
           icon="chevron-right"
           color="onStrip"
           label={text(messages.next)}

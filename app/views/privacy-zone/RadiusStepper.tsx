@@ -38,6 +38,7 @@ export const RadiusStepper: FC<RadiusStepperProps> = ({radiusM, onChange}) => {
   const button = (icon: 'minus' | 'plus', label: string, toM?: number) => (
     <IconButton
       floating
+      repeats
       icon={icon}
       label={label}
       disabled={!toM}

@@ -33,6 +33,7 @@ export const WindEntry: FC = () => {
   const stepButton = (icon: 'minus' | 'plus', label: string, deg: number) => (
     <IconButton
       floating
+      repeats
       icon={icon}
       label={label}
       disabled={windFromDeg === null}
