@@ -14,9 +14,10 @@ const worklets = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        exclude: /node_modules\/(?!.*ReanimatedSwipeable)/,
+        exclude:
+          /node_modules\/(?!.*ReanimatedSwipeable|react-native-zoom-toolkit)/,
       },
-      code: 'react-native-reanimated',
+      code: /react-native-reanimated|'worklet'/,
     },
     handler: (code, filename) =>
       babel.transformAsync(code, {
@@ -65,7 +66,12 @@ export default defineConfig({
     outDir: here('../dist/web'),
     emptyOutDir: true,
     reportCompressedSize: false,
-    // React Native libraries ship JSX in .js files and import names that only a phone has.
-    rolldownOptions: {moduleTypes: {'.js': 'jsx'}, shimMissingExports: true},
+    rolldownOptions: {
+      // React Native libraries ship JSX in .js files and import names that only a phone has.
+      moduleTypes: {'.js': 'jsx'},
+      shimMissingExports: true,
+      // react-native-ui-lib tries for these, and does without them.
+      external: ['postcss', 'react-native-svg/css'],
+    },
   },
 });

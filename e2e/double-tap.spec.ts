@@ -28,6 +28,8 @@ const doubleTap = async (control: Locator, gapMs: number) => {
   const first = tap(0);
   await new Promise(resolve => setTimeout(resolve, gapMs));
   await Promise.all([...first, ...tap(8)]);
+  // What a second tap did would show by now.
+  await new Promise(resolve => setTimeout(resolve, 200));
 };
 
 const figure = (page: Page, name: string | RegExp) =>
@@ -119,7 +121,7 @@ test('a switch, a dialog and the countdown act once, while steppers, zoom and ke
   await button(page, 'Start').click();
   const wind = page.getByRole('textbox', {name: /Wind/});
   await wind.fill('200');
-  await doubleTap(button(page, /5° right/), 150);
+  await doubleTap(button(page, /to the right/), 150);
   await expect(wind).toHaveValue('210');
 
   await button(page, '1 min').click();

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import type {Page as ListPage} from '@sailtrack/core/api/common';
 import type {Post, Profile} from '@sailtrack/core/api/social';
 import sharp from 'sharp';
@@ -15,6 +16,24 @@ const photo = async (background: string) => ({
     .jpeg()
     .toBuffer(),
 });
+
+/** Fingers that each slide sideways across the screen, from one x to another. */
+const slide = async (page: Page, ...fingers: [number, number][]) => {
+  const browser = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 10; step++) {
+    await browser.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: fingers.map(([from, to]) => ({
+        x: from + ((to - from) * step) / 10,
+        y: 600,
+      })),
+    });
+  }
+  await browser.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+};
 
 const postsOf = async (sailor: Account) =>
   (await sailor.call<ListPage<Post>>('GET', '/feed')).items.map(
@@ -47,7 +66,19 @@ test('a post made out of reach waits through a restart, and can then be edited a
 
   await page.reload();
   await expect(post).toContainText('Not uploaded');
+  await button(post, 'Photo 1 of 2').hover();
+  await page.mouse.wheel(390, 0);
+  await expect(post).toContainText('2/2');
   await button(post, 'Photo 1 of 2').click();
+  const first = screenOf(page).getByRole('img', {name: 'Photo 1 of 2'});
+  const box = async () => (await first.boundingBox())!;
+  await expect.poll(box).toMatchObject({x: 0, width: 390});
+  await slide(page, [170, 120], [220, 270]);
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(600);
+  const zoomed = await box();
+  await slide(page, [150, 250]);
+  await expect.poll(async () => (await box()).x).toBeGreaterThan(zoomed.x + 50);
+  expect((await box()).width).toBeCloseTo(zoomed.width);
   await button(page, 'Next photo').click();
   await expect(screenOf(page).getByText('Photo 2 of 2')).toBeVisible();
   await button(topBar(page), 'Close').click();

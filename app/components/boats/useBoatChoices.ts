@@ -1,6 +1,6 @@
 import {useText} from '../../locale/text';
 import {useMyBoats} from '../../services/boats';
-import type {Choice} from '../../ui/RadioList';
+import type {Choice} from '../../ui/choosers';
 import {messages} from './messages';
 
 /** What a boat picker offers; nothing to a sailor with no boats. `heldId` stays on offer though I have left it. */

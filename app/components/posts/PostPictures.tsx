@@ -1,12 +1,12 @@
 import type {Sail} from '@sailtrack/core/api/sails';
-import type {FC} from 'react';
+import {type FC, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Carousel from 'react-native-ui-lib/carousel';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
 import {COLUMN_WIDTH, GUTTER} from '../../theme';
 import {Chip} from '../../ui/Chip';
-import {Pager} from '../photos/Pager';
 import {Photo} from '../photos/Photo';
 import {SailTile} from '../sails/SailTile';
 import {VISIBILITY_ICONS} from '../sharing/VisibilityField';
@@ -29,6 +29,8 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
   const {open} = useNavigation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const size = {height: Math.round(Math.min(width * 0.8, MAX_HEIGHT))};
+
+  const [shown, setShown] = useState(0);
 
   const pages = photos.map((source, index) => (
     <Photo
@@ -61,19 +63,28 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
   if (pages.length < 2) {
     return pages[0];
   }
+  const current = Math.min(shown, pages.length - 1);
   return (
-    <Pager
-      pages={pages}
-      style={size}
-      renderOverlay={({index}) => (
-        <View aria-hidden style={sheet.counter}>
-          <Chip
-            tone="overPicture"
-            icon="image-multiple-outline"
-            label={`${index + 1}/${pages.length}`}
-          />
-        </View>
-      )}
-    />
+    <View>
+      <Carousel
+        scrollEventThrottle={50}
+        // A browser never ends a scroll, which is what `onChangePage` waits for.
+        onScroll={({nativeEvent: {contentOffset, layoutMeasurement}}) =>
+          setShown(Math.round(contentOffset.x / layoutMeasurement.width))
+        }>
+        {pages.map((page, index) => (
+          <View key={index} style={size}>
+            {Math.abs(index - current) <= 1 && page}
+          </View>
+        ))}
+      </Carousel>
+      <View aria-hidden style={sheet.counter}>
+        <Chip
+          tone="overPicture"
+          icon="image-multiple-outline"
+          label={`${current + 1}/${pages.length}`}
+        />
+      </View>
+    </View>
   );
 };

@@ -6,7 +6,7 @@ import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {GUTTER} from '../../theme';
 import {type Playhead, useMoment, usePlayhead} from '../../ui/charts/playhead';
-import {Segments} from '../../ui/forms/Segments';
+import {Segments} from '../../ui/choosers';
 import {IconButton} from '../../ui/IconButton';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';

@@ -1,4 +1,4 @@
-import {type Choice, RadioList} from '../RadioList';
+import {type Choice, RadioList} from '../choosers';
 import {Dialog} from './Dialog';
 
 export interface Choices<Value> {

@@ -1,8 +1,7 @@
 import {useField} from 'formik';
-import {type Choice, RadioList} from '../RadioList';
+import {type Choice, RadioList, Segments} from '../choosers';
 import {Field, type FieldProps} from './Field';
 import {Picker} from './Picker';
-import {Segments} from './Segments';
 
 const CHOOSERS = {segments: Segments, list: RadioList, picker: Picker};
 

@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {UNKNOWN} from '../../locale/format';
 import {themedSheet, TOUCH_TARGET} from '../../theme';
+import type {ChooserProps} from '../choosers';
 import {useDialogs} from '../dialogs/useDialogs';
 import {Icon} from '../icons/Icon';
-import type {ChooserProps} from '../RadioList';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Switch from 'react-native-ui-lib/switch';
 import {TOUCH_TARGET, useTheme} from '../../theme';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -19,17 +20,12 @@ const sheet = StyleSheet.create({
     gap: 16,
   },
   words: {flex: 1},
-  track: {width: 46, padding: 3, borderWidth: 2, borderRadius: 14},
-  thumb: {width: 18, height: 18, borderRadius: 9},
-  on: {alignSelf: 'flex-end'},
+  knob: {pointerEvents: 'none'},
 });
 
-/** The whole row is the switch, so the knob is only a drawing. */
+/** The whole row is the switch, so the library's is only looked at. */
 export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
   const {colors} = useTheme();
-  const [track, edge, thumb] = value
-    ? [colors.accent, colors.accent, colors.background]
-    : [colors.surface, colors.outline, colors.outline];
   return (
     <Touchable
       role="switch"
@@ -41,9 +37,16 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
         <Text>{label}</Text>
         {!!hint && <Text variant="caption">{hint}</Text>}
       </View>
-      <View style={[sheet.track, {backgroundColor: track, borderColor: edge}]}>
-        <View
-          style={[sheet.thumb, value && sheet.on, {backgroundColor: thumb}]}
+      <View aria-hidden style={sheet.knob}>
+        <Switch
+          {...{accessibilityRole: 'none', focusable: false}}
+          value={value}
+          width={46}
+          height={28}
+          thumbSize={24}
+          onColor={colors.accent}
+          offColor={colors.outline}
+          thumbStyle={{backgroundColor: colors.background}}
         />
       </View>
     </Touchable>

@@ -5,7 +5,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useCalendarInfiniteQuery} from '../../store/eventsApi';
 import {usePages} from '../../store/usePages';
-import {Segments} from '../../ui/forms/Segments';
+import {Segments} from '../../ui/choosers';
 import {Column} from '../../ui/Layout';
 import {List} from '../../ui/lists/List';
 import {ListRow} from '../../ui/lists/ListRow';

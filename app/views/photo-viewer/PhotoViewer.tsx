@@ -1,6 +1,6 @@
-import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
-import {Pager, type PagerPosition} from '../../components/photos/Pager';
+import {type FC, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {Gallery, type GalleryRefType} from 'react-native-zoom-toolkit';
 import {Photo} from '../../components/photos/Photo';
 import {messages as postsMessages} from '../../components/posts/messages';
 import {useText} from '../../locale/text';
@@ -9,8 +9,8 @@ import {themedSheet} from '../../theme';
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
+import {useSize} from '../../ui/useSize';
 import {messages} from './messages';
-import {Pinchable} from './Pinchable';
 
 interface PhotoViewerProps {
   photos: string[];
@@ -32,49 +32,58 @@ const useSheet = themedSheet(({colors}) => ({
 export const PhotoViewer: FC<PhotoViewerProps> = ({photos, index: opened}) => {
   const sheet = useSheet();
   const text = useText();
+  const [size, onLayout] = useSize();
+  const [index, setIndex] = useState(opened);
+  const [uncovered, setUncovered] = useState([opened]);
+  const gallery = useRef<GalleryRefType>(null);
   useTopBar(text(messages.title));
-  const nameOf = (index: number) =>
-    text(postsMessages.photo, {number: index + 1, count: photos.length});
-
-  const controls = ({index, turnTo}: PagerPosition) =>
-    photos.length > 1 && (
-      <Row style={sheet.controls}>
-        <IconButton
-          repeats
-          icon="chevron-left"
-          color="onStrip"
-          label={text(messages.previous)}
-          disabled={index === 0}
-          onPress={() => turnTo(index - 1)}
-        />
-        <Text color="onStrip">{nameOf(index)}</Text>
-        <IconButton
-          repeats
-          icon="chevron-right"
-          color="onStrip"
-          label={text(messages.next)}
-          disabled={index === photos.length - 1}
-          onPress={() => turnTo(index + 1)}
-        />
-      </Row>
-    );
+  const nameOf = (at: number) =>
+    text(postsMessages.photo, {number: at + 1, count: photos.length});
 
   return (
-    <Pager
-      initialIndex={opened}
-      renderOverlay={controls}
-      style={sheet.viewer}
-      pages={photos.map((source, index) => (
-        <Pinchable>
-          <Photo
-            whole
-            uncovered={index === opened}
-            source={source}
-            label={nameOf(index)}
-            style={StyleSheet.absoluteFill}
+    <View onLayout={onLayout} style={sheet.viewer}>
+      {size && (
+        <Gallery
+          ref={gallery}
+          data={photos}
+          initialIndex={opened}
+          windowSize={3}
+          tapOnEdgeToItem={false}
+          onIndexChange={setIndex}
+          // The gallery takes every touch, also one on a photo's night cover.
+          onTap={(_, at) => setUncovered(before => [...before, at])}
+          renderItem={(source, at) => (
+            <Photo
+              whole
+              uncovered={uncovered.includes(at)}
+              source={source}
+              label={nameOf(at)}
+              style={size}
+            />
+          )}
+        />
+      )}
+      {photos.length > 1 && (
+        <Row style={sheet.controls}>
+          <IconButton
+            repeats
+            icon="chevron-left"
+            color="onStrip"
+            label={text(messages.previous)}
+            disabled={index === 0}
+            onPress={() => gallery.current?.setIndex(index - 1)}
           />
-        </Pinchable>
-      ))}
-    />
+          <Text color="onStrip">{nameOf(index)}</Text>
+          <IconButton
+            repeats
+            icon="chevron-right"
+            color="onStrip"
+            label={text(messages.next)}
+            disabled={index === photos.length - 1}
+            onPress={() => gallery.current?.setIndex(index + 1)}
+          />
+        </Row>
+      )}
+    </View>
   );
 };

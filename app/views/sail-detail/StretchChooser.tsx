@@ -5,8 +5,8 @@ import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {Button} from '../../ui/Button';
+import type {Choice} from '../../ui/choosers';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
-import type {Choice} from '../../ui/RadioList';
 import {messages} from './messages';
 
 interface StretchChooserProps {

@@ -10,7 +10,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {usePostsBy, useShownPosts} from '../../services/social';
 import {useSailorSailsInfiniteQuery} from '../../store/socialApi';
 import {usePages} from '../../store/usePages';
-import {Segments} from '../../ui/forms/Segments';
+import {Segments} from '../../ui/choosers';
 import {Column} from '../../ui/Layout';
 import {List} from '../../ui/lists/List';
 import {messages} from './messages';

@@ -6,10 +6,10 @@ import {
 } from '@sailtrack/core/limits';
 import type {FC} from 'react';
 import {useText} from '../../locale/text';
+import {Segments} from '../../ui/choosers';
 import {Field} from '../../ui/forms/Field';
 import {Picker} from '../../ui/forms/Picker';
 import {Section} from '../../ui/forms/Section';
-import {Segments} from '../../ui/forms/Segments';
 import {messages} from './messages';
 import {usePreferences} from './usePreferences';
 
