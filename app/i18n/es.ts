@@ -1067,10 +1067,17 @@ export const es = {
   'trackFile.tooLarge': 'El archivo supera el límite de {maxMb, number} MB.',
   'trackFile.tooManyPoints':
     'El archivo tiene más de {maxPoints, number} puntos.',
-  'trackFile.compressed':
-    'Es un archivo comprimido o una hoja de cálculo. Descomprímelo o guárdalo antes como CSV.',
+  'trackFile.unpacksTooLarge':
+    'Descomprimido, el archivo supera el límite de {maxMb, number} MB.',
+  'trackFile.tooManyFiles':
+    'El archivo comprimido tiene más de {maxFiles, number} archivos.',
+  'trackFile.tooManyBoats':
+    'El archivo tiene más de {maxBoats, number} barcos.',
+  'trackFile.noTrackInArchive':
+    'No hay ningún track en este archivo comprimido.',
+  'trackFile.spreadsheet': 'Es una hoja de cálculo. Guárdala primero como CSV.',
   'trackFile.unknownFormat':
-    'No es un archivo de track GPX, TCX, FIT, VKX, CSV ni NMEA.',
+    'No es un archivo de track GPX, KML, TCX, FIT, VKX, CSV ni NMEA.',
   'trackFile.damaged':
     'Este archivo {format} está dañado. Vuelve a exportarlo.',
   'trackFile.routeOnly':
@@ -1085,6 +1092,8 @@ export const es = {
   'trackFile.tooShort':
     'El track no tiene dos posiciones precisas entre las que un barco haya podido navegar.',
   'trackFile.noDates': 'El archivo tiene horas, pero no fecha.',
+  'trackFile.oneTime':
+    'Todos los puntos tienen la misma hora, así que no se pueden calcular velocidades ni viradas.',
   'trackFile.noColumns':
     'La tabla necesita columnas llamadas latitude, longitude y time.',
   'trackFile.unreadableTime':

@@ -1076,10 +1076,18 @@ export const fr = {
   'trackFile.tooLarge': 'Le fichier dépasse la limite de {maxMb, number} Mo.',
   'trackFile.tooManyPoints':
     'Le fichier compte plus de {maxPoints, number} points.',
-  'trackFile.compressed':
-    'C’est un fichier compressé ou un classeur. Décompressez-le ou enregistrez-le d’abord en CSV.',
+  'trackFile.unpacksTooLarge':
+    'Décompressée, l’archive dépasse la limite de {maxMb, number} Mo.',
+  'trackFile.tooManyFiles':
+    'L’archive contient plus de {maxFiles, number} fichiers.',
+  'trackFile.tooManyBoats':
+    'Le fichier contient plus de {maxBoats, number} bateaux.',
+  'trackFile.noTrackInArchive':
+    'Cette archive ne contient aucun fichier de trace.',
+  'trackFile.spreadsheet':
+    'C’est une feuille de calcul. Enregistrez-la d’abord en CSV.',
   'trackFile.unknownFormat':
-    'Ce n’est pas un fichier de trace GPX, TCX, FIT, VKX, CSV ou NMEA.',
+    'Ce n’est pas un fichier de trace GPX, KML, TCX, FIT, VKX, CSV ou NMEA.',
   'trackFile.damaged':
     'Ce fichier {format} est endommagé. Exportez-le à nouveau.',
   'trackFile.routeOnly':
@@ -1094,6 +1102,8 @@ export const fr = {
   'trackFile.tooShort':
     'La trace n’a pas deux positions précises entre lesquelles un bateau aurait pu naviguer.',
   'trackFile.noDates': 'Le fichier contient des heures, mais pas de date.',
+  'trackFile.oneTime':
+    'Tous les points ont la même heure : impossible de calculer les vitesses et les virements.',
   'trackFile.noColumns':
     'Le tableau doit avoir des colonnes nommées latitude, longitude et time.',
   'trackFile.unreadableTime':

@@ -1059,10 +1059,17 @@ export const it = {
   'trackFile.empty': 'Il file è vuoto.',
   'trackFile.tooLarge': 'Il file supera il limite di {maxMb, number} MB.',
   'trackFile.tooManyPoints': 'Il file ha più di {maxPoints, number} punti.',
-  'trackFile.compressed':
-    'È un file compresso o un foglio di calcolo. Prima estrailo o salvalo come CSV.',
+  'trackFile.unpacksTooLarge':
+    'Decompresso, l’archivio supera il limite di {maxMb, number} MB.',
+  'trackFile.tooManyFiles':
+    'L’archivio contiene più di {maxFiles, number} file.',
+  'trackFile.tooManyBoats':
+    'Il file contiene più di {maxBoats, number} barche.',
+  'trackFile.noTrackInArchive':
+    'In questo archivio non c’è nessun file di traccia.',
+  'trackFile.spreadsheet': 'È un foglio di calcolo. Salvalo prima come CSV.',
   'trackFile.unknownFormat':
-    'Non è un file di traccia GPX, TCX, FIT, VKX, CSV o NMEA.',
+    'Non è un file di traccia GPX, KML, TCX, FIT, VKX, CSV o NMEA.',
   'trackFile.damaged':
     'Questo file {format} è danneggiato. Esportalo di nuovo.',
   'trackFile.routeOnly':
@@ -1077,6 +1084,8 @@ export const it = {
   'trackFile.tooShort':
     'La traccia non ha due posizioni precise tra cui una barca possa aver navigato.',
   'trackFile.noDates': 'Il file ha gli orari ma non la data.',
+  'trackFile.oneTime':
+    'Tutti i punti hanno la stessa ora, quindi non si possono calcolare velocità e virate.',
   'trackFile.noColumns':
     'La tabella deve avere colonne chiamate latitude, longitude e time.',
   'trackFile.unreadableTime':

@@ -1056,10 +1056,17 @@ export const pl = {
   'trackFile.tooLarge': 'Plik przekracza limit {maxMb, number} MB.',
   'trackFile.tooManyPoints':
     'Liczba punktów śladu w pliku przekracza {maxPoints, number}.',
-  'trackFile.compressed':
-    'To plik skompresowany lub arkusz. Najpierw go rozpakuj albo zapisz jako CSV.',
+  'trackFile.unpacksTooLarge':
+    'Po rozpakowaniu archiwum przekracza limit {maxMb, number} MB.',
+  'trackFile.tooManyFiles':
+    'Liczba plików w archiwum przekracza {maxFiles, number}.',
+  'trackFile.tooManyBoats':
+    'Liczba jachtów w pliku przekracza {maxBoats, number}.',
+  'trackFile.noTrackInArchive': 'W tym archiwum nie ma pliku ze śladem.',
+  'trackFile.spreadsheet':
+    'To arkusz kalkulacyjny. Najpierw zapisz go jako CSV.',
   'trackFile.unknownFormat':
-    'To nie jest plik śladu GPX, TCX, FIT, VKX, CSV ani NMEA.',
+    'To nie jest plik śladu GPX, KML, TCX, FIT, VKX, CSV ani NMEA.',
   'trackFile.damaged':
     'Ten plik {format} jest uszkodzony. Wyeksportuj go ponownie.',
   'trackFile.routeOnly':
@@ -1074,6 +1081,8 @@ export const pl = {
   'trackFile.tooShort':
     'W śladzie nie ma dwóch dokładnych pozycji, między którymi mogłaby przepłynąć łódź.',
   'trackFile.noDates': 'Plik zawiera godziny, ale nie ma daty.',
+  'trackFile.oneTime':
+    'Wszystkie punkty mają ten sam czas, więc nie da się obliczyć prędkości ani zwrotów.',
   'trackFile.noColumns':
     'Tabela musi mieć kolumny o nazwach latitude, longitude i time.',
   'trackFile.unreadableTime':

@@ -1068,10 +1068,17 @@ export const pt = {
   'trackFile.tooLarge': 'O ficheiro excede o limite de {maxMb, number} MB.',
   'trackFile.tooManyPoints':
     'O ficheiro tem mais de {maxPoints, number} pontos.',
-  'trackFile.compressed':
-    'É um ficheiro comprimido ou uma folha de cálculo. Descomprima-o, ou guarde-o como CSV, primeiro.',
+  'trackFile.unpacksTooLarge':
+    'Descomprimido, o arquivo excede o limite de {maxMb, number} MB.',
+  'trackFile.tooManyFiles':
+    'O arquivo tem mais de {maxFiles, number} ficheiros.',
+  'trackFile.tooManyBoats': 'O ficheiro tem mais de {maxBoats, number} barcos.',
+  'trackFile.noTrackInArchive':
+    'Não há nenhum ficheiro de trajeto neste arquivo.',
+  'trackFile.spreadsheet':
+    'É uma folha de cálculo. Guarde-a primeiro como CSV.',
   'trackFile.unknownFormat':
-    'Não é um ficheiro de trajeto GPX, TCX, FIT, VKX, CSV ou NMEA.',
+    'Não é um ficheiro de trajeto GPX, KML, TCX, FIT, VKX, CSV ou NMEA.',
   'trackFile.damaged':
     'Este ficheiro {format} está danificado. Exporte-o de novo.',
   'trackFile.routeOnly':
@@ -1086,6 +1093,8 @@ export const pt = {
   'trackFile.tooShort':
     'O trajeto não tem duas posições precisas entre as quais um barco pudesse ter navegado.',
   'trackFile.noDates': 'O ficheiro tem horas, mas não tem data.',
+  'trackFile.oneTime':
+    'Todos os pontos têm a mesma hora, pelo que não é possível calcular velocidades nem viragens.',
   'trackFile.noColumns':
     'A tabela precisa de colunas chamadas latitude, longitude e time.',
   'trackFile.unreadableTime':

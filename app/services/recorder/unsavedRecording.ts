@@ -2,6 +2,7 @@ import type {Start} from '@sailtrack/core/analysis';
 import {DAY_MS} from '@sailtrack/core/time';
 import {
   appendFix,
+  BREAK_MS,
   cleanTrack,
   emptySegment,
   type Fix,
@@ -77,7 +78,7 @@ export const openRecording = (id: string) => {
         id,
         boatId,
         eventId,
-        track: cleanTrack(segments),
+        track: cleanTrack(segments, BREAK_MS),
         starts: [...starts.values()].filter(start => start !== null),
       };
     },

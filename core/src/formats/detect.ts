@@ -1,16 +1,13 @@
 import {TextDecoder as Decoder} from '@exodus/bytes/encoding.js';
 import {getEncoding} from 'encoding-sniffer/sniffer';
-import {hasMark} from './bytes';
 import {createCsvReader} from './csv/reader';
 import {TrackFileError} from './errors';
 import {createFitReader, isFit} from './fit';
 import type {Log} from './log';
-import {createNmeaReader, isNmea} from './nmea';
+import {createNmeaReader, isNmea} from './nmea/reader';
 import type {Reader} from './types';
 import {createVkxReader, isVkx} from './vkx';
-import {createXmlReader} from './xml';
-
-const ARCHIVE_MARKS = ['PK\x03\x04', '\x1f\x8b'];
+import {createXmlReader} from './xml/reader';
 
 const textReaderFor = (head: string, log: Log): Reader<string> => {
   if (head.trim() === '') {
@@ -38,9 +35,6 @@ export const readerFor = (head: Uint8Array, log: Log): Reader<Uint8Array> => {
   }
   if (isVkx(head)) {
     return createVkxReader(log);
-  }
-  if (ARCHIVE_MARKS.some(mark => hasMark(head, mark))) {
-    throw new TrackFileError('compressed');
   }
   const decoder = decoderFor(head);
   const reader = textReaderFor(decoder.decode(head), log);

@@ -3,9 +3,14 @@ export const TRACK_FILE_MESSAGES = {
   empty: 'The file is empty.',
   tooLarge: 'The file is larger than the limit of {maxMb, number} MB.',
   tooManyPoints: 'The file has more than {maxPoints, number} track points.',
-  compressed:
-    'This is a compressed file or a spreadsheet. Unpack it, or save it as CSV, first.',
-  unknownFormat: 'This is not a GPX, TCX, FIT, VKX, CSV or NMEA track file.',
+  unpacksTooLarge:
+    'The archive unpacks to more than the limit of {maxMb, number} MB.',
+  tooManyFiles: 'The archive has more than {maxFiles, number} files.',
+  tooManyBoats: 'The file has more than {maxBoats, number} boats.',
+  noTrackInArchive: 'There is no track file in this archive.',
+  spreadsheet: 'This is a spreadsheet. Save it as CSV first.',
+  unknownFormat:
+    'This is not a GPX, KML, TCX, FIT, VKX, CSV or NMEA track file.',
   damaged: 'This {format} file is damaged. Export it again.',
   routeOnly:
     'The file holds only a planned route or waypoints, not a recorded track.',
@@ -17,6 +22,8 @@ export const TRACK_FILE_MESSAGES = {
   tooShort:
     'The track has no two accurate positions that a boat could have sailed between.',
   noDates: 'The file has times of day but no date.',
+  oneTime:
+    'Every point has the same time, so speeds and tacks can’t be worked out.',
   noColumns: 'The table needs columns named latitude, longitude and time.',
   unreadableTime:
     'The time “{value}” in row {row} can’t be read. Write it like 2025-06-14 13:05:00.',

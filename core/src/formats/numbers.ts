@@ -1,5 +1,4 @@
 import {MPS_PER_KN} from '../geo';
-import {rounded} from '../maths';
 
 /** A number with a decimal point or comma, and any spaces between its digits; else `NaN`. */
 export const numberOf = (text: string | undefined): number => {
@@ -21,7 +20,7 @@ export const orNull = (value: number): number | null =>
 
 /** To a thousandth, which drops the noise of converting units and keeps stored tracks small. */
 export const thousandths = (value: number): number | null =>
-  orNull(rounded(value, 3));
+  Number.isFinite(value) ? Math.round(value * 1000) / 1000 + 0 : null;
 
 export const knotsOf = (mps: number): number | null =>
   thousandths(mps / MPS_PER_KN);

@@ -1,21 +1,22 @@
-import {joinBytes} from './bytes';
-import {readerFor} from './detect';
 import {TrackFileError} from './errors';
-import {Log} from './log';
-import {outingsOf} from './outings';
-import type {Outing, Reader} from './types';
+import {createLogsReader, type Refusal} from './logs';
+import {outingsOf} from './outings/outings';
+import type {Outing} from './types';
 
-/** Enough to tell the format, and to find a table's header under its titles. */
-const HEAD_BYTES = 16_384;
+/** An archive's photos and notes are refused like this, and nobody misses them. */
+const NO_TRACK = ['empty', 'unknownFormat', 'noColumns', 'spreadsheet'];
 
 interface TrackFileOptions {
   /** The file's name: the title of an outing that has none of its own. */
   name?: string;
   /** Where it is known, a file over the limit is refused unread. */
   sizeBytes?: number;
+  /** For the file, and for all that an archive unpacks to. */
   maxBytes: number;
   /** The share read so far, from 0 to 1. Needs `sizeBytes`. */
   onProgress?: (share: number) => void;
+  /** A track file in an archive could not be used, though others could. */
+  onSkipped?: (refusal: Refusal) => void;
 }
 
 /**
@@ -24,7 +25,7 @@ interface TrackFileOptions {
  */
 export const readTrackFile = async (
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-  {name, sizeBytes = 0, maxBytes, onProgress}: TrackFileOptions,
+  {name, sizeBytes = 0, maxBytes, onProgress, onSkipped}: TrackFileOptions,
 ): Promise<Outing[]> => {
   const checkSize = (bytes: number) => {
     if (bytes > maxBytes) {
@@ -33,30 +34,23 @@ export const readTrackFile = async (
   };
   checkSize(sizeBytes);
 
-  const log = new Log();
-  const firstChunks: Uint8Array[] = [];
-  const begin = () => {
-    const bytes = joinBytes(firstChunks);
-    const chosen = readerFor(bytes.subarray(0, HEAD_BYTES), log);
-    chosen.write(bytes);
-    return chosen;
-  };
-
-  let reader: Reader<Uint8Array> | undefined;
+  const {write, end, logs, refusals} = createLogsReader(name ?? null, maxBytes);
   let readBytes = 0;
   for await (const chunk of chunks) {
     readBytes += chunk.length;
     checkSize(readBytes);
-    if (reader) {
-      reader.write(chunk);
-    } else {
-      firstChunks.push(chunk);
-      reader = readBytes >= HEAD_BYTES ? begin() : undefined;
-    }
+    write(chunk);
     if (sizeBytes > 0) {
       onProgress?.(Math.min(1, readBytes / sizeBytes));
     }
   }
-  (reader ?? begin()).end();
-  return outingsOf(log, name?.replace(/\.\w+$/, '') ?? null);
+  end();
+
+  const skipped = refusals.filter(({error}) => !NO_TRACK.includes(error.code));
+  if (logs.length === 0) {
+    throw skipped[0]?.error ?? new TrackFileError('noTrackInArchive');
+  }
+  const outings = outingsOf(logs);
+  skipped.forEach(refusal => onSkipped?.(refusal));
+  return outings;
 };

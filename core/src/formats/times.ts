@@ -1,5 +1,10 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
-import {isBelievable} from './log';
+
+/** No GPS track is older than GPS time. */
+const EARLIEST_MS = Date.UTC(1980, 0, 6);
+const LATEST_MS = Date.UTC(2100, 0, 1);
+
+export const isBelievable = (t: number) => t >= EARLIEST_MS && t < LATEST_MS;
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
@@ -29,7 +34,14 @@ export const clockMs = (text: string): number => {
         (sign === '-' ? zoneMs : -zoneMs);
 };
 
-const dateMs = (year: string, month: string, day: string): number => {
+export const isTimeOfDay = (text: string): boolean =>
+  text.length < 20 && !Number.isNaN(clockMs(text.toLowerCase()));
+
+/** Of a readable time. */
+export const hasZone = (text: string): boolean =>
+  /(?:z|utc|gmt|[+-]\d\d?:?(?:\d\d)?)$/i.test(text);
+
+export const dateMs = (year: string, month: string, day: string): number => {
   const monthIndex = +month ? +month - 1 : MONTHS.indexOf(month.slice(0, 3));
   const century = year.length > 2 ? 0 : +year < 80 ? 2000 : 1900;
   const ms = Date.UTC(century + +year, monthIndex, +day);

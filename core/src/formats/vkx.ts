@@ -1,9 +1,11 @@
-import {distanceM, type LatLon, RAD_PER_DEG, wrap360} from '../geo';
+import {distanceM, type LatLon, MPS_PER_KN, RAD_PER_DEG, wrap360} from '../geo';
 import {isoTime} from '../time';
 import {joinBytes} from './bytes';
 import {TrackFileError} from './errors';
-import {isBelievable, type Log} from './log';
+import {createInstruments} from './instruments/instruments';
+import type {Log} from './log';
 import {knotsOf, thousandths} from './numbers';
+import {isBelievable} from './times';
 import type {Reader} from './types';
 
 // Vakaros's format (github.com/vakaros/vkx): little-endian rows of a key byte and a fixed payload.
@@ -11,7 +13,10 @@ const PAGE_HEADER = 0xff;
 const POSITION = 0x02;
 const TIMER = 0x04;
 const LINE_END = 0x05;
+const APPARENT_WIND = 0x0a;
+const WATER_SPEED = 0x0b;
 const RACE_START = 3;
+const TIME_BYTES = 8;
 const PAYLOAD_BYTES = new Map([
   [PAGE_HEADER, 7],
   [POSITION, 44],
@@ -23,8 +28,8 @@ const PAYLOAD_BYTES = new Map([
   [0x06, 18],
   [0x07, 12],
   [0x08, 13],
-  [0x0a, 16],
-  [0x0b, 16],
+  [APPARENT_WIND, 16],
+  [WATER_SPEED, 16],
   [0x0c, 12],
   [0x0e, 16],
   [0x0f, 16],
@@ -40,6 +45,8 @@ export const isVkx = (head: Uint8Array): boolean =>
   head[0] === PAGE_HEADER && head[1] < 0x80;
 
 export const createVkxReader = (log: Log): Reader<Uint8Array> => {
+  const {report, addTo} = createInstruments();
+  log.northClaims = [{quantity: 'headingDeg', statesNorth: true}];
   let rest = new Uint8Array(0);
   let boatAt: LatLon | undefined;
   // The pin, then the boat end, as last pinged.
@@ -64,6 +71,20 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
     }
   };
 
+  /** A unit quaternion, from true north, east and down to the boat. */
+  const readOrientation = (view: DataView, at: number) => {
+    const w = view.getFloat32(at, true);
+    const x = view.getFloat32(at + 4, true);
+    const y = view.getFloat32(at + 8, true);
+    const z = view.getFloat32(at + 12, true);
+    if (Math.abs(w * w + x * x + y * y + z * z - 1) < 0.1) {
+      const yaw = Math.atan2(2 * (w * z + x * y), 1 - 2 * (y * y + z * z));
+      const roll = Math.atan2(2 * (w * x + y * z), 1 - 2 * (x * x + y * y));
+      report('headingDeg', yaw / RAD_PER_DEG);
+      report('heelDeg', roll / RAD_PER_DEG);
+    }
+  };
+
   const readRow = (key: number, view: DataView, at: number) => {
     const t = view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
     if (key === POSITION) {
@@ -77,6 +98,8 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
         ),
         accuracyM: null,
       };
+      readOrientation(view, at + 28);
+      addTo(fix);
       log.add(fix);
       boatAt = fix;
     } else if (key === LINE_END) {
@@ -84,7 +107,12 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
         lat: view.getFloat32(at + 9, true),
         lon: view.getFloat32(at + 13, true),
       };
-    } else if (view.getUint8(at + 8) === RACE_START) {
+    } else if (key === APPARENT_WIND) {
+      report('apparentAngleDeg', view.getFloat32(at + 8, true));
+      report('apparentKn', view.getFloat32(at + 12, true) / MPS_PER_KN);
+    } else if (key === WATER_SPEED) {
+      report('boatSpeedKn', view.getFloat32(at + 8, true) / MPS_PER_KN);
+    } else if (key === TIMER && view.getUint8(at + 8) === RACE_START) {
       addStart(t);
     }
   };
@@ -103,7 +131,7 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
         if (at + size >= bytes.length) {
           break;
         }
-        if (key === POSITION || key === TIMER || key === LINE_END) {
+        if (size > TIME_BYTES) {
           readRow(key, view, at + 1);
         }
         at += 1 + size;

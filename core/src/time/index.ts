@@ -1,3 +1,4 @@
+export * from './wallClock';
 export * from './zone';
 
 export const SECOND_MS = 1000;

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {DAY_MS} from '../time';
-import {cleanTrack, createOdometer, pointCount, trackTotals} from '.';
+import {
+  BREAK_MS,
+  cleanTrack,
+  createOdometer,
+  type Fix,
+  pointCount,
+  trackTotals,
+} from '.';
 import {destination} from '../geo';
 import {eastAt, fixesAlong, nmOf, segmentOf} from './testing';
 
@@ -9,7 +16,7 @@ const sail = fixesAlong(eastAt(5), 600);
 const moved = (fix, metres) => ({...fix, ...destination(fix, 0, metres)});
 const changing = (from, to, change) =>
   sail.map((fix, i) => (i >= from && i <= to ? change(fix) : fix));
-const cleaned = fixes => cleanTrack([segmentOf(fixes)]);
+const cleaned = fixes => cleanTrack([segmentOf(fixes)], BREAK_MS);
 const lengths = track => track.map(({t}) => t.length);
 
 describe('a bad fix adds no distance or top speed', () => {
@@ -28,9 +35,9 @@ describe('a bad fix adds no distance or top speed', () => {
     ['in the middle', 300, 300],
     ['last', 600, 600],
   ];
-  const cases = [
+  const cases: [string, Fix[]][] = [
     ...Object.entries(faults).flatMap(([fault, change]) =>
-      places.map(([place, from, to]) => [
+      places.map(([place, from, to]): [string, Fix[]] => [
         `${fault}, ${place}`,
         changing(from, to, change),
       ]),
@@ -54,7 +61,7 @@ describe('a bad fix adds no distance or top speed', () => {
 
   test.each(cases)('%s', (_, fixes) => {
     const track = cleaned(fixes);
-    const {distanceNm, maxSogKn, points} = trackTotals(track);
+    const {distanceNm, maxSogKn, points} = trackTotals(track)!;
     expect(distanceNm).toBeLessThan(nmOf(5, 601));
     expect(distanceNm).toBeGreaterThan(nmOf(5, 575));
     expect(maxSogKn).toBeCloseTo(5, 1);
@@ -65,9 +72,9 @@ describe('a bad fix adds no distance or top speed', () => {
   });
 
   test.each(cases)('%s, on the odometer', (_, fixes) => {
-    const steps = fixes.map(createOdometer().add).filter(Boolean);
-    expect(steps.at(-1).distanceNm).toBeLessThan(nmOf(5, 601));
-    expect(steps.at(-1).distanceNm).toBeGreaterThan(nmOf(5, 555));
+    const steps = fixes.map(createOdometer().add).filter(step => step !== null);
+    expect(steps.at(-1)!.distanceNm).toBeLessThan(nmOf(5, 601));
+    expect(steps.at(-1)!.distanceNm).toBeGreaterThan(nmOf(5, 555));
     expect(
       Math.max(...steps.map(step => step.sogKn).filter(kn => kn !== 90)),
     ).toBeCloseTo(5, 1);
@@ -86,6 +93,12 @@ describe('breaks', () => {
     });
   });
 
+  test('a track that came with a plain dropout inside a segment breaks there too', () => {
+    expect(lengths(cleanTrack([segmentOf(without(100, 59))]))).toEqual([
+      100, 442,
+    ]);
+  });
+
   test('a jump that lasts is a break, and loses no fix', () => {
     const track = cleaned(changing(300, 600, fix => moved(fix, 500)));
     expect(lengths(track)).toEqual([300, 301]);
@@ -97,7 +110,7 @@ describe('breaks', () => {
       const fixes = fixesAlong(eastAt(6), everyS * 30, {everyS});
       const track = cleaned(fixes.toSpliced(10, 1));
       expect(lengths(track)).toEqual([30]);
-      expect(trackTotals(track).distanceNm).toBeCloseTo(nmOf(6, everyS * 30));
+      expect(trackTotals(track)!.distanceNm).toBeCloseTo(nmOf(6, everyS * 30));
     },
   );
 

@@ -1,4 +1,4 @@
-import {SECOND_MS} from '../time';
+import {MINUTE_MS, SECOND_MS} from '../time';
 import {COLUMNS, knownReading, READINGS} from './columns';
 import {BREAK_MS, createFixFilter, isPlainlySound} from './fixFilter';
 import {buildSegment, fixAt, pickFixes} from './segment';
@@ -8,9 +8,13 @@ import type {Segment, Track} from './types';
 const SLOW_TRACKER_MS = 40 * SECOND_MS;
 const MISSED_REPORTS_PER_BREAK = 12;
 const INTERVAL_SAMPLES = 101;
+/** No logger but a slow tracker is silent for this long out of habit. */
+export const MAX_SILENCE_MS = 30 * MINUTE_MS;
+/** A gap is plainly a dropout when this many intervals on each side of it are far shorter. */
+const STEADY_INTERVALS = 30;
 
 /** The gap that is a dropout, and not this tracker's usual silence. */
-const breakMsOf = (times: number[]): number => {
+const breakMsOf = (times: number[], dropoutMs: number): number => {
   const stride = Math.ceil(times.length / INTERVAL_SAMPLES);
   const intervalsMs: number[] = [];
   for (let i = 1; i < times.length; i += stride) {
@@ -21,14 +25,41 @@ const breakMsOf = (times: number[]): number => {
   intervalsMs.sort((a, b) => a - b);
   const usualMs = intervalsMs[Math.floor((intervalsMs.length - 1) / 2)];
   return usualMs >= SLOW_TRACKER_MS
-    ? usualMs * MISSED_REPORTS_PER_BREAK
-    : BREAK_MS;
+    ? Math.max(usualMs * MISSED_REPORTS_PER_BREAK, dropoutMs)
+    : dropoutMs;
+};
+
+/**
+ * Breaks a line at the gaps that no habit explains. Taking fixes away never adds such a gap, so a
+ * trimmed or cut part of a clean track keeps every mile that it had in the whole.
+ */
+const brokenAtDropouts = (line: number[], t: number[]): number[][] => {
+  const gapMs = (i: number) => t[line[i]] - t[line[i - 1]];
+  const isDropout = (gap: number) => {
+    for (let i = gap - STEADY_INTERVALS; i <= gap + STEADY_INTERVALS; i++) {
+      if (i !== gap && !(gapMs(i) * MISSED_REPORTS_PER_BREAK <= gapMs(gap))) {
+        return false;
+      }
+    }
+    return true;
+  };
+  const starts = [0];
+  for (let i = 1; i < line.length; i++) {
+    if (t[line[i]] - t[line[i - 1]] >= BREAK_MS && isDropout(i)) {
+      starts.push(i);
+    }
+  }
+  return starts.map((start, i) => line.slice(start, starts[i + 1]));
 };
 
 /** The indexes of the fixes to keep, a list for each unbroken line. */
-const findLines = (segment: Segment, afterMs: number): number[][] => {
+const findLines = (
+  segment: Segment,
+  afterMs: number,
+  breakMs: number,
+): number[][] => {
   const judge = createFixFilter({
-    breakMs: breakMsOf(segment.t),
+    breakMs,
     patienceMs: BREAK_MS,
     afterMs,
   });
@@ -55,19 +86,26 @@ const findLines = (segment: Segment, afterMs: number): number[][] => {
   return lines.length > 1 ? lines.filter(({length}) => length > 1) : lines;
 };
 
-const cleanSegment = (segment: Segment, afterMs: number): Track => {
+const cleanSegment = (
+  segment: Segment,
+  afterMs: number,
+  dropoutMs: number,
+): Track => {
   if (isPlainlySound(segment, afterMs)) {
     return [segment];
   }
-  const lines = findLines(segment, afterMs);
+  const breakMs = breakMsOf(segment.t, dropoutMs);
+  const lines = findLines(segment, afterMs, breakMs).flatMap(line =>
+    brokenAtDropouts(line, segment.t),
+  );
   if (lines[0]?.length === segment.t.length) {
     return [segment];
   }
   return lines.flatMap(line => {
     const piece = pickFixes(segment, line);
     // A slow tracker's piece may report faster than the whole did, and have gaps of its own.
-    return breakMsOf(piece.t) < breakMsOf(segment.t)
-      ? cleanSegment(piece, afterMs)
+    return breakMsOf(piece.t, dropoutMs) < breakMs
+      ? cleanSegment(piece, afterMs, dropoutMs)
       : [piece];
   });
 };
@@ -97,12 +135,15 @@ const withKnownReadings = (segment: Segment): Segment =>
 /**
  * Drops inaccurate, impossible, repeated and late fixes, and breaks the line at gaps and jumps.
  * It never moves a fix or joins segments, and leaves a clean track as it is.
+ *
+ * Only the recorder and the file reader know what silence is a dropout, and they say so. Everyone
+ * after them takes their segments as given, so that owner, server and followers count the same miles.
  */
-export const cleanTrack = (track: Track): Track => {
+export const cleanTrack = (track: Track, dropoutMs = MAX_SILENCE_MS): Track => {
   const cleaned: Track = [];
   let endMs = -1;
   for (const segment of track) {
-    for (const piece of cleanSegment(segment, endMs)) {
+    for (const piece of cleanSegment(segment, endMs, dropoutMs)) {
       cleaned.push(withKnownReadings(piece));
       endMs = piece.t[piece.t.length - 1];
     }

@@ -5,6 +5,8 @@ import {BERTH_M, createMooringCheck, MAX_BERTH_CROSSING_MS} from './mooring';
 
 /** After a step this long, GPS noise is small beside the distance run. */
 const LONG_STEP_S = 5;
+/** One bad fix spoils two steps, so a top speed can't be much above that of the last step but one. */
+const MAX_SPEED_RISE = 1.15;
 const VELOCITY_LAG_S_PER_NOISE_M = 15;
 const MAX_VELOCITY_LAG_S = 8;
 /** A poor fix wanders further: this many times its stated accuracy. */
@@ -63,7 +65,11 @@ export const createDistanceMeter = (
   const byReceiver = steadyByReceiver();
   const byPositions = steadyByPositions();
   const takeBackIfMoored = createMooringCheck(reading, firstT);
+  // The speeds of the last two steps, and what each held since the step before it.
   let lastKn = 0;
+  let olderKn = 0;
+  let lastHeldKn = 0;
+  let olderHeldKn = 0;
   // From the centre of the berth to the smoothed position, and how much of that is counted.
   let outEastM = 0;
   let outNorthM = 0;
@@ -103,10 +109,15 @@ export const createDistanceMeter = (
     if (leaves) {
       const kn = speedKnOf(reading, sogKn);
       const heldKn = step.dtS >= LONG_STEP_S || kn < lastKn ? kn : lastKn;
-      if (heldKn > reading.topKn) {
-        reading.topKn = heldKn;
+      const bestKn = heldKn > olderHeldKn ? heldKn : olderHeldKn;
+      const boundKn = (kn < olderKn ? kn : olderKn) * MAX_SPEED_RISE;
+      if (bestKn > reading.topKn && boundKn > reading.topKn) {
+        reading.topKn = Math.min(bestKn, boundKn);
       }
+      olderKn = lastKn;
+      olderHeldKn = lastHeldKn;
       lastKn = kn;
+      lastHeldKn = heldKn;
       outEastM = outNorthM = countedM = 0;
       berthT = t;
     }

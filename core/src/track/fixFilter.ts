@@ -10,7 +10,7 @@ export const BREAK_MS = MINUTE_MS;
 const MAX_ACCELERATION_MPS2 = 4;
 const MAX_SPEED_GAIN_MPS = 25;
 /** What GPS noise alone can put between two good fixes. */
-const NOISE_M = 30;
+export const NOISE_M = 30;
 const MIN_RIVAL_FIXES = 3;
 const LAST_TIME_MS = COLUMNS.t.max;
 

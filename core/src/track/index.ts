@@ -1,7 +1,8 @@
 export * from './bounds';
-export {cleanTrack} from './clean';
+export {cleanTrack, MAX_SILENCE_MS} from './clean';
+export * from './clock';
 export * from './columns';
-export {BREAK_MS, MAX_ACCURACY_M} from './fixFilter';
+export {BREAK_MS, MAX_ACCURACY_M, NOISE_M} from './fixFilter';
 export * from './odometer';
 export * from './outline';
 export * from './segment';

@@ -28,11 +28,11 @@ export const emptySegment = (): Segment => buildSegment(() => []);
 
 export const appendFix = (segment: Segment, fix: Fix): void => {
   for (let c = 0; c < CHANNELS.length; c++) {
-    const value = fix[CHANNELS[c]] ?? null;
-    if (value !== null) {
-      segment[CHANNELS[c]] ??= segment.t.map(() => null);
+    const name = CHANNELS[c];
+    const value = fix[name] ?? null;
+    if (value !== null || segment[name]) {
+      (segment[name] ??= segment.t.map(() => null)).push(value);
     }
-    segment[CHANNELS[c]]?.push(value);
   }
   segment.t.push(fix.t);
   segment.lat.push(fix.lat);
@@ -62,6 +62,12 @@ export const fixAt = (segment: Segment, index: number): Fix => {
 
 export const pointCount = (track: Track): number =>
   track.reduce((count, segment) => count + segment.t.length, 0);
+
+/** The time of the last fix, of a track that has one. */
+export const endMsOf = (track: Track): number => {
+  const {t} = track[track.length - 1];
+  return t[t.length - 1];
+};
 
 /** The fixes from `start` up to, but not including, `end`. */
 export const sliceSegment = (

@@ -58,7 +58,7 @@ test.each([1, 600])('courseAt needs only positions, %d s apart', everyS => {
   const track = [segmentOf(fixesAlong(eastAt(5), 3 * everyS, {everyS}))];
   for (const afterS of [0, 1.5 * everyS, 3 * everyS]) {
     const fix = positionAt(track, START_MS + afterS * 1000);
-    expect(courseAt(track, fix)).toBeCloseTo(90, 0);
+    expect(courseAt(track, fix!)).toBeCloseTo(90, 0);
   }
 });
 

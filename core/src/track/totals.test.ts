@@ -3,7 +3,7 @@ import {cleanTrack, createOdometer, emptySegment, trackTotals} from '.';
 import {beatSteps, runSteps, simulateSail} from '../simulator';
 import {circlingAt, eastAt, fixesAlong, nmOf, segmentOf} from './testing';
 
-const totalsOf = fixes => trackTotals(cleanTrack([segmentOf(fixes)]));
+const totalsOf = fixes => trackTotals(cleanTrack([segmentOf(fixes)]))!;
 const errorOf = (value, truth) => Math.abs(value / truth - 1);
 
 const NOISES = [0, 10, 60, 300].flatMap(memoryS =>
@@ -63,7 +63,7 @@ test.each([0.1, 1, 7])('a foiler at 48 kn, with a fix every %d s', everyS => {
 });
 
 test.each(
-  ['cruiser', 'dinghy', 'foiler'].flatMap(boat =>
+  (['cruiser', 'dinghy', 'foiler'] as const).flatMap(boat =>
     [1, 5].map(fixIntervalS => ({boat, fixIntervalS})),
   ),
 )('a race is measured within 3%% from positions alone: %o', options => {
@@ -75,7 +75,7 @@ test.each(
     positionsOnly: true,
     ...options,
   });
-  const {distanceNm} = trackTotals(cleanTrack(track));
+  const {distanceNm} = trackTotals(cleanTrack(track))!;
   expect(errorOf(distanceNm, truth.distanceNm)).toBeLessThan(0.03);
 });
 
@@ -134,19 +134,19 @@ describe('the odometer', () => {
       memoryS: 30,
     }).toSpliced(300, 90);
     const steps = fixes.map(createOdometer().add);
-    const distances = steps.map(step => step.distanceNm);
+    const distances = steps.map(step => step!.distanceNm);
     expect(distances.at(-1)).toBeCloseTo(totalsOf(fixes).distanceNm, 9);
     expect(distances).toEqual(distances.toSorted((a, b) => a - b));
-    expect(steps.flatMap((step, i) => (step.startsSegment ? [i] : []))).toEqual(
-      [0, 300],
-    );
+    expect(
+      steps.flatMap((step, i) => (step!.startsSegment ? [i] : [])),
+    ).toEqual([0, 300]);
   });
 
   test('works out speed and course, and shows none at rest', () => {
     const last = kn =>
       fixesAlong(eastAt(kn), 60, {noiseM: 1, memoryS: 60})
         .map(createOdometer().add)
-        .at(-1);
+        .at(-1)!;
     expect(errorOf(last(6).sogKn, 6)).toBeLessThan(0.1);
     expect(errorOf(last(6).cogDeg, 90)).toBeLessThan(0.1);
     expect(last(0)).toMatchObject({sogKn: 0, cogDeg: null});
@@ -158,7 +158,7 @@ describe('the odometer', () => {
       200,
     ).map(createOdometer().add);
     expect(steps.filter(step => !step)).toHaveLength(5);
-    expect(steps.at(-1).distanceNm).toBeCloseTo(nmOf(6, 194), 3);
+    expect(steps.at(-1)!.distanceNm).toBeCloseTo(nmOf(6, 194), 3);
   });
 
   test('does not count a tow during a pause', () => {
@@ -168,7 +168,7 @@ describe('the odometer', () => {
     odometer.breakLine();
     expect(odometer.add(fixes[50])).toBeNull();
     const steps = fixes.slice(150).map(odometer.add);
-    expect(steps[0].startsSegment).toBe(true);
-    expect(steps.at(-1).distanceNm).toBeCloseTo(nmOf(6, 200), 3);
+    expect(steps[0]!.startsSegment).toBe(true);
+    expect(steps.at(-1)!.distanceNm).toBeCloseTo(nmOf(6, 200), 3);
   });
 });

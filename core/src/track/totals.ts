@@ -1,6 +1,7 @@
-import {METRES_PER_NM} from '../geo';
+import {METRES_PER_NM, MPS_PER_KN} from '../geo';
 import {isoTime, SECOND_MS} from '../time';
 import {createDistanceMeter} from './distanceMeter';
+import {BERTH_M} from './mooring';
 import {pointCount} from './segment';
 import type {Totals, Track} from './types';
 
@@ -30,6 +31,11 @@ export const trackTotals = (track: Track): Totals | null => {
     points: pointCount(segments),
     durationS: durationMs / SECOND_MS,
     distanceNm: distanceM / METRES_PER_NM,
-    maxSogKn,
+    // A few fixes confirm no speed, but the boat did at least her average.
+    maxSogKn:
+      maxSogKn ||
+      (distanceM > BERTH_M
+        ? (distanceM * SECOND_MS) / durationMs / MPS_PER_KN
+        : 0),
   };
 };

@@ -15,7 +15,7 @@ export const commands: Record<string, Command> = {
   analyse: {
     usage: 'FILE [--wind DEG] [--sail N] [--json]',
     summary:
-      'Analyses a GPX, TCX, FIT, VKX, CSV or NMEA track, as the app does.',
+      'Analyses a GPX, KML, TCX, FIT, VKX, CSV or NMEA track, as the app does.',
     load: () => import('./analyse'),
   },
   chart: {

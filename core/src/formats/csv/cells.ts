@@ -1,5 +1,5 @@
 import {numberOf} from '../numbers';
-import {countedTimeMs, writtenTimeMs} from '../times';
+import {countedTimeMs, hasZone, writtenTimeMs} from '../times';
 
 const SEXAGESIMAL =
   /^([nsew])? ?([-−])?(\d{1,3}(?:[.,]\d+)?)(?:[°º: ] ?(?:(\d\d?(?:[.,]\d+)?)['′’: ]? ?(?:(\d\d?(?:[.,]\d+)?)(?:["″”]|'')?)?)?)? ?([nsew])?$/i;
@@ -24,11 +24,19 @@ export const degreesOf = (cell: string, hemisphere = ''): number => {
 /** A count that is a time is over 29,000, so its first group can't be a whole part. */
 const GROUPED_DIGITS = /^\d{1,3}([,.'’])\d{3}(?:\1\d{3})*(?:[.,]\d+)?$/;
 
-/** A written time or a count since some epoch, in epoch milliseconds; else `NaN`. */
-export const timeOf = (text: string, monthFirst: boolean): number => {
+const countOf = (text: string): number => {
   const grouping = GROUPED_DIGITS.exec(text)?.[1];
-  return (
-    countedTimeMs(numberOf(grouping ? text.split(grouping).join('') : text)) ||
-    writtenTimeMs(text, monthFirst)
-  );
+  return numberOf(grouping ? text.split(grouping).join('') : text);
 };
+
+/** A written time or a count since some epoch, in epoch milliseconds; else `NaN`. */
+export const timeOf = (text: string, monthFirst: boolean): number =>
+  countedTimeMs(countOf(text)) || writtenTimeMs(text, monthFirst);
+
+const MAX_SPREADSHEET_DAYS = 1e5;
+
+/** Of a readable time. A count is in UTC, but for a spreadsheet's days. */
+export const isZoned = (text: string): boolean =>
+  countedTimeMs(countOf(text))
+    ? countOf(text) > MAX_SPREADSHEET_DAYS
+    : hasZone(text);

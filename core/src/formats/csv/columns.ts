@@ -1,5 +1,9 @@
-import {METRES_PER_MILE, METRES_PER_NM, MPS_PER_KN} from '../../geo';
-import {foldName} from '../../text';
+import {
+  findInstruments,
+  type InstrumentField,
+  plainName,
+  SPEED_UNITS,
+} from '../instruments/names';
 
 /** Where each value is in a row; -1 for one that the table lacks. */
 export interface Columns {
@@ -14,6 +18,10 @@ export interface Columns {
   knotsPerUnit: number;
   course: number;
   accuracy: number;
+  boat: number;
+  instruments: InstrumentField[];
+  /** The header says that the times are in UTC. */
+  isUtc: boolean;
 }
 
 const named = (names: string, suffixes: string) =>
@@ -52,22 +60,19 @@ const TIMES = [
 const SPEED = 'sog|speedoverground|speed|velocidade?|vitesse|velocita|predkosc';
 /** A bare "speed" could be in any unit, so it is left for the positions to give. */
 const SPEEDS: [RegExp, number][] = [
-  [named(`sog|speedoverground|(?:${SPEED})(?:kn|kts?|knots)`, ''), 1],
-  [named(`(?:${SPEED})(?:ms|mps)`, ''), 1 / MPS_PER_KN],
-  [named(`(?:${SPEED})(?:kmh|kph)`, ''), 1000 / METRES_PER_NM],
-  [named(`(?:${SPEED})mph`, ''), METRES_PER_MILE / METRES_PER_NM],
+  [named('sog|speedoverground', ''), 1],
+  ...SPEED_UNITS.map(([unit, knots]): [RegExp, number] => [
+    named(`(?:${SPEED})(?:${unit})`, ''),
+    knots,
+  ]),
 ];
 const COURSES = [
   named('cog|courseoverground', DEGREES),
   named('course', DEGREES),
 ];
 const ACCURACY = named('(?:horizontal)?accuracy|hacc', 'm');
-const MAX_HEADING_LENGTH = 40;
-
-const plainName = (cell: string) =>
-  cell.length > MAX_HEADING_LENGTH
-    ? ''
-    : foldName(cell).replace(/[^a-z\d]/g, '');
+const BOAT =
+  /^(?:(?:boat|yacht|vessel|competitor|team|sailor|tracker|device)(?:name|id)?|sail(?:no|nr|number)|mmsi|barco|bateau|barca|lodz|jacht|boot)$/;
 
 /** The columns that `row` names, if it is a header with a position in it. */
 export const findColumns = (row: string[]): Columns | null => {
@@ -82,8 +87,9 @@ export const findColumns = (row: string[]): Columns | null => {
     return null;
   }
   const speed = SPEEDS.find(([pattern]) => find(pattern) >= 0);
+  const time = find(...TIMES);
   return {
-    time: find(...TIMES),
+    time,
     date: find(DATES),
     lat,
     lon,
@@ -93,5 +99,8 @@ export const findColumns = (row: string[]): Columns | null => {
     knotsPerUnit: speed?.[1] ?? 1,
     course: find(...COURSES),
     accuracy: find(ACCURACY),
+    boat: find(BOAT),
+    instruments: findInstruments(names),
+    isUtc: /utc|gmt|z$/.test(names[time]),
   };
 };

@@ -1,8 +1,9 @@
 import {MAX_SAIL_POINTS} from '../../limits';
 import type {Fix} from '../../track';
 import {TrackFileError} from '../errors';
-import type {Log} from '../log';
-import {timeOf} from './cells';
+import type {Log, Source} from '../log';
+import type {Instruments} from '../instruments/instruments';
+import {isZoned, timeOf} from './cells';
 
 const YEAR_LAST = /^\d\d?[-/ ]/;
 
@@ -12,30 +13,40 @@ const YEAR_LAST = /^\d\d?[-/ ]/;
  */
 export const createDater = (log: Log) => {
   let monthFirst: boolean | null = null;
-  let waiting: {fix: Fix; text: string; row: number}[] = [];
+  let waiting: {fix: Fix; text: string; row: number; source: Source}[] = [];
 
   const flush = (order: boolean) => {
-    for (const {fix, text} of waiting) {
-      log.add({...fix, t: timeOf(text, order)});
+    for (const {fix, text, source} of waiting) {
+      log.add({...fix, t: timeOf(text, order)}, source);
     }
     waiting = [];
   };
 
   /** False if `text` is no time. */
-  const add = (fix: Fix, text: string, row: number): boolean => {
-    fix.t = timeOf(text, monthFirst ?? false);
-    if (monthFirst === null && YEAR_LAST.test(text)) {
-      const otherT = timeOf(text, true);
-      if (Number.isNaN(fix.t) !== Number.isNaN(otherT)) {
-        monthFirst = Number.isNaN(fix.t);
-        fix.t ||= otherT;
-        flush(monthFirst);
-      } else if (fix.t && fix.t !== otherT) {
-        if (waiting.push({fix, text, row}) > MAX_SAIL_POINTS) {
-          flush(false);
-        }
-        return true;
+  const add = (
+    fix: Fix,
+    text: string,
+    row: number,
+    instruments: Instruments,
+  ): boolean => {
+    const t = timeOf(text, monthFirst ?? false);
+    const otherT =
+      monthFirst === null && YEAR_LAST.test(text) ? timeOf(text, true) : t;
+    fix.t = t || otherT;
+    instruments.addTo(fix);
+    if (fix.t) {
+      log.zoned ??= isZoned(text);
+    }
+    if (Number.isNaN(t) !== Number.isNaN(otherT)) {
+      monthFirst = Number.isNaN(t);
+      flush(monthFirst);
+    } else if (t && t !== otherT) {
+      if (
+        waiting.push({fix, text, row, source: log.source}) > MAX_SAIL_POINTS
+      ) {
+        flush(false);
       }
+      return true;
     }
     log.add(fix);
     return !Number.isNaN(fix.t);

@@ -1,8 +1,9 @@
 import {SECOND_MS} from '../../time';
 import {TrackFileError} from '../errors';
-import type {Log} from '../log';
+import {createInstruments, type Instruments} from '../instruments/instruments';
+import {type Log, MAX_BOATS, newSource, type Source} from '../log';
 import {numberOf, orNull, thousandths} from '../numbers';
-import {clockMs} from '../times';
+import {isTimeOfDay} from '../times';
 import type {Reader} from '../types';
 import {degreesOf} from './cells';
 import {type Columns, findColumns} from './columns';
@@ -15,18 +16,21 @@ const HARMLESS_UNREADABLE_ROWS = 3;
 const MAX_QUOTED_LENGTH = 40;
 const ROUNDED_MS = 10 * SECOND_MS;
 
-const isTimeOfDay = (text: string) =>
-  text.length < 20 && !Number.isNaN(clockMs(text.toLowerCase()));
-
-const hasRoundedTimes = ({parts}: Log): boolean => {
-  const times = parts[0]?.segment.t ?? [];
+const hasRoundedTimes = ({sources}: Log): boolean => {
+  const times = sources[0]?.track[0].t ?? [];
   const repeats = times.filter((t, i) => t === times[i - 1]).length;
-  return repeats > times.length * 0.6 && times.every(t => t % ROUNDED_MS === 0);
+  return (
+    repeats > times.length * 0.6 &&
+    repeats < times.length - 1 &&
+    times.every(t => t % ROUNDED_MS === 0)
+  );
 };
 
 /** Takes a table's rows, titles and header included. */
 export const createTableReader = (log: Log): Reader<string[]> => {
   const dater = createDater(log);
+  const boats = new Map<string, {source: Source; instruments: Instruments}>();
+  let boatName = '';
   let columns: Columns | null = null;
   let plainRow: ((row: string[]) => string[] | null) | null = null;
   let rowNumber = 0;
@@ -46,7 +50,39 @@ export const createTableReader = (log: Log): Reader<string[]> => {
     });
   };
 
-  const readFix = (row: string[], at: Columns) => {
+  const boatOf = (row: string[], at: Columns) => {
+    // A table may name a boat only on her first row. Expedition's other boats are already left out.
+    boatName = (!plainRow && row[at.boat]?.trim()) || boatName;
+    let boat = boats.get(boatName);
+    if (!boat) {
+      if (boats.size >= MAX_BOATS) {
+        throw new TrackFileError('tooManyBoats', {maxBoats: MAX_BOATS});
+      }
+      const source = newSource({name: boatName || null, isBoat: !!boatName});
+      boat = {source, instruments: createInstruments()};
+      boats.set(boatName, boat);
+    }
+    return boat;
+  };
+
+  const readRow = (row: string[], at: Columns) => {
+    // A repeated header names no boat.
+    if (row[at.boat] && /^[a-z]{3}/i.test(row[at.lat] ?? '')) {
+      return;
+    }
+    const {source, instruments} = boatOf(row, at);
+    log.source = source;
+    for (const {quantity, index, scale} of at.instruments) {
+      if (row[index]) {
+        instruments.report(quantity, numberOf(row[index]) * scale);
+      }
+    }
+    if (row[at.lat]) {
+      readFix(row, at, instruments);
+    }
+  };
+
+  const readFix = (row: string[], at: Columns, instruments: Instruments) => {
     const latText = row[at.lat];
     const lonText = row[at.lon] ?? '';
     const lat = degreesOf(latText, row[at.northSouth]);
@@ -72,7 +108,7 @@ export const createTableReader = (log: Log): Reader<string[]> => {
     const time = row[at.time]?.trim() ?? '';
     const dated = at.date >= 0 && at.date !== at.time && isTimeOfDay(time);
     const text = dated ? `${row[at.date]?.trim()} ${time}` : time;
-    if (!dater.add(fix, text, rowNumber) && time) {
+    if (!dater.add(fix, text, rowNumber, instruments) && time) {
       noteFault(isTimeOfDay(text) ? 'noDates' : 'unreadableTime', text);
     }
   };
@@ -83,11 +119,13 @@ export const createTableReader = (log: Log): Reader<string[]> => {
       if (!columns || (plainRow && isExpeditionHeader(row))) {
         columns = findColumns(row) ?? columns;
         plainRow = isExpeditionHeader(row) ? createExpeditionRows() : null;
+        log.northClaims = columns?.instruments;
+        log.zoned = columns?.isUtc || undefined;
         return;
       }
       const plain = plainRow ? plainRow(row) : row;
-      if (plain?.[columns.lat]) {
-        readFix(plain, columns);
+      if (plain) {
+        readRow(plain, columns);
       }
     },
     end: () => {

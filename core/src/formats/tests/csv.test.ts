@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {csvFile} from './files';
-import {expectSamePlaces, fixes, read, readFixes, refusalOf} from './support';
+import {expectSamePlaces, fixes, readFixes, refusalOf} from './support';
 
 const file = csvFile(fixes);
 const european = file.replaceAll(',', ';').replaceAll('.', ',');
@@ -41,7 +41,7 @@ test.each(
     ),
   }),
 )('a table is the same with %s', async (_, saved) => {
-  expect(await read(saved)).toEqual(await read(file));
+  expect(await readFixes(saved)).toEqual(await readFixes(file));
 });
 
 test.each(
@@ -87,6 +87,7 @@ describe('positions', () => {
 test.each([
   ['Speed (km/h)', 10],
   ['speed_ms', 36],
+  ['SOG - Speed over Ground', 18.52],
   ['Speed', null],
 ])('18.52 under “%s” is %o kn', async (name, sogKn) => {
   const [fix] = await readFixes(

@@ -1,3 +1,4 @@
+import {gzipSync, strToU8, zipSync} from 'fflate';
 import {FitBaseType, FitEncoder} from 'fit-file-parser/encoder';
 import {MPS_PER_KN, RAD_PER_DEG} from '../../geo';
 import {isoTime} from '../../time';
@@ -44,6 +45,15 @@ ${laps
   .join('\n')}
 </Activity></Activities></TrainingCenterDatabase>`;
 
+/** A folder for each boat and a placemark for each fix, as TracTrac writes it. */
+export const kmlFile = (boats: Record<string, Fix[]>): string =>
+  `<kml><Document><name>Race 4</name>${Object.entries(boats)
+    .map(
+      ([name, fixes]) =>
+        `<Folder><name>${name}</name>${fixes.map(fix => `<Placemark><name>${iso(fix)}</name><TimeStamp><when>${iso(fix)}</when></TimeStamp><Point><coordinates>${fix.lon},${fix.lat},0</coordinates></Point></Placemark>`).join('')}</Folder>`,
+    )
+    .join('')}</Document></kml>`;
+
 export const csvFile = (fixes: Fix[]): string =>
   [
     'timestamp,latitude,longitude,sog_kts,cog',
@@ -65,7 +75,10 @@ const nmeaDegrees = (deg: number, digits: number, hemispheres: string) => {
   return `${(whole * 100 + minutes).toFixed(5).padStart(digits + 8, '0')},${hemispheres[deg < 0 ? 1 : 0]}`;
 };
 
-export const nmeaFile = (fixes: Fix[]): string =>
+export const nmeaFile = (
+  fixes: Fix[],
+  after = ['IIMWV,042,R,09.1,N,A'],
+): string =>
   fixes
     .map(fix => {
       const [, year, month, day, time] =
@@ -74,7 +87,7 @@ export const nmeaFile = (fixes: Fix[]): string =>
       return (
         nmeaSentence(
           `GPRMC,${time.replace(/:/g, '')},A,${position},${fix.sogKn ?? ''},${fix.cogDeg ?? ''},${day}${month}${year},,,A`,
-        ) + nmeaSentence('IIMWV,042,R,09.1,N,A')
+        ) + after.map(nmeaSentence).join('')
       );
     })
     .join('');
@@ -115,6 +128,48 @@ export const fitFile = (runs: Fix[][]): Uint8Array => {
   return encoder.close();
 };
 
+/** With fields of an app's own, each as its name, its unit and its value in every record. */
+export const fitFileWith = (
+  fixes: Fix[],
+  own: [string, string, number][],
+): Uint8Array => {
+  const {Float32, Sint32, String: Text, Uint8, Uint32} = FitBaseType;
+  const [RECORD, DESCRIPTION, DEFINES_OWN_FIELDS, LOCAL] = [20, 206, 0x60, 9];
+  const encoder = new FitEncoder();
+  own.forEach(([name, unit], i) =>
+    encoder.writeMessage(DESCRIPTION, [
+      ...[0, i, Float32].map((value, number) => ({
+        number,
+        baseType: Uint8,
+        size: 1,
+        value,
+      })),
+      ...Object.entries({3: name, 8: unit}).map(([number, text]) => {
+        const value = FitEncoder.string(text);
+        return {number: +number, baseType: Text, size: value.length, value};
+      }),
+    ]),
+  );
+  // The encoder can't write such records. With no size in its header, a file is read to its end.
+  return joinBytes([
+    encoder.close().subarray(0, -2).fill(0, 4, 8),
+    Uint8Array.of(DEFINES_OWN_FIELDS + LOCAL, 0, 0, RECORD, 0),
+    Uint8Array.of(3, 253, 4, Uint32, 0, 4, Sint32, 1, 4, Sint32),
+    Uint8Array.of(own.length, ...own.flatMap((_, i) => [i, 4, 0])),
+    ...fixes.flatMap(({t, lat, lon}) => [
+      Uint8Array.of(LOCAL),
+      new Uint8Array(
+        Int32Array.of(
+          FitEncoder.toFitTimestamp(new Date(t)),
+          (lat / 180) * 2 ** 31,
+          (lon / 180) * 2 ** 31,
+        ).buffer,
+      ),
+      new Uint8Array(Float32Array.from(own, ([, , value]) => value).buffer),
+    ]),
+  ]);
+};
+
 /** `fill` writes what follows the key and the time, from byte 9 on. */
 export const vkxRow = (
   key: number,
@@ -133,6 +188,7 @@ export const vkxRow = (
 export const vkxFile = (
   fixes: Fix[],
   rowsAfter: Record<number, Uint8Array[]> = {},
+  orientation: number[] = [],
 ): Uint8Array =>
   joinBytes([
     Uint8Array.of(0xff, 5, 0, 0, 0, 0, 0, 0),
@@ -142,6 +198,9 @@ export const vkxFile = (
         view.setInt32(13, Math.round(fix.lon * 1e7), true);
         view.setFloat32(17, mps(fix), true);
         view.setFloat32(21, (fix.cogDeg ?? 0) * RAD_PER_DEG, true);
+        orientation.forEach((part, p) =>
+          view.setFloat32(29 + 4 * p, part, true),
+        );
       }),
       ...(rowsAfter[i] ?? []),
     ]),
@@ -157,4 +216,6 @@ export const DEVICE_FILES: Record<
   VKX: vkxFile,
   CSV: csvFile,
   NMEA: nmeaFile,
+  'gzipped GPX': fixes => gzipSync(strToU8(gpxFile(fixes))),
+  'zipped CSV': fixes => zipSync({log: strToU8(csvFile(fixes))}),
 };

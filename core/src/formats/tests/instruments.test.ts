@@ -7,6 +7,7 @@ import {
   readFixes,
   refusalOf,
   segmentLengths,
+  shifted,
 } from './support';
 
 describe('FIT', () => {
@@ -139,6 +140,22 @@ describe('NMEA', () => {
       },
       {t: Date.parse('2025-01-01T00:00:01Z')},
     ]);
+  });
+
+  test('GGA stands in before the first RMC, after the last and in between', async () => {
+    const late = shifted(fixes, 11 * 3_600_000 - 20_000);
+    const file = late.map((fix, i) => {
+      const rmc = nmeaFile([fix], []);
+      const [, time, , ...position] = rmc.split(',', 7);
+      const hasRmc = (i >= 50 && i < 100) || (i >= 150 && i < 200);
+      return (
+        log(`GPGGA,${time},${position},1,08,0.9,5.4,M,,,,`) +
+        (hasRmc ? rmc : '')
+      );
+    });
+    const found = await readFixes(file.join(''));
+    expectSamePlaces(found, late);
+    expect(found.filter(fix => fix.sogKn !== null)).toHaveLength(100);
   });
 
   test('says when there is no date, or no position', async () => {
