@@ -36,7 +36,9 @@ test('the scrubber and the list of tacks move the boat, and it replays', async (
   page,
 }) => {
   await openBeat(page);
-  await expect(screenOf(page)).toContainText(/6 tacks, costing \d+ m each/);
+  await expect(screenOf(page)).toContainText(
+    /6 tacks, costing about \d+ m each/,
+  );
 
   await drag(page.getByRole('slider'), [0.1, 0.5], [0.25, 0.5]);
   await expect(figure(page, 'At')).toContainText('10:03');

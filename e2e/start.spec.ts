@@ -138,7 +138,7 @@ test("An event's line loads, with the course on the side of its first mark", asy
   await expect(figure(page, 'OVER: -30 m')).toBeVisible();
 });
 
-test('The pinged line and the countdown’s gun give the saved sail its start', async ({
+test('The pinged line, the countdown’s gun and the wind reach the saved sail', async ({
   page,
 }) => {
   const gps = await simulateGps(page);
@@ -148,6 +148,7 @@ test('The pinged line and the countdown’s gun give the saved sail its start', 
   await openAssistant(page, 5);
   const {run, boatEnd} = await pingLine(page, gps);
   const behind = await run(await run(boatEnd, 180, 144), 270, 100);
+  await page.getByRole('textbox', {name: 'Wind from'}).fill('350');
   await button(page, '1 min').click();
   await run(behind, 0, 400);
   await page.clock.resume();
@@ -157,6 +158,7 @@ test('The pinged line and the countdown’s gun give the saved sail its start', 
   await button(page, 'Save').click();
   // 144 m, less a minute at 2 m/s and the bow's 5 m. The run begins up to a second after the tap.
   await expect(figure(page, /^From the line: (19|20|21)\sm/)).toBeVisible();
+  await expect(screenOf(page)).toContainText('Wind from 350°, as entered.');
 });
 
 test('An event’s line and final gun give an imported sail its start', async ({
@@ -185,5 +187,5 @@ test('An event’s line and final gun give an imported sail its start', async ({
   await button(screenOf(page), 'Save').click();
 
   await expect(figure(page, /^From the line: 20\sm/)).toBeVisible();
-  await expect(figure(page, /^Late: .*10/)).toBeVisible();
+  await expect(screenOf(page)).toContainText('10 s late at the start');
 });

@@ -236,11 +236,13 @@ export const es = {
   'editSail.wind.dial': 'Tirador de la rosa de los vientos',
   'editSail.wind.from': 'Viento del (°)',
   'editSail.wind.estimated':
-    'El track sugiere {direction}. Arrastra la flecha si no fue así.',
+    'El track sugiere unos {direction}. Arrastra la flecha si no fue así.',
+  'editSail.wind.measured':
+    'Los instrumentos marcan {direction}. Arrastra la flecha si fallaban.',
   'editSail.wind.unknown':
     'El track no permite saberlo. Arrastra la flecha hacia donde venía el viento.',
-  'editSail.wind.entered':
-    'Se usa tu viento en lugar del calculado con el track.',
+  'editSail.wind.entered': 'Tu viento se usa en toda la navegación.',
+  'editSail.wind.speed': 'Velocidad del viento ({unit})',
   'editSail.wind.clear': 'Borrar el viento',
   'editSail.track': 'Track',
   'editSail.trim': 'Recortar los extremos',
@@ -390,34 +392,67 @@ export const es = {
     'Con solo una posición cada {minutes, plural, one {minuto} other {# minutos}}, más o menos, pueden perderse tramos cortos y sus viradas, y la distancia se queda corta.',
   'finding.atRest':
     'El barco apenas se movió, así que no hay nada que analizar.',
+  'finding.motored':
+    'Marcado como motor o remolque, y fuera de viradas, tramos y velocidad máxima: {durationS}.',
+  'finding.allMotored':
+    'Todo está marcado como motor o remolque, así que no hay viradas ni tramos.',
   'finding.noBeat':
-    'Este track no tiene una ceñida de la que deducir el viento. Introduce su dirección para ver viradas, tramos y VMG.',
+    'Sin una ceñida de la que deducir el viento, este track no muestra viradas, tramos ni VMG.',
+  'finding.twoWinds':
+    'Dos vientos encajan con este track, así que no se muestran viradas, tramos ni VMG.',
   'finding.noTacks': 'Sin viradas.',
   'finding.tacks': '{count, plural, one {# virada} other {# viradas}}.',
   'finding.tacksCost':
-    '{count, plural, one {# virada, que costó {lossM}} other {# viradas, que costaron {lossM} de media cada una}}.',
-  'finding.tacksFree':
-    '{count, plural, one {# virada} other {# viradas}}, sin apenas perder terreno.',
+    '{count, plural, one {# virada} other {# viradas}}, con una pérdida de {cheap, select, true {menos de} other {unos}} {lossM}{count, plural, =1 {} other { de media cada una}}.',
+  'finding.tacksSomeCost':
+    '{count, plural, one {# virada} other {# viradas}}. Las {measured} que se pudieron medir costaron de media {cheap, select, true {menos de} other {unos}} {lossM} cada una.',
   'finding.worstTack': 'La peor ({turnAt}) costó {lossM}.',
+  'finding.slowTack':
+    'Una que no se pudo medir ({turnAt}) tardó {recoveryS} en recuperar la velocidad.',
   'finding.quickTacks':
     '{count, plural, one {# virada rápida, demasiado cerca de otra para medirla} other {# viradas rápidas, demasiado seguidas para medirlas}}.',
   'finding.fasterSide':
-    'En ceñida, {gainKn} más rápido con amura a {side, select, port {babor} other {estribor}}.',
+    'En ceñida, {side, select, port {babor} other {estribor}} fue más rápido en {wins} de {pairs} pares de bordos seguidos, con {fastKn} de media frente a {slowKn}. Una corriente cruzada haría lo mismo.',
+  'finding.unevenSides':
+    'En ceñida, la velocidad media es mayor con amura a {side, select, port {babor} other {estribor}}, pero el viento o la corriente podrían explicarlo.',
   'finding.evenSides':
-    'En ceñida, igual de rápido a babor que a estribor: {sogKn}.',
+    'En ceñida, hay poca diferencia de velocidad entre las amuras.',
   'finding.startLate':
     '{seconds} s de retraso en la salida: a {distanceM} de la línea en la señal, a {sogKn}.',
-  'finding.startOnTime': 'En la línea justo con la señal, a {sogKn}.',
-  'finding.startOver': '{distanceM} fuera de línea en la señal.',
+  'finding.startOnTime':
+    'En la línea con la señal, hasta donde precisa el GPS, a {sogKn}.',
+  'finding.startOver': 'Unos {distanceM} fuera de línea en la señal.',
   'finding.startBehind': 'A {distanceM} de la línea en la señal.',
+  'finding.wind.entered': 'Viento del {fromDeg}, según lo introducido.',
+  'finding.wind.instruments':
+    'Viento del {fromDeg} de media, según los instrumentos.',
+  'finding.wind.fleet':
+    'Viento de unos {fromDeg}, estimado con los tracks de la flota.',
+  'finding.wind.track': 'Viento de unos {fromDeg}, estimado con el track.',
+  'finding.windTrend':
+    'Roló unos {degrees}° a la {direction, select, left {izquierda} other {derecha}}, del {firstDeg} al {lastDeg}, {oscillated, select, true {con oscilaciones} other {sin oscilación clara}}.',
+  'finding.windWandered':
+    'Varió entre unos {leftDeg} y {rightDeg}, {oscillated, select, true {con oscilaciones} other {sin oscilaciones más rápidas}}.',
+  'finding.windHeld':
+    '{oscillated, select, true {Osciló, sin tendencia clara.} other {No mostró tendencia ni oscilación claras.}}',
+  'finding.windVariable': 'Fue muy variable, así que una sola cifra dice poco.',
   'finding.shift':
-    'La mayor rolada ({shiftAt}) fue de {degrees}° a la {direction, select, left {izquierda} other {derecha}}, {effect, select, lift {a favor} other {en contra}}.',
+    'La rolada suelta más brusca ({shiftAt}) fue de unos {degrees}° a la {direction, select, left {izquierda} other {derecha}}, {effect, select, lift {a favor} other {en contra}}.',
+  'finding.breezeEntered': 'Intensidad de {meanWindKn}, según lo introducido.',
+  'finding.breezeMeasured':
+    'Intensidad media de {meanWindKn}, según los instrumentos.',
+  'finding.breezeTrend':
+    '{built, select, true {Subió} other {Bajó}} de unos {firstWindKn} a {lastWindKn}.',
+  'finding.current':
+    'Una corriente de unos {setKn} iba hacia el {towardsDeg}, según la corredera y el compás.',
   'finding.gybes':
     '{count, plural, one {# trasluchada} other {# trasluchadas}}.',
   'finding.gybesCost':
-    '{count, plural, one {# trasluchada, que costó {lossM}} other {# trasluchadas, que costaron {lossM} de media cada una}}.',
+    '{count, plural, one {# trasluchada} other {# trasluchadas}}, con una pérdida de {cheap, select, true {menos de} other {unos}} {lossM}{count, plural, =1 {} other { de media cada una}}.',
+  'finding.gybesSomeCost':
+    '{count, plural, one {# trasluchada} other {# trasluchadas}}. Las {measured} que se pudieron medir costaron de media {cheap, select, true {menos de} other {unos}} {lossM} cada una.',
   'finding.tackingAngle':
-    '{degrees}° entre bordos, ganando barlovento a {vmgKn}.',
+    'En ceñida, {degrees}° entre amuras de media, ganando barlovento a {vmgKn}.',
 
   'fleetReplay.none': 'No hay tracks que reproducir.',
 
@@ -728,41 +763,50 @@ export const es = {
   'sailDetail.port': 'Babor',
   'sailDetail.starboard': 'Estribor',
   'sailDetail.windFrom': 'Viento {direction}',
+  'sailDetail.windAbout': 'Viento aprox. {direction}',
   'sailDetail.analysis': 'Análisis',
   'sailDetail.stretch': 'Datos de',
   'sailDetail.stretch.whole': 'Toda la navegación',
   'sailDetail.stretch.race': 'Regata {number} ({time})',
   'sailDetail.stretch.chosen': 'De {from} a {to}',
   'sailDetail.stretch.choose': 'Elegir un fragmento…',
-  'sailDetail.wind.track':
-    'Viento del {direction}, calculado a partir del track.',
-  'sailDetail.wind.entered': 'Viento del {direction}, según lo introducido.',
   'sailDetail.wind.enter': 'Introducir el viento',
+  'sailDetail.wind.correct': 'Corregir el viento',
+  'sailDetail.question': '¿De dónde venía el viento?',
+  'sailDetail.question.point':
+    '{deg, select, 45 {Noreste} 90 {Este} 135 {Sureste} 180 {Sur} 225 {Suroeste} 270 {Oeste} 315 {Noroeste} other {Norte}}',
+  'sailDetail.question.arrow': 'Flecha del viento: {point}',
+  'sailDetail.question.likelier': 'Más probable para este barco: {point}.',
+  'sailDetail.question.neither': 'Ninguno: introducir el viento',
   'sailDetail.start': 'Salida: {time}',
   'sailDetail.start.behind': 'A la línea',
   'sailDetail.start.over': 'Fuera de línea',
   'sailDetail.start.speed': 'En la señal',
-  'sailDetail.start.late': 'Retraso',
-  'sailDetail.start.early': 'Adelanto',
   'sailDetail.sides': 'Babor frente a estribor',
   'sailDetail.sides.all': 'Total',
   'sailDetail.sides.speed': 'Vel. media',
   'sailDetail.sides.angle': 'Áng. al viento',
   'sailDetail.sides.tackingAngle':
-    'Ángulo entre bordos: {angle}, sobre el fondo.',
+    'Entre los dos rumbos de ceñida: {angle}, sobre el fondo.',
   'sailDetail.upwind': 'Ceñida',
   'sailDetail.reach': 'Través',
   'sailDetail.downwind': 'Popa',
   'sailDetail.overTime': 'Durante la navegación',
   'sailDetail.speed': 'Velocidad',
   'sailDetail.windDirection': 'Dirección del viento',
-  'sailDetail.manoeuvres': 'Viradas y trasluchadas',
+  'sailDetail.windEstimate': 'Dirección del viento, estimada',
+  'sailDetail.windSpeed': 'Vel. del viento',
+  'sailDetail.heel': 'Escora',
+  'sailDetail.tacks': 'Viradas',
+  'sailDetail.quickTacks': 'Viradas rápidas',
+  'sailDetail.gybes': 'Trasluchadas',
   'sailDetail.tack': 'Virada',
   'sailDetail.quickTack': 'Virada rápida',
   'sailDetail.gybe': 'Trasluchada',
   'sailDetail.turn': 'Maniobra',
   'sailDetail.manoeuvre.lost': '{distance} perdidos',
   'sailDetail.manoeuvre.gained': '{distance} ganados',
+  'sailDetail.manoeuvre.unmeasured': 'Sin medir',
   'sailDetail.manoeuvre.slowest': 'Mínima {speed}',
   'sailDetail.manoeuvre.recovery': 'Recuperación en {duration}',
   'sailDetail.manoeuvre.best': 'Mejor',
@@ -775,9 +819,12 @@ export const es = {
   'sailDetail.legs': 'Tramos',
   'sailDetail.leg.vmg': 'VMG {speed}',
   'sailDetail.leg.angle': '{angle} al viento',
+  'sailDetail.leg.wind': 'Viento {speed}',
+  'sailDetail.leg.heel': 'Escora {angle}',
   'sailDetail.polar': 'Polar de velocidad',
   'sailDetail.polar.hint':
-    'Tu velocidad media en cada ángulo, con el viento desde arriba.',
+    'Velocidad media en cada ángulo, con el viento desde arriba.',
+  'sailDetail.polar.all': 'Todo viento',
   'sailDetail.showMore': 'Mostrar más ({count, number})',
 
   'sailor.title': 'Navegante',

@@ -239,10 +239,13 @@ export const fr = {
   'editSail.wind.dial': 'Poignée de la rose des vents',
   'editSail.wind.from': 'Vent du (°)',
   'editSail.wind.estimated':
-    'La trace suggère {direction}. Faites glisser la flèche pour corriger.',
+    'La trace suggère environ {direction}. Faites glisser la flèche pour corriger.',
+  'editSail.wind.measured':
+    'Les instruments indiquent {direction}. Faites glisser la flèche s’ils se trompaient.',
   'editSail.wind.unknown':
     'La trace ne permet pas de le dire. Faites glisser la flèche vers l’origine du vent.',
-  'editSail.wind.entered': 'Votre vent remplace celui déduit de la trace.',
+  'editSail.wind.entered': 'Votre vent vaut pour toute la sortie.',
+  'editSail.wind.speed': 'Force du vent ({unit})',
   'editSail.wind.clear': 'Effacer le vent',
   'editSail.track': 'Trace',
   'editSail.trim': 'Couper le début et la fin',
@@ -389,33 +392,67 @@ export const fr = {
     'Avec seulement une position {minutes, plural, one {par minute} other {toutes les # minutes}} environ, les petits bords et leurs virements peuvent manquer, et la distance est sous-estimée.',
   'finding.atRest':
     'Le bateau a à peine bougé\u00a0: il n’y a rien à analyser.',
+  'finding.motored':
+    'Marqué au moteur ou en remorque, et exclu des virements, des bords et de la vitesse de pointe\u00a0: {durationS}.',
+  'finding.allMotored':
+    'Tout est marqué au moteur ou en remorque\u00a0: il n’y a donc ni virements ni bords.',
   'finding.noBeat':
-    'Cette trace n’a pas de louvoyage d’où déduire le vent. Saisissez sa direction pour voir vos virements, vos bords et votre VMG.',
+    'Sans louvoyage d’où déduire le vent, cette trace ne montre ni virements, ni bords, ni VMG.',
+  'finding.twoWinds':
+    'Deux vents sont possibles pour cette trace\u00a0: virements, bords et VMG ne sont donc pas affichés.',
   'finding.noTacks': 'Aucun virement.',
   'finding.tacks': '{count, plural, one {# virement} other {# virements}}.',
   'finding.tacksCost':
-    '{count, plural, one {# virement, qui a coûté {lossM}} other {# virements, qui ont coûté {lossM} chacun en moyenne}}.',
-  'finding.tacksFree':
-    '{count, plural, one {# virement} other {# virements}}, sans perte notable.',
+    '{count, plural, one {# virement} other {# virements}}, pour une perte {cheap, select, true {de moins de} other {d’environ}} {lossM}{count, plural, =1 {} other { chacun en moyenne}}.',
+  'finding.tacksSomeCost':
+    '{count, plural, one {# virement} other {# virements}}. Les {measured} qui ont pu être mesurés ont coûté {cheap, select, true {moins de} other {environ}} {lossM} chacun en moyenne.',
   'finding.worstTack': 'Le pire, à {turnAt}, a coûté {lossM}.',
+  'finding.slowTack':
+    'Un virement non mesuré, à {turnAt}, a demandé {recoveryS} de relance.',
   'finding.quickTacks':
     '{count, plural, one {# virement enchaîné, trop proche d’un autre pour être mesuré} other {# virements enchaînés, trop rapprochés pour être mesurés}}.',
   'finding.fasterSide':
-    'Au près, {gainKn} de mieux {side, select, port {bâbord} other {tribord}} amures.',
-  'finding.evenSides':
-    'Au près, aussi vite bâbord que tribord amures, à {sogKn}.',
+    'Au près, {side, select, port {bâbord} other {tribord}} amures a été plus rapide sur {wins} des {pairs} paires de bords voisins, à {fastKn} de moyenne contre {slowKn}. Un courant traversier ferait de même.',
+  'finding.unevenSides':
+    'Au près, la vitesse moyenne est plus élevée {side, select, port {bâbord} other {tribord}} amures, mais le vent ou le courant peuvent l’expliquer.',
+  'finding.evenSides': 'Au près, peu d’écart de vitesse entre les deux amures.',
   'finding.startLate':
     '{seconds} s de retard au départ\u00a0: {distanceM} sous la ligne au top, à {sogKn}.',
-  'finding.startOnTime': 'Sur la ligne au top, à {sogKn}.',
-  'finding.startOver': '{distanceM} au-dessus de la ligne au top.',
+  'finding.startOnTime':
+    'Sur la ligne au top, à la précision du GPS près, à {sogKn}.',
+  'finding.startOver': 'Environ {distanceM} au-dessus de la ligne au top.',
   'finding.startBehind': 'À {distanceM} de la ligne au top.',
+  'finding.wind.entered': 'Vent du {fromDeg}, tel que saisi.',
+  'finding.wind.instruments':
+    'Vent du {fromDeg} en moyenne, d’après les instruments.',
+  'finding.wind.fleet':
+    'Vent du {fromDeg} environ, estimé d’après les traces de la flotte.',
+  'finding.wind.track': 'Vent du {fromDeg} environ, estimé d’après la trace.',
+  'finding.windTrend':
+    'Il a tourné d’environ {degrees}° à {direction, select, left {gauche} other {droite}}, du {firstDeg} au {lastDeg}, {oscillated, select, true {en oscillant} other {sans oscillation nette}}.',
+  'finding.windWandered':
+    'Il a évolué entre le {leftDeg} et le {rightDeg} environ, {oscillated, select, true {en oscillant} other {sans oscillation plus rapide}}.',
+  'finding.windHeld':
+    '{oscillated, select, true {Il a oscillé, sans tendance nette.} other {Ni tendance ni oscillation nettes.}}',
+  'finding.windVariable':
+    'Il a été très variable\u00a0: un seul chiffre en dit peu.',
   'finding.shift':
-    'La plus forte bascule a eu lieu à {shiftAt}\u00a0: {degrees}° à {direction, select, left {gauche} other {droite}}, {effect, select, lift {une adonnante} other {un refus}}.',
+    'La bascule isolée la plus franche a eu lieu à {shiftAt}\u00a0: environ {degrees}° à {direction, select, left {gauche} other {droite}}, {effect, select, lift {une adonnante} other {un refus}}.',
+  'finding.breezeEntered':
+    'Force du vent\u00a0: {meanWindKn}, telle que saisie.',
+  'finding.breezeMeasured':
+    'Force du vent\u00a0: {meanWindKn} en moyenne, d’après les instruments.',
+  'finding.breezeTrend':
+    'Il a {built, select, true {forci} other {molli}} d’environ {firstWindKn} à {lastWindKn}.',
+  'finding.current':
+    'Un courant d’environ {setKn} portait au {towardsDeg}, d’après le loch et le compas.',
   'finding.gybes': '{count, plural, one {# empannage} other {# empannages}}.',
   'finding.gybesCost':
-    '{count, plural, one {# empannage, qui a coûté {lossM}} other {# empannages, qui ont coûté {lossM} chacun en moyenne}}.',
+    '{count, plural, one {# empannage} other {# empannages}}, pour une perte {cheap, select, true {de moins de} other {d’environ}} {lossM}{count, plural, =1 {} other { chacun en moyenne}}.',
+  'finding.gybesSomeCost':
+    '{count, plural, one {# empannage} other {# empannages}}. Les {measured} qui ont pu être mesurés ont coûté {cheap, select, true {moins de} other {environ}} {lossM} chacun en moyenne.',
   'finding.tackingAngle':
-    '{degrees}° d’un bord sur l’autre, avec un gain au vent de {vmgKn}.',
+    'Au près, {degrees}° entre les deux amures en moyenne, avec un gain au vent de {vmgKn}.',
 
   'fleetReplay.none': 'Il n’y a aucune trace à rejouer.',
 
@@ -732,40 +769,51 @@ export const fr = {
   'sailDetail.port': 'Bâbord',
   'sailDetail.starboard': 'Tribord',
   'sailDetail.windFrom': 'Vent {direction}',
+  'sailDetail.windAbout': 'Vent env. {direction}',
   'sailDetail.analysis': 'Analyse',
   'sailDetail.stretch': 'Chiffres pour',
   'sailDetail.stretch.whole': 'Toute la sortie',
   'sailDetail.stretch.race': 'Course {number}, dès {time}',
   'sailDetail.stretch.chosen': 'De {from} à {to}',
   'sailDetail.stretch.choose': 'Choisir une portion…',
-  'sailDetail.wind.track': 'Vent du {direction}, déduit de la trace.',
-  'sailDetail.wind.entered': 'Vent du {direction}, tel que saisi.',
   'sailDetail.wind.enter': 'Saisir le vent',
+  'sailDetail.wind.correct': 'Corriger le vent',
+  'sailDetail.question': 'D’où venait le vent\u00a0?',
+  'sailDetail.question.point':
+    '{deg, select, 45 {Nord-est} 90 {Est} 135 {Sud-est} 180 {Sud} 225 {Sud-ouest} 270 {Ouest} 315 {Nord-ouest} other {Nord}}',
+  'sailDetail.question.arrow': 'Flèche du vent\u00a0: {point}',
+  'sailDetail.question.likelier':
+    'Plus probable pour ce bateau\u00a0: {point}.',
+  'sailDetail.question.neither': 'Aucun des deux\u00a0: saisir le vent',
   'sailDetail.start': 'Départ à {time}',
   'sailDetail.start.behind': 'De la ligne',
   'sailDetail.start.over': 'Au-dessus',
   'sailDetail.start.speed': 'Au top',
-  'sailDetail.start.late': 'Retard',
-  'sailDetail.start.early': 'Avance',
   'sailDetail.sides': 'Bâbord contre tribord',
   'sailDetail.sides.all': 'Total',
   'sailDetail.sides.speed': 'Vit. moyenne',
   'sailDetail.sides.angle': 'Angle au vent',
   'sailDetail.sides.tackingAngle':
-    'Angle bord sur bord\u00a0: {angle}, sur le fond.',
+    'Entre les deux routes au près\u00a0: {angle}, sur le fond.',
   'sailDetail.upwind': 'Près',
   'sailDetail.reach': 'Travers',
   'sailDetail.downwind': 'Portant',
   'sailDetail.overTime': 'Au fil de la sortie',
   'sailDetail.speed': 'Vitesse',
   'sailDetail.windDirection': 'Direction du vent',
-  'sailDetail.manoeuvres': 'Virements et empannages',
+  'sailDetail.windEstimate': 'Direction du vent, estimée',
+  'sailDetail.windSpeed': 'Force du vent',
+  'sailDetail.heel': 'Gîte',
+  'sailDetail.tacks': 'Virements',
+  'sailDetail.quickTacks': 'Virements enchaînés',
+  'sailDetail.gybes': 'Empannages',
   'sailDetail.tack': 'Virement',
   'sailDetail.quickTack': 'Virement enchaîné',
   'sailDetail.gybe': 'Empannage',
   'sailDetail.turn': 'Manœuvre',
   'sailDetail.manoeuvre.lost': 'Perte {distance}',
   'sailDetail.manoeuvre.gained': 'Gain {distance}',
+  'sailDetail.manoeuvre.unmeasured': 'Non mesuré',
   'sailDetail.manoeuvre.slowest': 'Minimum {speed}',
   'sailDetail.manoeuvre.recovery': 'Relance en {duration}',
   'sailDetail.manoeuvre.best': 'Meilleur',
@@ -778,9 +826,12 @@ export const fr = {
   'sailDetail.legs': 'Bords',
   'sailDetail.leg.vmg': 'VMG {speed}',
   'sailDetail.leg.angle': '{angle} du vent',
+  'sailDetail.leg.wind': 'Vent {speed}',
+  'sailDetail.leg.heel': 'Gîte {angle}',
   'sailDetail.polar': 'Polaire de vitesse',
   'sailDetail.polar.hint':
-    'Votre vitesse moyenne à chaque angle, le vent venant du haut.',
+    'Vitesse moyenne à chaque angle, le vent venant du haut.',
+  'sailDetail.polar.all': 'Tous vents',
   'sailDetail.showMore': 'Voir plus ({count, number})',
 
   'sailor.title': 'Marin',

@@ -234,11 +234,13 @@ export const it = {
   'editSail.wind.dial': 'Maniglia della rosa dei venti',
   'editSail.wind.from': 'Vento da (°)',
   'editSail.wind.estimated':
-    'La traccia suggerisce {direction}. Trascina la freccia per correggere.',
+    'La traccia suggerisce circa {direction}. Trascina la freccia per correggere.',
+  'editSail.wind.measured':
+    'Gli strumenti indicano {direction}. Trascina la freccia se sbagliavano.',
   'editSail.wind.unknown':
     'Dalla traccia non si capisce. Trascina la freccia verso la provenienza del vento.',
-  'editSail.wind.entered':
-    'Il tuo vento sostituisce quello ricavato dalla traccia.',
+  'editSail.wind.entered': 'Il tuo vento vale per tutta l’uscita.',
+  'editSail.wind.speed': 'Velocità del vento ({unit})',
   'editSail.wind.clear': 'Cancella il vento',
   'editSail.track': 'Traccia',
   'editSail.trim': 'Taglia inizio e fine',
@@ -383,32 +385,67 @@ export const it = {
     'Con una sola posizione ogni {minutes, plural, one {minuto} other {# minuti}} circa, i lati brevi e le loro virate possono sfuggire, e la distanza è sottostimata.',
   'finding.atRest':
     'La barca si è mossa appena, quindi non c’è nulla da analizzare.',
+  'finding.motored':
+    'Segnato a motore o al traino, ed escluso da virate, lati e velocità massima: {durationS}.',
+  'finding.allMotored':
+    'È tutto segnato a motore o al traino, quindi non ci sono virate né lati.',
   'finding.noBeat':
-    'Questa traccia non ha una bolina da cui ricavare il vento. Inserisci la sua direzione per vedere virate, lati e VMG.',
+    'Senza una bolina da cui ricavare il vento, questa traccia non mostra virate, lati né VMG.',
+  'finding.twoWinds':
+    'Due venti sono compatibili con questa traccia, quindi virate, lati e VMG non sono mostrati.',
   'finding.noTacks': 'Nessuna virata.',
   'finding.tacks': '{count, plural, one {# virata} other {# virate}}.',
   'finding.tacksCost':
-    '{count, plural, one {# virata, costata {lossM}} other {# virate, costate in media {lossM} ciascuna}}.',
-  'finding.tacksFree':
-    '{count, plural, one {# virata} other {# virate}}, senza perdere quasi nulla.',
+    '{count, plural, one {# virata} other {# virate}}, con una perdita di {cheap, select, true {meno di} other {circa}} {lossM}{count, plural, =1 {} other { ciascuna in media}}.',
+  'finding.tacksSomeCost':
+    '{count, plural, one {# virata} other {# virate}}. Le {measured} misurabili sono costate in media {cheap, select, true {meno di} other {circa}} {lossM} ciascuna.',
   'finding.worstTack': 'La peggiore, alle {turnAt}, è costata {lossM}.',
+  'finding.slowTack':
+    'Una non misurabile, alle {turnAt}, ha richiesto {recoveryS} per riprendere velocità.',
   'finding.quickTacks':
     '{count, plural, one {# virata rapida, troppo vicina a un’altra per misurarla} other {# virate rapide, troppo ravvicinate per misurarle}}.',
   'finding.fasterSide':
-    'Di bolina, {gainKn} in più con mure a {side, select, port {sinistra} other {dritta}}.',
-  'finding.evenSides': 'Di bolina, stessa velocità sulle due mure: {sogKn}.',
+    'Di bolina, le mure a {side, select, port {sinistra} other {dritta}} sono state più veloci in {wins} coppie di bordi vicini su {pairs}, con {fastKn} di media contro {slowKn}. Una corrente al traverso farebbe lo stesso.',
+  'finding.unevenSides':
+    'Di bolina, la velocità media è più alta con mure a {side, select, port {sinistra} other {dritta}}, ma il vento o la corrente potrebbero spiegarlo.',
+  'finding.evenSides':
+    'Di bolina, c’è poca differenza di velocità tra le due mure.',
   'finding.startLate':
     '{seconds} s di ritardo in partenza: {distanceM} dietro la linea al via, a {sogKn}.',
-  'finding.startOnTime': 'Sulla linea al via, a {sogKn}.',
-  'finding.startOver': '{distanceM} oltre la linea al via.',
+  'finding.startOnTime':
+    'Sulla linea al via, per quanto può dire il GPS, a {sogKn}.',
+  'finding.startOver': 'Circa {distanceM} oltre la linea al via.',
   'finding.startBehind': 'A {distanceM} dalla linea al via.',
+  'finding.wind.entered': 'Vento da {fromDeg}, come inserito.',
+  'finding.wind.instruments':
+    'Vento da {fromDeg} in media, secondo gli strumenti.',
+  'finding.wind.fleet':
+    'Vento da circa {fromDeg}, stimato dalle tracce della flotta.',
+  'finding.wind.track': 'Vento da circa {fromDeg}, stimato dalla traccia.',
+  'finding.windTrend':
+    'È ruotato di circa {degrees}° a {direction, select, left {sinistra} other {destra}}, da {firstDeg} a {lastDeg}, {oscillated, select, true {oscillando} other {senza oscillazioni chiare}}.',
+  'finding.windWandered':
+    'È variato tra circa {leftDeg} e {rightDeg}, {oscillated, select, true {oscillando} other {senza oscillazioni più rapide}}.',
+  'finding.windHeld':
+    '{oscillated, select, true {Ha oscillato, senza una tendenza chiara.} other {Nessuna tendenza né oscillazione chiara.}}',
+  'finding.windVariable':
+    'È stato molto variabile, quindi un solo valore dice poco.',
   'finding.shift':
-    'Il salto di vento maggiore è arrivato alle {shiftAt}: {degrees}° a {direction, select, left {sinistra} other {destra}}, {effect, select, lift {un buono} other {uno scarso}}.',
+    'Il singolo salto più netto è arrivato alle {shiftAt}: circa {degrees}° a {direction, select, left {sinistra} other {destra}}, {effect, select, lift {un buono} other {uno scarso}}.',
+  'finding.breezeEntered': 'Intensità di {meanWindKn}, come inserita.',
+  'finding.breezeMeasured':
+    'Intensità media di {meanWindKn}, secondo gli strumenti.',
+  'finding.breezeTrend':
+    'È {built, select, true {salita} other {calata}} da circa {firstWindKn} a {lastWindKn}.',
+  'finding.current':
+    'Una corrente di circa {setKn} spingeva verso {towardsDeg}, secondo log e bussola.',
   'finding.gybes': '{count, plural, one {# strambata} other {# strambate}}.',
   'finding.gybesCost':
-    '{count, plural, one {# strambata, costata {lossM}} other {# strambate, costate in media {lossM} ciascuna}}.',
+    '{count, plural, one {# strambata} other {# strambate}}, con una perdita di {cheap, select, true {meno di} other {circa}} {lossM}{count, plural, =1 {} other { ciascuna in media}}.',
+  'finding.gybesSomeCost':
+    '{count, plural, one {# strambata} other {# strambate}}. Le {measured} misurabili sono costate in media {cheap, select, true {meno di} other {circa}} {lossM} ciascuna.',
   'finding.tackingAngle':
-    '{degrees}° tra un bordo e l’altro, risalendo il vento a {vmgKn}.',
+    'Di bolina, {degrees}° tra le due mure in media, risalendo il vento a {vmgKn}.',
 
   'fleetReplay.none': 'Non ci sono tracce da rivedere.',
 
@@ -721,40 +758,50 @@ export const it = {
   'sailDetail.port': 'Sinistra',
   'sailDetail.starboard': 'Dritta',
   'sailDetail.windFrom': 'Vento {direction}',
+  'sailDetail.windAbout': 'Vento circa {direction}',
   'sailDetail.analysis': 'Analisi',
   'sailDetail.stretch': 'Dati per',
   'sailDetail.stretch.whole': 'Tutta l’uscita',
   'sailDetail.stretch.race': 'Regata {number}, dalle {time}',
   'sailDetail.stretch.chosen': 'Dalle {from} alle {to}',
   'sailDetail.stretch.choose': 'Scegli un tratto…',
-  'sailDetail.wind.track': 'Vento da {direction}, ricavato dalla traccia.',
-  'sailDetail.wind.entered': 'Vento da {direction}, come inserito.',
   'sailDetail.wind.enter': 'Inserisci il vento',
+  'sailDetail.wind.correct': 'Correggi il vento',
+  'sailDetail.question': 'Da dove veniva il vento?',
+  'sailDetail.question.point':
+    '{deg, select, 45 {Nord-est} 90 {Est} 135 {Sud-est} 180 {Sud} 225 {Sud-ovest} 270 {Ovest} 315 {Nord-ovest} other {Nord}}',
+  'sailDetail.question.arrow': 'Freccia del vento: {point}',
+  'sailDetail.question.likelier': 'Più probabile per questa barca: {point}.',
+  'sailDetail.question.neither': 'Nessuno: inserisci il vento',
   'sailDetail.start': 'Partenza alle {time}',
   'sailDetail.start.behind': 'Dalla linea',
   'sailDetail.start.over': 'Oltre la linea',
   'sailDetail.start.speed': 'Al via',
-  'sailDetail.start.late': 'Ritardo',
-  'sailDetail.start.early': 'Anticipo',
   'sailDetail.sides': 'Mure a confronto',
   'sailDetail.sides.all': 'Totale',
   'sailDetail.sides.speed': 'Vel. media',
   'sailDetail.sides.angle': 'Ang. al vento',
   'sailDetail.sides.tackingAngle':
-    'Angolo tra i bordi: {angle}, rispetto al fondo.',
+    'Tra le due rotte di bolina: {angle}, rispetto al fondo.',
   'sailDetail.upwind': 'Bolina',
   'sailDetail.reach': 'Traverso',
   'sailDetail.downwind': 'Poppa',
   'sailDetail.overTime': 'Durante l’uscita',
   'sailDetail.speed': 'Velocità',
   'sailDetail.windDirection': 'Direzione del vento',
-  'sailDetail.manoeuvres': 'Virate e strambate',
+  'sailDetail.windEstimate': 'Direzione del vento, stimata',
+  'sailDetail.windSpeed': 'Vel. del vento',
+  'sailDetail.heel': 'Sbandamento',
+  'sailDetail.tacks': 'Virate',
+  'sailDetail.quickTacks': 'Virate rapide',
+  'sailDetail.gybes': 'Strambate',
   'sailDetail.tack': 'Virata',
   'sailDetail.quickTack': 'Virata rapida',
   'sailDetail.gybe': 'Strambata',
   'sailDetail.turn': 'Manovra',
   'sailDetail.manoeuvre.lost': 'Persi {distance}',
   'sailDetail.manoeuvre.gained': 'Guadagnati {distance}',
+  'sailDetail.manoeuvre.unmeasured': 'Non misurata',
   'sailDetail.manoeuvre.slowest': 'Minima {speed}',
   'sailDetail.manoeuvre.recovery': 'Ripresa in {duration}',
   'sailDetail.manoeuvre.best': 'Migliore',
@@ -767,9 +814,12 @@ export const it = {
   'sailDetail.legs': 'Lati',
   'sailDetail.leg.vmg': 'VMG {speed}',
   'sailDetail.leg.angle': '{angle} al vento',
+  'sailDetail.leg.wind': 'Vento {speed}',
+  'sailDetail.leg.heel': 'Sbandamento {angle}',
   'sailDetail.polar': 'Polare delle velocità',
   'sailDetail.polar.hint':
-    'La tua velocità media a ogni angolo, con il vento dall’alto.',
+    'Velocità media a ogni angolo, con il vento dall’alto.',
+  'sailDetail.polar.all': 'Ogni vento',
   'sailDetail.showMore': 'Mostra altro ({count, number})',
 
   'sailor.title': 'Velista',

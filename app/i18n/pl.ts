@@ -232,10 +232,13 @@ export const pl = {
   'editSail.wind.dial': 'Uchwyt róży wiatrów',
   'editSail.wind.from': 'Wiatr z (°)',
   'editSail.wind.estimated':
-    'Ślad wskazuje na {direction}. Przeciągnij strzałkę, jeśli wiesz lepiej.',
+    'Ślad wskazuje na około {direction}. Przeciągnij strzałkę, jeśli wiesz lepiej.',
+  'editSail.wind.measured':
+    'Przyrządy pokazują {direction}. Przeciągnij strzałkę, jeśli się myliły.',
   'editSail.wind.unknown':
     'Ze śladu nie da się tego ustalić. Przeciągnij strzałkę tam, skąd wiało.',
-  'editSail.wind.entered': 'Twój kierunek wiatru zastępuje wyliczony ze śladu.',
+  'editSail.wind.entered': 'Twój kierunek wiatru obowiązuje przez cały rejs.',
+  'editSail.wind.speed': 'Siła wiatru ({unit})',
   'editSail.wind.clear': 'Wyczyść wiatr',
   'editSail.track': 'Ślad',
   'editSail.trim': 'Przytnij końce',
@@ -381,34 +384,67 @@ export const pl = {
     'Przy pozycji zapisanej mniej więcej co {minutes, plural, one {minutę} few {# minuty} many {# minut} other {# minuty}} krótkie odcinki i ich zwroty mogą umknąć, a dystans jest zaniżony.',
   'finding.atRest':
     'Łódź prawie się nie ruszała, więc nie ma czego analizować.',
+  'finding.motored':
+    'Oznaczone jako silnik lub hol i pominięte w zwrotach, odcinkach i prędkości maksymalnej: {durationS}.',
+  'finding.allMotored':
+    'Całość oznaczono jako silnik lub hol, więc nie ma zwrotów ani odcinków.',
   'finding.noBeat':
-    'W tym śladzie nie ma halsówki, z której dałoby się ustalić wiatr. Wpisz jego kierunek, aby zobaczyć zwroty, odcinki i VMG.',
+    'Bez halsówki, z której dałoby się ustalić wiatr, ten ślad nie pokazuje zwrotów, odcinków ani VMG.',
+  'finding.twoWinds':
+    'Do tego śladu pasują dwa kierunki wiatru, więc zwroty, odcinki i VMG nie są pokazane.',
   'finding.noTacks': 'Bez zwrotów przez sztag.',
   'finding.tacks':
     '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag.',
   'finding.tacksCost':
-    '{count, plural, one {# zwrot przez sztag, ze stratą {lossM}} few {# zwroty przez sztag, ze stratą średnio {lossM} na każdym} many {# zwrotów przez sztag, ze stratą średnio {lossM} na każdym} other {# zwrotu przez sztag, ze stratą średnio {lossM}}}.',
-  'finding.tacksFree':
-    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag, praktycznie bez strat.',
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag, ze stratą {cheap, select, true {poniżej} other {około}} {lossM}{count, plural, =1 {} other { średnio na każdym}}.',
+  'finding.tacksSomeCost':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez sztag. Zmierzono {measured} z nich: średnia strata {cheap, select, true {poniżej} other {około}} {lossM}.',
   'finding.worstTack': 'Najgorszy, o {turnAt}, kosztował {lossM}.',
+  'finding.slowTack':
+    'Po jednym z niezmierzonych, o {turnAt}, rozpędzanie trwało {recoveryS}.',
   'finding.quickTacks':
     '{count, plural, one {# szybki zwrot} few {# szybkie zwroty} many {# szybkich zwrotów} other {# szybkiego zwrotu}}, w zbyt małych odstępach, by zmierzyć stratę.',
   'finding.fasterSide':
-    'Na wiatr o {gainKn} szybciej na {side, select, port {lewym} other {prawym}} halsie.',
-  'finding.evenSides': 'Na wiatr równie szybko na obu halsach: {sogKn}.',
+    'Na wiatr {side, select, port {lewy} other {prawy}} hals był szybszy w {wins} z {pairs} par sąsiednich halsów, średnio {fastKn} wobec {slowKn}. Boczny prąd dałby ten sam efekt.',
+  'finding.unevenSides':
+    'Na wiatr średnia prędkość jest wyższa na {side, select, port {lewym} other {prawym}} halsie, ale może to wynikać z siły wiatru lub prądu.',
+  'finding.evenSides': 'Na wiatr prędkość na obu halsach jest zbliżona.',
   'finding.startLate':
     'Start spóźniony o {seconds} s: w chwili sygnału {distanceM} przed linią, z prędkością {sogKn}.',
-  'finding.startOnTime': 'Na linii równo z sygnałem, z prędkością {sogKn}.',
-  'finding.startOver': 'Falstart o {distanceM} w chwili sygnału.',
+  'finding.startOnTime':
+    'Na linii równo z sygnałem, w granicach dokładności GPS, z prędkością {sogKn}.',
+  'finding.startOver':
+    'Około {distanceM} za linią, po stronie trasy, w chwili sygnału.',
   'finding.startBehind': '{distanceM} od linii w chwili sygnału.',
+  'finding.wind.entered': 'Wiatr z {fromDeg}, wpisany ręcznie.',
+  'finding.wind.instruments': 'Wiatr średnio z {fromDeg}, według przyrządów.',
+  'finding.wind.fleet': 'Wiatr z około {fromDeg}, oszacowany ze śladów floty.',
+  'finding.wind.track': 'Wiatr z około {fromDeg}, oszacowany ze śladu.',
+  'finding.windTrend':
+    'Skręcił o około {degrees}° w {direction, select, left {lewo} other {prawo}}, z {firstDeg} na {lastDeg}, {oscillated, select, true {oscylując po drodze} other {bez wyraźnych oscylacji}}.',
+  'finding.windWandered':
+    'Wędrował mniej więcej między {leftDeg} a {rightDeg}, {oscillated, select, true {oscylując po drodze} other {bez szybszych oscylacji}}.',
+  'finding.windHeld':
+    '{oscillated, select, true {Oscylował, bez wyraźnego trendu.} other {Bez wyraźnego trendu ani oscylacji.}}',
+  'finding.windVariable':
+    'Był bardzo zmienny, więc jedna liczba niewiele mówi.',
   'finding.shift':
-    'Największa odkrętka przyszła o {shiftAt}: {degrees}° w {direction, select, left {lewo} other {prawo}}, {effect, select, lift {korzystna} other {niekorzystna}}.',
+    'Najostrzejsza pojedyncza odkrętka przyszła o {shiftAt}: około {degrees}° w {direction, select, left {lewo} other {prawo}}, {effect, select, lift {korzystna} other {niekorzystna}}.',
+  'finding.breezeEntered': 'Siła wiatru {meanWindKn}, wpisana ręcznie.',
+  'finding.breezeMeasured':
+    'Siła wiatru średnio {meanWindKn}, według przyrządów.',
+  'finding.breezeTrend':
+    '{built, select, true {Wzrosła} other {Spadła}} z około {firstWindKn} do {lastWindKn}.',
+  'finding.current':
+    'Prąd około {setKn} znosił w kierunku {towardsDeg}, według logu i kompasu.',
   'finding.gybes':
     '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez rufę.',
   'finding.gybesCost':
-    '{count, plural, one {# zwrot przez rufę, ze stratą {lossM}} few {# zwroty przez rufę, ze stratą średnio {lossM} na każdym} many {# zwrotów przez rufę, ze stratą średnio {lossM} na każdym} other {# zwrotu przez rufę, ze stratą średnio {lossM}}}.',
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez rufę, ze stratą {cheap, select, true {poniżej} other {około}} {lossM}{count, plural, =1 {} other { średnio na każdym}}.',
+  'finding.gybesSomeCost':
+    '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}} przez rufę. Zmierzono {measured} z nich: średnia strata {cheap, select, true {poniżej} other {około}} {lossM}.',
   'finding.tackingAngle':
-    'Kąt między halsami {degrees}°, prędkość na wiatr {vmgKn}.',
+    'Na halsówce średnio {degrees}° między halsami, prędkość na wiatr {vmgKn}.',
 
   'fleetReplay.none': 'Brak śladów do odtworzenia.',
 
@@ -720,39 +756,51 @@ export const pl = {
   'sailDetail.port': 'Lewy',
   'sailDetail.starboard': 'Prawy',
   'sailDetail.windFrom': 'Wiatr {direction}',
+  'sailDetail.windAbout': 'Wiatr ok. {direction}',
   'sailDetail.analysis': 'Analiza',
   'sailDetail.stretch': 'Zakres danych',
   'sailDetail.stretch.whole': 'Cały rejs',
   'sailDetail.stretch.race': 'Wyścig {number}, od {time}',
   'sailDetail.stretch.chosen': 'Od {from} do {to}',
   'sailDetail.stretch.choose': 'Wybierz fragment…',
-  'sailDetail.wind.track': 'Wiatr z {direction}, wyliczony ze śladu.',
-  'sailDetail.wind.entered': 'Wiatr z {direction}, wpisany ręcznie.',
   'sailDetail.wind.enter': 'Wpisz wiatr',
+  'sailDetail.wind.correct': 'Popraw wiatr',
+  'sailDetail.question': 'Skąd wiał wiatr?',
+  'sailDetail.question.point':
+    '{deg, select, 45 {Płn.-wschód} 90 {Wschód} 135 {Płd.-wschód} 180 {Południe} 225 {Płd.-zachód} 270 {Zachód} 315 {Płn.-zachód} other {Północ}}',
+  'sailDetail.question.arrow': 'Strzałka wiatru: {point}',
+  'sailDetail.question.likelier':
+    'Bardziej prawdopodobne dla tej łodzi: {point}.',
+  'sailDetail.question.neither': 'Żaden z nich: wpisz wiatr',
   'sailDetail.start': 'Start o {time}',
   'sailDetail.start.behind': 'Do linii',
   'sailDetail.start.over': 'Falstart',
   'sailDetail.start.speed': 'Na sygnał',
-  'sailDetail.start.late': 'Za późno',
-  'sailDetail.start.early': 'Za wcześnie',
   'sailDetail.sides': 'Lewy i prawy hals',
   'sailDetail.sides.all': 'Łącznie',
   'sailDetail.sides.speed': 'Śr. prędkość',
   'sailDetail.sides.angle': 'Kąt do wiatru',
-  'sailDetail.sides.tackingAngle': 'Kąt między halsami: {angle}, nad dnem.',
+  'sailDetail.sides.tackingAngle':
+    'Między kursami na wiatr: {angle}, nad dnem.',
   'sailDetail.upwind': 'Na wiatr',
   'sailDetail.reach': 'Półwiatr',
   'sailDetail.downwind': 'Z wiatrem',
   'sailDetail.overTime': 'Przebieg rejsu',
   'sailDetail.speed': 'Prędkość',
   'sailDetail.windDirection': 'Kierunek wiatru',
-  'sailDetail.manoeuvres': 'Zwroty przez sztag i rufę',
+  'sailDetail.windEstimate': 'Kierunek wiatru, szacowany',
+  'sailDetail.windSpeed': 'Siła wiatru',
+  'sailDetail.heel': 'Przechył',
+  'sailDetail.tacks': 'Zwroty przez sztag',
+  'sailDetail.quickTacks': 'Szybkie zwroty',
+  'sailDetail.gybes': 'Zwroty przez rufę',
   'sailDetail.tack': 'Sztag',
   'sailDetail.quickTack': 'Szybki sztag',
   'sailDetail.gybe': 'Rufa',
   'sailDetail.turn': 'Zmiana kursu',
   'sailDetail.manoeuvre.lost': 'Strata {distance}',
   'sailDetail.manoeuvre.gained': 'Zysk {distance}',
+  'sailDetail.manoeuvre.unmeasured': 'Bez pomiaru',
   'sailDetail.manoeuvre.slowest': 'Najwolniej {speed}',
   'sailDetail.manoeuvre.recovery': 'Rozpędzenie w {duration}',
   'sailDetail.manoeuvre.best': 'Najlepszy',
@@ -765,9 +813,12 @@ export const pl = {
   'sailDetail.legs': 'Odcinki',
   'sailDetail.leg.vmg': 'VMG {speed}',
   'sailDetail.leg.angle': '{angle} do wiatru',
+  'sailDetail.leg.wind': 'Wiatr {speed}',
+  'sailDetail.leg.heel': 'Przechył {angle}',
   'sailDetail.polar': 'Biegunowa prędkości',
   'sailDetail.polar.hint':
-    'Twoja średnia prędkość dla każdego kąta, przy wietrze z góry wykresu.',
+    'Średnia prędkość dla każdego kąta, przy wietrze z góry wykresu.',
+  'sailDetail.polar.all': 'Każdy wiatr',
   'sailDetail.showMore': 'Pokaż więcej ({count, number})',
 
   'sailor.title': 'Żeglarz',

@@ -236,11 +236,13 @@ export const pt = {
   'editSail.wind.dial': 'Pega da rosa dos ventos',
   'editSail.wind.from': 'Vento de (°)',
   'editSail.wind.estimated':
-    'O trajeto sugere {direction}. Arraste a seta se souber melhor.',
+    'O trajeto sugere cerca de {direction}. Arraste a seta se souber melhor.',
+  'editSail.wind.measured':
+    'Os instrumentos indicam {direction}. Arraste a seta se estavam errados.',
   'editSail.wind.unknown':
     'O trajeto não permite saber. Arraste a seta para de onde vinha o vento.',
-  'editSail.wind.entered':
-    'É usado o seu vento em vez do calculado pelo trajeto.',
+  'editSail.wind.entered': 'O seu vento é usado em toda a saída.',
+  'editSail.wind.speed': 'Velocidade do vento ({unit})',
   'editSail.wind.clear': 'Limpar o vento',
   'editSail.track': 'Trajeto',
   'editSail.trim': 'Cortar as pontas',
@@ -387,33 +389,67 @@ export const pt = {
     'Com apenas uma posição {minutes, plural, one {por minuto} other {a cada # minutos}}, aproximadamente, podem escapar pernas curtas e as suas viragens, e a distância fica por baixo.',
   'finding.atRest':
     'O barco quase não se moveu, por isso não há nada para analisar.',
+  'finding.motored':
+    'Marcado como a motor ou a reboque, e fora de viragens, pernas e velocidade máxima: {durationS}.',
+  'finding.allMotored':
+    'Está tudo marcado como a motor ou a reboque, por isso não há viragens nem pernas.',
   'finding.noBeat':
-    'Este trajeto não tem uma bolina de onde tirar o vento. Introduza a direção do vento para ver viragens, pernas e VMG.',
+    'Sem uma bolina de onde tirar o vento, este trajeto não mostra viragens, pernas nem VMG.',
+  'finding.twoWinds':
+    'Há dois ventos possíveis para este trajeto, por isso não se mostram viragens, pernas nem VMG.',
   'finding.noTacks': 'Sem viragens de bordo.',
   'finding.tacks':
     '{count, plural, one {# viragem} other {# viragens}} de bordo.',
   'finding.tacksCost':
-    '{count, plural, one {# viragem de bordo, que custou {lossM}} other {# viragens de bordo, que custaram em média {lossM} cada}}.',
-  'finding.tacksFree':
-    '{count, plural, one {# viragem} other {# viragens}} de bordo, praticamente sem perder terreno.',
+    '{count, plural, one {# viragem} other {# viragens}} de bordo, com uma perda de {cheap, select, true {menos de} other {cerca de}} {lossM}{count, plural, =1 {} other { cada, em média}}.',
+  'finding.tacksSomeCost':
+    '{count, plural, one {# viragem} other {# viragens}} de bordo. As {measured} que foi possível medir custaram em média {cheap, select, true {menos de} other {cerca de}} {lossM} cada.',
   'finding.worstTack': 'A pior, às {turnAt}, custou {lossM}.',
+  'finding.slowTack':
+    'Uma que não foi possível medir, às {turnAt}, levou {recoveryS} a recuperar a velocidade.',
   'finding.quickTacks':
     '{count, plural, one {# viragem rápida, demasiado perto de outra para medir} other {# viragens rápidas, demasiado seguidas para medir}}.',
   'finding.fasterSide':
-    'À bolina, mais {gainKn} com amuras a {side, select, port {bombordo} other {estibordo}}.',
-  'finding.evenSides': 'À bolina, a mesma velocidade nas duas amuras: {sogKn}.',
+    'À bolina, as amuras a {side, select, port {bombordo} other {estibordo}} foram mais rápidas em {wins} de {pairs} pares de bordos seguidos, com {fastKn} de média contra {slowKn}. Uma corrente de través faria o mesmo.',
+  'finding.unevenSides':
+    'À bolina, a velocidade média é maior com amuras a {side, select, port {bombordo} other {estibordo}}, mas o vento ou a corrente podem explicá-lo.',
+  'finding.evenSides':
+    'À bolina, há pouca diferença de velocidade entre as amuras.',
   'finding.startLate':
     '{seconds} s de atraso na largada: a {distanceM} da linha ao sinal, a {sogKn}.',
-  'finding.startOnTime': 'Em cima da linha ao sinal, a {sogKn}.',
-  'finding.startOver': '{distanceM} fora da linha ao sinal.',
+  'finding.startOnTime':
+    'Em cima da linha ao sinal, tanto quanto o GPS permite saber, a {sogKn}.',
+  'finding.startOver': 'Cerca de {distanceM} fora da linha ao sinal.',
   'finding.startBehind': 'A {distanceM} da linha ao sinal.',
+  'finding.wind.entered': 'Vento de {fromDeg}, tal como introduzido.',
+  'finding.wind.instruments':
+    'Vento de {fromDeg} em média, segundo os instrumentos.',
+  'finding.wind.fleet':
+    'Vento de cerca de {fromDeg}, estimado pelos trajetos da frota.',
+  'finding.wind.track': 'Vento de cerca de {fromDeg}, estimado pelo trajeto.',
+  'finding.windTrend':
+    'Rodou cerca de {degrees}° para a {direction, select, left {esquerda} other {direita}}, de {firstDeg} para {lastDeg}, {oscillated, select, true {oscilando pelo caminho} other {sem oscilação clara}}.',
+  'finding.windWandered':
+    'Variou entre cerca de {leftDeg} e {rightDeg}, {oscillated, select, true {oscilando pelo caminho} other {sem oscilação mais rápida}}.',
+  'finding.windHeld':
+    '{oscillated, select, true {Oscilou, sem tendência clara.} other {Não mostrou tendência nem oscilação claras.}}',
+  'finding.windVariable': 'Foi muito variável, por isso um só valor diz pouco.',
   'finding.shift':
-    'O maior salto de vento foi às {shiftAt}: {degrees}° para a {direction, select, left {esquerda} other {direita}}, {effect, select, lift {a favor} other {contra}}.',
+    'O salto isolado mais forte foi às {shiftAt}: cerca de {degrees}° para a {direction, select, left {esquerda} other {direita}}, {effect, select, lift {a favor} other {contra}}.',
+  'finding.breezeEntered': 'Intensidade de {meanWindKn}, tal como introduzida.',
+  'finding.breezeMeasured':
+    'Intensidade média de {meanWindKn}, segundo os instrumentos.',
+  'finding.breezeTrend':
+    '{built, select, true {Subiu} other {Caiu}} de cerca de {firstWindKn} para {lastWindKn}.',
+  'finding.current':
+    'Uma corrente de cerca de {setKn} corria para {towardsDeg}, segundo o odómetro e a agulha.',
   'finding.gybes': '{count, plural, one {# cambadela} other {# cambadelas}}.',
   'finding.gybesCost':
-    '{count, plural, one {# cambadela, que custou {lossM}} other {# cambadelas, que custaram em média {lossM} cada}}.',
+    '{count, plural, one {# cambadela} other {# cambadelas}}, com uma perda de {cheap, select, true {menos de} other {cerca de}} {lossM}{count, plural, =1 {} other { cada, em média}}.',
+  'finding.gybesSomeCost':
+    '{count, plural, one {# cambadela} other {# cambadelas}}. As {measured} que foi possível medir custaram em média {cheap, select, true {menos de} other {cerca de}} {lossM} cada.',
   'finding.tackingAngle':
-    '{degrees}° entre bordos, a ganhar barlavento a {vmgKn}.',
+    'À bolina, {degrees}° entre as amuras em média, a ganhar barlavento a {vmgKn}.',
 
   'fleetReplay.none': 'Não há trajetos para rever.',
 
@@ -727,41 +763,50 @@ export const pt = {
   'sailDetail.port': 'Bombordo',
   'sailDetail.starboard': 'Estibordo',
   'sailDetail.windFrom': 'Vento {direction}',
+  'sailDetail.windAbout': 'Vento aprox. {direction}',
   'sailDetail.analysis': 'Análise',
   'sailDetail.stretch': 'Dados de',
   'sailDetail.stretch.whole': 'Toda a saída',
   'sailDetail.stretch.race': 'Regata {number}, desde as {time}',
   'sailDetail.stretch.chosen': 'Das {from} às {to}',
   'sailDetail.stretch.choose': 'Escolher um troço…',
-  'sailDetail.wind.track':
-    'Vento de {direction}, calculado a partir do trajeto.',
-  'sailDetail.wind.entered': 'Vento de {direction}, tal como introduzido.',
   'sailDetail.wind.enter': 'Introduzir o vento',
+  'sailDetail.wind.correct': 'Corrigir o vento',
+  'sailDetail.question': 'De onde vinha o vento?',
+  'sailDetail.question.point':
+    '{deg, select, 45 {Nordeste} 90 {Leste} 135 {Sudeste} 180 {Sul} 225 {Sudoeste} 270 {Oeste} 315 {Noroeste} other {Norte}}',
+  'sailDetail.question.arrow': 'Seta do vento: {point}',
+  'sailDetail.question.likelier': 'Mais provável para este barco: {point}.',
+  'sailDetail.question.neither': 'Nenhum: introduzir o vento',
   'sailDetail.start': 'Largada às {time}',
   'sailDetail.start.behind': 'Da linha',
   'sailDetail.start.over': 'Fora da linha',
   'sailDetail.start.speed': 'Ao sinal',
-  'sailDetail.start.late': 'Atraso',
-  'sailDetail.start.early': 'Avanço',
   'sailDetail.sides': 'Bombordo e estibordo',
   'sailDetail.sides.all': 'Total',
   'sailDetail.sides.speed': 'Vel. média',
   'sailDetail.sides.angle': 'Âng. ao vento',
   'sailDetail.sides.tackingAngle':
-    'Ângulo entre bordos: {angle}, sobre o fundo.',
+    'Entre os dois rumos de bolina: {angle}, sobre o fundo.',
   'sailDetail.upwind': 'Bolina',
   'sailDetail.reach': 'Largo',
   'sailDetail.downwind': 'Popa',
   'sailDetail.overTime': 'Ao longo da saída',
   'sailDetail.speed': 'Velocidade',
   'sailDetail.windDirection': 'Direção do vento',
-  'sailDetail.manoeuvres': 'Viragens e cambadelas',
+  'sailDetail.windEstimate': 'Direção do vento, estimada',
+  'sailDetail.windSpeed': 'Vel. do vento',
+  'sailDetail.heel': 'Adornamento',
+  'sailDetail.tacks': 'Viragens',
+  'sailDetail.quickTacks': 'Viragens rápidas',
+  'sailDetail.gybes': 'Cambadelas',
   'sailDetail.tack': 'Viragem',
   'sailDetail.quickTack': 'Viragem rápida',
   'sailDetail.gybe': 'Cambadela',
   'sailDetail.turn': 'Manobra',
   'sailDetail.manoeuvre.lost': 'Perdeu {distance}',
   'sailDetail.manoeuvre.gained': 'Ganhou {distance}',
+  'sailDetail.manoeuvre.unmeasured': 'Não medida',
   'sailDetail.manoeuvre.slowest': 'Mínima {speed}',
   'sailDetail.manoeuvre.recovery': 'Recuperou em {duration}',
   'sailDetail.manoeuvre.best': 'Melhor',
@@ -774,9 +819,12 @@ export const pt = {
   'sailDetail.legs': 'Pernas',
   'sailDetail.leg.vmg': 'VMG {speed}',
   'sailDetail.leg.angle': '{angle} ao vento',
+  'sailDetail.leg.wind': 'Vento {speed}',
+  'sailDetail.leg.heel': 'Adornamento {angle}',
   'sailDetail.polar': 'Polar de velocidade',
   'sailDetail.polar.hint':
-    'A sua velocidade média em cada ângulo, com o vento a vir de cima.',
+    'Velocidade média em cada ângulo, com o vento a vir de cima.',
+  'sailDetail.polar.all': 'Todo o vento',
   'sailDetail.showMore': 'Mostrar mais ({count, number})',
 
   'sailor.title': 'Velejador',

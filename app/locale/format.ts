@@ -109,6 +109,8 @@ const selectFormat = createSelector(
       speedUnit,
       speed: (kn: number | null) =>
         kn === null ? UNKNOWN : `${speedValue(kn)}\u00a0${speedUnit}`,
+      /** Whole, since no gust holds a decimal. */
+      windSpeed: (kn: number) => `${number(inUnits(kn))}\u00a0${speedUnit}`,
       distanceValue,
       distanceUnit,
       distance: (nm: number | null) =>

@@ -11,6 +11,8 @@ export interface StartSetup {
   pin: LatLon | null;
   boat: LatLon | null;
   windFromDeg: number | null;
+  /** When that was entered, which tells the sail that it belongs to. */
+  windAtMs?: number;
   /** Towards the course side, from an event's first mark or the sailor's word. Else the wind says. */
   courseDeg: number | null;
   /** The latest countdown. `key` names its start in the recording. */

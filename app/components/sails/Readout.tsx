@@ -4,7 +4,12 @@ import {StyleSheet} from 'react-native';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {GUTTER} from '../../theme';
-import {type Playhead, useMomentEvery} from '../../ui/charts/playhead';
+import {
+  clampTo,
+  type Playhead,
+  rangeOf,
+  useMomentEvery,
+} from '../../ui/charts/playhead';
 import {Figure} from '../../ui/Figure';
 import {Row} from '../../ui/Layout';
 import {messages} from './messages';
@@ -43,8 +48,12 @@ export const Readout: FC<ReadoutProps> = ({
   const fix = positionAt(analysed.track, t);
   const point =
     fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
-  // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it.
-  const sogKn = point && Math.min(point.sogKn, analysed.maxSogKn);
+  // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it, though a tow may.
+  const motoring = analysed.motoring.some(
+    ({from, to}) => clampTo(rangeOf(from, to), t) === t,
+  );
+  const sogKn =
+    point && Math.min(point.sogKn, motoring ? Infinity : analysed.maxSogKn);
   const vmgKn = point?.vmgKn ?? null;
   const look = {size: SIZE, style: sheet.figure};
 

@@ -42,6 +42,25 @@ export const vmgPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>
     range,
   );
 
+/** An instrument's readings, broken where it gave none; `null` if it gave none at all. */
+export const instrumentPlot = (
+  series: SeriesPoint[][],
+  range: TimeRange,
+  field: 'windKn' | 'heelDeg',
+): Plotted | null => {
+  const curves = series
+    .flatMap(line => runsOf(line, point => point[field] !== null))
+    .filter(({key: known}) => known)
+    .map(({items}): Curve => ({
+      color: field === 'windKn' ? 'wind' : 'accent',
+      filled: true,
+      samples: items.flatMap(({t, [field]: value}) =>
+        value === null ? [] : {t, value},
+      ),
+    }));
+  return curves.length > 0 ? fromZero(curves, range) : null;
+};
+
 /** Measured from the day's wind, so that a northerly does not leap between 359° and 0°. */
 export const windPlot = (
   series: SeriesPoint[][],

@@ -4,6 +4,7 @@ import {
   type SeriesPoint,
   sliceSail,
 } from '@sailtrack/core/analysis';
+import {type Debrief, debriefOf} from '@sailtrack/core/debrief';
 import type {Stretch} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import {rangeOf, type TimeRange} from '../../ui/charts/playhead';
@@ -13,6 +14,7 @@ import {speedPlot} from './plots';
 /** A sail, or one stretch of it, with all that its screen draws from. */
 export interface Study {
   analysed: AnalysedSail;
+  debrief: Debrief;
   range: TimeRange;
   /** Fine enough for the chart, and for the figures under the scrubber. */
   series: SeriesPoint[][];
@@ -34,6 +36,7 @@ export const useStudy = (
     const coarseSeries = sailSeries(analysed, PLOT_POINTS);
     return {
       analysed,
+      debrief: debriefOf(analysed),
       range,
       series: sailSeries(analysed, CHART_POINTS),
       coarseSeries,

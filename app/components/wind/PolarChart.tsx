@@ -10,6 +10,8 @@ import {rosePoint} from './rose';
 interface PolarChartProps {
   name: string;
   points: PolarPoint[];
+  /** The rings reach this, so that polars shown in turn share a scale. */
+  topKn: number;
 }
 
 const RADIUS = 125;
@@ -35,10 +37,10 @@ const joinedRuns = (points: PolarPoint[]) => {
 };
 
 /** Average speed by heading, with the wind from the top: so port tack points right, as on the water. */
-export const PolarChart: FC<PolarChartProps> = ({name, points}) => {
+export const PolarChart: FC<PolarChartProps> = ({name, points, topKn}) => {
   const {colors} = useTheme();
   const {unitsPerNm, speedUnit, angle} = useFormat();
-  const top = Math.max(...points.map(({avgSogKn}) => avgSogKn * unitsPerNm));
+  const top = topKn * unitsPerNm;
   const step = RING_STEPS.find(size => top / size <= MAX_RINGS) ?? top;
   const rings = Array.from(
     {length: Math.ceil(top / step)},

@@ -3,16 +3,22 @@ import {Circle, G, Path} from 'react-native-svg';
 import {useTheme} from '../../theme';
 
 interface WindBadgeProps {
-  y: number;
+  fromDeg: number;
+  /** From the middle of the drawing, up the wind. */
+  offset?: number;
   /** For a wind that is not set. */
-  hollow: boolean;
+  hollow?: boolean;
 }
 
-/** An arrow in a disc, which flies down the drawing. */
-export const WindBadge: FC<WindBadgeProps> = ({y, hollow}) => {
+/** An arrow in a disc, which flies with the wind. */
+export const WindBadge: FC<WindBadgeProps> = ({
+  fromDeg,
+  offset = 0,
+  hollow,
+}) => {
   const {wind, background} = useTheme().colors;
   return (
-    <G transform={`translate(0 ${y})`}>
+    <G transform={`rotate(${fromDeg}) translate(0 ${-offset})`}>
       <Circle
         r={19}
         fill={hollow ? background : wind}

@@ -7,7 +7,7 @@ import {
 import {type FC, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Svg, {Circle, G, Line, Path} from 'react-native-svg';
+import Svg, {Circle, Line, Path} from 'react-native-svg';
 import {TOUCH_TARGET, useTheme} from '../../theme';
 import {rosePoint} from './rose';
 import {WindBadge} from './WindBadge';
@@ -111,17 +111,20 @@ export const WindDial: FC<WindDialProps> = ({
           strokeWidth={1.5}
           strokeLinejoin="round"
         />
-        <G transform={`rotate(${shownDeg ?? 0})`}>
-          {shownDeg !== null && (
-            <Line
-              y1={-RIM}
-              y2={RIM}
-              stroke={colors.wind}
-              strokeDasharray="3 5"
-            />
-          )}
-          <WindBadge y={-RIM} hollow={shownDeg === null} />
-        </G>
+        {shownDeg !== null && (
+          <Line
+            y1={-RIM}
+            y2={RIM}
+            transform={`rotate(${shownDeg})`}
+            stroke={colors.wind}
+            strokeDasharray="3 5"
+          />
+        )}
+        <WindBadge
+          fromDeg={shownDeg ?? 0}
+          offset={RIM}
+          hollow={shownDeg === null}
+        />
       </Svg>
       <GestureDetector gesture={drag}>
         <View

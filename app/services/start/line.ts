@@ -61,4 +61,4 @@ export const swapCourseSide = () => {
 };
 
 export const enterWind = (windFromDeg: number | null) =>
-  changeSetup({windFromDeg});
+  changeSetup({windFromDeg, windAtMs: Date.now()});

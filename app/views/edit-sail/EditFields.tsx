@@ -24,7 +24,7 @@ export const EditFields: FC<EditFieldsProps> = ({
   const preview = usePreview(track) ?? analysed;
   return (
     <>
-      <WindSection outline={entry.outline} wind={preview.wind} />
+      <WindSection outline={entry.outline} preview={preview} />
       {!windOnly && <TrackSection track={track} preview={preview} />}
       {!windOnly && <StartsSection track={track} preview={preview} />}
     </>

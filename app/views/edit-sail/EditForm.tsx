@@ -2,6 +2,7 @@ import {type FC, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
 import {SharingOffers, startOf, useSharing} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
+import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {editSail} from '../../services/library';
@@ -16,21 +17,25 @@ import {changesOf, editSchema, type EditValues, valuesOf} from './values';
 export const EditForm: FC<EditFieldsProps> = props => {
   const {entry, track, windOnly} = props;
   const text = useText();
+  const {unitsPerNm} = useFormat();
   const {close} = useNavigation();
   const [opened] = useState(entry);
-  const initialValues = valuesOf(opened);
+  const initialValues = valuesOf(opened, unitsPerNm);
   const sharing = useSharing({former: opened});
 
   const save = async (values: EditValues) => {
     await sharing.save(
       {visibility: values.visibility, start: startOf(track, values.trim)},
-      () => editSail(entry.id, changesOf(initialValues, values)),
+      () => editSail(entry.id, changesOf(initialValues, values, unitsPerNm)),
     );
     await close();
   };
 
   return (
-    <Form initialValues={initialValues} schema={editSchema} onSubmit={save}>
+    <Form
+      initialValues={initialValues}
+      schema={editSchema(unitsPerNm)}
+      onSubmit={save}>
       {!windOnly && (
         <Section>
           <TextField name="title" label={text(messages.name)} required />

@@ -9,10 +9,13 @@ export const messages = scopedMessages('editSail', {
   'wind.dial': 'Handle of the wind dial',
   'wind.from': 'Wind from (°)',
   'wind.estimated':
-    'The track suggests {direction}. Drag the arrow if you know better.',
+    'The track suggests about {direction}. Drag the arrow if you know better.',
+  'wind.measured':
+    'The instruments show {direction}. Drag the arrow if they were wrong.',
   'wind.unknown':
     'The track can’t tell. Drag the arrow to where the wind came from.',
-  'wind.entered': 'Your wind is used in place of the track’s.',
+  'wind.entered': 'Your wind is used for the whole sail.',
+  'wind.speed': 'Wind speed ({unit})',
   'wind.clear': 'Clear the wind',
 
   track: 'Track',

@@ -6,11 +6,17 @@ import {type EditValues, windOf} from './values';
 
 /** The sail as it would read if the form were saved now. */
 export const usePreview = (track: Track): AnalysedSail | null => {
-  const {wind, trim, motoring} = useDeferredValue(
+  const {wind, windAnswerDeg, trim, motoring} = useDeferredValue(
     useFormikContext<EditValues>().values,
   );
   return useMemo(
-    () => analyseSail(track, {windFromDeg: windOf(wind), trim, motoring}),
-    [track, wind, trim, motoring],
+    () =>
+      analyseSail(track, {
+        windFromDeg: windOf(wind),
+        windAnswerDeg,
+        trim,
+        motoring,
+      }),
+    [track, wind, windAnswerDeg, trim, motoring],
   );
 };

@@ -1,21 +1,20 @@
-import {speedPolar} from '@sailtrack/core/analysis';
-import {sailFigures} from '@sailtrack/core/debrief';
-import {memo, useMemo} from 'react';
+import {aboutStart} from '@sailtrack/core/debrief';
+import {memo} from 'react';
 import type {Study} from '../../components/sails/useStudy';
-import {PolarChart} from '../../components/wind/PolarChart';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import type {Playhead} from '../../ui/charts/playhead';
 import {Section} from '../../ui/forms/Section';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
-import {SidesLegend} from './Legend';
 import {messages} from './messages';
 import {Moments} from './Moments';
+import {Polar} from './Polar';
 import {SidesTable} from './SidesTable';
 import {StartFigures} from './StartFigures';
 import {TimeCharts} from './TimeCharts';
 import type {GoTo} from './useFocus';
+import {useSentence} from './useSentence';
 
 interface BreakdownProps {
   study: Study;
@@ -27,9 +26,9 @@ interface BreakdownProps {
 export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
   const text = useText();
   const format = useFormat();
-  const {analysed} = study;
-  const figures = useMemo(() => sailFigures(analysed), [analysed]);
-  const polar = useMemo(() => speedPolar(analysed), [analysed]);
+  const {analysed, debrief} = study;
+  const {figures} = debrief;
+  const sentence = useSentence(analysed);
 
   return (
     <>
@@ -40,20 +39,21 @@ export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
             time: format.timeIn(analysed)(start.gunAt),
           })}>
           <Touchable onPress={() => goTo(Date.parse(start.gunAt))}>
-            <StartFigures start={start} />
+            {/* The findings have already put a lone start into words. */}
+            {analysed.starts.length > 1 ? (
+              <Text>{sentence(aboutStart(start)[0])}</Text>
+            ) : (
+              <StartFigures start={start} />
+            )}
           </Touchable>
         </Section>
       ))}
       <TimeCharts study={study} playhead={playhead} />
-      {analysed.legs.length > 0 && <SidesTable figures={figures} />}
-      <Moments analysed={analysed} figures={figures} onPress={goTo} />
-      {polar.length > 0 && (
-        <Section title={text(messages.polar)}>
-          <Text variant="caption">{text(messages['polar.hint'])}</Text>
-          <PolarChart name={text(messages.polar)} points={polar} />
-          <SidesLegend />
-        </Section>
+      {analysed.legs.length > 0 && (
+        <SidesTable figures={figures} notes={debrief.sides.map(sentence)} />
       )}
+      <Moments analysed={analysed} figures={figures} onPress={goTo} />
+      <Polar analysed={analysed} />
     </>
   );
 });

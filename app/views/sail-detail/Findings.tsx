@@ -1,18 +1,15 @@
-import type {AnalysedSail} from '@sailtrack/core/analysis';
-import {findings, findingValues} from '@sailtrack/core/debrief';
-import type {FC} from 'react';
-import {useFormat} from '../../locale/format';
-import {useText} from '../../locale/text';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Study} from '../../components/sails/useStudy';
 import {themedSheet} from '../../theme';
-import {Button} from '../../ui/Button';
 import {Column} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
-import {findingMessages, messages} from './messages';
+import {useSentence} from './useSentence';
 
 interface FindingsProps {
-  analysed: AnalysedSail;
-  /** Only the sail's owner can. */
-  onEnterWind?: () => void;
+  study: Study;
+  /** What the sail's owner can do about its wind. */
+  windAction: ReactNode;
 }
 
 const useSheet = themedSheet(({colors}) => ({
@@ -22,46 +19,37 @@ const useSheet = themedSheet(({colors}) => ({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
+  wind: {
+    paddingTop: 10,
+    marginTop: 2,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
+  },
 }));
 
-/** What a coach would say first. */
-export const Findings: FC<FindingsProps> = ({analysed, onEnterWind}) => {
+/** What a coach would say first: of the sailing, and then of the wind. */
+export const Findings: FC<FindingsProps> = ({
+  study: {analysed, debrief},
+  windAction,
+}) => {
   const sheet = useSheet();
-  const text = useText();
-  const format = useFormat();
-  const {wind} = analysed;
-  const found = findings(analysed);
-  const formats = {
-    metres: format.metres,
-    nauticalMiles: format.distance,
-    knots: format.speed,
-    time: format.timeIn(analysed),
-  };
+  const sentence = useSentence(analysed);
+  const lines = (findings: typeof debrief.wind) =>
+    findings.map((finding, index) => (
+      <Text key={finding.id} variant={index === 0 ? 'strong' : 'body'}>
+        {sentence(finding)}
+      </Text>
+    ));
 
   return (
     <Column gap={8} style={sheet.card}>
-      {found.map((finding, index) => (
-        <Text key={finding.id} variant={index === 0 ? 'strong' : 'body'}>
-          {text(findingMessages[finding.id], findingValues(finding, formats))}
-        </Text>
-      ))}
-      {wind && (
-        <Text variant="caption">
-          {text(
-            messages[wind.source === 'entered' ? 'wind.entered' : 'wind.track'],
-            {
-              direction: format.direction(wind.fromDeg),
-            },
-          )}
-        </Text>
+      {lines(debrief.sailing)}
+      {debrief.wind.length > 0 && (
+        <Column gap={8} style={sheet.wind}>
+          {lines(debrief.wind)}
+        </Column>
       )}
-      {onEnterWind && found.some(({id}) => id === 'noBeat') && (
-        <Button
-          icon="weather-windy"
-          label={text(messages['wind.enter'])}
-          onPress={onEnterWind}
-        />
-      )}
+      {windAction}
     </Column>
   );
 };

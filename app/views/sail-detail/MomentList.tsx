@@ -67,7 +67,7 @@ export const MomentList = <Item,>({
     return null;
   }
   return (
-    <Section flush title={title}>
+    <Section flush title={`${title} (${format.number(items.length)})`}>
       {items
         .slice(0, shown)
         .map(describe)

@@ -4,7 +4,7 @@ import type {
   Manoeuvre,
   Shift,
 } from '@sailtrack/core/analysis';
-import type {SailFigures} from '@sailtrack/core/debrief';
+import {listedLossM, type SailFigures} from '@sailtrack/core/debrief';
 import type {FC} from 'react';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -18,6 +18,9 @@ interface MomentsProps {
   figures: SailFigures;
   onPress: GoTo;
 }
+
+/** A list each, so that each is as long as its count. */
+const KINDS = ['tack', 'quickTack', 'gybe'] as const;
 
 /** Every tack and gybe, every shift and every leg. */
 export const Moments: FC<MomentsProps> = ({
@@ -45,17 +48,21 @@ export const Moments: FC<MomentsProps> = ({
     );
   };
 
-  const cost = (lossM: number) =>
-    text(
-      messages[Math.round(lossM) < 0 ? 'manoeuvre.gained' : 'manoeuvre.lost'],
-      {distance: format.metres(Math.abs(lossM))},
-    );
+  const cost = ({kind, lossM}: Manoeuvre) => {
+    if (lossM === null) {
+      return kind === 'quickTack' ? '' : text(messages['manoeuvre.unmeasured']);
+    }
+    const metres = listedLossM(lossM);
+    return text(messages[metres < 0 ? 'manoeuvre.gained' : 'manoeuvre.lost'], {
+      distance: format.metres(Math.abs(metres)),
+    });
+  };
 
   const describeManoeuvre = (manoeuvre: Manoeuvre): Moment => ({
     t: manoeuvre.t,
     title: text(messages[manoeuvre.kind]),
     badge: rank(manoeuvre),
-    value: manoeuvre.lossM === null ? '' : cost(manoeuvre.lossM),
+    value: cost(manoeuvre),
     details: [
       manoeuvre.minSogKn !== null &&
         text(messages['manoeuvre.slowest'], {
@@ -87,17 +94,24 @@ export const Moments: FC<MomentsProps> = ({
       leg.pointOfSail !== 'reach' &&
         text(messages['leg.vmg'], {speed: format.speed(Math.abs(leg.vmgKn))}),
       text(messages['leg.angle'], {angle: format.angle(leg.windAngleDeg)}),
+      leg.windKn !== null &&
+        text(messages['leg.wind'], {speed: format.windSpeed(leg.windKn)}),
+      leg.heelDeg !== null &&
+        text(messages['leg.heel'], {angle: format.angle(leg.heelDeg)}),
     ],
   });
 
   return (
     <>
-      <MomentList
-        title={text(messages.manoeuvres)}
-        items={manoeuvres.filter(({kind}) => kind !== 'turn')}
-        describe={describeManoeuvre}
-        {...shared}
-      />
+      {KINDS.map(kind => (
+        <MomentList
+          key={kind}
+          title={text(messages[`${kind}s`])}
+          items={manoeuvres.filter(manoeuvre => manoeuvre.kind === kind)}
+          describe={describeManoeuvre}
+          {...shared}
+        />
+      ))}
       <MomentList
         title={text(messages.shifts)}
         items={shifts}

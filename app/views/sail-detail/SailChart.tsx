@@ -19,7 +19,9 @@ import {useSize} from '../../ui/useSize';
 import {SidesLegend, SpeedLegend} from './Legend';
 import {messages} from './messages';
 import {useEventMarkers} from './useEventMarkers';
+import type {OpenQuestion} from './useWindQuestion';
 import {WindArrow} from './WindArrow';
+import {WindChoices} from './WindChoices';
 
 interface SailChartProps {
   study: Study;
@@ -27,6 +29,7 @@ interface SailChartProps {
   /** The part that my privacy zone keeps from others. */
   hidden: Track;
   playhead: Playhead;
+  question: OpenQuestion | null;
   /** Where to look, when not at the whole track. */
   focus: CameraGoal | null;
   onShowAll: () => void;
@@ -62,6 +65,7 @@ export const SailChart: FC<SailChartProps> = ({
   starts,
   hidden,
   playhead,
+  question,
   focus,
   onShowAll,
   button,
@@ -74,6 +78,8 @@ export const SailChart: FC<SailChartProps> = ({
   const [key, onKeyLayout] = useSize();
   const [wantsSides, setWantsSides] = useState(true);
   const bySide = wantsSides && wind !== null;
+
+  const top = EDGE + (key?.height ?? KEY_HEIGHT);
 
   const whole = useMemo(() => ({bounds: trackBounds(track)!}), [track]);
   const speeds = useMemo(() => speedRangeOf(series), [series]);
@@ -104,13 +110,14 @@ export const SailChart: FC<SailChartProps> = ({
       <ChartMap
         name={text(messages.chart)}
         camera={focus ?? whole}
-        insets={{top: EDGE + (key?.height ?? KEY_HEIGHT)}}
+        insets={{top}}
         lines={lines}
         markers={markers}>
         <MovingBoats boats={boats} playhead={playhead} />
       </ChartMap>
+      {question && <WindChoices question={question} top={top} />}
       <View onLayout={onKeyLayout} style={sheet.key}>
-        {wind && <WindArrow fromDeg={wind.fromDeg} />}
+        {wind && <WindArrow wind={wind} />}
         {bySide ? <SidesLegend /> : <SpeedLegend {...speeds} />}
       </View>
       <View style={sheet.buttons}>

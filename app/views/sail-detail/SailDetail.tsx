@@ -84,11 +84,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
                 )}
               </>
             }
-            onEnterWind={
-              entry
-                ? () => open('EditSail', {sailId, windOnly: true})
-                : undefined
-            }
+            entry={entry}
           />
         )}
       </LoadedSail>

@@ -6,6 +6,7 @@ import {Readout} from '../../components/sails/Readout';
 import {Totals} from '../../components/sails/Totals';
 import {useStudy} from '../../components/sails/useStudy';
 import {useText} from '../../locale/text';
+import type {SailEntry} from '../../store/sails';
 import {Plot} from '../../ui/charts/Plot';
 import {Section} from '../../ui/forms/Section';
 import {Breakdown} from './Breakdown';
@@ -16,6 +17,9 @@ import {StretchChooser} from './StretchChooser';
 import {StudyLayout} from './StudyLayout';
 import {useFocus} from './useFocus';
 import {useStretch} from './useStretch';
+import {useWindQuestion} from './useWindQuestion';
+import {WindAction} from './WindAction';
+import {WindQuestion} from './WindQuestion';
 
 interface SailStudyProps {
   analysed: AnalysedSail;
@@ -24,7 +28,8 @@ interface SailStudyProps {
   /** Above the analysis, and below its findings. */
   heading: ReactNode;
   actions: ReactNode;
-  onEnterWind?: () => void;
+  /** Only of my own sail. */
+  entry: SailEntry | null;
 }
 
 /** The chart, its scrubber and all that was found in a sail. */
@@ -34,12 +39,13 @@ export const SailStudy: FC<SailStudyProps> = ({
   hidden,
   heading,
   actions,
-  onEnterWind,
+  entry,
 }) => {
   const text = useText();
   const [stretch, setStretch] = useStretch(analysed);
   const study = useStudy(analysed, stretch);
   const {playhead, focus, goTo, showAll} = useFocus(study);
+  const question = useWindQuestion(analysed, entry);
 
   const chart = (button?: ReactNode) => (
     <>
@@ -48,6 +54,7 @@ export const SailStudy: FC<SailStudyProps> = ({
         starts={starts}
         hidden={hidden}
         playhead={playhead}
+        question={question}
         focus={focus}
         onShowAll={showAll}
         button={button}
@@ -61,6 +68,7 @@ export const SailStudy: FC<SailStudyProps> = ({
 
   return (
     <StudyLayout chart={chart} focus={focus}>
+      {question && <WindQuestion question={question} />}
       {heading}
       <Section
         title={text(messages.analysis)}
@@ -72,7 +80,18 @@ export const SailStudy: FC<SailStudyProps> = ({
           />
         }>
         <Totals analysed={study.analysed} />
-        <Findings analysed={study.analysed} onEnterWind={onEnterWind} />
+        <Findings
+          study={study}
+          windAction={
+            entry && (
+              <WindAction
+                sailId={entry.id}
+                whole={analysed}
+                debrief={study.debrief}
+              />
+            )
+          }
+        />
       </Section>
       {actions}
       <Breakdown study={study} playhead={playhead} goTo={goTo} />

@@ -13,9 +13,19 @@ import {messages} from './messages';
 
 interface SidesTableProps {
   figures: SailFigures;
+  notes: string[];
 }
 
 const SIDES: Side[] = ['port', 'starboard'];
+
+const ALL_FIELDS: (keyof Pace)[] = [
+  'durationS',
+  'avgSogKn',
+  'vmgKn',
+  'windAngleDeg',
+  'windKn',
+  'heelDeg',
+];
 
 const GROUPS: {
   key: keyof SideFigures;
@@ -25,12 +35,12 @@ const GROUPS: {
   {
     key: 'upwind',
     title: 'upwind',
-    fields: ['durationS', 'avgSogKn', 'vmgKn', 'windAngleDeg'],
+    fields: ALL_FIELDS,
   },
   {
     key: 'downwind',
     title: 'downwind',
-    fields: ['durationS', 'avgSogKn', 'vmgKn', 'windAngleDeg'],
+    fields: ALL_FIELDS,
   },
   {key: 'all', title: 'sides.all', fields: ['durationS', 'avgSogKn']},
 ];
@@ -40,7 +50,12 @@ const FIELDS = {
   avgSogKn: {name: messages['sides.speed'], show: 'speed'},
   vmgKn: {name: sailMessages.vmg, show: 'speed'},
   windAngleDeg: {name: messages['sides.angle'], show: 'angle'},
+  windKn: {name: messages.windSpeed, show: 'windSpeed'},
+  heelDeg: {name: messages.heel, show: 'angle'},
 } as const;
+
+const valueOf = (pace: Partial<Pace> | null, field: keyof Pace) =>
+  pace?.[field] ?? null;
 
 const useSheet = themedSheet(({colors}) => ({
   row: {
@@ -55,7 +70,7 @@ const useSheet = themedSheet(({colors}) => ({
   cell: {flex: 1, alignItems: 'flex-end'},
 }));
 
-export const SidesTable: FC<SidesTableProps> = ({figures}) => {
+export const SidesTable: FC<SidesTableProps> = ({figures, notes}) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
@@ -77,13 +92,14 @@ export const SidesTable: FC<SidesTableProps> = ({figures}) => {
     </View>
   );
 
-  const figure = (pace: Partial<Pace> | null, field: keyof Pace) => (
-    <Text variant="strong">
-      {pace?.[field] === undefined
-        ? UNKNOWN
-        : format[FIELDS[field].show](pace[field])}
-    </Text>
-  );
+  const figure = (pace: Partial<Pace> | null, field: keyof Pace) => {
+    const value = valueOf(pace, field);
+    return (
+      <Text variant="strong">
+        {value === null ? UNKNOWN : format[FIELDS[field].show](value)}
+      </Text>
+    );
+  };
 
   return (
     <Section title={text(messages.sides)}>
@@ -93,13 +109,15 @@ export const SidesTable: FC<SidesTableProps> = ({figures}) => {
             {row(<Text variant="label">{text(messages[title])}</Text>, side => (
               <SideKey side={side} />
             ))}
-            {fields.map(field =>
-              row(
-                <Text>{text(FIELDS[field].name)}</Text>,
-                side => figure(figures[side][key], field),
-                field,
-              ),
-            )}
+            {fields
+              .filter(field => valueOf(figures.both[key], field) !== null)
+              .map(field =>
+                row(
+                  <Text>{text(FIELDS[field].name)}</Text>,
+                  side => figure(figures[side][key], field),
+                  field,
+                ),
+              )}
           </View>
         ),
       )}
@@ -110,6 +128,9 @@ export const SidesTable: FC<SidesTableProps> = ({figures}) => {
           })}
         </Text>
       )}
+      {notes.map(note => (
+        <Text key={note}>{note}</Text>
+      ))}
     </Section>
   );
 };

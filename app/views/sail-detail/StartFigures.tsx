@@ -1,7 +1,8 @@
 import type {StartSummary} from '@sailtrack/core/analysis';
+import {wasOver} from '@sailtrack/core/debrief';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {UNKNOWN, useFormat} from '../../locale/format';
+import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {Figure} from '../../ui/Figure';
 import {Row} from '../../ui/Layout';
@@ -16,13 +17,11 @@ const sheet = StyleSheet.create({
   figure: {flex: 1},
 });
 
-export const StartFigures: FC<StartFiguresProps> = ({
-  start: {lineDistAtGunM, speedAtGunKn, secondsLate},
-}) => {
+export const StartFigures: FC<StartFiguresProps> = ({start}) => {
   const text = useText();
   const format = useFormat();
-  const over = Math.round(lineDistAtGunM) < 0;
-  const early = Math.round(secondsLate ?? 0) < 0;
+  const {lineDistAtGunM, speedAtGunKn} = start;
+  const over = wasOver(start);
   const look = {size: 22, style: sheet.figure};
   return (
     <Row style={sheet.row}>
@@ -37,16 +36,6 @@ export const StartFigures: FC<StartFiguresProps> = ({
         label={text(messages['start.speed'])}
         value={format.speedValue(speedAtGunKn)}
         unit={format.speedUnit}
-      />
-      <Figure
-        {...look}
-        label={text(messages[early ? 'start.early' : 'start.late'])}
-        value={
-          secondsLate === null
-            ? UNKNOWN
-            : format.duration(Math.abs(secondsLate))
-        }
-        color={early ? 'danger' : undefined}
       />
     </Row>
   );

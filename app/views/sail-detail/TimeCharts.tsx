@@ -1,6 +1,7 @@
+import {isEstimate} from '@sailtrack/core/debrief';
 import {type FC, useMemo} from 'react';
 import {messages as sailMessages} from '../../components/sails/messages';
-import {vmgPlot, windPlot} from '../../components/sails/plots';
+import {instrumentPlot, vmgPlot, windPlot} from '../../components/sails/plots';
 import type {Study} from '../../components/sails/useStudy';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -21,40 +22,57 @@ export const TimeCharts: FC<TimeChartsProps> = ({
 }) => {
   const text = useText();
   const format = useFormat();
-  const windDeg = analysed.wind?.fromDeg;
+  const {wind} = analysed;
 
   const charts = useMemo(
     () => [
       {title: messages.speed, showValue: format.speed, plotted: speeds},
-      ...(windDeg === undefined
-        ? []
-        : [
-            {
-              title: sailMessages.vmg,
-              showValue: format.speed,
-              plotted: vmgPlot(coarseSeries, range),
-            },
-            {
-              title: messages.windDirection,
-              showValue: format.direction,
-              plotted: windPlot(coarseSeries, range, windDeg),
-            },
-          ]),
+      {
+        title: sailMessages.vmg,
+        showValue: format.speed,
+        plotted: wind && vmgPlot(coarseSeries, range),
+      },
+      {
+        title:
+          wind && isEstimate(wind)
+            ? messages.windEstimate
+            : messages.windDirection,
+        showValue: format.direction,
+        // An entered wind would be a straight line.
+        plotted:
+          wind && wind.source !== 'entered'
+            ? windPlot(coarseSeries, range, wind.fromDeg)
+            : null,
+      },
+      {
+        title: messages.windSpeed,
+        showValue: format.windSpeed,
+        plotted: instrumentPlot(coarseSeries, range, 'windKn'),
+      },
+      {
+        title: messages.heel,
+        showValue: format.angle,
+        plotted: instrumentPlot(coarseSeries, range, 'heelDeg'),
+      },
     ],
-    [coarseSeries, range, speeds, windDeg, format],
+    [coarseSeries, range, speeds, wind, format],
   );
 
   return (
     <Section title={text(messages.overTime)}>
       <Column gap={8}>
-        {charts.map(({title, ...chart}) => (
-          <TimeChart
-            key={title.id}
-            title={text(title)}
-            playhead={playhead}
-            {...chart}
-          />
-        ))}
+        {charts.map(
+          ({title, plotted, showValue}) =>
+            plotted && (
+              <TimeChart
+                key={title.id}
+                title={text(title)}
+                playhead={playhead}
+                plotted={plotted}
+                showValue={showValue}
+              />
+            ),
+        )}
       </Column>
     </Section>
   );

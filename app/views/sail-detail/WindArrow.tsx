@@ -1,3 +1,5 @@
+import {isEstimate, statedWindDeg} from '@sailtrack/core/debrief';
+import type {Wind} from '@sailtrack/core/wind';
 import type {FC} from 'react';
 import {View} from 'react-native';
 import {useFormat} from '../../locale/format';
@@ -8,11 +10,12 @@ import {Text} from '../../ui/Text';
 import {messages} from './messages';
 
 interface WindArrowProps {
-  fromDeg: number;
+  wind: Wind;
 }
 
 /** Flies with the wind. */
-export const WindArrow: FC<WindArrowProps> = ({fromDeg}) => {
+export const WindArrow: FC<WindArrowProps> = ({wind}) => {
+  const fromDeg = statedWindDeg(wind);
   const text = useText();
   const format = useFormat();
   return (
@@ -21,7 +24,9 @@ export const WindArrow: FC<WindArrowProps> = ({fromDeg}) => {
         <Icon name="arrow-down-thin" size={26} color="wind" />
       </View>
       <Text variant="caption" color="text">
-        {text(messages.windFrom, {direction: format.direction(fromDeg)})}
+        {text(messages[isEstimate(wind) ? 'windAbout' : 'windFrom'], {
+          direction: format.direction(fromDeg),
+        })}
       </Text>
     </Row>
   );

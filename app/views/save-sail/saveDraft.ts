@@ -1,3 +1,4 @@
+import {editsFromNotedWind} from '@sailtrack/core/debrief';
 import {trackFingerprint} from '@sailtrack/core/formats';
 import type {Visibility} from '@sailtrack/core/limits';
 import type {Stretch} from '@sailtrack/core/track';
@@ -10,6 +11,7 @@ import {
   selectPreferences,
   visibilityChosen,
 } from '../../store/settings';
+import {selectStartSetup} from '../../store/start';
 import {store} from '../../store/store';
 import type {Draft} from './useDraft';
 
@@ -26,12 +28,21 @@ export const saveDraft = async (
   {trim, ...settings}: SaveValues,
 ) => {
   const {bowOffsetM} = selectPreferences(store.getState());
+  const {windFromDeg: fromDeg, windAtMs: t} = selectStartSetup(
+    store.getState(),
+  );
+  const wind =
+    t && fromDeg !== null ? editsFromNotedWind(track, {t, fromDeg}) : {};
   const sail = await saveSail(
     {
       ...settings,
       id,
       track,
-      edits: {trim, starts: starts.map(start => ({...start, bowOffsetM}))},
+      edits: {
+        ...wind,
+        trim,
+        starts: starts.map(start => ({...start, bowOffsetM})),
+      },
       fingerprint: trackFingerprint(track),
     },
     account,

@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {findings} from '../debrief';
+import {debriefOf} from '../debrief';
 import {destination} from '../geo';
 import {
   beatSteps,
@@ -126,7 +126,7 @@ it('gives finite, ordered figures that survive JSON for any sail and any edits',
     const all = [
       reportOf(sail),
       part && reportOf(part),
-      findings(sail),
+      debriefOf(sail),
       sailSeries(sail, 50),
       speedPolar(sail),
       suggestTrim(track),

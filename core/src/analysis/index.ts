@@ -1,5 +1,6 @@
 export type {Start} from '../start';
 export * from './analyseSail';
+export {windKnOver} from './instruments';
 export * from './polar';
 export * from './question';
 export * from './report';

@@ -31,10 +31,10 @@ describe('sailFigures', () => {
     expect(figures.tackingAngleDeg).toBe(90);
   });
 
-  it('marks the best and the worst tack, but not of one gybe', () => {
+  it('marks the worst tack, but not one of two alike, or a lone gybe', () => {
     expect(figures.tacks).toMatchObject({count: 3, measured: 3});
     expect(figures.tacks.worst).toBe(sail.manoeuvres[1]);
-    expect(figures.tacks.best!.lossM).toBeLessThan(2);
+    expect(figures.tacks.best).toBeNull();
     expect(figures.gybes).toMatchObject({count: 1, best: null, worst: null});
   });
 

@@ -1,5 +1,6 @@
 import type {AnalysedSail, Leg, Manoeuvre, Side} from '../analysis';
-import {bestOf, median, sumOf} from '../maths';
+import {MPS_PER_KN} from '../geo';
+import {bestOf, spreadOf, sumOf} from '../maths';
 
 /** Averages over time. VMG is a positive figure, upwind and downwind alike. */
 export interface Pace {
@@ -7,6 +8,9 @@ export interface Pace {
   avgSogKn: number;
   vmgKn: number;
   windAngleDeg: number;
+  /** Both are `null` without an instrument. */
+  windKn: number | null;
+  heelDeg: number | null;
 }
 
 /** Each is `null` where the boat did no such sailing. */
@@ -22,31 +26,49 @@ export interface ManoeuvreFigures {
   count: number;
   /** How many have a loss that could be measured. */
   measured: number;
+  /** Of those; `null` where they are too few to speak for the rest. */
   avgLossM: number | null;
-  /** Both are `null` unless there are two to compare. */
+  /** Each is `null` unless it stands out from the rest by more than noise. */
   best: CostedManoeuvre | null;
   worst: CostedManoeuvre | null;
 }
 
 export interface SailFigures extends Record<Side, SideFigures> {
   both: SideFigures;
-  /** Over the ground, so with leeway and current in it. */
+  /** The two sides' upwind angles, in whole degrees, added up. Leeway and current are in it. */
   tackingAngleDeg: number | null;
   tacks: ManoeuvreFigures;
   gybes: ManoeuvreFigures;
   quickTacks: number;
 }
 
+/** With less time on a side, its angle is that of a turn. */
+const MIN_BEAT_S = 60;
+/** An average speaks for them all if half were measured, or this many. */
+const FAIR_SAMPLE = 5;
+const MIN_TO_RANK = 3;
+/** One loss is good to a few metres, or to about a second's sailing on a fast boat. */
+const LOSS_NOISE = {leastM: 3, s: 1.2};
+const STANDS_OUT = 2;
+
+const meanOf = (legs: Leg[], field: keyof Pace): number | null => {
+  const known = legs.filter(leg => leg[field] !== null);
+  const durationS = sumOf(known, leg => leg.durationS);
+  return durationS > 0
+    ? sumOf(known, leg => leg[field]! * leg.durationS) / durationS
+    : null;
+};
+
 const paceOf = (legs: Leg[]): Pace | null => {
   const durationS = sumOf(legs, leg => leg.durationS);
-  const mean = (field: keyof Pace) =>
-    sumOf(legs, leg => leg[field] * leg.durationS) / durationS;
   return durationS > 0
     ? {
         durationS,
-        avgSogKn: mean('avgSogKn'),
-        vmgKn: Math.abs(mean('vmgKn')),
-        windAngleDeg: mean('windAngleDeg'),
+        avgSogKn: meanOf(legs, 'avgSogKn')!,
+        vmgKn: Math.abs(meanOf(legs, 'vmgKn')!),
+        windAngleDeg: meanOf(legs, 'windAngleDeg')!,
+        windKn: meanOf(legs, 'windKn'),
+        heelDeg: meanOf(legs, 'heelDeg'),
       }
     : null;
 };
@@ -57,22 +79,45 @@ const sideFigures = (legs: Leg[]): SideFigures => ({
   downwind: paceOf(legs.filter(({pointOfSail}) => pointOfSail === 'downwind')),
 });
 
-const isCosted = (manoeuvre: Manoeuvre): manoeuvre is CostedManoeuvre =>
-  manoeuvre.lossM !== null;
+/** In whole metres, as they are listed, so that the list adds up to the average. */
+export const listedLossM = (lossM: number): number => Math.round(lossM) + 0;
 
-const manoeuvreFigures = (manoeuvres: Manoeuvre[]): ManoeuvreFigures => {
-  const costed = manoeuvres.filter(isCosted);
-  const best = bestOf(costed, ({lossM}) => -lossM);
-  const worst = bestOf(costed, ({lossM}) => lossM);
+const manoeuvreFigures = (
+  manoeuvres: Manoeuvre[],
+  pace: Pace | null,
+): ManoeuvreFigures => {
+  const count = manoeuvres.length;
+  const costed = manoeuvres.filter(
+    (manoeuvre): manoeuvre is CostedManoeuvre => manoeuvre.lossM !== null,
+  );
+  const measured = costed.length;
+  const totalM = sumOf(costed, ({lossM}) => listedLossM(lossM));
+  const fair =
+    measured >= FAIR_SAMPLE ||
+    (measured === count ? count > 0 : measured > 1 && measured * 2 >= count);
+  const noiseM = Math.max(
+    LOSS_NOISE.leastM,
+    LOSS_NOISE.s * MPS_PER_KN * (pace?.avgSogKn ?? 0),
+  );
+  const furthest = (way: number) => {
+    const one = bestOf(costed, ({lossM}) => way * lossM);
+    if (!one || !fair || measured < MIN_TO_RANK) {
+      return null;
+    }
+    const rest = spreadOf(
+      costed.filter(other => other !== one).map(({lossM}) => lossM),
+    );
+    const outM = way * (one.lossM - rest.mean);
+    return outM >= STANDS_OUT * Math.max(noiseM, rest.deviation) ? one : null;
+  };
+  const [best, worst] = [furthest(-1), furthest(1)];
   return {
-    count: manoeuvres.length,
-    measured: costed.length,
-    avgLossM:
-      costed.length > 0
-        ? sumOf(costed, ({lossM}) => lossM) / costed.length
-        : null,
-    best: best === worst ? null : best,
-    worst: best === worst ? null : worst,
+    count,
+    measured,
+    avgLossM: fair ? totalM / measured : null,
+    // Ground gained beyond the noise came from a gust or a shift, and not from the crew.
+    best: best && best.lossM >= -noiseM ? best : null,
+    worst: worst && worst.lossM >= STANDS_OUT * noiseM ? worst : null,
   };
 };
 
@@ -80,19 +125,22 @@ const manoeuvreFigures = (manoeuvres: Manoeuvre[]): ManoeuvreFigures => {
 export const sailFigures = ({legs, manoeuvres}: AnalysedSail): SailFigures => {
   const ofKind = (wanted: Manoeuvre['kind']) =>
     manoeuvres.filter(({kind}) => kind === wanted);
-  const tacks = ofKind('tack');
-  // A tack with a measured loss went from close-hauled to close-hauled, as all do on a beat.
-  const beatOnly = legs.every(({pointOfSail}) => pointOfSail === 'upwind');
-  const anglesDeg = (beatOnly ? tacks : tacks.filter(isCosted)).map(
-    ({angleDeg}) => angleDeg,
+  const both = sideFigures(legs);
+  const port = sideFigures(legs.filter(({side}) => side === 'port'));
+  const starboard = sideFigures(legs.filter(({side}) => side === 'starboard'));
+  const beats = [port, starboard].flatMap(({upwind}) =>
+    upwind && upwind.durationS >= MIN_BEAT_S ? upwind : [],
   );
   return {
-    port: sideFigures(legs.filter(({side}) => side === 'port')),
-    starboard: sideFigures(legs.filter(({side}) => side === 'starboard')),
-    both: sideFigures(legs),
-    tackingAngleDeg: anglesDeg.length > 0 ? median(anglesDeg) : null,
-    tacks: manoeuvreFigures(tacks),
-    gybes: manoeuvreFigures(ofKind('gybe')),
+    port,
+    starboard,
+    both,
+    tackingAngleDeg:
+      beats.length === 2
+        ? sumOf(beats, ({windAngleDeg}) => Math.round(windAngleDeg))
+        : null,
+    tacks: manoeuvreFigures(ofKind('tack'), both.upwind),
+    gybes: manoeuvreFigures(ofKind('gybe'), both.downwind),
     quickTacks: ofKind('quickTack').length,
   };
 };

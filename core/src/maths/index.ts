@@ -16,6 +16,13 @@ export const quantile = (values: ArrayLike<number>, share: number): number =>
 export const median = (values: ArrayLike<number>): number =>
   quantile(values, 0.5);
 
+/** The mean and standard deviation of a sample of two or more. */
+export const spreadOf = (values: readonly number[]) => {
+  const mean = sumOf(values, value => value) / values.length;
+  const squares = sumOf(values, value => (value - mean) ** 2);
+  return {mean, deviation: Math.sqrt(squares / (values.length - 1))};
+};
+
 /** The item with the highest score; `null` if there are none. */
 export const bestOf = <Item>(
   items: readonly Item[],

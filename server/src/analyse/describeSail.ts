@@ -1,87 +1,73 @@
-import type {AnalysedSail} from '@sailtrack/core/analysis';
+import {type AnalysedSail, windQuestion} from '@sailtrack/core/analysis';
 import {
+  aboutStart,
+  debriefOf,
+  type Finding,
   FINDING_TEXTS,
-  type FindingFormats,
-  findings,
   findingValues,
-  sailFigures,
 } from '@sailtrack/core/debrief';
+import {timeZoneAt} from '@sailtrack/core/time';
+import {fixAt} from '@sailtrack/core/track';
 import {inEnglish} from './english';
+import {FORMATS} from './formats';
+import {polarTable, sidesTable} from './tables';
 
-const FORMATS: FindingFormats = {
-  metres: metres => `${Math.round(metres)} m`,
-  nauticalMiles: nm => `${nm.toFixed(2)} nm`,
-  knots: kn => `${kn.toFixed(1)} kn`,
-  time: ms => new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short'}),
-};
-
-const spanOf = (seconds: number): string => {
-  const minutes = Math.round(seconds / 60);
-  if (seconds < 60) {
-    return `${Math.round(seconds)} s`;
-  }
-  return minutes < 60
-    ? `${minutes} min`
-    : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
-};
-
-const summary = (sail: AnalysedSail): string[] => {
-  const {wind} = sail;
+const summary = (sail: AnalysedSail, timeZone?: string): string[] => {
   const began = new Date(sail.startedAt).toLocaleString('en-GB', {
     dateStyle: 'medium',
     timeStyle: 'long',
+    timeZone,
   });
-  const lines = [
-    `${began}, ${spanOf(sail.durationS)}`,
-    `${FORMATS.nauticalMiles(sail.distanceNm)}, top speed ${FORMATS.knots(sail.maxSogKn)}`,
+  return [
+    `${began}, ${FORMATS.duration(sail.durationS)}`,
+    `${FORMATS.distance(sail.distanceNm)}, top speed ${FORMATS.speed(sail.maxSogKn)}`,
   ];
-  const source = wind?.source === 'entered' ? 'as entered' : 'from the track';
-  return wind
-    ? [...lines, `Wind ${Math.round(wind.fromDeg) % 360}°, ${source}`]
-    : lines;
 };
 
-const sentences = (sail: AnalysedSail): string[] =>
-  findings(sail).map(finding => {
-    const text = inEnglish(
-      FINDING_TEXTS[finding.id],
-      findingValues(finding, FORMATS),
-    );
-    return finding.id === 'noBeat' ? `${text} (Use --wind DEG.)` : text;
-  });
-
-const sideTable = (sail: AnalysedSail): string[] => {
-  const figures = sailFigures(sail);
-  const rows = (['upwind', 'downwind'] as const).flatMap(point =>
-    (['port', 'starboard'] as const).flatMap(side => {
-      const pace = figures[side][point];
-      return pace
-        ? [
-            [
-              `${point} on ${side}`,
-              spanOf(pace.durationS),
-              FORMATS.knots(pace.avgSogKn),
-              FORMATS.knots(pace.vmgKn),
-              `${Math.round(pace.windAngleDeg)}°`,
-            ],
-          ]
-        : [];
-    }),
-  );
-  return rows.length > 0
-    ? [['', 'time', 'speed', 'VMG', 'to wind'], ...rows].map(
-        ([name, ...cells]) =>
-          name.padEnd(21) + cells.map(cell => cell.padStart(12)).join(''),
-      )
+const askForWind = (sail: AnalysedSail, said: Finding[]): string[] => {
+  const degs = windQuestion(sail)
+    ?.choices.map(({answerDeg}) => answerDeg)
+    .sort((a, b) => a - b);
+  if (degs) {
+    const choices = degs.map(FORMATS.direction).join(' or ');
+    return [`Did it blow from roughly ${choices}? Say with --wind-near DEG.`];
+  }
+  return said.some(({id}) => id === 'noBeat')
+    ? ['Give the wind with --wind DEG.']
     : [];
 };
 
-/** The sail in sailor's words, with times in this computer's zone. */
+/** The sail in sailor's words, with times as they were where it was sailed. */
 export const describeSail = (
   title: string | null,
   sail: AnalysedSail,
-): string =>
-  [[title ?? 'Sail', ...summary(sail)], sentences(sail), sideTable(sail)]
+): string => {
+  const timeZone = timeZoneAt(fixAt(sail.track[0], 0));
+  const time = (ms: number) =>
+    new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short', timeZone});
+  const sentence = (finding: Finding) =>
+    inEnglish(
+      FINDING_TEXTS[finding.id],
+      findingValues(finding, {...FORMATS, time}),
+    );
+  const {sailing, wind, sides, figures} = debriefOf(sail);
+  return [
+    [title ?? 'Sail', ...summary(sail, timeZone)],
+    [
+      // The summary has the distance.
+      ...sailing.filter(({id}) => id !== 'distance').map(sentence),
+      ...askForWind(sail, sailing),
+    ],
+    // A lone start is among the findings.
+    (sail.starts.length > 1 ? sail.starts : []).map(
+      start =>
+        `Gun at ${time(Date.parse(start.gunAt))}. ${sentence(aboutStart(start)[0])}`,
+    ),
+    wind.map(sentence),
+    [...sidesTable(figures), ...sides.map(sentence)],
+    polarTable(sail),
+  ]
     .filter(lines => lines.length > 0)
     .map(lines => lines.join('\n'))
     .join('\n\n');
+};
