@@ -1,4 +1,4 @@
-import {model} from 'geomagnetism';
+import geomagnetism from 'geomagnetism';
 import {clamp} from '../../maths';
 import type {LatLon} from '../../geo';
 
@@ -8,4 +8,5 @@ const LAST_MS = Date.UTC(2029, 10);
 
 /** What to add to a magnetic direction to make it true, by the World Magnetic Model. */
 export const variationDeg = ({lat, lon}: LatLon, t: number): number =>
-  model(new Date(clamp(t, FIRST_MS, LAST_MS))).point([lat, lon]).decl;
+  geomagnetism.model(new Date(clamp(t, FIRST_MS, LAST_MS))).point([lat, lon])
+    .decl;
