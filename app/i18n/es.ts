@@ -432,7 +432,7 @@ export const es = {
   'finding.windTrend':
     'Roló unos {degrees}° a la {direction, select, left {izquierda} other {derecha}}, del {firstDeg} al {lastDeg}, {oscillated, select, true {con oscilaciones} other {sin oscilación clara}}.',
   'finding.windWandered':
-    'Varió entre unos {leftDeg} y {rightDeg}, {oscillated, select, true {con oscilaciones} other {sin oscilaciones más rápidas}}.',
+    'Varió entre unos {leftDeg} y {rightDeg}{oscillated, select, true {, con oscilaciones} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Osciló, sin tendencia clara.} other {No mostró tendencia ni oscilación claras.}}',
   'finding.windVariable': 'Fue muy variable, así que una sola cifra dice poco.',

@@ -431,7 +431,7 @@ export const fr = {
   'finding.windTrend':
     'Il a tourné d’environ {degrees}° à {direction, select, left {gauche} other {droite}}, du {firstDeg} au {lastDeg}, {oscillated, select, true {en oscillant} other {sans oscillation nette}}.',
   'finding.windWandered':
-    'Il a évolué entre le {leftDeg} et le {rightDeg} environ, {oscillated, select, true {en oscillant} other {sans oscillation plus rapide}}.',
+    'Il a évolué entre le {leftDeg} et le {rightDeg} environ{oscillated, select, true {, en oscillant} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Il a oscillé, sans tendance nette.} other {Ni tendance ni oscillation nettes.}}',
   'finding.windVariable':

@@ -425,7 +425,7 @@ export const it = {
   'finding.windTrend':
     'È ruotato di circa {degrees}° a {direction, select, left {sinistra} other {destra}}, da {firstDeg} a {lastDeg}, {oscillated, select, true {oscillando} other {senza oscillazioni chiare}}.',
   'finding.windWandered':
-    'È variato tra circa {leftDeg} e {rightDeg}, {oscillated, select, true {oscillando} other {senza oscillazioni più rapide}}.',
+    'È variato tra circa {leftDeg} e {rightDeg}{oscillated, select, true {, oscillando} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Ha oscillato, senza una tendenza chiara.} other {Nessuna tendenza né oscillazione chiara.}}',
   'finding.windVariable':

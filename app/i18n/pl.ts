@@ -423,7 +423,7 @@ export const pl = {
   'finding.windTrend':
     'Skręcił o około {degrees}° w {direction, select, left {lewo} other {prawo}}, z {firstDeg} na {lastDeg}, {oscillated, select, true {oscylując po drodze} other {bez wyraźnych oscylacji}}.',
   'finding.windWandered':
-    'Wędrował mniej więcej między {leftDeg} a {rightDeg}, {oscillated, select, true {oscylując po drodze} other {bez szybszych oscylacji}}.',
+    'Wędrował mniej więcej między {leftDeg} a {rightDeg}{oscillated, select, true {, oscylując po drodze} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Oscylował, bez wyraźnego trendu.} other {Bez wyraźnego trendu ani oscylacji.}}',
   'finding.windVariable':

@@ -430,7 +430,7 @@ export const pt = {
   'finding.windTrend':
     'Rodou cerca de {degrees}° para a {direction, select, left {esquerda} other {direita}}, de {firstDeg} para {lastDeg}, {oscillated, select, true {oscilando pelo caminho} other {sem oscilação clara}}.',
   'finding.windWandered':
-    'Variou entre cerca de {leftDeg} e {rightDeg}, {oscillated, select, true {oscilando pelo caminho} other {sem oscilação mais rápida}}.',
+    'Variou entre cerca de {leftDeg} e {rightDeg}{oscillated, select, true {, oscilando pelo caminho} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Oscilou, sem tendência clara.} other {Não mostrou tendência nem oscilação claras.}}',
   'finding.windVariable': 'Foi muito variável, por isso um só valor diz pouco.',

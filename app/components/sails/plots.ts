@@ -10,14 +10,19 @@ const MIN_WIND_SWING_DEG = 10;
 const valuesOf = (curves: Curve[]) =>
   curves.flatMap(({samples}) => samples.map(({value}) => value));
 
-const fromZero = (curves: Curve[], range: TimeRange): Plotted => ({
+const fromZero = (curves: Curve[], range: TimeRange, atLeast = 1): Plotted => ({
   curves,
   range,
   min: 0,
-  max: Math.ceil(Math.max(1, ...valuesOf(curves))),
+  max: Math.ceil(Math.max(atLeast, ...valuesOf(curves))),
 });
 
-export const speedPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>
+/** Its scale takes in the top speed, which the plotted averages fall short of. */
+export const speedPlot = (
+  series: SeriesPoint[][],
+  range: TimeRange,
+  maxSogKn: number,
+): Plotted =>
   fromZero(
     series.map(line => ({
       color: 'accent',
@@ -25,6 +30,7 @@ export const speedPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>
       samples: line.map(({t, sogKn}) => ({t, value: sogKn})),
     })),
     range,
+    Math.max(1, maxSogKn),
   );
 
 export const vmgPlot = (series: SeriesPoint[][], range: TimeRange): Plotted =>

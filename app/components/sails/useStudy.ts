@@ -40,6 +40,6 @@ export const useStudy = (
       range,
       series: sailSeries(analysed, CHART_POINTS),
       coarseSeries,
-      speeds: speedPlot(coarseSeries, range),
+      speeds: speedPlot(coarseSeries, range, analysed.maxSogKn),
     };
   }, [whole, stretch]);

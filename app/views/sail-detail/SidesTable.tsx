@@ -1,6 +1,6 @@
 import type {Side} from '@sailtrack/core/analysis';
 import type {Pace, SailFigures, SideFigures} from '@sailtrack/core/debrief';
-import type {FC, ReactNode} from 'react';
+import {type FC, Fragment, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {messages as sailMessages} from '../../components/sails/messages';
 import {UNKNOWN, useFormat} from '../../locale/format';
@@ -27,21 +27,19 @@ const ALL_FIELDS: (keyof Pace)[] = [
   'heelDeg',
 ];
 
+/** VMG means nothing on a reach. */
 const GROUPS: {
   key: keyof SideFigures;
   title: keyof typeof messages;
   fields: (keyof Pace)[];
 }[] = [
+  {key: 'upwind', title: 'upwind', fields: ALL_FIELDS},
   {
-    key: 'upwind',
-    title: 'upwind',
-    fields: ALL_FIELDS,
+    key: 'reach',
+    title: 'reach',
+    fields: ALL_FIELDS.filter(field => field !== 'vmgKn'),
   },
-  {
-    key: 'downwind',
-    title: 'downwind',
-    fields: ALL_FIELDS,
-  },
+  {key: 'downwind', title: 'downwind', fields: ALL_FIELDS},
   {key: 'all', title: 'sides.all', fields: ['durationS', 'avgSogKn']},
 ];
 
@@ -101,36 +99,44 @@ export const SidesTable: FC<SidesTableProps> = ({figures, notes}) => {
     );
   };
 
+  const {tackingAngleDeg} = figures;
+  const upwindNotes =
+    tackingAngleDeg === null
+      ? notes
+      : [
+          text(messages['sides.tackingAngle'], {
+            angle: format.angle(tackingAngleDeg),
+          }),
+          ...notes,
+        ];
+
   return (
     <Section title={text(messages.sides)}>
       {GROUPS.filter(({key}) => figures.both[key]).map(
         ({key, title, fields}) => (
-          <View key={key} role="table" aria-label={text(messages[title])}>
-            {row(<Text variant="label">{text(messages[title])}</Text>, side => (
-              <SideKey side={side} />
-            ))}
-            {fields
-              .filter(field => valueOf(figures.both[key], field) !== null)
-              .map(field =>
-                row(
-                  <Text>{text(FIELDS[field].name)}</Text>,
-                  side => figure(figures[side][key], field),
-                  field,
+          <Fragment key={key}>
+            <View role="table" aria-label={text(messages[title])}>
+              {row(
+                <Text variant="label">{text(messages[title])}</Text>,
+                side => (
+                  <SideKey side={side} />
                 ),
               )}
-          </View>
+              {fields
+                .filter(field => valueOf(figures.both[key], field) !== null)
+                .map(field =>
+                  row(
+                    <Text>{text(FIELDS[field].name)}</Text>,
+                    side => figure(figures[side][key], field),
+                    field,
+                  ),
+                )}
+            </View>
+            {key === 'upwind' &&
+              upwindNotes.map(note => <Text key={note}>{note}</Text>)}
+          </Fragment>
         ),
       )}
-      {figures.tackingAngleDeg !== null && (
-        <Text>
-          {text(messages['sides.tackingAngle'], {
-            angle: format.angle(figures.tackingAngleDeg),
-          })}
-        </Text>
-      )}
-      {notes.map(note => (
-        <Text key={note}>{note}</Text>
-      ))}
     </Section>
   );
 };

@@ -54,7 +54,7 @@ export const aboutTacks = (
       ? say('worstTack', {turnAt: worst.t, lossM: listedLossM(worst.lossM)})
       : []),
     ...(avgLossM === null ? [] : aboutSlowTack(sail)),
-    ...(quickTacks > count ? say('quickTacks', {count: quickTacks}) : []),
+    ...(quickTacks > 0 ? say('quickTacks', {count: quickTacks}) : []),
   ];
 };
 

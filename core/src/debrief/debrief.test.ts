@@ -75,6 +75,10 @@ describe('tacks', () => {
     expect(losing(9, 9, null, null, null).sailing[0].id).toBe('tacks');
   });
 
+  it('have no average where gains and losses only cancel out', () => {
+    expect(losing(20, -14, 9, -12, 2).sailing[0].id).toBe('tacks');
+  });
+
   it('have a worst only where one stands out of the noise', () => {
     expect(losing(0, 1, 2, -1).figures.tacks).toMatchObject({
       best: null,
@@ -89,7 +93,7 @@ describe('tacks', () => {
 
   it('have no best that a gust made', () => {
     expect(losing(12, 14, 13, 3).figures.tacks.best?.lossM).toBe(3);
-    expect(losing(12, 14, 13, -9).figures.tacks.best).toBeNull();
+    expect(losing(22, 24, 23, 22, -9).figures.tacks.best).toBeNull();
   });
 });
 

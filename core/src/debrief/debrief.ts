@@ -72,12 +72,12 @@ const aboutSailing = (
   }
   const first = [
     ...aboutTacks(sail, figures),
+    ...aboutGybes(figures),
     ...start,
     ...sides.filter(({id}) => id === 'fasterSide'),
   ];
   const {all} = figures.both;
   const plainer = [
-    ...aboutGybes(figures),
     ...aboutAngle(figures),
     ...distance,
     ...(all ? say('average', {sogKn: all.avgSogKn}) : []),

@@ -17,6 +17,7 @@ export interface Pace {
 export interface SideFigures {
   all: Omit<Pace, 'vmgKn'> | null;
   upwind: Pace | null;
+  reach: Omit<Pace, 'vmgKn'> | null;
   downwind: Pace | null;
 }
 
@@ -26,7 +27,7 @@ export interface ManoeuvreFigures {
   count: number;
   /** How many have a loss that could be measured. */
   measured: number;
-  /** Of those; `null` where they are too few to speak for the rest. */
+  /** Of those; `null` where they are too few, or too scattered, to speak for the rest. */
   avgLossM: number | null;
   /** Each is `null` unless it stands out from the rest by more than noise. */
   best: CostedManoeuvre | null;
@@ -46,6 +47,8 @@ export interface SailFigures extends Record<Side, SideFigures> {
 const MIN_BEAT_S = 60;
 /** An average speaks for them all if half were measured, or this many. */
 const FAIR_SAMPLE = 5;
+/** An average with a bigger standard error than both is made of gusts and shifts. */
+const MAX_ERROR = {m: 2, share: 0.5};
 const MIN_TO_RANK = 3;
 /** One loss is good to a few metres, or to about a second's sailing on a fast boat. */
 const LOSS_NOISE = {leastM: 3, s: 1.2};
@@ -76,6 +79,7 @@ const paceOf = (legs: Leg[]): Pace | null => {
 const sideFigures = (legs: Leg[]): SideFigures => ({
   all: paceOf(legs),
   upwind: paceOf(legs.filter(({pointOfSail}) => pointOfSail === 'upwind')),
+  reach: paceOf(legs.filter(({pointOfSail}) => pointOfSail === 'reach')),
   downwind: paceOf(legs.filter(({pointOfSail}) => pointOfSail === 'downwind')),
 });
 
@@ -91,10 +95,16 @@ const manoeuvreFigures = (
     (manoeuvre): manoeuvre is CostedManoeuvre => manoeuvre.lossM !== null,
   );
   const measured = costed.length;
-  const totalM = sumOf(costed, ({lossM}) => listedLossM(lossM));
-  const fair =
+  const {mean, deviation} = spreadOf(
+    costed.map(({lossM}) => listedLossM(lossM)),
+  );
+  const enough =
     measured >= FAIR_SAMPLE ||
     (measured === count ? count > 0 : measured > 1 && measured * 2 >= count);
+  const drowned =
+    deviation / Math.sqrt(measured) >
+    Math.max(MAX_ERROR.m, MAX_ERROR.share * mean);
+  const fair = enough && !drowned;
   const noiseM = Math.max(
     LOSS_NOISE.leastM,
     LOSS_NOISE.s * MPS_PER_KN * (pace?.avgSogKn ?? 0),
@@ -114,7 +124,7 @@ const manoeuvreFigures = (
   return {
     count,
     measured,
-    avgLossM: fair ? totalM / measured : null,
+    avgLossM: fair ? mean : null,
     // Ground gained beyond the noise came from a gust or a shift, and not from the crew.
     best: best && best.lossM >= -noiseM ? best : null,
     worst: worst && worst.lossM >= STANDS_OUT * noiseM ? worst : null,

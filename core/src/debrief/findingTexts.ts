@@ -28,7 +28,7 @@ export const FINDING_TEXTS = {
   slowTack:
     'One whose loss could not be measured, at {turnAt}, took {recoveryS} to get back to speed.',
   quickTacks:
-    '{count, plural, one {# quick tack} other {# quick tacks}}, too close together to measure.',
+    '{count, plural, one {# quick tack, too close to another turn} other {# quick tacks, too close together}} to measure.',
   gybes: '{count, plural, one {# gybe} other {# gybes}}.',
   gybesCost:
     '{count, plural, one {# gybe} other {# gybes}}, costing {cheap, select, true {under} other {about}} {lossM}{count, plural, =1 {} other { each on average}}.',
@@ -57,7 +57,7 @@ export const FINDING_TEXTS = {
   windTrend:
     'It went about {degrees}° to the {direction, select, left {left} other {right}}, from {firstDeg} to {lastDeg}, {oscillated, select, true {oscillating on the way} other {with no clear oscillation}}.',
   windWandered:
-    'It wandered between about {leftDeg} and {rightDeg}, {oscillated, select, true {oscillating on the way} other {with no quicker oscillation}}.',
+    'It wandered between about {leftDeg} and {rightDeg}{oscillated, select, true {, oscillating on the way} other {}}.',
   windHeld:
     '{oscillated, select, true {It oscillated, with no clear trend.} other {It showed no clear trend or oscillation.}}',
   windVariable: 'It was very variable, so that one figure says little.',

@@ -1,5 +1,5 @@
 import {type AnalysedSail, polarsByWind} from '@sailtrack/core/analysis';
-import type {SailFigures} from '@sailtrack/core/debrief';
+import type {Pace, SailFigures} from '@sailtrack/core/debrief';
 import {sumOf} from '@sailtrack/core/maths';
 import {FORMATS} from './formats';
 
@@ -26,7 +26,7 @@ const table = (headings: string[], rows: string[][]): string[] => {
 export const sidesTable = (figures: SailFigures): string[] =>
   table(
     ['', 'time', 'speed', 'VMG', 'to wind', 'breeze', 'heel'],
-    (['upwind', 'downwind'] as const).flatMap(point =>
+    (['upwind', 'reach', 'downwind'] as const).flatMap(point =>
       (['port', 'starboard'] as const).flatMap(side => {
         const pace = figures[side][point];
         return pace
@@ -35,7 +35,7 @@ export const sidesTable = (figures: SailFigures): string[] =>
                 `${point} on ${side}`,
                 duration(pace.durationS),
                 speed(pace.avgSogKn),
-                speed(pace.vmgKn),
+                point === 'reach' ? '' : speed((pace as Pace).vmgKn),
                 angle(pace.windAngleDeg),
                 pace.windKn === null ? '' : windSpeed(pace.windKn),
                 pace.heelDeg === null ? '' : angle(pace.heelDeg),
@@ -47,19 +47,23 @@ export const sidesTable = (figures: SailFigures): string[] =>
   );
 
 /** Coarser than the app's drawing, to fit a line. */
-const SECTORS_DEG = [30, 60, 90, 120, 150];
-const SECTOR_DEG = 30;
+const SECTORS_DEG = [
+  [0, 60],
+  [60, 90],
+  [90, 120],
+  [120, 150],
+  [150, 180],
+];
 
 /** Average speed by the wind's strength and angle, both sides together. */
 export const polarTable = (sail: AnalysedSail): string[] =>
   table(
-    ['breeze', ...SECTORS_DEG.map(deg => `${deg}–${deg + SECTOR_DEG}°`)],
+    ['breeze', ...SECTORS_DEG.map(([from, to]) => `${from}–${to}°`)],
     polarsByWind(sail).map(({fromKn, toKn, points}) => [
       `${fromKn}–${windSpeed(toKn)}`,
-      ...SECTORS_DEG.map(deg => {
+      ...SECTORS_DEG.map(([from, to]) => {
         const held = points.filter(
-          ({windAngleDeg}) =>
-            deg <= windAngleDeg && windAngleDeg < deg + SECTOR_DEG,
+          ({windAngleDeg}) => from <= windAngleDeg && windAngleDeg < to,
         );
         const heldS = sumOf(held, ({durationS}) => durationS);
         return heldS > 0
