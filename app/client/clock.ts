@@ -1,4 +1,5 @@
 import {clamp} from '@sailtrack/core/maths';
+import {isoTime} from '@sailtrack/core/time';
 
 // Of two changes the server keeps the later, so a phone whose clock is wrong must not date its own.
 
@@ -16,5 +17,17 @@ export const noteServerDate = (date: unknown, sentAt: number) => {
   }
 };
 
-/** By the phone's clock, put right if the server's last reply showed it to be wrong. */
-export const serverNowMs = () => Date.now() + clockErrorMs;
+let lastChangeMs = 0;
+
+/**
+ * Now, by the phone's clock put right if the server's last reply showed it to be wrong, but later
+ * than every change before it, even if the clock has been set back.
+ */
+export const nextChangeTime = (latestStored = '') => {
+  lastChangeMs = Math.max(
+    Date.now() + clockErrorMs,
+    lastChangeMs + 1,
+    Date.parse(latestStored) + 1 || 0,
+  );
+  return isoTime(lastChangeMs);
+};

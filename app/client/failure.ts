@@ -7,6 +7,7 @@ export type FailureCode =
   /** A reply that is not our server's word, such as a Wi-Fi login page. */
   | 'unconfirmed'
   | 'disk_full'
+  | 'newer_data'
   | 'file_missing'
   | 'empty_track'
   | 'unknown';
@@ -39,3 +40,10 @@ export const isRefusal = ({status}: Failure) =>
 /** The server says that it is not there, or not for this sailor to see. */
 export const isGone = (error: unknown) =>
   [403, 404, 410].includes(failureOf(error).status ?? 0);
+
+/** For a change that has lost its point when what it changes is gone. */
+export const unlessGone = (error: unknown) => {
+  if (!isGone(error)) {
+    throw error;
+  }
+};

@@ -1,13 +1,12 @@
 import type {Session} from '@sailtrack/core/api/accounts';
+import {defineFormat} from '../device/formats';
 import {eraseSecret, readSecret, writeSecret} from '../device/keychain';
-import {parseJson} from '../helpers/json';
 import {withLock} from '../helpers/lock';
 import type {Account} from './account';
 import {type Failure, FailureError, failureOf} from './failure';
 import {assertConfirmed, callServer} from './http';
 
 interface Tokens extends Pick<Session, 'token' | 'refreshToken'> {
-  version: 1;
   /** Names the account, so that its tokens never go to another's server. */
   folder: string;
 }
@@ -19,19 +18,18 @@ interface Holder {
   refreshing?: Promise<string>;
 }
 
+const FORMAT = defineFormat<Tokens>();
+
 let holder: Holder | null = null;
 
 const inKeychain = <Result>(task: () => Promise<Result>) =>
   withLock('keychain', task);
 
 const readTokens = () =>
-  inKeychain(async () => parseJson<Tokens>(await readSecret('session')));
-
-export const isSignedIn = (account: Account) =>
-  holder?.account.folder === account.folder;
+  inKeychain(async () => FORMAT.parse(await readSecret('session')));
 
 const holderOf = (account: Account) => {
-  if (!holder || !isSignedIn(account)) {
+  if (holder?.account.folder !== account.folder) {
     throw new FailureError('unauthorized');
   }
   return holder;
@@ -49,8 +47,8 @@ export const storeTokens = async (
   {folder}: Account,
   {token, refreshToken}: Session,
 ) => {
-  const tokens: Tokens = {version: 1, folder, token, refreshToken};
-  await inKeychain(() => writeSecret('session', JSON.stringify(tokens)));
+  const tokens: Tokens = {folder, token, refreshToken};
+  await inKeychain(() => writeSecret('session', FORMAT.print(tokens)));
   return tokens;
 };
 

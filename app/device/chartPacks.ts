@@ -7,6 +7,9 @@ import {DETAIL_ZOOM, HARBOUR_ZOOM} from '@sailtrack/core/chart';
 import {isoNow} from '@sailtrack/core/time';
 import type {Bounds} from '@sailtrack/core/track';
 import type {ChartPack, PackListener} from './chartPacks.types';
+import {defineFormat} from './formats';
+
+const METADATA = defineFormat<{savedAt: string}>();
 
 /** The percentage is of the files known so far: 100 once the style has come, and on Android NaN before. */
 const progressOf = (status?: OfflinePackStatus) =>
@@ -15,11 +18,12 @@ const progressOf = (status?: OfflinePackStatus) =>
     : Math.min(0.99, (status?.percentage || 0) / 100);
 
 const packOf = (pack: OfflinePack, status?: OfflinePackStatus): ChartPack => {
+  const {metadata} = pack;
   const [west, south, east, north] = pack.bounds;
   return {
     id: pack.id,
     bounds: {west, south, east, north},
-    savedAt: String(pack.metadata.savedAt),
+    savedAt: METADATA.upgrade(metadata, Number(metadata.version ?? 1)).savedAt,
     bytes: status?.completedResourceSize ?? 0,
     progress: progressOf(status),
   };
@@ -46,7 +50,7 @@ export const createPack = async (
         bounds: [west, south, east, north],
         minZoom: DETAIL_ZOOM,
         maxZoom: HARBOUR_ZOOM,
-        metadata: {savedAt: isoNow()},
+        metadata: {version: METADATA.version, savedAt: isoNow()},
       },
       ignore,
       ignore,

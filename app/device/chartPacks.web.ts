@@ -8,9 +8,10 @@ import {
 } from '@sailtrack/core/chart';
 import {isoNow} from '@sailtrack/core/time';
 import type {Bounds} from '@sailtrack/core/track';
-import {type DBSchema, openDB} from 'idb';
+import type {DBSchema} from 'idb';
 import {newId} from '../helpers/id';
 import type {ChartPack, PackListener} from './chartPacks.types';
+import {openDatabase} from './database.web';
 
 interface StoredPack extends ChartPack {
   serverUrl: string;
@@ -24,11 +25,9 @@ interface Schema extends DBSchema {
 
 const BATCH = 48;
 
-const database = openDB<Schema>('sailtrack-chart', 1, {
-  upgrade: created => {
-    created.createObjectStore('packs', {keyPath: 'id'});
-    created.createObjectStore('files');
-  },
+const database = openDatabase<Schema>('sailtrack-chart', created => {
+  created.createObjectStore('packs', {keyPath: 'id'});
+  created.createObjectStore('files');
 });
 
 const urlsOf = ({serverUrl, bounds}: StoredPack) => [

@@ -64,7 +64,13 @@ export const readChunks = async (
   }
   const stream = await fs.readStream(file, 'utf8', CHUNK_BYTES);
   await new Promise<void>((resolve, reject) => {
-    stream.onData(chunk => onChunk(chunk as string));
+    stream.onData(chunk => {
+      try {
+        onChunk(chunk as string);
+      } catch (error) {
+        reject(error);
+      }
+    });
     stream.onError(reject);
     stream.onEnd(resolve);
     stream.open();

@@ -1,5 +1,6 @@
-import {type DBSchema, type IDBPObjectStore, openDB} from 'idb';
+import type {DBSchema, IDBPObjectStore} from 'idb';
 import once from 'lodash/once';
+import {openDatabase} from './database.web';
 
 // A file is the pieces written to its path, in order, so that an append is one insert.
 
@@ -13,12 +14,11 @@ interface Schema extends DBSchema {
 
 type Pieces = IDBPObjectStore<Schema, ['pieces'], 'pieces', 'readwrite'>;
 
-const database = openDB<Schema>('sailtrack-files', 1, {
-  upgrade: created =>
-    created
-      .createObjectStore('pieces', {autoIncrement: true})
-      .createIndex('path', 'path'),
-});
+const database = openDatabase<Schema>('sailtrack-files', created =>
+  created
+    .createObjectStore('pieces', {autoIncrement: true})
+    .createIndex('path', 'path'),
+);
 
 const inside = (folder: string) =>
   IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);

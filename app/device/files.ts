@@ -1,6 +1,6 @@
-import {parseJson} from '../helpers/json';
 import {withLock} from '../helpers/lock';
 import * as disk from './disk';
+import {type Format, hasMetNewerData, refuseNewerData} from './formats';
 
 // The app's own files. Paths are relative, such as `recordings/a.log`, and folders are made as
 // needed. Calls on one path run in the order made. None of them depends on a timer.
@@ -13,6 +13,9 @@ const inOrder = <Result>(path: string, task: () => Promise<Result>) =>
   withLock(path, task).catch((error: Error) => {
     throw disk.isFull(error) ? new DiskFullError(error.message) : error;
   });
+
+const replacing = (path: string, task: () => Promise<void>) =>
+  inOrder(path, async () => (hasMetNewerData() ? refuseNewerData() : task()));
 
 export const fileExists = (path: string) =>
   inOrder(path, () => disk.exists(path));
@@ -41,18 +44,23 @@ export const readLines = async (
 
 /** Replaces the file. However the write ends, the file holds the old text or the new, whole. */
 export const writeText = (path: string, text: string) =>
-  inOrder(path, () => disk.write(path, text));
+  replacing(path, () => disk.write(path, text));
 
 /** Constant work. A kill or a full disk may leave only the first part of `text` in the file. */
 export const appendText = (path: string, text: string) =>
   inOrder(path, () => disk.append(path, text));
 
 /** `null` when the file is missing or damaged. */
-export const readJson = async <Value>(path: string) =>
-  parseJson<Value>(await readText(path));
+export const readJson = async <Value extends object>(
+  path: string,
+  format: Format<Value>,
+) => format.parse(await readText(path));
 
-export const writeJson = (path: string, value: unknown) =>
-  writeText(path, JSON.stringify(value));
+export const writeJson = <Value extends object>(
+  path: string,
+  format: Format<Value>,
+  value: Value,
+) => writeText(path, format.print(value));
 
 /** Keeps a copy of a temporary file, such as a picked photo, under a path not yet used. */
 export const keepFile = (uri: string, path: string) =>
@@ -63,11 +71,11 @@ export const fileUri = (path: string) => inOrder(path, () => disk.uri(path));
 
 /** Replaces `to`. Does nothing when `from` is missing. */
 export const moveFile = (from: string, to: string) =>
-  inOrder(from, () => withLock(to, () => disk.move(from, to)));
+  replacing(from, () => withLock(to, () => disk.move(from, to)));
 
 /** Removes a file, or a folder with all that is in it. Does nothing when it is missing. */
 export const removePath = (path: string) =>
-  inOrder(path, () => disk.remove(path));
+  replacing(path, () => disk.remove(path));
 
 /** The names in a folder, in no set order; none when it is missing. */
 export const listFolder = (folder: string) =>

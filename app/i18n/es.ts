@@ -278,6 +278,8 @@ export const es = {
     'La respuesta no viene de un servidor de Sailtrack. Si es una wifi pública, inicia sesión en ella primero.',
   'error.disk_full':
     'El almacenamiento de este teléfono está lleno. Libera espacio e inténtalo de nuevo.',
+  'error.newer_data':
+    'Este teléfono tiene datos de una versión más reciente de Sailtrack. Actualiza la aplicación para abrirlos. No se ha perdido nada.',
   'error.file_missing': 'Su archivo ya no está en este teléfono.',
   'error.empty_track':
     'No hay suficientes posiciones para crear una navegación.',

@@ -282,6 +282,8 @@ export const fr = {
     'La réponse ne vient pas d’un serveur Sailtrack. Sur un Wi-Fi public, connectez-vous d’abord à son portail.',
   'error.disk_full':
     'Le stockage de ce téléphone est plein. Libérez de la place et réessayez.',
+  'error.newer_data':
+    'Ce téléphone contient des données d’une version plus récente de Sailtrack. Mettez l’application à jour pour les ouvrir. Rien n’est perdu.',
   'error.file_missing': 'Son fichier n’est plus sur ce téléphone.',
   'error.empty_track': 'Il y a trop peu de positions pour créer une sortie.',
   'error.invalid_request': 'Le serveur a refusé. Vérifiez votre saisie.',

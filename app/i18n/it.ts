@@ -277,6 +277,8 @@ export const it = {
     'La risposta non viene da un server Sailtrack. Se è un Wi-Fi pubblico, prima accedi alla rete.',
   'error.disk_full':
     'La memoria di questo telefono è piena. Libera spazio e riprova.',
+  'error.newer_data':
+    'Questo telefono contiene dati di una versione più recente di Sailtrack. Aggiorna l’app per aprirli. Non è andato perso nulla.',
   'error.file_missing': 'Il file non è più su questo telefono.',
   'error.empty_track': 'Le posizioni sono troppo poche per creare un’uscita.',
   'error.invalid_request':

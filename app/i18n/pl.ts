@@ -273,6 +273,8 @@ export const pl = {
     'Odpowiedź nie pochodzi z serwera Sailtrack. Jeśli to publiczne Wi-Fi, najpierw się do niego zaloguj.',
   'error.disk_full':
     'Pamięć telefonu jest pełna. Zwolnij miejsce i spróbuj ponownie.',
+  'error.newer_data':
+    'W tym telefonie są dane z nowszej wersji Sailtrack. Zaktualizuj aplikację, aby je otworzyć. Nic nie zginęło.',
   'error.file_missing': 'Tego pliku nie ma już w telefonie.',
   'error.empty_track': 'Za mało pozycji, aby utworzyć rejs.',
   'error.invalid_request': 'Serwer tego nie przyjął. Sprawdź wpisane dane.',

@@ -278,6 +278,8 @@ export const pt = {
     'A resposta não veio de um servidor Sailtrack. Se está num Wi-Fi público, inicie sessão nele primeiro.',
   'error.disk_full':
     'O armazenamento deste telemóvel está cheio. Liberte espaço e tente de novo.',
+  'error.newer_data':
+    'Este telemóvel tem dados de uma versão mais recente do Sailtrack. Atualize a aplicação para os abrir. Nada se perdeu.',
   'error.file_missing': 'O ficheiro já não está neste telemóvel.',
   'error.empty_track': 'Não há posições suficientes para criar uma saída.',
   'error.invalid_request':

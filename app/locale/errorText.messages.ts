@@ -10,6 +10,8 @@ export const messages = scopedMessages('error', {
   unconfirmed:
     'Something other than a Sailtrack server answered. If this is public Wi-Fi, sign in to it first.',
   disk_full: 'This phone’s storage is full. Free some space and try again.',
+  newer_data:
+    'This phone holds data from a newer Sailtrack. Update the app to open it. Nothing has been lost.',
   file_missing: 'Its file is no longer on this phone.',
   empty_track: 'There are too few positions to make a sail.',
   invalid_request: 'The server did not accept this. Check what you entered.',

@@ -1,6 +1,9 @@
 // For their outbox kinds, which must be known before any screen is.
 import './session/profile';
 import './social';
+import {hasMetNewerData} from '../device/formats';
+import {currentAccount} from '../store/currentAccount';
+import {replyRecords} from '../store/replies';
 import {startBoats} from './boats';
 import {startChartAreas} from './chartAreas';
 import {startDaylight} from './daylight';
@@ -11,12 +14,16 @@ import {startSync} from './sync';
 
 /** Starts the work that outlives a screen. Runs once, after the store is read back. */
 export const startServices = async (): Promise<void> => {
+  // So that the first screen knows the account. Other accounts' replies went at their sign-out.
+  await replyRecords.open(currentAccount()).catch(() => {});
+  if (hasMetNewerData()) {
+    return;
+  }
   startDaylight();
   startSignals();
   startBoats();
   void startChartAreas();
   // Not awaited: the Record button must not wait for a long list of sails.
-  void startSync();
+  void startSync().then(startPush);
   void startLive();
-  void startPush();
 };

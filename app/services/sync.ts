@@ -1,55 +1,72 @@
 import {AppState} from 'react-native';
 import {dropTokens, holdTokens} from '../client/tokens';
 import {watchConnection} from '../device/network';
+import {errorText} from '../locale/errorText';
 import {currentAccount} from '../store/currentAccount';
 import {selectGps} from '../store/gps';
-import {cameBack, connectionChanged} from '../store/network';
+import {cameBack, connectionChanged, selectComebacks} from '../store/network';
+import {outboxRecords} from '../store/outbox';
+import {sailRecords} from '../store/sails';
 import {selectUserId} from '../store/session';
 import {store} from '../store/store';
+import {toastChanged} from '../store/toast';
 import {watch} from '../store/watch';
-import {openLibrary, queueUnsentSails, refreshSails} from './library';
-import {openOutbox, resumeSending, sendDue} from './outbox';
+import {
+  openLibrary,
+  queueUploads,
+  rebuildSummaries,
+  refreshSails,
+  withLibrary,
+} from './library';
+import {resumeSending, sendDue, startSending, stopSending} from './outbox';
 import {refreshMe} from './session';
-import {linkPreferences, queueUnsentPreferences} from './session/preferences';
+import {followAccountPreferences} from './session/preferences';
 import {finishSignOuts} from './session/revocations';
 import {expireSession} from './session/signOut';
+import {upgradeFolder} from './upgrade';
 
 /** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
-const catchUp = () => {
+export const catchUp = () => {
+  const account = currentAccount();
+  const isOpen = account.userId && sailRecords.selectOpened(store.getState());
   void Promise.allSettled([
     finishSignOuts(),
-    ...(currentAccount().userId ? [refreshMe(), refreshSails()] : []),
+    ...(isOpen ? [refreshMe(), refreshSails(), queueUploads(account)] : []),
   ]);
 };
 
-const openAccount = async () => {
+const openAccount = () => {
   const account = currentAccount();
+  stopSending();
   if (account.userId) {
     holdTokens(account, expireSession);
   }
-  // The library opens first: a waiting upload reads its sail from there.
-  await openLibrary(account);
-  await openOutbox(account);
-  queueUnsentPreferences();
-  await queueUnsentSails(account);
-  catchUp();
+  return withLibrary(async () => {
+    await outboxRecords.open(account);
+    await upgradeFolder(account);
+    await openLibrary(account);
+    await queueUploads(account);
+    startSending(account);
+    catchUp();
+    void rebuildSummaries();
+  }).catch(error => store.dispatch(toastChanged(errorText(error))));
 };
 
-/** Ties the library, the outbox and the session together. Call it once the store is restored. */
+/** Ties the library, the outbox and the session together. It settles once the account is open. */
 export const startSync = () => {
   if (!currentAccount().userId) {
     // On iOS the keychain outlives an uninstall.
     void dropTokens();
   }
   watch(selectUserId, () => void openAccount());
-  linkPreferences();
+  watch(selectComebacks, catchUp);
+  followAccountPreferences();
 
   watchConnection(online => {
     store.dispatch(connectionChanged(online));
     if (online) {
       resumeSending();
       store.dispatch(cameBack());
-      catchUp();
     }
   });
   // With the screen locked, Android runs no timers but still delivers fixes.
@@ -57,9 +74,7 @@ export const startSync = () => {
   AppState.addEventListener('change', state => {
     if (state === 'active') {
       void sendDue();
-      void queueUnsentSails(currentAccount());
       store.dispatch(cameBack());
-      catchUp();
     }
   });
 

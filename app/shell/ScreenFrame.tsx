@@ -9,8 +9,10 @@ import {useText} from '../locale/text';
 import type {ScreenEntry, ScreenName} from '../navigation/destinations';
 import {messages} from '../navigation/messages';
 import {useScreenInfo} from '../navigation/screenContext';
+import {catchUp} from '../services/sync';
 import {selectSignedIn} from '../store/session';
 import {useStoreState} from '../store/store';
+import {useRecheck} from '../store/useRecheck';
 import {COLUMN_WIDTH, themedSheet, useTheme} from '../theme';
 import {DialogHost} from '../ui/dialogs/useDialogs';
 import {Empty} from '../ui/states/Empty';
@@ -46,6 +48,12 @@ const useSheet = themedSheet(({name, colors}) => ({
   margins: {flex: 1, backgroundColor: colors.surface},
 }));
 
+/** Any screen may show my account or my sails, which the phone holds rather than asks for. */
+const AccountRecheck: FC = () => {
+  useRecheck(catchUp);
+  return null;
+};
+
 /** What every screen stands in. */
 export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
   const sheet = useSheet();
@@ -73,6 +81,7 @@ export const ScreenFrame: FC<ScreenFrameProps> = ({name, entry, children}) => {
 
   return (
     <VisibleContext value={visible}>
+      <AccountRecheck />
       <SafeAreaView
         edges={['left', 'right', 'bottom']}
         style={[sheet.screen, sheet.edges]}>

@@ -1,4 +1,5 @@
 import {type Layout, Navigation} from 'react-native-navigation';
+import {newerDataMet} from '../device/formats';
 import {selectLanguage} from '../locale/text';
 import {stackLayout} from '../navigation/router';
 import {TAB_BAR_ID, TABS} from '../navigation/tabs';
@@ -51,6 +52,7 @@ const repaintBars = () => {
 export const keepRootCurrent = (): void => {
   // Stored first, so that a screen once passed is not back after an instant restart.
   watch(selectWelcomeScreen, () => persistor.flush().then(showRoot));
+  void newerDataMet.then(showRoot);
   watch(selectTheme, repaintBars);
   watch(selectLanguage, repaintBars);
 };

@@ -47,9 +47,11 @@ import {ResetPassword} from '../views/sign-in/ResetPassword';
 import {ServerAddress} from '../views/sign-in/ServerAddress';
 import {SignIn} from '../views/sign-in/SignIn';
 import {StartAssistant} from '../views/start-assistant/StartAssistant';
+import {UpdateNeeded} from '../views/update-needed/UpdateNeeded';
 
 export const screens = {
   Disclaimer: {view: Disclaimer},
+  UpdateNeeded: {view: UpdateNeeded},
   SignIn: {view: SignIn},
   ServerAddress: {view: ServerAddress, modal: true},
   ForgotPassword: {view: ForgotPassword, modal: true},

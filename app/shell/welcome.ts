@@ -1,3 +1,4 @@
+import {hasMetNewerData} from '../device/formats';
 import type {ScreenName} from '../navigation/destinations';
 import {selectSessionStatus} from '../store/session';
 import {selectDisclaimerAccepted} from '../store/settings';
@@ -7,6 +8,9 @@ export const WELCOME_STACK_ID = 'welcome';
 
 /** The screen that stands between the sailor and the tabs, if any. */
 export const selectWelcomeScreen = (state: RootState): ScreenName | null => {
+  if (hasMetNewerData()) {
+    return 'UpdateNeeded';
+  }
   if (!selectDisclaimerAccepted(state)) {
     return 'Disclaimer';
   }

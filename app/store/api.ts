@@ -3,14 +3,9 @@ import {
   buildCreateApi,
   coreModule,
 } from '@reduxjs/toolkit/query/react';
-import {
-  type Call,
-  type Failure,
-  failureOf,
-  request,
-  requestOrRecall,
-} from '../client';
+import {type Call, type Failure, failureOf, request} from '../client';
 import {queryHooks} from './queryHooks';
+import {requestOrRecall} from './replies';
 import {selectAccount} from './session';
 
 interface QueryOptions {

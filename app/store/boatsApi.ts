@@ -8,18 +8,19 @@ interface CrewChange {
   aboard: boolean;
 }
 
-/** Screens read boats and checklists from the `boats` slice, which these replies fill. */
+/** Screens read boats and checklists through services/boats, which lays changes over these replies. */
 export const boatsApi = api
-  .enhanceEndpoints({addTagTypes: ['Boat', 'Crew']})
+  .enhanceEndpoints({addTagTypes: ['Crew']})
   .injectEndpoints({
     endpoints: build => ({
       /** The boats that I own or crew. */
       myBoats: build.query<Page<Boat>, void>({
         query: () => '/boats',
-        providesTags: ['Boat'],
+        extraOptions: {offline: true},
       }),
       checklist: build.query<Page<ChecklistItem>, string>({
         query: boatId => `/boats/${boatId}/checklist`,
+        extraOptions: {offline: true},
         keepUnusedDataFor: 0,
       }),
       crew: build.query<Page<CrewMember>, string>({

@@ -11,9 +11,9 @@ import type {
   RegistrationChanges,
 } from '@sailtrack/core/api/registrations';
 import type {NewResult, Result} from '@sailtrack/core/api/results';
-import type {Saved} from '../client';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';
+import type {Saved} from './replies';
 
 export interface RaceEntry {
   eventId: string;

@@ -27,7 +27,7 @@ const slice = createSlice({
   selectors: {selectLastPosition: state => state.position},
 });
 
-export const lastPositionReducer = persisted(slice, 1);
+export const lastPositionReducer = persisted(slice);
 
 export const {positionSeen, positionForgotten} = slice.actions;
 

@@ -24,6 +24,6 @@ const slice = createSlice({
   selectors: {selectAnsweredOffers: state => state},
 });
 
-export const offersReducer = persisted(slice, 1);
+export const offersReducer = persisted(slice);
 export const {offerAnswered} = slice.actions;
 export const {selectAnsweredOffers} = slice.selectors;

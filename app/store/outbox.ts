@@ -1,14 +1,11 @@
 import {
-  createEntityAdapter,
   createSelector,
   createSlice,
-  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {Failure} from '../client';
-import {signedIn, signedOut} from './session';
-
-// A mirror of the outbox's files, which services/outbox keeps.
+import {defineFormat} from '../device/formats';
+import {defineRecords} from './records';
 
 /** `local`: waiting for its turn or a connection. `failed`: tried, and not confirmed. */
 export type SyncState = 'local' | 'uploading' | 'synced' | 'failed';
@@ -18,6 +15,8 @@ export interface OutboxItem<Payload = unknown> {
   kind: string;
   /** What it changes, such as `sail:<id>`. Items on one subject go in order. */
   subject: string;
+  /** On its subject, a lower rank goes first, whatever its age. */
+  rank: number;
   payload: Payload;
   /** When the sailor made the change. It rises strictly from item to item. */
   changedAt: string;
@@ -29,51 +28,37 @@ export interface OutboxItem<Payload = unknown> {
   failure: Failure | null;
 }
 
-const items = createEntityAdapter<OutboxItem>();
-
-const initialState = items.getInitialState({sendingId: null as string | null});
-
-const slice = createSlice({
-  name: 'outbox',
-  initialState,
-  reducers: {
-    itemsQueued: items.setMany,
-    itemsUpdated: items.updateMany,
-    itemsRemoved: items.removeMany,
-    sendingChanged: (state, action: PayloadAction<string | null>) => {
-      state.sendingId = action.payload;
-    },
-  },
-  extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
-});
-
-export const outboxReducer = slice.reducer;
-
-export const {itemsQueued, itemsUpdated, itemsRemoved, sendingChanged} =
-  slice.actions;
-
-interface State {
-  outbox: typeof initialState;
-}
-
-/** Oldest first. */
-export const selectOutbox = createSelector(
-  [(state: State) => state.outbox.entities],
-  entities =>
-    Object.values(entities).sort((a, b) =>
-      a.changedAt < b.changedAt ? -1 : 1,
-    ),
+export const outboxRecords = defineRecords(
+  'outbox',
+  defineFormat<OutboxItem>(({item}: {item: object}) => ({...item, rank: 0})),
 );
 
-export const selectOutboxItem = (state: State, id: string) =>
-  state.outbox.entities[id] as OutboxItem | undefined;
+const sending = createSlice({
+  name: 'sendingId',
+  initialState: null as string | null,
+  reducers: {
+    sendingChanged: (_, action: PayloadAction<string | null>) => action.payload,
+  },
+});
 
-/** The oldest item on each subject: the only one of them that may be sent. */
+export const sendingIdReducer = sending.reducer;
+
+export const {sendingChanged} = sending.actions;
+
+type State = Parameters<typeof outboxRecords.selectById>[0] & {
+  sendingId: string | null;
+};
+
+/** Oldest first. */
+export const selectOutbox = createSelector([outboxRecords.selectById], byId =>
+  Object.values(byId).sort((a, b) => (a.changedAt < b.changedAt ? -1 : 1)),
+);
+
+/** The only item on each subject that may be sent. */
 export const selectNextBySubject = createSelector([selectOutbox], queued => {
   const next = new Map<string, OutboxItem>();
   for (const item of queued) {
-    if (!next.has(item.subject)) {
+    if (item.rank < (next.get(item.subject)?.rank ?? Infinity)) {
       next.set(item.subject, item);
     }
   }
@@ -85,7 +70,7 @@ export const selectSyncState = (state: State, subject: string): SyncState => {
   if (!item) {
     return 'synced';
   }
-  if (item.id === state.outbox.sendingId) {
+  if (item.id === state.sendingId) {
     return 'uploading';
   }
   return item.failure ? 'failed' : 'local';

@@ -38,7 +38,7 @@ const slice = createSlice({
   },
 });
 
-export const racingReducer = persisted(slice, 1);
+export const racingReducer = persisted(slice);
 
 export const {joinedRaceChanged, sendingChanged} = slice.actions;
 

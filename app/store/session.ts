@@ -1,6 +1,7 @@
 import {
   createSelector,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {User} from '@sailtrack/core/api/accounts';
@@ -10,12 +11,14 @@ import {persisted} from './persisted';
 
 type SessionStatus = 'mustSignIn' | 'guest' | 'signedIn';
 
+type Identity = Pick<User, 'id' | 'email'>;
+
 interface SessionState {
   status: SessionStatus;
   /** `null` until one is chosen or signed in to. */
   serverUrl: string | null;
-  /** As the server last told it. */
-  user: User | null;
+  /** Who is signed in. The rest of the account is a kept reply. */
+  user: Identity | null;
   /** Set when the server ended the session, not the sailor. */
   expired: {email: string | null} | null;
   /** The server has yet to hear of a sign-out, so a browser may still hold its cookie. */
@@ -34,7 +37,10 @@ const slice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_, action: PayloadAction<{serverUrl: string; user: User}>) => ({
+    signedIn: (
+      _,
+      action: PayloadAction<{serverUrl: string; user: Identity}>,
+    ) => ({
       ...action.payload,
       status: 'signedIn' as const,
       expired: null,
@@ -62,24 +68,19 @@ const slice = createSlice({
         state.serverUrl = action.payload;
       }
     },
-    userConfirmed: (state, action: PayloadAction<User>) => {
-      if (state.user?.id === action.payload.id) {
-        state.user = action.payload;
-      }
-    },
   },
   selectors: {
     selectSessionStatus: state => state.status,
     selectSignedIn: state => state.status === 'signedIn',
     selectServerUrl: state => state.serverUrl ?? OWN_SERVER_URL,
     selectUserId: state => state.user?.id ?? null,
-    selectConfirmedUser: state => state.user,
+    selectIdentity: state => state.user,
     selectExpiredSession: state => state.expired,
     selectUnrevoked: state => state.unrevoked,
   },
 });
 
-export const sessionReducer = persisted(slice, 1);
+export const sessionReducer = persisted(slice);
 
 export const {
   signedIn,
@@ -88,7 +89,6 @@ export const {
   continuedAsGuest,
   signInRequested,
   serverChosen,
-  userConfirmed,
 } = slice.actions;
 
 export const {
@@ -96,10 +96,12 @@ export const {
   selectSignedIn,
   selectServerUrl,
   selectUserId,
-  selectConfirmedUser,
+  selectIdentity,
   selectExpiredSession,
   selectUnrevoked,
 } = slice.selectors;
+
+export const accountChanged = isAnyOf(signedIn, signedOut);
 
 export const selectAccount = createSelector(
   [selectServerUrl, selectUserId],

@@ -67,7 +67,7 @@ const slice = createSlice({
   },
 });
 
-export const settingsReducer = persisted(slice, 1);
+export const settingsReducer = persisted(slice);
 
 export const {
   preferencesChanged,

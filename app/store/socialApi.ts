@@ -7,9 +7,9 @@ import type {
   Post,
   Profile,
 } from '@sailtrack/core/api/social';
-import type {Saved} from '../client';
 import {api} from './api';
 import {type Cursor, pagedBy} from './paging';
+import type {Saved} from './replies';
 
 export interface SailorListName {
   list: 'followers' | 'following' | 'requests' | 'blocked';

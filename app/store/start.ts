@@ -45,7 +45,7 @@ const slice = createSlice({
   },
 });
 
-export const startReducer = persisted(slice, 1);
+export const startReducer = persisted(slice);
 
 export const {startChanged, startForgotten} = slice.actions;
 

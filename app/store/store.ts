@@ -2,17 +2,18 @@ import {configureStore} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {api} from './api';
-import {boatsReducer} from './boats';
 import {chartAreasReducer} from './chartAreas';
 import {daylightReducer} from './daylight';
 import {gpsReducer} from './gps';
 import {lastPositionReducer} from './lastPosition';
 import {networkReducer} from './network';
 import {offersReducer} from './offers';
-import {outboxReducer} from './outbox';
+import {outboxRecords, sendingIdReducer} from './outbox';
 import {racingReducer} from './racing';
 import {recordingReducer} from './recording';
-import {sailsReducer} from './sails';
+import {attachRecords} from './records';
+import {replyRecords} from './replies';
+import {sailRecords} from './sails';
 import {sessionReducer} from './session';
 import {settingsReducer} from './settings';
 import {startReducer} from './start';
@@ -21,17 +22,18 @@ import {toastReducer} from './toast';
 export const store = configureStore({
   reducer: {
     api: api.reducer,
-    boats: boatsReducer,
     chartAreas: chartAreasReducer,
     daylight: daylightReducer,
     gps: gpsReducer,
     lastPosition: lastPositionReducer,
     network: networkReducer,
     offers: offersReducer,
-    outbox: outboxReducer,
+    outbox: outboxRecords.reducer,
     racing: racingReducer,
     recording: recordingReducer,
-    sails: sailsReducer,
+    replies: replyRecords.reducer,
+    sails: sailRecords.reducer,
+    sendingId: sendingIdReducer,
     session: sessionReducer,
     settings: settingsReducer,
     start: startReducer,
@@ -43,6 +45,8 @@ export const store = configureStore({
       api.middleware,
     ),
 });
+
+attachRecords(store);
 
 let markRestored = () => {};
 

@@ -1,8 +1,8 @@
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Page} from '@sailtrack/core/api/common';
 import {useEffect, useMemo, useState} from 'react';
-import type {Saved} from '../client';
 import type {Cursor} from './paging';
+import type {Saved} from './replies';
 
 interface PagedQuery<Item> {
   data?: InfiniteData<Saved<Page<Item>>, Cursor>;

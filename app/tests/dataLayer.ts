@@ -3,6 +3,5 @@ export * from '../services/library';
 export * from '../services/outbox';
 export * from '../services/session';
 export * from '../store/outbox';
-export * from '../store/sails';
 export * from '../store/session';
 export * from '../store/settings';

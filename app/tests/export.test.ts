@@ -113,7 +113,7 @@ test('it holds what only the server has and what only the phone has', async () =
     {title: 'There', uploaded: true},
   ]);
   expect(JSON.parse(text('phone.json')).unsent).toMatchObject([
-    {kind: 'sail'},
+    {kind: 'sailUpload'},
     {kind: 'myPhoto'},
   ]);
   expect(onProgress.mock.calls.map(([{done}]) => done)).toEqual([

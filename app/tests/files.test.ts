@@ -54,6 +54,7 @@ test('what is missing reads as empty, and removing it is no error', async () => 
 
   expect(await listFolder('a')).toEqual([]);
   expect(await listFolder('c')).toEqual(['torn.json']);
-  expect(await readJson('c/torn.json')).toBeNull();
-  expect(await readJson('c/missing.json')).toBeNull();
+  const format = require('../device/formats').defineFormat();
+  expect(await readJson('c/torn.json', format)).toBeNull();
+  expect(await readJson('c/missing.json', format)).toBeNull();
 });

@@ -34,6 +34,9 @@ export const launchServices = async () => {
   killApp();
   const {store, storeRestored}: typeof Store = require('../store/store');
   await storeRestored;
+  await require('../store/replies').replyRecords.open(
+    require('../store/currentAccount').currentAccount(),
+  );
   await require('../services/sync').startSync();
   const app: typeof DataLayer = require('./dataLayer');
   const select = <Args extends unknown[], Value>(

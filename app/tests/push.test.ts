@@ -118,9 +118,10 @@ test('a start within the hour is told at once, and one gone by never', async () 
 
 test('what version 1 noted as told is not told again', async () => {
   await follow(bo);
-  const path = [...phone.files.keys()].find(name => name.endsWith('told.json'));
+  const folder = `/documents/${app.select(app.selectAccount).folder}`;
   const text = JSON.stringify(stored).replace('USER', bo.user.id);
-  phone.files.set(path!, Buffer.from(text));
+  phone.files.set(`${folder}/told.json`, Buffer.from(text));
+  phone.files.delete(`${folder}/version.json`);
   await follow(await server.signUp('Cy Example'));
   await relaunch();
   expect(shown()).toEqual(['Cy Example now follows you']);

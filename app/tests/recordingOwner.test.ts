@@ -125,7 +125,7 @@ test('a sign-in during a Save with no account gets the sail at once', async () =
 
 test('a start keeps its sailor’s bow offset, on the server too', async () => {
   await app.signIn(ana);
-  app.store.dispatch(app.preferencesChanged({bowOffsetM: 4}));
+  await app.changePreferences({bowOffsetM: 4});
   const id = await recordAMinute();
   const line = {pin: A_MINUTE.from, boat: {lat: 38.681, lon: -9.42}};
   await app.noteStart('first', {gunAt: new Date().toISOString(), line});

@@ -129,11 +129,9 @@ test('every screen opens, with nothing in it that only a browser can draw', asyn
       (...args) => /\bact\(/.test(args[0]) || faults.push([name, ...args]),
     );
   await act(() =>
-    require('../store/store').store.dispatch(
-      require('../store/settings').preferencesChanged({
-        startAssistEnabled: true,
-      }),
-    ),
+    require('../services/session').changePreferences({
+      startAssistEnabled: true,
+    }),
   );
 
   for (name of Object.keys(screens)) {

@@ -74,7 +74,7 @@ export const serverForTests = ({
       });
       const call = (method, path, body?) =>
         server.call(method, path, {token, body});
-      return {credentials, user, call};
+      return {credentials, user, token, call};
     },
   };
 

@@ -173,15 +173,15 @@ test.each([
 
 describe('preferences', () => {
   const preferences = () => app.select(app.selectPreferences);
-  const prefer = changes => app.store.dispatch(app.preferencesChanged(changes));
+  const prefer = changes => app.changePreferences(changes);
 
   test('follow the account to a second phone, which keeps only choices that the account has not made', async () => {
-    prefer({units: 'metric'});
+    await prefer({units: 'metric'});
     await idle();
 
     switchPhone();
     app = await launchServices();
-    prefer({units: 'imperial', language: 'pl'});
+    await prefer({units: 'imperial', language: 'pl'});
     await app.signIn(ana);
     expect(preferences()).toMatchObject({units: 'metric', language: 'pl'});
     expect(await ana.call('GET', '/me')).toMatchObject({
@@ -192,7 +192,7 @@ describe('preferences', () => {
 
   test('changed offline, they wait through a relaunch and yield to a later change', async () => {
     setOnline(false);
-    prefer({units: 'metric', bowOffsetM: 3});
+    await prefer({units: 'metric', bowOffsetM: 3});
     await idle();
     app = await launchServices();
     expect(preferences()).toMatchObject({units: 'metric', bowOffsetM: 3});
@@ -204,7 +204,7 @@ describe('preferences', () => {
   });
 
   test('the next sailor does not inherit the start assistant', async () => {
-    prefer({startAssistEnabled: true});
+    await prefer({startAssistEnabled: true});
     await idle();
     await app.signOut();
     await app.signIn(await server.signUp('Bo Example'));

@@ -208,6 +208,19 @@ describe('privacy comes first', () => {
     expect((await onServer(shown)).visibility).toBe('private');
   });
 
+  test('a refused edit holds up no hiding, and gives way to the next edit of its field', async () => {
+    const sail = await save({visibility: 'public'});
+    await app.editSail(sail.id, {title: 'x'.repeat(999)});
+    await app.editSail(sail.id, {visibility: 'private'});
+    await idle();
+    expect((await onServer(sail)).visibility).toBe('private');
+    expect(app.stateOf(sail)).toBe('failed');
+
+    await app.editSail(sail.id, {title: 'Renamed'});
+    await idle();
+    expect(app.stateOf(sail)).toBe('synced');
+  });
+
   test('a sail made private before its upload is never sent as public', async () => {
     setOnline(false);
     const sail = await save({visibility: 'public'});

@@ -1,9 +1,9 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {selectIsDeleted, selectMySail} from '../../services/library';
 import {postSubject, useIsMe} from '../../services/social';
 import {selectSyncState} from '../../store/outbox';
-import {selectSailEntry} from '../../store/sails';
 import {useStoreState} from '../../store/store';
 import {GUTTER, themedSheet} from '../../theme';
 import {SwipeRow} from '../../ui/lists/SwipeRow';
@@ -34,9 +34,12 @@ export const PostTile = memo(({post, opensAuthor}: PostTileProps) => {
   );
   // The phone's own copy is newer than the server's, and is there before the upload.
   const mySail = useStoreState(state =>
-    post.sailId ? selectSailEntry(state, post.sailId) : undefined,
+    post.sailId ? selectMySail(state, post.sailId) : undefined,
   );
-  if (mySail?.deleted) {
+  const sailDeleted = useStoreState(
+    state => !!post.sailId && selectIsDeleted(state, post.sailId),
+  );
+  if (sailDeleted) {
     return null;
   }
 

@@ -2,7 +2,7 @@ import type {ListedSailor} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {useText} from '../../locale/text';
-import {selectRelations} from '../../services/social';
+import {selectShownSailor} from '../../services/social';
 import {useStoreState} from '../../store/store';
 import {Button} from '../../ui/Button';
 import {messages} from './messages';
@@ -25,7 +25,7 @@ const sheet = StyleSheet.create({button: {minWidth: 92}});
 export const FollowButton: FC<FollowButtonProps> = ({sailor, compact}) => {
   const text = useText();
   const {askThen} = useSailorActions();
-  const follow = useStoreState(selectRelations).followOf(sailor);
+  const {follow} = useStoreState(state => selectShownSailor(state, sailor));
   const hardToUndo = follow === 'accepted' && sailor.approveFollowers;
   return (
     <Button

@@ -1,7 +1,7 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {type FC, type ReactElement, useState} from 'react';
 import {useText} from '../../locale/text';
-import {selectRelations} from '../../services/social';
+import {selectShownSailors} from '../../services/social';
 import {useSailorSearchInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
 import {usePages} from '../../store/usePages';
@@ -17,10 +17,12 @@ interface SailorFinderProps {
 /** A search box over the sailors that it finds. */
 export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
   const text = useText();
-  const {justBlocked} = useStoreState(selectRelations);
   const [typed, setTyped] = useState('');
   const name = useSettled(typed.trim());
   const {list} = usePages(useSailorSearchInfiniteQuery(name));
+  const found = useStoreState(state =>
+    selectShownSailors(state, list.items, 'other'),
+  );
   return (
     <>
       <SearchBox
@@ -32,11 +34,7 @@ export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
       <List
         {...list}
         // What an earlier search found must not pass for the answer to one that failed.
-        items={
-          list.error
-            ? undefined
-            : list.items?.filter(({id}) => !justBlocked(id))
-        }
+        items={list.error ? undefined : found}
         renderItem={({item}) => renderSailor(item)}
         empty={{
           icon: 'account-search-outline',

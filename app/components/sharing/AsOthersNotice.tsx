@@ -1,9 +1,8 @@
 import type {FC} from 'react';
 import {useText} from '../../locale/text';
-import {sailSubject} from '../../services/library';
+import {sailSubject, selectMySail} from '../../services/library';
 import {PRIVACY_SUBJECT} from '../../services/outbox';
 import {selectNextBySubject} from '../../store/outbox';
-import {selectMySail} from '../../store/sails';
 import {useStoreState} from '../../store/store';
 import {Notice} from '../../ui/Notice';
 import {messages} from './messages';

@@ -3,14 +3,17 @@ import {isRefusal} from '../../client';
 import {errorText} from '../../locale/errorText';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
-import {sailSubject, selectSailSyncState} from '../../services/library';
+import {
+  sailSubject,
+  selectMySail,
+  selectSailSyncState,
+} from '../../services/library';
 import {retrySubject} from '../../services/outbox';
 import {
   selectSyncFailure,
   selectSyncState,
   type SyncState,
 } from '../../store/outbox';
-import {selectMySail} from '../../store/sails';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {Button} from '../../ui/Button';

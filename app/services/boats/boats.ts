@@ -1,12 +1,11 @@
-import {createSelector} from '@reduxjs/toolkit';
 import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
-import {assertConfirmed, isGone, request} from '../../client';
-import {boatConfirmed, boatLeft, selectConfirmedBoats} from '../../store/boats';
+import type {Page} from '@sailtrack/core/api/common';
+import {type Account, assertConfirmed, request, unlessGone} from '../../client';
 import {currentAccount, dispatchFor} from '../../store/currentAccount';
+import {requestAndKeep, selectReply} from '../../store/replies';
 import {boatChosen} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
 import {defineOutboxKind, keepPhoto} from '../outbox';
-import {storeConfirmed} from './confirmed';
 
 export type BoatSettings = Pick<
   Boat,
@@ -20,6 +19,9 @@ interface BoatEdit {
 }
 
 export const boatSubject = (id: string) => `boat:${id}`;
+
+export const refreshBoats = (account: Account) =>
+  requestAndKeep(account, {url: '/boats'});
 
 const boatEdits = defineOutboxKind<BoatEdit>({
   name: 'boat',
@@ -36,31 +38,22 @@ const boatEdits = defineOutboxKind<BoatEdit>({
       changedAt,
     };
     const url = `/boats/${id}`;
-    try {
-      const boat = await request<Boat>(account, {method: 'PATCH', url, body});
-      assertConfirmed(boat.id === id);
-      await storeConfirmed(account, id, boatConfirmed(boat));
-    } catch (error) {
-      if (!isGone(error)) {
-        throw error;
-      }
-      await storeConfirmed(account, id, boatLeft(id));
-    }
+    await request<Boat>(account, {method: 'PATCH', url, body}).then(
+      boat => assertConfirmed(boat.id === id),
+      unlessGone,
+    );
+    await refreshBoats(account);
   },
 });
 
+export const selectConfirmedBoats = (state: RootState) =>
+  selectReply<Page<Boat>>(state, '/boats')?.items;
+
 /** With the edits that are on their way. `undefined` until they are known. */
-export const selectMyBoats = createSelector(
-  [selectConfirmedBoats, boatEdits.selectWaiting],
-  (boats, waiting) =>
-    boats?.map(confirmed =>
-      waiting
-        .filter(({payload}) => payload.id === confirmed.id)
-        .reduce<Boat>(
-          (boat, {payload}) => ({...boat, ...payload.changes}),
-          confirmed,
-        ),
-    ),
+export const selectMyBoats = boatEdits.layOver(
+  selectConfirmedBoats,
+  (boats, {payload: {id, changes}}) =>
+    Object.assign(boats?.find(boat => boat.id === id) ?? {}, changes),
 );
 
 export const selectMyBoat = (state: RootState, boatId: string | null) =>
@@ -88,25 +81,23 @@ export const registerBoat = async (
     body,
   });
   assertConfirmed(boat.id === id);
-  await storeConfirmed(account, id, boatConfirmed(boat));
+  await refreshBoats(account);
   dispatchFor(account, boatChosen(id));
   if (photoUrl) {
     await editBoat(id, {photoUrl});
   }
 };
 
-export const deleteBoat = async (id: string) => {
+const partWith = async (url: string) => {
   const account = currentAccount();
-  await request(account, {method: 'DELETE', url: `/boats/${id}`});
-  await storeConfirmed(account, id, boatLeft(id));
+  await request(account, {method: 'DELETE', url}).catch(unlessGone);
+  await refreshBoats(account);
 };
 
-export const leaveBoat = async (boatId: string) => {
-  const account = currentAccount();
-  const url = `/boats/${boatId}/crew/${account.userId}`;
-  await request(account, {method: 'DELETE', url});
-  await storeConfirmed(account, boatId, boatLeft(boatId));
-};
+export const deleteBoat = (id: string) => partWith(`/boats/${id}`);
+
+export const leaveBoat = (id: string) =>
+  partWith(`/boats/${id}/crew/${currentAccount().userId}`);
 
 /** The number that a sail on this boat would be sailed under today. */
 export const sailNumberOf = (boatId: string | null) =>

@@ -1,13 +1,18 @@
-import {createSelector} from '@reduxjs/toolkit';
 import type {ChecklistItem} from '@sailtrack/core/api/boats';
-import {assertConfirmed, type Call, isGone} from '../../client';
+import type {Page} from '@sailtrack/core/api/common';
+import remove from 'lodash/remove';
+import {
+  type Account,
+  assertConfirmed,
+  type Call,
+  unlessGone,
+} from '../../client';
 import {newId} from '../../helpers/id';
-import {itemConfirmed, selectConfirmedItems} from '../../store/boats';
-import {boatsApi} from '../../store/boatsApi';
-import {store} from '../../store/store';
+import {requestAndKeep, selectReply} from '../../store/replies';
+import type {RootState} from '../../store/store';
 import {defineOutboxKind} from '../outbox';
 import {selectMe} from '../session';
-import {storeConfirmed} from './confirmed';
+import {refreshBoats} from './boats';
 
 type ItemChange = {boatId: string; id: string} & (
   | {action: 'add'; text: string}
@@ -22,17 +27,18 @@ export type ShownItem = Pick<
 
 export const checklistSubject = (boatId: string) => `checklist:${boatId}`;
 
-export const fetchChecklist = (boatId: string) =>
-  store.dispatch(
-    boatsApi.endpoints.checklist.initiate(boatId, {
-      subscribe: false,
-      forceRefetch: true,
-    }),
-  );
+export const checklistUrl = (boatId: string) => `/boats/${boatId}/checklist`;
+
+/** A list that is gone means that I am no longer aboard. */
+const refreshChecklist = (account: Account, boatId: string) =>
+  requestAndKeep(account, {url: checklistUrl(boatId)}).catch(error => {
+    unlessGone(error);
+    return refreshBoats(account);
+  });
 
 const callFor = (change: ItemChange, changedAt: string): Call => {
   const {boatId, id} = change;
-  const list = `/boats/${boatId}/checklist`;
+  const list = checklistUrl(boatId);
   const url = `${list}/${id}`;
   switch (change.action) {
     case 'add':
@@ -48,22 +54,14 @@ const itemChanges = defineOutboxKind<ItemChange>({
   name: 'checklist',
   subject: ({boatId}) => checklistSubject(boatId),
   send: async (change, {account, request, changedAt}) => {
-    const {boatId, id} = change;
-    try {
-      const item = await request<ChecklistItem | null>(
-        callFor(change, changedAt),
-      );
-      assertConfirmed(
-        change.action === 'delete' ? item === null : item?.id === id,
-      );
-      await storeConfirmed(account, boatId, itemConfirmed({boatId, id, item}));
-    } catch (error) {
-      if (!isGone(error)) {
-        throw error;
-      }
-      // Either the item is deleted, or I am no longer aboard. The list tells which.
-      await fetchChecklist(boatId);
-    }
+    await request<ChecklistItem | null>(callFor(change, changedAt)).then(
+      item =>
+        assertConfirmed(
+          change.action === 'delete' ? item === null : item?.id === change.id,
+        ),
+      unlessGone,
+    );
+    await refreshChecklist(account, change.boatId);
   },
 });
 
@@ -76,30 +74,28 @@ export const tickItem = (boatId: string, id: string, done: boolean) =>
 export const deleteItem = (boatId: string, id: string) =>
   itemChanges.enqueue({action: 'delete', boatId, id});
 
-/** The list as it will be once the outbox is empty. `undefined` while nothing is known of it. */
-export const selectChecklist = createSelector(
-  [
-    selectConfirmedItems,
-    itemChanges.selectWaiting,
-    selectMe,
-    (_: unknown, boatId: string) => boatId,
-  ],
-  (confirmed, waiting, me, boatId) => {
-    const items = new Map<string, ShownItem>(
-      confirmed?.map(item => [item.id, item]),
-    );
-    for (const {payload: change} of waiting) {
-      const {id} = change;
-      const item = items.get(id);
-      if (change.action === 'delete') {
-        items.delete(id);
-      } else if (change.action === 'tick' && item) {
-        const doneByName = (change.done && me?.displayName) || null;
-        items.set(id, {...item, done: change.done, doneByName});
-      } else if (change.action === 'add' && change.boatId === boatId && !item) {
-        items.set(id, {id, text: change.text, done: false, doneByName: null});
-      }
+const NONE: ShownItem[] = [];
+
+const selectItems = itemChanges.layOver(
+  (_, items: ShownItem[], _boatId: string, _myName: string | null) => items,
+  (items, {payload: change}, _, boatId, myName) => {
+    const {id} = change;
+    const item = items.find(other => other.id === id);
+    if (change.action === 'delete') {
+      remove(items, {id});
+    } else if (change.action === 'tick' && item) {
+      item.done = change.done;
+      item.doneByName = change.done ? myName : null;
+    } else if (change.action === 'add' && change.boatId === boatId && !item) {
+      items.push({id, text: change.text, done: false, doneByName: null});
     }
-    return confirmed || items.size > 0 ? [...items.values()] : undefined;
   },
 );
+
+/** The list as it will be once the outbox is empty. `undefined` while nothing is known of it. */
+export const selectChecklist = (state: RootState, boatId: string) => {
+  const known = selectReply<Page<ChecklistItem>>(state, checklistUrl(boatId));
+  const myName = selectMe(state)?.displayName ?? null;
+  const items = selectItems(state, known?.items ?? NONE, boatId, myName);
+  return known || items.length > 0 ? items : undefined;
+};

@@ -1,28 +1,32 @@
 import type {Boat} from '@sailtrack/core/api/boats';
 import differenceBy from 'lodash/differenceBy';
-import {selectConfirmedBoats} from '../../store/boats';
-import {selectMySails} from '../../store/sails';
+import {currentAccount} from '../../store/currentAccount';
+import {dropReplies, requestAndKeep} from '../../store/replies';
 import {boatChosen, selectLastBoatId} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
 import {watch} from '../../store/watch';
+import {selectMySails} from '../library';
 import {discardSubject} from '../outbox';
-import {boatSubject, selectMyBoat} from './boats';
-import {checklistSubject, fetchChecklist} from './checklist';
+import {boatSubject, selectConfirmedBoats, selectMyBoat} from './boats';
+import {checklistSubject, checklistUrl} from './checklist';
 
 const letGo = ({id}: Boat) => {
   void discardSubject(boatSubject(id));
   void discardSubject(checklistSubject(id));
+  void dropReplies(currentAccount(), checklistUrl(id));
   if (selectLastBoatId(store.getState()) === id) {
     store.dispatch(boatChosen(null));
   }
 };
 
 /** Keeps each checklist ready for use offline, and gives up what waits on a boat that I have left. */
-const followBoats = (boats: Boat[] | null, before: Boat[] | null) => {
+const followBoats = (boats?: Boat[], before?: Boat[]) => {
   // At a sign-out there is no list, and what waits is kept for the next sign-in.
   if (boats) {
     differenceBy(before, boats, 'id').forEach(letGo);
-    boats.forEach(({id}) => void fetchChecklist(id));
+    boats.forEach(({id}) =>
+      requestAndKeep(currentAccount(), {url: checklistUrl(id)}).catch(() => {}),
+    );
   }
 };
 

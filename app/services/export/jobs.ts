@@ -8,12 +8,10 @@ import {
 import {listFolder} from '../../device/files';
 import type {Archive} from '../../device/zip.types';
 import {selectOutbox} from '../../store/outbox';
-import {selectMySails} from '../../store/sails';
 import {selectPreferences} from '../../store/settings';
 import {store} from '../../store/store';
-import {refreshSails} from '../library';
-import {withLibrary} from '../library/shelf';
-import {photoFolder} from '../outbox/photos';
+import {refreshSails, selectMySails, withLibrary} from '../library';
+import {photoFolder} from '../outbox/items';
 import {addSail, sailFileName} from './sails';
 
 /** Puts one thing into the archive. */

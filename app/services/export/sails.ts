@@ -1,11 +1,12 @@
+import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import type {SailDetail} from '@sailtrack/core/api/sails';
 import {writeGpx} from '@sailtrack/core/formats';
 import omit from 'lodash/omit';
 import type {Account} from '../../client';
 import type {Archive} from '../../device/zip.types';
 import type {SailEntry} from '../../store/sails';
-import {readStoredTrack, reportFor} from '../library/files';
 import {downloadSail} from '../library/load';
+import {readTrack} from '../library/tracks';
 
 /** Short enough for any file system, at four bytes a letter. */
 const MAX_NAME_LETTERS = 48;
@@ -27,12 +28,12 @@ const readSail = async (
   account: Account,
   entry: SailEntry,
 ): Promise<{track: SailDetail['track']; analysis?: unknown}> => {
-  const track = (await readStoredTrack(account.folder, entry.id))?.track;
+  const track = await readTrack(account, entry.id);
   if (!track) {
     return downloadSail(account, entry.id);
   }
-  const report = await reportFor(account.folder, entry, track);
-  return {track, analysis: report?.analysis};
+  const analysed = analyseSail(track, entry);
+  return {track, analysis: analysed ? reportOf(analysed).analysis : undefined};
 };
 
 export const addSail = async (
@@ -46,8 +47,7 @@ export const addSail = async (
     'outline',
     'fingerprint',
     'sample',
-    'unsent',
-    'deleted',
+    'summaryKey',
   ]);
   await archive.addText(
     `sails/${name}.gpx`,

@@ -106,7 +106,7 @@ export const setGpsRecorder = (next: Recorder | null) => {
  * `recovered` settles, so that a recording under way is never switched off.
  */
 export const startGps = (recovered: Promise<unknown>) => {
-  void inOrder(() => recovered);
+  void inOrder(() => Promise.allSettled([recovered]));
   locationDevice.listen({
     onFix: async fix => {
       const written = recorder?.(fix);

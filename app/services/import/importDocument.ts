@@ -9,9 +9,9 @@ import {sliceTrack, type Totals, trackTotals} from '@sailtrack/core/track';
 import type {Account} from '../../client';
 import type {PickedDocument} from '../../device/documents.types';
 import {currentAccount} from '../../store/currentAccount';
-import {type SailEntry, selectMySails} from '../../store/sails';
+import type {SailEntry} from '../../store/sails';
 import {store} from '../../store/store';
-import {saveSail} from '../library';
+import {saveSail, selectMySails} from '../library';
 import {defaultTitle} from './defaultTitle';
 import {isName} from './isName';
 

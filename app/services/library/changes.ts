@@ -1,30 +1,31 @@
-import {
-  analyseSail,
-  NO_EDITS,
-  reportOf,
-  type SailEdits,
-} from '@sailtrack/core/analysis';
+import {NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
 import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
 import {type Account, FailureError} from '../../client';
 import {newId} from '../../helpers/id';
-import {currentAccount} from '../../store/currentAccount';
+import {currentAccount, isCurrent} from '../../store/currentAccount';
 import type {SailEntry, SailSettings} from '../../store/sails';
-import {storeRestored} from '../../store/store';
-import {nextChangeTime} from '../outbox';
-import {editsOf, SETTINGS_FIELDS, summarise, UNSYNCED} from './entry';
-import {
-  keepReport,
-  readStoredTrack,
-  removeFiles,
-  writeStoredTrack,
-} from './files';
+import {store} from '../../store/store';
+import {editsOf, SETTINGS_FIELDS, settingsOf, summaryMadeHere} from './entry';
 import {trackOf} from './load';
-import {queueSail} from './push';
-import {eraseSails, findEntry, storeEntries, withLibrary} from './shelf';
+import {
+  queueUploads,
+  rankOf,
+  sailDeletions,
+  sailEdits,
+  selectMySail,
+} from './outgoing';
+import {
+  eraseSail,
+  reviseEntry,
+  storedEntry,
+  storeEntries,
+  withLibrary,
+} from './storage';
+import {readTrack, removeTrack, writeTrack} from './tracks';
 
 interface NewSail extends Partial<Omit<SailSettings, keyof SailEdits>> {
   /** Already cleaned. */
@@ -38,23 +39,25 @@ interface NewSail extends Partial<Omit<SailSettings, keyof SailEdits>> {
   sample?: boolean;
 }
 
-const analysed = (track: Track, edits: SailEdits) => {
-  const sail = analyseSail(track, editsOf(edits));
-  if (!sail) {
+const summarise = (track: Track, edits: SailEdits) => {
+  const summary = summaryMadeHere(track, edits);
+  if (!summary) {
     throw new FailureError('empty_track');
   }
-  return {report: reportOf(sail), summary: summarise(track, edits, sail)};
+  return summary;
 };
 
-const isSynced = (account: Account, entry: SailEntry) =>
-  account.userId !== null && !entry.sample;
+const isSynced = (account: Account, sail: SailEntry) =>
+  account.userId !== null && !sail.sample;
 
-const liveEntry = async (account: Account, id: string) => {
-  const entry = await findEntry(account, id);
-  if (!entry || entry.deleted) {
+const findSail = async (account: Account, id: string) => {
+  const sail = isCurrent(account)
+    ? selectMySail(store.getState(), id)
+    : await storedEntry(account, id);
+  if (!sail) {
     throw new FailureError('not_found');
   }
-  return entry;
+  return sail;
 };
 
 /** Changes only the fields that differ. It is on disk when this resolves. */
@@ -62,36 +65,32 @@ export const editSail = async (
   id: string,
   wanted: Partial<SailSettings>,
   account = currentAccount(),
-) => {
-  const differing = (entry: SailEntry) =>
-    SETTINGS_FIELDS.filter(
-      field =>
-        wanted[field] !== undefined && !isEqual(wanted[field], entry[field]),
+): Promise<SailEntry> => {
+  const editsTo = (sail: SailEntry) =>
+    SETTINGS_FIELDS.map(field => ({id, field, value: wanted[field]})).filter(
+      ({field, value}) => value !== undefined && !isEqual(value, sail[field]),
     );
 
   // The track may have to come from the server, which must not hold up other changes.
-  const before = await withLibrary(() => liveEntry(account, id));
+  const before = await withLibrary(() => findSail(account, id));
   const track =
-    differing(before).some(field => field in NO_EDITS) &&
+    editsTo(before).some(({field}) => field in NO_EDITS) &&
     (await trackOf(account, before));
 
   return withLibrary(async () => {
-    const former = await liveEntry(account, id);
-    const fields = differing(former);
-    const entry = {...former, ...pick(wanted, fields)} as SailEntry;
-    if (isSynced(account, entry)) {
-      const changedAt = nextChangeTime();
-      entry.unsent = {...former.unsent};
-      fields.forEach(field => (entry.unsent[field] = changedAt));
+    const former = await findSail(account, id);
+    const sail = {...former, ...settingsOf(defaults({}, wanted, former))};
+    const summary = track && summarise(track, sail);
+    if (isSynced(account, sail)) {
+      // In the order of their sending, which may begin with the first.
+      for (const edit of sortBy(editsTo(former), rankOf)) {
+        await sailEdits.enqueue(edit, account);
+      }
+      await (summary && reviseEntry(account, id, summary));
+    } else {
+      await storeEntries(account, [{...sail, ...summary}]);
     }
-    if (track) {
-      const {report, summary} = analysed(track, entry);
-      Object.assign(entry, summary);
-      await keepReport(account.folder, entry, report);
-    }
-    await storeEntries(account, [entry]);
-    await queueSail(account, entry);
-    return entry;
+    return {...sail, ...summary};
   });
 };
 
@@ -104,7 +103,6 @@ export const saveSail = async (
   sail: NewSail,
   owner?: Account,
 ): Promise<SailEntry> => {
-  await storeRestored;
   const account = owner?.userId ? owner : currentAccount();
   const {track, id = newId(), fingerprint = null, sample = false} = sail;
   if (pointCount(track) > MAX_SAIL_POINTS) {
@@ -119,21 +117,26 @@ export const saveSail = async (
     ...editsOf(defaults({}, sail.edits, NO_EDITS)),
   };
 
-  if (await withLibrary(() => findEntry(account, id))) {
+  if (await withLibrary(() => storedEntry(account, id))) {
     // The app was killed as it saved. The server never changes a track, so a longer one is a new sail.
-    const saved = await readStoredTrack(account.folder, id);
-    return saved && pointCount(saved.track) === pointCount(track)
+    const saved = await readTrack(account, id);
+    return saved && pointCount(saved) === pointCount(track)
       ? editSail(id, settings, account)
       : saveSail({...sail, id: undefined}, account);
   }
 
-  const {report, summary} = analysed(track, settings);
-  const entry = {id, fingerprint, sample, ...UNSYNCED, ...settings, ...summary};
+  const entry = {
+    id,
+    fingerprint,
+    sample,
+    uploaded: false,
+    ...settings,
+    ...summarise(track, settings),
+  };
   await withLibrary(async () => {
-    await writeStoredTrack(account.folder, {entry, track});
+    await writeTrack(account, entry, track);
     await storeEntries(account, [entry]);
-    await keepReport(account.folder, entry, report);
-    await queueSail(account, entry);
+    await queueUploads(account);
   });
   return entry;
 };
@@ -141,15 +144,13 @@ export const saveSail = async (
 export const deleteSail = (id: string) => {
   const account = currentAccount();
   return withLibrary(async () => {
-    const entry = await findEntry(account, id);
+    const entry = await storedEntry(account, id);
     if (!entry || !isSynced(account, entry)) {
-      return eraseSails(account, [id]);
+      return eraseSail(account, id);
     }
     // The track goes first, so that a sail can be deleted to make room on a full disk.
-    await removeFiles(account.folder, id, ['tracks', 'reports']);
+    await removeTrack(account, id);
     // Even one that seems not to be uploaded may be, with only the reply lost.
-    const deleted = {...entry, deleted: true};
-    await storeEntries(account, [deleted]);
-    await queueSail(account, deleted);
+    await sailDeletions.enqueue({id}, account);
   });
 };

@@ -1,14 +1,11 @@
-import {
-  type AnalysedSail,
-  NO_EDITS,
-  type SailEdits,
-} from '@sailtrack/core/analysis';
+import {analyseSail, NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
+import {summariseSail, SUMMARY_VERSION} from '@sailtrack/core/summary';
 import {isoNow} from '@sailtrack/core/time';
-import {outlineOf, sliceTrack, type Track} from '@sailtrack/core/track';
+import type {Track} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
 import {keysOf} from '../../helpers/keysOf';
-import type {SailEntry, SailSettings} from '../../store/sails';
+import type {SailSettings} from '../../store/sails';
 
 export const SETTINGS_FIELDS: (keyof SailSettings)[] = [
   'title',
@@ -25,32 +22,22 @@ export const editsOf = (sail: SailEdits): SailEdits =>
 export const settingsOf = (sail: SailSettings): SailSettings =>
   pick(sail, SETTINGS_FIELDS);
 
-const TOTALS_FIELDS = [
-  'startedAt',
-  'endedAt',
-  'points',
-  'durationS',
-  'distanceNm',
-  'maxSogKn',
-] as const;
+/** A summary with any other key is stale. */
+export const summaryKeyOf = (edits: SailEdits) =>
+  JSON.stringify([SUMMARY_VERSION, ...Object.values(editsOf(edits))]);
 
-export const summarise = (
-  track: Track,
-  {trim}: SailEdits,
-  analysed: AnalysedSail,
-): SailSummary => ({
-  ...pick(analysed, TOTALS_FIELDS),
-  tacks: analysed.tacks,
-  outline: outlineOf(trim ? sliceTrack(track, trim) : track),
-});
+/** `null` when the track holds nothing to analyse. */
+export const summaryMadeHere = (track: Track, edits: SailEdits) => {
+  const analysed = analyseSail(track, editsOf(edits));
+  return (
+    analysed && {...summariseSail(analysed), summaryKey: summaryKeyOf(edits)}
+  );
+};
 
 /** A sail of mine with no usable point is still listed, so that I can delete it. */
-export const summaryOf = (sail: Sail): SailSummary => {
-  if (sail.startedAt !== null) {
-    return pick(sail, [...TOTALS_FIELDS, 'tacks', 'outline']);
-  }
+export const summaryFromServer = (sail: Sail): SailSummary => {
   const now = isoNow();
-  return {
+  const empty = {
     startedAt: now,
     endedAt: now,
     points: 0,
@@ -60,13 +47,8 @@ export const summaryOf = (sail: Sail): SailSummary => {
     tacks: 0,
     outline: [],
   };
+  return sail.startedAt === null ? empty : pick(sail, keysOf(empty));
 };
-
-export const UNSYNCED = {uploaded: false, unsent: {}, deleted: false};
-
-export const needsSending = (entry: SailEntry) =>
-  !entry.sample &&
-  (!entry.uploaded || entry.deleted || keysOf(entry.unsent).length > 0);
 
 /** The subject under which a sail waits in the outbox. */
 export const sailSubject = (id: string) => `sail:${id}`;

@@ -1,19 +1,20 @@
 import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
-import isEqual from 'lodash/isEqual';
 import {
   type Account,
   assertConfirmed,
   FailureError,
   request,
 } from '../../client';
-import {currentAccount} from '../../store/currentAccount';
+import {currentAccount, isCurrent} from '../../store/currentAccount';
 import type {SailEntry} from '../../store/sails';
-import {editsOf, summarise} from './entry';
-import {readStoredTrack, writeStoredTrack} from './files';
-import {takeInSails} from './pull';
-import {findEntry, reviseEntry, withLibrary} from './shelf';
+import {store} from '../../store/store';
+import {editsOf} from './entry';
+import {selectMySail} from './outgoing';
+import {takeInSails, withLibrary} from './storage';
+import {rebuildSummaries} from './summaries';
+import {readTrack, writeTrack} from './tracks';
 
 export interface LoadedSail {
   track: Track;
@@ -42,17 +43,18 @@ export const downloadSail = async (
 
 const keepTrack = (account: Account, id: string, track: Track) =>
   withLibrary(async () => {
-    const entry = await findEntry(account, id);
-    if (entry && !entry.deleted) {
+    const entry = isCurrent(account) && selectMySail(store.getState(), id);
+    if (entry) {
       // With no room for it, it is fetched again the next time.
-      await writeStoredTrack(account.folder, {entry, track}).catch(() => {});
+      await writeTrack(account, entry, track).catch(() => {});
+      void rebuildSummaries();
     }
   });
 
 export const trackOf = async (account: Account, entry: SailEntry) => {
-  const file = await readStoredTrack(account.folder, entry.id);
-  if (file) {
-    return file.track;
+  const stored = await readTrack(account, entry.id);
+  if (stored) {
+    return stored;
   }
   if (!entry.uploaded) {
     throw new FailureError('file_missing');
@@ -70,19 +72,7 @@ export const loadMySail = async (
   entry: SailEntry,
 ): Promise<LoadedSail> => {
   const track = await trackOf(account, entry);
-  const analysed = analyseSail(track, entry);
-  if (
-    analysed &&
-    (analysed.distanceNm !== entry.distanceNm || analysed.tacks !== entry.tacks)
-  ) {
-    // The list shows the figures of an older analysis. Mending them must not hold up the screen.
-    reviseEntry(account, entry.id, now =>
-      isEqual(editsOf(now), editsOf(entry))
-        ? summarise(track, entry, analysed)
-        : {},
-    ).catch(() => {});
-  }
-  return {track, analysed};
+  return {track, analysed: analyseSail(track, entry)};
 };
 
 /** Another's sail is never stored, so that it is gone as soon as its owner withdraws it. */
@@ -95,7 +85,7 @@ export const loadFromServer = async (
   const {track} = received;
   if (received.userId === account.userId && !asOthers) {
     // Mine, from another phone, and not yet listed on this one.
-    await takeInSails(account, [received]);
+    await withLibrary(() => takeInSails(account, [received]));
     await keepTrack(account, id, track);
   }
   return {track, analysed: analyseSail(track, editsOf(received)), received};

@@ -1,18 +1,13 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import {useCallback, useEffect, useState} from 'react';
 import {type Failure, FailureError, failureOf} from '../../client';
-import {selectOnline} from '../../store/network';
-import {
-  type SailEntry,
-  selectLibraryLoaded,
-  selectMySail,
-  selectSailEntry,
-} from '../../store/sails';
+import {type SailEntry, sailRecords} from '../../store/sails';
 import {selectAccount} from '../../store/session';
 import {store, useStoreState} from '../../store/store';
-import {watch} from '../../store/watch';
+import {useRecheck} from '../../store/useRecheck';
 import {editsOf} from './entry';
 import {type LoadedSail, loadFromServer, loadMySail} from './load';
+import {selectIsDeleted, selectMySail} from './outgoing';
 
 interface Outcome {
   /** What it is the outcome of. */
@@ -28,7 +23,7 @@ interface Outcome {
  */
 export const useSail = (id: string, {asOthers = false} = {}) => {
   const account = useStoreState(selectAccount);
-  const ready = useStoreState(selectLibraryLoaded);
+  const ready = useStoreState(sailRecords.selectOpened);
   const entry = useStoreState(state =>
     asOthers ? undefined : selectMySail(state, id),
   );
@@ -45,8 +40,8 @@ export const useSail = (id: string, {asOthers = false} = {}) => {
     }
     let wanted = true;
     const load = async () => {
-      const mine = !asOthers && selectSailEntry(store.getState(), id);
-      if (mine && mine.deleted) {
+      const mine = !asOthers && selectMySail(store.getState(), id);
+      if (selectIsDeleted(store.getState(), id)) {
         throw new FailureError('not_found');
       }
       return mine
@@ -65,11 +60,7 @@ export const useSail = (id: string, {asOthers = false} = {}) => {
   const {loaded, error = null} =
     outcome?.key === key ? outcome : ({} as Partial<Outcome>);
 
-  useEffect(
-    () =>
-      error ? watch(selectOnline, online => online && reload()) : undefined,
-    [error, reload],
-  );
+  useRecheck(() => error && reload());
 
   const sail: SailEntry | Sail | null = entry ?? loaded?.received ?? null;
   return {

@@ -1,76 +1,125 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {
+  createNextState,
+  createSelector,
+  weakMapMemoize,
+} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {type Account, FailureError} from '../../client';
+import {nextChangeTime} from '../../client/clock';
 import {newId} from '../../helpers/id';
-import {currentAccount} from '../../store/currentAccount';
+import {currentAccount, isCurrent} from '../../store/currentAccount';
 import {
   type OutboxItem,
+  outboxRecords,
   selectNextBySubject,
   selectOutbox,
 } from '../../store/outbox';
-import {store} from '../../store/store';
+import {type RootState, store} from '../../store/store';
+import {removeItems} from './items';
 import {kinds, type OutboxKind} from './kinds';
-import {removePhotos} from './photos';
-import {addItem, nextChangeTime, removeItems} from './queue';
 import {sendDue, sendNow} from './sender';
 
 export type {Delivery} from './kinds';
-export {keepPhoto} from './photos';
-export {nextChangeTime} from './queue';
-export {openOutbox, resumeSending, sendDue} from './sender';
+export {keepPhoto} from './items';
+export {resumeSending, sendDue, startSending, stopSending} from './sender';
 
 /** Changes to who may see what. Whatever shows something to others waits for this subject. */
 export const PRIVACY_SUBJECT = 'privacy';
 
-const itemsOn = (subject: string) =>
-  selectOutbox(store.getState()).filter(item => item.subject === subject);
-
-const drop = async (account: Account, items: OutboxItem[]) => {
-  await removeItems(account, items);
-  await removePhotos(items);
-  void sendDue();
-};
+const itemsOn = (account: Account, subject: string) =>
+  isCurrent(account)
+    ? selectOutbox(store.getState()).filter(item => item.subject === subject)
+    : [];
 
 /** Adds a kind of change to the outbox. Call it as a module loads, from one that every launch loads. */
 export const defineOutboxKind = <Payload>(kind: OutboxKind<Payload>) => {
-  const {name, merge} = kind;
-  kinds.set(name, kind);
+  kinds.set(kind.name, kind);
   void sendDue();
 
   const isOfKind = (item: OutboxItem): item is OutboxItem<Payload> =>
-    item.kind === name;
+    item.kind === kind.name;
+
+  const selectWaiting = createSelector(
+    [selectOutbox],
+    all => all.filter(isOfKind),
+    {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+  );
 
   return {
+    selectWaiting,
+
     /** Resolves when the change is on disk, not when it is sent. */
-    enqueue: async (change: Payload) => {
-      const account = currentAccount();
+    enqueue: async (
+      change: Payload,
+      account = currentAccount(),
+      changedAt = nextChangeTime(
+        selectOutbox(store.getState()).at(-1)?.changedAt,
+      ),
+    ) => {
       if (!account.userId) {
         throw new FailureError('unauthorized');
       }
       const subject = kind.subject(change);
-      const replaced = merge ? itemsOn(subject).filter(isOfKind) : [];
-      const older = replaced.at(-1);
-      await addItem(account, {
-        id: newId(),
-        kind: name,
-        subject,
-        payload: merge && older ? merge(older.payload, change) : change,
-        changedAt: nextChangeTime(),
-        photoUrls: {},
-        attempts: 0,
-        dueAt: 0,
-        failure: null,
-      });
-      await drop(account, replaced);
+      let payload = change;
+      const replaced: OutboxItem[] = [];
+      for (const older of itemsOn(account, subject)
+        .filter(isOfKind)
+        .reverse()) {
+        const merged = kind.merge?.(older.payload, payload);
+        if (merged) {
+          payload = merged;
+          replaced.push(older);
+        }
+      }
+      await outboxRecords.put(account, [
+        {
+          id: newId(),
+          kind: kind.name,
+          subject,
+          rank: kind.rank?.(payload) ?? 0,
+          payload,
+          changedAt,
+          photoUrls: {},
+          attempts: 0,
+          dueAt: 0,
+          failure: null,
+        },
+      ]);
+      await removeItems(account, replaced);
+      sendNow(item => item.subject === subject);
     },
 
-    /** This kind's unconfirmed items, oldest first, to lay over what the server says. */
-    selectWaiting: createSelector([selectOutbox], all => all.filter(isOfKind)),
+    /**
+     * Turns a selector of what the server said into one of how it will be once this kind's changes
+     * have arrived. `apply` alters a draft, as a reducer does, for each change from the oldest on.
+     */
+    layOver: <Data, Args extends unknown[] = []>(
+      selectData: (state: RootState, ...args: Args) => Data,
+      apply: (draft: Data, item: OutboxItem<Payload>, ...args: Args) => unknown,
+    ) => {
+      const applyAll = weakMapMemoize(
+        (data: Data, waiting: OutboxItem<Payload>[], ...args: Args) =>
+          createNextState(data, draft =>
+            waiting.forEach(item => apply(draft as Data, item, ...args)),
+          ),
+      );
+      return (state: RootState, ...args: Args): Data => {
+        const data = selectData(state, ...args);
+        const waiting = selectWaiting(state);
+        return waiting.length > 0 ? applyAll(data, waiting, ...args) : data;
+      };
+    },
   };
 };
 
 /** Gives up what waits on this subject. A request already under way may still arrive. */
-export const discardSubject = (subject: string) =>
-  drop(currentAccount(), itemsOn(subject));
+export const discardSubject = async (
+  subject: string,
+  account = currentAccount(),
+) => {
+  await removeItems(account, itemsOn(account, subject));
+  void sendDue();
+};
 
 const withBlockers = (subject: string): string[] => {
   const item = selectNextBySubject(store.getState()).get(subject);

@@ -16,8 +16,10 @@ export interface OutboxKind<Payload> {
   subject(payload: Payload): string;
   /** Other subjects that must have nothing in the outbox first. They must not wait for this one. */
   waitsFor?(payload: Payload): string[];
-  /** Where given, a new item replaces those of its kind that wait on the same subject. */
-  merge?(older: Payload, newer: Payload): Payload;
+  /** On a subject, items go by rank, 0 if none is given, and then by age. */
+  rank?(payload: Payload): number;
+  /** One change to replace both a new one and another of its kind and subject; `null` keeps both. */
+  merge?(older: Payload, newer: Payload): Payload | null;
   /** Paths from `keepPhoto`. The files go when the item does. */
   photos?(payload: Payload): string[];
   /** Resolves once the server has confirmed the change. It may run again, so a repeat must be harmless. */

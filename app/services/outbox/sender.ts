@@ -6,27 +6,23 @@ import {
   isRefusal,
   request,
 } from '../../client';
-import {dispatchFor, isCurrent} from '../../store/currentAccount';
+import {currentAccount} from '../../store/currentAccount';
 import {selectOnline} from '../../store/network';
 import {
-  itemsUpdated,
   type OutboxItem,
   selectNextBySubject,
   selectOutbox,
   sendingChanged,
 } from '../../store/outbox';
 import {store} from '../../store/store';
+import {photoUploader, removeItems, updateItem} from './items';
 import {kinds} from './kinds';
-import {photoUploader, removePhotos} from './photos';
-import {loadItems, removeItems, updateItem} from './queue';
 
 const FIRST_RETRY_MS = 30 * SECOND_MS;
 const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 
 interface Sender {
   account: Account;
-  /** Until then, an item on disk might have to go before those in memory. */
-  loaded: boolean;
   busy: boolean;
   /** The connection came back during this attempt, which the old one may have doomed. */
   hurried: boolean;
@@ -77,11 +73,14 @@ const afterFailure = (item: OutboxItem, error: unknown, hurried: boolean) => {
 const attempt = async (current: Sender, item: OutboxItem) => {
   const {account} = current;
   current.hurried = false;
-  dispatchFor(account, sendingChanged(isOnline() ? item.id : null));
+  store.dispatch(sendingChanged(isOnline() ? item.id : null));
   try {
     if (!isOnline()) {
       // Phones get that wrong. Asking is cheap, where reading a long track is not.
       await callServer(account.serverUrl, {url: '/health'});
+    }
+    if (sender !== current) {
+      return;
     }
     await kinds.get(item.kind)?.send(item.payload, {
       account,
@@ -90,7 +89,6 @@ const attempt = async (current: Sender, item: OutboxItem) => {
       uploadPhoto: photoUploader(account, item),
     });
     await removeItems(account, [item]);
-    await removePhotos([item]);
   } catch (error) {
     await updateItem(
       account,
@@ -98,18 +96,18 @@ const attempt = async (current: Sender, item: OutboxItem) => {
       afterFailure(item, error, current.hurried),
     );
   }
-  dispatchFor(account, sendingChanged(null));
+  store.dispatch(sendingChanged(null));
 };
 
 /** Sends what is due, one item at a time. Call it on any sign of life: Android freezes timers. */
 export const sendDue = async () => {
   const current = sender;
-  if (!current?.loaded || current.busy) {
+  if (!current || current.busy) {
     return;
   }
   current.busy = true;
   clearTimeout(timer);
-  while (sender === current && isCurrent(current.account)) {
+  while (sender === current) {
     const items = unblockedItems();
     const due = items.find(item => waitMs(item) <= 0);
     if (!due) {
@@ -125,9 +123,11 @@ export const sendDue = async () => {
 
 /** Ends the wait of the items picked. */
 export const sendNow = (isPicked: (item: OutboxItem) => boolean) => {
-  const changes = {dueAt: 0, attempts: 0};
-  const picked = selectOutbox(store.getState()).filter(isPicked);
-  store.dispatch(itemsUpdated(picked.map(({id}) => ({id, changes}))));
+  for (const item of selectOutbox(store.getState())) {
+    if (item.dueAt !== 0 && isPicked(item)) {
+      void updateItem(currentAccount(), item.id, {dueAt: 0, attempts: 0});
+    }
+  }
   void sendDue();
 };
 
@@ -139,13 +139,13 @@ export const resumeSending = () => {
   sendNow(item => item.dueAt !== null);
 };
 
-/** Takes up this account's queue, and lets go of any other's. */
-export const openOutbox = async (account: Account) => {
-  const opened = {account, loaded: false, busy: false, hurried: false};
-  sender = account.userId ? opened : null;
-  if (sender) {
-    await loadItems(account);
-    opened.loaded = true;
-    resumeSending();
-  }
+export const stopSending = () => {
+  sender = null;
+  store.dispatch(sendingChanged(null));
+};
+
+/** Once the account is open: sooner, an item on disk might have to go before those in memory. */
+export const startSending = (account: Account) => {
+  sender = {account, busy: false, hurried: false};
+  resumeSending();
 };

@@ -7,7 +7,7 @@ import {selectUserId} from '../../store/session';
 import {useSailAsOthersQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
 import {selectMyBoat} from '../boats';
-import {editsOf} from '../library';
+import {editsOf, selectIsUnsent} from '../library';
 import {selectMyCircles} from './circles';
 
 /**
@@ -27,10 +27,10 @@ export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
   const {currentData} = useSailAsOthersQuery(
     !onlyMyZone && entry?.uploaded ? entry.id : skipToken,
   );
-  const served =
-    onlyMyZone || entry?.unsent.boatId || entry?.unsent.trim
-      ? undefined
-      : currentData;
+  const behind = useStoreState(
+    state => !!entry && selectIsUnsent(state, entry.id, 'boatId', 'trim'),
+  );
+  const served = onlyMyZone || behind ? undefined : currentData;
 
   return useMemo(() => {
     if (!entry || !track) {

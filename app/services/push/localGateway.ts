@@ -6,21 +6,20 @@ import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import {AppState} from 'react-native';
 import {type Account, request} from '../../client';
-import {readJson, writeJson} from '../../device/files';
 import type {Note} from '../../device/notifications.types';
 import {withLock} from '../../helpers/lock';
 import {currentAccount, isCurrent} from '../../store/currentAccount';
+import {keepReply, selectReply} from '../../store/replies';
 import {selectUserId} from '../../store/session';
+import {store} from '../../store/store';
 import {watch} from '../../store/watch';
 import type {PushGateway, PushMessage} from './gateway';
 import {acceptedNotes, followerNotes, startReminders} from './notes';
 
 const CHECK_EVERY_MS = 5 * MINUTE_MS;
 
-interface Told {
-  version: 1;
-  ids: string[];
-}
+/** Kept as a reply: the ids of the facts that the server gave last time. */
+const TOLD_URL = '/me/told';
 
 const fetchFacts = async (account: Account) => {
   const [events, followers] = await Promise.all([
@@ -38,14 +37,13 @@ const fetchFacts = async (account: Account) => {
 
 /** Compares the server's facts with those already told. `null` when another account has taken over. */
 const messageFor = async (account: Account): Promise<PushMessage | null> => {
-  const file = `${account.folder}/told.json`;
   const {starts, accepted, followers} = await fetchFacts(account);
-  const told = await readJson<Told>(file);
   if (!isCurrent(account)) {
     return null;
   }
+  const told = selectReply<{ids: string[]}>(store.getState(), TOLD_URL);
   const ids = [...starts, ...accepted, ...followers].map(({id}) => id);
-  await writeJson(file, {version: 1, ids} satisfies Told);
+  await keepReply(account, {url: TOLD_URL}, {ids});
 
   const isNew = ({id}: Note) => !told?.ids.includes(id);
   const [due, reminders] = partition(starts, ({at}) => at <= Date.now());

@@ -7,6 +7,7 @@ import {
   readLines,
   removePath,
 } from '../../device/files';
+import {defineFormat} from '../../device/formats';
 import {parseJson} from '../../helpers/json';
 import type {RecordingDetails, WriteFault} from '../../store/recording';
 
@@ -17,7 +18,8 @@ const FOLDER = 'recordings';
 const ENDING = '.jsonl';
 const LINES_PER_WRITE = 200;
 
-export const JOURNAL_VERSION = 1;
+/** Each entry is of the version that the last `version` entry names. */
+export const JOURNAL_FORMAT = defineFormat<JournalEntry>();
 
 export type JournalEntry =
   | {type: 'version'; version: number}
@@ -78,10 +80,12 @@ export const openJournal = (id: string) => {
     },
 
     read: async (onEntry: (entry: JournalEntry) => void) => {
+      let version = 1;
       const onLine = (line: string) => {
         const entry = entryOf(line);
         if (entry) {
-          onEntry(entry);
+          version = entry.type === 'version' ? entry.version : version;
+          onEntry(JOURNAL_FORMAT.upgrade(entry, version));
         }
       };
       onLine(await readLines(path, onLine));

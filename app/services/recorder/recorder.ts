@@ -13,7 +13,7 @@ import {store, storeRestored} from '../../store/store';
 import {watch} from '../../store/watch';
 import {askForLocation, setGpsRecorder, startGps} from '../gps';
 import {soundAlarmOnNewFault} from './alarm';
-import {JOURNAL_VERSION, type JournalEntry, listJournalIds} from './journal';
+import {JOURNAL_FORMAT, type JournalEntry, listJournalIds} from './journal';
 import {currentRecording, isInReach, isMine, unsaved} from './ownership';
 import {openRecording, type UnsavedRecording} from './unsavedRecording';
 
@@ -102,7 +102,7 @@ export const startRecording = async (
     const recording = currentRecording() ?? openRecording(newId());
     if (!unsaved.has(recording)) {
       entries.push(
-        {type: 'version', version: JOURNAL_VERSION},
+        {type: 'version', version: JOURNAL_FORMAT.version},
         ownership(currentAccount()),
         {
           type: 'details',

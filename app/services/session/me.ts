@@ -1,13 +1,11 @@
-import {createSelector} from '@reduxjs/toolkit';
 import type {User, UserChanges} from '@sailtrack/core/api/accounts';
 import pick from 'lodash/pick';
-import {type Account, assertConfirmed, request} from '../../client';
+import type {Account} from '../../client';
 import {keysOf} from '../../helpers/keysOf';
-import {withLock} from '../../helpers/lock';
+import {coalesced} from '../../helpers/lock';
 import {api} from '../../store/api';
 import {currentAccount, dispatchFor} from '../../store/currentAccount';
-import {selectConfirmedUser, userConfirmed} from '../../store/session';
-import {persistor} from '../../store/store';
+import {requestAndKeep, selectReply} from '../../store/replies';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
 
 type Field = Exclude<keyof UserChanges, 'changedAt'>;
@@ -22,23 +20,21 @@ const PRIVACY_FIELDS: Field[] = [
 export const meSubject = (field: Field) =>
   PRIVACY_FIELDS.includes(field) ? PRIVACY_SUBJECT : `me:${field}`;
 
-/** Reads the account, after making any changes. One call at a time, so no older reply comes last. */
-export const syncMe = (account: Account, changes?: UserChanges) =>
-  withLock(`me of ${account.folder}`, async () => {
-    const user = await request<User>(account, {
-      method: changes ? 'PATCH' : 'GET',
-      url: '/me',
-      body: changes,
-    });
-    assertConfirmed(user.id === account.userId);
-    dispatchFor(account, userConfirmed(user));
-    await persistor.flush();
-    if (changes) {
-      dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
-    }
-  });
+/** Reads the account, after making any changes. */
+export const syncMe = async (account: Account, changes?: UserChanges) => {
+  await requestAndKeep<User>(
+    account,
+    {method: changes ? 'PATCH' : 'GET', url: '/me', body: changes},
+    user => user.id === account.userId,
+  );
+  if (changes) {
+    dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
+  }
+};
 
-export const refreshMe = () => syncMe(currentAccount());
+export const refreshMe = coalesced('refresh me', () =>
+  syncMe(currentAccount()),
+);
 
 const meChanges = defineOutboxKind<{subject: string; changes: UserChanges}>({
   name: 'me',
@@ -66,9 +62,7 @@ export const changeMe = async ({changedAt, ...changes}: UserChanges) => {
 };
 
 /** My account with the changes that are on their way; `null` with no account. */
-export const selectMe = createSelector(
-  [selectConfirmedUser, meChanges.selectWaiting],
-  (user, waiting): User | null =>
-    user &&
-    waiting.reduce((me, {payload}) => ({...me, ...payload.changes}), user),
+export const selectMe = meChanges.layOver(
+  state => selectReply<User>(state, '/me') ?? null,
+  (me, {payload}) => me && Object.assign(me, payload.changes),
 );

@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import type {User} from '@sailtrack/core/api/accounts';
 import {defineOutboxKind, keepPhoto} from '../outbox';
 import {changeMe, meSubject, selectMe, syncMe} from './me';
@@ -26,10 +25,7 @@ export const changeProfile = async ({
 };
 
 /** My account, with a photo that is still on its way. */
-export const selectMyProfile = createSelector(
-  [selectMe, photoChanges.selectWaiting],
-  (me, waiting) => {
-    const photo = waiting.at(-1);
-    return me && photo ? {...me, photoUrl: photo.payload.path} : me;
-  },
+export const selectMyProfile = photoChanges.layOver(
+  selectMe,
+  (me, {payload}) => me && Object.assign(me, {photoUrl: payload.path}),
 );

@@ -1,4 +1,5 @@
 import {assertConfirmed, callServer} from '../../client';
+import {defineFormat} from '../../device/formats';
 import {
   eraseSecret,
   readSecret,
@@ -14,20 +15,23 @@ import {store} from '../../store/store';
 // A sign-out is noted first and sent when it can be, so that one made offline still ends the session.
 
 interface Unrevoked {
-  version: 1;
   serverUrl: string;
   /** `null` in a browser, which sends its cookie. */
   refreshToken: string | null;
 }
 
+const FORMAT = defineFormat<Unrevoked>();
+
 const readList = async () =>
-  parseJson<Unrevoked[]>(await readSecret('unrevoked')) ?? [];
+  (parseJson<{version: number}[]>(await readSecret('unrevoked')) ?? []).map(
+    ({version, ...noted}) => FORMAT.upgrade(noted, version),
+  );
 
 const changeList = (change: (list: Unrevoked[]) => Unrevoked[]) =>
   withLock('sign-outs', async () => {
     const list = change(await readList());
     await (list.length > 0
-      ? writeSecret('unrevoked', JSON.stringify(list))
+      ? writeSecret('unrevoked', `[${list.map(FORMAT.print)}]`)
       : eraseSecret('unrevoked'));
   });
 
@@ -38,7 +42,7 @@ export const noteSignOut = async (
   if (REFRESH_TOKEN_IN_COOKIE) {
     store.dispatch(revocationChanged({done: false}));
   } else if (refreshToken) {
-    await changeList(list => [...list, {version: 1, serverUrl, refreshToken}]);
+    await changeList(list => [...list, {serverUrl, refreshToken}]);
   }
 };
 

@@ -10,6 +10,7 @@ import {REFRESH_TOKEN_IN_COOKIE} from '../../device/keychain';
 import {OWN_SERVER_URL} from '../../device/serverAddress';
 import {askProvider} from '../../device/signIn';
 import {currentAccount} from '../../store/currentAccount';
+import {keepReply} from '../../store/replies';
 import {signedIn} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
 import {persistor, store} from '../../store/store';
@@ -30,10 +31,15 @@ const signIn = async (
   assertConfirmed(typeof session.token === 'string');
 
   const {user} = session;
-  await storeTokens(accountOf(serverUrl, user.id), session);
+  const account = accountOf(serverUrl, user.id);
+  await storeTokens(account, session);
   const chosen = selectPreferences(store.getState());
-  store.dispatch(signedIn({serverUrl, user}));
-  await Promise.all([offerPreferences(user, chosen), persistor.flush()]);
+  store.dispatch(signedIn({serverUrl, user: {id: user.id, email: user.email}}));
+  await Promise.all([
+    keepReply(account, {url: '/me'}, user),
+    offerPreferences(user, chosen),
+    persistor.flush(),
+  ]);
 };
 
 export const signInWithEmail = (credentials: EmailSignIn) =>

@@ -1,10 +1,11 @@
-import {type Failure, forgetAllReplies} from '../../client';
+import type {Failure} from '../../client';
 import {dropTokens, storedRefreshToken} from '../../client/tokens';
 import {removePath} from '../../device/files';
 import {removeArchive} from '../../device/zip';
 import {api} from '../../store/api';
 import {currentAccount} from '../../store/currentAccount';
 import {positionForgotten} from '../../store/lastPosition';
+import {dropReplies} from '../../store/replies';
 import {signedOut} from '../../store/session';
 import {
   boatChosen,
@@ -18,16 +19,15 @@ import {finishSignOuts, noteSignOut} from './revocations';
 
 /** Leaves the account's sails and outbox on disk, for its next sign-in. */
 const leave = async (expired: boolean) => {
-  const account = currentAccount();
   const {startAssistEnabled, bowOffsetM} = DEFAULT_PREFERENCES;
-  const dropped = dropTokens();
+  const dropped = [dropTokens(), dropReplies(currentAccount())];
   store.dispatch(signedOut({expired}));
   store.dispatch(api.util.resetApiState());
   // The next sailor must not inherit this one's boat, audience, or consent to a warning.
   store.dispatch(boatChosen(null));
   store.dispatch(visibilityChosen('private'));
   store.dispatch(preferencesChanged({startAssistEnabled, bowOffsetM}));
-  await Promise.all([forgetAllReplies(account), persistor.flush(), dropped]);
+  await Promise.all([...dropped, persistor.flush()]);
 };
 
 export const signOut = async () => {

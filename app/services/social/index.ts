@@ -8,7 +8,8 @@ export {
 export {
   changeRelation,
   type RelationAction,
-  selectRelations,
+  selectShownSailor,
+  selectShownSailors,
 } from './relations';
 export * from './useSailor';
 export {useShownPosts} from './useShownPosts';

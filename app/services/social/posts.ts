@@ -2,9 +2,9 @@ import type {Post, PostUpload} from '@sailtrack/core/api/social';
 import {assertConfirmed, failureOf, isGone} from '../../client';
 import {fileExists} from '../../device/files';
 import {photoKind} from '../../device/photoSource';
-import {type SailEntry, selectMySail} from '../../store/sails';
+import type {SailEntry} from '../../store/sails';
 import {store} from '../../store/store';
-import {sailSubject} from '../library';
+import {sailSubject, selectMySail} from '../library';
 import {
   defineOutboxKind,
   type Delivery,
@@ -53,7 +53,7 @@ const isMoot = ({draft}: PostChange, error: unknown) =>
     (!draft ||
       (!!draft.sailId && !selectMySail(store.getState(), draft.sailId))));
 
-const postChanges = defineOutboxKind<PostChange>({
+export const postChanges = defineOutboxKind<PostChange>({
   name: 'post',
   subject: ({id}) => postSubject(id),
   waitsFor: ({draft}) =>
@@ -99,5 +99,3 @@ export const savePost = async (id: string, draft: PostDraft) =>
 
 export const deletePost = (id: string) =>
   postChanges.enqueue({id, draft: null});
-
-export const selectWaitingPosts = postChanges.selectWaiting;

@@ -1,6 +1,7 @@
-import {createSelector} from '@reduxjs/toolkit';
-import type {Follow, ListedSailor} from '@sailtrack/core/api/social';
-import {isGone} from '../../client';
+import type {ListedSailor} from '@sailtrack/core/api/social';
+import remove from 'lodash/remove';
+import {unlessGone} from '../../client';
+import type {SailorListName} from '../../store/socialApi';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
 import {reloadShown} from './reload';
 
@@ -23,19 +24,16 @@ interface RelationChange {
 const isMyFollow = ({action}: RelationChange) =>
   action === 'follow' || action === 'unfollow';
 
-const relationChanges = defineOutboxKind<RelationChange>({
+export const relationChanges = defineOutboxKind<RelationChange>({
   name: 'relation',
   // A follower removed at sea must be gone before that day's sail goes up.
   subject: change =>
     isMyFollow(change) ? `follow:${change.userId}` : PRIVACY_SUBJECT,
   waitsFor: change => (isMyFollow(change) ? [PRIVACY_SUBJECT] : []),
+  merge: (_, newer) => (isMyFollow(newer) ? newer : null),
   send: async ({action, userId}, {account, request}) => {
     const [method, url] = CALLS[action];
-    await request({method, url: url.replace(':id', userId)}).catch(error => {
-      if (!isGone(error)) {
-        throw error;
-      }
-    });
+    await request({method, url: url.replace(':id', userId)}).catch(unlessGone);
     await reloadShown(account, 'Relation');
   },
 });
@@ -43,37 +41,29 @@ const relationChanges = defineOutboxKind<RelationChange>({
 export const changeRelation = (action: RelationAction, userId: string) =>
   relationChanges.enqueue({action, userId});
 
-/** The changes that are on their way, as questions to lay over what the server says. */
-export const selectRelations = createSelector(
-  [relationChanges.selectWaiting],
-  waiting => {
-    const latest = (userId: string, ...among: RelationAction[]) =>
-      waiting
-        .filter(
-          ({payload}) =>
-            payload.userId === userId && among.includes(payload.action),
-        )
-        .at(-1)?.payload.action;
-
-    const followOf = (sailor: ListedSailor): Follow['follow'] => {
-      const action = latest(sailor.id, 'follow', 'unfollow', 'block');
-      if (action !== 'follow') {
-        return action ? 'none' : sailor.follow;
-      }
-      return sailor.approveFollowers ? 'pending' : 'accepted';
-    };
-
-    return {
-      followOf,
-      justBlocked: (id: string) => latest(id, 'block', 'unblock') === 'block',
-      justUnblocked: (id: string) =>
-        latest(id, 'block', 'unblock') === 'unblock',
-      justUnfollowed: (id: string) =>
-        latest(id, 'follow', 'unfollow') === 'unfollow',
-      justRemoved: (id: string) => !!latest(id, 'remove'),
-      justApproved: (id: string) => !!latest(id, 'approve'),
-    };
+export const selectShownSailor = relationChanges.layOver(
+  (_, sailor: ListedSailor) => sailor,
+  (sailor, {payload: {action, userId}}) => {
+    if (userId === sailor.id && action === 'follow') {
+      sailor.follow = sailor.approveFollowers ? 'pending' : 'accepted';
+    } else if (userId === sailor.id && ['unfollow', 'block'].includes(action)) {
+      sailor.follow = 'none';
+    }
   },
 );
 
-export type Relations = ReturnType<typeof selectRelations>;
+/** What takes a sailor off each list of mine, and off any other. */
+const LEAVING: Record<SailorListName['list'] | 'other', RelationAction[]> = {
+  followers: ['block', 'remove'],
+  requests: ['block', 'remove', 'approve'],
+  following: ['block'],
+  blocked: ['unblock'],
+  other: ['block'],
+};
+
+export const selectShownSailors = relationChanges.layOver(
+  (_, sailors: ListedSailor[] | undefined, _list: keyof typeof LEAVING) =>
+    sailors,
+  (sailors = [], {payload: {action, userId}}, _, list) =>
+    LEAVING[list].includes(action) && remove(sailors, {id: userId}),
+);

@@ -10,7 +10,7 @@ import {
 } from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
 import {usePages} from '../../store/usePages';
-import {type Relations, selectRelations} from './relations';
+import {selectShownSailors} from './relations';
 
 export const useIsMe = (userId: string | undefined) =>
   useStoreState(selectUserId) === userId;
@@ -27,27 +27,12 @@ export const usePostsBy = (userId: string) => {
   return usePages(useQuery(userId));
 };
 
-const hasLeft = (
-  relations: Relations,
-  list: SailorListName['list'],
-  mine: boolean,
-  id: string,
-) =>
-  list === 'blocked'
-    ? relations.justUnblocked(id)
-    : relations.justBlocked(id) ||
-      (mine && list !== 'following' && relations.justRemoved(id)) ||
-      (list === 'requests' && relations.justApproved(id));
-
 /** Followers, follows, requests or blocks, less those whom I have just taken off the list. */
 export const useSailorList = (name: SailorListName) => {
   const mine = useIsMe(name.userId);
-  const relations = useStoreState(selectRelations);
   const {list} = usePages(useSailorListInfiniteQuery(name));
-  return {
-    ...list,
-    items: list.items?.filter(
-      ({id}) => !hasLeft(relations, name.list, mine, id),
-    ),
-  };
+  const items = useStoreState(state =>
+    selectShownSailors(state, list.items, mine ? name.list : 'other'),
+  );
+  return {...list, items};
 };

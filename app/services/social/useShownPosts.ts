@@ -1,43 +1,46 @@
 import type {Post} from '@sailtrack/core/api/social';
-import {useMemo} from 'react';
+import remove from 'lodash/remove';
 import {useStoreState} from '../../store/store';
 import {selectMe} from '../session';
-import {selectWaitingPosts} from './posts';
-import {selectRelations} from './relations';
+import {postChanges} from './posts';
+import {relationChanges} from './relations';
+
+const NONE: Post[] = [];
+
+const selectShownPosts = relationChanges.layOver(
+  postChanges.layOver(
+    // `author` is me, if the list is one that my own posts belong in.
+    (_, posts: Post[], _author: Post['author'] | null, _isFeed: boolean) =>
+      posts,
+    (posts, {payload: {id, draft}, changedAt: createdAt}, _, author) => {
+      const former = posts.find(post => post.id === id);
+      if (!draft) {
+        remove(posts, {id});
+      } else if (former) {
+        Object.assign(former, draft, {sail: null});
+      } else if (author) {
+        posts.unshift({
+          ...draft,
+          id,
+          userId: author.id,
+          author,
+          sail: null,
+          createdAt,
+        });
+      }
+    },
+  ),
+  (posts, {payload: {action, userId}}, _, _author, isFeed) =>
+    (action === 'block' || (isFeed && action === 'unfollow')) &&
+    remove(posts, {userId}),
+);
 
 /** The server's posts as they will be once the outbox is empty. `authorId` is unset for the feed. */
 export const useShownPosts = (posts: Post[] | undefined, authorId?: string) => {
   const me = useStoreState(selectMe);
-  const waiting = useStoreState(selectWaitingPosts);
-  const relations = useStoreState(selectRelations);
-
-  return useMemo(() => {
-    const shown = new Map(posts?.map(post => [post.id, post]));
-    const added: Post[] = [];
-    const listsMine = me && (authorId ?? me.id) === me.id;
-    for (const {payload, changedAt} of listsMine ? waiting : []) {
-      const {id, draft} = payload;
-      const former = shown.get(id);
-      if (!draft) {
-        shown.delete(id);
-      } else if (former) {
-        shown.set(id, {...former, ...draft, sail: null});
-      } else if (me) {
-        added.unshift({
-          ...draft,
-          id,
-          userId: me.id,
-          author: me,
-          sail: null,
-          createdAt: changedAt,
-        });
-      }
-    }
-    const all = [...added, ...shown.values()].filter(
-      ({userId}) =>
-        !relations.justBlocked(userId) &&
-        (authorId || !relations.justUnfollowed(userId)),
-    );
-    return posts || all.length > 0 ? all : undefined;
-  }, [authorId, me, posts, relations, waiting]);
+  const author = !authorId || authorId === me?.id ? me : null;
+  const shown = useStoreState(state =>
+    selectShownPosts(state, posts ?? NONE, author, !authorId),
+  );
+  return posts || shown.length > 0 ? shown : undefined;
 };

@@ -8,7 +8,7 @@ import {
   VisibilityField,
 } from '../../components/sharing/VisibilityField';
 import {useText} from '../../locale/text';
-import {selectMySail} from '../../store/sails';
+import {selectMySail} from '../../services/library';
 import {useStoreState} from '../../store/store';
 import {Section} from '../../ui/forms/Section';
 import {Notice} from '../../ui/Notice';

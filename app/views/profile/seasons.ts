@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {emptySeason, seasonShare, sumSeasons} from '@sailtrack/core/summary';
-import {selectMySails} from '../../store/sails';
+import {selectMySails} from '../../services/library';
 
 /** This year, and each other with a sail. Counted on the phone, they include sails not yet uploaded. */
 export const selectMySeasons = createSelector([selectMySails], sails =>

@@ -7,8 +7,8 @@ import {
 import sortBy from 'lodash/sortBy';
 import {useEffect, useMemo, useState} from 'react';
 import {selectMyBoat} from '../../services/boats';
-import {editSail, loadTrack} from '../../services/library';
-import {type SailEntry, selectMySails} from '../../store/sails';
+import {editSail, loadTrack, selectMySails} from '../../services/library';
+import type {SailEntry} from '../../store/sails';
 import {store, useStoreState} from '../../store/store';
 import {showError} from '../../ui/Toast';
 

@@ -1,10 +1,10 @@
 import {analyseSail, NO_EDITS} from '@sailtrack/core/analysis';
+import {summariseSail} from '@sailtrack/core/summary';
 import {useFormikContext} from 'formik';
 import {type FC, useMemo} from 'react';
 import {SailTile} from '../../components/sails/SailTile';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {summarise} from '../../services/library';
 import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 import type {SaveValues} from './saveDraft';
@@ -23,7 +23,7 @@ export const Preview: FC<PreviewProps> = ({draft: {track, roadTrim}}) => {
   const summary = useMemo(() => {
     const edits = {...NO_EDITS, trim};
     const analysed = analyseSail(track, edits);
-    return analysed && summarise(track, edits, analysed);
+    return analysed && summariseSail(analysed);
   }, [track, trim]);
 
   return (

@@ -1,13 +1,10 @@
-import {
-  type Preferences,
-  preferencesChanged,
-  selectPreferences,
-} from '../../store/settings';
-import {useStoreDispatch, useStoreState} from '../../store/store';
+import {changePreferences} from '../../services/session';
+import {type Preferences, selectPreferences} from '../../store/settings';
+import {useStoreState} from '../../store/store';
+import {showError} from '../../ui/Toast';
 
-export const usePreferences = () => {
-  const dispatch = useStoreDispatch();
-  const change = (changes: Partial<Preferences>) =>
-    dispatch(preferencesChanged(changes));
-  return [useStoreState(selectPreferences), change] as const;
-};
+const change = (changes: Partial<Preferences>) =>
+  changePreferences(changes).catch(showError);
+
+export const usePreferences = () =>
+  [useStoreState(selectPreferences), change] as const;

@@ -8,10 +8,9 @@ import {
 import {fileExists, keepFile, removePath} from '../../device/files';
 import {newId} from '../../helpers/id';
 import {currentAccount} from '../../store/currentAccount';
-import {type OutboxItem, selectOutbox} from '../../store/outbox';
+import {type OutboxItem, outboxRecords, selectOutbox} from '../../store/outbox';
 import {store} from '../../store/store';
 import {kinds} from './kinds';
-import {updateItem} from './queue';
 
 export const photoFolder = ({folder}: Account) => `${folder}/outbox-photos`;
 
@@ -25,8 +24,24 @@ export const keepPhoto = async (uri: string) => {
 const photosOf = ({kind, payload}: OutboxItem) =>
   kinds.get(kind)?.photos?.(payload) ?? [];
 
-/** Removes the photos of items that have left the queue, unless another item still needs them. */
-export const removePhotos = async (gone: OutboxItem[]) => {
+/** Notes how the sending goes. Does nothing once the item has left the outbox. */
+export const updateItem = async (
+  account: Account,
+  id: string,
+  changes: Partial<OutboxItem>,
+) => {
+  const item = outboxRecords.inStore(account)[id];
+  if (item) {
+    await outboxRecords.note(account, {...item, ...changes});
+  }
+};
+
+/** Their photos go too, unless another item still needs them. */
+export const removeItems = async (account: Account, gone: OutboxItem[]) => {
+  await outboxRecords.remove(
+    account,
+    gone.map(({id}) => id),
+  );
   for (const path of gone.flatMap(photosOf)) {
     const queued = selectOutbox(store.getState());
     if (!queued.some(item => photosOf(item).includes(path))) {
