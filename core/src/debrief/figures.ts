@@ -47,7 +47,7 @@ export interface SailFigures extends Record<Side, SideFigures> {
 const MIN_BEAT_S = 60;
 /** An average speaks for them all if half were measured, or this many. */
 const FAIR_SAMPLE = 5;
-/** An average with a bigger standard error than both is made of gusts and shifts. */
+/** Where some gained ground, an average with a bigger standard error than both is made of gusts and shifts. */
 const MAX_ERROR = {m: 2, share: 0.5};
 const MIN_TO_RANK = 3;
 /** One loss is good to a few metres, or to about a second's sailing on a fast boat. */
@@ -101,14 +101,15 @@ const manoeuvreFigures = (
   const enough =
     measured >= FAIR_SAMPLE ||
     (measured === count ? count > 0 : measured > 1 && measured * 2 >= count);
-  const drowned =
-    deviation / Math.sqrt(measured) >
-    Math.max(MAX_ERROR.m, MAX_ERROR.share * mean);
-  const fair = enough && !drowned;
   const noiseM = Math.max(
     LOSS_NOISE.leastM,
     LOSS_NOISE.s * MPS_PER_KN * (pace?.avgSogKn ?? 0),
   );
+  const drowned =
+    costed.some(({lossM}) => lossM < -noiseM) &&
+    deviation / Math.sqrt(measured) >
+      Math.max(MAX_ERROR.m, MAX_ERROR.share * mean);
+  const fair = enough && !drowned;
   const furthest = (way: number) => {
     const one = bestOf(costed, ({lossM}) => way * lossM);
     if (!one || !fair || measured < MIN_TO_RANK) {
