@@ -17,7 +17,7 @@ export interface OutboxKind<Payload> {
   /** Other subjects that must have nothing in the outbox first. They must not wait for this one. */
   waitsFor?(payload: Payload): string[];
   /** On a subject, items go by rank, 0 if none is given, and then by age. */
-  rank?(payload: Payload): number;
+  rank?(payload: Payload, refused?: boolean): number;
   /** One change to replace both a new one and another of its kind and subject; `null` keeps both. */
   merge?(older: Payload, newer: Payload): Payload | null;
   /** Paths from `keepPhoto`. The files go when the item does. */

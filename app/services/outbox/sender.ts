@@ -55,8 +55,9 @@ const waitMs = ({dueAt}: OutboxItem) => {
 const afterFailure = (item: OutboxItem, error: unknown, hurried: boolean) => {
   const failure = failureOf(error);
   if (isRefusal(failure)) {
+    const rank = kinds.get(item.kind)?.rank?.(item.payload, true) ?? 0;
     // The server may have cleared away photos that nothing came to use.
-    return {failure, dueAt: null, photoUrls: {}};
+    return {failure, rank, dueAt: null, photoUrls: {}};
   }
   const delayMs = Math.min(
     FIRST_RETRY_MS * 2 ** item.attempts,

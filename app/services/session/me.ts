@@ -1,6 +1,7 @@
 import type {User, UserChanges} from '@sailtrack/core/api/accounts';
+import {withoutZone, withZone, type Zone} from '@sailtrack/core/privacy';
 import pick from 'lodash/pick';
-import type {Account} from '../../client';
+import {type Account, assertConfirmed, unlessGone} from '../../client';
 import {keysOf} from '../../helpers/keysOf';
 import {coalesced} from '../../helpers/lock';
 import {api} from '../../store/api';
@@ -20,6 +21,9 @@ const PRIVACY_FIELDS: Field[] = [
 export const meSubject = (field: Field) =>
   PRIVACY_FIELDS.includes(field) ? PRIVACY_SUBJECT : `me:${field}`;
 
+const outdateMe = (account: Account) =>
+  dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
+
 /** Reads the account, after making any changes. */
 export const syncMe = async (account: Account, changes?: UserChanges) => {
   await requestAndKeep<User>(
@@ -28,7 +32,7 @@ export const syncMe = async (account: Account, changes?: UserChanges) => {
     user => user.id === account.userId,
   );
   if (changes) {
-    dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
+    outdateMe(account);
   }
 };
 
@@ -61,8 +65,38 @@ export const changeMe = async ({changedAt, ...changes}: UserChanges) => {
   );
 };
 
+/** A `null` zone is deleted. */
+export const zoneChanges = defineOutboxKind<{
+  id: string;
+  zone: Omit<Zone, 'id'> | null;
+}>({
+  name: 'zone',
+  subject: () => PRIVACY_SUBJECT,
+  // One that is refused still holds back every sail, but not the deletion that would make room.
+  rank: (_, refused) => (refused ? 1 : 0),
+  merge: (older, newer) => (older.id === newer.id ? newer : null),
+  send: async ({id, zone}, {account, request, changedAt}) => {
+    const url = `/me/zones/${id}`;
+    await request<Zone | null>(
+      zone
+        ? {method: 'PUT', url, body: {...zone, changedAt}}
+        : {method: 'DELETE', url, params: {changedAt}},
+    ).then(
+      reply => assertConfirmed(zone ? reply?.id === id : reply === null),
+      unlessGone,
+    );
+    await syncMe(account);
+    outdateMe(account);
+  },
+});
+
 /** My account with the changes that are on their way; `null` with no account. */
-export const selectMe = meChanges.layOver(
-  state => selectReply<User>(state, '/me') ?? null,
-  (me, {payload}) => me && Object.assign(me, payload.changes),
+export const selectMe = zoneChanges.layOver(
+  meChanges.layOver(
+    state => selectReply<User>(state, '/me') ?? null,
+    (me, {payload}) => me && Object.assign(me, payload.changes),
+  ),
+  (me, {payload: {id, zone}}) =>
+    me &&
+    Object.assign(me, zone ? withZone(me, id, zone) : withoutZone(me, id)),
 );
