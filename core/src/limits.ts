@@ -9,6 +9,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const NIGHT_MODES = ['auto', 'on', 'off'] as const;
 export type NightMode = (typeof NIGHT_MODES)[number];
 
+/** The widest first. */
 export const VISIBILITIES = ['public', 'followers', 'private'] as const;
 export type Visibility = (typeof VISIBILITIES)[number];
 

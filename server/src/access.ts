@@ -1,5 +1,6 @@
 import type {LatLon} from '@sailtrack/core/geo';
-import {type Circle, isHidden} from '@sailtrack/core/privacy';
+import type {Visibility} from '@sailtrack/core/limits';
+import {type Circle, isHidden, widerThan} from '@sailtrack/core/privacy';
 import {sql} from 'kysely';
 import type {Db} from './database';
 import {isOneOf} from './database/isOneOf';
@@ -10,10 +11,10 @@ import {orNotFound} from './errors';
 
 /** A block works both ways. */
 export const notBlocked = (viewerId: string, column: string) =>
-  sql<boolean>`not exists (
-    select 1 from blocks
-    where (blocks."blockerId" = ${viewerId} and blocks."blockedId" = ${sql.ref(column)})
-       or (blocks."blockedId" = ${viewerId} and blocks."blockerId" = ${sql.ref(column)}))`;
+  sql<boolean>`${sql.ref(column)} not in (
+    select "blockedId" from blocks where "blockerId" = ${viewerId}
+    union all
+    select "blockerId" from blocks where "blockedId" = ${viewerId})`;
 
 export const followedBy = (viewerId: string, column: string) =>
   sql<boolean>`exists (
@@ -22,17 +23,32 @@ export const followedBy = (viewerId: string, column: string) =>
       and followed."followeeId" = ${sql.ref(column)}
       and followed.status = 'accepted')`;
 
-/** For a query on `sails`. */
-export const sailVisibleTo = (viewerId: string) =>
-  sql<boolean>`(sails."userId" = ${viewerId} or (
-    (sails.visibility = 'public'
-      or (sails.visibility = 'followers' and ${followedBy(viewerId, 'sails.userId')}))
-    and ${notBlocked(viewerId, 'sails.userId')}))`;
+const visibleIn = (table: 'sails' | 'posts') => (viewerId: string) => {
+  const author = `${table}.userId`;
+  const visibility = sql.ref(`${table}.visibility`);
+  return sql<boolean>`(${sql.ref(author)} = ${viewerId} or (
+    (${visibility} = 'public' or (${visibility} = 'followers' and ${followedBy(viewerId, author)}))
+    and ${notBlocked(viewerId, author)}))`;
+};
 
-/** For a query on `posts`. One with a sail is seen only where the sail is. */
-export const postVisibleTo = (viewerId: string) =>
-  sql<boolean>`(case when posts."sailId" is null then ${notBlocked(viewerId, 'posts.userId')}
-    else exists (select 1 from sails where sails.id = posts."sailId" and ${sailVisibleTo(viewerId)}) end)`;
+/** For a query on `sails`. */
+export const sailVisibleTo = visibleIn('sails');
+
+/** For a query on `posts`. */
+export const postVisibleTo = visibleIn('posts');
+
+/** Call with every change of a sail's visibility. Its posts narrow with it, but never widen. */
+export const narrowPostsOf = (
+  trx: Db,
+  sailId: string,
+  visibility: Visibility,
+) =>
+  trx
+    .updateTable('posts')
+    .set({visibility})
+    .where('sailId', '=', sailId)
+    .where(isOneOf(trx, 'visibility', widerThan(visibility)))
+    .execute();
 
 /** For a query on `boats`: those that the user owns or crews. */
 export const isAboard = (userId: string) =>
@@ -66,6 +82,27 @@ export const requireVisibleUser = async (
       .select(['id', 'displayName', 'photoId', 'approveFollowers'])
       .where('id', '=', userId)
       .where(notBlocked(viewerId, 'users.id'))
+      .executeTakeFirst(),
+  );
+
+/** A photo is seen by its uploader, and wherever the profile, boat or post that shows it is. */
+export const requireVisiblePhoto = async (
+  db: Db,
+  viewerId: string,
+  id: string,
+) =>
+  orNotFound(
+    await db
+      .selectFrom('media')
+      .select('id')
+      .where('id', '=', id)
+      .where(
+        sql<boolean>`(media."userId" = ${viewerId}
+          or exists (select 1 from users where "photoId" = media.id and ${notBlocked(viewerId, 'users.id')})
+          or exists (select 1 from boats where "photoId" = media.id and ${notBlocked(viewerId, 'boats.ownerId')})
+          or exists (select 1 from "postPhotos" join posts on posts.id = "postId"
+            where "photoId" = media.id and ${postVisibleTo(viewerId)}))`,
+      )
       .executeTakeFirst(),
   );
 

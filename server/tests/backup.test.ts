@@ -94,6 +94,10 @@ test.each(versions)(
     // They differ if a released migration was edited, where a new one should have been added.
     expect(await columnsOf(db)).toEqual(await columnsOf(server.db));
     expect([sails.length, posts.length, results.length]).toEqual([2, 2, 1]);
+    expect(posts).toMatchObject([
+      {visibility: 'public'},
+      {visibility: 'private'},
+    ]);
     expect(whole).toMatchObject({
       title: TRACE,
       tacks: 4,

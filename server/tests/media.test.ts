@@ -7,6 +7,8 @@ import {mediaDir} from '../src/media/files';
 import {registerBoat} from './support/boats';
 import {ok} from './support/client';
 import {blankPicture, formWith, uploadPhoto} from './support/photos';
+import {publish} from './support/posts';
+import {uploadSail} from './support/sails';
 import {serverForTests, startServer} from './support/server';
 
 const server = serverForTests();
@@ -87,6 +89,33 @@ test('a link works only as it was signed, and within the hour', async () => {
   );
   later(HOUR_MS);
   expect(await statusOf(url)).toBe(404);
+});
+
+test('a link stops working with the very request that ends its viewer’s access', async () => {
+  const [sailor, viewer] = [await server.signUp(), await server.signUp()];
+  const [face, hull, shot] = await Promise.all(
+    [1, 2, 3].map(() => uploadPhoto(sailor)),
+  );
+  const boat = `/boats/${await registerBoat(sailor)}` as const;
+  await ok(sailor.patch('/me', {photoUrl: face}));
+  await ok(sailor.patch(boat, {photoUrl: hull}));
+  const sailId = await uploadSail(sailor);
+  const postId = await publish(sailor, {sailId, photoUrls: [shot]});
+  const post = await ok(viewer.get(`/posts/${postId}`));
+  const links = [
+    post.photoUrls[0],
+    post.author.photoUrl!,
+    (await ok(viewer.get(boat))).photoUrl!,
+  ];
+  const statuses = () => Promise.all(links.map(statusOf));
+
+  expect(await statuses()).toEqual([200, 200, 200]);
+  await ok(sailor.patch(`/sails/${sailId}`, {visibility: 'private'}));
+  expect(await statuses()).toEqual([404, 200, 200]);
+  await ok(sailor.put(`/users/${viewer.id}/block`));
+  expect(await statuses()).toEqual([404, 404, 404]);
+  expect(await statusOf(links[0].replace(viewer.id, sailor.id))).toBe(404);
+  expect(await statusOf(shot)).toBe(200);
 });
 
 test("a profile or a boat takes only its owner's uploads", async () => {

@@ -123,6 +123,48 @@ describe('a post with a sail is seen only where the sail is', () => {
     expect(await seen(id)).toEqual(NOWHERE);
   });
 
+  test('an "Only you" post stays so, through edits too, until its author shares it', async () => {
+    await follow(bo, ana);
+    const sailId = await uploadSail(ana, {visibility: 'private'});
+    const secret = {type: 'training', text: 'secret words', sailId};
+    const id = await publish(ana, secret);
+    await ok(ana.patch(`/sails/${sailId}`, {visibility: 'public'}));
+    const open = await publish(ana, {sailId});
+
+    expect(await seen(open)).toEqual([true, true, true, 1]);
+    for (const edit of [secret, {...secret, sailId: null}, secret]) {
+      const {visibility} = await ok(ana.put(`/posts/${id}`, edit));
+      expect([visibility, ...(await seen(id))]).toEqual([
+        'private',
+        false,
+        false,
+        false,
+        1,
+      ]);
+    }
+    await ok(ana.put(`/posts/${id}`, {...secret, visibility: 'public'}));
+    expect(await seen(id)).toEqual([true, true, true, 1]);
+  });
+
+  test('it narrows with its sail, never widens with it, and cannot be made wider than it', async () => {
+    const sailId = await uploadSail(ana);
+    const id = await publish(ana, {sailId});
+    const after = async (visibility: string) => {
+      await ok(ana.patch(`/sails/${sailId}`, {visibility}));
+      return (await ok(ana.get(`/posts/${id}`))).visibility;
+    };
+
+    expect(await after('followers')).toBe('followers');
+    expect(await after('public')).toBe('followers');
+    expect(await seen(id)).toEqual([false, false, false, 1]);
+    expect(await after('private')).toBe('private');
+    expect(await after('followers')).toBe('private');
+    const shared = {type: 'race', sailId, visibility: 'public'};
+    expect((await ok(ana.put(`/posts/${id}`, shared))).visibility).toBe(
+      'followers',
+    );
+  });
+
   test('a public one is on the profile for all, and in the feeds of followers only', async () => {
     const id = await publish(ana, {sailId: await uploadSail(ana)});
     expect(await seen(id)).toEqual([true, false, true, 1]);
@@ -184,6 +226,7 @@ describe.each([
           userId,
           type: 'photo' as const,
           text: 'Elsewhere',
+          visibility: 'public' as const,
           createdAt: createdAt(i),
         })),
       )

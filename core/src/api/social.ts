@@ -6,6 +6,7 @@ import {
   MAX_REPORT_NOTE_LENGTH,
   POST_TYPES,
   REPORT_REASONS,
+  VISIBILITIES,
 } from '../limits';
 import {sailorSchema} from './accounts';
 import {
@@ -52,6 +53,12 @@ export const postUploadSchema = z
     text: textSchema(MAX_POST_TEXT_LENGTH).default(''),
     photoUrls: orNone(z.array(photoUrlSchema).max(MAX_POST_PHOTOS)),
     sailId: idSchema.nullable().default(null),
+    visibility: z
+      .enum(VISIBILITIES)
+      .nullish()
+      .describe(
+        "At most its sail's. Left out, a new post takes that, and an edited one is never widened",
+      ),
     changedAt: changedAtSchema,
   })
   .refine(
@@ -69,6 +76,7 @@ export const postSchema = z.object({
   photoUrls: z.array(photoUrlSchema),
   sailId: z.string().nullable(),
   sail: sailSchema.nullable(),
+  visibility: z.enum(VISIBILITIES),
   createdAt: z.string(),
 });
 export type Post = z.infer<typeof postSchema>;

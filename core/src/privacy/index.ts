@@ -3,3 +3,4 @@ export * from './cut';
 export * from './edits';
 export * from './zone';
 export * from './simplify';
+export * from './visibility';

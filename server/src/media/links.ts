@@ -1,32 +1,31 @@
 import {timingSafeEqual} from 'node:crypto';
 import {MINUTE_MS} from '@sailtrack/core/time';
-import {LRUCache} from 'lru-cache';
 import type {Signer} from '../secrets';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */
 const LINK_PERIOD_MS = 30 * MINUTE_MS;
 
-/** A feed page holds dozens of links, and many readers get the same ones. */
-const signatures = new LRUCache<string, string, Signer>({
-  max: 10_000,
-  memoMethod: (text, _, {context: sign}) => sign('photo', text),
-});
+/** An image is fetched with no token, so its link says for whom it was made. */
+interface Pass {
+  viewer: string;
+  expires: number;
+}
 
-const signature = (sign: Signer, id: string, expires: number) =>
-  signatures.memo(`${id}:${expires}`, {context: sign});
+const signature = (sign: Signer, id: string, {viewer, expires}: Pass) =>
+  sign('photo', `${id}:${viewer}:${expires}`);
 
-export const photoLink = (sign: Signer, id: string) => {
+export const photoLink = (sign: Signer, id: string, viewer: string) => {
   const expires =
     (Math.floor(Date.now() / LINK_PERIOD_MS) + 2) * LINK_PERIOD_MS;
-  return `/media/${id}.jpg?expires=${expires}&signature=${signature(sign, id, expires)}`;
+  return `/media/${id}.jpg?expires=${expires}&viewer=${viewer}&signature=${signature(sign, id, {viewer, expires})}`;
 };
 
-export const isLiveLink = (
+export const isValidLink = (
   sign: Signer,
   id: string,
-  link: {expires: number; signature: string},
+  link: Pass & {signature: string},
 ) => {
-  const expected = Buffer.from(signature(sign, id, link.expires));
+  const expected = Buffer.from(signature(sign, id, link));
   const given = Buffer.from(link.signature);
   return (
     link.expires > Date.now() &&

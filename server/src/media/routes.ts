@@ -4,12 +4,13 @@ import {SECOND_MS} from '@sailtrack/core/time';
 import {z} from 'zod';
 import {idParamsSchema} from '@sailtrack/core/api/common';
 import {uploadedPhotoSchema} from '@sailtrack/core/api/media';
+import {requireVisiblePhoto} from '../access';
 import {notFound} from '../errors';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {openLease} from '../memory';
 import {photoFile} from './files';
-import {isLiveLink} from './links';
+import {isValidLink} from './links';
 import {addPhoto} from './photos';
 import {MAX_PHOTO_BYTES, receivePhoto} from './receivePhoto';
 
@@ -50,14 +51,16 @@ export const mediaRoutes: Routes = async app => {
         params: idParamsSchema,
         querystring: z.object({
           expires: z.coerce.number().default(0),
+          viewer: z.string().default(''),
           signature: z.string().default(''),
         }),
       },
     },
     async ({params: {id}, query}, reply) => {
-      if (!isLiveLink(ctx.sign, id, query)) {
+      if (!isValidLink(ctx.sign, id, query)) {
         throw notFound();
       }
+      await requireVisiblePhoto(ctx.db, query.viewer, id);
       const jpeg = await readFile(photoFile(ctx.config, id)).catch(error => {
         throw error.code === 'ENOENT' ? notFound() : error;
       });

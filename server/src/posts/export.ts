@@ -5,7 +5,7 @@ import type {Viewer} from '../http/types';
 export const exportSocial = async ({db}: Context, {id}: Viewer) => ({
   posts: await db
     .selectFrom('posts')
-    .select(['id', 'type', 'text', 'sailId', 'createdAt'])
+    .select(['id', 'type', 'text', 'sailId', 'visibility', 'createdAt'])
     .where('userId', '=', id)
     .orderBy('createdAt')
     .execute(),

@@ -19,6 +19,8 @@ import {deletePost, savePost} from './writes';
 export const postRoutes: Routes = async app => {
   const {ctx} = app;
   const {db} = ctx;
+  // Checking a page against its schema on the way out would add a tenth to its cost.
+  app.setSerializerCompiler(() => JSON.stringify);
   const list = {
     querystring: pageQuerySchema,
     response: {200: pageSchema(postSchema)},

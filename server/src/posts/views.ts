@@ -16,6 +16,7 @@ const readPosts = prepared((db, ...ids: string[]) =>
       'posts.type',
       'posts.text',
       'posts.sailId',
+      'posts.visibility',
       'posts.createdAt',
       'users.displayName',
       'users.photoId',
@@ -42,16 +43,23 @@ export const toPosts = async (
     viewer.id,
     rows.flatMap(({sailId}) => sailId ?? []),
   );
-  return rows.flatMap(({displayName, photoId, photoIds, ...post}) => {
-    const sail = post.sailId === null ? null : sails.get(post.sailId);
+  return rows.flatMap(row => {
+    const {userId, sailId, displayName, photoId} = row;
+    const sail = sailId === null ? null : sails.get(sailId);
     // A sail that is missing has been withdrawn since the page was chosen.
     return sail === undefined
       ? []
       : {
-          ...post,
-          author: toSailor(viewer, {id: post.userId, displayName, photoId}),
-          photoUrls: photoIds?.split(' ').map(viewer.photoUrl) ?? [],
+          id: row.id,
+          userId,
+          author: toSailor(viewer, {id: userId, displayName, photoId}),
+          type: row.type,
+          text: row.text,
+          photoUrls: row.photoIds?.split(' ').map(viewer.photoUrl) ?? [],
+          sailId,
           sail,
+          visibility: row.visibility,
+          createdAt: row.createdAt,
         };
   });
 };

@@ -1,4 +1,5 @@
 import type {PostUpload} from '@sailtrack/core/api/social';
+import {narrowerOf} from '@sailtrack/core/privacy';
 import {isoTime} from '@sailtrack/core/time';
 import {lockUser} from '../accounts/queries';
 import {newerChanges} from '../changes';
@@ -28,7 +29,7 @@ const requireOwnSail = async (db: Db, userId: string, id: string) =>
   orNotFound(
     await db
       .selectFrom('sails')
-      .select('id')
+      .select('visibility')
       .where('id', '=', id)
       .where('userId', '=', userId)
       .executeTakeFirst(),
@@ -86,7 +87,7 @@ export const savePost = (
     }
     const stored = await trx
       .selectFrom('posts')
-      .select(['userId', 'changeTimes'])
+      .select(['userId', 'visibility', 'changeTimes'])
       .where('id', '=', id)
       .executeTakeFirst();
     if (stored && stored.userId !== userId) {
@@ -100,10 +101,17 @@ export const savePost = (
     if (!changes.post) {
       return;
     }
-    const {photoUrls, ...fields} = changes.post;
-    if (fields.sailId) {
-      await requireOwnSail(trx, userId, fields.sailId);
-    }
+    const {photoUrls, visibility, ...content} = changes.post;
+    const sail = content.sailId
+      ? await requireOwnSail(trx, userId, content.sailId)
+      : undefined;
+    const fields = {
+      ...content,
+      visibility: narrowerOf(
+        visibility ?? stored?.visibility,
+        sail?.visibility,
+      ),
+    };
     await (
       stored
         ? trx

@@ -120,5 +120,5 @@ export const listBlocked = async (db: Db, viewer: Viewer, cursor?: string) => {
     direction: 'desc',
     cursor,
   });
-  return mapPage(page, row => toListedSailor(viewer, row));
+  return mapPage(page, row => toListedSailor(viewer, {...row, photoId: null}));
 };

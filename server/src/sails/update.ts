@@ -1,4 +1,5 @@
 import type {SailChanges} from '@sailtrack/core/api/sails';
+import {narrowPostsOf} from '../access';
 import {newerChanges} from '../changes';
 import type {Db} from '../database';
 import {orNotFound} from '../errors';
@@ -50,6 +51,10 @@ export const updateSail = (
       })
       .where('id', '=', id)
       .execute();
+
+    if (visibility) {
+      await narrowPostsOf(trx, id, visibility);
+    }
 
     // An analysis is never kept past the edits that it was made from.
     if (analysis !== undefined || edits !== sail.edits) {

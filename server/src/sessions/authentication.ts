@@ -8,7 +8,7 @@ export const viewerOf = (request: FastifyRequest, id: string): Viewer => {
   const {config, sign} = request.server.ctx;
   const origin = config.origin ?? `${request.protocol}://${request.host}`;
   const photoUrl = (photoId: string | null) =>
-    photoId && origin + photoLink(sign, photoId);
+    photoId && origin + photoLink(sign, photoId, id);
   return {id, photoUrl: photoUrl as Viewer['photoUrl']};
 };
 

@@ -1,5 +1,5 @@
 import type {Generated} from 'kysely';
-import type {PostType} from '@sailtrack/core/limits';
+import type {PostType, Visibility} from '@sailtrack/core/limits';
 
 export interface PostTables {
   posts: {
@@ -8,6 +8,8 @@ export interface PostTables {
     type: PostType;
     text: string;
     sailId: string | null;
+    /** Never wider than its sail's. */
+    visibility: Visibility;
     changeTimes: Generated<string>;
     createdAt: string;
   };
