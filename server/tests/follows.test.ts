@@ -1,9 +1,9 @@
-import {beforeEach, describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {registerBoat} from './support/boats';
-import {type Account, ok} from './support/client';
+import {type Account, clientOf, ok} from './support/client';
 import {follow, idsIn, publish} from './support/posts';
 import {BEAT, uploadSail} from './support/sails';
-import {serverForTests} from './support/server';
+import {onPostgres, serverForTests, startServer} from './support/server';
 
 const server = serverForTests();
 let ana: Account;
@@ -182,3 +182,28 @@ describe('search', () => {
     );
   });
 });
+
+test.runIf(onPostgres)(
+  'on two processes, no crew place or follow slips in beside a block',
+  async () => {
+    const other = await startServer(server.config);
+    onTestFinished(other.stop);
+    const blocker = clientOf(other.url, bo.token);
+    const crew = `/boats/${await registerBoat(ana)}/crew`;
+    const ties = [];
+    for (let round = 0; round < 40; round++) {
+      await Promise.all([
+        ana.put(`${crew}/${bo.id}`),
+        round % 2 && ana.put(`/users/${bo.id}/follow`),
+        ok(blocker.put(`/users/${ana.id}/block`)),
+      ]);
+      await ok(blocker.delete(`/users/${ana.id}/block`));
+      ties.push(
+        ...(await idsIn(ana, crew)),
+        ...(await idsIn(ana, `/users/${ana.id}/following`)),
+      );
+    }
+
+    expect(ties).toEqual([]);
+  },
+);

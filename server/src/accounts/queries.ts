@@ -115,6 +115,23 @@ const withHomePort = (
     : withoutZone(resized, HOME_ZONE_ID);
 };
 
+/** Every change to the ties between two sailors runs in this, so that none slips in beside a block. */
+export const betweenSailors = <Result>(
+  db: Db,
+  ids: [string, string],
+  change: (trx: Db) => Promise<Result>,
+) => {
+  if (ids[0] === ids[1]) {
+    throw new ApiError('invalid_request', 'That is your own account.');
+  }
+  return db.transaction().execute(async trx => {
+    for (const id of ids.toSorted()) {
+      await lockUser(trx, id);
+    }
+    return change(trx);
+  });
+};
+
 export const updateUser = async (
   ctx: Context,
   id: string,

@@ -1,5 +1,6 @@
 import {isoNow} from '@sailtrack/core/time';
 import {notBlocked, requireBoatAboard, requireVisibleUser} from '../access';
+import {betweenSailors} from '../accounts/queries';
 import {noteCirclesForCrew} from '../accounts/zones';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
@@ -19,12 +20,9 @@ export const addCrew = (
   boatId: string,
   userId: string,
 ) =>
-  db.transaction().execute(async trx => {
+  betweenSailors(db, [ownerId, userId], async trx => {
     await requireOwnBoat(trx, ownerId, boatId);
     await requireVisibleUser(trx, ownerId, userId);
-    if (userId === ownerId) {
-      throw new ApiError('invalid_request', 'The owner is aboard already.');
-    }
     await trx
       .insertInto('crew')
       .values({boatId, userId, addedAt: isoNow()})

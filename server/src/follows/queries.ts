@@ -1,28 +1,11 @@
 import {isoNow} from '@sailtrack/core/time';
 import {requireVisibleUser} from '../access';
-import {lockUser} from '../accounts/queries';
+import {betweenSailors} from '../accounts/queries';
 import type {Db} from '../database';
-import {ApiError, orNotFound} from '../errors';
-
-/** Changes between two sailors take turns, so that no follow slips in beside a block. */
-const between = <Result>(
-  db: Db,
-  ids: [string, string],
-  change: (trx: Db) => Promise<Result>,
-) => {
-  if (ids[0] === ids[1]) {
-    throw new ApiError('invalid_request', 'That is your own account.');
-  }
-  return db.transaction().execute(async trx => {
-    for (const id of ids.toSorted()) {
-      await lockUser(trx, id);
-    }
-    return change(trx);
-  });
-};
+import {orNotFound} from '../errors';
 
 export const follow = (db: Db, followerId: string, followeeId: string) =>
-  between(db, [followerId, followeeId], async trx => {
+  betweenSailors(db, [followerId, followeeId], async trx => {
     const {approveFollowers} = await requireVisibleUser(
       trx,
       followerId,
@@ -82,7 +65,7 @@ const putAshore = (db: Db, userId: string, ownerId: string) =>
 
 /** Ends every tie between the two. */
 export const block = (db: Db, blockerId: string, blockedId: string) =>
-  between(db, [blockerId, blockedId], async trx => {
+  betweenSailors(db, [blockerId, blockedId], async trx => {
     await trx
       .insertInto('blocks')
       .values({blockerId, blockedId, createdAt: isoNow()})
