@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {Page as ListPage} from '@sailtrack/core/api/common';
 import type {Post, Profile} from '@sailtrack/core/api/social';
+import {sampleSail} from '@sailtrack/core/simulator';
 import sharp from 'sharp';
 import {type Account, openSignedIn, signUp} from './support/accounts';
 import {answer, button, screenOf, topBar} from './support/app';
@@ -196,4 +197,48 @@ test('the feed scrolls on while posts arrive, and its pages open again out of re
   await page.reload();
   await expect(page.getByText(/This is how it was on/)).toBeVisible();
   expect(await readToEnd()).toEqual(expected);
+});
+
+test('an "Only you" post stays so when its sail is posted again, until its author shares it', async ({
+  page,
+  server,
+}) => {
+  const [ana, bo] = [await signUp(server.url), await signUp(server.url)];
+  await follow(bo, ana);
+  const sailId = crypto.randomUUID();
+  await ana.call('PUT', `/sails/${sailId}`, {
+    title: 'Drill',
+    visibility: 'private',
+    track: sampleSail().track,
+  });
+  const post = async (words: string, choice: string) => {
+    await button(page, 'New post').click();
+    await page.getByRole('textbox', {name: 'Text'}).fill(words);
+    await button(page, /^Sail/).click();
+    await page.getByRole('radio', {name: /Drill/}).click();
+    await page.getByRole('radio', {name: choice}).click();
+    await button(page, 'Post').click();
+    await screenOf(page).getByRole('article').getByText(words).waitFor();
+  };
+  await openSignedIn(page, ana, 'feed');
+
+  // Both wait, and so reach the server after the sail has become public.
+  await page.route('**/posts/*', route => route.abort());
+  await post('secret words', 'Private');
+  await post('for all', 'Public');
+  await page.unroute('**/posts/*');
+  await page.reload();
+  await expect.poll(() => postsOf(ana)).toHaveLength(2);
+  expect(await postsOf(bo)).toEqual([['for all', 0]]);
+
+  const secret = screenOf(page)
+    .getByRole('article')
+    .filter({hasText: 'secret words'});
+  await expect(secret).toContainText('Only you');
+  await button(secret, 'More about this post').click();
+  await answer(page, 'Edit');
+  await page.getByRole('radio', {name: 'Followers'}).click();
+  await button(page, 'Save').click();
+  await expect(secret).toContainText('Followers');
+  await expect.poll(() => postsOf(bo)).toHaveLength(2);
 });

@@ -137,6 +137,8 @@ export const es = {
   'compose.sail.none': 'Sin navegación',
   'compose.audience.private':
     'Esta navegación es privada, así que nadie más verá la publicación. Puedes cambiarlo aquí.',
+  'compose.audience.onlyYou':
+    'Solo tú puedes ver esta publicación. Puedes compartirla aquí.',
   'compose.audience.public':
     'Cualquier navegante con sesión iniciada puede ver esta publicación.',
   'compose.audience.followers':

@@ -140,6 +140,8 @@ export const fr = {
   'compose.sail.none': 'Aucune sortie',
   'compose.audience.private':
     'Cette sortie est privée\u00a0: personne d’autre ne verra la publication. Vous pouvez changer cela ici.',
+  'compose.audience.onlyYou':
+    'Personne d’autre ne voit cette publication. Vous pouvez la partager ici.',
   'compose.audience.public': 'Tout marin connecté peut voir cette publication.',
   'compose.audience.followers':
     'Seuls vos abonnés peuvent voir cette publication.',

@@ -136,6 +136,8 @@ export const it = {
   'compose.sail.none': 'Nessuna uscita',
   'compose.audience.private':
     'Questa uscita è privata, quindi nessun altro vedrà il post. Puoi cambiarlo qui.',
+  'compose.audience.onlyYou':
+    'Solo tu puoi vedere questo post. Puoi condividerlo qui.',
   'compose.audience.public':
     'Ogni velista che ha effettuato l’accesso può vedere questo post.',
   'compose.audience.followers': 'Solo chi ti segue può vedere questo post.',

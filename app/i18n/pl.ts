@@ -135,6 +135,8 @@ export const pl = {
   'compose.sail.none': 'Bez rejsu',
   'compose.audience.private':
     'Ten rejs jest prywatny, więc nikt inny nie zobaczy posta. Możesz to tutaj zmienić.',
+  'compose.audience.onlyYou':
+    'Tylko Ty widzisz ten post. Możesz go tutaj udostępnić.',
   'compose.audience.public': 'Ten post widzi każdy zalogowany żeglarz.',
   'compose.audience.followers':
     'Ten post widzą tylko osoby, które Cię obserwują.',

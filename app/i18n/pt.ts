@@ -137,6 +137,8 @@ export const pt = {
   'compose.sail.none': 'Sem saída associada',
   'compose.audience.private':
     'Esta saída é privada, por isso mais ninguém verá a publicação. Pode alterar isso aqui.',
+  'compose.audience.onlyYou':
+    'Mais ninguém vê esta publicação. Pode partilhá-la aqui.',
   'compose.audience.public':
     'Qualquer velejador com sessão iniciada pode ver esta publicação.',
   'compose.audience.followers':

@@ -1,5 +1,5 @@
 import type {Post} from '@sailtrack/core/api/social';
-import type {PostType} from '@sailtrack/core/limits';
+import type {PostType, Visibility} from '@sailtrack/core/limits';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
@@ -9,6 +9,7 @@ import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {GUTTER} from '../../theme';
 import type {IconAction} from '../../ui/actions';
+import {Chip} from '../../ui/Chip';
 import {useMenu} from '../../ui/dialogs/useMenu';
 import {IconButton} from '../../ui/IconButton';
 import {Icon, type IconName} from '../../ui/icons/Icon';
@@ -16,10 +17,12 @@ import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 import {Avatar} from '../photos/Avatar';
+import {VISIBILITY_ICONS} from '../sharing/VisibilityField';
 import {messages} from './messages';
 
 interface PostHeadProps {
   post: Post;
+  visibility: Visibility;
   actions: IconAction[];
   /** False on the author's own profile. */
   opensAuthor: boolean;
@@ -62,7 +65,12 @@ const useAge = (time: string) => {
     : format.date(time);
 };
 
-export const PostHead: FC<PostHeadProps> = ({post, actions, opensAuthor}) => {
+export const PostHead: FC<PostHeadProps> = ({
+  post,
+  visibility,
+  actions,
+  opensAuthor,
+}) => {
   const text = useText();
   const {open} = useNavigation();
   const showMenu = useMenu();
@@ -96,6 +104,12 @@ export const PostHead: FC<PostHeadProps> = ({post, actions, opensAuthor}) => {
         </Touchable>
       ) : (
         <Row style={sheet.author}>{byline}</Row>
+      )}
+      {visibility !== 'public' && (
+        <Chip
+          icon={VISIBILITY_ICONS[visibility]}
+          label={text(messages[`audience.${visibility}`])}
+        />
       )}
       <IconButton
         icon="dots-vertical"

@@ -9,7 +9,6 @@ import {COLUMN_WIDTH, GUTTER} from '../../theme';
 import {Chip} from '../../ui/Chip';
 import {Photo} from '../photos/Photo';
 import {SailTile} from '../sails/SailTile';
-import {VISIBILITY_ICONS} from '../sharing/VisibilityField';
 import {messages} from './messages';
 
 interface PostPicturesProps {
@@ -41,20 +40,10 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
     />
   ));
   if (sail) {
-    const {id, visibility} = sail;
     pages.unshift(
       <SailTile
         sail={sail}
-        badges={
-          visibility !== 'public' && (
-            <Chip
-              tone="overPicture"
-              icon={VISIBILITY_ICONS[visibility]}
-              label={text(messages[`audience.${visibility}`])}
-            />
-          )
-        }
-        onPress={() => open('SailDetail', {sailId: id})}
+        onPress={() => open('SailDetail', {sailId: sail.id})}
         style={(sail.outline || photos.length > 0) && size}
       />,
     );

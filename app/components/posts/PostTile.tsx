@@ -1,4 +1,5 @@
 import type {Post} from '@sailtrack/core/api/social';
+import {narrowerOf} from '@sailtrack/core/privacy';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {selectIsDeleted, selectMySail} from '../../services/library';
@@ -49,7 +50,12 @@ export const PostTile = memo(({post, opensAuthor}: PostTileProps) => {
   const picturesSwipe = post.photoUrls.length + (sail ? 1 : 0) > 1;
   const face = (
     <View style={sheet.face}>
-      <PostHead post={post} actions={actions} opensAuthor={opensAuthor} />
+      <PostHead
+        post={post}
+        visibility={narrowerOf(post.visibility, sail?.visibility)}
+        actions={actions}
+        opensAuthor={opensAuthor}
+      />
       {!!post.text && <PostText words={post.text} />}
       {waiting && (
         <View style={sheet.status}>

@@ -75,6 +75,7 @@ export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
         text: '',
         photoUrls: [],
         sailId: sail.id,
+        visibility,
       });
     }
     return sail;

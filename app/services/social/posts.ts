@@ -13,7 +13,10 @@ import {
 } from '../outbox';
 import {reloadShown} from './reload';
 
-export type PostDraft = Pick<Post, 'type' | 'text' | 'photoUrls' | 'sailId'>;
+export type PostDraft = Pick<
+  Post,
+  'type' | 'text' | 'photoUrls' | 'sailId' | 'visibility'
+>;
 
 interface PostChange {
   id: string;

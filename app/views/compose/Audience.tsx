@@ -1,3 +1,5 @@
+import {VISIBILITIES, type Visibility} from '@sailtrack/core/limits';
+import {widerThan} from '@sailtrack/core/privacy';
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {SailTile} from '../../components/sails/SailTile';
@@ -7,40 +9,56 @@ import {
   VISIBILITY_ICONS,
   VisibilityField,
 } from '../../components/sharing/VisibilityField';
+import {messages as visibilityMessages} from '../../components/sharing/VisibilityField.messages';
 import {useText} from '../../locale/text';
 import {selectMySail} from '../../services/library';
 import {useStoreState} from '../../store/store';
+import {ChoiceField} from '../../ui/forms/ChoiceField';
 import {Section} from '../../ui/forms/Section';
 import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 import type {ComposeValues} from './values';
 
 interface AudienceProps {
+  /** Who saw the post before this edit. */
+  former: Visibility;
   sharing: Sharing;
 }
 
-/** Who will see the post. A post with a sail is seen only where the sail is. */
-export const Audience: FC<AudienceProps> = ({sharing}) => {
+/** Who will see the post. It is seen only where its sail is, and more widely only by choice. */
+export const Audience: FC<AudienceProps> = ({former, sharing}) => {
   const text = useText();
-  const {sailId, visibility: chosen} = useFormikContext<ComposeValues>().values;
+  const {sailId, visibility} = useFormikContext<ComposeValues>().values;
   const sail = useStoreState(state =>
     sailId ? selectMySail(state, sailId) : undefined,
   );
   const isPrivate = sail?.visibility === 'private';
-  const visibility = isPrivate ? chosen : (sail?.visibility ?? 'public');
+  const widest = sail?.visibility ?? 'public';
+  const about = visibility === 'private' && !isPrivate ? 'onlyYou' : visibility;
   return (
     <>
       <Section flush>
         <Notice
           tone={visibility === 'private' ? 'warning' : 'info'}
           icon={VISIBILITY_ICONS[visibility]}
-          text={text(messages[`audience.${visibility}`])}
+          text={text(messages[`audience.${about}`])}
         />
       </Section>
       {isPrivate && (
         <Section>
           <VisibilityField />
           <SharingOffers sharing={sharing} />
+        </Section>
+      )}
+      {widerThan(former).includes(widest) && (
+        <Section>
+          <ChoiceField
+            name="visibility"
+            label={text(visibilityMessages.label)}
+            choices={VISIBILITIES.slice(VISIBILITIES.indexOf(widest)).map(
+              value => ({value, label: text(visibilityMessages[value])}),
+            )}
+          />
         </Section>
       )}
       {sail && (

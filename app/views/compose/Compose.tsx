@@ -1,5 +1,6 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {POST_TYPES} from '@sailtrack/core/limits';
+import {narrowerOf} from '@sailtrack/core/privacy';
 import {outlineLines} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
 import {messages as postsMessages} from '../../components/posts/messages';
@@ -37,6 +38,9 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
   useTopBar(text(messages[post ? 'title.edit' : 'title.new']));
 
   const [id] = useState(() => post?.id ?? newId());
+  const [former] = useState(() =>
+    narrowerOf(post?.visibility, sailOf(post?.sailId)?.visibility),
+  );
   const [initialValues] = useState<ComposeValues>(() => {
     const sail = sailOf(sailId);
     return {
@@ -44,11 +48,12 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
       text: post?.text ?? '',
       photoUrls: post?.photoUrls ?? [],
       sailId: post?.sailId ?? sail?.id ?? null,
-      visibility: 'private',
+      visibility: narrowerOf(former, sail?.visibility),
     };
   });
 
-  const submit = async ({visibility, ...draft}: ComposeValues) => {
+  const submit = async (draft: ComposeValues) => {
+    const {visibility} = draft;
     const sail = sailOf(draft.sailId);
     if (sail?.visibility === 'private' && visibility !== 'private') {
       await sharing.save(
@@ -82,9 +87,9 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
           placeholder={text(messages['text.placeholder'])}
         />
         <PhotosField />
-        <SailField />
+        <SailField former={former} />
       </Section>
-      <Audience sharing={sharing} />
+      <Audience former={former} sharing={sharing} />
       <Section>
         <Text variant="caption">{text(messages.rules)}</Text>
       </Section>

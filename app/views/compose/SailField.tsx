@@ -1,3 +1,5 @@
+import type {Visibility} from '@sailtrack/core/limits';
+import {narrowerOf} from '@sailtrack/core/privacy';
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
@@ -12,7 +14,12 @@ import type {ComposeValues} from './values';
 /** An older sail is posted from its own screen. */
 const LATEST_SAILS = 50;
 
-export const SailField: FC = () => {
+interface SailFieldProps {
+  /** Who saw the post before this edit. */
+  former: Visibility;
+}
+
+export const SailField: FC<SailFieldProps> = ({former}) => {
   const text = useText();
   const format = useFormat();
   const {values, setValues} = useFormikContext<ComposeValues>();
@@ -27,7 +34,8 @@ export const SailField: FC = () => {
         ? postTypeOf(sail)
         : values.type;
     // A choice to share one private sail must not carry over to another.
-    return setValues({...values, sailId, type, visibility: 'private'});
+    const visibility = narrowerOf(former, sail?.visibility);
+    return setValues({...values, sailId, type, visibility});
   };
 
   return (

@@ -16,6 +16,7 @@ export const messages = scopedMessages('compose', {
   'sail.none': 'No sail',
   'audience.private':
     'This sail is private, so no one else will see this post. You can change that here.',
+  'audience.onlyYou': 'Only you can see this post. You can share it here.',
   'audience.public': 'Any signed-in sailor can see this post.',
   'audience.followers': 'Only sailors who follow you can see this post.',
   rules:

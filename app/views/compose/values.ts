@@ -1,13 +1,11 @@
-import {MAX_POST_TEXT_LENGTH, type Visibility} from '@sailtrack/core/limits';
+import {MAX_POST_TEXT_LENGTH} from '@sailtrack/core/limits';
 import {translate} from '../../locale/text';
 import type {PostDraft} from '../../services/social';
 import {yup} from '../../ui/forms/validation';
 import {messages} from './messages';
 
-export interface ComposeValues extends PostDraft {
-  /** What the attached sail is to become, if it is private now. */
-  visibility: Visibility;
-}
+/** With a private sail attached, `visibility` is also what that sail is to become. */
+export type ComposeValues = PostDraft;
 
 export const schema = yup.object({
   text: yup
