@@ -47,12 +47,14 @@ test('a file of no use is refused by its cause, and a second import makes no twi
   await expect(button(page, /2 tacks/)).toHaveCount(1);
 });
 
-test.describe('two hours east of Greenwich', () => {
+test.describe('on a phone in Warsaw', () => {
   test.use({timezoneId: 'Europe/Warsaw'});
 
-  test('a sail shows on its local date', async ({page}) => {
+  test('a sail off Cascais shows the date and time that it was there', async ({
+    page,
+  }) => {
     await openAsGuest(page);
-    const late = ['2025-06-14T22:32:00+02:00', '2025-06-16T00:32:00+02:00'];
+    const late = ['2025-06-14T23:32:00+01:00', '2025-06-16T00:32:00+01:00'];
     const track = late.flatMap(
       startedAt => simulateSail({script: beatSteps(1), startedAt}).track,
     );
@@ -62,9 +64,37 @@ test.describe('two hours east of Greenwich', () => {
       Buffer.from(writeGpx({title: 'Late', track})),
     );
 
-    await expect(button(page, /Late/)).toHaveText([
+    const tiles = button(page, /Late/);
+    await expect(tiles).toHaveText([
       /16 Jun 2025, 00:32/,
-      /14 Jun 2025, 22:32/,
+      /14 Jun 2025, 23:32/,
     ]);
+    await tiles.last().click();
+    await expect(screenOf(page)).toContainText('14 Jun 2025, 23:32 local time');
+    await expect(button(screenOf(page), /23:34.*Tack/).first()).toBeVisible();
+  });
+
+  test('times with no zone are asked about, and Edit corrects a wrong answer', async ({
+    page,
+  }) => {
+    await openAsGuest(page);
+    const {track} = simulateSail({
+      script: beatSteps(1),
+      startedAt: '2025-06-14T13:00:00Z',
+    });
+    const gpx = writeGpx({title: 'Beat', track}).replaceAll('.000Z', '');
+    await importFile(page, 'beat.gpx', Buffer.from(gpx));
+
+    const choices = page.getByRole('dialog').getByRole('radio');
+    await expect(choices).toHaveText([/13:00.*are local/, /14:00.*are UTC/]);
+    await choices.first().click();
+    await expect(screenOf(page)).toContainText('14 Jun 2025, 13:00 local time');
+
+    await button(screenOf(page), 'Edit').click();
+    await button(screenOf(page), /Correct the date or time/).click();
+    await page.getByRole('textbox', {name: 'Local time'}).fill('16:30');
+    await button(screenOf(page), 'OK').click();
+    await button(screenOf(page), 'Save').click();
+    await expect(button(screenOf(page), /16:32.*Tack/).first()).toBeVisible();
   });
 });

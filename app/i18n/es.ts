@@ -471,6 +471,7 @@ export const es = {
   'format.minutes': '{minutes} min',
   'format.hoursMinutes': '{hours} h {minutes} min',
   'format.daysHours': '{days} d {hours} h',
+  'format.localTime': '{time}, hora local',
 
   'forms.required': 'Rellena este campo.',
   'forms.tooShort':
@@ -698,8 +699,32 @@ export const es = {
     '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}}',
   'record.import.addedAndTrimmed':
     '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}} Se ha recortado un viaje por carretera; puedes recuperarlo en Editar.',
+  'record.import.skipped':
+    '{count, plural, one {Se ha omitido # archivo} other {Se han omitido # archivos}}',
+  'record.clock.question': '¿Cuándo empezó esta navegación, en hora local?',
+  'record.clock.noZone.other':
+    'El archivo no indica la zona horaria. Sus horas son locales.',
+  'record.clock.noZone.written': 'Sus horas son UTC.',
+  'record.clock.rollover.other':
+    'Un GPS antiguo puede ir 1024 semanas atrasado.',
+  'record.clock.rollover.written': 'Tal como figura en el archivo.',
+  'record.clock.unset': 'Este archivo no tiene la fecha real',
+  'record.clock.unset.why':
+    'El reloj del dispositivo no estaba en hora. Indica cuándo empezó la navegación y lo demás se ajusta.',
+  'record.clock.unset.give': 'Indicar la fecha',
   'record.import.known':
     '{count, plural, one {Ya tienes esta navegación.} other {Ya tienes estas # navegaciones.}}',
+  'setClock.title': 'Cuándo empezó',
+  'setClock.hint':
+    'Indica la fecha y la hora en que empieza el track, en la hora del lugar donde se navegó. Las demás horas se mueven con ella.',
+  'setClock.time': 'Hora local',
+  'setClock.time.hint': 'Como 14:05 o, al segundo, 14:05:30.',
+  'setClock.rollover': 'Un GPS antiguo puede ir 1024 semanas atrasado.',
+  'setClock.rollover.add': 'Sumarlas',
+  'setClock.future': 'Esa hora aún no ha llegado.',
+  'setClock.section': 'Reloj',
+  'setClock.row': 'Corregir la fecha o la hora',
+  'setClock.begins': 'El track empieza el {time}',
 
   'recording.recording': 'Grabando',
   'recording.paused': 'En pausa',

@@ -471,6 +471,7 @@ export const fr = {
   'format.minutes': '{minutes} min',
   'format.hoursMinutes': '{hours} h {minutes} min',
   'format.daysHours': '{days} j {hours} h',
+  'format.localTime': '{time}, heure locale',
 
   'forms.required': 'Remplissez ce champ.',
   'forms.tooShort':
@@ -704,8 +705,33 @@ export const fr = {
     '{count, plural, one {# sortie importée.} other {# sorties importées.}}',
   'record.import.addedAndTrimmed':
     '{count, plural, one {# sortie importée.} other {# sorties importées.}} Un trajet routier a été coupé\u00a0; Modifier permet de le rétablir.',
+  'record.import.skipped':
+    '{count, plural, one {# fichier de l’archive a été ignoré} other {# fichiers de l’archive ont été ignorés}}',
+  'record.clock.question':
+    'Quand cette sortie a-t-elle commencé, en heure locale ?',
+  'record.clock.noZone.other':
+    'Le fichier n’indique pas de fuseau. Ses heures sont locales.',
+  'record.clock.noZone.written': 'Ses heures sont en UTC.',
+  'record.clock.rollover.other':
+    'Un ancien GPS peut retarder de 1 024 semaines.',
+  'record.clock.rollover.written': 'Comme dans le fichier.',
+  'record.clock.unset': 'Ce fichier n’a pas de vraie date',
+  'record.clock.unset.why':
+    'L’horloge de l’appareil n’était pas réglée. Indiquez quand la sortie a commencé, le reste suivra.',
+  'record.clock.unset.give': 'Indiquer la date',
   'record.import.known':
     '{count, plural, one {Vous avez déjà cette sortie.} other {Vous avez déjà ces # sorties.}}',
+  'setClock.title': 'Début de la sortie',
+  'setClock.hint':
+    'Indiquez la date et l’heure du début de la trace, à l’heure du lieu de la sortie. Toutes les autres heures suivent.',
+  'setClock.time': 'Heure locale',
+  'setClock.time.hint': 'Par exemple 14:05 ou, à la seconde, 14:05:30.',
+  'setClock.rollover': 'Un ancien GPS peut retarder de 1 024 semaines.',
+  'setClock.rollover.add': 'Les ajouter',
+  'setClock.future': 'Ce moment n’est pas encore arrivé.',
+  'setClock.section': 'Horloge',
+  'setClock.row': 'Corriger la date ou l’heure',
+  'setClock.begins': 'La trace commence le {time}',
 
   'recording.recording': 'En cours',
   'recording.paused': 'En pause',

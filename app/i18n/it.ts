@@ -464,6 +464,7 @@ export const it = {
   'format.minutes': '{minutes} min',
   'format.hoursMinutes': '{hours} h {minutes} min',
   'format.daysHours': '{days} g {hours} h',
+  'format.localTime': '{time}, ora locale',
 
   'forms.required': 'Compila questo campo.',
   'forms.tooShort':
@@ -693,8 +694,32 @@ export const it = {
     '{count, plural, one {# uscita importata.} other {# uscite importate.}}',
   'record.import.addedAndTrimmed':
     '{count, plural, one {# uscita importata.} other {# uscite importate.}} Un tragitto su strada è stato tagliato; puoi ripristinarlo da Modifica.',
+  'record.import.skipped':
+    '{count, plural, one {# file dell’archivio è stato saltato} other {# file dell’archivio sono stati saltati}}',
+  'record.clock.question': 'Quando è iniziata questa uscita, in ora locale?',
+  'record.clock.noZone.other':
+    'Il file non indica il fuso orario. I suoi orari sono locali.',
+  'record.clock.noZone.written': 'I suoi orari sono UTC.',
+  'record.clock.rollover.other':
+    'Un vecchio GPS può essere indietro di 1024 settimane.',
+  'record.clock.rollover.written': 'Come risulta dal file.',
+  'record.clock.unset': 'Questo file non ha la data vera',
+  'record.clock.unset.why':
+    'L’orologio del dispositivo non era regolato. Indica quando è iniziata l’uscita e il resto si adegua.',
+  'record.clock.unset.give': 'Indica la data',
   'record.import.known':
     '{count, plural, one {Hai già questa uscita.} other {Hai già queste # uscite.}}',
+  'setClock.title': 'Quando è iniziata',
+  'setClock.hint':
+    'Indica la data e l’ora in cui inizia la traccia, secondo l’ora del luogo dell’uscita. Tutti gli altri orari si spostano di conseguenza.',
+  'setClock.time': 'Ora locale',
+  'setClock.time.hint': 'Come 14:05 o, al secondo, 14:05:30.',
+  'setClock.rollover': 'Un vecchio GPS può essere indietro di 1024 settimane.',
+  'setClock.rollover.add': 'Aggiungile',
+  'setClock.future': 'Quel momento non è ancora arrivato.',
+  'setClock.section': 'Orologio',
+  'setClock.row': 'Correggi la data o l’ora',
+  'setClock.begins': 'Inizio della traccia: {time}',
 
   'recording.recording': 'In corso',
   'recording.paused': 'In pausa',

@@ -463,6 +463,7 @@ export const pl = {
   'format.minutes': '{minutes} min',
   'format.hoursMinutes': '{hours} h {minutes} min',
   'format.daysHours': '{days} d {hours} h',
+  'format.localTime': '{time} czasu lokalnego',
 
   'forms.required': 'Wypełnij to pole.',
   'forms.tooShort':
@@ -691,8 +692,31 @@ export const pl = {
     'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}.',
   'record.import.addedAndTrimmed':
     'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}. Odcięto przejazd drogą; przywrócisz go przyciskiem Edytuj.',
+  'record.import.skipped':
+    '{count, plural, one {Pominięto # plik z archiwum} few {Pominięto # pliki z archiwum} many {Pominięto # plików z archiwum} other {Pominięto # pliku z archiwum}}',
+  'record.clock.question': 'Kiedy zaczął się ten rejs, według czasu lokalnego?',
+  'record.clock.noZone.other':
+    'Plik nie podaje strefy czasowej. Godziny są lokalne.',
+  'record.clock.noZone.written': 'Godziny są w UTC.',
+  'record.clock.rollover.other': 'Stary GPS może spóźniać się o 1024 tygodnie.',
+  'record.clock.rollover.written': 'Tak jak w pliku.',
+  'record.clock.unset': 'Ten plik nie ma prawdziwej daty',
+  'record.clock.unset.why':
+    'Zegar urządzenia nie był ustawiony. Podaj, kiedy zaczął się rejs, a reszta się dopasuje.',
+  'record.clock.unset.give': 'Podaj datę',
   'record.import.known':
     '{count, plural, one {Masz już ten rejs.} few {Masz już te # rejsy.} many {Masz już tych # rejsów.} other {Masz już te rejsy.}}',
+  'setClock.title': 'Początek rejsu',
+  'setClock.hint':
+    'Podaj datę i godzinę początku śladu według czasu w miejscu rejsu. Wszystkie inne godziny przesuną się razem z nią.',
+  'setClock.time': 'Czas lokalny',
+  'setClock.time.hint': 'Np. 14:05 lub, co do sekundy, 14:05:30.',
+  'setClock.rollover': 'Stary GPS może spóźniać się o 1024 tygodnie.',
+  'setClock.rollover.add': 'Dodaj je',
+  'setClock.future': 'Ta chwila jeszcze nie nadeszła.',
+  'setClock.section': 'Zegar',
+  'setClock.row': 'Popraw datę lub godzinę',
+  'setClock.begins': 'Początek śladu: {time}',
 
   'recording.recording': 'Nagrywanie',
   'recording.paused': 'Pauza',

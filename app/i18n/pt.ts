@@ -468,6 +468,7 @@ export const pt = {
   'format.minutes': '{minutes} min',
   'format.hoursMinutes': '{hours} h {minutes} min',
   'format.daysHours': '{days} d {hours} h',
+  'format.localTime': '{time}, hora local',
 
   'forms.required': 'Preencha este campo.',
   'forms.tooShort':
@@ -698,8 +699,32 @@ export const pt = {
     '{count, plural, one {# saída importada.} other {# saídas importadas.}}',
   'record.import.addedAndTrimmed':
     '{count, plural, one {# saída importada.} other {# saídas importadas.}} Foi cortada uma viagem por estrada; pode repô-la em Editar.',
+  'record.import.skipped':
+    '{count, plural, one {# ficheiro do arquivo ficou de fora} other {# ficheiros do arquivo ficaram de fora}}',
+  'record.clock.question': 'Quando começou esta saída, na hora local?',
+  'record.clock.noZone.other':
+    'O ficheiro não indica o fuso horário. As horas são locais.',
+  'record.clock.noZone.written': 'As horas são UTC.',
+  'record.clock.rollover.other':
+    'Um GPS antigo pode estar atrasado 1024 semanas.',
+  'record.clock.rollover.written': 'Tal como está no ficheiro.',
+  'record.clock.unset': 'Este ficheiro não tem a data verdadeira',
+  'record.clock.unset.why':
+    'O relógio do aparelho não estava acertado. Indique quando começou a saída e o resto acerta-se.',
+  'record.clock.unset.give': 'Indicar a data',
   'record.import.known':
     '{count, plural, one {Já tem esta saída.} other {Já tem estas # saídas.}}',
+  'setClock.title': 'Quando começou',
+  'setClock.hint':
+    'Indique a data e a hora a que o trajeto começa, na hora do local da saída. Todas as outras horas mudam com ela.',
+  'setClock.time': 'Hora local',
+  'setClock.time.hint': 'Como 14:05 ou, ao segundo, 14:05:30.',
+  'setClock.rollover': 'Um GPS antigo pode estar atrasado 1024 semanas.',
+  'setClock.rollover.add': 'Somá-las',
+  'setClock.future': 'Essa hora ainda não chegou.',
+  'setClock.section': 'Relógio',
+  'setClock.row': 'Corrigir a data ou a hora',
+  'setClock.begins': 'O trajeto começa a {time}',
 
   'recording.recording': 'A gravar',
   'recording.paused': 'Em pausa',

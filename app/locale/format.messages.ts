@@ -12,4 +12,5 @@ export const messages = scopedMessages('format', {
   minutes: '{minutes} min',
   hoursMinutes: '{hours} h {minutes} min',
   daysHours: '{days} d {hours} h',
+  localTime: '{time} local time',
 });

@@ -1,6 +1,9 @@
+import {utc} from '@date-fns/utc';
 import {createSelector} from '@reduxjs/toolkit';
+import type {SailSummary} from '@sailtrack/core/api/sails';
 import {METRES_PER_MILE, METRES_PER_NM, wrap360} from '@sailtrack/core/geo';
-import {DAY_MS} from '@sailtrack/core/time';
+import {timeZoneOfSail} from '@sailtrack/core/summary';
+import {DAY_MS, MINUTE_MS, toWallClock} from '@sailtrack/core/time';
 import type {Totals} from '@sailtrack/core/track';
 import {format as formatDate} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
@@ -9,10 +12,12 @@ import {fr} from 'date-fns/locale/fr';
 import {it} from 'date-fns/locale/it';
 import {pl} from 'date-fns/locale/pl';
 import {pt} from 'date-fns/locale/pt';
+import {useContext, useMemo} from 'react';
 import {selectPreferences} from '../store/settings';
 import {type RootState, useStoreState} from '../store/store';
 import {messages} from './format.messages';
 import {selectIntl, selectLanguage} from './text';
+import {TimeZone} from './timeZone';
 
 /** What stands in for a figure that is not known. */
 export const UNKNOWN = '—';
@@ -79,8 +84,38 @@ const selectFormat = createSelector(
       number(inUnits(nm), (inUnits(nm) ?? 0) < 10 ? 2 : 1);
     const speedUnit = intl.formatMessage(units.speed);
     const distanceUnit = intl.formatMessage(units.distance);
-    const dated = (pattern: string) => (moment: Moment) =>
-      formatDate(moment, pattern, {locale: DATE_LOCALES[language]});
+
+    const datesIn = (timeZone: string | undefined) => {
+      const wallMsOf = (moment: Moment) =>
+        toWallClock(Number(new Date(moment)), timeZone);
+      const locale = DATE_LOCALES[language];
+      const dated = (pattern: string) => (moment: Moment) =>
+        timeZone
+          ? formatDate(wallMsOf(moment), pattern, {locale, in: utc})
+          : formatDate(moment, pattern, {locale});
+      return {
+        date: dated('d MMM yyyy'),
+        time: dated('HH:mm'),
+        day: dated('d MMM'),
+        /** The time of a moment in this sail, with its day if need be. */
+        timeIn: ({startedAt, endedAt}: Pick<Totals, 'startedAt' | 'endedAt'>) =>
+          dated(spansDays(startedAt, endedAt) ? 'HH:mm (d\u00a0MMM)' : 'HH:mm'),
+        timeWithSeconds: dated('HH:mm:ss'),
+        dateTime: dated('d MMM yyyy, HH:mm'),
+        /** For any other date-fns pattern. */
+        dated,
+        /** Says that it is local time, where the phone's clock showed another. */
+        localDateTime: (moment: Moment) => {
+          const date = new Date(moment);
+          const time = dated('d MMM yyyy, HH:mm')(date);
+          return timeZone &&
+            Number(date) - wallMsOf(date) !==
+              date.getTimezoneOffset() * MINUTE_MS
+            ? intl.formatMessage(messages.localTime, {time})
+            : time;
+        },
+      };
+    };
 
     const duration = (durationS: number) => {
       const seconds = Math.round(durationS);
@@ -124,19 +159,20 @@ const selectFormat = createSelector(
       direction,
       clock,
       duration,
-      date: dated('d MMM yyyy'),
-      time: dated('HH:mm'),
-      day: dated('d MMM'),
-      /** The time of a moment in this sail, with its day if need be. */
-      timeIn: ({startedAt, endedAt}: Pick<Totals, 'startedAt' | 'endedAt'>) =>
-        dated(spansDays(startedAt, endedAt) ? 'HH:mm (d\u00a0MMM)' : 'HH:mm'),
-      timeWithSeconds: dated('HH:mm:ss'),
-      dateTime: dated('d MMM yyyy, HH:mm'),
-      /** For any other date-fns pattern. */
-      dated,
+      datesIn,
+      /** When a sail began, by the clocks where it was sailed. */
+      startOf: (sail: Pick<SailSummary, 'startedAt' | 'outline'>) =>
+        datesIn(timeZoneOfSail(sail)).dateTime(sail.startedAt),
     };
   },
 );
 
-/** Figures and dates in the sailor's language, units and time zone. */
-export const useFormat = () => useStoreState(selectFormat);
+/** Figures and dates in the sailor's language and units, and in the zone of the sail being shown. */
+export const useFormat = () => {
+  const format = useStoreState(selectFormat);
+  const timeZone = useContext(TimeZone);
+  return useMemo(
+    () => ({...format, ...format.datesIn(timeZone)}),
+    [format, timeZone],
+  );
+};

@@ -64,6 +64,7 @@ type MessageFile =
   | typeof import('../views/sailor-search/messages')
   | typeof import('../views/sailor/messages')
   | typeof import('../views/save-sail/messages')
+  | typeof import('../views/set-clock/messages')
   | typeof import('../views/settings/messages')
   | typeof import('../views/share-photo/messages')
   | typeof import('../views/sign-in/messages')

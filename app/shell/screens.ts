@@ -40,6 +40,7 @@ import {Sailor} from '../views/sailor/Sailor';
 import {SailorList} from '../views/sailor-list/SailorList';
 import {SailorSearch} from '../views/sailor-search/SailorSearch';
 import {SaveSail} from '../views/save-sail/SaveSail';
+import {SetClock} from '../views/set-clock/SetClock';
 import {Settings} from '../views/settings/Settings';
 import {SharePhoto} from '../views/share-photo/SharePhoto';
 import {ForgotPassword} from '../views/sign-in/ForgotPassword';
@@ -79,6 +80,7 @@ export const screens = {
   SharePhoto: {view: SharePhoto, modal: true},
   EditSail: {view: EditSail, modal: true},
   EditStart: {view: EditStart, modal: true, wide: true},
+  SetClock: {view: SetClock, modal: true},
   PickStretch: {view: PickStretch, modal: true, wide: true},
 
   Chart: {

@@ -1,4 +1,4 @@
-import {writeGpx} from '@sailtrack/core/formats';
+import {otherShiftMs, writeGpx} from '@sailtrack/core/formats';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
 import {launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
@@ -48,9 +48,47 @@ test('a sail that came from another phone, with no fingerprint, gets no twin', a
   ]);
 });
 
-test('a track with a number for a name is named by its time of day', async () => {
+test('two boats with the same times are two sails, each named', async () => {
+  const app = await launchServices();
+  const [{t, lat, lon}] = outing('2025-06-14T12:00:00Z');
+  const rows = t.flatMap((ms, i) => [
+    ['Ana', ms, lat[i], lon[i]],
+    ['Bora', ms, lat[i] + 0.001, lon[i]],
+  ]);
+  await importFile(['boat,time,lat,lon', ...rows].join('\n'));
+  expect(
+    app
+      .sails()
+      .map(({title}) => title)
+      .sort(),
+  ).toEqual(['Ana · Afternoon sail', 'Bora · Afternoon sail']);
+});
+
+test('a clock in doubt is asked about once, and not for sails that are here already', async () => {
+  const app = await launchServices();
+  const track = [
+    ...outing('2025-06-14T12:00:00Z'),
+    ...outing('2025-06-15T12:00:00Z'),
+  ];
+  const gpx = writeGpx({title: 'Week', track}).replaceAll('.000Z', '');
+
+  expect(await importFile(gpx, {askClock: async () => undefined})).toEqual([]);
+  const askClock = jest.fn(async () => otherShiftMs);
+  await importFile(gpx, {askClock});
+  expect(await importFile(gpx, {askClock})).toMatchObject([
+    {known: true},
+    {known: true},
+  ]);
+  expect(askClock).toHaveBeenCalledTimes(1);
+  expect(app.sails().map(({startedAt}) => startedAt)).toEqual([
+    '2025-06-15T11:00:00.000Z',
+    '2025-06-14T11:00:00.000Z',
+  ]);
+});
+
+test('a track with a number for a name is named by its time of day where it was sailed', async () => {
   await launchServices();
-  const track = outing(new Date(2025, 5, 14, 18).toISOString());
+  const track = outing('2025-06-14T17:30:00+01:00');
 
   const [{sail}] = await importFile(writeGpx({title: '0', track}));
   expect(sail.title).toBe('Evening sail');

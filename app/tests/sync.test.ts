@@ -1,4 +1,5 @@
 import {setTimeout as pause} from 'node:timers/promises';
+import {HOUR_MS, isoTime} from '@sailtrack/core/time';
 import {pointCount} from '@sailtrack/core/track';
 import {withInstruments} from '../../core/src/track/testing';
 import {
@@ -10,6 +11,7 @@ import {
   watchRequests,
 } from './faults';
 import {
+  eventually,
   exampleSail,
   idle,
   launchServices,
@@ -288,6 +290,33 @@ describe('a second phone', () => {
     await app.loadTrack(listed);
     expect(await app.loadTrack(listed)).toEqual(track);
     expect(seen).toEqual([`GET /sails/${sail.id}`]);
+  });
+
+  test('a corrected clock takes along a trim that was made meanwhile', async () => {
+    const sail = await save();
+    const [{t}] = exampleSail().track;
+    const stretch = shiftMs => ({
+      from: isoTime(t[10] + shiftMs),
+      to: isoTime(t[100] + shiftMs),
+    });
+    setOnline(false);
+    await app.editSail(sail.id, {trim: stretch(0)});
+    const first = await newPhone();
+    await app.editSail(sail.id, {clockShiftMs: -HOUR_MS});
+    await app.editSail(sail.id, {motoring: [stretch(-HOUR_MS)]});
+    await idle();
+    await takeUp(first);
+    await reconnect();
+
+    const {from: startedAt, to: endedAt} = stretch(-HOUR_MS);
+    expect(await onServer(sail)).toMatchObject({
+      startedAt,
+      endedAt,
+      motoring: [stretch(0)],
+    });
+    await eventually(() =>
+      expect(app.sails()).toMatchObject([{startedAt, endedAt}]),
+    );
   });
 
   test('a late edit yields to a newer one, field by field', async () => {

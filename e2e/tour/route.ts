@@ -34,6 +34,7 @@ const sails = async ({page, tap, stop, detour, answer}: Guide) => {
   await detour('Edit', 'EditSail', async () => {
     await detour('Trim the ends', 'PickStretch');
     await detour('Add a start', 'EditStart');
+    await detour('Correct the date or time', 'SetClock');
   });
   await tap('Delete');
   await stop('SailDetail', 'dialog');

@@ -41,6 +41,14 @@ describe('sailtrack analyse', () => {
       'reach.gpx': writeGpx({title: 'Reach', track: reach}),
       'route.gpx': '<gpx><rte><rtept lat="38.6" lon="-9.4"/></rte></gpx>',
       'dates.csv': 'time,lat,lon\n06/07/2025 13:00:00,38.6,-9.4\n',
+      'local.gpx': writeGpx({title: 'Local', track: beat(1)}).replaceAll(
+        '.000Z',
+        '',
+      ),
+      'old.gpx': writeGpx({
+        title: 'Old',
+        track: beat(1, '2005-10-29T13:00:00Z'),
+      }),
       'huge.gpx': '',
     };
     for (const [name, text] of Object.entries(files)) {
@@ -97,6 +105,20 @@ describe('sailtrack analyse', () => {
   });
 
   test.each([
+    [['local.gpx'], '2025-06-14T13:00', /taken as UTC.*--clock local/],
+    [['local.gpx', '--clock', 'local'], '2025-06-14T12:00', /^$/],
+    [['local.gpx', '--clock', '-03:30'], '2025-06-14T16:30', /^$/],
+    [['old.gpx'], '2005-10-29T13:00', /2025-06-14, use --clock rollover/],
+    [['old.gpx', '--clock', 'rollover'], '2025-06-14T13:00', /^$/],
+    [['old.gpx', '--clock', '2024-08-01T10:15'], '2024-08-01T09:15', /^$/],
+  ])('with %o the sail begins at %s', async (args, start, note) => {
+    const {out, err} = await analyse(...args, '--json');
+    expect(JSON.parse(out).startedAt).toBe(`${start}:00.000Z`);
+    expect(err).toMatch(note);
+  });
+
+  test.each([
+    [['beat.gpx', '--clock', 'summer'], '--clock takes utc, local'],
     [['route.gpx'], 'route.gpx: The file holds only a planned route'],
     [
       ['dates.csv'],

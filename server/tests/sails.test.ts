@@ -64,6 +64,34 @@ describe('uploading', () => {
     }
   });
 
+  test('a corrected clock moves all that a viewer gets, and the owner’s figures', async () => {
+    const [owner, viewer] = [await server.signUp(), await server.signUp()];
+    const at = (hour: number, minute: number) =>
+      `2025-06-14T${hour}:0${minute}:00.000Z`;
+    const line = {pin: {lat: 38.6, lon: -9.4}, boat: {lat: 38.601, lon: -9.4}};
+    const marksAt = (hour: number) => ({
+      motoring: [{from: at(hour, 2), to: at(hour, 3)}],
+      starts: [{gunAt: at(hour, 4), line}],
+    });
+    const trim = {from: at(12, 1), to: at(12, 9)};
+    const id = await uploadSail(owner, {trim, ...marksAt(12)});
+    const path = `/sails/${id}` as const;
+    await ok(viewer.get(path));
+    await ok(owner.patch(path, {clockShiftMs: 4 * 3_600_000}));
+
+    const figures = {startedAt: at(16, 1), endedAt: at(16, 9)};
+    const seen = await ok(viewer.get(path));
+    expect(seen).toMatchObject({...figures, ...marksAt(16)});
+    expect(seen.track[0].t[0]).toBe(Date.parse(at(16, 1)));
+    expect(seen).not.toHaveProperty('clockShiftMs');
+    expect(await ok(owner.get(path))).toMatchObject({
+      ...figures,
+      ...marksAt(12),
+      trim,
+      track: BEAT,
+    });
+  });
+
   test('repeats, even at the same moment, leave one unchanged sail', async () => {
     const sailor = await server.signUp();
     const path = `/sails/${randomUUID()}` as const;

@@ -8,6 +8,7 @@ import type {SailEntry} from '../../store/sails';
 import {Empty} from '../../ui/states/Empty';
 import {Failed} from '../../ui/states/Failed';
 import {Loading} from '../../ui/states/Loading';
+import {AsSailed} from './AsSailed';
 import {messages} from './messages';
 
 interface LoadedSailProps {
@@ -32,7 +33,9 @@ export const LoadedSail = ({
     return <Loading />;
   }
   return analysed ? (
-    children({sail, track, analysed})
+    <AsSailed track={analysed.track}>
+      {children({sail, track, analysed})}
+    </AsSailed>
   ) : (
     <Empty icon="map-marker-off-outline" text={text(messages.nothingVisible)} />
   );

@@ -107,7 +107,7 @@ export const SailTile: FC<SailTileProps> = ({
           </Text>
           {sail.startedAt !== null && (
             <Text variant="caption" color="onStrip">
-              {format.dateTime(sail.startedAt)}
+              {format.startOf(sail)}
             </Text>
           )}
         </View>

@@ -1,10 +1,11 @@
-import {analyseSail, reportOf} from '@sailtrack/core/analysis';
-import type {SailDetail} from '@sailtrack/core/api/sails';
+import {reportOf} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
+import {shiftEdits} from '@sailtrack/core/track';
 import omit from 'lodash/omit';
 import type {Account} from '../../client';
 import type {Archive} from '../../device/zip.types';
 import type {SailEntry} from '../../store/sails';
+import {openSail} from '../library/entry';
 import {downloadSail} from '../library/load';
 import {readTrack} from '../library/tracks';
 
@@ -24,15 +25,11 @@ export const sailFileName = ({title, startedAt}: SailEntry, number: number) => {
 };
 
 /** What comes from the server is not kept, so an export does not fill the phone with tracks. */
-const readSail = async (
-  account: Account,
-  entry: SailEntry,
-): Promise<{track: SailDetail['track']; analysis?: unknown}> => {
-  const track = await readTrack(account, entry.id);
-  if (!track) {
-    return downloadSail(account, entry.id);
-  }
-  const analysed = analyseSail(track, entry);
+const readSail = async (account: Account, entry: SailEntry) => {
+  const stored =
+    (await readTrack(account, entry.id)) ??
+    (await downloadSail(account, entry.id)).track;
+  const {track, analysed} = openSail(stored, entry);
   return {track, analysis: analysed ? reportOf(analysed).analysis : undefined};
 };
 
@@ -43,7 +40,8 @@ export const addSail = async (
   name: string,
 ) => {
   const {track, analysis} = await readSail(account, entry);
-  const details = omit(entry, [
+  const details = omit(shiftEdits(entry, entry.clockShiftMs ?? 0), [
+    'clockShiftMs',
     'outline',
     'fingerprint',
     'sample',

@@ -1,10 +1,13 @@
-import type {Track} from '@sailtrack/core/track';
+import {toWallClock} from '@sailtrack/core/time';
+import {timeZoneOfTrack, type Track} from '@sailtrack/core/track';
 import {translate} from '../../locale/text';
 import {messages} from './messages';
 
-/** By the hour, on the phone's clock, at which the track begins. */
+/** By the hour, where it was sailed, at which the track begins. */
 export const defaultTitle = (track: Track) => {
-  const hour = new Date(track[0].t[0]).getHours();
+  const hour = new Date(
+    toWallClock(track[0].t[0], timeZoneOfTrack(track)),
+  ).getUTCHours();
   if (hour < 5 || hour >= 21) {
     return translate(messages.night);
   }

@@ -1,11 +1,21 @@
 import {suggestTrim} from '@sailtrack/core/analysis';
 import {
+  type ClockDoubt,
   type Outing,
   readTrackFile,
+  type Refusal,
+  shiftOuting,
   trackFingerprint,
 } from '@sailtrack/core/formats';
+import {distanceM} from '@sailtrack/core/geo';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
-import {sliceTrack, type Totals, trackTotals} from '@sailtrack/core/track';
+import {
+  fixAt,
+  outlineLines,
+  sliceTrack,
+  type Track,
+  trackTotals,
+} from '@sailtrack/core/track';
 import type {Account} from '../../client';
 import type {PickedDocument} from '../../device/documents.types';
 import {currentAccount} from '../../store/currentAccount';
@@ -20,9 +30,18 @@ const MAX_FILE_BYTES = 180e6;
 /** Small enough that the screen gets a turn many times a second. */
 const CHUNK_BYTES = 64 * 1024;
 
+/** What to add to the times of each outing with the same doubt. */
+export type ClockAnswer = (outing: Outing) => number;
+
 interface ImportOptions {
   /** From 0 to 1, and at most once for each hundredth. */
   onProgress: (share: number) => void;
+  onSkipped: (refusal: Refusal) => void;
+  /** With no answer, the import stops there. */
+  askClock: (
+    outing: Outing,
+    doubt: ClockDoubt,
+  ) => Promise<ClockAnswer | undefined>;
   signal: AbortSignal;
 }
 
@@ -44,32 +63,51 @@ async function* chunksOf(document: PickedDocument, signal: AbortSignal) {
   }
 }
 
-/** A sail that came from another phone has no fingerprint, and is known by its figures. */
-const sameFigures = (sail: Totals, totals: Totals | null) =>
-  sail.startedAt === totals?.startedAt &&
-  sail.endedAt === totals.endedAt &&
-  sail.points === totals.points;
+/** An outline is good to a metre. */
+const SAME_START_M = 2;
+
+const findSail = (matches: (sail: SailEntry) => boolean) =>
+  selectMySails(store.getState()).find(matches);
+
+/** A sail that came from another phone, or whose clock was corrected, is known by its figures. */
+const twinByFigures = (track: Track) => {
+  const totals = trackTotals(track);
+  return findSail(
+    sail =>
+      sail.startedAt === totals?.startedAt &&
+      sail.endedAt === totals.endedAt &&
+      sail.points === totals.points &&
+      // A race tracker gives every boat the same times.
+      outlineLines(sail.outline).some(([start]) =>
+        track.some(
+          segment => distanceM(start, fixAt(segment, 0)) < SAME_START_M,
+        ),
+      ),
+  );
+};
+
+const titleOf = ({title, boat, track}: Outing) => {
+  const name = isName(title) ? title : defaultTitle(track);
+  return (boat && boat !== name ? `${boat} · ${name}` : name).slice(
+    0,
+    MAX_TITLE_LENGTH,
+  );
+};
 
 const importOuting = async (
-  {title, track, starts}: Outing,
+  outing: Outing,
+  fingerprint: string,
   account: Account,
 ): Promise<Imported> => {
-  const fingerprint = trackFingerprint(track);
+  const {track, starts} = outing;
   const trim = suggestTrim(track);
-  const totals = trackTotals(trim ? sliceTrack(track, trim) : track);
-  const twin = selectMySails(store.getState()).find(sail =>
-    sail.fingerprint
-      ? sail.fingerprint === fingerprint
-      : sameFigures(sail, totals),
-  );
+  const twin = twinByFigures(trim ? sliceTrack(track, trim) : track);
   const sail =
     twin ??
     (await saveSail(
       {
         track,
-        title: isName(title)
-          ? title.trim().slice(0, MAX_TITLE_LENGTH)
-          : defaultTitle(track),
+        title: titleOf(outing),
         visibility: 'private',
         edits: {trim, starts},
         fingerprint,
@@ -82,7 +120,7 @@ const importOuting = async (
 /** Adds each outing in a track file to my sails. Throws a `TrackFileError` for a file of no use. */
 export const importDocument = async (
   document: PickedDocument,
-  {onProgress, signal}: ImportOptions,
+  {onProgress, onSkipped, askClock, signal}: ImportOptions,
 ) => {
   const account = currentAccount();
   let shownPercent = 0;
@@ -90,6 +128,7 @@ export const importDocument = async (
     name: document.name,
     sizeBytes: document.sizeBytes,
     maxBytes: MAX_FILE_BYTES,
+    onSkipped,
     onProgress: share => {
       if (Math.floor(share * 100) > shownPercent) {
         shownPercent = Math.floor(share * 100);
@@ -99,10 +138,27 @@ export const importDocument = async (
   }).finally(document.release);
 
   const imported: Imported[] = [];
+  const answers = new Map<ClockDoubt | null, ClockAnswer | undefined>([
+    [null, () => 0],
+  ]);
   for (const outing of outings) {
-    if (!signal.aborted) {
-      imported.push(await importOuting(outing, account));
+    // Of the times as written, so that a second import is known without a question.
+    const fingerprint = trackFingerprint(outing.track);
+    const twin = findSail(sail => sail.fingerprint === fingerprint);
+    if (twin) {
+      imported.push({sail: twin, known: true});
+      continue;
     }
+    const doubt = outing.clockDoubt;
+    if (doubt && !answers.has(doubt)) {
+      answers.set(doubt, await askClock(outing, doubt));
+    }
+    const answer = answers.get(doubt);
+    if (!answer || signal.aborted) {
+      break;
+    }
+    const dated = shiftOuting(outing, answer(outing));
+    imported.push(await importOuting(dated, fingerprint, account));
   }
   return imported;
 };

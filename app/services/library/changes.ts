@@ -1,6 +1,6 @@
 import {NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
-import {pointCount, type Track} from '@sailtrack/core/track';
+import {pointCount, shiftEdits, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
@@ -60,19 +60,26 @@ const findSail = async (account: Account, id: string) => {
   return sail;
 };
 
-/** Changes only the fields that differ. It is on disk when this resolves. */
+/**
+ * Changes only the fields that differ. It is on disk when this resolves. Times are given on the
+ * corrected clock, and stored on the track's own, so that edits from two phones always fit together.
+ */
 export const editSail = async (
   id: string,
-  wanted: Partial<SailSettings>,
+  asked: Partial<SailSettings>,
   account = currentAccount(),
 ): Promise<SailEntry> => {
+  const before = await withLibrary(() => findSail(account, id));
+  const wanted = shiftEdits(
+    asked,
+    -(asked.clockShiftMs ?? before.clockShiftMs ?? 0),
+  );
   const editsTo = (sail: SailEntry) =>
     SETTINGS_FIELDS.map(field => ({id, field, value: wanted[field]})).filter(
       ({field, value}) => value !== undefined && !isEqual(value, sail[field]),
     );
 
   // The track may have to come from the server, which must not hold up other changes.
-  const before = await withLibrary(() => findSail(account, id));
   const track =
     editsTo(before).some(({field}) => field in NO_EDITS) &&
     (await trackOf(account, before));

@@ -2,7 +2,7 @@ import {analyseSail, NO_EDITS, type SailEdits} from '@sailtrack/core/analysis';
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
 import {summariseSail, SUMMARY_VERSION} from '@sailtrack/core/summary';
 import {isoNow} from '@sailtrack/core/time';
-import type {Track} from '@sailtrack/core/track';
+import {onTrueClock, type Track} from '@sailtrack/core/track';
 import pick from 'lodash/pick';
 import {keysOf} from '../../helpers/keysOf';
 import type {SailSettings} from '../../store/sails';
@@ -26,9 +26,15 @@ export const settingsOf = (sail: SailSettings): SailSettings =>
 export const summaryKeyOf = (edits: SailEdits) =>
   JSON.stringify([SUMMARY_VERSION, ...Object.values(editsOf(edits))]);
 
+/** A sail as it is stored, on its corrected clock. `analysed` is `null` when there is nothing to analyse. */
+export const openSail = (stored: Track, storedEdits: SailEdits) => {
+  const {track, edits} = onTrueClock(stored, editsOf(storedEdits));
+  return {track, analysed: analyseSail(track, edits)};
+};
+
 /** `null` when the track holds nothing to analyse. */
 export const summaryMadeHere = (track: Track, edits: SailEdits) => {
-  const analysed = analyseSail(track, editsOf(edits));
+  const {analysed} = openSail(track, edits);
   return (
     analysed && {...summariseSail(analysed), summaryKey: summaryKeyOf(edits)}
   );

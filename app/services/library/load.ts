@@ -1,4 +1,4 @@
-import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
 import {
@@ -10,7 +10,7 @@ import {
 import {currentAccount, isCurrent} from '../../store/currentAccount';
 import type {SailEntry} from '../../store/sails';
 import {store} from '../../store/store';
-import {editsOf} from './entry';
+import {openSail} from './entry';
 import {selectMySail} from './outgoing';
 import {takeInSails, withLibrary} from './storage';
 import {rebuildSummaries} from './summaries';
@@ -64,7 +64,7 @@ export const trackOf = async (account: Account, entry: SailEntry) => {
   return track;
 };
 
-/** Every point of one of my sails, fetched from the server if this phone lacks them. */
+/** Every point of one of my sails, on the same clock as its entry, fetched from the server if this phone lacks them. */
 export const loadTrack = (entry: SailEntry) => trackOf(currentAccount(), entry);
 
 export const loadMySail = async (
@@ -72,7 +72,7 @@ export const loadMySail = async (
   entry: SailEntry,
 ): Promise<LoadedSail> => {
   const track = await trackOf(account, entry);
-  return {track, analysed: analyseSail(track, entry)};
+  return openSail(track, entry);
 };
 
 /** Another's sail is never stored, so that it is gone as soon as its owner withdraws it. */
@@ -88,5 +88,5 @@ export const loadFromServer = async (
     await withLibrary(() => takeInSails(account, [received]));
     await keepTrack(account, id, track);
   }
-  return {track, analysed: analyseSail(track, editsOf(received)), received};
+  return {...openSail(track, received), received};
 };

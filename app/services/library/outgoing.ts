@@ -1,4 +1,4 @@
-import {analyseSail, NO_EDITS, reportOf} from '@sailtrack/core/analysis';
+import {NO_EDITS, reportOf} from '@sailtrack/core/analysis';
 import type {
   Sail,
   SailChanges,
@@ -23,7 +23,7 @@ import {
 } from '../../store/sails';
 import {type RootState, store} from '../../store/store';
 import {defineOutboxKind, type Delivery, PRIVACY_SUBJECT} from '../outbox';
-import {editsOf, sailSubject, settingsOf} from './entry';
+import {openSail, sailSubject, settingsOf} from './entry';
 import {
   eraseSail,
   reviseEntry,
@@ -54,7 +54,7 @@ const shownSail = (id: string): SailEntry | undefined =>
   selectMySail(store.getState(), id);
 
 const analysisOf = (track: Track | undefined, sail: SailEntry) => {
-  const analysed = track && analyseSail(track, editsOf(sail));
+  const analysed = track && openSail(track, sail).analysed;
   return analysed && reportOf(analysed).analysis;
 };
 

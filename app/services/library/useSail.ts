@@ -1,5 +1,6 @@
 import type {Sail} from '@sailtrack/core/api/sails';
-import {useCallback, useEffect, useState} from 'react';
+import {shiftEdits} from '@sailtrack/core/track';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {type Failure, FailureError, failureOf} from '../../client';
 import {type SailEntry, sailRecords} from '../../store/sails';
 import {selectAccount} from '../../store/session';
@@ -19,13 +20,17 @@ interface Outcome {
 /**
  * A sail with its track and its analysis, done on this device. `entry` is set when it is mine;
  * `sail` is then that entry, and is there before the track. With `asOthers`, my own sail comes
- * from the server as others get it.
+ * from the server as others get it. All its times are on the corrected clock.
  */
 export const useSail = (id: string, {asOthers = false} = {}) => {
   const account = useStoreState(selectAccount);
   const ready = useStoreState(sailRecords.selectOpened);
-  const entry = useStoreState(state =>
+  const stored = useStoreState(state =>
     asOthers ? undefined : selectMySail(state, id),
+  );
+  const entry = useMemo(
+    () => stored && shiftEdits(stored, stored.clockShiftMs ?? 0),
+    [stored],
   );
   const [outcome, setOutcome] = useState<Outcome>();
   const [reloads, setReloads] = useState(0);

@@ -50,10 +50,12 @@ export const momentOf = ({day, time}: MomentValues): string => {
 
 interface MomentFieldsProps {
   timeLabel: string;
+  /** For a time that is not by the phone's clock. */
+  timeHint?: string;
 }
 
 /** Edits the form's `day` and `time`. */
-export const MomentFields: FC<MomentFieldsProps> = ({timeLabel}) => {
+export const MomentFields: FC<MomentFieldsProps> = ({timeLabel, timeHint}) => {
   const text = useText();
   const {dated} = useFormat();
   const {ask} = useDialogs();
@@ -84,7 +86,7 @@ export const MomentFields: FC<MomentFieldsProps> = ({timeLabel}) => {
         selectTextOnFocus
         keyboardType="numbers-and-punctuation"
         label={timeLabel}
-        hint={text(messages.timeHint)}
+        hint={timeHint ?? text(messages.timeHint)}
       />
     </>
   );

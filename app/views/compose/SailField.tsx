@@ -50,7 +50,7 @@ export const SailField: FC<SailFieldProps> = ({former}) => {
             ...sails.map(sail => ({
               value: sail.id,
               label: sail.title,
-              hint: `${format.dateTime(sail.startedAt)} · ${format.distance(sail.distanceNm)}`,
+              hint: `${format.startOf(sail)} · ${format.distance(sail.distanceNm)}`,
             })),
           ]}
         />

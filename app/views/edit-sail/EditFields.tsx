@@ -2,6 +2,7 @@ import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import type {SailEntry} from '../../store/sails';
+import {ClockSection} from './ClockSection';
 import {StartsSection} from './StartsSection';
 import {TrackSection} from './TrackSection';
 import {usePreview} from './usePreview';
@@ -27,6 +28,7 @@ export const EditFields: FC<EditFieldsProps> = ({
       <WindSection outline={entry.outline} preview={preview} />
       {!windOnly && <TrackSection track={track} preview={preview} />}
       {!windOnly && <StartsSection track={track} preview={preview} />}
+      {!windOnly && <ClockSection track={track} />}
     </>
   );
 };

@@ -1,4 +1,6 @@
-import {type FC, useState} from 'react';
+import {shiftTrack} from '@sailtrack/core/track';
+import memoize from 'lodash/memoize';
+import {type FC, useMemo, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
 import {SharingOffers, startOf, useSharing} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
@@ -22,10 +24,19 @@ export const EditForm: FC<EditFieldsProps> = props => {
   const [opened] = useState(entry);
   const initialValues = valuesOf(opened, unitsPerNm);
   const sharing = useSharing({former: opened});
+  const {clockShiftMs = 0} = entry;
+  const trackOn = useMemo(
+    () =>
+      memoize((shiftMs: number) => shiftTrack(track, shiftMs - clockShiftMs)),
+    [track, clockShiftMs],
+  );
 
   const save = async (values: EditValues) => {
     await sharing.save(
-      {visibility: values.visibility, start: startOf(track, values.trim)},
+      {
+        visibility: values.visibility,
+        start: startOf(trackOn(values.clockShiftMs), values.trim),
+      },
       () => editSail(entry.id, changesOf(initialValues, values, unitsPerNm)),
     );
     await close();
@@ -36,16 +47,20 @@ export const EditForm: FC<EditFieldsProps> = props => {
       initialValues={initialValues}
       schema={editSchema(unitsPerNm)}
       onSubmit={save}>
-      {!windOnly && (
-        <Section>
-          <TextField name="title" label={text(messages.name)} required />
-          <VisibilityField />
-          <SharingOffers sharing={sharing} />
-          <BoatField />
-          <EventChoice track={track} />
-        </Section>
+      {({values}) => (
+        <>
+          {!windOnly && (
+            <Section>
+              <TextField name="title" label={text(messages.name)} required />
+              <VisibilityField />
+              <SharingOffers sharing={sharing} />
+              <BoatField />
+              <EventChoice track={trackOn(values.clockShiftMs)} />
+            </Section>
+          )}
+          <EditFields {...props} track={trackOn(values.clockShiftMs)} />
+        </>
       )}
-      <EditFields {...props} />
     </Form>
   );
 };

@@ -20,6 +20,7 @@ export interface EditValues extends Omit<
   wind: string;
   /** Its strength as typed, in the sailor's units. */
   breeze: string;
+  clockShiftMs: number;
 }
 
 const windSchema = decimal().min(0).max(360);
@@ -43,6 +44,7 @@ export const valuesOf = (
     windFromDeg,
     windAnswerDeg,
     windKn = null,
+    clockShiftMs = 0,
     trim,
     motoring,
     starts,
@@ -55,6 +57,7 @@ export const valuesOf = (
   sailNumber,
   eventId,
   windAnswerDeg,
+  clockShiftMs,
   trim,
   motoring,
   starts,

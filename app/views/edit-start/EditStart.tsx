@@ -15,6 +15,7 @@ import {ChartMap, type MapMarker} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
 import {Scrubber} from '../../components/replay/Scrubber';
 import {TimeStepper} from '../../components/replay/TimeStepper';
+import {AsSailed} from '../../components/sails/AsSailed';
 import {useStudy} from '../../components/sails/useStudy';
 import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -110,43 +111,48 @@ export const EditStart: FC<EditStartProps> = ({
   };
 
   return (
-    <Column grow gap={0}>
-      <Notice
-        tone={taken ? 'warning' : 'info'}
-        text={text(messages[taken ? 'taken' : (`hint.${end}` as const)])}
-      />
-      <Column grow gap={8}>
-        <ChartMap
-          camera={camera}
-          lines={lines}
-          markers={markers}
-          onPress={place}>
-          <MovingBoats boats={boats} playhead={gun} trailMs={MINUTE_MS} />
-        </ChartMap>
-        <Scrubber playhead={gun} range={study.range}>
-          <Plot {...study.speeds} />
-        </Scrubber>
-        <Column gap={8} style={sheet.controls}>
-          <TimeStepper
-            name={text(messages.gun)}
-            playhead={gun}
-            range={study.range}
-            stepMs={SECOND_MS}
-          />
-          <Segments
-            label={text(messages.end)}
-            choices={ENDS.map(value => ({value, label: text(messages[value])}))}
-            value={end}
-            onChange={setEnd}
+    <AsSailed track={analysed.track}>
+      <Column grow gap={0}>
+        <Notice
+          tone={taken ? 'warning' : 'info'}
+          text={text(messages[taken ? 'taken' : (`hint.${end}` as const)])}
+        />
+        <Column grow gap={8}>
+          <ChartMap
+            camera={camera}
+            lines={lines}
+            markers={markers}
+            onPress={place}>
+            <MovingBoats boats={boats} playhead={gun} trailMs={MINUTE_MS} />
+          </ChartMap>
+          <Scrubber playhead={gun} range={study.range}>
+            <Plot {...study.speeds} />
+          </Scrubber>
+          <Column gap={8} style={sheet.controls}>
+            <TimeStepper
+              name={text(messages.gun)}
+              playhead={gun}
+              range={study.range}
+              stepMs={SECOND_MS}
+            />
+            <Segments
+              label={text(messages.end)}
+              choices={ENDS.map(value => ({
+                value,
+                label: text(messages[value]),
+              }))}
+              value={end}
+              onChange={setEnd}
+            />
+          </Column>
+          <PickerBar
+            disabled={!line || taken}
+            onPick={() =>
+              line && onPick({...initial, line, gunAt: isoTime(gun.get())})
+            }
           />
         </Column>
-        <PickerBar
-          disabled={!line || taken}
-          onPick={() =>
-            line && onPick({...initial, line, gunAt: isoTime(gun.get())})
-          }
-        />
       </Column>
-    </Column>
+    </AsSailed>
   );
 };

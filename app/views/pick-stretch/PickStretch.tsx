@@ -2,6 +2,7 @@ import type {AnalysedSail} from '@sailtrack/core/analysis';
 import {isoTime} from '@sailtrack/core/time';
 import type {Stretch} from '@sailtrack/core/track';
 import type {FC} from 'react';
+import {AsSailed} from '../../components/sails/AsSailed';
 import {useStudy} from '../../components/sails/useStudy';
 import {useTopBar} from '../../navigation/useTopBar';
 import {clampTo, type Playhead, usePlayhead} from '../../ui/charts/playhead';
@@ -34,13 +35,15 @@ export const PickStretch: FC<PickStretchProps> = ({
   );
   useTopBar(title);
   return (
-    <Column grow gap={8}>
-      <StretchChart study={study} ends={[from, to]} />
-      <StretchSlider
-        study={study}
-        ends={[from, to]}
-        onPick={() => onPick({from: isoOf(from), to: isoOf(to)})}
-      />
-    </Column>
+    <AsSailed track={analysed.track}>
+      <Column grow gap={8}>
+        <StretchChart study={study} ends={[from, to]} />
+        <StretchSlider
+          study={study}
+          ends={[from, to]}
+          onPick={() => onPick({from: isoOf(from), to: isoOf(to)})}
+        />
+      </Column>
+    </AsSailed>
   );
 };

@@ -1,4 +1,4 @@
-import {TrackFileError} from '@sailtrack/core/formats';
+import {type Refusal, TrackFileError} from '@sailtrack/core/formats';
 import {useState} from 'react';
 import {errorText} from '../../locale/errorText';
 import {useText} from '../../locale/text';
@@ -12,15 +12,34 @@ import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {showError, showToast} from '../../ui/Toast';
 import type {ImportProgressProps} from './ImportProgress';
 import {messages, trackFileMessages} from './messages';
+import {useClockQuestion} from './useClockQuestion';
+
+const MAX_NAMED_FILES = 10;
 
 /** Picks a track file, imports it, and says how that went. */
 export const useImport = () => {
   const text = useText();
   const {open} = useNavigation();
   const {confirm} = useDialogs();
+  const askClock = useClockQuestion();
   const [progress, setProgress] = useState<ImportProgressProps | null>(null);
 
-  const report = (imported: Imported[]) => {
+  const causeOf = ({code, values}: TrackFileError) =>
+    text(trackFileMessages[code], values);
+
+  const report = async (imported: Imported[], skipped: Refusal[]) => {
+    if (imported.length === 0) {
+      return;
+    }
+    if (skipped.length > 0) {
+      await confirm({
+        title: text(messages['import.skipped'], {count: skipped.length}),
+        message: skipped
+          .slice(0, MAX_NAMED_FILES)
+          .map(({fileName, error}) => `${fileName}\n${causeOf(error)}`)
+          .join('\n\n'),
+      });
+    }
     const added = imported.filter(({known}) => !known);
     if (added.length === 0) {
       showToast(text(messages['import.known'], {count: imported.length}));
@@ -40,9 +59,7 @@ export const useImport = () => {
     confirm({
       title: text(messages['import.failed'], {name}),
       message:
-        error instanceof TrackFileError
-          ? text(trackFileMessages[error.code], error.values)
-          : errorText(error),
+        error instanceof TrackFileError ? causeOf(error) : errorText(error),
     });
 
   const importFile = async () => {
@@ -56,8 +73,19 @@ export const useImport = () => {
     const onProgress = (share: number) =>
       setProgress({name, share, onCancel: () => control.abort()});
     onProgress(0);
-    await importDocument(document, {onProgress, signal}).then(
-      imported => signal.aborted || report(imported),
+    const skipped: Refusal[] = [];
+    await importDocument(document, {
+      onProgress,
+      onSkipped: refusal => skipped.push(refusal),
+      askClock: async (outing, doubt) => {
+        setProgress(null);
+        const answer = await askClock(outing, doubt);
+        onProgress(1);
+        return answer;
+      },
+      signal,
+    }).then(
+      imported => signal.aborted || void report(imported, skipped),
       error => signal.aborted || void explain(name, error),
     );
     setProgress(null);

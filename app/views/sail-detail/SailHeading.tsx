@@ -27,7 +27,7 @@ export const SailHeading: FC<SailHeadingProps> = ({sail, startedAt}) => {
   const mine = 'sample' in sail;
   return (
     <Row gap={6} style={sheet.heading}>
-      <Text variant="caption">{format.dateTime(startedAt)}</Text>
+      <Text variant="caption">{format.localDateTime(startedAt)}</Text>
       {!!sail.sailNumber && <Chip icon="sail-boat" label={sail.sailNumber} />}
       {mine && (
         <Chip

@@ -13,6 +13,8 @@ export interface SailEdits extends WindTold {
   /** Under engine or on tow. */
   motoring: Stretch[];
   starts: Start[];
+  /** Corrects the clock that the track and the times above are on. `onTrueClock` applies it. */
+  clockShiftMs?: number;
 }
 
 export const NO_EDITS: SailEdits = {
@@ -22,6 +24,7 @@ export const NO_EDITS: SailEdits = {
   trim: null,
   motoring: [],
   starts: [],
+  clockShiftMs: 0,
 };
 
 export type Side = 'port' | 'starboard';

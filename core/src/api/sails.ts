@@ -7,6 +7,7 @@ import {
   MAX_WIND_KN,
   VISIBILITIES,
 } from '../limits';
+import {DAY_MS} from '../time';
 import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
 import {sailorSchema} from './accounts';
 import {
@@ -20,6 +21,8 @@ import {
 } from './common';
 
 const MAX_MARKED_MOMENTS = 500;
+/** From 1970, where a clock that was never set begins, to past 2099. */
+const MAX_CLOCK_SHIFT_MS = 130 * 366 * DAY_MS;
 
 const stretchSchema = z
   .object({from: timeSchema, to: timeSchema})
@@ -47,6 +50,14 @@ const sailEditsSchema = z.object({
       }),
     )
     .max(MAX_MARKED_MOMENTS),
+  clockShiftMs: z
+    .int()
+    .min(-MAX_CLOCK_SHIFT_MS)
+    .max(MAX_CLOCK_SHIFT_MS)
+    .optional()
+    .describe(
+      'Added to every time in the track, trim, motoring and starts, which the owner sends and gets unshifted',
+    ),
 });
 
 const sailSettingsSchema = sailEditsSchema.extend({

@@ -1,6 +1,7 @@
 import {Gunzip, Unzip, type UnzipFile, UnzipInflate} from 'fflate';
 import {hasMark} from './bytes';
 import {TrackFileError} from './errors';
+import {tidyName} from './tidyName';
 import type {Reader} from './types';
 
 /** Deflate can swell a thousandfold, so this much unpacks to a few megabytes at most. */
@@ -56,7 +57,7 @@ export const createZipReader = (
     content?.end();
     const reader = NO_FILE.test(entry.name)
       ? undefined
-      : open(entry.name.slice(entry.name.lastIndexOf('/') + 1));
+      : open(tidyName(entry.name.slice(entry.name.lastIndexOf('/') + 1)) ?? '');
     content = reader;
     entry.ondata = (error, chunk) => {
       if (error) {

@@ -1,8 +1,9 @@
 export {
+  dateDoubtOf,
   localShiftMs,
+  ROLLOVER_MS,
   otherShiftMs,
   shiftOuting,
-  timeZoneOfOuting,
 } from './clock';
 export * from './errors';
 export * from './fingerprint';

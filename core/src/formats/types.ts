@@ -13,7 +13,7 @@ export type ClockDoubt =
 export interface Outing {
   /** The name given in the file, or else the file’s own. */
   title: string | null;
-  /** Which boat this is, in a file with several. */
+  /** Which boat this is, in a file with several out together. */
   boat: string | null;
   track: Track;
   starts: Start[];

@@ -1,30 +1,43 @@
 // A wall time is what a clock in some zone shows, held as the epoch milliseconds of the same
 // reading in UTC.
 
-const clocks = new Map<string | undefined, Intl.DateTimeFormat>();
+/** Every zone changes its clocks on a quarter of an hour. */
+const QUARTER_MS = 900_000;
+
+const offsetReader = (timeZone: string | undefined) => {
+  const clock = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  // `Intl` is slow on a phone, and a scrubber asks many times a second.
+  let last = {quarterMs: NaN, offsetMs: 0};
+  return (ms: number) => {
+    const quarterMs = Math.floor(ms / QUARTER_MS) * QUARTER_MS;
+    if (quarterMs !== last.quarterMs) {
+      const [month, day, year, hour, minute] = (
+        clock.format(quarterMs).match(/\d+/g) ?? []
+      ).map(Number);
+      const wallMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+      last = {quarterMs, offsetMs: wallMs - quarterMs};
+    }
+    return last.offsetMs;
+  };
+};
+
+const readers = new Map<string | undefined, (ms: number) => number>();
 
 export const toWallClock = (
   ms: number,
   timeZone: string | undefined,
 ): number => {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-  clocks.set(timeZone, clock);
-  // Hermes on iOS has no `formatToParts` to rely on.
-  const [month, day, year, hour, minute, second] = (
-    clock.format(ms).match(/\d+/g) ?? []
-  ).map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute, second, ms % 1000);
+  const offsetAt = readers.get(timeZone) ?? offsetReader(timeZone);
+  readers.set(timeZone, offsetAt);
+  return ms + offsetAt(ms);
 };
 
 export const fromWallClock = (

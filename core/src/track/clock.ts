@@ -1,4 +1,4 @@
-import {isoTime} from '../time';
+import {isoTime, timeZoneAt} from '../time';
 import type {Stretch, Track} from './types';
 
 /** All that a sailor can mark on a track by its time. */
@@ -35,4 +35,19 @@ export const shiftEdits = <Edits extends Timed>(
       starts: starts.map(start => ({...start, gunAt: moved(start.gunAt)})),
     }),
   };
+};
+
+/** A sail's track and marks are stored on its device's clock. These are the same on the corrected one. */
+export const onTrueClock = <Edits extends Timed & {clockShiftMs?: number}>(
+  track: Track,
+  edits: Edits,
+) => {
+  const byMs = edits.clockShiftMs ?? 0;
+  return {track: shiftTrack(track, byMs), edits: shiftEdits(edits, byMs)};
+};
+
+/** The zone where a track begins. */
+export const timeZoneOfTrack = (track: Track): string | undefined => {
+  const first = track.find(({t}) => t.length > 0);
+  return first && timeZoneAt({lat: first.lat[0], lon: first.lon[0]});
 };

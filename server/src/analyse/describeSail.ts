@@ -6,8 +6,7 @@ import {
   FINDING_TEXTS,
   findingValues,
 } from '@sailtrack/core/debrief';
-import {timeZoneAt} from '@sailtrack/core/time';
-import {fixAt} from '@sailtrack/core/track';
+import {timeZoneOfTrack} from '@sailtrack/core/track';
 import {inEnglish} from './english';
 import {FORMATS} from './formats';
 import {polarTable, sidesTable} from './tables';
@@ -42,7 +41,7 @@ export const describeSail = (
   title: string | null,
   sail: AnalysedSail,
 ): string => {
-  const timeZone = timeZoneAt(fixAt(sail.track[0], 0));
+  const timeZone = timeZoneOfTrack(sail.track);
   const time = (ms: number) =>
     new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short', timeZone});
   const sentence = (finding: Finding) =>

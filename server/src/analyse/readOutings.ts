@@ -1,8 +1,8 @@
 import {createReadStream, statSync} from 'node:fs';
 import {basename} from 'node:path';
 import {
-  type Outing,
   readTrackFile,
+  type Refusal,
   TRACK_FILE_MESSAGES,
   TrackFileError,
 } from '@sailtrack/core/formats';
@@ -23,17 +23,24 @@ const causeOf = async (error: unknown): Promise<string> => {
   return SYSTEM_MESSAGES[code] ?? message;
 };
 
-/** Fails with one line that names the file and the cause. */
-export const readOutings = async (path: string): Promise<Outing[]> => {
+/** Fails with one line that names the file and the cause. `skipped` has a line for each file in an archive that was of no use. */
+export const readOutings = async (path: string) => {
   async function* chunks() {
     yield* createReadStream(path);
   }
   try {
-    return await readTrackFile(chunks(), {
+    const refusals: Refusal[] = [];
+    const outings = await readTrackFile(chunks(), {
       name: basename(path),
       sizeBytes: statSync(path).size,
       maxBytes: MAX_TRACK_FILE_BYTES,
+      onSkipped: refusal => refusals.push(refusal),
     });
+    const skipped = refusals.map(
+      async ({fileName, error}) =>
+        `Left out ${fileName}: ${await causeOf(error)}`,
+    );
+    return {outings, skipped: await Promise.all(skipped)};
   } catch (error) {
     throw new Error(`${path}: ${await causeOf(error)}`);
   }

@@ -13,7 +13,8 @@ export const commands: Record<string, Command> = {
     load: () => import('./serve'),
   },
   analyse: {
-    usage: 'FILE [--wind DEG | --wind-near DEG] [--sail N] [--json]',
+    usage:
+      'FILE [--wind DEG | --wind-near DEG] [--sail N] [--clock CLOCK] [--json]',
     summary:
       'Analyses a GPX, KML, TCX, FIT, VKX, CSV or NMEA track, as the app does.',
     load: () => import('./analyse'),

@@ -7,7 +7,7 @@ import type {
 } from '@sailtrack/core/api/sails';
 import {type Circle, cutEdits, cutTrack} from '@sailtrack/core/privacy';
 import {summariseSail} from '@sailtrack/core/summary';
-import type {Track} from '@sailtrack/core/track';
+import {onTrueClock, type Track} from '@sailtrack/core/track';
 import type {Audience} from '../database/tables/sails';
 import {decodeJson, encodeJson} from './json';
 
@@ -53,8 +53,9 @@ const disclose = ({
       edits: {...edits, ...(onOthersBoat && {onOthersBoat})},
     };
   }
-  const track = cutTrack(whole, circles, edits.trim);
-  return {track, circles, edits: cutEdits(edits, track, circles)};
+  const dated = onTrueClock(whole, edits);
+  const track = cutTrack(dated.track, circles, dated.edits.trim);
+  return {track, circles, edits: cutEdits(dated.edits, track, circles)};
 };
 
 const summarise = ({
@@ -62,7 +63,8 @@ const summarise = ({
   edits,
   circles,
 }: ReturnType<typeof disclose>): Summary => {
-  const sail = analyseSail(track, edits);
+  const dated = onTrueClock(track, edits);
+  const sail = analyseSail(dated.track, dated.edits);
   return {...(sail ? summariseSail(sail, circles) : NO_SUMMARY), ...edits};
 };
 

@@ -1,9 +1,9 @@
-import {MAX_TITLE_LENGTH} from '../../limits';
 import {DAY_MS, HOUR_MS} from '../../time';
 import {endMsOf, type Segment} from '../../track';
 import {withClockChecked} from '../clock';
 import {TrackFileError} from '../errors';
 import type {Log, Source} from '../log';
+import {tidyName} from '../tidyName';
 import type {Outing} from '../types';
 import {boatsOf} from './boats';
 import {withCredibleMotion, withTrueNorth} from './credibility';
@@ -13,8 +13,6 @@ import {linesOf, withoutOverlaps} from './lines';
 /** A stop this long ends an outing, and so does a shorter one that lasts past midnight. */
 const DAY_STOP_MS = 9 * HOUR_MS;
 const NIGHT_STOP_MS = 5 * HOUR_MS;
-/** One huge title may stand over thousands of outings. */
-const MAX_RAW_TITLE_LENGTH = 10 * MAX_TITLE_LENGTH;
 
 type CleanSource = Source & {log: Log};
 
@@ -26,18 +24,8 @@ const isNewOuting = (before: Segment, after: Segment): boolean => {
   return after.t[0] - stoppedMs >= (overnight ? NIGHT_STOP_MS : DAY_STOP_MS);
 };
 
-const tidyTitle = (title: string | null | undefined): string | null =>
-  title
-    ?.slice(0, MAX_RAW_TITLE_LENGTH)
-    // Control characters too, which a terminal would obey.
-    .replace(/(?:\s|[^ -~\u00a0-\uffff])+/g, ' ')
-    .trim()
-    .slice(0, MAX_TITLE_LENGTH)
-    // The cut may have split an emoji.
-    .replace(/[\ud800-\udbff]$/, '') || null;
-
 const fileTitleOf = ({fileName}: Log) =>
-  tidyTitle(fileName?.replace(/\.\w+$/, ''));
+  tidyName(fileName?.replace(/\.\w+$/, ''));
 
 const cleanSourcesOf = (log: Log): CleanSource[] => {
   const {sources, northClaims: fields} = log;
@@ -58,7 +46,7 @@ const cleanSourcesOf = (log: Log): CleanSource[] => {
   );
 };
 
-const boatsOutings = (sources: CleanSource[], number: number | null) => {
+const boatsOutings = (sources: CleanSource[], number: number) => {
   const outings: (Outing & {log: Log})[] = [];
   const parts = withoutOverlaps(
     sources.flatMap(source => source.track.map(segment => ({source, segment}))),
@@ -66,8 +54,8 @@ const boatsOutings = (sources: CleanSource[], number: number | null) => {
   parts.forEach(({source: {title, name, log}, segment}, i) => {
     if (i === 0 || isNewOuting(parts[i - 1].segment, segment)) {
       outings.push({
-        title: tidyTitle(title) ?? fileTitleOf(log),
-        boat: number === null ? null : (tidyTitle(name) ?? `${number}`),
+        title: tidyName(title) ?? fileTitleOf(log),
+        boat: tidyName(name) ?? `${number}`,
         track: [],
         starts: [],
         clockDoubt: null,
@@ -94,11 +82,21 @@ const boatsOutings = (sources: CleanSource[], number: number | null) => {
 /** The sails in some logs, earliest first: at least one, or an error that says why there is none. */
 export const outingsOf = (logs: Log[]): Outing[] => {
   const boats = boatsOf(logs.flatMap(cleanSourcesOf));
-  const outings = boats.flatMap((sources, i) =>
-    boatsOutings(sources, boats.length > 1 ? i + 1 : null),
-  );
+  const outings = boats
+    .flatMap((sources, i) => boatsOutings(sources, i + 1))
+    .sort((a, b) => a.track[0].t[0] - b.track[0].t[0]);
   if (outings.length === 0) {
     throw new TrackFileError('tooShort');
   }
-  return outings.sort((a, b) => a.track[0].t[0] - b.track[0].t[0]);
+  // A boat is named if the file lists boats, or if another was out at the same time.
+  const listsBoats = boats.length > 1 && boats.some(([{isBoat}]) => isBoat);
+  let busyUntilMs = 0;
+  return outings.map((outing, i) => {
+    const {track} = outing;
+    const inCompany =
+      track[0].t[0] <= busyUntilMs ||
+      outings[i + 1]?.track[0].t[0] <= endMsOf(track);
+    busyUntilMs = Math.max(busyUntilMs, endMsOf(track));
+    return listsBoats || inCompany ? outing : {...outing, boat: null};
+  });
 };
