@@ -32,7 +32,7 @@ test('a sail that a restore has lost goes up again, as private', async () => {
 
   await server.kill();
   rmSync(server.dataDir, {recursive: true});
-  sailtrack('restore', backup);
+  sailtrack('restore', backup, '--current');
   rmSync(backup, {recursive: true});
   await server.start();
   const onServer = ({id}) => ana.call('GET', `/sails/${id}`);

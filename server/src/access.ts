@@ -16,6 +16,15 @@ export const notBlocked = (viewerId: string, column: string) =>
     union all
     select "blockerId" from blocks where "blockedId" = ${viewerId})`;
 
+/** After a restore, an account may show what its owner has hidden since: see `checkpoints/hold.ts`. */
+export const notHeld = (column: string) =>
+  sql<boolean>`not exists (
+    select 1 from restores where restores."userId" = ${sql.ref(column)} and restores.held = 1)`;
+
+/** Not for followers and crew, who can read things of the viewer's, and so are listed even when held. */
+export const sailorVisibleTo = (viewerId: string, column: string) =>
+  sql<boolean>`(${sql.ref(column)} = ${viewerId} or (${notBlocked(viewerId, column)} and ${notHeld(column)}))`;
+
 export const followedBy = (viewerId: string, column: string) =>
   sql<boolean>`exists (
     select 1 from follows as followed
@@ -28,11 +37,13 @@ const visibleIn = (table: 'sails' | 'posts') => (viewerId: string) => {
   const visibility = sql.ref(`${table}.visibility`);
   return sql<boolean>`(${sql.ref(author)} = ${viewerId} or (
     (${visibility} = 'public' or (${visibility} = 'followers' and ${followedBy(viewerId, author)}))
-    and ${notBlocked(viewerId, author)}))`;
+    and ${notBlocked(viewerId, author)} and ${notHeld(author)}))`;
 };
 
-/** For a query on `sails`. */
-export const sailVisibleTo = visibleIn('sails');
+/** For a query on `sails`. While the boat's owner is held, a zone that should cut it may be missing. */
+export const sailVisibleTo = (viewerId: string) =>
+  sql<boolean>`(${visibleIn('sails')(viewerId)}
+    and (sails."userId" = ${viewerId} or ${notHeld('sails.boatOwnerId')}))`;
 
 /** For a query on `posts`. */
 export const postVisibleTo = visibleIn('posts');
@@ -81,7 +92,7 @@ export const requireVisibleUser = async (
       .selectFrom('users')
       .select(['id', 'displayName', 'photoId', 'approveFollowers'])
       .where('id', '=', userId)
-      .where(notBlocked(viewerId, 'users.id'))
+      .where(sailorVisibleTo(viewerId, 'users.id'))
       .executeTakeFirst(),
   );
 
@@ -98,8 +109,8 @@ export const requireVisiblePhoto = async (
       .where('id', '=', id)
       .where(
         sql<boolean>`(media."userId" = ${viewerId}
-          or exists (select 1 from users where "photoId" = media.id and ${notBlocked(viewerId, 'users.id')})
-          or exists (select 1 from boats where "photoId" = media.id and ${notBlocked(viewerId, 'boats.ownerId')})
+          or exists (select 1 from users where "photoId" = media.id and ${sailorVisibleTo(viewerId, 'users.id')})
+          or exists (select 1 from boats where "photoId" = media.id and ${sailorVisibleTo(viewerId, 'boats.ownerId')})
           or exists (select 1 from "postPhotos" join posts on posts.id = "postId"
             where "photoId" = media.id and ${postVisibleTo(viewerId)}))`,
       )
@@ -158,8 +169,8 @@ export const seesSailor = ({blockedIds}: RaceViewer, id: string | null) =>
 
 export interface GuardedBoat {
   ownerId: string;
-  /** For each user who has sent for it: their zones and the owner's. */
-  circlesBySender: Map<string, Circle[]>;
+  /** For each user who has sent for it: their zones and the owner's, or `null` while either is held. */
+  circlesBySender: Map<string, Circle[] | null>;
 }
 
 interface SentPosition extends LatLon {

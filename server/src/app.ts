@@ -6,6 +6,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import {restoreIfBackup} from './backup/restored';
 import type {Config} from './config';
 import {closeContext, openContext} from './context';
 import {scheduleHousekeeping} from './housekeeping';
@@ -27,6 +28,7 @@ export const buildApp = async (
   logStream: Writable = process.stderr,
 ): Promise<App> => {
   const ctx = await openContext(config);
+  await restoreIfBackup(ctx.db);
   const app = Fastify({
     logger: loggerOptions(config, logStream),
     logController: new LogController({disableRequestLogging: true}),

@@ -4,6 +4,7 @@ import {crewRoutes} from './boats/crewRoutes';
 import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
 import {checklistRoutes} from './checklists/routes';
+import {checkpointRoutes} from './checkpoints/routes';
 import {clubRoutes} from './clubs/routes';
 import {followRoutes} from './follows/routes';
 import {healthRoutes} from './http/health';
@@ -26,6 +27,7 @@ export const resources = [
   passwordRoutes,
   accountRoutes,
   zoneRoutes,
+  checkpointRoutes,
   personalDataRoutes,
   sailRoutes,
   mediaRoutes,

@@ -1,4 +1,10 @@
-import {createHash, createHmac, randomBytes, randomInt} from 'node:crypto';
+import {
+  createHash,
+  createHmac,
+  randomBytes,
+  randomInt,
+  timingSafeEqual,
+} from 'node:crypto';
 import type {Db} from './database';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
@@ -8,6 +14,13 @@ export const secretRandom = () => randomInt(2 ** 47) / 2 ** 47;
 
 export const sha256Hex = (text: string) =>
   createHash('sha256').update(text).digest('hex');
+
+/** In a time that does not tell how much of a guess was right. */
+export const isSameSecret = (given: string, expected: string) =>
+  timingSafeEqual(
+    Buffer.from(sha256Hex(given)),
+    Buffer.from(sha256Hex(expected)),
+  );
 
 /** A signature made for one purpose is worthless for another. */
 export type Signer = (purpose: string, text: string) => string;

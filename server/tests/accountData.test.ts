@@ -27,8 +27,12 @@ beforeAll(async () => {
 
 test('a full account has left rows in every table', () => {
   const empty = Object.keys(before).filter(table => before[table].length === 0);
-  // Those fill only as an account goes.
-  expect(empty.sort()).toEqual(['appleRevocations', 'deletedSessions']);
+  // Those fill only as an account goes, or a backup is restored.
+  expect(empty.sort()).toEqual([
+    'appleRevocations',
+    'deletedSessions',
+    'restores',
+  ]);
 });
 
 describe('export', () => {
@@ -40,6 +44,7 @@ describe('export', () => {
     sailAnalyses: 'GET /sails/:id',
     sailSummaries: 'under `sails`',
     crewCircles: "of boat owners' zones",
+    restores: 'GET /me/hold',
     clubs: "a club's, not a user's",
     events: "a club's, not a user's",
     secrets: "the server's",

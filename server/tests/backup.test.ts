@@ -28,7 +28,7 @@ const startOn = async (storage: Partial<Config>) => {
   return restored;
 };
 
-test('a backup of a running server restores to the same rows, photos and sessions', async () => {
+test('a current backup of a running server restores to the same rows, photos and sessions', async () => {
   const {sailor, sailId} = await signUpFullAccount(server);
   const [folder, storage] = [await temporaryDir(), await emptyStorage()];
   onTestFinished(() => rm(folder, {recursive: true}));
@@ -37,7 +37,9 @@ test('a backup of a running server restores to the same rows, photos and session
     stderr: '',
     exitCode: 0,
   });
-  expect(await sailtrack(storage, 'restore', folder)).toMatchObject({
+  expect(
+    await sailtrack(storage, 'restore', folder, '--current'),
+  ).toMatchObject({
     stderr: '',
     exitCode: 0,
   });

@@ -33,6 +33,9 @@ export const ROUTES: Record<string, Row> = {
   'GET /me/zones': [200],
   'PUT /me/zones/:id': [200, {center: {lat: 0, lon: 0}, radiusM: 500}],
   'DELETE /me/zones/:id': [204],
+  'POST /me/checkpoint': [200, {}],
+  'GET /me/hold': [200],
+  'DELETE /me/hold': [204],
   'GET /me/export': [200],
   'POST /media': [400],
 

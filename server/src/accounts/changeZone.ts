@@ -17,8 +17,8 @@ import {readZone, saveZones} from './zones';
 
 type WantedZone = Omit<ZoneUpload, 'changedAt'>;
 
-/** A zone's name in `users.changeTimes`. It outlasts the zone, so that no late retry brings it back. */
-export const zoneField = (id: string) => `zone:${id}`;
+/** With its id, a zone's name in `users.changeTimes`. That outlasts it, so no late retry brings it back. */
+export const ZONE_FIELD = 'zone:';
 
 const withWanted = (
   zones: ZoneSettings,
@@ -53,10 +53,10 @@ export const changeZone = async (
   await ctx.db.transaction().execute(async trx => {
     const user = await lockUser(trx, userId);
     const {changes, changeTimes} = newerChanges(user.changeTimes, {
-      [zoneField(id)]: wanted,
+      [ZONE_FIELD + id]: wanted,
       changedAt,
     });
-    if (zoneField(id) in changes) {
+    if (Object.keys(changes).length > 0) {
       const zones = readZone(user.zone);
       await saveZones(
         trx,

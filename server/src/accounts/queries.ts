@@ -94,7 +94,7 @@ export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
 export const lockUser = async (trx: Db, id: string) =>
   orNotFound(await selectUser(trx, id).$call(lockRows(trx)).executeTakeFirst());
 
-const withHomePort = (
+export const withHomePort = (
   zones: ZoneSettings,
   {
     privacyCenter: center,

@@ -1,5 +1,5 @@
 import {existsSync, readdirSync} from 'node:fs';
-import {copyFile, cp, mkdir, mkdtemp, rename, rm} from 'node:fs/promises';
+import {copyFile, cp, mkdir, mkdtemp, rename, rm, stat} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {sql} from 'kysely';
 import type {Config} from '../config';
@@ -7,13 +7,13 @@ import type {Context} from '../context';
 import {type Db, isPostgres, openDatabase} from '../database';
 import {sqliteFile} from '../database/sqlite';
 import {copyTables} from './copyTables';
-import {noteRestore} from './restoredAt';
+import {backupTimeOf, markAsBackup, noteRestore} from './restored';
 
 // A backup is a data folder with an SQLite database in it, whichever database the server uses.
 
 const withDatabase = async (
   where: Parameters<typeof openDatabase>[0],
-  job: (db: Db) => Promise<void>,
+  job: (db: Db) => Promise<unknown>,
 ) => {
   const db = await openDatabase(where);
   await job(db).finally(() => db.destroy());
@@ -40,6 +40,7 @@ export const backUp = async ({db, config}: Context, folder: string) => {
     } else {
       await sql`vacuum into ${sqliteFile(draft)}`.execute(db);
     }
+    await withDatabase({dataDir: draft}, markAsBackup);
     await copyFiles(config.dataDir, draft);
     await rename(draft, folder);
   } finally {
@@ -67,7 +68,12 @@ const fillPostgres = (config: Config, dataDir: string) =>
     await withDatabase({dataDir}, backup => copyTables(backup, postgres));
   });
 
-export const restore = async (config: Config, folder: string) => {
+/** Unless the backup is `current`, every account is held, and every session ends. */
+export const restore = async (
+  config: Config,
+  folder: string,
+  {current = false} = {},
+) => {
   if (!existsSync(sqliteFile(folder))) {
     throw new Error(`${folder} is not a backup: it has no sailtrack.db.`);
   }
@@ -79,7 +85,14 @@ export const restore = async (config: Config, folder: string) => {
   const draft = await mkdtemp(join(config.dataDir, 'restoring-'));
   try {
     await copyFile(sqliteFile(folder), sqliteFile(draft));
-    await withDatabase({dataDir: draft}, noteRestore);
+    // A backup by 0.1.0 does not say when it was made.
+    const {mtime} = await stat(sqliteFile(folder));
+    await withDatabase({dataDir: draft}, async db =>
+      noteRestore(
+        db,
+        current ? null : ((await backupTimeOf(db)) ?? mtime.toISOString()),
+      ),
+    );
     await (config.databaseUrl
       ? fillPostgres(config, draft)
       : rename(sqliteFile(draft), sqliteFile(config.dataDir)));

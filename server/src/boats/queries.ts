@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {isoNow} from '@sailtrack/core/time';
 import type {Selectable} from 'kysely';
 import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
-import {notBlocked} from '../access';
+import {isAboard, sailorVisibleTo} from '../access';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
@@ -30,7 +30,9 @@ export const selectBoats = (db: Db, viewerId: string) =>
   db
     .selectFrom('boats')
     .selectAll()
-    .where(notBlocked(viewerId, 'boats.ownerId'));
+    .where(({or}) =>
+      or([sailorVisibleTo(viewerId, 'boats.ownerId'), isAboard(viewerId)]),
+    );
 
 export const requireOwnBoat = async (db: Db, ownerId: string, id: string) =>
   orNotFound(

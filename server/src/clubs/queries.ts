@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Club, ClubPage} from '@sailtrack/core/api/clubs';
 import type {Page} from '@sailtrack/core/api/common';
 import {foldName} from '@sailtrack/core/text';
-import {isClubAdmin, notBlocked} from '../access';
+import {isClubAdmin, sailorVisibleTo} from '../access';
 import {toSailor} from '../accounts/queries';
 import {type Db, lockRows} from '../database';
 import {isOneOf} from '../database/isOneOf';
@@ -66,7 +66,7 @@ const adminsOf = (db: Db, viewerId: string, clubIds: string[]) =>
     .innerJoin('users', 'users.id', 'clubAdmins.userId')
     .select(['clubId', 'users.id', 'displayName', 'photoId'])
     .where(isOneOf(db, 'clubId', clubIds))
-    .where(notBlocked(viewerId, 'users.id'))
+    .where(sailorVisibleTo(viewerId, 'users.id'))
     .orderBy('searchName')
     .execute();
 

@@ -51,8 +51,9 @@ export const commands: Record<string, Command> = {
     load: () => import('./backup'),
   },
   restore: {
-    usage: 'FOLDER [--data DIR]',
-    summary: 'Fills a new data folder, or an empty PostgreSQL, from a backup.',
+    usage: 'FOLDER [--data DIR] [--current]',
+    summary:
+      'Fills a new data folder, or an empty PostgreSQL, from a backup; --current if nothing has changed since.',
     load: () => import('./restore'),
   },
 };

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {NewResult, Result} from '@sailtrack/core/api/results';
-import {type RaceViewer, seesSailor} from '../access';
+import {notHeld, type RaceViewer, seesSailor} from '../access';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
 
@@ -8,7 +8,11 @@ export const loadResults = (db: Db, eventId: string) =>
   db
     .selectFrom('results')
     .leftJoin('resultNames', 'resultNames.resultId', 'results.id')
-    .leftJoin('users', 'users.id', 'resultNames.ownerId')
+    .leftJoin('users', join =>
+      join
+        .onRef('users.id', '=', 'resultNames.ownerId')
+        .on(notHeld('users.id')),
+    )
     .select([
       'results.id',
       'boatId',

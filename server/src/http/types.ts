@@ -35,6 +35,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not public. */
     viewer: Viewer;
+    sessionId: string;
   }
   interface FastifyContextConfig {
     /** The route needs no token. */

@@ -1,5 +1,5 @@
 import type {Circle} from '@sailtrack/core/privacy';
-import type {GuardedBoat} from '../access';
+import {type GuardedBoat, notHeld} from '../access';
 import {circlesOf} from '../accounts/zones';
 import type {Db} from '../database';
 import {isOneOf} from '../database/isOneOf';
@@ -13,7 +13,7 @@ export const peopleOf = ({ownerId, circlesBySender}: GuardedBoat) => [
 export const createZoneReader = (db: Db) => {
   const zones = new Map<string, string | null>();
 
-  /** As stored, or `null` for a deleted account. */
+  /** As stored, or `null` for an account that is deleted or held. */
   const read = async (userIds: string[]) => {
     const missing = userIds.filter(id => !zones.has(id));
     if (missing.length > 0) {
@@ -21,6 +21,7 @@ export const createZoneReader = (db: Db) => {
         .selectFrom('users')
         .select(['id', 'zone'])
         .where(isOneOf(db, 'id', missing))
+        .where(notHeld('users.id'))
         .execute();
       missing.forEach(id => zones.set(id, null));
       users.forEach(({id, zone}) => zones.set(id, zone));
@@ -32,9 +33,10 @@ export const createZoneReader = (db: Db) => {
     ownerId: string,
     senderIds: string[],
   ): Promise<GuardedBoat> => {
-    const circlesBySender = new Map<string, Circle[]>();
+    const circlesBySender = new Map<string, Circle[] | null>();
     for (const id of new Set(senderIds)) {
-      circlesBySender.set(id, circlesOf(...(await read([id, ownerId]))));
+      const both = await read([id, ownerId]);
+      circlesBySender.set(id, both.includes(null) ? null : circlesOf(...both));
     }
     return {ownerId, circlesBySender};
   };

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {foldName} from '@sailtrack/core/text';
-import {notBlocked} from '../access';
+import {sailorVisibleTo} from '../access';
 import {toSailor} from '../accounts/queries';
 import type {Db} from '../database';
 import {isLike} from '../database/like';
@@ -25,7 +25,7 @@ const selectSailors = (db: Db, viewerId: string) =>
     ]);
 
 export const visibleSailors = (db: Db, viewerId: string) =>
-  selectSailors(db, viewerId).where(notBlocked(viewerId, 'users.id'));
+  selectSailors(db, viewerId).where(sailorVisibleTo(viewerId, 'users.id'));
 
 type SailorRow = Awaited<
   ReturnType<ReturnType<typeof selectSailors>['execute']>
@@ -77,7 +77,9 @@ type FollowList = keyof typeof FOLLOW_LISTS;
 
 const onList = (db: Db, viewerId: string, list: FollowList, userId: string) => {
   const {owner, listed, status} = FOLLOW_LISTS[list];
-  return visibleSailors(db, viewerId)
+  // Whoever can read my sails is on my list, held or not. A block has ended the follow.
+  const followsMe = userId === viewerId && owner === 'followeeId';
+  return (followsMe ? selectSailors : visibleSailors)(db, viewerId)
     .innerJoin('follows', `follows.${listed}`, 'users.id')
     .where(`follows.${owner}`, '=', userId)
     .where('follows.status', '=', status);

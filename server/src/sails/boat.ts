@@ -40,6 +40,13 @@ export const boatColumns = async (
   return {...NO_BOAT, keptCircles: former?.circles ?? null};
 };
 
+/** Someone else's zones cut it too, even if the boat has gone. */
+export const isOnOthersBoat = (sail: {
+  userId: string;
+  boatOwnerId: string | null;
+  keptCircles: string | null;
+}) => !!sail.keptCircles || (sail.boatOwnerId ?? sail.userId) !== sail.userId;
+
 /** Before an owner's account goes: the crew's sails stay cut as they are, by a circle that names no one. */
 export const keepBerthHidden = async (db: Db, ownerId: string) => {
   const owner = await db

@@ -4,6 +4,7 @@ import {circlesOf} from '../accounts/zones';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import type {Disclosure, Summary} from '../workers/disclosure';
+import {isOnOthersBoat} from './boat';
 import {findSource, type Source} from './selection';
 import {maxBytesOf, readTrack} from './tracks';
 
@@ -21,9 +22,7 @@ export const disclosureOf = async (
     ...circlesOf(source.sailorZone, source.boatOwnerZone),
     ...JSON.parse(source.keptCircles ?? '[]'),
   ],
-  onOthersBoat:
-    !!source.keptCircles ||
-    (source.boatOwnerId ?? source.userId) !== source.userId,
+  onOthersBoat: isOnOthersBoat(source),
 });
 
 export const keepSummary = async (db: Db, source: Source, summary: Summary) => {

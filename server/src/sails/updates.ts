@@ -1,5 +1,5 @@
 import type {SailUpdates} from '@sailtrack/core/api/sails';
-import {restoredAtMs} from '../backup/restoredAt';
+import {restoredAtMs} from '../backup/restored';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {LISTED_COLUMNS, selectSails} from './selection';

@@ -15,6 +15,7 @@ export const viewerOf = (request: FastifyRequest, id: string): Viewer => {
 /** Every route needs a token, unless its config says `public`. */
 export const authenticateRequests = (app: App) => {
   app.decorateRequest('viewer');
+  app.decorateRequest('sessionId', '');
   app.addHook('onRequest', async (request, reply) => {
     if (request.is404 || request.routeOptions.config.public) {
       return;
@@ -30,5 +31,6 @@ export const authenticateRequests = (app: App) => {
       );
     }
     request.viewer = viewerOf(request, session.userId);
+    request.sessionId = session.id;
   });
 };

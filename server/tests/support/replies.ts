@@ -8,6 +8,7 @@ import type {Page} from '@sailtrack/core/api/common';
 import type {AccountExport} from '@sailtrack/core/api/export';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
 import type {UploadedPhoto} from '@sailtrack/core/api/media';
+import type {CheckpointReply} from '@sailtrack/core/api/restore';
 import type {
   Sail,
   SailDetail,
@@ -37,6 +38,7 @@ type Replies = [
   [`${'GET' | 'PATCH'} /me`, User],
   ['GET /me/zones', Page<Zone>],
   [`PUT /me/zones/${Id}`, Zone],
+  ['POST /me/checkpoint', CheckpointReply],
   ['GET /me/export', AccountExport & Record<string, object[]>],
   ['POST /media', UploadedPhoto],
   [`GET /chart/coast/${string}`, CoastTile],

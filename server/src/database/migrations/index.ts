@@ -6,6 +6,7 @@ import * as posts from './004-posts';
 import * as racing from './005-racing';
 import * as seasons from './010-seasons';
 import * as crewCircles from './011-crew-circles';
+import * as restores from './012-restores';
 import * as postVisibility from './020-post-visibility';
 
 /** Run in the order of their names. A released migration never changes: add another. */
@@ -17,5 +18,6 @@ export const migrations: Record<string, Migration> = {
   '005-racing': racing,
   '010-seasons': seasons,
   '011-crew-circles': crewCircles,
+  '012-restores': restores,
   '020-post-visibility': postVisibility,
 };

@@ -26,5 +26,18 @@ export interface AccountTables {
     changeTimes: Generated<string>;
     createdAt: string;
   };
+  /** Where each account that came back from a backup stands. */
+  restores: {
+    userId: string;
+    /** No one else gets anything of it. */
+    held: Flag;
+    backedUpAt: string;
+    restoredAt: string;
+    /** The time of the latest checkpoint that has been put back, or at first of the backup. */
+    knownUntil: string;
+    /** The sessions that were open at that checkpoint, and those whose own has come, as JSON. */
+    awaited: string | null;
+    heard: string;
+  };
   passwordResets: {hash: string; userId: string; expiresAt: string};
 }

@@ -1,0 +1,170 @@
+import {narrowerOf, withoutZone, withZone} from '@sailtrack/core/privacy';
+import {ZONE_FIELD} from '../accounts/changeZone';
+import {lockUser, updateUser, withHomePort} from '../accounts/queries';
+import {readZone, saveZones} from '../accounts/zones';
+import type {ChangeTimes} from '../changes';
+import type {Context} from '../context';
+import type {Db} from '../database';
+import {ApiError} from '../errors';
+import {block} from '../follows/queries';
+import {deletePost} from '../posts/writes';
+import {isOnOthersBoat} from '../sails/boat';
+import {deleteSail, updateSail} from '../sails/update';
+import type {Checkpoint} from './checkpoint';
+import {readTies} from './ties';
+
+// Each step is safe to repeat, and undoes nothing that the owner has done since the restore.
+
+/** What was made after the backup is not here, and so shows nothing. */
+const unlessLost = (change: Promise<unknown>) =>
+  change.catch(error => {
+    if (!(error instanceof ApiError && error.code === 'not_found')) {
+      throw error;
+    }
+  });
+
+const laterFields = (times: ChangeTimes, than: ChangeTimes) =>
+  Object.keys(times).filter(field => times[field] > (than[field] ?? ''));
+
+/** The checkpoint's zones, with their very offsets, and over them any later change. */
+const putBackZones = (db: Db, userId: string, checkpoint: Checkpoint) =>
+  db.transaction().execute(async trx => {
+    const user = await lockUser(trx, userId);
+    const present = readZone(user.zone);
+    const times: ChangeTimes = JSON.parse(user.changeTimes);
+    let {zones} = checkpoint;
+    for (const field of laterFields(times, checkpoint.changeTimes)) {
+      if (field === 'privacyCenter' || field === 'privacyRadiusM') {
+        zones = withHomePort(zones, {[field]: present[field]});
+      } else if (field.startsWith(ZONE_FIELD)) {
+        const id = field.slice(ZONE_FIELD.length);
+        const zone = present.zones?.find(each => each.id === id);
+        zones = zone ? withZone(zones, id, zone) : withoutZone(zones, id);
+      }
+    }
+    for (const field of laterFields(checkpoint.changeTimes, times)) {
+      if (field.startsWith('privacy') || field.startsWith(ZONE_FIELD)) {
+        times[field] = checkpoint.changeTimes[field];
+      }
+    }
+    await saveZones(trx, user, zones);
+    await trx
+      .updateTable('users')
+      .set({changeTimes: JSON.stringify(times)})
+      .where('id', '=', userId)
+      .execute();
+  });
+
+/** A photo that was replaced is removed, since its successor has been lost. */
+const putBackProfile = async (
+  ctx: Context,
+  userId: string,
+  {displayName, approveFollowers, changeTimes}: Checkpoint,
+) => {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select('changeTimes')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const lost = laterFields(changeTimes, JSON.parse(user.changeTimes));
+  for (const [field, value] of Object.entries({
+    displayName,
+    approveFollowers,
+    photoUrl: null,
+  })) {
+    if (lost.includes(field)) {
+      await updateUser(ctx, userId, {
+        [field]: value,
+        changedAt: changeTimes[field],
+      });
+    }
+  }
+};
+
+const putBackSail = async (
+  db: Db,
+  userId: string,
+  {id, values, changeTimes, onOthersBoat}: Checkpoint['sails'][number],
+) => {
+  const stored = db
+    .selectFrom('sails')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId);
+  const before = await stored.executeTakeFirst();
+  if (!before) {
+    return;
+  }
+  for (const field of laterFields(
+    changeTimes,
+    JSON.parse(before.changeTimes),
+  )) {
+    await updateSail(db, userId, id, {
+      [field]: values[field],
+      changedAt: changeTimes[field],
+    });
+  }
+  // It was moved to a boat or a crew place that has been lost, and so has lost that owner's cut.
+  if (onOthersBoat && !isOnOthersBoat(await stored.executeTakeFirstOrThrow())) {
+    await updateSail(db, userId, id, {visibility: 'private'});
+  }
+};
+
+const lastChangeOf = ({changeTimes}: {changeTimes: string}) =>
+  Object.values<string>(JSON.parse(changeTimes)).sort().at(-1) ?? '';
+
+/** A checkpoint has no texts, so a post that has been edited since is left to its author alone. */
+const putBackPosts = async (db: Db, userId: string, {posts}: Checkpoint) => {
+  const known = new Map(posts.map(post => [post.id, post]));
+  const stored = await db
+    .selectFrom('posts')
+    .select(['id', 'visibility', 'changeTimes'])
+    .where('userId', '=', userId)
+    .execute();
+  for (const post of stored) {
+    const later = known.get(post.id) ?? post;
+    const visibility =
+      lastChangeOf(later) > lastChangeOf(post)
+        ? 'private'
+        : narrowerOf(later.visibility, post.visibility);
+    if (visibility !== post.visibility) {
+      await db
+        .updateTable('posts')
+        .set({visibility})
+        .where('id', '=', post.id)
+        .execute();
+    }
+  }
+};
+
+/** Hides again all that the account hid at the checkpoint. */
+export const putBack = async (
+  ctx: Context,
+  userId: string,
+  checkpoint: Checkpoint,
+  restoredAt: string,
+) => {
+  const {db} = ctx;
+  // Before the zones, which past crew are to learn nothing of.
+  const kept = new Set(checkpoint.ties);
+  for (const {key, since, end} of await readTies(ctx, userId)) {
+    if (since < restoredAt && !kept.has(key)) {
+      await unlessLost(end());
+    }
+  }
+  for (const id of checkpoint.blockedIds) {
+    await unlessLost(block(db, userId, id));
+  }
+  await putBackZones(db, userId, checkpoint);
+  await putBackProfile(ctx, userId, checkpoint);
+  for (const id of checkpoint.deletedSailIds) {
+    await unlessLost(deleteSail(db, userId, id));
+  }
+  for (const sail of checkpoint.sails) {
+    await putBackSail(db, userId, sail);
+  }
+  for (const id of checkpoint.deletedPostIds) {
+    await unlessLost(deletePost(ctx, userId, id));
+  }
+  await putBackPosts(db, userId, checkpoint);
+};
