@@ -1,7 +1,8 @@
 import {defineConfig} from 'vitest/config';
 
 /** What they test is the same on either database, or uses none. */
-const RUN_ONCE = 'analyse,chartCells,chartTiles,demo,http,memory,package';
+const RUN_ONCE =
+  'analyse,chartCells,chartTiles,demo,http,memory,migrations,package';
 
 const projectOn = (database, more) => ({
   test: {

@@ -47,6 +47,7 @@ describe('export', () => {
     restores: 'GET /me/hold',
     clubs: "a club's, not a user's",
     events: "a club's, not a user's",
+    reportPhotos: "the operator's",
     secrets: "the server's",
     sessionTokens: 'only hashes',
     passwordResets: 'only hashes',

@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {ok} from './support/client';
 import {sailtrack} from './support/command';
@@ -42,6 +43,41 @@ test('the operator lists a reported post and removes it for good', async () => {
   expect(await server.db.selectFrom('reports').selectAll().execute()).toEqual(
     [],
   );
+});
+
+test('a report keeps what was reported, through edits and deletion, until it is closed', async () => {
+  const [author, reader] = [
+    await server.signUp('Rude Name'),
+    await server.signUp(),
+  ];
+  const sailId = await uploadSail(author, {title: 'Rude title'});
+  const photoUrls = [await uploadPhoto(author)];
+  const postId = await publish(author, {text: 'Rude words', sailId, photoUrls});
+  const [link] = (await ok(reader.get(`/posts/${postId}`))).photoUrls;
+  const report = () =>
+    ok(reader.post('/reports', {userId: author.id, postId, reason: 'abuse'}));
+  await report();
+  await ok(author.put(`/posts/${postId}`, {type: 'photo', text: 'Kind words'}));
+  await ok(author.patch('/me', {displayName: 'Kind Name'}));
+  await report();
+  await ok(author.delete(`/posts/${postId}`));
+  await ok(author.delete(`/sails/${sailId}`));
+
+  const {stdout} = await operator('reports');
+  const photoFile = stdout.match(/photo +(.*)/)![1];
+  expect(stdout).toMatch(
+    /"Rude Name"[^]*"Rude words"[^]*"Rude title"[^]*"Kind words"[^]*reports: 2/,
+  );
+  expect(existsSync(photoFile)).toBe(true);
+  expect((await reader.get(link)).status).toBe(404);
+  expect(JSON.stringify(await ok(reader.get('/me/export')))).not.toContain(
+    'Rude',
+  );
+
+  for (const [, id] of stdout.matchAll(/Report (\S+):/g)) {
+    await operator('reports', '--dismiss', id);
+  }
+  expect(existsSync(photoFile)).toBe(false);
 });
 
 test('a sailor cannot escape a report by blocking, and the operator can clear their profile', async () => {

@@ -2,6 +2,7 @@ import {NEUTRAL_NAME, updateUser} from '../accounts/queries';
 import type {Context} from '../context';
 import {deleteAccount} from '../personalData/deletion';
 import {deletePost} from '../posts/writes';
+import {closeReports} from '../reports/queries';
 import {updateSail} from '../sails/update';
 import {readOperands, withServerData} from './operator';
 
@@ -25,7 +26,8 @@ const REMOVALS: Record<string, (ctx: Context, id: string) => Promise<string>> =
   {
     post: async (ctx, id) => {
       await deletePost(ctx, await ownerOf(ctx, 'posts', id), id);
-      return 'The post and its photos are deleted.';
+      await closeReports(ctx, {postId: id});
+      return 'The post and its photos are deleted, and its reports closed.';
     },
     // Deleting it here would also erase it from its owner's phone.
     sail: async (ctx, id) => {
@@ -39,7 +41,7 @@ const REMOVALS: Record<string, (ctx: Context, id: string) => Promise<string>> =
         displayName: NEUTRAL_NAME,
         photoUrl: null,
       });
-      return `The sailor's photo is deleted, and their name is now "${NEUTRAL_NAME}".`;
+      return `The sailor's photo is removed, and their name is now "${NEUTRAL_NAME}".`;
     },
     account: async (ctx, id) => {
       await deleteAccount(ctx, await ownerOf(ctx, 'users', id));

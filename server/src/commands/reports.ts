@@ -1,6 +1,7 @@
 import {parseArgs} from 'node:util';
 import type {Context} from '../context';
 import {photoFile} from '../media/files';
+import {closeReports, reportedPhotoIds} from '../reports/queries';
 import {DATA_OPTION, withServerData} from './operator';
 
 /** On one line, and with nothing in it that a terminal would obey. */
@@ -10,41 +11,30 @@ const quoted = (text: string) =>
 const list = async ({db, config}: Context) => {
   const reports = await db
     .selectFrom('reports')
-    .innerJoin('users', 'users.id', 'reports.userId')
-    .leftJoin('posts', 'posts.id', 'reports.postId')
-    .leftJoin('sails', 'sails.id', 'posts.sailId')
-    .selectAll('reports')
-    .select(['users.displayName', 'posts.text', 'posts.sailId', 'sails.title'])
-    .orderBy('reports.createdAt')
+    .selectAll()
+    .orderBy('createdAt')
     .execute();
   for (const report of reports) {
-    const photos = await db
-      .selectFrom('postPhotos')
-      .select('photoId')
-      .where('postId', '=', report.postId)
-      .orderBy('position')
-      .execute();
+    const photoIds = await reportedPhotoIds(db, report.id);
     const lines = [
       `Report ${report.id}: ${report.reason}, ${report.createdAt}`,
       `  from    ${report.reporterId} ${quoted(report.note)}`,
       `  sailor  ${report.userId} ${quoted(report.displayName)}`,
       report.text !== null &&
         `  post    ${report.postId} ${quoted(report.text)}`,
-      report.title !== null &&
-        `  sail    ${report.sailId} ${quoted(report.title)}`,
-      ...photos.map(({photoId}) => `  photo   ${photoFile(config, photoId)}`),
+      report.sailTitle !== null &&
+        `  sail    ${report.sailId} ${quoted(report.sailTitle)}`,
+      ...photoIds.map(photoId => `  photo   ${photoFile(config, photoId)}`),
     ];
     console.log(`${lines.filter(Boolean).join('\n')}\n`);
   }
   console.log(`Open reports: ${reports.length}`);
 };
 
-const dismiss = async ({db}: Context, id: string) => {
-  await db
-    .deleteFrom('reports')
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Error(`There is no open report ${id}.`));
+const dismiss = async (ctx: Context, id: string) => {
+  if ((await closeReports(ctx, {id})) === 0) {
+    throw new Error(`There is no open report ${id}.`);
+  }
   console.log(`Report ${id} is closed.`);
 };
 

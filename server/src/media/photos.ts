@@ -10,6 +10,7 @@ const USES = [
   ['users', 'users.photoId'],
   ['boats', 'boats.photoId'],
   ['postPhotos', 'postPhotos.photoId'],
+  ['reportPhotos', 'reportPhotos.photoId'],
 ] as const;
 
 const erasePhoto = async ({db, config}: Context, id: string) => {

@@ -32,7 +32,15 @@ export const exportSocial = async ({db}: Context, {id}: Viewer) => ({
     .execute(),
   reports: await db
     .selectFrom('reports')
-    .selectAll()
+    .select([
+      'id',
+      'reporterId',
+      'userId',
+      'postId',
+      'reason',
+      'note',
+      'createdAt',
+    ])
     .where('reporterId', '=', id)
     .execute(),
 });

@@ -116,6 +116,7 @@ export const signUpFullAccount = async ({
       note: hidden.title,
     }),
   );
+  await ok(rival.post('/reports', {userId: sailor.id, reason: 'other'}));
   await ok(sailor.put(`/users/${rival.id}/block`));
 
   return {

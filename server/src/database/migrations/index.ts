@@ -8,6 +8,7 @@ import * as seasons from './010-seasons';
 import * as crewCircles from './011-crew-circles';
 import * as restores from './012-restores';
 import * as postVisibility from './020-post-visibility';
+import * as reportEvidence from './021-report-evidence';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '011-crew-circles': crewCircles,
   '012-restores': restores,
   '020-post-visibility': postVisibility,
+  '021-report-evidence': reportEvidence,
 };
