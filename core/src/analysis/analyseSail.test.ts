@@ -22,6 +22,7 @@ import {
   analyse,
   ORIGIN,
   ruledTrack,
+  type Run,
   secondsInto,
   zigzag,
 } from './testing';
@@ -140,4 +141,23 @@ it('gives finite, ordered figures that survive JSON for any sail and any edits',
       endS = secondsInto(t) + durationS;
     }
   }
+});
+
+it('takes the top speed from the sailing, and not from a marked tow', () => {
+  const track = ruledTrack([...zigzag(4, 100), [180, 300, 12]]);
+  const sail = analyse(track, {motoring: [{from: after(500), to: after(800)}]});
+  expect(sail.maxSogKn).toBeCloseTo(5, 1);
+  expect(sail.distanceNm).toBe(analyse(track).distanceNm);
+  expect(
+    sliceSail(sail, {from: after(300), to: after(700)})!.maxSogKn,
+  ).toBeCloseTo(5, 1);
+});
+
+it('calls no leg upwind that was mostly spent off the wind', () => {
+  const milling = Array.from({length: 6}, (_, i): Run => [
+    i % 2 ? 100 : 150,
+    30,
+  ]);
+  const {legs} = analyse(ruledTrack([[45, 50], ...milling]), {windFromDeg: 0});
+  expect(legs.map(({pointOfSail}) => pointOfSail)).toEqual(['reach']);
 });

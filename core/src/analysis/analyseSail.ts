@@ -7,7 +7,13 @@ import {
   withoutStretches,
 } from '../timeline';
 import {cleanTrack, sliceTrack, type Track} from '../track';
-import {findWinds, pointingIn, type Wind, windAnglesDeg} from '../wind';
+import {
+  alignedWind,
+  findWinds,
+  pointingIn,
+  type Wind,
+  windAnglesDeg,
+} from '../wind';
 import {findBoards} from './boards';
 import {currentOver} from './current';
 import {windKnOver} from './instruments';
@@ -25,7 +31,11 @@ const sailingIn = (
   turns: Turn[],
   wind: Wind,
 ) => {
-  const anglesDeg = windAnglesDeg(timeline, spells, wind.fromDegAt);
+  const anglesDeg = windAnglesDeg(
+    timeline,
+    spells,
+    alignedWind(timeline, turns, wind),
+  );
   const sailing = {
     ...timeline,
     anglesDeg,
@@ -45,7 +55,7 @@ const sailingIn = (
     ...countsOf(manoeuvres),
     manoeuvres,
     legs,
-    shifts: findShifts(sailing, legs),
+    shifts: findShifts(sailing, legs, wind),
   };
 };
 

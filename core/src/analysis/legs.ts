@@ -12,6 +12,7 @@ interface Run extends Span {
 
 /** Up to this far below its usual beating angle, a boat is still sailing upwind. */
 const FOOTING_DEG = 20;
+const MAX_UPWIND_DEG = 72;
 const DOWNWIND_DEG = 120;
 const PIECE_S = 10;
 /** Anything shorter is part of a manoeuvre. */
@@ -34,7 +35,7 @@ export const pointOfSailIn = (
   if (angleDeg < noGoDeg) {
     return null;
   }
-  if (angleDeg <= beatDeg + FOOTING_DEG) {
+  if (angleDeg <= Math.min(beatDeg + FOOTING_DEG, MAX_UPWIND_DEG)) {
     return 'upwind';
   }
   return angleDeg < DOWNWIND_DEG ? 'reach' : 'downwind';
@@ -57,9 +58,13 @@ export const legSpansOf = (sailing: Sailing, board: Board): LegSpan[] => {
     run => secondsIn(sailing, run) >= MIN_LEG_S,
     alike,
   );
-  return (lasting.length > 0 ? lasting : [runOver(board)]).flatMap(
-    ({from, to, pointOfSail}) =>
-      pointOfSail ? {from, to, pointOfSail, side: board.side} : [],
+  // What was folded in may outweigh the run that took it.
+  return foldSpans(
+    (lasting.length > 0 ? lasting : [board]).map(runOver),
+    () => true,
+    alike,
+  ).flatMap(({from, to, pointOfSail}) =>
+    pointOfSail ? {from, to, pointOfSail, side: board.side} : [],
   );
 };
 

@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {
   beatSteps,
   BOAT_KINDS,
+  BOATS,
   restStep,
   runSteps,
   seededRandom,
@@ -69,13 +70,47 @@ describe('what counts as a turn', () => {
     expect(kindsOf(lap, NORTHERLY)).toEqual(['tack', 'turn', 'gybe']);
   });
 
-  it('does not count a penalty turn as a tack', () => {
-    const circle = Array.from({length: 18}, (_, i): Run => [315 + 20 * i, 1]);
-    const {tacks, gybes} = analyse(
-      ruledTrack([[315, 90], ...circle, [315, 90]]),
-      NORTHERLY,
+  it.each([
+    ['quick, tack first', 20],
+    ['slow, tack first', 8],
+    ['slow, gybe first', -8],
+  ])('takes a penalty turn for one turn, and no tack: %s', (_, degPerS) => {
+    const circle = Array.from(
+      {length: 360 / Math.abs(degPerS)},
+      (__, i): Run => [315 + degPerS * i, 1],
     );
-    expect({tacks, gybes}).toEqual({tacks: 0, gybes: 0});
+    const track = ruledTrack([[315, 90], ...circle, [315, 90]]);
+    expect(analyse(track, NORTHERLY).manoeuvres).toMatchObject([
+      {kind: 'turn', angleDeg: expect.closeTo(360, -2)},
+    ]);
+  });
+});
+
+describe('under a spinnaker', () => {
+  it.each([25, 40, 55])('a gybe through %i° is a gybe', angleDeg => {
+    const boat = {...BOATS.keelboat, runDeg: 180 - angleDeg / 2};
+    const run = runSteps(4, 200).map(step => ({
+      ...step,
+      windAngleDeg: Math.sign(step.windAngleDeg) * boat.runDeg,
+    }));
+    const {track, truth} = simulateSail({
+      boat,
+      script: [...beatSteps(4), ...run],
+    });
+    const gybes = analyse(track).manoeuvres.filter(({kind}) => kind === 'gybe');
+    expect(gybes.map(({t}) => t / 1000)).toEqual(
+      truth.manoeuvres
+        .filter(({kind}) => kind === 'gybe')
+        .map(({t}) => expect.closeTo(t / 1000, -1)),
+    );
+    expect(gybes).toHaveLength(4);
+  });
+
+  it('wandering across the wind is none', () => {
+    const drift = Array.from({length: 40}, (_, i): Run => [160 + i, 10]);
+    expect(
+      kindsOf(ruledTrack([[160, 120], ...drift, [200, 120]]), NORTHERLY),
+    ).toEqual([]);
   });
 });
 
@@ -128,9 +163,9 @@ describe.each(BOAT_KINDS)('a %s', boat => {
       noiseM: 0,
     });
     const [{lossM}] = truth.manoeuvres;
-    expect(Math.abs(analyse(track).manoeuvres[0].lossM! - lossM)).toBeLessThan(
-      Math.max(0.5, lossM * 0.15),
-    );
+    expect(
+      Math.abs(analyse(track, NORTHERLY).manoeuvres[0].lossM! - lossM),
+    ).toBeLessThan(Math.max(0.5, lossM * 0.15));
   });
 });
 

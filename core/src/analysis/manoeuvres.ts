@@ -3,6 +3,7 @@ import {firstIndexFrom} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS, wasSeen} from './cost';
 import {secondsIn, type Timeline, type Turn} from '../timeline';
+import {gentleGybe} from './gybes';
 import {momentOf, type Sailing} from './sailing';
 import type {AnalysedSail, Manoeuvre} from './types';
 
@@ -65,6 +66,20 @@ const turnAt = (
   );
 };
 
+/** Whether a board began in a circle, such as a penalty turn: the bow and the stern went through the wind in one go. */
+const beginsInCircle = (
+  timeline: Timeline,
+  boards: Board[],
+  index: number,
+): boolean =>
+  [index - 1, index].some(
+    i =>
+      boards[i].through &&
+      boards[i + 1]?.through &&
+      boards[i].through !== boards[i + 1].through &&
+      secondsIn(timeline, boards[i]) < HOLD_S,
+  );
+
 /** A turn is a tack when the bow passes through the wind, and a gybe when the stern does. */
 export const findManoeuvres = (
   sailing: Sailing,
@@ -75,18 +90,35 @@ export const findManoeuvres = (
   const middles = turns.map(({middle}) => middle);
   const others = new Set(turns);
 
-  const changes = boards.flatMap(board => {
-    const turn = board.through && turnAt(turns, middles, board.from);
-    if (!turn || (board.through === 'stern' && !lasting.has(board))) {
+  const changes = boards.flatMap((board, i) => {
+    const {through, from} = board;
+    if (
+      !through ||
+      (!lasting.has(board) &&
+        (through === 'stern' || beginsInCircle(sailing, boards, i)))
+    ) {
       return [];
+    }
+    const turn = turnAt(turns, middles, from);
+    if (!turn) {
+      const next = firstIndexFrom(middles, from);
+      const gybe =
+        through === 'stern' &&
+        gentleGybe(sailing, board, {
+          from: Math.max(boards[i - 1].from, middles[next - 1] ?? 0),
+          to: Math.min(board.to, middles[next] ?? Infinity),
+        });
+      return gybe
+        ? manoeuvreOf(sailing, gybe, 'gybe', lossM(sailing, gybe, 'downwind'))
+        : [];
     }
     others.delete(turn);
     const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({
       ...manoeuvreOf(sailing, turn, kind, costM),
       // A rounding and a tack can be one long turn, whose middle is not the tack.
-      ...momentOf(sailing, board.from),
+      ...momentOf(sailing, from),
     });
-    if (board.through === 'stern') {
+    if (through === 'stern') {
       return named('gybe', lossM(sailing, turn, 'downwind'));
     }
     return lasting.has(board)

@@ -68,6 +68,29 @@ it.each<[string, Run[]]>([
     ],
   ],
   [
+    'heading up off the start line',
+    [
+      [80, 100],
+      [60, 60],
+      [42, 300],
+    ],
+  ],
+  [
+    'bearing away for the mark',
+    [
+      [42, 300],
+      [56, 80],
+      [110, 100],
+    ],
+  ],
+  [
+    'a change of course on a close reach',
+    [
+      [50, 300],
+      [63, 300],
+    ],
+  ],
+  [
     'a change of course on a run',
     [
       [150, 300],

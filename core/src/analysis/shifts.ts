@@ -1,4 +1,4 @@
-import {wrap180} from '../geo';
+import {meanDirectionDeg, wrap180} from '../geo';
 import {rounded, sumOf} from '../maths';
 import {
   courseOver,
@@ -9,6 +9,7 @@ import {
   stepsIn,
 } from '../timeline';
 import {momentOf, type Sailing} from './sailing';
+import type {Wind} from '../wind';
 import type {LegSpan, Shift} from './types';
 
 /** A shift is a change of heading of 8° or more over two minutes, on one tack. */
@@ -18,10 +19,16 @@ const WINDOW_S = {near: 10, far: 110, least: 40};
 const PIECE_S = 10;
 /** Coming out of a tack and going into the next, the heading is the helm's doing. */
 const SETTLING_S = 20;
+/** A lift this soon after a reach or a start is a boat heading up, and a header this soon before a reach is one bearing away. */
+const OPEN_END_S = 120;
+/** Any further below its usual beating angle, a boat is steering for a mark and not by the wind. */
+const CLOSE_HAULED_DEG = 12;
+/** A boat whose speed changes by this factor was getting going, stopping or becalmed. */
+const MAX_SPEED_RATIO = 1.28;
 /** A boat that gains this share of speed as it falls off, or loses it heading up, was steered there. */
-const STEERED_SPEED_SHARE = 0.07;
+const STEERED_SPEED_SHARE = 0.1;
 /** A shift is this many times the weaving of the helm, or it can't be told from it. */
-const CLEAR_OF_WEAVING = 1.5;
+const CLEAR_OF_WEAVING = 1.2;
 /** A bigger change of heading on one tack is far more often a change of plan. */
 const MAX_SHIFT_DEG = 30;
 
@@ -55,9 +62,12 @@ const wasSteered = (
 ): boolean => {
   const deltaDeg = changeDeg(sailing, before, after);
   const [high, low] = isLift(leg, deltaDeg) ? [after, before] : [before, after];
+  const gain = meanOver(sailing.sogKn, low) / meanOver(sailing.sogKn, high);
   return (
-    meanOver(sailing.sogKn, low) >
-      meanOver(sailing.sogKn, high) * (1 + STEERED_SPEED_SHARE) ||
+    gain > 1 + STEERED_SPEED_SHARE ||
+    gain < 1 / MAX_SPEED_RATIO ||
+    Math.abs(meanOver(sailing.anglesDeg, low)) >
+      sailing.beatDeg + CLOSE_HAULED_DEG ||
     Math.abs(deltaDeg) > MAX_SHIFT_DEG ||
     Math.abs(deltaDeg) <
       CLEAR_OF_WEAVING *
@@ -65,7 +75,8 @@ const wasSteered = (
   );
 };
 
-const shiftsOn = (sailing: Sailing, leg: LegSpan): Shift[] => {
+/** The moments of a leg at which the heading moved enough, each with the spans that it is measured between. */
+const changesOn = (sailing: Sailing, leg: LegSpan) => {
   const [near, far, least, settling, stride] = [
     WINDOW_S.near,
     WINDOW_S.far,
@@ -106,17 +117,54 @@ const shiftsOn = (sailing: Sailing, leg: LegSpan): Shift[] => {
       found[found.length - 1] = next;
     }
   }
-  return found
-    .filter(({sample}) => !wasSteered(sailing, leg, ...windowsAt(sample, near)))
-    .map(({sample, deltaDeg}) => ({
-      ...momentOf(sailing, sample),
-      deltaDeg: rounded(deltaDeg, 0),
-      effect: isLift(leg, deltaDeg) ? 'lift' : 'header',
-    }));
+  return found.map(change => ({
+    ...change,
+    windows: windowsAt(change.sample, near),
+  }));
 };
 
-/** Only close-hauled does the heading follow the wind. */
-export const findShifts = (sailing: Sailing, legs: LegSpan[]): Shift[] =>
-  legs
-    .filter(({pointOfSail}) => pointOfSail === 'upwind')
-    .flatMap(leg => shiftsOn(sailing, leg));
+/** How far the instruments' wind moved. */
+const measuredDeg = (
+  {t}: Timeline,
+  {fromDegAt}: Wind,
+  windows: [Span, Span],
+) => {
+  const [beforeDeg, afterDeg] = windows.map(({from, to}) =>
+    meanDirectionDeg([...t.subarray(from, to + 1)].map(fromDegAt)),
+  );
+  return wrap180(afterDeg - beforeDeg);
+};
+
+/** Only close-hauled does the heading follow the wind. With instruments, a shift is one that they saw too, and has their size. */
+export const findShifts = (
+  sailing: Sailing,
+  legs: LegSpan[],
+  wind: Wind,
+): Shift[] =>
+  legs.flatMap((leg, i) => {
+    if (leg.pointOfSail !== 'upwind') {
+      return [];
+    }
+    const isAtOpenEnd = (sample: number, lift: boolean) =>
+      legs[lift ? i - 1 : i + 1]?.pointOfSail !== 'upwind' &&
+      Math.abs(sample - (lift ? leg.from : leg.to)) <
+        stepsIn(sailing, OPEN_END_S);
+
+    return changesOn(sailing, leg).flatMap(({sample, deltaDeg, windows}) => {
+      const lift = isLift(leg, deltaDeg);
+      const isMeasured = wind.source === 'instruments';
+      const windDeg = isMeasured
+        ? measuredDeg(sailing, wind, windows)
+        : deltaDeg;
+      const isShift = isMeasured
+        ? windDeg * Math.sign(deltaDeg) >= SHIFT_DEG
+        : !isAtOpenEnd(sample, lift) && !wasSteered(sailing, leg, ...windows);
+      return isShift
+        ? {
+            ...momentOf(sailing, sample),
+            deltaDeg: rounded(windDeg, 0),
+            effect: lift ? 'lift' : 'header',
+          }
+        : [];
+    });
+  });

@@ -52,18 +52,37 @@ describe('the wind from a track', () => {
     },
   );
 
-  it('is not turned round by a long run whose gybes could pass for tacks', () => {
+  it('is not turned round halfway by a long run whose gybes could pass for tacks', () => {
     const track = ruledTrack([
       ...zigzag(6, 150),
       [130, 60],
       ...zigzag(24, 150, [220, 140]),
     ]);
-    expect(analyse(track)).toMatchObject({tacks: 7, gybes: 25});
+    expect(analyse(track).wind).toBeNull();
+    expect(analyse(track, {windAnswerDeg: 0})).toMatchObject({
+      tacks: 7,
+      gybes: 25,
+    });
   });
 
-  it('is found on a long beat that a fair tide narrows to 64°', () => {
-    expect(analyse(ruledTrack(zigzag(12, 600, [328, 32]))).tacks).toBe(12);
+  it('is found on a long beat that a fair tide narrows to 75°', () => {
+    const {track} = simulateSail({
+      script: beatSteps(12, 600),
+      current: {towardsDeg: 0, kn: 1},
+    });
+    expect(analyse(track).tacks).toBe(12);
   });
+
+  it.each([10, 600])(
+    'is found on a passage of eight hours a side, at one fix in %i s',
+    fixIntervalS => {
+      const {track} = simulateSail({
+        script: beatSteps(2, 8 * 3600),
+        fixIntervalS,
+      });
+      expect(analyse(track).tacks).toBe(2);
+    },
+  );
 
   it('follows a breeze that veers 60° through the afternoon', () => {
     const shifts = Array.from({length: 20}, (_, i) => ({

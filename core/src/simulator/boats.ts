@@ -20,6 +20,8 @@ export const BOATS = {
   dinghy:   {beatDeg: 45, runDeg: 150, beatKn: 4.2, reachKn: 7,   runKn: 5,   turnDegPerS: 25, tackDip: 0.4,  gybeDip: 0.15, accelerationS: 4},
   skiff:    {beatDeg: 47, runDeg: 142, beatKn: 10,  reachKn: 16,  runKn: 15,  turnDegPerS: 20, tackDip: 0.6,  gybeDip: 0.3,  accelerationS: 6},
   foiler:   {beatDeg: 50, runDeg: 138, beatKn: 26,  reachKn: 40,  runKn: 35,  turnDegPerS: 18, tackDip: 0.35, gybeDip: 0.2,  accelerationS: 6},
+  kite:     {beatDeg: 43, runDeg: 145, beatKn: 20,  reachKn: 33,  runKn: 30,  turnDegPerS: 30, tackDip: 0.25, gybeDip: 0.3,  accelerationS: 3},
+  wing:     {beatDeg: 55, runDeg: 135, beatKn: 10,  reachKn: 13,  runKn: 13.5, turnDegPerS: 28, tackDip: 0.7, gybeDip: 0.2,  accelerationS: 4},
 } satisfies Record<string, BoatModel>;
 
 export type BoatKind = keyof typeof BOATS;

@@ -42,6 +42,23 @@ export const runSteps = (
   boat: BoatKind = 'keelboat',
 ): SailStep[] => zigzag(BOATS[boat].runDeg, gybes, boardS);
 
+/** To and fro across the wind, or a little above that, with a gybe at each end. */
+export const reachSteps = (
+  gybes: number,
+  boardS = 60,
+  angleDeg = 85,
+): SailStep[] =>
+  zigzag(angleDeg, gybes, boardS).flatMap((board, i) => {
+    const awayDeg = 150 * Math.sign(board.windAngleDeg);
+    return i > 0
+      ? [
+          {windAngleDeg: -awayDeg, forS: 3},
+          {windAngleDeg: awayDeg, forS: 3},
+          board,
+        ]
+      : board;
+  });
+
 export const restStep = (forS: number): DriveStep => ({
   courseDeg: 0,
   sogKn: 0,

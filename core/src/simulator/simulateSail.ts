@@ -8,8 +8,9 @@ import {
 } from '../geo';
 import {rounded} from '../maths';
 import {SECOND_MS} from '../time';
-import {emptySegment, type Track} from '../track';
-import {type BoatKind, BOATS} from './boats';
+import {appendFix, emptySegment, type Track} from '../track';
+import {type BoatKind, type BoatModel, BOATS} from './boats';
+import {readInstruments} from './instruments';
 import {seededRandom, wander} from './random';
 import type {Step} from './script';
 import {sailScript, TICK_S, type TrueManoeuvre} from './voyage';
@@ -17,7 +18,7 @@ import {windFromDegAt, type WindPlan} from './wind';
 
 export interface Simulation {
   script: Step[];
-  boat?: BoatKind;
+  boat?: BoatKind | BoatModel;
   wind?: WindPlan;
   seed?: number;
   origin?: LatLon;
@@ -30,6 +31,10 @@ export interface Simulation {
   turnLoss?: boolean;
   /** With `true`, the fixes carry no speed or course. */
   positionsOnly?: boolean;
+  /** It carries the marks along too, as if they were not anchored. */
+  current?: {towardsDeg: number; kn: number};
+  /** With a strength, the boat logs wind, heading, heel and speed through the water. */
+  windKnAt?: (atS: number) => number;
 }
 
 export interface SimulatedSail {
@@ -62,6 +67,8 @@ export const simulateSail = ({
   noiseM = 1.5,
   turnLoss = true,
   positionsOnly = false,
+  current = {towardsDeg: 0, kn: 0},
+  windKnAt,
 }: Simulation): SimulatedSail => {
   const plane = planeAt(origin);
   const startMs = Date.parse(startedAt);
@@ -71,41 +78,46 @@ export const simulateSail = ({
   const errorNorthM = wander(gps, noiseM, GPS_MEMORY_S, fixIntervalS);
   const errorKn = () => gps.normal() * noiseM * SPEED_NOISE_KN_PER_M;
   const segment = emptySegment();
+  const setEastKn = current.kn * Math.sin(current.towardsDeg * RAD_PER_DEG);
+  const setNorthKn = current.kn * Math.cos(current.towardsDeg * RAD_PER_DEG);
+  const instruments = seededRandom(seed + 2e6);
   let sailedM = 0;
 
   const manoeuvres = sailScript(
     script,
     {
-      boat: BOATS[boat],
+      boat: typeof boat === 'string' ? BOATS[boat] : boat,
       wind,
       plane,
       turnLoss,
       roughness: noiseM > 0 ? 1 : 0,
       random: seededRandom(seed),
     },
-    ({x, y, atS, headingDeg, sogKn}) => {
+    now => {
+      const {x, y, atS, headingDeg, sogKn} = now;
       sailedM += sogKn * MPS_PER_KN * TICK_S;
       if (atS % fixIntervalS !== 0) {
         return;
       }
       const {lat, lon} = plane.toLatLon({
-        x: x + errorEastM(),
-        y: y + errorNorthM(),
+        x: x + errorEastM() + setEastKn * MPS_PER_KN * atS,
+        y: y + errorNorthM() + setNorthKn * MPS_PER_KN * atS,
       });
-      const eastKn = sogKn * Math.sin(headingDeg * RAD_PER_DEG) + errorKn();
-      const northKn = sogKn * Math.cos(headingDeg * RAD_PER_DEG) + errorKn();
-      segment.t.push(startMs + atS * SECOND_MS);
-      segment.lat.push(rounded(lat, 7));
-      segment.lon.push(rounded(lon, 7));
-      segment.sogKn.push(
-        positionsOnly ? null : rounded(Math.hypot(eastKn, northKn), 2),
-      );
-      segment.cogDeg.push(
-        positionsOnly ? null : rounded(directionDeg(eastKn, northKn), 1) % 360,
-      );
-      segment.accuracyM.push(
-        positionsOnly ? null : Math.max(BEST_ACCURACY_M, 2 * noiseM),
-      );
+      const eastKn =
+        sogKn * Math.sin(headingDeg * RAD_PER_DEG) + setEastKn + errorKn();
+      const northKn =
+        sogKn * Math.cos(headingDeg * RAD_PER_DEG) + setNorthKn + errorKn();
+      appendFix(segment, {
+        t: startMs + atS * SECOND_MS,
+        lat: rounded(lat, 7),
+        lon: rounded(lon, 7),
+        sogKn: positionsOnly ? null : rounded(Math.hypot(eastKn, northKn), 2),
+        cogDeg: positionsOnly
+          ? null
+          : rounded(directionDeg(eastKn, northKn), 1) % 360,
+        accuracyM: positionsOnly ? null : Math.max(BEST_ACCURACY_M, 2 * noiseM),
+        ...(windKnAt && readInstruments(now, windKnAt(atS), instruments)),
+      });
     },
   );
 

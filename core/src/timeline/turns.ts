@@ -41,41 +41,42 @@ const settledIn = (timeline: Timeline, wanted: Span, board: Span): Settled => {
   };
 };
 
-const turnsOf = (timeline: Timeline, spell: Span): Turn[] =>
-  findSwings(timeline, spell).map((swing, i, swings) => {
-    const {middle} = swing;
-    const steps = (seconds: number) => stepsIn(timeline, seconds);
-    const room = {
-      from: swings[i - 1]?.middle ?? spell.from,
-      to: swings[i + 1]?.middle ?? spell.to,
-    };
-    const before = settledIn(
-      timeline,
-      {from: middle - steps(ENTRY_S.far), to: middle - steps(ENTRY_S.near)},
-      {from: room.from, to: middle},
-    );
-    const after = settledIn(
-      timeline,
-      {from: middle + steps(EXIT_S.near), to: middle + steps(EXIT_S.far)},
-      {from: middle, to: room.to},
-    );
-    // The settled courses give the angle; the way between them says which way round it went.
-    const sweptDeg =
-      meanOver(timeline.courseDeg, after) -
-      meanOver(timeline.courseDeg, before);
-    return {
-      ...swing,
-      room,
-      before,
-      after,
-      angleDeg:
-        sweptDeg + wrap180(after.courseDeg - before.courseDeg - sweptDeg),
-      minSogKn: lowestIn(timeline.sogKn, {from: before.to, to: after.from}),
-    };
-  });
+/** A swing, with how the boat sailed on either side of it, as far as `room` goes. */
+export const turnOf = (timeline: Timeline, swing: Swing, room: Span): Turn => {
+  const {middle} = swing;
+  const steps = (seconds: number) => stepsIn(timeline, seconds);
+  const before = settledIn(
+    timeline,
+    {from: middle - steps(ENTRY_S.far), to: middle - steps(ENTRY_S.near)},
+    {from: room.from, to: middle},
+  );
+  const after = settledIn(
+    timeline,
+    {from: middle + steps(EXIT_S.near), to: middle + steps(EXIT_S.far)},
+    {from: middle, to: room.to},
+  );
+  // The settled courses give the angle; the way between them says which way round it went.
+  const sweptDeg =
+    meanOver(timeline.courseDeg, after) - meanOver(timeline.courseDeg, before);
+  return {
+    ...swing,
+    room,
+    before,
+    after,
+    angleDeg: sweptDeg + wrap180(after.courseDeg - before.courseDeg - sweptDeg),
+    minSogKn: lowestIn(timeline.sogKn, {from: before.to, to: after.from}),
+  };
+};
 
 export const findTurns = (timeline: Timeline, spells: Span[]): Turn[] =>
-  spells.flatMap(spell => turnsOf(timeline, spell));
+  spells.flatMap(spell =>
+    findSwings(timeline, spell).map((swing, i, swings) =>
+      turnOf(timeline, swing, {
+        from: swings[i - 1]?.middle ?? spell.from,
+        to: swings[i + 1]?.middle ?? spell.to,
+      }),
+    ),
+  );
 
 /** The course halfway through a turn: the wind's direction, if it was a tack on a beat. */
 export const bisectorDeg = ({before, angleDeg}: Turn): number =>

@@ -1,109 +1,124 @@
-import {wrap180} from '../geo';
-import {ramp, sumOf} from '../maths';
+import {ramp} from '../maths';
 import {
-  bisectorDeg,
-  dipOf,
   isZigzag,
+  meanOver,
+  overlapOf,
   secondsIn,
   type Timeline,
   type Turn,
 } from '../timeline';
+import {earnestness, type PaceAt} from './courses';
 
-/** A turn that may be a tack on a beat or a gybe on a run: either way, the wind blows along its middle. */
+/** A turn, with what its shape and its speed say. Each figure runs from 0 to 1. */
 export interface Corner extends Turn {
-  /** From 0 to 1: how likely it is one of the two, and not a mark rounding or a pre-start turn. */
-  likeness: number;
-  /** Above 0 where it looks more like a tack, below where more like a gybe. */
-  leaning: number;
+  /** Whether the boat was sailing in earnest on both sides. */
+  earnest: number;
+  /** Whether it also held both courses at a like speed, as in a tack on a beat or a gybe on a run. */
+  settled: number;
+  /** Whether it cost as much speed as luffing through the wind does. */
+  cost: number;
 }
 
-// Each pair runs from where a sign says nothing, or says gybe, to where it speaks in full.
-const NARROW_DEG = [45, 65] as const;
-const WIDE_DEG = [155, 125] as const;
-const EVEN_SPEED = [0.4, 0.75] as const;
-const SETTLED_S = [-10, 30] as const;
-/** Luffing through the wind costs a boat a quarter of its speed or more. */
-const TACK_DIP = [0.1, 0.3] as const;
-/** Boats tack through wider angles than they gybe through. */
-const TACK_ANGLE_DEG = [55, 95] as const;
-const DEEPER_DIP = [-0.2, 0.2] as const;
-const SLOWER = [1.15, 0.85] as const;
-/** A boat that planes or foils is always faster downwind than upwind. A keelboat need not be. */
-const PLANING_KN = [7, 11] as const;
+type Range = readonly [number, number];
 
-/** Among other turns, one with no dip and no turn back is more likely a change of course at a mark. */
-const LONE_TURN_LIKENESS = 0.3;
-/** A sail's only turn fits a beat as well as anything, if the speed stayed the same. */
-const SAME_SPEED = 0.95;
-/** How much each sign counts towards the leaning. */
-const WEIGHTS = {dip: 0.5, deeper: 0.5, angle: 0.7, slower: 1.5};
-/** Boats tack more than they gybe, so a zigzag that fits a beat and a run equally is a beat. */
-const TACK_PRIOR = 0.5;
-/** A crew's gybes are all alike. If each counted in full, a long run could turn the wind round. */
-const INDEPENDENT_CORNERS = 4;
-const SAME_SERIES_DEG = 45;
+// Each pair runs from where a sign says nothing to where it speaks in full.
+const STEERAGE_KN: Range = [1, 2.5];
+const ROOM_S: Range = [5, 60];
+const EVEN_SPEED: Range = [0.55, 0.78];
+/** The share of its speed that the boat lacked coming out of the turn, and lost going into it. */
+const SAG: Range = [0, 0.22];
+const DIP: Range = [0.06, 0.32];
+export const NARROW_TACK_DEG: Range = [50, 75];
+const WIDE_TACK_DEG: Range = [140, 105];
+const WIDE_GYBE_DEG: Range = [95, 60];
+const U_TURN_DEG: Range = [130, 160];
+/** With no cost to go by, a narrow zigzag is as likely a run. */
+const PLAIN_TACK_DEG: Range = [65, 82];
 
-const sign = (value: number, range: readonly [number, number]) =>
-  2 * ramp(value, ...range) - 1;
+/** Seconds from mid-turn. */
+const WINDOWS_S = {entry: [-24, -6], slowest: [0, 6], exit: [0, 12]} as const;
+/** With sparser fixes the whole dip can fall between two of them. */
+const MAX_FIX_GAP_S = 15;
+/** Between turns this close, the boat never regains the speed that it could be seen to lose. */
+const DRILL_S = 36;
+/** More than a gust or the GPS makes. */
+const CLEAR_COST = 0.4;
+/** Boats tack more than they gybe, so a zigzag with nothing against it is a beat. */
+export const USUAL_COST = 0.6;
+/** More than this is a circle, which passes through every direction. */
+const MAX_TURN_DEG = 270;
 
-const speedOf = ({before, after}: Turn) => (before.sogKn + after.sogKn) / 2;
-
-const evennessOf = ({before, after}: Turn) =>
-  Math.min(before.sogKn, after.sogKn) /
-  (Math.max(before.sogKn, after.sogKn) || 1);
-
-/** The same speed, and a steady course, on both sides of a turn of about a right angle. */
-const shapeOf = (timeline: Timeline, turn: Turn): number =>
-  ramp(Math.abs(turn.angleDeg), ...NARROW_DEG) *
-  ramp(Math.abs(turn.angleDeg), ...WIDE_DEG) *
-  ramp(evennessOf(turn), ...EVEN_SPEED) *
-  ramp(
-    Math.min(secondsIn(timeline, turn.before), secondsIn(timeline, turn.after)),
-    ...SETTLED_S,
+const speedIn = (
+  timeline: Timeline,
+  {middle, room}: Turn,
+  [fromS, toS]: Range,
+) => {
+  const at = (seconds: number) => middle + Math.round(seconds / timeline.stepS);
+  const near = overlapOf({from: at(fromS), to: at(toS)}, room);
+  return meanOver(
+    timeline.sogKn,
+    near.from <= near.to ? near : {from: room.from, to: middle},
   );
-
-/** For each turn, how many in a row face the same way: the tacks of one beat, or the gybes of one run. */
-const seriesSizes = (turns: Turn[]): number[] => {
-  const sizes: number[] = [];
-  let first = 0;
-  turns.forEach((turn, i) => {
-    const next = turns[i + 1];
-    if (
-      !next ||
-      Math.abs(wrap180(bisectorDeg(next) - bisectorDeg(turn))) > SAME_SERIES_DEG
-    ) {
-      sizes.length = i + 1;
-      sizes.fill(i + 1 - first, first);
-      first = i + 1;
-    }
-  });
-  return sizes;
 };
 
-export const findCorners = (timeline: Timeline, turns: Turn[]): Corner[] => {
-  const shaped = turns.filter(turn => shapeOf(timeline, turn) > 0);
-  const usualKn = sumOf(shaped, speedOf) / shaped.length;
-  const usualDip = sumOf(shaped, dipOf) / shaped.length;
-  const sizes = seriesSizes(shaped);
-  const planing = ramp(usualKn, ...PLANING_KN);
+/** `null` where it can't be seen. */
+const costOf = (timeline: Timeline, turn: Turn): number | null => {
+  if (
+    timeline.fixGapS[turn.middle] > MAX_FIX_GAP_S ||
+    secondsIn(timeline, turn.room) < DRILL_S
+  ) {
+    return null;
+  }
+  const kn = (window: keyof typeof WINDOWS_S) =>
+    speedIn(timeline, turn, WINDOWS_S[window]);
+  const sag = 1 - kn('exit') / Math.min(turn.before.sogKn, turn.after.sogKn);
+  const dip = 1 - kn('slowest') / kn('entry');
+  return (ramp(sag, ...SAG) + ramp(dip, ...DIP)) / 2 || 0;
+};
 
-  return shaped.map((turn, i) => {
-    const dipped = ramp(dipOf(turn), ...TACK_DIP);
-    const zigzags =
-      isZigzag(shaped, i) ||
-      (turns.length === 1 && evennessOf(turn) >= SAME_SPEED);
-    const leaning =
-      TACK_PRIOR +
-      WEIGHTS.dip * dipped +
-      WEIGHTS.deeper * sign(dipOf(turn) - usualDip, DEEPER_DIP) +
-      WEIGHTS.angle * sign(Math.abs(turn.angleDeg), TACK_ANGLE_DEG) +
-      WEIGHTS.slower * sign(speedOf(turn) / usualKn, SLOWER) * planing;
+export const findCorners = (
+  timeline: Timeline,
+  allTurns: Turn[],
+  paceAt: PaceAt,
+): Corner[] => {
+  const turns = allTurns.filter(
+    ({angleDeg}) => Math.abs(angleDeg) <= MAX_TURN_DEG,
+  );
+  const costs = turns.map(turn => costOf(timeline, turn));
+  // With no dip anywhere, the receiver may have smoothed them all away.
+  const showsCosts = costs.some(cost => cost !== null && cost > CLEAR_COST);
+
+  return turns.map((turn, i) => {
+    const {before, after, middle, room, angleDeg} = turn;
+    const slowerKn = Math.min(before.sogKn, after.sogKn);
+    const evenness = slowerKn / (Math.max(before.sogKn, after.sogKn) || 1);
+    const roomS =
+      Math.min(middle - room.from, room.to - middle) * timeline.stepS;
+    const earnest =
+      ramp(slowerKn, ...STEERAGE_KN) * earnestness(slowerKn, paceAt(middle));
+    const isPlain = (!showsCosts || costs[i] === null) && isZigzag(turns, i);
     return {
       ...turn,
-      likeness:
-        shapeOf(timeline, turn) *
-        (zigzags ? 1 : Math.max(dipped, LONE_TURN_LIKENESS)),
-      leaning: leaning * Math.min(1, INDEPENDENT_CORNERS / sizes[i]),
+      earnest,
+      settled: earnest * ramp(roomS, ...ROOM_S) * ramp(evenness, ...EVEN_SPEED),
+      cost: isPlain
+        ? USUAL_COST * ramp(Math.abs(angleDeg), ...PLAIN_TACK_DEG)
+        : (costs[i] ?? 0),
     };
   });
 };
+
+export const tackShape = ({angleDeg, settled}: Corner): number =>
+  settled *
+  ramp(Math.abs(angleDeg), ...NARROW_TACK_DEG) *
+  ramp(Math.abs(angleDeg), ...WIDE_TACK_DEG);
+
+export const gybeShape = ({angleDeg, settled}: Corner): number =>
+  settled * ramp(Math.abs(angleDeg), ...WIDE_GYBE_DEG);
+
+export const uTurnShape = ({angleDeg, settled}: Corner): number =>
+  settled * ramp(Math.abs(angleDeg), ...U_TURN_DEG);
+
+/** How likely it is that the wind blew along the middle of this turn. */
+export const likenessOf = (corner: Corner): number =>
+  Math.max(tackShape(corner), gybeShape(corner));

@@ -1,4 +1,4 @@
 export * from './angles';
-export {type PointingAngles, pointingIn} from './estimate';
+export {alignedWind, type PointingAngles, pointingIn} from './pointing';
 export * from './findWinds';
 export * from './wind';

@@ -1,7 +1,8 @@
-import {meanDirectionDeg, wrap180} from '../geo';
-import {median} from '../maths';
+import {meanDirectionDeg, wrap180, wrap360} from '../geo';
+import {clamp, median, ramp} from '../maths';
 import {MINUTE_MS} from '../time';
 import {
+  courseOver,
   piecesOf,
   readingsIn,
   type Span,
@@ -9,7 +10,8 @@ import {
   type Turn,
 } from '../timeline';
 import {firstIndexFrom} from '../track';
-import type {WindReading} from './curve';
+import {curveThrough, type WindReading} from './curve';
+import {turnsFacing} from './pointing';
 import {meanWindDeg, type Wind, windThrough} from './wind';
 
 const READING_S = 30;
@@ -19,6 +21,11 @@ const MIN_READINGS = 4;
 const MAX_SHARE_OF_TURN = 0.5;
 /** Badly set up, instruments are 20° out. Any further from a wind that the track settles, they are broken. */
 const BELIED_DEG = 50;
+const MIN_BELYING_TACKS = 4;
+const MIN_CALIBRATING_TURNS = 3;
+const BEAT_TO_RUN_DEG = [60, 130] as const;
+/** A reading this near head to wind is partly from each side. */
+const MID_TACK_DEG = 30;
 /** Where the instruments were off for longer, the track's wind fills in. */
 const MAX_SILENCE_MS = 5 * MINUTE_MS;
 
@@ -27,22 +34,74 @@ const measuredDeg = ({channels}: Timeline, span: Span): number | null => {
   return degs.length > 0 ? meanDirectionDeg(degs) : null;
 };
 
+/** How far the measured wind moved over a turn. */
+const stepDeg = (timeline: Timeline, {before, after}: Turn): number | null => {
+  const [fromDeg, toDeg] = [before, after].map(span =>
+    measuredDeg(timeline, span),
+  );
+  return fromDeg === null || toDeg === null ? null : wrap180(toDeg - fromDeg);
+};
+
 const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
   median(
-    turns.flatMap(({before, after, angleDeg}) => {
-      const [fromDeg, toDeg] = [before, after].map(span =>
-        measuredDeg(timeline, span),
-      );
-      return fromDeg === null || toDeg === null
-        ? []
-        : Math.abs(wrap180(toDeg - fromDeg) / wrap180(angleDeg));
+    turns.flatMap(turn => {
+      const deg = stepDeg(timeline, turn);
+      return deg === null ? [] : Math.abs(deg / wrap180(turn.angleDeg));
     }),
   ) > MAX_SHARE_OF_TURN;
 
-const isBelied = (readings: WindReading[], {fromDegAt}: Wind): boolean =>
-  median(
-    readings.map(({t, fromDeg}) => Math.abs(wrap180(fromDeg - fromDegAt(t)))),
-  ) > BELIED_DEG;
+/** Half of the usual step from before a turn to starboard to after it. */
+const halfStepDeg = (timeline: Timeline, turns: Turn[]): number => {
+  const stepsDeg = turns.flatMap(turn => {
+    const deg = stepDeg(timeline, turn);
+    return deg === null ? [] : deg * Math.sign(turn.angleDeg);
+  });
+  return stepsDeg.length >= MIN_CALIBRATING_TURNS ? median(stepsDeg) / 2 : 0;
+};
+
+/** The sails bend the wind at the masthead, so that it reads to the right on one side and to the left on the other. */
+const withoutSteps = (
+  timeline: Timeline,
+  turns: Turn[],
+  readings: (WindReading & {courseDeg: number})[],
+): WindReading[] => {
+  const wind = curveThrough(readings);
+  const upwindDeg = halfStepDeg(timeline, turnsFacing(timeline, turns, wind));
+  const downwindDeg = -halfStepDeg(
+    timeline,
+    turnsFacing(timeline, turns, t => wind(t) + 180),
+  );
+  return readings.map(({t, fromDeg, courseDeg}) => {
+    const angleDeg = wrap180(fromDeg - courseDeg);
+    const onStarboardDeg =
+      upwindDeg +
+      (downwindDeg - upwindDeg) * ramp(Math.abs(angleDeg), ...BEAT_TO_RUN_DEG);
+    return {
+      t,
+      fromDeg: wrap360(
+        fromDeg + onStarboardDeg * clamp(angleDeg / MID_TACK_DEG, -1, 1),
+      ),
+    };
+  });
+};
+
+const isBelied = (
+  timeline: Timeline,
+  turns: Turn[],
+  {fromDegAt}: Wind,
+): boolean => {
+  const errorsDeg = turnsFacing(timeline, turns, fromDegAt).flatMap(
+    ({before, after, middle}) => {
+      const deg = measuredDeg(timeline, {from: before.from, to: after.to});
+      return deg === null
+        ? []
+        : Math.abs(wrap180(deg - fromDegAt(timeline.t[middle])));
+    },
+  );
+  return (
+    errorsDeg.length >= MIN_BELYING_TACKS && median(errorsDeg) > BELIED_DEG
+  );
+};
 
 /**
  * The wind that the boat's instruments measured; `null` if there are none, or the track belies them.
@@ -62,12 +121,14 @@ export const measuredWind = (
     .flatMap(span => {
       const fromDeg = measuredDeg(timeline, span);
       const t = timeline.t[Math.round((span.from + span.to) / 2)];
-      return fromDeg === null ? [] : {t, fromDeg};
+      return fromDeg === null
+        ? []
+        : {t, fromDeg, courseDeg: courseOver(timeline, span)};
     });
   if (
     readings.length < MIN_READINGS ||
     turnsWithTheBoat(timeline, turns) ||
-    (shown && isBelied(readings, shown))
+    (shown && isBelied(timeline, turns, shown))
   ) {
     return null;
   }
@@ -77,7 +138,9 @@ export const measuredWind = (
       !(times[firstIndexFrom(times, t - MAX_SILENCE_MS)] <= t + MAX_SILENCE_MS),
   );
   return windThrough(
-    [...readings, ...unmeasured].sort((a, b) => a.t - b.t),
+    [...withoutSteps(timeline, turns, readings), ...unmeasured].sort(
+      (a, b) => a.t - b.t,
+    ),
     'instruments',
     meanWindDeg(readings),
   );

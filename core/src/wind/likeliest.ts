@@ -1,10 +1,9 @@
 import {MINUTE_MS} from '../time';
 import type {Timeline} from '../timeline';
-import {curveThrough, type WindCurve, type WindReading} from './curve';
-import {BIN_DEG, BINS, type Clue} from './evidence';
+import {BIN_DEG, BINS, type Clue} from './clues';
 
 /** A swing of 40° has to explain as much as one clear tack does. */
-const SWING_COST_PER_DEG = 0.08;
+const SWING_COST_PER_DEG = 0.1;
 /** After a calm or a stop this long, a new wind is half as surprising. */
 const FORGETTING_MS = 20 * MINUTE_MS;
 
@@ -36,10 +35,10 @@ const spread = (
 };
 
 /**
- * The wind through the day that best explains all the clues: the Viterbi path of a hidden Markov
+ * The bin for each clue that best explains them all: the Viterbi path of a hidden Markov
  * model. A swing costs by its size, however slow, so a long reach is no reason for the wind to wander.
  */
-export const likeliestWind = ({t}: Timeline, clues: Clue[]): WindCurve => {
+export const likeliestPath = ({t}: Timeline, clues: Clue[]): number[] => {
   const totals = new Float32Array(BINS);
   const origins = new Uint8Array(clues.length * BINS);
   clues.forEach(({from, scores}, i) => {
@@ -52,12 +51,11 @@ export const likeliestWind = ({t}: Timeline, clues: Clue[]): WindCurve => {
     }
   });
 
-  const readings: WindReading[] = [];
+  const path: number[] = [];
   let bin = totals.indexOf(Math.max(...totals));
   for (let i = clues.length - 1; i >= 0; i--) {
-    const fromDeg = bin * BIN_DEG;
-    readings.push({t: t[clues[i].to], fromDeg}, {t: t[clues[i].from], fromDeg});
+    path.push(bin);
     bin = origins[i * BINS + bin];
   }
-  return curveThrough(readings.reverse());
+  return path.reverse();
 };

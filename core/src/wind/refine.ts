@@ -1,5 +1,5 @@
 import {wrap180, wrap360} from '../geo';
-import {clamp, ramp} from '../maths';
+import {clamp, median, ramp} from '../maths';
 import {MINUTE_MS, SECOND_MS} from '../time';
 import {
   bisectorDeg,
@@ -9,7 +9,9 @@ import {
   type Span,
   type Timeline,
 } from '../timeline';
-import type {Corner} from './corners';
+import {type Corner, likenessOf} from './corners';
+import {beatDegIn, ROUGH_DEG, turnsFacing} from './pointing';
+import {meanWindDeg, type Wind, windThrough} from './wind';
 import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 
 /** How this boat sailed close-hauled, over the ground. */
@@ -18,8 +20,6 @@ interface Beat {
   sogKn: number;
 }
 
-/** The rough wind is right to within this. */
-export const ROUGH_DEG = 30;
 /** A tack this much wider than the day's usual one was not from close-hauled to close-hauled. */
 const WIDER_DEG = {fair: 5, useless: 30};
 const LEAST_TRUST = 0.02;
@@ -38,7 +38,7 @@ const TURNED_DEG = [50, 25] as const;
 const SHARE_OF_BEAT_SPEED = [0.3, 0.6] as const;
 
 /** The wind from corner to corner: at each the mean of its two courses, steadied by its neighbours. */
-export const windAtCorners = (
+const windAtCorners = (
   {t}: Timeline,
   tacks: Corner[],
   gybes: Corner[],
@@ -48,7 +48,7 @@ export const windAtCorners = (
   const pointAt = (corner: Corner, value: number, trust: number) => ({
     t: t[corner.middle],
     value,
-    weight: corner.likeness * Math.max(trust, LEAST_TRUST),
+    weight: likenessOf(corner) * Math.max(trust, LEAST_TRUST),
   });
   const points = [
     ...tacks.map(tack => {
@@ -61,6 +61,9 @@ export const windAtCorners = (
     }),
     ...gybes.map(gybe => pointAt(gybe, bisectorDeg(gybe) + 180, GYBE_TRUST)),
   ].sort((a, b) => a.t - b.t);
+  if (points.length === 0) {
+    return rough;
+  }
   // Unwrapped, so that a mean across north is not south.
   for (let i = 1; i < points.length; i++) {
     points[i].value =
@@ -80,7 +83,7 @@ export const windAtCorners = (
 };
 
 /** Close-hauled, a boat's course follows the wind, which fills in the shifts between the tacks. */
-export const followCourses = (
+const followCourses = (
   timeline: Timeline,
   spells: Span[],
   beat: Beat,
@@ -112,4 +115,32 @@ export const followCourses = (
     fromDeg: wrap360(expectedDeg + shiftsDeg[i]),
     closeHauled: weight > 0,
   }));
+};
+
+/** A rough wind, made good to a few degrees. Its one figure is the mean over the time spent beating. */
+export const refinedWind = (
+  timeline: Timeline,
+  spells: Span[],
+  corners: Corner[],
+  rough: WindCurve,
+): Wind => {
+  const likely = corners.filter(corner => likenessOf(corner) > 0);
+  const tacks = turnsFacing(timeline, likely, rough);
+  const gybes = turnsFacing(timeline, likely, t => rough(t) + 180);
+  const beat = {
+    angleDeg: beatDegIn(timeline, tacks, rough),
+    sogKn: median(tacks.map(({before}) => before.sogKn)) ?? Infinity,
+  };
+  const readings = followCourses(
+    timeline,
+    spells,
+    beat,
+    windAtCorners(timeline, tacks, gybes, beat, rough),
+  );
+  const beating = readings.filter(({closeHauled}) => closeHauled);
+  return windThrough(
+    readings,
+    'track',
+    meanWindDeg(beating.length > 0 ? beating : readings),
+  );
 };

@@ -1,0 +1,159 @@
+import {MPS_PER_KN} from '../geo';
+import {clamp, median, quantile, ramp, sumOf} from '../maths';
+import {DAY_MS, MINUTE_MS} from '../time';
+import {
+  chordM,
+  courseOver,
+  meanOver,
+  meanReading,
+  piecesOf,
+  secondsIn,
+  type Span,
+  type Timeline,
+} from '../timeline';
+import {repeatsOf, type Sign} from './signs';
+
+/** A short run on a steady course. */
+export interface Course extends Span {
+  t: number;
+  deg: number;
+  sogKn: number;
+  /** Its minutes, less for a boat that was turning or drifting. */
+  weight: number;
+}
+
+/** How fast the boat was going for about half an hour round a moment. */
+export interface Pace {
+  usualKn: number;
+  topKn: number;
+  /** From 0 for a displacement boat to 1 for a craft that planes or foils. */
+  planing: number;
+}
+
+export type PaceAt = (sample: number) => Pace;
+
+const COURSE_S = 20;
+// Each pair runs from where a sign says nothing to where it speaks in full.
+/** Slower, a boat may be drifting. */
+const STEERAGE_MPS = [0.4, 1] as const;
+/** Through a tack the course made good points into the wind, though the boat never held it. */
+const STRAIGHTNESS = [0.85, 0.95] as const;
+const SHARE_OF_USUAL_SPEED = [0.4, 0.8] as const;
+const HEEL_DEG = [2, 6] as const;
+const PLANING_KN = [8, 10.5] as const;
+
+const PACE_BLOCK_MS = 10 * MINUTE_MS;
+const TOP_SHARE = 0.9;
+const SAME_COURSE = {windowMs: 15 * MINUTE_MS, withinDeg: 20};
+/** On a passage, a day on one course says no more than this much of it does. */
+const MAX_COURSE_MINUTES = 45;
+/** Beyond this, a difference in speed is a gust or a lull. */
+const MAX_SPEED_LOG = 0.4;
+const MIN_HEELED_MINUTES = 20;
+
+export const findCourses = (timeline: Timeline, spells: Span[]): Course[] =>
+  spells
+    .flatMap(spell => piecesOf(timeline, spell, COURSE_S))
+    .map(span => {
+      const {from, to} = span;
+      const seconds = secondsIn(timeline, span);
+      const sogKn = meanOver(timeline.sogKn, span);
+      const madeGoodMps = chordM(timeline, from, to) / seconds;
+      const weight =
+        (seconds / 60) *
+        ramp(madeGoodMps, ...STEERAGE_MPS) *
+        ramp(madeGoodMps / (sogKn * MPS_PER_KN || 1), ...STRAIGHTNESS);
+      return {
+        from,
+        to,
+        t: timeline.t[from],
+        deg: courseOver(timeline, span),
+        sogKn,
+        weight,
+      };
+    })
+    .filter(({weight}) => weight > 0);
+
+export const paceOf = ({t}: Timeline, courses: Course[]): PaceAt => {
+  const blockAt = (sample: number) =>
+    Math.floor((t[sample] - t[0]) / PACE_BLOCK_MS);
+  const blocks: number[][] = [];
+  for (const {from, sogKn} of courses) {
+    (blocks[blockAt(from)] ??= []).push(sogKn);
+  }
+  const paces: Pace[] = [];
+  const paceIn = (block: number): Pace => {
+    const speedsKn = blocks.slice(Math.max(0, block - 1), block + 2).flat();
+    const topKn = quantile(speedsKn, TOP_SHARE) ?? 1;
+    return {
+      // A rider spends half the day off the foil.
+      usualKn: median(speedsKn.filter(kn => kn > topKn / 2)) ?? 1,
+      topKn,
+      planing: ramp(topKn, ...PLANING_KN),
+    };
+  };
+  return sample => (paces[blockAt(sample)] ??= paceIn(blockAt(sample)));
+};
+
+/** From 0 for a boat that was stopped or luffing, to 1 for one that was sailing in earnest. */
+export const earnestness = (sogKn: number, {usualKn}: Pace): number =>
+  ramp(sogKn / usualKn, ...SHARE_OF_USUAL_SPEED);
+
+/** How much slower the first speed is, as a log, so that faster is its negative. */
+export const slowness = (sogKn: number, thanKn: number): number =>
+  clamp(Math.log(thanKn / sogKn) || 0, -MAX_SPEED_LOG, MAX_SPEED_LOG);
+
+export const courseSigns = (courses: Course[], paceAt: PaceAt): Sign[] => {
+  const repeats = repeatsOf(courses, SAME_COURSE);
+  const allDay = repeatsOf(courses, {...SAME_COURSE, windowMs: DAY_MS / 2});
+  const signs: Sign[] = [];
+  courses.forEach(({from: sample, deg, sogKn, weight}, i) => {
+    const pace = paceAt(sample);
+    const news =
+      (weight * earnestness(sogKn, pace)) /
+      Math.sqrt(1 + repeats[i]) /
+      Math.max(1, allDay[i] / MAX_COURSE_MINUTES);
+    const slow = slowness(sogKn, pace.usualKn);
+    const planing = news * pace.planing;
+    const displacing = news - planing;
+    if (displacing > 0) {
+      signs.push(
+        {kind: 'heldCourse', sample, fromDeg: deg, strength: displacing},
+        {
+          kind: 'runningCourse',
+          sample,
+          fromDeg: deg + 180,
+          strength: displacing,
+        },
+        {kind: 'slowCourse', sample, fromDeg: deg, strength: displacing * slow},
+      );
+    }
+    if (planing > 0) {
+      signs.push(
+        {kind: 'planingCourse', sample, fromDeg: deg, strength: planing},
+        {kind: 'slowPlaning', sample, fromDeg: deg, strength: planing * slow},
+      );
+    }
+  });
+  return signs;
+};
+
+/** All of them together are one sign, since one sensor mounted backwards makes them all wrong. */
+export const heelSigns = ({channels}: Timeline, courses: Course[]): Sign[] => {
+  const minutes = Math.max(
+    MIN_HEELED_MINUTES,
+    sumOf(courses, ({weight}) => weight),
+  );
+  return courses.flatMap(course => {
+    const heelDeg = meanReading(channels.heelDeg, course);
+    return heelDeg
+      ? {
+          kind: 'heel',
+          sample: course.from,
+          fromDeg: course.deg - 90 * Math.sign(heelDeg),
+          strength:
+            (course.weight / minutes) * ramp(Math.abs(heelDeg), ...HEEL_DEG),
+        }
+      : [];
+  });
+};

@@ -1,0 +1,85 @@
+import {wrap360} from '../geo';
+
+/** How far from its direction a sign counts in full, and where it has faded to nothing. */
+export interface Spread {
+  full: number;
+  none: number;
+}
+
+/**
+ * What a track can show of the wind, each as a log-likelihood at full strength: weights add up, and
+ * 1 is worth odds of about 3 to 1. docs/analysis.md says how they were found.
+ */
+export const SIGNS = {
+  /** No boat holds a course into the wind. Mild, because boats do motor, and tides skew courses. */
+  heldCourse: {weight: -0.3, full: 18, none: 35},
+  /** Nor does a boat plane anywhere near it. */
+  planingCourse: {weight: -1.5, full: 20, none: 38},
+  /** A displacement boat often runs dead before it. */
+  runningCourse: {weight: 0.2, full: 10, none: 30},
+  /** Its slower courses are close-hauled. */
+  slowCourse: {weight: 2.4, full: 50, none: 80},
+  /** A planing craft goes faster the further it bears away. */
+  slowPlaning: {weight: 8, full: 30, none: 150},
+  /** A boat heels away from the wind. */
+  heel: {weight: 5, full: 60, none: 120},
+  /** Speed rises in a turn away from the wind, and falls in a turn towards it. */
+  slowEndOfTurn: {weight: 2, full: 45, none: 110},
+  /** The wind blows along the middle of a corner, one way or the other. */
+  corner: {weight: 0.6, full: 5, none: 35},
+  /** A corner of about a right angle that cost speed. */
+  tack: {weight: 2, full: 5, none: 35},
+  /** Boats gybe through narrower angles than they tack. */
+  gybe: {weight: 2, full: 5, none: 35},
+  /** Any turn that cost a displacement boat speed probably went through the wind. It spreads over the turn. */
+  costlyTurn: {weight: 4.3, full: 0, none: 0},
+  /** Only a gybe can be carried through near top speed. It spreads over the turn. */
+  fastTurn: {weight: -1.5, full: 0, none: 0},
+  /** A race begins with a beat. */
+  raceStart: {weight: 2.2, full: 30, none: 120},
+} satisfies Record<string, Spread & {weight: number}>;
+
+/** One thing that the boat did, which speaks for or against a wind from `fromDeg`. */
+export interface Sign {
+  kind: keyof typeof SIGNS;
+  sample: number;
+  fromDeg: number;
+  strength: number;
+  spread?: Spread;
+}
+
+const SECTORS = 24;
+
+/**
+ * For each item, the weight of all those within `windowMs` and about `withinDeg` of its direction,
+ * or of that turned by `offDeg`. A crew does the same thing in the same way, so repeats count for less than news.
+ */
+export const repeatsOf = (
+  items: {t: number; deg: number; weight: number}[],
+  {windowMs, withinDeg}: {windowMs: number; withinDeg: number},
+  offDeg = 0,
+): number[] => {
+  const sectors = items.map(({deg}) =>
+    Math.floor((wrap360(deg) * SECTORS) / 360),
+  );
+  const reach = Math.floor((withinDeg * SECTORS) / 360);
+  const weights = new Float64Array(SECTORS);
+  let first = 0;
+  let next = 0;
+  return items.map(({t}, i) => {
+    for (; next < items.length && items[next].t <= t + windowMs; next++) {
+      weights[sectors[next]] += items[next].weight;
+    }
+    for (; items[first].t < t - windowMs; first++) {
+      weights[sectors[first]] -= items[first].weight;
+    }
+    let sum = 0;
+    for (let off = -reach; off <= reach; off++) {
+      sum +=
+        weights[
+          (sectors[i] + (offDeg * SECTORS) / 360 + off + SECTORS) % SECTORS
+        ];
+    }
+    return sum;
+  });
+};

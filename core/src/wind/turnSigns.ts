@@ -1,0 +1,91 @@
+import {ramp} from '../maths';
+import {MINUTE_MS} from '../time';
+import {bisectorDeg, type Timeline} from '../timeline';
+import {
+  type Corner,
+  gybeShape,
+  likenessOf,
+  NARROW_TACK_DEG,
+  tackShape,
+  USUAL_COST,
+  uTurnShape,
+} from './corners';
+import {type PaceAt, slowness} from './courses';
+import {repeatsOf, type Sign} from './signs';
+
+// Each pair runs from where a sign says nothing to where it speaks in full.
+const BEYOND_TACK_DEG = [210, 170] as const;
+const SHARE_OF_TOP_SPEED = [0.45, 0.75] as const;
+/** How many corners shaped like tacks face the other way. */
+const WIDE_GYBES = [1, 3] as const;
+
+/** A turn begins and ends at least this far from the wind that it passes through. */
+const CLEAR_OF_WIND_DEG = 15;
+const SAME_TURN = {windowMs: 90 * MINUTE_MS, withinDeg: 45};
+/** However many like turns there are, they weigh no more than this many, or a long run could turn the wind round. */
+const MAX_LIKE_TURNS = 3;
+
+export const turnSigns = (
+  {t, sogKn}: Timeline,
+  corners: Corner[],
+  paceAt: PaceAt,
+): Sign[] => {
+  const weighed = (weightOf: (corner: Corner) => number) =>
+    corners.map(corner => ({
+      t: t[corner.middle],
+      deg: bisectorDeg(corner),
+      weight: weightOf(corner),
+    }));
+  const repeats = repeatsOf(
+    weighed(({earnest}) => earnest),
+    SAME_TURN,
+  );
+  const opposites = repeatsOf(weighed(tackShape), SAME_TURN, 180);
+
+  return corners.flatMap((corner, i) => {
+    const {middle: sample, before, after, earnest} = corner;
+    const {planing, topKn} = paceAt(sample);
+    const like = Math.max(1, repeats[i]);
+    const news = Math.min(Math.sqrt(like), MAX_LIKE_TURNS) / like;
+    // A boat that gybes as widely as it tacks, as in light air, may well lose more in a gybe.
+    const levelling = ramp(opposites[i], ...WIDE_GYBES) * tackShape(corner);
+    const cost = corner.cost + (USUAL_COST - corner.cost) * levelling;
+
+    const angleDeg = Math.abs(corner.angleDeg);
+    const middleDeg = bisectorDeg(corner);
+    const spread = {full: angleDeg / 2 - CLEAR_OF_WIND_DEG, none: angleDeg / 2};
+    // What a repeat no longer says of the wind's direction, it still says of its line.
+    const line = Math.max(
+      likenessOf(corner) * (1 - news * (1 - planing)),
+      uTurnShape(corner),
+    );
+    // A foiler's tacks and gybes are much alike.
+    const shape = news * (1 - planing / 2);
+    const gain = news * earnest * slowness(before.sogKn, after.sogKn);
+    const costly =
+      news *
+      (1 - planing) *
+      earnest *
+      cost *
+      ramp(angleDeg, ...NARROW_TACK_DEG) *
+      ramp(angleDeg, ...BEYOND_TACK_DEG);
+    const fast =
+      news * planing * ramp(sogKn[sample] / topKn, ...SHARE_OF_TOP_SPEED);
+
+    const sign = (
+      kind: Sign['kind'],
+      fromDeg: number,
+      strength: number,
+    ): Sign => ({kind, sample, fromDeg, strength});
+    return [
+      sign('corner', middleDeg, line),
+      sign('corner', middleDeg + 180, line),
+      sign('tack', middleDeg, shape * tackShape(corner) * cost),
+      sign('gybe', middleDeg + 180, shape * gybeShape(corner)),
+      sign('slowEndOfTurn', before.courseDeg, gain),
+      sign('slowEndOfTurn', after.courseDeg, -gain),
+      {...sign('costlyTurn', middleDeg, costly), spread},
+      {...sign('fastTurn', middleDeg, fast), spread},
+    ].filter(({strength}) => strength !== 0);
+  });
+};
