@@ -1,3 +1,4 @@
+export * from './ground';
 export * from './layers';
 export * from './mercator';
 export * from './tiles';
