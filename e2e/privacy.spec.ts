@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import type {User} from '@sailtrack/core/api/accounts';
 import type {SailDetail} from '@sailtrack/core/api/sails';
 import {distanceM} from '@sailtrack/core/geo';
-import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {beatSteps, restStep, simulateSail} from '@sailtrack/core/simulator';
 import {fixAt} from '@sailtrack/core/track';
 import {linesOf, nearestApproachM} from '../core/src/privacy/testing';
 import {openSignedIn, signUp} from './support/accounts';
@@ -114,25 +114,29 @@ test('the first shared Save sets a zone and approval before the sail goes up, an
   const gps = await simulateGps(page);
   await openSignedIn(page, ana);
   await button(page, 'Record').click();
-  await gps.play(simulateSail({script: beatSteps(1, 40)}).track);
+  await gps.play(
+    simulateSail({script: [restStep(90), ...beatSteps(1, 40)]}).track,
+  );
   await button(page, 'Stop').click();
   await expect(page.getByRole('switch', {name: 'Post to feed'})).toBeHidden();
 
   await page.getByRole('radio', {name: 'Followers'}).click();
   await expect(button(page, /Who follows you now.*Bo Example/)).toBeVisible();
   const writes: string[] = [];
-  page.on(
-    'request',
-    request =>
-      request.method() !== 'GET' &&
-      writes.push(new URL(request.url()).pathname.split('/')[1]),
-  );
+  page.on('request', request => {
+    const [, path] =
+      /^\/(me\/zones|me$|sails|posts)/.exec(new URL(request.url()).pathname) ??
+      [];
+    if (path && request.method() !== 'GET') {
+      writes.push(path);
+    }
+  });
   await button(page, 'Save').click();
-  await expect.poll(() => writes).toEqual(['me', 'sails', 'posts']);
+  await expect.poll(() => writes).toEqual(['me/zones', 'me', 'sails', 'posts']);
 
   const me = await ana.call<User>('GET', '/me');
   expect(me.approveFollowers).toBe(true);
-  expect(distanceM(me.privacyCenter!, berth)).toBeLessThan(20);
+  expect(distanceM(me.zones![0].center, berth)).toBeLessThan(20);
   await openTab(page, 'Feed');
   await expect(screenOf(page).getByRole('article')).toContainText('Followers');
 });

@@ -1,10 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
-import {beatSteps, CASCAIS_BAY, simulateSail} from '@sailtrack/core/simulator';
+import {
+  beatSteps,
+  CASCAIS_BAY,
+  restStep,
+  simulateSail,
+} from '@sailtrack/core/simulator';
 import sharp from 'sharp';
 import {openSignedIn, signUp} from './support/accounts';
-import {button, openAsGuest, screenOf} from './support/app';
+import {answer, button, openAsGuest, openTab, screenOf} from './support/app';
 import {importTrack} from './support/importTrack';
 import {expect, test} from './support/test';
 
@@ -95,9 +100,9 @@ const {track: TWO_MILES_SOUTH} = simulateSail({
   script: [{courseDeg: 180, sogKn: 6, forS: 1200}],
 });
 
-const expectZoneCut = async (page: Page) => {
+const expectZoneCut = async (page: Page, whose = 'Your') => {
   await button(page, 'Share photo').click();
-  await expect(screenOf(page)).toContainText('Your privacy zone is cut');
+  await expect(screenOf(page)).toContainText(`${whose} privacy zone is cut`);
   // 2 nm, less the 1,000 to 1,300 m that the hidden circle reaches.
   await expect(page.getByRole('img', {name: 'Preview: Chart'})).toContainText(
     /Distance1\.[234]\d\snm/,
@@ -137,5 +142,65 @@ test('so is the boat owner’s zone, even once the boat is gone', async ({
   await owner.call('DELETE', `/boats/${boatId}`);
 
   await openSignedIn(page, crew, `sails/${id}`);
+  await expectZoneCut(page, 'The boat owner’s');
+});
+
+test('a sail on my own boat can be shared out of reach, once the boat is gone', async ({
+  page,
+  server,
+}) => {
+  const ana = await signUp(server.url);
+  await ana.call('PATCH', '/me', ZONE);
+  const {id: boatId} = await ana.call<{id: string}>('POST', '/boats', {
+    name: 'Gaivota',
+    className: 'J/70',
+    sailNumber: 'POR 7',
+  });
+  await ana.call('PUT', `/sails/${randomUUID()}`, {
+    title: 'My own',
+    visibility: 'private',
+    boatId,
+    track: TWO_MILES_SOUTH,
+  });
+  await openSignedIn(page, ana);
+  await button(page, /My own/).click();
+  await button(page, 'Share photo').waitFor();
+
+  await openTab(page, 'Profile');
+  await button(page, /^Gaivota/).click();
+  await button(page, 'Delete boat').click();
+  await answer(page, 'Delete boat');
+  await button(page, 'Edit profile').waitFor();
+  await page.context().setOffline(true);
+  await openTab(page, 'Sail');
   await expectZoneCut(page);
+});
+
+test('with no account, a share image leaves out the berth, by the same circle every time', async ({
+  page,
+}) => {
+  const fromBerth = (forS: number) =>
+    simulateSail({script: [restStep(120), {courseDeg: 180, sogKn: 6, forS}]})
+      .track;
+  const preview = page.getByRole('img', {name: 'Preview: Chart'});
+  const hide = page.getByRole('switch', {name: 'Hide where I set off'});
+  await openAsGuest(page);
+  await importTrack(page, fromBerth(1200), 'Two miles');
+  await button(page, 'Share photo').click();
+  // 2 nm, less the 500 to 800 m that the hidden circle reaches.
+  await expect(preview).toContainText(/Distance1\.[567]\d\snm/);
+  const cut = (await preview.textContent())!;
+  await hide.click();
+  await expect(preview).toContainText(/Distance(1\.99|2\.0\d)\snm/);
+
+  await page.reload();
+  await button(page, 'Share photo').click();
+  await expect(preview).toHaveText(cut);
+
+  await page.goto('/app/sail');
+  await importTrack(page, fromBerth(100), 'Round the harbour');
+  await button(page, 'Share photo').click();
+  await expect(screenOf(page)).toContainText('hiding the place leaves nothing');
+  await button(page, 'Use the whole track').click();
+  await expect(preview).toContainText(/Distance0\.1\d\snm/);
 });

@@ -10,6 +10,7 @@ export type FailureCode =
   | 'newer_data'
   | 'file_missing'
   | 'empty_track'
+  | 'no_room_to_hide'
   | 'unknown';
 
 /** Plain data, fit for the store and for files. */

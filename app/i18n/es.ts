@@ -310,6 +310,8 @@ export const es = {
   'error.deleted': 'Se ha eliminado.',
   'error.email_taken': 'Ya existe una cuenta con este correo.',
   'error.limit_reached': 'Has llegado al límite. Quita uno antes.',
+  'error.no_room_to_hide':
+    'No se puede ocultar este lugar porque no cabe otra zona de privacidad. Quita una en Ajustes o deja la navegación privada.',
   'error.last_admin':
     'Un club necesita al menos un administrador. Añade otro antes.',
   'error.registration_closed':
@@ -572,7 +574,19 @@ export const es = {
 
   'privacy.section': 'Privacidad',
   'privacy.zone': 'Zona de privacidad',
-  'privacy.zone.hint': 'Oculta tu puerto base en todo lo que compartes',
+  'privacy.zones': 'Zonas de privacidad',
+  'privacy.count': '{count, plural, =0 {Ninguna} one {# zona} other {# zonas}}',
+  'privacy.home': 'Puerto base',
+  'privacy.add': 'Añadir una zona',
+  'privacy.name': 'Nombre',
+  'privacy.about':
+    'Ten una zona allí donde esté tu barco, hasta {max}. Solo tú ves esta lista.',
+  'privacy.full': 'Ya tienes las {max} zonas. Quita una para añadir otra.',
+  'privacy.zoomIn': 'Toca cerca de tu puerto para acercarte.',
+  'privacy.unplaced': 'Coloca primero la zona en la carta.',
+  'privacy.unseen':
+    'Comprueba en la carta que el círculo cubre tu amarre y guarda de nuevo.',
+  'privacy.zone.hint': 'Ocultan dónde está tu barco en todo lo que compartes',
   'privacy.zone.none': 'Ninguna',
   'privacy.approval': 'Aprobar nuevos seguidores',
   'privacy.approval.hint': 'Hay que pedirte permiso para seguirte.',
@@ -589,9 +603,9 @@ export const es = {
   'privacy.explanation':
     'Nadie más ve tus tracks dentro de la zona, ni los antiguos ni los nuevos. El corte cae algo fuera del círculo y descentrado, para que los extremos no señalen tu amarre.',
   'privacy.remove': 'Quitar la zona',
-  'privacy.remove.title': '¿Quitar tu zona de privacidad?',
+  'privacy.remove.title': '¿Quitar la zona «{name}»?',
   'privacy.remove.message':
-    'Todas las navegaciones que has compartido mostrarán exactamente dónde empezaron y terminaron.',
+    'Todas las navegaciones que has compartido mostrarán exactamente por dónde pasaron allí.',
   'privacy.remove.confirm': 'Quitar',
 
   'profile.edit': 'Editar perfil',
@@ -770,6 +784,8 @@ export const es = {
   'results.seeStandings': 'Ver la clasificación',
 
   'sail.nothingVisible': 'Esta navegación no tiene track que mostrar.',
+  'sail.allHidden':
+    'Esta navegación queda entera dentro de una zona de privacidad, así que no se muestran su track ni sus cifras.',
   'sail.delete.title': '¿Eliminar esta navegación?',
   'sail.delete.message':
     '«{title}» y sus publicaciones desaparecerán para siempre, en todos tus dispositivos.',
@@ -981,8 +997,15 @@ export const es = {
   'sharePhoto.backgrounds': 'Con fondo',
   'sharePhoto.transparent': 'Transparente, para poner sobre una foto',
   'sharePhoto.preview': 'Vista previa: {style}',
-  'sharePhoto.cut':
+  'sharePhoto.cut.mine':
     'Tu zona de privacidad se recorta del track y de las cifras.',
+  'sharePhoto.cut.owner':
+    'La zona de privacidad del armador se recorta del track y de las cifras.',
+  'sharePhoto.cut.both':
+    'Tu zona de privacidad y la del armador se recortan del track y de las cifras.',
+  'sharePhoto.tooShort':
+    'Esta navegación queda tan cerca de donde empezó o terminó que, al ocultar el lugar, no queda nada. El track completo lo mostraría.',
+  'sharePhoto.showWhole': 'Usar el track completo',
   'sharePhoto.allHidden':
     'Esta navegación queda entera dentro de una zona de privacidad, así que no hay nada que mostrar.',
   'sharePhoto.cutPending':
@@ -1014,9 +1037,14 @@ export const es = {
   'sharePhoto.style.label': 'Etiqueta',
 
   'sharing.post': 'Publicar en el muro',
-  'sharing.zone': 'Ocultar de dónde zarpé',
-  'sharing.zone.hint':
-    'Crea una zona de privacidad de {radius} alrededor del inicio de esta navegación. Nadie más ve tus tracks dentro de ella. Puedes moverla en Ajustes.',
+  'sharing.end.start': 'Ocultar de dónde salí',
+  'sharing.end.finish': 'Ocultar adónde llegué',
+  'sharing.end.both': 'Ocultar de dónde salí y adónde llegué',
+  'sharing.end.zone':
+    'Añade aquí {count, plural, one {una zona de privacidad} other {# zonas de privacidad}}. Nadie más ve tus tracks dentro. Puedes cambiarlo en Ajustes.',
+  'sharing.end.trim':
+    'No puedes tener más de {max} zonas de privacidad, así que la parte punteada se recorta de esta navegación.',
+  'sharing.end.shown': 'Quien vea esta navegación verá este lugar exacto.',
   'sharing.approval': 'Aprobar nuevos seguidores',
   'sharing.approval.hint':
     'Sin esto, cualquiera puede seguirte y ver esta navegación.',

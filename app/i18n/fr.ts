@@ -312,6 +312,8 @@ export const fr = {
   'error.email_taken': 'Un compte existe déjà avec cette adresse e-mail.',
   'error.limit_reached':
     'Vous avez atteint la limite. Retirez d’abord un élément.',
+  'error.no_room_to_hide':
+    'Impossible de masquer cet endroit : il n’y a plus de place pour une zone privée. Supprimez-en une dans les Réglages, ou gardez la sortie privée.',
   'error.last_admin':
     'Un club doit avoir au moins un admin. Ajoutez-en d’abord un autre.',
   'error.registration_closed':
@@ -575,8 +577,21 @@ export const fr = {
 
   'privacy.section': 'Confidentialité',
   'privacy.zone': 'Zone privée',
+  'privacy.zones': 'Zones privées',
+  'privacy.count': '{count, plural, =0 {Aucune} one {# zone} other {# zones}}',
+  'privacy.home': 'Port d’attache',
+  'privacy.add': 'Ajouter une zone',
+  'privacy.name': 'Nom',
+  'privacy.about':
+    'Gardez une zone partout où reste votre bateau, jusqu’à {max}. Personne d’autre ne voit cette liste.',
+  'privacy.full':
+    'Vous avez déjà {max} zones. Supprimez-en une pour en ajouter une autre.',
+  'privacy.zoomIn': 'Touchez près de votre port pour zoomer dessus.',
+  'privacy.unplaced': 'Placez d’abord la zone sur la carte.',
+  'privacy.unseen':
+    'Vérifiez sur la carte que le cercle couvre votre place, puis enregistrez à nouveau.',
   'privacy.zone.hint':
-    'Masque votre port d’attache dans tout ce que vous partagez',
+    'Masquent où se trouve votre bateau dans tous vos partages',
   'privacy.zone.none': 'Aucune',
   'privacy.approval': 'Valider les nouveaux abonnés',
   'privacy.approval.hint': 'Il faut votre accord pour vous suivre.',
@@ -593,9 +608,9 @@ export const fr = {
   'privacy.explanation':
     'Personne d’autre ne voit vos traces dans la zone, anciennes ou nouvelles. La coupe tombe un peu hors du cercle et décentrée, pour que les bouts ne désignent pas votre place de port.',
   'privacy.remove': 'Retirer la zone',
-  'privacy.remove.title': 'Retirer votre zone privée\u00a0?',
+  'privacy.remove.title': 'Supprimer la zone « {name} » ?',
   'privacy.remove.message':
-    'Chaque sortie partagée montrera exactement où elle a commencé et fini.',
+    'Toutes les sorties que vous avez partagées y montreront leur trace exacte.',
   'privacy.remove.confirm': 'Retirer',
 
   'profile.edit': 'Modifier le profil',
@@ -777,6 +792,8 @@ export const fr = {
   'results.seeStandings': 'Voir le classement',
 
   'sail.nothingVisible': 'Cette sortie n’a pas de trace à afficher.',
+  'sail.allHidden':
+    'Cette sortie se trouve entièrement dans une zone privée : sa trace et ses chiffres ne sont pas affichés.',
   'sail.delete.title': 'Supprimer cette sortie\u00a0?',
   'sail.delete.message':
     '«\u00a0{title}\u00a0» et ses publications disparaîtront pour de bon, sur tous vos appareils.',
@@ -991,8 +1008,15 @@ export const fr = {
   'sharePhoto.backgrounds': 'Avec un fond',
   'sharePhoto.transparent': 'Transparent, à poser sur une photo',
   'sharePhoto.preview': 'Aperçu\u00a0: {style}',
-  'sharePhoto.cut':
+  'sharePhoto.cut.mine':
     'Votre zone privée est retirée de la trace et des chiffres.',
+  'sharePhoto.cut.owner':
+    'La zone privée du propriétaire est retirée de la trace et des chiffres.',
+  'sharePhoto.cut.both':
+    'Votre zone privée et celle du propriétaire sont retirées de la trace et des chiffres.',
+  'sharePhoto.tooShort':
+    'Cette sortie reste si près de son départ ou de son arrivée que masquer l’endroit ne laisse rien. La trace entière le montrerait.',
+  'sharePhoto.showWhole': 'Utiliser la trace entière',
   'sharePhoto.allHidden':
     'Cette sortie est entièrement dans une zone privée\u00a0: il n’y a rien à montrer.',
   'sharePhoto.cutPending':
@@ -1024,9 +1048,14 @@ export const fr = {
   'sharePhoto.style.label': 'Étiquette',
 
   'sharing.post': 'Publier dans le fil',
-  'sharing.zone': 'Masquer mon point de départ',
-  'sharing.zone.hint':
-    'Crée une zone privée de {radius} autour du début de cette sortie. Personne d’autre n’y voit vos traces. Vous pouvez la déplacer dans les Réglages.',
+  'sharing.end.start': 'Masquer mon point de départ',
+  'sharing.end.finish': 'Masquer mon point d’arrivée',
+  'sharing.end.both': 'Masquer mon départ et mon arrivée',
+  'sharing.end.zone':
+    'Ajoute ici {count, plural, one {une zone privée} other {# zones privées}}. Personne d’autre n’y voit vos traces. Vous pouvez modifier cela dans les Réglages.',
+  'sharing.end.trim':
+    'Vous ne pouvez pas avoir plus de {max} zones privées : la partie en pointillé est donc retirée de cette sortie.',
+  'sharing.end.shown': 'Quiconque voit cette sortie verra cet endroit précis.',
   'sharing.approval': 'Valider les nouveaux abonnés',
   'sharing.approval.hint':
     'Sans cela, n’importe qui peut vous suivre et voir cette sortie.',

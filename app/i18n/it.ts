@@ -306,6 +306,8 @@ export const it = {
   'error.deleted': 'È stato eliminato.',
   'error.email_taken': 'Esiste già un account con questa email.',
   'error.limit_reached': 'Hai raggiunto il limite. Prima rimuovine uno.',
+  'error.no_room_to_hide':
+    'Impossibile nascondere questo luogo: non c’è posto per un’altra zona privata. Rimuovine una nelle Impostazioni o lascia privata l’uscita.',
   'error.last_admin':
     'Un circolo deve avere almeno un amministratore. Prima aggiungine un altro.',
   'error.registration_closed':
@@ -567,7 +569,20 @@ export const it = {
 
   'privacy.section': 'Privacy',
   'privacy.zone': 'Zona privata',
-  'privacy.zone.hint': 'Nasconde il tuo porto in tutto ciò che condividi',
+  'privacy.zones': 'Zone private',
+  'privacy.count': '{count, plural, =0 {Nessuna} one {# zona} other {# zone}}',
+  'privacy.home': 'Porto base',
+  'privacy.add': 'Aggiungi una zona',
+  'privacy.name': 'Nome',
+  'privacy.about':
+    'Tieni una zona ovunque lasci la barca, fino a {max}. Solo tu vedi questo elenco.',
+  'privacy.full': 'Hai già {max} zone. Rimuovine una per aggiungerne un’altra.',
+  'privacy.zoomIn': 'Tocca vicino al tuo porto per ingrandirlo.',
+  'privacy.unplaced': 'Prima posiziona la zona sulla carta.',
+  'privacy.unseen':
+    'Controlla sulla carta che il cerchio copra il tuo ormeggio, poi salva di nuovo.',
+  'privacy.zone.hint':
+    'Nascondono dove tieni la barca in tutto ciò che condividi',
   'privacy.zone.none': 'Nessuna',
   'privacy.approval': 'Approva i nuovi follower',
   'privacy.approval.hint': 'Per seguirti bisogna chiedertelo.',
@@ -584,9 +599,9 @@ export const it = {
   'privacy.explanation':
     'Nessun altro vede le tue tracce dentro la zona, vecchie o nuove. Il taglio cade un po’ fuori dal cerchio e decentrato, così le estremità non indicano il tuo ormeggio.',
   'privacy.remove': 'Rimuovi la zona',
-  'privacy.remove.title': 'Rimuovere la tua zona privata?',
+  'privacy.remove.title': 'Rimuovere la zona «{name}»?',
   'privacy.remove.message':
-    'Ogni uscita che hai condiviso mostrerà esattamente dove è iniziata e finita.',
+    'Tutte le uscite che hai condiviso mostreranno esattamente dove sono passate lì.',
   'privacy.remove.confirm': 'Rimuovi',
 
   'profile.edit': 'Modifica profilo',
@@ -765,6 +780,8 @@ export const it = {
   'results.seeStandings': 'Vedi la classifica',
 
   'sail.nothingVisible': 'Questa uscita non ha una traccia da mostrare.',
+  'sail.allHidden':
+    'Questa uscita è tutta dentro una zona privata, quindi traccia e dati non vengono mostrati.',
   'sail.delete.title': 'Eliminare questa uscita?',
   'sail.delete.message':
     '«{title}» e i suoi post spariranno per sempre, su tutti i tuoi dispositivi.',
@@ -976,7 +993,15 @@ export const it = {
   'sharePhoto.backgrounds': 'Con sfondo',
   'sharePhoto.transparent': 'Trasparente, da sovrapporre a una foto',
   'sharePhoto.preview': 'Anteprima: {style}',
-  'sharePhoto.cut': 'La tua zona privata è esclusa dalla traccia e dai dati.',
+  'sharePhoto.cut.mine':
+    'La tua zona privata è esclusa dalla traccia e dai dati.',
+  'sharePhoto.cut.owner':
+    'La zona privata dell’armatore è tolta dalla traccia e dai dati.',
+  'sharePhoto.cut.both':
+    'La tua zona privata e quella dell’armatore sono tolte dalla traccia e dai dati.',
+  'sharePhoto.tooShort':
+    'Questa uscita resta così vicina alla partenza o all’arrivo che, nascondendo il luogo, non rimane nulla. La traccia intera lo mostrerebbe.',
+  'sharePhoto.showWhole': 'Usa la traccia intera',
   'sharePhoto.allHidden':
     'Questa uscita è tutta dentro una zona privata, quindi non c’è nulla da mostrare.',
   'sharePhoto.cutPending':
@@ -1008,9 +1033,14 @@ export const it = {
   'sharePhoto.style.label': 'Etichetta',
 
   'sharing.post': 'Pubblica nel feed',
-  'sharing.zone': 'Nascondi da dove parto',
-  'sharing.zone.hint':
-    'Crea una zona privata di {radius} attorno all’inizio di questa uscita. Nessun altro vede le tue tracce al suo interno. Puoi spostarla nelle Impostazioni.',
+  'sharing.end.start': 'Nascondi il punto di partenza',
+  'sharing.end.finish': 'Nascondi il punto di arrivo',
+  'sharing.end.both': 'Nascondi partenza e arrivo',
+  'sharing.end.zone':
+    'Aggiunge qui {count, plural, one {una zona privata} other {# zone private}}. Nessun altro vede le tue tracce all’interno. Puoi cambiarlo nelle Impostazioni.',
+  'sharing.end.trim':
+    'Non puoi avere più di {max} zone private, quindi la parte punteggiata viene tagliata da questa uscita.',
+  'sharing.end.shown': 'Chi vede questa uscita vedrà questo punto esatto.',
   'sharing.approval': 'Approva i nuovi follower',
   'sharing.approval.hint':
     'Altrimenti chiunque può seguirti e vedere questa uscita.',

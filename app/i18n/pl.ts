@@ -303,6 +303,8 @@ export const pl = {
   'error.deleted': 'Ta treść została usunięta.',
   'error.email_taken': 'Konto z tym adresem e-mail już istnieje.',
   'error.limit_reached': 'Osiągnięto limit. Najpierw coś usuń.',
+  'error.no_room_to_hide':
+    'Nie można ukryć tego miejsca, bo nie zmieści się kolejna strefa prywatności. Usuń jedną w Ustawieniach albo zostaw rejs jako prywatny.',
   'error.last_admin':
     'Klub musi mieć co najmniej jednego administratora. Najpierw dodaj kolejnego.',
   'error.registration_closed':
@@ -566,7 +568,22 @@ export const pl = {
 
   'privacy.section': 'Prywatność',
   'privacy.zone': 'Strefa prywatności',
-  'privacy.zone.hint': 'Ukrywa port macierzysty we wszystkim, co udostępniasz',
+  'privacy.zones': 'Strefy prywatności',
+  'privacy.count':
+    '{count, plural, =0 {Brak} one {# strefa} few {# strefy} many {# stref} other {# strefy}}',
+  'privacy.home': 'Port macierzysty',
+  'privacy.add': 'Dodaj strefę',
+  'privacy.name': 'Nazwa',
+  'privacy.about':
+    'Miej strefę wszędzie tam, gdzie stoi Twój jacht, najwyżej {max}. Tylko Ty widzisz tę listę.',
+  'privacy.full':
+    'Osiągnięto limit stref: {max}. Usuń jedną, aby dodać kolejną.',
+  'privacy.zoomIn': 'Dotknij w pobliżu swojego portu, aby go przybliżyć.',
+  'privacy.unplaced': 'Najpierw umieść strefę na mapie.',
+  'privacy.unseen':
+    'Sprawdź na mapie, czy okrąg obejmuje Twoje miejsce postoju, i zapisz ponownie.',
+  'privacy.zone.hint':
+    'Ukrywają miejsce postoju jachtu we wszystkim, co udostępniasz',
   'privacy.zone.none': 'Brak',
   'privacy.approval': 'Zatwierdzaj obserwujących',
   'privacy.approval.hint': 'Aby Cię obserwować, trzeba poprosić o zgodę.',
@@ -583,9 +600,9 @@ export const pl = {
   'privacy.explanation':
     'Nikt inny nie widzi Twoich śladów w strefie, ani starych, ani nowych. Cięcie wypada nieco poza okręgiem i jest przesunięte, aby urwane końce nie wskazywały, gdzie cumujesz.',
   'privacy.remove': 'Usuń strefę',
-  'privacy.remove.title': 'Usunąć strefę prywatności?',
+  'privacy.remove.title': 'Usunąć strefę „{name}”?',
   'privacy.remove.message':
-    'Każdy udostępniony rejs pokaże dokładnie, gdzie się zaczął i skończył.',
+    'Każdy udostępniony rejs pokaże tam swój dokładny ślad.',
   'privacy.remove.confirm': 'Usuń',
 
   'profile.edit': 'Edytuj profil',
@@ -762,6 +779,8 @@ export const pl = {
   'results.seeStandings': 'Zobacz klasyfikację',
 
   'sail.nothingVisible': 'Ten rejs nie ma śladu do pokazania.',
+  'sail.allHidden':
+    'Ten rejs leży w całości w strefie prywatności, więc jego ślad i liczby nie są pokazywane.',
   'sail.delete.title': 'Usunąć ten rejs?',
   'sail.delete.message':
     'Rejs „{title}” i jego posty znikną na zawsze ze wszystkich Twoich urządzeń.',
@@ -976,7 +995,14 @@ export const pl = {
   'sharePhoto.backgrounds': 'Z tłem',
   'sharePhoto.transparent': 'Przezroczyste, do nałożenia na zdjęcie',
   'sharePhoto.preview': 'Podgląd: {style}',
-  'sharePhoto.cut': 'Strefę prywatności wycięto ze śladu i z liczb.',
+  'sharePhoto.cut.mine': 'Strefę prywatności wycięto ze śladu i z liczb.',
+  'sharePhoto.cut.owner':
+    'Strefa prywatności armatora jest wycięta ze śladu i z liczb.',
+  'sharePhoto.cut.both':
+    'Strefy prywatności Twoja i armatora są wycięte ze śladu i z liczb.',
+  'sharePhoto.tooShort':
+    'Ten rejs przebiega tak blisko początku lub końca, że po ukryciu tego miejsca nic nie zostaje. Cały ślad by je pokazał.',
+  'sharePhoto.showWhole': 'Użyj całego śladu',
   'sharePhoto.allHidden':
     'Ten rejs w całości leży w strefie prywatności, więc nie ma czego pokazać.',
   'sharePhoto.cutPending':
@@ -1008,9 +1034,15 @@ export const pl = {
   'sharePhoto.style.label': 'Etykieta',
 
   'sharing.post': 'Opublikuj na tablicy',
-  'sharing.zone': 'Ukryj, skąd wypływam',
-  'sharing.zone.hint':
-    'Tworzy strefę prywatności o promieniu {radius} wokół początku tego rejsu. Nikt inny nie zobaczy w niej Twoich śladów. Możesz ją przesunąć w Ustawieniach.',
+  'sharing.end.start': 'Ukryj miejsce wypłynięcia',
+  'sharing.end.finish': 'Ukryj miejsce przybycia',
+  'sharing.end.both': 'Ukryj miejsce wypłynięcia i powrotu',
+  'sharing.end.zone':
+    'Dodaje tu {count, plural, one {strefę prywatności} few {# strefy prywatności} many {# stref prywatności} other {# strefy prywatności}}. Nikt inny nie zobaczy tam Twoich śladów. Możesz to zmienić w Ustawieniach.',
+  'sharing.end.trim':
+    'Limit stref prywatności to {max}, więc kropkowana część zostanie odcięta od tego rejsu.',
+  'sharing.end.shown':
+    'Każdy, kto zobaczy ten rejs, zobaczy dokładnie to miejsce.',
   'sharing.approval': 'Zatwierdzaj obserwujących',
   'sharing.approval.hint':
     'Bez tego każdy może Cię zaobserwować i zobaczyć ten rejs.',

@@ -309,6 +309,8 @@ export const pt = {
   'error.deleted': 'Isto foi eliminado.',
   'error.email_taken': 'Já existe uma conta com este email.',
   'error.limit_reached': 'Atingiu o limite. Remova um primeiro.',
+  'error.no_room_to_hide':
+    'Não é possível esconder este local, pois não cabe outra zona de privacidade. Remova uma nas Definições ou mantenha a saída privada.',
   'error.last_admin':
     'Um clube precisa de pelo menos um administrador. Adicione outro primeiro.',
   'error.registration_closed':
@@ -571,7 +573,19 @@ export const pt = {
 
   'privacy.section': 'Privacidade',
   'privacy.zone': 'Zona de privacidade',
-  'privacy.zone.hint': 'Esconde o seu porto em tudo o que partilha',
+  'privacy.zones': 'Zonas de privacidade',
+  'privacy.count': '{count, plural, =0 {Nenhuma} one {# zona} other {# zonas}}',
+  'privacy.home': 'Porto base',
+  'privacy.add': 'Acrescentar uma zona',
+  'privacy.name': 'Nome',
+  'privacy.about':
+    'Tenha uma zona onde quer que o barco fique, até {max}. Mais ninguém vê esta lista.',
+  'privacy.full': 'Já tem as {max} zonas. Remova uma para acrescentar outra.',
+  'privacy.zoomIn': 'Toque perto do seu porto para o ampliar.',
+  'privacy.unplaced': 'Coloque primeiro a zona na carta.',
+  'privacy.unseen':
+    'Confirme na carta que o círculo cobre a sua amarração e guarde de novo.',
+  'privacy.zone.hint': 'Escondem onde fica o barco em tudo o que partilha',
   'privacy.zone.none': 'Nenhuma',
   'privacy.approval': 'Aprovar novos seguidores',
   'privacy.approval.hint':
@@ -590,9 +604,9 @@ export const pt = {
   'privacy.explanation':
     'Mais ninguém vê os seus trajetos dentro da zona, em saídas antigas ou novas. O corte fica um pouco fora do círculo e descentrado, para que as pontas soltas não apontem para a sua amarração.',
   'privacy.remove': 'Remover a zona',
-  'privacy.remove.title': 'Remover a sua zona de privacidade?',
+  'privacy.remove.title': 'Remover a zona «{name}»?',
   'privacy.remove.message':
-    'Todas as saídas que partilhou mostrarão exatamente onde começaram e acabaram.',
+    'Todas as saídas que partilhou mostrarão exatamente por onde passaram aí.',
   'privacy.remove.confirm': 'Remover',
 
   'profile.edit': 'Editar perfil',
@@ -770,6 +784,8 @@ export const pt = {
   'results.seeStandings': 'Ver a classificação',
 
   'sail.nothingVisible': 'Esta saída não tem trajeto para mostrar.',
+  'sail.allHidden':
+    'Esta saída fica toda dentro de uma zona de privacidade, por isso o trajeto e os números não são mostrados.',
   'sail.delete.title': 'Eliminar esta saída?',
   'sail.delete.message':
     '«{title}» e as suas publicações desaparecem para sempre, em todos os seus aparelhos.',
@@ -981,8 +997,15 @@ export const pt = {
   'sharePhoto.backgrounds': 'Com fundo',
   'sharePhoto.transparent': 'Transparente, para pôr sobre uma foto',
   'sharePhoto.preview': 'Pré-visualização: {style}',
-  'sharePhoto.cut':
+  'sharePhoto.cut.mine':
     'A sua zona de privacidade é cortada do trajeto e dos números.',
+  'sharePhoto.cut.owner':
+    'A zona de privacidade do armador é cortada do trajeto e dos números.',
+  'sharePhoto.cut.both':
+    'A sua zona de privacidade e a do armador são cortadas do trajeto e dos números.',
+  'sharePhoto.tooShort':
+    'Esta saída fica tão perto de onde começou ou acabou que, escondido o local, não sobra nada. O trajeto inteiro mostrá-lo-ia.',
+  'sharePhoto.showWhole': 'Usar o trajeto inteiro',
   'sharePhoto.allHidden':
     'Esta saída fica toda dentro de uma zona de privacidade, por isso não há nada para mostrar.',
   'sharePhoto.cutPending':
@@ -1014,9 +1037,14 @@ export const pt = {
   'sharePhoto.style.label': 'Etiqueta',
 
   'sharing.post': 'Publicar no feed',
-  'sharing.zone': 'Esconder de onde parti',
-  'sharing.zone.hint':
-    'Cria uma zona de privacidade de {radius} à volta do início desta saída. Mais ninguém vê os seus trajetos dentro dela. Pode movê-la nas Definições.',
+  'sharing.end.start': 'Esconder de onde parti',
+  'sharing.end.finish': 'Esconder onde cheguei',
+  'sharing.end.both': 'Esconder de onde parti e onde cheguei',
+  'sharing.end.zone':
+    'Acrescenta aqui {count, plural, one {uma zona de privacidade} other {# zonas de privacidade}}. Mais ninguém vê os seus trajetos lá dentro. Pode alterar isto nas Definições.',
+  'sharing.end.trim':
+    'Não pode ter mais de {max} zonas de privacidade, por isso a parte a pontilhado é cortada desta saída.',
+  'sharing.end.shown': 'Quem vir esta saída verá este local exato.',
   'sharing.approval': 'Aprovar novos seguidores',
   'sharing.approval.hint':
     'Sem isto, qualquer pessoa pode seguir o seu perfil e ver esta saída.',

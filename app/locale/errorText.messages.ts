@@ -34,6 +34,8 @@ export const messages = scopedMessages('error', {
   deleted: 'This has been deleted.',
   email_taken: 'There is already an account with this email address.',
   limit_reached: 'You have reached the limit for these. Remove one first.',
+  no_room_to_hide:
+    'This place can’t be hidden, as you have no room for another privacy zone. Remove one in Settings, or keep the sail private.',
   last_admin: 'A club needs at least one admin. Add another first.',
   registration_closed:
     'This race is over, so registrations can no longer change.',

@@ -26,6 +26,7 @@ import {LiveRace} from '../views/live-race/LiveRace';
 import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
 import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
+import {PrivacyZones} from '../views/privacy-zone/PrivacyZones';
 import {EditProfile} from '../views/profile/EditProfile';
 import {Profile} from '../views/profile/Profile';
 import {NewGun} from '../views/race-control/NewGun';
@@ -133,6 +134,7 @@ export const screens = {
     needsAccount: true,
   },
   Settings: {view: Settings, path: 'settings', tab: 'profile'},
+  PrivacyZones: {view: PrivacyZones, tab: 'profile', needsAccount: true},
   PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
 
   Club: {view: Club, path: 'clubs/:clubId', tab: 'clubs', needsAccount: true},

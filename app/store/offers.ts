@@ -1,29 +1,29 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {persisted} from './persisted';
 
-/** What sharing a sail offers only the first time. */
-type Offer = 'zone' | 'approval';
+interface Offers {
+  /** The users who have answered, on this phone, the offer to approve new followers. */
+  approval: Record<string, true>;
+  /** The ends of sails that their sailor has chosen to show, by id. */
+  shownEnds: Record<string, true>;
+}
 
-/** The users who have answered each offer on this phone. */
-const initialState: Record<Offer, Record<string, true>> = {
-  zone: {},
-  approval: {},
-};
+const initialState: Offers = {approval: {}, shownEnds: {}};
 
 const slice = createSlice({
   name: 'offers',
   initialState,
   reducers: {
-    offerAnswered: (
-      state,
-      {payload}: PayloadAction<{offer: Offer; userId: string}>,
-    ) => {
-      state[payload.offer][payload.userId] = true;
+    approvalAnswered: (state, {payload: userId}: PayloadAction<string>) => {
+      state.approval[userId] = true;
+    },
+    endsShown: (state, {payload: ids}: PayloadAction<string[]>) => {
+      ids.forEach(id => (state.shownEnds[id] = true));
     },
   },
-  selectors: {selectAnsweredOffers: state => state},
+  selectors: {selectOffers: state => state},
 });
 
 export const offersReducer = persisted(slice);
-export const {offerAnswered} = slice.actions;
-export const {selectAnsweredOffers} = slice.selectors;
+export const {approvalAnswered, endsShown} = slice.actions;
+export const {selectOffers} = slice.selectors;

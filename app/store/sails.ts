@@ -16,6 +16,8 @@ export interface SailEntry extends SailSettings, SailSummary {
   sample: boolean;
   /** As the server last said. It stays so after the boat has gone, when `boatId` no longer tells. */
   onOthersBoat?: boolean;
+  /** The sail's boat, if the server said that it was mine. It may since have been deleted. */
+  ownBoatId?: string;
   /** The server has confirmed every point. */
   uploaded: boolean;
   /** What this phone made the summary from; `null` when it is the server's. */

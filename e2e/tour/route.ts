@@ -106,7 +106,9 @@ const profile = async ({find, tab, stop, detour, answer}: Guide) => {
     await detour('Checklist', 'Checklist');
   });
   await detour('Settings', 'Settings', async () => {
-    await detour('Privacy zone', 'PrivacyZone');
+    await detour('Privacy zones', 'PrivacyZones', () =>
+      detour('Home port', 'PrivacyZone'),
+    );
     await detour('Export data', 'Export');
     await detour('Delete account', 'DeleteAccount');
     await find('switch', 'Start assistant').click();

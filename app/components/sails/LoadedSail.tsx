@@ -8,6 +8,7 @@ import type {SailEntry} from '../../store/sails';
 import {Empty} from '../../ui/states/Empty';
 import {Failed} from '../../ui/states/Failed';
 import {Loading} from '../../ui/states/Loading';
+import {SailOwner} from '../sharing/SailOwner';
 import {AsSailed} from './AsSailed';
 import {messages} from './messages';
 
@@ -31,6 +32,14 @@ export const LoadedSail = ({
   }
   if (!sail || !track) {
     return <Loading />;
+  }
+  if ('userId' in sail && track.length === 0) {
+    return (
+      <>
+        <SailOwner userId={sail.userId} />
+        <Empty icon="shield-home-outline" text={text(messages.allHidden)} />
+      </>
+    );
   }
   return analysed ? (
     <AsSailed track={analysed.track}>

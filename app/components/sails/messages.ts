@@ -2,6 +2,8 @@ import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('sail', {
   nothingVisible: 'This sail has no track to show.',
+  allHidden:
+    'This sail lies wholly inside a privacy zone, so its track and figures are not shown.',
   'delete.title': 'Delete this sail?',
   'delete.message':
     '“{title}” and its posts will be gone for good, on all your devices.',

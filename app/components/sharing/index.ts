@@ -3,4 +3,3 @@ export {SailOwner} from './SailOwner';
 export {SharingOffers} from './SharingOffers';
 export {SharingRows} from './SharingRows';
 export {useSharing} from './useSharing';
-export {startOf} from './startOf';

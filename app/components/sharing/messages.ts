@@ -2,9 +2,14 @@ import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('sharing', {
   post: 'Post to feed',
-  zone: 'Hide where I set off',
-  'zone.hint':
-    'Sets a privacy zone of {radius} round the start of this sail. No one else sees any of your tracks inside it. You can move it in Settings.',
+  'end.start': 'Hide where I set off',
+  'end.finish': 'Hide where I came in',
+  'end.both': 'Hide where I set off and came in',
+  'end.zone':
+    'Adds {count, plural, one {a privacy zone} other {# privacy zones}} here. No one else sees any of your tracks inside. You can change that in Settings.',
+  'end.trim':
+    'You can have no more than {max} privacy zones, so the dotted part is trimmed off this sail instead.',
+  'end.shown': 'Whoever sees this sail will see this exact place.',
   approval: 'Approve new followers',
   'approval.hint':
     'Without this, anyone can follow you and then see this sail.',

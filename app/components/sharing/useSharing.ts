@@ -1,81 +1,83 @@
-import type {LatLon} from '@sailtrack/core/geo';
-import type {Visibility} from '@sailtrack/core/limits';
+import type {Stretch, Track} from '@sailtrack/core/track';
+import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 import {useState} from 'react';
 import {newId} from '../../helpers/id';
 import {changeMe, selectMe} from '../../services/session';
 import {postTypeOf, savePost} from '../../services/social';
-import {offerAnswered, selectAnsweredOffers} from '../../store/offers';
+import {approvalAnswered, endsShown, selectOffers} from '../../store/offers';
 import type {SailEntry} from '../../store/sails';
+import {selectUserId} from '../../store/session';
 import {useStoreDispatch, useStoreState} from '../../store/store';
+import {findEnds} from './ends';
+import {hideEnds} from './hideEnds';
 
-export type Answers = Record<'post' | 'zone' | 'approval', boolean>;
-
-interface SharingOptions {
-  /** The sail that is being edited. It may have been posted before, so posting is off at first. */
-  former?: SailEntry | null;
-  /** The screen makes a post of its own. */
-  withoutPost?: boolean;
-}
-
-interface SharedSail {
-  visibility: Visibility;
-  start: LatLon | undefined;
-}
+/** A sail as a form would save it. */
+export type SharedSail = Pick<SailEntry, 'title' | 'visibility' | 'trim'> &
+  ({track: Track; former?: SailEntry} | {track?: undefined; former: SailEntry});
 
 /** What a form offers as a sail is shown to others. `SharingOffers` draws it. */
-export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
+export const useSharing = (screen: 'save' | 'edit' | 'compose') => {
   const dispatch = useStoreDispatch();
   const me = useStoreState(selectMe);
-  const answered = useStoreState(selectAnsweredOffers);
+  const userId = useStoreState(selectUserId);
+  const {approval: answered, shownEnds} = useStoreState(selectOffers);
   const [postId] = useState(newId);
-  const [answers, setAnswers] = useState<Answers>({
-    post: former === undefined,
-    zone: true,
-    approval: true,
+  /** By offer, or by the id of an end. Each is on until the sailor turns it off. */
+  const [answers, setAnswers] = useState<Partial<Record<string, boolean>>>({
+    // An edited sail may have been posted before.
+    post: screen === 'save',
   });
+  const isOn = (offer: string) => answers[offer] ?? !shownEnds[offer];
+  // Once for each sail and trim, so that what is saved is what was shown.
+  const [endsOf] = useState(() =>
+    memoize(
+      (sail: SharedSail) => findEnds(sail.track ?? sail.former, sail.trim),
+      ({former, trim, track}) =>
+        JSON.stringify([former?.id, trim, track?.[0].t[0]]),
+    ),
+  );
 
-  const formerVisibility = former?.visibility ?? 'private';
-
-  const offersFor = (visibility: Visibility): Answers => {
-    const shared =
-      !!me &&
-      !former?.sample &&
-      visibility !== 'private' &&
-      visibility !== formerVisibility;
+  const offersFor = (sail: SharedSail) => {
+    const {visibility, former} = sail;
+    const before = former?.visibility ?? 'private';
+    const shared = !!userId && !former?.sample && visibility !== 'private';
     return {
-      post: shared && !withoutPost && formerVisibility === 'private',
-      zone: shared && !me.privacyCenter && !answered.zone[me.id],
+      ends: shared ? endsOf(sail) : null,
+      post: shared && screen !== 'compose' && before === 'private',
       approval:
         shared &&
         visibility === 'followers' &&
-        !me.approveFollowers &&
-        !answered.approval[me.id],
+        before !== 'followers' &&
+        !me?.approveFollowers &&
+        !answered[userId],
     };
   };
 
-  /** Wraps the saving: the zone and approval must be in the outbox before the sail, the post after. */
+  /** Wraps the saving: zones and approval must be in the outbox before the sail, the post after. */
   const save = async (
-    {visibility, start}: SharedSail,
-    saveSail: () => Promise<SailEntry>,
+    shared: SharedSail,
+    saveSail: (trim: Stretch | null) => Promise<SailEntry>,
   ) => {
-    const offers = offersFor(visibility);
-    await changeMe({
-      ...(offers.zone && answers.zone && start && {privacyCenter: start}),
-      ...(offers.approval && answers.approval && {approveFollowers: true}),
-    });
-    const sail = await saveSail();
-    for (const offer of ['zone', 'approval'] as const) {
-      if (me && offers[offer]) {
-        dispatch(offerAnswered({offer, userId: me.id}));
-      }
+    const offers = offersFor(shared);
+    const ends = await offers.ends;
+    const [hidden, shown] = partition(ends?.exposed, ({id}) => isOn(id));
+    const trim = ends && (await hideEnds(ends, hidden, shared.title));
+    if (offers.approval && isOn('approval')) {
+      await changeMe({approveFollowers: true});
     }
-    if (offers.post && answers.post) {
+    const sail = await saveSail(trim ?? shared.trim);
+    dispatch(endsShown(shown.map(({id}) => id)));
+    if (userId && offers.approval) {
+      dispatch(approvalAnswered(userId));
+    }
+    if (offers.post && isOn('post')) {
       await savePost(postId, {
         type: postTypeOf(sail),
         text: '',
         photoUrls: [],
         sailId: sail.id,
-        visibility,
+        visibility: shared.visibility,
       });
     }
     return sail;
@@ -83,8 +85,9 @@ export const useSharing = ({former, withoutPost}: SharingOptions = {}) => {
 
   return {
     offersFor,
-    answers,
-    answer: (changed: Partial<Answers>) => setAnswers({...answers, ...changed}),
+    isOn,
+    answer: (offer: string, on: boolean) =>
+      setAnswers({...answers, [offer]: on}),
     save,
   };
 };

@@ -5,6 +5,7 @@ import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {requestAndKeep, selectReply} from '../../store/replies';
 import {boatChosen} from '../../store/settings';
 import {type RootState, store} from '../../store/store';
+import {refreshSails} from '../library';
 import {defineOutboxKind, keepPhoto} from '../outbox';
 
 export type BoatSettings = Pick<
@@ -94,7 +95,11 @@ const partWith = async (url: string) => {
   await refreshBoats(account);
 };
 
-export const deleteBoat = (id: string) => partWith(`/boats/${id}`);
+export const deleteBoat = async (id: string) => {
+  await partWith(`/boats/${id}`);
+  // Its latest sails may not yet be known as sailed on a boat of mine.
+  await refreshSails().catch(() => {});
+};
 
 export const leaveBoat = (id: string) =>
   partWith(`/boats/${id}/crew/${currentAccount().userId}`);

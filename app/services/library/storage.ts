@@ -69,7 +69,11 @@ export const eraseSail = async (account: Account, id: string) => {
 
 /** The server's word holds, but a summary that was made here is rebuilt here. */
 const entryFor = (sail: Sail, mine: SailEntry | null): SailEntry => {
-  const settings = {...settingsOf(sail), onOthersBoat: sail.onOthersBoat};
+  const settings = {
+    ...settingsOf(sail),
+    onOthersBoat: sail.onOthersBoat,
+    ownBoatId: (!sail.onOthersBoat && sail.boatId) || undefined,
+  };
   if (mine?.summaryKey) {
     return {...mine, ...settings};
   }

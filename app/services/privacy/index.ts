@@ -1,1 +1,2 @@
 export {useSailCut} from './useSailCut';
+export {guestZones, hiddenIfAdded, offsetAt} from './offsets';

@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {cutEdits, cutTrack, hiddenTrack} from '@sailtrack/core/privacy';
-import {sliceTrack, type Track} from '@sailtrack/core/track';
+import {pointCount, sliceTrack, type Track} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import type {SailEntry} from '../../store/sails';
 import {selectUserId} from '../../store/session';
@@ -8,7 +8,14 @@ import {useSailAsOthersQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
 import {selectMyBoat} from '../boats';
 import {editsOf, selectIsUnsent} from '../library';
+import {selectMe} from '../session';
 import {selectMyCircles} from './circles';
+
+const whose = (
+  mine: boolean,
+  owners: boolean,
+): 'mine' | 'owner' | 'both' | false =>
+  owners ? (mine ? 'both' : 'owner') : mine && 'mine';
 
 /**
  * My own sail, within its trim, as the part that others see and the part that they don't. The
@@ -17,12 +24,13 @@ import {selectMyCircles} from './circles';
  */
 export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
   const userId = useStoreState(selectUserId);
+  const knowsMyZones = useStoreState(state => !userId || !!selectMe(state));
   const circles = useStoreState(selectMyCircles);
   const boat = useStoreState(state =>
     selectMyBoat(state, entry?.boatId ?? null),
   );
   const onlyMyZone = entry?.boatId
-    ? boat?.ownerId === userId
+    ? boat?.ownerId === userId || entry.boatId === entry.ownBoatId
     : !entry?.onOthersBoat;
   const {currentData} = useSailAsOthersQuery(
     !onlyMyZone && entry?.uploaded ? entry.id : skipToken,
@@ -38,11 +46,16 @@ export const useSailCut = (entry: SailEntry | null, track: Track | null) => {
     }
     const kept = entry.trim ? sliceTrack(track, entry.trim) : track;
     const visible = cutTrack(served?.track ?? kept, circles, entry.trim);
+    const byMine = cutTrack(kept, circles);
+    const mine = pointCount(byMine) < pointCount(kept);
+    const owners = pointCount(visible) < pointCount(byMine);
     return {
+      /** Whose zones hide some of it. */
+      by: whose(mine, owners),
       visible,
       hidden: hiddenTrack(kept, visible),
       edits: cutEdits(editsOf(served ?? entry), visible, circles),
-      complete: onlyMyZone || !!served,
+      complete: (onlyMyZone && knowsMyZones) || !!served,
     };
-  }, [circles, entry, onlyMyZone, served, track]);
+  }, [circles, entry, knowsMyZones, onlyMyZone, served, track]);
 };

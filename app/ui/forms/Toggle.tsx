@@ -20,12 +20,17 @@ const sheet = StyleSheet.create({
     gap: 16,
   },
   words: {flex: 1},
+  track: {borderWidth: 2, padding: 0},
+  thumb: {width: 18, height: 18, marginLeft: 3},
   knob: {pointerEvents: 'none'},
 });
 
 /** The whole row is the switch, so the library's is only looked at. */
 export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
   const {colors} = useTheme();
+  const [track, edge, thumb] = value
+    ? [colors.accent, colors.accent, colors.background]
+    : [colors.surface, colors.outline, colors.outline];
   return (
     <Touchable
       role="switch"
@@ -44,9 +49,8 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
           width={46}
           height={28}
           thumbSize={24}
-          onColor={colors.accent}
-          offColor={colors.outline}
-          thumbStyle={{backgroundColor: colors.background}}
+          style={[sheet.track, {backgroundColor: track, borderColor: edge}]}
+          thumbStyle={[sheet.thumb, {backgroundColor: thumb}]}
         />
       </View>
     </Touchable>

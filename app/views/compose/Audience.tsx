@@ -47,7 +47,6 @@ export const Audience: FC<AudienceProps> = ({former, sharing}) => {
       {isPrivate && (
         <Section>
           <VisibilityField />
-          <SharingOffers sharing={sharing} />
         </Section>
       )}
       {widerThan(former).includes(widest) && (
@@ -62,9 +61,17 @@ export const Audience: FC<AudienceProps> = ({former, sharing}) => {
         </Section>
       )}
       {sail && (
-        <Section flush>
-          <SailTile sail={sail} />
-        </Section>
+        <>
+          <Section>
+            <SharingOffers
+              sharing={sharing}
+              sail={{...sail, visibility, former: sail}}
+            />
+          </Section>
+          <Section flush>
+            <SailTile sail={sail} />
+          </Section>
+        </>
       )}
     </>
   );

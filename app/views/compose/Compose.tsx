@@ -1,7 +1,7 @@
 import type {Post} from '@sailtrack/core/api/social';
 import {POST_TYPES} from '@sailtrack/core/limits';
 import {narrowerOf} from '@sailtrack/core/privacy';
-import {outlineLines} from '@sailtrack/core/track';
+import {shiftEdits} from '@sailtrack/core/track';
 import {type FC, useState} from 'react';
 import {messages as postsMessages} from '../../components/posts/messages';
 import {useSharing} from '../../components/sharing';
@@ -33,7 +33,7 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
   const text = useText();
   const {close} = useNavigation();
   const {sails} = useMySails();
-  const sharing = useSharing({withoutPost: true});
+  const sharing = useSharing('compose');
   const sailOf = (id?: string | null) => sails.find(sail => sail.id === id);
   useTopBar(text(messages[post ? 'title.edit' : 'title.new']));
 
@@ -55,10 +55,13 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
   const submit = async (draft: ComposeValues) => {
     const {visibility} = draft;
     const sail = sailOf(draft.sailId);
-    if (sail?.visibility === 'private' && visibility !== 'private') {
-      await sharing.save(
-        {visibility, start: outlineLines(sail.outline)[0]?.[0]},
-        () => editSail(sail.id, {visibility}),
+    if (sail && visibility !== 'private') {
+      await sharing.save({...sail, visibility, former: sail}, trim =>
+        editSail(sail.id, {
+          // A listed sail's times are on its track's own clock.
+          ...shiftEdits({trim}, sail.clockShiftMs ?? 0),
+          ...(sail.visibility === 'private' && {visibility}),
+        }),
       );
     }
     await savePost(id, draft);

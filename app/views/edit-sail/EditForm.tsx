@@ -2,7 +2,7 @@ import {shiftTrack} from '@sailtrack/core/track';
 import memoize from 'lodash/memoize';
 import {type FC, useMemo, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
-import {SharingOffers, startOf, useSharing} from '../../components/sharing';
+import {SharingOffers, useSharing} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -23,7 +23,7 @@ export const EditForm: FC<EditFieldsProps> = props => {
   const {close} = useNavigation();
   const [opened] = useState(entry);
   const initialValues = valuesOf(opened, unitsPerNm);
-  const sharing = useSharing({former: opened});
+  const sharing = useSharing('edit');
   const {clockShiftMs = 0} = entry;
   const trackOn = useMemo(
     () =>
@@ -31,14 +31,20 @@ export const EditForm: FC<EditFieldsProps> = props => {
     [track, clockShiftMs],
   );
 
+  const shared = (values: EditValues) => ({
+    ...values,
+    track: trackOn(values.clockShiftMs),
+    former: opened,
+  });
+
   const save = async (values: EditValues) => {
-    await sharing.save(
-      {
-        visibility: values.visibility,
-        start: startOf(trackOn(values.clockShiftMs), values.trim),
-      },
-      () => editSail(entry.id, changesOf(initialValues, values, unitsPerNm)),
-    );
+    const edit = (trim: EditValues['trim']) =>
+      editSail(
+        entry.id,
+        changesOf(initialValues, {...values, trim}, unitsPerNm),
+      );
+    // The wind's own form shows no offers, so it takes none up.
+    await (windOnly ? edit(values.trim) : sharing.save(shared(values), edit));
     await close();
   };
 
@@ -53,7 +59,7 @@ export const EditForm: FC<EditFieldsProps> = props => {
             <Section>
               <TextField name="title" label={text(messages.name)} required />
               <VisibilityField />
-              <SharingOffers sharing={sharing} />
+              <SharingOffers sharing={sharing} sail={shared(values)} />
               <BoatField />
               <EventChoice track={trackOn(values.clockShiftMs)} />
             </Section>

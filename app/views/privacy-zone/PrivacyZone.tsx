@@ -1,60 +1,91 @@
-import type {ZoneSettings} from '@sailtrack/core/privacy';
-import pick from 'lodash/pick';
-import type {FC} from 'react';
+import type {User} from '@sailtrack/core/api/accounts';
+import {MAX_NAME_LENGTH} from '@sailtrack/core/limits';
+import {allZones, HOME_ZONE_ID, USUAL_RADIUS_M} from '@sailtrack/core/privacy';
+import {outlineLines} from '@sailtrack/core/track';
+import type {FormikHelpers} from 'formik';
+import {type FC, useState} from 'react';
+import {newId} from '../../helpers/id';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {changeMe, selectMe} from '../../services/session';
+import {useMySails} from '../../services/library';
+import {offsetAt} from '../../services/privacy';
+import {putZone, selectMe} from '../../services/session';
+import {selectLastPosition} from '../../store/lastPosition';
 import {useStoreState} from '../../store/store';
-import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Form} from '../../ui/forms/Form';
 import {yup} from '../../ui/forms/validation';
 import {ListRow} from '../../ui/lists/ListRow';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
-import {ZoneFields} from './ZoneFields';
+import {useRemoveZone} from './useRemoveZone';
+import {useZoneCamera} from './useZoneCamera';
+import {ZoneFields, type ZoneValues} from './ZoneFields';
 
-const schema = yup.object({privacyCenter: yup.mixed().required()});
+interface PrivacyZoneProps {
+  /** Left out for a new zone. */
+  zoneId?: string;
+}
 
-export const PrivacyZone: FC = () => {
+const schema = yup.object({name: yup.string().trim().max(MAX_NAME_LENGTH)});
+
+const ZoneForm: FC<{me: User; id: string}> = ({me, id}) => {
   const text = useText();
   const {close} = useNavigation();
-  const {confirm} = useDialogs();
-  const me = useStoreState(selectMe);
-  useTopBar(text(messages.zone));
+  const remove = useRemoveZone();
+  const [zone] = useState(allZones(me).find(each => each.id === id));
+  const initialValues: ZoneValues = {
+    name: zone?.name ?? '',
+    center: zone?.center ?? null,
+    radiusM:
+      zone?.radiusM ??
+      (id === HOME_ZONE_ID ? me.privacyRadiusM : USUAL_RADIUS_M),
+  };
+  const lastPosition = useStoreState(selectLastPosition);
+  const lastSail = useMySails().sails.find(({sample}) => !sample);
+  const lastStart = lastSail && outlineLines(lastSail.outline)[0]?.[0];
+  const opening = zone?.center ?? lastStart ?? lastPosition;
+  const camera = useZoneCamera(
+    opening && {center: opening, radiusM: initialValues.radiusM},
+  );
 
-  const save = ({privacyCenter, privacyRadiusM}: ZoneSettings) =>
-    changeMe({privacyCenter, privacyRadiusM}).then(close);
-
-  const remove = async () =>
-    (await confirm({
-      title: text(messages['remove.title']),
-      message: text(messages['remove.message']),
-      confirmLabel: text(messages['remove.confirm']),
-      danger: true,
-    })) && changeMe({privacyCenter: null}).then(close, showError);
+  const save = async (
+    {name, center, radiusM}: ZoneValues,
+    {setStatus}: FormikHelpers<ZoneValues>,
+  ) => {
+    if (!center) {
+      return setStatus(text(messages.unplaced));
+    }
+    if (center !== zone?.center && !camera.shows({center, radiusM})) {
+      camera.show({center, radiusM});
+      return setStatus(text(messages.unseen));
+    }
+    await putZone(id, {
+      name: name.trim() || null,
+      center,
+      radiusM,
+      offset: offsetAt(me, center),
+    });
+    await close();
+  };
 
   return (
-    me && (
-      <Form
-        initialValues={pick(
-          me,
-          'privacyCenter',
-          'privacyRadiusM',
-          'privacyOffset',
-        )}
-        schema={schema}
-        onSubmit={save}>
-        <ZoneFields />
-        {me.privacyCenter && (
-          <ListRow
-            danger
-            icon="shield-off-outline"
-            title={text(messages.remove)}
-            onPress={remove}
-          />
-        )}
-      </Form>
-    )
+    <Form initialValues={initialValues} schema={schema} onSubmit={save}>
+      <ZoneFields {...{me, id, camera, lastStart}} />
+      {zone && (
+        <ListRow
+          danger
+          icon="shield-off-outline"
+          title={text(messages.remove)}
+          onPress={() => remove(zone, close)}
+        />
+      )}
+    </Form>
   );
+};
+
+export const PrivacyZone: FC<PrivacyZoneProps> = ({zoneId}) => {
+  const me = useStoreState(selectMe);
+  const [id] = useState(() => zoneId ?? newId());
+  useTopBar(useText()(id === HOME_ZONE_ID ? messages.home : messages.zone));
+  return me && <ZoneForm me={me} id={id} />;
 };

@@ -1,69 +1,68 @@
-import {boundsOf} from '@sailtrack/core/chart';
-import {destination, type LatLon} from '@sailtrack/core/geo';
+import type {LatLon} from '@sailtrack/core/geo';
 import {
-  cutTrack,
+  allZones,
   hiddenCircles,
-  hiddenTrack,
-  ZONE_MARGIN_M,
   type ZoneSettings,
 } from '@sailtrack/core/privacy';
 import {type FC, useMemo} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
+import {ChartMap, type MapCircle, type MapLine} from '../../components/map';
+import {cutLines} from '../../components/sharing/cutLines';
 import {useText} from '../../locale/text';
 import {useChartColors} from '../../theme/chartColors';
 import {messages} from './messages';
 import {useNearbyTracks} from './useNearbyTracks';
+import type {ZoneCamera} from './useZoneCamera';
 
-interface ZoneChartProps {
-  zone: ZoneSettings;
-  /** Where the chart looks. A tap moves the zone, and leaves the chart still. */
-  focus: LatLon | null;
-  onPick: (center: LatLon) => void;
-}
-
-const cameraOn = (focus: LatLon, radiusM: number): CameraGoal | null => {
-  const reachM = (radiusM + 2 * ZONE_MARGIN_M) * 1.3;
-  const bounds = boundsOf(
-    [0, 90, 180, 270].map(deg => destination(focus, deg, reachM)),
-  );
-  return bounds && {bounds};
+type ZoneChartProps = ZoneCamera['chart'] & {
+  /** As it would be if the form were saved. */
+  account: ZoneSettings;
+  id: string;
+  center: LatLon | null;
+  onPress: (position: LatLon) => void;
 };
 
-export const ZoneChart: FC<ZoneChartProps> = ({zone, focus, onPick}) => {
+/** The zone among the sailor's others, over the tracks that it would cut. */
+export const ZoneChart: FC<ZoneChartProps> = ({
+  account,
+  id,
+  center,
+  ...chart
+}) => {
   const text = useText();
   const colors = useChartColors();
   const height = Math.max(240, useWindowDimensions().height * 0.42);
-  const {privacyCenter: center, privacyRadiusM: radiusM, privacyOffset} = zone;
   const tracks = useNearbyTracks(center);
 
-  const lines = useMemo(() => {
-    const hiding = hiddenCircles({
-      privacyCenter: center,
-      privacyRadiusM: radiusM,
-      privacyOffset,
-    });
-    return tracks.flatMap((track): MapLine[] => {
-      const visible = cutTrack(track, hiding);
-      return [
-        ...hiddenTrack(track, visible).map(points => ({
-          points,
-          color: colors.trackHidden,
-          dash: 'dotted' as const,
-        })),
-        ...visible.map(points => ({points, color: colors.track})),
-      ];
-    });
-  }, [center, colors, privacyOffset, radiusM, tracks]);
+  const lines = useMemo(
+    () =>
+      tracks.flatMap((track): MapLine[] => {
+        const {visible, hidden} = cutLines(track, hiddenCircles(account));
+        return [
+          ...hidden.map(points => ({
+            points,
+            color: colors.trackHidden,
+            dash: 'dotted' as const,
+          })),
+          ...visible.map(points => ({points, color: colors.track})),
+        ];
+      }),
+    [account, colors, tracks],
+  );
   const circles = useMemo(
-    () => (center ? [{center, radiusM, color: colors.zone}] : []),
-    [center, colors, radiusM],
+    () =>
+      allZones(account).map((zone): MapCircle => ({
+        ...zone,
+        color: colors.zone,
+        dash: zone.id === id ? undefined : 'dashed',
+      })),
+    [account, colors, id],
   );
 
   return (
     <ChartMap
+      {...chart}
       name={text(messages.chart)}
-      camera={focus && cameraOn(focus, radiusM)}
       lines={lines}
       circles={circles}
       markers={
@@ -78,7 +77,6 @@ export const ZoneChart: FC<ZoneChartProps> = ({zone, focus, onPick}) => {
             ]
           : []
       }
-      onPress={onPick}
       style={{height}}
     />
   );

@@ -1,55 +1,94 @@
 import type {LatLon} from '@sailtrack/core/geo';
-import type {ZoneSettings} from '@sailtrack/core/privacy';
-import {outlineLines} from '@sailtrack/core/track';
+import {
+  HOME_ZONE_ID,
+  withoutZone,
+  withZone,
+  type ZoneSettings,
+} from '@sailtrack/core/privacy';
 import {useFormikContext} from 'formik';
-import {type FC, useState} from 'react';
+import {type FC, useMemo} from 'react';
 import {useText} from '../../locale/text';
 import {useGps} from '../../services/gps';
-import {useMySails} from '../../services/library';
-import {selectLastPosition} from '../../store/lastPosition';
-import {useStoreState} from '../../store/store';
+import {offsetAt} from '../../services/privacy';
 import {Section} from '../../ui/forms/Section';
+import {TextField} from '../../ui/forms/TextField';
 import {ListRow} from '../../ui/lists/ListRow';
 import {Notice} from '../../ui/Notice';
 import {Text} from '../../ui/Text';
 import {messages} from './messages';
 import {RadiusStepper} from './RadiusStepper';
+import type {ZoneCamera} from './useZoneCamera';
 import {ZoneChart} from './ZoneChart';
 
-export const ZoneFields: FC = () => {
-  const text = useText();
-  const {values, errors, submitCount, setFieldValue} =
-    useFormikContext<ZoneSettings>();
-  const {fix} = useGps();
-  const lastPosition = useStoreState(selectLastPosition);
-  const lastSail = useMySails().sails.find(({sample}) => !sample);
-  const lastStart = lastSail && outlineLines(lastSail.outline)[0]?.[0];
-  const [focus, setFocus] = useState(
-    values.privacyCenter ?? lastStart ?? lastPosition,
-  );
-  const missing = submitCount > 0 && !!errors.privacyCenter;
+export interface ZoneValues {
+  name: string;
+  center: LatLon | null;
+  radiusM: number;
+}
 
-  const moveTo = ({lat, lon}: LatLon) =>
-    setFieldValue('privacyCenter', {lat, lon});
+interface ZoneFieldsProps {
+  me: ZoneSettings;
+  id: string;
+  camera: ZoneCamera;
+  lastStart?: LatLon;
+}
+
+export const ZoneFields: FC<ZoneFieldsProps> = ({
+  me,
+  id,
+  camera,
+  lastStart,
+}) => {
+  const text = useText();
+  const {values, setFieldValue, setStatus} = useFormikContext<ZoneValues>();
+  const {center, radiusM} = values;
+  const {fix} = useGps();
+  const closeEnough = camera.isCloseEnough(radiusM);
+  const account = useMemo(
+    () =>
+      center
+        ? withZone(me, id, {
+            center,
+            radiusM,
+            name: null,
+            offset: offsetAt(me, center),
+          })
+        : withoutZone(me, id),
+    [center, id, me, radiusM],
+  );
+
+  const moveTo = ({lat, lon}: LatLon) => {
+    setStatus(undefined);
+    void setFieldValue('center', {lat, lon});
+  };
   const shortcut = (position: LatLon) => () => {
-    setFocus(position);
-    void moveTo(position);
+    camera.show({center: position, radiusM});
+    moveTo(position);
   };
-  const resize = (radiusM: number) => {
-    setFocus(values.privacyCenter ?? focus);
-    void setFieldValue('privacyRadiusM', radiusM);
+  const resize = (toM: number) => {
+    if (center) {
+      camera.show({center, radiusM: toM});
+    }
+    void setFieldValue('radiusM', toM);
   };
+  const advice = center ? messages.preview : messages.pick;
 
   return (
     <>
-      <ZoneChart zone={values} focus={focus} onPick={moveTo} />
+      <ZoneChart
+        {...{account, id, center}}
+        {...camera.chart}
+        onPress={closeEnough ? moveTo : camera.zoomIn}
+      />
       <Notice
-        tone={missing ? 'error' : 'info'}
         icon="gesture-tap"
-        text={text(values.privacyCenter ? messages.preview : messages.pick)}
+        text={text(closeEnough ? advice : messages.zoomIn)}
       />
       <Section>
-        <RadiusStepper radiusM={values.privacyRadiusM} onChange={resize} />
+        {id !== HOME_ZONE_ID && (
+          <TextField name="name" label={text(messages.name)} />
+        )}
+        <RadiusStepper radiusM={radiusM} onChange={resize} />
         <Text variant="caption">{text(messages.explanation)}</Text>
       </Section>
       <Section flush>

@@ -3,7 +3,19 @@ import {scopedMessages} from '../../i18n/scopedMessages';
 export const messages = scopedMessages('privacy', {
   section: 'Privacy',
   zone: 'Privacy zone',
-  'zone.hint': 'Hides your home port in everything you share',
+  zones: 'Privacy zones',
+  count: '{count, plural, =0 {Not set} one {# zone} other {# zones}}',
+  home: 'Home port',
+  add: 'Add a zone',
+  name: 'Name',
+  about:
+    'Keep a zone wherever your boat lies, up to {max}. Only you see this list.',
+  full: 'You have all {max} zones. Remove one to add another.',
+  zoomIn: 'Tap near your harbour to zoom in on it.',
+  unplaced: 'Place the zone on the chart first.',
+  unseen:
+    'Check on the chart that the circle covers your berth, then save again.',
+  'zone.hint': 'Hide where your boat lies in everything you share',
   'zone.none': 'Not set',
   approval: 'Approve new followers',
   'approval.hint': 'Sailors must ask before they can follow you.',
@@ -19,8 +31,8 @@ export const messages = scopedMessages('privacy', {
   explanation:
     'No one else sees your tracks inside the zone, in old sails or new. The cut falls a little outside your circle and off its centre, so the loose ends don’t point to your berth.',
   remove: 'Remove the zone',
-  'remove.title': 'Remove your privacy zone?',
+  'remove.title': 'Remove the zone “{name}”?',
   'remove.message':
-    'Every sail that you have shared will show exactly where it began and ended.',
+    'Every sail that you have shared will show exactly where it went there.',
   'remove.confirm': 'Remove',
 });

@@ -1,32 +1,13 @@
 import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import {cutTrack} from '@sailtrack/core/privacy';
-import {
-  outlineLines,
-  pickFixes,
-  pointCount,
-  type Track,
-} from '@sailtrack/core/track';
+import {outlineLines, type Track} from '@sailtrack/core/track';
 import {useEffect, useMemo, useState} from 'react';
+import {thinned} from '../../components/sharing/cutLines';
 import {loadTrack, useMySails} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
 
 const DRAWN_SAILS = 6;
 const NEAR_M = 5000;
-const POINTS_A_SAIL = 3000;
-
-/** Evenly thinned. A simplified track has long straight hops, and the cut would take each one whole. */
-const thinned = (track: Track): Track => {
-  const step = Math.ceil(pointCount(track) / POINTS_A_SAIL);
-  return track.map(segment =>
-    pickFixes(
-      segment,
-      Array.from(
-        {length: Math.ceil(segment.t.length / step)},
-        (_, i) => i * step,
-      ),
-    ),
-  );
-};
 
 const passesNear = ({outline}: SailEntry, center: LatLon) =>
   outlineLines(outline).some(line =>

@@ -5,7 +5,7 @@ import {type FC, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
 import {EventField} from '../../components/race/EventField';
 import {useMyEvents} from '../../components/race/useMyEvents';
-import {SharingOffers, startOf, useSharing} from '../../components/sharing';
+import {SharingOffers, useSharing} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -38,7 +38,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   const visibility = useStoreState(state =>
     selectAccount(state).userId ? selectLastVisibility(state) : 'private',
   );
-  const sharing = useSharing();
+  const sharing = useSharing('save');
   const {track, roadTrim, boatId, eventId} = draft;
   const events = useMyEvents(track[0].t[0]);
   const [initialValues] = useState<SaveValues>(() => ({
@@ -53,29 +53,32 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   const save = async (values: SaveValues) => {
     const event = events.find(({id}) => id === values.eventId);
     const starts = withEventStart(draft.starts, event, track);
-    const {id} = await sharing.save(
-      {visibility: values.visibility, start: startOf(track, values.trim)},
-      () => saveDraft({...draft, starts}, values),
+    const {id} = await sharing.save({...values, track}, trim =>
+      saveDraft({...draft, starts}, {...values, trim}),
     );
     await replace('SailDetail', {sailId: id});
   };
 
   return (
     <Form initialValues={initialValues} schema={schema} onSubmit={save}>
-      <Preview draft={draft} />
-      <Section>
-        <TextField
-          name="title"
-          label={text(messages.title)}
-          required
-          selectTextOnFocus
-        />
-        <VisibilityField />
-        <SharingOffers sharing={sharing} />
-        <BoatField />
-        <EventField events={events} />
-      </Section>
-      <OtherEndings />
+      {({values}) => (
+        <>
+          <Preview draft={draft} />
+          <Section>
+            <TextField
+              name="title"
+              label={text(messages.title)}
+              required
+              selectTextOnFocus
+            />
+            <VisibilityField />
+            <SharingOffers sharing={sharing} sail={{...values, track}} />
+            <BoatField />
+            <EventField events={events} />
+          </Section>
+          <OtherEndings />
+        </>
+      )}
     </Form>
   );
 };

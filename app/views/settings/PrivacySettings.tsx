@@ -1,10 +1,11 @@
+import {HOME_ZONE_ID} from '@sailtrack/core/privacy';
 import type {FC} from 'react';
 import {SyncBadge} from '../../components/sync/SyncBadge';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {PRIVACY_SUBJECT} from '../../services/outbox';
-import {changeMe, selectMe} from '../../services/session';
+import {changeMe, selectMe, selectZones} from '../../services/session';
 import {useStoreState} from '../../store/store';
 import {Section} from '../../ui/forms/Section';
 import {Toggle} from '../../ui/forms/Toggle';
@@ -25,19 +26,24 @@ export const PrivacySettings: FC = () => {
   const format = useFormat();
   const {open} = useNavigation();
   const me = useStoreState(selectMe);
+  const zones = useStoreState(selectZones);
   return (
     me && (
       <Section flush title={text(messages.section)}>
         <ListRow
           icon="shield-home-outline"
-          title={text(messages.zone)}
+          title={text(messages.zones)}
           subtitle={text(messages['zone.hint'])}
           value={
-            me.privacyCenter
-              ? format.metres(me.privacyRadiusM)
-              : text(messages['zone.none'])
+            zones.length === 1
+              ? format.metres(zones[0].radiusM)
+              : text(messages.count, {count: zones.length})
           }
-          onPress={() => open('PrivacyZone')}
+          onPress={() =>
+            zones.length > 0
+              ? open('PrivacyZones')
+              : open('PrivacyZone', {zoneId: HOME_ZONE_ID})
+          }
         />
         {LISTS.map(({list, icon}) => (
           <ListRow

@@ -1,4 +1,4 @@
-import {type FC, useMemo, useRef, useState} from 'react';
+import {type FC, type ReactNode, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {capturePng} from '../../device/capture';
 import {pickPhotos} from '../../device/photos';
@@ -19,6 +19,8 @@ import {CARD, type CardContent} from './parts/card';
 
 interface StudioProps {
   sail: Omit<CardContent, 'photoUri'>;
+  /** Over the gallery. */
+  children: ReactNode;
 }
 
 const IMAGE_PX = {width: 1080, height: 1350};
@@ -33,7 +35,7 @@ const useSheet = themedSheet(({colors}) => ({
 }));
 
 /** The chosen image, which is what gets captured, over the gallery of styles. */
-export const Studio: FC<StudioProps> = ({sail}) => {
+export const Studio: FC<StudioProps> = ({sail, children}) => {
   const sheet = useSheet();
   const text = useText();
   const [size, onLayout] = useSize();
@@ -87,6 +89,7 @@ export const Studio: FC<StudioProps> = ({sail}) => {
               />
             </View>
             <Page>
+              {children}
               <Gallery
                 content={content}
                 chosen={style}

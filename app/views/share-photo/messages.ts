@@ -6,7 +6,14 @@ export const messages = scopedMessages('sharePhoto', {
   backgrounds: 'With a background',
   transparent: 'Transparent, to lay over a photo',
   preview: 'Preview: {style}',
-  cut: 'Your privacy zone is cut from the track and the figures.',
+  'cut.mine': 'Your privacy zone is cut from the track and the figures.',
+  'cut.owner':
+    'The boat owner’s privacy zone is cut from the track and the figures.',
+  'cut.both':
+    'Your privacy zone and the boat owner’s are cut from the track and the figures.',
+  tooShort:
+    'This sail stays so close to where it began or ended that hiding the place leaves nothing. The whole track would show it.',
+  showWhole: 'Use the whole track',
   allHidden:
     'This sail lies wholly inside a privacy zone, so there is nothing to show.',
   cutPending:

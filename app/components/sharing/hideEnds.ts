@@ -1,0 +1,41 @@
+import {MAX_NAME_LENGTH, MAX_ZONES} from '@sailtrack/core/limits';
+import {allZones, trimOutside} from '@sailtrack/core/privacy';
+import type {Stretch} from '@sailtrack/core/track';
+import {FailureError} from '../../client';
+import {offsetAt} from '../../services/privacy';
+import {addZone, selectMe} from '../../services/session';
+import {store} from '../../store/store';
+import {coverOf, type ExposedEnd, type SailEnds} from './ends';
+
+/** By the zones as they are now: an earlier try at saving may have added some. */
+export const planToHide = (ends: SailEnds, chosen: ExposedEnd[]) => {
+  const account = selectMe(store.getState()) ?? ends.account;
+  const {zones, hidden} = coverOf({...ends, account}, chosen);
+  const fits = allZones(account).length + zones.length <= MAX_ZONES;
+  return {account, zones, hidden, fits};
+};
+
+/** Adds zones, and never changes one. With no room for them, gives the trim that hides as much of this sail. */
+export const hideEnds = async (
+  ends: SailEnds,
+  chosen: ExposedEnd[],
+  title: string,
+): Promise<Stretch | null> => {
+  const {account, zones, hidden, fits} = planToHide(ends, chosen);
+  if (!fits) {
+    const trim = trimOutside(ends.track, hidden);
+    if (!trim) {
+      throw new FailureError('no_room_to_hide');
+    }
+    return trim;
+  }
+  const name = title.trim().slice(0, MAX_NAME_LENGTH);
+  for (const zone of zones) {
+    await addZone({
+      ...zone,
+      name,
+      offset: offsetAt(account, zone.center),
+    });
+  }
+  return null;
+};
