@@ -8,6 +8,8 @@ interface DraftResult {
   code: ResultCode | null;
 }
 
+type Outcome = Pick<Standing, 'boatId' | 'finishedAt' | 'retired'>;
+
 /** In whole seconds. */
 export const elapsedSince = (gunAt: string, finishedAt: string): number =>
   Math.round((Date.parse(finishedAt) - Date.parse(gunAt)) / SECOND_MS);
@@ -23,11 +25,7 @@ export const draftResults = (
 ): DraftResult[] => {
   const accepted = new Set(acceptedBoatIds);
   const tracked = standings.filter(({boatId}) => accepted.delete(boatId));
-  const draft = ({
-    boatId,
-    finishedAt,
-    retired,
-  }: Omit<Standing, 'place' | 'marksRounded'>): DraftResult => ({
+  const draft = ({boatId, finishedAt, retired}: Outcome): DraftResult => ({
     boatId,
     elapsedS: finishedAt ? elapsedSince(startsAt, finishedAt) : null,
     code: retired ? 'DNF' : null,

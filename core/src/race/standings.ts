@@ -69,9 +69,7 @@ export const rank = (
       boatId,
       place: i + 1,
       marksRounded: roundedAt.length,
-      ...(finishedAt !== null && {
-        finishedAt: isoTime(finishedAt),
-      }),
+      ...(finishedAt !== null && {finishedAt: isoTime(finishedAt)}),
       ...(retired && {retired}),
     }));
 };

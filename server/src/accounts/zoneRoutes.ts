@@ -17,32 +17,26 @@ const config = {outdatesSummaries: true, ...perMinute(120)};
 export const zoneRoutes: Routes = async app => {
   const {ctx} = app;
 
-  app.get(
-    '/me/zones',
-    {
-      schema: {
-        summary: 'My privacy zones, the home port first',
-        response: {200: pageSchema(zoneSchema)},
-      },
+  app.get('/me/zones', {
+    schema: {
+      summary: 'My privacy zones, the home port first',
+      response: {200: pageSchema(zoneSchema)},
     },
-    async ({viewer}) => ({
+    handler: async ({viewer}) => ({
       items: allZones(await findUser(ctx.db, viewer)),
       next: null,
     }),
-  );
+  });
 
-  app.put(
-    '/me/zones/:id',
-    {
-      config,
-      schema: {
-        summary: 'Add or change a privacy zone',
-        params: zoneParamsSchema,
-        body: zoneUploadSchema,
-        response: {200: zoneSchema},
-      },
+  app.put('/me/zones/:id', {
+    config,
+    schema: {
+      summary: 'Add or change a privacy zone',
+      params: zoneParamsSchema,
+      body: zoneUploadSchema,
+      response: {200: zoneSchema},
     },
-    async ({viewer, params, body: {changedAt, ...wanted}}) => {
+    handler: async ({viewer, params, body: {changedAt, ...wanted}}) => {
       await changeZone(ctx, viewer.id, params.id, wanted, changedAt);
       const zone = allZones(await findUser(ctx.db, viewer)).find(
         ({id}) => id === params.id,
@@ -52,22 +46,19 @@ export const zoneRoutes: Routes = async app => {
       }
       return zone;
     },
-  );
+  });
 
-  app.delete(
-    '/me/zones/:id',
-    {
-      config,
-      schema: {
-        summary: 'Delete a privacy zone',
-        params: zoneParamsSchema,
-        querystring: zoneDeletionSchema,
-        response: {204: noContentSchema},
-      },
+  app.delete('/me/zones/:id', {
+    config,
+    schema: {
+      summary: 'Delete a privacy zone',
+      params: zoneParamsSchema,
+      querystring: zoneDeletionSchema,
+      response: {204: noContentSchema},
     },
-    async ({viewer, params, query}, reply) => {
+    handler: async ({viewer, params, query}, reply) => {
       await changeZone(ctx, viewer.id, params.id, null, query.changedAt);
       reply.code(204);
     },
-  );
+  });
 };

@@ -62,16 +62,13 @@ export const chartRoutes: Routes = async app => {
       : reply.send(gunzipSync(body));
   };
 
-  app.get(
-    '/chart/tiles/:z/:x/:y.pbf',
-    {
-      config: open,
-      schema: {
-        summary: 'A Mapbox Vector Tile of the chart',
-        params: tileSchema,
-      },
+  app.get('/chart/tiles/:z/:x/:y.pbf', {
+    config: open,
+    schema: {
+      summary: 'A Mapbox Vector Tile of the chart',
+      params: tileSchema,
     },
-    async ({params: tile}, reply) => {
+    handler: async ({params: tile}, reply) => {
       const cells = await currentCells();
       reply
         .type('application/vnd.mapbox-vector-tile')
@@ -83,35 +80,29 @@ export const chartRoutes: Routes = async app => {
         }),
       );
     },
-  );
+  });
 
-  app.get(
-    '/chart/coast/:z/:x/:y.json',
-    {
-      config: open,
-      schema: {summary: "A tile's coastline as SVG paths", params: tileSchema},
-    },
-    ({params: tile}, reply) => {
+  app.get('/chart/coast/:z/:x/:y.json', {
+    config: open,
+    schema: {summary: "A tile's coastline as SVG paths", params: tileSchema},
+    handler: ({params: tile}, reply) => {
       reply.type('application/json').header('cache-control', FOR_A_YEAR);
       return send(reply, tilePath(tile), async () =>
         JSON.stringify(coastPaths(await world.layersAt(tile))),
       );
     },
-  );
+  });
 
-  app.get(
-    '/chart/glyphs/:font/:range.pbf',
-    {
-      config: open,
-      schema: {
-        summary: 'Letters for soundings and lights',
-        params: z.object({
-          font: z.literal(CHART_FONT),
-          range: z.string().regex(/^\d{1,5}-\d{1,5}$/),
-        }),
-      },
+  app.get('/chart/glyphs/:font/:range.pbf', {
+    config: open,
+    schema: {
+      summary: 'Letters for soundings and lights',
+      params: z.object({
+        font: z.literal(CHART_FONT),
+        range: z.string().regex(/^\d{1,5}-\d{1,5}$/),
+      }),
     },
-    ({params: {font, range}}, reply) => {
+    handler: ({params: {font, range}}, reply) => {
       reply.type('application/x-protobuf').header('cache-control', FOR_A_YEAR);
       // The labels are ASCII. An offline pack asks for every range, and gets the rest empty.
       return range === '0-255'
@@ -120,19 +111,16 @@ export const chartRoutes: Routes = async app => {
           )
         : reply.send(Buffer.alloc(0));
     },
-  );
+  });
 
-  app.get(
-    '/chart/pack.json',
-    {
-      config: open,
-      schema: {
-        summary: 'A MapLibre style that names what an offline pack needs',
-        // A pack serves only the very URLs that the app asks for, so the app says what it calls us.
-        querystring: z.object({server: z.url({protocol: /^https?$/})}),
-      },
+  app.get('/chart/pack.json', {
+    config: open,
+    schema: {
+      summary: 'A MapLibre style that names what an offline pack needs',
+      // A pack serves only the very URLs that the app asks for, so the app says what it calls us.
+      querystring: z.object({server: z.url({protocol: /^https?$/})}),
     },
-    async ({query}) => ({
+    handler: async ({query}) => ({
       version: 8,
       glyphs: glyphsUrl(query.server),
       sources: {detail: detailSource(query.server)},
@@ -146,5 +134,5 @@ export const chartRoutes: Routes = async app => {
         },
       ],
     }),
-  );
+  });
 };

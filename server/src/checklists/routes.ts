@@ -26,59 +26,48 @@ export const checklistRoutes: Routes = async app => {
     },
   );
 
-  app.get(
-    '/boats/:id/checklist',
-    {
-      schema: {
-        summary: "A boat's checklist, for those aboard",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: {200: pageSchema(checklistItemSchema)},
-      },
+  app.get('/boats/:id/checklist', {
+    schema: {
+      summary: "A boat's checklist, for those aboard",
+      params: idParamsSchema,
+      querystring: pageQuerySchema,
+      response: {200: pageSchema(checklistItemSchema)},
     },
-    ({viewer, params, query}) =>
+    handler: ({viewer, params, query}) =>
       listItems(db, viewer.id, params.id, query.cursor),
-  );
+  });
 
-  app.post(
-    '/boats/:id/checklist',
-    {
-      schema: {
-        summary: 'Add an item',
-        params: idParamsSchema,
-        body: newChecklistItemSchema,
-        response: {200: checklistItemSchema},
-      },
+  app.post('/boats/:id/checklist', {
+    schema: {
+      summary: 'Add an item',
+      params: idParamsSchema,
+      body: newChecklistItemSchema,
+      response: {200: checklistItemSchema},
     },
-    ({viewer, params, body}) => addItem(db, viewer.id, params.id, body),
-  );
+    handler: ({viewer, params, body}) =>
+      addItem(db, viewer.id, params.id, body),
+  });
 
-  app.patch(
-    '/boats/:id/checklist/:itemId',
-    {
-      schema: {
-        summary: 'Tick or untick an item',
-        params: itemParamsSchema,
-        body: checklistTickSchema,
-        response: {200: checklistItemSchema},
-      },
+  app.patch('/boats/:id/checklist/:itemId', {
+    schema: {
+      summary: 'Tick or untick an item',
+      params: itemParamsSchema,
+      body: checklistTickSchema,
+      response: {200: checklistItemSchema},
     },
-    ({viewer, params, body}) =>
+    handler: ({viewer, params, body}) =>
       tickItem(db, viewer.id, {boatId: params.id, id: params.itemId}, body),
-  );
+  });
 
-  app.delete(
-    '/boats/:id/checklist/:itemId',
-    {
-      schema: {
-        summary: 'Delete an item',
-        params: itemParamsSchema,
-        response: {204: noContentSchema},
-      },
+  app.delete('/boats/:id/checklist/:itemId', {
+    schema: {
+      summary: 'Delete an item',
+      params: itemParamsSchema,
+      response: {204: noContentSchema},
     },
-    async ({params}, reply) => {
+    handler: async ({params}, reply) => {
       await deleteItem(db, {boatId: params.id, id: params.itemId});
       reply.code(204);
     },
-  );
+  });
 };

@@ -23,9 +23,9 @@ export const describeRoutes = async (app: App) => {
       }),
   });
 
-  app.get(
-    '/openapi.json',
-    {config: {public: true}, schema: {summary: 'This description'}},
-    async () => app.swagger(),
-  );
+  app.get('/openapi.json', {
+    config: {public: true},
+    schema: {summary: 'This description'},
+    handler: async () => app.swagger(),
+  });
 };

@@ -19,6 +19,9 @@ export const issueResetLink = async (
   return `${config.origin ?? ''}/app/reset-password?token=${token}`;
 };
 
+const spentLink = () =>
+  new ApiError('invalid_reset_token', 'That link has expired or been used.');
+
 /** Also ends every session, and every other reset link. */
 export const resetPassword = async (
   db: Db,
@@ -27,19 +30,12 @@ export const resetPassword = async (
 ) => {
   const passwordHash = await hashPassword(password);
   await db.transaction().execute(async trx => {
-    const reset = await trx
+    const {userId} = await trx
       .deleteFrom('passwordResets')
       .where('hash', '=', sha256Hex(token))
       .where('expiresAt', '>', isoNow())
       .returning('userId')
-      .executeTakeFirst();
-    if (!reset) {
-      throw new ApiError(
-        'invalid_reset_token',
-        'That link has expired or been used.',
-      );
-    }
-    const {userId} = reset;
+      .executeTakeFirstOrThrow(spentLink);
     await trx
       .updateTable('users')
       .set({passwordHash})

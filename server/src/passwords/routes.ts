@@ -34,17 +34,14 @@ export const passwordRoutes: Routes = async app => {
   const config = {public: true, ...perMinute(60)};
   const mailsSent = createLimit({points: MAILS_AN_HOUR, duration: 3600});
 
-  app.post(
-    '/auth/forgot-password',
-    {
-      config,
-      schema: {
-        summary: 'Mail a reset link, if the address has an account',
-        body: resetRequestSchema,
-        response: {204: noContentSchema},
-      },
+  app.post('/auth/forgot-password', {
+    config,
+    schema: {
+      summary: 'Mail a reset link, if the address has an account',
+      body: resetRequestSchema,
+      response: {204: noContentSchema},
     },
-    async ({body, log}, reply) => {
+    handler: async ({body, log}, reply) => {
       if (!ctx.config.mail.smtpUrl) {
         throw new ApiError(
           'mail_not_set_up',
@@ -56,22 +53,18 @@ export const passwordRoutes: Routes = async app => {
       mailResetLink(ctx, body).catch(err => log.error({err}, 'mail_not_sent'));
       reply.code(204);
     },
-  );
+  });
 
-  app.post(
-    '/auth/reset-password',
-    {
-      config,
-      schema: {
-        summary:
-          "Set a new password with a link's token, and end every session",
-        body: passwordResetSchema,
-        response: {204: noContentSchema},
-      },
+  app.post('/auth/reset-password', {
+    config,
+    schema: {
+      summary: "Set a new password with a link's token, and end every session",
+      body: passwordResetSchema,
+      response: {204: noContentSchema},
     },
-    async ({body}, reply) => {
+    handler: async ({body}, reply) => {
       await resetPassword(ctx.db, body.token, body.password);
       reply.code(204);
     },
-  );
+  });
 };

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {type InferResult, sql} from 'kysely';
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {foldName} from '@sailtrack/core/text';
 import {sailorVisibleTo} from '../access';
@@ -27,9 +27,7 @@ const selectSailors = (db: Db, viewerId: string) =>
 export const visibleSailors = (db: Db, viewerId: string) =>
   selectSailors(db, viewerId).where(sailorVisibleTo(viewerId, 'users.id'));
 
-type SailorRow = Awaited<
-  ReturnType<ReturnType<typeof selectSailors>['execute']>
->[number];
+type SailorRow = InferResult<ReturnType<typeof selectSailors>>[number];
 
 export const toListedSailor = (
   viewer: Viewer,
@@ -90,13 +88,13 @@ export const countFollows = async (
   viewerId: string,
   list: FollowList,
   userId: string,
-) =>
-  (
-    await onList(db, viewerId, list, userId)
-      .clearSelect()
-      .select(({fn}) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow()
-  ).count;
+) => {
+  const {count} = await onList(db, viewerId, list, userId)
+    .clearSelect()
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+};
 
 export const listFollows = async (
   db: Db,

@@ -2,7 +2,7 @@ import type {Profile} from '@sailtrack/core/api/social';
 import {emptySeason} from '@sailtrack/core/summary';
 import {followedBy} from '../access';
 import type {Context} from '../context';
-import {orNotFound} from '../errors';
+import {notFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {seasonsSeenBy} from '../sails/seasons';
 import {countFollows, toListedSailor, visibleSailors} from './lists';
@@ -13,11 +13,9 @@ export const findProfile = async (
   id: string,
 ): Promise<Profile> => {
   const {db} = ctx;
-  const user = orNotFound(
-    await visibleSailors(db, viewer.id)
-      .where('users.id', '=', id)
-      .executeTakeFirst(),
-  );
+  const user = await visibleSailors(db, viewer.id)
+    .where('users.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
   const [followsMe, followerCount, followingCount, seasons] = await Promise.all(
     [
       db

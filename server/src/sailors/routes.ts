@@ -20,54 +20,46 @@ export const sailorRoutes: Routes = async app => {
     response: {200: pageSchema(listedSailorSchema)},
   };
 
-  app.get(
-    '/users',
-    {
-      schema: {
-        ...sailors,
-        summary: 'Find other sailors by name, whatever its case or accents',
-        querystring: sailorSearchSchema,
-      },
+  app.get('/users', {
+    schema: {
+      ...sailors,
+      summary: 'Find other sailors by name, whatever its case or accents',
+      querystring: sailorSearchSchema,
     },
-    ({viewer, query}) => searchSailors(db, viewer, query.q, query.cursor),
-  );
+    handler: ({viewer, query}) =>
+      searchSailors(db, viewer, query.q, query.cursor),
+  });
 
-  app.get(
-    '/users/:id',
-    {
-      schema: {
-        summary: "A sailor's profile, with totals of the sails that I may see",
-        params: idParamsSchema,
-        response: {200: profileSchema},
-      },
+  app.get('/users/:id', {
+    schema: {
+      summary: "A sailor's profile, with totals of the sails that I may see",
+      params: idParamsSchema,
+      response: {200: profileSchema},
     },
-    ({viewer, params}) => findProfile(app.ctx, viewer, params.id),
-  );
+    handler: ({viewer, params}) => findProfile(app.ctx, viewer, params.id),
+  });
 
   for (const [list, summary] of [
     ['followers', 'Who follows a sailor'],
     ['following', 'Whom a sailor follows'],
   ] as const) {
-    app.get(
-      `/users/:id/${list}`,
-      {schema: {...sailors, summary, params: idParamsSchema}},
-      async ({viewer, params, query}) => {
+    app.get(`/users/:id/${list}`, {
+      schema: {...sailors, summary, params: idParamsSchema},
+      handler: async ({viewer, params, query}) => {
         await requireVisibleUser(db, viewer.id, params.id);
         return listFollows(db, viewer, list, params.id, query.cursor);
       },
-    );
+    });
   }
 
-  app.get(
-    '/me/requests',
-    {schema: {...sailors, summary: 'Who has asked to follow me'}},
-    ({viewer, query}) =>
+  app.get('/me/requests', {
+    schema: {...sailors, summary: 'Who has asked to follow me'},
+    handler: ({viewer, query}) =>
       listFollows(db, viewer, 'requests', viewer.id, query.cursor),
-  );
+  });
 
-  app.get(
-    '/me/blocked',
-    {schema: {...sailors, summary: 'Whom I have blocked'}},
-    ({viewer, query}) => listBlocked(db, viewer, query.cursor),
-  );
+  app.get('/me/blocked', {
+    schema: {...sailors, summary: 'Whom I have blocked'},
+    handler: ({viewer, query}) => listBlocked(db, viewer, query.cursor),
+  });
 };

@@ -35,36 +35,30 @@ const uploadRoute: Routes = async app => {
   app.removeContentTypeParser('application/json');
   app.addContentTypeParser('application/json', async () => {});
 
-  app.put(
-    '/sails/:id',
-    {
-      config: {describedBody: sailUploadSchema, outdatesSummaries: true},
-      schema: {
-        summary: 'Upload a sail. A repeat changes nothing',
-        params: idParamsSchema,
-        response: {200: sailReceiptSchema},
-      },
+  app.put('/sails/:id', {
+    config: {describedBody: sailUploadSchema, outdatesSummaries: true},
+    schema: {
+      summary: 'Upload a sail. A repeat changes nothing',
+      params: idParamsSchema,
+      response: {200: sailReceiptSchema},
     },
-    async ({viewer, params, raw}) =>
+    handler: async ({viewer, params, raw}) =>
       createSail(app.ctx.db, viewer.id, params.id, await receiveUpload(raw)),
-  );
+  });
 };
 
 export const sailRoutes: Routes = async app => {
   const {ctx} = app;
   app.register(uploadRoute);
 
-  app.get(
-    '/sails/:id',
-    {
-      schema: {
-        summary: 'A sail and its track, as this viewer may see them',
-        params: idParamsSchema,
-        querystring: sailQuerySchema,
-        response: {200: sailDetailSchema},
-      },
+  app.get('/sails/:id', {
+    schema: {
+      summary: 'A sail and its track, as this viewer may see them',
+      params: idParamsSchema,
+      querystring: sailQuerySchema,
+      response: {200: sailDetailSchema},
     },
-    async ({viewer, params, query}, reply) => {
+    handler: async ({viewer, params, query}, reply) => {
       const lease = openLease();
       finished(reply.raw, lease.release);
       const json = await sailDetailJson(
@@ -76,69 +70,56 @@ export const sailRoutes: Routes = async app => {
       );
       return (reply as FastifyReply).type('application/json').send(json);
     },
-  );
+  });
 
-  app.patch(
-    '/sails/:id',
-    {
-      config: {outdatesSummaries: true},
-      bodyLimit: MAX_ANALYSIS_BYTES,
-      preParsing: meterBody,
-      schema: {
-        summary: 'Change my sail',
-        params: idParamsSchema,
-        body: sailChangesSchema,
-        response: {200: sailSchema},
-      },
+  app.patch('/sails/:id', {
+    config: {outdatesSummaries: true},
+    bodyLimit: MAX_ANALYSIS_BYTES,
+    preParsing: meterBody,
+    schema: {
+      summary: 'Change my sail',
+      params: idParamsSchema,
+      body: sailChangesSchema,
+      response: {200: sailSchema},
     },
-    async ({viewer, params: {id}, body}) => {
+    handler: async ({viewer, params: {id}, body}) => {
       await updateSail(ctx.db, viewer.id, id, body);
       const sails = await sailsSeenBy(ctx, viewer.id, [id]);
       return orNotFound(sails.get(id));
     },
-  );
+  });
 
-  app.delete(
-    '/sails/:id',
-    {
-      schema: {
-        summary: 'Delete my sail, for good',
-        params: idParamsSchema,
-        response: {204: noContentSchema},
-      },
+  app.delete('/sails/:id', {
+    schema: {
+      summary: 'Delete my sail, for good',
+      params: idParamsSchema,
+      response: {204: noContentSchema},
     },
-    async ({viewer, params}, reply) => {
+    handler: async ({viewer, params}, reply) => {
       await deleteSail(ctx.db, viewer.id, params.id);
       reply.code(204);
     },
-  );
+  });
 
-  app.get(
-    '/me/sails',
-    {
-      schema: {
-        summary:
-          'My sails that were added, changed or deleted since a revision',
-        querystring: sailUpdatesQuerySchema,
-        response: {200: sailUpdatesSchema},
-      },
+  app.get('/me/sails', {
+    schema: {
+      summary: 'My sails that were added, changed or deleted since a revision',
+      querystring: sailUpdatesQuerySchema,
+      response: {200: sailUpdatesSchema},
     },
-    ({viewer, query}) => sailUpdates(ctx, viewer.id, query.since),
-  );
+    handler: ({viewer, query}) => sailUpdates(ctx, viewer.id, query.since),
+  });
 
-  app.get(
-    '/users/:id/sails',
-    {
-      schema: {
-        summary: "A sailor's sails, newest first",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: {200: pageSchema(sailSchema)},
-      },
+  app.get('/users/:id/sails', {
+    schema: {
+      summary: "A sailor's sails, newest first",
+      params: idParamsSchema,
+      querystring: pageQuerySchema,
+      response: {200: pageSchema(sailSchema)},
     },
-    async ({viewer, params, query}) => {
+    handler: async ({viewer, params, query}) => {
       await requireVisibleUser(ctx.db, viewer.id, params.id);
       return listSails(ctx, viewer.id, params.id, query.cursor);
     },
-  );
+  });
 };
