@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {GUTTER, RADIUS, themedSheet, TOUCH_TARGET} from '../theme';
 import {Icon} from './icons/Icon';
+import {Column} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -14,7 +15,7 @@ export interface Choice<Value> {
 export interface ChooserProps<Value> {
   label: string;
   choices: readonly Choice<Value>[];
-  value: Value | undefined;
+  value?: Value;
   onChange: (value: Value) => void;
 }
 
@@ -33,7 +34,6 @@ const useSheet = themedSheet(({colors}) => ({
     paddingVertical: 6,
   },
   padded: {paddingHorizontal: GUTTER},
-  words: {flex: 1},
   segments: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -94,10 +94,10 @@ export const RadioList = <Value,>({
             name={checked ? 'radiobox-marked' : 'radiobox-blank'}
             color={checked ? 'accent' : 'outline'}
           />
-          <View style={sheet.words}>
+          <Column grow gap={0}>
             <Text>{label}</Text>
             {!!hint && <Text variant="caption">{hint}</Text>}
-          </View>
+          </Column>
         </>
       )}
     />

@@ -5,26 +5,25 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {deletePost} from '../../services/social';
 import type {IconAction} from '../../ui/actions';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
-import {showError} from '../../ui/Toast';
 import {useSailorActions} from '../sailors/useSailorActions';
 import {messages} from './messages';
 
 export const usePostActions = (post: Post, mine: boolean): IconAction[] => {
   const text = useText();
   const {open} = useNavigation();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const {report, block} = useSailorActions();
   if (!mine) {
     return [report(post.author, post.id), block(post.author)];
   }
 
-  const remove = async () =>
-    (await confirm({
+  const remove = () =>
+    askBefore(() => deletePost(post.id), {
       title: text(messages['delete.title']),
       message: post.sailId ? text(messages['delete.keepsSail']) : undefined,
       confirmLabel: text(common.delete),
       danger: true,
-    })) && deletePost(post.id).catch(showError);
+    });
 
   return [
     {

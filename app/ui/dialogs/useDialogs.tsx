@@ -7,9 +7,16 @@ import {
   useState,
 } from 'react';
 import {Platform} from 'react-native';
-import {ChoiceDialog, type Choices} from './ChoiceDialog';
+import {type Choice, RadioList} from '../choosers';
+import {showError} from '../Toast';
 import {ConfirmDialog, type Question} from './ConfirmDialog';
-import {OnDialogGone} from './Dialog';
+import {Dialog, OnDialogGone} from './Dialog';
+
+interface Choices<Value> {
+  title: string;
+  choices: readonly Choice<Value>[];
+  value?: Value;
+}
 
 interface Shown {
   dialog?: ReactNode;
@@ -55,16 +62,20 @@ export const useDialogs = () => {
         });
         show({dialog});
       });
+    const confirm = (question: Question) =>
+      ask<boolean>(answer => <ConfirmDialog {...question} onAnswer={answer} />);
     return {
       ask,
-      confirm: (question: Question) =>
-        ask<boolean>(answer => (
-          <ConfirmDialog {...question} onAnswer={answer} />
-        )),
+      confirm,
+      /** Acts only on a yes, and shows what goes wrong. */
+      askBefore: async (act: () => Promise<unknown>, question: Question) =>
+        (await confirm(question)) && act().catch(showError),
       /** Gives `undefined` on Cancel. */
-      choose: <Value,>(choices: Choices<Value>) =>
+      choose: <Value,>({title, ...choices}: Choices<Value>) =>
         ask<Value | undefined>(answer => (
-          <ChoiceDialog {...choices} onAnswer={answer} />
+          <Dialog title={title} onDismiss={() => answer(undefined)}>
+            <RadioList padded label={title} {...choices} onChange={answer} />
+          </Dialog>
         )),
     };
   }, [show]);

@@ -11,7 +11,6 @@ import {Column} from '../../ui/Layout';
 import {ListRow} from '../../ui/lists/ListRow';
 import {Loaded} from '../../ui/states/Loaded';
 import {Text} from '../../ui/Text';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface CrewProps {
@@ -23,18 +22,17 @@ interface CrewProps {
 export const Crew: FC<CrewProps> = ({boatId, editable}) => {
   const text = useText();
   const {open} = useNavigation();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const crew = useCrewQuery(boatId);
   const [changeCrew] = useChangeCrewMutation();
 
-  const remove = async ({id: userId, displayName: name}: CrewMember) =>
-    (await confirm({
+  const remove = ({id: userId, displayName: name}: CrewMember) =>
+    askBefore(() => changeCrew({boatId, userId, aboard: false}).unwrap(), {
       title: text(messages['crew.remove.title'], {name}),
       message: text(messages['crew.remove.message']),
       confirmLabel: text(messages['crew.remove.confirm']),
       danger: true,
-    })) &&
-    changeCrew({boatId, userId, aboard: false}).unwrap().catch(showError);
+    });
 
   const row = (member: CrewMember) => (
     <SailorRow key={member.id} sailor={member}>

@@ -4,7 +4,6 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {Button} from '../../ui/Button';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Section} from '../../ui/forms/Section';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface PartingProps {
@@ -16,16 +15,16 @@ interface PartingProps {
 /** The button that takes a boat off my list, after asking. */
 export const Parting: FC<PartingProps> = ({kind, name, act}) => {
   const text = useText();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const {close} = useNavigation();
   const label = text(messages[kind]);
-  const part = async () =>
-    (await confirm({
+  const part = () =>
+    askBefore(() => act().then(close), {
       title: text(messages[`${kind}.title`], {name}),
       message: text(messages[`${kind}.message`]),
       confirmLabel: label,
       danger: true,
-    })) && act().then(close, showError);
+    });
   return (
     <Section>
       <Button variant="plainDanger" label={label} onPress={part} />

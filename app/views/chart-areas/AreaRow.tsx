@@ -8,7 +8,6 @@ import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Layout';
 import {ListRow} from '../../ui/lists/ListRow';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {useAreaWords} from './useAreaWords';
 
@@ -27,22 +26,18 @@ export const AreaRow: FC<AreaRowProps> = ({area, onPress}) => {
   const text = useText();
   const format = useFormat();
   const words = useAreaWords();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const name = words.name(area.bounds);
   const unfinished = area.stalled ? 'stalled' : 'saving';
   const state = area.progress < 1 ? unfinished : 'saved';
 
-  const remove = async () => {
-    const confirmed = await confirm({
+  const remove = () =>
+    askBefore(() => deleteArea(area.id), {
       title: text(messages.deleteTitle),
       message: text(messages.deleteMessage),
       confirmLabel: text(common.delete),
       danger: true,
     });
-    if (confirmed) {
-      await deleteArea(area.id).catch(showError);
-    }
-  };
 
   return (
     <ListRow

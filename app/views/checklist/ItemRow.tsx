@@ -30,16 +30,16 @@ const useSheet = themedSheet(({colors}) => ({
 export const ItemRow: FC<ItemRowProps> = ({boatId, item}) => {
   const sheet = useSheet();
   const text = useText();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const {id, done, doneByName} = item;
 
-  const remove = async () =>
-    (await confirm({
+  const remove = () =>
+    askBefore(() => deleteItem(boatId, id), {
       title: text(messages['delete.title']),
       message: item.text,
       confirmLabel: text(common.delete),
       danger: true,
-    })) && deleteItem(boatId, id).catch(showError);
+    });
 
   return (
     <Row gap={0} style={sheet.row}>

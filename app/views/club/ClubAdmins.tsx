@@ -9,7 +9,6 @@ import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
 import {List} from '../../ui/lists/List';
 import {ListRow} from '../../ui/lists/ListRow';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 import {useClub} from './useClub';
 
@@ -20,23 +19,17 @@ interface ClubAdminsProps {
 export const ClubAdmins: FC<ClubAdminsProps> = ({clubId}) => {
   const text = useText();
   const {open} = useNavigation();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const {club, isAdmin} = useClub(clubId);
   const [setAdmin] = useSetAdminMutation();
   useTopBar(text(messages.admins));
 
-  const remove = async ({id, displayName: name}: Sailor) => {
-    const confirmed = await confirm({
+  const remove = ({id: userId, displayName: name}: Sailor) =>
+    askBefore(() => setAdmin({clubId, userId, isAdmin: false}).unwrap(), {
       title: text(messages['removeAdmin.title'], {name}),
       confirmLabel: text(messages['removeAdmin.confirm']),
       danger: true,
     });
-    if (confirmed) {
-      await setAdmin({clubId, userId: id, isAdmin: false})
-        .unwrap()
-        .catch(showError);
-    }
-  };
 
   return (
     <List

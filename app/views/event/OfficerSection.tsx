@@ -6,7 +6,6 @@ import {useCancelEventMutation} from '../../store/eventsApi';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Section} from '../../ui/forms/Section';
 import {ListRow} from '../../ui/lists/ListRow';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface OfficerSectionProps {
@@ -16,22 +15,18 @@ interface OfficerSectionProps {
 export const OfficerSection: FC<OfficerSectionProps> = ({event}) => {
   const text = useText();
   const {open, close} = useNavigation();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const [cancelEvent] = useCancelEventMutation();
   const {id: eventId, clubId, status} = event;
 
-  const cancel = async () => {
-    const confirmed = await confirm({
+  const cancel = () =>
+    askBefore(() => cancelEvent(eventId).unwrap().then(close), {
       title: text(messages['cancel.title']),
       message: text(messages['cancel.message']),
       confirmLabel: text(messages.cancel),
       cancelLabel: text(messages['cancel.keep']),
       danger: true,
     });
-    if (confirmed) {
-      await cancelEvent(eventId).unwrap().then(close, showError);
-    }
-  };
 
   return (
     <Section flush title={text(messages.officer)}>

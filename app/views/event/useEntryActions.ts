@@ -15,7 +15,7 @@ import {messages} from './messages';
 /** What a sailor does with their boats in an event. Each asks first, and shows its own failure. */
 export const useEntryActions = ({id: eventId, myRegistrations}: MyEvent) => {
   const text = useText();
-  const {choose, confirm} = useDialogs();
+  const {askBefore, choose, confirm} = useDialogs();
   const {openTab} = useNavigation();
   const myBoats = useMyBoatsQuery();
   const [enter, {isLoading}] = useRegisterMutation();
@@ -50,31 +50,27 @@ export const useEntryActions = ({id: eventId, myRegistrations}: MyEvent) => {
     return boatId && enter({eventId, boatId}).unwrap();
   };
 
-  const withdraw = async ({boatId, boatName: boat}: Registration) =>
-    (await confirm({
+  const withdraw = ({boatId, boatName: boat}: Registration) =>
+    askBefore(() => update({eventId, boatId, status: 'withdrawn'}).unwrap(), {
       title: text(messages['withdraw.title'], {boat}),
       message: text(messages['withdraw.message']),
       confirmLabel: text(messages.withdraw),
       danger: true,
-    })) && update({eventId, boatId, status: 'withdrawn'}).unwrap();
+    });
 
-  const removeTrack = async ({boatId, boatName: boat}: Registration) => {
-    const confirmed = await confirm({
+  const sayRemoved = () => showToast(text(messages['removeTrack.done']));
+  const removeTrack = ({boatId, boatName: boat}: Registration) =>
+    askBefore(() => remove({eventId, boatId}).unwrap().then(sayRemoved), {
       title: text(messages['removeTrack.title']),
       message: text(messages['removeTrack.message'], {boat}),
       confirmLabel: text(messages['removeTrack.confirm']),
       danger: true,
     });
-    if (confirmed) {
-      await remove({eventId, boatId}).unwrap();
-      showToast(text(messages['removeTrack.done']));
-    }
-  };
 
   return {
     isBusy: isLoading,
     register: () => register().catch(showError),
-    withdraw: (entry: Registration) => withdraw(entry).catch(showError),
-    removeTrack: (entry: Registration) => removeTrack(entry).catch(showError),
+    withdraw,
+    removeTrack,
   };
 };

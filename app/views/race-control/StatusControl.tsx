@@ -19,19 +19,19 @@ interface StatusControlProps {
 
 export const StatusControl: FC<StatusControlProps> = ({event}) => {
   const text = useText();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const {open} = useNavigation();
   const [update, {isLoading}] = useUpdateEventMutation();
   const {id, status} = event;
   const setStatus = (next: EventStatus) =>
     update({id, status: next}).unwrap().catch(showError);
 
-  const finish = async () =>
-    (await confirm({
+  const finish = () =>
+    askBefore(() => setStatus('finished'), {
       title: text(messages['finish.title']),
       message: text(messages['finish.message']),
       confirmLabel: text(messages.finish),
-    })) && setStatus('finished');
+    });
 
   return (
     <Section title={text(raceMessages[`status.${status}`])}>

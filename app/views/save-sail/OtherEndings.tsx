@@ -5,26 +5,21 @@ import {discardRecording, resumeRecording} from '../../services/recorder';
 import {Button} from '../../ui/Button';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Column} from '../../ui/Layout';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 /** What can be done with a stopped recording, other than saving it. */
 export const OtherEndings: FC = () => {
   const text = useText();
   const {close} = useNavigation();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
 
-  const discard = async () => {
-    const confirmed = await confirm({
+  const discard = () =>
+    askBefore(() => discardRecording().then(close), {
       title: text(messages['discard.title']),
       message: text(messages['discard.message']),
       confirmLabel: text(messages['discard.confirm']),
       danger: true,
     });
-    if (confirmed) {
-      await discardRecording().then(close, showError);
-    }
-  };
 
   return (
     <Column padded gap={4}>

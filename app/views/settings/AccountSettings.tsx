@@ -8,7 +8,6 @@ import {useStoreDispatch, useStoreState} from '../../store/store';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Section} from '../../ui/forms/Section';
 import {ListRow} from '../../ui/lists/ListRow';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface AccountSettingsProps {
@@ -19,21 +18,17 @@ interface AccountSettingsProps {
 export const AccountSettings: FC<AccountSettingsProps> = ({children}) => {
   const text = useText();
   const dispatch = useStoreDispatch();
-  const {confirm} = useDialogs();
+  const {askBefore} = useDialogs();
   const me = useStoreState(selectMe);
   const count = useStoreState(state => selectNextBySubject(state).size);
 
-  const askToSignOut = async () => {
-    const confirmed = await confirm({
+  const askToSignOut = () =>
+    askBefore(signOut, {
       title: text(messages['account.signOutQuestion']),
       message:
         count > 0 ? text(messages['account.unsent'], {count}) : undefined,
       confirmLabel: text(messages['account.signOut']),
     });
-    if (confirmed) {
-      await signOut().catch(showError);
-    }
-  };
 
   return (
     <Section flush title={text(messages['account.title'])}>
