@@ -22,19 +22,26 @@ const variants = StyleSheet.create({
     textTransform: 'uppercase',
   },
   figure: {fontSize: 24, fontWeight: '700', fontVariant: ['tabular-nums']},
+});
+
+const sheet = StyleSheet.create({
   centered: {textAlign: 'center'},
+  grow: {flex: 1},
 });
 
 interface TextProps extends NativeTextProps {
-  variant?: Exclude<keyof typeof variants, 'centered'>;
+  variant?: keyof typeof variants;
   color?: ColorRole;
   centered?: boolean;
+  /** In a row, takes the room that its neighbours leave. */
+  grow?: boolean;
 }
 
 export const Text: FC<TextProps> = ({
   variant = 'body',
   color,
   centered,
+  grow,
   style,
   ...props
 }) => {
@@ -48,7 +55,8 @@ export const Text: FC<TextProps> = ({
       style={[
         variants[variant],
         {color: colors[color ?? (quiet ? 'textMuted' : 'text')]},
-        centered && variants.centered,
+        centered && sheet.centered,
+        grow && sheet.grow,
         style,
       ]}
       {...props}

@@ -3,7 +3,6 @@ import type {FC} from 'react';
 import {useText} from '../../locale/text';
 import {sailNumberOf} from '../../services/boats';
 import type {SailSettings} from '../../store/sails';
-import {Field} from '../../ui/forms/Field';
 import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 import {useBoatChoices} from './useBoatChoices';
@@ -15,7 +14,6 @@ export const BoatField: FC = () => {
   const text = useText();
   const {values, initialValues, setValues} = useFormikContext<BoatValues>();
   const choices = useBoatChoices(initialValues.boatId);
-  const label = text(messages.boat);
   const pick = (boatId: string | null) =>
     setValues({
       ...values,
@@ -27,14 +25,13 @@ export const BoatField: FC = () => {
     });
   return (
     choices.length > 0 && (
-      <Field label={label} hint={values.sailNumber ?? undefined}>
-        <Picker
-          label={label}
-          choices={choices}
-          value={values.boatId}
-          onChange={pick}
-        />
-      </Field>
+      <Picker
+        label={text(messages.boat)}
+        hint={values.sailNumber ?? undefined}
+        choices={choices}
+        value={values.boatId}
+        onChange={pick}
+      />
     )
   );
 };

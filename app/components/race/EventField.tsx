@@ -3,7 +3,6 @@ import {useField} from 'formik';
 import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {Field} from '../../ui/forms/Field';
 import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 
@@ -32,9 +31,7 @@ export const EventField: FC<EventFieldProps> = ({events, onPick}) => {
   };
   return (
     events.length > 0 && (
-      <Field label={label}>
-        <Picker label={label} choices={choices} value={value} onChange={pick} />
-      </Field>
+      <Picker label={label} choices={choices} value={value} onChange={pick} />
     )
   );
 };

@@ -1,9 +1,8 @@
 import {useField} from 'formik';
 import {type Choice, RadioList, Segments} from '../choosers';
 import {Field, type FieldProps} from './Field';
-import {Picker} from './Picker';
 
-const CHOOSERS = {segments: Segments, list: RadioList, picker: Picker};
+const CHOOSERS = {segments: Segments, list: RadioList};
 
 interface ChoiceFieldProps<Value> extends Omit<FieldProps, 'error'> {
   name: string;

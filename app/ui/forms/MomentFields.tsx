@@ -9,7 +9,6 @@ import {Dialog} from '../dialogs/Dialog';
 import {useDialogs} from '../dialogs/useDialogs';
 import {Calendar} from './Calendar';
 import {messages} from './Calendar.messages';
-import {Field} from './Field';
 import {PickerButton} from './Picker';
 import {TextField} from './TextField';
 import {yup} from './validation';
@@ -73,13 +72,12 @@ export const MomentFields: FC<MomentFieldsProps> = ({timeLabel, timeHint}) => {
 
   return (
     <>
-      <Field label={label} required>
-        <PickerButton
-          label={label}
-          chosen={dated('PPPP')(day)}
-          onPress={pickDay}
-        />
-      </Field>
+      <PickerButton
+        required
+        label={label}
+        chosen={dated('PPPP')(day)}
+        onPress={pickDay}
+      />
       <TextField
         name="time"
         required

@@ -6,6 +6,7 @@ import {useDialogs} from '../dialogs/useDialogs';
 import {Icon} from '../icons/Icon';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {Field, type FieldProps} from './Field';
 
 const useSheet = themedSheet(({colors}) => ({
   picker: {
@@ -18,46 +19,47 @@ const useSheet = themedSheet(({colors}) => ({
   chosen: {flex: 1, fontSize: 18},
 }));
 
-interface PickerButtonProps {
-  label: string;
+interface PickerButtonProps extends FieldProps {
   chosen: string;
   onPress: () => void;
 }
 
 export const PickerButton: FC<PickerButtonProps> = ({
-  label,
   chosen,
   onPress,
+  ...field
 }) => {
   const sheet = useSheet();
   return (
-    <Touchable
-      aria-label={`${label}: ${chosen}`}
-      onPress={onPress}
-      style={sheet.picker}>
-      <Text style={sheet.chosen}>{chosen}</Text>
-      <Icon name="menu-down" color="textMuted" />
-    </Touchable>
+    <Field {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${chosen}`}
+        onPress={onPress}
+        style={sheet.picker}>
+        <Text style={sheet.chosen}>{chosen}</Text>
+        <Icon name="menu-down" color="textMuted" />
+      </Touchable>
+    </Field>
   );
 };
 
-/** Shows the current choice, and the rest in a dialog. */
+/** A field that shows the current choice, and the rest in a dialog. */
 export const Picker = <Value,>({
-  label,
   choices,
   value,
   onChange,
-}: ChooserProps<Value>) => {
+  ...field
+}: ChooserProps<Value> & FieldProps) => {
   const {choose} = useDialogs();
   const chosen =
     choices.find(choice => choice.value === value)?.label ?? UNKNOWN;
 
   const pick = async () => {
-    const picked = await choose({title: label, choices, value});
+    const picked = await choose({title: field.label, choices, value});
     if (picked !== undefined) {
       onChange(picked);
     }
   };
 
-  return <PickerButton label={label} chosen={chosen} onPress={pick} />;
+  return <PickerButton {...field} chosen={chosen} onPress={pick} />;
 };

@@ -6,7 +6,6 @@ import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useMySails} from '../../services/library';
 import {postTypeOf} from '../../services/social';
-import {Field} from '../../ui/forms/Field';
 import {Picker} from '../../ui/forms/Picker';
 import {messages} from './messages';
 import type {ComposeValues} from './values';
@@ -40,21 +39,19 @@ export const SailField: FC<SailFieldProps> = ({former}) => {
 
   return (
     sails.length > 0 && (
-      <Field label={text(messages.sail)}>
-        <Picker
-          label={text(messages.sail)}
-          value={values.sailId}
-          onChange={attach}
-          choices={[
-            {value: null, label: text(messages['sail.none'])},
-            ...sails.map(sail => ({
-              value: sail.id,
-              label: sail.title,
-              hint: `${format.startOf(sail)} · ${format.distance(sail.distanceNm)}`,
-            })),
-          ]}
-        />
-      </Field>
+      <Picker
+        label={text(messages.sail)}
+        value={values.sailId}
+        onChange={attach}
+        choices={[
+          {value: null, label: text(messages['sail.none'])},
+          ...sails.map(sail => ({
+            value: sail.id,
+            label: sail.title,
+            hint: `${format.startOf(sail)} · ${format.distance(sail.distanceNm)}`,
+          })),
+        ]}
+      />
     )
   );
 };

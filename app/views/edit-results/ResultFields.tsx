@@ -7,8 +7,6 @@ import {messages as raceMessages} from '../../components/race/messages';
 import {joinFacts} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {Chip} from '../../ui/Chip';
-import {ChoiceField} from '../../ui/forms/ChoiceField';
-import {Field} from '../../ui/forms/Field';
 import {Picker} from '../../ui/forms/Picker';
 import {TextField} from '../../ui/forms/TextField';
 import {Column, Row} from '../../ui/Layout';
@@ -23,7 +21,6 @@ interface ResultFieldsProps {
 const TIE = 0;
 
 const sheet = StyleSheet.create({
-  name: {flex: 1},
   fields: {alignItems: 'flex-start'},
   place: {width: 64},
   code: {width: 92},
@@ -42,14 +39,12 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
       : []),
     ...placed.map((_, i) => ({value: i + 1, label: `${i + 1}`})),
   ];
+  const change = (changes: Partial<ResultRow>) =>
+    setValue(rows.map(other => (other === row ? {...row, ...changes} : other)));
   const setPlace = (place: number) =>
-    setValue(
-      place === TIE
-        ? rows.map(other =>
-            other === row ? {...row, tiedWith: above.boatId} : other,
-          )
-        : movedTo(rows, row, place),
-    );
+    place === TIE
+      ? change({tiedWith: above.boatId})
+      : setValue(movedTo(rows, row, place));
   const name =
     joinFacts(row.sailNumber, row.boatName) || text(raceMessages.formerEntry);
   const codes = [
@@ -63,7 +58,7 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
   return (
     <Column padded gap={4} role="group" aria-label={name}>
       <Row>
-        <Text variant="strong" style={sheet.name}>
+        <Text variant="strong" grow>
           {name}
         </Text>
         {row.doubt && !row.code && !row.elapsed && (
@@ -73,14 +68,12 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
       <Row style={sheet.fields}>
         <Column style={sheet.place}>
           {!row.code && (
-            <Field label={text(messages.place)}>
-              <Picker
-                label={text(messages.place)}
-                choices={places}
-                value={above && row.tiedWith === above.boatId ? TIE : line + 1}
-                onChange={setPlace}
-              />
-            </Field>
+            <Picker
+              label={text(messages.place)}
+              choices={places}
+              value={above && row.tiedWith === above.boatId ? TIE : line + 1}
+              onChange={setPlace}
+            />
           )}
         </Column>
         <Column grow>
@@ -93,11 +86,11 @@ export const ResultFields: FC<ResultFieldsProps> = ({index}) => {
           )}
         </Column>
         <Column style={sheet.code}>
-          <ChoiceField
-            name={`rows.${index}.code`}
-            look="picker"
+          <Picker
             label={text(messages.code)}
             choices={codes}
+            value={row.code}
+            onChange={code => change({code})}
           />
         </Column>
       </Row>

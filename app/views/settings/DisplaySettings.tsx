@@ -28,17 +28,15 @@ export const DisplaySettings: FC = () => {
   const [preferences, change] = usePreferences();
   return (
     <Section title={text(messages.display)}>
-      <Field label={text(messages.language)}>
-        <Picker
-          label={text(messages.language)}
-          choices={[
-            {value: null, label: text(messages['language.phone'])},
-            ...LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]})),
-          ]}
-          value={preferences.language}
-          onChange={language => change({language})}
-        />
-      </Field>
+      <Picker
+        label={text(messages.language)}
+        choices={[
+          {value: null, label: text(messages['language.phone'])},
+          ...LANGUAGES.map(value => ({value, label: LANGUAGE_NAMES[value]})),
+        ]}
+        value={preferences.language}
+        onChange={language => change({language})}
+      />
       <Field label={text(messages.units)}>
         <Segments
           label={text(messages.units)}
