@@ -10,11 +10,8 @@ const BAR_ICONS = {
   'cog-outline': require('./icons/cog-outline.png'),
   'dots-vertical': require('./icons/dots-vertical.png'),
   'file-import-outline': require('./icons/file-import-outline.png'),
-  'information-outline': require('./icons/information-outline.png'),
-  magnify: require('./icons/magnify.png'),
   'pencil-outline': require('./icons/pencil-outline.png'),
   plus: require('./icons/plus.png'),
-  refresh: require('./icons/refresh.png'),
   'share-variant-outline': require('./icons/share-variant-outline.png'),
 } satisfies Record<string, number>;
 

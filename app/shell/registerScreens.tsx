@@ -1,5 +1,4 @@
 import {type FC, useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Navigation, type NavigationProps} from 'react-native-navigation';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -11,8 +10,6 @@ import {store} from '../store/store';
 import {watchAppearance} from './appearance';
 import {ScreenFrame} from './ScreenFrame';
 import {screens} from './screens';
-
-const sheet = StyleSheet.create({fill: {flex: 1}});
 
 const framed = (
   name: ScreenName,
@@ -26,7 +23,7 @@ const framed = (
     );
     return (
       <Provider store={store}>
-        <GestureHandlerRootView style={sheet.fill}>
+        <GestureHandlerRootView>
           <SafeAreaProvider>
             <ScreenContext value={info}>
               <ScreenFrame name={name} entry={entry}>

@@ -1,7 +1,8 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {RADIUS, useTheme} from '../theme';
 import {Icon, type IconName} from './icons/Icon';
+import {Row} from './Layout';
 import {type ColorRole, Text} from './Text';
 
 const TONES = {
@@ -19,14 +20,7 @@ interface ChipProps {
 }
 
 const sheet = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 7,
-    paddingVertical: 3,
-    borderRadius: RADIUS,
-  },
+  chip: {paddingHorizontal: 7, paddingVertical: 3, borderRadius: RADIUS},
   label: {fontWeight: '600', flexShrink: 1},
 });
 
@@ -34,11 +28,11 @@ export const Chip: FC<ChipProps> = ({label, icon, tone = 'neutral'}) => {
   const {colors} = useTheme();
   const {fill, ink} = TONES[tone];
   return (
-    <View style={[sheet.chip, {backgroundColor: colors[fill]}]}>
+    <Row gap={4} style={[sheet.chip, {backgroundColor: colors[fill]}]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
       <Text variant="caption" color={ink} style={sheet.label}>
         {label}
       </Text>
-    </View>
+    </Row>
   );
 };

@@ -1,8 +1,9 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {GUTTER, useTheme} from '../theme';
 import type {Action} from './actions';
 import {Icon, type IconName} from './icons/Icon';
+import {Row} from './Layout';
 import {type ColorRole, Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -20,12 +21,7 @@ interface NoticeProps {
 }
 
 const sheet = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: GUTTER,
-  },
+  notice: {paddingHorizontal: GUTTER},
   text: {flex: 1, paddingVertical: 8, fontSize: 14, lineHeight: 19},
   action: {
     minHeight: 48,
@@ -46,7 +42,8 @@ export const Notice: FC<NoticeProps> = ({
   const {colors} = useTheme();
   const {fill, ink, ...defaults} = TONES[tone];
   return (
-    <View
+    <Row
+      gap={10}
       role={tone === 'error' ? 'alert' : 'status'}
       style={[sheet.notice, {backgroundColor: colors[fill]}]}>
       <Icon name={icon ?? defaults.icon} size={20} color={ink} />
@@ -60,6 +57,6 @@ export const Notice: FC<NoticeProps> = ({
           </Text>
         </Touchable>
       )}
-    </View>
+    </Row>
   );
 };

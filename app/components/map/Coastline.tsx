@@ -5,19 +5,15 @@ import type {CoastColors} from '../../theme/chartColors';
 import {useCoast} from './useCoast';
 
 const SHORE_WIDTH = 9;
+const LINE_WIDTH = 1.2;
 
 interface CoastlineProps {
   viewport: Viewport;
   colors: CoastColors;
-  lineWidth?: number;
 }
 
 /** Land and its coastline, in SVG, to lie on a ground of `colors.water`. */
-export const Coastline: FC<CoastlineProps> = ({
-  viewport,
-  colors,
-  lineWidth = 1.2,
-}) => {
+export const Coastline: FC<CoastlineProps> = ({viewport, colors}) => {
   const tiles = useCoast(viewport) ?? [];
 
   // A layer at a time across all tiles, whose margins overlap, so that no seam shows.
@@ -41,10 +37,10 @@ export const Coastline: FC<CoastlineProps> = ({
       {draw('land', colors.shore, SHORE_WIDTH)}
       {draw('land', colors.land)}
       {draw('lake', colors.water)}
-      {draw('land', colors.coast, lineWidth)}
-      {draw('lake', colors.coast, lineWidth)}
+      {draw('land', colors.coast, LINE_WIDTH)}
+      {draw('lake', colors.coast, LINE_WIDTH)}
       {draw('estuary', colors.water)}
-      {draw('estuary', colors.coast, lineWidth, 3)}
+      {draw('estuary', colors.coast, LINE_WIDTH, 3)}
       {draw('mouth', colors.water, SHORE_WIDTH)}
     </G>
   );

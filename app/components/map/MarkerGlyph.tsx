@@ -76,10 +76,10 @@ export const Glyph = memo(
 
 interface MarkerGlyphProps {
   marker: MapMarker;
-  side?: LabelSide;
+  side: LabelSide;
 }
 
-const MarkerGlyph = ({marker, side = 'right'}: MarkerGlyphProps) => {
+const MarkerGlyph = ({marker, side}: MarkerGlyphProps) => {
   const {color, shape = 'dot', headingDeg, label, name = label} = marker;
   const {x, y} = useProjection()(marker.position);
   const size = marker.size ?? SHAPES[shape].size;

@@ -8,7 +8,7 @@ import {
 } from '@sailtrack/core/chart';
 import {type Outline, outlineLines} from '@sailtrack/core/track';
 import {type FC, memo} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {useChartColors} from '../../theme/chartColors';
 import {useSize} from '../../ui/useSize';
@@ -74,30 +74,25 @@ interface TrackPictureProps {
   outline: Outline | null;
   /** What a title strip or chips cover. */
   insets?: Partial<Insets>;
-  style?: StyleProp<ViewStyle>;
 }
 
 const sheet = StyleSheet.create({
-  picture: {overflow: 'hidden', pointerEvents: 'none'},
+  picture: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });
 
-/** A track on its coastline: a drawing, light enough for a long list. It fills its parent unless given a style. */
-export const TrackPicture: FC<TrackPictureProps> = ({
-  outline,
-  insets,
-  style,
-}) => {
+/** A track on its coastline: a drawing, light enough for a long list. It fills its parent. */
+export const TrackPicture: FC<TrackPictureProps> = ({outline, insets}) => {
   const {water} = useChartColors();
   const [size, onLayout] = useSize();
   return (
     <View
       aria-hidden
       onLayout={onLayout}
-      style={[
-        sheet.picture,
-        {backgroundColor: water},
-        style ?? StyleSheet.absoluteFill,
-      ]}>
+      style={[sheet.picture, {backgroundColor: water}]}>
       {size && outline && (
         <Drawing outline={outline} size={size} {...evenInsets(0)} {...insets} />
       )}

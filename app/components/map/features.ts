@@ -5,12 +5,18 @@ import {
   visibleBox,
 } from '@sailtrack/core/chart';
 import {destination} from '@sailtrack/core/geo';
-import type {Feature, FeatureCollection, Position} from 'geojson';
+import type {Feature, FeatureCollection, Geometry, Position} from 'geojson';
 import type {MapCircle, MapLine} from './types';
 
 const TRACK_WIDTH = 3;
 const CIRCLE_WIDTH = 2;
 const CIRCLE_STEP_DEG = 4;
+
+const featureOf = (geometry: Geometry, properties = {}): Feature => ({
+  type: 'Feature',
+  properties,
+  geometry,
+});
 
 const collect = (features: Feature[]): FeatureCollection => ({
   type: 'FeatureCollection',
@@ -29,34 +35,24 @@ const coordinatesOf = (points: MapLine['points']): Position[] => {
   return coordinates;
 };
 
-const lineFeatures = ({points, color, width, dash}: MapLine): Feature[] => {
+const lineFeatures = (line: MapLine): Feature[] => {
+  const {points, color, width = TRACK_WIDTH, dash = 'solid'} = line;
   const coordinates = coordinatesOf(points);
-  const properties = {
-    color,
-    width: width ?? TRACK_WIDTH,
-    dash: dash ?? 'solid',
-  };
   // MapLibre Native refuses a whole source over one line of a single point.
   return coordinates.length < 2
     ? []
-    : [
-        {
-          type: 'Feature',
-          properties,
-          geometry: {type: 'LineString', coordinates},
-        },
-      ];
+    : [featureOf({type: 'LineString', coordinates}, {color, width, dash})];
 };
 
-const circleFeature = ({center, radiusM, color, dash}: MapCircle): Feature => {
+const circleFeature = (circle: MapCircle): Feature => {
+  const {center, radiusM, color, dash = 'solid'} = circle;
   const ring = Array.from({length: 360 / CIRCLE_STEP_DEG + 1}, (_, i) =>
     destination(center, (i * CIRCLE_STEP_DEG) % 360, radiusM),
   );
-  return {
-    type: 'Feature',
-    properties: {color, width: CIRCLE_WIDTH, dash: dash ?? 'solid'},
-    geometry: {type: 'Polygon', coordinates: [coordinatesOf(ring)]},
-  };
+  return featureOf(
+    {type: 'Polygon', coordinates: [coordinatesOf(ring)]},
+    {color, width: CIRCLE_WIDTH, dash},
+  );
 };
 
 export const shapeFeatures = (
@@ -93,11 +89,5 @@ export const gridFeatures = (zoom: number, column: number, row: number) => {
     coordinatesOf([at(offset, -reach), at(offset, reach)]),
     coordinatesOf([at(-reach, offset), at(reach, offset)]),
   ]);
-  return collect([
-    {
-      type: 'Feature',
-      properties: {},
-      geometry: {type: 'MultiLineString', coordinates},
-    },
-  ]);
+  return collect([featureOf({type: 'MultiLineString', coordinates})]);
 };

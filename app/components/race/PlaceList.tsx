@@ -1,7 +1,8 @@
 import type {FC} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 import {useText} from '../../locale/text';
 import {GUTTER, themedSheet} from '../../theme';
+import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {messages} from './messages';
 import {PlaceRow} from './PlaceRow';
@@ -16,16 +17,11 @@ interface PlaceListProps {
 }
 
 const useSheet = themedSheet(({colors}) => ({
-  panel: {flex: 1},
   head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
     backgroundColor: colors.surface,
   },
-  title: {flex: 1},
   aside: {fontSize: 16},
   empty: {padding: GUTTER},
 }));
@@ -40,9 +36,9 @@ export const PlaceList: FC<PlaceListProps> = ({
   const sheet = useSheet();
   const title = useText()(official ? messages.official : messages.onTheWater);
   return (
-    <View style={sheet.panel}>
-      <View style={sheet.head}>
-        <Text variant="caption" style={sheet.title}>
+    <Column grow gap={0}>
+      <Row gap={8} style={sheet.head}>
+        <Text variant="caption" grow>
           {title}
         </Text>
         {!!aside && (
@@ -50,7 +46,7 @@ export const PlaceList: FC<PlaceListProps> = ({
             {aside}
           </Text>
         )}
-      </View>
+      </Row>
       {places.length === 0 ? (
         <Text centered style={sheet.empty}>
           {emptyText}
@@ -66,6 +62,6 @@ export const PlaceList: FC<PlaceListProps> = ({
           renderItem={({item}) => <PlaceRow {...item} />}
         />
       )}
-    </View>
+    </Column>
   );
 };

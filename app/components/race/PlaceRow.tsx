@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {GUTTER, themedSheet} from '../../theme';
+import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 
 export interface PlaceRowProps {
@@ -17,9 +18,6 @@ export interface PlaceRowProps {
 const useSheet = themedSheet(({colors}) => ({
   row: {
     minHeight: 44,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     paddingHorizontal: GUTTER,
     paddingVertical: 4,
     borderBottomWidth: 1,
@@ -27,7 +25,6 @@ const useSheet = themedSheet(({colors}) => ({
   },
   place: {minWidth: 26, fontSize: 18, textAlign: 'right'},
   swatch: {width: 5, height: 28, borderRadius: 2},
-  words: {flex: 1},
   figure: {fontSize: 16},
 }));
 
@@ -37,23 +34,23 @@ export const PlaceRow = memo(
     const sheet = useSheet();
     const ink = muted ? 'textMuted' : 'text';
     return (
-      <View role="listitem" accessible style={sheet.row}>
+      <Row gap={10} role="listitem" accessible style={sheet.row}>
         <Text variant="figure" color={ink} style={sheet.place}>
           {place}
         </Text>
         {!!color && <View style={[sheet.swatch, {backgroundColor: color}]} />}
-        <View style={sheet.words}>
+        <Column grow gap={0}>
           <Text variant="strong" color={ink}>
             {name}
           </Text>
           {!!detail && <Text variant="caption">{detail}</Text>}
-        </View>
+        </Column>
         {!!figure && (
           <Text variant="figure" color={ink} style={sheet.figure}>
             {figure}
           </Text>
         )}
-      </View>
+      </Row>
     );
   },
 );

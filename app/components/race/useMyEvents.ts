@@ -1,4 +1,5 @@
 import type {MyEvent} from '@sailtrack/core/api/events';
+import sortBy from 'lodash/sortBy';
 import {useMemo} from 'react';
 import {useMyEventsQuery} from '../../store/eventsApi';
 import {selectSignedIn} from '../../store/session';
@@ -8,9 +9,11 @@ import {useStoreState} from '../../store/store';
 export const useMyEvents = (nearT: number): MyEvent[] => {
   const skip = !useStoreState(selectSignedIn);
   const {data} = useMyEventsQuery(undefined, {skip});
-  return useMemo(() => {
-    const awayMs = ({startsAt}: MyEvent) =>
-      Math.abs(Date.parse(startsAt) - nearT);
-    return [...(data?.items ?? [])].sort((a, b) => awayMs(a) - awayMs(b));
-  }, [data, nearT]);
+  return useMemo(
+    () =>
+      sortBy(data?.items, ({startsAt}) =>
+        Math.abs(Date.parse(startsAt) - nearT),
+      ),
+    [data, nearT],
+  );
 };

@@ -1,5 +1,4 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useGps} from '../../services/gps';
@@ -7,6 +6,7 @@ import {messages} from '../../services/recorder/messages';
 import type {Recording} from '../../store/recording';
 import {GUTTER, themedSheet} from '../../theme';
 import {Icon, type IconName} from '../../ui/icons/Icon';
+import {Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 
 export const RECORDING_ICONS: Record<Recording['status'], IconName> = {
@@ -21,8 +21,6 @@ interface RecordingStripProps {
 
 const useSheet = themedSheet(({colors}) => ({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingHorizontal: GUTTER,
     paddingVertical: 6,
     borderBottomWidth: 1,
@@ -48,7 +46,8 @@ export const RecordingStrip: FC<RecordingStripProps> = ({status}) => {
   const statusText = text(messages[status]);
 
   return (
-    <View
+    <Row
+      gap={0}
       accessible
       role="group"
       aria-label={text(messages.strip, {status: statusText, ...figures})}
@@ -70,6 +69,6 @@ export const RecordingStrip: FC<RecordingStripProps> = ({status}) => {
           </Text>
         ),
       )}
-    </View>
+    </Row>
   );
 };

@@ -1,4 +1,5 @@
 import type {Season} from '@sailtrack/core/api/sails';
+import {emptySeason} from '@sailtrack/core/summary';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
 import {useFormat} from '../../locale/format';
@@ -18,7 +19,6 @@ interface SeasonFiguresProps {
 const useSheet = themedSheet(({colors}) => ({
   band: {paddingBottom: GUTTER, backgroundColor: colors.surface},
   head: {minHeight: TOUCH_TARGET, paddingLeft: GUTTER},
-  year: {flex: 1},
   figures: {paddingHorizontal: GUTTER, alignItems: 'flex-start'},
   figure: {flexGrow: 1, flexShrink: 1},
 }));
@@ -29,18 +29,14 @@ export const SeasonFigures: FC<SeasonFiguresProps> = ({seasons}) => {
   const format = useFormat();
   const [chosen, choose] = useState(0);
   const index = Math.min(chosen, seasons.length - 1);
-  const {
-    year = new Date().getFullYear(),
-    sails = 0,
-    distanceNm = 0,
-    hours = 0,
-  }: Partial<Season> = seasons[index] ?? {};
+  const {year, sails, distanceNm, hours} =
+    seasons[index] ?? emptySeason(new Date().getFullYear());
   const look = {size: 30, style: sheet.figure};
 
   return (
     <View style={sheet.band}>
       <Row gap={0} style={sheet.head}>
-        <Text variant="heading" style={sheet.year}>
+        <Text variant="heading" grow>
           {text(messages.season, {year: String(year)})}
         </Text>
         {seasons.length > 1 && (

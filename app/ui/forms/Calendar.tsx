@@ -22,7 +22,6 @@ interface CalendarProps {
 }
 
 const useSheet = themedSheet(({colors}) => ({
-  share: {flex: 1},
   day: {
     flex: 1,
     minHeight: TOUCH_TARGET,
@@ -75,7 +74,7 @@ export const Calendar: FC<CalendarProps> = ({value, onPick}) => {
           label={text(messages.previous)}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="strong" centered style={sheet.share}>
+        <Text variant="strong" centered grow>
           {dated('LLLL yyyy')(month)}
         </Text>
         <IconButton
@@ -87,7 +86,7 @@ export const Calendar: FC<CalendarProps> = ({value, onPick}) => {
       </Row>
       <Row gap={0} aria-hidden>
         {weeks[0].map(day => (
-          <Text key={+day} variant="caption" centered style={sheet.share}>
+          <Text key={+day} variant="caption" centered grow>
             {dated('EEEEEE')(day)}
           </Text>
         ))}

@@ -25,7 +25,6 @@ interface FormProps<Values> {
   /** Closes the screen itself. What it throws is shown, and nothing typed is lost. */
   onSubmit: (values: Values, helpers: FormikHelpers<Values>) => unknown;
   submitLabel?: string;
-  cancelLabel?: string;
   /** Replaces closing the screen, and the question before it. */
   onCancel?: () => void;
   danger?: boolean;
@@ -40,7 +39,6 @@ export const Form = <Values extends FormikValues>({
   schema,
   onSubmit,
   submitLabel,
-  cancelLabel,
   onCancel,
   danger,
   fixed,
@@ -81,7 +79,7 @@ export const Form = <Values extends FormikValues>({
       <ActionBar>
         <Button
           variant="secondary"
-          label={cancelLabel ?? text(common.cancel)}
+          label={text(common.cancel)}
           onPress={cancel}
           style={barButton}
         />

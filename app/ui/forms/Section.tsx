@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER} from '../../theme';
+import {Row} from '../Layout';
 import {Text} from '../Text';
 
 interface SectionProps {
@@ -14,26 +15,19 @@ interface SectionProps {
 
 const sheet = StyleSheet.create({
   section: {marginTop: 20},
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: GUTTER,
-    marginBottom: 8,
-  },
-  title: {flex: 1},
+  head: {paddingHorizontal: GUTTER, marginBottom: 8},
   inset: {paddingHorizontal: GUTTER, gap: 16},
 });
 
 export const Section: FC<SectionProps> = ({title, aside, flush, children}) => (
   <View style={sheet.section}>
     {!!title && (
-      <View style={sheet.head}>
-        <Text variant="heading" style={sheet.title}>
+      <Row gap={8} style={sheet.head}>
+        <Text variant="heading" grow>
           {title}
         </Text>
         {aside}
-      </View>
+      </Row>
     )}
     <View style={!flush && sheet.inset}>{children}</View>
   </View>

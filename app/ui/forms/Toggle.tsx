@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Switch from 'react-native-ui-lib/switch';
 import {TOUCH_TARGET, useTheme} from '../../theme';
+import {Column} from '../Layout';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
@@ -19,7 +20,6 @@ const sheet = StyleSheet.create({
     alignItems: 'center',
     gap: 16,
   },
-  words: {flex: 1},
   track: {borderWidth: 2, padding: 0},
   thumb: {width: 18, height: 18, marginLeft: 3},
   knob: {pointerEvents: 'none'},
@@ -38,10 +38,10 @@ export const Toggle: FC<ToggleProps> = ({label, hint, value, onChange}) => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={sheet.row}>
-      <View style={sheet.words}>
+      <Column grow gap={0}>
         <Text>{label}</Text>
         {!!hint && <Text variant="caption">{hint}</Text>}
-      </View>
+      </Column>
       <View aria-hidden style={sheet.knob}>
         <Switch
           {...{accessibilityRole: 'none', focusable: false}}

@@ -2,6 +2,7 @@ import type {FC, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, themedSheet} from '../../theme';
 import {Icon, type IconName} from '../icons/Icon';
+import {Row} from '../Layout';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 
@@ -20,8 +21,6 @@ interface ListRowProps {
 
 const useSheet = themedSheet(({colors}) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     backgroundColor: colors.background,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
@@ -36,13 +35,7 @@ const useSheet = themedSheet(({colors}) => ({
     paddingVertical: 8,
   },
   // A value goes under the words when it would squeeze them.
-  wordsAndValue: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 12,
-  },
+  wordsAndValue: {flexWrap: 'wrap', columnGap: 12},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
   value: {flexShrink: 1},
   beforeTrailing: {paddingRight: 8},
@@ -65,7 +58,7 @@ export const ListRow: FC<ListRowProps> = ({
     <>
       {leading}
       {icon && <Icon name={icon} color={danger ? 'danger' : 'textMuted'} />}
-      <View style={sheet.wordsAndValue}>
+      <Row grow gap={0} style={sheet.wordsAndValue}>
         <View style={sheet.words}>
           <Text color={danger ? 'danger' : 'text'}>{title}</Text>
           {!!subtitle && <Text variant="caption">{subtitle}</Text>}
@@ -77,14 +70,14 @@ export const ListRow: FC<ListRowProps> = ({
         ) : (
           value
         )}
-      </View>
+      </Row>
       {onPress && !trailing && !danger && (
         <Icon name="chevron-right" color="outline" />
       )}
     </>
   );
   return (
-    <View style={sheet.row}>
+    <Row gap={0} style={sheet.row}>
       {onPress ? (
         <Touchable onPress={onPress} style={main}>
           {content}
@@ -93,6 +86,6 @@ export const ListRow: FC<ListRowProps> = ({
         <View style={main}>{content}</View>
       )}
       {trailing && <View style={sheet.trailing}>{trailing}</View>}
-    </View>
+    </Row>
   );
 };

@@ -26,7 +26,6 @@ import {useChartCamera} from './useChartCamera';
 import {useOwnDrawings} from './useOwnDrawings';
 
 const sheet = StyleSheet.create({
-  chart: {flex: 1},
   signal: {position: 'absolute', top: 10, right: 10},
   controls: {position: 'absolute', right: 10, bottom: 30},
   start: {position: 'absolute', left: 10, bottom: 40, minWidth: 132},
@@ -58,7 +57,7 @@ export const Chart: FC = () => {
     <>
       <Hud fix={gps.fix} tripNm={gps.tripNm} size={34} />
       <LocationNotice />
-      <View style={sheet.chart}>
+      <Column grow>
         <ChartMap
           camera={visible ? camera.goal : null}
           onPan={camera.release}
@@ -119,7 +118,7 @@ export const Chart: FC = () => {
             style={sheet.start}
           />
         )}
-      </View>
+      </Column>
       <Notice
         text={text(view?.surveyed ? messages.depths : messages.noDepths)}
         action={disclaimer}

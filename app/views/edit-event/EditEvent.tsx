@@ -1,6 +1,7 @@
 import type {RaceEvent} from '@sailtrack/core/api/events';
 import {MAX_TITLE_LENGTH} from '@sailtrack/core/limits';
 import type {Layout} from '@sailtrack/core/race';
+import pick from 'lodash/pick';
 import {type FC, useState} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';
 import {useText} from '../../locale/text';
@@ -42,18 +43,16 @@ const schema = yup.object({
   name: requiredText(MAX_TITLE_LENGTH),
 });
 
-const valuesOf = (event?: RaceEvent): EventValues => {
-  const {
-    name = '',
-    startLine = null,
-    marks = [],
-    finishLine = null,
-  } = event ?? {};
-  const moment = event
-    ? momentValues(event.startsAt)
-    : {day: new Date(), time: ''};
-  return {...moment, name, layout: {startLine, marks, finishLine}};
-};
+const NO_COURSE: Layout = {startLine: null, marks: [], finishLine: null};
+
+const valuesOf = (event?: RaceEvent): EventValues =>
+  event
+    ? {
+        ...momentValues(event.startsAt),
+        name: event.name,
+        layout: pick(event, 'startLine', 'marks', 'finishLine'),
+      }
+    : {day: new Date(), time: '', name: '', layout: NO_COURSE};
 
 export const EditEvent: FC<EditEventProps> = ({clubId, event}) => {
   const text = useText();

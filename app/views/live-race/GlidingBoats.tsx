@@ -26,7 +26,7 @@ export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
 
   // In the order of the standings, so that in a crowd the leaders keep their labels.
   const markers = standings.flatMap(
-    ({boatId, finishedAt, retired}): MapMarker[] => {
+    ({boatId, finishedAt, retired}): MapMarker | [] => {
       const boat = byId.get(boatId);
       const glide = glides.current.get(boatId);
       if (!boat || !glide) {
@@ -34,20 +34,16 @@ export const GlidingBoats: FC<GlidingBoatsProps> = ({boats, standings}) => {
       }
       const {sailNumber, cogDeg, noSignal} = boat;
       const isMissed = noSignal && !finishedAt && !retired;
-      return [
-        {
-          id: boatId,
-          shape: 'boat',
-          position: positionOn(glide, now),
-          headingDeg: cogDeg,
-          color: noSignal
-            ? colors.noSignal
-            : fleetColor(colors.fleet, boat.index),
-          label: isMissed
-            ? text(messages.silentBoat, {sailNumber})
-            : sailNumber,
-        },
-      ];
+      return {
+        id: boatId,
+        shape: 'boat',
+        position: positionOn(glide, now),
+        headingDeg: cogDeg,
+        color: noSignal
+          ? colors.noSignal
+          : fleetColor(colors.fleet, boat.index),
+        label: isMissed ? text(messages.silentBoat, {sailNumber}) : sailNumber,
+      };
     },
   );
   return <MarkerGlyphs markers={markers} />;

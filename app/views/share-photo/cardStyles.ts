@@ -11,70 +11,40 @@ export interface CardStyle {
   Drawing: FC;
 }
 
-export const OWN_PHOTO: CardStyle = {
-  name: messages['style.photo'],
-  ink: INKS.photo,
-  Drawing: filled.PhotoCard,
-};
+const style = (name: Message, ink: Ink, Drawing: FC): CardStyle => ({
+  name,
+  ink,
+  Drawing,
+});
 
-export const WITH_BACKGROUND: CardStyle[] = [
-  {name: messages['style.chart'], ink: INKS.chart, Drawing: filled.ChartCard},
-  {name: messages['style.night'], ink: INKS.night, Drawing: filled.NightCard},
-  {
-    name: messages['style.compass'],
-    ink: INKS.compass,
-    Drawing: filled.CompassCard,
-  },
-  {
-    name: messages['style.logbook'],
-    ink: INKS.logbook,
-    Drawing: filled.LogbookCard,
-  },
+export const OWN_PHOTO = style(
+  messages['style.photo'],
+  INKS.photo,
+  filled.PhotoCard,
+);
+
+export const WITH_BACKGROUND = [
+  style(messages['style.chart'], INKS.chart, filled.ChartCard),
+  style(messages['style.night'], INKS.night, filled.NightCard),
+  style(messages['style.compass'], INKS.compass, filled.CompassCard),
+  style(messages['style.logbook'], INKS.logbook, filled.LogbookCard),
   OWN_PHOTO,
-  {
-    name: messages['style.sunset'],
-    ink: INKS.sunset,
-    Drawing: filled.SunsetCard,
-  },
-  {
-    name: messages['style.blueprint'],
-    ink: INKS.blueprint,
-    Drawing: filled.BlueprintCard,
-  },
-  {
-    name: messages['style.signals'],
-    ink: INKS.signals,
-    Drawing: filled.SignalsCard,
-  },
-  {
-    name: messages['style.instrument'],
-    ink: INKS.instrument,
-    Drawing: filled.InstrumentCard,
-  },
-  {
-    name: messages['style.postcard'],
-    ink: INKS.postcard,
-    Drawing: filled.PostcardCard,
-  },
+  style(messages['style.sunset'], INKS.sunset, filled.SunsetCard),
+  style(messages['style.blueprint'], INKS.blueprint, filled.BlueprintCard),
+  style(messages['style.signals'], INKS.signals, filled.SignalsCard),
+  style(messages['style.instrument'], INKS.instrument, filled.InstrumentCard),
+  style(messages['style.postcard'], INKS.postcard, filled.PostcardCard),
 ];
 
-export const TRANSPARENT: CardStyle[] = [
-  {
-    name: messages['style.classic'],
-    ink: INKS.orange,
-    Drawing: clear.ClassicCard,
-  },
-  {name: messages['style.ink'], ink: INKS.black, Drawing: clear.InkCard},
-  {
-    name: messages['style.headline'],
-    ink: INKS.yellow,
-    Drawing: clear.HeadlineCard,
-  },
-  {name: messages['style.corner'], ink: INKS.white, Drawing: clear.CornerCard},
-  {name: messages['style.badge'], ink: INKS.white, Drawing: clear.BadgeCard},
-  {name: messages['style.speed'], ink: INKS.white, Drawing: clear.SpeedCard},
-  {name: messages['style.sides'], ink: INKS.white, Drawing: clear.SidesCard},
-  {name: messages['style.trace'], ink: INKS.orange, Drawing: clear.TraceCard},
-  {name: messages['style.neon'], ink: INKS.neon, Drawing: clear.NeonCard},
-  {name: messages['style.label'], ink: INKS.label, Drawing: clear.LabelCard},
+export const TRANSPARENT = [
+  style(messages['style.classic'], INKS.orange, clear.ClassicCard),
+  style(messages['style.ink'], INKS.black, clear.InkCard),
+  style(messages['style.headline'], INKS.yellow, clear.HeadlineCard),
+  style(messages['style.corner'], INKS.white, clear.CornerCard),
+  style(messages['style.badge'], INKS.white, clear.BadgeCard),
+  style(messages['style.speed'], INKS.white, clear.SpeedCard),
+  style(messages['style.sides'], INKS.white, clear.SidesCard),
+  style(messages['style.trace'], INKS.orange, clear.TraceCard),
+  style(messages['style.neon'], INKS.neon, clear.NeonCard),
+  style(messages['style.label'], INKS.label, clear.LabelCard),
 ];

@@ -1,5 +1,5 @@
 import {type FC, useEffect, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Column} from '../../ui/Layout';
 import type {LayoutNode} from './layout';
 import {emit, screenComponent} from './nativeSide';
 import {TopBar} from './TopBar';
@@ -9,8 +9,6 @@ interface HostedScreenProps {
   visible: boolean;
   canGoBack: boolean;
 }
-
-const sheet = StyleSheet.create({content: {flex: 1}});
 
 export const HostedScreen: FC<HostedScreenProps> = ({
   screen,
@@ -47,9 +45,9 @@ export const HostedScreen: FC<HostedScreenProps> = ({
       inert={!visible}
       aria-hidden={!visible}>
       <TopBar screen={screen} canGoBack={canGoBack} />
-      <View role="main" style={sheet.content}>
+      <Column grow role="main">
         {content}
-      </View>
+      </Column>
     </div>
   );
 };

@@ -4,7 +4,7 @@ import {themedSheet} from '../../theme';
 import {Icon} from '../../ui/icons/Icon';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
-import {type HostLayout, layoutActions, layoutStore} from './layout';
+import {type HostLayout, layoutActions} from './layout';
 
 interface TabBarProps {
   layout: HostLayout;
@@ -42,9 +42,7 @@ export const TabBar: FC<TabBarProps> = ({layout, rail}) => {
               key={id}
               role="tab"
               aria-selected={selected}
-              onPress={() =>
-                layoutStore.dispatch(layoutActions.tabPressed(index))
-              }
+              onPress={() => layoutActions.tabPressed(index)}
               style={[
                 sheet.tab,
                 rail ? sheet.railTab : sheet.barTab,

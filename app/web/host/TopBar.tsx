@@ -4,6 +4,7 @@ import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
 import {GUTTER, themedSheet} from '../../theme';
 import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
 import {goBack} from './history';
 import type {HostButton, LayoutNode} from './layout';
@@ -15,13 +16,7 @@ interface TopBarProps {
 }
 
 const useSheet = themedSheet(({colors}) => ({
-  bar: {
-    height: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 4,
-    backgroundColor: colors.bar,
-  },
+  bar: {height: 56, paddingHorizontal: 4, backgroundColor: colors.bar},
   title: {flex: 1, fontSize: 20, paddingHorizontal: GUTTER - 4},
   buttons: {flexDirection: 'row-reverse'},
 }));
@@ -29,12 +24,7 @@ const useSheet = themedSheet(({colors}) => ({
 export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
   const sheet = useSheet();
   const text = useText();
-  const {
-    title,
-
-    leftButtons = [],
-    rightButtons = [],
-  } = screen.data.options?.topBar ?? {};
+  const {topBar = {}} = screen.data.options ?? {};
 
   const draw = ({id, icon, accessibilityLabel}: HostButton) => (
     <IconButton
@@ -49,7 +39,7 @@ export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
   );
 
   return (
-    <View role="banner" style={sheet.bar}>
+    <Row gap={0} role="banner" style={sheet.bar}>
       {canGoBack && (
         <IconButton
           icon="arrow-left"
@@ -58,15 +48,15 @@ export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
           onPress={goBack}
         />
       )}
-      {leftButtons.map(draw)}
+      {topBar.leftButtons?.map(draw)}
       <Text
         variant="heading"
         color="onBar"
         numberOfLines={1}
         style={sheet.title}>
-        {title?.text}
+        {topBar.title?.text}
       </Text>
-      <View style={sheet.buttons}>{rightButtons.map(draw)}</View>
-    </View>
+      <View style={sheet.buttons}>{topBar.rightButtons?.map(draw)}</View>
+    </Row>
   );
 };

@@ -40,10 +40,10 @@ export const goBack = (): void => {
       componentId: id,
       buttonId: HARDWARE_BACK_ID,
     });
+  } else if (opensModal) {
+    layoutActions.modalDismissed(id);
   } else {
-    layoutStore.dispatch(
-      opensModal ? layoutActions.modalDismissed(id) : layoutActions.popped(id),
-    );
+    layoutActions.popped(id);
   }
 };
 

@@ -1,4 +1,5 @@
 import {
+  bindActionCreators,
   configureStore,
   createSlice,
   type PayloadAction,
@@ -42,6 +43,9 @@ export interface HostLayout {
   seenTabs: number[];
 }
 
+/** An action on the stack or screen of that id. */
+type At<Change> = PayloadAction<{id: string} & Change>;
+
 const initialState: HostLayout = {
   stacks: [],
   modals: [],
@@ -71,10 +75,7 @@ const slice = createSlice({
       ...initialState,
       stacks: root.type === 'BottomTabs' ? root.children : [root],
     }),
-    pushed: (
-      layout,
-      {payload}: PayloadAction<{id: string; screen: LayoutNode}>,
-    ) => {
+    pushed: (layout, {payload}: At<{screen: LayoutNode}>) => {
       stackOf(layout, payload.id)?.children.push(payload.screen);
     },
     popped: (layout, {payload: id}: PayloadAction<string>) => {
@@ -97,12 +98,8 @@ const slice = createSlice({
       }
       selectTab(layout, index);
     },
-    optionsMerged: (
-      layout,
-      {
-        payload: {id, options},
-      }: PayloadAction<{id: string; options: HostOptions}>,
-    ) => {
+    optionsMerged: (layout, {payload}: At<{options: HostOptions}>) => {
+      const {id, options} = payload;
       const stack = stackOf(layout, id);
       const node = stack?.children.find(screen => screen.id === id) ?? stack;
       if (node) {
@@ -119,12 +116,15 @@ const slice = createSlice({
   },
 });
 
-export const layoutActions = slice.actions;
-
 export const layoutStore = configureStore({
   reducer: slice.reducer,
   middleware: defaults => defaults({serializableCheck: false}),
 });
+
+export const layoutActions = bindActionCreators(
+  slice.actions,
+  layoutStore.dispatch,
+);
 
 /** The screens that Back leads through, the visible one last. */
 export const trailOf = ({stacks, modals, tabIndex}: HostLayout): LayoutNode[] =>

@@ -1,26 +1,18 @@
 // The navigation library's JavaScript runs unchanged in a browser. This stands where its native half would.
+import memoize from 'lodash/memoize';
 import type {ComponentType} from 'react';
 import {Navigation} from 'react-native-navigation';
-import {
-  type HostOptions,
-  layoutActions,
-  type LayoutNode,
-  layoutStore,
-} from './layout';
+import {type HostOptions, layoutActions, type LayoutNode} from './layout';
 
 type ScreenComponent = ComponentType<{componentId: string}>;
 type Listener = (event?: object) => void;
 
 const listeners = new Map<string, Set<Listener>>();
 const providers = new Map<string, () => ScreenComponent>();
-const components = new Map<string, ScreenComponent>();
 
-export const screenComponent = (name: string): ScreenComponent => {
-  if (!components.has(name)) {
-    components.set(name, providers.get(name)!());
-  }
-  return components.get(name)!;
-};
+export const screenComponent = memoize((name: string) =>
+  providers.get(name)!(),
+);
 
 type EventName =
   'ComponentDidAppear' | 'ComponentDidDisappear' | 'NavigationButtonPressed';
@@ -33,20 +25,18 @@ export const emit = (
     .get(`register${name}Listener`)
     ?.forEach(listener => listener(event));
 
-const {dispatch} = layoutStore;
-
 const commands = {
   setRoot: async (_: string, {root}: {root: LayoutNode}) =>
-    dispatch(layoutActions.rootSet(root)),
+    layoutActions.rootSet(root),
   push: async (_: string, id: string, screen: LayoutNode) =>
-    dispatch(layoutActions.pushed({id, screen})),
-  pop: async (_: string, id: string) => dispatch(layoutActions.popped(id)),
+    layoutActions.pushed({id, screen}),
+  pop: async (_: string, id: string) => layoutActions.popped(id),
   showModal: async (_: string, stack: LayoutNode) =>
-    dispatch(layoutActions.modalShown(stack)),
+    layoutActions.modalShown(stack),
   dismissModal: async (_: string, id: string) =>
-    dispatch(layoutActions.modalDismissed(id)),
+    layoutActions.modalDismissed(id),
   mergeOptions: (id: string, options: HostOptions) =>
-    dispatch(layoutActions.optionsMerged({id, options})),
+    layoutActions.optionsMerged({id, options}),
   // The host's bars read the theme themselves.
   setDefaultOptions: () => {},
 };

@@ -1,11 +1,9 @@
+import times from 'lodash/times';
 import type {FC} from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import {rosePoint} from '../../../components/wind/rose';
 import {SIGNAL_COLORS} from '../../../theme/cardInks';
 import {type Box, CARD, useCard} from './card';
-
-const steps = (count: number) =>
-  Array.from({length: count}, (_, index) => index);
 
 interface RulingProps {
   gap: number;
@@ -14,7 +12,8 @@ interface RulingProps {
 }
 
 export const Ruling: FC<RulingProps> = ({gap, squared}) => {
-  const lines = steps(CARD.height / gap).map(
+  const lines = times(
+    CARD.height / gap,
     i =>
       `M0 ${i * gap}H${CARD.width}${squared ? `M${i * gap} 0V${CARD.height}` : ''}`,
   );
@@ -32,11 +31,9 @@ interface RoseProps {
 
 /** A compass card's rim, with a point at north. */
 export const Rose: FC<RoseProps> = ({x, y, radius, color}) => {
-  const ticks = steps(72).map(i => {
-    const [outer, inner] = [
-      rosePoint(i * 5, radius),
-      rosePoint(i * 5, radius - (i % 9 ? 5 : 12)),
-    ];
+  const ticks = times(72, i => {
+    const outer = rosePoint(i * 5, radius);
+    const inner = rosePoint(i * 5, radius - (i % 9 ? 5 : 12));
     return `M${outer.x} ${outer.y}L${inner.x} ${inner.y}`;
   });
   return (
@@ -99,7 +96,7 @@ export const SpeedTrace: FC<Box> = ({x, y, width, height}) => {
   const {series, ink} = useCard();
   const speedsKn = series.flat().map(({sogKn}) => sogKn);
   const topKn = Math.max(1, ...speedsKn);
-  const bars = steps(width / 5).map((bar, _, {length}) => {
+  const bars = times(width / 5).map((bar, _, {length}) => {
     const sogKn = speedsKn[Math.floor((bar / length) * speedsKn.length)];
     return `M${x + bar * 5 + 1.5} ${y + height}v${-1 - (sogKn / topKn) * height}`;
   });
