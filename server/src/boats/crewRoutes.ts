@@ -22,17 +22,14 @@ const memberSchema = {
 export const crewRoutes: Routes = async app => {
   const {db} = app.ctx;
 
-  app.get(
-    '/boats/:id/crew',
-    {
-      schema: {
-        summary: "A boat's crew, for those aboard",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: {200: pageSchema(crewMemberSchema)},
-      },
+  app.get('/boats/:id/crew', {
+    schema: {
+      summary: "A boat's crew, for those aboard",
+      params: idParamsSchema,
+      querystring: pageQuerySchema,
+      response: {200: pageSchema(crewMemberSchema)},
     },
-    async ({viewer, params, query}) => {
+    handler: async ({viewer, params, query}) => {
       await requireBoatAboard(db, viewer.id, params.id);
       const crew = await fetchPage(selectCrew(db, viewer.id, params.id), {
         by: ['crew.addedAt', 'users.id'],
@@ -45,23 +42,21 @@ export const crewRoutes: Routes = async app => {
         addedAt: member.addedAt,
       }));
     },
-  );
+  });
 
-  app.put(
-    '/boats/:id/crew/:userId',
-    {schema: {summary: 'Add a sailor to my crew', ...memberSchema}},
-    async ({viewer, params}, reply) => {
+  app.put('/boats/:id/crew/:userId', {
+    schema: {summary: 'Add a sailor to my crew', ...memberSchema},
+    handler: async ({viewer, params}, reply) => {
       await addCrew(db, viewer.id, params.id, params.userId);
       reply.code(204);
     },
-  );
+  });
 
-  app.delete(
-    '/boats/:id/crew/:userId',
-    {schema: {summary: 'Remove a crew member, or leave', ...memberSchema}},
-    async ({viewer, params}, reply) => {
+  app.delete('/boats/:id/crew/:userId', {
+    schema: {summary: 'Remove a crew member, or leave', ...memberSchema},
+    handler: async ({viewer, params}, reply) => {
       await removeCrew(db, viewer.id, params.id, params.userId);
       reply.code(204);
     },
-  );
+  });
 };

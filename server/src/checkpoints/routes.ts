@@ -14,20 +14,17 @@ import {findHold, findRestore, hearCheckpoint, release} from './hold';
 export const checkpointRoutes: Routes = async app => {
   const {ctx} = app;
 
-  app.post(
-    '/me/checkpoint',
-    {
-      config: {outdatesSummaries: true, ...perMinute(300)},
-      bodyLimit: 8 * MB,
-      preParsing: meterBody,
-      schema: {
-        summary:
-          'Trade my last checkpoint for a new one. After a restore, it hides again what I had hidden',
-        body: checkpointRequestSchema,
-        response: {200: checkpointReplySchema},
-      },
+  app.post('/me/checkpoint', {
+    config: {outdatesSummaries: true, ...perMinute(300)},
+    bodyLimit: 8 * MB,
+    preParsing: meterBody,
+    schema: {
+      summary:
+        'Trade my last checkpoint for a new one. After a restore, it hides again what I had hidden',
+      body: checkpointRequestSchema,
+      response: {200: checkpointReplySchema},
     },
-    async ({viewer: {id}, sessionId, body}) => {
+    handler: async ({viewer: {id}, sessionId, body}) => {
       const restore = await findRestore(ctx.db, id);
       const kept =
         restore && (await openCheckpoint(ctx, id, body.checkpoint ?? ''));
@@ -47,30 +44,24 @@ export const checkpointRoutes: Routes = async app => {
       );
       return {hold, checkpoint: await sealCheckpoint(ctx, id, taken)};
     },
-  );
+  });
 
-  app.get(
-    '/me/hold',
-    {
-      schema: {
-        summary: 'What of mine is hidden since a restore, until I release it',
-        response: {200: holdReplySchema},
-      },
+  app.get('/me/hold', {
+    schema: {
+      summary: 'What of mine is hidden since a restore, until I release it',
+      response: {200: holdReplySchema},
     },
-    async ({viewer}) => ({hold: await findHold(ctx, viewer.id)}),
-  );
+    handler: async ({viewer}) => ({hold: await findHold(ctx, viewer.id)}),
+  });
 
-  app.delete(
-    '/me/hold',
-    {
-      schema: {
-        summary: 'Show my account again, now that I have looked it over',
-        response: {204: noContentSchema},
-      },
+  app.delete('/me/hold', {
+    schema: {
+      summary: 'Show my account again, now that I have looked it over',
+      response: {204: noContentSchema},
     },
-    async ({viewer}, reply) => {
+    handler: async ({viewer}, reply) => {
       await release(ctx.db, viewer.id);
       reply.code(204);
     },
-  );
+  });
 };

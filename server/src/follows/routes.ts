@@ -6,19 +6,16 @@ import {approveFollow, block, endFollow, follow, unblock} from './queries';
 export const followRoutes: Routes = async app => {
   const {db} = app.ctx;
 
-  app.put(
-    '/users/:id/follow',
-    {
-      schema: {
-        summary: 'Follow a sailor, or ask to if they approve followers',
-        params: idParamsSchema,
-        response: {200: followSchema},
-      },
+  app.put('/users/:id/follow', {
+    schema: {
+      summary: 'Follow a sailor, or ask to if they approve followers',
+      params: idParamsSchema,
+      response: {200: followSchema},
     },
-    async ({viewer, params}) => ({
+    handler: async ({viewer, params}) => ({
       follow: await follow(db, viewer.id, params.id),
     }),
-  );
+  });
 
   const action = (
     method: 'PUT' | 'DELETE',

@@ -20,17 +20,14 @@ export const mediaRoutes: Routes = async app => {
     limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024},
   });
 
-  app.post(
-    '/media',
-    {
-      config: {...perMinute(120), describedBody: z.object({file: z.file()})},
-      schema: {
-        summary: 'Upload a photo, as the multipart field `file`',
-        consumes: ['multipart/form-data'],
-        response: {200: uploadedPhotoSchema},
-      },
+  app.post('/media', {
+    config: {...perMinute(120), describedBody: z.object({file: z.file()})},
+    schema: {
+      summary: 'Upload a photo, as the multipart field `file`',
+      consumes: ['multipart/form-data'],
+      response: {200: uploadedPhotoSchema},
     },
-    async request => {
+    handler: async request => {
       const lease = openLease();
       try {
         const upload = await receivePhoto(request, lease);
@@ -40,23 +37,20 @@ export const mediaRoutes: Routes = async app => {
         lease.release();
       }
     },
-  );
+  });
 
-  app.get(
-    '/media/:id.jpg',
-    {
-      config: {public: true},
-      schema: {
-        summary: 'A photo, by the signed link that another answer gave',
-        params: idParamsSchema,
-        querystring: z.object({
-          expires: z.coerce.number().default(0),
-          viewer: z.string().default(''),
-          signature: z.string().default(''),
-        }),
-      },
+  app.get('/media/:id.jpg', {
+    config: {public: true},
+    schema: {
+      summary: 'A photo, by the signed link that another answer gave',
+      params: idParamsSchema,
+      querystring: z.object({
+        expires: z.coerce.number().default(0),
+        viewer: z.string().default(''),
+        signature: z.string().default(''),
+      }),
     },
-    async ({params: {id}, query}, reply) => {
+    handler: async ({params: {id}, query}, reply) => {
       if (!isValidLink(ctx.sign, id, query)) {
         throw notFound();
       }
@@ -70,5 +64,5 @@ export const mediaRoutes: Routes = async app => {
         .header('cache-control', `private, max-age=${lifeS}`);
       return jpeg;
     },
-  );
+  });
 };

@@ -8,32 +8,26 @@ import {deleteAccount} from './deletion';
 import {exportAccount} from './export';
 
 export const personalDataRoutes: Routes = async app => {
-  app.delete(
-    '/me',
-    {
-      schema: {
-        summary: 'Delete my account and all that is mine, at once',
-        body: accountDeletionSchema,
-        response: {204: noContentSchema},
-      },
+  app.delete('/me', {
+    schema: {
+      summary: 'Delete my account and all that is mine, at once',
+      body: accountDeletionSchema,
+      response: {204: noContentSchema},
     },
-    async ({viewer, log}, reply) => {
+    handler: async ({viewer, log}, reply) => {
       await deleteAccount(app.ctx, viewer.id);
       // Housekeeping tries again, so the sailor need not wait for Apple.
       sendRevocations(app.ctx).catch(err => log.warn({err}, 'not_yet_revoked'));
       reply.code(204);
     },
-  );
+  });
 
-  app.get(
-    '/me/export',
-    {
-      config: perMinute(10),
-      schema: {
-        summary: 'Everything held on me, tracks aside',
-        response: {200: accountExportSchema},
-      },
+  app.get('/me/export', {
+    config: perMinute(10),
+    schema: {
+      summary: 'Everything held on me, tracks aside',
+      response: {200: accountExportSchema},
     },
-    ({viewer}) => exportAccount(app.ctx, viewer),
-  );
+    handler: ({viewer}) => exportAccount(app.ctx, viewer),
+  });
 };

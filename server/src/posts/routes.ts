@@ -39,28 +39,22 @@ export const postRoutes: Routes = async app => {
     return orNotFound((await toPosts(ctx, viewer, found))[0]);
   };
 
-  app.get(
-    '/feed',
-    {
-      schema: {
-        summary: 'My posts and those of the sailors I follow, newest first',
-        ...list,
-      },
+  app.get('/feed', {
+    schema: {
+      summary: 'My posts and those of the sailors I follow, newest first',
+      ...list,
     },
-    async ({viewer, query}) =>
+    handler: async ({viewer, query}) =>
       inFull(viewer, await feedPage(db, viewer.id, query.cursor)),
-  );
+  });
 
-  app.get(
-    '/users/:id/posts',
-    {
-      schema: {
-        summary: "A sailor's posts, newest first",
-        params: idParamsSchema,
-        ...list,
-      },
+  app.get('/users/:id/posts', {
+    schema: {
+      summary: "A sailor's posts, newest first",
+      params: idParamsSchema,
+      ...list,
     },
-    async ({viewer, params, query}) => {
+    handler: async ({viewer, params, query}) => {
       await requireVisibleUser(db, viewer.id, params.id);
       const posts = visiblePosts(db, viewer.id).where(
         'posts.userId',
@@ -72,38 +66,31 @@ export const postRoutes: Routes = async app => {
         await fetchPage(posts, {...NEWEST_FIRST, cursor: query.cursor}),
       );
     },
-  );
+  });
 
-  app.get(
-    '/posts/:id',
-    {schema: {summary: 'A post', ...one}},
-    ({viewer, params}) => findPost(viewer, params.id),
-  );
+  app.get('/posts/:id', {
+    schema: {summary: 'A post', ...one},
+    handler: ({viewer, params}) => findPost(viewer, params.id),
+  });
 
-  app.put(
-    '/posts/:id',
-    {
-      config: perMinute(120),
-      schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
-    },
-    async ({viewer, params, body}) => {
+  app.put('/posts/:id', {
+    config: perMinute(120),
+    schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
+    handler: async ({viewer, params, body}) => {
       await savePost(ctx, viewer.id, params.id, body);
       return findPost(viewer, params.id);
     },
-  );
+  });
 
-  app.delete(
-    '/posts/:id',
-    {
-      schema: {
-        summary: 'Delete my post',
-        params: idParamsSchema,
-        response: {204: noContentSchema},
-      },
+  app.delete('/posts/:id', {
+    schema: {
+      summary: 'Delete my post',
+      params: idParamsSchema,
+      response: {204: noContentSchema},
     },
-    async ({viewer, params}, reply) => {
+    handler: async ({viewer, params}, reply) => {
       await deletePost(ctx, viewer.id, params.id);
       reply.code(204);
     },
-  );
+  });
 };

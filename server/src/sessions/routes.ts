@@ -30,32 +30,26 @@ export const sessionRoutes: Routes = async app => {
   const signInByProvider = createProviderSignIn(ctx);
   await app.register(cookie);
 
-  app.get(
-    '/auth/options',
-    {
-      config,
-      schema: {
-        summary: 'The providers that are set up, and whether mail is',
-        response: {200: signInOptionsSchema},
-      },
+  app.get('/auth/options', {
+    config,
+    schema: {
+      summary: 'The providers that are set up, and whether mail is',
+      response: {200: signInOptionsSchema},
     },
-    async () => ({
+    handler: async () => ({
       providers: providersSetUp(ctx.config),
       mail: Boolean(ctx.config.mail.smtpUrl),
     }),
-  );
+  });
 
-  app.post(
-    '/auth/email',
-    {
-      config,
-      schema: {
-        summary: 'Sign in, or with `create` register, by email and password',
-        body: emailSignInSchema,
-        response: {200: sessionSchema},
-      },
+  app.post('/auth/email', {
+    config,
+    schema: {
+      summary: 'Sign in, or with `create` register, by email and password',
+      body: emailSignInSchema,
+      response: {200: sessionSchema},
     },
-    async ({body, ip}, reply) => {
+    handler: async ({body, ip}, reply) => {
       const userId = await signInByEmail(body, ip);
       return sessionReply(
         reply,
@@ -63,54 +57,45 @@ export const sessionRoutes: Routes = async app => {
         body.useCookie,
       );
     },
-  );
+  });
 
-  app.post(
-    '/auth/token',
-    {
-      config,
-      schema: {
-        summary:
-          'Sign in or register with a token from Apple, Google or Facebook',
-        body: providerSignInSchema,
-        response: {200: sessionSchema},
-      },
+  app.post('/auth/token', {
+    config,
+    schema: {
+      summary:
+        'Sign in or register with a token from Apple, Google or Facebook',
+      body: providerSignInSchema,
+      response: {200: sessionSchema},
     },
-    async ({body}, reply) => {
+    handler: async ({body}, reply) => {
       const tokens = await startSession(ctx, await signInByProvider(body));
       return sessionReply(reply, tokens, body.useCookie);
     },
-  );
+  });
 
-  app.post(
-    '/auth/refresh',
-    {
-      config,
-      schema: {
-        summary: 'Trade a refresh token for a new pair of tokens',
-        body: refreshSchema,
-        response: {200: sessionSchema},
-      },
+  app.post('/auth/refresh', {
+    config,
+    schema: {
+      summary: 'Trade a refresh token for a new pair of tokens',
+      body: refreshSchema,
+      response: {200: sessionSchema},
     },
-    async (request, reply) => {
+    handler: async (request, reply) => {
       const tokens = await refreshSession(ctx, refreshTokenOf(request));
       return sessionReply(reply, tokens, !request.body.refreshToken);
     },
-  );
+  });
 
-  app.post(
-    '/auth/sign-out',
-    {
-      config,
-      schema: {
-        summary: 'End the session of a refresh token',
-        body: refreshSchema,
-        response: {204: noContentSchema},
-      },
+  app.post('/auth/sign-out', {
+    config,
+    schema: {
+      summary: 'End the session of a refresh token',
+      body: refreshSchema,
+      response: {204: noContentSchema},
     },
-    async (request, reply) => {
+    handler: async (request, reply) => {
       await endSession(ctx, refreshTokenOf(request));
       reply.clearCookie(REFRESH_COOKIE, {path: COOKIE_PATH}).code(204);
     },
-  );
+  });
 };
