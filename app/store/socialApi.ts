@@ -2,6 +2,7 @@ import type {Boat} from '@sailtrack/core/api/boats';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {
+  BareProfile,
   ListedSailor,
   NewReport,
   Post,
@@ -29,10 +30,6 @@ const NOT_KEPT = {keepUnusedDataFor: 0};
 const POST_TAGS = ['Post', 'Relation', 'Sail', 'Me'] as const;
 const SAILOR_TAGS = ['Relation', 'Sail', 'Me'] as const;
 
-const profile = {
-  query: (id: string) => `/users/${id}`,
-  providesTags: SAILOR_TAGS,
-};
 const posts = {
   ...pagedBy((id: string) => ({url: `/users/${id}/posts`})),
   providesTags: POST_TAGS,
@@ -47,14 +44,25 @@ export const socialApi = api
         ...KEPT,
         providesTags: POST_TAGS,
       }),
-      ownProfile: build.query<Saved<Profile>, string>({...profile, ...KEPT}),
+      ownProfile: build.query<Saved<BareProfile>, string>({
+        query: id => `/users/${id}`,
+        ...KEPT,
+        providesTags: SAILOR_TAGS,
+      }),
       ownPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
         ...posts,
         ...KEPT,
       }),
-      sailorProfile: build.query<Saved<Profile>, string>({
-        ...profile,
+      sailorProfile: build.query<Saved<BareProfile>, string>({
+        query: id => ({url: `/users/${id}`, params: {seasons: false}}),
         ...NOT_KEPT,
+        providesTags: SAILOR_TAGS,
+      }),
+      // Apart from the profile, since after a change of zone the server has every sail to cut again.
+      sailorSeasons: build.query<Pick<Profile, 'seasons'>, string>({
+        query: id => ({url: `/users/${id}`, slow: true}),
+        ...NOT_KEPT,
+        providesTags: SAILOR_TAGS,
       }),
       sailorPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
         ...posts,
@@ -103,6 +111,7 @@ export const {
   useOwnProfileQuery,
   useOwnPostsInfiniteQuery,
   useSailorProfileQuery,
+  useSailorSeasonsQuery,
   useSailorPostsInfiniteQuery,
   useSailorSailsInfiniteQuery,
   useSailorBoatsQuery,

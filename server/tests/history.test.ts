@@ -29,6 +29,9 @@ test('after a change of zone a visitor waits for a page of sails, not for all, a
   await ok(sailor.patch('/me', {privacyCenter: BERTH, privacyRadiusM: 200}));
   const rebuilds = vi.spyOn(server.ctx.workers, 'run');
 
+  expect(await ok(visitor.get(`${profile}?seasons=false`))).not.toHaveProperty(
+    'season',
+  );
   const {items} = await ok(visitor.get(list));
   expect(rebuilds).toHaveBeenCalledTimes(items.length);
   expect(items.filter(({points}) => points! >= uncut.points!)).toEqual([]);

@@ -1,5 +1,5 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
-import type {Profile} from '@sailtrack/core/api/social';
+import type {BareProfile} from '@sailtrack/core/api/social';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useText} from '../../locale/text';
@@ -15,7 +15,7 @@ import {messages} from './messages';
 interface ProfileHeadProps {
   sailor: Sailor;
   /** Unset while it is not known. */
-  profile?: Profile;
+  profile?: BareProfile;
   /** The main button. */
   children?: ReactNode;
 }

@@ -1,4 +1,4 @@
-import type {Profile} from '@sailtrack/core/api/social';
+import type {BareProfile} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {BoatRow} from '../../components/boats/BoatRow';
 import {FollowButton} from '../../components/sailors/FollowButton';
@@ -9,7 +9,10 @@ import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useIsMe, useProfile} from '../../services/social';
-import {useSailorBoatsQuery} from '../../store/socialApi';
+import {
+  useSailorBoatsQuery,
+  useSailorSeasonsQuery,
+} from '../../store/socialApi';
 import {useMenu} from '../../ui/dialogs/useMenu';
 import {Section} from '../../ui/forms/Section';
 import {Loaded} from '../../ui/states/Loaded';
@@ -27,9 +30,10 @@ export const Sailor: FC<SailorProps> = ({userId}) => {
   const {remove, report, block} = useSailorActions();
   const isMe = useIsMe(userId);
   const query = useProfile(userId);
+  const totals = useSailorSeasonsQuery(userId);
   const boats = useSailorBoatsQuery(userId);
 
-  const openMenu = (sailor: Profile) =>
+  const openMenu = (sailor: BareProfile) =>
     showMenu(sailor.displayName, [
       ...(sailor.followsMe ? [remove(sailor)] : []),
       report(sailor),
@@ -52,11 +56,15 @@ export const Sailor: FC<SailorProps> = ({userId}) => {
       {profile => (
         <Activity
           userId={userId}
-          onRefresh={() => Promise.all([query.refetch(), boats.refetch()])}>
+          onRefresh={() =>
+            Promise.all([query.refetch(), totals.refetch(), boats.refetch()])
+          }>
           <ProfileHead sailor={profile} profile={profile}>
             {!isMe && <FollowButton sailor={profile} />}
           </ProfileHead>
-          <SeasonFigures seasons={profile.seasons} />
+          <Loaded query={totals}>
+            {({seasons}) => <SeasonFigures seasons={seasons} />}
+          </Loaded>
           {!!boats.data?.items.length && (
             <Section flush title={text(messages.boats)}>
               {boats.data.items.map(boat => (

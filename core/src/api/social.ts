@@ -41,6 +41,16 @@ export const profileSchema = listedSailorSchema.extend({
     .describe('Each year with a sail that the caller may see, newest first'),
 });
 export type Profile = z.infer<typeof profileSchema>;
+export type BareProfile = Omit<Profile, 'season' | 'seasons'>;
+
+export const profileQuerySchema = z.object({
+  seasons: z
+    .stringbool()
+    .default(true)
+    .describe(
+      '`false` leaves out the seasons, which can take a while after a change of zone',
+    ),
+});
 
 export const sailorSearchSchema = pageQuerySchema.extend({
   q: textSchema(MAX_NAME_LENGTH).default(''),

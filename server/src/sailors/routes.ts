@@ -5,13 +5,14 @@ import {
 } from '@sailtrack/core/api/common';
 import {
   listedSailorSchema,
+  profileQuerySchema,
   profileSchema,
   sailorSearchSchema,
 } from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
 import type {Routes} from '../http/types';
 import {listBlocked, listFollows, searchSailors} from './lists';
-import {findProfile} from './profile';
+import {findBareProfile, findProfile} from './profile';
 
 export const sailorRoutes: Routes = async app => {
   const {db} = app.ctx;
@@ -34,9 +35,15 @@ export const sailorRoutes: Routes = async app => {
     schema: {
       summary: "A sailor's profile, with totals of the sails that I may see",
       params: idParamsSchema,
-      response: {200: profileSchema},
+      querystring: profileQuerySchema,
+      response: {200: profileSchema.partial({season: true, seasons: true})},
     },
-    handler: ({viewer, params}) => findProfile(app.ctx, viewer, params.id),
+    handler: ({viewer, params, query}) =>
+      (query.seasons ? findProfile : findBareProfile)(
+        app.ctx,
+        viewer,
+        params.id,
+      ),
   });
 
   for (const [list, summary] of [
