@@ -1,3 +1,4 @@
+import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {narrowerOf, withoutZone, withZone} from '@sailtrack/core/privacy';
 import {ZONE_FIELD} from '../accounts/changeZone';
 import {lockUser, updateUser, withHomePort} from '../accounts/queries';
@@ -5,7 +6,7 @@ import {readZone, saveZones} from '../accounts/zones';
 import type {ChangeTimes} from '../changes';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {ApiError} from '../errors';
+import {ApiError, orNotFound} from '../errors';
 import {block} from '../follows/queries';
 import {deletePost} from '../posts/writes';
 import {isOnOthersBoat} from '../sails/boat';
@@ -15,13 +16,21 @@ import {readTies} from './ties';
 
 // Each step is safe to repeat, and undoes nothing that the owner has done since the restore.
 
-/** What was made after the backup is not here, and so shows nothing. */
-const unlessLost = (change: Promise<unknown>) =>
-  change.catch(error => {
-    if (!(error instanceof ApiError && error.code === 'not_found')) {
-      throw error;
-    }
-  });
+/** SQLite works on the main thread, so other requests get a turn between items. */
+const forEach = async <Item>(
+  items: Item[],
+  change: (item: Item) => Promise<unknown>,
+) => {
+  for (const item of items) {
+    await letOthersRun();
+    await change(item).catch(error => {
+      // What was made after the backup is not here, and so shows nothing.
+      if (!(error instanceof ApiError && error.code === 'not_found')) {
+        throw error;
+      }
+    });
+  }
+};
 
 const laterFields = (times: ChangeTimes, than: ChangeTimes) =>
   Object.keys(times).filter(field => times[field] > (than[field] ?? ''));
@@ -91,10 +100,7 @@ const putBackSail = async (
     .selectAll()
     .where('id', '=', id)
     .where('userId', '=', userId);
-  const before = await stored.executeTakeFirst();
-  if (!before) {
-    return;
-  }
+  const before = orNotFound(await stored.executeTakeFirst());
   for (const field of laterFields(
     changeTimes,
     JSON.parse(before.changeTimes),
@@ -145,26 +151,17 @@ export const putBack = async (
   restoredAt: string,
 ) => {
   const {db} = ctx;
-  // Before the zones, which past crew are to learn nothing of.
   const kept = new Set(checkpoint.ties);
-  for (const {key, since, end} of await readTies(ctx, userId)) {
-    if (since < restoredAt && !kept.has(key)) {
-      await unlessLost(end());
-    }
-  }
-  for (const id of checkpoint.blockedIds) {
-    await unlessLost(block(db, userId, id));
-  }
+  const ended = (await readTies(ctx, userId)).filter(
+    ({key, since}) => since < restoredAt && !kept.has(key),
+  );
+  // Before the zones, which past crew are to learn nothing of.
+  await forEach(ended, ({end}) => end());
+  await forEach(checkpoint.blockedIds, id => block(db, userId, id));
   await putBackZones(db, userId, checkpoint);
   await putBackProfile(ctx, userId, checkpoint);
-  for (const id of checkpoint.deletedSailIds) {
-    await unlessLost(deleteSail(db, userId, id));
-  }
-  for (const sail of checkpoint.sails) {
-    await putBackSail(db, userId, sail);
-  }
-  for (const id of checkpoint.deletedPostIds) {
-    await unlessLost(deletePost(ctx, userId, id));
-  }
+  await forEach(checkpoint.deletedSailIds, id => deleteSail(db, userId, id));
+  await forEach(checkpoint.sails, sail => putBackSail(db, userId, sail));
+  await forEach(checkpoint.deletedPostIds, id => deletePost(ctx, userId, id));
   await putBackPosts(db, userId, checkpoint);
 };
