@@ -24,7 +24,11 @@ export const loadCoast = async (serverUrl: string, tile: Tile) => {
   const url = urlOf(serverUrl, tile);
   const entry: Entry = kept.get(url) ?? {
     loading: axios.get<CoastTile>(url, {timeout: TIMEOUT_MS}).then(
-      ({data}) => void (entry.tile = data),
+      // A Wi-Fi login page would pass for open sea.
+      ({data}) =>
+        void (typeof data === 'object'
+          ? (entry.tile = data)
+          : kept.delete(url)),
       () => void kept.delete(url),
     ),
   };
