@@ -20,7 +20,7 @@ const PIECE_S = 10;
 /** Coming out of a tack and going into the next, the heading is the helm's doing. */
 const SETTLING_S = 20;
 /** A lift this soon after a reach or a start is a boat heading up, and a header this soon before a reach is one bearing away. */
-const OPEN_END_S = 120;
+const OPEN_END_S = 150;
 /** Any further below its usual beating angle, a boat is steering for a mark and not by the wind. */
 const CLOSE_HAULED_DEG = 12;
 /** A boat whose speed changes by this factor was getting going, stopping or becalmed. */

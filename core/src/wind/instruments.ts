@@ -19,6 +19,7 @@ const READING_S = 30;
 const MIN_READINGS = 4;
 /** A jammed vane makes the wind swing round with the boat, by all of each turn. */
 const MAX_SHARE_OF_TURN = 0.5;
+const MIN_TURN_DEG = 45;
 /** Badly set up, instruments are 20° out. Any further from a wind that the track settles, they are broken. */
 const BELIED_DEG = 50;
 const MIN_BELYING_TACKS = 4;
@@ -46,7 +47,8 @@ const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
   median(
     turns.flatMap(turn => {
       const deg = stepDeg(timeline, turn);
-      return deg === null ? [] : Math.abs(deg / wrap180(turn.angleDeg));
+      const turnedDeg = Math.abs(wrap180(turn.angleDeg));
+ return deg === null || turnedDeg < MIN_TURN_DEG ? [] : Math.abs(deg) / turnedDeg;
     }),
   ) > MAX_SHARE_OF_TURN;
 
