@@ -18,20 +18,27 @@ const PIECE_S = 10;
 /** Anything shorter is part of a manoeuvre. */
 const MIN_LEG_S = 40;
 
-const meanAngleDeg = (anglesDeg: Float64Array, {from, to}: Span) => {
+/** Over the distance sailed, so that time spent stopped head to wind makes no beat. */
+const meanAngleDeg = (
+  {anglesDeg, sogKn}: WindwardTimeline,
+  {from, to}: Span,
+) => {
   let sumDeg = 0;
+  let sumKn = 0;
   for (let i = from; i <= to; i++) {
-    sumDeg += anglesDeg[i] < 0 ? -anglesDeg[i] : anglesDeg[i];
+    sumDeg += sogKn[i] * (anglesDeg[i] < 0 ? -anglesDeg[i] : anglesDeg[i]);
+    sumKn += sogKn[i];
   }
-  return sumDeg / (to - from + 1);
+  return sumDeg / (sumKn || 1);
 };
 
 /** `null` when heading into the wind, which no boat does under sail. */
 export const pointOfSailIn = (
-  {anglesDeg, beatDeg, noGoDeg}: Sailing,
+  sailing: Sailing,
   span: Span,
 ): PointOfSail | null => {
-  const angleDeg = meanAngleDeg(anglesDeg, span);
+  const {beatDeg, noGoDeg} = sailing;
+  const angleDeg = meanAngleDeg(sailing, span);
   if (angleDeg < noGoDeg) {
     return null;
   }
@@ -89,7 +96,7 @@ export const measureLeg = (timeline: WindwardTimeline, leg: LegSpan): Leg => {
     durationS: secondsIn(timeline, leg),
     avgSogKn: rounded(meanOver(timeline.sogKn, own), 2),
     vmgKn: rounded(meanVmgKn(timeline, own), 2),
-    windAngleDeg: rounded(meanAngleDeg(timeline.anglesDeg, own), 1),
+    windAngleDeg: rounded(meanAngleDeg(timeline, own), 1),
     windKn: windKnOver(timeline, own),
     heelDeg: heelDegOver(timeline, own),
   };

@@ -19,8 +19,8 @@ const WINDOW_S = {near: 10, far: 110, least: 40};
 const PIECE_S = 10;
 /** Coming out of a tack and going into the next, the heading is the helm's doing. */
 const SETTLING_S = 20;
-/** A lift this soon after a reach or a start is a boat heading up, and a header this soon before a reach is one bearing away. */
-const OPEN_END_S = 150;
+/** A lift this soon after another point of sail is a boat still heading up, and a header this soon before one is a boat bearing away. */
+const OPEN_END_S = {upwind: 0, reach: 150, downwind: 120};
 /** Any further below its usual beating angle, a boat is steering for a mark and not by the wind. */
 const CLOSE_HAULED_DEG = 12;
 /** A boat whose speed changes by this factor was getting going, stopping or becalmed. */
@@ -145,10 +145,11 @@ export const findShifts = (
     if (leg.pointOfSail !== 'upwind') {
       return [];
     }
-    const isAtOpenEnd = (sample: number, lift: boolean) =>
-      legs[lift ? i - 1 : i + 1]?.pointOfSail !== 'upwind' &&
-      Math.abs(sample - (lift ? leg.from : leg.to)) <
-        stepsIn(sailing, OPEN_END_S);
+    const isAtOpenEnd = (sample: number, lift: boolean) => {
+      const beside = legs[lift ? i - 1 : i + 1]?.pointOfSail ?? 'reach';
+      const steps = lift ? sample - leg.from : leg.to - sample;
+      return steps * sailing.stepS < OPEN_END_S[beside];
+    };
 
     return changesOn(sailing, leg).flatMap(({sample, deltaDeg, windows}) => {
       const lift = isLift(leg, deltaDeg);

@@ -48,7 +48,9 @@ const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
     turns.flatMap(turn => {
       const deg = stepDeg(timeline, turn);
       const turnedDeg = Math.abs(wrap180(turn.angleDeg));
- return deg === null || turnedDeg < MIN_TURN_DEG ? [] : Math.abs(deg) / turnedDeg;
+      return deg === null || turnedDeg < MIN_TURN_DEG
+        ? []
+        : Math.abs(deg) / turnedDeg;
     }),
   ) > MAX_SHARE_OF_TURN;
 
