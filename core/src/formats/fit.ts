@@ -23,7 +23,8 @@ function* filesIn(chain: Uint8Array<ArrayBuffer>) {
     const present = rest.length - rest[0];
     const size = Math.min(header.getUint32(4, true) || present, present);
     header.setUint32(4, size, true);
-    const end = rest[0] + size + CHECKSUM_BYTES;
+    const dataEnd = rest[0] + size;
+    const end = dataEnd + (isFit(rest.subarray(dataEnd)) ? 0 : CHECKSUM_BYTES);
     yield rest.slice(0, end).buffer;
     rest = rest.subarray(end);
   }

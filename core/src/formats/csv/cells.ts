@@ -31,7 +31,9 @@ const countOf = (text: string): number => {
 
 /** A written time or a count since some epoch, in epoch milliseconds; else `NaN`. */
 export const timeOf = (text: string, monthFirst: boolean): number =>
-  countedTimeMs(countOf(text)) || writtenTimeMs(text, monthFirst);
+  // Most times have a colon, and finding that one is no number is slow.
+  (!text.includes(':') && countedTimeMs(countOf(text))) ||
+  writtenTimeMs(text, monthFirst);
 
 const MAX_SPREADSHEET_DAYS = 1e5;
 

@@ -1,3 +1,4 @@
+import {foldName} from '../../text';
 import {SECOND_MS} from '../../time';
 import {TrackFileError} from '../errors';
 import {createInstruments, type Instruments} from '../instruments/instruments';
@@ -31,6 +32,8 @@ export const createTableReader = (log: Log): Reader<string[]> => {
   const dater = createDater(log);
   const boats = new Map<string, {source: Source; instruments: Instruments}>();
   let boatName = '';
+  /** The same however her name is typed. */
+  let boatKey = '';
   let columns: Columns | null = null;
   let plainRow: ((row: string[]) => string[] | null) | null = null;
   let rowNumber = 0;
@@ -52,15 +55,19 @@ export const createTableReader = (log: Log): Reader<string[]> => {
 
   const boatOf = (row: string[], at: Columns) => {
     // A table may name a boat only on her first row. Expedition's other boats are already left out.
-    boatName = (!plainRow && row[at.boat]?.trim()) || boatName;
-    let boat = boats.get(boatName);
+    const named = !plainRow && row[at.boat]?.trim();
+    if (named && named !== boatName) {
+      boatName = named;
+      boatKey = foldName(named).replace(/[ !-/]/g, '');
+    }
+    let boat = boats.get(boatKey);
     if (!boat) {
       if (boats.size >= MAX_BOATS) {
         throw new TrackFileError('tooManyBoats', {maxBoats: MAX_BOATS});
       }
       const source = newSource({name: boatName || null, isBoat: !!boatName});
       boat = {source, instruments: createInstruments()};
-      boats.set(boatName, boat);
+      boats.set(boatKey, boat);
     }
     return boat;
   };

@@ -13,7 +13,12 @@ const MAX_NAME_LENGTH = 50;
 export const plainName = (name: string): string =>
   name.length > MAX_NAME_LENGTH
     ? ''
-    : foldName(name.replace(/^\s*[a-z]{3} - /i, '')).replace(/[^a-z\d]/g, '');
+    : foldName(
+        name.replace(
+          /^\s*[a-z]{3}(?: - | +(?=(?:speed|course) over|heading|true wind|apparent wind))/i,
+          '',
+        ),
+      ).replace(/[^a-z\d]/g, '');
 
 /** Each unit's spellings, and what one of it is in ours. */
 type Units = [string, number][];

@@ -124,6 +124,9 @@ export const withTrueNorth = (track: Track, fields: NorthClaim[]): Track => {
     headingDeg,
     windFromDeg: !wind?.statesNorth && (headingDeg || followsCompass),
   };
+  if (!Object.values(magnetic).some(Boolean)) {
+    return track;
+  }
   return track.map(segment => {
     const byDeg = variationOf(segment);
     return buildSegment(name =>

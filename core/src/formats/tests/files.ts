@@ -216,6 +216,7 @@ export const DEVICE_FILES: Record<
   VKX: vkxFile,
   CSV: csvFile,
   NMEA: nmeaFile,
-  'gzipped GPX': fixes => gzipSync(strToU8(gpxFile(fixes))),
-  'zipped CSV': fixes => zipSync({log: strToU8(csvFile(fixes))}),
+  'gzipped GPX': fixes => gzipSync(strToU8(gpxFile(fixes)), {mtime: 0}),
+  'zipped CSV': fixes =>
+    zipSync({log: strToU8(csvFile(fixes))}, {mtime: '2025-06-14'}),
 };

@@ -129,7 +129,10 @@ describe('several boats', () => {
       'GPX tracks': gpx(trk('Ana', fixes), trk('Bora', rival)),
       'a table’s boat column': [
         'Boat,time,lat,lon',
-        ...fixes.flatMap((fix, i) => [row('Ana', fix), row('Bora', rival[i])]),
+        ...fixes.flatMap((fix, i) => [
+          row(i < 50 ? 'Ana' : 'ANA ', fix),
+          row('Bora', rival[i]),
+        ]),
       ].join('\n'),
       'KML folders': kmlFile({Ana: fixes, Bora: rival}),
     }),

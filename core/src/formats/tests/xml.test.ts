@@ -148,8 +148,10 @@ describe('KML', () => {
     expectSamePlaces(fixesOf(outings[0].track));
   });
 
-  test('places and lines with no times are a plan', async () => {
+  test('places alone are a plan, and a line has no times', async () => {
     expect(await refusalOf(`<kml>${mark}</kml>`)).toEqual({code: 'routeOnly'});
+    const line = mark.replaceAll('Point', 'LineString');
+    expect(await refusalOf(`<kml>${line}</kml>`)).toEqual({code: 'noTimes'});
   });
 });
 

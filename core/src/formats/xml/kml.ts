@@ -35,7 +35,7 @@ export const kmlDialect = (log: Log): XmlDialect => {
 
   return {
     format: 'KML',
-    plans: ['point', 'linestring'],
+    plans: ['point'],
     open: name => {
       if (name === 'folder') {
         folders.push(newSource({title}));
@@ -58,6 +58,9 @@ export const kmlDialect = (log: Log): XmlDialect => {
         (name === 'coordinates' && parent === 'point')
       ) {
         places.push(text);
+      } else if (name === 'coordinates' && parent === 'linestring') {
+        // Its first point stands for a line that has no times.
+        log.add(fixOf(text, NaN));
       } else if (name === 'track') {
         addFixes();
       } else if (name === 'placemark' && times.length > 0 && !hasTracks) {

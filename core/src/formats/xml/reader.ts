@@ -16,7 +16,7 @@ const DIALECTS = new Map([
 const MAX_DEPTH = 500;
 const MAX_CACHED_NAMES = 1000;
 /** A bare ampersand, or chance markup in garbage, would have the parser swallow what follows. */
-const STRAY_MARK = /&(?!#?\w{1,10};)|<(?=\?|!(?!--|\[CDATA\[|DOCTYPE))/g;
+const STRAY_MARK = /&(?!#?\w{1,10};)|<\?|<!(?!--|\[CDATA\[|DOCTYPE)/g;
 const CUT_MARK = /(?:&#?\w{0,10}|<(?:!.{0,6})?)$/;
 
 /** Carries on past every fault, without the cost of describing it. */
@@ -85,7 +85,9 @@ export const createXmlReader = (log: Log): Reader<string> => {
       parser.write(
         whole
           .slice(0, whole.length - held.length)
-          .replace(STRAY_MARK, mark => (mark === '&' ? '&amp;' : '&lt;')),
+          .replace(STRAY_MARK, mark =>
+            mark === '&' ? '&amp;' : `&lt;${mark[1]}`,
+          ),
       );
     },
     end: () => {
