@@ -10,7 +10,7 @@ import {notBlocked} from '../access';
 import {newerChanges} from '../changes';
 import {type Db, lockRows} from '../database';
 import {toFlag} from '../database/columns';
-import {ApiError, notFound, orNotFound} from '../errors';
+import {ApiError, orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 
 // The routes have already checked that the caller is aboard.
@@ -100,12 +100,14 @@ export const tickItem = (
   tick: ChecklistTick,
 ) =>
   db.transaction().execute(async trx => {
-    const item = await trx
-      .selectFrom('checklistItems')
-      .select('changeTimes')
-      .where(({and}) => and(key))
-      .$call(lockRows(trx))
-      .executeTakeFirstOrThrow(notFound);
+    const item = orNotFound(
+      await trx
+        .selectFrom('checklistItems')
+        .select('changeTimes')
+        .where(({and}) => and(key))
+        .$call(lockRows(trx))
+        .executeTakeFirst(),
+    );
     const {changes, changeTimes} = newerChanges(item.changeTimes, tick);
     if (changes.done !== undefined) {
       await trx

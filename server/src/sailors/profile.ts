@@ -2,7 +2,7 @@ import type {BareProfile, Profile} from '@sailtrack/core/api/social';
 import {emptySeason} from '@sailtrack/core/summary';
 import {followedBy} from '../access';
 import type {Context} from '../context';
-import {notFound} from '../errors';
+import {orNotFound} from '../errors';
 import type {Viewer} from '../http/types';
 import {seasonsSeenBy} from '../sails/seasons';
 import {countFollows, toListedSailor, visibleSailors} from './lists';
@@ -12,9 +12,11 @@ export const findBareProfile = async (
   viewer: Viewer,
   id: string,
 ): Promise<BareProfile> => {
-  const user = await visibleSailors(db, viewer.id)
-    .where('users.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const user = orNotFound(
+    await visibleSailors(db, viewer.id)
+      .where('users.id', '=', id)
+      .executeTakeFirst(),
+  );
   const [followsMe, followerCount, followingCount] = await Promise.all([
     db
       .selectFrom('users')
