@@ -5,7 +5,7 @@ export interface ScreenEntry {
   view: FC<never>;
   /** Its address under /app/ and sailtrack://. Each `:name`, and any query, becomes a prop. */
   path?: string;
-  /** The tab that a link to it opens in. */
+  /** The tab that a link to it opens in, if not Sail. */
   tab?: TabId;
   /** Covers the tabs, as forms do. */
   modal?: true;

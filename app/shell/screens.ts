@@ -51,6 +51,10 @@ import {SignIn} from '../views/sign-in/SignIn';
 import {StartAssistant} from '../views/start-assistant/StartAssistant';
 import {UpdateNeeded} from '../views/update-needed/UpdateNeeded';
 
+// These two tabs have nothing for a guest.
+const inFeed = {tab: 'feed', needsAccount: true} as const;
+const inClubs = {tab: 'clubs', needsAccount: true} as const;
+
 export const screens = {
   Disclaimer: {view: Disclaimer},
   UpdateNeeded: {view: UpdateNeeded},
@@ -64,20 +68,10 @@ export const screens = {
     beforeSignIn: true,
   },
 
-  Record: {view: RecordView, path: 'sail', tab: 'sail', ownInstruments: true},
+  Record: {view: RecordView, path: 'sail', ownInstruments: true},
   SaveSail: {view: SaveSail, modal: true, ownInstruments: true},
-  SailDetail: {
-    view: SailDetail,
-    path: 'sails/:sailId',
-    tab: 'sail',
-    wide: true,
-  },
-  SailReplay: {
-    view: SailReplay,
-    path: 'sails/:sailId/replay',
-    tab: 'sail',
-    wide: true,
-  },
+  SailDetail: {view: SailDetail, path: 'sails/:sailId', wide: true},
+  SailReplay: {view: SailReplay, path: 'sails/:sailId/replay', wide: true},
   SharePhoto: {view: SharePhoto, modal: true},
   EditSail: {view: EditSail, modal: true},
   EditStart: {view: EditStart, modal: true, wide: true},
@@ -94,25 +88,15 @@ export const screens = {
   ChartAreas: {view: ChartAreas},
   StartAssistant: {view: StartAssistant, ownInstruments: true},
 
-  Feed: {view: Feed, path: 'feed', tab: 'feed', needsAccount: true},
+  Feed: {view: Feed, path: 'feed', ...inFeed},
   Compose: {view: Compose, modal: true, needsAccount: true},
   PhotoViewer: {view: PhotoViewer, modal: true, wide: true},
-  SailorSearch: {
-    view: SailorSearch,
-    path: 'sailors',
-    tab: 'feed',
-    needsAccount: true,
-  },
-  Sailor: {
-    view: Sailor,
-    path: 'sailors/:userId',
-    tab: 'feed',
-    needsAccount: true,
-  },
+  SailorSearch: {view: SailorSearch, path: 'sailors', ...inFeed},
+  Sailor: {view: Sailor, path: 'sailors/:userId', ...inFeed},
   SailorList: {view: SailorList, needsAccount: true},
   Report: {view: Report, modal: true, needsAccount: true},
 
-  Clubs: {view: Clubs, path: 'clubs', tab: 'clubs', needsAccount: true},
+  Clubs: {view: Clubs, path: 'clubs', ...inClubs},
 
   Profile: {view: Profile, path: 'profile', tab: 'profile'},
   EditProfile: {view: EditProfile, modal: true, needsAccount: true},
@@ -137,41 +121,29 @@ export const screens = {
   PrivacyZones: {view: PrivacyZones, tab: 'profile', needsAccount: true},
   PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},
 
-  Club: {view: Club, path: 'clubs/:clubId', tab: 'clubs', needsAccount: true},
+  Club: {view: Club, path: 'clubs/:clubId', ...inClubs},
   NewClub: {view: NewClub, modal: true},
   ClubAdmins: {view: ClubAdmins, needsAccount: true},
   AddAdmin: {view: AddAdmin, needsAccount: true},
-  Event: {
-    view: Event,
-    path: 'events/:eventId',
-    tab: 'clubs',
-    needsAccount: true,
-  },
+  Event: {view: Event, path: 'events/:eventId', ...inClubs},
   EditEvent: {view: EditEvent, modal: true},
   CourseEditor: {view: CourseEditor, modal: true},
   Registrations: {view: Registrations, needsAccount: true},
   RaceControl: {view: RaceControl, needsAccount: true},
   NewGun: {view: NewGun, modal: true},
-  Results: {
-    view: Results,
-    path: 'events/:eventId/results',
-    tab: 'clubs',
-    needsAccount: true,
-  },
+  Results: {view: Results, path: 'events/:eventId/results', ...inClubs},
   EditResults: {view: EditResults, modal: true},
   LiveRace: {
     view: LiveRace,
     path: 'events/:eventId/live',
-    tab: 'clubs',
     wide: true,
-    needsAccount: true,
+    ...inClubs,
   },
   FleetReplay: {
     view: FleetReplay,
     path: 'events/:eventId/replay',
-    tab: 'clubs',
     wide: true,
-    needsAccount: true,
+    ...inClubs,
   },
 } satisfies Record<string, ScreenEntry>;
 

@@ -33,6 +33,8 @@ interface ButtonProps {
   large?: boolean;
   /** For a row, where words have little room. */
   compact?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -52,6 +54,7 @@ const sheet = StyleSheet.create({
   edged: {borderWidth: 1},
   large: {minHeight: 68},
   compact: {paddingHorizontal: 10, gap: 4},
+  grow: {flex: 1},
   label: {flexShrink: 1},
   compactLabel: {fontSize: 14, lineHeight: 18},
   largeLabel: {fontSize: 20, lineHeight: 26},
@@ -64,6 +67,7 @@ export const Button: FC<ButtonProps> = ({
   icon,
   large,
   compact,
+  grow,
   busy,
   disabled,
   style,
@@ -80,6 +84,7 @@ export const Button: FC<ButtonProps> = ({
         sheet.button,
         large && sheet.large,
         compact && sheet.compact,
+        grow && sheet.grow,
         edge && [sheet.edged, {borderColor: colors[edge]}],
         fill && {backgroundColor: colors[fill]},
         style,

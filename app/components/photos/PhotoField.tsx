@@ -1,6 +1,6 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {pickPhotos} from '../../device/photos';
 import {useText} from '../../locale/text';
 import {Button} from '../../ui/Button';
@@ -15,8 +15,6 @@ interface PhotoFieldProps {
   frame: StyleProp<ViewStyle>;
 }
 
-const sheet = StyleSheet.create({pick: {flex: 1}});
-
 /** Picks the form's `photoUrl`. */
 export const PhotoField: FC<PhotoFieldProps> = ({frame}) => {
   const text = useText();
@@ -30,11 +28,11 @@ export const PhotoField: FC<PhotoFieldProps> = ({frame}) => {
       )}
       <Row gap={8}>
         <Button
+          grow
           variant="secondary"
           icon="image-plus-outline"
           label={text(value ? messages.change : messages.add)}
           onPress={pick}
-          style={sheet.pick}
         />
         {!!value && (
           <IconButton

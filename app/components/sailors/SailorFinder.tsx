@@ -1,5 +1,5 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
-import {type FC, type ReactElement, useState} from 'react';
+import {type FC, type ReactNode, useState} from 'react';
 import {useText} from '../../locale/text';
 import {selectShownSailors} from '../../services/social';
 import {useSailorSearchInfiniteQuery} from '../../store/socialApi';
@@ -9,13 +9,15 @@ import {SearchBox} from '../../ui/forms/SearchBox';
 import {List} from '../../ui/lists/List';
 import {useSettled} from '../../ui/useSettled';
 import {messages} from './messages';
+import {SailorRow} from './SailorRow';
 
 interface SailorFinderProps {
-  renderSailor: (sailor: ListedSailor) => ReactElement;
+  /** The control beside each sailor. */
+  children: (sailor: ListedSailor) => ReactNode;
 }
 
 /** A search box over the sailors that it finds. */
-export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
+export const SailorFinder: FC<SailorFinderProps> = ({children}) => {
   const text = useText();
   const [typed, setTyped] = useState('');
   const name = useSettled(typed.trim());
@@ -35,7 +37,9 @@ export const SailorFinder: FC<SailorFinderProps> = ({renderSailor}) => {
         {...list}
         // What an earlier search found must not pass for the answer to one that failed.
         items={list.error ? undefined : found}
-        renderItem={({item}) => renderSailor(item)}
+        renderItem={({item}) => (
+          <SailorRow sailor={item}>{children(item)}</SailorRow>
+        )}
         empty={{
           icon: 'account-search-outline',
           text: text(

@@ -18,9 +18,6 @@ const useSheet = themedSheet(({colors}) => ({
   },
 }));
 
-/** Give each button this style, so that they share the bar equally. */
-export const {barButton} = StyleSheet.create({barButton: {flex: 1}});
-
 /** The buttons that stay at the foot of a screen. */
 export const ActionBar: FC<ActionBarProps> = ({children}) => (
   <View style={useSheet().bar}>{children}</View>

@@ -16,7 +16,7 @@ import {Button} from '../Button';
 import {useDialogs} from '../dialogs/useDialogs';
 import {Notice} from '../Notice';
 import {Page} from '../Page';
-import {ActionBar, barButton} from './ActionBar';
+import {ActionBar} from './ActionBar';
 import {messages} from './messages';
 
 interface FormProps<Values> {
@@ -78,17 +78,17 @@ export const Form = <Values extends FormikValues>({
       {!!form.status && <Notice tone="error" text={form.status} />}
       <ActionBar>
         <Button
+          grow
           variant="secondary"
           label={text(common.cancel)}
           onPress={cancel}
-          style={barButton}
         />
         <Button
+          grow
           variant={danger ? 'danger' : 'primary'}
           label={submitLabel ?? text(common.save)}
           busy={form.isSubmitting}
           onPress={form.submitForm}
-          style={barButton}
         />
       </ActionBar>
     </FormikProvider>

@@ -3,7 +3,7 @@ import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {Button} from '../Button';
-import {ActionBar, barButton} from './ActionBar';
+import {ActionBar} from './ActionBar';
 
 interface PickerBarProps {
   onPick: () => void;
@@ -21,16 +21,16 @@ export const PickerBar: FC<PickerBarProps> = ({onPick, disabled}) => {
   return (
     <ActionBar>
       <Button
+        grow
         variant="secondary"
         label={text(common.cancel)}
         onPress={close}
-        style={barButton}
       />
       <Button
+        grow
         label={text(common.ok)}
         disabled={disabled}
         onPress={accept}
-        style={barButton}
       />
     </ActionBar>
   );

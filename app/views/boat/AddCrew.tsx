@@ -1,6 +1,5 @@
 import type {FC} from 'react';
 import {SailorFinder} from '../../components/sailors/SailorFinder';
-import {SailorRow} from '../../components/sailors/SailorRow';
 import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useChangeCrewMutation, useCrewQuery} from '../../store/boatsApi';
@@ -21,21 +20,19 @@ export const AddCrew: FC<AddCrewProps> = ({boatId}) => {
   const add = (userId: string) =>
     changeCrew({boatId, userId, aboard: true}).unwrap().catch(showError);
   return (
-    <SailorFinder
-      renderSailor={sailor => (
-        <SailorRow sailor={sailor}>
-          {crew?.some(({id}) => id === sailor.id) ? (
-            <Chip icon="check" label={text(messages['crew.aboard'])} />
-          ) : (
-            <Button
-              compact
-              variant="secondary"
-              label={text(messages['crew.addThis'])}
-              onPress={() => add(sailor.id)}
-            />
-          )}
-        </SailorRow>
-      )}
-    />
+    <SailorFinder>
+      {sailor =>
+        crew?.some(({id}) => id === sailor.id) ? (
+          <Chip icon="check" label={text(messages['crew.aboard'])} />
+        ) : (
+          <Button
+            compact
+            variant="secondary"
+            label={text(messages['crew.addThis'])}
+            onPress={() => add(sailor.id)}
+          />
+        )
+      }
+    </SailorFinder>
   );
 };

@@ -1,6 +1,5 @@
 import type {FC} from 'react';
 import {SailorFinder} from '../../components/sailors/SailorFinder';
-import {SailorRow} from '../../components/sailors/SailorRow';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
@@ -18,23 +17,19 @@ export const AddAdmin: FC<AddAdminProps> = ({clubId}) => {
   const {close} = useNavigation();
   const [setAdmin, {isLoading}] = useSetAdminMutation();
   useTopBar(text(messages.addAdmin));
+  const add = (userId: string) =>
+    setAdmin({clubId, userId, isAdmin: true}).unwrap().then(close, showError);
   return (
-    <SailorFinder
-      renderSailor={sailor => (
-        <SailorRow sailor={sailor}>
-          <Button
-            compact
-            variant="secondary"
-            disabled={isLoading}
-            label={text(messages.makeAdmin)}
-            onPress={() =>
-              setAdmin({clubId, userId: sailor.id, isAdmin: true})
-                .unwrap()
-                .then(close, showError)
-            }
-          />
-        </SailorRow>
+    <SailorFinder>
+      {({id}) => (
+        <Button
+          compact
+          variant="secondary"
+          disabled={isLoading}
+          label={text(messages.makeAdmin)}
+          onPress={() => add(id)}
+        />
       )}
-    />
+    </SailorFinder>
   );
 };

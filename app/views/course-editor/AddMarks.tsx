@@ -4,7 +4,6 @@ import {isComplete} from '../../components/race/courseParts';
 import {useText} from '../../locale/text';
 import {Button} from '../../ui/Button';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
-import {barButton} from '../../ui/forms/ActionBar';
 import {Row} from '../../ui/Layout';
 import {type Draft, withMark} from './draft';
 import {messages} from './messages';
@@ -28,7 +27,7 @@ export const AddMarks: FC<AddMarksProps> = ({draft, onChange}) => {
     variant: 'plain',
     compact: true,
     disabled: isFull,
-    style: barButton,
+    grow: true,
   } as const;
 
   const roundAgain = async () => {

@@ -2,7 +2,6 @@ import type {FC} from 'react';
 import {useText} from '../../locale/text';
 import {GUTTER, themedSheet} from '../../theme';
 import {Button} from '../../ui/Button';
-import {barButton} from '../../ui/forms/ActionBar';
 import {IconButton} from '../../ui/IconButton';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
@@ -43,6 +42,7 @@ export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
         {part.buoys.map((buoy, end) => (
           <Button
             key={end}
+            grow
             compact
             variant={
               draft.slot?.[0] === index && draft.slot[1] === end
@@ -52,7 +52,6 @@ export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
             icon={buoy ? undefined : 'plus'}
             label={buoyName(text, part, end)}
             onPress={() => onChange({...draft, slot: [index, end]})}
-            style={barButton}
           />
         ))}
         <Row gap={0}>

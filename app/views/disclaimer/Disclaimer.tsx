@@ -6,7 +6,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {disclaimerAccepted} from '../../store/settings';
 import {useStoreDispatch} from '../../store/store';
 import {Button} from '../../ui/Button';
-import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {ActionBar} from '../../ui/forms/ActionBar';
 import {Section} from '../../ui/forms/Section';
 import {Logo} from '../../ui/icons/Logo';
 import {Column} from '../../ui/Layout';
@@ -37,9 +37,9 @@ export const Disclaimer: FC = () => {
       </Page>
       <ActionBar>
         <Button
+          grow
           label={text(messages.accept)}
           onPress={() => dispatch(disclaimerAccepted())}
-          style={barButton}
         />
       </ActionBar>
     </>

@@ -6,7 +6,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {selectSignedIn} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {Button} from '../../ui/Button';
-import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {ActionBar} from '../../ui/forms/ActionBar';
 import {Column} from '../../ui/Layout';
 import {Notice} from '../../ui/Notice';
 import {Page} from '../../ui/Page';
@@ -46,11 +46,7 @@ export const Export: FC = () => {
       )}
       {!!error && <Notice tone="error" text={errorText(error)} />}
       <ActionBar>
-        <Button
-          {...action}
-          variant={progress ? 'secondary' : 'primary'}
-          style={barButton}
-        />
+        <Button grow {...action} variant={progress ? 'secondary' : 'primary'} />
       </ActionBar>
     </>
   );

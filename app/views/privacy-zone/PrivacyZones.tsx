@@ -10,7 +10,7 @@ import {useTopBar} from '../../navigation/useTopBar';
 import {selectZones} from '../../services/session';
 import {useStoreState} from '../../store/store';
 import {Button} from '../../ui/Button';
-import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {ActionBar} from '../../ui/forms/ActionBar';
 import {Column} from '../../ui/Layout';
 import {ListRow} from '../../ui/lists/ListRow';
 import {SwipeRow} from '../../ui/lists/SwipeRow';
@@ -74,11 +74,11 @@ export const PrivacyZones: FC = () => {
       </Page>
       <ActionBar>
         <Button
+          grow
           icon="plus"
           label={text(messages.add)}
           disabled={isFull}
           onPress={() => open('PrivacyZone')}
-          style={barButton}
         />
       </ActionBar>
     </>

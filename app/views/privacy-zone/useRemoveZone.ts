@@ -2,7 +2,6 @@ import {HOME_ZONE_ID, type Zone} from '@sailtrack/core/privacy';
 import {translate, useText} from '../../locale/text';
 import {deleteZone} from '../../services/session';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
-import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 export const zoneTitle = ({id, name}: Pick<Zone, 'id' | 'name'>): string =>
@@ -13,12 +12,12 @@ export const zoneTitle = ({id, name}: Pick<Zone, 'id' | 'name'>): string =>
 /** Asks first. */
 export const useRemoveZone = () => {
   const text = useText();
-  const {confirm} = useDialogs();
-  return async (zone: Zone, onRemoved?: () => void) =>
-    (await confirm({
+  const {askBefore} = useDialogs();
+  return (zone: Zone, onRemoved?: () => void) =>
+    askBefore(() => deleteZone(zone.id).then(onRemoved), {
       title: text(messages['remove.title'], {name: zoneTitle(zone)}),
       message: text(messages['remove.message']),
       confirmLabel: text(messages['remove.confirm']),
       danger: true,
-    })) && deleteZone(zone.id).then(onRemoved, showError);
+    });
 };

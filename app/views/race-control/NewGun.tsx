@@ -6,7 +6,6 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useUpdateEventMutation} from '../../store/eventsApi';
 import {Button} from '../../ui/Button';
-import {barButton} from '../../ui/forms/ActionBar';
 import {Field} from '../../ui/forms/Field';
 import {Form} from '../../ui/forms/Form';
 import {
@@ -51,12 +50,12 @@ export const NewGun: FC<NewGunProps> = ({event}) => {
               {SIGNALS_MIN.map(minutes => (
                 <Button
                   key={minutes}
+                  grow
                   variant="secondary"
                   label={text(messages.inMinutes, {minutes})}
                   onPress={() =>
                     setValues(momentValues(Date.now() + minutes * MINUTE_MS))
                   }
-                  style={barButton}
                 />
               ))}
             </Row>

@@ -14,7 +14,7 @@ import {
 import {selectRecording} from '../../store/recording';
 import {useStoreState} from '../../store/store';
 import {Button} from '../../ui/Button';
-import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {ActionBar} from '../../ui/forms/ActionBar';
 import {Notice} from '../../ui/Notice';
 import {Page} from '../../ui/Page';
 import {showToast} from '../../ui/Toast';
@@ -64,39 +64,39 @@ export const UnderWay: FC = () => {
       <ActionBar>
         {status === 'recording' ? (
           <Button
+            grow
             large
             variant="secondary"
             icon="pause"
             label={text(messages.pause)}
             onPress={pauseRecording}
-            style={barButton}
           />
         ) : (
           <Button
+            grow
             large
             variant={status === 'paused' ? 'primary' : 'secondary'}
             icon="play"
             label={text(messages.resume)}
             onPress={resumeRecording}
-            style={barButton}
           />
         )}
         {status === 'stopped' ? (
           <Button
+            grow
             large
             icon="check"
             label={text(common.save)}
             onPress={() => open('SaveSail')}
-            style={barButton}
           />
         ) : (
           <Button
+            grow
             large
             variant="danger"
             icon="stop"
             label={text(messages.stop)}
             onPress={finish}
-            style={barButton}
           />
         )}
       </ActionBar>

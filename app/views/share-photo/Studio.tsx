@@ -6,7 +6,7 @@ import {saveImage, shareFile} from '../../device/share';
 import {useText} from '../../locale/text';
 import {themedSheet} from '../../theme';
 import {Button} from '../../ui/Button';
-import {ActionBar, barButton} from '../../ui/forms/ActionBar';
+import {ActionBar} from '../../ui/forms/ActionBar';
 import {Column} from '../../ui/Layout';
 import {Page} from '../../ui/Page';
 import {showError, showToast} from '../../ui/Toast';
@@ -102,17 +102,17 @@ export const Studio: FC<StudioProps> = ({sail, children}) => {
       </Column>
       <ActionBar>
         <Button
+          grow
           variant="secondary"
           icon="download"
           label={text(messages.save)}
           onPress={() => save().catch(showError)}
-          style={barButton}
         />
         <Button
+          grow
           icon="share-variant-outline"
           label={text(messages.share)}
           onPress={() => share().catch(showError)}
-          style={barButton}
         />
       </ActionBar>
     </>
