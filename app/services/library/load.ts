@@ -1,6 +1,7 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {Track} from '@sailtrack/core/track';
+import isEqual from 'lodash/isEqual';
 import {
   type Account,
   assertConfirmed,
@@ -80,8 +81,12 @@ export const loadFromServer = async (
   account: Account,
   id: string,
   asOthers: boolean,
+  former?: LoadedSail,
 ): Promise<LoadedSail> => {
   const received = await downloadSail(account, id, asOthers);
+  if (former && isEqual(received, former.received)) {
+    return former;
+  }
   const {track} = received;
   if (received.userId === account.userId && !asOthers) {
     // Mine, from another phone, and not yet listed on this one.

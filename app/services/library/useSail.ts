@@ -1,7 +1,7 @@
 import type {Sail} from '@sailtrack/core/api/sails';
 import {shiftEdits} from '@sailtrack/core/track';
-import {useCallback, useEffect, useMemo, useState} from 'react';
-import {type Failure, FailureError, failureOf} from '../../client';
+import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {type Failure, FailureError, failureOf, isGone} from '../../client';
 import {type SailEntry, sailRecords} from '../../store/sails';
 import {selectAccount} from '../../store/session';
 import {store, useStoreState} from '../../store/store';
@@ -39,11 +39,16 @@ export const useSail = (id: string, {asOthers = false} = {}) => {
   const key = JSON.stringify([account.folder, id, asOthers]);
   const edits = entry && JSON.stringify(editsOf(entry));
 
+  const {loaded, error = null} =
+    outcome?.key === key ? outcome : ({} as Partial<Outcome>);
+  const shown = useEffectEvent(() => loaded);
+
   useEffect(() => {
     if (!ready) {
       return;
     }
     let wanted = true;
+    const former = shown();
     const load = async () => {
       const mine = !asOthers && selectMySail(store.getState(), id);
       if (selectIsDeleted(store.getState(), id)) {
@@ -51,21 +56,22 @@ export const useSail = (id: string, {asOthers = false} = {}) => {
       }
       return mine
         ? loadMySail(account, mine)
-        : loadFromServer(account, id, asOthers);
+        : loadFromServer(account, id, asOthers, former);
     };
     load().then(
-      loaded => wanted && setOutcome({key, loaded}),
-      error => wanted && setOutcome({key, error: failureOf(error)}),
+      fresh => wanted && setOutcome({key, loaded: fresh}),
+      // Out of reach, a sail that is open stays so.
+      thrown =>
+        wanted &&
+        (!former?.received || isGone(thrown)) &&
+        setOutcome({key, error: failureOf(thrown)}),
     );
     return () => {
       wanted = false;
     };
   }, [account, asOthers, edits, id, key, ready, reloads]);
 
-  const {loaded, error = null} =
-    outcome?.key === key ? outcome : ({} as Partial<Outcome>);
-
-  useRecheck(() => error && reload());
+  useRecheck(() => (error || !entry) && reload());
 
   const sail: SailEntry | Sail | null = entry ?? loaded?.received ?? null;
   return {
