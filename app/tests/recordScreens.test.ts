@@ -40,7 +40,7 @@ const launch = async () => {
         () => void fireEvent.changeText(visible().getByLabelText(label), text),
       ),
     sails: () =>
-      require('../store/sails').selectMySails(
+      require('../services/library').selectMySails(
         require('../store/store').store.getState(),
       ),
   };

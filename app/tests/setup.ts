@@ -43,5 +43,7 @@ console.warn = (...args) =>
   /^\[(remx\]|RNN error\] Merge options)/.test(args[0]) || warn(...args);
 
 afterAll(() => {
+  // A frame asked for as the app dies would come after Jest has left.
+  globalThis.requestAnimationFrame = () => 0;
   switchPhone();
 });
