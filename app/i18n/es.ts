@@ -608,6 +608,35 @@ export const es = {
     'Todas las navegaciones que has compartido mostrarán exactamente por dónde pasaron allí.',
   'privacy.remove.confirm': 'Quitar',
 
+  'privacyStatus.title': 'Lo que ven los demás',
+  'privacyStatus.empty':
+    'No hay nada pendiente. El servidor tiene todos tus cambios de privacidad.',
+  'privacyStatus.waiting': 'Aún sin efecto',
+  'privacyStatus.change.block': 'Bloquear',
+  'privacyStatus.change.unblock': 'Desbloquear',
+  'privacyStatus.change.approve': 'Aprobar a un seguidor',
+  'privacyStatus.change.remove': 'Quitar a un seguidor',
+  'privacyStatus.change.approval': 'Cambiar la aprobación de nuevos seguidores',
+  'privacyStatus.change.zone': 'Fijar una zona de privacidad',
+  'privacyStatus.change.zoneDeletion': 'Quitar una zona de privacidad',
+  'privacyStatus.change.visibility': 'Cambiar quién ve una navegación',
+  'privacyStatus.change.trim': 'Recortar una navegación',
+  'privacyStatus.change.sailDeletion': 'Eliminar una navegación',
+  'privacyStatus.change.postVisibility': 'Cambiar quién ve una publicación',
+  'privacyStatus.change.postDeletion': 'Eliminar una publicación',
+  'privacyStatus.held': 'Oculto desde una restauración',
+  'privacyStatus.held.body':
+    'El servidor ha vuelto a como estaba el {backedUpAt, date, medium} ({backedUpAt, time, short}). Lo que ocultaste, eliminaste o bloqueaste después puede haber vuelto. Revisa lo siguiente y vuelve a mostrar tu cuenta.',
+  'privacyStatus.raceTracks': 'Tracks en regatas',
+  'privacyStatus.settings': 'Zonas de privacidad y bloqueos',
+  'privacyStatus.release': 'Volver a mostrar mi cuenta',
+  'privacyStatus.release.blocked':
+    'Los cambios de abajo deben llegar antes al servidor.',
+  'privacyStatus.release.title': '¿Lo has revisado todo?',
+  'privacyStatus.release.message':
+    'Los demás verán tus navegaciones, publicaciones y tracks en regatas tal como están ahora.',
+  'privacyStatus.release.confirm': 'Mostrar',
+
   'profile.edit': 'Editar perfil',
   'profile.name': 'Nombre',
   'profile.name.hint': 'Los demás navegantes ven tu nombre y tu foto.',
@@ -892,6 +921,7 @@ export const es = {
   'sailorList.approve': 'Aprobar',
   'sailorList.decline': 'Rechazar a {name}',
   'sailorList.remove': 'Quitar',
+  'sailorList.waiting': 'Pendiente',
   'sailorList.unblock': 'Desbloquear',
 
   'sailors.follow.none': 'Seguir',
@@ -910,6 +940,8 @@ export const es = {
   'sailors.block.title': '¿Bloquear a {name}?',
   'sailors.block.message':
     'Ya no podréis seguiros, encontraros ni ver vuestras navegaciones y publicaciones. Ninguno de los dos seguirá en la tripulación del otro. No se le avisará.',
+  'sailors.block.waiting':
+    'El bloqueo no ha llegado al servidor. Hasta entonces, {name} aún puede ver tus navegaciones.',
   'sailors.block.done': 'Has bloqueado a {name}. Puedes deshacerlo en Ajustes.',
   'sailors.report': 'Denunciar',
   'sailors.search.name': 'Buscar por nombre',
@@ -1163,6 +1195,11 @@ export const es = {
   'sync.uploading': 'Subiendo',
   'sync.synced': 'Sincronizada',
   'sync.failed': 'No subida',
+  'sync.privacyWaiting':
+    '{count, plural, one {Un cambio de privacidad no ha llegado} other {# cambios de privacidad no han llegado}} al servidor. Los demás siguen viendo lo mismo que antes.',
+  'sync.held':
+    'El servidor se ha restaurado desde una copia de seguridad. Nadie ve tu perfil, navegaciones ni publicaciones hasta que los revises.',
+  'sync.details': 'Detalles',
   'sync.offline': 'No tienes conexión. Lo que ves puede estar desactualizado.',
   'sync.savedCopy':
     'El servidor no responde. Así estaba el {savedAt, date, medium} ({savedAt, time, short}).',

@@ -613,6 +613,36 @@ export const fr = {
     'Toutes les sorties que vous avez partagées y montreront leur trace exacte.',
   'privacy.remove.confirm': 'Retirer',
 
+  'privacyStatus.title': 'Ce que voient les autres',
+  'privacyStatus.empty':
+    'Rien n’est en attente. Le serveur a tous vos changements de confidentialité.',
+  'privacyStatus.waiting': 'Pas encore en vigueur',
+  'privacyStatus.change.block': 'Bloquer',
+  'privacyStatus.change.unblock': 'Débloquer',
+  'privacyStatus.change.approve': 'Accepter un abonné',
+  'privacyStatus.change.remove': 'Retirer un abonné',
+  'privacyStatus.change.approval':
+    'Modifier l’approbation des nouveaux abonnés',
+  'privacyStatus.change.zone': 'Définir une zone privée',
+  'privacyStatus.change.zoneDeletion': 'Supprimer une zone privée',
+  'privacyStatus.change.visibility': 'Changer qui voit une sortie',
+  'privacyStatus.change.trim': 'Raccourcir une sortie',
+  'privacyStatus.change.sailDeletion': 'Supprimer une sortie',
+  'privacyStatus.change.postVisibility': 'Changer qui voit une publication',
+  'privacyStatus.change.postDeletion': 'Supprimer une publication',
+  'privacyStatus.held': 'Masqué depuis une restauration',
+  'privacyStatus.held.body':
+    'Le serveur est revenu à son état du {backedUpAt, date, medium} à {backedUpAt, time, short}. Ce que vous avez masqué, supprimé ou bloqué depuis est peut-être revenu. Vérifiez ceci, puis réaffichez votre compte.',
+  'privacyStatus.raceTracks': 'Traces en course',
+  'privacyStatus.settings': 'Zones privées et blocages',
+  'privacyStatus.release': 'Réafficher mon compte',
+  'privacyStatus.release.blocked':
+    'Les changements ci-dessous doivent d’abord atteindre le serveur.',
+  'privacyStatus.release.title': 'Avez-vous tout vérifié\u00a0?',
+  'privacyStatus.release.message':
+    'Les autres verront vos sorties, publications et traces en course selon leurs réglages actuels.',
+  'privacyStatus.release.confirm': 'Afficher',
+
   'profile.edit': 'Modifier le profil',
   'profile.name': 'Nom',
   'profile.name.hint': 'Les autres marins voient votre nom et votre photo.',
@@ -901,6 +931,7 @@ export const fr = {
   'sailorList.approve': 'Valider',
   'sailorList.decline': 'Refuser {name}',
   'sailorList.remove': 'Retirer',
+  'sailorList.waiting': 'En attente',
   'sailorList.unblock': 'Débloquer',
 
   'sailors.follow.none': 'Suivre',
@@ -919,6 +950,8 @@ export const fr = {
   'sailors.block.title': 'Bloquer {name}\u00a0?',
   'sailors.block.message':
     'Vous ne pourrez plus vous suivre, vous trouver ni voir vos sorties et publications respectives. Aucun de vous ne reste dans l’équipage de l’autre. Cette personne n’est pas prévenue.',
+  'sailors.block.waiting':
+    'Le blocage n’a pas atteint le serveur. D’ici là, {name} peut encore voir vos sorties.',
   'sailors.block.done':
     'Vous avez bloqué {name}. Vous pouvez annuler dans les Réglages.',
   'sailors.report': 'Signaler',
@@ -1177,6 +1210,11 @@ export const fr = {
   'sync.uploading': 'Envoi en cours',
   'sync.synced': 'Synchronisée',
   'sync.failed': 'Non envoyée',
+  'sync.privacyWaiting':
+    '{count, plural, one {Un changement de confidentialité n’a} other {# changements de confidentialité n’ont}} pas atteint le serveur. Les autres voient encore ce qu’ils voyaient avant.',
+  'sync.held':
+    'Le serveur a été restauré depuis une sauvegarde. Personne ne voit votre profil, vos sorties ni vos publications avant que vous les ayez vérifiés.',
+  'sync.details': 'Détails',
   'sync.offline':
     'Vous êtes hors ligne. Ce que vous voyez n’est peut-être plus à jour.',
   'sync.savedCopy':

@@ -604,6 +604,35 @@ export const it = {
     'Tutte le uscite che hai condiviso mostreranno esattamente dove sono passate lì.',
   'privacy.remove.confirm': 'Rimuovi',
 
+  'privacyStatus.title': 'Cosa vedono gli altri',
+  'privacyStatus.empty':
+    'Non c’è nulla in attesa. Il server ha tutte le tue modifiche alla privacy.',
+  'privacyStatus.waiting': 'Non ancora in vigore',
+  'privacyStatus.change.block': 'Blocca',
+  'privacyStatus.change.unblock': 'Sblocca',
+  'privacyStatus.change.approve': 'Approva un follower',
+  'privacyStatus.change.remove': 'Rimuovi un follower',
+  'privacyStatus.change.approval': 'Modifica l’approvazione dei nuovi follower',
+  'privacyStatus.change.zone': 'Imposta una zona privata',
+  'privacyStatus.change.zoneDeletion': 'Rimuovi una zona privata',
+  'privacyStatus.change.visibility': 'Cambia chi vede un’uscita',
+  'privacyStatus.change.trim': 'Ritaglia un’uscita',
+  'privacyStatus.change.sailDeletion': 'Elimina un’uscita',
+  'privacyStatus.change.postVisibility': 'Cambia chi vede un post',
+  'privacyStatus.change.postDeletion': 'Elimina un post',
+  'privacyStatus.held': 'Nascosto dopo un ripristino',
+  'privacyStatus.held.body':
+    'Il server è tornato a com’era il giorno {backedUpAt, date, medium}, ore {backedUpAt, time, short}. Ciò che hai nascosto, eliminato o bloccato dopo potrebbe essere tornato. Controlla qui sotto, poi mostra di nuovo il tuo account.',
+  'privacyStatus.raceTracks': 'Tracce in regata',
+  'privacyStatus.settings': 'Zone private e blocchi',
+  'privacyStatus.release': 'Mostra di nuovo il mio account',
+  'privacyStatus.release.blocked':
+    'Le modifiche qui sotto devono prima arrivare al server.',
+  'privacyStatus.release.title': 'Hai controllato tutto?',
+  'privacyStatus.release.message':
+    'Gli altri vedranno le tue uscite, i post e le tracce in regata come sono impostati ora.',
+  'privacyStatus.release.confirm': 'Mostra',
+
   'profile.edit': 'Modifica profilo',
   'profile.name': 'Nome',
   'profile.name.hint': 'Gli altri velisti vedono il tuo nome e la tua foto.',
@@ -888,6 +917,7 @@ export const it = {
   'sailorList.approve': 'Approva',
   'sailorList.decline': 'Rifiuta {name}',
   'sailorList.remove': 'Rimuovi',
+  'sailorList.waiting': 'In attesa',
   'sailorList.unblock': 'Sblocca',
 
   'sailors.follow.none': 'Segui',
@@ -906,6 +936,8 @@ export const it = {
   'sailors.block.title': 'Bloccare {name}?',
   'sailors.block.message':
     'Non potrete più seguirvi, trovarvi né vedere le rispettive uscite e i post. Nessuno dei due resterà nell’equipaggio dell’altro. Non riceverà avvisi.',
+  'sailors.block.waiting':
+    'Il blocco non è arrivato al server. Fino ad allora {name} può ancora vedere le tue uscite.',
   'sailors.block.done':
     'Hai bloccato {name}. Puoi annullare nelle Impostazioni.',
   'sailors.report': 'Segnala',
@@ -1161,6 +1193,11 @@ export const it = {
   'sync.uploading': 'In caricamento',
   'sync.synced': 'Sincronizzata',
   'sync.failed': 'Non caricata',
+  'sync.privacyWaiting':
+    '{count, plural, one {Una modifica alla privacy non è arrivata} other {# modifiche alla privacy non sono arrivate}} al server. Gli altri vedono ancora ciò che vedevano prima.',
+  'sync.held':
+    'Il server è stato ripristinato da un backup. Nessuno vede il tuo profilo, le uscite o i post finché non li controlli.',
+  'sync.details': 'Dettagli',
   'sync.offline': 'Sei offline. Ciò che vedi potrebbe non essere aggiornato.',
   'sync.savedCopy':
     'Il server non è raggiungibile. Dati del giorno {savedAt, date, medium}, ore {savedAt, time, short}.',

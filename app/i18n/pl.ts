@@ -605,6 +605,35 @@ export const pl = {
     'Każdy udostępniony rejs pokaże tam swój dokładny ślad.',
   'privacy.remove.confirm': 'Usuń',
 
+  'privacyStatus.title': 'Co widzą inni',
+  'privacyStatus.empty':
+    'Nic nie czeka. Serwer ma wszystkie Twoje zmiany prywatności.',
+  'privacyStatus.waiting': 'Jeszcze nie obowiązuje',
+  'privacyStatus.change.block': 'Zablokowanie',
+  'privacyStatus.change.unblock': 'Odblokowanie',
+  'privacyStatus.change.approve': 'Zatwierdzenie obserwującego',
+  'privacyStatus.change.remove': 'Usunięcie obserwującego',
+  'privacyStatus.change.approval': 'Zmiana zatwierdzania nowych obserwujących',
+  'privacyStatus.change.zone': 'Ustawienie strefy prywatności',
+  'privacyStatus.change.zoneDeletion': 'Usunięcie strefy prywatności',
+  'privacyStatus.change.visibility': 'Zmiana, kto widzi rejs',
+  'privacyStatus.change.trim': 'Przycięcie rejsu',
+  'privacyStatus.change.sailDeletion': 'Usunięcie rejsu',
+  'privacyStatus.change.postVisibility': 'Zmiana, kto widzi post',
+  'privacyStatus.change.postDeletion': 'Usunięcie posta',
+  'privacyStatus.held': 'Ukryte po przywróceniu kopii',
+  'privacyStatus.held.body':
+    'Serwer wrócił do stanu z {backedUpAt, date, medium}, godz. {backedUpAt, time, short}. To, co później ukryto, usunięto lub zablokowano, mogło wrócić. Przejrzyj poniższe, a potem znów pokaż konto.',
+  'privacyStatus.raceTracks': 'Ślady z wyścigów',
+  'privacyStatus.settings': 'Strefy prywatności i blokady',
+  'privacyStatus.release': 'Znów pokaż moje konto',
+  'privacyStatus.release.blocked':
+    'Poniższe zmiany muszą najpierw dotrzeć do serwera.',
+  'privacyStatus.release.title': 'Czy wszystko jest przejrzane?',
+  'privacyStatus.release.message':
+    'Inni zobaczą Twoje rejsy, posty i ślady z wyścigów według obecnych ustawień.',
+  'privacyStatus.release.confirm': 'Pokaż',
+
   'profile.edit': 'Edytuj profil',
   'profile.name': 'Imię i nazwisko',
   'profile.name.hint': 'Inni żeglarze widzą Twoje imię, nazwisko i zdjęcie.',
@@ -888,6 +917,7 @@ export const pl = {
   'sailorList.approve': 'Zatwierdź',
   'sailorList.decline': 'Odrzuć: {name}',
   'sailorList.remove': 'Usuń',
+  'sailorList.waiting': 'Czeka',
   'sailorList.unblock': 'Odblokuj',
 
   'sailors.follow.none': 'Obserwuj',
@@ -906,6 +936,8 @@ export const pl = {
   'sailors.block.title': '{name}: zablokować?',
   'sailors.block.message':
     'Przestaniecie się obserwować, nie znajdziecie się i nie zobaczycie nawzajem swoich rejsów ani postów. Żadne z was nie zostanie w załodze drugiej osoby. Ta osoba nie dostanie powiadomienia.',
+  'sailors.block.waiting':
+    'Blokada nie dotarła do serwera. Do tego czasu ta osoba nadal widzi Twoje rejsy: {name}.',
   'sailors.block.done': 'Zablokowano: {name}. Możesz to cofnąć w Ustawieniach.',
   'sailors.report': 'Zgłoś',
   'sailors.search.name': 'Szukaj po nazwisku',
@@ -1159,6 +1191,11 @@ export const pl = {
   'sync.uploading': 'Wysyłanie',
   'sync.synced': 'Wysłany',
   'sync.failed': 'Nie wysłano',
+  'sync.privacyWaiting':
+    '{count, plural, one {Zmiana prywatności nie dotarła} few {# zmiany prywatności nie dotarły} many {# zmian prywatności nie dotarło} other {# zmiany prywatności nie dotarło}} do serwera. Inni nadal widzą to, co wcześniej.',
+  'sync.held':
+    'Serwer przywrócono z kopii zapasowej. Nikt nie widzi Twojego profilu, rejsów ani postów, dopóki ich nie przejrzysz.',
+  'sync.details': 'Szczegóły',
   'sync.offline': 'Jesteś offline. Dane mogą być nieaktualne.',
   'sync.savedCopy':
     'Serwer jest nieosiągalny. To stan z {savedAt, date, medium}, godz. {savedAt, time, short}.',

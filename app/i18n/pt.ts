@@ -609,6 +609,35 @@ export const pt = {
     'Todas as saídas que partilhou mostrarão exatamente por onde passaram aí.',
   'privacy.remove.confirm': 'Remover',
 
+  'privacyStatus.title': 'O que os outros veem',
+  'privacyStatus.empty':
+    'Nada está pendente. O servidor tem todas as suas alterações de privacidade.',
+  'privacyStatus.waiting': 'Ainda não em vigor',
+  'privacyStatus.change.block': 'Bloquear',
+  'privacyStatus.change.unblock': 'Desbloquear',
+  'privacyStatus.change.approve': 'Aprovar um seguidor',
+  'privacyStatus.change.remove': 'Remover um seguidor',
+  'privacyStatus.change.approval': 'Alterar a aprovação de novos seguidores',
+  'privacyStatus.change.zone': 'Definir uma zona de privacidade',
+  'privacyStatus.change.zoneDeletion': 'Remover uma zona de privacidade',
+  'privacyStatus.change.visibility': 'Alterar quem vê uma saída',
+  'privacyStatus.change.trim': 'Cortar uma saída',
+  'privacyStatus.change.sailDeletion': 'Eliminar uma saída',
+  'privacyStatus.change.postVisibility': 'Alterar quem vê uma publicação',
+  'privacyStatus.change.postDeletion': 'Eliminar uma publicação',
+  'privacyStatus.held': 'Oculto desde um restauro',
+  'privacyStatus.held.body':
+    'O servidor voltou ao estado de {backedUpAt, date, medium}, às {backedUpAt, time, short}. O que ocultou, eliminou ou bloqueou depois disso pode ter voltado. Reveja o seguinte e volte a mostrar a sua conta.',
+  'privacyStatus.raceTracks': 'Trajetos em regatas',
+  'privacyStatus.settings': 'Zonas de privacidade e bloqueios',
+  'privacyStatus.release': 'Voltar a mostrar a minha conta',
+  'privacyStatus.release.blocked':
+    'As alterações abaixo têm de chegar primeiro ao servidor.',
+  'privacyStatus.release.title': 'Já reviu tudo?',
+  'privacyStatus.release.message':
+    'Os outros verão as suas saídas, publicações e trajetos em regatas tal como estão definidos agora.',
+  'privacyStatus.release.confirm': 'Mostrar',
+
   'profile.edit': 'Editar perfil',
   'profile.name': 'Nome',
   'profile.name.hint': 'Os outros velejadores veem o seu nome e a sua foto.',
@@ -892,6 +921,7 @@ export const pt = {
   'sailorList.approve': 'Aprovar',
   'sailorList.decline': 'Recusar {name}',
   'sailorList.remove': 'Remover',
+  'sailorList.waiting': 'Pendente',
   'sailorList.unblock': 'Desbloquear',
 
   'sailors.follow.none': 'Seguir',
@@ -910,6 +940,8 @@ export const pt = {
   'sailors.block.title': 'Bloquear {name}?',
   'sailors.block.message':
     'Deixam de se seguir, de se encontrar e de ver as saídas e publicações um do outro. Nenhum dos dois fica na tripulação do outro. A pessoa não é avisada.',
+  'sailors.block.waiting':
+    'O bloqueio ainda não chegou ao servidor. Até lá, {name} continua a ver as suas saídas.',
   'sailors.block.done': 'Bloqueou {name}. Pode anular nas Definições.',
   'sailors.report': 'Denunciar',
   'sailors.search.name': 'Procurar por nome',
@@ -1165,6 +1197,11 @@ export const pt = {
   'sync.uploading': 'A enviar',
   'sync.synced': 'Sincronizada',
   'sync.failed': 'Não enviada',
+  'sync.privacyWaiting':
+    '{count, plural, one {Uma alteração de privacidade ainda não chegou} other {# alterações de privacidade ainda não chegaram}} ao servidor. Os outros continuam a ver o que viam antes.',
+  'sync.held':
+    'O servidor foi restaurado de uma cópia de segurança. Ninguém vê o seu perfil, saídas ou publicações até que os reveja.',
+  'sync.details': 'Detalhes',
   'sync.offline': 'Está sem rede. O que vê pode estar desatualizado.',
   'sync.savedCopy':
     'Não é possível contactar o servidor. Estava assim em {savedAt, date, medium}, às {savedAt, time, short}.',

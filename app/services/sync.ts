@@ -1,16 +1,25 @@
 import {AppState} from 'react-native';
+import {onChangeConfirmed} from '../client';
 import {dropTokens, holdTokens} from '../client/tokens';
 import {watchConnection} from '../device/network';
+import {coalesced} from '../helpers/lock';
 import {errorText} from '../locale/errorText';
 import {currentAccount} from '../store/currentAccount';
 import {selectGps} from '../store/gps';
 import {cameBack, connectionChanged, selectComebacks} from '../store/network';
-import {outboxRecords} from '../store/outbox';
+import {outboxRecords, selectOutbox} from '../store/outbox';
 import {sailRecords} from '../store/sails';
 import {selectUserId} from '../store/session';
+import {selectUnqueued} from '../store/settings';
 import {store} from '../store/store';
 import {toastChanged} from '../store/toast';
 import {watch} from '../store/watch';
+import {
+  CHECKPOINT_URL,
+  noteCheckpointBehind,
+  refreshHold,
+  renewCheckpoint,
+} from './checkpoint';
 import {
   openLibrary,
   queueUploads,
@@ -19,20 +28,47 @@ import {
   withLibrary,
 } from './library';
 import {resumeSending, sendDue, startSending, stopSending} from './outbox';
-import {refreshMe} from './session';
+import {changePreferences, refreshMe} from './session';
 import {followAccountPreferences} from './session/preferences';
 import {finishSignOuts} from './session/revocations';
 import {expireSession} from './session/signOut';
 import {upgradeFolder} from './upgrade';
 
-/** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
-export const catchUp = () => {
+const openedAccount = () => {
   const account = currentAccount();
-  const isOpen = account.userId && sailRecords.selectOpened(store.getState());
-  void Promise.allSettled([
-    finishSignOuts(),
-    ...(isOpen ? [refreshMe(), refreshSails(), queueUploads(account)] : []),
-  ]);
+  return account.userId && sailRecords.selectOpened(store.getState())
+    ? account
+    : null;
+};
+
+/** Fetches what other phones have changed. Out of reach, the phone carries on with what it has. */
+export const refreshAccount = async () => {
+  const account = openedAccount();
+  if (account) {
+    await Promise.allSettled([
+      refreshMe(),
+      refreshSails(),
+      refreshHold(account),
+    ]);
+  }
+};
+
+const renewCheckpointOnceSent = coalesced('renew checkpoint', async () => {
+  await sendDue();
+  const account = openedAccount();
+  await (account && renewCheckpoint(account).catch(() => {}));
+});
+
+const catchUp = async () => {
+  void finishSignOuts().catch(() => {});
+  await queueUploads(currentAccount());
+  if (selectOutbox(store.getState()).length > 0) {
+    // Sending may take long.
+    void refreshAccount();
+  }
+  // First, so that what a restore has undone is put back before the phone takes it in.
+  await renewCheckpointOnceSent();
+  await refreshAccount();
 };
 
 const openAccount = () => {
@@ -43,11 +79,13 @@ const openAccount = () => {
   }
   return withLibrary(async () => {
     await outboxRecords.open(account);
+    // A choice that the app was closed too soon after to queue.
+    void changePreferences(selectUnqueued(store.getState())).catch(() => {});
     await upgradeFolder(account);
     await openLibrary(account);
     await queueUploads(account);
     startSending(account);
-    catchUp();
+    void catchUp();
     void rebuildSummaries();
   }).catch(error => store.dispatch(toastChanged(errorText(error))));
 };
@@ -61,6 +99,12 @@ export const startSync = () => {
   watch(selectUserId, () => void openAccount());
   watch(selectComebacks, catchUp);
   followAccountPreferences();
+  onChangeConfirmed(async (account, {url}) => {
+    if (url !== CHECKPOINT_URL) {
+      await noteCheckpointBehind(account);
+      void renewCheckpointOnceSent();
+    }
+  });
 
   watchConnection(online => {
     store.dispatch(connectionChanged(online));

@@ -9,7 +9,7 @@ import {useText} from '../locale/text';
 import type {ScreenEntry, ScreenName} from '../navigation/destinations';
 import {messages} from '../navigation/messages';
 import {useScreenInfo} from '../navigation/screenContext';
-import {catchUp} from '../services/sync';
+import {refreshAccount} from '../services/sync';
 import {selectSignedIn} from '../store/session';
 import {useStoreState} from '../store/store';
 import {useRecheck} from '../store/useRecheck';
@@ -50,7 +50,7 @@ const useSheet = themedSheet(({name, colors}) => ({
 
 /** Any screen may show my account or my sails, which the phone holds rather than asks for. */
 const AccountRecheck: FC = () => {
-  useRecheck(catchUp);
+  useRecheck(refreshAccount);
   return null;
 };
 

@@ -53,6 +53,7 @@ type MessageFile =
   | typeof import('../views/photo-viewer/messages')
   | typeof import('../views/pick-stretch/messages')
   | typeof import('../views/privacy-zone/messages')
+  | typeof import('../views/privacy-status/messages')
   | typeof import('../views/profile/messages')
   | typeof import('../views/race-control/messages')
   | typeof import('../views/record/messages')

@@ -25,6 +25,7 @@ import {FleetReplay} from '../views/fleet-replay/FleetReplay';
 import {LiveRace} from '../views/live-race/LiveRace';
 import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
+import {PrivacyStatus} from '../views/privacy-status/PrivacyStatus';
 import {PrivacyZone} from '../views/privacy-zone/PrivacyZone';
 import {PrivacyZones} from '../views/privacy-zone/PrivacyZones';
 import {EditProfile} from '../views/profile/EditProfile';
@@ -117,6 +118,7 @@ export const screens = {
     modal: true,
     needsAccount: true,
   },
+  PrivacyStatus: {view: PrivacyStatus, needsAccount: true},
   Settings: {view: Settings, path: 'settings', tab: 'profile'},
   PrivacyZones: {view: PrivacyZones, tab: 'profile', needsAccount: true},
   PrivacyZone: {view: PrivacyZone, modal: true, needsAccount: true},

@@ -20,7 +20,7 @@ interface SessionState {
   /** Who is signed in. The rest of the account is a kept reply. */
   user: Identity | null;
   /** Set when the server ended the session, not the sailor. */
-  expired: {email: string | null} | null;
+  expired: {email: string | null; userId?: string} | null;
   /** The server has yet to hear of a sign-out, so a browser may still hold its cookie. */
   unrevoked: boolean;
 }
@@ -49,7 +49,7 @@ const slice = createSlice({
     signedOut: (state, action: PayloadAction<{expired: boolean}>) => {
       state.status = 'mustSignIn';
       state.expired = action.payload.expired
-        ? {email: state.user?.email ?? null}
+        ? {email: state.user?.email ?? null, userId: state.user?.id}
         : null;
       state.user = null;
     },

@@ -27,6 +27,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 interface Settings {
   preferences: Preferences;
+  /** Chosen, and not yet in the outbox. A browser stores this at once, where a file takes a moment. */
+  unqueued: Partial<Preferences>;
   disclaimerAccepted: boolean;
   lastVisibility: Visibility;
   lastBoatId: string | null;
@@ -34,6 +36,7 @@ interface Settings {
 
 const initialState: Settings = {
   preferences: DEFAULT_PREFERENCES,
+  unqueued: {},
   disclaimerAccepted: false,
   lastVisibility: 'private',
   lastBoatId: null,
@@ -49,6 +52,9 @@ const slice = createSlice({
     ) => {
       Object.assign(state.preferences, action.payload);
     },
+    unqueuedChanged: (state, action: PayloadAction<Partial<Preferences>>) => {
+      state.unqueued = action.payload;
+    },
     disclaimerAccepted: state => {
       state.disclaimerAccepted = true;
     },
@@ -61,6 +67,7 @@ const slice = createSlice({
   },
   selectors: {
     selectPreferences: state => state.preferences,
+    selectUnqueued: state => state.unqueued,
     selectDisclaimerAccepted: state => state.disclaimerAccepted,
     selectLastVisibility: state => state.lastVisibility,
     selectLastBoatId: state => state.lastBoatId,
@@ -71,6 +78,7 @@ export const settingsReducer = persisted(slice);
 
 export const {
   preferencesChanged,
+  unqueuedChanged,
   disclaimerAccepted,
   visibilityChosen,
   boatChosen,
@@ -78,6 +86,7 @@ export const {
 
 export const {
   selectPreferences,
+  selectUnqueued,
   selectDisclaimerAccepted,
   selectLastVisibility,
   selectLastBoatId,

@@ -103,7 +103,7 @@ test('a waiting post goes with its sail', async () => {
 test('a follower removed at sea is gone before that day’s sail goes up', async () => {
   setOnline(false);
   const sail = await app.saveSail(exampleSail({visibility: 'followers'}));
-  await app.changeRelation('remove', bo.user.id);
+  await app.changeRelation('remove', bo.user);
   await idle();
   const answers: number[] = [];
   phone.onRequest = async (_, send) => {

@@ -1,5 +1,6 @@
+import {breakRequests, reply} from './faults';
 import {launchApp} from './launchApp';
-import {idle, launchServices} from './launchServices';
+import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {comeToFront, setOnline, switchPhone} from './phone';
 import {type Sailor, serverForTests} from './server';
 
@@ -76,6 +77,66 @@ test.each(Object.entries(COMEBACKS))(
     await app.shows(/Gaivota/);
   },
 );
+
+test('another’s open sail outlasts a lost connection, but not its withdrawal', async () => {
+  const sailId = crypto.randomUUID();
+  await bo.call('PUT', `/sails/${sailId}`, exampleSail({visibility: 'public'}));
+  await goTo('SailDetail', {sailId});
+  await app.shows('Distance');
+  await act(() => setOnline(false));
+  await leaveAndReturn();
+  await app.shows('Distance');
+  await act(() => setOnline(true));
+
+  await bo.call('PUT', `/users/${ana.user.id}/block`);
+  await leaveAndReturn();
+  await app.shows(/This is not available/);
+});
+
+test('a feed read 95 posts deep loses a withdrawn post and gains a new one', async () => {
+  const post = (id, text) =>
+    bo.call('PUT', `/posts/${id}`, {type: 'training', text});
+  await ana.call('PUT', `/users/${bo.user.id}/follow`);
+  const ids = Array.from({length: 95}, () => crypto.randomUUID());
+  for (const id of ids) {
+    await post(id, 'Older');
+  }
+  await goTo('Feed');
+  const list = () =>
+    app.visible().UNSAFE_getByType(require('react-native').FlatList).props;
+  await eventually(async () => {
+    await act(() => list().onEndReached());
+    expect(list().data).toHaveLength(95);
+  });
+
+  const withdrawn = [ids[94], ids[3]];
+  for (const id of withdrawn) {
+    await bo.call('DELETE', `/posts/${id}`);
+  }
+  await post(crypto.randomUUID(), 'Newest');
+  await leaveAndReturn();
+  await app.shows('Newest');
+  expect(list().data).toHaveLength(94);
+  expect(list().data.filter(({id}) => withdrawn.includes(id))).toEqual([]);
+});
+
+test('a block that the server has not confirmed is said to be waiting, and listed so', async () => {
+  const mend = breakRequests('', () => reply(503, {code: 'busy'}));
+  await act(() =>
+    require('../services/social').changeRelation('block', bo.user),
+  );
+  await goTo('SailorList', {list: 'blocked', userId: ana.user.id});
+  await app.shows('Bo Example');
+  await app.shows('Waiting');
+
+  await app.shows(/A privacy change has not reached the server/);
+  await app.press('Details');
+  await app.shows('Block');
+  mend();
+  await app.press('Retry');
+  await app.shows(/Nothing is waiting/);
+  expect((await ana.call('GET', '/me/blocked')).items).toHaveLength(1);
+});
 
 test('a photo that failed once is tried again', async () => {
   const {renderHook} = await launchServices();

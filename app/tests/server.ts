@@ -69,12 +69,16 @@ export const serverForTests = ({
         email: `${crypto.randomUUID()}@example.org`,
         password: 'fair winds and seas',
       };
-      const {token, user} = await server.call('POST', '/auth/email', {
-        body: {...credentials, create: true, displayName},
-      });
+      const {token, refreshToken, user} = await server.call(
+        'POST',
+        '/auth/email',
+        {
+          body: {...credentials, create: true, displayName},
+        },
+      );
       const call = (method, path, body?) =>
         server.call(method, path, {token, body});
-      return {credentials, user, token, call};
+      return {credentials, user, token, refreshToken, call};
     },
   };
 

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {
   breakRequests,
   expireTokens,
@@ -78,7 +79,9 @@ test('a session that the server ends leads to Sign-in, and the waiting sail goes
   await server.call('POST', '/auth/sign-out', {body: storedTokens()});
   const waiting = await app.saveSail(exampleSail());
   await eventually(() => expect(status()).toBe('mustSignIn'));
-  expect(app.select(app.selectExpiredSession)).toEqual({email: ana.user.email});
+  expect(app.select(app.selectExpiredSession)).toMatchObject({
+    email: ana.user.email,
+  });
   expect(app.sails()).toEqual([]);
 
   await app.signIn(ana);
@@ -202,13 +205,69 @@ describe('preferences', () => {
     await idle();
     expect(preferences()).toMatchObject({units: 'imperial', bowOffsetM: 3});
   });
+});
 
-  test('the next sailor does not inherit the start assistant', async () => {
-    await prefer({startAssistEnabled: true});
+describe('the next sailor', () => {
+  const CHOICES = {
+    language: 'pl',
+    units: 'metric',
+    nightMode: 'on',
+    startAssistEnabled: true,
+    bowOffsetM: 3,
+  } as const;
+
+  /** All that the store holds, but for the connection and who is signed in. */
+  const held = () =>
+    omit(app.store.getState(), 'session', 'network', 'api', 'replies');
+
+  const sailAsAna = async () => {
+    await app.changePreferences(CHOICES);
+    const place = {lat: 38.68, lon: -9.42};
+    require('../services/start/setup').changeSetup({
+      pin: place,
+      windFromDeg: 350,
+      countdown: {key: 'a', gunMs: Date.now() + 60_000, running: true},
+    });
+    app.store.dispatch(require('../store/lastPosition').positionSeen(place));
+    app.store.dispatch(
+      require('../store/gps').gpsChanged({tripNm: 4, latest: {fix: place}}),
+    );
+    app.store.dispatch(app.boatChosen('a-boat'));
+    await app.saveSail(exampleSail());
     await idle();
-    await app.signOut();
-    await app.signIn(await server.signUp('Bo Example'));
-    expect(preferences().startAssistEnabled).toBe(false);
-    expect((await ana.call('GET', '/me')).startAssistEnabled).toBe(true);
+  };
+
+  const expire = async () => {
+    await server.call('POST', '/auth/sign-out', {body: storedTokens()});
+    await app.refreshMe().catch(() => {});
+  };
+
+  test.each([
+    ['a sign-out', () => app.signOut()],
+    ['an expired session', expire],
+  ])('inherits nothing after %s', async (_, end) => {
+    const bo = await server.signUp('Bo Example');
+    const anasPhone = switchPhone();
+    app = await launchServices();
+    await app.signIn(bo);
+    const onHisOwnPhone = held();
+
+    switchPhone(anasPhone);
+    app = await launchServices();
+    await sailAsAna();
+    await end();
+    await app.signIn(bo);
+    expect(held()).toEqual(onHisOwnPhone);
+    expect(JSON.stringify(app.store.getState())).not.toContain(ana.user.id);
+    expect(await bo.call('GET', '/me')).toMatchObject(app.DEFAULT_PREFERENCES);
+    expect(await ana.call('GET', '/me')).toMatchObject(CHOICES);
+  });
+
+  test('keeps the start, if it is the one whose session expired', async () => {
+    await sailAsAna();
+    const {start} = held();
+    await expire();
+    await app.signIn(ana);
+    expect(held().start).toEqual(start);
   });
 });

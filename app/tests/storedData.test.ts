@@ -7,6 +7,7 @@ import {killApp, phone, setOnline, switchPhone} from './phone';
 import boatsV1 from './samples/boats-v1.json';
 import phoneV1 from './samples/phone-v1.json';
 import unsentV1 from './samples/phone-v1-unsent.json';
+import phoneV2 from './samples/phone-v2.json';
 import {serverForTests} from './server';
 
 const server = serverForTests();
@@ -41,6 +42,43 @@ const launch = async () => {
 
 const pathOf = ending =>
   [...phone.files.keys()].find(path => path.match(ending))!;
+
+const seen = async () => {
+  const app = await launch();
+  const {feed} = require('../store/socialApi').socialApi.endpoints;
+  const {data} = await app.store.dispatch(feed.initiate());
+  return {
+    sails: app.byTitle().map(sail => [sail.title, sail.visibility]),
+    waiting: app
+      .select(app.selectOutbox)
+      .map(({kind}) => kind)
+      .sort(),
+    zone: app.select(app.selectMe).privacyCenter,
+    boats: app.select(require('../services/boats/boats').selectMyBoats),
+    feed: data.pages[0].items,
+  };
+};
+
+/** What a sample that was taken out of reach shows. */
+const AT_SEA = {
+  sails: [
+    ['Hidden, renamed', 'private'],
+    ['Shown', 'public'],
+    ['Untouched', 'followers'],
+    ['Waiting', 'followers'],
+  ],
+  zone: {lat: 38.69, lon: -9.42},
+  boats: [{name: 'Tern'}],
+  feed: [{text: 'Flat water'}],
+};
+
+test('what version 2 left on a phone opens whole', async () => {
+  install(phoneV2);
+  setOnline(false);
+  const whole = await seen();
+  expect(whole).toMatchObject(AT_SEA);
+  expect(whole.waiting).toHaveLength(11);
+});
 
 describe('what version 1 left on a phone', () => {
   test('opens whole', async () => {
@@ -103,21 +141,6 @@ describe('what version 1 left on a phone', () => {
   });
 
   test('loses nothing to a kill in any write of its upgrade', async () => {
-    const seen = async () => {
-      const app = await launch();
-      const {feed} = require('../store/socialApi').socialApi.endpoints;
-      const {data} = await app.store.dispatch(feed.initiate());
-      return {
-        sails: app.byTitle().map(sail => [sail.title, sail.visibility]),
-        waiting: app
-          .select(app.selectOutbox)
-          .map(({kind}) => kind)
-          .sort(),
-        zone: app.select(app.selectMe).privacyCenter,
-        boats: app.select(require('../services/boats/boats').selectMyBoats),
-        feed: data.pages[0].items,
-      };
-    };
     const installOffline = () => {
       install(unsentV1);
       setOnline(false);
@@ -126,17 +149,7 @@ describe('what version 1 left on a phone', () => {
     let writes = 0;
     phone.onWrite = () => void (writes += Number(!pathOf(/version.json$/)));
     const whole = await seen();
-    expect(whole).toMatchObject({
-      sails: [
-        ['Hidden, renamed', 'private'],
-        ['Shown', 'public'],
-        ['Untouched', 'followers'],
-        ['Waiting', 'followers'],
-      ],
-      zone: {lat: 38.69, lon: -9.42},
-      boats: [{name: 'Tern'}],
-      feed: [{text: 'Flat water'}],
-    });
+    expect(whole).toMatchObject(AT_SEA);
     expect(writes).toBeGreaterThan(10);
 
     for (let fatal = 1; fatal <= writes; fatal++) {
@@ -246,6 +259,7 @@ describe('what a later release left', () => {
     ['a slice', raiseIn('keyValues', 'persist:session')],
     ['tokens', raiseIn('keychain', 'sailtrack.session')],
     ['an account’s folder', raiseFile(/accounts.*version.json/)],
+    ['a checkpoint', raiseFile(/checkpoint.json/)],
     ['an outbox item', raiseFile(/outbox\//)],
     ['a kept reply', raiseFile(/replies\//)],
     ['the index', raiseFile(/accounts.*index.json/)],

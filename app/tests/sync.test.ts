@@ -231,7 +231,9 @@ describe('privacy comes first', () => {
     const sent: string[] = [];
     breakRequests(
       'P',
-      (send, {data}) => sent.push(JSON.parse(data).visibility) && send(),
+      (send, {url, data}) =>
+        (!url.includes('/sails/') || sent.push(JSON.parse(data).visibility)) &&
+        send(),
     );
     await reconnect();
     expect(new Set(sent)).toEqual(new Set(['private']));

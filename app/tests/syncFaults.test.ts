@@ -58,6 +58,9 @@ test(`${SAILS} sails each arrive once and whole, through every fault`, async () 
   const met = new Set();
   // Only uploads and refreshes, which go one at a time, so that the seed decides the whole run.
   const calm = breakRequests('P', (send, request) => {
+    if (nameOf(request) === 'POST /me/checkpoint') {
+      return send();
+    }
     let roll = random();
     const name = Object.keys(faults).find(key => (roll -= faults[key][0]) < 0);
     if (

@@ -96,7 +96,7 @@ const clubs = async ({find, tab, tap, stop, back, detour}: Guide) => {
   await back();
 };
 
-const profile = async ({find, tab, stop, detour, answer}: Guide) => {
+const profile = async ({page, tap, find, tab, stop, detour, answer}: Guide) => {
   await tab('Profile');
   await stop('Profile');
   await detour('Edit profile', 'EditProfile');
@@ -109,6 +109,12 @@ const profile = async ({find, tab, stop, detour, answer}: Guide) => {
     await detour('Privacy zones', 'PrivacyZones', () =>
       detour('Home port', 'PrivacyZone'),
     );
+    await page.route('**/me', route => route.abort());
+    await find('switch', 'Approve new followers').click();
+    await detour('Details', 'PrivacyStatus', async () => {
+      await page.unroute('**/me');
+      await tap('Retry');
+    });
     await detour('Export data', 'Export');
     await detour('Delete account', 'DeleteAccount');
     await find('switch', 'Start assistant').click();
@@ -124,7 +130,7 @@ export const raceMinutes = (from: number, to: number) => {
   return sliceTrack(track, {from: after(from), to: after(to)});
 };
 
-/** Last, since the simulated GPS winds the page's clock on. */
+/** Late, since the simulated GPS winds the page's clock on. */
 const onTheWater = async ({gps, tab, tap, stop, back, detour}: Guide) => {
   await tab('Sail');
   await back();
@@ -142,7 +148,25 @@ const onTheWater = async ({gps, tab, tap, stop, back, detour}: Guide) => {
   await stop('SaveSail');
 };
 
-const LEGS = [arriving, sails, feed, clubs, profile, onTheWater];
+const afterALaterRelease = async ({page, stop}: Guide) => {
+  await page.addInitScript(() => {
+    localStorage['persist:racing'] = JSON.stringify({
+      _persist: '{"version":99}',
+    });
+  });
+  await page.reload();
+  await stop('UpdateNeeded');
+};
+
+const LEGS = [
+  arriving,
+  sails,
+  feed,
+  clubs,
+  profile,
+  onTheWater,
+  afterALaterRelease,
+];
 
 /** Walks a first launch through every screen, as the demo server's Ana. */
 export const takeTour = async (page: Page, options: TourOptions) => {

@@ -16,6 +16,8 @@ export const messages = scopedMessages('sailors', {
   'block.title': 'Block {name}?',
   'block.message':
     'You will no longer follow or find each other, nor see each other’s sails and posts. Neither of you stays in the other’s crew. They are not told.',
+  'block.waiting':
+    'The block has not reached the server. Until it does, {name} can still see your sails.',
   'block.done': '{name} is blocked. You can undo this in Settings.',
   report: 'Report',
   'search.name': 'Search by name',

@@ -1,14 +1,15 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
+import {isConfirmedSoon, PRIVACY_SUBJECT} from '../../services/outbox';
 import {changeRelation, type RelationAction} from '../../services/social';
 import type {IconAction} from '../../ui/actions';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {showError, showToast} from '../../ui/Toast';
 import {messages} from './messages';
 
-export const relate = (action: RelationAction, {id}: Sailor) =>
-  changeRelation(action, id).then(
+export const relate = (action: RelationAction, sailor: Sailor) =>
+  changeRelation(action, sailor).then(
     () => true,
     error => void showError(error),
   );
@@ -49,8 +50,13 @@ export const useSailorActions = () => {
       danger: true,
       onPress: async () => {
         if (await askThen('block', sailor)) {
-          showToast(text(messages['block.done'], {name: sailor.displayName}));
           onBlocked?.();
+          const done = await isConfirmedSoon(PRIVACY_SUBJECT);
+          showToast(
+            text(messages[done ? 'block.done' : 'block.waiting'], {
+              name: sailor.displayName,
+            }),
+          );
         }
       },
     }),

@@ -6,6 +6,10 @@ export const messages = scopedMessages('sync', {
   uploading: 'Uploading',
   synced: 'Synced',
   failed: 'Not uploaded',
+  privacyWaiting:
+    '{count, plural, one {A privacy change has} other {# privacy changes have}} not reached the server. Others still see what they saw before.',
+  held: 'The server was restored from a backup. No one sees your profile, sails or posts until you have looked them over.',
+  details: 'Details',
   offline: 'You are offline. What you see may be out of date.',
   savedCopy:
     'The server can’t be reached. This is how it was on {savedAt, date, medium} at {savedAt, time, short}.',

@@ -15,7 +15,7 @@ type FixListener = (fix: Fix) => void;
 type Recorder = (fix: Fix) => Promise<void>;
 
 const watchers = new Set<{onFix?: FixListener}>();
-const odometer = createOdometer();
+let odometer = createOdometer();
 let recorder: Recorder | null = null;
 
 const wantedMode = (access: LocationAccess): TrackingMode => {
@@ -82,6 +82,11 @@ const share = (raw: Fix) => {
   );
   store.dispatch(positionSeen(fix));
   watchers.forEach(({onFix}) => onFix?.(fix));
+};
+
+export const forgetTrip = () => {
+  odometer = createOdometer();
+  store.dispatch(gpsChanged({latest: null, tripNm: 0}));
 };
 
 /** Keeps the GPS on, also with the screen locked, until the returned function is called. */

@@ -22,7 +22,12 @@ import {
   type SailSettings,
 } from '../../store/sails';
 import {type RootState, store} from '../../store/store';
-import {defineOutboxKind, type Delivery, PRIVACY_SUBJECT} from '../outbox';
+import {
+  defineOutboxKind,
+  type Delivery,
+  PRIVACY_SUBJECT,
+  type PrivacyChange,
+} from '../outbox';
 import {openSail, sailSubject, settingsOf} from './entry';
 import {
   eraseSail,
@@ -115,6 +120,14 @@ const exchange = async (
   dispatchFor(account, api.util.invalidateTags(['Sail']));
 };
 
+/** Only of a sail that others can see, or will. */
+const privacyChange = (id: string, type: PrivacyChange['type']) => {
+  const entry = sailRecords.selectById(store.getState())[id];
+  return entry && (type === 'visibility' || entry.visibility !== 'private')
+    ? {type, name: entry.title}
+    : null;
+};
+
 const subject = ({id}: {id: string}) => sailSubject(id);
 
 const uploads = defineOutboxKind<{id: string}>({
@@ -135,6 +148,10 @@ export const sailEdits = defineOutboxKind<SailEdit>({
   name: 'sailEdit',
   subject,
   rank: rankOf,
+  privacyChange: ({id, field}) =>
+    field === 'visibility' || field === 'trim'
+      ? privacyChange(id, field)
+      : null,
   waitsFor: ({id}): string[] =>
     shownSail(id)?.visibility === 'private' ? [] : [PRIVACY_SUBJECT],
   merge: (older, newer) => (older.field === newer.field ? newer : null),
@@ -162,6 +179,7 @@ export const sailDeletions = defineOutboxKind<{id: string}>({
   name: 'sailDeletion',
   subject,
   rank: () => RANKS.deletion,
+  privacyChange: ({id}) => privacyChange(id, 'sailDeletion'),
   merge: (_, newer) => newer,
   send: ({id}, {account}) =>
     exchange(account, id, async () => {

@@ -19,12 +19,10 @@ import {removeItems} from './items';
 import {kinds, type OutboxKind} from './kinds';
 import {sendDue, sendNow} from './sender';
 
-export type {Delivery} from './kinds';
+export type {Delivery, PrivacyChange} from './kinds';
 export {keepPhoto} from './items';
+export * from './privacy';
 export {resumeSending, sendDue, startSending, stopSending} from './sender';
-
-/** Changes to who may see what. Whatever shows something to others waits for this subject. */
-export const PRIVACY_SUBJECT = 'privacy';
 
 const itemsOn = (account: Account, subject: string) =>
   isCurrent(account)

@@ -10,6 +10,25 @@ export interface Delivery {
   uploadPhoto: (path: string) => Promise<string>;
 }
 
+/** A change to what others may see, in a form that the sailor can be told. */
+export interface PrivacyChange {
+  type:
+    | 'block'
+    | 'unblock'
+    | 'approve'
+    | 'remove'
+    | 'approval'
+    | 'zone'
+    | 'zoneDeletion'
+    | 'visibility'
+    | 'trim'
+    | 'sailDeletion'
+    | 'postVisibility'
+    | 'postDeletion';
+  /** Of the sailor, zone or sail. */
+  name?: string | null;
+}
+
 export interface OutboxKind<Payload> {
   /** Stored with each item: it must never change. */
   name: string;
@@ -20,6 +39,8 @@ export interface OutboxKind<Payload> {
   rank?(payload: Payload, refused?: boolean): number;
   /** One change to replace both a new one and another of its kind and subject; `null` keeps both. */
   merge?(older: Payload, newer: Payload): Payload | null;
+  /** While it waits, the sailor is told that this is not in force. */
+  privacyChange?(payload: Payload): PrivacyChange | null;
   /** Paths from `keepPhoto`. The files go when the item does. */
   photos?(payload: Payload): string[];
   /** Resolves once the server has confirmed the change. It may run again, so a repeat must be harmless. */

@@ -23,7 +23,8 @@ const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 
 interface Sender {
   account: Account;
-  busy: boolean;
+  /** Settles once nothing more is due. */
+  run: Promise<void> | null;
   /** The connection came back during this attempt, which the old one may have doomed. */
   hurried: boolean;
 }
@@ -100,13 +101,7 @@ const attempt = async (current: Sender, item: OutboxItem) => {
   store.dispatch(sendingChanged(null));
 };
 
-/** Sends what is due, one item at a time. Call it on any sign of life: Android freezes timers. */
-export const sendDue = async () => {
-  const current = sender;
-  if (!current || current.busy) {
-    return;
-  }
-  current.busy = true;
+const run = async (current: Sender) => {
   clearTimeout(timer);
   while (sender === current) {
     const items = unblockedItems();
@@ -119,7 +114,15 @@ export const sendDue = async () => {
     }
     await attempt(current, due);
   }
-  current.busy = false;
+  current.run = null;
+};
+
+/** Sends what is due, one item at a time. Call it on any sign of life: Android freezes timers. */
+export const sendDue = async () => {
+  const current = sender;
+  if (current) {
+    await (current.run ??= Promise.resolve(current).then(run));
+  }
 };
 
 /** Ends the wait of the items picked. */
@@ -147,6 +150,6 @@ export const stopSending = () => {
 
 /** Once the account is open: sooner, an item on disk might have to go before those in memory. */
 export const startSending = (account: Account) => {
-  sender = {account, busy: false, hurried: false};
+  sender = {account, run: null, hurried: false};
   resumeSending();
 };

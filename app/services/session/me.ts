@@ -43,6 +43,10 @@ export const refreshMe = coalesced('refresh me', () =>
 const meChanges = defineOutboxKind<{subject: string; changes: UserChanges}>({
   name: 'me',
   subject: ({subject}) => subject,
+  privacyChange: ({subject, changes}) =>
+    subject === PRIVACY_SUBJECT
+      ? {type: 'approveFollowers' in changes ? 'approval' : 'zone'}
+      : null,
   merge: (older, {subject, changes}) => ({
     subject,
     changes: {...older.changes, changedAt: undefined, ...changes},
@@ -72,6 +76,10 @@ export const zoneChanges = defineOutboxKind<{
 }>({
   name: 'zone',
   subject: () => PRIVACY_SUBJECT,
+  privacyChange: ({zone}) => ({
+    type: zone ? 'zone' : 'zoneDeletion',
+    name: zone?.name,
+  }),
   // One that is refused still holds back every sail, but not the deletion that would make room.
   rank: (_, refused) => (refused ? 1 : 0),
   merge: (older, newer) => (older.id === newer.id ? newer : null),

@@ -9,6 +9,7 @@ import {
   type Preferences,
   preferencesChanged,
   selectPreferences,
+  unqueuedChanged,
 } from '../../store/settings';
 import {persistor, store} from '../../store/store';
 import {watch} from '../../store/watch';
@@ -31,8 +32,13 @@ const show = (changes: Partial<Preferences>) => {
   }
 };
 
-export const changePreferences = async (changes: Partial<Preferences>) =>
-  selectSignedIn(store.getState()) ? changeMe(changes) : show(changes);
+export const changePreferences = async (changes: Partial<Preferences>) => {
+  if (!selectSignedIn(store.getState())) {
+    return show(changes);
+  }
+  store.dispatch(unqueuedChanged(changes));
+  await changeMe(changes).finally(() => store.dispatch(unqueuedChanged({})));
+};
 
 /** The phone's preferences are the account's, with the changes that are on their way. */
 export const followAccountPreferences = () =>

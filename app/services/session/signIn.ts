@@ -11,11 +11,13 @@ import {OWN_SERVER_URL} from '../../device/serverAddress';
 import {askProvider} from '../../device/signIn';
 import {currentAccount} from '../../store/currentAccount';
 import {keepReply} from '../../store/replies';
-import {signedIn} from '../../store/session';
+import {selectExpiredSession, signedIn} from '../../store/session';
 import {selectPreferences} from '../../store/settings';
 import {persistor, store} from '../../store/store';
+import {distrustCheckpointIfBehind} from '../checkpoint';
 import {offerPreferences} from './preferences';
 import {revokeCookie} from './revocations';
+import {forgetSailor} from './signOut';
 
 const signIn = async (
   serverUrl: string,
@@ -32,12 +34,17 @@ const signIn = async (
 
   const {user} = session;
   const account = accountOf(serverUrl, user.id);
+  await distrustCheckpointIfBehind(account);
   await storeTokens(account, session);
+  const expired = selectExpiredSession(store.getState());
+  if (expired && expired.userId !== user.id) {
+    forgetSailor();
+  }
   const chosen = selectPreferences(store.getState());
   store.dispatch(signedIn({serverUrl, user: {id: user.id, email: user.email}}));
   await Promise.all([
     keepReply(account, {url: '/me'}, user),
-    offerPreferences(user, chosen),
+    expired?.userId !== user.id && offerPreferences(user, chosen),
     persistor.flush(),
   ]);
 };

@@ -13,20 +13,37 @@ import {
   preferencesChanged,
   visibilityChosen,
 } from '../../store/settings';
+import {startForgotten} from '../../store/start';
 import {persistor, store} from '../../store/store';
+import {forgetTrip} from '../gps';
 import {eraseRecordingsOf} from '../recorder';
 import {finishSignOuts, noteSignOut} from './revocations';
 
-/** Leaves the account's sails and outbox on disk, for its next sign-in. */
+/** The next sailor inherits nothing of this one's: no choice, no place and no race. */
+export const forgetSailor = () => {
+  store.dispatch(preferencesChanged(DEFAULT_PREFERENCES));
+  store.dispatch(startForgotten());
+  store.dispatch(positionForgotten());
+  forgetTrip();
+};
+
+/**
+ * Leaves the account's sails and outbox on disk, for its next sign-in. A session may expire in the
+ * middle of a start, so then the sailor is forgotten only if someone else signs in.
+ */
 const leave = async (expired: boolean) => {
-  const {startAssistEnabled, bowOffsetM} = DEFAULT_PREFERENCES;
-  const dropped = [dropTokens(), dropReplies(currentAccount())];
+  const dropped = [
+    dropTokens(),
+    dropReplies(currentAccount()),
+    removeArchive(),
+  ];
   store.dispatch(signedOut({expired}));
   store.dispatch(api.util.resetApiState());
-  // The next sailor must not inherit this one's boat, audience, or consent to a warning.
   store.dispatch(boatChosen(null));
   store.dispatch(visibilityChosen('private'));
-  store.dispatch(preferencesChanged({startAssistEnabled, bowOffsetM}));
+  if (!expired) {
+    forgetSailor();
+  }
   await Promise.all([...dropped, persistor.flush()]);
 };
 
@@ -39,13 +56,8 @@ export const signOut = async () => {
 /** For an account that the server has deleted: signs out, and removes all its files. */
 export const eraseAccountFromPhone = async () => {
   const account = currentAccount();
-  store.dispatch(positionForgotten());
   await leave(false);
-  await Promise.all([
-    eraseRecordingsOf(account),
-    removePath(account.folder),
-    removeArchive(),
-  ]);
+  await Promise.all([eraseRecordingsOf(account), removePath(account.folder)]);
 };
 
 /** A server that merely does not know the session may have lost it, and the sails with it. */

@@ -10,6 +10,7 @@ export {
   type RelationAction,
   selectShownSailor,
   selectShownSailors,
+  type ShownSailor,
 } from './relations';
 export * from './useSailor';
 export {useShownPosts} from './useShownPosts';

@@ -22,6 +22,8 @@ interface PostChange {
   id: string;
   /** `null` deletes the post. Its `photoUrls` may be paths of kept files. */
   draft: PostDraft | null;
+  /** It edits a post, and changes who sees it. */
+  changesAudience?: boolean;
 }
 
 export const postSubject = (id: string) => `post:${id}`;
@@ -59,11 +61,18 @@ const isMoot = ({draft}: PostChange, error: unknown) =>
 export const postChanges = defineOutboxKind<PostChange>({
   name: 'post',
   subject: ({id}) => postSubject(id),
-  waitsFor: ({draft}) =>
-    draft
-      ? [PRIVACY_SUBJECT, ...(draft.sailId ? [sailSubject(draft.sailId)] : [])]
-      : [],
-  merge: (_, newer) => newer,
+  waitsFor: ({draft}) => [
+    ...(draft && draft.visibility !== 'private' ? [PRIVACY_SUBJECT] : []),
+    ...(draft?.sailId ? [sailSubject(draft.sailId)] : []),
+  ],
+  merge: ({changesAudience}, newer) => ({
+    ...newer,
+    changesAudience: changesAudience || newer.changesAudience,
+  }),
+  privacyChange: ({draft, changesAudience}) =>
+    !draft || changesAudience
+      ? {type: draft ? 'postVisibility' : 'postDeletion'}
+      : null,
   photos: ({draft}) =>
     draft?.photoUrls.filter(source => photoKind(source) === 'kept') ?? [],
   send: async (change, delivery) => {
@@ -90,9 +99,10 @@ const lasting = async (source: string) => {
 };
 
 /** Makes or edits a post. It is on disk, photos too, when this resolves. */
-export const savePost = async (id: string, draft: PostDraft) =>
+export const savePost = async (id: string, draft: PostDraft, former?: Post) =>
   postChanges.enqueue({
     id,
+    changesAudience: former && former.visibility !== draft.visibility,
     draft: {
       ...draft,
       text: draft.text.trim(),

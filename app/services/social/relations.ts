@@ -1,7 +1,9 @@
+import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import remove from 'lodash/remove';
 import {unlessGone} from '../../client';
 import type {SailorListName} from '../../store/socialApi';
+import type {RootState} from '../../store/store';
 import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
 import {reloadShown} from './reload';
 
@@ -19,6 +21,8 @@ export type RelationAction = keyof typeof CALLS;
 interface RelationChange {
   action: RelationAction;
   userId: string;
+  /** To list while the change waits. Version 1 did not store it. */
+  sailor?: Sailor;
 }
 
 const isMyFollow = ({action}: RelationChange) =>
@@ -31,6 +35,10 @@ export const relationChanges = defineOutboxKind<RelationChange>({
     isMyFollow(change) ? `follow:${change.userId}` : PRIVACY_SUBJECT,
   waitsFor: change => (isMyFollow(change) ? [PRIVACY_SUBJECT] : []),
   merge: (_, newer) => (isMyFollow(newer) ? newer : null),
+  privacyChange: ({action, sailor}) =>
+    action === 'follow' || action === 'unfollow'
+      ? null
+      : {type: action, name: sailor?.displayName},
   send: async ({action, userId}, {account, request}) => {
     const [method, url] = CALLS[action];
     await request({method, url: url.replace(':id', userId)}).catch(unlessGone);
@@ -38,8 +46,15 @@ export const relationChanges = defineOutboxKind<RelationChange>({
   },
 });
 
-export const changeRelation = (action: RelationAction, userId: string) =>
-  relationChanges.enqueue({action, userId});
+export const changeRelation = (
+  action: RelationAction,
+  {id, displayName, photoUrl}: Sailor,
+) =>
+  relationChanges.enqueue({
+    action,
+    userId: id,
+    sailor: {id, displayName, photoUrl},
+  });
 
 export const selectShownSailor = relationChanges.layOver(
   (_, sailor: ListedSailor) => sailor,
@@ -61,9 +76,33 @@ const LEAVING: Record<SailorListName['list'] | 'other', RelationAction[]> = {
   other: ['block'],
 };
 
-export const selectShownSailors = relationChanges.layOver(
-  (_, sailors: ListedSailor[] | undefined, _list: keyof typeof LEAVING) =>
-    sailors,
-  (sailors = [], {payload: {action, userId}}, _, list) =>
-    LEAVING[list].includes(action) && remove(sailors, {id: userId}),
+export type ShownSailor = ListedSailor & {waiting?: boolean};
+
+const selectListed = relationChanges.layOver(
+  (_, sailors: ShownSailor[], _list: keyof typeof LEAVING) => sailors,
+  (sailors, {payload: {action, userId, sailor}}, _, list) => {
+    if (LEAVING[list].includes(action)) {
+      remove(sailors, {id: userId});
+    } else if (list === 'blocked' && action === 'block' && sailor) {
+      remove(sailors, {id: userId});
+      sailors.unshift({
+        ...sailor,
+        follow: 'none',
+        approveFollowers: false,
+        waiting: true,
+      });
+    }
+  },
 );
+
+const NONE: ShownSailor[] = [];
+
+/** `undefined` while nothing is known of the list. */
+export const selectShownSailors = (
+  state: RootState,
+  sailors: ListedSailor[] | undefined,
+  list: keyof typeof LEAVING,
+) => {
+  const shown = selectListed(state, sailors ?? NONE, list);
+  return sailors || shown.length > 0 ? shown : undefined;
+};

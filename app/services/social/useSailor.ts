@@ -27,7 +27,7 @@ export const usePostsBy = (userId: string) => {
   return usePages(useQuery(userId));
 };
 
-/** Followers, follows, requests or blocks, less those whom I have just taken off the list. */
+/** Followers, follows, requests or blocks, with the changes that are on their way. */
 export const useSailorList = (name: SailorListName) => {
   const mine = useIsMe(name.userId);
   const {list} = usePages(useSailorListInfiniteQuery(name));

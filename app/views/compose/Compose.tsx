@@ -64,7 +64,7 @@ export const Compose: FC<ComposeProps> = ({post, sailId}) => {
         }),
       );
     }
-    await savePost(id, draft);
+    await savePost(id, draft, post);
     await close();
   };
 

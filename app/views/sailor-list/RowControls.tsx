@@ -1,4 +1,3 @@
-import type {ListedSailor} from '@sailtrack/core/api/social';
 import type {FC} from 'react';
 import {FollowButton} from '../../components/sailors/FollowButton';
 import {
@@ -6,15 +5,16 @@ import {
   useSailorActions,
 } from '../../components/sailors/useSailorActions';
 import {useText} from '../../locale/text';
-import {useIsMe} from '../../services/social';
+import {type ShownSailor, useIsMe} from '../../services/social';
 import type {SailorListName} from '../../store/socialApi';
 import {Button} from '../../ui/Button';
+import {Chip} from '../../ui/Chip';
 import {IconButton} from '../../ui/IconButton';
-import {Row} from '../../ui/Layout';
+import {Column, Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface RowControlsProps extends SailorListName {
-  sailor: ListedSailor;
+  sailor: ShownSailor;
 }
 
 export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
@@ -25,12 +25,21 @@ export const RowControls: FC<RowControlsProps> = ({list, userId, sailor}) => {
 
   if (list === 'blocked') {
     return (
-      <Button
-        compact
-        variant="secondary"
-        label={text(messages.unblock)}
-        onPress={() => relate('unblock', sailor)}
-      />
+      <Column gap={4}>
+        {sailor.waiting && (
+          <Chip
+            tone="warning"
+            icon="clock-outline"
+            label={text(messages.waiting)}
+          />
+        )}
+        <Button
+          compact
+          variant="secondary"
+          label={text(messages.unblock)}
+          onPress={() => relate('unblock', sailor)}
+        />
+      </Column>
     );
   }
   if (list === 'requests') {

@@ -12,5 +12,6 @@ export const messages = scopedMessages('sailorList', {
   approve: 'Approve',
   decline: 'Decline {name}',
   remove: 'Remove',
+  waiting: 'Waiting',
   unblock: 'Unblock',
 });
