@@ -76,8 +76,9 @@ describe('the privacy zone', () => {
   test('cuts the track and figures for others, and the owner can see that', async () => {
     const [owner, other] = await signUpAll(2);
     await setZone(owner);
+    const wind = {windFromDeg: 10, windAnswerDeg: 45, windKn: 12};
     const path =
-      `/sails/${await uploadSail(owner, {analysis: {tacks: 4}, windFromDeg: 10})}` as const;
+      `/sails/${await uploadSail(owner, {analysis: {tacks: 4}, ...wind})}` as const;
     const [whole, cut] = [await ok(owner.get(path)), await ok(other.get(path))];
 
     expect(pointCount(whole.track)).toBe(pointCount(BEAT));
@@ -86,7 +87,7 @@ describe('the privacy zone', () => {
     expect(cut).toMatchObject({
       startedAt: new Date(cut.track[0].t[0]).toISOString(),
       analysis: null,
-      windFromDeg: 10,
+      ...wind,
     });
     expect(await ok(owner.get(`${path}?as=others`))).toEqual(cut);
   });

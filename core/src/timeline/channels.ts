@@ -24,20 +24,24 @@ const dropStuck = (values: Float32Array, t: Float64Array) => {
 const sampled = (track: Track, {t, fixGapS}: Grid, name: Channel) => {
   const values = new Float32Array(t.length).fill(NaN);
   let sample = 0;
-  for (const {t: times, [name]: readings} of track) {
-    readings?.forEach((value, fix) => {
-      if (value === null) {
-        return;
+  for (const {t: times, [name]: readings = []} of track) {
+    let value = NaN;
+    let readMs = 0;
+    for (let fix = 0; t[sample] <= times[times.length - 1]; sample++) {
+      const ms = t[sample];
+      for (; fix < readings.length && times[fix] <= ms; fix++) {
+        if (readings[fix] !== null) {
+          value = readings[fix]!;
+          readMs = times[fix];
+        }
       }
-      while (t[sample] < times[fix]) {
-        sample++;
+      if (
+        ms - readMs <= FRESH_MS ||
+        ms - readMs <= fixGapS[sample] * SECOND_MS
+      ) {
+        values[sample] = value;
       }
-      const staleMs =
-        times[fix] + Math.max(FRESH_MS, fixGapS[sample] * SECOND_MS);
-      for (let i = sample; t[i] <= staleMs; i++) {
-        values[i] = value;
-      }
-    });
+    }
   }
   dropStuck(values, t);
   return values;
@@ -56,9 +60,12 @@ export const readingsIn = (
   values: Float32Array | undefined,
   {from, to}: Span,
 ): number[] => {
-  const known = values
-    ? [...values.subarray(from, to + 1)].filter(Number.isFinite)
-    : [];
+  const known: number[] = [];
+  for (let i = from; values && i <= to; i++) {
+    if (!isNaN(values[i])) {
+      known.push(values[i]);
+    }
+  }
   return known.length * 2 > to - from ? known : [];
 };
 
