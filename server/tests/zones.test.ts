@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {destination, distanceM, type LatLon} from '@sailtrack/core/geo';
 import {MAX_ZONES} from '@sailtrack/core/limits';
 import {hiddenCircles} from '@sailtrack/core/privacy';
+import {isoTime} from '@sailtrack/core/time';
 import {
   fitCircleCenter,
   linesOf,
@@ -230,5 +231,22 @@ describe("an owner's zones and the crew", () => {
     expect(
       nearestApproachM(await seenBy(crew, early), CASCAIS),
     ).toBeGreaterThan(300);
+  });
+
+  test('the start lines that are left out of an old sail do not show past crew a zone elsewhere', async () => {
+    const {owner, crew, boatId, sailFrom} = await aboard();
+    const path = `/sails/${await sailFrom(HORTA)}` as const;
+    await ok(owner.delete(`/boats/${boatId}/crew/${crew.id}`));
+    const [{t}] = leaving(HORTA);
+    const starts = [destination(HORTA, 90, 2000), CASCAIS].map(pin => ({
+      gunAt: isoTime(t[200]),
+      line: {pin, boat: destination(pin, 0, 200)},
+    }));
+    await ok(crew.patch(path, {starts}));
+    const before = await ok(crew.get(`${path}?as=others`));
+    await ok(putZone(owner, 'cascais', CASCAIS));
+
+    expect(await ok(crew.get(`${path}?as=others`))).toEqual(before);
+    expect(before.starts).toEqual([starts[0]]);
   });
 });

@@ -1,6 +1,7 @@
 import type {SailEdits} from '../analysis';
+import {distanceM} from '../geo';
 import {isoTime} from '../time';
-import type {Track} from '../track';
+import {positionAt, type Track} from '../track';
 import {type Circle, crossesHidden} from './circles';
 
 /**
@@ -36,3 +37,23 @@ export const cutEdits = (
     }),
   };
 };
+
+/** Further than a boat is from either end of its line at the gun. */
+const START_REACH_M = 2000;
+
+/**
+ * For a sail that someone else's zones cut. Its sailor can draw start lines anywhere, even after
+ * leaving the crew, and would find those zones by which lines `cutEdits` leaves out.
+ */
+export const withoutFarStarts = (
+  edits: SailEdits,
+  visible: Track,
+): SailEdits => ({
+  ...edits,
+  starts: edits.starts.filter(({gunAt, line: {pin, boat}}) => {
+    const fix = positionAt(visible, Date.parse(gunAt));
+    return (
+      fix && [pin, boat].every(end => distanceM(fix, end) <= START_REACH_M)
+    );
+  }),
+});

@@ -1,6 +1,5 @@
-import {timingSafeEqual} from 'node:crypto';
 import {MINUTE_MS} from '@sailtrack/core/time';
-import type {Signer} from '../secrets';
+import {isSameSecret, type Signer} from '../secrets';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */
 const LINK_PERIOD_MS = 30 * MINUTE_MS;
@@ -24,15 +23,9 @@ export const isValidLink = (
   sign: Signer,
   id: string,
   link: Pass & {signature: string},
-) => {
-  const expected = Buffer.from(signature(sign, id, link));
-  const given = Buffer.from(link.signature);
-  return (
-    link.expires > Date.now() &&
-    given.length === expected.length &&
-    timingSafeEqual(given, expected)
-  );
-};
+) =>
+  link.expires > Date.now() &&
+  isSameSecret(link.signature, signature(sign, id, link));
 
 export const photoIdInLink = (link: string) =>
   link.match(/\/media\/([\da-f-]{36})\.jpg/)?.[1];

@@ -5,7 +5,12 @@ import type {
   SailDetail,
   SailSummary,
 } from '@sailtrack/core/api/sails';
-import {type Circle, cutEdits, cutTrack} from '@sailtrack/core/privacy';
+import {
+  type Circle,
+  cutEdits,
+  cutTrack,
+  withoutFarStarts,
+} from '@sailtrack/core/privacy';
 import {summariseSail} from '@sailtrack/core/summary';
 import {onTrueClock, type Track} from '@sailtrack/core/track';
 import type {Audience} from '../database/tables/sails';
@@ -55,7 +60,10 @@ const disclose = ({
   }
   const dated = onTrueClock(whole, edits);
   const track = cutTrack(dated.track, circles, dated.edits.trim);
-  return {track, circles, edits: cutEdits(dated.edits, track, circles)};
+  const shown = onOthersBoat
+    ? withoutFarStarts(dated.edits, track)
+    : dated.edits;
+  return {track, circles, edits: cutEdits(shown, track, circles)};
 };
 
 const summarise = ({
