@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
-import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {beatSteps, runSteps, simulateSail} from '@sailtrack/core/simulator';
+import {openSignedIn, signUp} from './support/accounts';
+import {follow, postSail} from './support/social';
 import {answer, button, openAsGuest, screenOf, topBar} from './support/app';
 import {importTrack} from './support/importTrack';
 import {expect, test} from './support/test';
@@ -195,4 +197,42 @@ test('a slow tracker’s passage names its days and its limits, and can’t be t
   await page.mouse.up();
   await expect(screenOf(page)).toContainText('too few positions');
   await expect(button(page, 'OK')).toBeDisabled();
+});
+
+test('where two winds fit, the owner is asked, and a follower gets only the answer', async ({
+  page,
+  newPage,
+  server,
+}) => {
+  const {track} = simulateSail({
+    boat: 'skiff',
+    script: runSteps(6, 120, 'skiff'),
+  });
+  const [ana, bo] = [await signUp(server.url), await signUp(server.url, 'Bo')];
+  await follow(bo, ana);
+  const sailId = await postSail(ana, {
+    title: 'Downwinder',
+    visibility: 'followers',
+    track,
+  });
+  const bosPhone = await newPage();
+  await openSignedIn(bosPhone, bo, `sails/${sailId}`);
+  await expect(screenOf(bosPhone)).toContainText('Two winds fit this track');
+  await expect(screenOf(bosPhone)).not.toContainText(
+    /Where did|the wind|Wind from|\d (tack|gybe)/,
+  );
+
+  await openSignedIn(page, ana, `sails/${sailId}`);
+  await button(page, 'Wind arrow: South').click();
+  await expect(screenOf(page)).toContainText('6 tacks');
+  await button(page, 'Correct the wind').click();
+  await page.getByRole('button', {name: 'North', exact: true}).click();
+  await expect(screenOf(page)).toContainText('6 gybes');
+
+  await expect
+    .poll(() => ana.call('GET', `/sails/${sailId}`))
+    .toMatchObject({windAnswerDeg: 0});
+  await bosPhone.reload();
+  await expect(screenOf(bosPhone)).toContainText('6 gybes');
+  await expect(button(bosPhone, 'Correct the wind')).toBeHidden();
 });

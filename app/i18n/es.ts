@@ -874,6 +874,7 @@ export const es = {
   'sailDetail.tacks': 'Viradas',
   'sailDetail.quickTacks': 'Viradas rápidas',
   'sailDetail.gybes': 'Trasluchadas',
+  'sailDetail.turns': 'Giros completos',
   'sailDetail.tack': 'Virada',
   'sailDetail.quickTack': 'Virada rápida',
   'sailDetail.gybe': 'Trasluchada',

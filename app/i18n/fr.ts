@@ -884,6 +884,7 @@ export const fr = {
   'sailDetail.tacks': 'Virements',
   'sailDetail.quickTacks': 'Virements enchaînés',
   'sailDetail.gybes': 'Empannages',
+  'sailDetail.turns': 'Tours complets',
   'sailDetail.tack': 'Virement',
   'sailDetail.quickTack': 'Virement enchaîné',
   'sailDetail.gybe': 'Empannage',

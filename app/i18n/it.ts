@@ -870,6 +870,7 @@ export const it = {
   'sailDetail.tacks': 'Virate',
   'sailDetail.quickTacks': 'Virate rapide',
   'sailDetail.gybes': 'Strambate',
+  'sailDetail.turns': 'Giri completi',
   'sailDetail.tack': 'Virata',
   'sailDetail.quickTack': 'Virata rapida',
   'sailDetail.gybe': 'Strambata',

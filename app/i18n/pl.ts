@@ -870,6 +870,7 @@ export const pl = {
   'sailDetail.tacks': 'Zwroty przez sztag',
   'sailDetail.quickTacks': 'Szybkie zwroty',
   'sailDetail.gybes': 'Zwroty przez rufę',
+  'sailDetail.turns': 'Pełne obroty',
   'sailDetail.tack': 'Sztag',
   'sailDetail.quickTack': 'Szybki sztag',
   'sailDetail.gybe': 'Rufa',

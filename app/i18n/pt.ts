@@ -874,6 +874,7 @@ export const pt = {
   'sailDetail.tacks': 'Viragens',
   'sailDetail.quickTacks': 'Viragens rápidas',
   'sailDetail.gybes': 'Cambadelas',
+  'sailDetail.turns': 'Voltas completas',
   'sailDetail.tack': 'Viragem',
   'sailDetail.quickTack': 'Viragem rápida',
   'sailDetail.gybe': 'Cambadela',

@@ -89,6 +89,7 @@ const exampleProps = async () => {
     list: 'followers',
     photos: ['https://example.org/photo.jpg'],
     index: 0,
+    others: [],
   };
 };
 

@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
 import {MAX_TRACK_FILE_BYTES} from '@sailtrack/core/limits';
-import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {beatSteps, runSteps, simulateSail} from '@sailtrack/core/simulator';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 const SERVER = join(import.meta.dirname, '..');
@@ -39,6 +39,11 @@ describe('sailtrack analyse', () => {
       'beat.gpx': writeGpx({title: 'Evening \u009b beat', track: beat(4)}),
       'week.gpx': writeGpx({title: 'Regatta', track: days}),
       'reach.gpx': writeGpx({title: 'Reach', track: reach}),
+      'run.gpx': writeGpx({
+        title: 'Run',
+        track: simulateSail({boat: 'skiff', script: runSteps(6, 120, 'skiff')})
+          .track,
+      }),
       'route.gpx': '<gpx><rte><rtept lat="38.6" lon="-9.4"/></rte></gpx>',
       'dates.csv': 'time,lat,lon\n06/07/2025 13:00:00,38.6,-9.4\n',
       'local.gpx': writeGpx({title: 'Local', track: beat(1)}).replaceAll(
@@ -89,6 +94,15 @@ describe('sailtrack analyse', () => {
       fromDeg: 0,
       source: 'entered',
     });
+  });
+
+  test('states neither of two winds that fit, until told which', async () => {
+    const {out} = await analyse('run.gpx');
+    expect(out).toContain('roughly 000° or 180°? Say with --wind-near DEG.');
+    expect(out).not.toMatch(/Wind from|\d (tack|gybe)|upwind/);
+    expect((await analyse('run.gpx', '--wind-near', '0')).out).toMatch(
+      /^6 gybes/m,
+    );
   });
 
   test('of several outings takes the longest, or the one asked for, and says so', async () => {

@@ -27,7 +27,7 @@ export const EditFields: FC<EditFieldsProps> = ({
     <>
       <WindSection outline={entry.outline} preview={preview} />
       {!windOnly && <TrackSection track={track} preview={preview} />}
-      {!windOnly && <StartsSection track={track} preview={preview} />}
+      {!windOnly && <StartsSection track={track} />}
       {!windOnly && <ClockSection track={track} />}
     </>
   );

@@ -1,8 +1,4 @@
-import {
-  type AnalysedSail,
-  analyseSail,
-  type Start,
-} from '@sailtrack/core/analysis';
+import {analyseSail, type Start} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
@@ -18,10 +14,9 @@ import {type EditValues, withItem} from './values';
 
 interface StartsSectionProps {
   track: Track;
-  preview: AnalysedSail;
 }
 
-export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
+export const StartsSection: FC<StartsSectionProps> = ({track}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
@@ -32,7 +27,7 @@ export const StartsSection: FC<StartsSectionProps> = ({track, preview}) => {
   const edit = (index: number) =>
     open('EditStart', {
       // Untrimmed, or a gun that the trim leaves out would be moved into it.
-      analysed: values.trim ? analyseSail(track)! : preview,
+      analysed: analyseSail(track)!,
       others: withItem(starts, index),
       // The next race usually starts on the same line.
       initial: starts[index] ?? starts.at(-1),

@@ -54,19 +54,22 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
   const pickTrim = () =>
     open('PickStretch', {
       title: text(messages.trim),
-      analysed: trim ? analyseSail(track)! : preview,
+      analysed: analyseSail(track)!,
       initial: trim,
       onPick: (kept: Stretch) => setFieldValue('trim', kept),
     });
 
-  const pickMotoring = (index: number) =>
-    open('PickStretch', {
+  const pickMotoring = (index: number) => {
+    // The preview lags, and may still have the trim before this one.
+    const analysed = analyseSail(track, {trim}) ?? preview;
+    return open('PickStretch', {
       title: text(messages.motoring),
-      analysed: preview,
-      initial: motoring[index] ?? likelyTow(preview, motoring),
+      analysed,
+      initial: motoring[index] ?? likelyTow(analysed, motoring),
       onPick: (stretch: Stretch) =>
         setFieldValue('motoring', withItem(motoring, index, stretch)),
     });
+  };
 
   return (
     <Section flush title={text(messages.track)}>

@@ -20,7 +20,9 @@ interface MomentsProps {
 }
 
 /** A list each, so that each is as long as its count. */
-const KINDS = ['tack', 'quickTack', 'gybe'] as const;
+const KINDS = ['tack', 'quickTack', 'gybe', 'turn'] as const;
+/** Of other turns, only a circle such as a penalty is listed. */
+const FULL_TURN_DEG = 300;
 
 /** Every tack and gybe, every shift and every leg. */
 export const Moments: FC<MomentsProps> = ({
@@ -50,7 +52,9 @@ export const Moments: FC<MomentsProps> = ({
 
   const cost = ({kind, lossM}: Manoeuvre) => {
     if (lossM === null) {
-      return kind === 'quickTack' ? '' : text(messages['manoeuvre.unmeasured']);
+      return kind === 'tack' || kind === 'gybe'
+        ? text(messages['manoeuvre.unmeasured'])
+        : '';
     }
     const metres = listedLossM(lossM);
     return text(messages[metres < 0 ? 'manoeuvre.gained' : 'manoeuvre.lost'], {
@@ -107,7 +111,11 @@ export const Moments: FC<MomentsProps> = ({
         <MomentList
           key={kind}
           title={text(messages[`${kind}s`])}
-          items={manoeuvres.filter(manoeuvre => manoeuvre.kind === kind)}
+          items={manoeuvres.filter(
+            manoeuvre =>
+              manoeuvre.kind === kind &&
+              (kind !== 'turn' || manoeuvre.angleDeg >= FULL_TURN_DEG),
+          )}
           describe={describeManoeuvre}
           {...shared}
         />

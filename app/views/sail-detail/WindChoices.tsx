@@ -27,7 +27,8 @@ const useSheet = themedSheet(({colors}) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    // Clear of the scale and the chart's credit.
+    bottom: 16,
     pointerEvents: 'box-none',
   },
   choice: {position: 'absolute', width: WIDTH, alignItems: 'center'},

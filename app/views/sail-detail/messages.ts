@@ -58,6 +58,7 @@ export const messages = scopedMessages('sailDetail', {
   tacks: 'Tacks',
   quickTacks: 'Quick tacks',
   gybes: 'Gybes',
+  turns: 'Full turns',
   tack: 'Tack',
   quickTack: 'Quick tack',
   gybe: 'Gybe',

@@ -6,6 +6,7 @@ import {
 } from '@sailtrack/core/analysis';
 import sortBy from 'lodash/sortBy';
 import {useEffect, useMemo, useState} from 'react';
+import {rosePoint} from '../../components/wind/rose';
 import {selectMyBoat} from '../../services/boats';
 import {editSail, loadTrack, selectMySails} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
@@ -13,7 +14,7 @@ import {store, useStoreState} from '../../store/store';
 import {showError} from '../../ui/Toast';
 
 export interface OpenQuestion {
-  /** In compass order, so that a hint that comes late moves nothing under a finger. */
+  /** From west to east, as on the chart, so that a hint that comes late moves nothing under a finger. */
   choices: WindChoice[];
   /** What the boat's class and its other days point to, if they do. */
   likelier: WindChoice | null;
@@ -66,7 +67,10 @@ export const useWindQuestion = (
     const question = windQuestion(analysed, {boatClass, otherDays});
     return question && askedId
       ? {
-          choices: sortBy(question.choices, 'fromDeg'),
+          choices: sortBy(
+            question.choices,
+            ({fromDeg}) => rosePoint(fromDeg, 1).x,
+          ),
           likelier: question.favoured ? question.choices[0] : null,
           answer: ({answerDeg}) =>
             void editSail(askedId, {windAnswerDeg: answerDeg}).catch(showError),

@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import type {Manoeuvre} from '../analysis';
 import {after, analyse, ruledTrack, zigzag} from '../analysis/testing';
-import {beatSteps, sampleSail, simulateSail} from '../simulator';
+import {beatSteps, runSteps, sampleSail, simulateSail} from '../simulator';
 import {pickFixes} from '../track';
 import {aboutStart, debriefOf, editsFromNotedWind, findingValues} from '.';
 
@@ -46,6 +46,19 @@ it('says why a sail that is marked as motoring has no tacks', () => {
     id: 'motored',
     values: {durationS: expect.closeTo(200, -1)},
   });
+});
+
+it('states nothing that rests on the wind until one of two is chosen', () => {
+  const {track} = simulateSail({
+    boat: 'skiff',
+    script: runSteps(6, 120, 'skiff'),
+  });
+  expect(debrief(track)).toMatchObject({
+    sailing: [{id: 'distance'}, {id: 'twoWinds'}],
+    wind: [],
+    sides: [],
+  });
+  expect(idsOf(track, {windAnswerDeg: 0})[0]).toMatch(/^gybes/);
 });
 
 describe('tacks', () => {
@@ -154,6 +167,21 @@ describe('the wind', () => {
     const there = [0, 0, 0, 10, 20, 30, 40, 40];
     const track = beatIn([...there, ...[...there].reverse()]);
     expect(debrief(track).wind[1].id).toBe('windWandered');
+  });
+
+  it('has its measured strength, and a calm does not count as a shift', () => {
+    const [beat] = ruledTrack(zigzag(19, 150));
+    const reading = (calm: number, later: number) =>
+      beat.t.map((_, i) => (i < 900 ? calm : later) + Math.sin(i / 7) / 2);
+    const {wind} = debrief([
+      {...beat, windKn: reading(2, 12), windFromDeg: reading(25, 1)},
+    ]);
+    expect(wind.filter(({id}) => id !== 'shift')).toMatchObject([
+      {id: 'wind.instruments'},
+      {id: 'windHeld'},
+      {id: 'breezeMeasured', values: {meanWindKn: expect.closeTo(9, 0)}},
+      {id: 'breezeTrend', values: {built: true}},
+    ]);
   });
 
   it('as entered has no trend to tell', () => {

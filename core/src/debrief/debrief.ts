@@ -70,9 +70,11 @@ const aboutSailing = (
     const why = say(candidates.length > 0 ? 'twoWinds' : 'noBeat');
     return [...distance, ...start, ...caveats, ...why];
   }
+  const turns = [aboutTacks(sail, figures), aboutGybes(figures)];
+  // A rider who mostly gybes hears of that first.
+  const gybesMostly = sail.gybes > 2 * sail.tacks;
   const first = [
-    ...aboutTacks(sail, figures),
-    ...aboutGybes(figures),
+    ...(gybesMostly ? turns.reverse() : turns).flat(),
     ...start,
     ...sides.filter(({id}) => id === 'fasterSide'),
   ];

@@ -1,4 +1,4 @@
-import type {AnalysedSail} from '../analysis';
+import {type AnalysedSail, windKnOver} from '../analysis';
 import {wrap180} from '../geo';
 import {median, quantile} from '../maths';
 import {MINUTE_MS} from '../time';
@@ -19,6 +19,8 @@ export interface WindStory {
 }
 
 const READING_S = 30;
+/** In less wind a vane points anywhere. */
+const CALM_KN = 3;
 const MIN_READINGS = 30;
 /** An oscillation comes back within this; a trend does not. */
 const SLOW_REACH_MS = 8 * MINUTE_MS;
@@ -31,6 +33,7 @@ const readingsOf = ({wind, legs, timeline}: AnalysedSail) => {
   const times = legs
     .filter(leg => wind!.source !== 'track' || leg.pointOfSail === 'upwind')
     .flatMap(leg => piecesOf(timeline, leg, READING_S))
+    .filter(piece => (windKnOver(timeline, piece) ?? CALM_KN) >= CALM_KN)
     .map(({from, to}) => (timeline.t[from] + timeline.t[to]) / 2);
   const degs = times.map(wind!.fromDegAt);
   for (let i = 1; i < degs.length; i++) {
