@@ -90,6 +90,7 @@ const exampleProps = async () => {
     photos: ['https://example.org/photo.jpg'],
     index: 0,
     others: [],
+    startMs: details.track[0].t[0],
   };
 };
 

@@ -124,6 +124,17 @@ describe('a side', () => {
     });
   });
 
+  it('is not called faster in a measured current, which is named', () => {
+    const sail = analyse(beatAt(times(4, [5.3, 5])));
+    const current = {towardsDeg: 268, kn: 0.4};
+    expect(debriefOf({...sail, current})).toMatchObject({
+      sides: [{id: 'unevenSides'}],
+      wind: expect.arrayContaining([
+        {id: 'current', values: {setKn: 0.4, towardsDeg: 270}},
+      ]),
+    });
+  });
+
   it.each([
     ['one board had more breeze', [5, 5, 5, 5, 6.4, 5, 5, 5]],
     ['a tide is the likelier cause', times(4, [5.9, 5])],
