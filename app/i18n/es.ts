@@ -626,7 +626,7 @@ export const es = {
   'privacyStatus.change.postDeletion': 'Eliminar una publicación',
   'privacyStatus.held': 'Oculto desde una restauración',
   'privacyStatus.held.body':
-    'El servidor ha vuelto a como estaba el {backedUpAt, date, medium} ({backedUpAt, time, short}). Lo que ocultaste, eliminaste o bloqueaste después puede haber vuelto. Revisa lo siguiente y vuelve a mostrar tu cuenta.',
+    'El servidor ha vuelto a como estaba el {backedUpAt}. Lo que ocultaste, eliminaste o bloqueaste después puede haber vuelto. Revisa lo siguiente y vuelve a mostrar tu cuenta.',
   'privacyStatus.raceTracks': 'Tracks en regatas',
   'privacyStatus.settings': 'Zonas de privacidad y bloqueos',
   'privacyStatus.release': 'Volver a mostrar mi cuenta',
@@ -1202,8 +1202,7 @@ export const es = {
     'El servidor se ha restaurado desde una copia de seguridad. Nadie ve tu perfil, navegaciones ni publicaciones hasta que los revises.',
   'sync.details': 'Detalles',
   'sync.offline': 'No tienes conexión. Lo que ves puede estar desactualizado.',
-  'sync.savedCopy':
-    'El servidor no responde. Así estaba el {savedAt, date, medium} ({savedAt, time, short}).',
+  'sync.savedCopy': 'El servidor no responde. Así estaba el {savedAt}.',
 
   'trackFile.empty': 'El archivo está vacío.',
   'trackFile.tooLarge': 'El archivo supera el límite de {maxMb, number} MB.',

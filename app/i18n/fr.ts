@@ -632,7 +632,7 @@ export const fr = {
   'privacyStatus.change.postDeletion': 'Supprimer une publication',
   'privacyStatus.held': 'Masqué depuis une restauration',
   'privacyStatus.held.body':
-    'Le serveur est revenu à son état du {backedUpAt, date, medium} à {backedUpAt, time, short}. Ce que vous avez masqué, supprimé ou bloqué depuis est peut-être revenu. Vérifiez ceci, puis réaffichez votre compte.',
+    'Le serveur est revenu à son état du {backedUpAt}. Ce que vous avez masqué, supprimé ou bloqué depuis est peut-être revenu. Vérifiez ceci, puis réaffichez votre compte.',
   'privacyStatus.raceTracks': 'Traces en course',
   'privacyStatus.settings': 'Zones privées et blocages',
   'privacyStatus.release': 'Réafficher mon compte',
@@ -1218,8 +1218,7 @@ export const fr = {
   'sync.details': 'Détails',
   'sync.offline':
     'Vous êtes hors ligne. Ce que vous voyez n’est peut-être plus à jour.',
-  'sync.savedCopy':
-    'Le serveur est injoignable. Voici l’état du {savedAt, date, medium} à {savedAt, time, short}.',
+  'sync.savedCopy': 'Le serveur est injoignable. Voici l’état du {savedAt}.',
 
   'trackFile.empty': 'Le fichier est vide.',
   'trackFile.tooLarge': 'Le fichier dépasse la limite de {maxMb, number} Mo.',

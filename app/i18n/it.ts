@@ -622,7 +622,7 @@ export const it = {
   'privacyStatus.change.postDeletion': 'Elimina un post',
   'privacyStatus.held': 'Nascosto dopo un ripristino',
   'privacyStatus.held.body':
-    'Il server è tornato a com’era il giorno {backedUpAt, date, medium}, ore {backedUpAt, time, short}. Ciò che hai nascosto, eliminato o bloccato dopo potrebbe essere tornato. Controlla qui sotto, poi mostra di nuovo il tuo account.',
+    'Il server è tornato a com’era il giorno {backedUpAt}. Ciò che hai nascosto, eliminato o bloccato dopo potrebbe essere tornato. Controlla qui sotto, poi mostra di nuovo il tuo account.',
   'privacyStatus.raceTracks': 'Tracce in regata',
   'privacyStatus.settings': 'Zone private e blocchi',
   'privacyStatus.release': 'Mostra di nuovo il mio account',
@@ -1200,8 +1200,7 @@ export const it = {
     'Il server è stato ripristinato da un backup. Nessuno vede il tuo profilo, le uscite o i post finché non li controlli.',
   'sync.details': 'Dettagli',
   'sync.offline': 'Sei offline. Ciò che vedi potrebbe non essere aggiornato.',
-  'sync.savedCopy':
-    'Il server non è raggiungibile. Dati del giorno {savedAt, date, medium}, ore {savedAt, time, short}.',
+  'sync.savedCopy': 'Il server non è raggiungibile. Dati del giorno {savedAt}.',
 
   'trackFile.empty': 'Il file è vuoto.',
   'trackFile.tooLarge': 'Il file supera il limite di {maxMb, number} MB.',

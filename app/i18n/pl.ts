@@ -623,7 +623,7 @@ export const pl = {
   'privacyStatus.change.postDeletion': 'Usunięcie posta',
   'privacyStatus.held': 'Ukryte po przywróceniu kopii',
   'privacyStatus.held.body':
-    'Serwer wrócił do stanu z {backedUpAt, date, medium}, godz. {backedUpAt, time, short}. To, co później ukryto, usunięto lub zablokowano, mogło wrócić. Przejrzyj poniższe, a potem znów pokaż konto.',
+    'Serwer wrócił do stanu z {backedUpAt}. To, co później ukryto, usunięto lub zablokowano, mogło wrócić. Przejrzyj poniższe, a potem znów pokaż konto.',
   'privacyStatus.raceTracks': 'Ślady z wyścigów',
   'privacyStatus.settings': 'Strefy prywatności i blokady',
   'privacyStatus.release': 'Znów pokaż moje konto',
@@ -1198,8 +1198,7 @@ export const pl = {
     'Serwer przywrócono z kopii zapasowej. Nikt nie widzi Twojego profilu, rejsów ani postów, dopóki ich nie przejrzysz.',
   'sync.details': 'Szczegóły',
   'sync.offline': 'Jesteś offline. Dane mogą być nieaktualne.',
-  'sync.savedCopy':
-    'Serwer jest nieosiągalny. To stan z {savedAt, date, medium}, godz. {savedAt, time, short}.',
+  'sync.savedCopy': 'Serwer jest nieosiągalny. To stan z {savedAt}.',
 
   'trackFile.empty': 'Plik jest pusty.',
   'trackFile.tooLarge': 'Plik przekracza limit {maxMb, number} MB.',

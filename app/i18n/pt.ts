@@ -627,7 +627,7 @@ export const pt = {
   'privacyStatus.change.postDeletion': 'Eliminar uma publicação',
   'privacyStatus.held': 'Oculto desde um restauro',
   'privacyStatus.held.body':
-    'O servidor voltou ao estado de {backedUpAt, date, medium}, às {backedUpAt, time, short}. O que ocultou, eliminou ou bloqueou depois disso pode ter voltado. Reveja o seguinte e volte a mostrar a sua conta.',
+    'O servidor voltou ao estado de {backedUpAt}. O que ocultou, eliminou ou bloqueou depois disso pode ter voltado. Reveja o seguinte e volte a mostrar a sua conta.',
   'privacyStatus.raceTracks': 'Trajetos em regatas',
   'privacyStatus.settings': 'Zonas de privacidade e bloqueios',
   'privacyStatus.release': 'Voltar a mostrar a minha conta',
@@ -1205,7 +1205,7 @@ export const pt = {
   'sync.details': 'Detalhes',
   'sync.offline': 'Está sem rede. O que vê pode estar desatualizado.',
   'sync.savedCopy':
-    'Não é possível contactar o servidor. Estava assim em {savedAt, date, medium}, às {savedAt, time, short}.',
+    'Não é possível contactar o servidor. Estava assim em {savedAt}.',
 
   'trackFile.empty': 'O ficheiro está vazio.',
   'trackFile.tooLarge': 'O ficheiro excede o limite de {maxMb, number} MB.',

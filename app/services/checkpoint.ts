@@ -69,6 +69,8 @@ export const renewCheckpoint = (account: Account) =>
       method: 'POST',
       url: CHECKPOINT_URL,
       body,
+      // Putting back thousands of sails takes the server a while.
+      slow: true,
     });
     assertConfirmed(typeof checkpoint === 'string');
     if (!isCurrent(account)) {

@@ -11,6 +11,5 @@ export const messages = scopedMessages('sync', {
   held: 'The server was restored from a backup. No one sees your profile, sails or posts until you have looked them over.',
   details: 'Details',
   offline: 'You are offline. What you see may be out of date.',
-  savedCopy:
-    'The server can’t be reached. This is how it was on {savedAt, date, medium} at {savedAt, time, short}.',
+  savedCopy: 'The server can’t be reached. This is how it was on {savedAt}.',
 });

@@ -1,5 +1,6 @@
 import type {Hold} from '@sailtrack/core/api/restore';
 import type {FC} from 'react';
+import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {releaseHold} from '../../services/checkpoint';
@@ -25,6 +26,7 @@ interface HoldReviewProps {
 /** Leads to all that a restore may have brought back, and then lets the sailor show it again. */
 export const HoldReview: FC<HoldReviewProps> = ({hold, blocked}) => {
   const text = useText();
+  const format = useFormat();
   const {open, close, openTab} = useNavigation();
   const {confirm} = useDialogs();
   const userId = useStoreState(selectUserId) ?? '';
@@ -66,7 +68,7 @@ export const HoldReview: FC<HoldReviewProps> = ({hold, blocked}) => {
       <Column padded>
         <Text>
           {text(messages['held.body'], {
-            backedUpAt: Date.parse(hold.backedUpAt),
+            backedUpAt: format.dateTime(hold.backedUpAt),
           })}
         </Text>
       </Column>

@@ -18,7 +18,7 @@ export const messages = scopedMessages('privacyStatus', {
   'change.postDeletion': 'Delete a post',
   held: 'Hidden since a restore',
   'held.body':
-    'The server is back to how it was on {backedUpAt, date, medium} at {backedUpAt, time, short}. What you hid, deleted or blocked after that may be back. Look these over, then show your account again.',
+    'The server is back to how it was on {backedUpAt}. What you hid, deleted or blocked after that may be back. Look these over, then show your account again.',
   raceTracks: 'Tracks in races',
   settings: 'Privacy zones and blocks',
   release: 'Show my account again',
