@@ -135,7 +135,6 @@ const uploads = defineOutboxKind<{id: string}>({
   subject,
   rank: () => RANKS.upload,
   waitsFor: () => [PRIVACY_SUBJECT],
-  merge: (_, newer) => newer,
   send: async ({id}, {account}) => {
     const sail = shownSail(id);
     if (sail) {
@@ -197,16 +196,14 @@ export const queueUploads = async (account: Account) => {
   const queued = new Set(
     uploads.selectWaiting(store.getState()).map(({payload}) => payload.id),
   );
-  for (const entry of Object.values(sailRecords.inStore(account))) {
-    if (
-      account.userId &&
-      entry?.uploaded === false &&
-      !entry.sample &&
-      !queued.has(entry.id)
-    ) {
-      // Should it not fit on the disk, a later call makes it.
-      await uploads.enqueue({id: entry.id}, account).catch(() => {});
-    }
+  const lacking = Object.values(sailRecords.inStore(account)).flatMap(entry =>
+    entry?.uploaded === false && !entry.sample && !queued.has(entry.id)
+      ? {id: entry.id}
+      : [],
+  );
+  if (account.userId && lacking.length > 0) {
+    // Should they not fit on the disk, a later call makes them.
+    await uploads.enqueueAll(lacking, account).catch(() => {});
   }
 };
 

@@ -43,16 +43,38 @@ export const defineOutboxKind = <Payload>(kind: OutboxKind<Payload>) => {
     {memoizeOptions: {resultEqualityCheck: shallowEqual}},
   );
 
+  const itemFor = (payload: Payload, changedAt?: string): OutboxItem => ({
+    id: newId(),
+    kind: kind.name,
+    subject: kind.subject(payload),
+    rank: kind.rank?.(payload) ?? 0,
+    payload,
+    changedAt:
+      changedAt ??
+      nextChangeTime(selectOutbox(store.getState()).at(-1)?.changedAt),
+    photoUrls: {},
+    attempts: 0,
+    dueAt: 0,
+    failure: null,
+  });
+
   return {
     selectWaiting,
+
+    /** For many changes that replace none. */
+    enqueueAll: async (changes: Payload[], account: Account) => {
+      await outboxRecords.put(
+        account,
+        changes.map(change => itemFor(change)),
+      );
+      void sendDue();
+    },
 
     /** Resolves when the change is on disk, not when it is sent. */
     enqueue: async (
       change: Payload,
       account = currentAccount(),
-      changedAt = nextChangeTime(
-        selectOutbox(store.getState()).at(-1)?.changedAt,
-      ),
+      changedAt?: string,
     ) => {
       if (!account.userId) {
         throw new FailureError('unauthorized');
@@ -69,20 +91,7 @@ export const defineOutboxKind = <Payload>(kind: OutboxKind<Payload>) => {
           replaced.push(older);
         }
       }
-      await outboxRecords.put(account, [
-        {
-          id: newId(),
-          kind: kind.name,
-          subject,
-          rank: kind.rank?.(payload) ?? 0,
-          payload,
-          changedAt,
-          photoUrls: {},
-          attempts: 0,
-          dueAt: 0,
-          failure: null,
-        },
-      ]);
+      await outboxRecords.put(account, [itemFor(payload, changedAt)]);
       await removeItems(account, replaced);
       sendNow(item => item.subject === subject);
     },
