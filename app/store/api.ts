@@ -8,16 +8,14 @@ import {queryHooks} from './queryHooks';
 import {requestOrRecall} from './replies';
 import {selectAccount} from './session';
 
-interface QueryOptions {
-  /** Keep the reply on disk, and answer with it when the server is out of reach. See `Saved`. */
-  offline?: boolean;
-}
+/** For an endpoint whose reply the phone keeps, to answer with when the server is out of reach. */
+export const KEPT = {extraOptions: {offline: true}, keepUnusedDataFor: 60};
 
 const baseQuery: BaseQueryFn<
   string | Call,
   unknown,
   Failure,
-  QueryOptions
+  {offline?: boolean}
 > = async (args, {getState}, options) => {
   const account = selectAccount(
     getState() as Parameters<typeof selectAccount>[0],
@@ -40,6 +38,8 @@ const createApi = buildCreateApi(coreModule(), queryHooks);
 export const api = createApi({
   baseQuery,
   tagTypes: ['Sail', 'Me'],
+  // Out of view, nothing would tell a copy that its owner has withdrawn it.
+  keepUnusedDataFor: 0,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

@@ -1,6 +1,6 @@
 import type {Boat, ChecklistItem, CrewMember} from '@sailtrack/core/api/boats';
 import type {Page} from '@sailtrack/core/api/common';
-import {api} from './api';
+import {api, KEPT} from './api';
 
 interface CrewChange {
   boatId: string;
@@ -16,16 +16,14 @@ export const boatsApi = api
       /** The boats that I own or crew. */
       myBoats: build.query<Page<Boat>, void>({
         query: () => '/boats',
-        extraOptions: {offline: true},
+        ...KEPT,
       }),
       checklist: build.query<Page<ChecklistItem>, string>({
         query: boatId => `/boats/${boatId}/checklist`,
-        extraOptions: {offline: true},
-        keepUnusedDataFor: 0,
+        ...KEPT,
       }),
       crew: build.query<Page<CrewMember>, string>({
         query: boatId => `/boats/${boatId}/crew`,
-        keepUnusedDataFor: 0,
         providesTags: ['Crew'],
       }),
       changeCrew: build.mutation<null, CrewChange>({

@@ -11,7 +11,7 @@ import type {
   RegistrationChanges,
 } from '@sailtrack/core/api/registrations';
 import type {NewResult, Result} from '@sailtrack/core/api/results';
-import {api} from './api';
+import {api, KEPT} from './api';
 import {type Cursor, pagedBy} from './paging';
 import type {Saved} from './replies';
 
@@ -23,11 +23,8 @@ export interface RaceEntry {
 const READS = {providesTags: ['Event']} as const;
 const CHANGES = {invalidatesTags: ['Event']} as const;
 
-// A race moves on, and a track may be withdrawn, so these are read afresh for each screen.
-const NOT_KEPT = {...READS, keepUnusedDataFor: 0};
-
 // A sailor needs the course and the start line on the water, out of range.
-const KEPT = {...READS, extraOptions: {offline: true}};
+const KEPT_READS = {...READS, ...KEPT};
 
 export const eventsApi = api
   .enhanceEndpoints({addTagTypes: ['Event']})
@@ -42,32 +39,32 @@ export const eventsApi = api
           url: `/clubs/${clubId}/events`,
           params: {when},
         })),
-        ...NOT_KEPT,
+        ...READS,
       }),
       /** Those that my boats are registered for, latest first. */
       myEvents: build.query<Saved<Page<MyEvent>>, void>({
         query: () => '/me/events',
-        ...KEPT,
+        ...KEPT_READS,
       }),
       event: build.query<Saved<MyEvent>, string>({
         query: id => `/events/${id}`,
-        ...KEPT,
+        ...KEPT_READS,
       }),
       registrations: build.query<Page<Registration>, string>({
         query: id => `/events/${id}/registrations`,
-        ...NOT_KEPT,
+        ...READS,
       }),
       standings: build.query<Standings, string>({
         query: id => `/events/${id}/standings`,
-        ...NOT_KEPT,
+        ...READS,
       }),
       results: build.query<{results: Result[]}, string>({
         query: id => `/events/${id}/results`,
-        ...NOT_KEPT,
+        ...READS,
       }),
       raceReplay: build.query<RaceReplay, string>({
         query: id => `/events/${id}/replay`,
-        ...NOT_KEPT,
+        ...READS,
       }),
 
       createEvent: build.mutation<MyEvent, NewEvent & {clubId: string}>({

@@ -8,7 +8,7 @@ import type {
   Post,
   Profile,
 } from '@sailtrack/core/api/social';
-import {api} from './api';
+import {api, KEPT} from './api';
 import {type Cursor, pagedBy} from './paging';
 import type {Saved} from './replies';
 
@@ -21,11 +21,6 @@ const listUrl = ({list, userId}: SailorListName) =>
   list === 'requests' || list === 'blocked'
     ? `/me/${list}`
     : `/users/${userId}/${list}`;
-
-// Only the feed and what is my own are kept, on disk or out of view. A copy of anything else
-// would outlive its owner's decision to withdraw it, since nothing would refresh it.
-const KEPT = {extraOptions: {offline: true}};
-const NOT_KEPT = {keepUnusedDataFor: 0};
 
 const POST_TAGS = ['Post', 'Relation', 'Sail', 'Me'] as const;
 const SAILOR_TAGS = ['Relation', 'Sail', 'Me'] as const;
@@ -55,27 +50,20 @@ export const socialApi = api
       }),
       sailorProfile: build.query<Saved<BareProfile>, string>({
         query: id => ({url: `/users/${id}`, params: {seasons: false}}),
-        ...NOT_KEPT,
         providesTags: SAILOR_TAGS,
       }),
       // Apart from the profile, since after a change of zone the server has every sail to cut again.
       sailorSeasons: build.query<Pick<Profile, 'seasons'>, string>({
         query: id => ({url: `/users/${id}`, slow: true}),
-        ...NOT_KEPT,
         providesTags: SAILOR_TAGS,
       }),
-      sailorPosts: build.infiniteQuery<Page<Post>, string, Cursor>({
-        ...posts,
-        ...NOT_KEPT,
-      }),
+      sailorPosts: build.infiniteQuery<Page<Post>, string, Cursor>(posts),
       sailorSails: build.infiniteQuery<Page<Sail>, string, Cursor>({
         ...pagedBy((id: string) => ({url: `/users/${id}/sails`})),
-        ...NOT_KEPT,
         providesTags: SAILOR_TAGS,
       }),
       sailorBoats: build.query<Page<Boat>, string>({
         query: id => `/users/${id}/boats`,
-        ...NOT_KEPT,
       }),
       sailorList: build.infiniteQuery<
         Page<ListedSailor>,
@@ -83,12 +71,10 @@ export const socialApi = api
         Cursor
       >({
         ...pagedBy((name: SailorListName) => ({url: listUrl(name)})),
-        ...NOT_KEPT,
         providesTags: ['Relation'],
       }),
       sailorSearch: build.infiniteQuery<Page<ListedSailor>, string, Cursor>({
         ...pagedBy((q: string) => ({url: '/users', params: {q}})),
-        ...NOT_KEPT,
         providesTags: ['Relation'],
       }),
       sailAsOthers: build.query<SailDetail, string>({
@@ -97,7 +83,6 @@ export const socialApi = api
           params: {as: 'others'},
           slow: true,
         }),
-        ...NOT_KEPT,
         providesTags: ['Sail'],
       }),
       report: build.mutation<null, NewReport>({

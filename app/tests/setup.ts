@@ -43,7 +43,7 @@ console.warn = (...args) =>
   /^\[(remx\]|RNN error\] Merge options)/.test(args[0]) || warn(...args);
 
 afterAll(() => {
-  // A frame asked for as the app dies would come after Jest has left.
-  globalThis.requestAnimationFrame = () => 0;
+  // A timer set as the app dies would go off after Jest has left.
+  Object.assign(globalThis, {setTimeout: () => 0});
   switchPhone();
 });

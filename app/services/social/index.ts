@@ -1,16 +1,4 @@
-export {
-  deletePost,
-  type PostDraft,
-  postSubject,
-  postTypeOf,
-  savePost,
-} from './posts';
-export {
-  changeRelation,
-  type RelationAction,
-  selectShownSailor,
-  selectShownSailors,
-  type ShownSailor,
-} from './relations';
+export * from './posts';
+export * from './relations';
 export * from './useSailor';
-export {useShownPosts} from './useShownPosts';
+export * from './useShownPosts';
