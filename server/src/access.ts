@@ -1,6 +1,13 @@
 import type {LatLon} from '@sailtrack/core/geo';
 import type {Visibility} from '@sailtrack/core/limits';
 import {type Circle, isHidden, widerThan} from '@sailtrack/core/privacy';
+import {
+  type Course,
+  courseCrosses,
+  type Layout,
+  type Progress,
+} from '@sailtrack/core/race';
+import {isoNow} from '@sailtrack/core/time';
 import {sql} from 'kysely';
 import type {Db} from './database';
 import {isOneOf} from './database/isOneOf';
@@ -125,6 +132,10 @@ export const isClubAdmin = async (db: Db, userId: string, clubId: string) =>
     .where('userId', '=', userId)
     .executeTakeFirst());
 
+/** For a query on `boats` and `events`. See `seesBoat`. */
+export const joiningVisibleTo = (viewerId: string) =>
+  sql<boolean>`(events."startsAt" <= ${isoNow()} or ${isAboard(viewerId)})`;
+
 // A race is judged once, in memory, for all who watch it. So its rules are functions.
 
 export interface RaceViewer {
@@ -175,18 +186,14 @@ export interface GuardedBoat {
 
 interface SentPosition extends LatLon {
   senderId: string;
-  removed: number;
 }
 
 /** The circles that cut a sender's positions, live and in replay, or `null` where none may be seen. */
 export const circlesAgainst = (
   viewer: RaceViewer,
   {ownerId, circlesBySender}: GuardedBoat,
-  {senderId, removed}: SentPosition,
+  {senderId}: SentPosition,
 ): Circle[] | null => {
-  if (removed) {
-    return null;
-  }
   if (senderId === viewer.id) {
     return [];
   }
@@ -203,3 +210,29 @@ export const seesPosition = (
   const circles = circlesAgainst(viewer, boat, position);
   return circles !== null && !isHidden(position, circles);
 };
+
+/**
+ * A boat that joins at its berth is listed once it has come out, or at the gun: the time from
+ * joining to coming out would measure the way.
+ */
+export const seesBoat = (
+  viewer: RaceViewer,
+  boat: GuardedBoat & {seen: LatLon | null; progress: Progress},
+  {startsAt}: Course,
+) =>
+  boat.seen !== null ||
+  boat.progress.roundedAt.length > 0 ||
+  boat.circlesBySender.has(viewer.id ?? '') ||
+  startsAt <= isoNow();
+
+/**
+ * The zones in which a boat's positions do not even count for the standings: all but those that the
+ * course touched when it joined, of which its sailor was warned. Or an admin could try marks in them.
+ */
+export const unjudgedCircles = (
+  circles: Circle[],
+  joinedLayout: Layout | null,
+) =>
+  joinedLayout
+    ? circles.filter(circle => !courseCrosses(joinedLayout, [circle]))
+    : [];

@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import {HOUR_MS, isoNow, isoTime} from '@sailtrack/core/time';
+import {describe, expect, test} from 'vitest';
 import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import {crossesHidden} from '@sailtrack/core/privacy';
 import {fixAt, type Track} from '@sailtrack/core/track';
@@ -15,6 +16,7 @@ import {
   soon,
   wholeRace,
 } from './support/smallRace';
+import {dumpTables} from './support/tables';
 
 const server = serverForTests();
 
@@ -132,12 +134,57 @@ test('an admin cannot find a hidden boat by trying marks afterwards', async () =
   expect(await standings()).toMatchObject([{marksRounded: 0}]);
 });
 
+test('nor by moving a mark into its way, in a zone that the course was clear of when it joined', async () => {
+  const {admin, owner, path, play, standings} = await smallRace(server);
+  await ok(owner.patch('/me', zoneAt(at(0, 2000))));
+  await ok(admin.patch(path, {marks: [at(500, 500)]}));
+  const fixes = beatTo(2100);
+  await play(fixes.slice(0, 10));
+  await ok(admin.patch(path, {marks: [at(0, 2000)]}));
+  await play(fixes.slice(10));
+  expect(await standings()).toMatchObject([{marksRounded: 0}]);
+});
+
+test('a hidden rounding stands when the mark is moved, and the move is dated by what was seen', async () => {
+  const {admin, owner, path, play, replay, standings} = await smallRace(server);
+  await ok(owner.patch('/me', zoneAt(at(0, 1000))));
+  await play(beatTo(1000));
+  const {earlierLayouts} = await ok(
+    admin.patch(path, {marks: [at(900, 1000)]}),
+  );
+  const [boat] = await replay();
+
+  expect(await standings()).toMatchObject([{marksRounded: 1}]);
+  expect(earlierLayouts.map(({until}) => Date.parse(until))).toEqual([
+    boat.track[0].t.at(-1),
+  ]);
+});
+
+test('before the gun, a boat still in its zone is listed to no one, but its phone hears that it is sending', async () => {
+  const {admin, owner, eventId, boatId, path, replay, standings} =
+    await smallRace(server);
+  await ok(admin.patch(path, {startsAt: isoNow(HOUR_MS)}));
+  await ok(owner.patch('/me', zoneAt(at(0, 0))));
+  const phone = await joinRace(server.url, owner, eventId, boatId);
+  const fixes = beatTo(800);
+  phone.sail(boatId, fixes.slice(0, 5));
+  await soon(() => phone.last('boat')?.t).toBe(isoTime(fixes[4].t));
+
+  expect([await standings(), await replay()]).toEqual([[], []]);
+  expect((await ok(owner.get(path))).myRegistrations).toMatchObject([
+    {tracked: true},
+  ]);
+  phone.sail(boatId, fixes.slice(5));
+  await soon(standings).toHaveLength(1);
+});
+
 test.each([false, true])(
-  'nor by putting a mark on a boat that sends from its berth (as a correction: %s), though it counts under way',
+  'where the course lay in the zone, a mark put on the berth (as a correction: %s) counts only under way',
   async correction => {
     const {admin, owner, path, play, standings} = await smallRace(server);
     const berth = at(2000, 0);
     await ok(owner.patch('/me', zoneAt(berth)));
+    await ok(admin.patch(path, {marks: [at(2000, -150)]}));
     const moored = (fromS: number) =>
       sail(
         [
@@ -176,16 +223,90 @@ test('a block hides the position from that viewer alone', async () => {
   expect((await replay())[0].track).toEqual([]);
 });
 
-test('a sailor removes their track from the replay and keeps their place', async () => {
-  const {owner, viewer, path, boatId, play, replay, standings} =
-    await smallRace(server);
-  await play(wholeRace());
-  const before = await standings();
-  expect((await viewer.delete(`${path}/replay/${boatId}`)).status).toBe(404);
-  expect((await replay())[0].track).toHaveLength(1);
-  await ok(owner.delete(`${path}/replay/${boatId}`));
-  expect((await replay())[0].track).toEqual([]);
-  expect(await standings()).toEqual(before);
+describe('removing a track', () => {
+  const storedOf = (boatId: string) =>
+    server.db
+      .selectFrom('positions')
+      .select('senderId')
+      .distinct()
+      .where('boatId', '=', boatId)
+      .execute();
+
+  test('deletes its positions and keeps the standing, until a later gun', async () => {
+    const {admin, owner, viewer, path, boatId, play, replay, standings} =
+      await smallRace(server);
+    const fixes = wholeRace();
+    await play(fixes);
+    const before = await standings();
+    expect((await viewer.delete(`${path}/replay/${boatId}`)).status).toBe(404);
+    expect((await replay())[0].track).toHaveLength(1);
+    await ok(owner.delete(`${path}/replay/${boatId}`));
+    await ok(owner.delete(`${path}/replay/${boatId}`));
+
+    expect(await storedOf(boatId)).toEqual([]);
+    expect((await dumpTables(server.db)).registrations.join()).not.toContain(
+      `${fixes.at(-1)!.lat}`,
+    );
+    expect((await replay())[0].track).toEqual([]);
+    expect(await standings()).toEqual(before);
+    expect(before[0].finishedAt).toBeDefined();
+
+    await ok(admin.patch(path, {shortenedAtMark: 0}));
+    expect((await standings())[0].finishedAt).toBe(
+      (await replay())[0].roundedAt[0],
+    );
+    await ok(admin.patch(path, {startsAt: isoTime(fixes.at(-1)!.t)}));
+    expect(await standings()).toEqual([{boatId, place: 1, marksRounded: 0}]);
+  });
+
+  test('in mid-race keeps the lead, and the boat sails on from there', async () => {
+    const {
+      admin,
+      owner,
+      viewer,
+      eventId,
+      path,
+      boatId,
+      play,
+      shore,
+      standings,
+    } = await smallRace(server);
+    const rivalId = await enterBoat(admin, eventId, viewer, 'POR 2');
+    const fixes = wholeRace();
+    await play(fixes.slice(0, 100));
+    shore.sail(rivalId, fixes.slice(0, 90));
+    await soon(standings).toHaveLength(2);
+    await ok(owner.delete(`${path}/replay/${boatId}`));
+
+    expect(await standings()).toMatchObject([
+      {boatId, marksRounded: 1},
+      {boatId: rivalId, marksRounded: 1},
+    ]);
+    await play(fixes.slice(100));
+    expect((await standings())[0].finishedAt).toBeDefined();
+  });
+
+  test('by crew who have left deletes what they sent, and no more', async () => {
+    const {owner, eventId, path, boatId, play, standings} =
+      await smallRace(server);
+    const crew = await server.signUp();
+    await ok(owner.put(`/boats/${boatId}/crew/${crew.id}`));
+    const fixes = wholeRace();
+    await play(fixes.slice(0, 20));
+    await server.db
+      .updateTable('registrations')
+      .set({heardAt: 1})
+      .where('boatId', '=', boatId)
+      .execute();
+    (await joinRace(server.url, crew, eventId)).sail(boatId, fixes.slice(20));
+    await soon(async () => (await standings())[0].finishedAt).toBeDefined();
+    const before = await standings();
+    await ok(crew.delete(`/boats/${boatId}/crew/${crew.id}`));
+    await ok(crew.delete(`${path}/replay/${boatId}`));
+
+    expect(await storedOf(boatId)).toEqual([{senderId: owner.id}]);
+    expect(await standings()).toEqual(before);
+  });
 });
 
 test('a long replay is thinned with no shortcut across the zone', async () => {

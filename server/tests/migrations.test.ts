@@ -1,9 +1,16 @@
 import {cp} from 'node:fs/promises';
 import {join} from 'node:path';
+import type {LatLon} from '@sailtrack/core/geo';
+import {judge, type RaceFix} from '@sailtrack/core/race';
+import {isoTime} from '@sailtrack/core/time';
 import Sqlite from 'better-sqlite3';
-import {expect, onTestFinished, test} from 'vitest';
+import {describe, expect, onTestFinished, test} from 'vitest';
+import {courseOf} from '../../core/src/race/testing';
+import type {Db} from '../src/database';
 import {sqliteFile} from '../src/database/sqlite';
+import {loadRace} from '../src/live/race';
 import {startServer, temporaryDir} from './support/server';
+import {at, beatTo, wholeRace} from './support/smallRace';
 
 /** Starts on the data folder of version 0.1.0, with rows added that its sample lacks. */
 const upgrade = async (statements: string) => {
@@ -37,4 +44,79 @@ test('an open report takes a copy of its post, and then outlives it', async () =
       sailTitle: 'Veterano',
     },
   ]);
+});
+
+/** In place of the sample's race, a live one to a mark and back. */
+const raceOf = (fixes: RaceFix[], event: Record<string, string | number>) => {
+  const {startsAt, startLine, marks} = courseOf({});
+  const columns = {
+    startsAt,
+    status: 'live',
+    layout: JSON.stringify({startLine, marks, finishLine: null}),
+    ...event,
+  };
+  return `
+    update events set ${Object.entries(columns).map(([name, value]) => `${name} = '${value}'`)};
+    update registrations set lastT = ${fixes.at(-1)!.t}, positions = ${fixes.length};
+    delete from positions;
+    ${fixes
+      .map(
+        ({t, lat, lon}) => `insert into positions
+        select eventId, boatId, ${t}, userId, ${lat}, ${lon}, 6, 0, 0 from registrations;`,
+      )
+      .join('')}`;
+};
+
+const progressIn = async (db: Db) => {
+  const {id} = await db
+    .selectFrom('events')
+    .select('id')
+    .executeTakeFirstOrThrow();
+  return (await loadRace(db, id)).boats[0].progress;
+};
+
+test('positions that were only marked as removed are deleted, and their finish is kept', async () => {
+  const {db} = await upgrade(`${raceOf(wholeRace(), {})}
+    update positions set removed = 1;
+    update registrations set removals = 1`);
+
+  expect(await db.selectFrom('positions').selectAll().execute()).toEqual([]);
+  expect((await progressIn(db)).finishedAt).toBe(
+    judge(courseOf({}), wholeRace()).finishedAt,
+  );
+});
+
+describe('a race with a mark in the zone is judged as it was', () => {
+  const fixes = beatTo(1000);
+  const lastT = fixes.at(-1)!.t;
+  const zone = `update users set zone = json_set(zone, '$.privacyCenter', json('${JSON.stringify(at(0, 1000))}'));`;
+  const layout = (mark: LatLon) => ({
+    startLine: null,
+    marks: [mark],
+    finishLine: null,
+  });
+  const movedFrom = (mark: LatLon, t: number) =>
+    JSON.stringify([{...layout(mark), until: isoTime(t)}]);
+
+  test.each<[string, Record<string, string | number>, number]>([
+    ['corrected before the rounding', {correctedUntil: fixes[5].t}, 1],
+    ['corrected after it', {correctedUntil: lastT}, 0],
+    [
+      'moved away after it',
+      {
+        layout: JSON.stringify(layout(at(900, 0))),
+        earlierLayouts: movedFrom(at(0, 1000), lastT),
+      },
+      1,
+    ],
+    [
+      'moved there before it',
+      {earlierLayouts: movedFrom(at(900, 0), fixes[5].t)},
+      1,
+    ],
+    ['moved there after it', {earlierLayouts: movedFrom(at(900, 0), lastT)}, 0],
+  ])('%s', async (_, event, rounded) => {
+    const {db} = await upgrade(raceOf(fixes, event) + zone);
+    expect((await progressIn(db)).roundedAt).toHaveLength(rounded);
+  });
 });

@@ -36,7 +36,7 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientMessage = z.input<typeof clientMessageSchema>;
 
-/** While its position is private, a boat has no time, position, speed or course. */
+/** While its position is private, a boat has no time, position, speed or course, and never `noSignal`. */
 export interface FleetBoat {
   boatId: string;
   sailNumber: string;

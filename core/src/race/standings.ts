@@ -10,6 +10,8 @@ interface Contender {
   retired: boolean;
   /** Its last fix that everyone may see: a hidden one would show in the order. */
   seen: (LatLon & {t: number}) | null;
+  /** In place of `seen`, once that fix has been deleted. */
+  keptToGoM?: number;
 }
 
 export interface Standing {
@@ -32,9 +34,13 @@ const distanceToNextM = (
   return Math.abs(lineFrame(finishLine).distanceM(position));
 };
 
-const toGoM = (layout: Layout, {roundedAt, seen}: Contender): number => {
-  if (!seen) {
-    return Number.MAX_VALUE;
+/** To the next mark, or the finish. */
+export const toGoM = (
+  layout: Layout,
+  {roundedAt, seen, keptToGoM}: Contender,
+): number => {
+  if (keptToGoM !== undefined || !seen) {
+    return keptToGoM ?? Number.MAX_VALUE;
   }
   const rounded = roundedAt.length;
   const mark = layout.marks[rounded - 1];

@@ -2,7 +2,7 @@ import {isoTime} from '@sailtrack/core/time';
 import {deleteBoat} from '../boats/queries';
 import type {Context} from '../context';
 import {endFollow} from '../follows/queries';
-import {removeFromReplay} from '../live/replay';
+import {removeFromReplay} from '../live/removal';
 
 /** Something of an account's whose removal leaves no record: it shows only by its absence from a checkpoint. */
 interface Tie {
@@ -66,7 +66,6 @@ export const liveTracks: TieReader = async ({db}, userId) => {
       'senderId',
       fn.min('t').as('firstT'),
     ])
-    .where('removed', '=', 0)
     .groupBy(['entry.eventId', 'entry.boatId', 'heardAt', 'senderId']);
   const owned = db
     .selectFrom('boats')

@@ -12,7 +12,7 @@ import {type Layout, STILL_UPCOMING_MS} from '@sailtrack/core/race';
 import {isAboard} from '../access';
 import {requireAdmin} from '../clubs/queries';
 import type {Db} from '../database';
-import type {EventTables} from '../database/tables/events';
+import type {EventTables, Move} from '../database/tables/events';
 import {orNotFound} from '../errors';
 import {fetchPage, mapPage} from '../http/paging';
 import {registrationsAboard} from './registrations';
@@ -27,6 +27,9 @@ const selectEvents = (db: Db) =>
     .selectAll('events')
     .select('clubs.name as clubName');
 
+export const movesOf = (event: {earlierLayouts: string}): Move[] =>
+  JSON.parse(event.earlierLayouts);
+
 export const toEvent = (
   row: Selectable<EventTables['events']> & {clubName: string},
 ): RaceEvent => ({
@@ -38,7 +41,10 @@ export const toEvent = (
   status: row.status,
   ...(JSON.parse(row.layout) as Layout),
   shortenedAtMark: row.shortenedAtMark,
-  earlierLayouts: JSON.parse(row.earlierLayouts),
+  earlierLayouts: movesOf(row).flatMap(
+    ({startLine, marks, finishLine, until}) =>
+      until ? {startLine, marks, finishLine, until} : [],
+  ),
 });
 
 export const requireEventRow = async (db: Db, id: string) =>
@@ -73,7 +79,8 @@ export const createEvent = async (
       status: 'scheduled',
       layout: JSON.stringify({startLine, marks, finishLine}),
       earlierLayouts: '[]',
-      correctedUntil: 0,
+      courseVersion: 0,
+      correctedVersion: 0,
     })
     .execute();
   return id;

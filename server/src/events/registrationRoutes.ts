@@ -9,11 +9,11 @@ import {notFound} from '../errors';
 import type {App} from '../http/types';
 import {requireEventRow} from './queries';
 import {listRegistrations, register, updateRegistration} from './registrations';
-import type {Announce} from './routes';
+import type {Races} from './routes';
 
 const response = {200: registrationSchema};
 
-export const registrationRoutes = (app: App, announce: Announce) => {
+export const registrationRoutes = (app: App, races: Races) => {
   const {db} = app.ctx;
 
   app.get(
@@ -30,7 +30,7 @@ export const registrationRoutes = (app: App, announce: Announce) => {
       if (!(await isClubAdmin(db, viewer.id, clubId))) {
         throw notFound();
       }
-      return {items: await listRegistrations(db, id), next: null};
+      return {items: await listRegistrations(db, viewer.id, id), next: null};
     },
   );
 
@@ -69,7 +69,7 @@ export const registrationRoutes = (app: App, announce: Announce) => {
         boatId,
         body,
       );
-      await announce(id);
+      await races.announce(id);
       return registration;
     },
   );

@@ -5,7 +5,13 @@ import type {
 import {type EventStatus, MAX_EVENT_BOATS} from '@sailtrack/core/limits';
 import {isOpen} from '@sailtrack/core/race';
 import {isoNow} from '@sailtrack/core/time';
-import {findBoatAboard, isAboard, isClubAdmin} from '../access';
+import {sql, type SqlBool} from 'kysely';
+import {
+  findBoatAboard,
+  isAboard,
+  isClubAdmin,
+  joiningVisibleTo,
+} from '../access';
 import type {Db} from '../database';
 import {toFlag} from '../database/columns';
 import {isOneOf} from '../database/isOneOf';
@@ -17,21 +23,24 @@ interface EventState {
   status: EventStatus;
 }
 
-const selectRegistrations = (db: Db) =>
+const selectRegistrations = (db: Db, viewerId: string) =>
   db
     .selectFrom('registrations')
     .innerJoin('boats', 'boats.id', 'registrations.boatId')
+    .innerJoin('events', 'events.id', 'registrations.eventId')
     .innerJoin('users', 'users.id', 'boats.ownerId')
     .select([
       'eventId',
       'boatId',
       'userId',
-      'status',
-      'positions',
+      'registrations.status',
       'boats.name as boatName',
       'className',
       'sailNumber',
       'displayName as ownerName',
+      sql<SqlBool>`(positions > 0 and ${joiningVisibleTo(viewerId)})`.as(
+        'tracked',
+      ),
     ])
     .orderBy('registrations.createdAt')
     .orderBy('boatId');
@@ -39,13 +48,13 @@ const selectRegistrations = (db: Db) =>
 const list = async (
   query: ReturnType<typeof selectRegistrations>,
 ): Promise<Registration[]> =>
-  (await query.execute()).map(({positions, ...row}) => ({
+  (await query.execute()).map(row => ({
     ...row,
-    tracked: positions > 0,
+    tracked: !!row.tracked,
   }));
 
-export const listRegistrations = (db: Db, eventId: string) =>
-  list(selectRegistrations(db).where('eventId', '=', eventId));
+export const listRegistrations = (db: Db, userId: string, eventId: string) =>
+  list(selectRegistrations(db, userId).where('eventId', '=', eventId));
 
 export const registrationsAboard = (
   db: Db,
@@ -53,16 +62,21 @@ export const registrationsAboard = (
   eventIds: string[],
 ) =>
   list(
-    selectRegistrations(db)
+    selectRegistrations(db, userId)
       .where(isOneOf(db, 'eventId', eventIds))
       .where(isAboard(userId)),
   );
 
-const findRegistration = async (db: Db, eventId: string, boatId: string) =>
+const findRegistration = async (
+  db: Db,
+  userId: string,
+  eventId: string,
+  boatId: string,
+) =>
   orNotFound(
     (
       await list(
-        selectRegistrations(db)
+        selectRegistrations(db, userId)
           .where('eventId', '=', eventId)
           .where('boatId', '=', boatId),
       )
@@ -116,7 +130,7 @@ export const register = async (
         .where('registrations.status', '=', 'withdrawn'),
     )
     .execute();
-  return findRegistration(db, event.id, boatId);
+  return findRegistration(db, userId, event.id, boatId);
 };
 
 /** Admins may set anything. Those aboard may withdraw and retire, until the race is over. */
@@ -145,5 +159,5 @@ export const updateRegistration = async (
     .where('eventId', '=', event.id)
     .where('boatId', '=', boatId)
     .execute();
-  return findRegistration(db, event.id, boatId);
+  return findRegistration(db, userId, event.id, boatId);
 };

@@ -4,12 +4,12 @@ import {raceViewer} from '../access';
 import type {App} from '../http/types';
 import {requireEventAsAdmin, requireEventRow} from './queries';
 import {loadResults, publishResults, toResult} from './results';
-import type {Announce} from './routes';
+import type {Races} from './routes';
 
 const params = idParamsSchema;
 const response = {200: resultsSchema};
 
-export const resultRoutes = (app: App, announce: Announce) => {
+export const resultRoutes = (app: App, races: Races) => {
   const {db} = app.ctx;
 
   const resultsFor = async (viewerId: string, eventId: string) => {
@@ -44,7 +44,7 @@ export const resultRoutes = (app: App, announce: Announce) => {
     async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
       await publishResults(db, id, body.results);
-      await announce(id);
+      await races.announce(id);
       return resultsFor(viewer.id, id);
     },
   );

@@ -28,10 +28,15 @@ const calendar = {
   response: {200: pageSchema(myEventSchema)},
 };
 
-/** Tells those who watch an event that it has changed. */
-export type Announce = (eventId: string) => Promise<void>;
+/** What events need of the races that are sailed in them. */
+export interface Races {
+  /** Tells those who watch an event that it has changed. */
+  announce: (eventId: string) => Promise<void>;
+  /** "Now" in a race: its newest position that anyone may see. One played in from a recording has that too. */
+  timeIn: (eventId: string) => Promise<string | null>;
+}
 
-export const eventRoutes = (app: App, announce: Announce) => {
+export const eventRoutes = (app: App, races: Races) => {
   const {db} = app.ctx;
 
   app.get(
@@ -83,8 +88,8 @@ export const eventRoutes = (app: App, announce: Announce) => {
     },
     async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
-      await updateEvent(db, id, body);
-      await announce(id);
+      await updateEvent(db, id, body, await races.timeIn(id));
+      await races.announce(id);
       return findEvent(db, viewer.id, id);
     },
   );
@@ -107,7 +112,7 @@ export const eventRoutes = (app: App, announce: Announce) => {
         );
       }
       await db.deleteFrom('events').where('id', '=', id).execute();
-      await announce(id);
+      await races.announce(id);
       reply.code(204);
     },
   );

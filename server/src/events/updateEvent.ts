@@ -1,9 +1,9 @@
 import type {EventChanges} from '@sailtrack/core/api/events';
-import type {Course, Layout} from '@sailtrack/core/race';
-import {isoTime} from '@sailtrack/core/time';
+import type {Layout} from '@sailtrack/core/race';
 import {type Db, lockRows} from '../database';
 import type {EventTables} from '../database/tables/events';
 import {ApiError, orNotFound} from '../errors';
+import {movesOf} from './queries';
 import {loadResults} from './results';
 
 type EventRow = EventTables['events'];
@@ -20,44 +20,41 @@ const lockEvent = async (trx: Db, id: string) =>
       .executeTakeFirst(),
   );
 
-/** "Now" in a race is its newest position, so that a race played in from a recording has one too. */
-const raceClock = async (db: Db, eventId: string) => {
-  const {lastT} = await db
-    .selectFrom('registrations')
-    .select(({fn}) => fn.max('lastT').as('lastT'))
-    .where('eventId', '=', eventId)
-    .executeTakeFirstOrThrow();
-  return lastT ?? 0;
-};
-
 /** In a live race a move applies from now on. Any other change is a correction of what has been. */
-const layoutHistory = async (
-  db: Db,
+const layoutHistory = (
   event: EventRow,
+  raceTime: string | null,
   correction = false,
-): Promise<Partial<EventRow>> => {
-  const nowT = await raceClock(db, event.id);
-  if (correction) {
-    return {correctedUntil: nowT, earlierLayouts: '[]'};
+): Partial<EventRow> => {
+  const courseVersion = event.courseVersion + 1;
+  if (correction || event.status !== 'live') {
+    return {
+      courseVersion,
+      correctedVersion: courseVersion,
+      ...(correction && {earlierLayouts: '[]'}),
+    };
   }
-  if (event.status !== 'live' || nowT === 0) {
-    return {correctedUntil: nowT};
-  }
-  const earlier: Course['earlierLayouts'] = JSON.parse(event.earlierLayouts);
-  if (earlier.length >= MAX_COURSE_MOVES) {
+  const moves = movesOf(event);
+  if (moves.length >= MAX_COURSE_MOVES) {
     throw new ApiError(
       'limit_reached',
       `A course can be moved ${MAX_COURSE_MOVES} times in a race.`,
     );
   }
-  earlier.push({
+  moves.push({
     ...JSON.parse(event.layout),
-    until: isoTime(nowT),
+    version: event.courseVersion,
+    until: raceTime,
   });
-  return {earlierLayouts: JSON.stringify(earlier)};
+  return {courseVersion, earlierLayouts: JSON.stringify(moves)};
 };
 
-export const updateEvent = (db: Db, id: string, changes: EventChanges) =>
+export const updateEvent = (
+  db: Db,
+  id: string,
+  changes: EventChanges,
+  raceTime: string | null,
+) =>
   db.transaction().execute(async trx => {
     const event = await lockEvent(trx, id);
     const before: Layout = JSON.parse(event.layout);
@@ -91,7 +88,7 @@ export const updateEvent = (db: Db, id: string, changes: EventChanges) =>
       .set({
         ...plain,
         ...(layout !== event.layout &&
-          (await layoutHistory(trx, event, correction))),
+          layoutHistory(event, raceTime, correction)),
         layout,
         shortenedAtMark: isOnCourse ? shortenedAtMark : null,
       })

@@ -41,12 +41,16 @@ export const broadcast = async (db: Db, race: Race, watchers: Watcher[]) => {
       ? framesFor(inBlocks.get(userId) ?? {...ANYONE, id: userId})
       : common;
 
-  const senderFrames = ({sessionId, sendingFor}: Watcher) => {
-    const boat = race.boats.find(({boatId}) => boatId === sendingFor);
-    const standing = standings.find(({boatId}) => boatId === sendingFor);
+  const senderFrames = ({sessionId, sendingFor: boatId = ''}: Watcher) => {
+    const boat = race.boats.find(each => each.boatId === boatId);
+    const standing = standings.find(each => each.boatId === boatId) ?? {
+      boatId,
+      place: standings.length + 1,
+      marksRounded: 0,
+    };
     const t = boat?.phoneId === sessionId ? isoTime(boat.lastT) : null;
     // A spare phone hears of the finish too, or it would take over on the way home.
-    return standing && (t || standing.finishedAt)
+    return t || standing.finishedAt
       ? [eventFrame, frameOf({type: 'boat', t, standing})]
       : [eventFrame];
   };

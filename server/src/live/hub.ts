@@ -1,3 +1,4 @@
+import {isoTime} from '@sailtrack/core/time';
 import {LRUCache} from 'lru-cache';
 import {ApiError} from '../errors';
 import type {App} from '../http/types';
@@ -41,6 +42,11 @@ export const createHub = ({ctx: {db, config}, log}: App) => {
 
   return {
     raceNow,
+    timeIn: async (eventId: string) => {
+      const {boats} = await raceNow(eventId);
+      const times = boats.flatMap(({seen}) => seen?.t ?? []);
+      return times.length > 0 ? isoTime(Math.max(...times)) : null;
+    },
     /** Call after any change to a race. */
     announce: async (eventId: string) => {
       wake(eventId);

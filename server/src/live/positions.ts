@@ -92,6 +92,7 @@ export const storePositions = (
         sogKn,
         cogDeg,
         senderId: sender.userId,
+        courseVersion: event.courseVersion,
         removed: 0 as const,
       }),
     );
@@ -101,6 +102,7 @@ export const storePositions = (
         .updateTable('registrations')
         .set({
           phoneId: sender.sessionId,
+          ...(entry.lastT === 0 && {joinedLayout: event.layout}),
           heardAt: now,
           lastT: rows[rows.length - 1].t,
           positions: entry.positions + rows.length,
@@ -121,7 +123,7 @@ export const loadPositions = (
 ) =>
   db
     .selectFrom('positions')
-    .select(['t', 'lat', 'lon', 'sogKn', 'cogDeg', 'senderId', 'removed'])
+    .select(['t', 'lat', 'lon', 'sogKn', 'cogDeg', 'senderId', 'courseVersion'])
     .where('eventId', '=', eventId)
     .where('boatId', '=', boatId)
     .where('t', '>', afterT)

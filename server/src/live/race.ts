@@ -1,15 +1,22 @@
 import {setImmediate} from 'node:timers/promises';
 import type {RaceEvent} from '@sailtrack/core/api/events';
+import type {InferResult} from 'kysely';
 import type {GuardedBoat} from '../access';
 import type {Db} from '../database';
-import {requireEventRow, toEvent} from '../events/queries';
+import {movesOf, requireEventRow, toEvent} from '../events/queries';
 import {loadResults, type ResultRow} from '../events/results';
-import {sha256Hex} from '../secrets';
-import {type JudgedCourse, type Judgement, judgePositions} from './judging';
+import {
+  type JudgedBoat,
+  type JudgedCourse,
+  type Judgement,
+  judgePositions,
+  stillKept,
+} from './judging';
 import {loadPositions} from './positions';
 import {createZoneReader, peopleOf} from './zones';
 
-const loadEntries = (db: Db, eventId: string) =>
+/** The boats that have sent a position. */
+export const selectEntries = (db: Db, eventId: string) =>
   db
     .selectFrom('registrations')
     .innerJoin('boats', 'boats.id', 'registrations.boatId')
@@ -22,18 +29,18 @@ const loadEntries = (db: Db, eventId: string) =>
       'heardAt',
       'lastT',
       'removals',
+      'keptStanding',
+      'joinedLayout as joinedLayoutJson',
       'registrations.createdAt',
     ])
     .where('eventId', '=', eventId)
-    .where('status', '=', 'accepted')
-    .where('positions', '>', 0)
+    .where('lastT', '>', 0)
     .orderBy('registrations.createdAt')
-    .orderBy('boatId')
-    .execute();
+    .orderBy('boatId');
 
-type Entry = Awaited<ReturnType<typeof loadEntries>>[number];
+type Entry = InferResult<ReturnType<typeof selectEntries>>[number];
 
-export interface RacingBoat extends Entry, GuardedBoat, Judgement {
+export interface RacingBoat extends Entry, JudgedBoat, Judgement {
   /** The course, zones and removals that all this was worked out from. */
   madeFrom: string;
 }
@@ -49,18 +56,24 @@ export interface Race {
 /** After so many positions, other requests get their turn. */
 const LONG_READ = 200;
 
-/** Brings `before` up to date, reading only new positions unless the course or a zone has changed. */
-export const loadRace = async (
+/**
+ * Brings `before` up to date, reading only new positions unless the course or a zone has changed.
+ * The entries are read first: the course and zones are then no older than any position used.
+ */
+export const loadRaceOf = async (
   db: Db,
   eventId: string,
+  entries: Entry[],
   before?: Race,
 ): Promise<Race> => {
-  // Entries first: the course and zones read next are then no older than any position used.
-  const entries = await loadEntries(db, eventId);
   const row = await requireEventRow(db, eventId);
   const event = toEvent(row);
-  const course: JudgedCourse = {...event, correctedUntil: row.correctedUntil};
-  const courseKey = sha256Hex(JSON.stringify(course));
+  const course: JudgedCourse = {
+    ...event,
+    moves: movesOf(row),
+    correctedVersion: row.correctedVersion,
+  };
+  const courseKey = [row.courseVersion, row.startsAt, row.shortenedAtMark];
   const known = new Map(before?.boats.map(boat => [boat.boatId, boat]));
   const zones = createZoneReader(db);
   await zones.read([
@@ -69,36 +82,35 @@ export const loadRace = async (
   ]);
 
   const sourceOf = async ({createdAt, removals}: Entry, boat: GuardedBoat) =>
-    [
-      courseKey,
-      createdAt,
-      removals,
-      ...(await zones.read(peopleOf(boat))),
-    ].join();
+    [courseKey, createdAt, removals, await zones.read(peopleOf(boat))].join();
 
   const catchUp = async (entry: Entry): Promise<RacingBoat> => {
     const old = known.get(entry.boatId);
-    const kept =
+    const valid =
       old && old.madeFrom === (await sourceOf(entry, old)) ? old : undefined;
-    if (kept?.lastT === entry.lastT) {
-      return {...kept, ...entry};
+    if (valid?.lastT === entry.lastT) {
+      return {...valid, ...entry};
     }
     const positions = await loadPositions(
       db,
       eventId,
       entry.boatId,
-      kept?.lastT ?? 0,
+      valid?.lastT ?? 0,
       entry.lastT,
     );
-    const boat = await zones.guard(entry.ownerId, [
-      ...(kept?.circlesBySender.keys() ?? []),
-      ...positions.map(({senderId}) => senderId),
-    ]);
+    const boat: JudgedBoat = {
+      ...(await zones.guard(entry.ownerId, [
+        ...(valid?.circlesBySender.keys() ?? []),
+        ...positions.map(({senderId}) => senderId),
+      ])),
+      joinedLayout: JSON.parse(entry.joinedLayoutJson ?? 'null'),
+      kept: stillKept(course, JSON.parse(entry.keptStanding ?? 'null')),
+    };
     if (positions.length > LONG_READ) {
       await setImmediate();
     }
     return {
-      ...judgePositions(course, boat, positions, kept),
+      ...judgePositions(course, boat, positions, valid),
       ...entry,
       ...boat,
       madeFrom: await sourceOf(entry, boat),
@@ -111,8 +123,13 @@ export const loadRace = async (
   }
   return {
     event,
-    boats: boats.filter(({last}) => last),
+    boats: boats.filter(({last, keptStanding}) => last || keptStanding),
     results:
       event.status === 'official' ? await loadResults(db, eventId) : null,
   };
+};
+
+export const loadRace = async (db: Db, eventId: string, before?: Race) => {
+  const accepted = selectEntries(db, eventId).where('status', '=', 'accepted');
+  return loadRaceOf(db, eventId, await accepted.execute(), before);
 };

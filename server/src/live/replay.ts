@@ -10,9 +10,8 @@ import {
   type Segment,
   type Track,
 } from '@sailtrack/core/track';
-import {circlesAgainst, type RaceViewer, raceViewer} from '../access';
+import {circlesAgainst, type RaceViewer, raceViewer, seesBoat} from '../access';
 import type {Db} from '../database';
-import {notFound} from '../errors';
 import {toResult} from '../events/results';
 import {loadPositions, type StoredPosition} from './positions';
 import type {Race, RacingBoat} from './race';
@@ -25,7 +24,7 @@ interface Piece {
   circles: Circle[];
 }
 
-/** A gap, a removal or another phone ends a segment, so each is cut by one set of circles. */
+/** A gap or another phone ends a segment, so each is cut by one set of circles. */
 const visiblePieces = (
   viewer: RaceViewer,
   boat: RacingBoat,
@@ -36,7 +35,6 @@ const visiblePieces = (
     const previous = positions[i - 1];
     const continues =
       previous?.senderId === position.senderId &&
-      previous.removed === position.removed &&
       position.t - previous.t < BREAK_MS;
     if (!continues) {
       runs.push({
@@ -60,6 +58,9 @@ const thinned = (pieces: Piece[], share: number): Track =>
 
 /** Bounded by visible fixes: the time from the first hidden one would measure the way to the berth. */
 const privateSpans = (positions: StoredPosition[], track: Track) => {
+  if (track.length === 0) {
+    return [{from: null, to: null}];
+  }
   const visible = new Set(track.flatMap(({t}) => t));
   const spans: ReplayBoat['privateSpans'] = [];
   positions.forEach(({t}, i) => {
@@ -82,7 +83,8 @@ export const loadReplay = async (
 ): Promise<RaceReplay> => {
   const viewer = await raceViewer(db, viewerId);
   const boats: ReplayBoat[] = [];
-  for (const boat of race.boats) {
+  const fleet = race.boats.filter(boat => seesBoat(viewer, boat, race.event));
+  for (const boat of fleet) {
     const {boatId, sailNumber, progress} = boat;
     const positions = await loadPositions(
       db,
@@ -96,10 +98,7 @@ export const loadReplay = async (
     boats.push({
       boatId,
       sailNumber,
-      track: thinned(
-        pieces,
-        maxPoints / race.boats.length / pointCount(visible),
-      ),
+      track: thinned(pieces, maxPoints / fleet.length / pointCount(visible)),
       roundedAt: progress.roundedAt.map(isoTime),
       finishedAt:
         progress.finishedAt === null ? null : isoTime(progress.finishedAt),
@@ -115,35 +114,3 @@ export const loadReplay = async (
     results: race.results?.map(row => toResult(row, viewer)) ?? null,
   };
 };
-
-/** Open to whoever sent positions, even after leaving the crew, and to the boat's owner. */
-export const removeFromReplay = (
-  db: Db,
-  userId: string,
-  eventId: string,
-  boatId: string,
-) =>
-  db.transaction().execute(async trx => {
-    await trx
-      .updateTable('registrations')
-      .set(eb => ({removals: eb('removals', '+', 1)}))
-      .where('eventId', '=', eventId)
-      .where('boatId', '=', boatId)
-      .execute();
-    const boat = await trx
-      .selectFrom('boats')
-      .select('ownerId')
-      .where('id', '=', boatId)
-      .executeTakeFirst();
-    const isOwner = boat?.ownerId === userId;
-    const {numUpdatedRows} = await trx
-      .updateTable('positions')
-      .set({removed: 1})
-      .where('eventId', '=', eventId)
-      .where('boatId', '=', boatId)
-      .$if(!isOwner, query => query.where('senderId', '=', userId))
-      .executeTakeFirst();
-    if (!isOwner && numUpdatedRows === 0n) {
-      throw notFound();
-    }
-  });

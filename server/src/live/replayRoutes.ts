@@ -6,7 +6,8 @@ import {
 import {replaySchema, standingsSchema} from '@sailtrack/core/api/live';
 import type {App} from '../http/types';
 import type {Hub} from './hub';
-import {loadReplay, removeFromReplay} from './replay';
+import {removeFromReplay} from './removal';
+import {loadReplay} from './replay';
 import {standingsOf} from './views';
 
 const params = idParamsSchema;
@@ -47,7 +48,7 @@ export const replayRoutes = (app: App, hub: Hub) => {
     {
       schema: {
         summary:
-          "Hide the positions that I sent or, as the boat's owner, all of them",
+          "Delete the positions that I sent or, as the boat's owner, all of them",
         params: params.extend({boatId: idSchema}),
         response: {204: noContentSchema},
       },

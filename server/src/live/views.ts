@@ -1,42 +1,48 @@
 import type {FleetBoat, LiveStanding} from '@sailtrack/core/api/live';
 import {NO_SIGNAL_MS} from '@sailtrack/core/limits';
-import {type RaceFix, rank} from '@sailtrack/core/race';
+import {rank} from '@sailtrack/core/race';
 import {isoTime, SECOND_MS} from '@sailtrack/core/time';
-import {ANYONE, type RaceViewer, seesPosition} from '../access';
+import {ANYONE, type RaceViewer, seesBoat, seesPosition} from '../access';
 import {type ResultRow, toResult} from '../events/results';
+import {contenderOf} from './judging';
 import type {Race} from './race';
 
+/** Never `noSignal`, which would tell when the phone was switched off, and so how far in the berth is. */
 const PRIVATE = {
   t: null,
   lat: null,
   lon: null,
   sogKn: null,
   cogDeg: null,
+  noSignal: false,
   positionPrivate: true,
 } as const;
-
-const fixOf = ({t, lat, lon, sogKn, cogDeg}: RaceFix) => ({
-  t: isoTime(t),
-  lat,
-  lon,
-  sogKn,
-  cogDeg,
-});
 
 export const fleetOf = (
   race: Race,
   viewer: RaceViewer,
   now: number,
 ): FleetBoat[] =>
-  race.boats.map(boat => {
-    const {boatId, sailNumber, heardAt, last} = boat;
-    return {
-      boatId,
-      sailNumber,
-      ...(last && seesPosition(viewer, boat, last) ? fixOf(last) : PRIVATE),
-      noSignal: now - heardAt >= NO_SIGNAL_MS,
-    };
-  });
+  race.boats
+    .filter(boat => seesBoat(viewer, boat, race.event))
+    .map(boat => {
+      const {boatId, sailNumber, heardAt, last} = boat;
+      if (!last || !seesPosition(viewer, boat, last)) {
+        return {boatId, sailNumber, ...PRIVATE};
+      }
+      const {t, lat, lon, sogKn, cogDeg} = last;
+      const noSignal = now - heardAt >= NO_SIGNAL_MS;
+      return {
+        boatId,
+        sailNumber,
+        t: isoTime(t),
+        lat,
+        lon,
+        sogKn,
+        cogDeg,
+        noSignal,
+      };
+    });
 
 const officialStandings = (
   {event, boats}: Race,
@@ -64,10 +70,7 @@ export const standingsOf = (race: Race): LiveStanding[] =>
     ? officialStandings(race, race.results)
     : rank(
         race.event,
-        race.boats.map(({boatId, progress, seen, retired}) => ({
-          boatId,
-          ...progress,
-          seen,
-          retired: !!retired,
-        })),
+        race.boats
+          .filter(boat => seesBoat(ANYONE, boat, race.event))
+          .map(contenderOf),
       );

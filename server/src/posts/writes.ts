@@ -9,12 +9,13 @@ import {ApiError, notFound, orNotFound} from '../errors';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
 
-let latestMs = 0;
+const latestMs = new WeakMap<Context, number>();
 
 /** Never the same twice, so that posts made within a millisecond keep their order. */
-const postingTime = () => {
-  latestMs = Math.max(Date.now(), latestMs + 1);
-  return isoTime(latestMs);
+const postingTime = (ctx: Context) => {
+  const ms = Math.max(Date.now(), (latestMs.get(ctx) ?? 0) + 1);
+  latestMs.set(ctx, ms);
+  return isoTime(ms);
 };
 
 const wasDeleted = async (db: Db, userId: string, id: string) =>
@@ -123,7 +124,7 @@ export const savePost = (
             changeTimes,
             id,
             userId,
-            createdAt: postingTime(),
+            createdAt: postingTime(ctx),
           })
     ).execute();
     await setPhotos(trx, userId, id, photoUrls);

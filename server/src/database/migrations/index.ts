@@ -9,6 +9,7 @@ import * as crewCircles from './011-crew-circles';
 import * as restores from './012-restores';
 import * as postVisibility from './020-post-visibility';
 import * as reportEvidence from './021-report-evidence';
+import * as courseVersions from './022-course-versions';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '012-restores': restores,
   '020-post-visibility': postVisibility,
   '021-report-evidence': reportEvidence,
+  '022-course-versions': courseVersions,
 };

@@ -3,7 +3,16 @@ import type {
   RegistrationStatus,
   ResultCode,
 } from '@sailtrack/core/limits';
+import type {Layout} from '@sailtrack/core/race';
 import type {Flag} from '../columns';
+
+/** How the buoys lay before they were moved in a live race. */
+export interface Move extends Layout {
+  /** The event's `courseVersion` until then. */
+  version: number;
+  /** The time of the newest position that anyone could see, if there was one. */
+  until: string | null;
+}
 
 export interface EventTables {
   events: {
@@ -14,11 +23,13 @@ export interface EventTables {
     status: EventStatus;
     /** `Layout`, as JSON. */
     layout: string;
-    /** JSON. */
+    /** `Move[]`, as JSON. */
     earlierLayouts: string;
     shortenedAtMark: number | null;
-    /** Positions up to this `t` were sent before the buoys were last corrected. */
-    correctedUntil: number;
+    /** Counts changes of the buoys. */
+    courseVersion: number;
+    /** What that count came to with the last correction. */
+    correctedVersion: number;
   };
   registrations: {
     eventId: string;
@@ -32,6 +43,10 @@ export interface EventTables {
     heardAt: number;
     lastT: number;
     positions: number;
+    /** The `Layout` when its first position came, as JSON. `null` in races of version 0.1.0. */
+    joinedLayout: string | null;
+    /** `KeptStanding`, as JSON, once positions have been removed. */
+    keptStanding: string | null;
     /** Counts removals from the replay, so that what was worked out before one is known to be stale. */
     removals: number;
     createdAt: string;
@@ -45,7 +60,9 @@ export interface EventTables {
     lon: number;
     sogKn: number | null;
     cogDeg: number | null;
-    /** Shown to no one, but kept, since the standings rest on it. */
+    /** The event's, when it was received. */
+    courseVersion: number;
+    /** Version 0.1.0 only marked removed positions. Such are deleted when the server starts. */
     removed: Flag;
   };
   results: {
