@@ -223,7 +223,13 @@ test('a race is sailed, saved with its start, published and replayed', async ({
       seconds: 15,
     });
   }
-  await expect(page.getByRole('alert')).toContainText('You have finished');
+  // This clock outruns the server's answers, so the phone may be reconnecting as it crosses.
+  await expect(async () => {
+    from = await gps.sail({from, cogDeg: 180, sogKn: 6, seconds: 2});
+    await expect(page.getByRole('alert')).toContainText('You have finished', {
+      timeout: 1500,
+    });
+  }).toPass();
   await expect(screenOf(page)).not.toContainText('Sending your position');
 
   await button(page, /Publish results/).click();

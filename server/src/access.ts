@@ -132,9 +132,11 @@ export const isClubAdmin = async (db: Db, userId: string, clubId: string) =>
     .where('userId', '=', userId)
     .executeTakeFirst());
 
-/** For a query on `boats` and `events`. See `seesBoat`. */
+/** For a query on `registrations` and `events`. See `seesBoat`. */
 export const joiningVisibleTo = (viewerId: string) =>
-  sql<boolean>`(events."startsAt" <= ${isoNow()} or ${isAboard(viewerId)})`;
+  sql<boolean>`(events."startsAt" <= ${isoNow()} or exists (
+    select 1 from positions as sent
+    where sent."eventId" = events.id and sent."boatId" = registrations."boatId" and sent."senderId" = ${viewerId}))`;
 
 // A race is judged once, in memory, for all who watch it. So its rules are functions.
 

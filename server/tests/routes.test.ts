@@ -1,8 +1,7 @@
-import {subscribe} from 'node:diagnostics_channel';
 import {beforeAll, describe, expect, test} from 'vitest';
-import type {App} from '../src/http/types';
 import {ROUTES} from './routeTable';
 import {clientOf, ok} from './support/client';
+import {registeredRoutes} from './support/registeredRoutes';
 import {BERTH} from './support/sails';
 import {serverForTests} from './support/server';
 import {
@@ -11,18 +10,6 @@ import {
   SECRET,
   signUpFullAccount,
 } from './support/fullAccount';
-
-const registered = new Map<string, boolean>();
-subscribe('fastify.initialization', message =>
-  (message as {fastify: App}).fastify.addHook(
-    'onRoute',
-    ({method, url, config}) => {
-      for (const verb of [method].flat().filter(each => each !== 'HEAD')) {
-        registered.set(`${verb} ${url}`, config?.public ?? false);
-      }
-    },
-  ),
-);
 
 const server = serverForTests();
 
@@ -38,7 +25,7 @@ const accountsData = async () =>
   );
 
 test('every route has a row, and is public only if its row says so', () => {
-  expect(Object.fromEntries(registered)).toEqual(
+  expect(Object.fromEntries(registeredRoutes)).toEqual(
     Object.fromEntries(
       Object.entries(ROUTES).map(([route, [status]]) => [
         route,
@@ -57,7 +44,9 @@ test('/openapi.json describes every route of the API', async () => {
   );
 
   expect(
-    [...registered.keys()].filter(route => !described.includes(route)).sort(),
+    [...registeredRoutes.keys()]
+      .filter(route => !described.includes(route))
+      .sort(),
   ).toEqual(['GET /', 'GET /app', 'GET /app/*', 'GET /live']);
 });
 

@@ -19,7 +19,7 @@ export const registrationSchema = z.object({
   className: z.string(),
   sailNumber: z.string(),
   ownerName: z.string(),
-  /** Whether any position of it is stored. Before the gun, only those aboard are told. */
+  /** Whether any position of it is stored. Before the gun, only a sender is told. */
   tracked: z.boolean(),
 });
 export type Registration = z.infer<typeof registrationSchema>;
