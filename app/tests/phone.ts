@@ -69,13 +69,6 @@ export const setOnline = (online: boolean) => {
   phone.events.emit('connection');
 };
 
-export const comeToFront = () =>
-  require('react-native')
-    .AppState.addEventListener.mock.calls.filter(
-      ([event]) => event === 'change',
-    )
-    .forEach(([, listener]) => listener('active'));
-
 /**
  * Call it as a fake loads. The function that it returns makes a native call of that launch:
  * asynchronous, free of timers, and never answered once the app has been killed.

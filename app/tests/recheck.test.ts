@@ -1,7 +1,7 @@
 import {breakRequests, reply} from './faults';
 import {launchApp} from './launchApp';
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
-import {comeToFront, setOnline, switchPhone} from './phone';
+import {setOnline, switchPhone} from './phone';
 import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
@@ -27,6 +27,13 @@ const leaveAndReturn = async () => {
     return Navigation.dismissModal(shownIds.at(-1));
   });
 };
+
+const comeToFront = () =>
+  require('react-native')
+    .AppState.addEventListener.mock.calls.filter(
+      ([event]) => event === 'change',
+    )
+    .forEach(([, listener]) => listener('active'));
 
 const COMEBACKS = {
   'on return': leaveAndReturn,
