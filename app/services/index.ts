@@ -22,7 +22,8 @@ export const startServices = async (): Promise<void> => {
   startDaylight();
   startSignals();
   startBoats();
-  void startChartAreas();
+  // The app does without the areas that it can't list.
+  startChartAreas().catch(() => {});
   // Not awaited: the Record button must not wait for a long list of sails.
   void startSync().then(startPush);
   void startLive();

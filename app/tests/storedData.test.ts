@@ -302,8 +302,11 @@ describe('what a later release left', () => {
     expect(phone.keychain.size).toBe(1);
   });
 
-  test('the app says so, in place of every screen', async () => {
-    raiseFile(/outbox\//)();
+  test('the app says so in place of every screen, as for a chart area', async () => {
+    await require('@maplibre/maplibre-react-native').OfflineManager.createPack({
+      bounds: [0, 0, 1, 1],
+      metadata: {version: 99},
+    });
     await launchApp().shows(/data from a newer Sailtrack/);
   });
 });
