@@ -19,33 +19,27 @@ export const resultRoutes = (app: App, races: Races) => {
     return {results: rows.map(row => toResult(row, viewer))};
   };
 
-  app.get(
-    '/events/:id/results',
-    {
-      schema: {
-        summary: 'Official results; none until published',
-        params,
-        response,
-      },
+  app.get('/events/:id/results', {
+    schema: {
+      summary: 'Official results; none until published',
+      params,
+      response,
     },
-    ({viewer, params: {id}}) => resultsFor(viewer.id, id),
-  );
+    handler: ({viewer, params: {id}}) => resultsFor(viewer.id, id),
+  });
 
-  app.put(
-    '/events/:id/results',
-    {
-      schema: {
-        summary: 'Publish or correct the official results',
-        params,
-        body: newResultsSchema,
-        response,
-      },
+  app.put('/events/:id/results', {
+    schema: {
+      summary: 'Publish or correct the official results',
+      params,
+      body: newResultsSchema,
+      response,
     },
-    async ({viewer, params: {id}, body}) => {
+    handler: async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
       await publishResults(db, id, body.results);
       await races.announce(id);
       return resultsFor(viewer.id, id);
     },
-  );
+  });
 };

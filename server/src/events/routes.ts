@@ -39,71 +39,59 @@ export interface Races {
 export const eventRoutes = (app: App, races: Races) => {
   const {db} = app.ctx;
 
-  app.get(
-    '/me/events',
-    {schema: {summary: 'Events that my boats are registered for', ...calendar}},
-    ({viewer, query}) => myCalendar(db, viewer.id, query),
-  );
+  app.get('/me/events', {
+    schema: {summary: 'Events that my boats are registered for', ...calendar},
+    handler: ({viewer, query}) => myCalendar(db, viewer.id, query),
+  });
 
-  app.get(
-    '/clubs/:id/events',
-    {schema: {summary: "A club's calendar", params, ...calendar}},
-    async ({viewer, params: {id}, query}) => {
+  app.get('/clubs/:id/events', {
+    schema: {summary: "A club's calendar", params, ...calendar},
+    handler: async ({viewer, params: {id}, query}) => {
       await requireClub(db, id);
       return clubCalendar(db, viewer.id, id, query);
     },
-  );
+  });
 
-  app.post(
-    '/clubs/:id/events',
-    {
-      schema: {
-        summary: 'Create an event',
-        params,
-        body: newEventSchema,
-        response,
-      },
+  app.post('/clubs/:id/events', {
+    schema: {
+      summary: 'Create an event',
+      params,
+      body: newEventSchema,
+      response,
     },
-    async ({viewer, params: {id}, body}) => {
+    handler: async ({viewer, params: {id}, body}) => {
       await requireAdmin(db, viewer.id, id);
       return findEvent(db, viewer.id, await createEvent(db, id, body));
     },
-  );
+  });
 
-  app.get(
-    '/events/:id',
-    {schema: {summary: 'An event, with my registrations', params, response}},
-    ({viewer, params: {id}}) => findEvent(db, viewer.id, id),
-  );
+  app.get('/events/:id', {
+    schema: {summary: 'An event, with my registrations', params, response},
+    handler: ({viewer, params: {id}}) => findEvent(db, viewer.id, id),
+  });
 
-  app.patch(
-    '/events/:id',
-    {
-      schema: {
-        summary: 'Change the status, the gun or the course',
-        params,
-        body: eventChangesSchema,
-        response,
-      },
+  app.patch('/events/:id', {
+    schema: {
+      summary: 'Change the status, the gun or the course',
+      params,
+      body: eventChangesSchema,
+      response,
     },
-    async ({viewer, params: {id}, body}) => {
+    handler: async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
       await updateEvent(db, id, body, await races.timeIn(id));
       await races.announce(id);
       return findEvent(db, viewer.id, id);
     },
-  );
+  });
 
-  app.delete(
-    '/events/:id',
-    {
-      schema: {
-        summary: 'Cancel a scheduled event',
-        params,
-        response: {204: noContentSchema},
-      },
+  app.delete('/events/:id', {
+    schema: {
+      summary: 'Cancel a scheduled event',
+      params,
+      response: {204: noContentSchema},
     },
-    async ({viewer, params: {id}}, reply) => {
+    handler: async ({viewer, params: {id}}, reply) => {
       const {status} = await requireEventAsAdmin(db, viewer.id, id);
       if (status !== 'scheduled') {
         throw new ApiError(
@@ -115,5 +103,5 @@ export const eventRoutes = (app: App, races: Races) => {
       await races.announce(id);
       reply.code(204);
     },
-  );
+  });
 };

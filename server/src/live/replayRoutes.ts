@@ -15,48 +15,39 @@ const params = idParamsSchema;
 export const replayRoutes = (app: App, hub: Hub) => {
   const {db} = app.ctx;
 
-  app.get(
-    '/events/:id/standings',
-    {
-      schema: {
-        summary: 'Standings on the water, or the official results',
-        params,
-        response: {200: standingsSchema},
-      },
+  app.get('/events/:id/standings', {
+    schema: {
+      summary: 'Standings on the water, or the official results',
+      params,
+      response: {200: standingsSchema},
     },
-    async ({params: {id}}) => {
+    handler: async ({params: {id}}) => {
       const race = await hub.raceNow(id);
       return {standings: standingsOf(race), official: !!race.results};
     },
-  );
+  });
 
-  app.get(
-    '/events/:id/replay',
-    {
-      schema: {
-        summary: "The fleet's tracks, as I may see them",
-        params,
-        response: {200: replaySchema},
-      },
+  app.get('/events/:id/replay', {
+    schema: {
+      summary: "The fleet's tracks, as I may see them",
+      params,
+      response: {200: replaySchema},
     },
-    async ({viewer, params: {id}}) =>
+    handler: async ({viewer, params: {id}}) =>
       loadReplay(db, viewer.id, await hub.raceNow(id)),
-  );
+  });
 
-  app.delete(
-    '/events/:id/replay/:boatId',
-    {
-      schema: {
-        summary:
-          "Delete the positions that I sent or, as the boat's owner, all of them",
-        params: params.extend({boatId: idSchema}),
-        response: {204: noContentSchema},
-      },
+  app.delete('/events/:id/replay/:boatId', {
+    schema: {
+      summary:
+        "Delete the positions that I sent or, as the boat's owner, all of them",
+      params: params.extend({boatId: idSchema}),
+      response: {204: noContentSchema},
     },
-    async ({viewer, params: {id, boatId}}, reply) => {
+    handler: async ({viewer, params: {id, boatId}}, reply) => {
       await removeFromReplay(db, viewer.id, id, boatId);
       await hub.announce(id);
       reply.code(204);
     },
-  );
+  });
 };

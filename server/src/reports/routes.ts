@@ -5,19 +5,16 @@ import type {Routes} from '../http/types';
 import {fileReport} from './queries';
 
 export const reportRoutes: Routes = async app => {
-  app.post(
-    '/reports',
-    {
-      config: perMinute(20),
-      schema: {
-        summary: 'Report a sailor or a post to the operator',
-        body: newReportSchema,
-        response: {204: noContentSchema},
-      },
+  app.post('/reports', {
+    config: perMinute(20),
+    schema: {
+      summary: 'Report a sailor or a post to the operator',
+      body: newReportSchema,
+      response: {204: noContentSchema},
     },
-    async ({viewer, body}, reply) => {
+    handler: async ({viewer, body}, reply) => {
       await fileReport(app.ctx.db, viewer.id, body);
       reply.code(204);
     },
-  );
+  });
 };
