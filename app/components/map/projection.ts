@@ -6,13 +6,7 @@ export type Projection = (position: LatLon) => Point;
 export const ProjectionContext = createContext<Projection | null>(null);
 
 /** For the SVG children of a `ChartMap`, which it draws again as the camera moves. */
-export const useProjection = (): Projection => {
-  const projection = useContext(ProjectionContext);
-  if (!projection) {
-    throw new Error('useProjection needs a ChartMap round it.');
-  }
-  return projection;
-};
+export const useProjection = (): Projection => useContext(ProjectionContext)!;
 
 /** Lines as one SVG path. */
 export const linePath = (lines: LatLon[][], project: Projection) =>

@@ -71,21 +71,13 @@ export const usePlaceRows = () => {
         color: muted ? colors.noSignal : fleetColor(colors.fleet, boat.index),
       };
     },
-    ofResult: ({
-      boatId,
-      place,
-      sailNumber,
-      boatName,
-      ownerName,
-      code,
-      elapsedS,
-    }: Result): Place => ({
-      boatId,
-      place,
-      muted: !!code,
+    ofResult: ({sailNumber, boatName, elapsedS, ...result}: Result): Place => ({
+      boatId: result.boatId,
+      place: result.place,
+      muted: !!result.code,
       name: sailNumber || boatName || text(messages.formerEntry),
-      detail: joinFacts(sailNumber && boatName, ownerName),
-      figure: code ?? (elapsedS ? format.clock(elapsedS) : undefined),
+      detail: joinFacts(sailNumber && boatName, result.ownerName),
+      figure: result.code ?? (elapsedS ? format.clock(elapsedS) : undefined),
     }),
   };
 };

@@ -42,6 +42,7 @@ export const Chart: FC = () => {
   const [view, setView] = useState<{viewport: Viewport; surveyed: boolean}>();
   const camera = useChartCamera(gps.fix, lastPosition, view?.viewport ?? null);
   const drawings = useOwnDrawings(gps.fix, visible);
+  const signal = gps.quality === 'poor' ? 'poor' : 'searching';
   useTopBar(text(navigationMessages.chart));
 
   const follow = () => {
@@ -69,11 +70,7 @@ export const Chart: FC = () => {
             <Chip
               tone="warning"
               icon="satellite-variant"
-              label={text(
-                recordMessages[
-                  gps.quality === 'poor' ? 'gps.poor' : 'gps.searching'
-                ],
-              )}
+              label={text(recordMessages[`gps.${signal}`])}
             />
           </View>
         )}

@@ -25,6 +25,8 @@ export const Clubs: FC = () => {
     label: text(messages.create),
     onPress: () => open('NewClub', {name}),
   };
+  const myRoleIn = (adminIds: string[]) =>
+    adminIds.includes(myId) ? text(messages.youAreAdmin) : undefined;
   useTopBar(text(navigationMessages.clubs), [{icon: 'plus', ...create}]);
 
   return (
@@ -41,11 +43,7 @@ export const Clubs: FC = () => {
           <ListRow
             icon="flag-variant-outline"
             title={item.name}
-            subtitle={
-              item.adminIds.includes(myId)
-                ? text(messages.youAreAdmin)
-                : undefined
-            }
+            subtitle={myRoleIn(item.adminIds)}
             onPress={() => open('Club', {clubId: item.id})}
           />
         )}

@@ -32,6 +32,7 @@ export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
   const part = draft.parts[index];
   const name = partName(text, part, index);
   const isMark = part.kind === 'mark';
+  const chosenEnd = draft.slot?.[0] === index ? draft.slot[1] : null;
   const isBegun = part.buoys.some(Boolean);
   return (
     <Column role="group" aria-label={name} gap={2} style={sheet.part}>
@@ -44,11 +45,7 @@ export const PartRow: FC<PartRowProps> = ({draft, index, onChange}) => {
             key={end}
             grow
             compact
-            variant={
-              draft.slot?.[0] === index && draft.slot[1] === end
-                ? 'primary'
-                : 'secondary'
-            }
+            variant={end === chosenEnd ? 'primary' : 'secondary'}
             icon={buoy ? undefined : 'plus'}
             label={buoyName(text, part, end)}
             onPress={() => onChange({...draft, slot: [index, end]})}

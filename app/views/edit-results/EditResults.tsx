@@ -22,11 +22,8 @@ export const EditResults: FC<EditResultsProps> = ({
   const standings = useStandingsQuery(id);
   const results = useResultsQuery(id);
   const queries = [registrations, standings, results];
-  useTopBar(
-    useText()(
-      status === 'official' ? eventMessages.correct : eventMessages.publish,
-    ),
-  );
+  const task = status === 'official' ? 'correct' : 'publish';
+  useTopBar(useText()(eventMessages[task]));
 
   const query = {
     data: registrations.data &&

@@ -31,13 +31,9 @@ export const useEntryActions = ({id: eventId, myRegistrations}: MyEvent) => {
     const {items} = await myBoats.refetch().unwrap();
     const boats = items.filter(({id}) => !isEntered(id));
     if (boats.length === 0) {
-      const title = text(
-        items.length > 0 ? messages.noBoatLeft : messages.noBoats,
-      );
-      return (
-        (await confirm({title, confirmLabel: text(messages.openProfile)})) &&
-        openTab('profile')
-      );
+      const title = text(messages[items.length > 0 ? 'noBoatLeft' : 'noBoats']);
+      const confirmLabel = text(messages.openProfile);
+      return (await confirm({title, confirmLabel})) && openTab('profile');
     }
     const boatId = await choose({
       title: text(messages.whichBoat),

@@ -28,6 +28,7 @@ export const LiveStandings: FC<LiveStandingsProps> = ({
   const {clock} = useFormat();
   const {ofStanding, ofResult} = usePlaceRows();
   const sinceGunMs = useNow(SECOND_MS) - Date.parse(event.startsAt);
+  const stage = event.status === 'official' ? 'finished' : event.status;
   const byId = indexFleet(boats);
   const places =
     results?.map(ofResult) ??
@@ -51,11 +52,7 @@ export const LiveStandings: FC<LiveStandingsProps> = ({
       places={places}
       official={!!results}
       aside={isOpen(event.status) ? raceClock() : undefined}
-      emptyText={text(
-        messages[
-          `none.${event.status === 'official' ? 'finished' : event.status}`
-        ],
-      )}
+      emptyText={text(messages[`none.${stage}`])}
     />
   );
 };

@@ -22,16 +22,13 @@ export const PasswordField: FC<PasswordFieldProps> = ({label, isNew}) => {
   const text = useText();
   const {submitForm} = useFormikContext();
   const [shown, setShown] = useState(false);
+  const rule = text(messages.passwordHint, {min: MIN_PASSWORD_LENGTH});
   return (
     <View>
       <TextField
         name="password"
         label={label}
-        hint={
-          isNew
-            ? text(messages.passwordHint, {min: MIN_PASSWORD_LENGTH})
-            : undefined
-        }
+        hint={isNew ? rule : undefined}
         required
         secureTextEntry={!shown}
         autoComplete={isNew ? 'new-password' : 'current-password'}

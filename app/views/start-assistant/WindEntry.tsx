@@ -1,6 +1,7 @@
 import {wrap360} from '@sailtrack/core/geo';
 import {type FC, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import type {Message} from '../../i18n/scopedMessages';
 import {useText} from '../../locale/text';
 import {enterWind} from '../../services/start';
 import {selectStartSetup} from '../../store/start';
@@ -30,12 +31,12 @@ export const WindEntry: FC = () => {
   const [typed, setTyped] = useState<string | null>(null);
   const invalid = !!typed && windOf(typed) === null;
 
-  const stepButton = (icon: 'minus' | 'plus', label: string, deg: number) => (
+  const stepButton = (icon: 'minus' | 'plus', label: Message, deg: number) => (
     <IconButton
       floating
       repeats
       icon={icon}
-      label={label}
+      label={text(label, {step: STEP_DEG})}
       disabled={windFromDeg === null}
       onPress={() => {
         setTyped(null);
@@ -64,16 +65,8 @@ export const WindEntry: FC = () => {
           onBlur={() => invalid || setTyped(null)}
           style={sheet.box}
         />
-        {stepButton(
-          'minus',
-          text(messages.windLeft, {step: STEP_DEG}),
-          -STEP_DEG,
-        )}
-        {stepButton(
-          'plus',
-          text(messages.windRight, {step: STEP_DEG}),
-          STEP_DEG,
-        )}
+        {stepButton('minus', messages.windLeft, -STEP_DEG)}
+        {stepButton('plus', messages.windRight, STEP_DEG)}
       </Row>
     </Field>
   );
