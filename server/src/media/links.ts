@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '@sailtrack/core/time';
+import {LRUCache} from 'lru-cache';
 import {isSameSecret, type Signer} from '../secrets';
 
 /** A link lasts one to two of these, and stays the same for one, so that phones can cache its photo. */
@@ -10,8 +11,14 @@ interface Pass {
   expires: number;
 }
 
+/** A feed page holds dozens of links, and its reader asks for it again at every return. */
+const signatures = new LRUCache<string, string, Signer>({
+  max: 10_000,
+  memoMethod: (text, _, {context: sign}) => sign('photo', text),
+});
+
 const signature = (sign: Signer, id: string, {viewer, expires}: Pass) =>
-  sign('photo', `${id}:${viewer}:${expires}`);
+  signatures.memo(`${id}:${viewer}:${expires}`, {context: sign});
 
 export const photoLink = (sign: Signer, id: string, viewer: string) => {
   const expires =
