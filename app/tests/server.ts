@@ -52,6 +52,8 @@ export const serverForTests = ({
       const reply = await fetch(server.url + path, {
         method,
         headers: {
+          // A kept socket may be closed by the time that a busy test gets round to writing on it.
+          connection: 'close',
           ...(token && {authorization: `Bearer ${token}`}),
           ...(body && {'content-type': 'application/json'}),
         },
