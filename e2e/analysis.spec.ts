@@ -85,6 +85,22 @@ test('a trim changes the figures at once, and can be taken off again', async ({
   await expect(screenOf(page)).toContainText('4 tacks');
 });
 
+test('Save brings an error below the fold into view, each time', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openBeat(page);
+  await button(page, 'Edit').click();
+  await page.getByRole('textbox', {name: /^Wind speed/}).fill('999');
+  const error = screenOf(page).getByRole('alert');
+  for (const _ of ['once', 'again']) {
+    await page.getByRole('textbox', {name: 'Title'}).click();
+    await expect(error).not.toBeInViewport();
+    await button(page, 'Save').click();
+    await expect(error).toBeInViewport({ratio: 1});
+  }
+});
+
 test('a track with no beat asks for the wind, and the dial gives it', async ({
   page,
 }) => {

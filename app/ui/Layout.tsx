@@ -1,8 +1,9 @@
-import type {FC} from 'react';
+import type {FC, Ref} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 import {GUTTER} from '../theme';
 
 interface GroupProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   /** Keeps clear of the screen's edges. */
   padded?: boolean;

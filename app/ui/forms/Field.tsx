@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {Column} from '../Layout';
 import {Text} from '../Text';
+import {useFaultRef} from './faults';
 
 export interface FieldProps {
   label: string;
@@ -17,7 +18,7 @@ export const Field: FC<FieldProps & {children: ReactNode}> = ({
   error,
   children,
 }) => (
-  <Column gap={4}>
+  <Column gap={4} ref={useFaultRef(!!error)}>
     <Text variant="caption">
       {label}
       {required && (

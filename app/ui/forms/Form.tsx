@@ -17,6 +17,7 @@ import {useDialogs} from '../dialogs/useDialogs';
 import {Notice} from '../Notice';
 import {Page} from '../Page';
 import {ActionBar} from './ActionBar';
+import {FaultyFields, useScrollToFault} from './faults';
 import {messages} from './messages';
 
 interface FormProps<Values> {
@@ -60,6 +61,8 @@ export const Form = <Values extends FormikValues>({
     },
   });
 
+  const {faulty, page} = useScrollToFault(form);
+
   const mayDiscard = () =>
     confirm({
       title: text(messages['discard.title']),
@@ -74,7 +77,9 @@ export const Form = <Values extends FormikValues>({
   const content = typeof children === 'function' ? children(form) : children;
   return (
     <FormikProvider value={form}>
-      {fixed ? content : <Page>{content}</Page>}
+      <FaultyFields value={faulty}>
+        {fixed ? content : <Page ref={page}>{content}</Page>}
+      </FaultyFields>
       {!!form.status && <Notice tone="error" text={form.status} />}
       <ActionBar>
         <Button
