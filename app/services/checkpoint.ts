@@ -77,7 +77,11 @@ export const renewCheckpoint = (account: Account) =>
       return;
     }
     await keepReply(account, {url: HOLD_URL}, {hold});
-    await writeJson(fileOf(account), FORMAT, {checkpoint, complete: true});
+    // A held account gets none. The old one no longer vouches, but would serve a second restore.
+    await writeJson(fileOf(account), FORMAT, {
+      checkpoint: checkpoint || kept?.checkpoint,
+      complete: !!checkpoint,
+    });
     if (changesConfirmed === changesBefore) {
       await removePath(markOf(account));
     }

@@ -233,6 +233,23 @@ test('what was hidden out of reach is sent before the account is shown again', a
   expect((await boAsks(`/sails/${kept.id}`)).status).toBe(200);
 });
 
+test('a second restore, while the account is still held, is put right again', async () => {
+  const sail = await share('Hidden');
+  // A second phone, which is not heard from.
+  await server.call('POST', '/auth/email', {body: ana.credentials});
+  await sailtrack('backup');
+  await app.putZone(HOME_ZONE_ID, ZONE);
+  await app.editSail(sail.id, {visibility: 'private'});
+  for (const _ of ['once', 'again']) {
+    await restore();
+    await signInAgain();
+    await eventually(() =>
+      expect(app.select(app.selectHold)).toMatchObject({sails: 0}),
+    );
+    expect(await asker(ana)('/me')).toMatchObject({privacyCenter: BERTH});
+  }
+});
+
 test('a checkpoint that lacks a change releases nothing: the app says so, and the owner does it', async () => {
   const [kept, hidden] = [await share('Kept'), await share('Hidden')];
   await sailtrack('backup');
