@@ -207,6 +207,37 @@ test('a zone is placed only close up, saved only in view, then renamed, resized 
   await expect.poll(() => zonesOf(ana)).toMatchObject([{id: 'home'}]);
 });
 
+test('a home port that moves leaves the old berth hidden', async ({
+  page,
+  server,
+}) => {
+  const [ana, bo] = [await signUp(server.url), await signUp(server.url)];
+  await ana.call('PATCH', '/me', {...HOME, privacyCenter: HORTA});
+  const sailId = await upload(ana, FROM_HORTA, 'public');
+  const beforeM = await firstSeenM(bo, sailId);
+  await upload(
+    ana,
+    simulateSail({
+      origin: CASCAIS,
+      script: beatSteps(1),
+      startedAt: '2026-08-01T10:00:00Z',
+    }).track,
+  );
+  await openSignedIn(page, ana, 'settings');
+  await button(page, /^Privacy zones/).click();
+  await button(page, /^Home port/).click();
+  await button(page, 'Centre it where my last sail began').click();
+  await button(page, 'Save').click();
+  await page.getByRole('radio', {name: /^Keep it hidden/}).click();
+  await expect
+    .poll(() => zonesOf(ana))
+    .toMatchObject([
+      {id: 'home', center: {lat: expect.closeTo(CASCAIS.lat)}},
+      {name: 'Home port (former)', center: HORTA},
+    ]);
+  expect(await firstSeenM(bo, sailId)).toBe(beforeM);
+});
+
 test('a sail wholly inside a zone shows its owner, and why it has no track', async ({
   page,
   server,

@@ -602,6 +602,11 @@ export const es = {
     'Toca para mover la zona. Solo tú ves las partes punteadas.',
   'privacy.explanation':
     'Nadie más ve tus tracks dentro de la zona, ni los antiguos ni los nuevos. El corte cae algo fuera del círculo y descentrado, para que los extremos no señalen tu amarre.',
+  'privacy.moved.title': '¿Y el lugar anterior?',
+  'privacy.moved.keep': 'Mantenerlo oculto',
+  'privacy.moved.keep.hint': 'Pasa a ser una zona aparte.',
+  'privacy.moved.show': 'Dejar de ocultarlo',
+  'privacy.moved.name': '{name} (anterior)',
   'privacy.remove': 'Quitar la zona',
   'privacy.remove.title': '¿Quitar la zona «{name}»?',
   'privacy.remove.message':
@@ -683,6 +688,11 @@ export const es = {
     'No se envía nada a {event} hasta que tu cambio de privacidad llegue al servidor.',
   'race.banner.paused':
     'No se envía nada a {event} mientras la grabación está en pausa.',
+  'race.berth.hidden': 'Una nueva zona de privacidad oculta dónde te uniste.',
+  'race.berth.show': 'Mostrar',
+  'race.berth.title': '¿Mostrar dónde te uniste?',
+  'race.berth.message':
+    'Se elimina la zona. Cualquiera con sesión iniciada verá este lugar exacto, en directo y en la repetición.',
   'race.leave': 'Dejar la regata',
   'race.retire': 'Retirarse',
   'race.retire.hint':

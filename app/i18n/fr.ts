@@ -607,8 +607,13 @@ export const fr = {
     'Touchez pour déplacer la zone. Personne d’autre ne voit les pointillés.',
   'privacy.explanation':
     'Personne d’autre ne voit vos traces dans la zone, anciennes ou nouvelles. La coupe tombe un peu hors du cercle et décentrée, pour que les bouts ne désignent pas votre place de port.',
+  'privacy.moved.title': 'Et l’ancien emplacement\u00a0?',
+  'privacy.moved.keep': 'Le garder masqué',
+  'privacy.moved.keep.hint': 'Il devient une zone à part.',
+  'privacy.moved.show': 'Ne plus le masquer',
+  'privacy.moved.name': '{name} (avant)',
   'privacy.remove': 'Retirer la zone',
-  'privacy.remove.title': 'Supprimer la zone « {name} » ?',
+  'privacy.remove.title': 'Supprimer la zone « {name} »\u00a0?',
   'privacy.remove.message':
     'Toutes les sorties que vous avez partagées y montreront leur trace exacte.',
   'privacy.remove.confirm': 'Retirer',
@@ -690,6 +695,12 @@ export const fr = {
     'Rien n’est envoyé à {event} tant que votre changement de confidentialité n’a pas atteint le serveur.',
   'race.banner.paused':
     'Rien n’est envoyé à {event} tant que l’enregistrement est en pause.',
+  'race.berth.hidden':
+    'Une nouvelle zone privée masque l’endroit où vous avez rejoint la course.',
+  'race.berth.show': 'Montrer',
+  'race.berth.title': 'Montrer cet endroit\u00a0?',
+  'race.berth.message':
+    'La zone est supprimée. Toute personne connectée verra cet endroit précis, en direct et dans le replay.',
   'race.leave': 'Quitter la course',
   'race.retire': 'Abandonner',
   'race.retire.hint':
@@ -753,7 +764,7 @@ export const fr = {
   'record.import.skipped':
     '{count, plural, one {# fichier de l’archive a été ignoré} other {# fichiers de l’archive ont été ignorés}}',
   'record.clock.question':
-    'Quand cette sortie a-t-elle commencé, en heure locale ?',
+    'Quand cette sortie a-t-elle commencé, en heure locale\u00a0?',
   'record.clock.noZone.other':
     'Le fichier n’indique pas de fuseau. Ses heures sont locales.',
   'record.clock.noZone.written': 'Ses heures sont en UTC.',

@@ -598,6 +598,11 @@ export const it = {
     'Tocca per spostare la zona. Solo tu vedi le parti punteggiate.',
   'privacy.explanation':
     'Nessun altro vede le tue tracce dentro la zona, vecchie o nuove. Il taglio cade un po’ fuori dal cerchio e decentrato, così le estremità non indicano il tuo ormeggio.',
+  'privacy.moved.title': 'E il punto precedente?',
+  'privacy.moved.keep': 'Tienilo nascosto',
+  'privacy.moved.keep.hint': 'Diventa una zona a sé.',
+  'privacy.moved.show': 'Non nasconderlo più',
+  'privacy.moved.name': '{name} (precedente)',
   'privacy.remove': 'Rimuovi la zona',
   'privacy.remove.title': 'Rimuovere la zona «{name}»?',
   'privacy.remove.message':
@@ -679,6 +684,12 @@ export const it = {
     'Nulla viene inviato a {event} finché la tua modifica alla privacy non arriva al server.',
   'race.banner.paused':
     'Nulla viene inviato a {event} finché la registrazione è in pausa.',
+  'race.berth.hidden':
+    'Una nuova zona privata nasconde il punto in cui sei entrato in regata.',
+  'race.berth.show': 'Mostra',
+  'race.berth.title': 'Mostrare questo punto?',
+  'race.berth.message':
+    'La zona viene rimossa. Chiunque abbia effettuato l’accesso vedrà questo punto esatto, in diretta e nel replay.',
   'race.leave': 'Lascia la regata',
   'race.retire': 'Ritirati',
   'race.retire.hint':

@@ -599,6 +599,11 @@ export const pl = {
     'Dotknij, aby przesunąć strefę. Kropkowane części widzisz tylko Ty.',
   'privacy.explanation':
     'Nikt inny nie widzi Twoich śladów w strefie, ani starych, ani nowych. Cięcie wypada nieco poza okręgiem i jest przesunięte, aby urwane końce nie wskazywały, gdzie cumujesz.',
+  'privacy.moved.title': 'Co z poprzednim miejscem?',
+  'privacy.moved.keep': 'Nadal ukrywaj',
+  'privacy.moved.keep.hint': 'Stanie się osobną strefą.',
+  'privacy.moved.show': 'Przestań ukrywać',
+  'privacy.moved.name': '{name} (dawniej)',
   'privacy.remove': 'Usuń strefę',
   'privacy.remove.title': 'Usunąć strefę „{name}”?',
   'privacy.remove.message':
@@ -680,6 +685,11 @@ export const pl = {
     '{event}: nic nie jest wysyłane, dopóki zmiana prywatności nie dotrze na serwer.',
   'race.banner.paused':
     '{event}: podczas pauzy w nagrywaniu nic nie jest wysyłane.',
+  'race.berth.hidden': 'Nowa strefa prywatności ukrywa miejsce dołączenia.',
+  'race.berth.show': 'Pokaż',
+  'race.berth.title': 'Pokazać miejsce dołączenia?',
+  'race.berth.message':
+    'Strefa zostanie usunięta. Każda zalogowana osoba zobaczy dokładnie to miejsce, na żywo i w powtórce.',
   'race.leave': 'Opuść wyścig',
   'race.retire': 'Wycofaj się',
   'race.retire.hint':

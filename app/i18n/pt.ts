@@ -603,6 +603,11 @@ export const pt = {
     'Toque para mover a zona. Mais ninguém vê as partes a pontilhado.',
   'privacy.explanation':
     'Mais ninguém vê os seus trajetos dentro da zona, em saídas antigas ou novas. O corte fica um pouco fora do círculo e descentrado, para que as pontas soltas não apontem para a sua amarração.',
+  'privacy.moved.title': 'E o local anterior?',
+  'privacy.moved.keep': 'Mantê-lo oculto',
+  'privacy.moved.keep.hint': 'Passa a ser uma zona à parte.',
+  'privacy.moved.show': 'Deixar de o ocultar',
+  'privacy.moved.name': '{name} (anterior)',
   'privacy.remove': 'Remover a zona',
   'privacy.remove.title': 'Remover a zona «{name}»?',
   'privacy.remove.message':
@@ -684,6 +689,12 @@ export const pt = {
     'Nada é enviado para {event} até a sua alteração de privacidade chegar ao servidor.',
   'race.banner.paused':
     'Nada é enviado para {event} enquanto a gravação estiver em pausa.',
+  'race.berth.hidden':
+    'Uma nova zona de privacidade oculta o local onde entrou.',
+  'race.berth.show': 'Mostrar',
+  'race.berth.title': 'Mostrar o local onde entrou?',
+  'race.berth.message':
+    'A zona é removida. Qualquer pessoa com sessão iniciada verá este local exato, em direto e na repetição.',
   'race.leave': 'Sair da regata',
   'race.retire': 'Retirar-se',
   'race.retire.hint':

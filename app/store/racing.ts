@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import {persisted} from './persisted';
 
 /** The race that this phone sends its position to. */
@@ -6,6 +7,7 @@ export interface JoinedRace {
   eventId: string;
   eventName: string;
   boatId: string;
+  startLine?: RaceEvent['startLine'];
   /** Consent was given by this account, for this recording, and ends with either. */
   accountFolder: string;
   recordingId: string;
@@ -17,6 +19,8 @@ type SendingState =
 interface RacingState {
   joined: JoinedRace | null;
   sending: SendingState;
+  /** The zone that was added because the boat joined from a berth. */
+  berthZoneId?: string;
 }
 
 const initialState: RacingState = {joined: null, sending: 'connecting'};
@@ -27,6 +31,10 @@ const slice = createSlice({
   reducers: {
     joinedRaceChanged: (state, action: PayloadAction<JoinedRace | null>) => {
       state.joined = action.payload;
+      delete state.berthZoneId;
+    },
+    berthHidden: (state, action: PayloadAction<string>) => {
+      state.berthZoneId = action.payload;
     },
     sendingChanged: (state, action: PayloadAction<SendingState>) => {
       state.sending = action.payload;
@@ -34,12 +42,14 @@ const slice = createSlice({
   },
   selectors: {
     selectJoinedRace: state => state.joined,
+    selectBerthZoneId: state => state.berthZoneId,
     selectSending: state => state.sending,
   },
 });
 
 export const racingReducer = persisted(slice);
 
-export const {joinedRaceChanged, sendingChanged} = slice.actions;
+export const {berthHidden, joinedRaceChanged, sendingChanged} = slice.actions;
 
-export const {selectJoinedRace, selectSending} = slice.selectors;
+export const {selectBerthZoneId, selectJoinedRace, selectSending} =
+  slice.selectors;

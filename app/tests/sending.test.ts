@@ -1,4 +1,5 @@
-import {destination} from '@sailtrack/core/geo';
+import {destination, distanceM} from '@sailtrack/core/geo';
+import {MAX_ZONES} from '@sailtrack/core/limits';
 import {breakRequests, dropRequest} from './faults';
 import {eventually, idle, launchServices} from './launchServices';
 import {phone, reachable, switchPhone} from './phone';
@@ -163,6 +164,52 @@ test('no position goes ahead of a privacy zone that the server does not have yet
   await eventually(() => expect(app.select(app.selectOutbox)).toEqual([]));
   await sailFor(1);
   expect(positionsSent()).toHaveLength(1);
+});
+
+describe('joining from a berth that no zone hides', () => {
+  const MARINA = {lat: 38.692, lon: -9.418};
+  const lieFor = async seconds => {
+    position = await sail({from: MARINA, cogDeg: 0, sogKn: 0, seconds});
+    await idle();
+  };
+  const lieUntil = async (isDone: () => unknown) => {
+    for (let s = 0; s < 60 && !(await isDone()); s++) {
+      await lieFor(1);
+    }
+  };
+
+  test('a zone reaches the server before any position', async () => {
+    phone.online = false;
+    await lieUntil(() => app.racing().berthZoneId);
+    await lieFor(10);
+    expect(positionsSent()).toEqual([]);
+
+    phone.online = true;
+    await app.retrySubject(app.PRIVACY_SUBJECT);
+    await eventually(() => expect(app.select(app.selectOutbox)).toEqual([]));
+    await lieFor(6);
+    expect(positionsSent()).not.toEqual([]);
+    expect((await ana.call('GET', '/me/zones')).items).toMatchObject([
+      {
+        id: app.racing().berthZoneId,
+        name: 'Race 1',
+        center: {lat: expect.closeTo(MARINA.lat)},
+      },
+    ]);
+  });
+
+  test('with no room for a zone, the phone sends nothing until it is clear', async () => {
+    for (let i = 1; i <= MAX_ZONES; i++) {
+      await ana.call('PUT', `/me/zones/z${i}`, {
+        center: destination(START, 90, i * 5000),
+        radiusM: 500,
+      });
+    }
+    await app.refreshMe();
+    await lieFor(10);
+    await sailFor(150, 120);
+    expect(distanceM(positionsSent()[0], MARINA)).toBeGreaterThan(499);
+  });
 });
 
 test('a race that version 1 left on the phone opens whole', async () => {

@@ -12,7 +12,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {selectOnline} from '../../store/network';
 import {selectServerUrl} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {keptCoast, loadCoast} from './coastTiles';
+import {keptCoast, loadCoast} from '../../client/coastTiles';
 
 interface PlacedCoast {
   paths: CoastTile;

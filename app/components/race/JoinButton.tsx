@@ -69,7 +69,12 @@ export const JoinButton: FC<JoinButtonProps> = ({event}) => {
     if (
       boatId &&
       (await consent()) &&
-      !(await joinAsBoat({eventId: event.id, eventName: event.name, boatId}))
+      !(await joinAsBoat({
+        eventId: event.id,
+        eventName: event.name,
+        startLine: event.startLine,
+        boatId,
+      }))
     ) {
       showToast(text(messages['join.noLocation']));
     }

@@ -1,7 +1,12 @@
 import type {FC} from 'react';
 import {useText} from '../../locale/text';
 import {retire, stopSending} from '../../services/live';
-import {selectJoinedRace, selectSending} from '../../store/racing';
+import {deleteZone, selectZones} from '../../services/session';
+import {
+  selectBerthZoneId,
+  selectJoinedRace,
+  selectSending,
+} from '../../store/racing';
 import {useStoreState} from '../../store/store';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Notice} from '../../ui/Notice';
@@ -13,9 +18,12 @@ const WAYS_OUT = ['retire', 'stopSending'] as const;
 /** Shows for as long as others can follow this phone. */
 export const SendingBanner: FC = () => {
   const text = useText();
-  const {choose} = useDialogs();
+  const {askBefore, choose} = useDialogs();
   const race = useStoreState(selectJoinedRace);
   const sending = useStoreState(selectSending);
+  const berthZone = useStoreState(state =>
+    selectZones(state).find(({id}) => id === selectBerthZoneId(state)),
+  );
   if (!race) {
     return null;
   }
@@ -38,12 +46,32 @@ export const SendingBanner: FC = () => {
     }
   };
 
+  const showBerth = (zoneId: string) =>
+    askBefore(() => deleteZone(zoneId), {
+      title: text(messages['berth.title']),
+      message: text(messages['berth.message']),
+      confirmLabel: text(messages['berth.show']),
+      danger: true,
+    });
+
   return (
-    <Notice
-      tone={sending === 'sending' ? 'info' : 'warning'}
-      icon={sending === 'sending' ? 'access-point' : 'access-point-off'}
-      text={text(messages[`banner.${sending}`], {event: race.eventName})}
-      action={{label: text(messages.leave), onPress: leave}}
-    />
+    <>
+      <Notice
+        tone={sending === 'sending' ? 'info' : 'warning'}
+        icon={sending === 'sending' ? 'access-point' : 'access-point-off'}
+        text={text(messages[`banner.${sending}`], {event: race.eventName})}
+        action={{label: text(messages.leave), onPress: leave}}
+      />
+      {berthZone && (
+        <Notice
+          icon="shield-home-outline"
+          text={text(messages['berth.hidden'])}
+          action={{
+            label: text(messages['berth.show']),
+            onPress: () => showBerth(berthZone.id),
+          }}
+        />
+      )}
+    </>
   );
 };

@@ -38,6 +38,11 @@ export const messages = scopedMessages('race', {
   'banner.privacyPending':
     'Nothing is sent to {event} until your privacy change has reached the server.',
   'banner.paused': 'Nothing is sent to {event} while the recording is paused.',
+  'berth.hidden': 'A new privacy zone hides where you joined.',
+  'berth.show': 'Show',
+  'berth.title': 'Show where you joined?',
+  'berth.message':
+    'The zone is removed. Any signed-in viewer will see this exact place, live and in the replay.',
   leave: 'Leave race',
   retire: 'Retire',
   'retire.hint':

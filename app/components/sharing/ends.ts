@@ -1,4 +1,3 @@
-import {groundRound} from '@sailtrack/core/chart';
 import {
   allZones,
   coverLandfalls,
@@ -16,15 +15,10 @@ import {
 import {useEffect, useState} from 'react';
 import {idFor} from '../../helpers/id';
 import {loadTrack} from '../../services/library';
-import {guestZones, hiddenIfAdded} from '../../services/privacy';
+import {groundNear, guestZones, hiddenIfAdded} from '../../services/privacy';
 import {selectMe} from '../../services/session';
 import type {SailEntry} from '../../store/sails';
-import {selectServerUrl} from '../../store/session';
 import {store} from '../../store/store';
-import {loadCoast} from '../map/coastTiles';
-
-/** Without the chart the rule only hides more, so a poor connection is not waited for. */
-const CHART_PATIENCE_MS = 4000;
 
 /** A place where a sail begins or ends that is not open water, and that no zone hides. */
 export interface ExposedEnd {
@@ -42,18 +36,9 @@ export interface SailEnds {
 }
 
 const landfallsOf = async (track: Track) => {
-  const serverUrl = selectServerUrl(store.getState());
   const last = track[track.length - 1];
   const ends = last ? [fixAt(track[0], 0), fixAt(last, last.t.length - 1)] : [];
-  const groundAt = await groundRound(ends, tile =>
-    Promise.race([
-      loadCoast(serverUrl, tile),
-      new Promise<undefined>(resolve =>
-        setTimeout(() => resolve(undefined), CHART_PATIENCE_MS),
-      ),
-    ]),
-  );
-  return findLandfalls(track, groundAt);
+  return findLandfalls(track, await groundNear(ends));
 };
 
 /** An outline has no times to judge by, so both its ends are in doubt. */

@@ -1,4 +1,4 @@
-import {MAX_NAME_LENGTH, MAX_ZONES} from '@sailtrack/core/limits';
+import {MAX_ZONES} from '@sailtrack/core/limits';
 import {allZones, trimOutside} from '@sailtrack/core/privacy';
 import type {Stretch} from '@sailtrack/core/track';
 import {FailureError} from '../../client';
@@ -29,11 +29,10 @@ export const hideEnds = async (
     }
     return trim;
   }
-  const name = title.trim().slice(0, MAX_NAME_LENGTH);
   for (const zone of zones) {
     await addZone({
       ...zone,
-      name,
+      name: title,
       offset: offsetAt(account, zone.center),
     });
   }

@@ -28,7 +28,9 @@ const setRetired = ({eventId, boatId}: RaceEntry, retired: boolean) =>
   );
 
 /** Starts recording and sending. `false` when location is not allowed. */
-export const joinAsBoat = async (race: RaceEntry & {eventName: string}) => {
+export const joinAsBoat = async (
+  race: Omit<JoinedRace, 'recordingId' | 'accountFolder'>,
+) => {
   const {eventId, boatId} = race;
   const recording =
     (await startRecording({eventId, boatId})) &&

@@ -10,6 +10,7 @@ import {type JoinedRace, sendingChanged} from '../../store/racing';
 import {store} from '../../store/store';
 import {watchGps} from '../gps';
 import {PRIVACY_SUBJECT} from '../outbox';
+import {guardBerth} from './berth';
 import {createLink} from './link';
 import type {messages} from './messages';
 
@@ -27,9 +28,11 @@ const JITTER_MS = 500;
 
 /** Sends the boat's position until the returned function is called. Only fixes drive it. */
 export const sendPositions = (
-  {eventId, boatId}: JoinedRace,
+  race: JoinedRace,
   onEnd: (ending: Ending) => void,
 ) => {
+  const {eventId, boatId} = race;
+  const maySend = guardBerth(race);
   let sentT = 0;
 
   const onMessage = (message: ServerMessage) => {
@@ -68,8 +71,12 @@ export const sendPositions = (
     onDrop,
   });
 
-  const onFix = ({t, lat, lon, sogKn, cogDeg}: Fix) => {
+  const onFix = (fix: Fix) => {
+    const {t, lat, lon, sogKn, cogDeg} = fix;
     link.tend();
+    if (!maySend(fix)) {
+      return;
+    }
     // The server cuts by the zone that it knows, so nothing goes ahead of a change to it.
     if (selectNextBySubject(store.getState()).has(PRIVACY_SUBJECT)) {
       store.dispatch(sendingChanged('privacyPending'));

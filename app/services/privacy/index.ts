@@ -1,2 +1,3 @@
 export {useSailCut} from './useSailCut';
+export {groundNear} from './ground';
 export {guestZones, hiddenIfAdded, offsetAt} from './offsets';

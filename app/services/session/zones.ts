@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {MAX_ZONES} from '@sailtrack/core/limits';
+import {MAX_NAME_LENGTH, MAX_ZONES} from '@sailtrack/core/limits';
 import {allZones, type Zone} from '@sailtrack/core/privacy';
 import {FailureError} from '../../client';
 import {newId} from '../../helpers/id';
@@ -23,6 +23,13 @@ export const putZone = async (id: string, zone: Omit<Zone, 'id'>) => {
 };
 
 /** For an offer, which can so move no zone, not even one that this phone has yet to hear of. */
-export const addZone = (zone: Omit<Zone, 'id'>) => putZone(newId(), zone);
+export const addZone = async (zone: Omit<Zone, 'id'>) => {
+  const id = newId();
+  await putZone(id, {
+    ...zone,
+    name: zone.name?.trim().slice(0, MAX_NAME_LENGTH) ?? null,
+  });
+  return id;
+};
 
 export const deleteZone = (id: string) => zoneChanges.enqueue({id, zone: null});

@@ -30,6 +30,11 @@ export const messages = scopedMessages('privacy', {
   preview: 'Tap to move the zone. Only you see the dotted parts.',
   explanation:
     'No one else sees your tracks inside the zone, in old sails or new. The cut falls a little outside your circle and off its centre, so the loose ends don’t point to your berth.',
+  'moved.title': 'What about the old place?',
+  'moved.keep': 'Keep it hidden',
+  'moved.keep.hint': 'It becomes a zone of its own.',
+  'moved.show': 'Stop hiding it',
+  'moved.name': '{name} (former)',
   remove: 'Remove the zone',
   'remove.title': 'Remove the zone “{name}”?',
   'remove.message':

@@ -13,7 +13,7 @@ import {
 import {fixAt, sliceSegment, type Track} from '../track';
 import {coverLandfalls, trimOutside} from './cover';
 import {cutTrack} from './cut';
-import {findLandfalls} from './landfalls';
+import {findLandfalls, mayBeAtBerth} from './landfalls';
 import {linesOf, nearestApproachM} from './testing';
 
 const go = (courseDeg: number, sogKn: number, forS: number) => ({
@@ -186,4 +186,26 @@ test('the ground is read from the tiles that could be had', async () => {
     'inland',
     undefined,
   ]);
+});
+
+describe('a boat that joins a race', () => {
+  const south = (m: number) => destination(CASCAIS_BAY, 180, m);
+  const coast: GroundAt = ({lat}) => (lat > CASCAIS_BAY.lat ? 'land' : 'sea');
+  const lake: GroundAt = () => 'land';
+  const line = {pin: south(3000), boat: south(3100)};
+
+  test.each([
+    ['at a pontoon', 50, 0.2, coast, true],
+    ['at a mooring, with no speed yet', 500, null, coast, true],
+    ['walking to the boat', -300, 2.5, coast, true],
+    ['lying still, with no chart', 2000, 0, undefined, true],
+    ['lying still at sea', 2000, 0, coast, false],
+    ['in light air off the shore', 400, 2, coast, false],
+    ['sailing by the shore', 50, 5, coast, false],
+    ['in light air by the line, on a lake', 2800, 2, lake, false],
+  ])('%s', (_, offshoreM, sogKn, chart, expected) => {
+    expect(mayBeAtBerth({...south(offshoreM), sogKn}, line, chart)).toBe(
+      expected,
+    );
+  });
 });

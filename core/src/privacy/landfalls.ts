@@ -8,7 +8,7 @@ import {
 } from '../geo';
 import {median} from '../maths';
 import {SECOND_MS} from '../time';
-import type {Track} from '../track';
+import type {Fix, Track} from '../track';
 
 /** An end of a sail that is not in open water. */
 export interface Landfall {
@@ -38,6 +38,8 @@ const INSHORE_M = 600;
 const BERTHING_KN = 10;
 /** A walk, or a boat in harbour. */
 const SLOW_KN = 3.5;
+/** A boat that is tied up reads less than this. */
+const STILL_KN = 1;
 const LAST_S = 30;
 /** A sail that ends this near its start has come home. */
 const ROUND_TRIP_M = 100;
@@ -185,6 +187,27 @@ const tripAshore = (spots: Inward, groundAt: GroundAt): Spot[] => {
 };
 
 const NO_CHART: GroundAt = () => undefined;
+
+/**
+ * For a boat that joins a race, of which one fix is all there is. A boat that moves near the start
+ * line is racing, however close the shore: on a small lake the chart has land everywhere.
+ */
+export const mayBeAtBerth = (
+  fix: Pick<Fix, 'lat' | 'lon' | 'sogKn'>,
+  startLine?: Record<'pin' | 'boat', LatLon> | null,
+  groundAt = NO_CHART,
+): boolean => {
+  const kn = fix.sogKn ?? 0;
+  const isLandWithin = (reachM: number) =>
+    (groundAt(fix) ?? 'land') === 'land' ||
+    hasLandWithin(fix, reachM, groundAt);
+  const isAtStart = Object.values(startLine ?? {}).some(
+    end => distanceM(end, fix) < INSHORE_M,
+  );
+  return kn < STILL_KN
+    ? isLandWithin(INSHORE_M)
+    : kn < SLOW_KN && !isAtStart && isLandWithin(ALONGSIDE_M);
+};
 
 /** The ends of a track that are ashore, at a berth or at a mooring, or that may be. */
 export const findLandfalls = (
