@@ -343,6 +343,30 @@ describe('a second phone', () => {
     expect(app.sails()).toMatchObject([settled]);
   });
 
+  test.each([
+    [{trim: null}, {visibility: 'public'}],
+    [{visibility: 'public'}, {trim: null}],
+  ] as const)(
+    'never shows an end that neither looked at: %j, then %j',
+    async (older, newer) => {
+      const [{t}] = exampleSail().track;
+      const trim = {from: isoTime(t[10]), to: isoTime(t[100])};
+      const sail = await save({visibility: 'private', edits: {trim}});
+      setOnline(false);
+      await app.editSail(sail.id, older);
+      const first = await newPhone();
+      await app.editSail(sail.id, newer);
+      await idle();
+
+      await takeUp({...first, online: true});
+      expect(await onServer(sail)).toMatchObject({
+        visibility: 'private',
+        trim,
+        ...newer,
+      });
+    },
+  );
+
   test('whose clock is an hour slow can still hide a sail', async () => {
     const sail = await save();
     await app.editSail(sail.id, {visibility: 'public'});

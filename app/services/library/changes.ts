@@ -4,6 +4,7 @@ import {pointCount, shiftEdits, type Track} from '@sailtrack/core/track';
 import defaults from 'lodash/defaults';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 import {type Account, FailureError} from '../../client';
 import {newId} from '../../helpers/id';
 import {currentAccount, isCurrent} from '../../store/currentAccount';
@@ -15,6 +16,7 @@ import {
   queueUploads,
   rankOf,
   sailDeletions,
+  type SailEdit,
   sailEdits,
   selectMySail,
 } from './outgoing';
@@ -61,6 +63,24 @@ const findSail = async (account: Account, id: string) => {
 };
 
 /**
+ * One phone may share a trimmed sail while another, to which it is private, takes the trim off, and
+ * neither has looked at the end that then shows. So on such a sail the two are changed together.
+ */
+const withPartner = (edits: SailEdit[], former: SailEntry) => {
+  const pair = (['visibility', 'trim'] as const).map(field => ({
+    id: former.id,
+    field,
+    value: former[field],
+  }));
+  const touchesPair = edits.some(({field}) =>
+    pair.some(each => each.field === field),
+  );
+  return touchesPair && former.trim && former.visibility === 'private'
+    ? unionBy<SailEdit>(edits, pair, 'field')
+    : edits;
+};
+
+/**
  * Changes only the fields that differ. It is on disk when this resolves. Times are given on the
  * corrected clock, and stored on the track's own, so that edits from two phones always fit together.
  */
@@ -90,7 +110,7 @@ export const editSail = async (
     const summary = track && summarise(track, sail);
     if (isSynced(account, sail)) {
       // In the order of their sending, which may begin with the first.
-      for (const edit of sortBy(editsTo(former), rankOf)) {
+      for (const edit of sortBy(withPartner(editsTo(former), former), rankOf)) {
         await sailEdits.enqueue(edit, account);
       }
       await (summary && reviseEntry(account, id, summary));
