@@ -93,7 +93,7 @@ test('Save brings an error below the fold into view, each time', async ({
   await button(page, 'Edit').click();
   await page.getByRole('textbox', {name: /^Wind speed/}).fill('999');
   const error = screenOf(page).getByRole('alert');
-  for (const _ of ['once', 'again']) {
+  for (let round = 0; round < 2; round++) {
     await page.getByRole('textbox', {name: 'Title'}).click();
     await expect(error).not.toBeInViewport();
     await button(page, 'Save').click();

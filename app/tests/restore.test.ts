@@ -240,7 +240,7 @@ test('a second restore, while the account is still held, is put right again', as
   await sailtrack('backup');
   await app.putZone(HOME_ZONE_ID, ZONE);
   await app.editSail(sail.id, {visibility: 'private'});
-  for (const _ of ['once', 'again']) {
+  for (let round = 0; round < 2; round++) {
     await restore();
     await signInAgain();
     await eventually(() =>

@@ -9,10 +9,10 @@ import {
 } from '@sailtrack/core/chart';
 import {clamp} from '@sailtrack/core/maths';
 import {useEffect, useMemo, useState} from 'react';
+import {keptCoast, loadCoast} from '../../client/coastTiles';
 import {selectOnline} from '../../store/network';
 import {selectServerUrl} from '../../store/session';
 import {useStoreState} from '../../store/store';
-import {keptCoast, loadCoast} from '../../client/coastTiles';
 
 interface PlacedCoast {
   paths: CoastTile;

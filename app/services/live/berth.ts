@@ -5,7 +5,7 @@ import {
   mayBeAtBerth,
 } from '@sailtrack/core/privacy';
 import type {Fix} from '@sailtrack/core/track';
-import {dispatchFor, currentAccount} from '../../store/currentAccount';
+import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {berthHidden, type JoinedRace} from '../../store/racing';
 import {store} from '../../store/store';
 import {groundNear, guestZones, hiddenIfAdded, offsetAt} from '../privacy';
