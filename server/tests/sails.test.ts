@@ -300,6 +300,14 @@ describe('changing and deleting', () => {
     ).toMatchObject({visibility: 'private'});
   });
 
+  test('an analysis from an older app is made again', async () => {
+    const sailor = await server.signUp();
+    const id = await uploadSail(sailor, {analysis: {version: 1, tacks: 54}});
+    expect((await ok(sailor.get(`/sails/${id}`))).analysis).toEqual(
+      reportOf(analyseSail(BEAT)!).analysis,
+    );
+  });
+
   test('a trim changes the figures and drops the old analysis, but keeps the track', async () => {
     const sailor = await server.signUp();
     const path =

@@ -1,4 +1,9 @@
-import {analyseSail, type SailEdits} from '@sailtrack/core/analysis';
+import {
+  ANALYSIS_VERSION,
+  analyseSail,
+  reportOf,
+  type SailEdits,
+} from '@sailtrack/core/analysis';
 import type {
   NoSummary,
   Sail,
@@ -66,13 +71,16 @@ const disclose = ({
   return {track, circles, edits: cutEdits(shown, track, circles)};
 };
 
-const summarise = ({
-  track,
-  edits,
-  circles,
-}: ReturnType<typeof disclose>): Summary => {
+type Disclosed = ReturnType<typeof disclose>;
+
+const analyse = ({track, edits}: Disclosed) => {
   const dated = onTrueClock(track, edits);
-  const sail = analyseSail(dated.track, dated.edits);
+  return analyseSail(dated.track, dated.edits);
+};
+
+const summarise = (disclosed: Disclosed): Summary => {
+  const {edits, circles} = disclosed;
+  const sail = analyse(disclosed);
   return {...(sail ? summariseSail(sail, circles) : NO_SUMMARY), ...edits};
 };
 
@@ -85,6 +93,13 @@ interface DetailDisclosure extends Disclosure {
   analysisJson: string | null;
 }
 
+/** The analysis that the owner sent, made again if it is from an older version of the app. */
+const currentAnalysis = (json: string, disclosed: Disclosed) => {
+  const sent = JSON.parse(json);
+  const sail = sent.version < ANALYSIS_VERSION && analyse(disclosed);
+  return sail ? reportOf(sail).analysis : sent;
+};
+
 /** A `SailDetail` in JSON, with its summary in case that had to be made. */
 export const discloseDetail = (sail: DetailDisclosure) => {
   const disclosed = disclose(sail);
@@ -94,7 +109,9 @@ export const discloseDetail = (sail: DetailDisclosure) => {
   const detail: SailDetail = {
     ...sail.settings,
     ...summary,
-    analysis: sail.analysisJson && JSON.parse(sail.analysisJson),
+    analysis: sail.analysisJson
+      ? currentAnalysis(sail.analysisJson, disclosed)
+      : null,
     track: disclosed.track,
   };
   return {summary, json: encodeJson(detail)};
