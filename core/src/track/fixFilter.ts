@@ -61,11 +61,11 @@ const isUsable = (
   (lat !== 0 || lon !== 0) &&
   (accuracyM === null || accuracyM <= MAX_ACCURACY_M);
 
-const runFrom = (fix: Fix): Run => ({
+const runFrom = (fix: Fix, speedMps = MAX_SPEED_MPS): Run => ({
   startT: fix.t,
   last: fix,
   count: 1,
-  speedMps: MAX_SPEED_MPS,
+  speedMps,
 });
 
 /** How far `fix` is from the end of `run`; `Infinity` if the boat can't have got there. */
@@ -164,7 +164,9 @@ export const createFixFilter = ({
       return challenge(line, rival);
     }
     if (fromLineM === Infinity) {
-      rival = runFrom(fix);
+      // The position may have jumped, but the boat's speed has not: a receiver can slide to its new place.
+      const isSoon = fix.t - line.last.t < patienceMs;
+      rival = runFrom(fix, isSoon ? line.speedMps : undefined);
       return 'strays';
     }
     extend(line, fix, fromLineM);

@@ -99,6 +99,14 @@ test('179.999 to -179.999 at 17° S is 213 m', () => {
 describe('top speed', () => {
   const sail = fixesAlong(eastAt(5), 120, {reportsSpeed: true});
 
+  test('ignores a receiver that slides to a new place at 110 kn', () => {
+    const fixes = fixesAlong(
+      atS => ({...eastAt(5)(atS), y: 57 * Math.min(9, Math.max(0, atS - 100))}),
+      300,
+    );
+    expect(totalsOf(fixes).maxSogKn).toBeLessThan(6);
+  });
+
   test('ignores one wild reading', () => {
     const fixes = sail.with(60, {...sail[60], sogKn: 12});
     expect(totalsOf(fixes).maxSogKn).toBeCloseTo(5, 1);

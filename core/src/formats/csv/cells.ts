@@ -3,11 +3,18 @@ import {countedTimeMs, hasZone, writtenTimeMs} from '../times';
 
 const SEXAGESIMAL =
   /^([nsew])? ?([-−])?(\d{1,3}(?:[.,]\d+)?)(?:[°º: ] ?(?:(\d\d?(?:[.,]\d+)?)['′’: ]? ?(?:(\d\d?(?:[.,]\d+)?)(?:["″”]|'')?)?)?)? ?([nsew])?$/i;
+/** As in NMEA: the minutes follow the degrees with nothing between. Only a hemisphere tells it from a count. */
+const RUN_TOGETHER = /^(\d{2,3})([0-5]\d[.,]\d+) ?([nsew])$/i;
 const MAX_DEGREES_LENGTH = 40;
 
-/** 38.69, 38,69, 38.69 N, N 38° 41.4' or 38°41'24"N, in degrees; else `NaN`. */
+/** 38.69, 38,69, 38.69 N, 3841.4N, N 38° 41.4' or 38°41'24"N, in degrees; else `NaN`. */
 export const degreesOf = (cell: string, hemisphere = ''): number => {
   const plain = numberOf(/\d\s+\d/.test(cell) ? '' : cell);
+  const packed =
+    !(Math.abs(plain) < 360) && RUN_TOGETHER.exec((cell + hemisphere).trim());
+  if (packed) {
+    return degreesOf(`${packed[1]} ${packed[2]} ${packed[3]}`);
+  }
   if (!Number.isNaN(plain)) {
     return /^\s*[sw]/i.test(hemisphere) ? -Math.abs(plain) : plain;
   }

@@ -68,6 +68,8 @@ test.each(
 
 describe('positions', () => {
   const minutes = deg => `${Math.trunc(deg)}° ${((deg % 1) * 60).toFixed(5)}'`;
+  const packed = deg =>
+    (Math.trunc(deg) * 100 + (deg % 1) * 60).toFixed(5).padStart(10, '0');
   const seconds = deg =>
     `${Math.trunc(deg)}°${Math.trunc((deg % 1) * 60)}′${((deg * 3600) % 60).toFixed(3)}″`;
 
@@ -79,6 +81,14 @@ describe('positions', () => {
       ({t, lat, lon}) => [t, `${seconds(lat)}N`, `${seconds(-lon)}W`],
     ],
     ['time,lat,N/S,lon,E/W', ({t, lat, lon}) => [t, lat, 'N', -lon, 'W']],
+    [
+      'time,lat,lon',
+      ({t, lat, lon}) => [t, `${packed(lat)}N`, `${packed(-lon)}W`],
+    ],
+    [
+      'time,lat,N/S,lon,E/W',
+      ({t, lat, lon}) => [t, packed(lat), 'N', packed(-lon), 'W'],
+    ],
   ])('with hemispheres, minutes or seconds (%#)', async (header, rowOf) => {
     expectSamePlaces(await readFixes(table(header, rowOf)));
   });
