@@ -81,6 +81,29 @@ describe('a measured wind', () => {
     });
   });
 
+  it('is kept where it agrees with the track for much of the day', () => {
+    const segment = logged({
+      script: [{windAngleDeg: 100, forS: 900}, ...beatSteps(6, 200)],
+    });
+    const track = withWind(
+      segment,
+      (deg, _, second) => deg + (second > 900 ? 70 : 0),
+    );
+    expect(analyse(track).wind!.source).toBe('instruments');
+  });
+
+  it('has no blip at each tack where the vane and the compass are out of step', () => {
+    const segment = logged({script: beatSteps(6, 200)});
+    const track = withWind(
+      segment,
+      (deg, headingDeg, second) =>
+        deg + headingDeg - segment.headingDeg![Math.max(0, second - 25)]!,
+    );
+    for (const {fromDeg} of analyse(track).wind!.series) {
+      expect(Math.abs(fromDeg - 200)).toBeLessThan(25);
+    }
+  });
+
   it('is carried on by the track once the instruments are off', () => {
     const segment = logged({
       script: beatSteps(12, 200),

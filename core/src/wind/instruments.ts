@@ -1,5 +1,5 @@
 import {meanDirectionDeg, wrap180, wrap360} from '../geo';
-import {clamp, median, ramp} from '../maths';
+import {clamp, median, quantile, ramp} from '../maths';
 import {MINUTE_MS} from '../time';
 import {
   courseOver,
@@ -23,6 +23,9 @@ const MIN_TURN_DEG = 45;
 /** Badly set up, instruments are 20° out. Any further from a wind that the track settles, they are broken. */
 const BELIED_DEG = 50;
 const MIN_BELYING_TACKS = 4;
+const MAX_SHARE_AGREEING = 0.25;
+/** A reading this far from those of the minute on either side is the instruments catching up with a turn. */
+const BLIP = {deg: 20, readings: 2};
 const MIN_CALIBRATING_TURNS = 3;
 const BEAT_TO_RUN_DEG = [60, 130] as const;
 /** A reading this near head to wind is partly from each side. */
@@ -89,9 +92,19 @@ const withoutSteps = (
   });
 };
 
+const isSteady = ({fromDeg}: WindReading, i: number, all: WindReading[]) =>
+  Math.abs(
+    median(
+      all
+        .slice(Math.max(0, i - BLIP.readings), i + BLIP.readings + 1)
+        .map(other => wrap180(other.fromDeg - fromDeg)),
+    ),
+  ) < BLIP.deg;
+
 const isBelied = (
   timeline: Timeline,
   turns: Turn[],
+  readings: WindReading[],
   {fromDegAt}: Wind,
 ): boolean => {
   const errorsDeg = turnsFacing(timeline, turns, fromDegAt).flatMap(
@@ -102,8 +115,14 @@ const isBelied = (
         : Math.abs(wrap180(deg - fromDegAt(timeline.t[middle])));
     },
   );
+  // A broken instrument is wrong all day. One that agrees for much of it saw a change that the track did not show.
+  const allDayDeg = quantile(
+    readings.map(({t, fromDeg}) => Math.abs(wrap180(fromDeg - fromDegAt(t)))),
+    MAX_SHARE_AGREEING,
+  );
   return (
-    errorsDeg.length >= MIN_BELYING_TACKS && median(errorsDeg) > BELIED_DEG
+    errorsDeg.length >= MIN_BELYING_TACKS &&
+    Math.min(median(errorsDeg), allDayDeg) > BELIED_DEG
   );
 };
 
@@ -128,11 +147,12 @@ export const measuredWind = (
       return fromDeg === null
         ? []
         : {t, fromDeg, courseDeg: courseOver(timeline, span)};
-    });
+    })
+    .filter(isSteady);
   if (
     readings.length < MIN_READINGS ||
     turnsWithTheBoat(timeline, turns) ||
-    (shown && isBelied(timeline, turns, shown))
+    (shown && isBelied(timeline, turns, readings, shown))
   ) {
     return null;
   }
