@@ -11,6 +11,8 @@ import type {Board} from './boards';
 
 /** A smaller step in the course is the helm following the waves, or the wind moving behind the boat. */
 const MIN_GYBE_DEG = 18;
+/** Any slower, and a drifting boat's course wanders by as much. */
+const MIN_GYBE_KN = 2;
 /** The step is between the mean courses over this long on either side. */
 const COURSE_S = 16;
 /** The wind is only known to some degrees, so the side may seem to change this long before or after the gybe. */
@@ -44,7 +46,7 @@ export const gentleGybe = (
       [middle, steepestDeg] = [i, stepDeg];
     }
   }
-  return middle > 0
+  return middle > 0 && timeline.sogKn[middle] >= MIN_GYBE_KN
     ? turnOf(timeline, {from: middle, to: middle, middle}, room)
     : null;
 };

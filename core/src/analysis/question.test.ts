@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {destination, wrap180} from '../geo';
+import {destination, METRES_PER_DEG, wrap180} from '../geo';
 import {cutEdits} from '../privacy';
 import {
   beatSteps,
@@ -12,9 +12,10 @@ import {
   simulateSail,
   type Step,
 } from '../simulator';
-import {sliceTrack} from '../track';
+import {seededRandom} from '../simulator/random';
+import {pickFixes, sliceTrack} from '../track';
 import {type AnalysedSail, NO_EDITS, reportOf, windQuestion} from '.';
-import {after, analyse, ruledTrack, zigzag} from './testing';
+import {after, analyse, type Run, ruledTrack, zigzag} from './testing';
 
 const WIND = {fromDeg: 70, swing: {deg: 5, periodS: 400}};
 const SEEDS = [1, 2, 3, 4];
@@ -61,6 +62,29 @@ describe('the track settles the wind', () => {
       expect(windQuestion(sail)).toBeNull();
     },
   );
+
+  it.each([
+    [1, 3],
+    [5, 2],
+    [5, 3],
+    [10, 2],
+  ])('of one with a fix every %i s and %i m of jitter', (everyS, jitterM) => {
+    const [clean] = ruledTrack(zigzag(4, 120).map(([deg, s]) => [deg, s, 3.5]));
+    for (let seed = 1; seed <= 20; seed++) {
+      const {normal} = seededRandom(seed);
+      const kept = pickFixes(
+        clean,
+        [...clean.t.keys()].filter(i => i % everyS === 0),
+      );
+      const shake = (deg: number) =>
+        deg + (normal() * jitterM) / METRES_PER_DEG;
+      expect(
+        analyse([
+          {...kept, lat: kept.lat.map(shake), lon: kept.lon.map(shake)},
+        ]),
+      ).toMatchObject({tacks: 4, wind: {sure: true}});
+    }
+  });
 
   it.each(SEEDS)(
     'of a kite racer, whose gybes cost more than her tacks (%i)',
@@ -117,6 +141,35 @@ describe('no reversed wind is stated', () => {
         ),
       ).toBe(true);
     }
+  });
+
+  it.each([
+    ['after a sequence', PRE_START, 300],
+    ['in a file that begins at the gun', [], 175],
+  ])(
+    'and so it does %s, though her gybes cost more than her tacks',
+    (_, before, boardS) => {
+      const boat = {...LIGHT_AIR, tackDip: 0.2, gybeDip: 0.4};
+      for (const seed of SEEDS) {
+        const script = [...before, ...laps(1200, boardS)];
+        const {wind} = reportOf(
+          analyse(trackOf({boat, script, seed})),
+        ).analysis;
+        expect(isRight(wind!)).toBe(true);
+      }
+    },
+  );
+
+  it('and a leeward mark, rounded wide from a reach, is not taken for a tack', () => {
+    const rounding: Run[] = [
+      [160, 900, 6.4],
+      [175, 14, 6],
+      [210, 6, 4.5],
+      [245, 14, 5],
+      [260, 900, 5.8],
+    ];
+    const {wind} = analyse(ruledTrack(rounding));
+    expect(wind).toBeNull();
   });
 
   it('and the side that the boat heeled to makes the right one likelier', () => {

@@ -2,7 +2,14 @@ import {directionDeg, MPS_PER_KN, RAD_PER_DEG} from '../geo';
 import {quantile} from '../maths';
 import type {Track} from '../track';
 import {type Channels, channelsOf} from './channels';
-import {chordM, type Frame, type Grid, gridOf, type Span} from './grid';
+import {
+  chordM,
+  type Frame,
+  type Grid,
+  gridOf,
+  type Span,
+  stepsIn,
+} from './grid';
 import {spellsUnderWay} from './spells';
 
 /** A track resampled once. All analysis, and every screen, reads its samples. */
@@ -19,20 +26,26 @@ export interface Timeline extends Grid {
 
 /** Wobble of this share of a step's length leaves the course good to about 5°. */
 const MAX_WOBBLE = 0.1;
-const MAX_SMOOTHING_PASSES = 6;
+const MAX_SMOOTHING_PASSES = 12;
 const WOBBLE_SAMPLES = 101;
+/** Between sparser fixes a boat goes so far that a bend is its own. */
+const MAX_NOISY_GAP_S = 10;
 
 /** How far the track typically strays from a straight line at a steady speed, in steps. */
 const wobbleOf = (grid: Grid, {from, to}: Span): number => {
-  const {x, y} = grid;
+  const {x, y, fixGapS} = grid;
   const stride = Math.ceil((to - from) / WOBBLE_SAMPLES);
   const wobbles: number[] = [];
   for (let i = from + 1; i < to; i += stride) {
+    // Between two fixes the samples lie on a straight line, however noisy the fixes are.
+    const gapS = fixGapS[i] <= MAX_NOISY_GAP_S ? fixGapS[i] : 0;
+    const reach = Math.min(stepsIn(grid, gapS), i - from, to - i);
+    const [before, after] = [i - reach, i + reach];
     const bendM = Math.hypot(
-      x[i - 1] + x[i + 1] - 2 * x[i],
-      y[i - 1] + y[i + 1] - 2 * y[i],
+      x[before] + x[after] - 2 * x[i],
+      y[before] + y[after] - 2 * y[i],
     );
-    wobbles.push((2 * bendM) / (chordM(grid, i - 1, i + 1) || 1));
+    wobbles.push((2 * bendM) / (chordM(grid, before, after) || 1));
   }
   // The calmest quarter, so that the boat's own turns are not taken for noise.
   return quantile(wobbles, 0.25);

@@ -1,13 +1,18 @@
-import {ramp} from '../maths';
+import {wrap180} from '../geo';
+import {clamp, ramp, sumOf} from '../maths';
 import {
+  courseOver,
   isZigzag,
   meanOver,
   overlapOf,
   secondsIn,
+  type Settled,
   type Timeline,
   type Turn,
 } from '../timeline';
 import {earnestness, type PaceAt} from './courses';
+import type {WindCurve} from './curve';
+import {turnsFacing} from './pointing';
 
 /** A turn, with what its shape and its speed say. Each figure runs from 0 to 1. */
 export interface Corner extends Turn {
@@ -17,6 +22,8 @@ export interface Corner extends Turn {
   settled: number;
   /** Whether it cost as much speed as luffing through the wind does. */
   cost: number;
+  /** Whether it began at once and went past the new course. Down to -1 for one that was eased in and out. */
+  crisp: number;
 }
 
 type Range = readonly [number, number];
@@ -31,12 +38,22 @@ const DIP: Range = [0.06, 0.32];
 export const NARROW_TACK_DEG: Range = [50, 75];
 const WIDE_TACK_DEG: Range = [140, 105];
 const WIDE_GYBE_DEG: Range = [95, 60];
+export const WIDE_DEG: Range = [72, 79];
 const U_TURN_DEG: Range = [130, 160];
+const GOOD_TACK_COST: Range = [0.1, 0.35];
 /** With no cost to go by, a narrow zigzag is as likely a run. */
 const PLAIN_TACK_DEG: Range = [65, 82];
 
 /** Seconds from mid-turn. */
-const WINDOWS_S = {entry: [-24, -6], slowest: [0, 6], exit: [0, 12]} as const;
+const WINDOWS_S = {
+  entry: [-24, -6],
+  slowest: [0, 6],
+  exit: [0, 12],
+  approach: [-20, -8],
+  building: [8, 20],
+} as const;
+/** A course this far from the settled one, just before or after a turn, is plainly meant. */
+const OFF_COURSE_DEG = 12;
 /** With sparser fixes the whole dip can fall between two of them. */
 const MAX_FIX_GAP_S = 15;
 /** Between turns this close, the boat never regains the speed that it could be seen to lose. */
@@ -48,29 +65,43 @@ export const USUAL_COST = 0.6;
 /** More than this is a circle, which passes through every direction. */
 const MAX_TURN_DEG = 270;
 
-const speedIn = (
-  timeline: Timeline,
+const windowOf = (
+  {stepS}: Timeline,
   {middle, room}: Turn,
-  [fromS, toS]: Range,
+  name: keyof typeof WINDOWS_S,
 ) => {
-  const at = (seconds: number) => middle + Math.round(seconds / timeline.stepS);
-  const near = overlapOf({from: at(fromS), to: at(toS)}, room);
-  return meanOver(
-    timeline.sogKn,
-    near.from <= near.to ? near : {from: room.from, to: middle},
+  const [from, to] = WINDOWS_S[name].map(s => middle + Math.round(s / stepS));
+  const near = overlapOf({from, to}, room);
+  return near.from <= near.to ? near : {from: room.from, to: middle};
+};
+
+const isSeen = (timeline: Timeline, {middle, room}: Turn) =>
+  timeline.fixGapS[middle] <= MAX_FIX_GAP_S &&
+  secondsIn(timeline, room) >= DRILL_S;
+
+const crispnessOf = (timeline: Timeline, turn: Turn): number => {
+  const furtherRound = (name: keyof typeof WINDOWS_S, {courseDeg}: Settled) =>
+    clamp(
+      wrap180(
+        courseOver(timeline, windowOf(timeline, turn, name)) - courseDeg,
+      ) / OFF_COURSE_DEG,
+      -1,
+      1,
+    ) * Math.sign(turn.angleDeg);
+  return (
+    (furtherRound('building', turn.after) -
+      furtherRound('approach', turn.before)) /
+    2
   );
 };
 
 /** `null` where it can't be seen. */
 const costOf = (timeline: Timeline, turn: Turn): number | null => {
-  if (
-    timeline.fixGapS[turn.middle] > MAX_FIX_GAP_S ||
-    secondsIn(timeline, turn.room) < DRILL_S
-  ) {
+  if (!isSeen(timeline, turn)) {
     return null;
   }
   const kn = (window: keyof typeof WINDOWS_S) =>
-    speedIn(timeline, turn, WINDOWS_S[window]);
+    meanOver(timeline.sogKn, windowOf(timeline, turn, window));
   const sag = 1 - kn('exit') / Math.min(turn.before.sogKn, turn.after.sogKn);
   const dip = 1 - kn('slowest') / kn('entry');
   return (ramp(sag, ...SAG) + ramp(dip, ...DIP)) / 2 || 0;
@@ -104,6 +135,7 @@ export const findCorners = (
       cost: isPlain
         ? USUAL_COST * ramp(Math.abs(angleDeg), ...PLAIN_TACK_DEG)
         : (costs[i] ?? 0),
+      crisp: isSeen(timeline, turn) ? crispnessOf(timeline, turn) : 0,
     };
   });
 };
@@ -112,6 +144,14 @@ export const tackShape = ({angleDeg, settled}: Corner): number =>
   settled *
   ramp(Math.abs(angleDeg), ...NARROW_TACK_DEG) *
   ramp(Math.abs(angleDeg), ...WIDE_TACK_DEG);
+
+/** Too wide for most gybes. */
+export const wideShape = (corner: Corner): number =>
+  tackShape(corner) * ramp(Math.abs(corner.angleDeg), ...WIDE_DEG);
+
+/** Whether it also cost at least what a good tack does. */
+export const costlyTack = (corner: Corner): number =>
+  wideShape(corner) * ramp(corner.cost, ...GOOD_TACK_COST);
 
 export const gybeShape = ({angleDeg, settled}: Corner): number =>
   settled * ramp(Math.abs(angleDeg), ...WIDE_GYBE_DEG);
@@ -122,3 +162,19 @@ export const uTurnShape = ({angleDeg, settled}: Corner): number =>
 /** How likely it is that the wind blew along the middle of this turn. */
 export const likenessOf = (corner: Corner): number =>
   Math.max(tackShape(corner), gybeShape(corner));
+
+/** The lesser weight of the corners that face along a line, one way and the other. */
+export const bothWays = (
+  timeline: Timeline,
+  corners: Corner[],
+  degAt: WindCurve,
+  weightOf: (corner: Corner) => number,
+): number =>
+  Math.min(
+    ...[0, 180].map(offDeg =>
+      sumOf(
+        turnsFacing(timeline, corners, t => degAt(t) + offDeg),
+        weightOf,
+      ),
+    ),
+  );

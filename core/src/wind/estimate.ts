@@ -3,15 +3,23 @@ import type {Span, Timeline, Turn} from '../timeline';
 import {turnsFacing} from './pointing';
 import type {Wind} from './wind';
 import {gatherClues} from './clues';
-import {findCorners, tackShape, uTurnShape} from './corners';
+import {
+  bothWays,
+  costlyTack,
+  findCorners,
+  tackShape,
+  uTurnShape,
+} from './corners';
 import {courseSigns, findCourses, heelSigns, paceOf} from './courses';
 import {startSigns} from './raceStarts';
 import {refinedWind} from './refine';
 import {roughWinds} from './rough';
-import {turnSigns} from './turnSigns';
+import {turnSigns, zigzagSigns} from './turnSigns';
 
 /** The chance at which a wind is stated. Signs are less independent than it assumes, and it errs on the low side. */
 const SURE = 0.75;
+/** Where it seemed to tack against the reverse too, only weak signs are left, and it takes more of them. */
+const SURE_BOTH_WAYS = 0.85;
 /** Unless two winds hold this much of the chance between them, the true one may well be a third. */
 const WORTH_ASKING = 0.7;
 /** A wind is only sure if the boat beat against it, with at least half of a fair tack. */
@@ -39,7 +47,8 @@ export const estimateWinds = (
     ...courseSigns(courses, paceAt),
     ...heelSigns(timeline, courses),
     ...turnSigns(timeline, corners, paceAt),
-    ...startSigns(timeline, turns),
+    ...zigzagSigns(corners, paceAt),
+    ...startSigns(timeline, turns, corners),
   ]);
   const [first, other] = roughWinds(timeline, clues, answerDeg);
   const refined = ({fromDegAt}: typeof first) =>
@@ -49,9 +58,13 @@ export const estimateWinds = (
     turnsFacing(timeline, corners, first.fromDegAt),
     tackShape,
   );
+  const sure =
+    bothWays(timeline, corners, first.fromDegAt, costlyTack) > MIN_TACKS
+      ? SURE_BOTH_WAYS
+      : SURE;
   if (
     answerDeg !== null ||
-    (first.chance >= SURE &&
+    (first.chance >= sure &&
       tacks >=
         Math.max(MIN_TACKS, MIN_TACKS_PER_U_TURN * sumOf(corners, uTurnShape)))
   ) {

@@ -7,6 +7,7 @@ import {
   type Timeline,
   type Turn,
 } from '../timeline';
+import {bothWays, type Corner, wideShape} from './corners';
 import type {Sign} from './signs';
 
 const SEQUENCE_S = 360;
@@ -15,6 +16,11 @@ const STRIDE_S = 30;
 const LAP_S = {least: 300, most: 4500};
 /** How near it comes back, as a share of how far it went. */
 const RETURNED_SHARE = 0.4;
+/** What laps say of a race with no clear sequence before it, and what one trip out and back does. */
+const LAPS = 0.8;
+const OUT_AND_BACK = 0.4;
+/** A mark rounding can look this much like a start. */
+const FAINT = 0.15;
 // Each pair runs from where a sign says nothing to where it speaks in full.
 /** Turned in a sequence. A rounding with a tack beside it comes to less. */
 const TURNED_DEG = [260, 420] as const;
@@ -39,8 +45,34 @@ const firstLegFrom = (timeline: Timeline, from: number): Span | null => {
   return null;
 };
 
+/** Whether the boat came back from this leg and then set off on it again. */
+const isLapped = (timeline: Timeline, leg: Span) =>
+  firstLegFrom(timeline, leg.to) !== null;
+
+/** A tracker's file, or a trimmed one, begins at the gun, and the boat sets off at once. */
+const flyingStart = (timeline: Timeline, corners: Corner[]): Sign[] => {
+  const sample = timeline.spells[0].from;
+  const leg = firstLegFrom(timeline, sample);
+  if (!leg) {
+    return [];
+  }
+  const fromDeg = courseOver(timeline, leg);
+  // Any day's sail may begin with a run, so this speaks only where the two ways look alike.
+  const strength =
+    (isLapped(timeline, leg) ? LAPS : OUT_AND_BACK) *
+    Math.min(
+      1,
+      bothWays(timeline, corners, () => fromDeg, wideShape),
+    );
+  return [{kind: 'raceStart', sample, fromDeg, strength}];
+};
+
 /** Where a boat went to and fro in one place, then set off and later came back: it started a race. */
-export const startSigns = (timeline: Timeline, turns: Turn[]): Sign[] => {
+export const startSigns = (
+  timeline: Timeline,
+  turns: Turn[],
+  corners: Corner[],
+): Sign[] => {
   const signs: (Sign & {leg: Span})[] = [];
   let first = 0;
   let turnedDeg = 0;
@@ -84,5 +116,8 @@ export const startSigns = (timeline: Timeline, turns: Turn[]): Sign[] => {
       signs[signs.length - 1] = sign;
     }
   });
-  return signs.filter(({strength}) => strength > 0);
+  const starts = signs.filter(({strength}) => strength > 0);
+  return starts.some(({strength}) => strength > FAINT)
+    ? starts
+    : flyingStart(timeline, corners);
 };

@@ -29,6 +29,10 @@ export const SIGNS = {
   corner: {weight: 0.6, full: 5, none: 35},
   /** A corner of about a right angle that cost speed. */
   tack: {weight: 2, full: 5, none: 35},
+  /** A helm goes into a tack all at once, and comes out low to build speed. A gybe or a rounding is eased in and out. */
+  crispTurn: {weight: 2.9, full: 5, none: 35},
+  /** Boats beat more than they run in zigzags, so a track that is nothing else is a beat. */
+  plainZigzag: {weight: 2.5, full: 5, none: 35},
   /** Boats gybe through narrower angles than they tack. */
   gybe: {weight: 2, full: 5, none: 35},
   /** Any turn that cost a displacement boat speed probably went through the wind. It spreads over the turn. */

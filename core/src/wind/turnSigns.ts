@@ -1,14 +1,17 @@
-import {ramp} from '../maths';
+import {meanDirectionDeg, wrap180} from '../geo';
+import {median, ramp, sumOf} from '../maths';
 import {MINUTE_MS} from '../time';
 import {bisectorDeg, type Timeline} from '../timeline';
 import {
   type Corner,
+  costlyTack,
   gybeShape,
   likenessOf,
   NARROW_TACK_DEG,
   tackShape,
   USUAL_COST,
   uTurnShape,
+  WIDE_DEG,
 } from './corners';
 import {type PaceAt, slowness} from './courses';
 import {repeatsOf, type Sign} from './signs';
@@ -18,7 +21,12 @@ const BEYOND_TACK_DEG = [210, 170] as const;
 const SHARE_OF_TOP_SPEED = [0.45, 0.75] as const;
 /** How many corners shaped like tacks face the other way. */
 const WIDE_GYBES = [1, 3] as const;
+/** How many that cost speed too face each way. */
+const COSTLY_BOTH_WAYS = [0.6, 1.5] as const;
+const SHARE_OF_TURNS = [0.6, 0.9] as const;
 
+const MIN_ZIGS = 2;
+const SAME_AXIS_DEG = 15;
 /** A turn begins and ends at least this far from the wind that it passes through. */
 const CLEAR_OF_WIND_DEG = 15;
 const SAME_TURN = {windowMs: 90 * MINUTE_MS, withinDeg: 45};
@@ -41,6 +49,10 @@ export const turnSigns = (
     SAME_TURN,
   );
   const opposites = repeatsOf(weighed(tackShape), SAME_TURN, 180);
+  const costlyTacks = weighed(costlyTack);
+  const [costlyFellows, costlyOpposites] = [0, 180].map(offDeg =>
+    repeatsOf(costlyTacks, SAME_TURN, offDeg),
+  );
 
   return corners.flatMap((corner, i) => {
     const {middle: sample, before, after, earnest} = corner;
@@ -48,8 +60,12 @@ export const turnSigns = (
     const like = Math.max(1, repeats[i]);
     const news = Math.min(Math.sqrt(like), MAX_LIKE_TURNS) / like;
     // A boat that gybes as widely as it tacks, as in light air, may well lose more in a gybe.
-    const levelling = ramp(opposites[i], ...WIDE_GYBES) * tackShape(corner);
-    const cost = corner.cost + (USUAL_COST - corner.cost) * levelling;
+    const shaped = tackShape(corner);
+    const levelling = Math.max(
+      ramp(opposites[i], ...WIDE_GYBES) * shaped,
+      ramp(Math.min(costlyFellows[i], costlyOpposites[i]), ...COSTLY_BOTH_WAYS),
+    );
+    const cost = corner.cost + (USUAL_COST * shaped - corner.cost) * levelling;
 
     const angleDeg = Math.abs(corner.angleDeg);
     const middleDeg = bisectorDeg(corner);
@@ -81,6 +97,11 @@ export const turnSigns = (
       sign('corner', middleDeg, line),
       sign('corner', middleDeg + 180, line),
       sign('tack', middleDeg, shape * tackShape(corner) * cost),
+      sign(
+        'crispTurn',
+        middleDeg,
+        news * (1 - planing) * likenessOf(corner) * corner.crisp,
+      ),
       sign('gybe', middleDeg + 180, shape * gybeShape(corner)),
       sign('slowEndOfTurn', before.courseDeg, gain),
       sign('slowEndOfTurn', after.courseDeg, -gain),
@@ -88,4 +109,26 @@ export const turnSigns = (
       {...sign('fastTurn', middleDeg, fast), spread},
     ].filter(({strength}) => strength !== 0);
   });
+};
+
+/** Where all that the boat did was to go from one course to another and back, through about a right angle. */
+export const zigzagSigns = (corners: Corner[], paceAt: PaceAt): Sign[] => {
+  const zigs = corners.filter(corner => tackShape(corner) > 0);
+  const fromDeg = meanDirectionDeg(zigs.map(bisectorDeg));
+  const alike = zigs.filter(
+    corner => Math.abs(wrap180(bisectorDeg(corner) - fromDeg)) < SAME_AXIS_DEG,
+  );
+  if (alike.length < MIN_ZIGS) {
+    return [];
+  }
+  const earnestOf = (some: Corner[]) => sumOf(some, ({earnest}) => earnest);
+  const strength =
+    ramp(earnestOf(alike) / earnestOf(corners), ...SHARE_OF_TURNS) *
+    ramp(median(alike.map(({angleDeg}) => Math.abs(angleDeg))), ...WIDE_DEG);
+  return alike.map(({middle: sample}) => ({
+    kind: 'plainZigzag',
+    sample,
+    fromDeg,
+    strength: (strength * (1 - paceAt(sample).planing)) / alike.length,
+  }));
 };
