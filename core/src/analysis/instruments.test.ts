@@ -104,6 +104,18 @@ describe('a measured wind', () => {
     }
   });
 
+  it('lists no shift that is larger than a boat could have followed', () => {
+    const segment = logged({
+      script: beatSteps(4, 400),
+      wind: {fromDeg: 200, shifts: [{atS: 1000, deltaDeg: 14}]},
+    });
+    const track = withWind(
+      segment,
+      (deg, _, second) => deg + (second > 1000 && second < 1150 ? 22 : 0),
+    );
+    expect(analyse(track).shifts).toEqual([]);
+  });
+
   it('is carried on by the track once the instruments are off', () => {
     const segment = logged({
       script: beatSteps(12, 200),

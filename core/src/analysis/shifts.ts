@@ -158,7 +158,8 @@ export const findShifts = (
         ? measuredDeg(sailing, wind, windows)
         : deltaDeg;
       const isShift = isMeasured
-        ? windDeg * Math.sign(deltaDeg) >= SHIFT_DEG
+        ? windDeg * Math.sign(deltaDeg) >= SHIFT_DEG &&
+          Math.abs(windDeg) <= MAX_SHIFT_DEG
         : !isAtOpenEnd(sample, lift) && !wasSteered(sailing, leg, ...windows);
       return isShift
         ? {

@@ -10,7 +10,7 @@ import {
   type Turn,
 } from '../timeline';
 import {firstIndexFrom} from '../track';
-import {curveThrough, type WindReading} from './curve';
+import {curveThrough, type WindCurve, type WindReading} from './curve';
 import {turnsFacing} from './pointing';
 import {meanWindDeg, type Wind, windThrough} from './wind';
 
@@ -58,11 +58,12 @@ const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
   ) > MAX_SHARE_OF_TURN;
 
 /** Half of the usual step from before a turn to starboard to after it. */
-const halfStepDeg = (timeline: Timeline, turns: Turn[]): number => {
-  const stepsDeg = turns.flatMap(turn => {
-    const deg = stepDeg(timeline, turn);
-    return deg === null ? [] : deg * Math.sign(turn.angleDeg);
-  });
+const halfStepDeg = ({t}: Timeline, turns: Turn[], wind: WindCurve): number => {
+  // Read at the far ends, which a lagging vane has not spoiled.
+  const stepsDeg = turns.map(
+    ({before, after, angleDeg}) =>
+      wrap180(wind(t[after.to]) - wind(t[before.from])) * Math.sign(angleDeg),
+  );
   return stepsDeg.length >= MIN_CALIBRATING_TURNS ? median(stepsDeg) / 2 : 0;
 };
 
@@ -73,10 +74,15 @@ const withoutSteps = (
   readings: (WindReading & {courseDeg: number})[],
 ): WindReading[] => {
   const wind = curveThrough(readings);
-  const upwindDeg = halfStepDeg(timeline, turnsFacing(timeline, turns, wind));
+  const upwindDeg = halfStepDeg(
+    timeline,
+    turnsFacing(timeline, turns, wind),
+    wind,
+  );
   const downwindDeg = -halfStepDeg(
     timeline,
     turnsFacing(timeline, turns, t => wind(t) + 180),
+    wind,
   );
   return readings.map(({t, fromDeg, courseDeg}) => {
     const angleDeg = wrap180(fromDeg - courseDeg);
