@@ -16,6 +16,6 @@ installPackages();
 installPrograms();
 run('npm run --silent build');
 run(
-  `npx concurrently --group --timings --max-processes 75% ${STEPS.map(step => `npm:${step}`).join(' ')}`,
+  `npx concurrently --group --timings --max-processes 100% ${STEPS.map(step => `npm:${step}`).join(' ')}`,
   {SAILTRACK_SKIP_BUILD: '1'},
 );
