@@ -82,6 +82,27 @@ test('with a zone at Cascais, a sail posted from Horta hides its berth, and a ra
   ]);
 });
 
+test('so does a passage that only called at Horta', async ({page, server}) => {
+  const [ana, bo] = [await signUp(server.url), await signUp(server.url)];
+  const {track} = simulateSail({
+    origin: destination(HORTA, 100, 2778),
+    script: [
+      {courseDeg: 280, sogKn: 6, forS: 900},
+      restStep(1800),
+      {courseDeg: 80, sogKn: 6, forS: 900},
+    ],
+  });
+  const sailId = await upload(ana, track);
+
+  await openSignedIn(page, ana, `sails/${sailId}`);
+  await choosePublic(page, 'Edit');
+  await expect(
+    page.getByRole('switch', {name: 'Hide where I stopped on the way'}),
+  ).toBeChecked();
+  await button(page, 'Save').click();
+  expect(await firstSeenM(bo, sailId)).toBeGreaterThan(400);
+});
+
 test('a sailor can choose to show the berth, which a later edit respects', async ({
   page,
   server,

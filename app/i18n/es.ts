@@ -1083,6 +1083,7 @@ export const es = {
   'sharing.end.start': 'Ocultar de dónde salí',
   'sharing.end.finish': 'Ocultar adónde llegué',
   'sharing.end.both': 'Ocultar de dónde salí y adónde llegué',
+  'sharing.end.stopover': 'Ocultar dónde hice escala',
   'sharing.end.zone':
     'Añade aquí {count, plural, one {una zona de privacidad} other {# zonas de privacidad}}. Nadie más ve tus tracks dentro. Puedes cambiarlo en Ajustes.',
   'sharing.end.trim':

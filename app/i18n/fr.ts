@@ -1096,6 +1096,7 @@ export const fr = {
   'sharing.end.start': 'Masquer mon point de départ',
   'sharing.end.finish': 'Masquer mon point d’arrivée',
   'sharing.end.both': 'Masquer mon départ et mon arrivée',
+  'sharing.end.stopover': 'Masquer mes escales',
   'sharing.end.zone':
     'Ajoute ici {count, plural, one {une zone privée} other {# zones privées}}. Personne d’autre n’y voit vos traces. Vous pouvez modifier cela dans les Réglages.',
   'sharing.end.trim':

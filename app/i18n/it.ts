@@ -1080,6 +1080,7 @@ export const it = {
   'sharing.end.start': 'Nascondi il punto di partenza',
   'sharing.end.finish': 'Nascondi il punto di arrivo',
   'sharing.end.both': 'Nascondi partenza e arrivo',
+  'sharing.end.stopover': 'Nascondi le soste lungo il percorso',
   'sharing.end.zone':
     'Aggiunge qui {count, plural, one {una zona privata} other {# zone private}}. Nessun altro vede le tue tracce all’interno. Puoi cambiarlo nelle Impostazioni.',
   'sharing.end.trim':

@@ -1080,6 +1080,7 @@ export const pl = {
   'sharing.end.start': 'Ukryj miejsce wypłynięcia',
   'sharing.end.finish': 'Ukryj miejsce przybycia',
   'sharing.end.both': 'Ukryj miejsce wypłynięcia i powrotu',
+  'sharing.end.stopover': 'Ukryj postoje po drodze',
   'sharing.end.zone':
     'Dodaje tu {count, plural, one {strefę prywatności} few {# strefy prywatności} many {# stref prywatności} other {# strefy prywatności}}. Nikt inny nie zobaczy tam Twoich śladów. Możesz to zmienić w Ustawieniach.',
   'sharing.end.trim':

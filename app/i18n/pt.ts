@@ -1084,6 +1084,7 @@ export const pt = {
   'sharing.end.start': 'Esconder de onde parti',
   'sharing.end.finish': 'Esconder onde cheguei',
   'sharing.end.both': 'Esconder de onde parti e onde cheguei',
+  'sharing.end.stopover': 'Esconder onde fiz escala',
   'sharing.end.zone':
     'Acrescenta aqui {count, plural, one {uma zona de privacidade} other {# zonas de privacidade}}. Mais ninguém vê os seus trajetos lá dentro. Pode alterar isto nas Definições.',
   'sharing.end.trim':

@@ -1,5 +1,6 @@
 import {MAX_ZONES} from '@sailtrack/core/limits';
 import type {FC} from 'react';
+import {errorText} from '../../locale/errorText';
 import {useText} from '../../locale/text';
 import {selectUserId} from '../../store/session';
 import {useStoreState} from '../../store/store';
@@ -35,7 +36,9 @@ export const SharingOffers: FC<SharingOffersProps> = ({
       all.exposed.filter(({id}) => isOn(id)),
     ).fits
       ? text(messages['end.zone'], {count: planToHide(all, [end]).zones.length})
-      : text(messages['end.trim'], {max: MAX_ZONES});
+      : end.which === 'stopover'
+        ? errorText({code: 'no_room_to_hide'})
+        : text(messages['end.trim'], {max: MAX_ZONES});
   };
 
   const toggle = (offer: 'approval' | 'post', hint?: string) =>

@@ -2,7 +2,9 @@ import {
   allZones,
   coverLandfalls,
   findLandfalls,
+  findStopovers,
   type Landfall,
+  landfallsAt,
   type ZoneSettings,
 } from '@sailtrack/core/privacy';
 import {
@@ -12,6 +14,7 @@ import {
   type Stretch,
   type Track,
 } from '@sailtrack/core/track';
+import partition from 'lodash/partition';
 import {useEffect, useState} from 'react';
 import {idFor} from '../../helpers/id';
 import {loadTrack} from '../../services/library';
@@ -20,7 +23,7 @@ import {selectMe} from '../../services/session';
 import type {SailEntry} from '../../store/sails';
 import {store} from '../../store/store';
 
-/** A place where a sail begins or ends that is not open water, and that no zone hides. */
+/** A place where a sail begins, ends or stops that is not open water, and that no zone hides. */
 export interface ExposedEnd {
   /** Of this end of this sail for this sailor. It tells nothing of the place. */
   id: string;
@@ -38,7 +41,12 @@ export interface SailEnds {
 const landfallsOf = async (track: Track) => {
   const last = track[track.length - 1];
   const ends = last ? [fixAt(track[0], 0), fixAt(last, last.t.length - 1)] : [];
-  return findLandfalls(track, await groundNear(ends));
+  const stopovers = findStopovers(track);
+  const groundAt = await groundNear([...ends, ...stopovers]);
+  return [
+    ...findLandfalls(track, groundAt),
+    ...landfallsAt(stopovers, groundAt),
+  ];
 };
 
 /** An outline has no times to judge by, so both its ends are in doubt. */
@@ -53,21 +61,34 @@ const outlineEnds = ({outline}: SailEntry): Landfall[] => {
 const exposedOf = (all: Landfall[], account: ZoneSettings): ExposedEnd[] => {
   const circlesFor = (...some: Landfall[]) =>
     coverLandfalls(some, allZones(account)).length;
-  const open = all.filter(landfall => circlesFor(landfall) > 0);
+  const [stopovers, open] = partition(
+    all.filter(landfall => circlesFor(landfall) > 0),
+    ({end}) => end === 'stopover',
+  );
   const isOnePlace =
     open.length > 1 &&
     circlesFor(...open) === Math.max(...open.map(each => circlesFor(each)));
-  return (isOnePlace ? [open] : open.map(each => [each])).map(landfalls => ({
-    id: idFor(
-      JSON.stringify([
-        landfalls[0].end,
-        landfalls[0].path.at(-1),
-        account.privacyOffset,
-      ]),
-    ),
-    which: isOnePlace ? 'both' : landfalls[0].end,
-    landfalls,
-  }));
+  // One switch serves all the stops of a cruise, bar those at an end's own berth.
+  const elsewhere = stopovers.filter(
+    stopover => circlesFor(...open, stopover) > circlesFor(...open),
+  );
+  const groups = [
+    ...(isOnePlace ? [open] : open.map(each => [each])),
+    elsewhere,
+  ];
+  return groups
+    .filter(({length}) => length > 0)
+    .map(landfalls => ({
+      id: idFor(
+        JSON.stringify([
+          landfalls[0].end,
+          landfalls[0].path.at(-1),
+          account.privacyOffset,
+        ]),
+      ),
+      which: isOnePlace && landfalls === open ? 'both' : landfalls[0].end,
+      landfalls,
+    }));
 };
 
 export const findEnds = async (

@@ -23,7 +23,10 @@ export const hideEnds = async (
 ): Promise<Stretch | null> => {
   const {account, zones, hidden, fits} = planToHide(ends, chosen);
   if (!fits) {
-    const trim = trimOutside(ends.track, hidden);
+    // No trim can hide the middle of a sail.
+    const trim =
+      chosen.every(({which}) => which !== 'stopover') &&
+      trimOutside(ends.track, hidden);
     if (!trim) {
       throw new FailureError('no_room_to_hide');
     }

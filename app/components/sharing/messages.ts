@@ -5,6 +5,7 @@ export const messages = scopedMessages('sharing', {
   'end.start': 'Hide where I set off',
   'end.finish': 'Hide where I came in',
   'end.both': 'Hide where I set off and came in',
+  'end.stopover': 'Hide where I stopped on the way',
   'end.zone':
     'Adds {count, plural, one {a privacy zone} other {# privacy zones}} here. No one else sees any of your tracks inside. You can change that in Settings.',
   'end.trim':

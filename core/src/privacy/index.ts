@@ -5,4 +5,5 @@ export * from './edits';
 export * from './landfalls';
 export * from './zone';
 export * from './simplify';
+export * from './stopovers';
 export * from './visibility';

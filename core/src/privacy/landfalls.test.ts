@@ -13,7 +13,8 @@ import {
 import {fixAt, sliceSegment, type Track} from '../track';
 import {coverLandfalls, trimOutside} from './cover';
 import {cutTrack} from './cut';
-import {findLandfalls, mayBeAtBerth} from './landfalls';
+import {findLandfalls, landfallsAt, mayBeAtBerth} from './landfalls';
+import {findStopovers} from './stopovers';
 import {linesOf, nearestApproachM} from './testing';
 
 const go = (courseDeg: number, sogKn: number, forS: number) => ({
@@ -152,6 +153,41 @@ test('one circle serves both ends of a round trip, and none is added inside a zo
   expect(
     coverLandfalls(landfalls, [{center: CASCAIS_BAY, radiusM: 200}]),
   ).toEqual([]);
+});
+
+describe('a stop on the way', () => {
+  const harbour = destination(CASCAIS_BAY, 0, COAST_M);
+  const calling = (stayS: number) =>
+    trackOf([IN, restStep(stayS), ...reversed([IN])]);
+  const lunch = calling(1800);
+  const paused = [
+    sliceSegment(lunch[0], 0, 980),
+    sliceSegment(lunch[0], 2760, Infinity),
+  ];
+
+  test.each([
+    ['recorded', lunch],
+    ['paused', paused],
+  ])('is hidden, %s, by the shore or with no chart', (_, track) => {
+    for (const chart of [coastAt(COAST_M + 100), undefined]) {
+      const circles = coverLandfalls(
+        landfallsAt(findStopovers(track), chart),
+        [],
+      );
+      expect(circles).toHaveLength(1);
+      expect(
+        nearestApproachM(linesOf(cutTrack(track, circles)), harbour),
+      ).toBeGreaterThan(400);
+    }
+  });
+
+  test('is not one in open water, for a few minutes, or at an end', () => {
+    expect(landfallsAt(findStopovers(lunch), OPEN_SEA)).toEqual([]);
+    expect(findStopovers(calling(600))).toEqual([]);
+    expect(
+      findStopovers(trackOf([restStep(1800), IN, restStep(1800)])),
+    ).toEqual([]);
+  });
 });
 
 test('a trim can stand in for circles, unless nothing is left', () => {

@@ -10,9 +10,9 @@ import {median} from '../maths';
 import {SECOND_MS} from '../time';
 import type {Fix, Track} from '../track';
 
-/** An end of a sail that is not in open water. */
+/** An end of a sail, or a stop on the way, that is not in open water. */
 export interface Landfall {
-  end: 'start' | 'finish';
+  end: 'start' | 'finish' | 'stopover';
   /** From where the boat lay out to the end of the track: a walk or a ride, if there was one. */
   path: LatLon[];
 }
@@ -228,3 +228,12 @@ export const findLandfalls = (
       : [];
   });
 };
+
+/** Those of a sail's stopovers that are not known to be in open water. */
+export const landfallsAt = (
+  stopovers: LatLon[],
+  groundAt = NO_CHART,
+): Landfall[] =>
+  stopovers
+    .filter(place => mayBeAtBerth({...place, sogKn: 0}, null, groundAt))
+    .map(place => ({end: 'stopover', path: [place]}));
