@@ -83,7 +83,6 @@ export default [
     },
   },
   {
-    files: ['app/**'],
     plugins: {sort: importSort},
     rules: {
       'sort/imports': [

@@ -1,9 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
 import {beatSteps, runSteps, simulateSail} from '@sailtrack/core/simulator';
 import {openSignedIn, signUp} from './support/accounts';
-import {follow, postSail} from './support/social';
 import {answer, button, openAsGuest, screenOf, topBar} from './support/app';
 import {importTrack} from './support/importTrack';
+import {follow, postSail} from './support/social';
 import {expect, test} from './support/test';
 
 const figure = (page: Page, label: string) =>

@@ -1,18 +1,18 @@
 import {readdir, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {beforeAll, describe, expect, test} from 'vitest';
 import {pointCount} from '@sailtrack/core/track';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {mediaDir} from '../src/media/files';
 import {ok, PASSWORD} from './support/client';
+import {
+  type FullAccount,
+  RACING_LAT,
+  signUpFullAccount,
+  TRACE,
+} from './support/fullAccount';
 import {BEAT} from './support/sails';
 import {serverForTests} from './support/server';
 import {dumpTables} from './support/tables';
-import {
-  type FullAccount,
-  TRACE,
-  RACING_LAT,
-  signUpFullAccount,
-} from './support/fullAccount';
 
 // The tables come from the database, so a new one fails these tests until it is provided for.
 

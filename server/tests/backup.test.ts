@@ -1,14 +1,15 @@
 import {readdirSync} from 'node:fs';
 import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
-import {expect, onTestFinished, test} from 'vitest';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {pointCount} from '@sailtrack/core/track';
+import {expect, onTestFinished, test} from 'vitest';
 import {restore} from '../src/backup/backup';
 import type {Config} from '../src/config';
 import type {Db} from '../src/database';
 import {type Client, clientOf, ok, PASSWORD} from './support/client';
 import {sailtrack} from './support/command';
+import {signUpFullAccount, TRACE} from './support/fullAccount';
 import {
   emptyStorage,
   serverForTests,
@@ -16,7 +17,6 @@ import {
   temporaryDir,
 } from './support/server';
 import {dumpTables} from './support/tables';
-import {TRACE, signUpFullAccount} from './support/fullAccount';
 
 const server = serverForTests();
 

@@ -1,14 +1,14 @@
 import {beforeAll, expect, test} from 'vitest';
 import {ROUTES} from './routeTable';
-import {publish} from './support/posts';
-import type {ApiDescription} from './support/replies';
-import {uploadSail} from './support/sails';
-import {serverForTests} from './support/server';
 import {
   type FullAccount,
   pathFor,
   signUpFullAccount,
 } from './support/fullAccount';
+import {publish} from './support/posts';
+import type {ApiDescription} from './support/replies';
+import {uploadSail} from './support/sails';
+import {serverForTests} from './support/server';
 
 const TEXTS = [
   "'; drop table users; --",

@@ -1,6 +1,6 @@
-import {expect, onTestFinished, test, vi} from 'vitest';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
 import {SUMMARY_VERSION} from '@sailtrack/core/summary';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {type Db, openDatabase} from '../src/database';
 import {clientOf, ok, signUpAt} from './support/client';
 import {serveInChildProcess} from './support/command';

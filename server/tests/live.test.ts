@@ -1,6 +1,6 @@
+import {simulateRace} from '@sailtrack/core/race';
 import {describe, expect, test, vi} from 'vitest';
 import WebSocket from 'ws';
-import {simulateRace} from '@sailtrack/core/race';
 import {openRelay} from '../src/live/relay';
 import {clientOf, ok, PASSWORD} from './support/client';
 import {

@@ -1,8 +1,8 @@
-import {HOUR_MS, isoNow, isoTime} from '@sailtrack/core/time';
-import {describe, expect, test} from 'vitest';
 import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import {crossesHidden} from '@sailtrack/core/privacy';
+import {HOUR_MS, isoNow, isoTime} from '@sailtrack/core/time';
 import {fixAt, type Track} from '@sailtrack/core/track';
+import {describe, expect, test} from 'vitest';
 import {loadRace} from '../src/live/race';
 import {loadReplay} from '../src/live/replay';
 import {ok} from './support/client';

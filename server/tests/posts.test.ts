@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, describe, expect, test} from 'vitest';
 import {postSchema} from '@sailtrack/core/api/social';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {createUser} from '../src/accounts/queries';
 import {type Account, ok} from './support/client';
 import {uploadPhoto} from './support/photos';

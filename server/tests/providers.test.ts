@@ -1,5 +1,5 @@
 import {type Provider, PROVIDERS} from '@sailtrack/core/api/accounts';
-import {type CryptoKey, generateKeyPair, UnsecuredJWT, decodeJwt} from 'jose';
+import {type CryptoKey, decodeJwt, generateKeyPair, UnsecuredJWT} from 'jose';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {tidyUp} from '../src/housekeeping';
 import {sha256Hex} from '../src/secrets';

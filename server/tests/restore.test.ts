@@ -1,10 +1,10 @@
 import {cp, rm} from 'node:fs/promises';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {expect, onTestFinished, test} from 'vitest';
 import type {CheckpointRequest} from '@sailtrack/core/api/restore';
 import {destination} from '@sailtrack/core/geo';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {isoNow, isoTime, MINUTE_MS} from '@sailtrack/core/time';
+import {expect, onTestFinished, test} from 'vitest';
 import {linesOf, nearestApproachM} from '../../core/src/privacy/testing';
 import {backUp, restore} from '../src/backup/backup';
 import {registerBoat} from './support/boats';

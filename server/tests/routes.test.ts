@@ -1,15 +1,15 @@
 import {beforeAll, describe, expect, test} from 'vitest';
 import {ROUTES} from './routeTable';
 import {clientOf, ok} from './support/client';
-import {registeredRoutes} from './support/registeredRoutes';
-import {BERTH} from './support/sails';
-import {serverForTests} from './support/server';
 import {
   type FullAccount,
   pathFor,
   SECRET,
   signUpFullAccount,
 } from './support/fullAccount';
+import {registeredRoutes} from './support/registeredRoutes';
+import {BERTH} from './support/sails';
+import {serverForTests} from './support/server';
 
 const server = serverForTests();
 

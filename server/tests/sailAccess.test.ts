@@ -1,6 +1,6 @@
-import {describe, expect, test} from 'vitest';
 import {distanceM} from '@sailtrack/core/geo';
 import {pointCount, type Track} from '@sailtrack/core/track';
+import {describe, expect, test} from 'vitest';
 import {seasonsSeenBy} from '../src/sails/seasons';
 import {registerBoat} from './support/boats';
 import {type Account, ok} from './support/client';

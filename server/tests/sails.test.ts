@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail} from '@sailtrack/core/api/sails';
-import {describe, expect, test} from 'vitest';
-import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {pointCount} from '@sailtrack/core/track';
+import {describe, expect, test} from 'vitest';
 import {withInstruments} from '../../core/src/track/testing';
 import {registerBoat} from './support/boats';
 import {ok} from './support/client';

@@ -1,7 +1,5 @@
 import type {Sail, SailSummary} from '@sailtrack/core/api/sails';
 import type {Post, Profile} from '@sailtrack/core/api/social';
-import fc from 'fast-check';
-import {beforeAll, expect, test} from 'vitest';
 import {
   bearingDeg,
   destination,
@@ -11,6 +9,8 @@ import {
 } from '@sailtrack/core/geo';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {outlineLines, type Segment} from '@sailtrack/core/track';
+import fc from 'fast-check';
+import {beforeAll, expect, test} from 'vitest';
 import {
   fitCircleCenter,
   linesOf,

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {describe, expect, test} from 'vitest';
 import {destination, distanceM, type LatLon} from '@sailtrack/core/geo';
 import {MAX_ZONES} from '@sailtrack/core/limits';
 import {hiddenCircles} from '@sailtrack/core/privacy';
 import {isoTime} from '@sailtrack/core/time';
+import {describe, expect, test} from 'vitest';
 import {
   fitCircleCenter,
   linesOf,

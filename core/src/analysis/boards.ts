@@ -1,4 +1,4 @@
-import {type Timeline, secondsIn, type Span} from '../timeline';
+import {secondsIn, type Span, type Timeline} from '../timeline';
 import type {Side} from './types';
 
 /** A spell of sailing with the wind on one side. */

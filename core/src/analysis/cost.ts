@@ -1,5 +1,4 @@
 import {RAD_PER_DEG} from '../geo';
-import {pointOfSailIn} from './legs';
 import {
   bisectorDeg,
   overlapOf,
@@ -9,6 +8,7 @@ import {
   type Timeline,
   type Turn,
 } from '../timeline';
+import {pointOfSailIn} from './legs';
 import type {Sailing} from './sailing';
 
 /** A boat is back to speed at this share of what it had, or of what it settles at. */

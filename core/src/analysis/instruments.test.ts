@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {wrap180, wrap360} from '../geo';
-import {beatSteps, runSteps, type Simulation, simulateSail} from '../simulator';
+import {beatSteps, runSteps, simulateSail, type Simulation} from '../simulator';
 import type {Segment} from '../track';
 import {type AnalysedSail, polarsByWind, sliceSail} from '.';
 import {after, analyse} from './testing';

@@ -1,7 +1,7 @@
 import {RAD_PER_DEG} from '../geo';
 import {rounded} from '../maths';
-import {type Board, foldSpans} from './boards';
 import {meanOver, piecesOf, secondsIn, type Span} from '../timeline';
+import {type Board, foldSpans} from './boards';
 import {heelDegOver, windKnOver} from './instruments';
 import type {Sailing} from './sailing';
 import type {Leg, LegSpan, PointOfSail, WindwardTimeline} from './types';

@@ -1,8 +1,8 @@
 import {bestOf, rounded} from '../maths';
+import {secondsIn, type Timeline, type Turn} from '../timeline';
 import {firstIndexFrom} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS, wasSeen} from './cost';
-import {secondsIn, type Timeline, type Turn} from '../timeline';
 import {gentleGybe} from './gybes';
 import {momentOf, type Sailing} from './sailing';
 import type {AnalysedSail, Manoeuvre} from './types';

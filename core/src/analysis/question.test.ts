@@ -8,14 +8,14 @@ import {
   CASCAIS_BAY,
   reachSteps,
   runSteps,
-  type Simulation,
   simulateSail,
+  type Simulation,
   type Step,
 } from '../simulator';
 import {seededRandom} from '../simulator/random';
 import {pickFixes, sliceTrack} from '../track';
 import {type AnalysedSail, NO_EDITS, reportOf, windQuestion} from '.';
-import {after, analyse, type Run, ruledTrack, zigzag} from './testing';
+import {after, analyse, ruledTrack, type Run, zigzag} from './testing';
 
 const WIND = {fromDeg: 70, swing: {deg: 5, periodS: 400}};
 const SEEDS = [1, 2, 3, 4];

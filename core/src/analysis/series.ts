@@ -1,8 +1,8 @@
 import {wrap360} from '../geo';
+import {meanOver, overlapOf, type Span} from '../timeline';
 import {firstIndexFrom, positionAt} from '../track';
 import {heelDegOver, windKnOver} from './instruments';
 import {meanVmgKn} from './legs';
-import {meanOver, overlapOf, type Span} from '../timeline';
 import type {AnalysedSail, Moment, Side} from './types';
 
 export interface SeriesPoint extends Moment {

@@ -3,13 +3,13 @@ import {rounded, sumOf} from '../maths';
 import {
   courseOver,
   meanOver,
-  type Timeline,
   piecesOf,
   type Span,
   stepsIn,
+  type Timeline,
 } from '../timeline';
-import {momentOf, type Sailing} from './sailing';
 import type {Wind} from '../wind';
+import {momentOf, type Sailing} from './sailing';
 import type {LegSpan, Shift} from './types';
 
 /** A shift is a change of heading of 8° or more over two minutes, on one tack. */

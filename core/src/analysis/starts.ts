@@ -1,7 +1,8 @@
 import type {Line} from '../geo';
 import {rounded} from '../maths';
-import {bowPosition, lineFrame, type LineFrame, type Start} from '../start';
+import {bowPosition, type LineFrame, lineFrame, type Start} from '../start';
 import {isoTime, MINUTE_MS, SECOND_MS} from '../time';
+import type {Timeline} from '../timeline';
 import {
   courseAt,
   firstIndexFrom,
@@ -11,7 +12,6 @@ import {
   type Stretch,
   type Track,
 } from '../track';
-import type {Timeline} from '../timeline';
 import type {AnalysedSail, StartSummary} from './types';
 
 /** A boat that has started keeps going away from the line; one that dips it or goes back does not. */

@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {RESULT_CODES} from '../limits';
-import {eventSchema, type RaceEvent} from './events';
-import {type Result, resultSchema} from './results';
 import {idSchema, latLonSchema, timeSchema} from './common';
 import type {ErrorCode} from './errors';
+import {eventSchema, type RaceEvent} from './events';
+import {type Result, resultSchema} from './results';
 import {trackSchema} from './sails';
 
 const FASTEST_KN = 200;

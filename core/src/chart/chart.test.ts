@@ -7,9 +7,9 @@ import {
   fitViewport,
   metresPerPx,
   projectionOf,
+  steadyBounds,
   tilePath,
   tilesIn,
-  steadyBounds,
 } from '.';
 
 const size = {width: 400, height: 300};

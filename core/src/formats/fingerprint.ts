@@ -1,5 +1,5 @@
 import {SECOND_MS} from '../time';
-import {fixAt, type Fix, type Track} from '../track';
+import {type Fix, fixAt, type Track} from '../track';
 
 const STEPS_PER_DEG = 100_000;
 

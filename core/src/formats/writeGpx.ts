@@ -3,8 +3,8 @@ import {isoTime} from '../time';
 import {
   type Channel,
   CHANNELS,
-  fixAt,
   type Fix,
+  fixAt,
   type Segment,
   type Track,
 } from '../track';

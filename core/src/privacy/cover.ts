@@ -1,4 +1,4 @@
-import {destination, bearingDeg, distanceM, type LatLon} from '../geo';
+import {bearingDeg, destination, distanceM, type LatLon} from '../geo';
 import {MAX_PRIVACY_RADIUS_M} from '../limits';
 import {isoTime} from '../time';
 import type {Stretch, Track} from '../track';

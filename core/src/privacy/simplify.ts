@@ -9,8 +9,8 @@ import {
   simplifyTrack,
   type Track,
 } from '../track';
-import {cutTrack} from './cut';
 import {type Circle, crossesHidden} from './circles';
+import {cutTrack} from './cut';
 
 /** Room in an outline for the fixes that lead its line round a circle. */
 const SPARE_POINTS = 20;

@@ -1,6 +1,6 @@
 import {
-  destination,
   bearingDeg,
+  destination,
   distanceM,
   type LatLon,
   type Line,

@@ -1,4 +1,4 @@
-import {fixAt, type Fix, positionAt, type Track} from '../track';
+import {type Fix, fixAt, positionAt, type Track} from '../track';
 import type {Course} from './course';
 import {rank, type Standing} from './standings';
 

@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {cleanTrack, fixAt, positionAt, simplifyTrack, sliceTrack} from '.';
 import {isoTime} from '../time';
+import {cleanTrack, fixAt, positionAt, simplifyTrack, sliceTrack} from '.';
 import {eastAt, fixesAlong, segmentOf, withInstruments} from './testing';
 import type {Track} from './types';
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {destination} from '../geo';
 import {DAY_MS} from '../time';
 import {
   BREAK_MS,
@@ -9,7 +10,6 @@ import {
   pointCount,
   trackTotals,
 } from '.';
-import {destination} from '../geo';
 import {eastAt, fixesAlong, nmOf, segmentOf} from './testing';
 
 const sail = fixesAlong(eastAt(5), 600);

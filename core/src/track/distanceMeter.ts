@@ -1,7 +1,7 @@
 import {MPS_PER_KN} from '../geo';
+import {BERTH_M, createMooringCheck, MAX_BERTH_CROSSING_MS} from './mooring';
 import {createSmoother, type Step} from './smoother';
 import {steadyByPositions, steadyByReceiver} from './steadiness';
-import {BERTH_M, createMooringCheck, MAX_BERTH_CROSSING_MS} from './mooring';
 
 /** After a step this long, GPS noise is small beside the distance run. */
 const LONG_STEP_S = 5;

@@ -1,8 +1,8 @@
 import {directionDeg, METRES_PER_NM, MPS_PER_KN} from '../geo';
 import {SECOND_MS} from '../time';
 import {knownReading} from './columns';
-import {BREAK_MS, createFixFilter} from './fixFilter';
 import {createDistanceMeter} from './distanceMeter';
+import {BREAK_MS, createFixFilter} from './fixFilter';
 import type {Fix} from './types';
 
 interface OdometerStep {

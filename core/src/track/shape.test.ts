@@ -1,4 +1,6 @@
 import {describe, expect, test} from 'vitest';
+import {distanceM} from '../geo';
+import {sampleSail} from '../simulator';
 import {
   courseAt,
   fixAt,
@@ -10,8 +12,6 @@ import {
   sliceTrack,
   trackBounds,
 } from '.';
-import {distanceM} from '../geo';
-import {sampleSail} from '../simulator';
 import {eastAt, fixesAlong, segmentOf, START_MS} from './testing';
 
 const fixes = fixesAlong(eastAt(5), 100, {everyS: 10, reportsSpeed: true});

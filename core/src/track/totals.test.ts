@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {cleanTrack, createOdometer, emptySegment, trackTotals} from '.';
 import {beatSteps, runSteps, simulateSail} from '../simulator';
+import {cleanTrack, createOdometer, emptySegment, trackTotals} from '.';
 import {circlingAt, eastAt, fixesAlong, nmOf, segmentOf} from './testing';
 
 const totalsOf = fixes => trackTotals(cleanTrack([segmentOf(fixes)]))!;

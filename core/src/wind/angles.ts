@@ -1,4 +1,4 @@
-import type {Timeline, Span} from '../timeline';
+import type {Span, Timeline} from '../timeline';
 import type {WindCurve} from './curve';
 
 /** The wind moves too slowly to need looking up at every sample. */

@@ -1,7 +1,5 @@
 import {sumOf} from '../maths';
 import type {Span, Timeline, Turn} from '../timeline';
-import {turnsFacing} from './pointing';
-import type {Wind} from './wind';
 import {gatherClues} from './clues';
 import {
   bothWays,
@@ -11,10 +9,12 @@ import {
   uTurnShape,
 } from './corners';
 import {courseSigns, findCourses, heelSigns, paceOf} from './courses';
+import {turnsFacing} from './pointing';
 import {startSigns} from './raceStarts';
 import {refinedWind} from './refine';
 import {roughWinds} from './rough';
 import {turnSigns, zigzagSigns} from './turnSigns';
+import type {Wind} from './wind';
 
 /** The chance at which a wind is stated. Signs are less independent than it assumes, and it errs on the low side. */
 const SURE = 0.75;

@@ -10,9 +10,9 @@ import {
   type Timeline,
 } from '../timeline';
 import {type Corner, likenessOf} from './corners';
+import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 import {beatDegIn, ROUGH_DEG, turnsFacing} from './pointing';
 import {meanWindDeg, type Wind, windThrough} from './wind';
-import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 
 /** How this boat sailed close-hauled, over the ground. */
 interface Beat {

@@ -1,8 +1,8 @@
 import {meanDirectionDeg, wrap180} from '../geo';
 import {bestOf, sumOf} from '../maths';
 import type {Timeline} from '../timeline';
-import {curveThrough, type WindCurve} from './curve';
 import {BIN_DEG, BINS, type Clue} from './clues';
+import {curveThrough, type WindCurve} from './curve';
 import {likeliestPath} from './likeliest';
 
 export interface RoughWind {

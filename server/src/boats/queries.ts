@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
 import {isoNow} from '@sailtrack/core/time';
 import type {Selectable} from 'kysely';
-import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
 import {isAboard, sailorVisibleTo} from '../access';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';

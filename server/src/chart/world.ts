@@ -12,8 +12,8 @@ import {LRUCache} from 'lru-cache';
 import {PbfReader} from 'pbf';
 import {PMTiles} from 'pmtiles';
 import {
-  type Cutter,
   createCutter,
+  type Cutter,
   type LayeredFeature,
   type TileLayers,
 } from './cutter';

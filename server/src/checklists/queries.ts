@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {isoNow} from '@sailtrack/core/time';
-import type {InferResult} from 'kysely';
 import type {
   ChecklistItem,
   ChecklistTick,
   NewChecklistItem,
 } from '@sailtrack/core/api/boats';
+import {isoNow} from '@sailtrack/core/time';
+import type {InferResult} from 'kysely';
 import {notBlocked} from '../access';
 import {newerChanges} from '../changes';
 import {type Db, lockRows} from '../database';

@@ -1,6 +1,6 @@
+import {foldName} from '@sailtrack/core/text';
 import {addAdmin} from '../clubs/queries';
 import type {Db} from '../database';
-import {foldName} from '@sailtrack/core/text';
 import {readOperands, withServerData} from './operator';
 
 const findOneClub = async (db: Db, idOrName: string) => {

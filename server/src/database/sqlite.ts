@@ -3,8 +3,8 @@ import Sqlite from 'better-sqlite3';
 import {
   type Dialect,
   SqliteAdapter,
-  SqliteDialect,
   type SqliteDatabase,
+  SqliteDialect,
 } from 'kysely';
 import {LRUCache} from 'lru-cache';
 

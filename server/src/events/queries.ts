@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {isoNow} from '@sailtrack/core/time';
-import {type Selectable, sql} from 'kysely';
+import type {Page} from '@sailtrack/core/api/common';
 import type {
   CalendarQuery,
   MyEvent,
   NewEvent,
   RaceEvent,
 } from '@sailtrack/core/api/events';
-import type {Page} from '@sailtrack/core/api/common';
 import {type Layout, STILL_UPCOMING_MS} from '@sailtrack/core/race';
+import {isoNow} from '@sailtrack/core/time';
+import {type Selectable, sql} from 'kysely';
 import {isAboard} from '../access';
 import {requireAdmin} from '../clubs/queries';
 import type {Db} from '../database';

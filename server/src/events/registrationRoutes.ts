@@ -1,9 +1,9 @@
+import {idParamsSchema, idSchema, pageSchema} from '@sailtrack/core/api/common';
 import {
   newRegistrationSchema,
   registrationChangesSchema,
   registrationSchema,
 } from '@sailtrack/core/api/registrations';
-import {idParamsSchema, idSchema, pageSchema} from '@sailtrack/core/api/common';
 import {isClubAdmin, requireBoatAboard} from '../access';
 import {notFound} from '../errors';
 import type {App} from '../http/types';

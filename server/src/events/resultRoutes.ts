@@ -1,5 +1,5 @@
-import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/results';
 import {idParamsSchema} from '@sailtrack/core/api/common';
+import {newResultsSchema, resultsSchema} from '@sailtrack/core/api/results';
 import {raceViewer} from '../access';
 import type {App} from '../http/types';
 import {requireEventAsAdmin, requireEventRow} from './queries';

@@ -1,14 +1,14 @@
 import {
+  idParamsSchema,
+  noContentSchema,
+  pageSchema,
+} from '@sailtrack/core/api/common';
+import {
   calendarQuerySchema,
   eventChangesSchema,
   myEventSchema,
   newEventSchema,
 } from '@sailtrack/core/api/events';
-import {
-  idParamsSchema,
-  noContentSchema,
-  pageSchema,
-} from '@sailtrack/core/api/common';
 import {requireAdmin, requireClub} from '../clubs/queries';
 import {ApiError} from '../errors';
 import type {App} from '../http/types';

@@ -1,5 +1,5 @@
-import type {FastifyReply, FastifyRequest} from 'fastify';
 import {ERROR_STATUS, type ErrorCode} from '@sailtrack/core/api/errors';
+import type {FastifyReply, FastifyRequest} from 'fastify';
 import {ApiError, notFound} from '../errors';
 import type {App} from './types';
 

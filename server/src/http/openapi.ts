@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
-import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import {apiErrorSchema} from '@sailtrack/core/api/errors';
+import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import manifest from '../../../package.json';
 import type {App} from './types';
 

@@ -1,7 +1,7 @@
-import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
-import {z} from 'zod';
 import type {Page} from '@sailtrack/core/api/common';
 import {textSchema} from '@sailtrack/core/api/common';
+import {type Expression, type SelectQueryBuilder, sql} from 'kysely';
+import {z} from 'zod';
 import {ApiError} from '../errors';
 
 const PAGE_SIZE = 20;

@@ -9,7 +9,7 @@ import type {App} from '../http/types';
 import {sessionForToken} from '../sessions/tokens';
 import type {Hub} from './hub';
 import {storePositions} from './positions';
-import {type SocketSession, sessionEnded} from './sessions';
+import {sessionEnded, type SocketSession} from './sessions';
 import {createWatcher, frameOf, hangUp, sendRefusal} from './watcher';
 
 const JOIN_WITHIN_MS = 10 * SECOND_MS;

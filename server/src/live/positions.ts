@@ -5,7 +5,7 @@ import {findBoatAboard} from '../access';
 import {type Db, lockRows} from '../database';
 import {ApiError} from '../errors';
 import {requireEventRow} from '../events/queries';
-import {type SocketSession, openSessionIds, sessionEnded} from './sessions';
+import {openSessionIds, sessionEnded, type SocketSession} from './sessions';
 
 /** A month at one position every 5 s. */
 const MAX_POSITIONS_A_BOAT = 520_000;

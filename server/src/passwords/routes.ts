@@ -1,11 +1,11 @@
-import {HOUR_MS} from '@sailtrack/core/time';
-import {createTransport} from 'nodemailer';
 import {
   passwordResetSchema,
   type ResetRequest,
   resetRequestSchema,
 } from '@sailtrack/core/api/accounts';
 import {noContentSchema} from '@sailtrack/core/api/common';
+import {HOUR_MS} from '@sailtrack/core/time';
+import {createTransport} from 'nodemailer';
 import {findUserByEmail} from '../accounts/queries';
 import type {Context} from '../context';
 import {ApiError} from '../errors';

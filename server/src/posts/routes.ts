@@ -1,7 +1,7 @@
 import {
   idParamsSchema,
-  type Page,
   noContentSchema,
+  type Page,
   pageQuerySchema,
   pageSchema,
 } from '@sailtrack/core/api/common';

@@ -1,5 +1,5 @@
-import {sql} from 'kysely';
 import type {Post} from '@sailtrack/core/api/social';
+import {sql} from 'kysely';
 import {toSailor} from '../accounts/queries';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';

@@ -1,5 +1,5 @@
-import {importPKCS8, SignJWT} from 'jose';
 import type {ProviderSignIn} from '@sailtrack/core/api/accounts';
+import {importPKCS8, SignJWT} from 'jose';
 import type {Config} from '../config';
 import {sha256Hex} from '../secrets';
 import {

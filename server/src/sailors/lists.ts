@@ -1,6 +1,6 @@
-import {type InferResult, sql} from 'kysely';
 import type {ListedSailor} from '@sailtrack/core/api/social';
 import {foldName} from '@sailtrack/core/text';
+import {type InferResult, sql} from 'kysely';
 import {sailorVisibleTo} from '../access';
 import {toSailor} from '../accounts/queries';
 import type {Db} from '../database';

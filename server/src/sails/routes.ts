@@ -1,5 +1,4 @@
 import {finished} from 'node:stream';
-import type {FastifyReply} from 'fastify';
 import {
   idParamsSchema,
   noContentSchema,
@@ -16,12 +15,13 @@ import {
   sailUpdatesSchema,
   sailUploadSchema,
 } from '@sailtrack/core/api/sails';
+import type {FastifyReply} from 'fastify';
 import {requireVisibleUser} from '../access';
 import {orNotFound} from '../errors';
 import {meterBody} from '../http/bodies';
 import type {Routes} from '../http/types';
-import {MAX_ANALYSIS_BYTES} from '../workers/analysisText';
 import {openLease} from '../memory';
+import {MAX_ANALYSIS_BYTES} from '../workers/analysisText';
 import {createSail} from './create';
 import {sailDetailJson} from './detail';
 import {createUploadReceiver} from './receiveUpload';

@@ -1,5 +1,5 @@
-import {sql} from 'kysely';
 import {SUMMARY_VERSION} from '@sailtrack/core/summary';
+import {sql} from 'kysely';
 import {sailVisibleTo} from '../access';
 import type {Db} from '../database';
 import type {Audience} from '../database/tables/sails';

@@ -1,6 +1,6 @@
-import {sql} from 'kysely';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail} from '@sailtrack/core/api/sails';
+import {sql} from 'kysely';
 import type {Context} from '../context';
 import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';

@@ -1,6 +1,6 @@
+import type {Session} from '@sailtrack/core/api/accounts';
 import {SECOND_MS} from '@sailtrack/core/time';
 import type {FastifyReply} from 'fastify';
-import type {Session} from '@sailtrack/core/api/accounts';
 import {findUser} from '../accounts/queries';
 import {viewerOf} from './authentication';
 import {SESSION_LIFE_MS, type SessionTokens} from './tokens';

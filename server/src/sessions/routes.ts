@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import type {FastifyRequest} from 'fastify';
 import {
   emailSignInSchema,
   providerSignInSchema,
@@ -8,6 +7,7 @@ import {
   signInOptionsSchema,
 } from '@sailtrack/core/api/accounts';
 import {noContentSchema} from '@sailtrack/core/api/common';
+import type {FastifyRequest} from 'fastify';
 import {perMinute} from '../http/rateLimit';
 import type {Routes} from '../http/types';
 import {createProviderSignIn, providersSetUp} from '../providers/signIn';

@@ -1,6 +1,6 @@
 import {
-  ANALYSIS_VERSION,
   analyseSail,
+  ANALYSIS_VERSION,
   reportOf,
   type SailEdits,
 } from '@sailtrack/core/analysis';

@@ -1,8 +1,8 @@
-import {z} from 'zod';
 import type {ApiErrorBody} from '@sailtrack/core/api/errors';
 import {type SailUpload, sailUploadSchema} from '@sailtrack/core/api/sails';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
 import {COLUMN_NAMES, pointCount} from '@sailtrack/core/track';
+import {z} from 'zod';
 import {ApiError} from '../errors';
 import {refuseLongLists} from '../longLists';
 import {analysisText} from './analysisText';

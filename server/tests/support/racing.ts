@@ -1,7 +1,7 @@
 import {once} from 'node:events';
-import WebSocket from 'ws';
 import type {ServerMessage} from '@sailtrack/core/api/live';
 import type {RaceFix} from '@sailtrack/core/race';
+import WebSocket from 'ws';
 import {type Account, ok} from './client';
 
 /** A new club's event, already live. */

@@ -1,14 +1,14 @@
 import type {Session, User} from '@sailtrack/core/api/accounts';
 import type {Boat, ChecklistItem, CrewMember} from '@sailtrack/core/api/boats';
 import type {Club, ClubPage} from '@sailtrack/core/api/clubs';
-import type {MyEvent} from '@sailtrack/core/api/events';
-import type {Registration} from '@sailtrack/core/api/registrations';
-import type {Result} from '@sailtrack/core/api/results';
 import type {Page} from '@sailtrack/core/api/common';
+import type {MyEvent} from '@sailtrack/core/api/events';
 import type {AccountExport} from '@sailtrack/core/api/export';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
 import type {UploadedPhoto} from '@sailtrack/core/api/media';
+import type {Registration} from '@sailtrack/core/api/registrations';
 import type {CheckpointReply} from '@sailtrack/core/api/restore';
+import type {Result} from '@sailtrack/core/api/results';
 import type {
   Sail,
   SailDetail,

@@ -1,5 +1,4 @@
 import {describe, expect, it} from 'vitest';
-import {suggestTrim} from '..';
 import {
   beatSteps,
   type BoatKind,
@@ -7,6 +6,7 @@ import {
   runSteps,
   simulateSail,
 } from '../../simulator';
+import {suggestTrim} from '..';
 import {secondsInto} from '../testing';
 
 const drive = (courseDeg, sogKn, forS) => ({courseDeg, sogKn, forS});

@@ -1,14 +1,14 @@
 import {bestOf, sumOf} from '../../maths';
 import {isoTime} from '../../time';
-import {cleanTrack, type Stretch, type Track} from '../../track';
 import {
   chordM,
-  type Timeline,
-  timelineOf,
   overlapOf,
   secondsIn,
   type Span,
+  type Timeline,
+  timelineOf,
 } from '../../timeline';
+import {cleanTrack, type Stretch, type Track} from '../../track';
 import {
   BEYOND_SAIL_KN,
   findJourneys,

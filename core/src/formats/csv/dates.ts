@@ -1,8 +1,8 @@
 import {MAX_SAIL_POINTS} from '../../limits';
 import type {Fix} from '../../track';
 import {TrackFileError} from '../errors';
-import type {Log, Source} from '../log';
 import type {Instruments} from '../instruments/instruments';
+import type {Log, Source} from '../log';
 import {isZoned, timeOf} from './cells';
 
 const YEAR_LAST = /^\d\d?[-/ ]/;

@@ -1,6 +1,6 @@
 import geomagnetism from 'geomagnetism';
-import {clamp} from '../../maths';
 import type {LatLon} from '../../geo';
+import {clamp} from '../../maths';
 
 /** The years that the library's models cover. Variation drifts by about a degree in ten years. */
 const FIRST_MS = Date.UTC(2015, 0);

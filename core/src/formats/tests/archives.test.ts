@@ -1,7 +1,7 @@
 import {gzipSync, zipSync} from 'fflate';
 import {expect, test} from 'vitest';
-import {readTrackFile, type Refusal} from '..';
 import {DAY_MS} from '../../time';
+import {readTrackFile, type Refusal} from '..';
 import {chunksOf, csvFile, fitFile, gpxFile, kmlFile} from './files';
 import {
   bytesOf,

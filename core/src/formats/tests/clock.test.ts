@@ -1,6 +1,6 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
-import {otherShiftMs} from '..';
 import {DAY_MS, HOUR_MS} from '../../time';
+import {otherShiftMs} from '..';
 import {csvFile, fitFile, gpxFile, nmeaFile} from './files';
 import {
   expectSamePlaces,

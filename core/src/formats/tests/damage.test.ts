@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {TrackFileError} from '..';
 import {cleanTrack, type Fix, trackTotals} from '../../track';
+import {TrackFileError} from '..';
 import {
   DEVICE_FILES,
   fitFile,

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {MAX_SAIL_POINTS} from '../../limits';
 import {DAY_MS, HOUR_MS} from '../../time';
 import {readTrackFile, trackFingerprint} from '..';
-import {MAX_SAIL_POINTS} from '../../limits';
 import {Log} from '../log';
 import {chunksOf, DEVICE_FILES, gpxFile} from './files';
 import {

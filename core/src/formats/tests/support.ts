@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
-import {readTrackFile, TrackFileError} from '..';
 import {beatSteps, simulateSail} from '../../simulator';
 import type {Fix} from '../../track';
+import {readTrackFile, TrackFileError} from '..';
 import {chunksOf, fixesOf} from './files';
 
 type File = string | Uint8Array;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {SaxesParser} from 'saxes';
 import {describe, expect, test} from 'vitest';
-import {writeGpx} from '..';
 import {segmentOf, withInstruments} from '../../track/testing';
+import {writeGpx} from '..';
 import {fixesOf, gpxFile, gpxPoint, tcxFile} from './files';
 import {
   expectSamePlaces,

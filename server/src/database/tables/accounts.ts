@@ -1,5 +1,5 @@
-import type {Generated} from 'kysely';
 import type {Language, NightMode, UnitSystem} from '@sailtrack/core/limits';
+import type {Generated} from 'kysely';
 import type {Flag} from '../columns';
 
 export interface AccountTables {

@@ -1,5 +1,5 @@
-import type {Generated} from 'kysely';
 import type {PostType, Visibility} from '@sailtrack/core/limits';
+import type {Generated} from 'kysely';
 
 export interface PostTables {
   posts: {

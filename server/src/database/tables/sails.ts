@@ -1,5 +1,5 @@
-import type {Generated} from 'kysely';
 import type {Visibility} from '@sailtrack/core/limits';
+import type {Generated} from 'kysely';
 
 export type Audience = 'owner' | 'others';
 
