@@ -6,9 +6,6 @@ import {ALLOWED, changeAccess, freezeTimers, sail, settle} from './receiver';
 const CASCAIS = {lat: 38.68, lon: -9.42};
 const BAY = {west: -9.45, south: 38.65, east: -9.35, north: 38.72};
 
-// The first launch compiles the whole app, which takes a minute with nothing cached.
-jest.setTimeout(240_000);
-
 beforeEach(() => {
   switchPhone();
   freezeTimers();

@@ -9,9 +9,6 @@ const server = serverForTests();
 const PIN = {lat: 38.655, lon: -9.41};
 const LAYOUT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 600}}};
 
-// Some fifty screens, and with an empty cache their compilation too.
-jest.setTimeout(360_000);
-
 let app;
 let Navigation;
 let ana: Sailor;
