@@ -19,6 +19,7 @@ import {currentOver} from './current';
 import {windKnOver} from './instruments';
 import {legSpansOf, measureLeg} from './legs';
 import {countsOf, findManoeuvres, plainTurns} from './manoeuvres';
+import {findRaces} from './races/findRaces';
 import {findShifts} from './shifts';
 import {summariseStarts} from './starts';
 import {sailTotals} from './totals';
@@ -30,6 +31,7 @@ const sailingIn = (
   spells: Span[],
   turns: Turn[],
   wind: Wind,
+  edits: Partial<SailEdits>,
 ) => {
   const anglesDeg = windAnglesDeg(
     timeline,
@@ -56,6 +58,7 @@ const sailingIn = (
     manoeuvres,
     legs,
     shifts: findShifts(sailing, legs, wind),
+    races: findRaces(sailing, spells, edits),
   };
 };
 
@@ -86,7 +89,7 @@ export const analyseSail = (
   };
   const candidates = findWinds(timeline, spells, turns, edits).map(wind => ({
     ...sail,
-    ...sailingIn(timeline, spells, turns, wind),
+    ...sailingIn(timeline, spells, turns, wind, edits),
     candidates: [],
   }));
   return (
@@ -101,6 +104,7 @@ export const analyseSail = (
       manoeuvres: plainTurns(timeline, turns),
       legs: [],
       shifts: [],
+      races: [],
     }
   );
 };

@@ -3,6 +3,7 @@ export * from './analyseSail';
 export {windKnOver} from './instruments';
 export * from './polar';
 export * from './question';
+export {raceThrough, stretchOf} from './races/race';
 export * from './report';
 export * from './road/suggestTrim';
 export * from './series';

@@ -1,13 +1,26 @@
 import {isoTime} from '../time';
 import {compassDeg} from '../wind';
-import type {AnalysedSail} from './types';
+import type {AnalysedSail, Race} from './types';
 
 /** Goes up whenever the same track would give other figures, so that stored ones are redone. */
-export const ANALYSIS_VERSION = 2;
+export const ANALYSIS_VERSION = 3;
 
 const timed = <Item extends {t: number}>({t, ...rest}: Item) => ({
   t: isoTime(t),
   ...rest,
+});
+
+const raceReportOf = ({gun, finish, source, roundings, legs}: Race) => ({
+  gunAt: isoTime(gun.t),
+  finishAt: isoTime(finish.t),
+  source,
+  roundings: roundings.map(timed),
+  legs: legs.map(({kind, t, durationS, distanceM}) => ({
+    kind,
+    startedAt: isoTime(t),
+    durationS,
+    distanceM,
+  })),
 });
 
 const analysisOf = (
@@ -43,6 +56,7 @@ const analysisOf = (
   gybes: sail.gybes,
   starts,
   start: starts.at(0) ?? null,
+  races: sail.races.map(raceReportOf),
 });
 
 /** An analysed sail as JSON, to print, upload or export. Where two winds fit, it has the likelier's analysis. */

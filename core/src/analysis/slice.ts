@@ -52,5 +52,8 @@ export const sliceSail = (
     legs,
     shifts: sail.shifts.filter(isWithin),
     starts: sail.starts.filter(({gunAt}) => isWithin({t: Date.parse(gunAt)})),
+    races: sail.races.filter(
+      ({gun, finish}) => gun.t < toMs && fromMs < finish.t,
+    ),
   };
 };

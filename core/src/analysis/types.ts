@@ -1,4 +1,4 @@
-import type {LatLon} from '../geo';
+import type {LatLon, Line} from '../geo';
 import type {Start} from '../start';
 import type {Span, Timeline} from '../timeline';
 import type {Stretch, Totals, Track} from '../track';
@@ -93,6 +93,30 @@ export interface StartSummary {
   secondsLate: number | null;
 }
 
+export type RaceLegKind = 'beat' | 'reach' | 'run';
+
+/** From one mark to the next. Its last sample is the next leg's first. */
+export interface RaceLeg extends Span {
+  kind: RaceLegKind;
+  /** Its start. */
+  t: number;
+  durationS: number;
+  /** As sailed. */
+  distanceM: number;
+}
+
+/** Its span runs from the gun to the finish. Each moment has the boat's place at that time. */
+export interface Race extends Span {
+  /** Of the gun: one that the track gave is an estimate. */
+  source: 'track' | 'entered';
+  gun: Moment;
+  line: Line | null;
+  /** `roundings[i]` ends `legs[i]`, and the finish ends the last leg. */
+  roundings: Moment[];
+  finish: Moment;
+  legs: RaceLeg[];
+}
+
 /** All that a track tells of a sail, or of a slice of one. Screens read it; nothing works it out again. */
 export interface AnalysedSail extends Totals {
   /** Clean and trimmed. */
@@ -116,4 +140,6 @@ export interface AnalysedSail extends Totals {
   legs: Leg[];
   shifts: Shift[];
   starts: StartSummary[];
+  /** In time order. A slice keeps, whole, each one that it has a part of. */
+  races: Race[];
 }
