@@ -129,7 +129,7 @@ const noSummarySchema = z.object({
 });
 export type NoSummary = z.infer<typeof noSummarySchema>;
 
-const sailWith = <Shape extends z.ZodRawShape>(shape: Shape) => {
+export const sailWith = <Shape extends z.ZodRawShape>(shape: Shape) => {
   const sail = sailSettingsSchema.extend({
     id: z.string(),
     userId: z.string(),
