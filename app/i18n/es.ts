@@ -745,27 +745,27 @@ export const es = {
   'record.trySample': 'Probar con un ejemplo',
   'record.sample': 'Ejemplo simulado',
   'record.import': 'Importar un track',
-  'record.import.reading': 'Leyendo {name}: {share, number, percent}',
-  'record.import.analysing': 'Analizando {name}',
-  'record.import.failed': 'No se ha podido importar {name}',
-  'record.import.added':
+  'import.reading': 'Leyendo {name}: {share, number, percent}',
+  'import.analysing': 'Analizando {name}',
+  'import.failed': 'No se ha podido importar {name}',
+  'import.added':
     '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}}',
-  'record.import.addedAndTrimmed':
+  'import.addedAndTrimmed':
     '{count, plural, one {# navegación importada.} other {# navegaciones importadas.}} Se ha recortado un viaje por carretera; puedes recuperarlo en Editar.',
-  'record.import.skipped':
+  'import.skipped':
     '{count, plural, one {Se ha omitido # archivo} other {Se han omitido # archivos}}',
-  'record.clock.question': '¿Cuándo empezó esta navegación, en hora local?',
-  'record.clock.noZone.other':
+  'import.clock.question': '¿Cuándo empezó esta navegación, en hora local?',
+  'import.clock.noZone.other':
     'El archivo no indica la zona horaria. Sus horas son locales.',
-  'record.clock.noZone.written': 'Sus horas son UTC.',
-  'record.clock.rollover.other':
+  'import.clock.noZone.written': 'Sus horas son UTC.',
+  'import.clock.rollover.other':
     'Un GPS antiguo puede ir 1024 semanas atrasado.',
-  'record.clock.rollover.written': 'Tal como figura en el archivo.',
-  'record.clock.unset': 'Este archivo no tiene la fecha real',
-  'record.clock.unset.why':
+  'import.clock.rollover.written': 'Tal como figura en el archivo.',
+  'import.clock.unset': 'Este archivo no tiene la fecha real',
+  'import.clock.unset.why':
     'El reloj del dispositivo no estaba en hora. Indica cuándo empezó la navegación y lo demás se ajusta.',
-  'record.clock.unset.give': 'Indicar la fecha',
-  'record.import.known':
+  'import.clock.unset.give': 'Indicar la fecha',
+  'import.known':
     '{count, plural, one {Ya tienes esta navegación.} other {Ya tienes estas # navegaciones.}}',
   'setClock.title': 'Cuándo empezó',
   'setClock.hint':

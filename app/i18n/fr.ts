@@ -754,28 +754,28 @@ export const fr = {
   'record.trySample': 'Essayer un exemple',
   'record.sample': 'Exemple simulé',
   'record.import': 'Importer une trace',
-  'record.import.reading': 'Lecture de {name}\u00a0: {share, number, percent}',
-  'record.import.analysing': 'Analyse de {name}',
-  'record.import.failed': 'Impossible d’importer {name}',
-  'record.import.added':
+  'import.reading': 'Lecture de {name}\u00a0: {share, number, percent}',
+  'import.analysing': 'Analyse de {name}',
+  'import.failed': 'Impossible d’importer {name}',
+  'import.added':
     '{count, plural, one {# sortie importée.} other {# sorties importées.}}',
-  'record.import.addedAndTrimmed':
+  'import.addedAndTrimmed':
     '{count, plural, one {# sortie importée.} other {# sorties importées.}} Un trajet routier a été coupé\u00a0; Modifier permet de le rétablir.',
-  'record.import.skipped':
+  'import.skipped':
     '{count, plural, one {# fichier de l’archive a été ignoré} other {# fichiers de l’archive ont été ignorés}}',
-  'record.clock.question':
+  'import.clock.question':
     'Quand cette sortie a-t-elle commencé, en heure locale\u00a0?',
-  'record.clock.noZone.other':
+  'import.clock.noZone.other':
     'Le fichier n’indique pas de fuseau. Ses heures sont locales.',
-  'record.clock.noZone.written': 'Ses heures sont en UTC.',
-  'record.clock.rollover.other':
+  'import.clock.noZone.written': 'Ses heures sont en UTC.',
+  'import.clock.rollover.other':
     'Un ancien GPS peut retarder de 1 024 semaines.',
-  'record.clock.rollover.written': 'Comme dans le fichier.',
-  'record.clock.unset': 'Ce fichier n’a pas de vraie date',
-  'record.clock.unset.why':
+  'import.clock.rollover.written': 'Comme dans le fichier.',
+  'import.clock.unset': 'Ce fichier n’a pas de vraie date',
+  'import.clock.unset.why':
     'L’horloge de l’appareil n’était pas réglée. Indiquez quand la sortie a commencé, le reste suivra.',
-  'record.clock.unset.give': 'Indiquer la date',
-  'record.import.known':
+  'import.clock.unset.give': 'Indiquer la date',
+  'import.known':
     '{count, plural, one {Vous avez déjà cette sortie.} other {Vous avez déjà ces # sorties.}}',
   'setClock.title': 'Début de la sortie',
   'setClock.hint':

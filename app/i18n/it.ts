@@ -742,27 +742,27 @@ export const it = {
   'record.trySample': 'Prova un’uscita di esempio',
   'record.sample': 'Esempio simulato',
   'record.import': 'Importa una traccia',
-  'record.import.reading': 'Lettura di {name}: {share, number, percent}',
-  'record.import.analysing': 'Analisi di {name}',
-  'record.import.failed': 'Impossibile importare {name}',
-  'record.import.added':
+  'import.reading': 'Lettura di {name}: {share, number, percent}',
+  'import.analysing': 'Analisi di {name}',
+  'import.failed': 'Impossibile importare {name}',
+  'import.added':
     '{count, plural, one {# uscita importata.} other {# uscite importate.}}',
-  'record.import.addedAndTrimmed':
+  'import.addedAndTrimmed':
     '{count, plural, one {# uscita importata.} other {# uscite importate.}} Un tragitto su strada è stato tagliato; puoi ripristinarlo da Modifica.',
-  'record.import.skipped':
+  'import.skipped':
     '{count, plural, one {# file dell’archivio è stato saltato} other {# file dell’archivio sono stati saltati}}',
-  'record.clock.question': 'Quando è iniziata questa uscita, in ora locale?',
-  'record.clock.noZone.other':
+  'import.clock.question': 'Quando è iniziata questa uscita, in ora locale?',
+  'import.clock.noZone.other':
     'Il file non indica il fuso orario. I suoi orari sono locali.',
-  'record.clock.noZone.written': 'I suoi orari sono UTC.',
-  'record.clock.rollover.other':
+  'import.clock.noZone.written': 'I suoi orari sono UTC.',
+  'import.clock.rollover.other':
     'Un vecchio GPS può essere indietro di 1024 settimane.',
-  'record.clock.rollover.written': 'Come risulta dal file.',
-  'record.clock.unset': 'Questo file non ha la data vera',
-  'record.clock.unset.why':
+  'import.clock.rollover.written': 'Come risulta dal file.',
+  'import.clock.unset': 'Questo file non ha la data vera',
+  'import.clock.unset.why':
     'L’orologio del dispositivo non era regolato. Indica quando è iniziata l’uscita e il resto si adegua.',
-  'record.clock.unset.give': 'Indica la data',
-  'record.import.known':
+  'import.clock.unset.give': 'Indica la data',
+  'import.known':
     '{count, plural, one {Hai già questa uscita.} other {Hai già queste # uscite.}}',
   'setClock.title': 'Quando è iniziata',
   'setClock.hint':

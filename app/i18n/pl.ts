@@ -741,26 +741,26 @@ export const pl = {
   'record.trySample': 'Zobacz przykładowy rejs',
   'record.sample': 'Symulowany przykład',
   'record.import': 'Importuj ślad',
-  'record.import.reading': 'Odczyt pliku {name}: {share, number, percent}',
-  'record.import.analysing': 'Analiza pliku {name}',
-  'record.import.failed': 'Nie udało się zaimportować pliku {name}',
-  'record.import.added':
+  'import.reading': 'Odczyt pliku {name}: {share, number, percent}',
+  'import.analysing': 'Analiza pliku {name}',
+  'import.failed': 'Nie udało się zaimportować pliku {name}',
+  'import.added':
     'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}.',
-  'record.import.addedAndTrimmed':
+  'import.addedAndTrimmed':
     'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}. Odcięto przejazd drogą; przywrócisz go przyciskiem Edytuj.',
-  'record.import.skipped':
+  'import.skipped':
     '{count, plural, one {Pominięto # plik z archiwum} few {Pominięto # pliki z archiwum} many {Pominięto # plików z archiwum} other {Pominięto # pliku z archiwum}}',
-  'record.clock.question': 'Kiedy zaczął się ten rejs, według czasu lokalnego?',
-  'record.clock.noZone.other':
+  'import.clock.question': 'Kiedy zaczął się ten rejs, według czasu lokalnego?',
+  'import.clock.noZone.other':
     'Plik nie podaje strefy czasowej. Godziny są lokalne.',
-  'record.clock.noZone.written': 'Godziny są w UTC.',
-  'record.clock.rollover.other': 'Stary GPS może spóźniać się o 1024 tygodnie.',
-  'record.clock.rollover.written': 'Tak jak w pliku.',
-  'record.clock.unset': 'Ten plik nie ma prawdziwej daty',
-  'record.clock.unset.why':
+  'import.clock.noZone.written': 'Godziny są w UTC.',
+  'import.clock.rollover.other': 'Stary GPS może spóźniać się o 1024 tygodnie.',
+  'import.clock.rollover.written': 'Tak jak w pliku.',
+  'import.clock.unset': 'Ten plik nie ma prawdziwej daty',
+  'import.clock.unset.why':
     'Zegar urządzenia nie był ustawiony. Podaj, kiedy zaczął się rejs, a reszta się dopasuje.',
-  'record.clock.unset.give': 'Podaj datę',
-  'record.import.known':
+  'import.clock.unset.give': 'Podaj datę',
+  'import.known':
     '{count, plural, one {Masz już ten rejs.} few {Masz już te # rejsy.} many {Masz już tych # rejsów.} other {Masz już te rejsy.}}',
   'setClock.title': 'Początek rejsu',
   'setClock.hint':

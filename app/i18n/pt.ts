@@ -746,27 +746,27 @@ export const pt = {
   'record.trySample': 'Ver uma saída de exemplo',
   'record.sample': 'Exemplo simulado',
   'record.import': 'Importar trajeto',
-  'record.import.reading': 'A ler {name}: {share, number, percent}',
-  'record.import.analysing': 'A analisar {name}',
-  'record.import.failed': 'Não foi possível importar {name}',
-  'record.import.added':
+  'import.reading': 'A ler {name}: {share, number, percent}',
+  'import.analysing': 'A analisar {name}',
+  'import.failed': 'Não foi possível importar {name}',
+  'import.added':
     '{count, plural, one {# saída importada.} other {# saídas importadas.}}',
-  'record.import.addedAndTrimmed':
+  'import.addedAndTrimmed':
     '{count, plural, one {# saída importada.} other {# saídas importadas.}} Foi cortada uma viagem por estrada; pode repô-la em Editar.',
-  'record.import.skipped':
+  'import.skipped':
     '{count, plural, one {# ficheiro do arquivo ficou de fora} other {# ficheiros do arquivo ficaram de fora}}',
-  'record.clock.question': 'Quando começou esta saída, na hora local?',
-  'record.clock.noZone.other':
+  'import.clock.question': 'Quando começou esta saída, na hora local?',
+  'import.clock.noZone.other':
     'O ficheiro não indica o fuso horário. As horas são locais.',
-  'record.clock.noZone.written': 'As horas são UTC.',
-  'record.clock.rollover.other':
+  'import.clock.noZone.written': 'As horas são UTC.',
+  'import.clock.rollover.other':
     'Um GPS antigo pode estar atrasado 1024 semanas.',
-  'record.clock.rollover.written': 'Tal como está no ficheiro.',
-  'record.clock.unset': 'Este ficheiro não tem a data verdadeira',
-  'record.clock.unset.why':
+  'import.clock.rollover.written': 'Tal como está no ficheiro.',
+  'import.clock.unset': 'Este ficheiro não tem a data verdadeira',
+  'import.clock.unset.why':
     'O relógio do aparelho não estava acertado. Indique quando começou a saída e o resto acerta-se.',
-  'record.clock.unset.give': 'Indicar a data',
-  'record.import.known':
+  'import.clock.unset.give': 'Indicar a data',
+  'import.known':
     '{count, plural, one {Já tem esta saída.} other {Já tem estas # saídas.}}',
   'setClock.title': 'Quando começou',
   'setClock.hint':

@@ -1,14 +1,14 @@
 import type {FC} from 'react';
+import {ImportProgress} from '../../components/import/ImportProgress';
+import {useImport} from '../../components/import/useImport';
 import {useText} from '../../locale/text';
 import {messages as navigationMessages} from '../../navigation/messages';
 import {useTopBar} from '../../navigation/useTopBar';
 import {selectRecordingStatus} from '../../store/recording';
 import {useStoreState} from '../../store/store';
-import {ImportProgress} from './ImportProgress';
 import {messages} from './messages';
 import {MySails} from './MySails';
 import {UnderWay} from './UnderWay';
-import {useImport} from './useImport';
 
 /** The Sail tab: the Record button over my sails, or the instruments while there is a recording. */
 export const Record: FC = () => {

@@ -1,4 +1,3 @@
-import {TRACK_FILE_MESSAGES} from '@sailtrack/core/formats';
 import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('record', {
@@ -33,29 +32,4 @@ export const messages = scopedMessages('record', {
   sample: 'Simulated sample',
 
   import: 'Import a track',
-  'import.reading': 'Reading {name}: {share, number, percent}',
-  'import.analysing': 'Analysing {name}',
-  'import.failed': 'Could not import {name}',
-  'import.added':
-    '{count, plural, one {# sail imported.} other {# sails imported.}}',
-  'import.addedAndTrimmed':
-    '{count, plural, one {# sail imported.} other {# sails imported.}} A journey by road was trimmed off; Edit brings it back.',
-  'import.skipped':
-    '{count, plural, one {# file in the archive was left out} other {# files in the archive were left out}}',
-  'clock.question': 'When did this sail begin, in local time?',
-  'clock.noZone.other': 'The file names no time zone. Its times are local.',
-  'clock.noZone.written': 'Its times are UTC.',
-  'clock.rollover.other': 'An old GPS can be 1,024 weeks behind.',
-  'clock.rollover.written': 'As the file has it.',
-  'clock.unset': 'This file has no true date',
-  'clock.unset.why':
-    'The device’s clock was not set. Say when the sail began, and the rest follows.',
-  'clock.unset.give': 'Give the date',
-  'import.known':
-    '{count, plural, one {You already have this sail.} other {You already have these # sails.}}',
 });
-
-export const trackFileMessages = scopedMessages(
-  'trackFile',
-  TRACK_FILE_MESSAGES,
-);

@@ -33,7 +33,7 @@ export const useImport = () => {
     }
     if (skipped.length > 0) {
       await confirm({
-        title: text(messages['import.skipped'], {count: skipped.length}),
+        title: text(messages.skipped, {count: skipped.length}),
         message: skipped
           .slice(0, MAX_NAMED_FILES)
           .map(({fileName, error}) => `${fileName}\n${causeOf(error)}`)
@@ -42,13 +42,11 @@ export const useImport = () => {
     }
     const added = imported.filter(({known}) => !known);
     if (added.length === 0) {
-      showToast(text(messages['import.known'], {count: imported.length}));
+      showToast(text(messages.known, {count: imported.length}));
     } else if (added.some(({sail}) => sail.trim)) {
-      showToast(
-        text(messages['import.addedAndTrimmed'], {count: added.length}),
-      );
+      showToast(text(messages.addedAndTrimmed, {count: added.length}));
     } else if (imported.length > 1) {
-      showToast(text(messages['import.added'], {count: added.length}));
+      showToast(text(messages.added, {count: added.length}));
     }
     if (imported.length === 1) {
       void open('SailDetail', {sailId: imported[0].sail.id});
@@ -57,7 +55,7 @@ export const useImport = () => {
 
   const explain = (name: string, error: unknown) =>
     confirm({
-      title: text(messages['import.failed'], {name}),
+      title: text(messages.failed, {name}),
       message:
         error instanceof TrackFileError ? causeOf(error) : errorText(error),
     });

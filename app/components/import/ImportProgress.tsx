@@ -28,10 +28,10 @@ export const ImportProgress: FC<ImportProgressProps> = ({
     <View>
       <Notice
         icon="file-import-outline"
-        text={text(
-          messages[share < 1 ? 'import.reading' : 'import.analysing'],
-          {name, share},
-        )}
+        text={text(messages[share < 1 ? 'reading' : 'analysing'], {
+          name,
+          share,
+        })}
         action={{label: text(common.cancel), onPress: onCancel}}
       />
       <View style={[sheet.bar, {width: `${share * 100}%`}]} />
