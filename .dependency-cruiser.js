@@ -17,7 +17,14 @@ const APP_LAYERS = [
 ];
 
 /** A sail's way through core, from the end. */
-const CORE_LAYERS = ['debrief', 'analysis', 'wind', 'timeline', 'track'];
+const CORE_LAYERS = [
+  'fleet',
+  'debrief',
+  'analysis',
+  'wind',
+  'timeline',
+  'track',
+];
 
 /** What the server's subjects (accounts, sails, posts…) stand on, from the top. */
 const SERVER_FOUNDATION = [

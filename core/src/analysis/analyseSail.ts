@@ -1,5 +1,6 @@
 import {
   findTurns,
+  type Frame,
   type Span,
   type Timeline,
   timelineOf,
@@ -62,20 +63,22 @@ const sailingIn = (
   };
 };
 
-/** Everything that a track tells about a sail; `null` if no usable fix is left after the trim. */
-export const analyseSail = (
-  recorded: Track,
-  edits: Partial<SailEdits> = {},
-): AnalysedSail | null => {
-  const track = cleanTrack(
-    edits.trim ? sliceTrack(recorded, edits.trim) : recorded,
-  );
+/** The fixes that count: trimmed, then cleaned. */
+export const keptTrack = (recorded: Track, {trim}: Partial<SailEdits>): Track =>
+  cleanTrack(trim ? sliceTrack(recorded, trim) : recorded);
+
+/** All that a kept track tells before the wind is known; `null` if it has no fix. Boats that are compared share a frame. */
+export const prepareSail = (
+  track: Track,
+  edits: Partial<SailEdits>,
+  frame?: Frame,
+) => {
   const {motoring = []} = edits;
   const totals = sailTotals(track, motoring);
   if (!totals) {
     return null;
   }
-  const timeline = timelineOf(track);
+  const timeline = timelineOf(track, frame);
   const span = {from: 0, to: timeline.t.length - 1};
   const spells = withoutStretches(timeline, timeline.spells, motoring);
   const turns = findTurns(timeline, spells);
@@ -87,7 +90,17 @@ export const analyseSail = (
     windKn: edits.windKn ?? windKnOver(timeline, span),
     starts: summariseStarts(track, timeline, edits.starts ?? []),
   };
-  const candidates = findWinds(timeline, spells, turns, edits).map(wind => ({
+  return {sail, timeline, spells, turns, edits};
+};
+
+export type PreparedSail = NonNullable<ReturnType<typeof prepareSail>>;
+
+/** The sail under the sure one of these winds. If none is, each gives a candidate. */
+export const sailUnder = (
+  {sail, timeline, spells, turns, edits}: PreparedSail,
+  winds: Wind[],
+): AnalysedSail => {
+  const candidates = winds.map(wind => ({
     ...sail,
     ...sailingIn(timeline, spells, turns, wind, edits),
     candidates: [],
@@ -107,4 +120,17 @@ export const analyseSail = (
       races: [],
     }
   );
+};
+
+/** Everything that a track tells about a sail; `null` if no usable fix is left after the trim. */
+export const analyseSail = (
+  recorded: Track,
+  edits: Partial<SailEdits> = {},
+): AnalysedSail | null => {
+  const prepared = prepareSail(keptTrack(recorded, edits), edits);
+  if (!prepared) {
+    return null;
+  }
+  const {timeline, spells, turns} = prepared;
+  return sailUnder(prepared, findWinds(timeline, spells, turns, edits));
 };
