@@ -25,6 +25,8 @@ export interface Order {
   windAngleDeg: number | null;
 }
 
+export type Orders = Generator<Order, void>;
+
 /** Says how to steer now, or `null` once its step is done. */
 type Helm = (now: Situation) => Order | null;
 
@@ -37,13 +39,17 @@ export interface Crew {
 /** Nobody tacks for a mark that they can fetch by pinching this much. */
 const PINCH_DEG = 4;
 
-const underSail = (
+export const turningRadiusM = (boat: BoatModel, sogKn: number): number =>
+  (sogKn * MPS_PER_KN) / (boat.turnDegPerS * RAD_PER_DEG);
+
+export const underSail = (
   boat: BoatModel,
   now: Situation,
   windAngleDeg: number,
+  power = 1,
 ): Order => ({
   headingDeg: now.windFromDeg - windAngleDeg,
-  sogKn: polarKn(boat, windAngleDeg),
+  sogKn: power * polarKn(boat, windAngleDeg),
   windAngleDeg,
 });
 
@@ -52,14 +58,13 @@ const markHelm = (step: MarkStep, {boat, plane, random}: Crew): Helm => {
   const boardS = () =>
     (step.boardS ?? Infinity) * (0.6 + 0.8 * random.uniform());
   // Any closer, and the boat could circle the mark for ever.
-  const turningRadiusM =
-    (boat.reachKn * MPS_PER_KN) / (boat.turnDegPerS * RAD_PER_DEG);
+  const arrivedM = turningRadiusM(boat, boat.reachKn);
   let side = 0;
   let turnAtS = 0;
 
   return now => {
     const [east, north] = [mark.x - now.x, mark.y - now.y];
-    if (Math.hypot(east, north) < turningRadiusM) {
+    if (Math.hypot(east, north) < arrivedM) {
       return null;
     }
     const directDeg = wrap180(now.windFromDeg - directionDeg(east, north));
@@ -86,6 +91,10 @@ const markHelm = (step: MarkStep, {boat, plane, random}: Crew): Helm => {
 };
 
 export const helmFor = (step: Step, fromS: number, crew: Crew): Helm => {
+  if (typeof step === 'function') {
+    let orders: Orders | undefined;
+    return now => (orders ??= step(now)).next().value ?? null;
+  }
   if ('to' in step) {
     return markHelm(step, crew);
   }

@@ -1,5 +1,6 @@
 import type {LatLon} from '../geo';
 import {type BoatKind, BOATS} from './boats';
+import type {Orders, Situation} from './helm';
 
 /** Hold an angle to the wind: positive on starboard, negative on port. */
 export interface SailStep {
@@ -20,7 +21,10 @@ export interface MarkStep {
   boardS?: number;
 }
 
-export type Step = SailStep | DriveStep | MarkStep;
+/** Gives an order at every tick. `now` is kept up to date between them. */
+export type Routine = (now: Situation) => Orders;
+
+export type Step = SailStep | DriveStep | MarkStep | Routine;
 
 const zigzag = (angleDeg: number, turns: number, forS: number): SailStep[] =>
   Array.from({length: turns + 1}, (_, board) => ({

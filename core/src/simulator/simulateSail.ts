@@ -50,6 +50,8 @@ export interface SimulatedSail {
 /** Open water in Cascais Bay. */
 export const CASCAIS_BAY: LatLon = {lat: 38.678, lon: -9.387};
 
+export const SAMPLE_DAY = '2025-06-14T13:00:00Z';
+
 const GPS_MEMORY_S = 60;
 /** Doppler speed is far better than position: about 0.1 kn where the position is 2 m out. */
 const SPEED_NOISE_KN_PER_M = 0.05;
@@ -62,7 +64,7 @@ export const simulateSail = ({
   wind = {fromDeg: 0},
   seed = 1,
   origin = CASCAIS_BAY,
-  startedAt = '2025-06-14T13:00:00Z',
+  startedAt = SAMPLE_DAY,
   fixIntervalS = 1,
   noiseM = 1.5,
   turnLoss = true,

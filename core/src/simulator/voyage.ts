@@ -72,7 +72,7 @@ export const sailScript = (
     };
   };
 
-  const follow = (order: Order) => {
+  const follow = (order: Order, errorSide: number) => {
     if (!last) {
       now.headingDeg = wrap360(order.headingDeg);
       now.sogKn = order.sogKn;
@@ -81,7 +81,8 @@ export const sailScript = (
     }
     last = order;
     const sailing = order.windAngleDeg !== null;
-    const headingDeg = order.headingDeg + (sailing ? steeringDeg() : 0);
+    const headingDeg =
+      order.headingDeg + (sailing ? errorSide * steeringDeg() : 0);
     const sogKn = order.sogKn * (1 + (sailing ? gust() : 0));
     const limitDeg = boat.turnDegPerS * TICK_S;
     const wantedDeg = wrap180(headingDeg - now.headingDeg);
@@ -109,7 +110,9 @@ export const sailScript = (
   for (const step of script) {
     const helm = helmFor(step, now.atS, conditions);
     for (let order = helm(now); order; order = helm(now)) {
-      follow(order);
+      // A routine errs high or low, not left or right, so that a seed's errors cost the same wherever it tacks.
+      const onPort = typeof step === 'function' && order.windAngleDeg! < 0;
+      follow(order, onPort ? -1 : 1);
       observe(now);
       const runM = now.sogKn * MPS_PER_KN * TICK_S;
       now.x += runM * Math.sin(now.headingDeg * RAD_PER_DEG);
