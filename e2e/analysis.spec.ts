@@ -215,7 +215,7 @@ test('a slow tracker’s passage names its days and its limits, and can’t be t
   await expect(button(page, 'OK')).toBeDisabled();
 });
 
-test('where two winds fit, the owner is asked, and a follower gets only the answer', async ({
+test('where two winds fit, a follower can try each until the owner answers', async ({
   page,
   newPage,
   server,
@@ -235,8 +235,12 @@ test('where two winds fit, the owner is asked, and a follower gets only the answ
   await openSignedIn(bosPhone, bo, `sails/${sailId}`);
   await expect(screenOf(bosPhone)).toContainText('Two winds fit this track');
   await expect(screenOf(bosPhone)).not.toContainText(
-    /Where did|the wind|Wind from|\d (tack|gybe)/,
+    /enter the wind|Wind from|\d (tack|gybe)/i,
   );
+  await button(bosPhone, 'Wind arrow: South').click();
+  await expect(screenOf(bosPhone)).toContainText('6 tacks');
+  await button(bosPhone, 'Pick again').click();
+  await expect(screenOf(bosPhone)).toContainText('Two winds fit this track');
 
   await openSignedIn(page, ana, `sails/${sailId}`);
   await button(page, 'Wind arrow: South').click();

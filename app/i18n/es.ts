@@ -862,6 +862,10 @@ export const es = {
   'sailDetail.question.arrow': 'Flecha del viento: {point}',
   'sailDetail.question.likelier': 'Más probable para este barco: {point}.',
   'sailDetail.question.neither': 'Ninguno: introducir el viento',
+  'sailDetail.question.unsaved':
+    'Elige uno para ver las viradas y los tramos. Tu elección no se guarda.',
+  'sailDetail.question.picked': 'Se muestra con el viento que elegiste.',
+  'sailDetail.question.again': 'Elegir de nuevo',
   'sailDetail.start': 'Salida: {time}',
   'sailDetail.start.behind': 'A la línea',
   'sailDetail.start.over': 'Fuera de línea',

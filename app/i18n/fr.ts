@@ -873,6 +873,10 @@ export const fr = {
   'sailDetail.question.likelier':
     'Plus probable pour ce bateau\u00a0: {point}.',
   'sailDetail.question.neither': 'Aucun des deux\u00a0: saisir le vent',
+  'sailDetail.question.unsaved':
+    'Choisissez-en un pour voir les virements et les bords. Votre choix n’est pas enregistré.',
+  'sailDetail.question.picked': 'Affiché avec le vent que vous avez choisi.',
+  'sailDetail.question.again': 'Choisir à nouveau',
   'sailDetail.start': 'Départ à {time}',
   'sailDetail.start.behind': 'De la ligne',
   'sailDetail.start.over': 'Au-dessus',

@@ -859,6 +859,10 @@ export const it = {
   'sailDetail.question.arrow': 'Freccia del vento: {point}',
   'sailDetail.question.likelier': 'Più probabile per questa barca: {point}.',
   'sailDetail.question.neither': 'Nessuno: inserisci il vento',
+  'sailDetail.question.unsaved':
+    'Scegline uno per vedere virate e bordi. La tua scelta non viene salvata.',
+  'sailDetail.question.picked': 'Mostrata con il vento che hai scelto.',
+  'sailDetail.question.again': 'Scegli di nuovo',
   'sailDetail.start': 'Partenza alle {time}',
   'sailDetail.start.behind': 'Dalla linea',
   'sailDetail.start.over': 'Oltre la linea',

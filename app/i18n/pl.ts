@@ -858,6 +858,10 @@ export const pl = {
   'sailDetail.question.likelier':
     'Bardziej prawdopodobne dla tej łodzi: {point}.',
   'sailDetail.question.neither': 'Żaden z nich: wpisz wiatr',
+  'sailDetail.question.unsaved':
+    'Wybierz jeden, aby zobaczyć zwroty i halsy. Twój wybór nie jest zapisywany.',
+  'sailDetail.question.picked': 'Pokazano dla wybranego przez Ciebie wiatru.',
+  'sailDetail.question.again': 'Wybierz ponownie',
   'sailDetail.start': 'Start o {time}',
   'sailDetail.start.behind': 'Do linii',
   'sailDetail.start.over': 'Falstart',

@@ -863,6 +863,10 @@ export const pt = {
   'sailDetail.question.arrow': 'Seta do vento: {point}',
   'sailDetail.question.likelier': 'Mais provável para este barco: {point}.',
   'sailDetail.question.neither': 'Nenhum: introduzir o vento',
+  'sailDetail.question.unsaved':
+    'Escolha um para ver as viragens e os bordos. A sua escolha não é guardada.',
+  'sailDetail.question.picked': 'Mostrado com o vento que escolheu.',
+  'sailDetail.question.again': 'Escolher de novo',
   'sailDetail.start': 'Largada às {time}',
   'sailDetail.start.behind': 'Da linha',
   'sailDetail.start.over': 'Fora da linha',

@@ -19,7 +19,7 @@ import {useFocus} from './useFocus';
 import {useStretch} from './useStretch';
 import {useWindQuestion} from './useWindQuestion';
 import {WindAction} from './WindAction';
-import {WindQuestion} from './WindQuestion';
+import {PickedWind, WindQuestion} from './WindQuestion';
 
 interface SailStudyProps {
   analysed: AnalysedSail;
@@ -34,7 +34,7 @@ interface SailStudyProps {
 
 /** The chart, its scrubber and all that was found in a sail. */
 export const SailStudy: FC<SailStudyProps> = ({
-  analysed,
+  analysed: loaded,
   starts,
   hidden,
   heading,
@@ -42,10 +42,10 @@ export const SailStudy: FC<SailStudyProps> = ({
   entry,
 }) => {
   const text = useText();
+  const {analysed, question, askAgain} = useWindQuestion(loaded, entry);
   const [stretch, setStretch] = useStretch(analysed);
   const study = useStudy(analysed, stretch);
   const {playhead, focus, goTo, showAll} = useFocus(study);
-  const question = useWindQuestion(analysed, entry);
 
   const chart = (button?: ReactNode) => (
     <>
@@ -69,6 +69,7 @@ export const SailStudy: FC<SailStudyProps> = ({
   return (
     <StudyLayout chart={chart} focus={focus}>
       {question && <WindQuestion question={question} />}
+      {askAgain && <PickedWind askAgain={askAgain} />}
       {heading}
       <Section
         title={text(messages.analysis)}

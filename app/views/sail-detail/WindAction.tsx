@@ -24,14 +24,6 @@ export const WindAction: FC<WindActionProps> = ({sailId, whole, debrief}) => {
   const text = useText();
   const {open} = useNavigation();
   const edit = () => open('EditSail', {sailId, windOnly: true});
-  const link = (label: keyof typeof messages, onPress: () => void) => (
-    <Button
-      variant="plain"
-      label={text(messages[label])}
-      onPress={onPress}
-      style={sheet.link}
-    />
-  );
 
   const correct = () => {
     const {track, motoring} = whole;
@@ -45,10 +37,14 @@ export const WindAction: FC<WindActionProps> = ({sailId, whole, debrief}) => {
   };
 
   if (whole.wind) {
-    return link('wind.correct', correct);
-  }
-  if (whole.candidates.length > 0) {
-    return link('question.neither', edit);
+    return (
+      <Button
+        variant="plain"
+        label={text(messages['wind.correct'])}
+        onPress={correct}
+        style={sheet.link}
+      />
+    );
   }
   return (
     debrief.sailing.some(({id}) => id === 'noBeat') && (

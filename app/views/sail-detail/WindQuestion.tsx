@@ -19,11 +19,12 @@ const useSheet = themedSheet(({colors}) => ({
     backgroundColor: colors.accentSoft,
   },
   choice: {flex: 1, backgroundColor: colors.background},
+  link: {alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -8},
 }));
 
 /** Stands right under the chart, whose two arrows give the same answers. */
 export const WindQuestion: FC<WindQuestionProps> = ({
-  question: {choices, likelier, answer},
+  question: {choices, likelier, answer, enter},
 }) => {
   const sheet = useSheet();
   const text = useText();
@@ -48,6 +49,35 @@ export const WindQuestion: FC<WindQuestionProps> = ({
           {text(messages['question.likelier'], {point: nameOf(likelier)})}
         </Text>
       )}
+      {enter ? (
+        <Button
+          variant="plain"
+          label={text(messages['question.neither'])}
+          onPress={enter}
+          style={sheet.link}
+        />
+      ) : (
+        <Text variant="caption" color="text">
+          {text(messages['question.unsaved'])}
+        </Text>
+      )}
+    </Column>
+  );
+};
+
+/** Reminds a viewer that all below rests on their own choice. */
+export const PickedWind: FC<{askAgain: () => void}> = ({askAgain}) => {
+  const sheet = useSheet();
+  const text = useText();
+  return (
+    <Column gap={8} style={sheet.band}>
+      <Text>{text(messages['question.picked'])}</Text>
+      <Button
+        variant="plain"
+        label={text(messages['question.again'])}
+        onPress={askAgain}
+        style={sheet.link}
+      />
     </Column>
   );
 };

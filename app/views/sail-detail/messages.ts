@@ -32,6 +32,10 @@ export const messages = scopedMessages('sailDetail', {
   'question.arrow': 'Wind arrow: {point}',
   'question.likelier': 'Likelier for this boat: {point}.',
   'question.neither': 'Neither: enter the wind',
+  'question.unsaved':
+    'Pick one to see the tacks and legs. Your choice is not saved.',
+  'question.picked': 'Shown with the wind that you picked.',
+  'question.again': 'Pick again',
 
   start: 'Start at {time}',
   'start.behind': 'From the line',

@@ -7,6 +7,7 @@ import {
 import sortBy from 'lodash/sortBy';
 import {useEffect, useMemo, useState} from 'react';
 import {rosePoint} from '../../components/wind/rose';
+import {useNavigation} from '../../navigation/useNavigation';
 import {selectMyBoat} from '../../services/boats';
 import {editSail, loadTrack, selectMySails} from '../../services/library';
 import type {SailEntry} from '../../store/sails';
@@ -19,6 +20,8 @@ export interface OpenQuestion {
   /** What the boat's class and its other days point to, if they do. */
   likelier: WindChoice | null;
   answer: (choice: WindChoice) => void;
+  /** Opens the wind's editor. `null` for a viewer, whose answer is not saved. */
+  enter: (() => void) | null;
 }
 
 const OTHER_DAYS = 3;
@@ -39,42 +42,57 @@ const loadOtherDays = async (sailId: string, boatId: string) => {
   return days.filter(day => day !== null);
 };
 
-/** Which of two winds blew. Only a sail's owner is asked. */
+/**
+ * Which of two winds blew. The owner's answer is saved. A viewer's only picks the reading on this
+ * screen: the owner may never be asked, since the part that is hidden can be what settles it.
+ */
 export const useWindQuestion = (
-  analysed: AnalysedSail,
+  loaded: AnalysedSail,
   entry: SailEntry | null,
-): OpenQuestion | null => {
+) => {
+  const {open} = useNavigation();
+  const [pickedDeg, setPickedDeg] = useState<number | null>(null);
+  const picked = loaded.candidates.find(
+    ({wind}) => wind?.fromDeg === pickedDeg,
+  );
+  const analysed = picked ?? loaded;
   const askedId = analysed.candidates.length > 0 ? entry?.id : undefined;
   const boatId = entry?.boatId ?? null;
   const boatClass = useStoreState(
     state => selectMyBoat(state, boatId)?.className,
   );
-  const [loaded, setLoaded] = useState<{
+  const [known, setKnown] = useState<{
     boatId: string;
     days: AnalysedSail[];
   }>();
-  const otherDays = loaded?.boatId === boatId ? loaded.days : undefined;
+  const otherDays = known?.boatId === boatId ? known.days : undefined;
 
   useEffect(() => {
     if (askedId && boatId) {
       void loadOtherDays(askedId, boatId).then(days =>
-        setLoaded({boatId, days}),
+        setKnown({boatId, days}),
       );
     }
   }, [askedId, boatId]);
 
-  return useMemo(() => {
-    const question = windQuestion(analysed, {boatClass, otherDays});
-    return question && askedId
-      ? {
-          choices: sortBy(
-            question.choices,
-            ({fromDeg}) => rosePoint(fromDeg, 1).x,
-          ),
-          likelier: question.favoured ? question.choices[0] : null,
-          answer: ({answerDeg}) =>
-            void editSail(askedId, {windAnswerDeg: answerDeg}).catch(showError),
-        }
-      : null;
-  }, [analysed, askedId, boatClass, otherDays]);
+  const question = useMemo((): OpenQuestion | null => {
+    const asked = windQuestion(analysed, {boatClass, otherDays});
+    return (
+      asked && {
+        choices: sortBy(asked.choices, ({fromDeg}) => rosePoint(fromDeg, 1).x),
+        likelier: asked.favoured ? asked.choices[0] : null,
+        answer: ({answerDeg, fromDeg}) =>
+          askedId
+            ? void editSail(askedId, {windAnswerDeg: answerDeg}).catch(
+                showError,
+              )
+            : setPickedDeg(fromDeg),
+        enter: askedId
+          ? () => void open('EditSail', {sailId: askedId, windOnly: true})
+          : null,
+      }
+    );
+  }, [analysed, askedId, boatClass, open, otherDays]);
+
+  return {analysed, question, askAgain: picked && (() => setPickedDeg(null))};
 };
