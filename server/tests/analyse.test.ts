@@ -54,6 +54,10 @@ describe('sailtrack analyse', () => {
         title: 'Old',
         track: beat(1, '2005-10-29T13:00:00Z'),
       }),
+      'unset.gpx': writeGpx({
+        title: 'Unset',
+        track: beat(4, '1989-12-31T00:05:00Z'),
+      }),
       'huge.gpx': '',
     };
     for (const [name, text] of Object.entries(files)) {
@@ -129,6 +133,12 @@ describe('sailtrack analyse', () => {
     const {out, err} = await analyse(...args, '--json');
     expect(JSON.parse(out).startedAt).toBe(`${start}:00.000Z`);
     expect(err).toMatch(note);
+  });
+
+  test('a clock that was never set gives no date', async () => {
+    const {out} = await analyse('unset.gpx');
+    expect(out).toContain('Date unknown, 10 min');
+    expect(out).not.toContain('1989');
   });
 
   test.each([

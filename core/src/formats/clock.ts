@@ -1,5 +1,5 @@
-import {DAY_MS, fromWallClock} from '../time';
-import {shiftEdits, shiftTrack, timeZoneOfTrack} from '../track';
+import {DAY_MS, fromWallClock, HOUR_MS} from '../time';
+import {shiftEdits, shiftTrack, timeZoneOfTrack, type Track} from '../track';
 import type {ClockDoubt, Outing} from './types';
 
 /** GPS counts weeks in ten bits, and an old receiver guesses which round it is in. */
@@ -17,6 +17,46 @@ export const shiftOuting = (outing: Outing, byMs: number): Outing => ({
 export const localShiftMs = (outing: Outing): number => {
   const writtenMs = outing.track[0].t[0];
   return fromWallClock(writtenMs, timeZoneOfTrack(outing.track)) - writtenMs;
+};
+
+/** How far the clocks on the shore were put forward between two written times; 0 unless the log shows that it followed them. */
+const clockChangeMs = (track: Track, lastMs: number, nextMs: number) => {
+  const stepMs = nextMs - lastMs;
+  // An hour either way, and under half an hour between fixes.
+  if (!(Math.abs(Math.abs(stepMs) - HOUR_MS) < HOUR_MS / 2)) {
+    return 0;
+  }
+  const offsetMs = (wallMs: number) =>
+    wallMs - fromWallClock(wallMs, timeZoneOfTrack(track));
+  // The hour that comes twice has no one offset, so look on either side of it.
+  const changeMs =
+    stepMs > 0
+      ? offsetMs(nextMs) - offsetMs(lastMs)
+      : offsetMs(lastMs + HOUR_MS) - offsetMs(nextMs - HOUR_MS);
+  return stepMs > changeMs && changeMs * stepMs > 0 ? changeMs : 0;
+};
+
+/**
+ * Zoneless times with the jump to or from summer time taken out, until a stop of `outingStopMs`.
+ * One shift then serves a whole outing, and the hour that comes twice is not lost.
+ */
+export const withoutClockChange = (
+  track: Track,
+  outingStopMs: number,
+): Track => {
+  let lastMs = NaN;
+  let aheadMs = 0;
+  return track.map(segment => ({
+    ...segment,
+    t: segment.t.map(ms => {
+      aheadMs =
+        ms - lastMs >= outingStopMs
+          ? 0
+          : aheadMs + clockChangeMs(track, lastMs, ms);
+      lastMs = ms;
+      return ms - aheadMs;
+    }),
+  }));
 };
 
 /** What to add to an outing's times if its doubt is well founded. `null` where only the sailor knows. */

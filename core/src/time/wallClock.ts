@@ -4,6 +4,8 @@
 /** Every zone changes its clocks on a quarter of an hour. */
 const QUARTER_MS = 900_000;
 
+const DAY_BEFORE_MS = 96 * QUARTER_MS;
+
 const offsetReader = (timeZone: string | undefined) => {
   const clock = new Intl.DateTimeFormat('en-US', {
     timeZone,
@@ -46,6 +48,6 @@ export const fromWallClock = (
 ): number => {
   const guess = (nearMs: number) =>
     wallMs - (toWallClock(nearMs, timeZone) - nearMs);
-  // Twice, since the clocks may change between the first guess and the truth.
-  return guess(guess(wallMs));
+  // Twice, since the clocks may have changed. Of an hour that comes twice, this gives the first.
+  return guess(guess(wallMs - DAY_BEFORE_MS));
 };

@@ -1,4 +1,6 @@
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import {
+  dateDoubtOf,
   localShiftMs,
   otherShiftMs,
   type Outing,
@@ -44,7 +46,7 @@ const assumption = (outing: Outing): string | null => {
     case 'rollover':
       return `The date was taken as written, ${day(0)}. An old GPS can be 1,024 weeks behind: for ${day(otherShiftMs(outing) ?? 0)}, use --clock rollover.`;
     case 'unset':
-      return 'The device’s clock was not set, so the dates and times here are not the true ones. Give the local time at which the track begins, like --clock 2025-06-14T13:05.';
+      return 'The device’s clock was not set, so the date and the time of day are unknown. Give the local time at which the track begins, like --clock 2025-06-14T13:05.';
     default:
       return null;
   }
@@ -58,3 +60,24 @@ export const onClock = (outing: Outing, clock: string | undefined) =>
         outing: shiftOuting(outing, askedShiftMs(outing, clock.trim())),
         note: null,
       };
+
+/** Writes times as they were where the sail was sailed, or from its start if the clock was never set. */
+export const clockOf = ({track, startedAt}: AnalysedSail) => {
+  const startMs = Date.parse(startedAt);
+  if (dateDoubtOf(startMs) === 'unset') {
+    return {
+      began: 'Date unknown',
+      time: (ms: number) => `+${isoTime(ms - startMs).slice(11, 16)}`,
+    };
+  }
+  const timeZone = timeZoneOfTrack(track);
+  return {
+    began: new Date(startMs).toLocaleString('en-GB', {
+      dateStyle: 'medium',
+      timeStyle: 'long',
+      timeZone,
+    }),
+    time: (ms: number) =>
+      new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short', timeZone}),
+  };
+};

@@ -6,22 +6,15 @@ import {
   FINDING_TEXTS,
   findingValues,
 } from '@sailtrack/core/debrief';
-import {timeZoneOfTrack} from '@sailtrack/core/track';
+import {clockOf} from './clock';
 import {inEnglish} from './english';
 import {FORMATS} from './formats';
 import {polarTable, sidesTable} from './tables';
 
-const summary = (sail: AnalysedSail, timeZone?: string): string[] => {
-  const began = new Date(sail.startedAt).toLocaleString('en-GB', {
-    dateStyle: 'medium',
-    timeStyle: 'long',
-    timeZone,
-  });
-  return [
-    `${began}, ${FORMATS.duration(sail.durationS)}`,
-    `${FORMATS.distance(sail.distanceNm)}, top speed ${FORMATS.speed(sail.maxSogKn)}`,
-  ];
-};
+const summary = (sail: AnalysedSail, began: string): string[] => [
+  `${began}, ${FORMATS.duration(sail.durationS)}`,
+  `${FORMATS.distance(sail.distanceNm)}, top speed ${FORMATS.speed(sail.maxSogKn)}`,
+];
 
 const askForWind = (sail: AnalysedSail, said: Finding[]): string[] => {
   const degs = windQuestion(sail)
@@ -36,14 +29,12 @@ const askForWind = (sail: AnalysedSail, said: Finding[]): string[] => {
     : [];
 };
 
-/** The sail in sailor's words, with times as they were where it was sailed. */
+/** The sail in sailor's words. */
 export const describeSail = (
   title: string | null,
   sail: AnalysedSail,
 ): string => {
-  const timeZone = timeZoneOfTrack(sail.track);
-  const time = (ms: number) =>
-    new Date(ms).toLocaleTimeString('en-GB', {timeStyle: 'short', timeZone});
+  const {began, time} = clockOf(sail);
   const sentence = (finding: Finding) =>
     inEnglish(
       FINDING_TEXTS[finding.id],
@@ -51,7 +42,7 @@ export const describeSail = (
     );
   const {sailing, wind, sides, figures} = debriefOf(sail);
   return [
-    [title ?? 'Sail', ...summary(sail, timeZone)],
+    [title ?? 'Sail', ...summary(sail, began)],
     [
       // The summary has the distance.
       ...sailing.filter(({id}) => id !== 'distance').map(sentence),

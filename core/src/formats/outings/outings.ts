@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS} from '../../time';
 import {endMsOf, type Segment} from '../../track';
-import {withClockChecked} from '../clock';
+import {withClockChecked, withoutClockChange} from '../clock';
 import {TrackFileError} from '../errors';
 import type {Log, Source} from '../log';
 import {tidyName} from '../tidyName';
@@ -36,7 +36,11 @@ const cleanSourcesOf = (log: Log): CleanSource[] => {
     withTrueSegments(segments) !== segments;
   return (isScattered ? [{...sources[0], track: segments}] : sources).flatMap(
     source => {
-      const lines = linesOf(source.track);
+      const lines = linesOf(
+        log.zoned === false
+          ? withoutClockChange(source.track, NIGHT_STOP_MS)
+          : source.track,
+      );
       if (!lines.some(({t}) => t.length > 1)) {
         return [];
       }

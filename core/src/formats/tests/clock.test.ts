@@ -1,6 +1,6 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
-import {DAY_MS, HOUR_MS} from '../../time';
-import {otherShiftMs} from '..';
+import {DAY_MS, HOUR_MS, toWallClock} from '../../time';
+import {localShiftMs, otherShiftMs, shiftOuting} from '..';
 import {csvFile, fitFile, gpxFile, nmeaFile} from './files';
 import {
   expectSamePlaces,
@@ -52,6 +52,22 @@ test.each([
 ])('the clock of %s', async (_, file, doubt, shiftMs) => {
   const [outing] = await read(file);
   expect([outing.clockDoubt, otherShiftMs(outing)]).toEqual([doubt, shiftMs]);
+});
+
+test.each([
+  ['to', '2025-03-30T01:00Z'],
+  ['from', '2025-10-26T01:00Z'],
+])('local times that run through the change %s summer time', async (_, at) => {
+  const sailed = shifted(fixes, Date.parse(at) - fixes[50].t);
+  const written = sailed.map(fix => ({
+    ...fix,
+    t: toWallClock(fix.t, 'Europe/Lisbon'),
+  }));
+  for (const file of [csvFile(written), gpxFile(written)]) {
+    const [outing] = await read(zoneless(file));
+    const {track} = shiftOuting(outing, localShiftMs(outing));
+    expect(track.map(({t}) => t)).toEqual([sailed.map(({t}) => t)]);
+  }
 });
 
 test('a clock that is 1,024 weeks ahead is put back', async () => {
