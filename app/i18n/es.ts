@@ -836,6 +836,16 @@ export const es = {
   'sail.sog': 'SOG',
   'sail.cog': 'COG',
   'sail.vmg': 'VMG',
+  'sailRaces.race': 'Regata {number}',
+  'sailRaces.leg':
+    '{kind, select, beat {Ceñida} run {Popa} other {Través}} {number}',
+  'sailRaces.mark': 'Baliza {number}',
+  'sailRaces.start': 'Salida',
+  'sailRaces.finish': 'Llegada',
+  'windPlate.from': 'Viento {direction}',
+  'windPlate.about': 'Viento de unos {direction}',
+  'windPlate.windUp': 'Viento arriba',
+  'windPlate.northUp': 'Norte arriba',
 
   'sailDetail.title': 'Navegación',
   'sailDetail.chart': 'Carta de la navegación',

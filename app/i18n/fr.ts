@@ -846,6 +846,16 @@ export const fr = {
   'sail.sog': 'SOG',
   'sail.cog': 'COG',
   'sail.vmg': 'VMG',
+  'sailRaces.race': 'Course {number}',
+  'sailRaces.leg':
+    '{kind, select, beat {Près} run {Portant} other {Travers}} {number}',
+  'sailRaces.mark': 'Marque {number}',
+  'sailRaces.start': 'Départ',
+  'sailRaces.finish': 'Arrivée',
+  'windPlate.from': 'Vent {direction}',
+  'windPlate.about': 'Vent d’environ {direction}',
+  'windPlate.windUp': 'Vent en haut',
+  'windPlate.northUp': 'Nord en haut',
 
   'sailDetail.title': 'Sortie',
   'sailDetail.chart': 'Carte de la sortie',

@@ -833,6 +833,16 @@ export const it = {
   'sail.sog': 'SOG',
   'sail.cog': 'COG',
   'sail.vmg': 'VMG',
+  'sailRaces.race': 'Regata {number}',
+  'sailRaces.leg':
+    '{kind, select, beat {Bolina} run {Poppa} other {Traverso}} {number}',
+  'sailRaces.mark': 'Boa {number}',
+  'sailRaces.start': 'Partenza',
+  'sailRaces.finish': 'Arrivo',
+  'windPlate.from': 'Vento {direction}',
+  'windPlate.about': 'Vento da circa {direction}',
+  'windPlate.windUp': 'Vento in alto',
+  'windPlate.northUp': 'Nord in alto',
 
   'sailDetail.title': 'Uscita',
   'sailDetail.chart': 'Carta dell’uscita',

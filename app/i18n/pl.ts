@@ -831,6 +831,16 @@ export const pl = {
   'sail.sog': 'SOG',
   'sail.cog': 'COG',
   'sail.vmg': 'VMG',
+  'sailRaces.race': 'Wyścig {number}',
+  'sailRaces.leg':
+    '{kind, select, beat {Halsówka} run {Pełny} other {Półwiatr}} {number}',
+  'sailRaces.mark': 'Znak {number}',
+  'sailRaces.start': 'Start',
+  'sailRaces.finish': 'Meta',
+  'windPlate.from': 'Wiatr {direction}',
+  'windPlate.about': 'Wiatr ok. {direction}',
+  'windPlate.windUp': 'Wiatr u góry',
+  'windPlate.northUp': 'Północ u góry',
 
   'sailDetail.title': 'Rejs',
   'sailDetail.chart': 'Mapa rejsu',

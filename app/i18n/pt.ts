@@ -837,6 +837,16 @@ export const pt = {
   'sail.sog': 'SOG',
   'sail.cog': 'COG',
   'sail.vmg': 'VMG',
+  'sailRaces.race': 'Regata {number}',
+  'sailRaces.leg':
+    '{kind, select, beat {Bolina} run {Popa} other {Largo}} {number}',
+  'sailRaces.mark': 'Baliza {number}',
+  'sailRaces.start': 'Largada',
+  'sailRaces.finish': 'Chegada',
+  'windPlate.from': 'Vento {direction}',
+  'windPlate.about': 'Vento de cerca de {direction}',
+  'windPlate.windUp': 'Vento em cima',
+  'windPlate.northUp': 'Norte em cima',
 
   'sailDetail.title': 'Saída',
   'sailDetail.chart': 'Carta da saída',

@@ -26,6 +26,10 @@ export interface ChartColors extends CoastColors {
   track: string;
   /** The part of a track that others don't see. */
   trackHidden: string;
+  /** The rest of a sail, behind the part that is being read. */
+  trackBehind: string;
+  /** Under the stretch that a sentence speaks of. */
+  highlight: string;
   ownBoat: string;
   mark: string;
   startLine: string;
@@ -57,6 +61,8 @@ export const dayChartColors: ChartColors = {
   plate: '#FFFFFFB3',
   track: '#D01A6B',
   trackHidden: '#66727E',
+  trackBehind: '#9FB6C6',
+  highlight: '#FFD83D',
   ownBoat: '#0A54C9',
   mark: '#E86400',
   startLine: '#0B1218',
@@ -98,6 +104,8 @@ export const nightChartColors: ChartColors = {
   plate: '#000000CC',
   track: '#FF0000',
   trackHidden: '#900000',
+  trackBehind: '#580000',
+  highlight: '#640000',
   ownBoat: '#FF0000',
   mark: '#E00000',
   startLine: '#FF0000',

@@ -29,6 +29,9 @@ export interface Palette {
   port: string;
   starboard: string;
   wind: string;
+  /** A mark of the course, as on the chart. */
+  mark: string;
+  onMark: string;
   /** From slowest to fastest. */
   speedScale: readonly string[];
 }
@@ -60,7 +63,25 @@ export const dayPalette: Palette = {
   port: '#C91F2B',
   starboard: '#08783F',
   wind: '#5B3FB5',
+  mark: '#FF8A1F',
+  onMark: '#0B1218',
   speedScale: ['#27237E', '#6A22A5', '#AE2891', '#E04A55', '#F58414'],
+};
+
+/** By day, inside a black instrument panel. */
+export const bezelPalette: Palette = {
+  ...dayPalette,
+  background: '#000000',
+  surface: '#1A222B',
+  pressed: '#2A3541',
+  divider: '#2A3541',
+  text: '#FFFFFF',
+  textMuted: '#A3AEB9',
+  accent: '#62B0FF',
+  accentSoft: '#0C2442',
+  port: '#FF6B73',
+  starboard: '#3DDC84',
+  wind: '#B9A5FF',
 };
 
 // No green or blue at all, to spare night vision. Red on black reaches a contrast
@@ -92,5 +113,7 @@ export const nightPalette: Palette = {
   port: '#F00000',
   starboard: '#FF0000',
   wind: '#F40000',
+  mark: '#FF0000',
+  onMark: '#000000',
   speedScale: ['#700000', '#920000', '#B60000', '#DA0000', '#FF0000'],
 };

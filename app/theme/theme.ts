@@ -1,8 +1,9 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {selectDarkOutside} from '../store/daylight';
 import {selectPreferences} from '../store/settings';
 import {type RootState, useStoreState} from '../store/store';
-import {dayPalette, nightPalette, type Palette} from './palettes';
+import {bezelPalette, dayPalette, nightPalette, type Palette} from './palettes';
 
 export interface Theme {
   name: 'day' | 'night';
@@ -10,6 +11,7 @@ export interface Theme {
 }
 
 const day: Theme = {name: 'day', colors: dayPalette};
+const bezel: Theme = {name: 'day', colors: bezelPalette};
 const night: Theme = {name: 'night', colors: nightPalette};
 
 export const selectTheme = (state: RootState): Theme => {
@@ -19,15 +21,24 @@ export const selectTheme = (state: RootState): Theme => {
   return dark ? night : day;
 };
 
-export const useTheme = (): Theme => useStoreState(selectTheme);
+/** Set by `Bezel`. */
+export const InBezel = createContext(false);
+
+export const useTheme = (): Theme => {
+  const theme = useStoreState(selectTheme);
+  return useContext(InBezel) && theme === day ? bezel : theme;
+};
 
 /** Makes a hook that gives these styles in the current theme. */
 export const themedSheet = <Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (theme: Theme) => Sheet,
 ) => {
-  const sheets: Partial<Record<Theme['name'], Sheet>> = {};
+  const sheets = new Map<Theme, Sheet>();
   return function useSheet(): Sheet {
     const theme = useTheme();
-    return (sheets[theme.name] ??= StyleSheet.create(build(theme)));
+    if (!sheets.has(theme)) {
+      sheets.set(theme, StyleSheet.create(build(theme)));
+    }
+    return sheets.get(theme)!;
   };
 };

@@ -20,7 +20,7 @@ const sheet = StyleSheet.create({
 
 let unpacking: Promise<void> | undefined;
 
-/** The live chart, north up. It fills its parent unless given a style. */
+/** The live chart. It fills its parent unless given a style. */
 export const ChartMap: FC<ChartMapProps> = ({name, style, ...props}) => {
   const text = useText();
   const {water} = useChartColors();

@@ -17,7 +17,7 @@ import {
 } from 'react';
 import {Furniture} from './Furniture';
 import {markerAt, MarkerLayer} from './MarkerLayer';
-import {ProjectionContext} from './projection';
+import {BearingContext, ProjectionContext} from './projection';
 import {Surface} from './Surface';
 import type {SurfaceHandle} from './surfaceTypes';
 import type {CameraGoal, MapCircle, MapLine, MapMarker} from './types';
@@ -38,6 +38,8 @@ export interface LiveChartProps {
   children?: ReactNode;
   /** What the screen lays over the chart's edges. */
   insets?: Partial<Insets>;
+  /** What a fit keeps clear of, where that is not `insets`, as with buttons in the corners alone. */
+  fitInsets?: Partial<Insets>;
   interactive?: boolean;
   onPress?: (position: LatLon) => void;
   /** The sailor has begun to drag or zoom. */
@@ -55,11 +57,12 @@ export const LiveChart: FC<LiveChartProps> = props => {
   const {size, markers = [], interactive = true} = props;
   const {top = 0, right = 0, bottom = 0, left = 0} = props.insets ?? {};
   const margin = Math.min(FIT_MARGIN, size.height * FIT_MARGIN_SHARE);
+  const clear = {top, right, bottom, left, ...props.fitInsets};
   const {camera, setCamera, move} = useCamera(props.camera, size, {
-    top: top + margin,
-    right: right + FIT_MARGIN,
-    bottom: bottom + margin + SCALE_BAR_HEIGHT,
-    left: left + FIT_MARGIN,
+    top: clear.top + margin,
+    right: clear.right + FIT_MARGIN,
+    bottom: clear.bottom + margin + SCALE_BAR_HEIGHT,
+    left: clear.left + FIT_MARGIN,
   });
   const [restingCamera, setRestingCamera] = useState(camera);
   const viewport = useMemo(() => ({...camera, ...size}), [camera, size]);
@@ -106,9 +109,11 @@ export const LiveChart: FC<LiveChartProps> = props => {
         {...handlers}
       />
       <ProjectionContext value={project}>
-        <MarkerLayer size={size} markers={markers}>
-          {props.children}
-        </MarkerLayer>
+        <BearingContext value={camera.bearingDeg ?? 0}>
+          <MarkerLayer size={size} markers={markers}>
+            {props.children}
+          </MarkerLayer>
+        </BearingContext>
       </ProjectionContext>
       <Furniture
         camera={camera}

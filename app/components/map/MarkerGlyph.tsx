@@ -1,9 +1,9 @@
-import {memo} from 'react';
+import {memo, useContext} from 'react';
 import {G, Path, Text} from 'react-native-svg';
 import {useChartColors} from '../../theme/chartColors';
 import {svgFontFamily} from '../../theme/font';
 import {type LabelSide, labelSides} from './labelSides';
-import {useProjection} from './projection';
+import {BearingContext, useProjection} from './projection';
 import type {MapMarker, MarkerShape} from './types';
 
 const DISC = 'M-10 0a10 10 0 1 0 20 0a10 10 0 1 0-20 0z';
@@ -80,7 +80,11 @@ interface MarkerGlyphProps {
 }
 
 const MarkerGlyph = ({marker, side}: MarkerGlyphProps) => {
-  const {color, shape = 'dot', headingDeg, label, name = label} = marker;
+  const {color, shape = 'dot', label, name = label} = marker;
+  const bearingDeg = useContext(BearingContext);
+  // A buoy's shape stays upright on a turned chart.
+  const headingDeg =
+    typeof marker.headingDeg === 'number' ? marker.headingDeg - bearingDeg : 0;
   const {x, y} = useProjection()(marker.position);
   const size = marker.size ?? SHAPES[shape].size;
   return (

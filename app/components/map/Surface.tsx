@@ -21,14 +21,16 @@ import {
 
 const positionOf = ([lon, lat]: LngLat) => ({lat, lon: wrap180(lon)});
 
-const cameraOf = ({center, zoom}: ViewState) => ({
+const cameraOf = ({center, zoom, bearing}: ViewState) => ({
   center: positionOf(center),
   zoom,
+  bearingDeg: bearing,
 });
 
-const stopOf = ({center, zoom}: CameraMove) => ({
+const stopOf = ({center, zoom, bearingDeg = 0}: CameraMove) => ({
   center: [center.lon, center.lat] satisfies LngLat,
   zoom,
+  bearing: bearingDeg,
 });
 
 const DrawingSource = memo(({id, data, layers, beforeId}: Drawing) => (

@@ -50,6 +50,9 @@ export const openMap = (container: HTMLElement, props: () => SurfaceProps) => {
     style: wholeStyle(shown),
     center: shown.move.center,
     zoom: shown.move.zoom,
+    bearing: shown.move.bearingDeg ?? 0,
+    // Or a chart turned to a wind near north would spring back after each drag.
+    bearingSnap: 0,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
@@ -85,6 +88,7 @@ export const openMap = (container: HTMLElement, props: () => SurfaceProps) => {
   const camera = () => ({
     center: positionOf(map.getCenter()),
     zoom: map.getZoom(),
+    bearingDeg: map.getBearing(),
   });
 
   let moved = true;
@@ -117,8 +121,13 @@ export const openMap = (container: HTMLElement, props: () => SurfaceProps) => {
 
   return {
     restyle,
-    moveTo: ({center, zoom, durationMs}: CameraMove) =>
-      void map.easeTo({center, zoom, duration: durationMs}),
+    moveTo: ({center, zoom, bearingDeg = 0, durationMs}: CameraMove) =>
+      void map.easeTo({
+        center,
+        zoom,
+        bearing: bearingDeg,
+        duration: durationMs,
+      }),
     setInteractive: (interactive: boolean) => {
       container.inert = !interactive;
     },

@@ -36,7 +36,8 @@ const coordinatesOf = (points: MapLine['points']): Position[] => {
 };
 
 const lineFeatures = (line: MapLine): Feature[] => {
-  const {points, color, width = TRACK_WIDTH, dash = 'solid'} = line;
+  const {points, color, width = TRACK_WIDTH, under} = line;
+  const dash = under ? 'under' : (line.dash ?? 'solid');
   const coordinates = coordinatesOf(points);
   // MapLibre Native refuses a whole source over one line of a single point.
   return coordinates.length < 2

@@ -1,6 +1,6 @@
 export {ChartMap} from './ChartMap';
 export {Coastline} from './Coastline';
-export {MarkerGlyphs} from './MarkerGlyph';
+export {Glyph, MarkerGlyphs} from './MarkerGlyph';
 export {linePath, useProjection} from './projection';
 export {clampZoom} from './surfaceTypes';
 export {TrackPicture} from './TrackPicture';

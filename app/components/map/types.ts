@@ -2,9 +2,14 @@ import type {Camera} from '@sailtrack/core/chart';
 import type {LatLon} from '@sailtrack/core/geo';
 import type {Bounds} from '@sailtrack/core/track';
 
-/** Bounds to fit, or a centre. A centre with no zoom keeps the zoom that the sailor chose. */
+/**
+ * Bounds to fit, north up; a few hundred points to fit, with `bearingDeg` at the top; or a centre.
+ * A centre with no zoom keeps the zoom that the sailor chose.
+ */
 export type CameraGoal =
-  {bounds: Bounds} | (Pick<Camera, 'center'> & Partial<Camera>);
+  | {bounds: Bounds}
+  | {points: LatLon[]; bearingDeg: number}
+  | (Pick<Camera, 'center'> & Partial<Camera>);
 
 export type Dash = 'dashed' | 'dotted';
 
@@ -14,6 +19,8 @@ export interface MapLine {
   color: string;
   width?: number;
   dash?: Dash;
+  /** Below the other lines and with no edge, as a highlight or a track in the background. */
+  under?: boolean;
 }
 
 export interface MapCircle {

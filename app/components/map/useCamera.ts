@@ -1,11 +1,13 @@
 import {
   type Camera,
+  fitTurned,
   fitViewport,
   type Insets,
   projectionOf,
   type Size,
 } from '@sailtrack/core/chart';
-import {useState} from 'react';
+import {wrap180} from '@sailtrack/core/geo';
+import {useMemo, useState} from 'react';
 import {type CameraMove, clampZoom, MIN_ZOOM} from './surfaceTypes';
 import type {CameraGoal} from './types';
 
@@ -23,9 +25,16 @@ const cameraFor = (
   insets: Insets,
   zoomNow: number,
 ): Camera => {
-  const {center, zoom = zoomNow} =
-    'bounds' in goal ? fitViewport(goal.bounds, size, insets) : goal;
-  return {center, zoom: clampZoom(zoom)};
+  const {
+    center,
+    zoom = zoomNow,
+    bearingDeg,
+  } = 'bounds' in goal
+    ? fitViewport(goal.bounds, size, insets)
+    : 'points' in goal
+      ? fitTurned(goal.points, goal.bearingDeg, size, insets)
+      : goal;
+  return {center, zoom: clampZoom(zoom), bearingDeg};
 };
 
 /** A long way is jumped too: a glide would fetch every tile on the way. */
@@ -33,7 +42,9 @@ const glideMs = (from: Camera, to: Camera, size: Size) => {
   const {x, y} = projectionOf({...from, ...size})(to.center);
   const stepPx = Math.hypot(x - size.width / 2, y - size.height / 2);
   const zoomStep = Math.abs(to.zoom - from.zoom);
-  const small = stepPx < SMALL_STEP_PX && zoomStep < 0.1;
+  const turnDeg = wrap180((to.bearingDeg ?? 0) - (from.bearingDeg ?? 0));
+  const small =
+    stepPx < SMALL_STEP_PX && zoomStep < 0.1 && Math.abs(turnDeg) < 1;
   return small || stepPx > 2 * size.height || zoomStep > 3 ? 0 : GLIDE_MS;
 };
 
@@ -43,9 +54,10 @@ export const useCamera = (
   size: Size,
   insets: Insets,
 ) => {
-  const key = JSON.stringify(
-    goal && 'bounds' in goal ? [goal, size, insets] : goal,
-  );
+  // This runs at every frame of a pan, and a goal can be long.
+  const goalKey = useMemo(() => JSON.stringify(goal), [goal]);
+  const fits = goal && !('center' in goal);
+  const key = fits ? goalKey + JSON.stringify([size, insets]) : goalKey;
   const [camera, setCamera] = useState(() =>
     goal ? cameraFor(goal, size, insets, DEFAULT_ZOOM) : WHOLE_WORLD,
   );

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {themedSheet} from '../../theme';
+import {useSize} from '../useSize';
 import {fractionOf, type Playhead, type TimeRange, useMoment} from './playhead';
 
 interface NeedleProps {
@@ -10,19 +11,17 @@ interface NeedleProps {
   knob?: boolean;
 }
 
-const KNOB = 20;
+const KNOB = 16;
 
 const useSheet = themedSheet(({colors}) => ({
+  way: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   needle: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
+    flex: 1,
     width: 2,
     marginLeft: -1,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.text,
-    pointerEvents: 'none',
   },
   knob: {
     width: KNOB,
@@ -34,13 +33,17 @@ const useSheet = themedSheet(({colors}) => ({
   },
 }));
 
-/** The line that marks a moment on a time axis. */
+/** The line that marks a moment on a time axis. It moves by a transform, which needs no layout. */
 export const Needle: FC<NeedleProps> = ({playhead, range, knob}) => {
   const sheet = useSheet();
-  const left = `${fractionOf(range, useMoment(playhead)) * 100}%` as const;
+  const [size, onLayout] = useSize();
+  const translateX =
+    fractionOf(range, useMoment(playhead)) * (size?.width ?? 0);
   return (
-    <View style={[sheet.needle, {left}]}>
-      {knob && <View style={sheet.knob} />}
+    <View onLayout={onLayout} style={sheet.way}>
+      <View style={[sheet.needle, {transform: [{translateX}]}]}>
+        {knob && <View style={sheet.knob} />}
+      </View>
     </View>
   );
 };

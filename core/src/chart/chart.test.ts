@@ -1,9 +1,11 @@
 import {expect, it} from 'vitest';
+import {destination} from '../geo';
 import {
   areaTileCount,
   areaTiles,
   boxOf,
   evenInsets,
+  fitTurned,
   fitViewport,
   metresPerPx,
   projectionOf,
@@ -37,6 +39,19 @@ it('fits bounds inside uneven insets, across the antimeridian', () => {
   expect(northWest.x).toBeCloseTo(10);
   expect(southEast.x).toBeCloseTo(370);
   expect((northWest.y + southEast.y) / 2).toBeCloseTo(200);
+});
+
+it('turns a course so that its wind comes from the top, and fills the height with it', () => {
+  const leeward = {lat: -16.9, lon: 179.999};
+  const windward = destination(leeward, 70, 1500);
+  const insets = {top: 40, right: 0, bottom: 10, left: 100};
+  const project = projectionOf(
+    fitTurned([leeward, windward], 70, size, insets),
+  );
+  expect(project(windward).y).toBeCloseTo(40);
+  expect(project(leeward).y).toBeCloseTo(290);
+  expect(project(windward).x).toBeCloseTo(250, 1);
+  expect(project(destination(leeward, 160, 600)).x).toBeCloseTo(350, 0);
 });
 
 it('fits a single position at harbour scale', () => {

@@ -10,9 +10,11 @@ export interface Size {
 export interface Camera {
   center: LatLon;
   zoom: number;
+  /** The direction at the top of the screen. Left out, north. */
+  bearingDeg?: number;
 }
 
-/** A north-up chart on a screen. */
+/** A chart on a screen. */
 export type Viewport = Camera & Size;
 
 export interface Insets {
@@ -33,15 +35,18 @@ export const metresPerPx = ({center, zoom}: Camera) =>
   (360 * METRES_PER_DEG * Math.cos(center.lat * RAD_PER_DEG)) / worldPx(zoom);
 
 /** To screen points, on the copy of the world nearest the centre. */
-export const projectionOf = ({center, zoom, width, height}: Viewport) => {
+export const projectionOf = (viewport: Viewport) => {
+  const {center, zoom, width, height, bearingDeg = 0} = viewport;
   const middle = toWorld(center);
-  const scale = worldPx(zoom);
+  const cos = worldPx(zoom) * Math.cos(bearingDeg * RAD_PER_DEG);
+  const sin = worldPx(zoom) * Math.sin(bearingDeg * RAD_PER_DEG);
   return (position: LatLon): Point => {
     const {x, y} = toWorld(position);
-    const east = x - middle.x;
+    const east = x - middle.x - Math.round(x - middle.x);
+    const south = y - middle.y;
     return {
-      x: (east - Math.round(east)) * scale + width / 2,
-      y: (y - middle.y) * scale + height / 2,
+      x: east * cos + south * sin + width / 2,
+      y: south * cos - east * sin + height / 2,
     };
   };
 };
@@ -75,23 +80,70 @@ export const evenInsets = (px: number): Insets => ({
 /** A boat that never left her mooring still gets some shore round her. */
 const MAX_FIT_ZOOM = 16;
 
-/** The closest view that shows all of `bounds` clear of the insets. */
-export const fitViewport = (
-  bounds: Bounds,
+/** The middle and the zoom that show a box clear of the insets. */
+const fitBox = (
+  {left, top, right, bottom}: WorldBox,
   {width, height}: Size,
   insets: Insets,
-): Viewport => {
-  const {left, top, right, bottom} = boxOf(bounds);
+) => {
   const scale = Math.min(
     Math.max(1, width - insets.left - insets.right) / (right - left),
     Math.max(1, height - insets.top - insets.bottom) / (bottom - top),
     worldPx(MAX_FIT_ZOOM),
   );
-  const center = fromWorld({
+  return {
     x: (left + right + (insets.right - insets.left) / scale) / 2,
     y: (top + bottom + (insets.bottom - insets.top) / scale) / 2,
+    zoom: Math.log2(scale / TILE_PX),
+  };
+};
+
+/** The closest north-up view that shows all of `bounds` clear of the insets. */
+export const fitViewport = (
+  bounds: Bounds,
+  size: Size,
+  insets: Insets,
+): Viewport => {
+  const {zoom, ...middle} = fitBox(boxOf(bounds), size, insets);
+  return {
+    center: fromWorld(middle),
+    zoom,
+    width: size.width,
+    height: size.height,
+  };
+};
+
+/** The same for a chart that is turned, where the corners of bounds would waste half the screen. */
+export const fitTurned = (
+  positions: LatLon[],
+  bearingDeg: number,
+  size: Size,
+  insets: Insets,
+): Viewport => {
+  const [first] = positions;
+  const worldUnits = {zoom: -Math.log2(TILE_PX), width: 0, height: 0};
+  const points = positions.map(
+    projectionOf({center: first, bearingDeg, ...worldUnits}),
+  );
+  const [xs, ys] = [points.map(({x}) => x), points.map(({y}) => y)];
+  const {x, y, zoom} = fitBox(
+    {
+      left: Math.min(...xs),
+      top: Math.min(...ys),
+      right: Math.max(...xs),
+      bottom: Math.max(...ys),
+    },
+    size,
+    insets,
+  );
+  const origin = toWorld(first);
+  const cos = Math.cos(bearingDeg * RAD_PER_DEG);
+  const sin = Math.sin(bearingDeg * RAD_PER_DEG);
+  const center = fromWorld({
+    x: origin.x + x * cos - y * sin,
+    y: origin.y + x * sin + y * cos,
   });
-  return {center, zoom: Math.log2(scale / TILE_PX), width, height};
+  return {center, zoom, bearingDeg, ...size};
 };
 
 /** The box round some positions; `null` if there are none. */

@@ -40,7 +40,7 @@ export const gridDrawing = (
 // MapLibre Native cannot take a dash from a feature, so each has a layer.
 const stroke = (
   id: string,
-  dash: Dash | 'solid',
+  dash: Dash | 'solid' | 'under',
   paint: LineLayerSpecification['paint'],
 ): LayerSpecification => ({
   id,
@@ -69,6 +69,7 @@ export const shapesDrawing = (
       filter: ['==', ['geometry-type'], 'Polygon'],
       paint: {'fill-color': ['get', 'color'], 'fill-opacity': 0.14},
     },
+    stroke('under', 'under', {}),
     stroke('casings', 'solid', {
       'line-color': colors.halo,
       'line-width': ['+', ['get', 'width'], 2],

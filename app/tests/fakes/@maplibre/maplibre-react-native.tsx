@@ -28,9 +28,9 @@ export const Map = ({ref, children, ...props}) => {
 export const Camera = ({ref}) => {
   const map = useContext(MapEvents);
   useImperativeHandle(ref, () => ({
-    easeTo: ({center, zoom}) =>
+    easeTo: ({center, zoom, bearing}) =>
       map.onRegionDidChange({
-        nativeEvent: {center, zoom, userInteraction: false},
+        nativeEvent: {center, zoom, bearing, userInteraction: false},
       }),
   }));
   return null;

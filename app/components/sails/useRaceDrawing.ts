@@ -1,0 +1,79 @@
+import type {Race} from '@sailtrack/core/analysis';
+import {distanceM, type LatLon} from '@sailtrack/core/geo';
+import {useMemo} from 'react';
+import {useText} from '../../locale/text';
+import {useChartColors} from '../../theme/chartColors';
+import type {MapLine, MapMarker} from '../map';
+import {raceName} from './raceNames';
+import {messages} from './races.messages';
+
+/** Roundings this close are of one buoy. */
+const SAME_MARK_M = 60;
+
+export const RACE_GLYPHS = {
+  mark: {shape: 'dot', size: 15},
+  start: {shape: 'triangle', size: 16},
+  finish: {shape: 'square', size: 12},
+} as const;
+
+const buoysOf = (roundings: LatLon[]) => {
+  const buoys: {position: LatLon; numbers: number[]}[] = [];
+  roundings.forEach((position, index) => {
+    const known = buoys.find(
+      buoy => distanceM(buoy.position, position) < SAME_MARK_M,
+    );
+    if (known) {
+      known.numbers.push(index + 1);
+    } else {
+      buoys.push({position, numbers: [index + 1]});
+    }
+  });
+  return buoys;
+};
+
+/** Each race's start, line, marks and finish. Of several races only the starts are labelled. Keep the array the same. */
+export const useRaceDrawing = (races: Race[]) => {
+  const text = useText();
+  const colors = useChartColors();
+  return useMemo(() => {
+    const alone = races.length === 1;
+    const lines = races.flatMap(({line}): MapLine[] =>
+      line
+        ? [{points: [line.pin, line.boat], color: colors.startLine, width: 2}]
+        : [],
+    );
+    const markers = races.flatMap(
+      ({gun, line, roundings, finish}, index): MapMarker[] => [
+        ...buoysOf(roundings).map(({position, numbers}) => ({
+          ...RACE_GLYPHS.mark,
+          id: `mark ${index} ${numbers}`,
+          position,
+          color: colors.mark,
+          label: alone ? numbers.join(', ') : undefined,
+          name: text(messages.mark, {number: numbers.join(', ')}),
+        })),
+        ...(line ? [line.boat, line.pin] : [gun]).map((position, end) => ({
+          ...RACE_GLYPHS.start,
+          id: `start ${index} ${end}`,
+          position,
+          color: colors.startLine,
+          label:
+            end > 0
+              ? undefined
+              : alone
+                ? text(messages.start)
+                : raceName(text, index),
+        })),
+        {
+          ...RACE_GLYPHS.finish,
+          id: `finish ${index}`,
+          position: finish,
+          color: colors.startLine,
+          label: alone ? text(messages.finish) : undefined,
+          name: text(messages.finish),
+        },
+      ],
+    );
+    return {lines, markers};
+  }, [races, text, colors]);
+};

@@ -1,0 +1,88 @@
+import {type FC, memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {themedSheet} from '../../theme';
+import {Icon, type IconName} from '../icons/Icon';
+import {Text} from '../Text';
+import {useSize} from '../useSize';
+import {clampTo, fractionOf, type TimeRange} from './playhead';
+
+/** A moment that stands out on a time axis. */
+export interface TimeMark {
+  t: number;
+  /** Its head is an icon, or else a number in a disc. */
+  head: IconName | number;
+}
+
+interface TimeMarksProps {
+  /** Where heads would overlap, the earlier in this list keeps its own. */
+  marks: TimeMark[];
+  range: TimeRange;
+  /** For a plot under another that has the heads. */
+  linesOnly?: boolean;
+}
+
+const HEAD = 15;
+
+const useSheet = themedSheet(({colors}) => ({
+  over: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
+  mark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: HEAD,
+    alignItems: 'center',
+  },
+  line: {flex: 1, width: 1, opacity: 0.6, backgroundColor: colors.outline},
+  disc: {
+    width: HEAD,
+    height: HEAD,
+    borderRadius: HEAD / 2,
+    backgroundColor: colors.mark,
+  },
+  number: {fontSize: 10, lineHeight: HEAD, fontWeight: '700'},
+}));
+
+export const MarkHead: FC<Pick<TimeMark, 'head'>> = ({head}) => {
+  const sheet = useSheet();
+  return typeof head === 'number' ? (
+    <View style={sheet.disc}>
+      <Text
+        centered
+        color="onMark"
+        allowFontScaling={false}
+        style={sheet.number}>
+        {head}
+      </Text>
+    </View>
+  ) : (
+    <Icon name={head} size={HEAD} />
+  );
+};
+
+/** A line at each mark, laid over a plot. */
+export const TimeMarks = memo(({marks, range, linesOnly}: TimeMarksProps) => {
+  const sheet = useSheet();
+  const [size, onLayout] = useSize();
+  const headsAt: number[] = [];
+  return (
+    <View aria-hidden onLayout={onLayout} style={sheet.over}>
+      {size &&
+        marks
+          .filter(({t}) => clampTo(range, t) === t)
+          .map(({t, head}, index) => {
+            const x = fractionOf(range, t) * size.width;
+            const hasRoom =
+              !linesOnly && headsAt.every(other => Math.abs(other - x) > HEAD);
+            if (hasRoom) {
+              headsAt.push(x);
+            }
+            return (
+              <View key={index} style={[sheet.mark, {left: x - HEAD / 2}]}>
+                {hasRoom && <MarkHead head={head} />}
+                <View style={sheet.line} />
+              </View>
+            );
+          })}
+    </View>
+  );
+});
