@@ -81,6 +81,14 @@ describe('a measured wind', () => {
     });
   });
 
+  it('is kept where a fluky wind happened to swing with most of the turns', () => {
+    const track = withWind(
+      logged({script: beatSteps(7, 200)}),
+      (deg, headingDeg, second) => (second < 1000 ? headingDeg + 40 : deg),
+    );
+    expect(analyse(track).wind!.source).toBe('instruments');
+  });
+
   it('is kept where it agrees with the track for much of the day', () => {
     const segment = logged({
       script: [{windAngleDeg: 100, forS: 900}, ...beatSteps(6, 200)],

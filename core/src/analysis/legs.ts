@@ -1,6 +1,6 @@
 import {RAD_PER_DEG} from '../geo';
 import {rounded} from '../maths';
-import {meanOver, piecesOf, secondsIn, type Span} from '../timeline';
+import {chordM, meanOver, piecesOf, secondsIn, type Span} from '../timeline';
 import {type Board, foldSpans} from './boards';
 import {heelDegOver, windKnOver} from './instruments';
 import type {Sailing} from './sailing';
@@ -17,6 +17,8 @@ const DOWNWIND_DEG = 120;
 const PIECE_S = 10;
 /** Anything shorter is part of a manoeuvre. */
 const MIN_LEG_S = 40;
+/** A board that is that short and goes no further than this is a drift, or part of a spin. */
+const MIN_BOARD_M = 20;
 
 /** Over the distance sailed, so that time spent stopped head to wind makes no beat. */
 const meanAngleDeg = (
@@ -49,6 +51,12 @@ export const pointOfSailIn = (
 };
 
 export const legSpansOf = (sailing: Sailing, board: Board): LegSpan[] => {
+  if (
+    secondsIn(sailing, board) < MIN_LEG_S &&
+    chordM(sailing, board.from, board.to) < MIN_BOARD_M
+  ) {
+    return [];
+  }
   const runOver = ({from, to}: Span): Run => ({
     from,
     to,

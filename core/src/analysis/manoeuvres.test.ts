@@ -84,6 +84,29 @@ describe('what counts as a turn', () => {
       {kind: 'turn', angleDeg: expect.closeTo(360, -2)},
     ]);
   });
+
+  it('takes a circle for a turn even if it ends on the other side', () => {
+    const spin = Array.from({length: 15}, (_, i): Run => [30 + 21 * i, 1]);
+    const track = ruledTrack([[25, 90], ...spin, [335, 90]]);
+    expect(kindsOf(track, NORTHERLY)).toEqual(['turn']);
+  });
+
+  it('makes no leg of a few seconds’ drift on the other side', () => {
+    const {legs} = analyse(
+      ruledTrack([
+        [100, 120],
+        [40, 6, 1],
+        [320, 12, 1],
+        [40, 6, 1],
+        [100, 120],
+      ]),
+      NORTHERLY,
+    );
+    expect(legs.map(({pointOfSail}) => pointOfSail)).toEqual([
+      'reach',
+      'reach',
+    ]);
+  });
 });
 
 describe('under a spinnaker', () => {

@@ -11,6 +11,8 @@ import type {AnalysedSail, Manoeuvre} from './types';
 const HOLD_S = 30;
 /** A boat that settles within this of its old course only swerved. */
 const MIN_TURN_DEG = 30;
+/** Further round than wearing ship is a circle, whichever side it ends on. */
+const CIRCLE_DEG = 290;
 
 const manoeuvreOf = (
   timeline: Timeline,
@@ -111,6 +113,9 @@ export const findManoeuvres = (
       return gybe
         ? manoeuvreOf(sailing, gybe, 'gybe', lossM(sailing, gybe, 'downwind'))
         : [];
+    }
+    if (Math.abs(turn.angleDeg) > CIRCLE_DEG) {
+      return [];
     }
     others.delete(turn);
     const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({

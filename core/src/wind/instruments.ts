@@ -17,13 +17,14 @@ import {meanWindDeg, type Wind, windThrough} from './wind';
 const READING_S = 30;
 /** A few readings are a glitch, not a day's wind. */
 const MIN_READINGS = 4;
-/** A jammed vane makes the wind swing round with the boat, by all of each turn. */
+/** A broken instrument is wrong all day. One that fits the track for more than this share of it is not. */
+const MAX_SHARE_AGREEING = 0.25;
+/** A jammed vane makes the wind swing round with the boat, by all of every turn. A fluky wind does so only at some. */
 const MAX_SHARE_OF_TURN = 0.5;
 const MIN_TURN_DEG = 45;
 /** Badly set up, instruments are 20° out. Any further from a wind that the track settles, they are broken. */
 const BELIED_DEG = 50;
 const MIN_BELYING_TACKS = 4;
-const MAX_SHARE_AGREEING = 0.25;
 /** A reading this far from those of the minute on either side is the instruments catching up with a turn. */
 const BLIP = {deg: 20, readings: 2};
 const MIN_CALIBRATING_TURNS = 3;
@@ -47,7 +48,7 @@ const stepDeg = (timeline: Timeline, {before, after}: Turn): number | null => {
 };
 
 const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
-  median(
+  quantile(
     turns.flatMap(turn => {
       const deg = stepDeg(timeline, turn);
       const turnedDeg = Math.abs(wrap180(turn.angleDeg));
@@ -55,6 +56,7 @@ const turnsWithTheBoat = (timeline: Timeline, turns: Turn[]): boolean =>
         ? []
         : Math.abs(deg) / turnedDeg;
     }),
+    MAX_SHARE_AGREEING,
   ) > MAX_SHARE_OF_TURN;
 
 /** Half of the usual step from before a turn to starboard to after it. */
@@ -121,7 +123,7 @@ const isBelied = (
         : Math.abs(wrap180(deg - fromDegAt(timeline.t[middle])));
     },
   );
-  // A broken instrument is wrong all day. One that agrees for much of it saw a change that the track did not show.
+  // Where it agrees for much of the day, it saw a change that the track did not show.
   const allDayDeg = quantile(
     readings.map(({t, fromDeg}) => Math.abs(wrap180(fromDeg - fromDegAt(t)))),
     MAX_SHARE_AGREEING,
