@@ -590,6 +590,9 @@ export const es = {
   'privacy.zone.none': 'Ninguna',
   'privacy.approval': 'Aprobar nuevos seguidores',
   'privacy.approval.hint': 'Hay que pedirte permiso para seguirte.',
+  'privacy.matching': 'Encontrar otros barcos en mis aguas',
+  'privacy.matching.hint':
+    'Quien también lo active verá tus navegaciones públicas del mismo lugar y hora que las suyas, y tú verás las suyas.',
   'privacy.chart': 'Carta de la zona de privacidad',
   'privacy.centre': 'Centro de la zona',
   'privacy.pick': 'Toca la carta en tu amarre para colocar la zona.',
@@ -622,6 +625,7 @@ export const es = {
   'privacyStatus.change.approve': 'Aprobar a un seguidor',
   'privacyStatus.change.remove': 'Quitar a un seguidor',
   'privacyStatus.change.approval': 'Cambiar la aprobación de nuevos seguidores',
+  'privacyStatus.change.matching': 'Cambiar si encuentras otros barcos',
   'privacyStatus.change.zone': 'Fijar una zona de privacidad',
   'privacyStatus.change.zoneDeletion': 'Quitar una zona de privacidad',
   'privacyStatus.change.visibility': 'Cambiar quién ve una navegación',

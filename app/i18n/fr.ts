@@ -595,6 +595,9 @@ export const fr = {
   'privacy.zone.none': 'Aucune',
   'privacy.approval': 'Valider les nouveaux abonnés',
   'privacy.approval.hint': 'Il faut votre accord pour vous suivre.',
+  'privacy.matching': 'Trouver d’autres bateaux sur mon plan d’eau',
+  'privacy.matching.hint':
+    'Ceux qui l’activent aussi voient vos sorties publiques faites au même endroit et au même moment que les leurs, et vous voyez les leurs.',
   'privacy.chart': 'Carte de la zone privée',
   'privacy.centre': 'Centre de la zone',
   'privacy.pick': 'Touchez la carte à votre place de port pour placer la zone.',
@@ -628,6 +631,7 @@ export const fr = {
   'privacyStatus.change.remove': 'Retirer un abonné',
   'privacyStatus.change.approval':
     'Modifier l’approbation des nouveaux abonnés',
+  'privacyStatus.change.matching': 'Modifier la recherche d’autres bateaux',
   'privacyStatus.change.zone': 'Définir une zone privée',
   'privacyStatus.change.zoneDeletion': 'Supprimer une zone privée',
   'privacyStatus.change.visibility': 'Changer qui voit une sortie',

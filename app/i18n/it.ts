@@ -586,6 +586,9 @@ export const it = {
   'privacy.zone.none': 'Nessuna',
   'privacy.approval': 'Approva i nuovi follower',
   'privacy.approval.hint': 'Per seguirti bisogna chiedertelo.',
+  'privacy.matching': 'Trova altre barche nelle mie acque',
+  'privacy.matching.hint':
+    'Chi lo attiva a sua volta vede le tue uscite pubbliche fatte nello stesso luogo e momento delle sue, e tu vedi le sue.',
   'privacy.chart': 'Carta della zona privata',
   'privacy.centre': 'Centro della zona',
   'privacy.pick': 'Tocca la carta sul tuo ormeggio per posizionare la zona.',
@@ -618,6 +621,7 @@ export const it = {
   'privacyStatus.change.approve': 'Approva un follower',
   'privacyStatus.change.remove': 'Rimuovi un follower',
   'privacyStatus.change.approval': 'Modifica l’approvazione dei nuovi follower',
+  'privacyStatus.change.matching': 'Modifica la ricerca di altre barche',
   'privacyStatus.change.zone': 'Imposta una zona privata',
   'privacyStatus.change.zoneDeletion': 'Rimuovi una zona privata',
   'privacyStatus.change.visibility': 'Cambia chi vede un’uscita',

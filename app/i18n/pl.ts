@@ -587,6 +587,9 @@ export const pl = {
   'privacy.zone.none': 'Brak',
   'privacy.approval': 'Zatwierdzaj obserwujących',
   'privacy.approval.hint': 'Aby Cię obserwować, trzeba poprosić o zgodę.',
+  'privacy.matching': 'Znajduj inne jachty na moim akwenie',
+  'privacy.matching.hint':
+    'Osoby, które też to włączą, zobaczą Twoje publiczne rejsy z tego samego miejsca i czasu co ich własne, a Ty zobaczysz ich rejsy.',
   'privacy.chart': 'Mapa strefy prywatności',
   'privacy.centre': 'Środek strefy',
   'privacy.pick': 'Dotknij mapy tam, gdzie cumujesz, aby ustawić strefę.',
@@ -619,6 +622,7 @@ export const pl = {
   'privacyStatus.change.approve': 'Zatwierdzenie obserwującego',
   'privacyStatus.change.remove': 'Usunięcie obserwującego',
   'privacyStatus.change.approval': 'Zmiana zatwierdzania nowych obserwujących',
+  'privacyStatus.change.matching': 'Zmiana znajdowania innych jachtów',
   'privacyStatus.change.zone': 'Ustawienie strefy prywatności',
   'privacyStatus.change.zoneDeletion': 'Usunięcie strefy prywatności',
   'privacyStatus.change.visibility': 'Zmiana, kto widzi rejs',

@@ -590,6 +590,9 @@ export const pt = {
   'privacy.approval': 'Aprovar novos seguidores',
   'privacy.approval.hint':
     'Os velejadores têm de pedir para seguir o seu perfil.',
+  'privacy.matching': 'Encontrar outros barcos nas minhas águas',
+  'privacy.matching.hint':
+    'Quem também ativar isto vê as suas saídas públicas feitas no mesmo local e à mesma hora, e vice-versa.',
   'privacy.chart': 'Carta da zona de privacidade',
   'privacy.centre': 'Centro da zona',
   'privacy.pick':
@@ -623,6 +626,7 @@ export const pt = {
   'privacyStatus.change.approve': 'Aprovar um seguidor',
   'privacyStatus.change.remove': 'Remover um seguidor',
   'privacyStatus.change.approval': 'Alterar a aprovação de novos seguidores',
+  'privacyStatus.change.matching': 'Alterar se encontra outros barcos',
   'privacyStatus.change.zone': 'Definir uma zona de privacidade',
   'privacyStatus.change.zoneDeletion': 'Remover uma zona de privacidade',
   'privacyStatus.change.visibility': 'Alterar quem vê uma saída',

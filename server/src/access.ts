@@ -8,7 +8,7 @@ import {
   type Progress,
 } from '@sailtrack/core/race';
 import {isoNow} from '@sailtrack/core/time';
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 import type {Db} from './database';
 import {isOneOf} from './database/isOneOf';
 import {orNotFound} from './errors';
@@ -51,6 +51,24 @@ const visibleIn = (table: 'sails' | 'posts') => (viewerId: string) => {
 export const sailVisibleTo = (viewerId: string) =>
   sql<boolean>`(${visibleIn('sails')(viewerId)}
     and (sails."userId" = ${viewerId} or ${notHeld('sails.boatOwnerId')}))`;
+
+/** For `selectSails`: my own, a followed sailor's, or anyone's where both of us have asked for that. */
+export const sailMatchableFor = (viewerId: string) =>
+  sql<SqlBool>`(sails."userId" = ${viewerId} or ${followedBy(viewerId, 'sails.userId')}
+    or (sailor."matchPublicSails" = 1 and exists (
+      select 1 from users where id = ${viewerId} and "matchPublicSails" = 1)))`;
+
+interface VisibleSail {
+  userId: string;
+  eventId: string | null;
+  isMatchable: SqlBool;
+}
+
+/** Whether a viewer who may see both sails may also be told that they were together. */
+export const mayBePaired = (one: VisibleSail, other: VisibleSail) =>
+  one.userId !== other.userId &&
+  ((!!one.isMatchable && !!other.isMatchable) ||
+    (one.eventId !== null && one.eventId === other.eventId));
 
 /** For a query on `posts`. */
 export const postVisibleTo = visibleIn('posts');

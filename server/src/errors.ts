@@ -19,3 +19,10 @@ export const orNotFound = <Found>(found: Found | null | undefined): Found => {
   }
   return found;
 };
+
+/** For `.catch`: what does not exist is no failure. */
+export const unlessGone = (error: unknown): undefined => {
+  if (!(error instanceof ApiError && error.code === 'not_found')) {
+    throw error;
+  }
+};

@@ -11,6 +11,7 @@ import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
 import {racingRoutes} from './live';
 import {mediaRoutes} from './media/routes';
+import {nearbyRoutes} from './nearby';
 import {passwordRoutes} from './passwords/routes';
 import {personalDataRoutes} from './personalData/routes';
 import {postRoutes} from './posts/routes';
@@ -30,6 +31,7 @@ export const resources = [
   checkpointRoutes,
   personalDataRoutes,
   sailRoutes,
+  nearbyRoutes,
   mediaRoutes,
   boatRoutes,
   crewRoutes,

@@ -43,6 +43,8 @@ describe('export', () => {
     trackChunks: 'GET /sails/:id',
     sailAnalyses: 'GET /sails/:id',
     sailSummaries: 'under `sails`',
+    sailVisits: 'made from the track',
+    sailPresences: 'made from the track',
     crewCircles: "of boat owners' zones",
     restores: 'GET /me/hold',
     clubs: "a club's, not a user's",

@@ -13,6 +13,7 @@ test('a new account has no zone, and the start assistant off', async () => {
     privacyCenter: null,
     startAssistEnabled: false,
     approveFollowers: false,
+    matchPublicSails: false,
   });
 });
 
@@ -27,6 +28,7 @@ test('settings are kept, and a change leaves the other fields alone', async () =
     privacyCenter: HOME,
     privacyRadiusM: 750,
     approveFollowers: true,
+    matchPublicSails: true,
   };
   await ok(sailor.patch('/me', settings));
   await ok(sailor.patch('/me', {displayName: 'Łukasz'}));

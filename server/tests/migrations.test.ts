@@ -9,17 +9,19 @@ import {courseOf} from '../../core/src/race/testing';
 import type {Db} from '../src/database';
 import {sqliteFile} from '../src/database/sqlite';
 import {loadRace} from '../src/live/race';
+import {ok} from './support/client';
+import {uploadSail} from './support/sails';
 import {startServer, temporaryDir} from './support/server';
-import {at, beatTo, wholeRace} from './support/smallRace';
+import {at, beatTo, soon, wholeRace} from './support/smallRace';
 
 /** Starts on the data folder of version 0.1.0, with rows added that its sample lacks. */
-const upgrade = async (statements: string) => {
+const upgrade = async (statements: string, config = {}) => {
   const dataDir = await temporaryDir();
   await cp(join(import.meta.dirname, 'samples/0.1.0'), dataDir, {
     recursive: true,
   });
   new Sqlite(sqliteFile(dataDir)).exec(statements).close();
-  const server = await startServer({dataDir});
+  const server = await startServer({dataDir, ...config});
   onTestFinished(server.remove);
   return server;
 };
@@ -44,6 +46,32 @@ test('an open report takes a copy of its post, and then outlives it', async () =
       sailTitle: 'Veterano',
     },
   ]);
+});
+
+test('a sail that was stored before is found nearby from the first request', async () => {
+  const {db, signUp} = await upgrade('');
+  const old = await db
+    .selectFrom('sails')
+    .select(['id', 'userId'])
+    .where('visibility', '=', 'public')
+    .executeTakeFirstOrThrow();
+  const newcomer = await signUp();
+  await ok(newcomer.put(`/users/${old.userId}/follow`));
+  const {track} = await ok(newcomer.get(`/sails/${old.id}`));
+  const id = await uploadSail(newcomer, {track});
+
+  expect((await ok(newcomer.get(`/sails/${id}/nearby`))).items).toContainEqual(
+    expect.objectContaining({id: old.id}),
+  );
+});
+
+test('all such sails get their visits unasked', async () => {
+  const {db} = await upgrade('', {rebuildDelayMs: 0});
+  const sails = await db.selectFrom('sails').select('id').execute();
+
+  await soon(() =>
+    db.selectFrom('sailVisits').select('sailId').distinct().execute(),
+  ).toHaveLength(sails.length);
 });
 
 /** In place of the sample's race, a live one to a mark and back. */

@@ -127,6 +127,7 @@ test('nothing of an account reaches others until its checkpoint has hidden again
     owner.patch('/me', {
       privacyCenter: destination(BERTH, 0, 9000),
       approveFollowers: true,
+      matchPublicSails: true,
       displayName: 'A.',
       photoUrl: null,
     }),
@@ -420,3 +421,34 @@ test.skipIf(onPostgres)(
     );
   },
 );
+
+test('a held account is near no one, and one released by hand is matched with no stranger until it opts in again', async () => {
+  const {owner, follower, sailId} = await sharing();
+  const stranger = await server.signUp();
+  const [followersSail, strangersSail] = [
+    await uploadSail(follower),
+    await uploadSail(stranger),
+  ];
+  for (const sailor of [owner, stranger]) {
+    await ok(sailor.patch('/me', {matchPublicSails: true}));
+  }
+  const restoreIt = await backUpNow();
+  const {checkpoint} = await checkIn(stranger);
+  const restored = await restoreIt();
+  const [phone, reader, other] = [
+    await signIn(restored, owner),
+    await signIn(restored, follower),
+    await signIn(restored, stranger),
+  ];
+  await checkIn(other, {checkpoint});
+  const nearby = async () => [
+    await idsIn(reader, `/sails/${followersSail}/nearby`),
+    await idsIn(other, `/sails/${strangersSail}/nearby`),
+  ];
+
+  expect(await nearby()).toEqual([[], []]);
+  await ok(phone.delete('/me/hold'));
+  expect(await nearby()).toEqual([[sailId], []]);
+  await ok(phone.patch('/me', {matchPublicSails: true}));
+  expect(await nearby()).toEqual([[sailId], [sailId]]);
+});

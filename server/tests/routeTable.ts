@@ -42,6 +42,7 @@ export const ROUTES: Record<string, Row> = {
   'GET /me/sails': [200],
   'GET /users/:id/sails': [200],
   'GET /sails/:id': [404],
+  'GET /sails/:id/nearby': [404],
   'PUT /sails/:id': [404, sailBody()],
   'PATCH /sails/:id': [404, {visibility: 'public'}],
   'DELETE /sails/:id': [404],
@@ -100,6 +101,7 @@ export const ROUTES: Record<string, Row> = {
     403,
     {results: [{boatId: crypto.randomUUID(), place: 1}]},
   ],
+  'GET /events/:id/sails': [200],
   'GET /events/:id/replay': [200],
   'DELETE /events/:id/replay/:boatId': [404],
 };

@@ -111,6 +111,19 @@ test('tracks that differ only inside zones give everyone else the same replies a
 test('so do private, withdrawn and deleted sails, and "Only you" posts', () =>
   expectSame(far, secretive));
 
+test('a follower, a rival and a stranger who opted in were told that Ana sailed there too', () => {
+  const told = near.filter(
+    ({kind, reply}) =>
+      kind === 'GET /sails/:id/nearby' && JSON.stringify(reply).includes('Ana'),
+  );
+
+  expect(told.map(({label}) => label.split(/[,:] /)[1])).toEqual([
+    'rival',
+    'follower',
+    'stranger',
+  ]);
+});
+
 test('every route and every socket message has been compared', () => {
   const answered = new Set(
     near.filter(({isRefusal}) => !isRefusal).map(({kind}) => kind),

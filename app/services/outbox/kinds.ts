@@ -18,6 +18,7 @@ export interface PrivacyChange {
     | 'approve'
     | 'remove'
     | 'approval'
+    | 'matching'
     | 'zone'
     | 'zoneDeletion'
     | 'visibility'

@@ -7,19 +7,20 @@ import {coalesced} from '../../helpers/lock';
 import {api} from '../../store/api';
 import {currentAccount, dispatchFor} from '../../store/currentAccount';
 import {requestAndKeep, selectReply} from '../../store/replies';
-import {defineOutboxKind, PRIVACY_SUBJECT} from '../outbox';
+import {defineOutboxKind, PRIVACY_SUBJECT, type PrivacyChange} from '../outbox';
 
 type Field = Exclude<keyof UserChanges, 'changedAt'>;
 
-const PRIVACY_FIELDS: Field[] = [
-  'privacyCenter',
-  'privacyRadiusM',
-  'approveFollowers',
-];
+const PRIVACY_FIELDS: {[field in keyof UserChanges]?: PrivacyChange['type']} = {
+  privacyCenter: 'zone',
+  privacyRadiusM: 'zone',
+  approveFollowers: 'approval',
+  matchPublicSails: 'matching',
+};
 
 /** The subject under which a change to this field waits in the outbox. */
 export const meSubject = (field: Field) =>
-  PRIVACY_FIELDS.includes(field) ? PRIVACY_SUBJECT : `me:${field}`;
+  field in PRIVACY_FIELDS ? PRIVACY_SUBJECT : `me:${field}`;
 
 const outdateMe = (account: Account) =>
   dispatchFor(account, api.util.invalidateTags(['Me', 'Sail']));
@@ -43,10 +44,12 @@ export const refreshMe = coalesced('refresh me', () =>
 const meChanges = defineOutboxKind<{subject: string; changes: UserChanges}>({
   name: 'me',
   subject: ({subject}) => subject,
-  privacyChange: ({subject, changes}) =>
-    subject === PRIVACY_SUBJECT
-      ? {type: 'approveFollowers' in changes ? 'approval' : 'zone'}
-      : null,
+  privacyChange: ({changes}) => {
+    const type = keysOf(changes)
+      .map(field => PRIVACY_FIELDS[field])
+      .find(Boolean);
+    return type ? {type} : null;
+  },
   merge: (older, {subject, changes}) => ({
     subject,
     changes: {...older.changes, changedAt: undefined, ...changes},

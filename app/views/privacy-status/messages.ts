@@ -9,6 +9,7 @@ export const messages = scopedMessages('privacyStatus', {
   'change.approve': 'Approve a follower',
   'change.remove': 'Remove a follower',
   'change.approval': 'Change the approval of new followers',
+  'change.matching': 'Change whether you meet other boats',
   'change.zone': 'Set a privacy zone',
   'change.zoneDeletion': 'Remove a privacy zone',
   'change.visibility': 'Change who sees a sail',

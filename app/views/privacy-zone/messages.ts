@@ -19,6 +19,9 @@ export const messages = scopedMessages('privacy', {
   'zone.none': 'Not set',
   approval: 'Approve new followers',
   'approval.hint': 'Sailors must ask before they can follow you.',
+  matching: 'Meet other boats on my water',
+  'matching.hint':
+    'Sailors who also switch this on are shown your public sails from the same water and time as theirs, and you are shown theirs.',
   chart: 'Chart of the privacy zone',
   centre: 'Centre of the zone',
   pick: 'Tap the chart at your berth to place the zone.',

@@ -62,6 +62,14 @@ export const PrivacySettings: FC = () => {
               changeMe({approveFollowers}).catch(showError)
             }
           />
+          <Toggle
+            label={text(messages.matching)}
+            hint={text(messages['matching.hint'])}
+            value={!!me.matchPublicSails}
+            onChange={matchPublicSails =>
+              changeMe({matchPublicSails}).catch(showError)
+            }
+          />
           <SyncBadge subject={PRIVACY_SUBJECT} />
         </Column>
       </Section>

@@ -38,6 +38,11 @@ const userSettingsSchema = z.object({
   privacyCenter: latLonSchema.nullable(),
   privacyRadiusM: zoneSchema.shape.radiusM,
   approveFollowers: z.boolean(),
+  matchPublicSails: z
+    .boolean()
+    .describe(
+      "Sailors who both have this on are told of each other's public sails nearby",
+    ),
 });
 
 /** The account, as only its owner gets it. */

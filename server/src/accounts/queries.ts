@@ -86,6 +86,7 @@ export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
     startAssistEnabled: user.startAssistEnabled === 1,
     bowOffsetM: user.bowOffsetM,
     approveFollowers: user.approveFollowers === 1,
+    matchPublicSails: user.matchPublicSails === 1,
     createdAt: user.createdAt,
   };
 };
@@ -145,6 +146,7 @@ export const updateUser = async (
       privacyRadiusM,
       startAssistEnabled = user.startAssistEnabled === 1,
       approveFollowers = user.approveFollowers === 1,
+      matchPublicSails = user.matchPublicSails === 1,
       photoUrl,
       ...plain
     } = changes;
@@ -161,6 +163,7 @@ export const updateUser = async (
         photoId: photoUrl && (await ownPhotoId(trx, id, photoUrl)),
         startAssistEnabled: toFlag(startAssistEnabled),
         approveFollowers: toFlag(approveFollowers),
+        matchPublicSails: toFlag(matchPublicSails),
         changeTimes,
       })
       .where('id', '=', id)

@@ -41,6 +41,8 @@ const holdEveryAccount = async (trx: Db, backedUpAt: string) => {
     .updateTable('restores')
     .set({restoredAt, awaited: null, heard: '[]'})
     .execute();
+  // An owner who looks the account over is not asked about this. A checkpoint puts it back.
+  await trx.updateTable('users').set({matchPublicSails: 0}).execute();
   await trx.deleteFrom('sessions').execute();
   await trx.deleteFrom('passwordResets').execute();
 };

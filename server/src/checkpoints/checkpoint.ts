@@ -46,7 +46,13 @@ export const takeCheckpoint = async (
   const takenAt = isoNow();
   const user = await db
     .selectFrom('users')
-    .select(['displayName', 'approveFollowers', 'zone', 'changeTimes'])
+    .select([
+      'displayName',
+      'approveFollowers',
+      'matchPublicSails',
+      'zone',
+      'changeTimes',
+    ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const mine = (table: 'sessions' | 'deletedSails' | 'deletedPosts') =>
@@ -58,6 +64,7 @@ export const takeCheckpoint = async (
     sessionIds: idsOf(await mine('sessions').execute()),
     displayName: user.displayName,
     approveFollowers: user.approveFollowers === 1,
+    matchPublicSails: user.matchPublicSails === 1,
     zones: readZone(user.zone),
     changeTimes: JSON.parse(user.changeTimes) as ChangeTimes,
     sails: await changedSails(db, userId),

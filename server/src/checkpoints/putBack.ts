@@ -6,7 +6,7 @@ import {readZone, saveZones} from '../accounts/zones';
 import type {ChangeTimes} from '../changes';
 import type {Context} from '../context';
 import type {Db} from '../database';
-import {ApiError, orNotFound} from '../errors';
+import {orNotFound, unlessGone} from '../errors';
 import {block} from '../follows/queries';
 import {deletePost} from '../posts/writes';
 import {isOnOthersBoat} from '../sails/boat';
@@ -23,12 +23,8 @@ const forEach = async <Item>(
 ) => {
   for (const item of items) {
     await letOthersRun();
-    await change(item).catch(error => {
-      // What was made after the backup is not here, and so shows nothing.
-      if (!(error instanceof ApiError && error.code === 'not_found')) {
-        throw error;
-      }
-    });
+    // What was made after the backup is not here, and so shows nothing.
+    await change(item).catch(unlessGone);
   }
 };
 
@@ -68,7 +64,7 @@ const putBackZones = (db: Db, userId: string, checkpoint: Checkpoint) =>
 const putBackProfile = async (
   ctx: Context,
   userId: string,
-  {displayName, approveFollowers, changeTimes}: Checkpoint,
+  {displayName, approveFollowers, matchPublicSails, changeTimes}: Checkpoint,
 ) => {
   const user = await ctx.db
     .selectFrom('users')
@@ -76,9 +72,14 @@ const putBackProfile = async (
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const lost = laterFields(changeTimes, JSON.parse(user.changeTimes));
+  if (changeTimes.matchPublicSails) {
+    // Every restore switches it off.
+    lost.push('matchPublicSails');
+  }
   for (const [field, value] of Object.entries({
     displayName,
     approveFollowers,
+    matchPublicSails,
     photoUrl: null,
   })) {
     if (lost.includes(field)) {

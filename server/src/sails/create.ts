@@ -8,6 +8,7 @@ import {boatColumns} from './boat';
 import {TRACK_CHUNK_BYTES} from './limits';
 import {revising} from './revisions';
 import {storeTrack} from './tracks';
+import {storeVisits} from './visits';
 
 /** The receipt for an earlier upload under this id, if there was one. */
 const earlierReceipt = async (db: Db, userId: string, id: string) => {
@@ -39,7 +40,7 @@ export const createSail = async (
   db: Db,
   userId: string,
   id: string,
-  {settings, analysis, track}: ParsedUpload,
+  {settings, analysis, track, visits}: ParsedUpload,
 ): Promise<SailReceipt> => {
   // A long track goes ahead, chunk by chunk, to keep the transaction short. Housekeeping removes
   // one that no sail comes to refer to.
@@ -70,9 +71,11 @@ export const createSail = async (
         edits: JSON.stringify({...NO_EDITS, ...edits}),
         editsVersion: 0,
         revision,
+        hasVisits: 1,
         createdAt: isoNow(),
       })
       .execute();
+    await storeVisits(trx, id, visits, edits);
     if (analysis) {
       await trx
         .insertInto('sailAnalyses')

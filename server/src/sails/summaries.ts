@@ -9,7 +9,7 @@ import {findSource, type Source} from './selection';
 import {maxBytesOf, readTrack} from './tracks';
 
 /** So that one long list leaves workers free for other requests. */
-const REBUILDS_AT_ONCE = 2;
+export const REBUILDS_AT_ONCE = 2;
 
 export const disclosureOf = async (
   db: Db,

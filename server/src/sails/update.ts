@@ -7,6 +7,7 @@ import {analysisText} from '../workers/analysisText';
 import {boatColumns} from './boat';
 import {revising} from './revisions';
 import {removeTrack} from './tracks';
+import {retimeVisits} from './visits';
 
 export const updateSail = (
   db: Db,
@@ -52,6 +53,7 @@ export const updateSail = (
       .where('id', '=', id)
       .execute();
 
+    await retimeVisits(trx, id, JSON.parse(sail.edits), JSON.parse(edits));
     if (visibility) {
       await narrowPostsOf(trx, id, visibility);
     }

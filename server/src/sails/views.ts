@@ -1,9 +1,12 @@
 import type {Page} from '@sailtrack/core/api/common';
 import type {Sail} from '@sailtrack/core/api/sails';
 import {sql} from 'kysely';
+import {toSailor} from '../accounts/queries';
 import type {Context} from '../context';
+import {isOneOf} from '../database/isOneOf';
 import {prepared} from '../database/prepared';
 import {fetchPage} from '../http/paging';
+import type {Viewer} from '../http/types';
 import {selectHistory, summariseNewSails} from './history';
 import {LISTED_COLUMNS, selectSails, type Source} from './selection';
 import {rebuildSummaries} from './summaries';
@@ -50,6 +53,28 @@ export const sailsSeenBy = async (
   const rows = ids.length > 0 ? await readListed(ctx.db, viewerId, ...ids) : [];
   const sails = await toSails(ctx, viewerId, rows);
   return new Map(sails.map(sail => [sail.id, sail]));
+};
+
+/** Each of these with its sail and its sailor, in the same order. One that the viewer may not see is left out. */
+export const sailsWithOwners = async <Item extends {id: string}>(
+  ctx: Context,
+  viewer: Viewer,
+  items: Item[],
+) => {
+  const ids = items.map(({id}) => id);
+  const rows = await selectSails(ctx.db, viewer.id)
+    .select([...LISTED_COLUMNS, 'sailor.displayName', 'sailor.photoId'])
+    .where(isOneOf(ctx.db, 'sails.id', ids))
+    .execute();
+  const owners = new Map(
+    rows.map(row => [row.id, toSailor(viewer, {...row, id: row.userId})]),
+  );
+  const seen = await toSails(ctx, viewer.id, rows);
+  const sails = new Map(seen.map(sail => [sail.id, sail]));
+  return items.flatMap(item => {
+    const [sail, owner] = [sails.get(item.id), owners.get(item.id)];
+    return sail && owner ? {...item, ...sail, owner} : [];
+  });
 };
 
 export const ownSails = async (ctx: Context, userId: string) => {

@@ -10,6 +10,7 @@ import type {
   SailDetail,
   SailSummary,
 } from '@sailtrack/core/api/sails';
+import {presenceOf} from '@sailtrack/core/nearby';
 import {
   type Circle,
   cutEdits,
@@ -85,6 +86,10 @@ const summarise = (disclosed: Disclosed): Summary => {
 };
 
 export const discloseSummary = (sail: Disclosure) => summarise(disclose(sail));
+
+/** A `Presence` in JSON. */
+export const disclosePresence = (sail: Disclosure) =>
+  JSON.stringify(presenceOf(disclose(sail).track));
 
 interface DetailDisclosure extends Disclosure {
   settings: Omit<SailDetail, keyof Summary | 'track' | 'analysis'>;

@@ -1,7 +1,8 @@
 import type {ApiErrorBody} from '@sailtrack/core/api/errors';
 import {type SailUpload, sailUploadSchema} from '@sailtrack/core/api/sails';
 import {MAX_SAIL_POINTS} from '@sailtrack/core/limits';
-import {COLUMN_NAMES, pointCount} from '@sailtrack/core/track';
+import {type Visit, visitsOf} from '@sailtrack/core/nearby';
+import {COLUMN_NAMES, pointCount, type Track} from '@sailtrack/core/track';
 import {z} from 'zod';
 import {ApiError} from '../errors';
 import {refuseLongLists} from '../longLists';
@@ -14,6 +15,7 @@ export interface ParsedUpload {
   settings: Omit<SailUpload, 'track' | 'analysis'>;
   analysis: string | null;
   track: {bytes: Uint8Array; points: number};
+  visits: Visit[];
 }
 
 const MAX_CONTAINERS = 1_000_000;
@@ -57,6 +59,7 @@ const parse = (body: Uint8Array): ParsedUpload => {
     settings,
     analysis: report ? analysisText(report) : null,
     track: {bytes: encodeJson(track), points: pointCount(track)},
+    visits: visitsOf(track),
   };
 };
 
@@ -70,3 +73,7 @@ export const parseUpload = (body: Uint8Array): ParsedUpload | ApiErrorBody => {
       : {code: 'invalid_request', message: 'The body is not usable JSON.'};
   }
 };
+
+/** For a track that was stored without them. */
+export const findVisits = ({trackJson}: {trackJson: Uint8Array}) =>
+  visitsOf(decodeJson<Track>(trackJson));

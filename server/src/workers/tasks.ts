@@ -1,10 +1,16 @@
 import {move, transferableSymbol, valueSymbol} from 'piscina';
 import {bulkIn} from './bulk';
-import {discloseDetail, discloseSummary} from './disclosure';
-import {parseUpload} from './parseUpload';
+import {discloseDetail, disclosePresence, discloseSummary} from './disclosure';
+import {findVisits, parseUpload} from './parseUpload';
 
 /** What the worker threads can be asked to do. Each takes one argument that can be cloned. */
-const tasks = {parseUpload, discloseDetail, discloseSummary};
+const tasks = {
+  parseUpload,
+  findVisits,
+  discloseDetail,
+  disclosePresence,
+  discloseSummary,
+};
 
 export type Tasks = typeof tasks;
 

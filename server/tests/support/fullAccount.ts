@@ -98,6 +98,7 @@ export const signUpFullAccount = async ({
 
   await follow(sailor, friend);
   await follow(friend, sailor);
+  await ok(sailor.get(`/sails/${sailId}/nearby`));
   await post(sailor, {
     text: TRACE,
     sailId,

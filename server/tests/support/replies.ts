@@ -6,6 +6,7 @@ import type {MyEvent} from '@sailtrack/core/api/events';
 import type {AccountExport} from '@sailtrack/core/api/export';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
 import type {UploadedPhoto} from '@sailtrack/core/api/media';
+import type {EventSails, NearbySail} from '@sailtrack/core/api/nearby';
 import type {Registration} from '@sailtrack/core/api/registrations';
 import type {CheckpointReply} from '@sailtrack/core/api/restore';
 import type {Result} from '@sailtrack/core/api/results';
@@ -45,6 +46,7 @@ type Replies = [
 
   [`GET /me/sails${string}`, SailUpdates],
   [`GET /users/${Id}/sails${string}`, Page<Sail>],
+  [`GET /sails/${Id}/nearby${string}`, Page<NearbySail>],
   [`GET /sails/${Id}`, SailDetail],
   [`PUT /sails/${Id}`, SailReceipt],
   [`PATCH /sails/${Id}`, Sail],
@@ -71,6 +73,7 @@ type Replies = [
   [`${string} /events/${Id}/registrations${string}`, Registration],
   [`${string} /events/${Id}/results`, {results: Result[]}],
   [`GET /events/${Id}/standings`, Standings],
+  [`GET /events/${Id}/sails`, EventSails],
   [`GET /events/${Id}/replay`, RaceReplay],
   [`${'GET' | 'PATCH'} /events/${Id}`, MyEvent],
 ];

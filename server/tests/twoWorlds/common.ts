@@ -39,6 +39,9 @@ export const createCommon = async ({signUp}: TestServer) => {
   await follow(follower, mate);
   await follow(ana, follower);
   await ok(ana.put(`/users/${blocked.id}/block`));
+  for (const sailor of [ana, stranger, blocked]) {
+    await ok(sailor.patch('/me', {matchPublicSails: true}));
+  }
   // More than a page, so that there are cursors to compare.
   for (let i = 0; i < 21; i++) {
     await publish(ana);
@@ -68,6 +71,8 @@ export const createCommon = async ({signUp}: TestServer) => {
     itemId: item.id,
     /** Of sails and of their posts. Only one world has the secret ones. */
     shared: ids('race', 'away', 'trimmed', 'inside', 'byMate'),
+    /** The sails of those observers who went out too. */
+    alongside: ids('follower', 'stranger', 'blocked', 'rival'),
     secret: ids('private', 'withdrawn', 'deleted', 'onlyYou'),
   };
 };

@@ -33,6 +33,9 @@ const valuesFor = (
   return {
     'users/:id': [ana.id, mate.id],
     'followers/:id': [ana.id],
+    'sails/:id/nearby': [shared.race, ...Object.values(common.alongside)].map(
+      id => `${id}/nearby`,
+    ),
     'sails/:id': [...things, OWN_ID],
     'posts/:id': [...things, OWN_ID],
     'zones/:id': [OWN_ID],

@@ -64,24 +64,28 @@ const AWAY = sail([
   [AWAY_X - 400, 0],
 ]);
 
+const trackOf = (fixes: RaceFix[]) => {
+  const column = (value: (fix: RaceFix) => number | null) => fixes.map(value);
+  return [
+    {
+      t: column(({t}) => t),
+      lat: column(({lat}) => lat),
+      lon: column(({lon}) => lon),
+      sogKn: column(({sogKn}) => sogKn),
+      cogDeg: column(({cogDeg}) => cogDeg),
+      heelDeg: column(({sogKn}) => sogKn),
+    },
+  ];
+};
+
 /** A sail whose instruments, engine, start and analysis also differ in harbour. */
 const sailOf = (world: World, fixes: RaceFix[], more = {}) => {
   const {harbourKn} = world;
-  const column = (value: (fix: RaceFix) => number | null) => fixes.map(value);
   const [first, second] = fixes;
   return {
     title: 'Wednesday',
     visibility: 'public',
-    track: [
-      {
-        t: column(({t}) => t),
-        lat: column(({lat}) => lat),
-        lon: column(({lon}) => lon),
-        sogKn: column(({sogKn}) => sogKn),
-        cogDeg: column(({cogDeg}) => cogDeg),
-        heelDeg: column(({sogKn}) => sogKn),
-      },
-    ],
+    track: trackOf(fixes),
     motoring: [{from: isoTime(first.t), to: isoTime(afterGun(-300))}],
     starts: [{gunAt: isoTime(first.t), line: {pin: first, boat: second}}],
     analysis: {tacks: harbourKn},
@@ -168,6 +172,38 @@ const shareSails = async (
   }
 };
 
+/** Each follows Ana round the course, after lying in her harbour while she leaves it, to see if she is there. */
+const sailAlongside = async (
+  url: string,
+  {observers, alongside, eventId}: Common,
+) => {
+  const lurking = sail(
+    [
+      [HOME_X + 300, -300],
+      [HOME_X + 300, 300],
+    ],
+    {sogKn: 0.5},
+  );
+  const fixes = [
+    ...retimed(lurking, RACE[0].t - 5000 - lurking.at(-1)!.t),
+    ...RACE,
+  ];
+  for (const [who, id] of Object.entries(alongside)) {
+    const sailor = clientOf(
+      url,
+      observers[who as keyof typeof alongside].token,
+    );
+    await ok(
+      sailor.put(`/sails/${id}`, {
+        title: 'Alongside',
+        visibility: 'private',
+        track: trackOf(fixes),
+        eventId: who === 'rival' ? eventId : null,
+      }),
+    );
+  }
+};
+
 /** Lives a race day, on a clock that stands still. It yields wherever others are to look. */
 export async function* raceDay(
   {url, db}: TestServer,
@@ -236,6 +272,7 @@ export async function* raceDay(
   await moveSecondMark(HOME_X + 100, 50, true);
   yield 'with the course corrected to a berth';
 
+  await sailAlongside(url, common);
   await shareSails(ana, mate, common, world);
   if (world.hasSecrets) {
     await keepSecrets(ana, common, world);

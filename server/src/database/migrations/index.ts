@@ -10,6 +10,7 @@ import * as restores from './012-restores';
 import * as postVisibility from './020-post-visibility';
 import * as reportEvidence from './021-report-evidence';
 import * as courseVersions from './022-course-versions';
+import * as nearby from './030-nearby';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '020-post-visibility': postVisibility,
   '021-report-evidence': reportEvidence,
   '022-course-versions': courseVersions,
+  '030-nearby': nearby,
 };

@@ -17,6 +17,7 @@ export interface AccountTables {
     startAssistEnabled: Flag;
     bowOffsetM: number;
     approveFollowers: Flag;
+    matchPublicSails: Generated<Flag>;
     /** `ZoneSettings`, as JSON. */
     zone: string;
     /** Counts changes of the zone, so that what was cut by an earlier one is known to be stale. */

@@ -1,5 +1,7 @@
 import type {Visibility} from '@sailtrack/core/limits';
+import type {Visit} from '@sailtrack/core/nearby';
 import type {Generated} from 'kysely';
+import type {Flag} from '../columns';
 
 export type Audience = 'owner' | 'others';
 
@@ -30,6 +32,8 @@ export interface SailTables {
     editsVersion: number;
     /** Rises with every change to any of the user's sails: other phones catch up by it. */
     revision: number;
+    /** 0 until a sail of version 0.1.0 has its rows in `sailVisits`. */
+    hasVisits: Generated<Flag>;
     changeTimes: Generated<string>;
     createdAt: string;
   };
@@ -50,5 +54,9 @@ export interface SailTables {
     /** The figures and edits that this audience gets, as JSON. */
     summary: string;
   };
+  /** Of the whole track, so that no zone or trim outdates them. They only find candidates for a match. */
+  sailVisits: {sailId: string} & Visit;
+  /** The `Presence` of the part that others may see, as JSON. It decides a match. */
+  sailPresences: {sailId: string; madeFrom: string; presence: string};
   deletedSails: {userId: string; id: string; revision: number};
 }

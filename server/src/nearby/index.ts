@@ -1,0 +1,2 @@
+export {pairsTogether, sailsNear} from './matching';
+export {nearbyRoutes} from './routes';
