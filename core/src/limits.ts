@@ -78,3 +78,5 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export const MAX_REPORT_NOTE_LENGTH = 1000;
 /** For `sailtrack analyse`. */
 export const MAX_TRACK_FILE_BYTES = 200_000_000;
+/** In one comparison. The largest fleets on one start line have about 200. */
+export const MAX_COMPARED_BOATS = 500;

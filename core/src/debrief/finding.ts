@@ -31,7 +31,7 @@ export type FindingFormats = Record<
 
 /** A finding's values as its text wants them, in the reader's own units and clock. */
 export const findingValues = (
-  {values}: Finding,
+  {values}: Omit<Finding, 'id'> & {id: string},
   formats: FindingFormats,
 ): Values =>
   Object.fromEntries(

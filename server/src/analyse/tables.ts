@@ -7,7 +7,7 @@ const {duration, speed, windSpeed} = FORMATS;
 const angle = (deg: number) => `${Math.round(deg)}°`;
 
 /** Rows under a row of headings. A column with nothing in it is left out. */
-const table = (headings: string[], rows: string[][]): string[] => {
+export const table = (headings: string[], rows: string[][]): string[] => {
   const columns = headings
     .map((heading, i) => [heading, ...rows.map(row => row[i])])
     .filter(cells => cells.slice(1).some(Boolean))

@@ -19,6 +19,13 @@ export const commands: Record<string, Command> = {
       'Analyses a GPX, KML, TCX, FIT, VKX, CSV or NMEA track, as the app does.',
     load: () => import('./analyse'),
   },
+  compare: {
+    usage:
+      'FILE FILE… [--against FILE] [--wind DEG | --wind-near DEG] [--json]',
+    summary:
+      'Compares boats of one day: one wind, the races, and who gained where.',
+    load: () => import('./compare'),
+  },
   chart: {
     usage: 'add CELL.000… [--data DIR]',
     summary: 'Adds official S-57 cells, with their depths, buoys and lights.',

@@ -1,0 +1,206 @@
+import type {RaceLegKind} from '../analysis';
+import {HOUR_MS} from '../time';
+import {
+  type Cause,
+  CAUSES,
+  type Loss,
+  lossesTo,
+  type RouteReason,
+  totalLoss,
+} from './losses';
+import type {LineUp} from './sideBySide';
+import {standingOf} from './standing';
+import type {FleetFinding, FleetTextId} from './texts';
+import type {Fleet, FleetRace, Named, Passage, Rival, Starter} from './types';
+
+/** Roundings are timed to a sample of the track, and the boats are a length or two apart. */
+const LEVEL_S = 2;
+/** Within this share of a leg's length from the straight line, a boat took neither side. */
+const MIDDLE_SHARE = 0.05;
+
+const say = (
+  id: FleetTextId,
+  values: FleetFinding['values'] = {},
+  phrases?: FleetFinding['phrases'],
+): FleetFinding => ({id, values, phrases});
+
+/** Who is left out and whose clock was moved, or why there is nothing to compare. */
+export const aboutFleet = (fleet: Fleet): FleetFinding[] => {
+  const {boats, leftOut, wind, races} = fleet;
+  const absent = leftOut
+    .filter(({why}) => boats.length > 0 || why === 'noPositions')
+    .map(({name, why}) => say(why, {name}));
+  if (boats.length === 0) {
+    const apart = leftOut.filter(({why}) => why !== 'noPositions');
+    const wereNear = apart.some(({why}) => why === 'otherTime');
+    return apart.length > 1
+      ? [...absent, say(wereNear ? 'neverTogether' : 'neverNear')]
+      : absent;
+  }
+  const clocks = boats
+    .filter(({clockShiftMs}) => clockShiftMs !== 0)
+    .map(({name, clockShiftMs}) =>
+      say('clockOut', {
+        name,
+        hours: Math.abs(clockShiftMs) / HOUR_MS,
+        ahead: clockShiftMs < 0,
+      }),
+    );
+  if (!wind?.sure) {
+    return [...absent, ...clocks, say(wind ? 'twoWinds' : 'noWind')];
+  }
+  const raced = races.some(({starters}) => starters.length > 1);
+  return [...absent, ...clocks, ...(raced ? [] : [say('noRace')])];
+};
+
+const onLeg = ({legs}: FleetRace, leg: number): FleetFinding => {
+  const count = (kinds: RaceLegKind[]) =>
+    kinds.filter(kind => kind === legs[leg]).length;
+  const number = count(legs) > 1 ? count(legs.slice(0, leg + 1)) : 0;
+  return say(`on.${legs[leg]}`, {number});
+};
+
+const sideTaken = ({rightShare}: Passage, other: Passage) => {
+  const way = Math.sign(rightShare - other.rightShare);
+  if (way * rightShare <= MIDDLE_SHARE) {
+    return 'middle';
+  }
+  return way > 0 ? 'right' : 'left';
+};
+
+/** What one boat lost to another, and what is known of why. */
+interface Account {
+  lossS: Loss;
+  where: FleetFinding;
+  leg?: {kind: RaceLegKind; reason: RouteReason; own: Passage; other: Passage};
+}
+
+const partOf = ({lossS, leg}: Account, cause: Cause): FleetFinding => {
+  const won = lossS[cause] < 0;
+  const values = {seconds: Math.abs(lossS[cause]), won, kind: leg?.kind ?? ''};
+  if (cause !== 'route' || !leg?.reason) {
+    return say(`by.${cause}`, values);
+  }
+  const {kind, reason, own, other} = leg;
+  if (reason !== 'side') {
+    return say(`by.${reason}`, {...values, higher: won === (kind === 'beat')});
+  }
+  const side = sideTaken(own, other);
+  const isRun = kind === 'run' && side !== 'middle';
+  return kind === 'reach'
+    ? say('by.route', values)
+    : say(isRun ? 'by.runSide' : 'by.side', {...values, side});
+};
+
+const sentenceOf = (
+  name: string,
+  account: Account,
+  id: 'gained' | 'gainedOnFleet',
+): FleetFinding => {
+  const {lossS, where} = account;
+  if (Math.abs(lossS.total) <= LEVEL_S) {
+    return say('level', {}, {where: [where]});
+  }
+  const [parts, against] = [1, -1].map(sign =>
+    CAUSES.filter(cause => sign * lossS[cause] * lossS.total > 0)
+      .sort((a, b) => Math.abs(lossS[b]) - Math.abs(lossS[a]))
+      .map(cause => partOf(account, cause)),
+  );
+  return say(
+    against.length > 0 ? `${id}But` : id,
+    {name, seconds: Math.abs(lossS.total), won: lossS.total < 0},
+    {where: [where], parts, against},
+  );
+};
+
+/** One sentence for each leg that both completed, and what the whole race came to. Of two boats, each names the one that gained. */
+export const aboutGains = (race: FleetRace, boat: Starter, rival: Rival) => {
+  const accounts = (one: Rival, other: Rival): Account[] => {
+    const losses = lossesTo(one, other);
+    return [
+      ...losses.map(({lossS, routeReason: reason}, i) => ({
+        lossS,
+        where: onLeg(race, i),
+        leg: {
+          kind: race.legs[i],
+          reason,
+          own: one.passages[i],
+          other: other.passages[i],
+        },
+      })),
+      {lossS: totalLoss(losses), where: say('on.race')},
+    ];
+  };
+  const theirs = accounts(rival, boat);
+  const legs = accounts(boat, rival).map((own, i) => {
+    if (!rival.boat) {
+      return sentenceOf(boat.boat.name, own, 'gainedOnFleet');
+    }
+    return own.lossS.total < 0
+      ? sentenceOf(boat.boat.name, own, 'gained')
+      : sentenceOf(rival.boat.name, theirs[i], 'gained');
+  });
+  const whole = legs.pop()!;
+  const unfinished = [boat, rival].flatMap(({boat: named, passages}) =>
+    named && passages.length === legs.length && legs.length < race.legs.length
+      ? say('unfinished', {name: named.name, mark: legs.length})
+      : [],
+  );
+  return {legs, overall: unfinished.length > 0 ? unfinished : [whole]};
+};
+
+/** A boat's start, her places and the sides that paid. Nothing with fewer than six boats. */
+export const aboutStanding = (
+  race: FleetRace,
+  boat: Starter,
+): FleetFinding[] => {
+  const standing = standingOf(race, boat);
+  if (!standing) {
+    return [];
+  }
+  const {boats, places, startBehindS: seconds, legs} = standing;
+  const atMarks = places.slice(0, race.marks.length);
+  return [
+    say(seconds > LEVEL_S ? 'startBehind' : 'startFront', {
+      seconds,
+      sogKn: standing.startKn,
+      fleetKn: standing.fleetStartKn,
+    }),
+    ...(atMarks.length > 0
+      ? [say('places', {boats, places: atMarks.join(' → ')})]
+      : []),
+    ...(boat.finished ? [say('finishPlace', {place: places.at(-1)!})] : []),
+    ...legs.flatMap(({paid}, leg) =>
+      paid
+        ? say(
+            'sidePaid',
+            {side: paid.side, seconds: paid.gainS, kind: race.legs[leg]},
+            {where: [onLeg(race, leg)]},
+          )
+        : [],
+    ),
+  ];
+};
+
+/** `lineUp` is of `a` against `b`. Downwind it names the boat that sailed lower, which is the aim there. */
+export const aboutLineUp = (
+  a: Named,
+  b: Named,
+  lineUp: LineUp,
+): FleetFinding => {
+  const {pointOfSail, durationS, fasterKn, higherDeg} = lineUp;
+  const way = pointOfSail === 'downwind' ? 'lower' : 'higher';
+  const speed = fasterKn
+    ? say('lineUp.faster', {
+        name: (fasterKn > 0 ? a : b).name,
+        byKn: Math.abs(fasterKn),
+      })
+    : say('lineUp.sameSpeed');
+  const height = higherDeg
+    ? say(`lineUp.${way}`, {
+        name: (higherDeg > 0 === (way === 'higher') ? a : b).name,
+        degrees: Math.abs(higherDeg),
+      })
+    : say('lineUp.sameHeight');
+  return say('lineUp', {pointOfSail, durationS}, {parts: [speed, height]});
+};

@@ -1,0 +1,124 @@
+import {directionDeg, meanDirectionDeg, RAD_PER_DEG, wrap180} from '../geo';
+import {bestOf, sumOf} from '../maths';
+import {SECOND_MS} from '../time';
+import type {Timeline} from '../timeline';
+import {firstIndexFrom} from '../track';
+import {meanWindDeg, type Wind, windThrough} from '../wind';
+
+/** What one boat alone made of the wind: one that is sure, two that fit, or none. */
+export interface Witness {
+  timeline: Timeline;
+  winds: Wind[];
+}
+
+interface Reading {
+  fromDeg: number;
+  weight: number;
+}
+
+const TICK_MS = 30 * SECOND_MS;
+/** Winds this close are one wind, seen from different boats. */
+const SAME_WIND_DEG = 75;
+const POINTS_DEG = Array.from({length: 24}, (_, point) => point * 15);
+/** A boat's course follows the wind only on a beat. Off it, her wind is a guess from her last turns. */
+const BEATING_DEG = 70;
+const OFF_THE_WIND_WEIGHT = 0.1;
+/** A reading this far from the mean counts for half. */
+const STRAY_DEG = 10;
+
+const isLike = (wind: Wind, deg: number) =>
+  Math.abs(wrap180(wind.fromDeg - deg)) <= SAME_WIND_DEG;
+
+const meanOf = (readings: Reading[], weightOf: (item: Reading) => number) =>
+  directionDeg(
+    sumOf(readings, r => weightOf(r) * Math.sin(r.fromDeg * RAD_PER_DEG)),
+    sumOf(readings, r => weightOf(r) * Math.cos(r.fromDeg * RAD_PER_DEG)),
+  );
+
+const agreedDeg = (readings: Reading[]): number => {
+  const roughDeg = meanOf(readings, ({weight}) => weight);
+  return meanOf(
+    readings,
+    ({fromDeg, weight}) =>
+      weight / (1 + (wrap180(fromDeg - roughDeg) / STRAY_DEG) ** 2),
+  );
+};
+
+/** Each boat's reading at each tick for which she was under way. */
+const readingsOf = (witnesses: Witness[], pick: (wind: Wind) => boolean) => {
+  const byTick = new Map<number, Reading[]>();
+  for (const {timeline, winds} of witnesses) {
+    const {t, courseDeg, spells} = timeline;
+    const wind = winds.find(pick);
+    for (const {from, to} of wind ? spells : []) {
+      const firstMs = Math.ceil(t[from] / TICK_MS) * TICK_MS;
+      for (let ms = firstMs; ms <= t[to]; ms += TICK_MS) {
+        const fromDeg = wind!.fromDegAt(ms);
+        const offDeg = wrap180(fromDeg - courseDeg[firstIndexFrom(t, ms)]);
+        const readings = byTick.get(ms) ?? [];
+        readings.push({
+          fromDeg,
+          weight: Math.abs(offDeg) < BEATING_DEG ? 1 : OFF_THE_WIND_WEIGHT,
+        });
+        byTick.set(ms, readings);
+      }
+    }
+  }
+  return byTick;
+};
+
+/** Instruments where a boat that has them was out, and otherwise the boats whose wind was near this. */
+const pooledWind = (witnesses: Witness[], nearDeg: number): Wind | null => {
+  const measured = readingsOf(witnesses, w => w.source === 'instruments');
+  const estimated = readingsOf(witnesses, wind => isLike(wind, nearDeg));
+  const ticks = [...new Map([...estimated, ...measured])]
+    .sort(([a], [b]) => a - b)
+    .map(([t, readings]) => ({
+      t,
+      fromDeg: agreedDeg(readings),
+      beating: 2 * sumOf(readings, ({weight}) => weight) > readings.length,
+    }));
+  const beats = ticks.filter(({beating}) => beating);
+  return ticks.length > 0
+    ? windThrough(
+        ticks,
+        measured.size > 0 ? 'instruments' : 'fleet',
+        meanWindDeg(beats.length > 0 ? beats : ticks),
+      )
+    : null;
+};
+
+/** The fleet's one wind; or two that fit, the likelier first; or none. */
+export const fleetWinds = (witnesses: Witness[]): Wind[] => {
+  const all = witnesses.flatMap(({winds}) => winds);
+  const likelier = witnesses.flatMap(({winds}) => winds[0] ?? []);
+  const measured = all.filter(({source}) => source === 'instruments');
+  const sure = measured.length > 0 ? measured : all.filter(w => w.sure);
+  const votes = (winds: Wind[], deg: number) =>
+    winds.filter(wind => isLike(wind, deg)).length;
+  // Boats that are unsure only break a tie: on one course they all make the same mistake.
+  const favourite = (among: Wind[]) => {
+    const pointDeg = bestOf(
+      POINTS_DEG.filter(deg => votes(among, deg) > 0),
+      deg => votes(sure, deg) + votes(likelier, deg) / (likelier.length + 1),
+    );
+    return pointDeg === null
+      ? null
+      : meanDirectionDeg(
+          among.filter(wind => isLike(wind, pointDeg)).map(w => w.fromDeg),
+        );
+  };
+  const firstDeg = favourite(all);
+  if (firstDeg === null) {
+    return [];
+  }
+  const otherDeg = favourite(all.filter(wind => !isLike(wind, firstDeg)));
+  const isSure =
+    otherDeg === null ||
+    measured.length > 0 ||
+    votes(sure, firstDeg) > votes(sure, otherDeg);
+  return (isSure ? [firstDeg] : [firstDeg, otherDeg]).flatMap(deg => {
+    const wind = pooledWind(witnesses, deg);
+    return wind ? {...wind, sure: isSure} : [];
+  });
+};
