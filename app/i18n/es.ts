@@ -390,6 +390,70 @@ export const es = {
   'feed.requests.several': '{name} y otras personas quieren seguirte.',
   'feed.requests.open': 'Responder',
 
+  'gains.noPositions': '{name} no tiene posiciones y queda fuera.',
+  'gains.otherTime': '{name} no navegó a la vez que los demás y queda fuera.',
+  'gains.otherWater': '{name} navegó en otras aguas y queda fuera.',
+  'gains.neverTogether':
+    'Estos barcos estuvieron en las mismas aguas, pero no a la vez, así que no hay nada que comparar.',
+  'gains.neverNear':
+    'Estos barcos no navegaron en las mismas aguas, así que no hay nada que comparar.',
+  'gains.clockOut':
+    'El reloj de {name} parece ir {hours} h {ahead, select, true {adelantado} other {atrasado}} respecto a los demás, así que se han ajustado sus horas.',
+  'gains.noWind':
+    'Sin una ceñida que revele el viento, estos tracks no muestran regatas ni velocidades que comparar.',
+  'gains.twoWinds':
+    'Dos vientos encajan con estos tracks, así que aún no se compara nada.',
+  'gains.noRace':
+    'No se ha encontrado ninguna regata que estos barcos corrieran juntos.',
+  'gains.gained': '{name} ganó {seconds} s {where}: {parts}.',
+  'gains.gainedBut':
+    '{name} ganó {seconds} s {where}: {parts}, pero perdió {against}.',
+  'gains.gainedOnFleet':
+    '{name} {won, select, true {ganó {seconds} s al} other {perdió {seconds} s con el}} centro de la flota {where}: {parts}.',
+  'gains.gainedOnFleetBut':
+    '{name} {won, select, true {ganó {seconds} s al} other {perdió {seconds} s con el}} centro de la flota {where}: {parts}, pero {won, select, true {perdió} other {ganó}} {against}.',
+  'gains.level': 'No hubo diferencia {where}.',
+  'gains.unfinished':
+    'El track de {name} deja el recorrido tras la baliza {mark}, así que la comparación acaba ahí.',
+  'gains.on.beat':
+    '{number, plural, =0 {en la ceñida} =1 {en la primera ceñida} =2 {en la segunda ceñida} =3 {en la tercera ceñida} other {en la #.ª ceñida}}',
+  'gains.on.reach':
+    '{number, plural, =0 {en el través} =1 {en el primer través} =2 {en el segundo través} =3 {en el tercer través} other {en el #.º través}}',
+  'gains.on.run':
+    '{number, plural, =0 {en la popa} =1 {en la primera popa} =2 {en la segunda popa} =3 {en la tercera popa} other {en la #.ª popa}}',
+  'gains.on.race': 'en toda la regata',
+  'gains.by.speed': '{seconds} s en velocidad',
+  'gains.by.manoeuvres':
+    '{seconds} s en {kind, select, beat {viradas} run {trasluchadas} other {maniobras}}',
+  'gains.by.route':
+    '{seconds} s por recorrer {won, select, true {menos} other {más}} distancia',
+  'gains.by.start': '{seconds} s en la salida',
+  'gains.by.overstanding':
+    '{seconds} s {won, select, true {en la layline} other {por pasarse de la layline}}',
+  'gains.by.angle':
+    '{seconds} s por ir más {higher, select, true {alto} other {bajo}}',
+  'gains.by.side':
+    '{seconds} s por {side, select, left {ir por la izquierda} right {ir por la derecha} other {quedarse más al centro}}',
+  'gains.by.runSide':
+    '{seconds} s por ir por la {side, select, left {izquierda} other {derecha}} (mirando a barlovento)',
+  'gains.lineUp':
+    'En paralelo {pointOfSail, select, upwind {en ceñida} reach {de través} other {en popa}} durante {durationS}: {parts}.',
+  'gains.lineUp.faster': '{name} anduvo {byKn} más',
+  'gains.lineUp.higher': '{name} orzó {degrees}° más',
+  'gains.lineUp.lower': '{name} arribó {degrees}° más',
+  'gains.lineUp.sameSpeed': 'sin diferencia clara de velocidad',
+  'gains.lineUp.sameHeight': 'sin diferencia clara de ángulo',
+  'gains.noLineUp':
+    'Estos dos no navegaron en paralelo en la misma amura el tiempo suficiente para comparar su velocidad.',
+  'gains.places': 'Puesto, de {boats}, en cada baliza: {places}.',
+  'gains.finishPlace':
+    'En la llegada, según el GPS: en torno al puesto {place}.',
+  'gains.startFront':
+    'En primera fila en la señal, a {sogKn} frente a {fleetKn} de la flota.',
+  'gains.startBehind':
+    'Unos {seconds} s por detrás de la primera fila en la señal, a {sogKn} frente a {fleetKn} de la flota.',
+  'gains.sidePaid':
+    'La {side, select, left {izquierda} other {derecha}}{kind, select, run { (mirando a barlovento)} other {}} pagó {where}, por unos {seconds} s.',
   'finding.distance':
     '{distanceNm} de recorrido, con una velocidad máxima de {maxSogKn}.',
   'finding.average': 'Media de {sogKn} a vela.',

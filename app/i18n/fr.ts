@@ -391,6 +391,73 @@ export const fr = {
   'feed.requests.several': '{name} et d’autres demandent à vous suivre.',
   'feed.requests.open': 'Répondre',
 
+  'gains.noPositions':
+    'Aucune position pour {name}, qui reste hors de la comparaison.',
+  'gains.otherTime':
+    '{name} n’a pas navigué en même temps que les autres et reste hors de la comparaison.',
+  'gains.otherWater':
+    '{name} a navigué sur un autre plan d’eau et reste hors de la comparaison.',
+  'gains.neverTogether':
+    'Ces bateaux étaient sur le même plan d’eau, mais pas en même temps\u00a0: il n’y a rien à comparer.',
+  'gains.neverNear':
+    'Ces bateaux n’ont pas navigué sur le même plan d’eau\u00a0: il n’y a rien à comparer.',
+  'gains.clockOut':
+    'L’horloge de {name} semble {ahead, select, true {avancer} other {retarder}} de {hours} h sur les autres\u00a0: ses heures ont été recalées.',
+  'gains.noWind':
+    'Sans bord de près pour révéler le vent, ces traces ne montrent ni courses ni vitesses à comparer.',
+  'gains.twoWinds':
+    'Deux vents conviennent à ces traces\u00a0: rien n’est encore comparé.',
+  'gains.noRace':
+    'Aucune course disputée ensemble par ces bateaux n’a été trouvée.',
+  'gains.gained': '{name} a gagné {seconds} s {where}\u00a0: {parts}.',
+  'gains.gainedBut':
+    '{name} a gagné {seconds} s {where}\u00a0: {parts}, mais a perdu {against}.',
+  'gains.gainedOnFleet':
+    '{name} a {won, select, true {gagné} other {perdu}} {seconds} s sur le milieu de la flotte {where}\u00a0: {parts}.',
+  'gains.gainedOnFleetBut':
+    '{name} a {won, select, true {gagné} other {perdu}} {seconds} s sur le milieu de la flotte {where}\u00a0: {parts}, mais a {won, select, true {perdu} other {gagné}} {against}.',
+  'gains.level': 'Jeu égal {where}.',
+  'gains.unfinished':
+    'La trace de {name} quitte le parcours après la marque {mark}\u00a0: la comparaison s’arrête là.',
+  'gains.on.beat':
+    '{number, plural, =0 {au près} =1 {au premier près} =2 {au deuxième près} =3 {au troisième près} other {au #e près}}',
+  'gains.on.reach':
+    '{number, plural, =0 {au travers} =1 {au premier travers} =2 {au deuxième travers} =3 {au troisième travers} other {au #e travers}}',
+  'gains.on.run':
+    '{number, plural, =0 {au portant} =1 {au premier portant} =2 {au deuxième portant} =3 {au troisième portant} other {au #e portant}}',
+  'gains.on.race': 'sur toute la course',
+  'gains.by.speed': '{seconds} s en vitesse',
+  'gains.by.manoeuvres':
+    '{seconds} s dans les {kind, select, beat {virements} run {empannages} other {manœuvres}}',
+  'gains.by.route':
+    '{seconds} s en faisant {won, select, true {moins} other {plus}} de route',
+  'gains.by.start': '{seconds} s au départ',
+  'gains.by.overstanding':
+    '{seconds} s {won, select, true {sur la layline} other {en hors-cadre}}',
+  'gains.by.angle':
+    '{seconds} s en naviguant plus {higher, select, true {haut} other {bas}}',
+  'gains.by.side':
+    '{seconds} s en {side, select, left {allant à gauche} right {allant à droite} other {restant plus au centre}}',
+  'gains.by.runSide':
+    '{seconds} s en allant à {side, select, left {gauche} other {droite}} (face au vent)',
+  'gains.lineUp':
+    'Bord à bord {pointOfSail, select, upwind {au près} reach {au travers} other {au portant}} pendant {durationS}\u00a0: {parts}.',
+  'gains.lineUp.faster': '{name} allait plus vite de {byKn}',
+  'gains.lineUp.higher': '{name} naviguait {degrees}° plus haut',
+  'gains.lineUp.lower': '{name} naviguait {degrees}° plus bas',
+  'gains.lineUp.sameSpeed': 'pas d’écart net de vitesse',
+  'gains.lineUp.sameHeight': 'pas d’écart net de cap',
+  'gains.noLineUp':
+    'Ces deux-là n’ont pas navigué bord à bord sous la même amure assez longtemps pour comparer leur vitesse.',
+  'gains.places': 'Place sur {boats} à chaque marque\u00a0: {places}.',
+  'gains.finishPlace':
+    'À l’arrivée, d’après le GPS\u00a0: vers la place {place}.',
+  'gains.startFront':
+    'En première ligne au top, à {sogKn} contre {fleetKn} pour la flotte.',
+  'gains.startBehind':
+    'Environ {seconds} s derrière la première ligne au top, à {sogKn} contre {fleetKn} pour la flotte.',
+  'gains.sidePaid':
+    'La {side, select, left {gauche} other {droite}}{kind, select, run { (face au vent)} other {}} a payé {where}, d’environ {seconds} s.',
   'finding.distance': '{distanceNm} au loch, avec une pointe à {maxSogKn}.',
   'finding.average': '{sogKn} de moyenne sous voiles.',
   'finding.tooShort': 'Cette trace est trop courte pour être analysée.',

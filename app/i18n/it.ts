@@ -383,6 +383,69 @@ export const it = {
   'feed.requests.several': '{name} e altri chiedono di seguirti.',
   'feed.requests.open': 'Rispondi',
 
+  'gains.noPositions': '{name} non ha posizioni e resta fuori.',
+  'gains.otherTime': '{name} non ha navigato insieme agli altri e resta fuori.',
+  'gains.otherWater': '{name} ha navigato in altre acque e resta fuori.',
+  'gains.neverTogether':
+    'Queste barche erano nelle stesse acque, ma non nello stesso momento, quindi non c’è nulla da confrontare.',
+  'gains.neverNear':
+    'Queste barche non hanno navigato nelle stesse acque, quindi non c’è nulla da confrontare.',
+  'gains.clockOut':
+    'L’orologio di {name} sembra {ahead, select, true {avanti} other {indietro}} di {hours} h rispetto agli altri, quindi i suoi orari sono stati allineati.',
+  'gains.noWind':
+    'Senza una bolina che riveli il vento, queste tracce non mostrano regate né velocità da confrontare.',
+  'gains.twoWinds':
+    'Due venti sono compatibili con queste tracce, quindi per ora non si confronta nulla.',
+  'gains.noRace':
+    'Non è stata trovata nessuna regata corsa insieme da queste barche.',
+  'gains.gained': '{name} ha guadagnato {seconds} s {where}: {parts}.',
+  'gains.gainedBut':
+    '{name} ha guadagnato {seconds} s {where}: {parts}, ma ha perso {against}.',
+  'gains.gainedOnFleet':
+    '{name} ha {won, select, true {guadagnato {seconds} s sul} other {perso {seconds} s dal}} centro della flotta {where}: {parts}.',
+  'gains.gainedOnFleetBut':
+    '{name} ha {won, select, true {guadagnato {seconds} s sul} other {perso {seconds} s dal}} centro della flotta {where}: {parts}, ma ha {won, select, true {perso} other {guadagnato}} {against}.',
+  'gains.level': 'Nessuna differenza {where}.',
+  'gains.unfinished':
+    'La traccia di {name} lascia il percorso dopo la boa {mark}, quindi il confronto finisce lì.',
+  'gains.on.beat':
+    '{number, plural, =0 {nella bolina} =1 {nella prima bolina} =2 {nella seconda bolina} =3 {nella terza bolina} other {nella #ª bolina}}',
+  'gains.on.reach':
+    '{number, plural, =0 {nel traverso} =1 {nel primo traverso} =2 {nel secondo traverso} =3 {nel terzo traverso} other {nel #º traverso}}',
+  'gains.on.run':
+    '{number, plural, =0 {nella poppa} =1 {nella prima poppa} =2 {nella seconda poppa} =3 {nella terza poppa} other {nella #ª poppa}}',
+  'gains.on.race': 'in tutta la regata',
+  'gains.by.speed': '{seconds} s in velocità',
+  'gains.by.manoeuvres':
+    '{seconds} s nelle {kind, select, beat {virate} run {strambate} other {manovre}}',
+  'gains.by.route':
+    '{seconds} s facendo {won, select, true {meno} other {più}} strada',
+  'gains.by.start': '{seconds} s in partenza',
+  'gains.by.overstanding':
+    '{seconds} s {won, select, true {sulla layline} other {andando oltre la layline}}',
+  'gains.by.angle':
+    '{seconds} s {higher, select, true {orzando} other {poggiando}} di più',
+  'gains.by.side':
+    '{seconds} s {side, select, left {andando a sinistra} right {andando a destra} other {restando più al centro}}',
+  'gains.by.runSide':
+    '{seconds} s andando a {side, select, left {sinistra} other {destra}} (guardando sopravvento)',
+  'gains.lineUp':
+    'Fianco a fianco {pointOfSail, select, upwind {di bolina} reach {al traverso} other {in poppa}} per {durationS}: {parts}.',
+  'gains.lineUp.faster': '{name} era più veloce di {byKn}',
+  'gains.lineUp.higher': '{name} orzava {degrees}° in più',
+  'gains.lineUp.lower': '{name} poggiava {degrees}° in più',
+  'gains.lineUp.sameSpeed': 'nessuna chiara differenza di velocità',
+  'gains.lineUp.sameHeight': 'nessuna chiara differenza di angolo',
+  'gains.noLineUp':
+    'Queste due barche non hanno navigato fianco a fianco sulle stesse mure abbastanza a lungo per confrontarne la velocità.',
+  'gains.places': 'Posizione su {boats} a ogni boa: {places}.',
+  'gains.finishPlace': 'All’arrivo, secondo il GPS: circa {place}º posto.',
+  'gains.startFront':
+    'In prima fila al via, a {sogKn} contro {fleetKn} della flotta.',
+  'gains.startBehind':
+    'Circa {seconds} s dietro la prima fila al via, a {sogKn} contro {fleetKn} della flotta.',
+  'gains.sidePaid':
+    'La {side, select, left {sinistra} other {destra}}{kind, select, run { (guardando sopravvento)} other {}} ha pagato {where}, di circa {seconds} s.',
   'finding.distance':
     '{distanceNm} di navigazione, con una velocità massima di {maxSogKn}.',
   'finding.average': 'Media di {sogKn} a vela.',

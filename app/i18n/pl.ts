@@ -382,6 +382,69 @@ export const pl = {
   'feed.requests.several': '{name} i inni chcą Cię obserwować.',
   'feed.requests.open': 'Odpowiedz',
 
+  'gains.noPositions': '{name}: brak pozycji, poza porównaniem.',
+  'gains.otherTime':
+    '{name}: rejs w innym czasie niż pozostałe, poza porównaniem.',
+  'gains.otherWater': '{name}: rejs na innym akwenie, poza porównaniem.',
+  'gains.neverTogether':
+    'Te łodzie były na tym samym akwenie, ale nie w tym samym czasie, więc nie ma czego porównać.',
+  'gains.neverNear':
+    'Te łodzie nie żeglowały na tym samym akwenie, więc nie ma czego porównać.',
+  'gains.clockOut':
+    '{name}: zegar zdaje się {ahead, select, true {spieszyć} other {spóźniać}} o {hours} h względem pozostałych, więc czasy zostały wyrównane.',
+  'gains.noWind':
+    'Bez halsówki nie da się ustalić wiatru, więc te ślady nie pokazują wyścigów ani prędkości do porównania.',
+  'gains.twoWinds':
+    'Do tych śladów pasują dwa wiatry, więc na razie nic nie jest porównywane.',
+  'gains.noRace': 'Nie znaleziono wyścigu, w którym te łodzie płynęły razem.',
+  'gains.gained': '{name} zyskuje {seconds} s {where}: {parts}.',
+  'gains.gainedBut':
+    '{name} zyskuje {seconds} s {where}: {parts}, ale traci {against}.',
+  'gains.gainedOnFleet':
+    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka floty {where}: {parts}.',
+  'gains.gainedOnFleetBut':
+    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka floty {where}: {parts}, ale {won, select, true {traci} other {zyskuje}} {against}.',
+  'gains.level': 'Bez różnicy {where}.',
+  'gains.unfinished':
+    '{name}: ślad schodzi z trasy po znaku {mark}, więc porównanie kończy się w tym miejscu.',
+  'gains.on.beat':
+    '{number, plural, =0 {na halsówce} =1 {na pierwszej halsówce} =2 {na drugiej halsówce} =3 {na trzeciej halsówce} other {na #. halsówce}}',
+  'gains.on.reach':
+    '{number, plural, =0 {na półwietrze} =1 {na pierwszym półwietrze} =2 {na drugim półwietrze} =3 {na trzecim półwietrze} other {na #. półwietrze}}',
+  'gains.on.run':
+    '{number, plural, =0 {na kursie z wiatrem} =1 {na pierwszym kursie z wiatrem} =2 {na drugim kursie z wiatrem} =3 {na trzecim kursie z wiatrem} other {na #. kursie z wiatrem}}',
+  'gains.on.race': 'w całym wyścigu',
+  'gains.by.speed': '{seconds} s na prędkości',
+  'gains.by.manoeuvres':
+    '{seconds} s na {kind, select, beat {zwrotach przez sztag} run {zwrotach przez rufę} other {manewrach}}',
+  'gains.by.route':
+    '{seconds} s na {won, select, true {krótszej} other {dłuższej}} drodze',
+  'gains.by.start': '{seconds} s na starcie',
+  'gains.by.overstanding':
+    '{seconds} s {won, select, true {na layline} other {na przeżeglowaniu layline}}',
+  'gains.by.angle':
+    '{seconds} s na {higher, select, true {ostrzejszym} other {pełniejszym}} kursie',
+  'gains.by.side':
+    '{seconds} s na {side, select, left {wyborze lewej strony} right {wyborze prawej strony} other {trzymaniu się bliżej środka}}',
+  'gains.by.runSide':
+    '{seconds} s na wyborze {side, select, left {lewej} other {prawej}} strony (patrząc pod wiatr)',
+  'gains.lineUp':
+    'Burta w burtę {pointOfSail, select, upwind {na wiatr} reach {półwiatrem} other {z wiatrem}} przez {durationS}: {parts}.',
+  'gains.lineUp.faster': '{name} płynie szybciej o {byKn}',
+  'gains.lineUp.higher': '{name} płynie ostrzej o {degrees}°',
+  'gains.lineUp.lower': '{name} płynie pełniej o {degrees}°',
+  'gains.lineUp.sameSpeed': 'bez wyraźnej różnicy prędkości',
+  'gains.lineUp.sameHeight': 'bez wyraźnej różnicy kursu',
+  'gains.noLineUp':
+    'Te dwie łodzie nie płynęły burta w burtę na jednym halsie dość długo, by porównać ich prędkość.',
+  'gains.places': 'Miejsce (na {boats}) przy każdym znaku: {places}.',
+  'gains.finishPlace': 'Na mecie, według GPS: około {place}. miejsca.',
+  'gains.startFront':
+    'W pierwszym rzędzie w chwili sygnału, z prędkością {sogKn} wobec {fleetKn} floty.',
+  'gains.startBehind':
+    'Około {seconds} s za pierwszym rzędem w chwili sygnału, z prędkością {sogKn} wobec {fleetKn} floty.',
+  'gains.sidePaid':
+    '{side, select, left {Lewa} other {Prawa}} strona{kind, select, run { (patrząc pod wiatr)} other {}} była lepsza {where} o około {seconds} s.',
   'finding.distance':
     'Przepłynięto {distanceNm}, z prędkością maksymalną {maxSogKn}.',
   'finding.average': 'Średnio {sogKn} pod żaglami.',

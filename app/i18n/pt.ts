@@ -387,6 +387,70 @@ export const pt = {
   'feed.requests.several': '{name} e outros pedem para seguir o seu perfil.',
   'feed.requests.open': 'Responder',
 
+  'gains.noPositions': '{name} não tem posições e fica de fora.',
+  'gains.otherTime':
+    '{name} não navegou ao mesmo tempo que os outros e fica de fora.',
+  'gains.otherWater': '{name} navegou noutras águas e fica de fora.',
+  'gains.neverTogether':
+    'Estes barcos estiveram nas mesmas águas, mas não ao mesmo tempo, pelo que não há nada a comparar.',
+  'gains.neverNear':
+    'Estes barcos não navegaram nas mesmas águas, pelo que não há nada a comparar.',
+  'gains.clockOut':
+    'O relógio de {name} parece estar {hours} h {ahead, select, true {adiantado} other {atrasado}} face aos outros, pelo que as suas horas foram acertadas.',
+  'gains.noWind':
+    'Sem uma bolina que revele o vento, estes trajetos não mostram regatas nem velocidades a comparar.',
+  'gains.twoWinds':
+    'Há dois ventos possíveis para estes trajetos, pelo que ainda nada é comparado.',
+  'gains.noRace':
+    'Não foi encontrada nenhuma regata que estes barcos tenham feito juntos.',
+  'gains.gained': '{name} ganhou {seconds} s {where}: {parts}.',
+  'gains.gainedBut':
+    '{name} ganhou {seconds} s {where}: {parts}, mas perdeu {against}.',
+  'gains.gainedOnFleet':
+    '{name} {won, select, true {ganhou {seconds} s ao} other {perdeu {seconds} s para o}} meio da frota {where}: {parts}.',
+  'gains.gainedOnFleetBut':
+    '{name} {won, select, true {ganhou {seconds} s ao} other {perdeu {seconds} s para o}} meio da frota {where}: {parts}, mas {won, select, true {perdeu} other {ganhou}} {against}.',
+  'gains.level': 'Não houve diferença {where}.',
+  'gains.unfinished':
+    'O trajeto de {name} deixa o percurso após a baliza {mark}, pelo que a comparação acaba aí.',
+  'gains.on.beat':
+    '{number, plural, =0 {na bolina} =1 {na primeira bolina} =2 {na segunda bolina} =3 {na terceira bolina} other {na #.ª bolina}}',
+  'gains.on.reach':
+    '{number, plural, =0 {no largo} =1 {no primeiro largo} =2 {no segundo largo} =3 {no terceiro largo} other {no #.º largo}}',
+  'gains.on.run':
+    '{number, plural, =0 {na popa} =1 {na primeira popa} =2 {na segunda popa} =3 {na terceira popa} other {na #.ª popa}}',
+  'gains.on.race': 'no total da regata',
+  'gains.by.speed': '{seconds} s em velocidade',
+  'gains.by.manoeuvres':
+    '{seconds} s em {kind, select, beat {viragens} run {cambadelas} other {manobras}}',
+  'gains.by.route':
+    '{seconds} s por fazer {won, select, true {menos} other {mais}} distância',
+  'gains.by.start': '{seconds} s na largada',
+  'gains.by.overstanding':
+    '{seconds} s {won, select, true {na layline} other {por passar a layline}}',
+  'gains.by.angle':
+    '{seconds} s por {higher, select, true {orçar} other {arribar}} mais',
+  'gains.by.side':
+    '{seconds} s por {side, select, left {ir pela esquerda} right {ir pela direita} other {ficar mais ao centro}}',
+  'gains.by.runSide':
+    '{seconds} s por ir pela {side, select, left {esquerda} other {direita}} (olhando para barlavento)',
+  'gains.lineUp':
+    'Lado a lado {pointOfSail, select, upwind {à bolina} reach {ao largo} other {à popa}} durante {durationS}: {parts}.',
+  'gains.lineUp.faster': '{name} andou mais {byKn}',
+  'gains.lineUp.higher': '{name} orçou mais {degrees}°',
+  'gains.lineUp.lower': '{name} arribou mais {degrees}°',
+  'gains.lineUp.sameSpeed': 'sem diferença clara de velocidade',
+  'gains.lineUp.sameHeight': 'sem diferença clara de ângulo',
+  'gains.noLineUp':
+    'Estes dois não navegaram lado a lado na mesma amura tempo suficiente para comparar a velocidade.',
+  'gains.places': 'Lugar, entre {boats}, em cada baliza: {places}.',
+  'gains.finishPlace': 'À chegada, pelo GPS: cerca do {place}.º lugar.',
+  'gains.startFront':
+    'Na primeira fila ao sinal, a {sogKn} contra {fleetKn} da frota.',
+  'gains.startBehind':
+    'Cerca de {seconds} s atrás da primeira fila ao sinal, a {sogKn} contra {fleetKn} da frota.',
+  'gains.sidePaid':
+    'A {side, select, left {esquerda} other {direita}}{kind, select, run { (olhando para barlavento)} other {}} compensou {where}, em cerca de {seconds} s.',
   'finding.distance':
     'Percurso de {distanceNm}, com uma velocidade máxima de {maxSogKn}.',
   'finding.average': 'Média de {sogKn} à vela.',

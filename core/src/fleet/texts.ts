@@ -28,7 +28,7 @@ export const FLEET_TEXTS = {
     '{name} {won, select, true {gained {seconds} s on} other {lost {seconds} s to}} the middle of the fleet {where}: {parts}, but {won, select, true {lost} other {gained}} {against}.',
   level: 'There was nothing in it {where}.',
   unfinished:
-    '{name} left the course after mark {mark}, so the comparison ends there.',
+    'The track of {name} leaves the course after mark {mark}, so the comparison ends there.',
 
   'on.beat':
     '{number, plural, =0 {on the beat} =1 {on the first beat} =2 {on the second beat} =3 {on the third beat} other {on beat #}}',
