@@ -493,6 +493,79 @@ export const es = {
     'En la línea con la señal, hasta donde precisa el GPS, a {sogKn}.',
   'finding.startOver': 'Unos {distanceM} fuera de línea en la señal.',
   'finding.startBehind': 'A {distanceM} de la línea en la señal.',
+  'finding.race.late':
+    'Salida con {seconds} s de retraso: a {distanceM} de la línea en la señal.',
+  'finding.race.wentBack':
+    '{distanceM} fuera de línea en la señal. Volver costó unos {seconds} s.',
+  'finding.race.slowStart':
+    'Salida lenta: {sogKn} en la señal, frente a {fullKn} ya con arrancada. Unos {seconds} s.',
+  'finding.race.behindFleet':
+    'Unos {seconds} s por detrás de la primera fila en la salida.',
+  'finding.race.wrongEnd':
+    'La línea favorecía al {end, select, pin {pin} other {comité}}. Salir lejos de él costó {gaveAwayM}, unos {seconds} s.',
+  'finding.race.overstood':
+    'Layline sobrepasada en {distanceM} en la ceñida {nth}: unos {seconds} s.',
+  'finding.race.wrongSide':
+    'El viento roló unos {degrees}° a la {side, select, left {derecha} other {izquierda}} en la ceñida {nth}, con el barco a la {side, select, left {izquierda} other {derecha}}: unos {seconds} s perdidos frente a un barco por el centro.',
+  'finding.race.otherSidePaid':
+    'La {side, select, left {izquierda} other {derecha}} pagó {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}. No ir por allí costó unos {seconds} s.',
+  'finding.race.slowTacks':
+    'Viradas lentas: {count} perdieron {each} s de media, cuando una buena pierde {good} s. Unos {seconds} s de más.',
+  'finding.race.slowGybes':
+    'Trasluchadas lentas: {count} perdieron {each} s de media, cuando una buena pierde {good} s. Unos {seconds} s de más.',
+  'finding.race.badTack':
+    'Una virada lenta, a las {turnAt}, costó unos {seconds} s más de lo habitual.',
+  'finding.race.badGybe':
+    'Una trasluchada lenta, a las {turnAt}, costó unos {seconds} s más de lo habitual.',
+  'finding.race.slowRounding':
+    'Una toma lenta de la baliza {mark}, cayendo a {minKn}, costó unos {seconds} s.',
+  'finding.race.penalty':
+    '{turns, plural, =1 {Un giro de penalización} other {# giros de penalización}} {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}: unos {seconds} s.',
+  'finding.race.capsize':
+    'Lo que parece un vuelco {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth} costó unos {seconds} s.',
+  'finding.race.stop':
+    'Un parón {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}, de {usualKn} a {minKn}, costó unos {seconds} s.',
+  'finding.race.noCosts': 'Este track no muestra ningún error caro.',
+  'finding.race.rightSide':
+    'El viento roló unos {degrees}° a la {side, select, left {izquierda} other {derecha}} en la ceñida {nth}, con el barco en ese lado: unos {seconds} s ganados a un barco por el centro.',
+  'finding.race.sidePaid':
+    'Por la {side, select, left {izquierda} other {derecha}} {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}, el lado que pagó unos {seconds} s.',
+  'finding.race.goodStart':
+    'Buena salida: en la línea a {seconds} s o menos de la señal, a {sogKn}.',
+  'finding.race.frontRow': 'Buena salida, en primera fila.',
+  'finding.race.goodTacks':
+    'Buenas viradas, perdiendo {cheap, select, true {menos de} other {alrededor de}} {seconds} s en cada una.',
+  'finding.race.goodGybes':
+    'Buenas trasluchadas, perdiendo {cheap, select, true {menos de} other {alrededor de}} {seconds} s en cada una.',
+  'finding.race.goodRoundings':
+    'Tomas de baliza limpias: el barco mantuvo la velocidad en todas.',
+  'finding.race.goodLaylines': 'Buenas laylines: ninguna se sobrepasó.',
+  'finding.race.fastestLeg':
+    'El tramo más rápido: {leg, select, beat {ceñida} run {popa} other {través}} {nth}, a una media de {sogKn}.',
+  'finding.race.places':
+    'De {boats} barcos con track, {first}.º en la primera baliza y {last}.º en la llegada.',
+  'finding.practise.start':
+    'Tiempo y distancia: elegir una boya y llegar a ella a toda velocidad al acabar una cuenta atrás.',
+  'finding.practise.lineBias':
+    'Leer la línea: aproarse sobre ella y ver a qué extremo apunta más la proa.',
+  'finding.practise.layline':
+    'Laylines: tomarlas tarde, cerca de la baliza, donde es fácil calcularlas.',
+  'finding.practise.side':
+    'Elegir lado: seguir el viento antes de la salida y, ante la duda, quedarse cerca del centro.',
+  'finding.practise.tacks':
+    'Viradas: diez seguidas, recuperando toda la velocidad antes de la siguiente.',
+  'finding.practise.gybes':
+    'Trasluchadas: diez seguidas, con las velas siempre portando.',
+  'finding.practise.rounding':
+    'Tomas de baliza: prepararlas pronto, entrar abierto y salir cerrado.',
+  'finding.practise.penalty':
+    'Evitar infracciones: anticipar cruces y balizas, y ensayar giros rápidos.',
+  'finding.practise.capsize':
+    'Mantener el barco plano en rachas y maniobras, y adrizarlo rápido.',
+  'finding.practise.stop':
+    'Volver a arrancar: arribar, amollar y ganar velocidad antes de orzar.',
+  'finding.practise.speed':
+    'Velocidad junto a otro barco, que un solo track no permite juzgar.',
   'finding.wind.entered': 'Viento del {fromDeg}, según lo introducido.',
   'finding.wind.instruments':
     'Viento del {fromDeg} de media, según los instrumentos.',

@@ -495,6 +495,79 @@ export const fr = {
     'Sur la ligne au top, à la précision du GPS près, à {sogKn}.',
   'finding.startOver': 'Environ {distanceM} au-dessus de la ligne au top.',
   'finding.startBehind': 'À {distanceM} de la ligne au top.',
+  'finding.race.late':
+    '{seconds} s de retard au départ, à {distanceM} de la ligne au top.',
+  'finding.race.wentBack':
+    '{distanceM} au-dessus de la ligne au top. Réparer a coûté environ {seconds} s.',
+  'finding.race.slowStart':
+    'Départ sans vitesse : {sogKn} au top, contre {fullKn} une fois lancé. Environ {seconds} s.',
+  'finding.race.behindFleet':
+    'Environ {seconds} s derrière la première ligne au départ.',
+  'finding.race.wrongEnd':
+    'La ligne était favorable au {end, select, pin {viseur} other {comité}}. En partir loin a coûté {gaveAwayM}, environ {seconds} s.',
+  'finding.race.overstood':
+    'Hors cadre de {distanceM} au près {nth} : environ {seconds} s.',
+  'finding.race.wrongSide':
+    'Le vent a tourné d’environ {degrees}° à {side, select, left {droite} other {gauche}} au près {nth}, alors que le bateau était à {side, select, left {gauche} other {droite}} : environ {seconds} s perdues sur un bateau au centre.',
+  'finding.race.otherSidePaid':
+    'La {side, select, left {gauche} other {droite}} a payé {leg, select, beat {au près} run {au portant} other {au travers}} {nth}. Ne pas y aller a coûté environ {seconds} s.',
+  'finding.race.slowTacks':
+    'Virements lents : {count} ont perdu {each} s en moyenne, contre {good} s pour un bon. Environ {seconds} s de trop.',
+  'finding.race.slowGybes':
+    'Empannages lents : {count} ont perdu {each} s en moyenne, contre {good} s pour un bon. Environ {seconds} s de trop.',
+  'finding.race.badTack':
+    'Un virement raté, à {turnAt}, a coûté environ {seconds} s de plus que d’habitude.',
+  'finding.race.badGybe':
+    'Un empannage raté, à {turnAt}, a coûté environ {seconds} s de plus que d’habitude.',
+  'finding.race.slowRounding':
+    'Un passage lent de la marque {mark}, en tombant à {minKn}, a coûté environ {seconds} s.',
+  'finding.race.penalty':
+    '{turns, plural, =1 {Un tour de pénalité} other {# tours de pénalité}} {leg, select, beat {au près} run {au portant} other {au travers}} {nth} : environ {seconds} s.',
+  'finding.race.capsize':
+    'Ce qui ressemble à un dessalage {leg, select, beat {au près} run {au portant} other {au travers}} {nth} a coûté environ {seconds} s.',
+  'finding.race.stop':
+    'Un arrêt {leg, select, beat {au près} run {au portant} other {au travers}} {nth}, de {usualKn} à {minKn}, a coûté environ {seconds} s.',
+  'finding.race.noCosts': 'Cette trace ne montre aucune erreur coûteuse.',
+  'finding.race.rightSide':
+    'Le vent a tourné d’environ {degrees}° à {side, select, left {gauche} other {droite}} au près {nth}, et le bateau était de ce côté : environ {seconds} s gagnées sur un bateau au centre.',
+  'finding.race.sidePaid':
+    'À {side, select, left {gauche} other {droite}} {leg, select, beat {au près} run {au portant} other {au travers}} {nth}, le côté qui a payé d’environ {seconds} s.',
+  'finding.race.goodStart':
+    'Bon départ : sur la ligne à {seconds} s du top au plus, à {sogKn}.',
+  'finding.race.frontRow': 'Bon départ, en première ligne.',
+  'finding.race.goodTacks':
+    'Bons virements, à {cheap, select, true {moins de} other {environ}} {seconds} s de perte chacun.',
+  'finding.race.goodGybes':
+    'Bons empannages, à {cheap, select, true {moins de} other {environ}} {seconds} s de perte chacun.',
+  'finding.race.goodRoundings':
+    'Passages de marque propres : le bateau a gardé sa vitesse à chacun.',
+  'finding.race.goodLaylines': 'Bonnes laylines : aucun hors-cadre.',
+  'finding.race.fastestLeg':
+    'Le bord le plus rapide : {leg, select, beat {près} run {portant} other {travers}} {nth}, à {sogKn} de moyenne.',
+  'finding.race.places':
+    'Sur {boats} bateaux suivis, en position {first} à la première marque et {last} à l’arrivée.',
+  'finding.practise.start':
+    'Le timing : choisir une bouée et l’atteindre à pleine vitesse à la fin d’un compte à rebours.',
+  'finding.practise.lineBias':
+    'Lire la ligne : s’y mettre bout au vent et voir vers quelle extrémité pointe l’étrave.',
+  'finding.practise.layline':
+    'Les laylines : les rejoindre tard, près de la marque, là où elles se jugent bien.',
+  'finding.practise.side':
+    'Le choix du côté : relever le vent avant le départ et, dans le doute, rester près du centre.',
+  'finding.practise.tacks':
+    'Les virements : dix de suite, en relançant à fond avant le suivant.',
+  'finding.practise.gybes':
+    'Les empannages : dix de suite, en gardant les voiles pleines.',
+  'finding.practise.rounding':
+    'Les passages de marque : anticiper, entrer large et sortir serré.',
+  'finding.practise.penalty':
+    'Éviter les fautes : anticiper croisements et marques, et répéter des tours rapides.',
+  'finding.practise.capsize':
+    'Garder le bateau à plat dans les risées et les manœuvres, et le redresser vite.',
+  'finding.practise.stop':
+    'La relance : abattre, choquer et reprendre de la vitesse avant de faire du cap.',
+  'finding.practise.speed':
+    'La vitesse à côté d’un autre bateau, qu’une seule trace ne permet pas de juger.',
   'finding.wind.entered': 'Vent du {fromDeg}, tel que saisi.',
   'finding.wind.instruments':
     'Vent du {fromDeg} en moyenne, d’après les instruments.',

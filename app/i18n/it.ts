@@ -485,6 +485,79 @@ export const it = {
     'Sulla linea al via, per quanto può dire il GPS, a {sogKn}.',
   'finding.startOver': 'Circa {distanceM} oltre la linea al via.',
   'finding.startBehind': 'A {distanceM} dalla linea al via.',
+  'finding.race.late':
+    'Partenza con {seconds} s di ritardo: al via mancavano {distanceM} alla linea.',
+  'finding.race.wentBack':
+    '{distanceM} oltre la linea al via. Rientrare è costato circa {seconds} s.',
+  'finding.race.slowStart':
+    'Partenza lenta: {sogKn} al via, contro {fullKn} a barca lanciata. Circa {seconds} s.',
+  'finding.race.behindFleet':
+    'Circa {seconds} s dietro la prima fila in partenza.',
+  'finding.race.wrongEnd':
+    'La linea era favorita in {end, select, pin {pin} other {comitato}}. Partire lontano è costato {gaveAwayM}, circa {seconds} s.',
+  'finding.race.overstood':
+    'Layline superata di {distanceM} nella bolina {nth}: circa {seconds} s.',
+  'finding.race.wrongSide':
+    'Il vento è girato di circa {degrees}° a {side, select, left {destra} other {sinistra}} nella bolina {nth}, con la barca a {side, select, left {sinistra} other {destra}}: circa {seconds} s persi su una barca al centro.',
+  'finding.race.otherSidePaid':
+    'La {side, select, left {sinistra} other {destra}} ha pagato {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}. Non andarci è costato circa {seconds} s.',
+  'finding.race.slowTacks':
+    'Virate lente: {count} hanno perso in media {each} s, contro i {good} s di una buona. Circa {seconds} s di troppo.',
+  'finding.race.slowGybes':
+    'Strambate lente: {count} hanno perso in media {each} s, contro i {good} s di una buona. Circa {seconds} s di troppo.',
+  'finding.race.badTack':
+    'Una virata lenta, alle {turnAt}, è costata circa {seconds} s più del solito.',
+  'finding.race.badGybe':
+    'Una strambata lenta, alle {turnAt}, è costata circa {seconds} s più del solito.',
+  'finding.race.slowRounding':
+    'Un giro lento della boa {mark}, scendendo a {minKn}, è costato circa {seconds} s.',
+  'finding.race.penalty':
+    '{turns, plural, =1 {Un giro di penalità} other {# giri di penalità}} {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}: circa {seconds} s.',
+  'finding.race.capsize':
+    'Quella che sembra una scuffia {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth} è costata circa {seconds} s.',
+  'finding.race.stop':
+    'Una fermata {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}, da {usualKn} a {minKn}, è costata circa {seconds} s.',
+  'finding.race.noCosts': 'Questa traccia non mostra errori costosi.',
+  'finding.race.rightSide':
+    'Il vento è girato di circa {degrees}° a {side, select, left {sinistra} other {destra}} nella bolina {nth}, con la barca da quel lato: circa {seconds} s guadagnati su una barca al centro.',
+  'finding.race.sidePaid':
+    'A {side, select, left {sinistra} other {destra}} {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}, il lato che ha pagato circa {seconds} s.',
+  'finding.race.goodStart':
+    'Buona partenza: sulla linea entro {seconds} s dal via, a {sogKn}.',
+  'finding.race.frontRow': 'Buona partenza, in prima fila.',
+  'finding.race.goodTacks':
+    'Buone virate, perdendo {cheap, select, true {meno di} other {circa}} {seconds} s ciascuna.',
+  'finding.race.goodGybes':
+    'Buone strambate, perdendo {cheap, select, true {meno di} other {circa}} {seconds} s ciascuna.',
+  'finding.race.goodRoundings':
+    'Giri di boa puliti: la barca ha sempre mantenuto la velocità.',
+  'finding.race.goodLaylines': 'Buone layline: nessuna è stata superata.',
+  'finding.race.fastestLeg':
+    'Il lato più veloce: {leg, select, beat {bolina} run {poppa} other {traverso}} {nth}, a una media di {sogKn}.',
+  'finding.race.places':
+    'Su {boats} barche tracciate, {first}º posto alla prima boa e {last}º all’arrivo.',
+  'finding.practise.start':
+    'Tempo e distanza: scegliere una boa e raggiungerla a piena velocità allo scadere di un conto alla rovescia.',
+  'finding.practise.lineBias':
+    'Leggere la linea: mettersi prua al vento su di essa e vedere verso quale estremità punta la prua.',
+  'finding.practise.layline':
+    'Layline: prenderle tardi, vicino alla boa, dove è facile valutarle.',
+  'finding.practise.side':
+    'Scegliere il lato: seguire il vento prima della partenza e, nel dubbio, restare vicino al centro.',
+  'finding.practise.tacks':
+    'Virate: dieci di fila, tornando a piena velocità prima della successiva.',
+  'finding.practise.gybes':
+    'Strambate: dieci di fila, con le vele sempre piene.',
+  'finding.practise.rounding':
+    'Giri di boa: prepararsi presto, entrare larghi e uscire stretti.',
+  'finding.practise.penalty':
+    'Evitare le infrazioni: anticipare incroci e boe, e provare giri rapidi.',
+  'finding.practise.capsize':
+    'Tenere la barca piatta in raffica e in manovra, e raddrizzarla in fretta.',
+  'finding.practise.stop':
+    'Ripartire: poggiare, lascare e prendere velocità prima di orzare.',
+  'finding.practise.speed':
+    'La velocità accanto a un’altra barca, che una sola traccia non può giudicare.',
   'finding.wind.entered': 'Vento da {fromDeg}, come inserito.',
   'finding.wind.instruments':
     'Vento da {fromDeg} in media, secondo gli strumenti.',

@@ -485,6 +485,79 @@ export const pl = {
   'finding.startOver':
     'Około {distanceM} za linią, po stronie trasy, w chwili sygnału.',
   'finding.startBehind': '{distanceM} od linii w chwili sygnału.',
+  'finding.race.late':
+    'Start spóźniony o {seconds} s: w chwili sygnału {distanceM} przed linią.',
+  'finding.race.wentBack':
+    'Falstart o {distanceM}. Powrót kosztował około {seconds} s.',
+  'finding.race.slowStart':
+    'Wolny start: {sogKn} w chwili sygnału wobec {fullKn} po rozpędzeniu. Około {seconds} s.',
+  'finding.race.behindFleet':
+    'Na starcie około {seconds} s za pierwszą linią jachtów.',
+  'finding.race.wrongEnd':
+    'Korzystniejszy był koniec linii przy {end, select, pin {pinie} other {komisji}}. Start z dala od niego kosztował {gaveAwayM}, około {seconds} s.',
+  'finding.race.overstood':
+    'Layline przeciągnięty o {distanceM} na halsówce {nth}: około {seconds} s.',
+  'finding.race.wrongSide':
+    'Na halsówce {nth} wiatr odkręcił o około {degrees}° w {side, select, left {prawo} other {lewo}}, gdy jacht był po {side, select, left {lewej} other {prawej}} stronie: około {seconds} s straty do jachtu na środku trasy.',
+  'finding.race.otherSidePaid':
+    '{side, select, left {Lewa} other {Prawa}} strona była lepsza {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}. Inna droga kosztowała około {seconds} s.',
+  'finding.race.slowTacks':
+    'Wolne zwroty przez sztag ({count}): średnio {each} s straty, a dobry kosztuje {good} s. Razem około {seconds} s za dużo.',
+  'finding.race.slowGybes':
+    'Wolne zwroty przez rufę ({count}): średnio {each} s straty, a dobry kosztuje {good} s. Razem około {seconds} s za dużo.',
+  'finding.race.badTack':
+    'Jeden wolny zwrot przez sztag, o {turnAt}, kosztował około {seconds} s więcej niż zwykle.',
+  'finding.race.badGybe':
+    'Jeden wolny zwrot przez rufę, o {turnAt}, kosztował około {seconds} s więcej niż zwykle.',
+  'finding.race.slowRounding':
+    'Wolne okrążenie znaku {mark}, ze spadkiem do {minKn}, kosztowało około {seconds} s.',
+  'finding.race.penalty':
+    '{turns, plural, =1 {Kółko karne} other {Kółka karne (#)}} {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}: około {seconds} s.',
+  'finding.race.capsize':
+    'Prawdopodobna wywrotka {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth} kosztowała około {seconds} s.',
+  'finding.race.stop':
+    'Zatrzymanie {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}, z {usualKn} do {minKn}, kosztowało około {seconds} s.',
+  'finding.race.noCosts': 'Na tym śladzie nie widać kosztownych błędów.',
+  'finding.race.rightSide':
+    'Na halsówce {nth} wiatr odkręcił o około {degrees}° w {side, select, left {lewo} other {prawo}}, gdy jacht był po tej stronie: około {seconds} s zysku nad jachtem na środku trasy.',
+  'finding.race.sidePaid':
+    '{side, select, left {Lewa} other {Prawa}} strona {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth} to dobry wybór: była lepsza o około {seconds} s.',
+  'finding.race.goodStart':
+    'Dobry start: na linii w ciągu {seconds} s od sygnału, z prędkością {sogKn}.',
+  'finding.race.frontRow': 'Dobry start, w pierwszej linii.',
+  'finding.race.goodTacks':
+    'Sprawne zwroty przez sztag: {cheap, select, true {poniżej} other {około}} {seconds} s straty na każdym.',
+  'finding.race.goodGybes':
+    'Płynne zwroty przez rufę: {cheap, select, true {poniżej} other {około}} {seconds} s straty na każdym.',
+  'finding.race.goodRoundings':
+    'Czyste okrążenia: jacht utrzymał prędkość na każdym znaku.',
+  'finding.race.goodLaylines': 'Dobre layline’y: żaden nie był przeciągnięty.',
+  'finding.race.fastestLeg':
+    'Najszybszy odcinek: {leg, select, beat {halsówka} run {kurs z wiatrem} other {półwiatr}} {nth}, średnio {sogKn}.',
+  'finding.race.places':
+    'Wśród {boats} jachtów ze śladem: {first}. miejsce na pierwszym znaku i {last}. na mecie.',
+  'finding.practise.start':
+    'Wyczucie czasu i odległości: wybrać boję i minąć ją z pełną prędkością równo z końcem odliczania.',
+  'finding.practise.lineBias':
+    'Ocena linii: stanąć na niej w łopocie i sprawdzić, ku któremu końcowi zwraca się dziób.',
+  'finding.practise.layline':
+    'Layline’y: wchodzić na nie późno, blisko znaku, gdzie łatwo je ocenić.',
+  'finding.practise.side':
+    'Wybór strony: śledzić wiatr przed startem, a w razie wątpliwości trzymać się środka.',
+  'finding.practise.tacks':
+    'Zwroty przez sztag: dziesięć z rzędu, za każdym razem z powrotem do pełnej prędkości.',
+  'finding.practise.gybes':
+    'Zwroty przez rufę: dziesięć z rzędu, z żaglami pracującymi przez cały czas.',
+  'finding.practise.rounding':
+    'Okrążanie znaków: przygotować się wcześnie, wchodzić szeroko, wychodzić ciasno.',
+  'finding.practise.penalty':
+    'Unikanie fauli: wcześnie planować mijanki i znaki oraz ćwiczyć szybkie kółka.',
+  'finding.practise.capsize':
+    'Prowadzenie jachtu płasko w szkwałach i zwrotach oraz szybkie stawianie go po wywrotce.',
+  'finding.practise.stop':
+    'Ponowne rozpędzanie: odpaść, poluzować żagle i nabrać prędkości przed ostrzeniem.',
+  'finding.practise.speed':
+    'Prędkość obok innego jachtu, której nie da się ocenić z jednego śladu.',
   'finding.wind.entered': 'Wiatr z {fromDeg}, wpisany ręcznie.',
   'finding.wind.instruments': 'Wiatr średnio z {fromDeg}, według przyrządów.',
   'finding.wind.fleet': 'Wiatr z około {fromDeg}, oszacowany ze śladów floty.',

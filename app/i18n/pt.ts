@@ -491,6 +491,79 @@ export const pt = {
     'Em cima da linha ao sinal, tanto quanto o GPS permite saber, a {sogKn}.',
   'finding.startOver': 'Cerca de {distanceM} fora da linha ao sinal.',
   'finding.startBehind': 'A {distanceM} da linha ao sinal.',
+  'finding.race.late':
+    'Largada com {seconds} s de atraso: ao sinal, faltavam {distanceM} para a linha.',
+  'finding.race.wentBack':
+    '{distanceM} para lá da linha ao sinal. Voltar atrás custou cerca de {seconds} s.',
+  'finding.race.slowStart':
+    'Largada lenta: {sogKn} ao sinal, contra {fullKn} já a andar. Cerca de {seconds} s.',
+  'finding.race.behindFleet':
+    'Cerca de {seconds} s atrás da primeira fila na largada.',
+  'finding.race.wrongEnd':
+    'A linha favorecia o lado da {end, select, pin {boia} other {comissão}}. Largar longe dele custou {gaveAwayM}, cerca de {seconds} s.',
+  'finding.race.overstood':
+    'Layline ultrapassada em {distanceM} na bolina {nth}: cerca de {seconds} s.',
+  'finding.race.wrongSide':
+    'O vento rodou cerca de {degrees}° para a {side, select, left {direita} other {esquerda}} na bolina {nth}, com o barco à {side, select, left {esquerda} other {direita}}: cerca de {seconds} s perdidos para um barco ao centro.',
+  'finding.race.otherSidePaid':
+    'A {side, select, left {esquerda} other {direita}} compensou {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}. Não ir por lá custou cerca de {seconds} s.',
+  'finding.race.slowTacks':
+    'Viragens lentas: {count} perderam em média {each} s cada, quando uma boa perde {good} s. Cerca de {seconds} s a mais.',
+  'finding.race.slowGybes':
+    'Cambadelas lentas: {count} perderam em média {each} s cada, quando uma boa perde {good} s. Cerca de {seconds} s a mais.',
+  'finding.race.badTack':
+    'Uma viragem lenta, às {turnAt}, custou cerca de {seconds} s mais do que o habitual.',
+  'finding.race.badGybe':
+    'Uma cambadela lenta, às {turnAt}, custou cerca de {seconds} s mais do que o habitual.',
+  'finding.race.slowRounding':
+    'Uma rondagem lenta da baliza {mark}, a cair para {minKn}, custou cerca de {seconds} s.',
+  'finding.race.penalty':
+    '{turns, plural, =1 {Uma volta de penalização} other {# voltas de penalização}} {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}: cerca de {seconds} s.',
+  'finding.race.capsize':
+    'O barco parece ter virado {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, o que custou cerca de {seconds} s.',
+  'finding.race.stop':
+    'Uma paragem {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, de {usualKn} para {minKn}, custou cerca de {seconds} s.',
+  'finding.race.noCosts': 'Este trajeto não mostra nenhum erro caro.',
+  'finding.race.rightSide':
+    'O vento rodou cerca de {degrees}° para a {side, select, left {esquerda} other {direita}} na bolina {nth}, com o barco desse lado: cerca de {seconds} s ganhos a um barco ao centro.',
+  'finding.race.sidePaid':
+    'Pela {side, select, left {esquerda} other {direita}} {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, o lado que compensou em cerca de {seconds} s.',
+  'finding.race.goodStart':
+    'Boa largada: na linha até {seconds} s após o sinal, a {sogKn}.',
+  'finding.race.frontRow': 'Boa largada, na primeira fila.',
+  'finding.race.goodTacks':
+    'Boas viragens, a perder {cheap, select, true {menos de} other {cerca de}} {seconds} s em cada.',
+  'finding.race.goodGybes':
+    'Boas cambadelas, a perder {cheap, select, true {menos de} other {cerca de}} {seconds} s em cada.',
+  'finding.race.goodRoundings':
+    'Rondagens limpas: o barco manteve a velocidade em todas as balizas.',
+  'finding.race.goodLaylines': 'Boas laylines: nenhuma foi ultrapassada.',
+  'finding.race.fastestLeg':
+    'A perna mais rápida: {leg, select, beat {bolina} run {popa} other {largo}} {nth}, a uma média de {sogKn}.',
+  'finding.race.places':
+    'Entre {boats} barcos com trajeto, {first}.º na primeira baliza e {last}.º na chegada.',
+  'finding.practise.start':
+    'Tempo e distância: escolher uma boia e chegar a ela a toda a velocidade no fim de uma contagem.',
+  'finding.practise.lineBias':
+    'Ler a linha: aproar ao vento sobre ela e ver para que extremo a proa mais aponta.',
+  'finding.practise.layline':
+    'Laylines: chegar a elas tarde, perto da baliza, onde são fáceis de avaliar.',
+  'finding.practise.side':
+    'Escolher o lado: seguir o vento antes da largada e, na dúvida, ficar perto do centro.',
+  'finding.practise.tacks':
+    'Viragens: dez seguidas, recuperando toda a velocidade antes da seguinte.',
+  'finding.practise.gybes':
+    'Cambadelas: dez seguidas, sempre com as velas cheias.',
+  'finding.practise.rounding':
+    'Rondagens: preparar cedo, entrar largo e sair junto à baliza.',
+  'finding.practise.penalty':
+    'Evitar infrações: antecipar cruzamentos e balizas, e treinar voltas rápidas.',
+  'finding.practise.capsize':
+    'Manter o barco direito nas rajadas e manobras, e endireitá-lo depressa.',
+  'finding.practise.stop':
+    'Voltar a arrancar: arribar, folgar as velas e ganhar velocidade antes de orçar.',
+  'finding.practise.speed':
+    'Velocidade ao lado de outro barco, que um só trajeto não permite avaliar.',
   'finding.wind.entered': 'Vento de {fromDeg}, tal como introduzido.',
   'finding.wind.instruments':
     'Vento de {fromDeg} em média, segundo os instrumentos.',

@@ -12,7 +12,7 @@ import {pointOfSailIn} from './legs';
 import type {Sailing} from './sailing';
 
 /** A boat is back to speed at this share of what it had, or of what it settles at. */
-const RECOVERED_SHARE = 0.95;
+export const RECOVERED_SHARE = 0.95;
 /** The cost is counted from before the helm goes down until the last of the speed is back. */
 const LEAD_IN_S = 12;
 const RUN_OUT_RECOVERIES = 1.75;
@@ -25,8 +25,10 @@ const MIN_LIKE_VMG = 0.7;
 /** With sparser fixes the whole manoeuvre can fall between two of them. */
 const MAX_FIX_GAP_S = 15;
 
-export const wasSeen = ({fixGapS}: Timeline, {middle}: Turn): boolean =>
-  fixGapS[middle] <= MAX_FIX_GAP_S;
+export const wasSeen = (
+  {fixGapS}: Timeline,
+  {middle}: Pick<Turn, 'middle'>,
+): boolean => fixGapS[middle] <= MAX_FIX_GAP_S;
 
 /** Seconds from mid-turn until the boat was back to speed; `null` if it turned again first. */
 export const recoveryS = (

@@ -1,11 +1,13 @@
 export type {Start} from '../start';
 export * from './analyseSail';
+export {RECOVERED_SHARE, wasSeen} from './cost';
 export {windKnOver} from './instruments';
 export * from './polar';
 export * from './question';
 export {raceThrough, stretchOf} from './races/race';
 export * from './report';
 export * from './road/suggestTrim';
+export {momentOf} from './sailing';
 export * from './series';
 export * from './slice';
 export {racesOf} from './starts';

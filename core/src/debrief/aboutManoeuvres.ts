@@ -4,7 +4,7 @@ import {listedLossM, type ManoeuvreFigures, type SailFigures} from './figures';
 import {type Finding, say} from './finding';
 
 /** GPS can't tell a smaller loss from none. */
-const LEAST_LOSS_M = 2;
+export const LEAST_LOSS_M = 2;
 /** A slow recovery takes this long, and this many times the usual. */
 const SLOW_RECOVERY = {leastS: 20, times: 2};
 

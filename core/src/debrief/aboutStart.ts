@@ -4,7 +4,9 @@ import {type Finding, say} from './finding';
 /** GPS, and a line pinged with it, can't tell which side a boat is on when it is closer than this. */
 const ON_LINE = {withinM: 2, withinS: 2};
 
-export const wasOver = ({lineDistAtGunM}: StartSummary): boolean =>
+export const wasOver = ({
+  lineDistAtGunM,
+}: Pick<StartSummary, 'lineDistAtGunM'>): boolean =>
   Math.round(-lineDistAtGunM) > ON_LINE.withinM;
 
 export const aboutStart = (start: StartSummary): Finding[] => {

@@ -86,9 +86,13 @@ const sideFigures = (legs: Leg[]): SideFigures => ({
 /** In whole metres, as they are listed, so that the list adds up to the average. */
 export const listedLossM = (lossM: number): number => Math.round(lossM) + 0;
 
-const manoeuvreFigures = (
+/** How far out one manoeuvre's loss can be, at this speed. */
+export const lossNoiseM = (sogKn = 0): number =>
+  Math.max(LOSS_NOISE.leastM, LOSS_NOISE.s * MPS_PER_KN * sogKn);
+
+export const manoeuvreFigures = (
   manoeuvres: Manoeuvre[],
-  pace: Pace | null,
+  pace: Pick<Pace, 'avgSogKn'> | null,
 ): ManoeuvreFigures => {
   const count = manoeuvres.length;
   const costed = manoeuvres.filter(
@@ -101,10 +105,7 @@ const manoeuvreFigures = (
   const enough =
     measured >= FAIR_SAMPLE ||
     (measured === count ? count > 0 : measured > 1 && measured * 2 >= count);
-  const noiseM = Math.max(
-    LOSS_NOISE.leastM,
-    LOSS_NOISE.s * MPS_PER_KN * (pace?.avgSogKn ?? 0),
-  );
+  const noiseM = lossNoiseM(pace?.avgSogKn);
   const drowned =
     costed.some(({lossM}) => lossM < -noiseM) &&
     deviation / Math.sqrt(measured) >

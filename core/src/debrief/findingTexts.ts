@@ -1,3 +1,5 @@
+import {VERDICT_TEXTS} from './verdict/texts';
+
 /**
  * The English of each finding, as ICU messages. The end of a value's name says how it is put into
  * words first: see `FindingFormats`. The rest go in as they are.
@@ -69,6 +71,8 @@ export const FINDING_TEXTS = {
     'It {built, select, true {built} other {dropped}} from about {firstWindKn} to {lastWindKn}.',
   current:
     'A current of about {setKn} ran towards {towardsDeg}, by log and compass.',
+
+  ...VERDICT_TEXTS,
 };
 
 export type FindingId = keyof typeof FINDING_TEXTS;

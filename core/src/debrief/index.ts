@@ -5,3 +5,8 @@ export * from './figures';
 export {type Finding, type FindingFormats, findingValues} from './finding';
 export * from './findingTexts';
 export * from './notedWind';
+export * from './race/measureRaces';
+export type * from './race/types';
+export * from './speedCurve';
+export type * from './verdict/types';
+export * from './verdict/verdict';

@@ -1,0 +1,234 @@
+import {
+  momentOf,
+  type RaceLeg,
+  wasSeen,
+  type WindwardTimeline,
+} from '../../analysis';
+import {cosDeg, MPS_PER_KN, wrap180} from '../../geo';
+import {median} from '../../maths';
+import {
+  chordM,
+  courseOver,
+  secondsIn,
+  type Span,
+  stepsIn,
+} from '../../timeline';
+import {
+  around,
+  dipAround,
+  holds,
+  middleOf,
+  overlap,
+  slowestIn,
+  usualKn,
+} from './pace';
+import type {Incident} from './types';
+
+/** No rounding, tack or gybe turns a boat this far one way in this time. */
+const CIRCLE = {deg: 290, withinS: 50};
+/** A boat that turns more slowly than this has come out of its circles. */
+const CIRCLING = {deg: 25, inS: 8};
+/** Adrift, the course is the receiver's noise, and can go round by itself. */
+const MIN_CIRCLE_SPEED = 0.2;
+/** A stop is below this share of the speed before and after it, for this long. No lull comes and goes like that. */
+const STOP = {share: 0.35, forS: 12};
+/** Only a boat that falls over goes from sailing to nothing as fast, and stays there. */
+const CAPSIZE = {
+  fromShare: 0.7,
+  share: 0.2,
+  withinS: 10,
+  forS: 20,
+  heelDeg: 70,
+};
+const BEFORE_S = [-90, -10] as const;
+const AFTER_S = [10, 120] as const;
+const MAX_RECOVERY_S = 60;
+
+/** The lower of the speeds on either side, so that a change of breeze or of leg costs nothing. */
+const speedBeside = (timeline: WindwardTimeline, span: Span, race: Span) =>
+  Math.min(
+    usualKn(timeline, around(timeline, span.from, BEFORE_S, race)) || Infinity,
+    usualKn(timeline, around(timeline, span.to, AFTER_S, race)),
+  );
+
+const circlesIn = (timeline: WindwardTimeline, race: Span): Span[] => {
+  const {courseDeg} = timeline;
+  const reach = stepsIn(timeline, CIRCLE.withinS);
+  const step = stepsIn(timeline, CIRCLING.inS);
+  const circles: Span[] = [];
+  for (let i = race.from; i + reach <= race.to; i += step) {
+    const sweptDeg = courseDeg[i + reach] - courseDeg[i];
+    if (Math.abs(sweptDeg) < CIRCLE.deg) {
+      continue;
+    }
+    const turnsOn = (from: number) =>
+      (courseDeg[from + step] - courseDeg[from]) * Math.sign(sweptDeg) >=
+      CIRCLING.deg;
+    let [from, to] = [i, i + reach];
+    while (from < to && !turnsOn(from)) {
+      from++;
+    }
+    while (to + step <= race.to && turnsOn(to - 1)) {
+      to++;
+    }
+    circles.push({from, to});
+    i = to;
+  }
+  return circles;
+};
+
+const penaltyIn = (
+  timeline: WindwardTimeline,
+  circle: Span,
+  race: Span,
+  legs: RaceLeg[],
+): Incident[] => {
+  const {courseDeg, sogKn, anglesDeg} = timeline;
+  const fullKn = speedBeside(timeline, circle, race);
+  const middle = middleOf(circle);
+  if (
+    !wasSeen(timeline, {middle}) ||
+    median(sogKn.subarray(circle.from, circle.to + 1)) <
+      MIN_CIRCLE_SPEED * fullKn
+  ) {
+    return [];
+  }
+  const room = around(timeline, circle.to, [0, MAX_RECOVERY_S], race);
+  const span = {
+    from: circle.from,
+    to: dipAround(timeline, circle.to, fullKn, room).to,
+  };
+  // Ground counts along the wind, since the boat may come out on the other tack.
+  const entry = around(timeline, span.from, [-30, -2], race);
+  const leg = legs.find(one => holds(one, span.from))!;
+  const offAxisDeg =
+    leg.kind === 'reach' || entry.from > entry.to
+      ? 0
+      : median(anglesDeg.subarray(entry.from, entry.to + 1)) -
+        (leg.kind === 'run' ? 180 : 0);
+  const axisDeg = courseOver(timeline, entry) + offAxisDeg;
+  const madeM =
+    chordM(timeline, span.from, span.to) *
+    cosDeg(courseOver(timeline, span) - axisDeg);
+  const vmgMps =
+    fullKn * MPS_PER_KN * Math.max(cosDeg(wrap180(offAxisDeg)), 0.5);
+  const sweptDeg = Math.abs(courseDeg[span.to] - courseDeg[span.from]);
+  return [
+    {
+      ...span,
+      ...momentOf(timeline, middle),
+      kind: 'penalty',
+      turns: Math.max(1, Math.round(sweptDeg / 360)),
+      usualKn: fullKn,
+      minSogKn: sogKn[slowestIn(timeline, span)],
+      lossS: Math.max(
+        0,
+        Math.round(secondsIn(timeline, span) - madeM / vmgMps),
+      ),
+    },
+  ];
+};
+
+/** The spells of at least `forS` below a speed. */
+const spellsBelow = (
+  timeline: WindwardTimeline,
+  {from, to}: Span,
+  limitKn: number,
+  forS: number,
+): Span[] => {
+  const {sogKn} = timeline;
+  const least = stepsIn(timeline, forS);
+  const spells: Span[] = [];
+  for (let i = from; i <= to; i += least) {
+    if (sogKn[i] < limitKn) {
+      let first = i;
+      while (first > from && sogKn[first - 1] < limitKn) {
+        first--;
+      }
+      while (i < to && sogKn[i + 1] < limitKn) {
+        i++;
+      }
+      if (i - first >= least) {
+        spells.push({from: first, to: i});
+      }
+    }
+  }
+  return spells;
+};
+
+const looksCapsized = (
+  timeline: WindwardTimeline,
+  stop: Span,
+  fullKn: number,
+) => {
+  const {sogKn, channels} = timeline;
+  const heels = channels.heelDeg?.subarray(stop.from, stop.to + 1);
+  if (heels) {
+    return heels.some(deg => Math.abs(deg) >= CAPSIZE.heelDeg);
+  }
+  const [down] = spellsBelow(
+    timeline,
+    stop,
+    CAPSIZE.share * fullKn,
+    CAPSIZE.forS,
+  );
+  return (
+    down !== undefined &&
+    sogKn[down.from - stepsIn(timeline, CAPSIZE.withinS)] >=
+      CAPSIZE.fromShare * fullKn
+  );
+};
+
+const stopIn = (
+  timeline: WindwardTimeline,
+  slow: Span,
+  race: Span,
+): Incident[] => {
+  const fullKn = speedBeside(timeline, slow, race);
+  const slowest = slowestIn(timeline, slow);
+  const dip = dipAround(timeline, slowest, fullKn, {
+    from: around(timeline, slow.from, BEFORE_S, race).from,
+    to: around(timeline, slow.to, AFTER_S, race).to,
+  });
+  const [stop] = spellsBelow(timeline, slow, STOP.share * fullKn, STOP.forS);
+  if (!stop || !dip.recovered || dip.from === race.from) {
+    return [];
+  }
+  return [
+    {
+      from: dip.from,
+      to: dip.to,
+      ...momentOf(timeline, middleOf(slow)),
+      kind: looksCapsized(timeline, slow, fullKn) ? 'capsize' : 'stop',
+      turns: 0,
+      usualKn: fullKn,
+      minSogKn: timeline.sogKn[slowest],
+      lossS: dip.lossS,
+    },
+  ];
+};
+
+/** Penalty turns, capsizes and other stops, in time order. A pause in the recording is none of these. */
+export const findIncidents = (
+  timeline: WindwardTimeline,
+  race: Span,
+  legs: RaceLeg[],
+): Incident[] => {
+  const penalties = circlesIn(timeline, race).flatMap(circle =>
+    penaltyIn(timeline, circle, race, legs),
+  );
+  const stops = legs
+    .flatMap(leg => {
+      const legKn = leg.distanceM / leg.durationS / MPS_PER_KN;
+      return spellsBelow(timeline, leg, legKn / 2, STOP.forS);
+    })
+    .flatMap(slow => stopIn(timeline, slow, race));
+  return [...penalties, ...stops]
+    .filter(
+      (one, i, all) => !all.slice(0, i).some(other => overlap(one, other)),
+    )
+    .filter(one =>
+      timeline.segments.some(s => holds(s, one.from) && holds(s, one.to)),
+    )
+    .sort((a, b) => a.t - b.t);
+};

@@ -1,0 +1,161 @@
+import type {AnalysedSail, Manoeuvre, Race, RaceLeg} from '../../analysis';
+import {MPS_PER_KN} from '../../geo';
+import {median, sumOf} from '../../maths';
+import {chordM, type Span, type Timeline} from '../../timeline';
+import {lastingShift, liftsAndHeaders, readingsOn} from './beatWind';
+import {findIncidents} from './incidents';
+import {measureOverstanding} from './overstanding';
+import {holds} from './pace';
+import {measureRounding} from './rounding';
+import {meanRightM, sideAt} from './sides';
+import {measureStart} from './start';
+import {isTack, manoeuvresIn, measureTurns, sampleOf} from './turns';
+import type {BeatFigures, RaceFigures, RaceTurn} from './types';
+
+const USUAL_TACKING_DEG = 90;
+/** With fewer in a race, the whole day's tacks give the angle. */
+const MIN_TACKS = 4;
+/** The same leg's ends are within this share of its length, on any lap. */
+const SAME_MARK = 0.3;
+
+/** Between the two close-hauled courses. Only a tack whose loss was measured is surely from one to the other. */
+const tackingDegOf = (sail: AnalysedSail, race: Race): number => {
+  const anglesOf = (manoeuvres: Manoeuvre[]) =>
+    manoeuvres.flatMap(one =>
+      one.kind === 'tack' && one.lossM !== null ? one.angleDeg : [],
+    );
+  const own = anglesOf(manoeuvresIn(sail, race));
+  return (
+    median(own.length >= MIN_TACKS ? own : anglesOf(sail.manoeuvres)) ??
+    USUAL_TACKING_DEG
+  );
+};
+
+const measureBeat = (
+  sail: AnalysedSail,
+  leg: RaceLeg,
+  tacks: Manoeuvre[],
+  taken: Span[],
+  tackingDeg: number,
+): BeatFigures => {
+  const {timeline} = sail;
+  const edges = [
+    leg.from,
+    ...tacks.map(tack => sampleOf(timeline, tack)),
+    leg.to,
+  ];
+  const boards = edges.slice(1).map((to, i) => ({from: edges[i], to}));
+  const {overstoodM, overstanding} = measureOverstanding(
+    timeline,
+    boards,
+    tackingDeg,
+  );
+  const free = overstanding && {
+    from: sampleOf(timeline, overstanding.tack),
+    to: leg.to,
+  };
+  const readings = readingsOn(
+    sail,
+    leg,
+    boards,
+    free ? [...taken, free] : taken,
+    tackingDeg,
+  );
+  return {
+    ...liftsAndHeaders(sail, readings),
+    overstoodM,
+    overstanding,
+    shift: lastingShift(sail, leg, readings),
+  };
+};
+
+const otherLapOf = (
+  timeline: Timeline,
+  legs: RaceLeg[],
+  index: number,
+): number | null => {
+  const leg = legs[index];
+  const nearM = SAME_MARK * chordM(timeline, leg.from, leg.to);
+  const laps = legs.flatMap((other, i) =>
+    i !== index &&
+    other.kind === leg.kind &&
+    chordM(timeline, other.from, leg.from) < nearM &&
+    chordM(timeline, other.to, leg.to) < nearM
+      ? i
+      : [],
+  );
+  return laps.filter(i => i < index).at(-1) ?? laps.at(0) ?? null;
+};
+
+const measureRace = (sail: AnalysedSail, race: Race) => {
+  const {timeline} = sail;
+  const tackingDeg = tackingDegOf(sail, race);
+  const start = measureStart(sail, race, tackingDeg);
+  const started = {from: start.restart?.to ?? race.from, to: race.to};
+  const incidents = findIncidents(timeline, started, race.legs);
+  const roundings = race.legs
+    .slice(1)
+    .map((leg, i) => measureRounding(timeline, race.legs[i], leg, incidents));
+  const taken = [
+    ...incidents,
+    ...[
+      start.restart,
+      start.buildUp,
+      ...roundings.map(({loss}) => loss),
+    ].flatMap(loss => loss ?? []),
+  ];
+
+  const legs = race.legs.map((leg, index) => {
+    const {kind, durationS} = leg;
+    const manoeuvres = manoeuvresIn(sail, leg);
+    const straightM = chordM(timeline, leg.from, leg.to);
+    const count = (wanted: Manoeuvre['kind']) =>
+      manoeuvres.filter(one => one.kind === wanted).length;
+    return {
+      ...leg,
+      nth: race.legs.slice(0, index + 1).filter(one => one.kind === kind)
+        .length,
+      straightM,
+      avgSogKn: leg.distanceM / durationS / MPS_PER_KN,
+      vmgKn: straightM / durationS / MPS_PER_KN,
+      side:
+        kind === 'reach' ? null : sideAt(meanRightM(timeline, leg), straightM),
+      tacks: count('tack'),
+      gybes: count('gybe'),
+      turns: measureTurns(sail, leg, manoeuvres, taken),
+      incidents: incidents.filter(one =>
+        holds({from: leg.from, to: leg.to - 1}, sampleOf(timeline, one)),
+      ),
+      beat:
+        kind === 'beat'
+          ? measureBeat(sail, leg, manoeuvres.filter(isTack), taken, tackingDeg)
+          : null,
+      otherLap: otherLapOf(timeline, race.legs, index),
+    };
+  });
+  return {race, start, legs, roundings};
+};
+
+/** The figures of each of `sail.races`. It takes the whole sail: a slice has lost the day's other tacks. */
+export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
+  const races = sail.races.map(race => measureRace(sail, race));
+  const all = races.flatMap(({legs}) => legs.flatMap(({turns}) => turns));
+  const [gybeS, tackS] = [false, true].map(
+    tacks =>
+      median(
+        all.flatMap(({manoeuvre, lossS}) =>
+          isTack(manoeuvre) === tacks ? (lossS ?? []) : [],
+        ),
+      ) ?? 0,
+  );
+  const costS = ({manoeuvre, lossS}: RaceTurn) =>
+    lossS ?? (isTack(manoeuvre) ? tackS : gybeS);
+  return races.map(({legs, ...race}) => ({
+    ...race,
+    legs: legs.map(leg => ({
+      ...leg,
+      // Ground gained in a turn came from a gust or a shift.
+      turnsLossS: Math.max(0, Math.round(sumOf(leg.turns, costS))),
+    })),
+  }));
+};

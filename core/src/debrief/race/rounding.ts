@@ -1,0 +1,52 @@
+import {momentOf, type RaceLeg, wasSeen} from '../../analysis';
+import {meanOver, type Timeline} from '../../timeline';
+import {around, dipAround, overlap, slowestIn, usualKn} from './pace';
+import type {Incident, RoundingFigures} from './types';
+
+const IN_S = [-14, -6] as const;
+const OUT_S = [6, 14] as const;
+/** The speeds that the boat held on either leg, near enough to have had the mark's breeze. */
+const BEFORE_S = [-120, -10] as const;
+const AFTER_S = [10, 200] as const;
+/** A dip is the rounding's if it is at its lowest here, and is over by the end of `ROOM_S`. */
+const LOWEST_S = [-10, 30] as const;
+const ROOM_S = [-30, 100] as const;
+
+export const measureRounding = (
+  timeline: Timeline,
+  before: RaceLeg,
+  after: RaceLeg,
+  incidents: Incident[],
+): RoundingFigures => {
+  const mark = after.from;
+  const near = (window: readonly [number, number]) =>
+    around(timeline, mark, window, {from: before.from, to: after.to});
+  const meanKn = (window: readonly [number, number]) =>
+    meanOver(timeline.sogKn, near(window)) || timeline.sogKn[mark];
+  // The slower leg's speed, since gathering way on the faster one is no fault.
+  const fullKn = Math.min(
+    usualKn(timeline, near(BEFORE_S)),
+    usualKn(timeline, near(AFTER_S)),
+  );
+  const slowest = slowestIn(timeline, near(LOWEST_S));
+  const {recovered, ...dip} = dipAround(
+    timeline,
+    slowest,
+    fullKn,
+    near(ROOM_S),
+  );
+  const isKnown = recovered && wasSeen(timeline, {middle: mark});
+  const isOwn = !incidents.some(incident => overlap(incident, dip));
+  return {
+    ...momentOf(timeline, mark),
+    inKn: meanKn(IN_S),
+    outKn: meanKn(OUT_S),
+    recoveryS: isKnown
+      ? Math.max(0, dip.from < dip.to ? dip.to - mark : 0) * timeline.stepS
+      : null,
+    loss:
+      isKnown && isOwn && dip.lossS > 0
+        ? {...dip, minSogKn: timeline.sogKn[slowest]}
+        : null,
+  };
+};

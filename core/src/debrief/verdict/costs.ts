@@ -1,0 +1,199 @@
+import {bestOf, quantile, spreadOf, sumOf} from '../../maths';
+import {wasOver} from '../aboutStart';
+import type {Finding} from '../finding';
+import {isTack} from '../race/turns';
+import type {RaceTurn} from '../race/types';
+import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
+import type {Cost, Evidence, Topic} from './types';
+
+/** A wave, a puff or the GPS accounts for less. A start is timed against a line, and so more finely. */
+const LEAST_COST_S = 10;
+const LEAST_AT_START_S = 5;
+/** A sharp tack or gybe costs about this, in most boats. Where they average the other, they are slow in any. */
+export const TURN_S = {sharp: 3, slow: 8};
+const MIN_TURNS = 3;
+
+const cost = (
+  topic: Topic,
+  id: Finding['id'],
+  lossS: number,
+  values: Finding['values'],
+  evidence: Evidence,
+): Cost => ({
+  ...remark(topic, id, {...values, seconds: Math.round(lossS)}, evidence),
+  lossS: Math.round(lossS),
+});
+
+const atTheStart = (facts: Case): Cost[] => {
+  const {start, race, fleet} = facts;
+  const {secondsLate, lineDistAtGunM, restart, buildUp, bias} = start;
+  const evidence = startEvidence(facts);
+  const costs: Cost[] = [];
+  const add = (id: Finding['id'], lossS: number, values: Finding['values']) =>
+    costs.push(cost('start', id, lossS, values, evidence));
+
+  if (lineDistAtGunM === null) {
+    add('race.behindFleet', fleet?.startBehindS ?? 0, {});
+  } else if (wasOver({lineDistAtGunM})) {
+    add('race.wentBack', restart?.lossS ?? 0, {distanceM: -lineDistAtGunM});
+  } else {
+    add('race.late', secondsLate ?? 0, {distanceM: Math.abs(lineDistAtGunM)});
+  }
+  // A late boat's speed at the gun is not the one that it crossed at.
+  if (buildUp && costs[0].lossS < LEAST_AT_START_S) {
+    const {speedAtGunKn: sogKn, fullSpeedKn: fullKn} = start;
+    add('race.slowStart', buildUp.lossS, {sogKn, fullKn});
+  }
+  if (race.line && bias?.end) {
+    const {end, gaveAwayM, gaveAwayS} = bias;
+    const places = [...evidence.places, race.line[end]];
+    costs.push(
+      cost(
+        'lineBias',
+        'race.wrongEnd',
+        gaveAwayS,
+        {end, gaveAwayM},
+        {...evidence, places},
+      ),
+    );
+  }
+  return costs;
+};
+
+const atLaylines = (facts: Case): Cost[] =>
+  facts.legs.flatMap(({beat, nth}) => {
+    const over = beat?.overstanding;
+    return over
+      ? cost(
+          'layline',
+          'race.overstood',
+          over.lossS,
+          {nth, distanceM: over.distanceM},
+          evidenceOf(facts, [over], [over.tack]),
+        )
+      : [];
+  });
+
+/** The fleet shows which side paid, whatever the reason. One boat can only go by the wind. */
+const onTheWrongSide = (facts: Case): Cost[] =>
+  facts.legs.flatMap((leg, i) => {
+    const {paid, lostS = 0} = facts.fleet?.legs[i] ?? {};
+    const shift = leg.beat?.shift;
+    if (paid) {
+      return cost(
+        'side',
+        'race.otherSidePaid',
+        lostS,
+        {...nameOf(leg), side: paid.side},
+        evidenceOf(facts, [leg]),
+      );
+    }
+    return shift && shift.side !== 'middle'
+      ? cost(
+          'side',
+          'race.wrongSide',
+          shift.lossS,
+          {nth: leg.nth, degrees: Math.abs(shift.deltaDeg), side: shift.side},
+          evidenceOf(facts, [leg], [shift]),
+        )
+      : [];
+  });
+
+export type TimedTurn = RaceTurn & {lossS: number};
+
+export const timedTurns = (
+  {legs}: Pick<Case, 'legs'>,
+  topic: 'tacks' | 'gybes',
+): TimedTurn[] =>
+  legs
+    .flatMap(({turns}) => turns)
+    .filter(
+      (turn): turn is TimedTurn =>
+        turn.lossS !== null && isTack(turn.manoeuvre) === (topic === 'tacks'),
+    );
+
+/** Every turn costs something. The fault is what they cost beyond a good one. */
+const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
+  const turns = timedTurns(facts, topic);
+  const evidence = (some: TimedTurn[]) =>
+    evidenceOf(
+      facts,
+      some,
+      some.map(({manoeuvre}) => manoeuvre),
+    );
+  const worst = bestOf(turns, ({lossS}) => lossS);
+  if (!worst) {
+    return [];
+  }
+  const rest = turns.filter(turn => turn !== worst).map(({lossS}) => lossS);
+  const {mean: restS, deviation} = spreadOf(rest);
+  if (turns.length >= MIN_TURNS && restS >= TURN_S.slow) {
+    const eachS = Math.round(sumOf(turns, ({lossS}) => lossS) / turns.length);
+    const betterS = Math.round(quantile(rest, 0.25));
+    const goodS =
+      betterS < TURN_S.slow ? Math.max(betterS, TURN_S.sharp) : TURN_S.sharp;
+    const values = {count: turns.length, each: eachS, good: goodS};
+    const id = topic === 'tacks' ? 'race.slowTacks' : 'race.slowGybes';
+    return [
+      cost(topic, id, turns.length * (eachS - goodS), values, evidence(turns)),
+    ];
+  }
+  const usualS = Math.max(restS || 0, TURN_S.sharp);
+  const id = topic === 'tacks' ? 'race.badTack' : 'race.badGybe';
+  return worst.lossS - usualS >= Math.max(LEAST_COST_S, 2.5 * (deviation || 0))
+    ? [
+        cost(
+          topic,
+          id,
+          worst.lossS - usualS,
+          {turnAt: worst.manoeuvre.t},
+          evidence([worst]),
+        ),
+      ]
+    : [];
+};
+
+const atRoundings = (facts: Case): Cost[] =>
+  facts.roundings.flatMap(({loss, ...mark}, i) =>
+    loss
+      ? cost(
+          'rounding',
+          'race.slowRounding',
+          loss.lossS,
+          {mark: i + 1, minKn: loss.minSogKn},
+          evidenceOf(facts, [loss], [mark]),
+        )
+      : [],
+  );
+
+const inIncidents = (facts: Case): Cost[] =>
+  facts.legs.flatMap(leg =>
+    leg.incidents.map(incident => {
+      const {kind, lossS, turns, usualKn, minSogKn: minKn} = incident;
+      const values = {...nameOf(leg), turns, usualKn, minKn};
+      return cost(
+        kind,
+        `race.${kind}`,
+        lossS,
+        values,
+        evidenceOf(facts, [incident], [incident]),
+      );
+    }),
+  );
+
+/** All that cost more than noise, the dearest first. */
+export const costsOf = (facts: Case): Cost[] =>
+  [
+    ...atTheStart(facts),
+    ...inIncidents(facts),
+    ...atLaylines(facts),
+    ...onTheWrongSide(facts),
+    ...atRoundings(facts),
+    ...inTurns(facts, 'tacks'),
+    ...inTurns(facts, 'gybes'),
+  ]
+    .filter(
+      ({topic, lossS}) =>
+        lossS >= (topic === 'start' ? LEAST_AT_START_S : LEAST_COST_S),
+    )
+    .sort((a, b) => b.lossS - a.lossS);

@@ -1,0 +1,46 @@
+import type {AnalysedSail} from '../../analysis';
+import type {Finding} from '../finding';
+import {measureRaces} from '../race/measureRaces';
+import {costsOf} from './costs';
+import {praiseOf} from './praise';
+import {type Case, evidenceOf, remark} from './remark';
+import type {RaceDebrief, RaceInFleet, Verdict} from './types';
+
+const MAX_COSTS = 3;
+
+const standingOf = ({boats, places}: RaceInFleet): Finding | null =>
+  places.length > 1
+    ? {
+        id: 'race.places',
+        values: {boats, first: places[0], last: places[places.length - 1]},
+      }
+    : null;
+
+const verdictOf = (facts: Case): Verdict => {
+  const costs = costsOf(facts);
+  const {topic, evidence} = costs.at(0) ?? {
+    topic: 'speed' as const,
+    evidence: evidenceOf(facts, [facts.race]),
+  };
+  return {
+    costs: costs.slice(0, MAX_COSTS),
+    noCosts: costs.length > 0 ? null : {id: 'race.noCosts', values: {}},
+    wentWell: praiseOf(facts, costs),
+    practise: remark(topic, `practise.${topic}`, {}, evidence),
+    standing: facts.fleet && standingOf(facts.fleet),
+  };
+};
+
+/** Each of a whole sail's races, measured and judged. `inFleet` goes by the same index. */
+export const debriefRaces = (
+  sail: AnalysedSail,
+  inFleet: (RaceInFleet | null)[] = [],
+): RaceDebrief[] =>
+  measureRaces(sail).map((figures, i) => ({
+    ...figures,
+    verdict: verdictOf({
+      ...figures,
+      timeline: sail.timeline,
+      fleet: inFleet[i] ?? null,
+    }),
+  }));
