@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import type {Boat} from '@sailtrack/core/api/boats';
 import type {Page as ListPage} from '@sailtrack/core/api/common';
 import type {Post, Profile} from '@sailtrack/core/api/social';
 import {sampleSail} from '@sailtrack/core/simulator';
@@ -122,7 +123,7 @@ test('an empty feed leads to search, a follow, an approval, a report and a block
 
   await openSignedIn(page, ana, 'feed');
   await button(screenOf(page), 'Find sailors').click();
-  await page.getByLabel('Search by name').fill('lukasz');
+  await page.getByLabel('Name, class or sail number').fill('lukasz');
   await expect(button(page, 'Follow')).toHaveCount(1);
   await page.context().setOffline(true);
   await button(page, 'Follow').click();
@@ -155,6 +156,50 @@ test('an empty feed leads to search, a follow, an approval, a report and a block
     page.getByText('Follow sailors to see their sails'),
   ).toBeVisible();
   await expect.poll(() => postsOf(ana)).toEqual([]);
+});
+
+test('a quiet feed suggests my crew, a class finds its sailor, and a profile has a link', async ({
+  page,
+  server,
+}) => {
+  const [ana, quiet, skipper] = await Promise.all(
+    ['Ana', 'Quiet', 'Skipper'].map(name =>
+      signUp(server.url, `${name} Example`),
+    ),
+  );
+  const boat = await skipper.call<Boat>('POST', '/boats', {
+    name: 'Vento',
+    className: 'Melges 24',
+    sailNumber: 'POR 214',
+  });
+  await skipper.call('PUT', `/boats/${boat.id}/crew/${ana.user.id}`);
+  await publish(skipper, {text: 'Won 🏆🇵🇹 at last'});
+  await follow(skipper, ana);
+  await follow(ana, quiet);
+  await ana.call('PATCH', '/me', {nightMode: 'on'});
+  const skipperRow = button(screenOf(page), /Skipper Example/);
+
+  await openSignedIn(page, ana, 'feed');
+  await expect(screenOf(page)).toContainText('have not posted yet');
+  await expect(skipperRow).toContainText('Follows you · Sails with you');
+  await button(screenOf(page), 'Find sailors').click();
+  await page.getByLabel('Name, class or sail number').fill('melges24');
+  await expect(button(page, 'Follow')).toHaveCount(1);
+  await expect(skipperRow).toContainText('Melges 24 · POR 214');
+  await skipperRow.click();
+
+  await button(topBar(page), 'Share this profile').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    `${server.url}/app/sailors/${skipper.user.id}`,
+  );
+  await answer(page, 'Cancel');
+  await page.getByRole('radio', {name: 'Posts'}).click();
+  await expect(page.getByText('Won ◇ at last')).toBeVisible();
+
+  await button(page, 'More about this post').click();
+  await answer(page, 'Block');
+  await answer(page, 'Block');
+  await expect(topBar(page)).toContainText('Find sailors');
 });
 
 test('the feed scrolls on while posts arrive, and its pages open again out of reach', async ({
@@ -241,4 +286,17 @@ test('an "Only you" post stays so when its sail is posted again, until its autho
   await button(page, 'Save').click();
   await expect(secret).toContainText('Followers');
   await expect.poll(() => postsOf(bo)).toHaveLength(2);
+});
+
+test('photos beyond the limit are left out with a word', async ({
+  page,
+  server,
+}) => {
+  await openSignedIn(page, await signUp(server.url), 'feed');
+  await button(page, 'New post').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Add photos/).click();
+  await (await chooser).setFiles(Array(12).fill(await photo('navy')));
+  await expect(page.getByText('the last 2 were left out')).toBeVisible();
+  await expect(button(page, /Remove photo/)).toHaveCount(10);
 });

@@ -3,8 +3,9 @@ import {launchImageLibrary} from 'react-native-image-picker';
 const MAX_SIDE_PX = 2048;
 
 /**
- * Lets the user choose up to `limit` photos; none when they cancel. The addresses suit an `Image`
- * but are temporary: `keepFile` one that must outlive the app.
+ * Lets the user choose photos; none when they cancel. A browser, and Android before 13, let them
+ * choose more than `limit`. The addresses suit an `Image` but are temporary: `keepFile` one that
+ * must outlive the app.
  */
 export const pickPhotos = async (limit = 1): Promise<string[]> => {
   const {assets = [], errorCode} = await launchImageLibrary({
@@ -18,6 +19,5 @@ export const pickPhotos = async (limit = 1): Promise<string[]> => {
   if (errorCode) {
     throw new Error(`The photo picker failed: ${errorCode}`);
   }
-  // Android's picker keeps to the limit only from version 13.
-  return assets.flatMap(({uri}) => uri ?? []).slice(0, limit);
+  return assets.flatMap(({uri}) => uri ?? []);
 };

@@ -1,16 +1,10 @@
-export const pickPhotos = (limit = 1) =>
-  new Promise<string[]>(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
+import {chooseFiles} from './chooseFiles.web';
+
+export const pickPhotos = async (limit = 1) => {
+  const files = await chooseFiles({
     // Naming the types makes Safari convert HEIC, which the server cannot read.
-    input.accept = 'image/jpeg,image/png,image/webp';
-    input.multiple = limit > 1;
-    input.oncancel = () => resolve([]);
-    input.onchange = () =>
-      resolve(
-        Array.from(input.files ?? [])
-          .slice(0, limit)
-          .map(file => URL.createObjectURL(file)),
-      );
-    input.click();
+    accept: 'image/jpeg,image/png,image/webp',
+    multiple: limit > 1,
   });
+  return files.map(file => URL.createObjectURL(file));
+};

@@ -134,6 +134,8 @@ export const fr = {
   'compose.photos': 'Photos',
   'compose.photos.hint':
     'Jusqu’à {max}. Leurs données de position sont retirées.',
+  'compose.photos.leftOut':
+    'Une publication contient {max} photos : {count, plural, one {la dernière n’a pas été ajoutée} other {les # dernières n’ont pas été ajoutées}}.',
   'compose.photos.add': 'Ajouter des photos',
   'compose.photos.remove': 'Retirer la photo {number}',
   'compose.sail': 'Sortie',
@@ -387,6 +389,8 @@ export const fr = {
   'feed.compose': 'Nouvelle publication',
   'feed.search': 'Trouver des marins',
   'feed.empty': 'Suivez des marins pour voir leurs sorties',
+  'feed.quiet': 'Les marins que vous suivez n’ont encore rien publié',
+  'feed.suggestions': 'Marins que vous connaissez peut-être',
   'feed.requests.one': '{name} demande à vous suivre.',
   'feed.requests.several': '{name} et d’autres demandent à vous suivre.',
   'feed.requests.open': 'Répondre',
@@ -1125,11 +1129,16 @@ export const fr = {
   'sailors.block.done':
     'Vous avez bloqué {name}. Vous pouvez annuler dans les Réglages.',
   'sailors.report': 'Signaler',
-  'sailors.search.name': 'Rechercher par nom',
+  'sailors.search.name': 'Nom, série ou n° de voile',
   'sailors.search.noMatch':
-    'Aucun marin ne s’appelle «\u00a0{name}\u00a0». Essayez une partie du nom.',
-  'sailors.search.alone': 'Personne d’autre n’a encore rejoint ce serveur.',
+    'Personne ne correspond à « {name} ». Essayez avec une partie.',
+  'sailors.search.alone': 'Il n’y a encore personne à afficher.',
   'sailors.followsMe': 'Vous suit',
+  'sailors.tie.crew': 'Navigue avec vous',
+  'sailors.tie.raced': 'A régaté avec vous',
+  'sailors.tie.entered': 'Dans votre épreuve',
+  'sailors.tie.friendOfFriend': 'Profil suivi par un ami',
+  'sailors.share': 'Partager ce profil',
   'sailors.followers': '{count, plural, one {# abonné} other {# abonnés}}',
   'sailors.following':
     '{count, plural, one {# abonnement} other {# abonnements}}',

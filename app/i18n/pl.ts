@@ -129,6 +129,8 @@ export const pl = {
   'compose.empty': 'Napisz coś albo dodaj zdjęcie lub rejs.',
   'compose.photos': 'Zdjęcia',
   'compose.photos.hint': 'Najwyżej {max}. Dane o lokalizacji są usuwane.',
+  'compose.photos.leftOut':
+    'Post mieści {max} zdjęć, więc pominięto {count, plural, one {ostatnie} few {# ostatnie} many {# ostatnich} other {# ostatniego}}.',
   'compose.photos.add': 'Dodaj zdjęcia',
   'compose.photos.remove': 'Usuń zdjęcie {number}',
   'compose.sail': 'Rejs',
@@ -378,6 +380,8 @@ export const pl = {
   'feed.compose': 'Nowy post',
   'feed.search': 'Znajdź żeglarzy',
   'feed.empty': 'Obserwuj żeglarzy, aby widzieć ich rejsy',
+  'feed.quiet': 'Żeglarze, których obserwujesz, jeszcze nic nie opublikowali',
+  'feed.suggestions': 'Żeglarze, których możesz znać',
   'feed.requests.one': '{name} chce Cię obserwować.',
   'feed.requests.several': '{name} i inni chcą Cię obserwować.',
   'feed.requests.open': 'Odpowiedz',
@@ -1105,11 +1109,15 @@ export const pl = {
     'Blokada nie dotarła do serwera. Do tego czasu ta osoba nadal widzi Twoje rejsy: {name}.',
   'sailors.block.done': 'Zablokowano: {name}. Możesz to cofnąć w Ustawieniach.',
   'sailors.report': 'Zgłoś',
-  'sailors.search.name': 'Szukaj po nazwisku',
-  'sailors.search.noMatch':
-    'Nikt nie nazywa się „{name}”. Wpisz część imienia lub nazwiska.',
-  'sailors.search.alone': 'Nikt inny nie dołączył jeszcze do tego serwera.',
+  'sailors.search.name': 'Nazwisko, klasa lub numer',
+  'sailors.search.noMatch': 'Nikt nie pasuje do „{name}”. Wpisz tylko część.',
+  'sailors.search.alone': 'Nie ma jeszcze kogo pokazać.',
   'sailors.followsMe': 'Obserwuje Cię',
+  'sailors.tie.crew': 'Pływa z Tobą',
+  'sailors.tie.raced': 'Wspólne regaty',
+  'sailors.tie.entered': 'W tych samych regatach',
+  'sailors.tie.friendOfFriend': 'Profil obserwowany przez znajomych',
+  'sailors.share': 'Udostępnij ten profil',
   'sailors.followers':
     '{count, plural, one {# obserwujący} few {# obserwujących} many {# obserwujących} other {# obserwującego}}',
   'sailors.following':

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {Navigation, type OptionsTopBarButton} from 'react-native-navigation';
-import {useTheme} from '../theme';
+import {useTheme, withEmojiFor} from '../theme';
 import {barIcon, type BarIconName} from './barIcons';
 import {useBarButtonPress, useScreenInfo} from './screenContext';
 
@@ -15,7 +15,9 @@ type Face = [icon: BarIconName, label: string];
 /** Sets the screen's title and the buttons at its right, the first outermost. */
 export const useTopBar = (title: string, buttons: BarButton[] = []): void => {
   const {componentId} = useScreenInfo();
-  const color = useTheme().colors.onBar;
+  const theme = useTheme();
+  const color = theme.colors.onBar;
+  const text = withEmojiFor(theme, title);
   // As text, so that a new array of the same buttons does not redraw the native bar.
   const faces = JSON.stringify(
     buttons.map(({icon, label}): Face => [icon, label]),
@@ -31,9 +33,9 @@ export const useTopBar = (title: string, buttons: BarButton[] = []): void => {
       }),
     );
     Navigation.mergeOptions(componentId, {
-      topBar: {title: {text: title}, rightButtons},
+      topBar: {title: {text}, rightButtons},
     });
-  }, [componentId, title, faces, color]);
+  }, [componentId, text, faces, color]);
 
   useBarButtonPress(
     Object.fromEntries(buttons.map(({icon, onPress}) => [icon, onPress])),

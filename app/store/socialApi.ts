@@ -3,6 +3,7 @@ import type {Page} from '@sailtrack/core/api/common';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {
   BareProfile,
+  FoundSailor,
   ListedSailor,
   NewReport,
   Post,
@@ -73,8 +74,12 @@ export const socialApi = api
         ...pagedBy((name: SailorListName) => ({url: listUrl(name)})),
         providesTags: ['Relation'],
       }),
-      sailorSearch: build.infiniteQuery<Page<ListedSailor>, string, Cursor>({
+      sailorSearch: build.infiniteQuery<Page<FoundSailor>, string, Cursor>({
         ...pagedBy((q: string) => ({url: '/users', params: {q}})),
+        providesTags: ['Relation'],
+      }),
+      suggestions: build.query<Page<FoundSailor>, void>({
+        query: () => '/me/suggestions',
         providesTags: ['Relation'],
       }),
       sailAsOthers: build.query<SailDetail, string>({
@@ -102,6 +107,7 @@ export const {
   useSailorBoatsQuery,
   useSailorListInfiniteQuery,
   useSailorSearchInfiniteQuery,
+  useSuggestionsQuery,
   useSailAsOthersQuery,
   useReportMutation,
 } = socialApi;

@@ -1,10 +1,10 @@
-import type {FC} from 'react';
+import {Children, type FC} from 'react';
 import {
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {type Palette, useTheme} from '../theme';
+import {type Palette, useTheme, withEmojiFor} from '../theme';
 
 export type ColorRole = Exclude<keyof Palette, 'speedScale'>;
 
@@ -43,9 +43,10 @@ export const Text: FC<TextProps> = ({
   centered,
   grow,
   style,
+  children,
   ...props
 }) => {
-  const {colors} = useTheme();
+  const theme = useTheme();
   const quiet = variant === 'caption' || variant === 'label';
   return (
     <NativeText
@@ -54,12 +55,15 @@ export const Text: FC<TextProps> = ({
       }
       style={[
         variants[variant],
-        {color: colors[color ?? (quiet ? 'textMuted' : 'text')]},
+        {color: theme.colors[color ?? (quiet ? 'textMuted' : 'text')]},
         centered && sheet.centered,
         grow && sheet.grow,
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {Children.map(children, child =>
+        typeof child === 'string' ? withEmojiFor(theme, child) : child,
+      )}
+    </NativeText>
   );
 };

@@ -62,6 +62,7 @@ export const ROUTES: Record<string, Row> = {
   'DELETE /boats/:id/checklist/:itemId': [404],
 
   'GET /users': [200],
+  'GET /me/suggestions': [200],
   'GET /users/:id': [200],
   'GET /users/:id/followers': [200],
   'GET /users/:id/following': [200],

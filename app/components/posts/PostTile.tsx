@@ -28,7 +28,7 @@ const useSheet = themedSheet(({colors}) => ({
 export const PostTile = memo(({post, opensAuthor}: PostTileProps) => {
   const sheet = useSheet();
   const mine = useIsMe(post.userId);
-  const actions = usePostActions(post, mine);
+  const actions = usePostActions(post, mine, !opensAuthor);
   const subject = postSubject(post.id);
   const waiting = useStoreState(
     state => selectSyncState(state, subject) !== 'synced',

@@ -8,13 +8,20 @@ import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {useSailorActions} from '../sailors/useSailorActions';
 import {messages} from './messages';
 
-export const usePostActions = (post: Post, mine: boolean): IconAction[] => {
+export const usePostActions = (
+  post: Post,
+  mine: boolean,
+  onAuthorsProfile: boolean,
+): IconAction[] => {
   const text = useText();
-  const {open} = useNavigation();
+  const {open, close} = useNavigation();
   const {askBefore} = useDialogs();
   const {report, block} = useSailorActions();
   if (!mine) {
-    return [report(post.author, post.id), block(post.author)];
+    return [
+      report(post.author, post.id),
+      block(post.author, onAuthorsProfile ? close : undefined),
+    ];
   }
 
   const remove = () =>

@@ -21,6 +21,9 @@ interface ProfileHeadProps {
 }
 
 const sheet = StyleSheet.create({
+  // On a narrow screen the name goes under the photo, where a long one has room.
+  head: {flexWrap: 'wrap'},
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 220},
   counts: {flexWrap: 'wrap'},
   count: {minHeight: TOUCH_TARGET, justifyContent: 'center', marginRight: 16},
 });
@@ -45,9 +48,9 @@ export const ProfileHead: FC<ProfileHeadProps> = ({
 
   return (
     <Column padded>
-      <Row gap={16}>
+      <Row gap={16} style={sheet.head}>
         <Avatar sailor={sailor} size={84} />
-        <Column grow gap={0}>
+        <Column gap={0} style={sheet.words}>
           <Text variant="title">{sailor.displayName}</Text>
           {profile?.followsMe && (
             <Row>

@@ -24,10 +24,7 @@ export const useSharing = (screen: 'save' | 'edit' | 'compose') => {
   const {approval: answered, shownEnds} = useStoreState(selectOffers);
   const [postId] = useState(newId);
   /** By offer, or by the id of an end. Each is on until the sailor turns it off. */
-  const [answers, setAnswers] = useState<Partial<Record<string, boolean>>>({
-    // An edited sail may have been posted before.
-    post: screen === 'save',
-  });
+  const [answers, setAnswers] = useState<Partial<Record<string, boolean>>>({});
   const isOn = (offer: string) => answers[offer] ?? !shownEnds[offer];
   // Once for each sail and trim, so that what is saved is what was shown.
   const [endsOf] = useState(() =>

@@ -24,6 +24,8 @@ interface PostChange {
   draft: PostDraft | null;
   /** It edits a post, and changes who sees it. */
   changesAudience?: boolean;
+  /** Of the post that it edits, which keeps its place. */
+  createdAt?: string;
 }
 
 export const postSubject = (id: string) => `post:${id}`;
@@ -102,6 +104,7 @@ const lasting = async (source: string) => {
 export const savePost = async (id: string, draft: PostDraft, former?: Post) =>
   postChanges.enqueue({
     id,
+    createdAt: former?.createdAt,
     changesAudience: former && former.visibility !== draft.visibility,
     draft: {
       ...draft,

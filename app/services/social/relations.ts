@@ -1,5 +1,5 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
-import type {ListedSailor} from '@sailtrack/core/api/social';
+import type {FoundSailor, ListedSailor} from '@sailtrack/core/api/social';
 import remove from 'lodash/remove';
 import {unlessGone} from '../../client';
 import type {SailorListName} from '../../store/socialApi';
@@ -76,7 +76,8 @@ const LEAVING: Record<SailorListName['list'] | 'other', RelationAction[]> = {
   other: ['block'],
 };
 
-export type ShownSailor = ListedSailor & {waiting?: boolean};
+export type ShownSailor = ListedSailor &
+  Partial<FoundSailor> & {waiting?: boolean};
 
 const selectListed = relationChanges.layOver(
   (_, sailors: ShownSailor[], _list: keyof typeof LEAVING) => sailors,

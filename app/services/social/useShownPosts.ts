@@ -7,19 +7,23 @@ import {relationChanges} from './relations';
 
 const NONE: Post[] = [];
 
-const selectShownPosts = relationChanges.layOver(
+export const selectShownPosts = relationChanges.layOver(
   postChanges.layOver(
     // `author` is me, if the list is one that my own posts belong in.
     (_, posts: Post[], _author: Post['author'] | null, _isFeed: boolean) =>
       posts,
-    (posts, {payload: {id, draft}, changedAt: createdAt}, _, author) => {
+    (posts, {payload, changedAt}, _, author) => {
+      const {id, draft, createdAt = changedAt} = payload;
       const former = posts.find(post => post.id === id);
       if (!draft) {
         remove(posts, {id});
       } else if (former) {
         Object.assign(former, draft, {sail: null});
       } else if (author) {
-        posts.unshift({
+        const newer = payload.createdAt
+          ? posts.filter(post => post.createdAt > createdAt)
+          : [];
+        posts.splice(newer.length, 0, {
           ...draft,
           id,
           userId: author.id,

@@ -1,4 +1,4 @@
-import {type Ref, useState} from 'react';
+import {type ReactNode, type Ref, useState} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -18,6 +18,8 @@ interface ListProps<Item> extends Omit<
   items: readonly Item[] | undefined;
   ref?: Ref<FlatList<Item>>;
   empty: EmptyProps;
+  /** Under the last item, or under the empty state. */
+  footer?: ReactNode;
   error?: unknown;
   loadingMore?: boolean;
   /** Pull to refresh. The spinner stays until what it returns settles. */
@@ -32,6 +34,7 @@ const sheet = StyleSheet.create({content: {flexGrow: 1}});
 export const List = <Item,>({
   items,
   empty,
+  footer,
   error,
   loadingMore,
   onRefresh,
@@ -60,7 +63,10 @@ export const List = <Item,>({
         failed ?? (items ? <Empty {...empty} /> : <Loading />)
       }
       ListFooterComponent={
-        loadingMore ? <Loading /> : items?.length ? failed : null
+        <>
+          {loadingMore ? <Loading /> : !!items?.length && failed}
+          {footer}
+        </>
       }
       refreshControl={
         onRefresh && (

@@ -21,12 +21,16 @@ interface ListRowProps {
 
 const useSheet = themedSheet(({colors}) => ({
   row: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     backgroundColor: colors.background,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -38,6 +42,8 @@ const useSheet = themedSheet(({colors}) => ({
   wordsAndValue: {flexWrap: 'wrap', columnGap: 12},
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
   value: {flexShrink: 1},
+  // A control goes under a picture and a name, rather than break the name in two.
+  withPicture: {flexBasis: 236},
   beforeTrailing: {paddingRight: 8},
   trailing: {paddingRight: GUTTER, paddingVertical: 4, maxWidth: '55%'},
 }));
@@ -53,7 +59,11 @@ export const ListRow: FC<ListRowProps> = ({
   onPress,
 }) => {
   const sheet = useSheet();
-  const main = [sheet.main, !!trailing && sheet.beforeTrailing];
+  const main = [
+    sheet.main,
+    !!leading && sheet.withPicture,
+    !!trailing && sheet.beforeTrailing,
+  ];
   const content = (
     <>
       {leading}

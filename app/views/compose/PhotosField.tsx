@@ -11,7 +11,7 @@ import {Field} from '../../ui/forms/Field';
 import {IconButton} from '../../ui/IconButton';
 import {Icon} from '../../ui/icons/Icon';
 import {Text} from '../../ui/Text';
-import {showError} from '../../ui/Toast';
+import {showError, showToast} from '../../ui/Toast';
 import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
 
@@ -47,10 +47,17 @@ export const PhotosField: FC = () => {
   const [{value: photos}, , {setValue}] = useField<string[]>('photoUrls');
   const room = MAX_POST_PHOTOS - photos.length;
   const add = () =>
-    pickPhotos(room).then(
-      picked => setValue([...photos, ...picked]),
-      showError,
-    );
+    pickPhotos(room).then(picked => {
+      void setValue([...photos, ...picked.slice(0, room)]);
+      if (picked.length > room) {
+        showToast(
+          text(messages['photos.leftOut'], {
+            max: MAX_POST_PHOTOS,
+            count: picked.length - room,
+          }),
+        );
+      }
+    }, showError);
 
   return (
     <Field

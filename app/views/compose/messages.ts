@@ -10,6 +10,8 @@ export const messages = scopedMessages('compose', {
   empty: 'Write something, or add a photo or a sail.',
   photos: 'Photos',
   'photos.hint': 'Up to {max}. Their location tags are removed.',
+  'photos.leftOut':
+    'A post holds {max} photos, so {count, plural, one {the last one was} other {the last # were}} left out.',
   'photos.add': 'Add photos',
   'photos.remove': 'Remove photo {number}',
   sail: 'Sail',

@@ -7,7 +7,7 @@ import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {useShownPosts} from '../../services/social';
+import {useProfile, useShownPosts} from '../../services/social';
 import {selectUserId} from '../../store/session';
 import {useFeedInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
@@ -15,6 +15,7 @@ import {usePages} from '../../store/usePages';
 import {List} from '../../ui/lists/List';
 import {messages} from './messages';
 import {RequestsNotice} from './RequestsNotice';
+import {Suggestions} from './Suggestions';
 
 const renderPost = ({item}: {item: Post}) => (
   <PostTile post={item} opensAuthor />
@@ -26,6 +27,8 @@ export const Feed: FC = () => {
   const userId = useStoreState(selectUserId);
   const {list, savedAt} = usePages(useFeedInfiniteQuery());
   const posts = useShownPosts(list.items);
+  const followsSomeone = !!useProfile(userId ?? undefined).data?.followingCount;
+  const isOnlyMine = posts?.every(post => post.userId === userId);
   const search = {
     label: text(messages.search),
     onPress: () => open('SailorSearch'),
@@ -61,7 +64,12 @@ export const Feed: FC = () => {
         ref={scroller}
         items={posts}
         renderItem={renderPost}
-        empty={{icon: 'waves', text: text(messages.empty), action: search}}
+        empty={{
+          icon: 'waves',
+          text: text(followsSomeone ? messages.quiet : messages.empty),
+          action: search,
+        }}
+        footer={isOnlyMine && <Suggestions />}
       />
     </>
   );

@@ -5,6 +5,8 @@ export const messages = scopedMessages('feed', {
   compose: 'New post',
   search: 'Find sailors',
   empty: 'Follow sailors to see their sails',
+  quiet: 'The sailors you follow have not posted yet',
+  suggestions: 'Sailors you may know',
   'requests.one': '{name} asks to follow you.',
   'requests.several': '{name} and others ask to follow you.',
   'requests.open': 'Answer',

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {SeasonFigures} from '../../components/sailors/SeasonFigures';
 import {SignInPrompt} from '../../components/sailors/SignInPrompt';
+import {useProfileLink} from '../../components/sailors/useProfileLink';
 import {useText} from '../../locale/text';
 import {messages} from '../../navigation/messages';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -17,12 +18,14 @@ export const Profile: FC = () => {
   const {open} = useNavigation();
   const me = useStoreState(selectMyProfile);
   const seasons = <SeasonFigures seasons={useStoreState(selectMySeasons)} />;
+  const link = useProfileLink(me?.id);
   useTopBar(text(messages.profile), [
     {
       icon: 'cog-outline',
       label: text(settingsMessages.title),
       onPress: () => open('Settings'),
     },
+    ...(me ? [link] : []),
   ]);
   return me ? (
     <MyProfile me={me}>{seasons}</MyProfile>

@@ -4,6 +4,7 @@ import {BoatRow} from '../../components/boats/BoatRow';
 import {FollowButton} from '../../components/sailors/FollowButton';
 import {ProfileHead} from '../../components/sailors/ProfileHead';
 import {SeasonFigures} from '../../components/sailors/SeasonFigures';
+import {useProfileLink} from '../../components/sailors/useProfileLink';
 import {useSailorActions} from '../../components/sailors/useSailorActions';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -29,6 +30,7 @@ export const Sailor: FC<SailorProps> = ({userId}) => {
   const showMenu = useMenu();
   const {remove, report, block} = useSailorActions();
   const isMe = useIsMe(userId);
+  const link = useProfileLink(userId);
   const query = useProfile(userId);
   const totals = useSailorSeasonsQuery(userId);
   const boats = useSailorBoatsQuery(userId);
@@ -42,13 +44,16 @@ export const Sailor: FC<SailorProps> = ({userId}) => {
   const other = isMe ? undefined : query.data;
   useTopBar(
     text(messages.title),
-    other && [
-      {
-        icon: 'dots-vertical',
-        label: text(messages.menu),
-        onPress: () => openMenu(other),
-      },
-    ],
+    other
+      ? [
+          {
+            icon: 'dots-vertical',
+            label: text(messages.menu),
+            onPress: () => openMenu(other),
+          },
+          link,
+        ]
+      : query.data && [link],
   );
 
   return (

@@ -31,6 +31,21 @@ export const listedSailorSchema = sailorSchema.extend({
 });
 export type ListedSailor = z.infer<typeof listedSailorSchema>;
 
+/** How the caller knows of a sailor, the closest first. */
+export const TIES = ['crew', 'raced', 'entered', 'friendOfFriend'] as const;
+export type Tie = (typeof TIES)[number];
+
+/** With what tells namesakes apart. */
+export const foundSailorSchema = listedSailorSchema.extend({
+  followsMe: z.boolean(),
+  tie: z.enum(TIES).nullable(),
+  boat: z
+    .object({className: z.string(), sailNumber: z.string()})
+    .nullable()
+    .describe('Of their own boats, the one searched for, or else the newest'),
+});
+export type FoundSailor = z.infer<typeof foundSailorSchema>;
+
 export const profileSchema = listedSailorSchema.extend({
   followsMe: z.boolean(),
   followerCount: z.number(),

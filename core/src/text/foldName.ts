@@ -23,3 +23,7 @@ export const foldName = (name: string): string =>
     .replace(/[^ -~]/g, letter => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\s-]+/g, ' ')
     .trim();
+
+/** A class or a sail number as it is searched: "J/70", "j 70" and "J70" fold to the same text. */
+export const foldCode = (code: string): string =>
+  foldName(code).replace(/[ ./]/g, '');

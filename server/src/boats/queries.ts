@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Boat, BoatChanges, NewBoat} from '@sailtrack/core/api/boats';
+import {foldCode} from '@sailtrack/core/text';
 import {isoNow} from '@sailtrack/core/time';
 import type {Selectable} from 'kysely';
 import {isAboard, sailorVisibleTo} from '../access';
@@ -45,6 +46,9 @@ export const requireOwnBoat = async (db: Db, ownerId: string, id: string) =>
       .executeTakeFirst(),
   );
 
+const searchCodesOf = (boat: Pick<Boat, 'className' | 'sailNumber'>) =>
+  [boat.className, boat.sailNumber].map(foldCode).join(' ');
+
 export const createBoat = async (
   db: Db,
   ownerId: string,
@@ -53,7 +57,14 @@ export const createBoat = async (
   const photoId = photoUrl && (await ownPhotoId(db, ownerId, photoUrl));
   await db
     .insertInto('boats')
-    .values({...boat, id, ownerId, photoId, createdAt: isoNow()})
+    .values({
+      ...boat,
+      id,
+      ownerId,
+      photoId,
+      searchCodes: searchCodesOf(boat),
+      createdAt: isoNow(),
+    })
     .onConflict(conflict => conflict.doNothing())
     .execute();
   return requireOwnBoat(db, ownerId, id);
@@ -72,7 +83,12 @@ export const updateBoat = async (
     const photoId = photoUrl && (await ownPhotoId(trx, ownerId, photoUrl));
     await trx
       .updateTable('boats')
-      .set({...plain, photoId, changeTimes})
+      .set({
+        ...plain,
+        photoId,
+        searchCodes: searchCodesOf({...boat, ...plain}),
+        changeTimes,
+      })
       .where('id', '=', id)
       .execute();
     return boat;

@@ -1,10 +1,8 @@
 import type {ListedSailor} from '@sailtrack/core/api/social';
-import {foldName} from '@sailtrack/core/text';
-import {type InferResult, sql} from 'kysely';
+import type {InferResult} from 'kysely';
 import {sailorVisibleTo} from '../access';
 import {toSailor} from '../accounts/queries';
 import type {Db} from '../database';
-import {isLike} from '../database/like';
 import {fetchPage, mapPage} from '../http/paging';
 import type {Viewer} from '../http/types';
 
@@ -37,33 +35,6 @@ export const toListedSailor = (
   follow: row.status ?? 'none',
   approveFollowers: row.approveFollowers === 1,
 });
-
-const nameIsLike = (pattern: string, words: string) =>
-  isLike('users.searchName', pattern, words);
-
-/** Names that hold every word: first those that begin so, then those with a later word that does. */
-export const searchSailors = async (
-  db: Db,
-  viewer: Viewer,
-  typed: string,
-  cursor?: string,
-) => {
-  const name = foldName(typed);
-  const matches = visibleSailors(db, viewer.id)
-    .where('users.id', '!=', viewer.id)
-    .where(({and}) =>
-      and(name.split(' ').map(word => nameIsLike('%?%', word))),
-    );
-  const rank = sql<string>`(case
-    when ${nameIsLike('?%', name)} then '0' when ${nameIsLike('% ?%', name)} then '1' else '2'
-    end || substr(users."searchName", 1, 100))`;
-  const page = await fetchPage(matches, {
-    by: [rank, 'users.id'],
-    direction: 'asc',
-    cursor,
-  });
-  return mapPage(page, row => toListedSailor(viewer, row));
-};
 
 const FOLLOW_LISTS = {
   followers: {owner: 'followeeId', listed: 'followerId', status: 'accepted'},

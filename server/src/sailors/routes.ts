@@ -4,6 +4,7 @@ import {
   pageSchema,
 } from '@sailtrack/core/api/common';
 import {
+  foundSailorSchema,
   listedSailorSchema,
   profileQuerySchema,
   profileSchema,
@@ -11,8 +12,9 @@ import {
 } from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
 import type {Routes} from '../http/types';
-import {listBlocked, listFollows, searchSailors} from './lists';
+import {listBlocked, listFollows} from './lists';
 import {findBareProfile, findProfile} from './profile';
+import {searchSailors, suggestSailors} from './search';
 
 export const sailorRoutes: Routes = async app => {
   const {db} = app.ctx;
@@ -23,12 +25,21 @@ export const sailorRoutes: Routes = async app => {
 
   app.get('/users', {
     schema: {
-      ...sailors,
-      summary: 'Find other sailors by name, whatever its case or accents',
+      summary:
+        "Find other sailors by name, or by a boat's class or sail number",
       querystring: sailorSearchSchema,
+      response: {200: pageSchema(foundSailorSchema)},
     },
     handler: ({viewer, query}) =>
       searchSailors(db, viewer, query.q, query.cursor),
+  });
+
+  app.get('/me/suggestions', {
+    schema: {
+      summary: 'Sailors to follow: from my crews, my events and my follows',
+      response: {200: pageSchema(foundSailorSchema)},
+    },
+    handler: ({viewer}) => suggestSailors(db, viewer),
   });
 
   app.get('/users/:id', {

@@ -16,7 +16,12 @@ import type {
   SailReceipt,
   SailUpdates,
 } from '@sailtrack/core/api/sails';
-import type {ListedSailor, Post, Profile} from '@sailtrack/core/api/social';
+import type {
+  FoundSailor,
+  ListedSailor,
+  Post,
+  Profile,
+} from '@sailtrack/core/api/social';
 import type {CoastTile} from '@sailtrack/core/chart';
 import type {Zone} from '@sailtrack/core/privacy';
 
@@ -59,10 +64,8 @@ type Replies = [
 
   [`GET /feed${string}` | `GET /users/${Id}/posts`, Page<Post>],
   [`${'GET' | 'PUT'} /posts/${Id}`, Post],
-  [
-    `GET /users?${string}` | `GET /users/${Id}/follow${string}`,
-    Page<ListedSailor>,
-  ],
+  [`GET /users?${string}` | 'GET /me/suggestions', Page<FoundSailor>],
+  [`GET /users/${Id}/follow${string}`, Page<ListedSailor>],
   [`GET /users/${Id}`, Profile],
 
   [`GET /${'me' | `clubs/${Id}`}/events${string}`, Page<MyEvent>],

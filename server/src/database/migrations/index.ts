@@ -11,6 +11,7 @@ import * as postVisibility from './020-post-visibility';
 import * as reportEvidence from './021-report-evidence';
 import * as courseVersions from './022-course-versions';
 import * as nearby from './030-nearby';
+import * as boatSearch from './060-boat-search';
 
 /** Run in the order of their names. A released migration never changes: add another. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '021-report-evidence': reportEvidence,
   '022-course-versions': courseVersions,
   '030-nearby': nearby,
+  '060-boat-search': boatSearch,
 };

@@ -7,6 +7,8 @@ export interface BoatTables {
     name: string;
     className: string;
     sailNumber: string;
+    /** The class and the sail number, folded. */
+    searchCodes: string;
     photoId: string | null;
     changeTimes: Generated<string>;
     createdAt: string;
