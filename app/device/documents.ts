@@ -1,4 +1,5 @@
 import {
+  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
@@ -18,24 +19,24 @@ const unlessCancelled = (error: unknown) => {
   throw error;
 };
 
-/** `null` when the user cancels. Any file can be chosen: phones know no type for most track formats. */
-export const pickDocument = async (): Promise<PickedDocument | null> => {
-  const [picked] = await pick({mode: 'import'}).catch(unlessCancelled);
-  if (!picked) {
-    return null;
-  }
+const copyOf = async (
+  picked: DocumentPickerResponse,
+): Promise<PickedDocument> => {
+  const name = picked.name ?? '';
   // Android hands over a stream, which may come from the network and can't be read in slices.
   const [copy] = await keepLocalCopy({
     files: [{uri: picked.uri, fileName: 'document'}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
-    throw new Error(copy.copyError);
+    // It fails when it is read, as in a browser, and so stops no other file.
+    const read = () => Promise.reject(new Error(copy.copyError));
+    return {name, sizeBytes: 1, read, release: async () => {}};
   }
   const path = fileOfUri(copy.localUri);
   const slicePath = `${path}.slice`;
   return {
-    name: picked.name ?? '',
+    name,
     sizeBytes: Number((await fs.stat(path)).size),
     // The library's own stream would pour the whole file into memory, however slow the reader.
     read: async (start, end) => {
@@ -46,4 +47,12 @@ export const pickDocument = async (): Promise<PickedDocument | null> => {
       await Promise.allSettled([fs.unlink(path), fs.unlink(slicePath)]);
     },
   };
+};
+
+/** None when the user cancels. Any file can be chosen: phones know no type for most track formats. */
+export const pickDocuments = async (): Promise<PickedDocument[]> => {
+  const picked = await pick({mode: 'import', allowMultiSelection: true}).catch(
+    unlessCancelled,
+  );
+  return Promise.all(picked.map(copyOf));
 };

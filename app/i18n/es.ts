@@ -646,7 +646,28 @@ export const es = {
   'live.none.finished': 'No se siguió a ningún barco en esta regata.',
   'live.toGun': 'Salida en {time}',
   'live.silentBoat': '{sailNumber}, sin señal',
-  'live.showAll': 'Mostrar toda la flota',
+
+  'compare.title': 'Comparar',
+  'compare.none': 'No hay tracks que comparar.',
+  'compare.you': 'Tú',
+
+  'otherBoats.title': 'Comparar barcos',
+  'otherBoats.hint': 'Tracks de otros, desde archivos',
+  'otherBoats.empty':
+    'Elige a la vez un archivo por barco para ver quién ganó dónde. Los barcos de otros se quedan en este dispositivo, fuera de tu temporada y de tu muro.',
+  'otherBoats.pick': 'Elegir archivos',
+  'otherBoats.count': '{count, plural, one {# barco} other {# barcos}}',
+  'otherBoats.withMine': 'Con tu navegación',
+  'otherBoats.edit': 'Nombrar o eliminar barcos',
+  'otherBoats.name': 'Barco {number}',
+  'otherBoats.menu': 'Más opciones: {name}',
+  'otherBoats.claim': 'Este barco es el mío',
+  'otherBoats.claimed': 'Ya está entre tus navegaciones.',
+  'otherBoats.deleteAll': 'Eliminar estos barcos',
+  'otherBoats.delete.title':
+    '{count, plural, one {¿Eliminar este barco?} other {¿Eliminar estos # barcos?}}',
+  'otherBoats.delete.message':
+    'Los tracks se borran de este dispositivo. Tus navegaciones se quedan.',
 
   'location.unasked': 'Sailtrack necesita tu ubicación para seguir el barco.',
   'location.refused':
@@ -859,6 +880,7 @@ export const es = {
     'Sailtrack necesita tu ubicación exacta para unirte a una regata. Permítela en la pestaña Navegar.',
   'race.join.unsaved':
     'Guarda o descarta antes tu última grabación, en la pestaña Navegar.',
+  'race.behind': '{distance} por detrás',
 
   'record.record': 'Grabar',
   'record.promise': 'Funciona con la pantalla bloqueada y sin cobertura.',
@@ -912,6 +934,11 @@ export const es = {
   'import.clock.unset.give': 'Indicar la fecha',
   'import.known':
     '{count, plural, one {Ya tienes esta navegación.} other {Ya tienes estas # navegaciones.}}',
+  'import.unreadable': 'No se ha podido abrir.',
+  'import.mine.question': '¿Cuál es tu barco?',
+  'import.mine.none': 'Ninguno',
+  'import.mine.hint':
+    'Los barcos de otros se quedan en este dispositivo, fuera de tu temporada y de tu muro.',
   'setClock.title': 'Cuándo empezó',
   'setClock.hint':
     'Indica la fecha y la hora en que empieza el track, en la hora del lugar donde se navegó. Las demás horas se mueven con ella.',
@@ -948,6 +975,7 @@ export const es = {
   'replay.rate': 'Velocidad de la repetición',
   'replay.earlier': '{name}: antes',
   'replay.later': '{name}: después',
+  'replay.showAll': 'Mostrar todo el recorrido',
 
   'report.title.post': 'Denunciar publicación',
   'report.title.sailor': 'Denunciar navegante',

@@ -650,7 +650,28 @@ export const fr = {
   'live.none.finished': 'Aucun bateau n’a été suivi dans cette course.',
   'live.toGun': 'Départ dans {time}',
   'live.silentBoat': '{sailNumber}, pas de signal',
-  'live.showAll': 'Voir toute la flotte',
+
+  'compare.title': 'Comparer',
+  'compare.none': 'Il n’y a aucune trace à comparer.',
+  'compare.you': 'Vous',
+
+  'otherBoats.title': 'Comparer des bateaux',
+  'otherBoats.hint': 'Les traces des autres, depuis des fichiers',
+  'otherBoats.empty':
+    'Choisissez en une fois un fichier par bateau pour voir qui a gagné où. Les bateaux des autres restent sur cet appareil, hors de votre saison et de votre fil.',
+  'otherBoats.pick': 'Choisir des fichiers',
+  'otherBoats.count': '{count, plural, one {# bateau} other {# bateaux}}',
+  'otherBoats.withMine': 'Avec votre sortie',
+  'otherBoats.edit': 'Nommer ou supprimer',
+  'otherBoats.name': 'Bateau {number}',
+  'otherBoats.menu': 'Plus d’options : {name}',
+  'otherBoats.claim': 'C’est mon bateau',
+  'otherBoats.claimed': 'La sortie est maintenant parmi les vôtres.',
+  'otherBoats.deleteAll': 'Supprimer ces bateaux',
+  'otherBoats.delete.title':
+    '{count, plural, one {Supprimer ce bateau ?} other {Supprimer ces # bateaux ?}}',
+  'otherBoats.delete.message':
+    'Les traces sont effacées de cet appareil. Vos sorties restent.',
 
   'location.unasked':
     'Sailtrack a besoin de votre position pour suivre le bateau.',
@@ -870,6 +891,7 @@ export const fr = {
     'Sailtrack a besoin de votre position exacte pour rejoindre une course. Autorisez-la dans l’onglet Sortie.',
   'race.join.unsaved':
     'Gardez ou supprimez d’abord votre dernier enregistrement, dans l’onglet Sortie.',
+  'race.behind': '{distance} de retard',
 
   'record.record': 'Démarrer',
   'record.promise': 'Fonctionne écran verrouillé et sans réseau.',
@@ -910,7 +932,7 @@ export const fr = {
   'import.addedAndTrimmed':
     '{count, plural, one {# sortie importée.} other {# sorties importées.}} Un trajet routier a été coupé\u00a0; Modifier permet de le rétablir.',
   'import.skipped':
-    '{count, plural, one {# fichier de l’archive a été ignoré} other {# fichiers de l’archive ont été ignorés}}',
+    '{count, plural, one {# fichier a été ignoré} other {# fichiers ont été ignorés}}',
   'import.clock.question':
     'Quand cette sortie a-t-elle commencé, en heure locale\u00a0?',
   'import.clock.noZone.other':
@@ -925,6 +947,11 @@ export const fr = {
   'import.clock.unset.give': 'Indiquer la date',
   'import.known':
     '{count, plural, one {Vous avez déjà cette sortie.} other {Vous avez déjà ces # sorties.}}',
+  'import.unreadable': 'Impossible de l’ouvrir.',
+  'import.mine.question': 'Quel est votre bateau ?',
+  'import.mine.none': 'Aucun',
+  'import.mine.hint':
+    'Les bateaux des autres restent sur cet appareil, hors de votre saison et de votre fil.',
   'setClock.title': 'Début de la sortie',
   'setClock.hint':
     'Indiquez la date et l’heure du début de la trace, à l’heure du lieu de la sortie. Toutes les autres heures suivent.',
@@ -961,6 +988,7 @@ export const fr = {
   'replay.rate': 'Vitesse du replay',
   'replay.earlier': '{name}\u00a0: plus tôt',
   'replay.later': '{name}\u00a0: plus tard',
+  'replay.showAll': 'Afficher tout le parcours',
 
   'report.title.post': 'Signaler une publication',
   'report.title.sailor': 'Signaler un marin',

@@ -639,7 +639,28 @@ export const it = {
   'live.none.finished': 'Nessuna barca è stata tracciata in questa regata.',
   'live.toGun': 'Via tra {time}',
   'live.silentBoat': '{sailNumber}, nessun segnale',
-  'live.showAll': 'Mostra tutta la flotta',
+
+  'compare.title': 'Confronta',
+  'compare.none': 'Non ci sono tracce da confrontare.',
+  'compare.you': 'Tu',
+
+  'otherBoats.title': 'Confronta barche',
+  'otherBoats.hint': 'Tracce di altri, da file',
+  'otherBoats.empty':
+    'Scegli in una volta un file per barca, per vedere chi ha guadagnato e dove. Le barche degli altri restano su questo dispositivo, fuori dalla tua stagione e dal tuo feed.',
+  'otherBoats.pick': 'Scegli i file',
+  'otherBoats.count': '{count, plural, one {# barca} other {# barche}}',
+  'otherBoats.withMine': 'Con la tua uscita',
+  'otherBoats.edit': 'Rinomina o elimina barche',
+  'otherBoats.name': 'Barca {number}',
+  'otherBoats.menu': 'Altre opzioni: {name}',
+  'otherBoats.claim': 'Questa è la mia barca',
+  'otherBoats.claimed': 'Ora è tra le tue uscite.',
+  'otherBoats.deleteAll': 'Elimina queste barche',
+  'otherBoats.delete.title':
+    '{count, plural, one {Eliminare questa barca?} other {Eliminare queste # barche?}}',
+  'otherBoats.delete.message':
+    'Le tracce vengono tolte da questo dispositivo. Le tue uscite restano.',
 
   'location.unasked':
     'Sailtrack ha bisogno della tua posizione per seguire la barca.',
@@ -855,6 +876,7 @@ export const it = {
     'Sailtrack ha bisogno della posizione esatta per partecipare a una regata. Consentila nella scheda Uscita.',
   'race.join.unsaved':
     'Prima salva o scarta l’ultima registrazione, nella scheda Uscita.',
+  'race.behind': '{distance} di distacco',
 
   'record.record': 'Registra',
   'record.promise': 'Funziona a schermo bloccato e senza campo.',
@@ -894,7 +916,7 @@ export const it = {
   'import.addedAndTrimmed':
     '{count, plural, one {# uscita importata.} other {# uscite importate.}} Un tragitto su strada è stato tagliato; puoi ripristinarlo da Modifica.',
   'import.skipped':
-    '{count, plural, one {# file dell’archivio è stato saltato} other {# file dell’archivio sono stati saltati}}',
+    '{count, plural, one {# file è stato escluso} other {# file sono stati esclusi}}',
   'import.clock.question': 'Quando è iniziata questa uscita, in ora locale?',
   'import.clock.noZone.other':
     'Il file non indica il fuso orario. I suoi orari sono locali.',
@@ -908,6 +930,11 @@ export const it = {
   'import.clock.unset.give': 'Indica la data',
   'import.known':
     '{count, plural, one {Hai già questa uscita.} other {Hai già queste # uscite.}}',
+  'import.unreadable': 'Non è stato possibile aprirlo.',
+  'import.mine.question': 'Qual è la tua barca?',
+  'import.mine.none': 'Nessuna',
+  'import.mine.hint':
+    'Le barche degli altri restano su questo dispositivo, fuori dalla tua stagione e dal tuo feed.',
   'setClock.title': 'Quando è iniziata',
   'setClock.hint':
     'Indica la data e l’ora in cui inizia la traccia, secondo l’ora del luogo dell’uscita. Tutti gli altri orari si spostano di conseguenza.',
@@ -944,6 +971,7 @@ export const it = {
   'replay.rate': 'Velocità del replay',
   'replay.earlier': '{name}: prima',
   'replay.later': '{name}: dopo',
+  'replay.showAll': 'Mostra tutto il percorso',
 
   'report.title.post': 'Segnala un post',
   'report.title.sailor': 'Segnala velista',

@@ -637,7 +637,29 @@ export const pl = {
   'live.none.finished': 'W tym wyścigu nie śledzono żadnej łodzi.',
   'live.toGun': 'Start za {time}',
   'live.silentBoat': '{sailNumber}, brak sygnału',
-  'live.showAll': 'Pokaż całą flotę',
+
+  'compare.title': 'Porównanie',
+  'compare.none': 'Brak śladów do porównania.',
+  'compare.you': 'Ty',
+
+  'otherBoats.title': 'Porównaj łodzie',
+  'otherBoats.hint': 'Cudze ślady, z plików',
+  'otherBoats.empty':
+    'Wybierz naraz po jednym pliku dla każdej łodzi, aby zobaczyć, kto i gdzie zyskał. Cudze łodzie zostają na tym urządzeniu, poza Twoim sezonem i tablicą.',
+  'otherBoats.pick': 'Wybierz pliki',
+  'otherBoats.count':
+    '{count, plural, one {# łódź} few {# łodzie} many {# łodzi} other {# łodzi}}',
+  'otherBoats.withMine': 'Z Twoim rejsem',
+  'otherBoats.edit': 'Nazwij lub usuń łodzie',
+  'otherBoats.name': 'Łódź {number}',
+  'otherBoats.menu': 'Więcej opcji: {name}',
+  'otherBoats.claim': 'To moja łódź',
+  'otherBoats.claimed': 'Jest teraz wśród Twoich rejsów.',
+  'otherBoats.deleteAll': 'Usuń te łodzie',
+  'otherBoats.delete.title':
+    '{count, plural, one {Usunąć tę łódź?} few {Usunąć te # łodzie?} many {Usunąć te # łodzi?} other {Usunąć # łodzi?}}',
+  'otherBoats.delete.message':
+    'Ślady znikną z tego urządzenia. Twoje rejsy zostaną.',
 
   'location.unasked':
     'Sailtrack potrzebuje Twojej lokalizacji, aby śledzić łódź.',
@@ -855,6 +877,7 @@ export const pl = {
     'Aby dołączyć do wyścigu, Sailtrack potrzebuje dokładnej lokalizacji. Zezwól na nią w karcie Rejs.',
   'race.join.unsaved':
     'Najpierw zapisz lub odrzuć ostatnie nagranie w karcie Rejs.',
+  'race.behind': 'strata {distance}',
 
   'record.record': 'Nagrywaj',
   'record.promise': 'Działa przy zablokowanym ekranie i bez zasięgu.',
@@ -893,7 +916,7 @@ export const pl = {
   'import.addedAndTrimmed':
     'Zaimportowano {count, plural, one {# rejs} few {# rejsy} many {# rejsów} other {# rejsu}}. Odcięto przejazd drogą; przywrócisz go przyciskiem Edytuj.',
   'import.skipped':
-    '{count, plural, one {Pominięto # plik z archiwum} few {Pominięto # pliki z archiwum} many {Pominięto # plików z archiwum} other {Pominięto # pliku z archiwum}}',
+    '{count, plural, one {Pominięto # plik} few {Pominięto # pliki} many {Pominięto # plików} other {Pominięto # pliku}}',
   'import.clock.question': 'Kiedy zaczął się ten rejs, według czasu lokalnego?',
   'import.clock.noZone.other':
     'Plik nie podaje strefy czasowej. Godziny są lokalne.',
@@ -906,6 +929,11 @@ export const pl = {
   'import.clock.unset.give': 'Podaj datę',
   'import.known':
     '{count, plural, one {Masz już ten rejs.} few {Masz już te # rejsy.} many {Masz już tych # rejsów.} other {Masz już te rejsy.}}',
+  'import.unreadable': 'Nie udało się go otworzyć.',
+  'import.mine.question': 'Która łódź jest Twoja?',
+  'import.mine.none': 'Żadna',
+  'import.mine.hint':
+    'Cudze łodzie zostają na tym urządzeniu, poza Twoim sezonem i tablicą.',
   'setClock.title': 'Początek rejsu',
   'setClock.hint':
     'Podaj datę i godzinę początku śladu według czasu w miejscu rejsu. Wszystkie inne godziny przesuną się razem z nią.',
@@ -942,6 +970,7 @@ export const pl = {
   'replay.rate': 'Tempo powtórki',
   'replay.earlier': '{name}: wcześniej',
   'replay.later': '{name}: później',
+  'replay.showAll': 'Pokaż całą trasę',
 
   'report.title.post': 'Zgłoś post',
   'report.title.sailor': 'Zgłoś żeglarza',

@@ -644,7 +644,28 @@ export const pt = {
   'live.none.finished': 'Nenhum barco foi seguido nesta regata.',
   'live.toGun': 'Largada em {time}',
   'live.silentBoat': '{sailNumber}, sem sinal',
-  'live.showAll': 'Mostrar toda a frota',
+
+  'compare.title': 'Comparar',
+  'compare.none': 'Não há trajetos para comparar.',
+  'compare.you': 'O seu barco',
+
+  'otherBoats.title': 'Comparar barcos',
+  'otherBoats.hint': 'Trajetos de outros, a partir de ficheiros',
+  'otherBoats.empty':
+    'Escolha de uma só vez um ficheiro por barco, para ver quem ganhou onde. Os barcos dos outros ficam neste aparelho, fora da sua época e do seu feed.',
+  'otherBoats.pick': 'Escolher ficheiros',
+  'otherBoats.count': '{count, plural, one {# barco} other {# barcos}}',
+  'otherBoats.withMine': 'Com a sua saída',
+  'otherBoats.edit': 'Dar nome ou eliminar barcos',
+  'otherBoats.name': 'Barco {number}',
+  'otherBoats.menu': 'Mais opções: {name}',
+  'otherBoats.claim': 'Este barco é o meu',
+  'otherBoats.claimed': 'Está agora entre as suas saídas.',
+  'otherBoats.deleteAll': 'Eliminar estes barcos',
+  'otherBoats.delete.title':
+    '{count, plural, one {Eliminar este barco?} other {Eliminar estes # barcos?}}',
+  'otherBoats.delete.message':
+    'Os trajetos são apagados deste aparelho. As suas saídas ficam.',
 
   'location.unasked':
     'O Sailtrack precisa da sua localização para seguir o barco.',
@@ -861,6 +882,7 @@ export const pt = {
     'O Sailtrack precisa da sua localização exata para entrar numa regata. Permita-a no separador Velejar.',
   'race.join.unsaved':
     'Guarde ou descarte primeiro a última gravação, no separador Velejar.',
+  'race.behind': '{distance} atrás',
 
   'record.record': 'Gravar',
   'record.promise': 'Funciona com o ecrã bloqueado e sem rede.',
@@ -899,7 +921,7 @@ export const pt = {
   'import.addedAndTrimmed':
     '{count, plural, one {# saída importada.} other {# saídas importadas.}} Foi cortada uma viagem por estrada; pode repô-la em Editar.',
   'import.skipped':
-    '{count, plural, one {# ficheiro do arquivo ficou de fora} other {# ficheiros do arquivo ficaram de fora}}',
+    '{count, plural, one {# ficheiro ficou de fora} other {# ficheiros ficaram de fora}}',
   'import.clock.question': 'Quando começou esta saída, na hora local?',
   'import.clock.noZone.other':
     'O ficheiro não indica o fuso horário. As horas são locais.',
@@ -913,6 +935,11 @@ export const pt = {
   'import.clock.unset.give': 'Indicar a data',
   'import.known':
     '{count, plural, one {Já tem esta saída.} other {Já tem estas # saídas.}}',
+  'import.unreadable': 'Não foi possível abri-lo.',
+  'import.mine.question': 'Qual é o seu barco?',
+  'import.mine.none': 'Nenhum',
+  'import.mine.hint':
+    'Os barcos dos outros ficam neste aparelho, fora da sua época e do seu feed.',
   'setClock.title': 'Quando começou',
   'setClock.hint':
     'Indique a data e a hora a que o trajeto começa, na hora do local da saída. Todas as outras horas mudam com ela.',
@@ -949,6 +976,7 @@ export const pt = {
   'replay.rate': 'Velocidade da repetição',
   'replay.earlier': '{name}: mais cedo',
   'replay.later': '{name}: mais tarde',
+  'replay.showAll': 'Mostrar todo o percurso',
 
   'report.title.post': 'Denunciar publicação',
   'report.title.sailor': 'Denunciar velejador',

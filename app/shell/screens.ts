@@ -10,6 +10,7 @@ import {Club} from '../views/club/Club';
 import {ClubAdmins} from '../views/club/ClubAdmins';
 import {Clubs} from '../views/clubs/Clubs';
 import {NewClub} from '../views/clubs/NewClub';
+import {Compare} from '../views/compare/Compare';
 import {Compose} from '../views/compose/Compose';
 import {CourseEditor} from '../views/course-editor/CourseEditor';
 import {DeleteAccount} from '../views/delete-account/DeleteAccount';
@@ -23,6 +24,8 @@ import {Export} from '../views/export/Export';
 import {Feed} from '../views/feed/Feed';
 import {FleetReplay} from '../views/fleet-replay/FleetReplay';
 import {LiveRace} from '../views/live-race/LiveRace';
+import {NameBoats} from '../views/other-boats/NameBoats';
+import {OtherBoats} from '../views/other-boats/OtherBoats';
 import {PhotoViewer} from '../views/photo-viewer/PhotoViewer';
 import {PickStretch} from '../views/pick-stretch/PickStretch';
 import {PrivacyStatus} from '../views/privacy-status/PrivacyStatus';
@@ -73,6 +76,9 @@ export const screens = {
   SaveSail: {view: SaveSail, modal: true, ownInstruments: true},
   SailDetail: {view: SailDetail, path: 'sails/:sailId', wide: true},
   SailReplay: {view: SailReplay, path: 'sails/:sailId/replay', wide: true},
+  Compare: {view: Compare, path: 'compare/:sailIds', wide: true},
+  OtherBoats: {view: OtherBoats, path: 'compare'},
+  NameBoats: {view: NameBoats, modal: true},
   SharePhoto: {view: SharePhoto, modal: true},
   EditSail: {view: EditSail, modal: true},
   EditStart: {view: EditStart, modal: true, wide: true},

@@ -39,7 +39,7 @@ export const listRecordIds = async (folder: string) =>
  * both the folder and the slice.
  */
 export const defineRecords = <Item extends {id: string}>(
-  name: 'outbox' | 'replies' | 'sails',
+  name: 'otherBoats' | 'outbox' | 'replies' | 'sails',
   format: Format<Item>,
 ) => {
   const closed = {opened: false, byId: {} as Record<string, Item>};

@@ -8,6 +8,7 @@ import {gpsReducer} from './gps';
 import {lastPositionReducer} from './lastPosition';
 import {networkReducer} from './network';
 import {offersReducer} from './offers';
+import {otherBoatRecords} from './otherBoats';
 import {outboxRecords, sendingIdReducer} from './outbox';
 import {racingReducer} from './racing';
 import {recordingReducer} from './recording';
@@ -28,6 +29,7 @@ export const store = configureStore({
     lastPosition: lastPositionReducer,
     network: networkReducer,
     offers: offersReducer,
+    otherBoats: otherBoatRecords.reducer,
     outbox: outboxRecords.reducer,
     racing: racingReducer,
     recording: recordingReducer,

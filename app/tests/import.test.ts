@@ -1,20 +1,42 @@
 import {otherShiftMs, writeGpx} from '@sailtrack/core/formats';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
-import {launchServices} from './launchServices';
+import {eventually, launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
+import {serverForTests} from './server';
+
+const server = serverForTests();
 
 const outing = (startedAt, secondsEach = 120) =>
   simulateSail({script: beatSteps(4, secondsEach), startedAt}).track;
 
-const importFile = async (text, options = {}) => {
-  const {importDocument, pickDocument} = require('../services/import');
-  phone.kept.document = {name: '2025-06-14.gpx', bytes: text};
-  return importDocument(await pickDocument(), {
+const importFiles = async (documents, options = {}) => {
+  const {importDocuments, pickDocuments} = require('../services/import');
+  phone.kept.documents = documents;
+  return importDocuments(await pickDocuments(), {
     onProgress: () => {},
     signal: new AbortController().signal,
     ...options,
   });
 };
+
+const importFile = async (bytes, options?) =>
+  (await importFiles([{name: '2025-06-14.gpx', bytes}], options)).mine;
+
+/** A boat's file. All sail the same water at the same time. */
+const fileOf = (name, seed, startedAt = '2025-06-14T12:00:00Z') => ({
+  name: `${name}.gpx`,
+  bytes: writeGpx({
+    title: 'Morning activity',
+    track: simulateSail({script: beatSteps(4, 100 + seed), startedAt, seed})
+      .track,
+  }),
+});
+
+const daysIn = app =>
+  app.select(require('../services/fleet').selectFleetDays).map(day => ({
+    boats: day.boats.map(({name}) => name),
+    mine: day.mine.length,
+  }));
 
 const copiesLeft = () =>
   [...phone.files.keys()].filter(path => path.startsWith('/cache'));
@@ -48,20 +70,79 @@ test('a sail that came from another phone, with no fingerprint, gets no twin', a
   ]);
 });
 
-test('two boats with the same times are two sails, each named', async () => {
+test('of two boats in one file, the sailor is asked once which is theirs', async () => {
   const app = await launchServices();
   const [{t, lat, lon}] = outing('2025-06-14T12:00:00Z');
   const rows = t.flatMap((ms, i) => [
     ['Ana', ms, lat[i], lon[i]],
     ['Bora', ms, lat[i] + 0.001, lon[i]],
   ]);
-  await importFile(['boat,time,lat,lon', ...rows].join('\n'));
-  expect(
-    app
-      .sails()
-      .map(({title}) => title)
-      .sort(),
-  ).toEqual(['Ana · Afternoon sail', 'Bora · Afternoon sail']);
+  const table = ['boat,time,lat,lon', ...rows].join('\n');
+
+  await importFile(table, {askMine: async () => undefined});
+  expect([app.sails(), daysIn(app)]).toEqual([[], []]);
+
+  const askMine = jest.fn(async () => 'Ana');
+  await importFile(table, {askMine});
+  await importFile(table, {askMine});
+  expect(askMine.mock.calls).toEqual([[['Ana', 'Bora']]]);
+  expect(app.sails()).toMatchObject([{title: 'Ana · Afternoon sail'}]);
+  expect(daysIn(app)).toEqual([{boats: ['Bora'], mine: 1}]);
+});
+
+test('of several files, those that can’t be read are listed and stop no other', async () => {
+  const app = await launchServices();
+  const {skipped} = await importFiles(
+    [
+      {name: 'empty.gpx', bytes: ''},
+      fileOf('Bruno', 1),
+      {name: 'in the cloud.gpx'},
+      fileOf('Bruno', 2),
+      fileOf('Inês', 3, '2025-06-15T12:00:00Z'),
+    ],
+    {askMine: async () => null},
+  );
+  expect(skipped).toMatchObject([
+    {fileName: 'empty.gpx', error: {code: 'empty'}},
+    {fileName: 'in the cloud.gpx'},
+  ]);
+  expect(daysIn(app)).toEqual([
+    {boats: ['Inês'], mine: 0},
+    {boats: ['Bruno', 'Bruno (2)'], mine: 0},
+  ]);
+  expect(app.sails()).toEqual([]);
+  expect(copiesLeft()).toEqual([]);
+});
+
+test('others’ boats outlast a sign-in and a restart, and never reach the server', async () => {
+  const ana = await server.signUp();
+  let app = await launchServices();
+  await importFiles([fileOf('Ana', 1), fileOf('Bruno', 2)], {
+    askMine: async () => 'Ana',
+  });
+  await app.signIn(ana);
+  app = await launchServices();
+
+  await eventually(() => expect(app.stateOf(app.sails()[0])).toBe('synced'));
+  expect(daysIn(app)).toEqual([{boats: ['Bruno'], mine: 1}]);
+  expect((await ana.call('GET', '/me/sails')).sails).toHaveLength(1);
+
+  const library = require('../services/library');
+  const [bruno] = library.selectOtherBoats(app.store.getState());
+  const account = require('../store/currentAccount').currentAccount();
+  expect(await library.readOtherTrack(account, bruno.id)).toHaveLength(1);
+  await library.deleteOtherBoats([bruno.id]);
+  expect([...phone.files.keys()].join()).not.toContain(bruno.id);
+});
+
+test('a boat taken for someone else’s can be made mine', async () => {
+  const app = await launchServices();
+  const {others} = await importFiles([fileOf('Ana', 1)], {toCompare: true});
+  expect(app.sails()).toEqual([]);
+
+  await require('../services/import').claimOtherBoat(others[0]);
+  expect(app.sails()).toMatchObject([{tacks: 4, visibility: 'private'}]);
+  expect(daysIn(app)).toEqual([]);
 });
 
 test('a clock in doubt is asked about once, and not for sails that are here already', async () => {
@@ -99,25 +180,17 @@ test('a long file is read in steps, and can be cancelled between them', async ()
   const gpx = writeGpx({title: 'Long', track: outing(undefined, 1500)});
   const control = new AbortController();
   const shares: number[] = [];
-  const onProgress = share => shares.push(share) === 5 && control.abort();
+  const onProgress = ({share}) => shares.push(share) === 5 && control.abort();
 
-  await expect(
-    importFile(gpx, {onProgress, signal: control.signal}),
-  ).rejects.toThrow('cancelled');
+  await importFile(gpx, {onProgress, signal: control.signal});
   expect(shares).toHaveLength(5);
   expect(shares[4]).toBeLessThan(0.5);
   expect(app.sails()).toEqual([]);
   expect(copiesLeft()).toEqual([]);
 });
 
-test('a file that is no track is refused by its cause', async () => {
-  await launchServices();
-  await expect(importFile('')).rejects.toMatchObject({code: 'empty'});
-  expect(copiesLeft()).toEqual([]);
-});
-
 test('backing out of the picker is no error', async () => {
-  expect(await require('../services/import').pickDocument()).toBeNull();
+  expect(await require('../services/import').pickDocuments()).toEqual([]);
 });
 
 test.each([

@@ -25,7 +25,7 @@ const newPhone = () => ({
   kept: {} as {
     screenAwake?: boolean;
     chartPacks?: Map<string, {options: {maxZoom: number}}>;
-    document?: {name: string; bytes: string | Uint8Array};
+    documents?: {name: string; bytes?: string | Uint8Array}[];
     chosenPhotos?: Buffer[];
     pickCount?: number;
     provider?: ((nonce?: string) => unknown) | null;

@@ -1,3 +1,5 @@
+import {courseLeftM} from '@sailtrack/core/race';
+import {positionAt} from '@sailtrack/core/track';
 import {labelSides} from '../components/map/labelSides';
 import {isComplete, layoutOf, partsOf} from '../components/race/courseParts';
 import {parseElapsed, parseTimeOfDay} from '../locale/typedTime';
@@ -8,7 +10,7 @@ import {
   withMarkEarlier,
   without,
 } from '../views/course-editor/draft';
-import {nextGlides, positionOn} from '../views/live-race/glide';
+import {nextLiveTracks} from '../views/live-race/liveTracks';
 
 const at = step => ({lat: 38.6 + step / 1000, lon: -9.4});
 
@@ -98,25 +100,50 @@ describe('the live chart', () => {
   const heard = (step, s) => [
     {...boat, ...at(step), t: new Date(s * 1000).toISOString()},
   ];
-  const first = nextGlides(new Map(), heard(0, 0), 0);
+  const first = nextLiveTracks(new Map(), heard(0, 0), 0);
+  const latAt = (tracks, t) => positionAt(tracks.get('a').track, t)?.lat;
 
-  test('a boat glides to its new position, and no further', () => {
-    const glide = nextGlides(first, heard(2, 5), 5000).get('a')!;
-    expect(positionOn(glide, 7500).lat).toBeCloseTo(at(1).lat, 8);
-    expect(positionOn(glide, 60_000).lat).toBeCloseTo(at(2).lat, 8);
+  test('a boat glides to its new position, and no further, and keeps its trail', () => {
+    const tracks = nextLiveTracks(first, heard(2, 5), 5000);
+    expect(latAt(tracks, 7500)).toBeCloseTo(at(1).lat, 8);
+    expect(latAt(tracks, 60_000)).toBeCloseTo(at(2).lat, 8);
+    expect(latAt(tracks, 0)).toBe(at(0).lat);
   });
 
-  test('no way is drawn across a private stretch', () => {
-    const hidden = nextGlides(
+  test('no way is drawn across a private stretch or a silence', () => {
+    const hidden = nextLiveTracks(
       first,
       [{...boat, t: null, lat: null, lon: null}],
       5000,
     );
     expect(hidden.size).toBe(0);
-    expect(
-      positionOn(nextGlides(hidden, heard(9, 10), 10_000).get('a')!, 10_000)
-        .lat,
-    ).toBe(at(9).lat);
+    for (const before of [hidden, first]) {
+      const tracks = nextLiveTracks(before, heard(9, 600), 600_000);
+      expect(latAt(tracks, 600_000)).toBe(at(9).lat);
+      expect(latAt(tracks, 599_999)).toBeUndefined();
+    }
+  });
+
+  test('a gap is measured by way of the marks still to round', () => {
+    const layout = {startLine: null, marks: [at(10), at(0)], finishLine: null};
+    const leftM = (rounded, step) => courseLeftM(layout, rounded, at(step));
+    expect(leftM(0, 9) - leftM(1, 9)).toBeCloseTo(222, 0);
+  });
+
+  test('at a mark, labels that must stay go all round it, and the rest give way', () => {
+    const crowd = [false, true, true, true, true].map((keepsLabel, y) => ({
+      x: 100,
+      y: y * 0.1,
+      label: 'POR 1',
+      keepsLabel,
+    }));
+    expect(labelSides(crowd)).toEqual([
+      'none',
+      'right',
+      'left',
+      'above',
+      'below',
+    ]);
   });
 
   test('labels in a crowd go right, then left, then not at all', () => {

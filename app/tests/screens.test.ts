@@ -53,8 +53,14 @@ const exampleProps = async () => {
   const details = exampleSail();
   const analysed = analyseSail(details.track);
   let sail;
+  let other;
   await act(async () => {
     sail = await require('../services/library').saveSail(details);
+    other = await require('../services/library').saveOtherBoat(
+      {name: 'Bruno', fingerprint: 'bruno', trim: null, starts: []},
+      exampleSail({}, 2).track,
+      require('../store/currentAccount').currentAccount(),
+    );
   });
   const boat = await ana.call('POST', '/boats', {
     name: 'Example',
@@ -75,6 +81,7 @@ const exampleProps = async () => {
     ...details,
     analysed,
     sailId: sail.id,
+    sailIds: [sail.id, other.id],
     userId: ana.user.id,
     name: ana.user.displayName,
     email: ana.credentials.email,

@@ -5,6 +5,7 @@ import {launchApp} from './launchApp';
 import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {killApp, phone, setOnline, switchPhone} from './phone';
 import boatsV1 from './samples/boats-v1.json';
+import otherBoatsV1 from './samples/other-boats-v1.json';
 import phoneV1 from './samples/phone-v1.json';
 import unsentV1 from './samples/phone-v1-unsent.json';
 import phoneV2 from './samples/phone-v2.json';
@@ -308,5 +309,19 @@ describe('what a later release left', () => {
       metadata: {version: 99},
     });
     await launchApp().shows(/data from a newer Sailtrack/);
+  });
+});
+
+test('an imported boat of version 1 opens whole', async () => {
+  switchPhone();
+  const {absolutePath} = require('../device/disk');
+  Object.entries(otherBoatsV1).forEach(([path, value]) =>
+    putFile(absolutePath(`guest/${path}`), JSON.stringify(value)),
+  );
+  await launch();
+  const {loadSource} = require('../services/fleet/sources');
+  expect(await loadSource(accountOf('', null), 'file-1')).toMatchObject({
+    name: 'Bruno',
+    track: otherBoatsV1['otherTracks/file-1.json'].track,
   });
 });

@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {sampleSail} from '@sailtrack/core/simulator';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import {sliceTrack} from '@sailtrack/core/track';
+import {pickFiles, trackFile} from '../support/regatta';
 import {createGuide, type Guide, type TourOptions} from './guide';
 
 export const signInAsAna = async ({page, find, tap}: Guide) => {
@@ -39,6 +40,23 @@ const sails = async ({page, tap, stop, detour, answer}: Guide) => {
   await tap('Delete');
   await stop('SailDetail', 'dialog');
   await answer('Cancel');
+};
+
+const compare = async (guide: Guide) => {
+  const {page, find, tab, stop, back, detour} = guide;
+  await tab('Sail');
+  await detour('Compare boats', 'OtherBoats', async () => {
+    const names = ['Bruno', 'Inês', 'Marta', 'Tiago', 'Rui', 'Sofia'];
+    await pickFiles(
+      find('button', 'Pick track files'),
+      names.map((name, sailor) => trackFile(name, sailor)),
+    );
+    await find('radio', 'None of them', page.getByRole('dialog')).click();
+    await stop('Compare');
+    await back();
+    await stop('OtherBoats', 'a day');
+    await detour('Name or delete boats', 'NameBoats');
+  });
 };
 
 const feed = async (guide: Guide) => {
@@ -161,6 +179,7 @@ const afterALaterRelease = async ({page, stop}: Guide) => {
 const LEGS = [
   arriving,
   sails,
+  compare,
   feed,
   clubs,
   profile,

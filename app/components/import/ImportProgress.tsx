@@ -2,14 +2,12 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
+import type {ImportStage} from '../../services/import';
 import {themedSheet} from '../../theme';
 import {Notice} from '../../ui/Notice';
 import {messages} from './messages';
 
-export interface ImportProgressProps {
-  name: string;
-  /** Of the file read so far, from 0 to 1. */
-  share: number;
+export interface ImportProgressProps extends ImportStage {
   onCancel: () => void;
 }
 

@@ -9,7 +9,12 @@ export const messages = scopedMessages('import', {
   addedAndTrimmed:
     '{count, plural, one {# sail imported.} other {# sails imported.}} A journey by road was trimmed off; Edit brings it back.',
   skipped:
-    '{count, plural, one {# file in the archive was left out} other {# files in the archive were left out}}',
+    '{count, plural, one {# file was left out} other {# files were left out}}',
+  unreadable: 'It could not be opened.',
+  'mine.question': 'Which boat is yours?',
+  'mine.none': 'None of them',
+  'mine.hint':
+    'Others’ boats stay on this device, out of your season and your feed.',
   'clock.question': 'When did this sail begin, in local time?',
   'clock.noZone.other': 'The file names no time zone. Its times are local.',
   'clock.noZone.written': 'Its times are UTC.',

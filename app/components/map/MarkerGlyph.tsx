@@ -2,7 +2,7 @@ import {memo, useContext} from 'react';
 import {G, Path, Text} from 'react-native-svg';
 import {useChartColors} from '../../theme/chartColors';
 import {svgFontFamily} from '../../theme/font';
-import {type LabelSide, labelSides} from './labelSides';
+import {LABEL_RISE, type LabelSide, labelSides} from './labelSides';
 import {BearingContext, useProjection} from './projection';
 import type {MapMarker, MarkerShape} from './types';
 
@@ -22,26 +22,37 @@ const SHAPES: Record<MarkerShape, {path: string; size: number}> = {
 const LABEL_GAP = 4;
 
 interface LabelProps {
-  x: number;
+  side: Exclude<LabelSide, 'none'>;
+  /** From the marker's middle, when beside it. */
+  reach: number;
   text: string;
+  color?: string;
 }
 
-const Label = memo(({x, text}: LabelProps) => {
+const LABEL_PLACES = {
+  right: {across: 1, down: 0, textAnchor: 'start'},
+  left: {across: -1, down: 0, textAnchor: 'end'},
+  above: {across: 0, down: -1, textAnchor: 'middle'},
+  below: {across: 0, down: 1, textAnchor: 'middle'},
+} as const;
+
+const Label = memo(({side, reach, text, color}: LabelProps) => {
+  const {across, down, textAnchor} = LABEL_PLACES[side];
   const {label, halo} = useChartColors();
   const font = {
-    x,
-    y: 4.5,
+    x: across * reach,
+    y: 4.5 + down * LABEL_RISE,
     fontSize: 13,
     fontWeight: '700',
     fontFamily: svgFontFamily,
-    textAnchor: x < 0 ? 'end' : 'start',
+    textAnchor,
   } as const;
   return (
     <>
       <Text {...font} stroke={halo} strokeWidth={3} strokeLinejoin="round">
         {text}
       </Text>
-      <Text {...font} fill={label}>
+      <Text {...font} fill={color ?? label}>
         {text}
       </Text>
     </>
@@ -94,7 +105,9 @@ const MarkerGlyph = ({marker, side}: MarkerGlyphProps) => {
       <Glyph {...{color, shape, size, headingDeg}} />
       {label && side !== 'none' ? (
         <Label
-          x={(size / 2 + LABEL_GAP) * (side === 'left' ? -1 : 1)}
+          side={side}
+          reach={size / 2 + LABEL_GAP}
+          color={marker.labelColor}
           text={label}
         />
       ) : null}
@@ -112,7 +125,11 @@ interface MarkerGlyphsProps {
 export const MarkerGlyphs = ({markers, chartWidth}: MarkerGlyphsProps) => {
   const project = useProjection();
   const sides = labelSides(
-    markers.map(({position, label}) => ({...project(position), label})),
+    markers.map(({position, label, keepsLabel}) => ({
+      ...project(position),
+      label,
+      keepsLabel,
+    })),
     chartWidth,
   );
   return markers.map((marker, i) => (

@@ -43,6 +43,9 @@ export interface MapMarker {
   headingDeg?: number | null;
   /** Printed beside it. */
   label?: string;
+  labelColor?: string;
+  /** In a crowd its label stays, even over another marker. */
+  keepsLabel?: boolean;
   /** Read out in place of the label. */
   name?: string;
   onPress?: () => void;

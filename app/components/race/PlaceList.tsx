@@ -4,11 +4,12 @@ import {useText} from '../../locale/text';
 import {GUTTER, themedSheet} from '../../theme';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
+import type {Following} from '../replay/FleetChart';
 import {messages} from './messages';
 import {PlaceRow} from './PlaceRow';
 import type {Place} from './usePlaceRows';
 
-interface PlaceListProps {
+interface PlaceListProps extends Partial<Following> {
   places: Place[];
   official: boolean;
   /** Beside the heading. */
@@ -32,6 +33,8 @@ export const PlaceList: FC<PlaceListProps> = ({
   official,
   aside,
   emptyText,
+  followedId,
+  onFollow,
 }) => {
   const sheet = useSheet();
   const title = useText()(official ? messages.official : messages.onTheWater);
@@ -59,7 +62,13 @@ export const PlaceList: FC<PlaceListProps> = ({
           data={places}
           windowSize={3}
           keyExtractor={({boatId}) => boatId}
-          renderItem={({item}) => <PlaceRow {...item} />}
+          renderItem={({item}) => (
+            <PlaceRow
+              {...item}
+              followed={item.boatId === followedId}
+              onFollow={onFollow}
+            />
+          )}
         />
       )}
     </Column>

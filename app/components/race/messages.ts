@@ -27,6 +27,7 @@ export const messages = scopedMessages('race', {
   finished: 'Finished',
   toMark: 'To mark {number}',
   toFinish: 'To the finish',
+  behind: '{distance} behind',
   unnumbered: 'No sail number',
   formerEntry: 'Former competitor',
 

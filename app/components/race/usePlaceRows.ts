@@ -1,19 +1,21 @@
 import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {LiveStanding} from '@sailtrack/core/api/live';
 import type {Result} from '@sailtrack/core/api/results';
-import {elapsedSince, layoutAt} from '@sailtrack/core/race';
+import {courseLeftM, elapsedSince, layoutAt} from '@sailtrack/core/race';
 import {joinFacts, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useChartColors} from '../../theme/chartColors';
 import {messages} from './messages';
 import type {PlaceRowProps} from './PlaceRow';
 
-export type Place = PlaceRowProps & {boatId: string};
+export type Place = PlaceRowProps;
 
 export interface BoatState {
   /** Its place in the list of the fleet. */
   index: number;
   sailNumber: string;
+  lat: number | null;
+  lon: number | null;
   sogKn: number | null;
   noSignal: boolean;
   positionPrivate?: boolean;
@@ -50,26 +52,44 @@ export const usePlaceRows = () => {
   };
 
   return {
-    ofStanding: (
+    /** A boat under way is so far behind the first that is, along the course. */
+    ofStandings: (
       event: RaceEvent,
-      standing: LiveStanding,
-      boat: BoatState,
-    ): Place => {
-      const {boatId, place, finishedAt, retired} = standing;
-      const muted = retired || (boat.noSignal && !finishedAt);
-      const speed =
-        muted || boat.sogKn === null ? undefined : format.speed(boat.sogKn);
-      return {
-        boatId,
-        place,
-        muted,
-        name: boat.sailNumber || text(messages.unnumbered),
-        detail: whereabouts(event, standing, boat),
-        figure: finishedAt
-          ? format.clock(elapsedSince(event.startsAt, finishedAt))
-          : speed,
-        color: muted ? colors.noSignal : fleetColor(colors.fleet, boat.index),
-      };
+      standings: LiveStanding[],
+      boats: Map<string, BoatState>,
+    ): Place[] => {
+      const layout = layoutAt(event, Infinity);
+      let leadersLeftM: number | undefined;
+      return standings.flatMap(standing => {
+        const {boatId, place, marksRounded, finishedAt, retired} = standing;
+        const boat = boats.get(boatId);
+        if (!boat) {
+          return [];
+        }
+        const {lat, lon, sogKn} = boat;
+        const muted = retired || (boat.noSignal && !finishedAt);
+        const speed = muted || sogKn === null ? undefined : format.speed(sogKn);
+        let gap = '';
+        if (!muted && !finishedAt && lat !== null && lon !== null) {
+          const leftM = courseLeftM(layout, marksRounded, {lat, lon});
+          if (leadersLeftM !== undefined && leftM > leadersLeftM) {
+            const distance = format.metres(leftM - leadersLeftM);
+            gap = text(messages.behind, {distance});
+          }
+          leadersLeftM ??= leftM;
+        }
+        return {
+          boatId,
+          place,
+          muted,
+          name: boat.sailNumber || text(messages.unnumbered),
+          detail: joinFacts(whereabouts(event, standing, boat), gap),
+          figure: finishedAt
+            ? format.clock(elapsedSince(event.startsAt, finishedAt))
+            : speed,
+          color: muted ? colors.noSignal : fleetColor(colors.fleet, boat.index),
+        };
+      });
     },
     ofResult: ({sailNumber, boatName, elapsedS, ...result}: Result): Place => ({
       boatId: result.boatId,

@@ -7,25 +7,37 @@ import {
 } from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {Path} from 'react-native-svg';
+import {useTheme} from '../../theme';
 import {type Playhead, useMoment} from '../../ui/charts/playhead';
-import {MarkerGlyphs, useProjection} from '../map';
+import {type MapMarker, MarkerGlyphs, useProjection} from '../map';
 
 export interface ReplayBoat {
   id: string;
   track: Track;
   color: string;
   label?: string;
+  /** It stands out from a fleet, and keeps its name in a crowd. */
+  featured?: boolean;
+  /** Tells its trail from another's where colour can't. */
+  dashed?: boolean;
 }
 
 interface MovingBoatsProps {
+  /** In a crowd, the first keep their names. */
   boats: ReplayBoat[];
   playhead: Playhead;
+  /** Drawn with the boats, so that no name covers theirs. */
+  marks?: MapMarker[];
   trailMs?: number;
+  chartWidth?: number;
 }
 
 /** Shared out among the fleet, so that a frame costs the same for a hundred boats as for ten. */
 const TRAIL_POINTS = 1200;
 const MAX_POINTS_A_TRAIL = 120;
+/** More boats than this are drawn small and faint behind the featured ones. */
+const CROWD = 12;
+const CROWDED_BOAT_SIZE = 16;
 
 type Project = ReturnType<typeof useProjection>;
 
@@ -54,37 +66,64 @@ const trailPath = (
 export const MovingBoats: FC<MovingBoatsProps> = ({
   boats,
   playhead,
+  marks = [],
   trailMs,
+  chartWidth,
 }) => {
   const project = useProjection();
+  // At night only the brightest red can be read.
+  const inksNames = useTheme().name !== 'night';
   const t = useMoment(playhead);
   const points = Math.min(MAX_POINTS_A_TRAIL, TRAIL_POINTS / boats.length);
+  const isCrowd = boats.length > CROWD;
+  const hasFeatured = boats.some(({featured}) => featured);
   const afloat = boats.flatMap(boat => {
     const fix = positionAt(boat.track, t);
     return fix ? [{...boat, fix}] : [];
   });
+  const stacked = [
+    ...afloat.filter(({featured}) => !featured),
+    ...afloat.filter(({featured}) => featured),
+  ];
   return (
     <>
       {trailMs !== undefined &&
-        afloat.map(({id, track, color, fix}) => (
+        stacked.map(({id, track, color, fix, featured, dashed}) => (
           <Path
             key={id}
-            d={trailPath(track, fix, trailMs, points, project)}
+            d={trailPath(
+              track,
+              fix,
+              trailMs,
+              featured ? MAX_POINTS_A_TRAIL : points,
+              project,
+            )}
             fill="none"
             stroke={color}
-            strokeWidth={2.5}
+            strokeWidth={featured || boats.length === 1 ? 3 : isCrowd ? 1 : 1.5}
+            strokeOpacity={featured || !hasFeatured ? 1 : 0.55}
+            strokeDasharray={dashed ? '7 4' : undefined}
             strokeLinejoin="round"
           />
         ))}
       <MarkerGlyphs
-        markers={afloat.map(({id, track, color, label, fix}) => ({
-          id,
-          color,
-          label,
-          position: fix,
-          shape: 'boat',
-          headingDeg: courseAt(track, fix),
-        }))}
+        chartWidth={chartWidth}
+        markers={[
+          ...marks.map(mark => ({...mark, keepsLabel: true})),
+          ...stacked.map(
+            ({id, track, color, label, fix, featured}): MapMarker => ({
+              id,
+              color,
+              label,
+              labelColor: inksNames ? color : undefined,
+              keepsLabel: featured,
+              position: fix,
+              shape: 'boat',
+              size: isCrowd && !featured ? CROWDED_BOAT_SIZE : undefined,
+              headingDeg: courseAt(track, fix),
+            }),
+          ),
+        ]}
       />
     </>
   );

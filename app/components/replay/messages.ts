@@ -6,6 +6,7 @@ export const messages = scopedMessages('replay', {
   play: 'Play',
   pause: 'Pause',
   rate: 'Replay speed',
+  showAll: 'Show the whole course',
   earlier: '{name}: earlier',
   later: '{name}: later',
 });

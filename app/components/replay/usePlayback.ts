@@ -1,3 +1,4 @@
+import type {Track} from '@sailtrack/core/track';
 import {useEffect, useState} from 'react';
 import {useIsVisible} from '../../helpers/visibility';
 import type {Playhead, TimeRange} from '../../ui/charts/playhead';
@@ -14,6 +15,16 @@ const pastPause = (recorded: TimeRange[], t: number) =>
       t > toMs ? Infinity : Math.max(t, fromMs),
     ),
   );
+
+/** When each of some segments was recorded, and the range that holds them all. */
+export const recordedOf = (segments: Track) => {
+  const spans = segments.map(({t}) => ({fromMs: t[0], toMs: t.at(-1)!}));
+  const range = {
+    fromMs: Math.min(...spans.map(({fromMs}) => fromMs)),
+    toMs: Math.max(...spans.map(({toMs}) => toMs)),
+  };
+  return {spans, range};
+};
 
 /** Plays what was `recorded` within the range, and skips the pauses between. */
 export const usePlayback = (

@@ -1,4 +1,5 @@
-export {pickDocument} from '../../device/documents';
+export {pickDocuments} from '../../device/documents';
 export * from './defaultTitle';
-export * from './importDocument';
+export * from './importDocuments';
+export {claimOtherBoat} from './keepOuting';
 export * from './sample';

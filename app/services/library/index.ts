@@ -8,7 +8,8 @@ import {selectMySail, selectShownSails} from './outgoing';
 export {deleteSail, editSail, saveSail} from './changes';
 export {editsOf, sailSubject} from './entry';
 export {refreshSails} from './incoming';
-export {loadTrack} from './load';
+export {downloadSail, loadTrack} from './load';
+export * from './otherBoats';
 export {
   queueUploads,
   selectIsDeleted,

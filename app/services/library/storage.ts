@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import {type Account, GUEST_FOLDER} from '../../client';
 import {listFolder, moveFile, removePath} from '../../device/files';
 import {withLock} from '../../helpers/lock';
+import {otherBoatRecords} from '../../store/otherBoats';
 import {type SailEntry, sailRecords} from '../../store/sails';
 import {discardSubject} from '../outbox';
 import {sailSubject, settingsOf, summaryFromServer} from './entry';
@@ -23,7 +24,7 @@ export const withServer = <Result>(
 // These are for use within `withLibrary`.
 
 const adoptGuestSails = async ({folder}: Account) => {
-  for (const part of ['tracks', 'sails']) {
+  for (const part of ['tracks', 'sails', 'otherTracks', 'otherBoats']) {
     for (const name of await listFolder(`${GUEST_FOLDER}/${part}`)) {
       const path = `${part}/${name}`;
       await moveFile(`${GUEST_FOLDER}/${path}`, `${folder}/${path}`);
@@ -37,6 +38,7 @@ export const openLibrary = async (account: Account) => {
     // What can't be moved now stays where it is, for the next launch.
     await adoptGuestSails(account).catch(() => {});
   }
+  await otherBoatRecords.open(account);
   await sailRecords.open(account, readEntries);
 };
 

@@ -32,6 +32,8 @@ const stateAt = (
   return {
     index,
     sailNumber,
+    lat: fix?.lat ?? null,
+    lon: fix?.lon ?? null,
     sogKn: fix?.sogKn ?? null,
     positionPrivate,
     noSignal: !fix && !positionPrivate,
@@ -46,7 +48,7 @@ export const StandingsThen: FC<StandingsThenProps> = ({
 }) => {
   const text = useText();
   const {clock} = useFormat();
-  const {ofStanding, ofResult} = usePlaceRows();
+  const {ofStandings, ofResult} = usePlaceRows();
   useNow(REFRESH_MS);
   const t = playhead.get();
   const isOver = t >= endT;
@@ -58,8 +60,10 @@ export const StandingsThen: FC<StandingsThenProps> = ({
     boats.map((boat, index) => [boat.boatId, stateAt(boat, index, t)]),
   );
   // A boat whose position is private may finish after the last fix that can be seen.
-  const places = standingsAt(event, boats, isOver ? Infinity : t).map(
-    standing => ofStanding(event, standing, states.get(standing.boatId)!),
+  const places = ofStandings(
+    event,
+    standingsAt(event, boats, isOver ? Infinity : t),
+    states,
   );
   const sinceGunS = (t - Date.parse(event.startsAt)) / SECOND_MS;
   const time = clock(sinceGunS);

@@ -1,4 +1,4 @@
-import {type FC, useEffect} from 'react';
+import {type FC, useEffect, useState} from 'react';
 import {ChartAndPanel} from '../../components/map/ChartAndPanel';
 import {JoinButton} from '../../components/race/JoinButton';
 import type {EventProps} from '../../components/race/useEvent';
@@ -11,7 +11,7 @@ import {Notice} from '../../ui/Notice';
 import {Failed} from '../../ui/states/Failed';
 import {Loading} from '../../ui/states/Loading';
 import {messages as eventMessages} from '../event/messages';
-import {FleetChart} from './FleetChart';
+import {LiveFleet} from './LiveFleet';
 import {LiveStandings} from './LiveStandings';
 import {messages} from './messages';
 
@@ -23,6 +23,8 @@ export const LiveRace: FC<EventProps> = ({eventId}) => {
   );
   const {data: mine, refetch} = useEventQuery(eventId);
   useEffect(() => void refetch(), [event?.status, refetch]);
+  const [followedId, onFollow] = useState<string | null>(null);
+  const following = {followedId, onFollow};
   useTopBar(event?.name ?? text(eventMessages.live));
 
   if (!event || !boats || !standings || fault === 'not_found') {
@@ -40,9 +42,15 @@ export const LiveRace: FC<EventProps> = ({eventId}) => {
             boats={fleet}
             standings={standings}
             results={event.status === 'official' ? results : undefined}
+            {...following}
           />
         }>
-        <FleetChart event={event} boats={fleet} standings={standings} />
+        <LiveFleet
+          event={event}
+          boats={fleet}
+          standings={standings}
+          {...following}
+        />
       </ChartAndPanel>
       {mine && <JoinButton event={{...mine, ...event}} />}
     </>

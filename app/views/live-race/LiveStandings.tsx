@@ -6,12 +6,13 @@ import {DAY_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {PlaceList} from '../../components/race/PlaceList';
 import {indexFleet, usePlaceRows} from '../../components/race/usePlaceRows';
+import type {Following} from '../../components/replay/FleetChart';
 import {useNow} from '../../helpers/useNow';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {messages} from './messages';
 
-interface LiveStandingsProps {
+interface LiveStandingsProps extends Following {
   event: RaceEvent;
   boats: FleetBoat[];
   standings: LiveStanding[];
@@ -23,19 +24,15 @@ export const LiveStandings: FC<LiveStandingsProps> = ({
   boats,
   standings,
   results,
+  ...following
 }) => {
   const text = useText();
   const {clock} = useFormat();
-  const {ofStanding, ofResult} = usePlaceRows();
+  const {ofStandings, ofResult} = usePlaceRows();
   const sinceGunMs = useNow(SECOND_MS) - Date.parse(event.startsAt);
   const stage = event.status === 'official' ? 'finished' : event.status;
   const byId = indexFleet(boats);
-  const places =
-    results?.map(ofResult) ??
-    standings.flatMap(standing => {
-      const boat = byId.get(standing.boatId);
-      return boat ? ofStanding(event, standing, boat) : [];
-    });
+  const places = results?.map(ofResult) ?? ofStandings(event, standings, byId);
 
   const raceClock = () => {
     if (sinceGunMs >= 0) {
@@ -49,6 +46,7 @@ export const LiveStandings: FC<LiveStandingsProps> = ({
 
   return (
     <PlaceList
+      {...following}
       places={places}
       official={!!results}
       aside={isOpen(event.status) ? raceClock() : undefined}

@@ -9,5 +9,4 @@ export const messages = scopedMessages('live', {
   'none.finished': 'No boat was tracked in this race.',
   toGun: 'Gun in {time}',
   silentBoat: '{sailNumber}, no signal',
-  showAll: 'Show the whole fleet',
 });

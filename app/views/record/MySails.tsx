@@ -6,8 +6,10 @@ import {addSampleSail} from '../../services/import';
 import {refreshSails, useMySails} from '../../services/library';
 import {GUTTER, themedSheet} from '../../theme';
 import {List} from '../../ui/lists/List';
+import {ListRow} from '../../ui/lists/ListRow';
 import {Text} from '../../ui/Text';
 import {showError} from '../../ui/Toast';
+import {messages as otherBoatsMessages} from '../other-boats/messages';
 import {messages} from './messages';
 import {MySailTile} from './MySailTile';
 import {RecordPanel} from './RecordPanel';
@@ -43,6 +45,12 @@ export const MySails: FC<MySailsProps> = ({onImport}) => {
       ListHeaderComponent={
         <>
           <RecordPanel />
+          <ListRow
+            icon="compare-horizontal"
+            title={text(otherBoatsMessages.title)}
+            subtitle={text(otherBoatsMessages.hint)}
+            onPress={() => open('OtherBoats')}
+          />
           {sails.length > 0 && (
             <Text variant="heading" style={sheet.heading}>
               {text(messages.mySails)}

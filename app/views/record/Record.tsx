@@ -14,7 +14,7 @@ import {UnderWay} from './UnderWay';
 export const Record: FC = () => {
   const text = useText();
   const underWay = useStoreState(selectRecordingStatus) !== null;
-  const {progress, importFile} = useImport();
+  const {progress, importFiles} = useImport();
   useTopBar(
     text(navigationMessages.sail),
     underWay || progress
@@ -23,7 +23,7 @@ export const Record: FC = () => {
           {
             icon: 'file-import-outline',
             label: text(messages.import),
-            onPress: importFile,
+            onPress: importFiles,
           },
         ],
   );
@@ -31,7 +31,7 @@ export const Record: FC = () => {
   return (
     <>
       {progress && <ImportProgress {...progress} />}
-      {underWay ? <UnderWay /> : <MySails onImport={importFile} />}
+      {underWay ? <UnderWay /> : <MySails onImport={importFiles} />}
     </>
   );
 };

@@ -7,3 +7,4 @@ export * from './replay';
 export * from './results';
 export * from './simulateRace';
 export * from './standings';
+export * from './gaps';

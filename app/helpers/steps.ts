@@ -1,0 +1,12 @@
+/** Work gives way after this long, so that with one more step the screen still waits under 100 ms. */
+const TURN_MS = 12;
+
+let turnEndsAt = 0;
+
+/** Lets the screen draw and take taps, if work has had its turn. */
+export const breathe = async () => {
+  if (performance.now() > turnEndsAt) {
+    await new Promise<void>(resolve => setTimeout(resolve));
+    turnEndsAt = performance.now() + TURN_MS;
+  }
+};

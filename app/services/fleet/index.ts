@@ -1,0 +1,3 @@
+export * from './days';
+export type {Source} from './sources';
+export * from './useSources';
