@@ -113,7 +113,7 @@ test('Acceptance 10: Boat edit', async ({page, server}) => {
   await expectServedPhoto(page, 400);
 
   await record('After');
-  await expect(button(screenOf(page), 'Share photo')).toBeVisible();
+  await expect(button(page, 'Share photo')).toBeVisible();
   await expect(screenOf(page).getByText('POR 22')).toBeVisible();
   await expect
     .poll(() => ana.call<{items: Sail[]}>('GET', `/users/${ana.user.id}/sails`))

@@ -90,7 +90,7 @@ test.describe('on a phone in Warsaw', () => {
     await choices.first().click();
     await expect(screenOf(page)).toContainText('14 Jun 2025, 13:00 local time');
 
-    await button(screenOf(page), 'Edit').click();
+    await button(page, 'Edit').click();
     await button(screenOf(page), /Correct the date or time/).click();
     await page.getByRole('textbox', {name: 'Local time'}).fill('16:30');
     await button(screenOf(page), 'OK').click();

@@ -181,7 +181,7 @@ test('An event’s line and final gun give an imported sail its start', async ({
   ];
   await openSignedIn(page, ana);
   await importTrack(page, track, 'Race');
-  await button(screenOf(page), 'Edit').click();
+  await button(page, 'Edit').click();
   await button(page, 'Event: No event').click();
   await page.getByRole('radio', {name: 'Wednesday race'}).click();
   await button(screenOf(page), 'Save').click();

@@ -82,7 +82,7 @@ test('an Edit form left open does not undo another phone’s change', async ({
   await ana.call('PUT', url, {title: 'Club race', visibility: 'public', track});
   await openSignedIn(page, ana);
   await button(page, /Club race/).click();
-  await button(screenOf(page), 'Edit').click();
+  await button(page, 'Edit').click();
   await page.getByRole('textbox', {name: 'Title'}).fill('Second place');
 
   await ana.call('PATCH', url, {visibility: 'private', windFromDeg: 10});

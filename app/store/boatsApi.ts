@@ -18,6 +18,8 @@ export const boatsApi = api
         query: () => '/boats',
         ...KEPT,
       }),
+      /** Anyone's, as a sail names it. */
+      boat: build.query<Boat, string>({query: boatId => `/boats/${boatId}`}),
       checklist: build.query<Page<ChecklistItem>, string>({
         query: boatId => `/boats/${boatId}/checklist`,
         ...KEPT,
@@ -38,6 +40,7 @@ export const boatsApi = api
 
 export const {
   useMyBoatsQuery,
+  useBoatQuery,
   useChecklistQuery,
   useCrewQuery,
   useChangeCrewMutation,

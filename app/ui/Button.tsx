@@ -20,6 +20,7 @@ const LOOKS = {
   primary: {ink: 'onAccent', edge: 'accent', fill: 'accentFill'},
   secondary: {ink: 'accent', edge: 'outline'},
   plain: {ink: 'accent'},
+  quiet: {ink: 'textMuted'},
   danger: {ink: 'onDanger', edge: 'danger', fill: 'dangerFill'},
   plainDanger: {ink: 'danger'},
 } satisfies Record<string, Look>;

@@ -8,6 +8,8 @@ import {Touchable} from './Touchable';
 interface ChipBarProps<Value> extends ChooserProps<Value> {
   /** Underlined words, for the upper of two bars. */
   tabs?: boolean;
+  /** Takes more lines, for a mouse, which can't scroll sideways. */
+  wrap?: boolean;
 }
 
 const GAP = 6;
@@ -17,6 +19,8 @@ const PEEK = 96;
 const useSheet = themedSheet(({colors}) => ({
   bar: {flexGrow: 0, flexShrink: 0},
   content: {flexGrow: 1},
+  narrow: {width: '100%'},
+  wrapped: {flex: 1, flexWrap: 'wrap'},
   row: {flexGrow: 1, flexDirection: 'row'},
   chips: {paddingHorizontal: GUTTER - GAP / 2},
   target: {
@@ -51,6 +55,7 @@ export const ChipBar = <Value,>({
   value,
   onChange,
   tabs,
+  wrap,
 }: ChipBarProps<Value>) => {
   const sheet = useSheet();
   const scroller = useRef<ScrollView>(null);
@@ -67,11 +72,11 @@ export const ChipBar = <Value,>({
       horizontal
       showsHorizontalScrollIndicator={false}
       style={sheet.bar}
-      contentContainerStyle={sheet.content}>
+      contentContainerStyle={wrap ? sheet.narrow : sheet.content}>
       <View
         role="radiogroup"
         aria-label={label}
-        style={[sheet.row, !tabs && sheet.chips]}>
+        style={[sheet.row, !tabs && sheet.chips, wrap && sheet.wrapped]}>
         {choices.map((choice, index) => {
           const chosen = choice.value === value;
           return (

@@ -11,6 +11,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorRole;
+  /** Of the icon. */
+  size?: number;
   /** On a plate of its own, to stand over a chart or a picture. */
   floating?: boolean;
   repeats?: boolean;
@@ -37,6 +39,7 @@ export const IconButton: FC<IconButtonProps> = ({
   icon,
   label,
   color = 'accent',
+  size,
   floating,
   style,
   ...props
@@ -47,7 +50,7 @@ export const IconButton: FC<IconButtonProps> = ({
       aria-label={label}
       {...props}
       style={[sheet.button, floating && sheet.floating, style]}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} size={size} />
     </Touchable>
   );
 };

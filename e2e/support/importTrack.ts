@@ -22,5 +22,5 @@ export const importTrack = async (
   title: string,
 ): Promise<void> => {
   await importFile(page, 'track.gpx', Buffer.from(writeGpx({title, track})));
-  await page.getByRole('heading', {name: 'Analysis'}).waitFor();
+  await page.getByRole('slider').waitFor();
 };

@@ -1,15 +1,9 @@
-import {courseAt, firstIndexFrom, positionAt} from '@sailtrack/core/track';
-import {type FC, useMemo} from 'react';
+import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {GUTTER} from '../../theme';
-import {
-  clampTo,
-  type Playhead,
-  rangeOf,
-  useMomentEvery,
-} from '../../ui/charts/playhead';
+import {type Playhead, useMomentEvery} from '../../ui/charts/playhead';
 import {Figure} from '../../ui/Figure';
 import {Row} from '../../ui/Layout';
 import {messages} from './messages';
@@ -33,28 +27,14 @@ const sheet = StyleSheet.create({
 
 /** The instruments, at the playhead. */
 export const Readout: FC<ReadoutProps> = ({
-  study: {series, analysed},
+  study: {analysed, instrumentsAt},
   playhead,
   showTime = true,
 }) => {
   const text = useText();
   const format = useFormat();
-  const {points, times} = useMemo(() => {
-    const all = series.flat();
-    return {points: all, times: all.map(({t}) => t)};
-  }, [series]);
-
   const t = useMomentEvery(playhead, REDRAW_MS);
-  const fix = positionAt(analysed.track, t);
-  const point =
-    fix && points[Math.min(points.length - 1, firstIndexFrom(times, t))];
-  // Top speed has to be held for some seconds; one fix's flicker must not seem to beat it, though a tow may.
-  const motoring = analysed.motoring.some(
-    ({from, to}) => clampTo(rangeOf(from, to), t) === t,
-  );
-  const sogKn =
-    point && Math.min(point.sogKn, motoring ? Infinity : analysed.maxSogKn);
-  const vmgKn = point?.vmgKn ?? null;
+  const {sogKn = null, vmgKn = null, cogDeg = null} = instrumentsAt(t) ?? {};
   const look = {size: SIZE, style: sheet.figure};
 
   return (
@@ -80,15 +60,13 @@ export const Readout: FC<ReadoutProps> = ({
       <Figure
         {...look}
         label={text(messages.vmg)}
-        value={format.speedValue(vmgKn && Math.abs(vmgKn))}
+        value={format.speedValue(vmgKn)}
         unit={format.speedUnit}
       />
       <Figure
         {...look}
         label={text(messages.cog)}
-        value={format.direction(
-          fix && sogKn ? courseAt(analysed.track, fix) : null,
-        )}
+        value={format.direction(cogDeg)}
       />
     </Row>
   );

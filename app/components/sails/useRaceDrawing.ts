@@ -46,6 +46,7 @@ export const useRaceDrawing = (races: Race[]) => {
       ({gun, line, roundings, finish}, index): MapMarker[] => [
         ...buoysOf(roundings).map(({position, numbers}) => ({
           ...RACE_GLYPHS.mark,
+          ...(!alone && {size: 10}),
           id: `mark ${index} ${numbers}`,
           position,
           color: colors.mark,

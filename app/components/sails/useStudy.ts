@@ -9,6 +9,7 @@ import type {Stretch} from '@sailtrack/core/track';
 import {useMemo} from 'react';
 import {rangeOf, type TimeRange} from '../../ui/charts/playhead';
 import type {Plotted} from '../../ui/charts/Plot';
+import {type Instruments, instrumentsOf} from './instruments';
 import {speedPlot} from './plots';
 
 /** A sail, or one stretch of it, with all that its screen draws from. */
@@ -21,6 +22,7 @@ export interface Study {
   /** About one point for each pixel of a plot. */
   coarseSeries: SeriesPoint[][];
   speeds: Plotted;
+  instrumentsAt: (t: number) => Instruments | null;
 }
 
 const CHART_POINTS = 5000;
@@ -34,11 +36,13 @@ export const useStudy = (
     const analysed = (stretch && sliceSail(whole, stretch)) ?? whole;
     const range = rangeOf(analysed.startedAt, analysed.endedAt);
     const coarseSeries = sailSeries(analysed, PLOT_POINTS);
+    const series = sailSeries(analysed, CHART_POINTS);
     return {
       analysed,
       debrief: debriefOf(analysed),
       range,
-      series: sailSeries(analysed, CHART_POINTS),
+      series,
+      instrumentsAt: instrumentsOf(analysed, series),
       coarseSeries,
       speeds: speedPlot(coarseSeries, range, analysed.maxSogKn),
     };

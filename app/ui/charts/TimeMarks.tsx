@@ -22,6 +22,8 @@ interface TimeMarksProps {
 }
 
 const HEAD = 15;
+/** A race's range runs from fix to fix, so its gun may lie just outside. */
+const SLACK = 0.02;
 
 const useSheet = themedSheet(({colors}) => ({
   over: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
@@ -63,12 +65,13 @@ export const MarkHead: FC<Pick<TimeMark, 'head'>> = ({head}) => {
 export const TimeMarks = memo(({marks, range, linesOnly}: TimeMarksProps) => {
   const sheet = useSheet();
   const [size, onLayout] = useSize();
+  const slackMs = (range.toMs - range.fromMs) * SLACK;
   const headsAt: number[] = [];
   return (
     <View aria-hidden onLayout={onLayout} style={sheet.over}>
       {size &&
         marks
-          .filter(({t}) => clampTo(range, t) === t)
+          .filter(({t}) => Math.abs(clampTo(range, t) - t) <= slackMs)
           .map(({t, head}, index) => {
             const x = fractionOf(range, t) * size.width;
             const hasRoom =

@@ -1,31 +1,34 @@
-import {aboutStart} from '@sailtrack/core/debrief';
-import {memo} from 'react';
-import type {Study} from '../../components/sails/useStudy';
+import type {FC} from 'react';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import type {Playhead} from '../../ui/charts/playhead';
+import {useStageShape} from '../../ui/charts/StageLayout';
+import {TimeChart} from '../../ui/charts/TimeChart';
 import {Section} from '../../ui/forms/Section';
-import {Text} from '../../ui/Text';
-import {Touchable} from '../../ui/Touchable';
+import {Column} from '../../ui/Layout';
+import {Findings} from './Findings';
 import {messages} from './messages';
 import {Moments} from './Moments';
 import {Polar} from './Polar';
+import type {Reading} from './reading';
 import {SidesTable} from './SidesTable';
 import {StartFigures} from './StartFigures';
-import {TimeCharts} from './TimeCharts';
-import type {GoTo} from './useFocus';
 import {useSentence} from './useSentence';
+import {WindAction} from './WindAction';
 
-interface BreakdownProps {
-  study: Study;
-  playhead: Playhead;
-  goTo: GoTo;
-}
-
-/** The figures behind the findings. */
-export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
+/** The figures behind the summary. */
+export const Breakdown: FC<Reading> = ({
+  whole,
+  ownId,
+  part,
+  study,
+  traces,
+  marks,
+  playhead,
+  goTo,
+}) => {
   const text = useText();
   const format = useFormat();
+  const plotsInDeck = useStageShape() === 'wide';
   const {analysed, debrief} = study;
   const {figures} = debrief;
   const sentence = useSentence(analysed);
@@ -38,22 +41,41 @@ export const Breakdown = memo(({study, playhead, goTo}: BreakdownProps) => {
           title={text(messages.start, {
             time: format.timeIn(analysed)(start.gunAt),
           })}>
-          <Touchable onPress={() => goTo(Date.parse(start.gunAt))}>
-            {/* The findings have already put a lone start into words. */}
-            {analysed.starts.length > 1 ? (
-              <Text>{sentence(aboutStart(start)[0])}</Text>
-            ) : (
-              <StartFigures start={start} />
-            )}
-          </Touchable>
+          <StartFigures start={start} />
         </Section>
       ))}
-      <TimeCharts study={study} playhead={playhead} />
+      {debrief.wind.length > 0 && (
+        <Section title={text(messages.wind)}>
+          <Column gap={0}>
+            <Findings analysed={analysed} findings={debrief.wind} goTo={goTo} />
+            {ownId && whole.wind && (
+              <WindAction sailId={ownId} whole={whole} debrief={debrief} />
+            )}
+          </Column>
+        </Section>
+      )}
+      {!plotsInDeck && (
+        <Section title={text(messages.overTime)}>
+          {traces.map(trace => (
+            <TimeChart
+              key={trace.title}
+              {...trace}
+              marks={marks}
+              playhead={playhead}
+            />
+          ))}
+        </Section>
+      )}
       {analysed.legs.length > 0 && (
         <SidesTable figures={figures} notes={debrief.sides.map(sentence)} />
       )}
-      <Moments analysed={analysed} figures={figures} onPress={goTo} />
-      <Polar analysed={analysed} />
+      {part.leg === undefined && <Polar analysed={analysed} />}
+      <Moments
+        analysed={analysed}
+        figures={figures}
+        folded={whole.races.length > 0}
+        onPress={goTo}
+      />
     </>
   );
-});
+};

@@ -5,6 +5,7 @@ import {useText} from '../../locale/text';
 import {GUTTER, themedSheet} from '../../theme';
 import {Button} from '../../ui/Button';
 import {Section} from '../../ui/forms/Section';
+import {Icon} from '../../ui/icons/Icon';
 import {Row} from '../../ui/Layout';
 import {type ColorRole, Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
@@ -27,6 +28,8 @@ interface MomentListProps<Item> {
   items: Item[];
   describe: (item: Item) => Moment;
   withDays: boolean;
+  /** One row, until it is tapped. */
+  folded: boolean;
   onPress: GoTo;
 }
 
@@ -57,14 +60,28 @@ export const MomentList = <Item,>({
   items,
   describe,
   withDays,
+  folded,
   onPress,
 }: MomentListProps<Item>) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const [opened, setOpened] = useState(false);
   if (items.length === 0) {
     return null;
+  }
+  if (folded && !opened) {
+    return (
+      <Touchable
+        aria-expanded={false}
+        onPress={() => setOpened(true)}
+        style={sheet.row}>
+        <Text grow>{title}</Text>
+        <Text color="textMuted">{format.number(items.length)}</Text>
+        <Icon name="chevron-down" color="outline" />
+      </Touchable>
+    );
   }
   return (
     <Section flush title={`${title} (${format.number(items.length)})`}>

@@ -16,6 +16,8 @@ import type {GoTo} from './useFocus';
 interface MomentsProps {
   analysed: AnalysedSail;
   figures: SailFigures;
+  /** On a race day the race's own legs come first. */
+  folded: boolean;
   onPress: GoTo;
 }
 
@@ -28,11 +30,12 @@ const FULL_TURN_DEG = 300;
 export const Moments: FC<MomentsProps> = ({
   analysed: {manoeuvres, shifts, legs, startedAt, endedAt},
   figures: {tacks, gybes},
+  folded,
   onPress,
 }) => {
   const text = useText();
   const format = useFormat();
-  const shared = {onPress, withDays: spansDays(startedAt, endedAt)};
+  const shared = {onPress, folded, withDays: spansDays(startedAt, endedAt)};
 
   const rank = (manoeuvre: Manoeuvre) => {
     if (manoeuvre === tacks.best || manoeuvre === gybes.best) {
@@ -127,7 +130,7 @@ export const Moments: FC<MomentsProps> = ({
         {...shared}
       />
       <MomentList
-        title={text(messages.legs)}
+        title={text(folded ? messages.boards : messages.legs)}
         items={legs}
         describe={describeLeg}
         {...shared}

@@ -1,140 +1,136 @@
-import type {Start} from '@sailtrack/core/analysis';
-import {type Track, trackBounds} from '@sailtrack/core/track';
+import {statedWindDeg} from '@sailtrack/core/debrief';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
-import {View} from 'react-native';
-import {type CameraGoal, ChartMap, type MapLine} from '../../components/map';
+import {StyleSheet, View} from 'react-native';
+import {ChartMap} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
-import {
-  linesBySide,
-  linesBySpeed,
-  speedRangeOf,
-} from '../../components/sails/trackLines';
-import type {Study} from '../../components/sails/useStudy';
+import {speedRangeOf} from '../../components/sails/trackLines';
+import {WindPlate} from '../../components/wind/WindPlate';
 import {useText} from '../../locale/text';
-import {RADIUS, themedSheet, useTheme} from '../../theme';
+import {RADIUS, TOUCH_TARGET} from '../../theme';
 import {useChartColors} from '../../theme/chartColors';
-import type {Playhead} from '../../ui/charts/playhead';
+import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
-import {useSize} from '../../ui/useSize';
-import {SidesLegend, SpeedLegend} from './Legend';
+import {ChartKey, type Colouring} from './ChartKey';
+import {SideKey, SpeedLegend} from './Legend';
 import {messages} from './messages';
-import {useEventMarkers} from './useEventMarkers';
+import {type SailScene, useSailDrawing} from './useSailDrawing';
 import type {OpenQuestion} from './useWindQuestion';
-import {WindArrow} from './WindArrow';
 import {WindChoices} from './WindChoices';
 
-interface SailChartProps {
-  study: Study;
-  starts: Start[];
-  /** The part that my privacy zone keeps from others. */
-  hidden: Track;
-  playhead: Playhead;
+interface SailChartProps extends SailScene {
   question: OpenQuestion | null;
-  /** Where to look, when not at the whole track. */
-  focus: CameraGoal | null;
   onShowAll: () => void;
   /** Above the chart's own buttons. */
   button: ReactNode;
 }
 
-const KEY_HEIGHT = 28;
 const EDGE = 8;
+const CORNERS = {top: EDGE + TOUCH_TARGET};
+/** A course that is wind up is tall and comes to a point, so it fits between the corners. */
+const BETWEEN_CORNERS = {top: 4, left: 36, right: 28};
+const UNDER_CORNERS = {top: 32, right: 28};
+const ABOVE_SCALE = 32;
 
-const useSheet = themedSheet(({colors}) => ({
+const sheet = StyleSheet.create({
   chart: {flex: 1},
-  key: {
+  wind: {position: 'absolute', top: EDGE, left: EDGE},
+  legend: {
     position: 'absolute',
-    top: EDGE,
+    bottom: ABOVE_SCALE,
     left: EDGE,
-    maxWidth: '77%',
-    minHeight: KEY_HEIGHT,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 12,
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderRadius: RADIUS,
-    backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-  buttons: {position: 'absolute', top: EDGE, right: EDGE, gap: 8},
-}));
+  buttons: {
+    position: 'absolute',
+    top: EDGE,
+    right: EDGE,
+    bottom: EDGE,
+    flexWrap: 'wrap-reverse',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+});
 
 export const SailChart: FC<SailChartProps> = ({
-  study: {analysed, series},
-  starts,
-  hidden,
-  playhead,
   question,
-  focus,
   onShowAll,
   button,
+  ...scene
 }) => {
-  const sheet = useSheet();
   const text = useText();
-  const {colors} = useTheme();
-  const chartColors = useChartColors();
-  const {track, wind} = analysed;
-  const [key, onKeyLayout] = useSize();
-  const [wantsSides, setWantsSides] = useState(true);
-  const bySide = wantsSides && wind !== null;
+  const {ask} = useDialogs();
+  const {ownBoat, plate} = useChartColors();
+  const {whole, part, study, hidden, playhead, focus} = scene;
+  const {wind} = study.analysed;
+  const [wantsWindUp, setWantsWindUp] = useState<boolean | null>(null);
+  const [colouring, setColouring] = useState<Colouring>('side');
+  const windUp = wind !== null && (wantsWindUp ?? part.race !== undefined);
+  const bySide = wind !== null && colouring === 'side';
 
-  const top = EDGE + (key?.height ?? KEY_HEIGHT);
-
-  const whole = useMemo(() => ({bounds: trackBounds(track)!}), [track]);
-  const speeds = useMemo(() => speedRangeOf(series), [series]);
+  const speeds = useMemo(() => speedRangeOf(study.series), [study]);
+  const drawing = useSailDrawing(
+    scene,
+    bySide ? null : speeds,
+    windUp ? statedWindDeg(wind) : 0,
+  );
   const boats = useMemo(
-    () => [{id: 'boat', track, color: chartColors.ownBoat}],
-    [track, chartColors],
+    () => [{id: 'boat', track: whole.track, color: ownBoat}],
+    [whole, ownBoat],
   );
-  const markers = useEventMarkers(analysed, playhead);
-  const lines = useMemo(
-    (): MapLine[] => [
-      ...starts.map(({line}) => ({
-        points: [line.pin, line.boat],
-        color: chartColors.startLine,
-      })),
-      ...(bySide
-        ? linesBySide(series, colors)
-        : linesBySpeed(series, speeds, colors)),
-      ...hidden.flatMap((points): MapLine[] => [
-        {points, color: chartColors.halo, width: 3.5},
-        {points, color: chartColors.trackHidden, dash: 'dotted'},
-      ]),
-    ],
-    [starts, bySide, series, speeds, hidden, colors, chartColors],
-  );
+
+  const showKey = async () =>
+    setColouring(
+      await ask<Colouring>(answer => (
+        <ChartKey
+          sail={whole}
+          speeds={speeds}
+          partlyHidden={hidden.length > 0}
+          colouring={colouring}
+          onDone={answer}
+        />
+      )),
+    );
 
   return (
     <View style={sheet.chart}>
       <ChartMap
         name={text(messages.chart)}
-        camera={focus ?? whole}
-        insets={{top}}
-        lines={lines}
-        markers={markers}>
+        insets={CORNERS}
+        fitInsets={windUp ? BETWEEN_CORNERS : UNDER_CORNERS}
+        {...drawing}>
         <MovingBoats boats={boats} playhead={playhead} />
       </ChartMap>
-      {question && <WindChoices question={question} top={top} />}
-      <View onLayout={onKeyLayout} style={sheet.key}>
-        {wind && <WindArrow wind={wind} />}
-        {bySide ? <SidesLegend /> : <SpeedLegend {...speeds} />}
+      {question && <WindChoices question={question} top={EDGE} />}
+      <View style={sheet.wind}>
+        {wind && (
+          <WindPlate wind={wind} windUp={windUp} onChange={setWantsWindUp} />
+        )}
+      </View>
+      <View style={[sheet.legend, {backgroundColor: plate}]}>
+        {bySide ? (
+          <>
+            <SideKey side="port" />
+            <SideKey side="starboard" />
+          </>
+        ) : (
+          <SpeedLegend {...speeds} />
+        )}
       </View>
       <View style={sheet.buttons}>
         {button}
-        {wind && (
-          <IconButton
-            floating
-            icon={bySide ? 'speedometer' : 'sail-boat'}
-            label={text(bySide ? messages.colorBySpeed : messages.colorBySide)}
-            onPress={() => setWantsSides(!bySide)}
-          />
-        )}
+        <IconButton
+          floating
+          icon="map-legend"
+          label={text(messages.key)}
+          onPress={showKey}
+        />
         {focus && (
           <IconButton
             floating
             icon="fit-to-screen-outline"
-            label={text(messages['stretch.whole'])}
+            label={text(messages.showAll)}
             onPress={onShowAll}
           />
         )}

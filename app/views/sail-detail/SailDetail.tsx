@@ -1,5 +1,6 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {LoadedSail} from '../../components/sails/LoadedSail';
 import {useDeleteSail} from '../../components/sails/useDeleteSail';
 import {AsOthersNotice, SailOwner, SharingRows} from '../../components/sharing';
@@ -9,57 +10,48 @@ import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {useSail} from '../../services/library';
 import {useSailCut} from '../../services/privacy';
-import type {IconAction} from '../../ui/actions';
+import {Button} from '../../ui/Button';
 import {messages as sharePhotoMessages} from '../share-photo/messages';
 import {messages} from './messages';
-import {SailActions} from './SailActions';
-import {SailHeading} from './SailHeading';
+import {SailFacts} from './SailFacts';
 import {SailStudy} from './SailStudy';
 
 interface SailDetailProps {
   sailId: string;
   /** My own sail, as the server gives it to others. */
   asOthers?: boolean;
+  /** Opens with the boat at this time. */
+  at?: string;
 }
 
 const NOTHING_HIDDEN: Track = [];
 
-export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
+const sheet = StyleSheet.create({delete: {alignSelf: 'center', marginTop: 16}});
+
+export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
   const text = useText();
   const {open, close} = useNavigation();
   const deleteSail = useDeleteSail();
   const state = useSail(sailId, {asOthers});
   const {entry} = state;
   const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
-  useTopBar(state.sail?.title ?? text(messages.title));
-
-  const actions: IconAction[] = [
-    {
-      icon: 'play-circle-outline',
-      label: text(messages.replay),
-      onPress: () => open('SailReplay', {sailId}),
-    },
-  ];
-  if (entry) {
-    actions.push(
-      {
-        icon: 'share-variant-outline',
-        label: text(sharePhotoMessages.title),
-        onPress: () => open('SharePhoto', {sailId}),
-      },
-      {
-        icon: 'pencil-outline',
-        label: text(common.edit),
-        onPress: () => open('EditSail', {sailId}),
-      },
-      {
-        icon: 'delete-outline',
-        label: text(common.delete),
-        danger: true,
-        onPress: () => deleteSail(entry, close),
-      },
-    );
-  }
+  useTopBar(
+    state.sail?.title ?? text(messages.title),
+    entry
+      ? [
+          {
+            icon: 'pencil-outline',
+            label: text(common.edit),
+            onPress: () => open('EditSail', {sailId}),
+          },
+          {
+            icon: 'share-variant-outline',
+            label: text(sharePhotoMessages.title),
+            onPress: () => open('SharePhoto', {sailId}),
+          },
+        ]
+      : [],
+  );
 
   return (
     <>
@@ -68,23 +60,33 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers}) => {
         {({sail, analysed}) => (
           <SailStudy
             analysed={analysed}
-            starts={sail.starts}
-            hidden={hidden}
-            heading={
-              <>
-                {'userId' in sail && <SailOwner userId={sail.userId} />}
-                <SailHeading sail={sail} startedAt={analysed.startedAt} />
-              </>
-            }
-            actions={
-              <>
-                {!asOthers && <SailActions actions={actions} />}
-                {entry && (
-                  <SharingRows entry={entry} partlyHidden={hidden.length > 0} />
-                )}
-              </>
-            }
             entry={entry}
+            hidden={hidden}
+            at={at}
+            onReplay={
+              asOthers
+                ? undefined
+                : (race, atMs) => open('SailReplay', {sailId, race, atMs})
+            }
+            heading={'userId' in sail && <SailOwner userId={sail.userId} />}
+            renderAbout={() => (
+              <SailFacts sail={sail} startedAt={analysed.startedAt} />
+            )}
+            foot={
+              entry && (
+                <>
+                  <SharingRows entry={entry} partlyHidden={hidden.length > 0} />
+                  <Button
+                    compact
+                    variant="quiet"
+                    icon="delete-outline"
+                    label={text(common.delete)}
+                    onPress={() => deleteSail(entry, close)}
+                    style={sheet.delete}
+                  />
+                </>
+              )
+            }
           />
         )}
       </LoadedSail>

@@ -1,101 +1,117 @@
-import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
-import type {FC, ReactNode} from 'react';
-import {Scrubber} from '../../components/replay/Scrubber';
-import {Readout} from '../../components/sails/Readout';
-import {Totals} from '../../components/sails/Totals';
-import {useStudy} from '../../components/sails/useStudy';
+import {type FC, type ReactNode, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {raceMarks} from '../../components/sails/raceMarks';
 import {useText} from '../../locale/text';
 import type {SailEntry} from '../../store/sails';
-import {Plot} from '../../ui/charts/Plot';
-import {Section} from '../../ui/forms/Section';
+import type {Playhead} from '../../ui/charts/playhead';
+import {StageLayout, useStageShape} from '../../ui/charts/StageLayout';
+import type {TimeMark} from '../../ui/charts/TimeMarks';
+import {IconButton} from '../../ui/IconButton';
 import {Breakdown} from './Breakdown';
-import {Findings} from './Findings';
+import {Deck} from './Deck';
 import {messages} from './messages';
+import {LegChips, RaceTabs} from './PartChips';
+import type {Reading} from './reading';
 import {SailChart} from './SailChart';
-import {StretchChooser} from './StretchChooser';
-import {StudyLayout} from './StudyLayout';
-import {useFocus} from './useFocus';
-import {useStretch} from './useStretch';
+import {Summary} from './Summary';
+import {type GoTo, useFocus} from './useFocus';
+import {useTraces} from './useTraces';
 import {useWindQuestion} from './useWindQuestion';
-import {WindAction} from './WindAction';
 import {PickedWind, WindQuestion} from './WindQuestion';
 
 interface SailStudyProps {
   analysed: AnalysedSail;
-  starts: Start[];
-  hidden: Track;
-  /** Above the analysis, and below its findings. */
-  heading: ReactNode;
-  actions: ReactNode;
   /** Only of my own sail. */
   entry: SailEntry | null;
+  hidden: Track;
+  /** The time to open at. */
+  at?: string;
+  /** More for the time axis, beside the guns and roundings. Keep the array the same. */
+  pins?: TimeMark[];
+  onReplay?: (race: number | undefined, atMs: number) => void;
+  /** Above the verdict, between it and the figures, and at the end. */
+  heading: ReactNode;
+  renderAbout: (moment: {playhead: Playhead; goTo: GoTo}) => ReactNode;
+  foot: ReactNode;
 }
+
+const sheet = StyleSheet.create({apart: {marginTop: 16}});
 
 /** The chart, its scrubber and all that was found in a sail. */
 export const SailStudy: FC<SailStudyProps> = ({
-  analysed: loaded,
-  starts,
-  hidden,
-  heading,
-  actions,
+  analysed,
   entry,
+  hidden,
+  at,
+  pins,
+  onReplay,
+  heading,
+  renderAbout,
+  foot,
 }) => {
   const text = useText();
-  const {analysed, question, askAgain} = useWindQuestion(loaded, entry);
-  const [stretch, setStretch] = useStretch(analysed);
-  const study = useStudy(analysed, stretch);
-  const {playhead, focus, goTo, showAll} = useFocus(study);
-
-  const chart = (button?: ReactNode) => (
-    <>
-      <SailChart
-        study={study}
-        starts={starts}
-        hidden={hidden}
-        playhead={playhead}
-        question={question}
-        focus={focus}
-        onShowAll={showAll}
-        button={button}
-      />
-      <Scrubber playhead={playhead} range={study.range}>
-        <Plot {...study.speeds} />
-      </Scrubber>
-      <Readout study={study} playhead={playhead} />
-    </>
+  const stacked = useStageShape() === 'stacked';
+  const [enlarged, setEnlarged] = useState(false);
+  const {
+    analysed: whole,
+    question,
+    askAgain,
+  } = useWindQuestion(analysed, entry);
+  const {stage, showAll, ...view} = useFocus(whole, at ? Date.parse(at) : null);
+  const {part, study, playhead, focus, choose, goTo} = view;
+  const traces = useTraces(study);
+  const marks = useMemo(
+    () => [...(pins ?? []), ...raceMarks(study.analysed.races)],
+    [pins, study],
   );
+  const reading: Reading = {
+    ...view,
+    whole,
+    ownId: entry?.id ?? null,
+    traces,
+    marks,
+  };
+  const chips = {races: whole.races, part, onChange: choose};
 
   return (
-    <StudyLayout chart={chart} focus={focus}>
-      {question && <WindQuestion question={question} />}
-      {askAgain && <PickedWind askAgain={askAgain} />}
-      {heading}
-      <Section
-        title={text(messages.analysis)}
-        aside={
-          <StretchChooser
-            whole={analysed}
-            stretch={stretch}
-            onChange={setStretch}
-          />
-        }>
-        <Totals analysed={study.analysed} />
-        <Findings
-          study={study}
-          windAction={
-            entry && (
-              <WindAction
-                sailId={entry.id}
-                whole={analysed}
-                debrief={study.debrief}
+    <StageLayout
+      ref={stage}
+      enlarged={enlarged}
+      tabs={whole.races.length > 0 && <RaceTabs {...chips} />}
+      chips={part.race !== undefined && <LegChips {...chips} />}
+      chart={
+        <SailChart
+          {...{whole, part, study, hidden, playhead, focus, question}}
+          onShowAll={showAll}
+          button={
+            stacked && (
+              <IconButton
+                floating
+                icon={enlarged ? 'arrow-collapse' : 'arrow-expand'}
+                label={text(enlarged ? messages.shrink : messages.enlarge)}
+                onPress={() => setEnlarged(!enlarged)}
               />
             )
           }
         />
-      </Section>
-      {actions}
-      <Breakdown study={study} playhead={playhead} goTo={goTo} />
-    </StudyLayout>
+      }
+      deck={
+        <Deck
+          {...{study, traces, marks, playhead}}
+          onReplay={onReplay && (() => onReplay(part.race, playhead.get()))}
+        />
+      }>
+      {question && <WindQuestion question={question} />}
+      {askAgain && <PickedWind askAgain={askAgain} />}
+      {heading}
+      <Summary {...reading} />
+      {part.leg === undefined && (
+        <View style={sheet.apart}>{renderAbout({playhead, goTo})}</View>
+      )}
+      <Breakdown {...reading} />
+      {part.leg === undefined && <View style={sheet.apart}>{foot}</View>}
+    </StageLayout>
   );
 };

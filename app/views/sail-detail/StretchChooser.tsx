@@ -1,81 +1,67 @@
-import {type AnalysedSail, racesOf} from '@sailtrack/core/analysis';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Stretch} from '@sailtrack/core/track';
 import type {FC} from 'react';
+import {StyleSheet} from 'react-native';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {Button} from '../../ui/Button';
-import type {Choice} from '../../ui/choosers';
-import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {IconButton} from '../../ui/IconButton';
+import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface StretchChooserProps {
   whole: AnalysedSail;
-  stretch: Stretch | null;
-  onChange: (stretch: Stretch | null) => void;
+  stretch?: Stretch;
+  onChange: (stretch?: Stretch) => void;
 }
 
-/** The whole sail, one of its races, or any stretch picked on the chart. */
+const sheet = StyleSheet.create({
+  row: {flexShrink: 1, marginVertical: -12, marginRight: -10},
+  button: {flexShrink: 1},
+});
+
+/** Narrows the figures to any stretch, picked on the chart. */
 export const StretchChooser: FC<StretchChooserProps> = ({
   whole,
   stretch,
   onChange,
 }) => {
   const text = useText();
-  const format = useFormat();
-  const {choose} = useDialogs();
+  const time = useFormat().timeIn(whole);
   const {open} = useNavigation();
-  const time = format.timeIn(whole);
-  const title = text(messages.stretch);
-
-  const presets: Choice<Stretch | null>[] = [
-    {value: null, label: text(messages['stretch.whole'])},
-    ...racesOf(whole).map((race, index) => ({
-      value: race,
-      label: text(messages['stretch.race'], {
-        number: index + 1,
-        time: time(race.from),
-      }),
-    })),
-  ];
-  const preset = presets.find(
-    ({value}) => value?.from === stretch?.from && value?.to === stretch?.to,
-  );
-
-  const pick = async () => {
-    const choices = [
-      ...presets,
-      {value: 'other' as const, label: text(messages['stretch.choose'])},
-    ];
-    const picked = await choose<Stretch | null | 'other'>({
-      title,
-      choices,
-      value: preset ? preset.value : 'other',
+  const pick = () =>
+    open('PickStretch', {
+      title: text(messages.stretch),
+      analysed: whole,
+      initial: stretch ?? null,
+      onPick: onChange,
     });
-    if (picked === 'other') {
-      await open('PickStretch', {
-        title,
-        analysed: whole,
-        initial: stretch,
-        onPick: onChange,
-      });
-    } else if (picked !== undefined) {
-      onChange(picked);
-    }
-  };
 
-  const label =
-    preset?.label ??
-    text(messages['stretch.chosen'], {
-      from: time(stretch!.from),
-      to: time(stretch!.to),
-    });
   return (
-    <Button
-      variant="plain"
-      icon="arrow-expand-horizontal"
-      label={label}
-      onPress={pick}
-    />
+    <Row gap={0} style={sheet.row}>
+      <Button
+        compact
+        variant="plain"
+        icon="arrow-expand-horizontal"
+        label={
+          stretch
+            ? text(messages['stretch.chosen'], {
+                from: time(stretch.from),
+                to: time(stretch.to),
+              })
+            : text(messages['stretch.choose'])
+        }
+        onPress={pick}
+        style={sheet.button}
+      />
+      {stretch && (
+        <IconButton
+          icon="close"
+          label={text(messages['stretch.whole'])}
+          onPress={() => onChange()}
+        />
+      )}
+    </Row>
   );
 };

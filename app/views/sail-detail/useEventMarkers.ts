@@ -3,14 +3,21 @@ import {useMemo} from 'react';
 import type {MapMarker} from '../../components/map';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {useTheme} from '../../theme';
+import {type Palette, useTheme} from '../../theme';
 import type {Playhead} from '../../ui/charts/playhead';
 import {messages} from './messages';
 
 /** More would hide the track. The lists still lead to each one, and a shorter stretch shows them again. */
 const MAX_MARKERS = 150;
 
-/** A ring for each tack, a dot for each gybe and a diamond for each wind shift. */
+export const eventGlyphs = ({text, wind}: Palette) =>
+  ({
+    tack: {shape: 'ring', size: 5, color: text},
+    gybe: {shape: 'dot', size: 8, color: text},
+    shift: {shape: 'diamond', size: 13, color: wind},
+  }) as const;
+
+/** Each tack, gybe and wind shift. */
 export const useEventMarkers = (
   {manoeuvres, shifts}: AnalysedSail,
   playhead: Playhead,
@@ -26,20 +33,17 @@ export const useEventMarkers = (
       position: {lat, lon},
       onPress: () => playhead.set(t),
     });
+    const glyphs = eventGlyphs(colors);
     const markers = [
       ...manoeuvres
         .filter(({kind}) => kind !== 'turn')
         .map((manoeuvre): MapMarker => ({
           ...marker(manoeuvre, text(messages[manoeuvre.kind])),
-          color: colors.text,
-          shape: manoeuvre.kind === 'gybe' ? 'dot' : 'ring',
-          size: manoeuvre.kind === 'gybe' ? 7 : 5,
+          ...glyphs[manoeuvre.kind === 'gybe' ? 'gybe' : 'tack'],
         })),
       ...shifts.map((shift): MapMarker => ({
         ...marker(shift, text(messages[shift.effect])),
-        color: colors.wind,
-        shape: 'diamond',
-        size: 13,
+        ...glyphs.shift,
       })),
     ];
     return markers.length > MAX_MARKERS ? [] : markers;

@@ -1,36 +1,97 @@
-import {isoTime, MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
-import {sliceTrack, trackBounds} from '@sailtrack/core/track';
-import {useCallback, useEffect, useState} from 'react';
-import type {CameraGoal} from '../../components/map';
-import type {Study} from '../../components/sails/useStudy';
-import {usePlayhead} from '../../ui/charts/playhead';
+import type {AnalysedSail} from '@sailtrack/core/analysis';
+import {SECOND_MS} from '@sailtrack/core/time';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {useStudy} from '../../components/sails/useStudy';
+import {clampTo, type TimeRange, usePlayhead} from '../../ui/charts/playhead';
+import type {StageHandle} from '../../ui/charts/StageLayout';
+import {DAY, type Part, partAt, stretchOfPart, survivingPart} from './parts';
 
+/** Moves the boat to a moment, and the chart to it or to the `durationS` from it. */
 export type GoTo = (atMs: number, durationS?: number) => void;
 
-/** Enough of the track on each side to see what led to a moment and what came of it. */
-const CONTEXT_MS = MINUTE_MS;
+/** Lights up on the chart the stretches that a sentence speaks of. The same array again puts them out. */
+export type ShowEvidence = (evidence: TimeRange[]) => void;
 
-/** The moment that the sailor is looking at, and the part of the chart round it. */
-export const useFocus = ({analysed: {track}, range}: Study) => {
-  const playhead = usePlayhead(range.fromMs);
-  const [focus, setFocus] = useState<CameraGoal | null>(null);
-  const showAll = useCallback(() => setFocus(null), []);
+/** The part being read, the stretches in it that the chart shows, and the moment. */
+export const useFocus = (whole: AnalysedSail, openAtMs: number | null) => {
+  const stage = useRef<StageHandle>(null);
+  // Until the sailor chooses, races that turn up late, as with an answer about the wind, are opened too.
+  const [chosen, setChosen] = useState<Part | null>(null);
+  const [focus, setFocus] = useState<TimeRange[] | null>(
+    openAtMs === null ? null : [{fromMs: openAtMs, toMs: openAtMs}],
+  );
+  const part = useMemo(() => {
+    if (chosen) {
+      return survivingPart(whole, chosen);
+    }
+    if (openAtMs !== null) {
+      return partAt(whole, openAtMs);
+    }
+    return whole.races.length > 0 ? {race: 0} : DAY;
+  }, [whole, chosen, openAtMs]);
+  const study = useStudy(
+    whole,
+    useMemo(() => stretchOfPart(whole, part), [whole, part]),
+  );
+  const {range} = study;
+  const playhead = usePlayhead(openAtMs ?? range.fromMs);
 
-  useEffect(() => {
-    playhead.set(range.fromMs);
-    showAll();
-  }, [playhead, range, showAll]);
+  const rewind = useEffectEvent(() => {
+    const t = playhead.get();
+    if (!focus || clampTo(range, t) !== t) {
+      setFocus(null);
+      playhead.set(
+        part.leg === 'start' ? whole.races[part.race!].gun.t : range.fromMs,
+      );
+    }
+  });
+  useEffect(() => rewind(), [range.fromMs, range.toMs]);
+
+  const choose = useCallback((next: Part) => {
+    setChosen(next);
+    setFocus(null);
+    stage.current?.toTop();
+  }, []);
+
+  const showEvidence: ShowEvidence = useCallback(
+    evidence => {
+      setFocus(shown => (shown === evidence ? null : evidence));
+      playhead.set(clampTo(range, evidence[0].fromMs));
+      stage.current?.showChart();
+    },
+    [playhead, range],
+  );
 
   const goTo: GoTo = useCallback(
     (atMs, durationS = 0) => {
-      const from = isoTime(atMs - CONTEXT_MS);
-      const to = isoTime(atMs + durationS * SECOND_MS + CONTEXT_MS);
-      const bounds = trackBounds(sliceTrack(track, {from, to}));
+      if (clampTo(range, atMs) !== atMs) {
+        setChosen(partAt(whole, atMs));
+      }
+      setFocus([{fromMs: atMs, toMs: atMs + durationS * SECOND_MS}]);
       playhead.set(atMs);
-      setFocus(bounds && {bounds});
+      stage.current?.showChart();
     },
-    [playhead, track],
+    [playhead, range, whole],
   );
 
-  return {playhead, focus, goTo, showAll};
+  const showAll = useCallback(() => setFocus(null), []);
+
+  return {
+    stage,
+    part,
+    study,
+    playhead,
+    focus,
+    choose,
+    goTo,
+    showEvidence,
+    showAll,
+  };
 };

@@ -36,6 +36,8 @@ const OneBoat: FC<OneBoatProps> = ({analysed}) => {
 
 interface SailReplayProps {
   sailId: string;
+  race?: number;
+  atMs?: number;
 }
 
 export const SailReplay: FC<SailReplayProps> = ({sailId}) => {

@@ -10,5 +10,4 @@ export * from './road/suggestTrim';
 export {momentOf} from './sailing';
 export * from './series';
 export * from './slice';
-export {racesOf} from './starts';
 export * from './types';

@@ -9,10 +9,9 @@ import {
   fixAt,
   positionAt,
   sliceTrack,
-  type Stretch,
   type Track,
 } from '../track';
-import type {AnalysedSail, StartSummary} from './types';
+import type {StartSummary} from './types';
 
 /** A boat that has started keeps going away from the line; one that dips it or goes back does not. */
 const LEAVING = {forMs: MINUTE_MS, stepMs: 10 * SECOND_MS, clearM: 20};
@@ -22,8 +21,6 @@ const EARLIEST_MS = 2 * MINUTE_MS;
 const LATEST_MS = 10 * MINUTE_MS;
 /** The ends of a line are pinged or placed on a map, and are seldom closer than this. */
 const END_MARGIN_M = 25;
-/** The next race's warning signal ends the one before. */
-const WARNING_MS = 5 * MINUTE_MS;
 
 const around = (track: Track, fromMs: number, toMs: number): Track =>
   sliceTrack(track, {from: isoTime(fromMs), to: isoTime(toMs)});
@@ -137,18 +134,3 @@ export const summariseStarts = (
     .flatMap(start => summarise(track, timeline, start) ?? [])
     .sort((a, b) => Date.parse(a.gunAt) - Date.parse(b.gunAt))
     .filter(({gunAt}, i, all) => gunAt !== all[i - 1]?.gunAt);
-
-/** Each race of a recording: from its gun to the next warning signal, or to the end. */
-export const racesOf = ({starts, endedAt}: AnalysedSail): Stretch[] =>
-  starts.map(({gunAt}, i) => {
-    if (i === starts.length - 1) {
-      return {from: gunAt, to: endedAt};
-    }
-    const nextGunMs = Date.parse(starts[i + 1].gunAt);
-    // After a general recall the next gun can follow sooner than a whole sequence.
-    const followsSoon = nextGunMs - Date.parse(gunAt) <= 2 * WARNING_MS;
-    return {
-      from: gunAt,
-      to: isoTime(nextGunMs - (followsSoon ? SECOND_MS : WARNING_MS)),
-    };
-  });

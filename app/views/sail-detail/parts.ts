@@ -1,0 +1,66 @@
+import {
+  type AnalysedSail,
+  type Race,
+  stretchOf,
+} from '@sailtrack/core/analysis';
+import {isoTime, MINUTE_MS} from '@sailtrack/core/time';
+import type {Stretch} from '@sailtrack/core/track';
+import type {TimeRange} from '../../ui/charts/playhead';
+
+/** What the chart, the plots and the figures show. With neither a race nor a stretch, the whole day. */
+export interface Part {
+  /** Both are indices. */
+  race?: number;
+  leg?: number | 'start';
+  stretch?: Stretch;
+}
+
+export const DAY: Part = {};
+
+/** The approach, and how it came out. */
+export const startRange = ({gun}: Race): TimeRange => ({
+  fromMs: gun.t - 2 * MINUTE_MS,
+  toMs: gun.t + MINUTE_MS,
+});
+
+export const stretchOver = ({fromMs, toMs}: TimeRange): Stretch => ({
+  from: isoTime(fromMs),
+  to: isoTime(toMs),
+});
+
+export const stretchOfPart = (
+  {races, timeline}: AnalysedSail,
+  {race, leg, stretch}: Part,
+): Stretch | null => {
+  if (race === undefined) {
+    return stretch ?? null;
+  }
+  return leg === 'start'
+    ? stretchOver(startRange(races[race]))
+    : stretchOf(
+        timeline,
+        leg === undefined ? races[race] : races[race].legs[leg],
+      );
+};
+
+/** The race that a moment lies in, or else the day. */
+export const partAt = ({races}: AnalysedSail, t: number): Part => {
+  const race = races.findIndex(({gun, finish}) => gun.t <= t && t <= finish.t);
+  return race < 0 ? DAY : {race};
+};
+
+/** What is left of a choice after an edit has taken races, legs or the sail's ends away. */
+export const survivingPart = (sail: AnalysedSail, part: Part): Part => {
+  const {race, leg, stretch} = part;
+  if (race === undefined) {
+    const within =
+      stretch && sail.startedAt <= stretch.from && stretch.to <= sail.endedAt;
+    return within ? part : DAY;
+  }
+  if (race >= sail.races.length) {
+    return DAY;
+  }
+  return typeof leg === 'number' && leg >= sail.races[race].legs.length
+    ? {race}
+    : part;
+};
