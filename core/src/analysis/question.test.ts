@@ -103,6 +103,17 @@ describe('the track settles the wind', () => {
   );
 });
 
+it('half a day of like laps is no less sure than an hour of them', () => {
+  const lap = [...beatSteps(7, 150), ...runSteps(3, 150)];
+  for (const hours of [1, 14]) {
+    const script = Array.from({length: 2 * hours}, () => lap).flat();
+    const wind = {...WIND, swing: {deg: 8, periodS: 500}};
+    expect(
+      isRight(analyse(trackOf({script, wind, fixIntervalS: 3})).wind!),
+    ).toBe(true);
+  }
+});
+
 describe('no reversed wind is stated', () => {
   it.each<[string, Simulation]>([
     ['a light-air race', {boat: LIGHT_AIR, script: laps(1200, 150)}],
@@ -159,6 +170,15 @@ describe('no reversed wind is stated', () => {
       }
     },
   );
+
+  it('and where the start says one thing and the cost of the turns the reverse, the sailor is asked', () => {
+    const boat = {...LIGHT_AIR, tackDip: 0.1, gybeDip: 0.35};
+    for (const seed of SEEDS) {
+      const script = [...PRE_START, ...laps(1200, 400).slice(0, 2)];
+      const {wind} = analyse(trackOf({boat, script, seed}));
+      expect(wind === null || isRight(wind)).toBe(true);
+    }
+  });
 
   it('and a leeward mark, rounded wide from a reach, is not taken for a tack', () => {
     const rounding: Run[] = [

@@ -13,10 +13,15 @@ export interface Clue extends Span {
 
 const CLUE_S = 60;
 
-const add = (scores: Float32Array, {kind, fromDeg, strength, spread}: Sign) => {
+/** Adds a sign to the score of each direction, counted from `zeroDeg`. */
+export const addSign = (
+  scores: Float32Array,
+  {kind, fromDeg, strength, spread}: Sign,
+  zeroDeg = 0,
+) => {
   const {full, none} = spread ?? SIGNS[kind];
   const score = SIGNS[kind].weight * strength;
-  const centre = wrap360(fromDeg) + 360;
+  const centre = wrap360(fromDeg - zeroDeg) + 360;
   const last = (centre + none) / BIN_DEG;
   const slope = score / (none - full);
   for (let bin = Math.ceil((centre - none) / BIN_DEG); bin <= last; bin++) {
@@ -40,7 +45,7 @@ export const gatherClues = (
   }));
   const ends = spans.map(({to}) => to);
   for (const sign of signs) {
-    add(clues[firstIndexFrom(ends, sign.sample)].scores, sign);
+    addSign(clues[firstIndexFrom(ends, sign.sample)].scores, sign);
   }
   return clues;
 };

@@ -7,15 +7,17 @@ import {
   overlapOf,
   secondsIn,
   type Settled,
+  stepsIn,
   type Timeline,
   type Turn,
 } from '../timeline';
-import {earnestness, type PaceAt} from './courses';
+import {earnestness, type Pace, type PaceAt} from './courses';
 import type {WindCurve} from './curve';
 import {turnsFacing} from './pointing';
 
 /** A turn, with what its shape and its speed say. Each figure runs from 0 to 1. */
 export interface Corner extends Turn {
+  pace: Pace;
   /** Whether the boat was sailing in earnest on both sides. */
   earnest: number;
   /** Whether it also held both courses at a like speed, as in a tack on a beat or a gybe on a run. */
@@ -24,6 +26,14 @@ export interface Corner extends Turn {
   cost: number;
   /** Whether it began at once and went past the new course. Down to -1 for one that was eased in and out. */
   crisp: number;
+  lost: SpeedChange;
+  gained: SpeedChange;
+}
+
+/** A share of the boat's speed, and the mean course on which it went or came. */
+interface SpeedChange {
+  share: number;
+  deg: number;
 }
 
 type Range = readonly [number, number];
@@ -62,6 +72,8 @@ const DRILL_S = 36;
 const CLEAR_COST = 0.4;
 /** Boats tack more than they gybe, so a zigzag with nothing against it is a beat. */
 export const USUAL_COST = 0.6;
+/** Speed is compared over this long, and a bigger change in that time is the receiver's. */
+const SPEED_STEP = {s: 6, maxShare: 0.3};
 /** More than this is a circle, which passes through every direction. */
 const MAX_TURN_DEG = 270;
 
@@ -107,6 +119,27 @@ const costOf = (timeline: Timeline, turn: Turn): number | null => {
   return (ramp(sag, ...SAG) + ramp(dip, ...DIP)) / 2 || 0;
 };
 
+const speedChangesIn = (timeline: Timeline, {from, to, room}: Turn) => {
+  const {sogKn, courseDeg} = timeline;
+  const step = stepsIn(timeline, SPEED_STEP.s);
+  const lost = {share: 0, deg: 0};
+  const gained = {share: 0, deg: 0};
+  const last = Math.min(room.to - 1, to + 2) - step;
+  for (let i = Math.max(room.from + 1, from - 2); i <= last; i += step) {
+    const log = Math.log(sogKn[i + step] / sogKn[i]);
+    const share =
+      Math.min(Math.abs(log), SPEED_STEP.maxShare) *
+      ramp(sogKn[i], ...STEERAGE_KN);
+    if (share > 0) {
+      const change = log < 0 ? lost : gained;
+      const deg = (courseDeg[i + 1] + courseDeg[i + step - 1]) / 2;
+      change.share += share;
+      change.deg += (share / change.share) * (deg - change.deg);
+    }
+  }
+  return {lost, gained};
+};
+
 export const findCorners = (
   timeline: Timeline,
   allTurns: Turn[],
@@ -125,11 +158,14 @@ export const findCorners = (
     const evenness = slowerKn / (Math.max(before.sogKn, after.sogKn) || 1);
     const roomS =
       Math.min(middle - room.from, room.to - middle) * timeline.stepS;
+    const pace = paceAt(middle);
     const earnest =
-      ramp(slowerKn, ...STEERAGE_KN) * earnestness(slowerKn, paceAt(middle));
+      ramp(slowerKn, ...STEERAGE_KN) * earnestness(slowerKn, pace);
     const isPlain = (!showsCosts || costs[i] === null) && isZigzag(turns, i);
     return {
       ...turn,
+      ...speedChangesIn(timeline, turn),
+      pace,
       earnest,
       settled: earnest * ramp(roomS, ...ROOM_S) * ramp(evenness, ...EVEN_SPEED),
       cost: isPlain

@@ -1,4 +1,4 @@
-import {MPS_PER_KN} from '../geo';
+import {MPS_PER_KN, wrap180} from '../geo';
 import {clamp, median, quantile, ramp, sumOf} from '../maths';
 import {DAY_MS, MINUTE_MS} from '../time';
 import {
@@ -9,6 +9,7 @@ import {
   piecesOf,
   secondsIn,
   type Span,
+  stepsIn,
   type Timeline,
 } from '../timeline';
 import {repeatsOf, type Sign} from './signs';
@@ -20,6 +21,8 @@ export interface Course extends Span {
   sogKn: number;
   /** Its minutes, less for a boat that was turning or drifting. */
   weight: number;
+  /** How far turning to starboard brought speed, and turning to port cost it; negative for the reverse. */
+  starboardGain: number;
 }
 
 /** How fast the boat was going for about half an hour round a moment. */
@@ -49,10 +52,32 @@ const SAME_COURSE = {windowMs: 15 * MINUTE_MS, withinDeg: 20};
 const MAX_COURSE_MINUTES = 45;
 /** Beyond this, a difference in speed is a gust or a lull. */
 const MAX_SPEED_LOG = 0.4;
+/** Any further, and the boat was not steering for speed but going somewhere else. */
+const STEERING_DEG = 25;
+/** Courses this alike are read as one, which saves most of the work. */
+const JOINED = {withinDeg: 10, ms: 2 * MINUTE_MS};
+const BEAT_DEG = 40;
+const RUN_DEG = 140;
 const MIN_HEELED_MINUTES = 20;
 
-export const findCourses = (timeline: Timeline, spells: Span[]): Course[] =>
-  spells
+/** A helm turns towards the beam to build speed, and spends it on turning away. A gust alone has no such order. */
+const steeringGain = (first: Course, second: Course, third: Course): number => {
+  const earlierDeg = wrap180(second.deg - first.deg);
+  const laterDeg = wrap180(third.deg - second.deg);
+  if (
+    first.to !== second.from ||
+    second.to !== third.from ||
+    Math.max(Math.abs(earlierDeg), Math.abs(laterDeg)) >= STEERING_DEG
+  ) {
+    return 0;
+  }
+  const built = (earlierDeg + laterDeg) * Math.log(third.sogKn / second.sogKn);
+  const spent = laterDeg * Math.log(second.sogKn / first.sogKn);
+  return clamp(built - spent, -1, 1);
+};
+
+export const findCourses = (timeline: Timeline, spells: Span[]): Course[] => {
+  const courses = spells
     .flatMap(spell => piecesOf(timeline, spell, COURSE_S))
     .map(span => {
       const {from, to} = span;
@@ -70,16 +95,44 @@ export const findCourses = (timeline: Timeline, spells: Span[]): Course[] =>
         deg: courseOver(timeline, span),
         sogKn,
         weight,
+        starboardGain: 0,
       };
     })
     .filter(({weight}) => weight > 0);
+  const joined: Course[] = [];
+  courses.forEach((course, i) => {
+    const {to, t, deg, sogKn, weight} = course;
+    const starboardGain =
+      i < 2 ? 0 : steeringGain(courses[i - 2], courses[i - 1], course);
+    const last = joined[joined.length - 1];
+    if (
+      last?.to === course.from &&
+      t - last.t < JOINED.ms &&
+      Math.abs(wrap180(deg - last.deg)) < JOINED.withinDeg
+    ) {
+      const share = weight / (last.weight + weight);
+      last.to = to;
+      last.weight += weight;
+      last.deg += share * wrap180(deg - last.deg);
+      last.sogKn += share * (sogKn - last.sogKn);
+      last.starboardGain += share * (starboardGain - last.starboardGain);
+    } else {
+      joined.push({...course, starboardGain});
+    }
+  });
+  return joined;
+};
 
-export const paceOf = ({t}: Timeline, courses: Course[]): PaceAt => {
+export const paceOf = (timeline: Timeline, courses: Course[]): PaceAt => {
+  const {t} = timeline;
   const blockAt = (sample: number) =>
     Math.floor((t[sample] - t[0]) / PACE_BLOCK_MS);
   const blocks: number[][] = [];
-  for (const {from, sogKn} of courses) {
-    (blocks[blockAt(from)] ??= []).push(sogKn);
+  for (const {from, to, sogKn} of courses) {
+    // Once for each 20 s, so that a long course counts for more than a short one.
+    for (let i = from; i < to; i += stepsIn(timeline, COURSE_S)) {
+      (blocks[blockAt(from)] ??= []).push(sogKn);
+    }
   }
   const paces: Pace[] = [];
   const paceIn = (block: number): Pace => {
@@ -107,7 +160,7 @@ export const courseSigns = (courses: Course[], paceAt: PaceAt): Sign[] => {
   const repeats = repeatsOf(courses, SAME_COURSE);
   const allDay = repeatsOf(courses, {...SAME_COURSE, windowMs: DAY_MS / 2});
   const signs: Sign[] = [];
-  courses.forEach(({from: sample, deg, sogKn, weight}, i) => {
+  courses.forEach(({from: sample, deg, sogKn, weight, starboardGain}, i) => {
     const pace = paceAt(sample);
     const news =
       (weight * earnestness(sogKn, pace)) /
@@ -127,6 +180,23 @@ export const courseSigns = (courses: Course[], paceAt: PaceAt): Sign[] => {
         },
         {kind: 'slowCourse', sample, fromDeg: deg, strength: displacing * slow},
       );
+      for (const side of [1, -1]) {
+        const strength = displacing * starboardGain * side;
+        signs.push(
+          {
+            kind: 'headingUpPays',
+            sample,
+            fromDeg: deg + side * RUN_DEG,
+            strength,
+          },
+          {
+            kind: 'footingPays',
+            sample,
+            fromDeg: deg - side * BEAT_DEG,
+            strength,
+          },
+        );
+      }
     }
     if (planing > 0) {
       signs.push(

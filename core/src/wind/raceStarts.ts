@@ -2,6 +2,7 @@ import {ramp} from '../maths';
 import {
   chordM,
   courseOver,
+  isZigzag,
   type Span,
   stepsIn,
   type Timeline,
@@ -17,10 +18,12 @@ const LAP_S = {least: 300, most: 4500};
 /** How near it comes back, as a share of how far it went. */
 const RETURNED_SHARE = 0.4;
 /** What laps say of a race with no clear sequence before it, and what one trip out and back does. */
-const LAPS = 0.8;
+const LAPS = 0.65;
 const OUT_AND_BACK = 0.4;
 /** A mark rounding can look this much like a start. */
 const FAINT = 0.15;
+/** Tacking up to a mark and gybing away from it is no sequence, so such turns count for less. */
+const ZIGZAG = {maxDeg: 120, share: 0.25};
 // Each pair runs from where a sign says nothing to where it speaks in full.
 /** Turned in a sequence. A rounding with a tack beside it comes to less. */
 const TURNED_DEG = [260, 420] as const;
@@ -64,7 +67,7 @@ const flyingStart = (timeline: Timeline, corners: Corner[]): Sign[] => {
       1,
       bothWays(timeline, corners, () => fromDeg, wideShape),
     );
-  return [{kind: 'raceStart', sample, fromDeg, strength}];
+  return [{kind: 'firstLeg', sample, fromDeg, strength}];
 };
 
 /** Where a boat went to and fro in one place, then set off and later came back: it started a race. */
@@ -76,14 +79,19 @@ export const startSigns = (
   const signs: (Sign & {leg: Span})[] = [];
   let first = 0;
   let turnedDeg = 0;
-  turns.forEach(({middle: sample, angleDeg}, last) => {
-    turnedDeg += Math.abs(angleDeg);
+  const turnedAt = (i: number) =>
+    Math.abs(turns[i].angleDeg) *
+    (Math.abs(turns[i].angleDeg) < ZIGZAG.maxDeg && isZigzag(turns, i)
+      ? ZIGZAG.share
+      : 1);
+  turns.forEach(({middle: sample}, last) => {
+    turnedDeg += turnedAt(last);
     for (
       ;
       sample - turns[first].middle > stepsIn(timeline, SEQUENCE_S);
       first++
     ) {
-      turnedDeg -= Math.abs(turns[first].angleDeg);
+      turnedDeg -= turnedAt(first);
     }
     const leg = turnedDeg > TURNED_DEG[0] && firstLegFrom(timeline, sample);
     if (!leg) {

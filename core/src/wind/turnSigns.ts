@@ -13,7 +13,7 @@ import {
   uTurnShape,
   WIDE_DEG,
 } from './corners';
-import {type PaceAt, slowness} from './courses';
+import {slowness} from './courses';
 import {repeatsOf, type Sign} from './signs';
 
 // Each pair runs from where a sign says nothing to where it speaks in full.
@@ -26,6 +26,7 @@ const COSTLY_BOTH_WAYS = [0.6, 1.5] as const;
 const SHARE_OF_TURNS = [0.6, 0.9] as const;
 
 const MIN_ZIGS = 2;
+const FAIR_ZIG = 0.3;
 const SAME_AXIS_DEG = 15;
 /** A turn begins and ends at least this far from the wind that it passes through. */
 const CLEAR_OF_WIND_DEG = 15;
@@ -33,11 +34,7 @@ const SAME_TURN = {windowMs: 90 * MINUTE_MS, withinDeg: 45};
 /** However many like turns there are, they weigh no more than this many, or a long run could turn the wind round. */
 const MAX_LIKE_TURNS = 3;
 
-export const turnSigns = (
-  {t, sogKn}: Timeline,
-  corners: Corner[],
-  paceAt: PaceAt,
-): Sign[] => {
+export const turnSigns = ({t, sogKn}: Timeline, corners: Corner[]): Sign[] => {
   const weighed = (weightOf: (corner: Corner) => number) =>
     corners.map(corner => ({
       t: t[corner.middle],
@@ -55,8 +52,8 @@ export const turnSigns = (
   );
 
   return corners.flatMap((corner, i) => {
-    const {middle: sample, before, after, earnest} = corner;
-    const {planing, topKn} = paceAt(sample);
+    const {middle: sample, before, after, earnest, lost, gained} = corner;
+    const {planing, topKn} = corner.pace;
     const like = Math.max(1, repeats[i]);
     const news = Math.min(Math.sqrt(like), MAX_LIKE_TURNS) / like;
     // A boat that gybes as widely as it tacks, as in light air, may well lose more in a gybe.
@@ -77,7 +74,10 @@ export const turnSigns = (
     );
     // A foiler's tacks and gybes are much alike.
     const shape = news * (1 - planing / 2);
-    const gain = news * earnest * slowness(before.sogKn, after.sogKn);
+    // Half of a displacement boat's change may be the tide's.
+    const gain =
+      (news * earnest * slowness(before.sogKn, after.sogKn) * (1 + planing)) /
+      2;
     const costly =
       news *
       (1 - planing) *
@@ -85,6 +85,7 @@ export const turnSigns = (
       cost *
       ramp(angleDeg, ...NARROW_TACK_DEG) *
       ramp(angleDeg, ...BEYOND_TACK_DEG);
+    const telling = news * (1 - planing) * (1 - levelling);
     const fast =
       news * planing * ramp(sogKn[sample] / topKn, ...SHARE_OF_TOP_SPEED);
 
@@ -97,11 +98,16 @@ export const turnSigns = (
       sign('corner', middleDeg, line),
       sign('corner', middleDeg + 180, line),
       sign('tack', middleDeg, shape * tackShape(corner) * cost),
-      sign(
-        'crispTurn',
-        middleDeg,
-        news * (1 - planing) * likenessOf(corner) * corner.crisp,
-      ),
+      {
+        ...sign(
+          'crispTurn',
+          middleDeg,
+          news * (1 - planing) * likenessOf(corner) * corner.crisp,
+        ),
+        spread,
+      },
+      sign('losingWay', lost.deg, telling * lost.share),
+      sign('gatheringWay', gained.deg + 180, telling * gained.share),
       sign('gybe', middleDeg + 180, shape * gybeShape(corner)),
       sign('slowEndOfTurn', before.courseDeg, gain),
       sign('slowEndOfTurn', after.courseDeg, -gain),
@@ -112,8 +118,8 @@ export const turnSigns = (
 };
 
 /** Where all that the boat did was to go from one course to another and back, through about a right angle. */
-export const zigzagSigns = (corners: Corner[], paceAt: PaceAt): Sign[] => {
-  const zigs = corners.filter(corner => tackShape(corner) > 0);
+export const zigzagSigns = (corners: Corner[]): Sign[] => {
+  const zigs = corners.filter(corner => tackShape(corner) > FAIR_ZIG);
   const fromDeg = meanDirectionDeg(zigs.map(bisectorDeg));
   const alike = zigs.filter(
     corner => Math.abs(wrap180(bisectorDeg(corner) - fromDeg)) < SAME_AXIS_DEG,
@@ -125,10 +131,10 @@ export const zigzagSigns = (corners: Corner[], paceAt: PaceAt): Sign[] => {
   const strength =
     ramp(earnestOf(alike) / earnestOf(corners), ...SHARE_OF_TURNS) *
     ramp(median(alike.map(({angleDeg}) => Math.abs(angleDeg))), ...WIDE_DEG);
-  return alike.map(({middle: sample}) => ({
+  return alike.map(({middle: sample, pace}) => ({
     kind: 'plainZigzag',
     sample,
     fromDeg,
-    strength: (strength * (1 - paceAt(sample).planing)) / alike.length,
+    strength: (strength * (1 - pace.planing)) / alike.length,
   }));
 };

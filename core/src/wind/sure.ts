@@ -1,0 +1,61 @@
+import {cosDeg} from '../geo';
+import {sumOf} from '../maths';
+import type {Timeline} from '../timeline';
+import {
+  type Corner,
+  costlyTack,
+  tackShape,
+  uTurnShape,
+  wideShape,
+} from './corners';
+import {turnsFacing} from './pointing';
+import type {RoughWind} from './rough';
+import type {Sign} from './signs';
+
+/** The chance at which a wind is stated. Signs are less independent than it assumes, and it errs on the low side. */
+const SURE = 0.75;
+/** Where the boat seemed to tack against the reverse too, or hardly tacked at all, it takes more. */
+const VERY_SURE = 0.86;
+/** Of a clean tack. A wind is only sure if the boat beat against it. */
+const TACKS = {fair: 0.5, least: 0.2};
+/** For a rider who goes to and fro all day, a stray corner or two is no beat. */
+const TACKS_PER_U_TURN = 0.25;
+/** With this many gybes as wide as tacks, for each tack, a run looks just like a beat. */
+const WIDE_GYBES_PER_TACK = 0.45;
+
+/** Whether the track settles that this was the wind. */
+export const isSure = (
+  timeline: Timeline,
+  corners: Corner[],
+  starts: Sign[],
+  {fromDegAt, chance}: RoughWind,
+): boolean => {
+  const tacks = turnsFacing(timeline, corners, fromDegAt);
+  const gybes = turnsFacing(timeline, corners, t => fromDegAt(t) + 180);
+  const tacked = sumOf(tacks, tackShape);
+
+  const hasBeaten =
+    tacked >=
+    Math.max(
+      TACKS.least,
+      TACKS_PER_U_TURN *
+        sumOf(corners, corner => uTurnShape(corner) * corner.pace.planing),
+    );
+  // In light air a gybe can cost more than a tack, and then all that is left is that races begin with a beat.
+  const beginsWithRun =
+    sumOf(
+      starts,
+      ({sample, fromDeg, strength}) =>
+        strength * cosDeg(fromDeg - fromDegAt(timeline.t[sample])),
+    ) < 0;
+  const runsAsItBeats =
+    sumOf(gybes, wideShape) >
+    Math.max(TACKS.fair, WIDE_GYBES_PER_TACK * tacked);
+  const isClear = tacked >= TACKS.fair && sumOf(gybes, costlyTack) < TACKS.fair;
+
+  return (
+    hasBeaten &&
+    !(beginsWithRun && runsAsItBeats) &&
+    chance >= (isClear ? SURE : VERY_SURE)
+  );
+};
