@@ -32,7 +32,7 @@ const PINCH_DEG = 5;
 /** The share of its speed that a boat keeps with its sails flapping. */
 const EASED = 0.3;
 /** The final approach begins this long before the gun, and would take this long at full speed. */
-const APPROACH_S = {allowed: 55, needed: 36};
+const APPROACH_S = {allowed: 62, needed: 36};
 const MILLING_BOARD_S = 50;
 
 const sinDeg = (deg: number) => Math.sin(deg * RAD_PER_DEG);
@@ -62,6 +62,12 @@ export function* hold(
 export const wallow = (racer: Racer, forS: number, power = EASED): Orders =>
   hold(racer, sideOf(racer.now) * racer.boat.beatDeg, forS, power);
 
+export function* capsize(racer: Racer, forS: number): Orders {
+  // The rig in the water is a brake.
+  yield* wallow(racer, racer.boat.accelerationS / 2, -1);
+  yield* wallow(racer, forS, 0.03);
+}
+
 /** From close-hauled: a tack and a gybe for each turn. */
 export function* penaltyTurns(racer: Racer, turns: number): Orders {
   const {beatDeg, runDeg, turnDegPerS} = racer.boat;
@@ -70,7 +76,7 @@ export function* penaltyTurns(racer: Racer, turns: number): Orders {
   for (let i = 0; i < turns * circle.length; i++) {
     const [fromDeg, toDeg] = [i + 3, i].map(k => circle[k % circle.length]);
     const forS = Math.abs(wrap180(toDeg - fromDeg)) / turnDegPerS;
-    yield* hold(racer, side * toDeg, forS, 0.6);
+    yield* hold(racer, side * toDeg, forS, 0.8);
   }
 }
 

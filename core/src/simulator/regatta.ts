@@ -6,11 +6,13 @@ import {
   type Point,
   RAD_PER_DEG,
 } from '../geo';
+import {clamp} from '../maths';
 import type {Start} from '../start';
 import {isoTime, SECOND_MS} from '../time';
 import {BOATS} from './boats';
 import type {Orders, Situation} from './helm';
 import {
+  capsize,
   hold,
   type LegPlan,
   penaltyTurns,
@@ -83,9 +85,13 @@ export interface SimulatedRegatta extends SimulatedSail {
   starts: Start[];
 }
 
-/** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. */
-const ROUTES = {left: [0.09, 0.51], middle: [0.25, 0.6], right: [0.41, 0.51]};
-type Route = keyof typeof ROUTES;
+/** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. The middle one is on the rhumb line at `shiftAt`. */
+const routes = (shiftAt = 0.5) => ({
+  left: [0.09, 0.51],
+  middle: [shiftAt / 2, 0.6],
+  right: [0.41, 0.51],
+});
+type Route = keyof ReturnType<typeof routes>;
 const FIRST_BEAT = [0.17, 0.42, 0.6];
 const BUSY_BEAT = [0.09, 0.2, 0.29, 0.42, 0.52, 0.64, 0.72];
 const RUN = [0.24, 0.52];
@@ -137,11 +143,13 @@ export const simulateRegatta = ({
     {length: raceCount},
     (_, i) => FIRST_GUN_S + i * cycleS,
   );
+  const midSecondBeatS =
+    beatS + (1 - LEEWARD_MARK) * (runS + beatS / 2) + 2 * model.accelerationS;
   const wind: WindPlan = {
     fromDeg: windDeg,
     swing: {deg: swingDeg, periodS: between(240, 420, day)},
     shifts: gunsS.flatMap(gunS => [
-      {atS: gunS + 1.45 * beatS + 0.96 * runS, deltaDeg: shiftDeg},
+      {atS: gunS + midSecondBeatS, deltaDeg: shiftDeg},
       {atS: gunS + cycleS - FIRST_GUN_S / 2, deltaDeg: -shiftDeg},
     ]),
   };
@@ -175,31 +183,36 @@ export const simulateRegatta = ({
     // Every number is drawn whatever the faults, so that one fault changes nothing else.
     const size = between(0.8, 1.3);
     const spot = onCourse(0, LINE_LENGTH * between(-0.3, 0.3));
-    const lateS = between(0.5, 2) + (has('lateStart') ? 22 * size : 0);
+    const lateS = between(0.2, 1) + (has('lateStart') ? 30 * size : 0);
     const varied = (turnsAt: number[]) => {
-      const by = between(-0.02, 0.02);
+      const by = between(-0.01, 0.01);
       return turnsAt.map(at => at + by);
     };
     const beat = (lap: number): LegPlan => {
       const wrongSide = shiftDeg > 0 ? 'left' : 'right';
       const route = lap > 1 ? 'middle' : has('wrongSide') ? wrongSide : side;
       const first = has('moreTacks') ? BUSY_BEAT : FIRST_BEAT;
+      const shiftAt =
+        (gunS + midSecondBeatS - now.atS) / (1 - LEEWARD_MARK) / beatS;
+      const later = routes(lap === 1 ? clamp(shiftAt, 0.4, 0.6) : undefined)[
+        route
+      ];
       const plan: LegPlan = {
         to: onCourse(1, 0),
-        turnsAt: varied(lap === 0 ? first : ROUTES[route]),
+        turnsAt: varied(lap === 0 ? first : later),
         stallS: has('slowTacks') ? 22 * size : 0,
       };
       if (lap === 0 && has('overstanding')) {
-        plan.overstandM = 32 * size * beatMps;
+        plan.overstandM = 44 * size * beatMps;
       }
       if (lap === 0 && has('penaltyTurn')) {
         plan.mishap = {at: 0.3, orders: r => penaltyTurns(r, size > 1 ? 2 : 1)};
       }
       if (lap === 1 && has('slowRounding')) {
-        plan.mishap = {at: 0, orders: r => wallow(r, 34 * size)};
+        plan.mishap = {at: 0, orders: r => wallow(r, 42 * size)};
       }
       if (lap === 1 && has('capsize')) {
-        plan.mishap = {at: 0.4, orders: r => wallow(r, 70 * size, 0.03)};
+        plan.mishap = {at: 0.4, orders: r => capsize(r, 70 * size)};
       }
       return plan;
     };

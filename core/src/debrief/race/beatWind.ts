@@ -1,6 +1,6 @@
 import {type AnalysedSail, momentOf, type RaceLeg} from '../../analysis';
 import {RAD_PER_DEG, wrap180} from '../../geo';
-import {median, sumOf} from '../../maths';
+import {bestOf, median, sumOf} from '../../maths';
 import {
   chordM,
   courseOver,
@@ -34,6 +34,12 @@ const HEADER_DEG = 6;
 const TACKED_WITHIN_S = 60;
 /** A lasting shift is this big, this many times the scatter of the courses, and is seen for this many readings on each side of it. */
 const LASTING = {deg: 8, scatters: 1.8, readings: 5};
+
+/** The race's usual angle between the tacks counts for this many readings. */
+const USUAL_ANGLE_READINGS = 6;
+
+/** A helm's error lasts, so this many readings in a row count as one. */
+const READINGS_ALIKE = 3;
 
 /** `boards` run from tack to tack. `skipped` are the spells in which the boat was not steered by the wind. */
 export const readingsOn = (
@@ -110,40 +116,40 @@ export const liftsAndHeaders = (
 };
 
 /**
- * The one step in the courses that explains most of their scatter. Each tack is held against itself,
- * since a boat that points higher in more breeze, or is set by a current, would otherwise show a shift.
+ * Each moment at which the wind may have stepped, and how much of the courses' scatter that explains. The angle
+ * between the tacks is fitted with it: more breeze or a current changes that, and is no shift.
  */
-const bestStep = (readings: Reading[]) => {
-  const [port, starboard] = [-1, 1].map(side => {
-    const own = readings.filter(reading => reading.side === side);
-    const meanDeg = sumOf(own, ({courseDeg}) => courseDeg) / (own.length || 1);
-    return {count: own.length, meanDeg, before: 0};
-  });
-  const tackOf = ({side}: Reading) => (side > 0 ? starboard : port);
-  const strayDeg = (one: Reading) => one.courseDeg - tackOf(one).meanDeg;
-  const weightOf = ({count, before}: typeof port) =>
-    (before * (count - before)) / (count || 1);
+const stepsThrough = (readings: Reading[], tackingDeg: number) => {
+  const count = readings.length;
+  const centred = (values: number[]) => {
+    const mean = sumOf(values, value => value) / count;
+    return values.map(value => value - mean);
+  };
+  const sides = centred(readings.map(({side}) => side));
+  const windsDeg = centred(
+    readings.map(({courseDeg, side}) => courseDeg + (side * tackingDeg) / 2),
+  );
+  const sideWeight = sumOf(sides, side => side * side) + USUAL_ANGLE_READINGS;
+  const widerDeg =
+    sides.reduce((sum, side, i) => sum + side * windsDeg[i], 0) / sideWeight;
+  const straysDeg = windsDeg.map((deg, i) => deg - sides[i] * widerDeg);
 
-  let best = {index: 0, deltaDeg: 0, explained: 0};
-  let sumDeg = 0;
-  for (let i = 1; i <= readings.length - LASTING.readings; i++) {
-    tackOf(readings[i - 1]).before++;
-    sumDeg += strayDeg(readings[i - 1]);
-    const weight = weightOf(port) + weightOf(starboard);
-    if (
-      i >= LASTING.readings &&
-      weight > 0 &&
-      sumDeg ** 2 / weight > best.explained
-    ) {
-      best = {
-        index: i,
+  const steps: {index: number; deltaDeg: number; explained: number}[] = [];
+  let [sumDeg, sumSides] = [0, 0];
+  for (let index = 1; index <= count - LASTING.readings; index++) {
+    sumDeg += straysDeg[index - 1];
+    sumSides += sides[index - 1];
+    const weight =
+      (index * (count - index)) / count - sumSides ** 2 / sideWeight;
+    if (index >= LASTING.readings) {
+      steps.push({
+        index,
         deltaDeg: -sumDeg / weight,
         explained: sumDeg ** 2 / weight,
-      };
+      });
     }
   }
-  const left = sumOf(readings, one => strayDeg(one) ** 2) - best.explained;
-  return {...best, scatterDeg: Math.sqrt(Math.max(0, left) / readings.length)};
+  return {steps, squares: sumOf(straysDeg, deg => deg * deg)};
 };
 
 /** A shift turns the ladder of the beat: a boat gains its distance towards that side, times the shift's sine. */
@@ -151,12 +157,20 @@ export const lastingShift = (
   {timeline, wind}: AnalysedSail,
   leg: RaceLeg,
   readings: Reading[],
+  tackingDeg: number,
 ): LastingShift | null => {
-  const {index, deltaDeg, scatterDeg} = bestStep(readings);
+  const {steps, squares} = stepsThrough(readings, tackingDeg);
+  const best = bestOf(steps, ({explained}) => explained);
+  if (!best) {
+    return null;
+  }
+  const {index, deltaDeg} = best;
+  const scatterDeg = Math.max(
+    1,
+    Math.sqrt((squares - best.explained) / readings.length) || 0,
+  );
   if (
-    !(
-      Math.abs(deltaDeg) >= Math.max(LASTING.deg, LASTING.scatters * scatterDeg)
-    )
+    Math.abs(deltaDeg) < Math.max(LASTING.deg, LASTING.scatters * scatterDeg)
   ) {
     return null;
   }
@@ -168,15 +182,25 @@ export const lastingShift = (
   if (wind!.source !== 'entered' && drawnDeg / deltaDeg < 0.5) {
     return null;
   }
-  const sample = middleOf({
-    from: readings[index - 1].to,
-    to: readings[index].from,
-  });
-  const rightM = rightOfRhumbM(timeline, leg, sample);
+  const sampleAt = (step: typeof best) =>
+    middleOf({
+      from: readings[step.index - 1].to,
+      to: readings[step.index].from,
+    });
+  // Other moments fit nearly as well, above all if it came slowly, and the boat was elsewhere then.
+  const oddsOf = ({explained}: typeof best) =>
+    Math.exp(
+      (explained - best.explained) / (2 * READINGS_ALIKE * scatterDeg ** 2),
+    );
+  const rightM =
+    sumOf(
+      steps,
+      step => oddsOf(step) * rightOfRhumbM(timeline, leg, sampleAt(step)),
+    ) / sumOf(steps, oddsOf);
   const legM = chordM(timeline, leg.from, leg.to);
   const lostM = -rightM * Math.sin(deltaDeg * RAD_PER_DEG);
   return {
-    ...momentOf(timeline, sample),
+    ...momentOf(timeline, sampleAt(best)),
     deltaDeg: Math.round(deltaDeg),
     side: sideAt(rightM, 1.5 * legM),
     lossS: Math.round((lostM / legM) * leg.durationS) + 0,

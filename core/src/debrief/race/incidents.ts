@@ -29,20 +29,24 @@ const CIRCLE = {deg: 290, withinS: 50};
 /** A boat that turns more slowly than this has come out of its circles. */
 const CIRCLING = {deg: 25, inS: 8};
 /** Adrift, the course is the receiver's noise, and can go round by itself. */
-const MIN_CIRCLE_SPEED = 0.2;
+const MIN_CIRCLE_SPEED = 0.15;
+const MAX_ADRIFT = 0.25;
 /** A stop is below this share of the speed before and after it, for this long. No lull comes and goes like that. */
 const STOP = {share: 0.35, forS: 12};
 /** Only a boat that falls over goes from sailing to nothing as fast, and stays there. */
 const CAPSIZE = {
   fromShare: 0.7,
   share: 0.2,
-  withinS: 10,
+  withinS: 8,
   forS: 20,
   heelDeg: 70,
 };
 const BEFORE_S = [-90, -10] as const;
 const AFTER_S = [10, 120] as const;
 const MAX_RECOVERY_S = 60;
+/** A shorter stop in a tack, a gybe or a rounding is that turn's cost. */
+const MAX_TURN_LOSS_S = 60;
+const TURN_S = 12;
 
 /** The lower of the speeds on either side, so that a change of breeze or of leg costs nothing. */
 const speedBeside = (timeline: WindwardTimeline, span: Span, race: Span) =>
@@ -77,21 +81,44 @@ const circlesIn = (timeline: WindwardTimeline, race: Span): Span[] => {
   return circles;
 };
 
+/** From the positions, since a boat that circles on one spot counts as at rest, and has no course. */
+const sweptUnderWayDeg = (
+  timeline: WindwardTimeline,
+  {from, to}: Span,
+  leastKn: number,
+) => {
+  const leastM = leastKn * MPS_PER_KN * timeline.stepS;
+  let sweptDeg = 0;
+  let adrift = 0;
+  let lastDeg: number | null = null;
+  for (let i = from; i < to; i++) {
+    const deg =
+      chordM(timeline, i, i + 1) > leastM
+        ? courseOver(timeline, {from: i, to: i + 1})
+        : null;
+    sweptDeg += deg === null || lastDeg === null ? 0 : wrap180(deg - lastDeg);
+    adrift += Number(deg === null);
+    lastDeg = deg;
+  }
+  return adrift > MAX_ADRIFT * (to - from) ? 0 : sweptDeg;
+};
+
 const penaltyIn = (
   timeline: WindwardTimeline,
   circle: Span,
   race: Span,
   legs: RaceLeg[],
-): Incident[] => {
-  const {courseDeg, sogKn, anglesDeg} = timeline;
+): Incident | null => {
+  const {sogKn, anglesDeg} = timeline;
   const fullKn = speedBeside(timeline, circle, race);
   const middle = middleOf(circle);
-  if (
-    !wasSeen(timeline, {middle}) ||
-    median(sogKn.subarray(circle.from, circle.to + 1)) <
-      MIN_CIRCLE_SPEED * fullKn
-  ) {
-    return [];
+  const sweptDeg = sweptUnderWayDeg(
+    timeline,
+    circle,
+    MIN_CIRCLE_SPEED * fullKn,
+  );
+  if (!wasSeen(timeline, {middle}) || Math.abs(sweptDeg) < CIRCLE.deg) {
+    return null;
   }
   const room = around(timeline, circle.to, [0, MAX_RECOVERY_S], race);
   const span = {
@@ -112,21 +139,16 @@ const penaltyIn = (
     cosDeg(courseOver(timeline, span) - axisDeg);
   const vmgMps =
     fullKn * MPS_PER_KN * Math.max(cosDeg(wrap180(offAxisDeg)), 0.5);
-  const sweptDeg = Math.abs(courseDeg[span.to] - courseDeg[span.from]);
-  return [
-    {
-      ...span,
-      ...momentOf(timeline, middle),
-      kind: 'penalty',
-      turns: Math.max(1, Math.round(sweptDeg / 360)),
-      usualKn: fullKn,
-      minSogKn: sogKn[slowestIn(timeline, span)],
-      lossS: Math.max(
-        0,
-        Math.round(secondsIn(timeline, span) - madeM / vmgMps),
-      ),
-    },
-  ];
+
+  return {
+    ...span,
+    ...momentOf(timeline, middle),
+    kind: 'penalty',
+    turns: Math.round(Math.abs(sweptDeg) / 360),
+    usualKn: fullKn,
+    minSogKn: sogKn[slowestIn(timeline, span)],
+    lossS: Math.max(0, Math.round(secondsIn(timeline, span) - madeM / vmgMps)),
+  };
 };
 
 /** The spells of at least `forS` below a speed. */
@@ -183,7 +205,7 @@ const stopIn = (
   timeline: WindwardTimeline,
   slow: Span,
   race: Span,
-): Incident[] => {
+): Incident | null => {
   const fullKn = speedBeside(timeline, slow, race);
   const slowest = slowestIn(timeline, slow);
   const dip = dipAround(timeline, slowest, fullKn, {
@@ -192,43 +214,61 @@ const stopIn = (
   });
   const [stop] = spellsBelow(timeline, slow, STOP.share * fullKn, STOP.forS);
   if (!stop || !dip.recovered || dip.from === race.from) {
-    return [];
+    return null;
   }
-  return [
-    {
-      from: dip.from,
-      to: dip.to,
-      ...momentOf(timeline, middleOf(slow)),
-      kind: looksCapsized(timeline, slow, fullKn) ? 'capsize' : 'stop',
-      turns: 0,
-      usualKn: fullKn,
-      minSogKn: timeline.sogKn[slowest],
-      lossS: dip.lossS,
-    },
-  ];
+  return {
+    from: dip.from,
+    to: dip.to,
+    ...momentOf(timeline, middleOf(slow)),
+    kind: looksCapsized(timeline, slow, fullKn) ? 'capsize' : 'stop',
+    turns: 0,
+    usualKn: fullKn,
+    minSogKn: timeline.sogKn[slowest],
+    lossS: dip.lossS,
+  };
 };
 
-/** Penalty turns, capsizes and other stops, in time order. A pause in the recording is none of these. */
+const joined = (spans: Span[]): Span[] => {
+  const all: Span[] = [];
+  for (const {from, to} of spans.sort((a, b) => a.from - b.from)) {
+    const last = all.at(-1);
+    if (last && from <= last.to) {
+      last.to = Math.max(last.to, to);
+    } else {
+      all.push({from, to});
+    }
+  }
+  return all;
+};
+
+/** Penalty turns, capsizes and other stops, in time order. `turns` are the samples of the tacks, gybes and roundings. */
 export const findIncidents = (
   timeline: WindwardTimeline,
   race: Span,
   legs: RaceLeg[],
+  turns: number[],
 ): Incident[] => {
-  const penalties = circlesIn(timeline, race).flatMap(circle =>
-    penaltyIn(timeline, circle, race, legs),
-  );
-  const stops = legs
-    .flatMap(leg => {
-      const legKn = leg.distanceM / leg.durationS / MPS_PER_KN;
-      return spellsBelow(timeline, leg, legKn / 2, STOP.forS);
-    })
-    .flatMap(slow => stopIn(timeline, slow, race));
-  return [...penalties, ...stops]
-    .filter(
-      (one, i, all) => !all.slice(0, i).some(other => overlap(one, other)),
+  const slow = legs.flatMap(leg => {
+    const legKn = leg.distanceM / leg.durationS / MPS_PER_KN;
+    return spellsBelow(timeline, leg, legKn / 2, STOP.forS);
+  });
+  const isOfTurn = ({kind, lossS, from, to}: Incident) =>
+    kind === 'stop' &&
+    lossS <= MAX_TURN_LOSS_S &&
+    turns.some(turn =>
+      holds({from: from - stepsIn(timeline, TURN_S), to}, turn),
+    );
+  // A pause in the recording hides what happened in it.
+  const wasRecorded = ({from, to}: Span) =>
+    timeline.segments.some(segment => segment.from <= from && to <= segment.to);
+
+  return joined([...circlesIn(timeline, race), ...slow])
+    .flatMap(
+      span =>
+        penaltyIn(timeline, span, race, legs) ??
+        stopIn(timeline, span, race) ??
+        [],
     )
-    .filter(one =>
-      timeline.segments.some(s => holds(s, one.from) && holds(s, one.to)),
-    )
-    .sort((a, b) => a.t - b.t);
+    .filter(one => wasRecorded(one) && !isOfTurn(one))
+    .filter((one, i, all) => i === 0 || !overlap(one, all[i - 1]));
 };

@@ -65,7 +65,7 @@ const measureBeat = (
     ...liftsAndHeaders(sail, readings),
     overstoodM,
     overstanding,
-    shift: lastingShift(sail, leg, readings),
+    shift: lastingShift(sail, leg, readings, tackingDeg),
   };
 };
 
@@ -92,7 +92,14 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
   const tackingDeg = tackingDegOf(sail, race);
   const start = measureStart(sail, race, tackingDeg);
   const started = {from: start.restart?.to ?? race.from, to: race.to};
-  const incidents = findIncidents(timeline, started, race.legs);
+  const incidents = findIncidents(
+    timeline,
+    started,
+    race.legs,
+    [...manoeuvresIn(sail, race), ...race.roundings].map(turn =>
+      sampleOf(timeline, turn),
+    ),
+  );
   const roundings = race.legs
     .slice(1)
     .map((leg, i) => measureRounding(timeline, race.legs[i], leg, incidents));
