@@ -2,11 +2,13 @@ import {type AnalysedSail, windQuestion} from '@sailtrack/core/analysis';
 import {
   aboutStart,
   debriefOf,
+  debriefRaces,
   type Finding,
   FINDING_TEXTS,
   findingValues,
 } from '@sailtrack/core/debrief';
 import {clockOf} from './clock';
+import {describeRace} from './describeRace';
 import {inEnglish} from './english';
 import {FORMATS} from './formats';
 import {polarTable, sidesTable} from './tables';
@@ -41,9 +43,14 @@ export const describeSail = (
       findingValues(finding, {...FORMATS, time}),
     );
   const {sailing, wind, sides, figures} = debriefOf(sail);
+  const races = debriefRaces(sail).flatMap((race, i) =>
+    describeRace(race, i + 1, sentence, time),
+  );
   return [
     [title ?? 'Sail', ...summary(sail, began)],
+    ...races,
     [
+      ...(races.length > 0 ? ['The whole day'] : []),
       // The summary has the distance.
       ...sailing.filter(({id}) => id !== 'distance').map(sentence),
       ...askForWind(sail, sailing),

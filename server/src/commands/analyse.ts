@@ -1,4 +1,5 @@
 import {analyseSail, reportOf} from '@sailtrack/core/analysis';
+import {debriefRaces} from '@sailtrack/core/debrief';
 import type {Outing} from '@sailtrack/core/formats';
 import {trackTotals} from '@sailtrack/core/track';
 import {onClock} from '../analyse/clock';
@@ -54,8 +55,15 @@ export const run = async (args: string[]) => {
   }
   if (json) {
     const place = {boat, sail: index + 1, sails: outings.length, clockDoubt};
+    const verdicts = debriefRaces(analysed.candidates[0] ?? analysed).map(
+      ({verdict}) => verdict,
+    );
     console.log(
-      JSON.stringify({title, ...place, ...reportOf(analysed)}, null, 2),
+      JSON.stringify(
+        {title, ...place, ...reportOf(analysed), verdicts},
+        null,
+        2,
+      ),
     );
   } else {
     const {describeSail} = await import('../analyse/describeSail');

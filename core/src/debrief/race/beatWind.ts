@@ -32,8 +32,8 @@ const MAX_FOOTING_DEG = 25;
 const SHIFTED_DEG = 4;
 const HEADER_DEG = 6;
 const TACKED_WITHIN_S = 60;
-/** A lasting shift is this big, this many times the scatter of the courses, and is seen for this many readings on each side of it. */
-const LASTING = {deg: 8, scatters: 1.8, readings: 5};
+/** A lasting shift is this big, this many times the scatter of the courses, and has this many readings before and after it. Each tack shows this share of it. */
+const LASTING = {deg: 9, scatters: 1.8, readings: 5, share: 0.5};
 
 /** The race's usual angle between the tacks counts for this many readings. */
 const USUAL_ANGLE_READINGS = 6;
@@ -174,12 +174,24 @@ export const lastingShift = (
   ) {
     return null;
   }
-  const meanWindDeg = (some: Reading[]) =>
-    sumOf(some, ({windDeg}) => windDeg) / some.length;
+  const [before, after] = [readings.slice(0, index), readings.slice(index)];
+  const shareSeen = (field: 'courseDeg' | 'windDeg', side?: number) => {
+    const meanDeg = (all: Reading[]) => {
+      const some = all.filter(one => one.side === (side ?? one.side));
+      return sumOf(some, one => one[field]) / some.length;
+    };
+    return (meanDeg(after) - meanDeg(before)) / deltaDeg;
+  };
+  // On one tack alone it may be bad air, or footing for the mark.
+  const isOnBothTacks = [-1, 1].every(
+    side =>
+      after.some(one => one.side === side) &&
+      !(shareSeen('courseDeg', side) < LASTING.share),
+  );
   // The wind that is drawn beside the sentence must show it too, unless that is one entered figure.
-  const drawnDeg =
-    meanWindDeg(readings.slice(index)) - meanWindDeg(readings.slice(0, index));
-  if (wind!.source !== 'entered' && drawnDeg / deltaDeg < 0.5) {
+  const isDrawn =
+    wind!.source === 'entered' || shareSeen('windDeg') >= LASTING.share;
+  if (!isOnBothTacks || !isDrawn) {
     return null;
   }
   const sampleAt = (step: typeof best) =>

@@ -24,13 +24,17 @@ import {
 } from './pace';
 import type {Incident} from './types';
 
-/** No rounding, tack or gybe turns a boat this far one way in this time. */
+/** No tack or gybe turns a boat this far one way in this time. */
 const CIRCLE = {deg: 290, withinS: 50};
 /** A boat that turns more slowly than this has come out of its circles. */
 const CIRCLING = {deg: 25, inS: 8};
 /** Adrift, the course is the receiver's noise, and can go round by itself. */
 const MIN_CIRCLE_SPEED = 0.15;
 const MAX_ADRIFT = 0.25;
+/** A faster loop is a stray fix. */
+const MAX_CIRCLE_SPEED = 2;
+/** At a mark, this much of a circle is the rounding. */
+const ROUNDING_DEG = 70;
 /** A stop is below this share of the speed before and after it, for this long. No lull comes and goes like that. */
 const STOP = {share: 0.35, forS: 12};
 /** Only a boat that falls over goes from sailing to nothing as fast, and stays there. */
@@ -43,7 +47,8 @@ const CAPSIZE = {
 };
 const BEFORE_S = [-90, -10] as const;
 const AFTER_S = [10, 120] as const;
-const MAX_RECOVERY_S = 60;
+const ENTRY_S = [-30, -2] as const;
+const RECOVERY_S = [0, 40] as const;
 /** A shorter stop in a tack, a gybe or a rounding is that turn's cost. */
 const MAX_TURN_LOSS_S = 60;
 const TURN_S = 12;
@@ -103,51 +108,69 @@ const sweptUnderWayDeg = (
   return adrift > MAX_ADRIFT * (to - from) ? 0 : sweptDeg;
 };
 
+/** The time that the boat would have needed, at full speed, for the ground that it made in a span. */
+const neededS = (
+  timeline: WindwardTimeline,
+  span: Span,
+  legs: RaceLeg[],
+  fullKn: number,
+) => {
+  const {from, to} = span;
+  const fullMps = fullKn * MPS_PER_KN;
+  const leg = legs.find(one => from < one.to)!;
+  const entry = around(timeline, from, ENTRY_S, leg);
+  if (leg.kind === 'reach' || to > leg.to || entry.from >= entry.to) {
+    const mark = Math.min(to, leg.to);
+    return (
+      (chordM(timeline, from, mark) + chordM(timeline, mark, to)) / fullMps
+    );
+  }
+  // Ground counts along the wind, since the boat may come out on the other tack.
+  const offAxisDeg =
+    median(timeline.anglesDeg.subarray(entry.from, entry.to + 1)) -
+    (leg.kind === 'run' ? 180 : 0);
+  const axisDeg = courseOver(timeline, entry) + offAxisDeg;
+  const madeM =
+    chordM(timeline, from, to) * cosDeg(courseOver(timeline, span) - axisDeg);
+  return madeM / (fullMps * Math.max(cosDeg(offAxisDeg), 0.5));
+};
+
 const penaltyIn = (
   timeline: WindwardTimeline,
   circle: Span,
   race: Span,
   legs: RaceLeg[],
 ): Incident | null => {
-  const {sogKn, anglesDeg} = timeline;
+  const {sogKn} = timeline;
   const fullKn = speedBeside(timeline, circle, race);
   const middle = middleOf(circle);
-  const sweptDeg = sweptUnderWayDeg(
-    timeline,
-    circle,
-    MIN_CIRCLE_SPEED * fullKn,
+  const isAtMark = legs.some(
+    ({from}) => from > race.from && holds(circle, from),
   );
-  if (!wasSeen(timeline, {middle}) || Math.abs(sweptDeg) < CIRCLE.deg) {
+  const sweptDeg =
+    Math.abs(sweptUnderWayDeg(timeline, circle, MIN_CIRCLE_SPEED * fullKn)) -
+    (isAtMark ? ROUNDING_DEG : 0);
+  const isGlitch = sogKn
+    .subarray(circle.from, circle.to + 1)
+    .some(kn => kn > MAX_CIRCLE_SPEED * fullKn);
+  if (sweptDeg < CIRCLE.deg || isGlitch || !wasSeen(timeline, {middle})) {
     return null;
   }
-  const room = around(timeline, circle.to, [0, MAX_RECOVERY_S], race);
+  const room = around(timeline, circle.to, RECOVERY_S, race);
   const span = {
     from: circle.from,
     to: dipAround(timeline, circle.to, fullKn, room).to,
   };
-  // Ground counts along the wind, since the boat may come out on the other tack.
-  const entry = around(timeline, span.from, [-30, -2], race);
-  const leg = legs.find(one => holds(one, span.from))!;
-  const offAxisDeg =
-    leg.kind === 'reach' || entry.from > entry.to
-      ? 0
-      : median(anglesDeg.subarray(entry.from, entry.to + 1)) -
-        (leg.kind === 'run' ? 180 : 0);
-  const axisDeg = courseOver(timeline, entry) + offAxisDeg;
-  const madeM =
-    chordM(timeline, span.from, span.to) *
-    cosDeg(courseOver(timeline, span) - axisDeg);
-  const vmgMps =
-    fullKn * MPS_PER_KN * Math.max(cosDeg(wrap180(offAxisDeg)), 0.5);
-
+  const lossS =
+    secondsIn(timeline, span) - neededS(timeline, span, legs, fullKn);
   return {
     ...span,
     ...momentOf(timeline, middle),
     kind: 'penalty',
-    turns: Math.round(Math.abs(sweptDeg) / 360),
+    turns: Math.round(sweptDeg / 360),
     usualKn: fullKn,
     minSogKn: sogKn[slowestIn(timeline, span)],
-    lossS: Math.max(0, Math.round(secondsIn(timeline, span) - madeM / vmgMps)),
+    lossS: Math.max(0, Math.round(lossS)),
   };
 };
 
@@ -213,7 +236,7 @@ const stopIn = (
     to: around(timeline, slow.to, AFTER_S, race).to,
   });
   const [stop] = spellsBelow(timeline, slow, STOP.share * fullKn, STOP.forS);
-  if (!stop || !dip.recovered || dip.from === race.from) {
+  if (!stop || !dip.isClear || dip.from === race.from) {
     return null;
   }
   return {

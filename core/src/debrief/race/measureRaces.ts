@@ -5,7 +5,7 @@ import {chordM, type Span, type Timeline} from '../../timeline';
 import {lastingShift, liftsAndHeaders, readingsOn} from './beatWind';
 import {findIncidents} from './incidents';
 import {measureOverstanding} from './overstanding';
-import {holds} from './pace';
+import {around, holds, overlap} from './pace';
 import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
@@ -17,6 +17,8 @@ const USUAL_TACKING_DEG = 90;
 const MIN_TACKS = 4;
 /** The same leg's ends are within this share of its length, on any lap. */
 const SAME_MARK = 0.3;
+/** A finish is seldom known exactly, and a boat that has finished stops and turns as it likes. */
+const FINISHING_S = [-45, 0] as const;
 
 /** Between the two close-hauled courses. Only a tack whose loss was measured is surely from one to the other. */
 const tackingDegOf = (sail: AnalysedSail, race: Race): number => {
@@ -45,9 +47,11 @@ const measureBeat = (
     leg.to,
   ];
   const boards = edges.slice(1).map((to, i) => ({from: edges[i], to}));
+  // A finish is a line, and boats bear away once over it.
+  const isLast = sail.races.some(({to}) => to === leg.to);
   const {overstoodM, overstanding} = measureOverstanding(
     timeline,
-    boards,
+    isLast ? [] : boards,
     tackingDeg,
   );
   const free = overstanding && {
@@ -91,6 +95,7 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
   const {timeline} = sail;
   const tackingDeg = tackingDegOf(sail, race);
   const start = measureStart(sail, race, tackingDeg);
+  const finishing = around(timeline, race.to, FINISHING_S, race);
   const started = {from: start.restart?.to ?? race.from, to: race.to};
   const incidents = findIncidents(
     timeline,
@@ -99,7 +104,7 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
     [...manoeuvresIn(sail, race), ...race.roundings].map(turn =>
       sampleOf(timeline, turn),
     ),
-  );
+  ).filter(incident => !overlap(incident, finishing));
   const roundings = race.legs
     .slice(1)
     .map((leg, i) => measureRounding(timeline, race.legs[i], leg, incidents));
@@ -129,7 +134,7 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
         kind === 'reach' ? null : sideAt(meanRightM(timeline, leg), straightM),
       tacks: count('tack'),
       gybes: count('gybe'),
-      turns: measureTurns(sail, leg, manoeuvres, taken),
+      turns: measureTurns(sail, leg, manoeuvres, [...taken, finishing]),
       incidents: incidents.filter(one =>
         holds({from: leg.from, to: leg.to - 1}, sampleOf(timeline, one)),
       ),

@@ -19,6 +19,8 @@ const ENTRY_S = [-100, -8] as const;
 const FREE_DEG = {least: 11, most: 48};
 /** Sheets eased, a boat goes faster. One that was only headed does not. */
 const MIN_SPEED_GAIN = 1.03;
+/** A longer free board is a leg of its own, whose mark was taken for a tack. */
+const MAX_SHARE_OF_BEAT = 0.75;
 /** At the mark the boat bears away this far from its approach. */
 const BORNE_AWAY_DEG = 20;
 
@@ -72,10 +74,12 @@ export const measureOverstanding = (
     }
     const beatKn = usualKn(timeline, boards[last - 1]);
     const freeKn = usualKn(timeline, approach);
-    if (deg < FREE_DEG.least || freeKn < MIN_SPEED_GAIN * beatKn) {
+    const backM = chordM(timeline, approach.from, approach.to);
+    const isFetch =
+      backM > MAX_SHARE_OF_BEAT * chordM(timeline, boards[0].from, approach.to);
+    if (deg < FREE_DEG.least || freeKn < MIN_SPEED_GAIN * beatKn || isFetch) {
       return {overstoodM: deg < FREE_DEG.least ? 0 : null, overstanding: null};
     }
-    const backM = chordM(timeline, approach.from, approach.to);
     const distanceM = backM * sinDeg(deg);
     const outM = distanceM / sinDeg(tackingDeg);
     const laylineM = (backM * sinDeg(tackingDeg + deg)) / sinDeg(tackingDeg);

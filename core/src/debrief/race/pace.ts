@@ -5,6 +5,8 @@ import type {Loss} from './types';
 
 /** Above the median, since a boat's mishaps all slow it. */
 const USUAL_QUANTILE = 0.6;
+/** A dip that lasts this long, and keeps this share of the speed, may be a lull or bad air. */
+const LULL = {forS: 30, share: 0.5};
 
 /** The samples from so many seconds after `sample` (before it, if negative) to so many, that are in `room`. */
 export const around = (
@@ -43,8 +45,8 @@ export const slowestIn = ({sogKn}: Timeline, {from, to}: Span): number => {
 };
 
 export interface Dip extends Loss {
-  /** Whether the speed was back before the room ran out. */
-  recovered: boolean;
+  /** Whether the speed came back in the room given, and went in a way that no lull explains. */
+  isClear: boolean;
 }
 
 /** The unbroken spell round `sample` in which the boat was short of `fullKn`, and the time that this cost. */
@@ -70,6 +72,8 @@ export const dipAround = (
     from,
     to,
     lossS: Math.max(0, Math.round(lossS)),
-    recovered: sogKn[to] >= backKn,
+    isClear:
+      sogKn[to] >= backKn &&
+      ((to - from) * stepS < LULL.forS || sogKn[sample] < LULL.share * fullKn),
   };
 };

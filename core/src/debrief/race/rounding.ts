@@ -29,13 +29,8 @@ export const measureRounding = (
     usualKn(timeline, near(AFTER_S)),
   );
   const slowest = slowestIn(timeline, near(LOWEST_S));
-  const {recovered, ...dip} = dipAround(
-    timeline,
-    slowest,
-    fullKn,
-    near(ROOM_S),
-  );
-  const isKnown = recovered && wasSeen(timeline, {middle: mark});
+  const {isClear, ...dip} = dipAround(timeline, slowest, fullKn, near(ROOM_S));
+  const isKnown = isClear && wasSeen(timeline, {middle: mark});
   const isOwn = !incidents.some(incident => overlap(incident, dip));
   return {
     ...momentOf(timeline, mark),

@@ -94,7 +94,7 @@ export const measureStart = (
     timeline,
     settled.from < settled.to ? settled : first,
   );
-  const {recovered, ...buildUp} = dipAround(
+  const {isClear, ...buildUp} = dipAround(
     timeline,
     crossed,
     fullSpeedKn,
@@ -112,7 +112,7 @@ export const measureStart = (
     lineDistAtGunM: summary?.lineDistAtGunM ?? null,
     secondsLate: summary?.secondsLate ?? null,
     restart,
-    buildUp: race.source === 'entered' && recovered ? buildUp : null,
+    buildUp: race.source === 'entered' && isClear ? buildUp : null,
     bias:
       line && first.kind === 'beat'
         ? biasOf(sail, line, crossed, fullSpeedKn * cosDeg(tackingDeg / 2))

@@ -74,7 +74,7 @@ export const measureTurns = (
     const isMeasured =
       lossM !== null && (recoveryS ?? Infinity) < SLOW_RECOVERY_S;
     const vmgMps = fullKn * MPS_PER_KN * cosDeg(angleDeg / 2);
-    const isKnown = dip.recovered && wasSeen(timeline, {middle});
+    const isKnown = dip.isClear && wasSeen(timeline, {middle});
     return {
       from: Math.min(dip.from, middle - 1),
       to: Math.max(dip.to, middle + 1),

@@ -84,7 +84,7 @@ const goodTurns = (facts: Case, topic: 'tacks' | 'gybes'): Remark[] => {
 };
 
 const goodLaylines = (facts: Case): Remark[] => {
-  const beats = facts.legs.filter(({beat}) => beat);
+  const beats = facts.legs.slice(0, -1).filter(({beat}) => beat);
   return beats.length >= MIN_MARKS &&
     beats.every(({beat}) => beat!.overstoodM === 0)
     ? [remark('layline', 'race.goodLaylines', {}, evidenceOf(facts, beats))]
