@@ -2,6 +2,7 @@ import type {AnalysedSail, Manoeuvre, Race, RaceLeg} from '../../analysis';
 import {MPS_PER_KN} from '../../geo';
 import {median, sumOf} from '../../maths';
 import {chordM, type Span, type Timeline} from '../../timeline';
+import {firstIndexFrom} from '../../track';
 import {lastingShift, liftsAndHeaders, readingsOn} from './beatWind';
 import {findIncidents} from './incidents';
 import {measureOverstanding} from './overstanding';
@@ -9,7 +10,7 @@ import {around, holds, overlap} from './pace';
 import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
-import {isTack, manoeuvresIn, measureTurns, sampleOf} from './turns';
+import {isTack, measureTurns, sampleOf} from './turns';
 import type {BeatFigures, RaceFigures, RaceTurn} from './types';
 
 const USUAL_TACKING_DEG = 90;
@@ -21,20 +22,21 @@ const SAME_MARK = 0.3;
 const FINISHING_S = [-45, 0] as const;
 
 /** Between the two close-hauled courses. Only a tack whose loss was measured is surely from one to the other. */
-const tackingDegOf = (sail: AnalysedSail, race: Race): number => {
-  const anglesOf = (manoeuvres: Manoeuvre[]) =>
-    manoeuvres.flatMap(one =>
-      one.kind === 'tack' && one.lossM !== null ? one.angleDeg : [],
-    );
-  const own = anglesOf(manoeuvresIn(sail, race));
-  return (
-    median(own.length >= MIN_TACKS ? own : anglesOf(sail.manoeuvres)) ??
-    USUAL_TACKING_DEG
+const tackingDegOf = (
+  manoeuvres: Manoeuvre[],
+  least: number,
+): number | null => {
+  const tacks = manoeuvres.filter(
+    ({kind, lossM}) => kind === 'tack' && lossM !== null,
   );
+  return tacks.length >= least
+    ? median(tacks.map(({angleDeg}) => angleDeg))
+    : null;
 };
 
 const measureBeat = (
   sail: AnalysedSail,
+  race: Race,
   leg: RaceLeg,
   tacks: Manoeuvre[],
   taken: Span[],
@@ -48,7 +50,7 @@ const measureBeat = (
   ];
   const boards = edges.slice(1).map((to, i) => ({from: edges[i], to}));
   // A finish is a line, and boats bear away once over it.
-  const isLast = sail.races.some(({to}) => to === leg.to);
+  const isLast = leg.to === race.to;
   const {overstoodM, overstanding} = measureOverstanding(
     timeline,
     isLast ? [] : boards,
@@ -91,9 +93,10 @@ const otherLapOf = (
   return laps.filter(i => i < index).at(-1) ?? laps.at(0) ?? null;
 };
 
-const measureRace = (sail: AnalysedSail, race: Race) => {
+/** `sail` has only this race's tacks and gybes. */
+const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
   const {timeline} = sail;
-  const tackingDeg = tackingDegOf(sail, race);
+  const tackingDeg = tackingDegOf(sail.manoeuvres, MIN_TACKS) ?? dayTackingDeg;
   const start = measureStart(sail, race, tackingDeg);
   const finishing = around(timeline, race.to, FINISHING_S, race);
   const started = {from: start.restart?.to ?? race.from, to: race.to};
@@ -101,7 +104,7 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
     timeline,
     started,
     race.legs,
-    [...manoeuvresIn(sail, race), ...race.roundings].map(turn =>
+    [...sail.manoeuvres, ...race.roundings].map(turn =>
       sampleOf(timeline, turn),
     ),
   ).filter(incident => !overlap(incident, finishing));
@@ -119,7 +122,9 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
 
   const legs = race.legs.map((leg, index) => {
     const {kind, durationS} = leg;
-    const manoeuvres = manoeuvresIn(sail, leg);
+    const manoeuvres = sail.manoeuvres.filter(
+      ({t}) => t >= leg.t && t < timeline.t[leg.to],
+    );
     const straightM = chordM(timeline, leg.from, leg.to);
     const count = (wanted: Manoeuvre['kind']) =>
       manoeuvres.filter(one => one.kind === wanted).length;
@@ -140,7 +145,14 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
       ),
       beat:
         kind === 'beat'
-          ? measureBeat(sail, leg, manoeuvres.filter(isTack), taken, tackingDeg)
+          ? measureBeat(
+              sail,
+              race,
+              leg,
+              manoeuvres.filter(isTack),
+              taken,
+              tackingDeg,
+            )
           : null,
       otherLap: otherLapOf(timeline, race.legs, index),
     };
@@ -150,8 +162,17 @@ const measureRace = (sail: AnalysedSail, race: Race) => {
 
 /** The figures of each of `sail.races`. It takes the whole sail: a slice has lost the day's other tacks. */
 export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
-  const races = sail.races.map(race => measureRace(sail, race));
-  const all = races.flatMap(({legs}) => legs.flatMap(({turns}) => turns));
+  const turns = sail.manoeuvres.filter(({kind}) => kind !== 'turn');
+  const times = turns.map(({t}) => t);
+  const tackingDeg = tackingDegOf(turns, 1) ?? USUAL_TACKING_DEG;
+  const races = sail.races.map(race => {
+    const manoeuvres = turns.slice(
+      firstIndexFrom(times, race.gun.t),
+      firstIndexFrom(times, race.finish.t),
+    );
+    return measureRace({...sail, manoeuvres}, race, tackingDeg);
+  });
+  const all = races.flatMap(({legs}) => legs.flatMap(leg => leg.turns));
   const [gybeS, tackS] = [false, true].map(
     tacks =>
       median(

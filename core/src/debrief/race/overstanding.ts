@@ -15,6 +15,8 @@ import type {BeatFigures} from './types';
 const MIN_BOARD_S = 24;
 /** The board before the tack shows where close-hauled was. */
 const ENTRY_S = [-100, -8] as const;
+/** Long enough for the gusts to even out. */
+const BEATING_S = [-300, 0] as const;
 /** Any less is a safe layline, a header or the helm's wandering. Any more is the way to a spreader mark. */
 const FREE_DEG = {least: 11, most: 48};
 /** Sheets eased, a boat goes faster. One that was only headed does not. */
@@ -72,7 +74,13 @@ export const measureOverstanding = (
     if (!isLong(approach) || deg > FREE_DEG.most) {
       continue;
     }
-    const beatKn = usualKn(timeline, boards[last - 1]);
+    const beatKn = usualKn(
+      timeline,
+      around(timeline, approach.from, BEATING_S, {
+        from: boards[0].from,
+        to: approach.from,
+      }),
+    );
     const freeKn = usualKn(timeline, approach);
     const backM = chordM(timeline, approach.from, approach.to);
     const isFetch =

@@ -24,15 +24,6 @@ export const sampleOf = ({t}: Timeline, moment: {t: number}): number =>
 export const isTack = ({kind}: Manoeuvre): boolean =>
   kind === 'tack' || kind === 'quickTack';
 
-/** The tacks and gybes from a span's first sample up to its last, which is the next one's. */
-export const manoeuvresIn = (
-  {manoeuvres, timeline: {t}}: AnalysedSail,
-  {from, to}: Span,
-): Manoeuvre[] =>
-  manoeuvres.filter(
-    one => one.t >= t[from] && one.t < t[to] && one.kind !== 'turn',
-  );
-
 /**
  * Each turn's cost in seconds: the ground that it lost, at the boat's VMG. Where that was not
  * measured, it is the speed that went missing. `taken` holds the losses that are counted already.
