@@ -5,7 +5,7 @@ import {clientOf, ok} from './support/client';
 import {joinRace} from './support/racing';
 import {soon} from './support/smallRace';
 
-test('the demo has a labelled feed, official results and a race under way, in a database of its own', async () => {
+test('the demo has a labelled feed, a race shared with two friends, official results and a race under way, in a database of its own', async () => {
   vi.stubEnv('DATABASE_URL', 'postgres:///never-opened');
   const app = await buildDemo();
   onTestFinished(() => app.close());
@@ -27,6 +27,13 @@ test('the demo has a labelled feed, official results and a race under way, in a 
       expect.stringMatching(/ Example$/),
     ]);
   }
+
+  const [latest] = (await ok(ana.get(`/users/${session.user.id}/sails`))).items;
+  const {items: rivals} = await ok(ana.get(`/sails/${latest.id}/nearby`));
+  expect(rivals.map(({owner}) => owner.displayName).sort()).toEqual([
+    'Bruno Example',
+    'Chloé Example',
+  ]);
 
   const {items: events} = await ok(ana.get('/me/events'));
   expect(events.map(({status}) => status)).toEqual([
