@@ -11,22 +11,23 @@ import {hiddenCircles} from '@sailtrack/core/privacy';
 import {outlineLines, type Segment} from '@sailtrack/core/track';
 import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
-import {
-  fitCircleCenter,
-  linesOf,
-  nearestApproachM,
-  segmentThrough,
-  straightRun,
-} from '../../core/src/privacy/testing';
+import {segmentThrough, straightRun} from '../../core/src/privacy/testing';
 import {firstZone} from '../src/accounts/zones';
 import {registerBoat} from './support/boats';
 import {type Account, ok} from './support/client';
 import {follow, publish} from './support/posts';
 import {uploadSail} from './support/sails';
 import {serverForTests} from './support/server';
+import {
+  CASCAIS,
+  fitCircleCenter,
+  leaving,
+  linesOf,
+  nearestApproachM,
+  seenBy,
+} from './support/zones';
 
 const server = serverForTests();
-const HOME = {lat: 38.69, lon: -9.42};
 const START_MS = Date.UTC(2026, 5, 1, 10);
 const iso = (ms: number) => new Date(ms).toISOString();
 
@@ -107,7 +108,7 @@ const STEPS_M = [15, 60, 200, 900];
 /** Legs between random spots in and round a zone: leaving, returning and passing through. */
 const scenes = fc.record<Scene>({
   center: fc.constantFrom(
-    HOME,
+    CASCAIS,
     {lat: 70, lon: 19},
     {lat: -16.8, lon: 179.998},
     {lat: 70.1, lon: -179.999},
@@ -198,7 +199,7 @@ test('two sails that differ only inside the circle give identical replies', asyn
 
 test('trimmed points, and where the trim falls, reach no one else', async () => {
   await setZone(ana, null, 500);
-  const sailed = straightRun(HOME, 180, 2000, 30);
+  const sailed = straightRun(CASCAIS, 180, 2000, 30);
   const drive = straightRun(sailed.at(-1)!, 90, 9000, 200);
   const endMs = START_MS + (sailed.length - 1) * 10_000;
   const trimmed = {
@@ -212,10 +213,10 @@ test('trimmed points, and where the trim falls, reach no one else', async () => 
   );
 });
 
-test('a sail wholly inside shows no track and no figures', async () => {
-  await setZone(ana, HOME, 500);
+test('a sail wholly inside names its owner, and shows no track and no figures', async () => {
+  await setZone(ana, CASCAIS, 500);
   const [sail, post, , , profile] = await repliesAbout(ana, {
-    track: [segmentThrough(straightRun(HOME, 0, 450, 3))],
+    track: leaving(CASCAIS, {courseDeg: 0, forM: 450, stepM: 3}),
   });
   const nothing = {
     startedAt: null,
@@ -223,7 +224,11 @@ test('a sail wholly inside shows no track and no figures', async () => {
     maxSogKn: null,
     outline: null,
   };
-  expect(sail).toMatchObject({...nothing, track: []});
+  expect(sail).toMatchObject({
+    ...nothing,
+    track: [],
+    owner: {id: ana.id, displayName: 'Ana', photoUrl: null},
+  });
   expect(post.sail).toMatchObject(nothing);
   expect(profile.season).toMatchObject({sails: 0, distanceNm: 0, hours: 0});
 });
@@ -233,14 +238,17 @@ test('a crew member’s post is cut by the boat owner’s zone, as it is now', a
   await setZone(ana, null, 500);
   const sailId = await uploadSail(crew, {
     boatId: await registerBoat(ana, crew),
-    track: [segmentThrough(straightRun(HOME, 0, 3000, 3))],
+    track: leaving(CASCAIS, {courseDeg: 0, forM: 3000, stepM: 3}),
   });
   const postId = await publish(crew, {sailId});
   const nearestM = async () =>
-    nearestApproachM(linesIn(await ok(viewer.get(`/posts/${postId}`))), HOME);
+    nearestApproachM(
+      linesIn(await ok(viewer.get(`/posts/${postId}`))),
+      CASCAIS,
+    );
 
   expect(await nearestM()).toBeLessThan(1);
-  await setZone(ana, HOME, 800);
+  await setZone(ana, CASCAIS, 800);
   expect(await nearestM()).toBeGreaterThan(800);
 });
 
@@ -249,23 +257,21 @@ test('a circle fitted to the cut ends of 30 sails misses the centre, and no edit
   const sailIds = await Promise.all(
     Array.from({length: 30}, (_, i) =>
       uploadSail(sailor, {
-        track: [segmentThrough(straightRun(HOME, i * 12, 1400, 2))],
+        track: leaving(CASCAIS, {courseDeg: i * 12, forM: 1400, stepM: 2}),
       }),
     ),
   );
   const fit = async (radiusM: number) => {
-    await setZone(sailor, HOME, radiusM);
-    const sails = await Promise.all(
-      sailIds.map(id => ok(viewer.get(`/sails/${id}`))),
-    );
-    return fitCircleCenter(sails.map(({track}) => linesOf(track)[0][0]));
+    await setZone(sailor, CASCAIS, radiusM);
+    const seen = await Promise.all(sailIds.map(id => seenBy(viewer, id)));
+    return fitCircleCenter(seen.map(lines => lines[0][0]));
   };
 
   const first = await fit(500);
   const [hidden] = hiddenCircles(await ok(sailor.get('/me')));
   // The fit is sound: it finds the circle that did the cutting.
   expect(distanceM(first, hidden.center)).toBeLessThan(2);
-  expect(distanceM(first, HOME)).toBeGreaterThan(48);
+  expect(distanceM(first, CASCAIS)).toBeGreaterThan(48);
 
   await setZone(sailor, null, 500);
   expect(await fit(500)).toEqual(first);
