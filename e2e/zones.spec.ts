@@ -5,6 +5,7 @@ import {destination, distanceM} from '@sailtrack/core/geo';
 import {MAX_ZONES} from '@sailtrack/core/limits';
 import type {Zone} from '@sailtrack/core/privacy';
 import {beatSteps, restStep, simulateSail} from '@sailtrack/core/simulator';
+import {isoTime} from '@sailtrack/core/time';
 import type {Track} from '@sailtrack/core/track';
 import {linesOf, nearestApproachM} from '../core/src/privacy/testing';
 import {type Account, openSignedIn, signUp} from './support/accounts';
@@ -120,6 +121,29 @@ test('a sailor can choose to show the berth, which a later edit respects', async
   expect(await zonesOf(ana)).toEqual([]);
 });
 
+test('taking off a trim shows, beside it, the switch for the berth that it uncovers', async ({
+  page,
+  server,
+}) => {
+  const [ana, bo] = [await signUp(server.url), await signUp(server.url)];
+  const {track} = simulateSail({
+    origin: HORTA,
+    script: [restStep(120), {courseDeg: 100, sogKn: 6, forS: 1800}],
+  });
+  const sailId = await upload(ana, track, 'public');
+  const [from, to] = [900, 1900].map(i => isoTime(track[0].t[i]));
+  await ana.call('PATCH', `/sails/${sailId}`, {trim: {from, to}});
+  await openSignedIn(page, ana, `sails/${sailId}`);
+  await button(page, 'Edit').click();
+  await button(page, /^Remove/).click();
+
+  await expect(hideStart(page)).toHaveCount(2);
+  await hideStart(page).last().click();
+  await expect(hideStart(page).first()).not.toBeChecked();
+  await button(page, 'Save').click();
+  await expect.poll(() => firstSeenM(bo, sailId)).toBeLessThan(10);
+});
+
 test('an away sail shared on a phone out of reach leaves the home port that another phone set', async ({
   page,
   newPage,
@@ -148,6 +172,9 @@ test('an away sail shared on a phone out of reach leaves the home port that anot
 
   await choosePublic(page, 'Edit');
   await expect(hideStart(page)).toBeChecked();
+  await expect(
+    page.getByRole('switch', {name: 'Check against the chart first'}),
+  ).toBeChecked();
   await button(page, 'Save').click();
   await button(page, 'Share photo').waitFor();
   await page.context().setOffline(false);

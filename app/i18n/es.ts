@@ -852,11 +852,14 @@ export const es = {
     'Otro teléfono está enviando por este barco. Este lo relevará si deja de enviar.',
   'race.banner.privacyPending':
     'No se envía nada a {event} hasta que tu cambio de privacidad llegue al servidor.',
+  'race.banner.heldBack':
+    'Puede que estés cerca de un amarre, así que {event} recibirá tu posición cuando sigas navegando.',
   'race.banner.paused':
     'No se envía nada a {event} mientras la grabación está en pausa.',
-  'race.berth.hidden': 'Una nueva zona de privacidad oculta dónde te uniste.',
+  'race.berth.hidden':
+    'Una nueva zona de privacidad oculta dónde estuvo parado tu barco.',
   'race.berth.show': 'Mostrar',
-  'race.berth.title': '¿Mostrar dónde te uniste?',
+  'race.berth.title': '¿Mostrar este lugar?',
   'race.berth.message':
     'Se elimina la zona. Cualquiera con sesión iniciada verá este lugar exacto, en directo y en la repetición.',
   'race.leave': 'Dejar la regata',
@@ -1208,6 +1211,7 @@ export const es = {
     'La regata ya no está en directo y tu posición ha dejado de enviarse.',
   'sending.refused':
     'Ya no puedes enviar por este barco y tu posición ha dejado de enviarse.',
+  'sending.berthHidden': 'Una nueva zona de privacidad oculta dónde paraste.',
 
   'settings.title': 'Ajustes',
   'settings.display': 'Pantalla',
@@ -1294,6 +1298,15 @@ export const es = {
   'sharing.end.trim':
     'No puedes tener más de {max} zonas de privacidad, así que la parte punteada se recorta de esta navegación.',
   'sharing.end.shown': 'Quien vea esta navegación verá este lugar exacto.',
+  'sharing.check': 'Comprobar antes con la carta',
+  'sharing.check.hint':
+    'Sin conexión no se pueden encontrar todos los amarres y paradas. Antes de que nadie vea esta navegación, los que se encuentren se ocultan con una zona de privacidad.',
+  'berthCheck.zoneAdded':
+    'Una nueva zona de privacidad oculta dónde estuviste en tierra en «{title}».',
+  'berthCheck.trimmed':
+    'Sin sitio para otra zona de privacidad, se recortó «{title}» para ocultar dónde estuviste en tierra.',
+  'berthCheck.madePrivate':
+    'Sin sitio para una zona de privacidad que oculte dónde estuviste en tierra, «{title}» pasó a ser privada.',
   'sharing.approval': 'Aprobar nuevos seguidores',
   'sharing.approval.hint':
     'Sin esto, cualquiera puede seguirte y ver esta navegación.',

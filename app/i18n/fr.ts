@@ -862,10 +862,12 @@ export const fr = {
     'Un autre téléphone émet pour ce bateau. Celui-ci prendra le relais s’il se tait.',
   'race.banner.privacyPending':
     'Rien n’est envoyé à {event} tant que votre changement de confidentialité n’a pas atteint le serveur.',
+  'race.banner.heldBack':
+    'Vous êtes peut-être près d’un poste d’amarrage\u00a0: {event} recevra votre position quand vous aurez repris la route.',
   'race.banner.paused':
     'Rien n’est envoyé à {event} tant que l’enregistrement est en pause.',
   'race.berth.hidden':
-    'Une nouvelle zone privée masque l’endroit où vous avez rejoint la course.',
+    'Une nouvelle zone privée masque l’endroit où votre bateau était à l’arrêt.',
   'race.berth.show': 'Montrer',
   'race.berth.title': 'Montrer cet endroit\u00a0?',
   'race.berth.message':
@@ -1224,6 +1226,8 @@ export const fr = {
     'La course n’est plus en direct\u00a0: votre position n’est plus envoyée.',
   'sending.refused':
     'Vous ne pouvez plus émettre pour ce bateau\u00a0: votre position n’est plus envoyée.',
+  'sending.berthHidden':
+    'Une nouvelle zone privée masque l’endroit où vous avez fait halte.',
 
   'settings.title': 'Réglages',
   'settings.display': 'Affichage',
@@ -1310,6 +1314,15 @@ export const fr = {
   'sharing.end.trim':
     'Vous ne pouvez pas avoir plus de {max} zones privées : la partie en pointillé est donc retirée de cette sortie.',
   'sharing.end.shown': 'Quiconque voit cette sortie verra cet endroit précis.',
+  'sharing.check': 'Vérifier d’abord sur la carte',
+  'sharing.check.hint':
+    'Sans connexion, les amarrages et les escales ne peuvent pas tous être trouvés. Avant que quiconque voie cette sortie, ceux qui le seront seront masqués par une zone privée.',
+  'berthCheck.zoneAdded':
+    'Une nouvelle zone privée masque votre passage à terre dans «\u00a0{title}\u00a0».',
+  'berthCheck.trimmed':
+    'Faute de place pour une zone privée, «\u00a0{title}\u00a0» a été raccourcie pour masquer votre passage à terre.',
+  'berthCheck.madePrivate':
+    'Faute de place pour une zone privée masquant votre passage à terre, «\u00a0{title}\u00a0» est devenue privée.',
   'sharing.approval': 'Valider les nouveaux abonnés',
   'sharing.approval.hint':
     'Sans cela, n’importe qui peut vous suivre et voir cette sortie.',

@@ -847,10 +847,12 @@ export const it = {
     'Un altro telefono trasmette per questa barca. Questo subentra se l’altro smette.',
   'race.banner.privacyPending':
     'Nulla viene inviato a {event} finché la tua modifica alla privacy non arriva al server.',
+  'race.banner.heldBack':
+    'Potresti essere vicino a un ormeggio, quindi {event} riceverà la tua posizione quando avrai proseguito.',
   'race.banner.paused':
     'Nulla viene inviato a {event} finché la registrazione è in pausa.',
   'race.berth.hidden':
-    'Una nuova zona privata nasconde il punto in cui sei entrato in regata.',
+    'Una nuova zona privata nasconde il punto in cui la barca è stata ferma.',
   'race.berth.show': 'Mostra',
   'race.berth.title': 'Mostrare questo punto?',
   'race.berth.message':
@@ -1205,6 +1207,8 @@ export const it = {
     'La regata non è più in diretta e la tua posizione non viene più inviata.',
   'sending.refused':
     'Non puoi più trasmettere per questa barca e la tua posizione non viene più inviata.',
+  'sending.berthHidden':
+    'Una nuova zona privata nasconde il punto della sosta.',
 
   'settings.title': 'Impostazioni',
   'settings.display': 'Aspetto',
@@ -1290,6 +1294,15 @@ export const it = {
   'sharing.end.trim':
     'Non puoi avere più di {max} zone private, quindi la parte punteggiata viene tagliata da questa uscita.',
   'sharing.end.shown': 'Chi vede questa uscita vedrà questo punto esatto.',
+  'sharing.check': 'Controlla prima sulla carta',
+  'sharing.check.hint':
+    'Senza connessione non si possono trovare tutti gli ormeggi e le soste. Prima che qualcuno veda questa uscita, quelli trovati vengono nascosti da una zona privata.',
+  'berthCheck.zoneAdded':
+    'Una nuova zona privata nasconde la sosta a terra in «{title}».',
+  'berthCheck.trimmed':
+    'Senza spazio per un’altra zona privata, «{title}» è stata tagliata per nascondere la sosta a terra.',
+  'berthCheck.madePrivate':
+    'Senza spazio per una zona privata che nasconda la sosta a terra, «{title}» è stata resa privata.',
   'sharing.approval': 'Approva i nuovi follower',
   'sharing.approval.hint':
     'Altrimenti chiunque può seguirti e vedere questa uscita.',

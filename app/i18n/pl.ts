@@ -849,11 +849,13 @@ export const pl = {
     'Pozycję tej łodzi wysyła inny telefon. Ten go zastąpi, gdy tamten zamilknie.',
   'race.banner.privacyPending':
     '{event}: nic nie jest wysyłane, dopóki zmiana prywatności nie dotrze na serwer.',
+  'race.banner.heldBack':
+    '{event}: możesz być blisko miejsca postoju, więc pozycja zostanie wysłana, gdy popłyniesz dalej.',
   'race.banner.paused':
     '{event}: podczas pauzy w nagrywaniu nic nie jest wysyłane.',
-  'race.berth.hidden': 'Nowa strefa prywatności ukrywa miejsce dołączenia.',
+  'race.berth.hidden': 'Nowa strefa prywatności ukrywa miejsce postoju jachtu.',
   'race.berth.show': 'Pokaż',
-  'race.berth.title': 'Pokazać miejsce dołączenia?',
+  'race.berth.title': 'Pokazać to miejsce?',
   'race.berth.message':
     'Strefa zostanie usunięta. Każda zalogowana osoba zobaczy dokładnie to miejsce, na żywo i w powtórce.',
   'race.leave': 'Opuść wyścig',
@@ -1206,6 +1208,7 @@ export const pl = {
     'Wyścig nie jest już śledzony na żywo, więc pozycja nie jest wysyłana.',
   'sending.refused':
     'Nie możesz już wysyłać pozycji tej łodzi, więc wysyłanie zatrzymano.',
+  'sending.berthHidden': 'Nowa strefa prywatności ukrywa miejsce postoju.',
 
   'settings.title': 'Ustawienia',
   'settings.display': 'Wyświetlanie',
@@ -1291,6 +1294,15 @@ export const pl = {
     'Limit stref prywatności to {max}, więc kropkowana część zostanie odcięta od tego rejsu.',
   'sharing.end.shown':
     'Każdy, kto zobaczy ten rejs, zobaczy dokładnie to miejsce.',
+  'sharing.check': 'Najpierw sprawdź na mapie',
+  'sharing.check.hint':
+    'Bez połączenia nie da się znaleźć wszystkich miejsc postoju. Zanim ktokolwiek zobaczy ten rejs, znalezione zostaną ukryte strefą prywatności.',
+  'berthCheck.zoneAdded':
+    'Nowa strefa prywatności ukrywa pobyt na lądzie w rejsie „{title}”.',
+  'berthCheck.trimmed':
+    'Brak miejsca na strefę prywatności, więc rejs „{title}” przycięto, aby ukryć pobyt na lądzie.',
+  'berthCheck.madePrivate':
+    'Brak miejsca na strefę ukrywającą pobyt na lądzie, więc rejs „{title}” jest teraz prywatny.',
   'sharing.approval': 'Zatwierdzaj obserwujących',
   'sharing.approval.hint':
     'Bez tego każdy może Cię zaobserwować i zobaczyć ten rejs.',

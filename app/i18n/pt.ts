@@ -853,12 +853,14 @@ export const pt = {
     'Outro telemóvel está a enviar por este barco. Este assume se o outro deixar de enviar.',
   'race.banner.privacyPending':
     'Nada é enviado para {event} até a sua alteração de privacidade chegar ao servidor.',
+  'race.banner.heldBack':
+    'Pode estar perto de um local de amarração, por isso {event} só recebe a sua posição quando seguir viagem.',
   'race.banner.paused':
     'Nada é enviado para {event} enquanto a gravação estiver em pausa.',
   'race.berth.hidden':
-    'Uma nova zona de privacidade oculta o local onde entrou.',
+    'Uma nova zona de privacidade oculta o local onde o barco esteve parado.',
   'race.berth.show': 'Mostrar',
-  'race.berth.title': 'Mostrar o local onde entrou?',
+  'race.berth.title': 'Mostrar este local?',
   'race.berth.message':
     'A zona é removida. Qualquer pessoa com sessão iniciada verá este local exato, em direto e na repetição.',
   'race.leave': 'Sair da regata',
@@ -1209,6 +1211,8 @@ export const pt = {
     'A regata já não está em direto e a sua posição deixou de ser enviada.',
   'sending.refused':
     'Já não pode enviar por este barco e a sua posição deixou de ser enviada.',
+  'sending.berthHidden':
+    'Uma nova zona de privacidade oculta o local onde parou.',
 
   'settings.title': 'Definições',
   'settings.display': 'Apresentação',
@@ -1295,6 +1299,15 @@ export const pt = {
   'sharing.end.trim':
     'Não pode ter mais de {max} zonas de privacidade, por isso a parte a pontilhado é cortada desta saída.',
   'sharing.end.shown': 'Quem vir esta saída verá este local exato.',
+  'sharing.check': 'Verificar primeiro na carta',
+  'sharing.check.hint':
+    'Sem ligação, não é possível encontrar todos os locais de amarração e paragens. Antes de alguém ver esta saída, os que forem encontrados são ocultados por uma zona de privacidade.',
+  'berthCheck.zoneAdded':
+    'Uma nova zona de privacidade oculta onde esteve em terra em «{title}».',
+  'berthCheck.trimmed':
+    'Sem espaço para outra zona de privacidade, «{title}» foi recortada para ocultar onde esteve em terra.',
+  'berthCheck.madePrivate':
+    'Sem espaço para uma zona de privacidade que oculte onde esteve em terra, «{title}» ficou privada.',
   'sharing.approval': 'Aprovar novos seguidores',
   'sharing.approval.hint':
     'Sem isto, qualquer pessoa pode seguir o seu perfil e ver esta saída.',

@@ -1,4 +1,5 @@
 // For their outbox kinds, which must be known before any screen is.
+import './privacy';
 import './session/profile';
 import './social';
 import {hasMetNewerData} from '../device/formats';

@@ -14,12 +14,17 @@ export interface JoinedRace {
 }
 
 type SendingState =
-  'connecting' | 'sending' | 'boatInUse' | 'privacyPending' | 'paused';
+  | 'connecting'
+  | 'sending'
+  | 'boatInUse'
+  | 'privacyPending'
+  | 'heldBack'
+  | 'paused';
 
 interface RacingState {
   joined: JoinedRace | null;
   sending: SendingState;
-  /** The zone that was added because the boat joined from a berth. */
+  /** The zone that was last added because the boat lay at a berth. */
   berthZoneId?: string;
 }
 

@@ -1,5 +1,6 @@
-import {destination, distanceM} from '@sailtrack/core/geo';
+import {destination, distanceM, type LatLon} from '@sailtrack/core/geo';
 import {MAX_ZONES} from '@sailtrack/core/limits';
+import {linesOf, nearestApproachM} from '../../core/src/privacy/testing';
 import {breakRequests, dropRequest} from './faults';
 import {eventually, idle, launchServices} from './launchServices';
 import {phone, reachable, switchPhone} from './phone';
@@ -32,7 +33,10 @@ function PhoneSocket(address) {
   };
   sockets.push(socket);
   if (isReachable) {
-    socket.once('message', () => (socket.isHeard = true));
+    socket.on(
+      'message',
+      data => (socket.heard = `${socket.heard ?? ''}${data}`),
+    );
   } else {
     process.nextTick(() => socket.onerror());
   }
@@ -78,7 +82,7 @@ const connected = async () => {
   while (!sockets.at(-1).terminate) {
     await sailFor(1);
   }
-  await eventually(() => expect(sockets.at(-1).isHeard).toBe(true));
+  await eventually(() => expect(sockets.at(-1).heard).toBeDefined());
 };
 
 beforeEach(async () => {
@@ -209,6 +213,55 @@ describe('joining from a berth that no zone hides', () => {
     await lieFor(10);
     await sailFor(150, 120);
     expect(distanceM(positionsSent()[0], MARINA)).toBeGreaterThan(499);
+  });
+});
+
+describe('going in without finishing', () => {
+  const OFF_CASCAIS = {lat: 38.675, lon: -9.418};
+  const nearestSentM = () =>
+    Math.min(...positionsSent().map(each => distanceM(each, position)));
+  const zones = async () => (await ana.call('GET', '/me/zones')).items;
+
+  const sailIn = async (mark: LatLon) => {
+    await ana.call('PATCH', `/events/${race.eventId}`, {
+      startLine: {pin: START, boat: destination(START, 90, 200)},
+      marks: [mark],
+    });
+    await eventually(() => expect(sockets[0].heard).toContain(`${mark.lat}`));
+    position = OFF_CASCAIS;
+    // In steps, so that the server's answers keep the connection alive.
+    for (let s = 0; s < 300; s += 20) {
+      await sailFor(20);
+    }
+  };
+  const lieFor = async seconds => {
+    position = await sail({from: position, cogDeg: 0, sogKn: 0, seconds});
+    await idle();
+  };
+
+  test('to a harbour off the course, it is not seen on the way in, and gets a zone', async () => {
+    await sailIn(destination(START, 180, 2000));
+    await lieFor(10);
+    expect(nearestSentM()).toBeGreaterThan(590);
+    expect(app.racing().sending).toBe('heldBack');
+
+    await lieFor(70);
+    await eventually(async () => expect(await zones()).toHaveLength(1));
+    expect(distanceM((await zones())[0].center, position)).toBeLessThan(20);
+  });
+
+  test('to one on the course, Stop takes it out of the replay', async () => {
+    await sailIn({lat: 38.689, lon: -9.405});
+    await lieFor(10);
+    expect(nearestSentM()).toBeLessThan(50);
+
+    await app.stopRecording();
+    await eventually(async () => expect(await zones()).toHaveLength(1));
+    const viewer = await server.signUp();
+    const {boats} = await viewer.call('GET', `/events/${race.eventId}/replay`);
+    const seen = linesOf(boats[0].track);
+    expect(seen).not.toEqual([]);
+    expect(nearestApproachM(seen, position)).toBeGreaterThan(499);
   });
 });
 

@@ -38,10 +38,12 @@ export const messages = scopedMessages('race', {
     'Another phone is sending for this boat. This one takes over if it falls silent.',
   'banner.privacyPending':
     'Nothing is sent to {event} until your privacy change has reached the server.',
+  'banner.heldBack':
+    'You may be near a berth, so {event} gets your position once you have sailed on.',
   'banner.paused': 'Nothing is sent to {event} while the recording is paused.',
-  'berth.hidden': 'A new privacy zone hides where you joined.',
+  'berth.hidden': 'A new privacy zone hides where your boat lay.',
   'berth.show': 'Show',
-  'berth.title': 'Show where you joined?',
+  'berth.title': 'Show this place?',
   'berth.message':
     'The zone is removed. Any signed-in viewer will see this exact place, live and in the replay.',
   leave: 'Leave race',

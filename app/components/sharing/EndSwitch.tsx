@@ -1,10 +1,10 @@
 import {type FC, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useText} from '../../locale/text';
+import {coverOf, type ExposedEnd, type SailEnds} from '../../services/privacy';
 import {Toggle} from '../../ui/forms/Toggle';
 import {Column, Row} from '../../ui/Layout';
 import {thinned} from './cutLines';
-import {coverOf, type ExposedEnd, type SailEnds} from './ends';
 import {messages} from './messages';
 import {ZonePicture} from './ZonePicture';
 

@@ -1,15 +1,12 @@
-import {MAX_ZONES} from '@sailtrack/core/limits';
 import type {FC} from 'react';
-import {errorText} from '../../locale/errorText';
 import {useText} from '../../locale/text';
 import {selectUserId} from '../../store/session';
 import {useStoreState} from '../../store/store';
 import {Toggle} from '../../ui/forms/Toggle';
 import {CurrentFollowers} from './CurrentFollowers';
-import {type ExposedEnd, type SailEnds, useFoundEnds} from './ends';
-import {EndSwitch} from './EndSwitch';
-import {planToHide} from './hideEnds';
+import {EndSwitches} from './EndSwitches';
 import {messages} from './messages';
+import {useFoundEnds} from './useFoundEnds';
 import type {SharedSail, Sharing} from './useSharing';
 
 interface SharingOffersProps {
@@ -18,31 +15,15 @@ interface SharingOffersProps {
 }
 
 /** Goes under a form's `visibility` field. */
-export const SharingOffers: FC<SharingOffersProps> = ({
-  sharing: {offersFor, isOn, answer},
-  sail,
-}) => {
+export const SharingOffers: FC<SharingOffersProps> = ({sharing, sail}) => {
+  const {offersFor, isOn, answer} = sharing;
   const text = useText();
   const userId = useStoreState(selectUserId);
   const offers = offersFor(sail);
   const {ends} = useFoundEnds(offers.ends);
 
-  const hintFor = (all: SailEnds, end: ExposedEnd) => {
-    if (!isOn(end.id)) {
-      return text(messages['end.shown']);
-    }
-    return planToHide(
-      all,
-      all.exposed.filter(({id}) => isOn(id)),
-    ).fits
-      ? text(messages['end.zone'], {count: planToHide(all, [end]).zones.length})
-      : end.which === 'stopover'
-        ? errorText({code: 'no_room_to_hide'})
-        : text(messages['end.trim'], {max: MAX_ZONES});
-  };
-
-  const toggle = (offer: 'approval' | 'post', hint?: string) =>
-    offers[offer] && (
+  const toggle = (offer: 'check' | 'approval' | 'post', hint?: string) =>
+    (offer === 'check' ? ends?.needsCheck : offers[offer]) && (
       <Toggle
         label={text(messages[offer])}
         hint={hint}
@@ -54,15 +35,8 @@ export const SharingOffers: FC<SharingOffersProps> = ({
   return (
     userId && (
       <>
-        {ends?.exposed.map(end => (
-          <EndSwitch
-            key={end.id}
-            {...{ends, end}}
-            hint={hintFor(ends, end)}
-            hidden={isOn(end.id)}
-            onChange={on => answer(end.id, on)}
-          />
-        ))}
+        {ends && <EndSwitches {...{sharing, ends}} which={ends.exposed} />}
+        {toggle('check', text(messages['check.hint']))}
         {toggle('approval', text(messages['approval.hint']))}
         {offers.approval && <CurrentFollowers userId={userId} />}
         {toggle('post')}

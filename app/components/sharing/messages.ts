@@ -11,6 +11,9 @@ export const messages = scopedMessages('sharing', {
   'end.trim':
     'You can have no more than {max} privacy zones, so the dotted part is trimmed off this sail instead.',
   'end.shown': 'Whoever sees this sail will see this exact place.',
+  check: 'Check against the chart first',
+  'check.hint':
+    'With no connection, not every berth or stop can be found. Before anyone sees this sail, any that is found gets a privacy zone.',
   approval: 'Approve new followers',
   'approval.hint':
     'Without this, anyone can follow you and then see this sail.',

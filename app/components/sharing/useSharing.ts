@@ -3,17 +3,19 @@ import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import {useState} from 'react';
 import {newId} from '../../helpers/id';
+import {findEnds, hideEnds, savingBehindCheck} from '../../services/privacy';
 import {changeMe, selectMe} from '../../services/session';
 import {postTypeOf, savePost} from '../../services/social';
 import {approvalAnswered, endsShown, selectOffers} from '../../store/offers';
 import type {SailEntry} from '../../store/sails';
 import {selectUserId} from '../../store/session';
 import {useStoreDispatch, useStoreState} from '../../store/store';
-import {findEnds} from './ends';
-import {hideEnds} from './hideEnds';
 
 /** A sail as a form would save it. */
-export type SharedSail = Pick<SailEntry, 'title' | 'visibility' | 'trim'> &
+export type SharedSail = Pick<
+  SailEntry,
+  'id' | 'title' | 'visibility' | 'trim'
+> &
   ({track: Track; former?: SailEntry} | {track?: undefined; former: SailEntry});
 
 /** What a form offers as a sail is shown to others. `SharingOffers` draws it. */
@@ -29,7 +31,8 @@ export const useSharing = (screen: 'save' | 'edit' | 'compose') => {
   // Once for each sail and trim, so that what is saved is what was shown.
   const [endsOf] = useState(() =>
     memoize(
-      (sail: SharedSail) => findEnds(sail.track ?? sail.former, sail.trim),
+      (sail: SharedSail) =>
+        findEnds(sail.track ?? sail.former, sail.trim, 'later'),
       ({former, trim, track}) =>
         JSON.stringify([former?.id, trim, track?.[0].t[0]]),
     ),
@@ -63,8 +66,14 @@ export const useSharing = (screen: 'save' | 'edit' | 'compose') => {
     if (offers.approval && isOn('approval')) {
       await changeMe({approveFollowers: true});
     }
-    const sail = await saveSail(trim ?? shared.trim);
-    dispatch(endsShown(shown.map(({id}) => id)));
+    const saveIt = async () => {
+      const saved = await saveSail(trim ?? shared.trim);
+      dispatch(endsShown(shown.map(({id}) => id)));
+      return saved;
+    };
+    const sail = await (ends?.needsCheck && isOn('check')
+      ? savingBehindCheck(shared.id, saveIt)
+      : saveIt());
     if (userId && offers.approval) {
       dispatch(approvalAnswered(userId));
     }

@@ -6,4 +6,5 @@ export const messages = scopedMessages('sending', {
   raceOver: 'The race is no longer live, so your position is no longer sent.',
   refused:
     'You can no longer send for this boat, so your position is no longer sent.',
+  berthHidden: 'A new privacy zone hides where you stopped.',
 });

@@ -1,20 +1,22 @@
 import type {ErrorCode} from '@sailtrack/core/api/errors';
 import type {ServerMessage} from '@sailtrack/core/api/live';
 import {POSITION_INTERVAL_MS} from '@sailtrack/core/limits';
+import type {RaceFix} from '@sailtrack/core/race';
 import {isoTime} from '@sailtrack/core/time';
-import type {Fix} from '@sailtrack/core/track';
+import {translate} from '../../locale/text';
 import {currentAccount} from '../../store/currentAccount';
 import {eventsApi} from '../../store/eventsApi';
 import {selectNextBySubject} from '../../store/outbox';
 import {type JoinedRace, sendingChanged} from '../../store/racing';
 import {store} from '../../store/store';
+import {toastChanged} from '../../store/toast';
 import {watchGps} from '../gps';
 import {PRIVACY_SUBJECT} from '../outbox';
-import {guardBerth} from './berth';
+import {guardBerths} from './berth';
 import {createLink} from './link';
-import type {messages} from './messages';
+import {messages} from './messages';
 
-export type Ending = keyof typeof messages;
+export type Ending = 'finished' | 'raceOver' | 'refused';
 
 const ENDINGS: Partial<Record<ErrorCode, Ending>> = {
   event_not_live: 'raceOver',
@@ -32,16 +34,20 @@ export const sendPositions = (
   onEnd: (ending: Ending) => void,
 ) => {
   const {eventId, boatId} = race;
-  const maySend = guardBerth(race);
+  const berths = guardBerths(race);
   let sentT = 0;
+  let isHeldBack = false;
+  let hasFinished = false;
 
   const onMessage = (message: ServerMessage) => {
     if (message.type === 'boat') {
-      store.dispatch(sendingChanged('sending'));
+      store.dispatch(sendingChanged(isHeldBack ? 'heldBack' : 'sending'));
       if (message.standing.finishedAt) {
+        hasFinished = true;
         onEnd('finished');
       }
     } else if (message.type === 'event') {
+      berths.setLayout(message.event);
       // Save may happen out of range, and needs the final gun from the copy on the phone.
       store.dispatch(
         eventsApi.endpoints.myEvents.initiate(undefined, {
@@ -71,32 +77,31 @@ export const sendPositions = (
     onDrop,
   });
 
-  const onFix = (fix: Fix) => {
-    const {t, lat, lon, sogKn, cogDeg} = fix;
+  const send = ({t, lat, lon, sogKn, cogDeg}: RaceFix) =>
+    link.send({
+      type: 'position',
+      eventId,
+      boatId,
+      t: isoTime(t),
+      lat,
+      lon,
+      sogKn,
+      cogDeg,
+    });
+
+  const onFix = (fix: RaceFix) => {
     link.tend();
-    if (!maySend(fix)) {
-      return;
-    }
+    const isDue = fix.t - sentT >= POSITION_INTERVAL_MS - JITTER_MS;
+    const cleared = isDue && berths.clear(fix);
     // The server cuts by the zone that it knows, so nothing goes ahead of a change to it.
     if (selectNextBySubject(store.getState()).has(PRIVACY_SUBJECT)) {
       store.dispatch(sendingChanged('privacyPending'));
-      return;
-    }
-    const isDue = t - sentT >= POSITION_INTERVAL_MS - JITTER_MS;
-    if (
-      isDue &&
-      link.send({
-        type: 'position',
-        eventId,
-        boatId,
-        t: isoTime(t),
-        lat,
-        lon,
-        sogKn,
-        cogDeg,
-      })
-    ) {
-      sentT = t;
+    } else if (cleared && cleared.every(send)) {
+      sentT = fix.t;
+      isHeldBack = cleared.length === 0;
+      if (isHeldBack) {
+        store.dispatch(sendingChanged('heldBack'));
+      }
     }
   };
 
@@ -106,5 +111,14 @@ export const sendPositions = (
   return () => {
     releaseGps();
     link.close();
+    if (!hasFinished) {
+      void berths
+        .leave()
+        .then(
+          isHidden =>
+            isHidden &&
+            store.dispatch(toastChanged(translate(messages.berthHidden))),
+        );
+    }
   };
 };

@@ -1,3 +1,6 @@
-export {useSailCut} from './useSailCut';
+export {coverOf, type ExposedEnd, findEnds, type SailEnds} from './ends';
 export {groundNear} from './ground';
-export {guestZones, hiddenIfAdded, offsetAt} from './offsets';
+export {hideEnds, planToHide} from './hideEnds';
+export {savingBehindCheck} from './laterCheck';
+export {hiddenIfAdded, myZoneSettings, offsetAt} from './offsets';
+export {useSailCut} from './useSailCut';

@@ -9,6 +9,8 @@ import {
 import once from 'lodash/once';
 import {keyValueStorage} from '../../device/keyValueStorage';
 import {idFor, newId} from '../../helpers/id';
+import {store} from '../../store/store';
+import {selectMe} from '../session';
 
 const GUEST_KEY = 'guestOffset';
 /** Squares of some 5 km. */
@@ -51,7 +53,7 @@ export const hiddenIfAdded = (
 };
 
 /** With no account there are no zones, and the secret is this phone's. */
-export const guestZones = once(async (): Promise<ZoneSettings> => {
+const guestZones = once(async (): Promise<ZoneSettings> => {
   const secret = (await keyValueStorage.getItem(GUEST_KEY)) ?? newId();
   await keyValueStorage.setItem(GUEST_KEY, secret);
   return {
@@ -60,3 +62,6 @@ export const guestZones = once(async (): Promise<ZoneSettings> => {
     privacyOffset: offsetFrom(secret),
   };
 });
+
+export const myZoneSettings = async (): Promise<ZoneSettings> =>
+  selectMe(store.getState()) ?? guestZones();

@@ -1,6 +1,6 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Track} from '@sailtrack/core/track';
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import type {SailEntry} from '../../store/sails';
 import {ClockSection} from './ClockSection';
 import {StartsSection} from './StartsSection';
@@ -13,6 +13,7 @@ export interface EditFieldsProps {
   track: Track;
   analysed: AnalysedSail;
   windOnly?: boolean;
+  underTrim?: ReactNode;
 }
 
 /** What the sailor knows and the track does not. */
@@ -21,12 +22,13 @@ export const EditFields: FC<EditFieldsProps> = ({
   track,
   analysed,
   windOnly,
+  underTrim,
 }) => {
   const preview = usePreview(track) ?? analysed;
   return (
     <>
       <WindSection outline={entry.outline} preview={preview} />
-      {!windOnly && <TrackSection track={track} preview={preview} />}
+      {!windOnly && <TrackSection {...{track, preview, underTrim}} />}
       {!windOnly && <StartsSection track={track} />}
       {!windOnly && <ClockSection track={track} />}
     </>

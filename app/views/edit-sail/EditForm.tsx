@@ -1,8 +1,12 @@
-import {shiftTrack} from '@sailtrack/core/track';
+import {shiftEdits, shiftTrack} from '@sailtrack/core/track';
 import memoize from 'lodash/memoize';
 import {type FC, useMemo, useState} from 'react';
 import {BoatField} from '../../components/boats/BoatField';
-import {SharingOffers, useSharing} from '../../components/sharing';
+import {
+  SharingOffers,
+  UncoveredEnds,
+  useSharing,
+} from '../../components/sharing';
 import {VisibilityField} from '../../components/sharing/VisibilityField';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -33,6 +37,7 @@ export const EditForm: FC<EditFieldsProps> = props => {
 
   const shared = (values: EditValues) => ({
     ...values,
+    id: entry.id,
     track: trackOn(values.clockShiftMs),
     former: opened,
   });
@@ -64,7 +69,22 @@ export const EditForm: FC<EditFieldsProps> = props => {
               <EventChoice track={trackOn(values.clockShiftMs)} />
             </Section>
           )}
-          <EditFields {...props} track={trackOn(values.clockShiftMs)} />
+          <EditFields
+            {...props}
+            track={trackOn(values.clockShiftMs)}
+            underTrim={
+              <UncoveredEnds
+                sharing={sharing}
+                sail={shared(values)}
+                formerTrim={
+                  shiftEdits(
+                    initialValues,
+                    values.clockShiftMs - initialValues.clockShiftMs,
+                  ).trim
+                }
+              />
+            }
+          />
         </>
       )}
     </Form>

@@ -2,7 +2,7 @@ import {type AnalysedSail, analyseSail} from '@sailtrack/core/analysis';
 import {isoTime} from '@sailtrack/core/time';
 import type {Stretch, Track} from '@sailtrack/core/track';
 import {useFormikContext} from 'formik';
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {Totals} from '../../components/sails/Totals';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -20,6 +20,7 @@ import {type EditValues, withItem} from './values';
 interface TrackSectionProps {
   track: Track;
   preview: AnalysedSail;
+  underTrim: ReactNode;
 }
 
 const TOW_SHARE = 0.1;
@@ -36,7 +37,11 @@ const likelyTow = (
     : {from: startedAt, to: at(TOW_SHARE)};
 };
 
-export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
+export const TrackSection: FC<TrackSectionProps> = ({
+  track,
+  preview,
+  underTrim,
+}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
@@ -100,6 +105,7 @@ export const TrackSection: FC<TrackSectionProps> = ({track, preview}) => {
           onTrim={kept => setFieldValue('trim', kept)}
         />
       )}
+      {underTrim}
       {motoring.map((stretch, index) => (
         <EditRow
           key={index}

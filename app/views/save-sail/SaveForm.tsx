@@ -53,7 +53,7 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
   const save = async (values: SaveValues) => {
     const event = events.find(({id}) => id === values.eventId);
     const starts = withEventStart(draft.starts, event, track);
-    const {id} = await sharing.save({...values, track}, trim =>
+    const {id} = await sharing.save({...values, id: draft.id, track}, trim =>
       saveDraft({...draft, starts}, {...values, trim}),
     );
     await replace('SailDetail', {sailId: id});
@@ -72,7 +72,10 @@ export const SaveForm: FC<SaveFormProps> = ({draft}) => {
               selectTextOnFocus
             />
             <VisibilityField />
-            <SharingOffers sharing={sharing} sail={{...values, track}} />
+            <SharingOffers
+              sharing={sharing}
+              sail={{...values, id: draft.id, track}}
+            />
             <BoatField />
             <EventField events={events} />
           </Section>

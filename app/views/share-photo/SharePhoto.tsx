@@ -3,17 +3,17 @@ import type {Track} from '@sailtrack/core/track';
 import xor from 'lodash/xor';
 import {type FC, useMemo, useState} from 'react';
 import {LoadedSail} from '../../components/sails/LoadedSail';
+import {EndSwitch} from '../../components/sharing/EndSwitch';
+import {useFoundEnds} from '../../components/sharing/useFoundEnds';
+import {useText} from '../../locale/text';
+import {useTopBar} from '../../navigation/useTopBar';
+import {useSail} from '../../services/library';
 import {
   coverOf,
   findEnds,
   type SailEnds,
-  useFoundEnds,
-} from '../../components/sharing/ends';
-import {EndSwitch} from '../../components/sharing/EndSwitch';
-import {useText} from '../../locale/text';
-import {useTopBar} from '../../navigation/useTopBar';
-import {useSail} from '../../services/library';
-import {useSailCut} from '../../services/privacy';
+  useSailCut,
+} from '../../services/privacy';
 import type {SailEntry} from '../../store/sails';
 import {useTheme} from '../../theme';
 import {Column} from '../../ui/Layout';
@@ -113,7 +113,7 @@ interface OwnSailProps {
 /** The ends are looked for once, so that a sail that is read again keeps the sailor's choices. */
 const OwnSail: FC<OwnSailProps> = ({entry, track}) => {
   const cut = useSailCut(entry, track);
-  const look = () => findEnds(track, entry.trim);
+  const look = () => findEnds(track, entry.trim, 'now');
   const [search, setSearch] = useState(look);
   const {ends, error} = useFoundEnds(search);
   return (

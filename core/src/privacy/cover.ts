@@ -1,7 +1,7 @@
 import {bearingDeg, destination, distanceM, type LatLon} from '../geo';
 import {MAX_PRIVACY_RADIUS_M} from '../limits';
 import {isoTime} from '../time';
-import type {Stretch, Track} from '../track';
+import {pointCount, sliceTrack, type Stretch, type Track} from '../track';
 import {type Circle, isHidden} from './circles';
 import {cutTrack} from './cut';
 import type {Landfall} from './landfalls';
@@ -65,9 +65,16 @@ export const coverLandfalls = (
   return added;
 };
 
-/** From where a track first leaves the circles to where it last enters them; `null` if it never does. */
-export const trimOutside = (
+/** A track that comes this near a place again shows that the boat called there. */
+const CALLING_M = 100;
+
+/**
+ * The trim from where a track first leaves the circles to where it last enters them. It is `null`
+ * if that leaves nothing, or leaves a landfall in view: no trim can hide the middle of a sail.
+ */
+export const trimToHide = (
   track: Track,
+  landfalls: Landfall[],
   circles: readonly Circle[],
 ): Stretch | null => {
   const times = cutTrack(track, circles).flatMap(({t}) => [
@@ -75,5 +82,10 @@ export const trimOutside = (
     t[t.length - 1],
   ]);
   const [from, to] = [times[0], times[times.length - 1]];
-  return from < to ? {from: isoTime(from), to: isoTime(to)} : null;
+  const trim = from < to ? {from: isoTime(from), to: isoTime(to)} : null;
+  const places = landfalls
+    .flatMap(({path}) => path)
+    .map(center => ({center, radiusM: CALLING_M}));
+  const kept = trim ? sliceTrack(track, trim) : [];
+  return pointCount(cutTrack(kept, places)) === pointCount(kept) ? trim : null;
 };

@@ -11,10 +11,10 @@ import {
   type Step,
 } from '../simulator';
 import {fixAt, sliceSegment, type Track} from '../track';
-import {coverLandfalls, trimOutside} from './cover';
+import {coverLandfalls, trimToHide} from './cover';
 import {cutTrack} from './cut';
-import {findLandfalls, landfallsAt, mayBeAtBerth} from './landfalls';
-import {findStopovers} from './stopovers';
+import {findLandfalls} from './landfalls';
+import {findStopovers, landfallsAt} from './stopovers';
 import {linesOf, nearestApproachM} from './testing';
 
 const go = (courseDeg: number, sogKn: number, forS: number) => ({
@@ -181,24 +181,89 @@ describe('a stop on the way', () => {
     }
   });
 
-  test('is not one in open water, for a few minutes, or at an end', () => {
+  test('of a few minutes is one only alongside a charted shore', () => {
+    const stops = findStopovers(calling(300));
+    const charts = [
+      coastAt(COAST_M + 100),
+      coastAt(COAST_M + 400),
+      coastAt(-1e6),
+      undefined,
+    ];
+    expect(charts.map(chart => landfallsAt(stops, chart).length)).toEqual([
+      1, 0, 0, 0,
+    ]);
+  });
+
+  test('is not one in open water, for a moment, or at an end', () => {
     expect(landfallsAt(findStopovers(lunch), OPEN_SEA)).toEqual([]);
-    expect(findStopovers(calling(600))).toEqual([]);
+    expect(findStopovers(calling(100))).toEqual([]);
     expect(
       findStopovers(trackOf([restStep(1800), IN, restStep(1800)])),
     ).toEqual([]);
   });
 });
 
-test('a trim can stand in for circles, unless nothing is left', () => {
-  const track = trackOf([IN, ...reversed([IN])]);
-  const trim = trimOutside(track, [{center: CASCAIS_BAY, radiusM: 500}]);
-  const nearestM = nearestApproachM(
-    linesOf(cutTrack(track, [], trim)),
-    CASCAIS_BAY,
+describe('a way ashore during a stop', () => {
+  const harbour = destination(CASCAIS_BAY, 0, COAST_M);
+  const OUT = [go(180, 6, 1500)];
+  const legsOf = (kn: number) => [go(0, kn, 500), go(90, kn, 500)];
+  const ashore = (kn: number, [before, after]: number[]) =>
+    trackOf([
+      ...[go(180, 6, 900), go(0, 6, 900), IN, restStep(before)],
+      ...[...legsOf(kn), ...reversed(legsOf(kn)), restStep(after), ...OUT],
+    ]);
+
+  test.each([
+    ['a walk', 2.7, [300, 300], coastAt(COAST_M)],
+    ['a walk straight off the boat', 2.7, [1, 1500], coastAt(COAST_M)],
+    ['a walk, and straight out again', 2.7, [1500, 1], coastAt(COAST_M)],
+    ['a walk, with no chart', 2.7, [300, 300], undefined],
+    ['a walk by a lake that the chart lacks', 2.7, [300, 300], coastAt(-1e6)],
+    ['a ride', 11, [300, 300], coastAt(COAST_M)],
+  ])('is hidden whole: %s', (_, kn, stops, chart) => {
+    const track = ashore(kn, stops);
+    const circles = coverLandfalls(
+      landfallsAt(findStopovers(track), chart),
+      [],
+    );
+    const visible = linesOf(cutTrack(track, circles));
+
+    expect(visible.flat().filter(({lat}) => lat > harbour.lat)).toEqual([]);
+    expect(nearestApproachM(visible, harbour)).toBeGreaterThan(400);
+    expect(nearestApproachM(visible, harbour)).toBeLessThan(1100);
+  });
+
+  test.each([
+    ['a race between two waits, on such a lake', 6, coastAt(-1e6)],
+    ['one in light air, at sea', 2.7, OPEN_SEA],
+  ])('is not %s', (_, kn, chart) =>
+    expect(landfallsAt(findStopovers(ashore(kn, [300, 300])), chart)).toEqual(
+      [],
+    ),
   );
-  expect(nearestM).toBeCloseTo(502, -1);
-  expect(trimOutside(track, [{center: CASCAIS_BAY, radiusM: 5000}])).toBeNull();
+});
+
+describe('a trim in place of circles', () => {
+  const LAP = [IN, ...reversed([IN])];
+  const trimOf = (track: Track, radiusM = 500) =>
+    trimToHide(
+      track,
+      [{end: 'start', path: [CASCAIS_BAY]}],
+      [{center: CASCAIS_BAY, radiusM}],
+    );
+
+  test('hides as much of the ends, unless nothing is left', () => {
+    const track = trackOf(LAP);
+    const kept = linesOf(cutTrack(track, [], trimOf(track)));
+    expect(nearestApproachM(kept, CASCAIS_BAY)).toBeCloseTo(502, -1);
+    expect(trimOf(track, 5000)).toBeNull();
+  });
+
+  test.each([1800, 60])(
+    'will not do for a call of %i s at that berth in mid-sail',
+    stayS =>
+      expect(trimOf(trackOf([...LAP, restStep(stayS), ...LAP]))).toBeNull(),
+  );
 });
 
 test('the ground is read from the tiles that could be had', async () => {
@@ -222,26 +287,4 @@ test('the ground is read from the tiles that could be had', async () => {
     'inland',
     undefined,
   ]);
-});
-
-describe('a boat that joins a race', () => {
-  const south = (m: number) => destination(CASCAIS_BAY, 180, m);
-  const coast: GroundAt = ({lat}) => (lat > CASCAIS_BAY.lat ? 'land' : 'sea');
-  const lake: GroundAt = () => 'land';
-  const line = {pin: south(3000), boat: south(3100)};
-
-  test.each([
-    ['at a pontoon', 50, 0.2, coast, true],
-    ['at a mooring, with no speed yet', 500, null, coast, true],
-    ['walking to the boat', -300, 2.5, coast, true],
-    ['lying still, with no chart', 2000, 0, undefined, true],
-    ['lying still at sea', 2000, 0, coast, false],
-    ['in light air off the shore', 400, 2, coast, false],
-    ['sailing by the shore', 50, 5, coast, false],
-    ['in light air by the line, on a lake', 2800, 2, lake, false],
-  ])('%s', (_, offshoreM, sogKn, chart, expected) => {
-    expect(mayBeAtBerth({...south(offshoreM), sogKn}, line, chart)).toBe(
-      expected,
-    );
-  });
 });

@@ -1,14 +1,24 @@
 import type {GroundAt} from '../chart';
+import {bearingDeg, distanceM, type LatLon} from '../geo';
+import type {Track} from '../track';
+import {ALONGSIDE_M, hasLandWithin, INSHORE_M, NO_CHART} from './shore';
 import {
-  bearingDeg,
-  destination,
-  distanceM,
-  type LatLon,
-  MPS_PER_KN,
-} from '../geo';
-import {median} from '../maths';
-import {SECOND_MS} from '../time';
-import type {Fix, Track} from '../track';
+  liesAtFirst,
+  MAX_TRIP_M,
+  MIN_TRIP_M,
+  MOORED,
+  OTHER_PACE,
+  paceKn,
+  secondsBetween,
+  SLOW_KN,
+  speedKn,
+  type Spot,
+  spotsOf,
+  STOP_S,
+  STRIDE_M,
+  stridesOf,
+  TIED,
+} from './spots';
 
 /** An end of a sail, or a stop on the way, that is not in open water. */
 export interface Landfall {
@@ -17,88 +27,24 @@ export interface Landfall {
   path: LatLon[];
 }
 
-interface Spot extends LatLon {
-  t: number;
-}
-
 /** A track from one of its ends inwards, so that one rule serves both. */
 type Inward = Spot[];
 
-const SPOT_EVERY_MS = 5 * SECOND_MS;
-
-/** A boat tied up, and one swinging on a mooring. A dinghy that waits for a start drifts further. */
-const TIED = {withinM: 12, forS: 60};
-const MOORED = {withinM: 35, forS: 150};
-
-/** The chart's coast, which lacks most breakwaters and pontoons, is good to about this. */
-const ALONGSIDE_M = 200;
-/** Moorings lie within this of the shore. */
-const INSHORE_M = 600;
 /** No one comes alongside faster. */
 const BERTHING_KN = 10;
-/** A walk, or a boat in harbour. */
-const SLOW_KN = 3.5;
-/** A boat that is tied up reads less than this. */
-const STILL_KN = 1;
 const LAST_S = 30;
 /** A sail that ends this near its start has come home. */
 const ROUND_TRIP_M = 100;
 /** Even at a pier's head, the shore takes up this much of the horizon. */
 const MAX_UNSAILED_DEG = 120;
 
-/** Anything longer is a drive, which the road trim finds. */
-const MAX_TRIP_M = 15_000;
-/** A pace this many times the sail's, or this many times less, is not the boat's. */
-const OTHER_PACE = 1.4;
 const CYCLING_KN = 8;
 /** Streets wind, but a way home ends at least this share of its length from where it began. */
 const MIN_DIRECTNESS = 0.4;
-const STRIDE_M = 100;
-/** A stride that takes this long holds a stop, or a pause in the recording: time to leave a boat. */
-const STOP_S = 180;
-/** Anything shorter lies within the circle round the end in any case. */
-const MIN_TRIP_M = 300;
-
-const spotsOf = (track: Track): Spot[] =>
-  track.flatMap(({t, lat, lon}) => {
-    const spots: Spot[] = [];
-    let nextT = -Infinity;
-    for (let i = 0; i < t.length; i++) {
-      if (t[i] >= nextT || i === t.length - 1) {
-        spots.push({t: t[i], lat: lat[i], lon: lon[i]});
-        nextT = t[i] + SPOT_EVERY_MS;
-      }
-    }
-    return spots;
-  });
-
-const secondsBetween = (a: Spot, b: Spot) => Math.abs(a.t - b.t) / SECOND_MS;
-
-const speedKn = (a: Spot, b: Spot) =>
-  distanceM(a, b) / MPS_PER_KN / (secondsBetween(a, b) || 1);
-
-const stridesOf = (spots: Inward): Spot[] => {
-  const strides = spots.slice(0, 1);
-  for (const spot of spots) {
-    if (distanceM(strides[strides.length - 1], spot) > STRIDE_M) {
-      strides.push(spot);
-    }
-  }
-  return strides;
-};
 
 const liesStill = (spots: Inward) =>
-  [TIED, MOORED].some(({withinM, forS}) => {
-    const left = spots.findIndex(spot => distanceM(spots[0], spot) > withinM);
-    return left < 0 || secondsBetween(spots[0], spots[left - 1]) >= forS;
-  });
-
-const hasLandWithin = (place: LatLon, reachM: number, groundAt: GroundAt) =>
-  [0.5, 1].some(share =>
-    Array.from({length: 16}, (_, i) =>
-      destination(place, i * 22.5, reachM * share),
-    ).some(near => groundAt(near) === 'land'),
-  );
+  [TIED, MOORED].some(lying => liesAtFirst(spots, lying)) ||
+  spots.every(spot => distanceM(spots[0], spot) <= MOORED.withinM);
 
 /** With no chart, the only sign of open water: the boat has sailed on every side of this end. */
 const isSailedRound = (spots: Inward) => {
@@ -137,9 +83,6 @@ const isAtLanding = (spots: Inward, groundAt: GroundAt): boolean => {
     (inshore && (kn < SLOW_KN || distanceM(end, farEnd) < ROUND_TRIP_M))
   );
 };
-
-const paceKn = (strides: Spot[]) =>
-  median(strides.slice(1).map((spot, i) => speedKn(strides[i], spot)));
 
 const isUnlikeTheBoat = (trip: Spot[], sail: Spot[]) => {
   const [tripKn, sailKn] = [paceKn(trip), paceKn(sail)];
@@ -186,29 +129,6 @@ const tripAshore = (spots: Inward, groundAt: GroundAt): Spot[] => {
   return strides.slice(0, landing + 1);
 };
 
-const NO_CHART: GroundAt = () => undefined;
-
-/**
- * For a boat that joins a race, of which one fix is all there is. A boat that moves near the start
- * line is racing, however close the shore: on a small lake the chart has land everywhere.
- */
-export const mayBeAtBerth = (
-  fix: Pick<Fix, 'lat' | 'lon' | 'sogKn'>,
-  startLine?: Record<'pin' | 'boat', LatLon> | null,
-  groundAt = NO_CHART,
-): boolean => {
-  const kn = fix.sogKn ?? 0;
-  const isLandWithin = (reachM: number) =>
-    (groundAt(fix) ?? 'land') === 'land' ||
-    hasLandWithin(fix, reachM, groundAt);
-  const isAtStart = Object.values(startLine ?? {}).some(
-    end => distanceM(end, fix) < INSHORE_M,
-  );
-  return kn < STILL_KN
-    ? isLandWithin(INSHORE_M)
-    : kn < SLOW_KN && !isAtStart && isLandWithin(ALONGSIDE_M);
-};
-
 /** The ends of a track that are ashore, at a berth or at a mooring, or that may be. */
 export const findLandfalls = (
   track: Track,
@@ -228,12 +148,3 @@ export const findLandfalls = (
       : [];
   });
 };
-
-/** Those of a sail's stopovers that are not known to be in open water. */
-export const landfallsAt = (
-  stopovers: LatLon[],
-  groundAt = NO_CHART,
-): Landfall[] =>
-  stopovers
-    .filter(place => mayBeAtBerth({...place, sogKn: 0}, null, groundAt))
-    .map(place => ({end: 'stopover', path: [place]}));

@@ -1,3 +1,4 @@
+export * from './berths';
 export * from './calendar';
 export * from './course';
 export * from './eventStart';

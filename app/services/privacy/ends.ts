@@ -1,3 +1,4 @@
+import type {GroundAt} from '@sailtrack/core/chart';
 import {
   allZones,
   coverLandfalls,
@@ -9,19 +10,16 @@ import {
 } from '@sailtrack/core/privacy';
 import {
   fixAt,
-  outlineLines,
   sliceTrack,
   type Stretch,
   type Track,
 } from '@sailtrack/core/track';
 import partition from 'lodash/partition';
-import {useEffect, useState} from 'react';
 import {idFor} from '../../helpers/id';
-import {loadTrack} from '../../services/library';
-import {groundNear, guestZones, hiddenIfAdded} from '../../services/privacy';
-import {selectMe} from '../../services/session';
 import type {SailEntry} from '../../store/sails';
-import {store} from '../../store/store';
+import {loadTrack} from '../library';
+import {groundNear} from './ground';
+import {hiddenIfAdded, myZoneSettings} from './offsets';
 
 /** A place where a sail begins, ends or stops that is not open water, and that no zone hides. */
 export interface ExposedEnd {
@@ -36,26 +34,28 @@ export interface SailEnds {
   /** Within its trim. Empty if it is only on the server, out of reach. */
   track: Track;
   account: ZoneSettings;
+  /** With the track or the chart out of reach, there may be more. */
+  needsCheck: boolean;
 }
 
-const landfallsOf = async (track: Track) => {
+/** What to do about a place that only the chart can judge, if that is out of reach: hide it, or look again. */
+type Deadline = 'now' | 'later';
+
+const landfallsOf = async (track: Track, deadline: Deadline) => {
   const last = track[track.length - 1];
   const ends = last ? [fixAt(track[0], 0), fixAt(last, last.t.length - 1)] : [];
   const stopovers = findStopovers(track);
-  const groundAt = await groundNear([...ends, ...stopovers]);
-  return [
-    ...findLandfalls(track, groundAt),
-    ...landfallsAt(stopovers, groundAt),
-  ];
-};
-
-/** An outline has no times to judge by, so both its ends are in doubt. */
-const outlineEnds = ({outline}: SailEntry): Landfall[] => {
-  const points = outlineLines(outline).flat();
-  return [
-    {end: 'start', path: points.slice(0, 1)},
-    {end: 'finish', path: points.slice(-1)},
-  ];
+  const places = [...ends, ...stopovers.map(({path}) => path[0])];
+  const chart = await groundNear(places);
+  const needsCheck = deadline === 'later' && !places.every(chart);
+  const groundAt: GroundAt = needsCheck ? at => chart(at) ?? 'sea' : chart;
+  return {
+    landfalls: [
+      ...findLandfalls(track, groundAt),
+      ...landfallsAt(stopovers, groundAt),
+    ],
+    needsCheck,
+  };
 };
 
 const exposedOf = (all: Landfall[], account: ZoneSettings): ExposedEnd[] => {
@@ -68,14 +68,17 @@ const exposedOf = (all: Landfall[], account: ZoneSettings): ExposedEnd[] => {
   const isOnePlace =
     open.length > 1 &&
     circlesFor(...open) === Math.max(...open.map(each => circlesFor(each)));
-  // One switch serves all the stops of a cruise, bar those at an end's own berth.
-  const elsewhere = stopovers.filter(
-    stopover => circlesFor(...open, stopover) > circlesFor(...open),
-  );
-  const groups = [
-    ...(isOnePlace ? [open] : open.map(each => [each])),
-    elsewhere,
-  ];
+  const ends = isOnePlace ? [open] : open.map(each => [each]);
+  // A stop at an end's own berth goes with that end. One switch serves all the others of a cruise.
+  const groups = [...ends, []].map((landfalls, i) => [
+    ...landfalls,
+    ...stopovers.filter(stopover => {
+      const own = ends.findIndex(
+        end => circlesFor(...end, stopover) === circlesFor(...end),
+      );
+      return i === (own < 0 ? ends.length : own);
+    }),
+  ]);
   return groups
     .filter(({length}) => length > 0)
     .map(landfalls => ({
@@ -86,7 +89,7 @@ const exposedOf = (all: Landfall[], account: ZoneSettings): ExposedEnd[] => {
           account.privacyOffset,
         ]),
       ),
-      which: isOnePlace && landfalls === open ? 'both' : landfalls[0].end,
+      which: isOnePlace && landfalls === groups[0] ? 'both' : landfalls[0].end,
       landfalls,
     }));
 };
@@ -94,16 +97,16 @@ const exposedOf = (all: Landfall[], account: ZoneSettings): ExposedEnd[] => {
 export const findEnds = async (
   sail: Track | SailEntry,
   trim: Stretch | null,
+  deadline: Deadline,
 ): Promise<SailEnds> => {
   const whole = Array.isArray(sail)
     ? sail
     : await loadTrack(sail).catch(() => null);
   const track = whole && trim ? sliceTrack(whole, trim) : (whole ?? []);
-  const landfalls = whole
-    ? await landfallsOf(track)
-    : outlineEnds(sail as SailEntry);
-  const account = selectMe(store.getState()) ?? (await guestZones());
-  return {exposed: exposedOf(landfalls, account), track, account};
+  const {landfalls, needsCheck} = await landfallsOf(track, deadline);
+  const account = await myZoneSettings();
+  const exposed = exposedOf(landfalls, account);
+  return {exposed, track, account, needsCheck: needsCheck || !whole};
 };
 
 /** The circles that hide these ends: as zones would be set, and as they would cut. */
@@ -113,22 +116,4 @@ export const coverOf = ({account}: SailEnds, ends: ExposedEnd[]) => {
     allZones(account),
   );
   return {zones, hidden: hiddenIfAdded(account, zones)};
-};
-
-/** `undefined` until they are found. */
-export const useFoundEnds = (search: Promise<SailEnds> | null) => {
-  const [found, setFound] = useState<{
-    search: unknown;
-    ends?: SailEnds;
-    error?: unknown;
-  }>();
-  useEffect(() => {
-    let wanted = true;
-    search?.then(
-      ends => wanted && setFound({search, ends}),
-      error => wanted && setFound({search, error}),
-    );
-    return () => void (wanted = false);
-  }, [search]);
-  return found?.search === search ? found : {ends: undefined, error: undefined};
 };

@@ -1,18 +1,20 @@
 import {MAX_ZONES} from '@sailtrack/core/limits';
-import {allZones, trimOutside} from '@sailtrack/core/privacy';
+import {allZones, trimToHide} from '@sailtrack/core/privacy';
 import type {Stretch} from '@sailtrack/core/track';
 import {FailureError} from '../../client';
-import {offsetAt} from '../../services/privacy';
-import {addZone, selectMe} from '../../services/session';
 import {store} from '../../store/store';
+import {addZone, selectMe} from '../session';
 import {coverOf, type ExposedEnd, type SailEnds} from './ends';
+import {offsetAt} from './offsets';
 
 /** By the zones as they are now: an earlier try at saving may have added some. */
 export const planToHide = (ends: SailEnds, chosen: ExposedEnd[]) => {
   const account = selectMe(store.getState()) ?? ends.account;
   const {zones, hidden} = coverOf({...ends, account}, chosen);
   const fits = allZones(account).length + zones.length <= MAX_ZONES;
-  return {account, zones, hidden, fits};
+  const landfalls = chosen.flatMap(end => end.landfalls);
+  const trim = fits ? null : trimToHide(ends.track, landfalls, hidden);
+  return {account, zones, fits, trim};
 };
 
 /** Adds zones, and never changes one. With no room for them, gives the trim that hides as much of this sail. */
@@ -21,12 +23,8 @@ export const hideEnds = async (
   chosen: ExposedEnd[],
   title: string,
 ): Promise<Stretch | null> => {
-  const {account, zones, hidden, fits} = planToHide(ends, chosen);
+  const {account, zones, fits, trim} = planToHide(ends, chosen);
   if (!fits) {
-    // No trim can hide the middle of a sail.
-    const trim =
-      chosen.every(({which}) => which !== 'stopover') &&
-      trimOutside(ends.track, hidden);
     if (!trim) {
       throw new FailureError('no_room_to_hide');
     }
