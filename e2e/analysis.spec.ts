@@ -39,7 +39,7 @@ test('the scrubber and the list of tacks move the boat, and it replays', async (
 }) => {
   await openBeat(page);
   await expect(screenOf(page)).toContainText(
-    /6 tacks, costing about \d+ m each/,
+    /6 tacks, costing about \d+\sm each/,
   );
 
   await drag(page.getByRole('slider'), [0.1, 0.5], [0.25, 0.5]);

@@ -158,6 +158,9 @@ const selectFormat = createSelector(
         deg === null ? UNKNOWN : `${number(deg)}°`,
       direction,
       clock,
+      /** However many, as a loss is counted. */
+      seconds: (durationS: number) =>
+        intl.formatMessage(messages.seconds, {seconds: Math.round(durationS)}),
       duration,
       datesIn,
       /** When a sail began, by the clocks where it was sailed. */

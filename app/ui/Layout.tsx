@@ -25,7 +25,12 @@ export const Column: FC<GroupProps> = ({
   ...props
 }) => (
   <View
-    style={[{gap}, padded && sheet.padded, grow && sheet.grow, style]}
+    style={[
+      {rowGap: gap, columnGap: gap},
+      padded && sheet.padded,
+      grow && sheet.grow,
+      style,
+    ]}
     {...props}
   />
 );

@@ -17,7 +17,7 @@ import {
 } from 'react';
 import {Furniture} from './Furniture';
 import {markerAt, MarkerLayer} from './MarkerLayer';
-import {BearingContext, ProjectionContext} from './projection';
+import {Projected} from './Projected';
 import {Surface} from './Surface';
 import type {SurfaceHandle} from './surfaceTypes';
 import type {CameraGoal, MapCircle, MapLine, MapMarker} from './types';
@@ -70,7 +70,6 @@ export const LiveChart: FC<LiveChartProps> = props => {
     () => ({...restingCamera, ...size}),
     [restingCamera, size],
   );
-  const project = useMemo(() => projectionOf(viewport), [viewport]);
 
   const surface = useRef<SurfaceHandle>(null);
   const drawings = useDrawings(viewport, props.lines, props.circles);
@@ -83,8 +82,8 @@ export const LiveChart: FC<LiveChartProps> = props => {
   useEffect(() => onSettle(), [settled, surveyed]);
 
   // The handlers never change, so a replay's frames leave the map itself alone.
-  const latest = useRef({props, project});
-  latest.current = {props, project};
+  const latest = useRef({props, viewport});
+  latest.current = {props, viewport};
   const [handlers] = useState(() => ({
     onMove: setCamera,
     onSettle: (resting: Camera) => {
@@ -93,8 +92,8 @@ export const LiveChart: FC<LiveChartProps> = props => {
     },
     onPan: () => latest.current.props.onPan?.(),
     onPress: (position: LatLon) => {
-      const {props: now, project: projectNow} = latest.current;
-      const marker = markerAt(position, now.markers ?? [], projectNow);
+      const {props: now, viewport: shown} = latest.current;
+      const marker = markerAt(position, now.markers ?? [], projectionOf(shown));
       return marker ? marker.onPress?.() : now.onPress?.(position);
     },
   }));
@@ -108,13 +107,11 @@ export const LiveChart: FC<LiveChartProps> = props => {
         {...drawings}
         {...handlers}
       />
-      <ProjectionContext value={project}>
-        <BearingContext value={camera.bearingDeg ?? 0}>
-          <MarkerLayer size={size} markers={markers}>
-            {props.children}
-          </MarkerLayer>
-        </BearingContext>
-      </ProjectionContext>
+      <Projected viewport={viewport}>
+        <MarkerLayer size={size} markers={markers}>
+          {props.children}
+        </MarkerLayer>
+      </Projected>
       <Furniture
         camera={camera}
         coverage={coverage}

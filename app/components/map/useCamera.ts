@@ -15,6 +15,8 @@ const WHOLE_WORLD: Camera = {center: {lat: 30, lon: -15}, zoom: MIN_ZOOM};
 const DEFAULT_ZOOM = 13;
 /** From this far out, going to a position also closes in on it. */
 const WORLD_BELOW_ZOOM = 6;
+/** Near enough to see the shape of one turn. */
+const CLOSE_UP_ZOOM = 17;
 const GLIDE_MS = 350;
 /** A step this short, such as a boat's in a second, needs no animation and saves the battery one. */
 const SMALL_STEP_PX = 12;
@@ -32,7 +34,7 @@ const cameraFor = (
   } = 'bounds' in goal
     ? fitViewport(goal.bounds, size, insets)
     : 'points' in goal
-      ? fitTurned(goal.points, goal.bearingDeg, size, insets)
+      ? fitTurned(goal.points, goal.bearingDeg, size, insets, CLOSE_UP_ZOOM)
       : goal;
   return {center, zoom: clampZoom(zoom), bearingDeg};
 };

@@ -1,9 +1,13 @@
 import {trackBounds} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useText} from '../../locale/text';
+import {GUTTER} from '../../theme';
+import {Bezel} from '../../ui/Bezel';
 import {type Playhead, usePlayhead} from '../../ui/charts/playhead';
+import {TimeAxis} from '../../ui/charts/TimeAxis';
 import {Column} from '../../ui/Layout';
-import type {MapLine, MapMarker} from '../map';
+import type {CameraGoal, MapLine, MapMarker} from '../map';
 import {ChartAndPanel} from '../map/ChartAndPanel';
 import {FleetChart} from './FleetChart';
 import {messages} from './messages';
@@ -18,9 +22,11 @@ interface ReplayProps {
   /** What stands still, such as the course. */
   lines?: MapLine[];
   markers?: MapMarker[];
+  /** Left out, all the tracks, north up. */
+  camera?: CameraGoal | null;
   startT?: number;
   /** What lies over the chart, and what is drawn along the scrubber. */
-  overlay?: (playhead: Playhead) => ReactNode;
+  overlay?: ReactNode;
   plot?: ReactNode;
   /** What shows between the chart and the controls. It follows the playhead with `useMoment`. */
   children?: (playhead: Playhead) => ReactNode;
@@ -28,11 +34,17 @@ interface ReplayProps {
   panel?: (playhead: Playhead) => ReactNode;
 }
 
+const sheet = StyleSheet.create({
+  deck: {paddingTop: 6},
+  axis: {marginHorizontal: GUTTER, marginBottom: 6},
+});
+
 /** Boats sailing their tracks again. */
 export const Replay: FC<ReplayProps> = ({
   boats,
   lines,
   markers,
+  camera: chosen,
   startT,
   overlay,
   plot,
@@ -49,19 +61,23 @@ export const Replay: FC<ReplayProps> = ({
   const [followedId, onFollow] = useState<string | null>(null);
 
   return (
-    <Column grow gap={8}>
+    <Column grow gap={0}>
       <ChartAndPanel panel={panel?.(playhead)}>
         <FleetChart
           name={text(messages.chart)}
-          {...{boats, playhead, camera, lines, markers, followedId, onFollow}}>
-          {overlay?.(playhead)}
+          camera={chosen ?? camera}
+          {...{boats, playhead, lines, markers, followedId, onFollow}}>
+          {overlay}
         </FleetChart>
       </ChartAndPanel>
-      {children?.(playhead)}
-      <Scrubber playhead={playhead} range={range}>
-        {plot}
-      </Scrubber>
-      <PlayControls playhead={playhead} playback={playback} />
+      <Bezel style={sheet.deck}>
+        {children?.(playhead)}
+        <Scrubber playhead={playhead} range={range}>
+          {plot}
+        </Scrubber>
+        <TimeAxis range={range} style={sheet.axis} />
+        <PlayControls playhead={playhead} playback={playback} />
+      </Bezel>
     </Column>
   );
 };

@@ -11,6 +11,8 @@ export const messages = scopedMessages('sail', {
   duration: 'Time',
   topSpeed: 'Top speed',
   tacks: 'Tacks',
+  port: 'Port',
+  starboard: 'Starboard',
   clock: 'At',
   sog: 'SOG',
   cog: 'COG',

@@ -1,4 +1,6 @@
 import type {Race} from '@sailtrack/core/analysis';
+import {MINUTE_MS} from '@sailtrack/core/time';
+import type {TimeRange} from '../../ui/charts/playhead';
 import type {TimeMark} from '../../ui/charts/TimeMarks';
 
 export const GUN_ICON = 'flag';
@@ -12,3 +14,9 @@ export const raceMarks = (races: Race[]): TimeMark[] => [
     roundings.map(({t}, index) => ({t, head: index + 1})),
   ),
 ];
+
+/** The approach, and how it came out. */
+export const startRange = ({gun}: Race): TimeRange => ({
+  fromMs: gun.t - 2 * MINUTE_MS,
+  toMs: gun.t + MINUTE_MS,
+});

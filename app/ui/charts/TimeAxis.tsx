@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS, toWallClock} from '@sailtrack/core/time';
+import {DAY_MS, MINUTE_MS, SECOND_MS, toWallClock} from '@sailtrack/core/time';
 import {memo, useContext} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {useFormat} from '../../locale/format';
@@ -11,6 +11,8 @@ import {fractionOf, type TimeRange} from './playhead';
 
 interface TimeAxisProps {
   range: TimeRange;
+  /** Counts down to this moment, and up from it, in place of the time of day. */
+  zeroMs?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,15 +28,26 @@ const useSheet = themedSheet(({colors}) => ({
 }));
 
 /** Round times of day, to go under a plot of the same width. */
-export const TimeAxis = memo(({range, style}: TimeAxisProps) => {
+export const TimeAxis = memo(({range, zeroMs, style}: TimeAxisProps) => {
   const sheet = useSheet();
   const format = useFormat();
   const [size, onLayout] = useSize();
   const width = size?.width ?? 0;
+  const timeZone = useContext(TimeZone);
   const aheadMs =
-    toWallClock(range.fromMs, useContext(TimeZone)) - range.fromMs;
+    zeroMs === undefined
+      ? toWallClock(range.fromMs, timeZone) - range.fromMs
+      : -zeroMs;
   const {stepMs, ticks} = clockTicks(range, width / LABEL_WIDTH, aheadMs);
-  const clock = stepMs < MINUTE_MS ? format.timeWithSeconds : format.time;
+  const labelOf = (t: number) => {
+    if (zeroMs !== undefined) {
+      return `${t < zeroMs ? '−' : ''}${format.clock((t - zeroMs) / SECOND_MS)}`;
+    }
+    if ((t + aheadMs) % DAY_MS === 0) {
+      return format.day(t);
+    }
+    return stepMs < MINUTE_MS ? format.timeWithSeconds(t) : format.time(t);
+  };
   const edge = LABEL_WIDTH / 2 - OVERHANG;
 
   return (
@@ -50,7 +63,7 @@ export const TimeAxis = memo(({range, style}: TimeAxisProps) => {
                 variant="caption"
                 allowFontScaling={false}
                 style={sheet.label}>
-                {(t + aheadMs) % DAY_MS === 0 ? format.day(t) : clock(t)}
+                {labelOf(t)}
               </Text>
             </View>
           )

@@ -35,7 +35,9 @@ export const LANE_NAME_WIDTH = 160;
 const useSheet = themedSheet(({colors}) => ({
   head: {justifyContent: 'space-between', marginBottom: 4},
   value: {fontSize: 16, lineHeight: 20},
-  plot: {height: 84},
+  plot: {height: 96},
+  curves: {flex: 1},
+  underHeads: {marginTop: 16},
   lane: {alignItems: 'stretch', borderTopWidth: 1, borderColor: colors.divider},
   laneName: {
     width: LANE_NAME_WIDTH,
@@ -45,14 +47,15 @@ const useSheet = themedSheet(({colors}) => ({
   lanePlot: {flex: 1},
   scale: {
     position: 'absolute',
+    right: 2,
     paddingHorizontal: 2,
     fontSize: 11,
     lineHeight: 13,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-  max: {top: 0, right: 12},
-  min: {bottom: 0, right: 12},
+  max: {top: 0},
+  min: {bottom: 0},
 }));
 
 const ValueNow: FC<TraceProps> = ({valueAt, showValue, playhead}) => {
@@ -82,22 +85,25 @@ const Dragged: FC<TimeChartProps & {lane?: boolean}> = ({
       aria-label={title}
       onDrag={({x}) => playhead.set(momentAt(range, x))}
       style={lane ? sheet.lanePlot : sheet.plot}>
-      <Plot {...plotted} />
       <TimeMarks marks={marks} range={range} linesOnly={lane} />
-      <Text
-        variant="caption"
-        allowFontScaling={false}
-        style={[sheet.scale, sheet.max]}>
-        {showValue(max)}
-      </Text>
-      {min !== 0 && (
+      <View
+        style={[sheet.curves, !lane && marks.length > 0 && sheet.underHeads]}>
+        <Plot {...plotted} />
         <Text
           variant="caption"
           allowFontScaling={false}
-          style={[sheet.scale, sheet.min]}>
-          {showValue(min)}
+          style={[sheet.scale, sheet.max]}>
+          {showValue(max)}
         </Text>
-      )}
+        {min !== 0 && (
+          <Text
+            variant="caption"
+            allowFontScaling={false}
+            style={[sheet.scale, sheet.min]}>
+            {showValue(min)}
+          </Text>
+        )}
+      </View>
       <Needle playhead={playhead} range={range} />
     </DragArea>
   );

@@ -35,29 +35,27 @@ const useSheet = themedSheet(({colors}) => ({
     alignItems: 'center',
   },
   line: {flex: 1, width: 1, opacity: 0.6, backgroundColor: colors.outline},
-  disc: {
-    width: HEAD,
-    height: HEAD,
-    borderRadius: HEAD / 2,
-    backgroundColor: colors.mark,
-  },
-  number: {fontSize: 10, lineHeight: HEAD, fontWeight: '700'},
+  disc: {borderRadius: HEAD, backgroundColor: colors.mark},
+  number: {fontWeight: '700'},
 }));
 
-export const MarkHead: FC<Pick<TimeMark, 'head'>> = ({head}) => {
+export const MarkHead: FC<Pick<TimeMark, 'head'> & {size?: number}> = ({
+  head,
+  size = HEAD,
+}) => {
   const sheet = useSheet();
   return typeof head === 'number' ? (
-    <View style={sheet.disc}>
+    <View style={[sheet.disc, {width: size, height: size}]}>
       <Text
         centered
         color="onMark"
         allowFontScaling={false}
-        style={sheet.number}>
+        style={[sheet.number, {fontSize: size * 0.66, lineHeight: size}]}>
         {head}
       </Text>
     </View>
   ) : (
-    <Icon name={head} size={HEAD} />
+    <Icon name={head} size={size} />
   );
 };
 

@@ -1,4 +1,6 @@
 import {clamp} from '@sailtrack/core/maths';
+import {isoTime} from '@sailtrack/core/time';
+import type {Stretch} from '@sailtrack/core/track';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 
 /** A span of time, in epoch milliseconds. */
@@ -66,6 +68,9 @@ export const useMomentEvery = (
 export const clampTo = ({fromMs, toMs}: TimeRange, t: number): number =>
   clamp(t, fromMs, toMs);
 
+export const isWithin = (ranges: TimeRange[], t: number): boolean =>
+  ranges.some(range => clampTo(range, t) === t);
+
 export const fractionOf = (range: TimeRange, t: number): number =>
   (clampTo(range, t) - range.fromMs) / (range.toMs - range.fromMs || 1);
 
@@ -75,4 +80,9 @@ export const momentAt = ({fromMs, toMs}: TimeRange, fraction: number): number =>
 export const rangeOf = (from: string, to: string): TimeRange => ({
   fromMs: Date.parse(from),
   toMs: Date.parse(to),
+});
+
+export const stretchOver = ({fromMs, toMs}: TimeRange): Stretch => ({
+  from: isoTime(fromMs),
+  to: isoTime(toMs),
 });

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {messages as sailRaceMessages} from '../../components/sails/races.messages';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useStageShape} from '../../ui/charts/StageLayout';
@@ -9,41 +10,77 @@ import {Findings} from './Findings';
 import {messages} from './messages';
 import {Moments} from './Moments';
 import {Polar} from './Polar';
-import type {Reading} from './reading';
+import {CourseLog} from './race/CourseLog';
+import {messages as raceMessages} from './race/messages';
+import {StartStory} from './race/StartStory';
+import type {RaceProps, Reading} from './reading';
 import {SidesTable} from './SidesTable';
 import {StartFigures} from './StartFigures';
+import {Turns} from './Turns';
 import {useSentence} from './useSentence';
 import {WindAction} from './WindAction';
 
+/** A race's totals and its start have places of their own. */
+const SAID_ELSEWHERE = /^(distance|average|start)/;
+
+const RaceBreakdown: FC<RaceProps> = props => {
+  const text = useText();
+  const {
+    study: {analysed, debrief},
+    goTo,
+  } = props.reading;
+  return (
+    <>
+      <CourseLog {...props} />
+      <Section flush title={text(sailRaceMessages.start)}>
+        <StartStory {...props} />
+      </Section>
+      <Section title={text(raceMessages.handling)}>
+        <Column gap={0}>
+          <Findings
+            analysed={analysed}
+            findings={debrief.sailing.filter(
+              ({id}) => !SAID_ELSEWHERE.test(id),
+            )}
+            goTo={goTo}
+          />
+        </Column>
+      </Section>
+    </>
+  );
+};
+
 /** The figures behind the summary. */
-export const Breakdown: FC<Reading> = ({
-  whole,
-  ownId,
-  part,
-  study,
-  traces,
-  marks,
-  playhead,
-  goTo,
-}) => {
+export const Breakdown: FC<Reading> = reading => {
   const text = useText();
   const format = useFormat();
   const plotsInDeck = useStageShape() === 'wide';
+  const {whole, ownId, races, part, study, traces, marks, playhead, goTo} =
+    reading;
   const {analysed, debrief} = study;
   const {figures} = debrief;
   const sentence = useSentence(analysed);
+  if (part.leg === 'start') {
+    return null;
+  }
+  const wholeRace = part.race !== undefined && part.leg === undefined;
 
   return (
     <>
-      {analysed.starts.map(start => (
-        <Section
-          key={start.gunAt}
-          title={text(messages.start, {
-            time: format.timeIn(analysed)(start.gunAt),
-          })}>
-          <StartFigures start={start} />
-        </Section>
-      ))}
+      {wholeRace && (
+        <RaceBreakdown reading={reading} debrief={races[part.race!]} />
+      )}
+      {races.length === 0 &&
+        analysed.starts.map(start => (
+          <Section
+            key={start.gunAt}
+            title={text(messages.start, {
+              time: format.timeIn(analysed)(start.gunAt),
+            })}>
+            <StartFigures start={start} />
+          </Section>
+        ))}
+      <Turns {...reading} />
       {debrief.wind.length > 0 && (
         <Section title={text(messages.wind)}>
           <Column gap={0}>
@@ -70,12 +107,7 @@ export const Breakdown: FC<Reading> = ({
         <SidesTable figures={figures} notes={debrief.sides.map(sentence)} />
       )}
       {part.leg === undefined && <Polar analysed={analysed} />}
-      <Moments
-        analysed={analysed}
-        figures={figures}
-        folded={whole.races.length > 0}
-        onPress={goTo}
-      />
+      <Moments {...reading} />
     </>
   );
 };

@@ -3,6 +3,7 @@ import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {Glyph} from '../../components/map';
+import {SidesLegend, SpeedLegend} from '../../components/sails/Legend';
 import {FINISH_ICON, GUN_ICON} from '../../components/sails/raceMarks';
 import {messages as raceMessages} from '../../components/sails/races.messages';
 import type {SpeedRange} from '../../components/sails/trackLines';
@@ -18,7 +19,6 @@ import {Segments} from '../../ui/choosers';
 import {Dialog} from '../../ui/dialogs/Dialog';
 import {Column, Row} from '../../ui/Layout';
 import {Text} from '../../ui/Text';
-import {SidesLegend, SpeedLegend} from './Legend';
 import {messages} from './messages';
 import {eventGlyphs} from './useEventMarkers';
 import {HIGHLIGHT_WIDTH} from './useSailDrawing';
@@ -92,10 +92,10 @@ export const ChartKey: FC<ChartKeyProps> = ({
             raceMessages.finish,
             FINISH_ICON,
           ],
-          [stroke(chart.trackBehind, 2), messages['key.behind']],
         ] satisfies typeof entries)
       : []),
     wind && [stroke(colors.outline, 2), messages['key.idle']],
+    [stroke(chart.trackBehind, 2), messages['key.behind']],
     [stroke(chart.highlight, HIGHLIGHT_WIDTH), messages['key.highlight']],
     partlyHidden && [
       stroke(chart.trackHidden, 3, '0.1 6'),

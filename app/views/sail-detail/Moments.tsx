@@ -1,86 +1,35 @@
-import type {
-  AnalysedSail,
-  Leg,
-  Manoeuvre,
-  Shift,
-} from '@sailtrack/core/analysis';
-import {listedLossM, type SailFigures} from '@sailtrack/core/debrief';
+import type {Leg, Shift} from '@sailtrack/core/analysis';
 import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {messages as sailMessages} from '../../components/sails/messages';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {Chip} from '../../ui/Chip';
 import {messages} from './messages';
 import {type Moment, MomentList} from './MomentList';
-import type {GoTo} from './useFocus';
+import type {Reading} from './reading';
+import {useDescribeManoeuvre} from './useDescribeManoeuvre';
 
-interface MomentsProps {
-  analysed: AnalysedSail;
-  figures: SailFigures;
-  /** On a race day the race's own legs come first. */
-  folded: boolean;
-  onPress: GoTo;
-}
-
-/** A list each, so that each is as long as its count. */
-const KINDS = ['tack', 'quickTack', 'gybe', 'turn'] as const;
 /** Of other turns, only a circle such as a penalty is listed. */
 const FULL_TURN_DEG = 300;
 
-/** Every tack and gybe, every shift and every leg. */
-export const Moments: FC<MomentsProps> = ({
-  analysed: {manoeuvres, shifts, legs, startedAt, endedAt},
-  figures: {tacks, gybes},
-  folded,
-  onPress,
+const sheet = StyleSheet.create({folded: {marginTop: 16}});
+
+/** Quick tacks and full turns, every shift, and every spell on port or starboard. On a race day they are folded away. */
+export const Moments: FC<Reading> = ({
+  races,
+  study: {analysed, debrief},
+  goTo,
 }) => {
   const text = useText();
   const format = useFormat();
-  const shared = {onPress, folded, withDays: spansDays(startedAt, endedAt)};
-
-  const rank = (manoeuvre: Manoeuvre) => {
-    if (manoeuvre === tacks.best || manoeuvre === gybes.best) {
-      return (
-        <Chip
-          tone="accent"
-          icon="star"
-          label={text(messages['manoeuvre.best'])}
-        />
-      );
-    }
-    const worst = manoeuvre === tacks.worst || manoeuvre === gybes.worst;
-    return (
-      worst && <Chip tone="warning" label={text(messages['manoeuvre.worst'])} />
-    );
+  const describeManoeuvre = useDescribeManoeuvre(debrief.figures);
+  const {manoeuvres, shifts, legs, startedAt, endedAt} = analysed;
+  const folded = races.length > 0;
+  const shared = {
+    onPress: goTo,
+    folded,
+    withDays: spansDays(startedAt, endedAt),
   };
-
-  const cost = ({kind, lossM}: Manoeuvre) => {
-    if (lossM === null) {
-      return kind === 'tack' || kind === 'gybe'
-        ? text(messages['manoeuvre.unmeasured'])
-        : '';
-    }
-    const metres = listedLossM(lossM);
-    return text(messages[metres < 0 ? 'manoeuvre.gained' : 'manoeuvre.lost'], {
-      distance: format.metres(Math.abs(metres)),
-    });
-  };
-
-  const describeManoeuvre = (manoeuvre: Manoeuvre): Moment => ({
-    t: manoeuvre.t,
-    title: text(messages[manoeuvre.kind]),
-    badge: rank(manoeuvre),
-    value: cost(manoeuvre),
-    details: [
-      manoeuvre.minSogKn !== null &&
-        text(messages['manoeuvre.slowest'], {
-          speed: format.speed(manoeuvre.minSogKn),
-        }),
-      !!manoeuvre.recoveryS &&
-        text(messages['manoeuvre.recovery'], {
-          duration: format.duration(manoeuvre.recoveryS),
-        }),
-    ],
-  });
 
   const describeShift = ({t, deltaDeg, effect}: Shift): Moment => ({
     t,
@@ -93,7 +42,7 @@ export const Moments: FC<MomentsProps> = ({
   const describeLeg = (leg: Leg): Moment => ({
     t: leg.t,
     durationS: leg.durationS,
-    title: `${text(messages[leg.side])} · ${text(messages[leg.pointOfSail])}`,
+    title: `${text(sailMessages[leg.side])} · ${text(messages[leg.pointOfSail])}`,
     color: leg.side,
     value: format.speed(leg.avgSogKn),
     details: [
@@ -109,8 +58,8 @@ export const Moments: FC<MomentsProps> = ({
   });
 
   return (
-    <>
-      {KINDS.map(kind => (
+    <View style={folded && sheet.folded}>
+      {(['quickTack', 'turn'] as const).map(kind => (
         <MomentList
           key={kind}
           title={text(messages[`${kind}s`])}
@@ -135,6 +84,6 @@ export const Moments: FC<MomentsProps> = ({
         describe={describeLeg}
         {...shared}
       />
-    </>
+    </View>
   );
 };

@@ -4,6 +4,7 @@ import {
   speedPolar,
 } from '@sailtrack/core/analysis';
 import {type FC, useMemo, useState} from 'react';
+import {SidesLegend} from '../../components/sails/Legend';
 import {PolarChart} from '../../components/wind/PolarChart';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -11,7 +12,6 @@ import {Button} from '../../ui/Button';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {Section} from '../../ui/forms/Section';
 import {Text} from '../../ui/Text';
-import {SidesLegend} from './Legend';
 import {messages} from './messages';
 
 interface PolarProps {

@@ -3,15 +3,15 @@ import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChartMap} from '../../components/map';
 import {MovingBoats} from '../../components/replay/MovingBoats';
+import {ChartLegend} from '../../components/sails/Legend';
 import {speedRangeOf} from '../../components/sails/trackLines';
 import {WindPlate} from '../../components/wind/WindPlate';
 import {useText} from '../../locale/text';
-import {RADIUS, TOUCH_TARGET} from '../../theme';
+import {TOUCH_TARGET} from '../../theme';
 import {useChartColors} from '../../theme/chartColors';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
 import {ChartKey, type Colouring} from './ChartKey';
-import {SideKey, SpeedLegend} from './Legend';
 import {messages} from './messages';
 import {type SailScene, useSailDrawing} from './useSailDrawing';
 import type {OpenQuestion} from './useWindQuestion';
@@ -28,20 +28,11 @@ const EDGE = 8;
 const CORNERS = {top: EDGE + TOUCH_TARGET};
 /** A course that is wind up is tall and comes to a point, so it fits between the corners. */
 const BETWEEN_CORNERS = {top: 4, left: 36, right: 28};
-const UNDER_CORNERS = {top: 32, right: 28};
-const ABOVE_SCALE = 32;
+const UNDER_CORNERS = {top: 40, right: 36};
 
 const sheet = StyleSheet.create({
   chart: {flex: 1},
   wind: {position: 'absolute', top: EDGE, left: EDGE},
-  legend: {
-    position: 'absolute',
-    bottom: ABOVE_SCALE,
-    left: EDGE,
-    paddingHorizontal: 4,
-    borderRadius: RADIUS,
-    pointerEvents: 'none',
-  },
   buttons: {
     position: 'absolute',
     top: EDGE,
@@ -61,7 +52,7 @@ export const SailChart: FC<SailChartProps> = ({
 }) => {
   const text = useText();
   const {ask} = useDialogs();
-  const {ownBoat, plate} = useChartColors();
+  const {ownBoat} = useChartColors();
   const {whole, part, study, hidden, playhead, focus} = scene;
   const {wind} = study.analysed;
   const [wantsWindUp, setWantsWindUp] = useState<boolean | null>(null);
@@ -108,16 +99,7 @@ export const SailChart: FC<SailChartProps> = ({
           <WindPlate wind={wind} windUp={windUp} onChange={setWantsWindUp} />
         )}
       </View>
-      <View style={[sheet.legend, {backgroundColor: plate}]}>
-        {bySide ? (
-          <>
-            <SideKey side="port" />
-            <SideKey side="starboard" />
-          </>
-        ) : (
-          <SpeedLegend {...speeds} />
-        )}
-      </View>
+      <ChartLegend speeds={bySide ? null : speeds} />
       <View style={sheet.buttons}>
         {button}
         <IconButton

@@ -61,12 +61,13 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
           <SailStudy
             analysed={analysed}
             entry={entry}
+            starts={sail.starts}
             hidden={hidden}
             at={at}
             onReplay={
               asOthers
                 ? undefined
-                : (race, atMs) => open('SailReplay', {sailId, race, atMs})
+                : from => open('SailReplay', {sailId, ...from})
             }
             heading={'userId' in sail && <SailOwner userId={sail.userId} />}
             renderAbout={() => (

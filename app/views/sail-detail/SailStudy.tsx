@@ -1,4 +1,5 @@
-import type {AnalysedSail} from '@sailtrack/core/analysis';
+import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
+import {debriefRaces, type RaceInFleet} from '@sailtrack/core/debrief';
 import type {Track} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -25,12 +26,15 @@ interface SailStudyProps {
   analysed: AnalysedSail;
   /** Only of my own sail. */
   entry: SailEntry | null;
+  /** What the other boats tell of each race. Keep the array the same. */
+  inFleet?: (RaceInFleet | null)[];
+  starts: Start[];
   hidden: Track;
   /** The time to open at. */
   at?: string;
   /** More for the time axis, beside the guns and roundings. Keep the array the same. */
   pins?: TimeMark[];
-  onReplay?: (race: number | undefined, atMs: number) => void;
+  onReplay?: (from: {race?: number; atMs?: number}) => void;
   /** Above the verdict, between it and the figures, and at the end. */
   heading: ReactNode;
   renderAbout: (moment: {playhead: Playhead; goTo: GoTo}) => ReactNode;
@@ -43,6 +47,8 @@ const sheet = StyleSheet.create({apart: {marginTop: 16}});
 export const SailStudy: FC<SailStudyProps> = ({
   analysed,
   entry,
+  inFleet,
+  starts,
   hidden,
   at,
   pins,
@@ -66,7 +72,9 @@ export const SailStudy: FC<SailStudyProps> = ({
     () => [...(pins ?? []), ...raceMarks(study.analysed.races)],
     [pins, study],
   );
+  const races = useMemo(() => debriefRaces(whole, inFleet), [whole, inFleet]);
   const reading: Reading = {
+    races,
     ...view,
     whole,
     ownId: entry?.id ?? null,
@@ -74,6 +82,15 @@ export const SailStudy: FC<SailStudyProps> = ({
     marks,
   };
   const chips = {races: whole.races, part, onChange: choose};
+
+  // A race that has not been scrubbed plays from its approach, and not from the gun.
+  const replayFrom = () => {
+    const t = playhead.get();
+    const unmoved =
+      part.leg === 'start' ||
+      (part.leg === undefined && t === study.range.fromMs);
+    return {race: part.race, atMs: unmoved ? undefined : t};
+  };
 
   return (
     <StageLayout
@@ -83,7 +100,7 @@ export const SailStudy: FC<SailStudyProps> = ({
       chips={part.race !== undefined && <LegChips {...chips} />}
       chart={
         <SailChart
-          {...{whole, part, study, hidden, playhead, focus, question}}
+          {...{whole, starts, part, study, hidden, playhead, focus, question}}
           onShowAll={showAll}
           button={
             stacked && (
@@ -100,7 +117,7 @@ export const SailStudy: FC<SailStudyProps> = ({
       deck={
         <Deck
           {...{study, traces, marks, playhead}}
-          onReplay={onReplay && (() => onReplay(part.race, playhead.get()))}
+          onReplay={onReplay && (() => onReplay(replayFrom()))}
         />
       }>
       {question && <WindQuestion question={question} />}
@@ -110,7 +127,7 @@ export const SailStudy: FC<SailStudyProps> = ({
       {part.leg === undefined && (
         <View style={sheet.apart}>{renderAbout({playhead, goTo})}</View>
       )}
-      <Breakdown {...reading} />
+      <Breakdown key={`${part.race} ${part.leg}`} {...reading} />
       {part.leg === undefined && <View style={sheet.apart}>{foot}</View>}
     </StageLayout>
   );

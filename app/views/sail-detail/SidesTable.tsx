@@ -1,14 +1,13 @@
 import type {Side} from '@sailtrack/core/analysis';
 import type {Pace, SailFigures, SideFigures} from '@sailtrack/core/debrief';
-import {type FC, Fragment, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type FC, Fragment} from 'react';
+import {SideKey} from '../../components/sails/Legend';
 import {messages as sailMessages} from '../../components/sails/messages';
 import {UNKNOWN, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {themedSheet} from '../../theme';
 import {Section} from '../../ui/forms/Section';
+import {Table} from '../../ui/Table';
 import {Text} from '../../ui/Text';
-import {SideKey} from './Legend';
 import {messages} from './messages';
 
 interface SidesTableProps {
@@ -55,48 +54,13 @@ const FIELDS = {
 const valueOf = (pace: Partial<Pace> | null, field: keyof Pace) =>
   pace?.[field] ?? null;
 
-const useSheet = themedSheet(({colors}) => ({
-  row: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-  },
-  name: {flex: 1.3},
-  cell: {flex: 1, alignItems: 'flex-end'},
-}));
-
 export const SidesTable: FC<SidesTableProps> = ({figures, notes}) => {
-  const sheet = useSheet();
   const text = useText();
   const format = useFormat();
 
-  const row = (
-    name: ReactNode,
-    cellOf: (side: Side) => ReactNode,
-    key?: string,
-  ) => (
-    <View key={key} role="row" style={sheet.row}>
-      <View role="rowheader" style={sheet.name}>
-        {name}
-      </View>
-      {SIDES.map(side => (
-        <View key={side} role="cell" style={sheet.cell}>
-          {cellOf(side)}
-        </View>
-      ))}
-    </View>
-  );
-
   const figure = (pace: Partial<Pace> | null, field: keyof Pace) => {
     const value = valueOf(pace, field);
-    return (
-      <Text variant="strong">
-        {value === null ? UNKNOWN : format[FIELDS[field].show](value)}
-      </Text>
-    );
+    return value === null ? UNKNOWN : format[FIELDS[field].show](value);
   };
 
   const {tackingAngleDeg} = figures;
@@ -115,23 +79,19 @@ export const SidesTable: FC<SidesTableProps> = ({figures, notes}) => {
       {GROUPS.filter(({key}) => figures.both[key]).map(
         ({key, title, fields}) => (
           <Fragment key={key}>
-            <View role="table" aria-label={text(messages[title])}>
-              {row(
-                <Text variant="label">{text(messages[title])}</Text>,
-                side => (
-                  <SideKey side={side} />
-                ),
-              )}
-              {fields
+            <Table
+              name={text(messages[title])}
+              corner={text(messages[title])}
+              heads={SIDES.map(side => (
+                <SideKey side={side} />
+              ))}
+              rows={fields
                 .filter(field => valueOf(figures.both[key], field) !== null)
-                .map(field =>
-                  row(
-                    <Text>{text(FIELDS[field].name)}</Text>,
-                    side => figure(figures[side][key], field),
-                    field,
-                  ),
-                )}
-            </View>
+                .map(field => ({
+                  name: text(FIELDS[field].name),
+                  values: SIDES.map(side => figure(figures[side][key], field)),
+                }))}
+            />
             {key === 'upwind' &&
               upwindNotes.map(note => <Text key={note}>{note}</Text>)}
           </Fragment>

@@ -1,11 +1,7 @@
-import {
-  type AnalysedSail,
-  type Race,
-  stretchOf,
-} from '@sailtrack/core/analysis';
-import {isoTime, MINUTE_MS} from '@sailtrack/core/time';
+import {type AnalysedSail, stretchOf} from '@sailtrack/core/analysis';
 import type {Stretch} from '@sailtrack/core/track';
-import type {TimeRange} from '../../ui/charts/playhead';
+import {startRange} from '../../components/sails/raceMarks';
+import {stretchOver} from '../../ui/charts/playhead';
 
 /** What the chart, the plots and the figures show. With neither a race nor a stretch, the whole day. */
 export interface Part {
@@ -16,17 +12,6 @@ export interface Part {
 }
 
 export const DAY: Part = {};
-
-/** The approach, and how it came out. */
-export const startRange = ({gun}: Race): TimeRange => ({
-  fromMs: gun.t - 2 * MINUTE_MS,
-  toMs: gun.t + MINUTE_MS,
-});
-
-export const stretchOver = ({fromMs, toMs}: TimeRange): Stretch => ({
-  from: isoTime(fromMs),
-  to: isoTime(toMs),
-});
 
 export const stretchOfPart = (
   {races, timeline}: AnalysedSail,

@@ -1,4 +1,5 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
+import type {RaceDebrief} from '@sailtrack/core/debrief';
 import type {Study} from '../../components/sails/useStudy';
 import type {Playhead, TimeRange} from '../../ui/charts/playhead';
 import type {Trace} from '../../ui/charts/TimeChart';
@@ -11,6 +12,7 @@ export interface Reading {
   whole: AnalysedSail;
   /** The sail's id, if it is mine to edit. */
   ownId: string | null;
+  races: RaceDebrief[];
   part: Part;
   study: Study;
   traces: Trace[];
@@ -20,4 +22,9 @@ export interface Reading {
   choose: (part: Part) => void;
   goTo: GoTo;
   showEvidence: ShowEvidence;
+}
+
+export interface RaceProps {
+  reading: Reading;
+  debrief: RaceDebrief;
 }

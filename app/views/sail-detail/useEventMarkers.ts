@@ -4,7 +4,11 @@ import type {MapMarker} from '../../components/map';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {type Palette, useTheme} from '../../theme';
-import type {Playhead} from '../../ui/charts/playhead';
+import {
+  isWithin,
+  type Playhead,
+  type TimeRange,
+} from '../../ui/charts/playhead';
 import {messages} from './messages';
 
 /** More would hide the track. The lists still lead to each one, and a shorter stretch shows them again. */
@@ -17,9 +21,10 @@ export const eventGlyphs = ({text, wind}: Palette) =>
     shift: {shape: 'diamond', size: 13, color: wind},
   }) as const;
 
-/** Each tack, gybe and wind shift. */
+/** Each tack, gybe and wind shift within the ranges. */
 export const useEventMarkers = (
   {manoeuvres, shifts}: AnalysedSail,
+  ranges: TimeRange[],
   playhead: Playhead,
 ): MapMarker[] => {
   const text = useText();
@@ -36,16 +41,18 @@ export const useEventMarkers = (
     const glyphs = eventGlyphs(colors);
     const markers = [
       ...manoeuvres
-        .filter(({kind}) => kind !== 'turn')
+        .filter(({kind, t}) => kind !== 'turn' && isWithin(ranges, t))
         .map((manoeuvre): MapMarker => ({
           ...marker(manoeuvre, text(messages[manoeuvre.kind])),
           ...glyphs[manoeuvre.kind === 'gybe' ? 'gybe' : 'tack'],
         })),
-      ...shifts.map((shift): MapMarker => ({
-        ...marker(shift, text(messages[shift.effect])),
-        ...glyphs.shift,
-      })),
+      ...shifts
+        .filter(({t}) => isWithin(ranges, t))
+        .map((shift): MapMarker => ({
+          ...marker(shift, text(messages[shift.effect])),
+          ...glyphs.shift,
+        })),
     ];
     return markers.length > MAX_MARKERS ? [] : markers;
-  }, [manoeuvres, shifts, playhead, text, format, colors]);
+  }, [manoeuvres, shifts, ranges, playhead, text, format, colors]);
 };

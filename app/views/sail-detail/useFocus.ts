@@ -63,7 +63,7 @@ export const useFocus = (whole: AnalysedSail, openAtMs: number | null) => {
   const showEvidence: ShowEvidence = useCallback(
     evidence => {
       setFocus(shown => (shown === evidence ? null : evidence));
-      playhead.set(clampTo(range, evidence[0].fromMs));
+      playhead.set(clampTo(range, evidence.at(0)?.fromMs ?? playhead.get()));
       stage.current?.showChart();
     },
     [playhead, range],

@@ -85,11 +85,12 @@ const fitBox = (
   {left, top, right, bottom}: WorldBox,
   {width, height}: Size,
   insets: Insets,
+  maxZoom = MAX_FIT_ZOOM,
 ) => {
   const scale = Math.min(
     Math.max(1, width - insets.left - insets.right) / (right - left),
     Math.max(1, height - insets.top - insets.bottom) / (bottom - top),
-    worldPx(MAX_FIT_ZOOM),
+    worldPx(maxZoom),
   );
   return {
     x: (left + right + (insets.right - insets.left) / scale) / 2,
@@ -119,6 +120,7 @@ export const fitTurned = (
   bearingDeg: number,
   size: Size,
   insets: Insets,
+  maxZoom?: number,
 ): Viewport => {
   const [first] = positions;
   const worldUnits = {zoom: -Math.log2(TILE_PX), width: 0, height: 0};
@@ -135,6 +137,7 @@ export const fitTurned = (
     },
     size,
     insets,
+    maxZoom,
   );
   const origin = toWorld(first);
   const cos = Math.cos(bearingDeg * RAD_PER_DEG);
