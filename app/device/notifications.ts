@@ -14,6 +14,9 @@ const CHANNEL_ID = 'notices';
 /** A trigger in the past throws. */
 const LEAST_NOTICE_MS = 2000;
 
+/** Later, the same id is a new tap: a post's cheers keep theirs. */
+const SAME_TAP_MS = 10_000;
+
 /** Android reads a notification's text as HTML. */
 const plain = (text: string) =>
   Platform.OS === 'android' ? escape(text) : text;
@@ -40,6 +43,8 @@ export const notifier: Notifier = {
     await notifee.displayNotification(notificationOf(note));
   },
 
+  withdraw: id => notifee.cancelDisplayedNotification(id),
+
   setReminders: async reminders => {
     await notifee.cancelTriggerNotifications();
     for (const reminder of reminders) {
@@ -54,11 +59,15 @@ export const notifier: Notifier = {
 
   onTap: open => {
     // Android may tell of the tap that started the app in two ways.
-    let lastId: string | undefined;
+    let last = {id: '', at: 0};
     const tapped = (notification?: Notification) => {
       const path = notification?.data?.path;
-      if (typeof path === 'string' && notification?.id !== lastId) {
-        lastId = notification?.id;
+      const id = notification?.id ?? '';
+      if (
+        typeof path === 'string' &&
+        (id !== last.id || Date.now() - last.at > SAME_TAP_MS)
+      ) {
+        last = {id, at: Date.now()};
         open(path);
       }
     };

@@ -16,6 +16,8 @@ export interface Notifier {
   /** Asks, unless the sailor has answered before. `name` is the channel's, in Android's settings. */
   allow: (name: string) => Promise<void>;
   show: (note: Note) => Promise<void>;
+  /** Takes a note out of the tray, if it is there. */
+  withdraw: (id: string) => Promise<void>;
   /** Replaces all that are set. */
   setReminders: (reminders: Reminder[]) => Promise<void>;
   /** Call it once, as the bundle loads: a tap may be what starts the app. */

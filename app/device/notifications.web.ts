@@ -6,10 +6,13 @@ import type {Note, Notifier} from './notifications.types';
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
 let timers: number[] = [];
+const shown = new Map<string, Notification>();
 let openPath = (_path: string) => {};
 
 const show = async ({id, title, body, path}: Note) => {
-  new Notification(title, {body, tag: id}).onclick = () => {
+  const notification = new Notification(title, {body, tag: id});
+  shown.set(id, notification);
+  notification.onclick = () => {
     window.focus();
     openPath(path);
   };
@@ -20,6 +23,10 @@ export const notifier: Notifier = {
     await Notification.requestPermission();
   },
   show,
+  withdraw: async id => {
+    shown.get(id)?.close();
+    shown.delete(id);
+  },
   setReminders: async reminders => {
     timers.forEach(window.clearTimeout);
     timers = reminders

@@ -321,6 +321,8 @@ export const es = {
   'error.boat_not_accepted':
     'Un barco de esta lista ya no está aceptado en el evento.',
   'error.no_results': 'Publica los resultados para hacerlos oficiales.',
+  'error.comments_off':
+    'Los comentarios de esta publicación están desactivados.',
   'error.too_large': 'Es demasiado grande para el servidor.',
   'error.too_many_points':
     'Este track es demasiado largo para una sola navegación.',
@@ -733,6 +735,46 @@ export const es = {
   'posts.audience.followers': 'Seguidores',
   'posts.delete.title': '¿Eliminar esta publicación?',
   'posts.delete.keepsSail': 'La navegación se conserva.',
+  'posts.cheer': 'Aplaudir',
+  'posts.cheered': 'Aplaudido',
+  'posts.cheers': '{count, plural, one {# aplauso} other {# aplausos}}',
+  'posts.comments':
+    '{count, plural, =0 {Comentar} one {# comentario} other {# comentarios}}',
+  'posts.comments.turnOff': 'Desactivar comentarios',
+  'posts.comments.turnOn': 'Activar comentarios',
+  'comments.title': 'Comentarios',
+  'comments.empty': 'Aún no hay comentarios.',
+  'comments.empty.sail':
+    'Aún no hay comentarios. Para hablar de un momento, abre la navegación y comenta desde allí.',
+  'comments.earlier': 'Mostrar comentarios anteriores',
+  'comments.write': 'Escribe un comentario',
+  'comments.send': 'Enviar',
+  'comments.pinnedTo': 'En el momento {time}',
+  'comments.unpin': 'Quitar el momento',
+  'comments.show': 'Ver {time} en el track',
+  'comments.menu': 'Comentario de {name}',
+  'comments.delete': '¿Eliminar este comentario?',
+  'cheerers.title': 'Aplausos',
+  'cheerers.empty': 'Aún no hay aplausos.',
+  'inbox.title': 'Notificaciones',
+  'inbox.bell':
+    '{count, plural, =0 {Notificaciones} other {Notificaciones, # sin leer}}',
+  'inbox.new': 'Nuevas',
+  'inbox.earlier': 'Anteriores',
+  'inbox.decline': 'Rechazar',
+  'inbox.empty':
+    'Los aplausos, los comentarios y los nuevos seguidores aparecen aquí.',
+  'inbox.settings': 'Elegir notificaciones',
+  'inbox.settings.hint':
+    'Lo que desactives no llega ni a la lista ni al teléfono.',
+  'inbox.kind.cheer': 'Aplausos',
+  'inbox.kind.comment': 'Comentarios',
+  'inbox.kind.follow': 'Nuevos seguidores',
+  'inbox.kind.request': 'Solicitudes de seguimiento',
+  'inbox.kind.crew': 'Alta en una tripulación',
+  'inbox.kind.entry': 'Inscripciones aceptadas o rechazadas',
+  'inbox.kind.results': 'Resultados publicados',
+  'inbox.kind.nearby': 'Quién navegó en las mismas aguas',
 
   'privacy.section': 'Privacidad',
   'privacy.zone': 'Zona de privacidad',
@@ -819,6 +861,14 @@ export const es = {
   'push.eventSoon': 'Hora de salida: {time}.',
   'push.accepted': 'Se ha aceptado la inscripción de {boat}.',
   'push.follower': '{name} ha empezado a seguirte',
+  'push.declined': 'La inscripción de {boat} ha sido rechazada.',
+  'push.results': 'Se han publicado los resultados.',
+  'push.cheer':
+    '{others, plural, =0 {{name} ha aplaudido tu publicación} one {{name} y # persona más han aplaudido tu publicación} other {{name} y # personas más han aplaudido tu publicación}}',
+  'push.comment': '{name} ha comentado',
+  'push.request': '{name} quiere seguirte',
+  'push.crew': '{name} te ha añadido a una tripulación',
+  'push.nearby': '{name} también navegó aquí',
 
   'race.status.scheduled': 'Programada',
   'race.status.live': 'En directo',
@@ -981,6 +1031,7 @@ export const es = {
   'replay.showAll': 'Mostrar todo el recorrido',
 
   'report.title.post': 'Denunciar publicación',
+  'report.title.comment': 'Denunciar un comentario',
   'report.title.sailor': 'Denunciar navegante',
   'report.explanation':
     'Tu denuncia llega a quien gestiona este servidor. {name} no sabrá quién la ha enviado.',

@@ -323,6 +323,8 @@ export const fr = {
   'error.boat_not_accepted':
     'Un bateau de cette liste n’est plus accepté dans l’épreuve.',
   'error.no_results': 'Publiez les résultats pour les rendre officiels.',
+  'error.comments_off':
+    'Les commentaires de cette publication sont désactivés.',
   'error.too_large': 'C’est trop volumineux pour le serveur.',
   'error.too_many_points': 'Cette trace est trop longue pour une seule sortie.',
   'error.rate_limited':
@@ -739,6 +741,46 @@ export const fr = {
   'posts.audience.followers': 'Abonnés',
   'posts.delete.title': 'Supprimer cette publication\u00a0?',
   'posts.delete.keepsSail': 'La sortie est conservée.',
+  'posts.cheer': 'Applaudir',
+  'posts.cheered': 'Applaudi',
+  'posts.cheers': '{count, plural, one {# bravo} other {# bravos}}',
+  'posts.comments':
+    '{count, plural, =0 {Commenter} one {# commentaire} other {# commentaires}}',
+  'posts.comments.turnOff': 'Désactiver les commentaires',
+  'posts.comments.turnOn': 'Activer les commentaires',
+  'comments.title': 'Commentaires',
+  'comments.empty': 'Pas encore de commentaires.',
+  'comments.empty.sail':
+    'Pas encore de commentaires. Pour parler d’un moment, ouvrez la sortie et commentez de là.',
+  'comments.earlier': 'Afficher les commentaires précédents',
+  'comments.write': 'Écrire un commentaire',
+  'comments.send': 'Envoyer',
+  'comments.pinnedTo': 'Épinglé à {time}',
+  'comments.unpin': 'Retirer le moment',
+  'comments.show': 'Voir {time} sur la trace',
+  'comments.menu': 'Commentaire de {name}',
+  'comments.delete': 'Supprimer ce commentaire ?',
+  'cheerers.title': 'Bravos',
+  'cheerers.empty': 'Pas encore de bravos.',
+  'inbox.title': 'Notifications',
+  'inbox.bell':
+    '{count, plural, =0 {Notifications} other {Notifications, # à lire}}',
+  'inbox.new': 'Nouvelles',
+  'inbox.earlier': 'Plus tôt',
+  'inbox.decline': 'Refuser',
+  'inbox.empty':
+    'Les bravos, les commentaires et les nouveaux abonnés s’affichent ici.',
+  'inbox.settings': 'Choix des notifications',
+  'inbox.settings.hint':
+    'Ce que vous désactivez n’arrive ni dans la liste ni sur le téléphone.',
+  'inbox.kind.cheer': 'Bravos',
+  'inbox.kind.comment': 'Commentaires',
+  'inbox.kind.follow': 'Nouveaux abonnés',
+  'inbox.kind.request': 'Demandes d’abonnement',
+  'inbox.kind.crew': 'Ajout à un équipage',
+  'inbox.kind.entry': 'Inscriptions acceptées ou refusées',
+  'inbox.kind.results': 'Résultats publiés',
+  'inbox.kind.nearby': 'Qui a navigué sur le même plan d’eau',
 
   'privacy.section': 'Confidentialité',
   'privacy.zone': 'Zone privée',
@@ -829,6 +871,14 @@ export const fr = {
   'push.eventSoon': 'Le départ est à {time}.',
   'push.accepted': 'L’inscription de {boat} est acceptée.',
   'push.follower': '{name} vous suit désormais',
+  'push.declined': 'L’inscription de {boat} a été refusée.',
+  'push.results': 'Les résultats sont publiés.',
+  'push.cheer':
+    '{others, plural, =0 {{name} a applaudi votre publication} one {{name} et # autre personne ont applaudi votre publication} other {{name} et # autres personnes ont applaudi votre publication}}',
+  'push.comment': '{name} a commenté',
+  'push.request': '{name} demande à vous suivre',
+  'push.crew': '{name} vous a fait rejoindre un équipage',
+  'push.nearby': '{name} a aussi navigué ici',
 
   'race.status.scheduled': 'Programmée',
   'race.status.live': 'En direct',
@@ -993,6 +1043,7 @@ export const fr = {
   'replay.showAll': 'Afficher tout le parcours',
 
   'report.title.post': 'Signaler une publication',
+  'report.title.comment': 'Signaler un commentaire',
   'report.title.sailor': 'Signaler un marin',
   'report.explanation':
     'Votre signalement va à la personne qui gère ce serveur. {name} ne saura pas qui l’a envoyé.',

@@ -314,6 +314,7 @@ export const pl = {
   'error.boat_not_accepted':
     'Jedna z łodzi na liście nie jest już przyjęta do regat.',
   'error.no_results': 'Opublikuj wyniki, aby stały się oficjalne.',
+  'error.comments_off': 'Komentarze do tego posta są wyłączone.',
   'error.too_large': 'To za duże dla serwera.',
   'error.too_many_points': 'Ten ślad jest za długi na jeden rejs.',
   'error.rate_limited':
@@ -727,6 +728,45 @@ export const pl = {
   'posts.audience.followers': 'Obserwujący',
   'posts.delete.title': 'Usunąć ten post?',
   'posts.delete.keepsSail': 'Sam rejs zostanie zachowany.',
+  'posts.cheer': 'Bij brawo',
+  'posts.cheered': 'Brawo!',
+  'posts.cheers':
+    '{count, plural, one {# brawo} few {# brawa} many {# braw} other {# brawa}}',
+  'posts.comments':
+    '{count, plural, =0 {Skomentuj} one {# komentarz} few {# komentarze} many {# komentarzy} other {# komentarza}}',
+  'posts.comments.turnOff': 'Wyłącz komentarze',
+  'posts.comments.turnOn': 'Włącz komentarze',
+  'comments.title': 'Komentarze',
+  'comments.empty': 'Nie ma jeszcze komentarzy.',
+  'comments.empty.sail':
+    'Nie ma jeszcze komentarzy. Aby zapytać o konkretny moment, otwórz rejs i skomentuj go tam.',
+  'comments.earlier': 'Pokaż wcześniejsze komentarze',
+  'comments.write': 'Napisz komentarz',
+  'comments.send': 'Wyślij',
+  'comments.pinnedTo': 'Przypięty do {time}',
+  'comments.unpin': 'Usuń przypięcie',
+  'comments.show': 'Pokaż {time} na śladzie',
+  'comments.menu': 'Komentarz: {name}',
+  'comments.delete': 'Usunąć ten komentarz?',
+  'cheerers.title': 'Brawa',
+  'cheerers.empty': 'Nie ma jeszcze braw.',
+  'inbox.title': 'Powiadomienia',
+  'inbox.bell':
+    '{count, plural, =0 {Powiadomienia} other {Powiadomienia, nowe: #}}',
+  'inbox.new': 'Nowe',
+  'inbox.earlier': 'Wcześniejsze',
+  'inbox.decline': 'Odrzuć',
+  'inbox.empty': 'Tu pojawią się brawa, komentarze i nowi obserwujący.',
+  'inbox.settings': 'Wybór powiadomień',
+  'inbox.settings.hint': 'To, co wyłączysz, nie trafi na listę ani na telefon.',
+  'inbox.kind.cheer': 'Brawa',
+  'inbox.kind.comment': 'Komentarze',
+  'inbox.kind.follow': 'Nowi obserwujący',
+  'inbox.kind.request': 'Prośby o obserwowanie',
+  'inbox.kind.crew': 'Dodanie do załogi',
+  'inbox.kind.entry': 'Przyjęte i odrzucone zgłoszenia',
+  'inbox.kind.results': 'Opublikowane wyniki',
+  'inbox.kind.nearby': 'Kto był na tej samej wodzie',
 
   'privacy.section': 'Prywatność',
   'privacy.zone': 'Strefa prywatności',
@@ -816,6 +856,14 @@ export const pl = {
   'push.eventSoon': 'Start o {time}.',
   'push.accepted': 'Zgłoszenie łodzi {boat} zostało przyjęte.',
   'push.follower': '{name} zaczyna Cię obserwować',
+  'push.declined': 'Zgłoszenie łodzi {boat} zostało odrzucone.',
+  'push.results': 'Wyniki zostały opublikowane.',
+  'push.cheer':
+    '{others, plural, =0 {{name} bije Ci brawo} one {{name} i # inna osoba biją Ci brawo} few {{name} i # inne osoby biją Ci brawo} many {{name} i # innych osób biją Ci brawo} other {{name} i # innej osoby biją Ci brawo}}',
+  'push.comment': '{name} komentuje',
+  'push.request': '{name} chce Cię obserwować',
+  'push.crew': '{name} dodaje Cię do załogi',
+  'push.nearby': 'Na tej samej wodzie: {name}',
 
   'race.status.scheduled': 'W planie',
   'race.status.live': 'Na żywo',
@@ -975,6 +1023,7 @@ export const pl = {
   'replay.showAll': 'Pokaż całą trasę',
 
   'report.title.post': 'Zgłoś post',
+  'report.title.comment': 'Zgłoś komentarz',
   'report.title.sailor': 'Zgłoś żeglarza',
   'report.explanation':
     'Zgłoszenie trafi do operatora tego serwera. {name} nie dowie się, kto je wysłał.',

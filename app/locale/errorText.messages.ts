@@ -41,6 +41,7 @@ export const messages = scopedMessages('error', {
     'This race is over, so registrations can no longer change.',
   boat_not_accepted: 'A boat in this list is no longer accepted for the event.',
   no_results: 'Publish the results to make them official.',
+  comments_off: 'Comments on this post are off.',
   too_large: 'This is too large for the server.',
   too_many_points: 'This track is too long for one sail.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',

@@ -6,6 +6,7 @@ const BAR_ICONS = {
   'flag-variant-outline': require('./icons/flag-variant-outline.png'),
   'account-outline': require('./icons/account-outline.png'),
   'account-search-outline': require('./icons/account-search-outline.png'),
+  'bell-outline': require('./icons/bell-outline.png'),
   close: require('./icons/close.png'),
   'cog-outline': require('./icons/cog-outline.png'),
   'dots-vertical': require('./icons/dots-vertical.png'),

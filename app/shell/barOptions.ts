@@ -4,6 +4,8 @@ import {translate} from '../locale/text';
 import {barIcon} from '../navigation/barIcons';
 import {messages} from '../navigation/messages';
 import type {TABS} from '../navigation/tabs';
+import {selectUnreadCount} from '../services/inbox';
+import {type RootState, store} from '../store/store';
 import type {Theme} from '../theme';
 
 /** How the native bars and the space behind a screen look in a theme. */
@@ -37,10 +39,18 @@ export const themedOptions = ({name, colors}: Theme): Options => ({
   },
 });
 
+export const selectHasUnread = (state: RootState) =>
+  selectUnreadCount(state) > 0;
+
 export const tabOptions = (
   tab: (typeof TABS)[number],
   {colors}: Theme,
 ): OptionsBottomTab => ({
+  // Not a badge, whose figure is white even at night.
+  dotIndicator: {
+    visible: tab.id === 'feed' && selectHasUnread(store.getState()),
+    color: colors.onBar,
+  },
   text: translate(messages[tab.id]),
   testID: `tab-${tab.id}`,
   icon: barIcon(tab.icon),

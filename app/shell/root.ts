@@ -6,7 +6,7 @@ import {TAB_BAR_ID, TABS} from '../navigation/tabs';
 import {persistor, store} from '../store/store';
 import {watch} from '../store/watch';
 import {selectTheme} from '../theme';
-import {tabOptions, themedOptions} from './barOptions';
+import {selectHasUnread, tabOptions, themedOptions} from './barOptions';
 import {releaseLinks} from './links';
 import {selectWelcomeScreen, WELCOME_STACK_ID} from './welcome';
 
@@ -55,4 +55,5 @@ export const keepRootCurrent = (): void => {
   void newerDataMet.then(showRoot);
   watch(selectTheme, repaintBars);
   watch(selectLanguage, repaintBars);
+  watch(selectHasUnread, repaintBars);
 };

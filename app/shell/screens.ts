@@ -5,11 +5,13 @@ import {NewBoat} from '../views/boat/NewBoat';
 import {Chart} from '../views/chart/Chart';
 import {ChartAreas} from '../views/chart-areas/ChartAreas';
 import {Checklist} from '../views/checklist/Checklist';
+import {Cheerers} from '../views/cheerers/Cheerers';
 import {AddAdmin} from '../views/club/AddAdmin';
 import {Club} from '../views/club/Club';
 import {ClubAdmins} from '../views/club/ClubAdmins';
 import {Clubs} from '../views/clubs/Clubs';
 import {NewClub} from '../views/clubs/NewClub';
+import {Comments} from '../views/comments/Comments';
 import {Compare} from '../views/compare/Compare';
 import {Compose} from '../views/compose/Compose';
 import {CourseEditor} from '../views/course-editor/CourseEditor';
@@ -23,6 +25,8 @@ import {Event} from '../views/event/Event';
 import {Export} from '../views/export/Export';
 import {Feed} from '../views/feed/Feed';
 import {FleetReplay} from '../views/fleet-replay/FleetReplay';
+import {Inbox} from '../views/inbox/Inbox';
+import {NoticeSettings} from '../views/inbox/NoticeSettings';
 import {LiveRace} from '../views/live-race/LiveRace';
 import {NameBoats} from '../views/other-boats/NameBoats';
 import {OtherBoats} from '../views/other-boats/OtherBoats';
@@ -96,6 +100,10 @@ export const screens = {
   StartAssistant: {view: StartAssistant, ownInstruments: true},
 
   Feed: {view: Feed, path: 'feed', ...inFeed},
+  Comments: {view: Comments, path: 'posts/:postId', ...inFeed},
+  Cheerers: {view: Cheerers, needsAccount: true},
+  Inbox: {view: Inbox, path: 'inbox', ...inFeed},
+  NoticeSettings: {view: NoticeSettings, needsAccount: true},
   Compose: {view: Compose, modal: true, needsAccount: true},
   PhotoViewer: {view: PhotoViewer, modal: true, wide: true},
   SailorSearch: {view: SailorSearch, path: 'sailors', ...inFeed},
@@ -108,7 +116,13 @@ export const screens = {
   Profile: {view: Profile, path: 'profile', tab: 'profile'},
   EditProfile: {view: EditProfile, modal: true, needsAccount: true},
   NewBoat: {view: NewBoat, modal: true, needsAccount: true},
-  Boat: {view: Boat, modal: true, needsAccount: true},
+  Boat: {
+    view: Boat,
+    path: 'boats/:boatId',
+    tab: 'profile',
+    modal: true,
+    needsAccount: true,
+  },
   AddCrew: {view: AddCrew, needsAccount: true},
   Checklist: {
     view: Checklist,

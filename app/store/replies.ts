@@ -1,3 +1,4 @@
+import {createNextState} from '@reduxjs/toolkit';
 import {isoNow} from '@sailtrack/core/time';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
@@ -69,7 +70,9 @@ export const keepReply = async (
   }
   const {url, params = {}} = call;
   const laterPage = 'cursor' in params && Boolean(params.cursor);
-  const spare = keptFor(account).filter(kept => !ALWAYS_KEPT.test(kept.url));
+  const spare = keptFor(account).filter(
+    kept => kept.laterPage || !ALWAYS_KEPT.test(kept.url),
+  );
   await Promise.all([
     drop(account, [
       // A fresh first page outdates the rest: they may hold what has since been withdrawn.
@@ -84,6 +87,19 @@ export const keepReply = async (
       reply,
     }),
   ]);
+};
+
+/** Alters the kept replies, as a reducer does. Each stays as old as it was. */
+export const amendReplies = (
+  account: Account,
+  amend: (reply: object) => void,
+) => {
+  for (const kept of keptFor(account)) {
+    const reply = createNextState(kept.reply, amend);
+    if (reply !== kept.reply) {
+      void replyRecords.note(account, {...kept, reply});
+    }
+  }
 };
 
 /** One call to an address at a time, so that no older reply is kept over a newer. */

@@ -1,5 +1,7 @@
 import type {Boat} from '@sailtrack/core/api/boats';
+import type {Comment, SailComments} from '@sailtrack/core/api/comments';
 import type {Page} from '@sailtrack/core/api/common';
+import type {Inbox} from '@sailtrack/core/api/inbox';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {
   BareProfile,
@@ -26,19 +28,56 @@ const listUrl = ({list, userId}: SailorListName) =>
 const POST_TAGS = ['Post', 'Relation', 'Sail', 'Me'] as const;
 const SAILOR_TAGS = ['Relation', 'Sail', 'Me'] as const;
 
+const COMMENT_TAGS = ['Comment', ...POST_TAGS] as const;
+const NOTICE_TAGS = ['Notice', 'Comment', 'Post', 'Relation'] as const;
+
+export const INBOX_URL = '/me/inbox';
+
 const posts = {
   ...pagedBy((id: string) => ({url: `/users/${id}/posts`})),
   providesTags: POST_TAGS,
 };
 
 export const socialApi = api
-  .enhanceEndpoints({addTagTypes: ['Post', 'Relation']})
+  .enhanceEndpoints({addTagTypes: ['Post', 'Relation', 'Comment', 'Notice']})
   .injectEndpoints({
     endpoints: build => ({
       feed: build.infiniteQuery<Page<Post>, void, Cursor>({
         ...pagedBy<void>(() => ({url: '/feed'})),
         ...KEPT,
         providesTags: POST_TAGS,
+      }),
+      post: build.query<Saved<Post>, string>({
+        query: id => `/posts/${id}`,
+        ...KEPT,
+        providesTags: POST_TAGS,
+      }),
+      cheerers: build.infiniteQuery<Page<ListedSailor>, string, Cursor>({
+        ...pagedBy((id: string) => ({url: `/posts/${id}/cheers`})),
+        providesTags: ['Relation'],
+      }),
+      comments: build.infiniteQuery<Page<Comment>, string, Cursor>({
+        ...pagedBy((id: string) => ({
+          url: `/posts/${id}/comments`,
+          params: {first: 'newest'},
+        })),
+        ...KEPT,
+        providesTags: COMMENT_TAGS,
+      }),
+      sailComments: build.query<SailComments, string>({
+        query: id => `/sails/${id}/comments`,
+        ...KEPT,
+        providesTags: COMMENT_TAGS,
+      }),
+      inbox: build.infiniteQuery<Inbox, void, Cursor>({
+        ...pagedBy<void>(() => ({url: INBOX_URL})),
+        ...KEPT,
+        providesTags: NOTICE_TAGS,
+      }),
+      latestNotices: build.query<Inbox, void>({
+        query: () => INBOX_URL,
+        ...KEPT,
+        providesTags: NOTICE_TAGS,
       }),
       ownProfile: build.query<Saved<BareProfile>, string>({
         query: id => `/users/${id}`,
@@ -98,6 +137,12 @@ export const socialApi = api
 
 export const {
   useFeedInfiniteQuery,
+  usePostQuery,
+  useCheerersInfiniteQuery,
+  useCommentsInfiniteQuery,
+  useSailCommentsQuery,
+  useInboxInfiniteQuery,
+  useLatestNoticesQuery,
   useOwnProfileQuery,
   useOwnPostsInfiniteQuery,
   useSailorProfileQuery,

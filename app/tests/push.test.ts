@@ -80,6 +80,30 @@ test('news comes on the timer, keeps while offline, and is told once', async () 
   expect(shown()).toEqual(news);
 });
 
+test('cheers share one note, and a note leaves the tray with its subject, on being read, and at sign-out', async () => {
+  const post = `/posts/${crypto.randomUUID()}`;
+  const comment = `${post}/comments/${crypto.randomUUID()}`;
+  const titles = () => tray().shown.map(({title}) => title);
+  await ana.call('PUT', post, {type: 'photo', text: 'Flat water'});
+  await bo.call('PUT', `${post}/cheer`);
+  await bo.call('PUT', comment, {text: 'Why the turn?'});
+  await relaunch();
+  expect(shown()).toEqual(['Flat water', 'Why the turn?']);
+
+  await bo.call('DELETE', comment);
+  await (await server.signUp('Cy Example')).call('PUT', `${post}/cheer`);
+  await relaunch();
+  expect(titles()).toEqual(['Cy Example and 1 other cheered your post']);
+
+  await ana.call('PUT', '/me/inbox/read', {});
+  await follow(bo);
+  await relaunch();
+  expect(titles()).toEqual(['Bo Example now follows you']);
+  await app.signOut();
+  await idle();
+  expect(titles()).toEqual([]);
+});
+
 test('the phone holds a reminder for an hour before the gun, and it follows the event', async () => {
   const reminders = () => tray().triggers.map(({timestamp}) => timestamp);
   const hourBefore = time => [Date.parse(time) - 60 * MINUTE_MS];

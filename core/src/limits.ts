@@ -26,6 +26,23 @@ export const MAX_SAIL_NUMBER_LENGTH = 20;
 export const MAX_CHECKLIST_TEXT_LENGTH = 200;
 export const MAX_POST_TEXT_LENGTH = 5000;
 export const MAX_POST_PHOTOS = 10;
+export const MAX_COMMENT_LENGTH = 1000;
+/** The cheerers that a post shows. */
+export const MAX_FACES = 3;
+
+export const NOTICE_KINDS = [
+  'cheer',
+  'comment',
+  'follow',
+  'request',
+  'crew',
+  'entry',
+  'results',
+  'nearby',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+/** Unread notices are counted up to this. */
+export const MAX_UNREAD = 100;
 
 export const MIN_PRIVACY_RADIUS_M = 200;
 export const MAX_PRIVACY_RADIUS_M = 2000;

@@ -64,6 +64,12 @@ const feed = async (guide: Guide) => {
   await tab('Feed');
   await stop('Feed');
   await detour('New post', 'Compose');
+  await detour('Inbox', 'Inbox', async () => {
+    await detour('Notifications', 'NoticeSettings');
+    await detour('Ewa Example commented', 'Comments', () =>
+      detour('7 cheers', 'Cheerers'),
+    );
+  });
   await detour('Find sailors', 'SailorSearch', async () => {
     await detour('Greta Example', 'Sailor', async () => {
       await detour('1 follower', 'SailorList');

@@ -16,12 +16,16 @@ import {orNotFound} from './errors';
 // Who may see what. The rules are SQL conditions, so that a list is filtered before it is paged.
 // A `column` names a user id in the query that uses the condition, such as 'posts.userId'.
 
-/** A block works both ways. */
-export const notBlocked = (viewerId: string, column: string) =>
-  sql<boolean>`${sql.ref(column)} not in (
-    select "blockedId" from blocks where "blockerId" = ${viewerId}
+/** A block works both ways. An id comes twice where each has blocked the other. */
+export const acrossBlocks = (viewerId: string) =>
+  sql<{
+    id: string;
+  }>`select "blockedId" as id from blocks where "blockerId" = ${viewerId}
     union all
-    select "blockerId" from blocks where "blockedId" = ${viewerId})`;
+    select "blockerId" from blocks where "blockedId" = ${viewerId}`;
+
+export const notBlocked = (viewerId: string, column: string) =>
+  sql<boolean>`${sql.ref(column)} not in (${acrossBlocks(viewerId)})`;
 
 /** After a restore, an account may show what its owner has hidden since: see `checkpoints/hold.ts`. */
 export const notHeld = (column: string) =>
@@ -72,6 +76,29 @@ export const mayBePaired = (one: VisibleSail, other: VisibleSail) =>
 
 /** For a query on `posts`. */
 export const postVisibleTo = visibleIn('posts');
+
+/** A post whose sail the viewer may not see is withheld with it. Lists find that out as they read the sail. */
+export const postOpenTo = (viewerId: string) =>
+  sql<boolean>`(${postVisibleTo(viewerId)} and (posts."sailId" is null
+    or exists (select 1 from sails where sails.id = posts."sailId" and ${sailVisibleTo(viewerId)})))`;
+
+/** What answers a post. */
+export type AnswerTable = 'cheers' | 'comments';
+
+/**
+ * For a query on a post and its cheers or comments: those that a reader in no block gets. One that
+ * a block hides from the post's author is hidden from all, since that author could not delete it.
+ */
+export const answerShown = (table: AnswerTable) => {
+  const sailor = sql.ref(`${table}.userId`);
+  return sql<boolean>`(${notHeld(`${table}.userId`)}
+    and not exists (select 1 from blocks where "blockerId" = posts."userId" and "blockedId" = ${sailor})
+    and not exists (select 1 from blocks where "blockedId" = posts."userId" and "blockerId" = ${sailor}))`;
+};
+
+export const answerVisibleTo = (viewerId: string, table: AnswerTable) =>
+  sql<boolean>`(${sql.ref(`${table}.userId`)} = ${viewerId}
+    or (${notBlocked(viewerId, `${table}.userId`)} and ${answerShown(table)}))`;
 
 /** Call with every change of a sail's visibility. Its posts narrow with it, but never widen. */
 export const narrowPostsOf = (

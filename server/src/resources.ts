@@ -5,10 +5,13 @@ import {boatRoutes} from './boats/routes';
 import {chartRoutes} from './chart/routes';
 import {checklistRoutes} from './checklists/routes';
 import {checkpointRoutes} from './checkpoints/routes';
+import {cheerRoutes} from './cheers/routes';
 import {clubRoutes} from './clubs/routes';
+import {commentRoutes} from './comments/routes';
 import {followRoutes} from './follows/routes';
 import {healthRoutes} from './http/health';
 import {webAppRoutes} from './http/webApp';
+import {inboxRoutes} from './inbox/routes';
 import {racingRoutes} from './live';
 import {mediaRoutes} from './media/routes';
 import {nearbyRoutes} from './nearby';
@@ -39,6 +42,9 @@ export const resources = [
   sailorRoutes,
   followRoutes,
   postRoutes,
+  cheerRoutes,
+  commentRoutes,
+  inboxRoutes,
   reportRoutes,
   clubRoutes,
   racingRoutes,

@@ -35,6 +35,13 @@ test('the demo has a labelled feed, a race shared with two friends, official res
     'Chloé Example',
   ]);
 
+  const race = posts.find(({comments}) => comments > 2)!;
+  expect(posts.every(({cheers}) => cheers > 0)).toBe(true);
+  expect(
+    (await ok(ana.get(`/sails/${race.sailId}/comments`))).items,
+  ).toHaveLength(2);
+  expect((await ok(ana.get('/me/inbox'))).unread).toBeGreaterThan(3);
+
   const {items: events} = await ok(ana.get('/me/events'));
   expect(events.map(({status}) => status)).toEqual([
     'scheduled',

@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {ok} from './support/client';
 import {sailtrack} from './support/command';
 import {uploadPhoto} from './support/photos';
-import {publish} from './support/posts';
+import {comment, publish} from './support/posts';
 import {uploadSail} from './support/sails';
 import {serverForTests} from './support/server';
 
@@ -43,6 +43,31 @@ test('the operator lists a reported post and removes it for good', async () => {
   expect(await server.db.selectFrom('reports').selectAll().execute()).toEqual(
     [],
   );
+});
+
+test('a reported comment is kept for the operator, who can remove it', async () => {
+  const [author, rude] = [await server.signUp(), await server.signUp()];
+  const postId = await publish(author);
+  const report = async (text: string) => {
+    const {id} = await comment(rude, postId, {text});
+    await ok(
+      author.post('/reports', {
+        userId: rude.id,
+        commentId: id,
+        reason: 'abuse',
+      }),
+    );
+    return id;
+  };
+  const [deleted, left] = [await report('Rude'), await report('Ruder')];
+  await ok(rude.delete(`/posts/${postId}/comments/${deleted}`));
+  await operator('remove', 'comment', left);
+
+  const {stdout} = await operator('reports');
+  expect(stdout).toContain(`comment ${deleted} "Rude"`);
+  expect(stdout).toContain('Open reports: 1');
+  expect((await ok(author.get(`/posts/${postId}`))).comments).toBe(0);
+  await ok(rude.delete('/me', {confirm: 'DELETE'}));
 });
 
 test('a report keeps what was reported, through edits and deletion, until it is closed', async () => {

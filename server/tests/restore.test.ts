@@ -17,7 +17,7 @@ import {
   PASSWORD,
 } from './support/client';
 import {uploadPhoto} from './support/photos';
-import {follow, idsIn, publish} from './support/posts';
+import {cheer, comment, follow, idsIn, publish} from './support/posts';
 import {joinRace} from './support/racing';
 import {BEAT, BERTH, sailBody, uploadSail} from './support/sails';
 import {
@@ -451,4 +451,51 @@ test('a held account is near no one, and one released by hand is matched with no
   expect(await nearby()).toEqual([[sailId], []]);
   await ok(phone.patch('/me', {matchPublicSails: true}));
   expect(await nearby()).toEqual([[sailId], [sailId]]);
+});
+
+test('no cheer or comment that was taken back, and none of a held sailor, is shown or counted', async () => {
+  const {owner, follower, postId} = await sharing();
+  const post = `/posts/${postId}` as const;
+  const [fan, reader] = [await server.signUp(), await server.signUp()];
+  await cheer(follower, postId);
+  await cheer(fan, postId);
+  const [regretted, rude, kept] = [
+    await comment(follower, postId),
+    await comment(fan, postId),
+    await comment(fan, postId),
+  ];
+  const restoreIt = await backUpNow();
+
+  await ok(follower.delete(`${post}/cheer`));
+  await ok(follower.delete(`${post}/comments/${regretted.id}`));
+  await ok(owner.delete(`${post}/comments/${rude.id}`));
+  await ok(owner.patch(post, {commentsOff: true}));
+  const checkpoints = await Promise.all(
+    [owner, follower, fan].map(each => checkIn(each)),
+  );
+
+  const restored = await restoreIt();
+  const [ownerAgain, followerAgain, fanAgain, readerAgain] = await Promise.all(
+    [owner, follower, fan, reader].map(each => signIn(restored, each)),
+  );
+  const handIn = (device: Client, i: number) =>
+    checkIn(device, {...checkpoints[i], complete: true});
+  await handIn(ownerAgain, 0);
+  expect(await ok(readerAgain.get(post))).toMatchObject({
+    cheers: 0,
+    cheerers: [],
+    comments: 0,
+    commentsOff: true,
+  });
+  expect(await ok(fanAgain.get(post))).toMatchObject({cheers: 1, comments: 1});
+  expect((await ok(ownerAgain.get('/me/inbox'))).items).toEqual([]);
+
+  await handIn(followerAgain, 1);
+  await handIn(fanAgain, 2);
+  expect(await ok(readerAgain.get(post))).toMatchObject({
+    cheers: 1,
+    comments: 1,
+  });
+  expect(await idsIn(readerAgain, `${post}/comments`)).toEqual([kept.id]);
+  expect((await ok(ownerAgain.get('/me/inbox'))).unread).toBe(3);
 });

@@ -18,10 +18,10 @@ beforeAll(async () => {
   account = await signUpFullAccount(server);
 });
 
-/** Anyone may follow, and a photo's link changes with the clock. */
+/** Anyone may follow, of which the sailor is told, and a photo's link changes with the clock. */
 const accountsData = async () =>
   JSON.stringify(await ok(account.sailor.get('/me/export')), (key, value) =>
-    /^(exportedAt|follows|url|photoUrl)$/.test(key) ? undefined : value,
+    /^(exportedAt|follows|notices|url|photoUrl)$/.test(key) ? undefined : value,
   );
 
 test('every route has a row, and is public only if its row says so', () => {

@@ -1,10 +1,7 @@
 import type {Post} from '@sailtrack/core/api/social';
 import type {PostType, Visibility} from '@sailtrack/core/limits';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {useNow} from '../../helpers/useNow';
-import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {GUTTER} from '../../theme';
@@ -19,6 +16,7 @@ import {Touchable} from '../../ui/Touchable';
 import {Avatar} from '../photos/Avatar';
 import {VISIBILITY_ICONS} from '../sharing/VisibilityField';
 import {messages} from './messages';
+import {useAge} from './useAge';
 
 interface PostHeadProps {
   post: Post;
@@ -46,24 +44,6 @@ const sheet = StyleSheet.create({
   },
   details: {flexShrink: 1},
 });
-
-const useAge = (time: string) => {
-  const text = useText();
-  const format = useFormat();
-  const ageMs = useNow(MINUTE_MS) - Date.parse(time);
-  if (ageMs < MINUTE_MS) {
-    return text(messages.justNow);
-  }
-  if (ageMs < HOUR_MS) {
-    return text(messages.minutesAgo, {minutes: Math.floor(ageMs / MINUTE_MS)});
-  }
-  if (ageMs < DAY_MS) {
-    return text(messages.hoursAgo, {hours: Math.floor(ageMs / HOUR_MS)});
-  }
-  return ageMs < 7 * DAY_MS
-    ? text(messages.daysAgo, {days: Math.floor(ageMs / DAY_MS)})
-    : format.date(time);
-};
 
 export const PostHead: FC<PostHeadProps> = ({
   post,

@@ -16,4 +16,10 @@ export const messages = scopedMessages('posts', {
   'audience.followers': 'Followers',
   'delete.title': 'Delete this post?',
   'delete.keepsSail': 'The sail itself is kept.',
+  cheer: 'Cheer',
+  cheered: 'Cheered',
+  cheers: '{count, plural, one {# cheer} other {# cheers}}',
+  comments: '{count, plural, =0 {Comment} one {# comment} other {# comments}}',
+  'comments.turnOff': 'Turn comments off',
+  'comments.turnOn': 'Turn comments on',
 });

@@ -2,26 +2,28 @@ import type {Post} from '@sailtrack/core/api/social';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
-import {deletePost} from '../../services/social';
+import {deletePost, setCommentsOff, useIsMe} from '../../services/social';
 import type {IconAction} from '../../ui/actions';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
+import {showError} from '../../ui/Toast';
 import {useSailorActions} from '../sailors/useSailorActions';
 import {messages} from './messages';
 
+/** For its menu and, on my own, for a swipe. */
 export const usePostActions = (
   post: Post,
-  mine: boolean,
   onAuthorsProfile: boolean,
-): IconAction[] => {
+): Record<'menu' | 'swipe', IconAction[]> => {
   const text = useText();
   const {open, close} = useNavigation();
   const {askBefore} = useDialogs();
   const {report, block} = useSailorActions();
-  if (!mine) {
-    return [
-      report(post.author, post.id),
+  if (!useIsMe(post.userId)) {
+    const menu = [
+      report(post.author, {postId: post.id}),
       block(post.author, onAuthorsProfile ? close : undefined),
     ];
+    return {menu, swipe: []};
   }
 
   const remove = () =>
@@ -32,7 +34,7 @@ export const usePostActions = (
       danger: true,
     });
 
-  return [
+  const [edit, erase]: IconAction[] = [
     {
       icon: 'pencil-outline',
       label: text(common.edit),
@@ -45,4 +47,14 @@ export const usePostActions = (
       onPress: remove,
     },
   ];
+  const comments: IconAction = {
+    icon: post.commentsOff ? 'comment-outline' : 'comment-off-outline',
+    label: text(
+      post.commentsOff
+        ? messages['comments.turnOn']
+        : messages['comments.turnOff'],
+    ),
+    onPress: () => setCommentsOff(post.id, !post.commentsOff).catch(showError),
+  };
+  return {menu: [edit, comments, erase], swipe: [edit, erase]};
 };

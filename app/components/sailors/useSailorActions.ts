@@ -38,11 +38,14 @@ export const useSailorActions = () => {
       label: text(messages.remove),
       onPress: () => askThen('remove', sailor),
     }),
-    report: (sailor: Sailor, postId?: string): IconAction => ({
+    report: (
+      sailor: Sailor,
+      about?: {postId: string; commentId?: string},
+    ): IconAction => ({
       icon: 'flag-outline',
       label: text(messages.report),
       onPress: () =>
-        open('Report', {userId: sailor.id, name: sailor.displayName, postId}),
+        open('Report', {userId: sailor.id, name: sailor.displayName, ...about}),
     }),
     block: (sailor: Sailor, onBlocked?: () => void): IconAction => ({
       icon: 'cancel',

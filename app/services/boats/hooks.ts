@@ -11,8 +11,10 @@ const CHECKLIST_POLL_MS = 5000;
 /** The boats that I own or crew. */
 export const useMyBoats = () => {
   const signedIn = useStoreState(selectSignedIn);
-  const {error, refetch} = useMyBoatsQuery(undefined, {skip: !signedIn});
-  return {data: useStoreState(selectMyBoats), error, refetch};
+  const {error, isFetching, refetch} = useMyBoatsQuery(undefined, {
+    skip: !signedIn,
+  });
+  return {data: useStoreState(selectMyBoats), error, isFetching, refetch};
 };
 
 export const useChecklist = (boatId: string) => {

@@ -3,6 +3,8 @@ import type {Note, Reminder} from '../../device/notifications.types';
 export interface PushMessage {
   /** To be shown now. */
   news: Note[];
+  /** The ids of earlier news that has been read in the app, or whose subject has gone. */
+  withdrawn: string[];
   /** All that are still to come. The phone holds them, so they show with the app closed. */
   reminders: Reminder[];
 }

@@ -33,7 +33,8 @@ const setReminders = (reminders: Reminder[]) =>
     }
   });
 
-const deliver = ({news, reminders}: PushMessage) => {
+const deliver = ({news, withdrawn, reminders}: PushMessage) => {
+  withdrawn.forEach(id => inOrder(() => notifier.withdraw(id)));
   news.forEach(notify);
   void setReminders(reminders);
 };

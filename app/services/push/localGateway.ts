@@ -1,65 +1,86 @@
 import type {Page} from '@sailtrack/core/api/common';
 import type {MyEvent} from '@sailtrack/core/api/events';
-import type {ListedSailor} from '@sailtrack/core/api/social';
+import type {Inbox} from '@sailtrack/core/api/inbox';
 import {MINUTE_MS} from '@sailtrack/core/time';
+import difference from 'lodash/difference';
+import max from 'lodash/max';
 import partition from 'lodash/partition';
-import takeWhile from 'lodash/takeWhile';
+import takeRightWhile from 'lodash/takeRightWhile';
 import {AppState} from 'react-native';
 import {type Account, request} from '../../client';
 import type {Note} from '../../device/notifications.types';
 import {withLock} from '../../helpers/lock';
 import {currentAccount, isCurrent} from '../../store/currentAccount';
-import {keepReply, selectReply} from '../../store/replies';
+import {keepReply, requestAndKeep, selectReply} from '../../store/replies';
 import {selectUserId} from '../../store/session';
-import {store} from '../../store/store';
+import {INBOX_URL} from '../../store/socialApi';
+import {type RootState, store} from '../../store/store';
 import {watch} from '../../store/watch';
+import {selectLatestNotices} from '../inbox';
 import type {PushGateway, PushMessage} from './gateway';
-import {acceptedNotes, followerNotes, startReminders} from './notes';
+import {noteOf, startReminders} from './notes';
 
 const CHECK_EVERY_MS = 5 * MINUTE_MS;
 
-/** Kept as a reply: the ids of the facts that the server gave last time. */
+/** Kept as a reply. */
 const TOLD_URL = '/me/told';
 
-const fetchFacts = async (account: Account) => {
-  const [events, followers] = await Promise.all([
-    request<Page<MyEvent>>(account, {url: '/me/events'}),
-    request<Page<ListedSailor>>(account, {
-      url: `/users/${account.userId}/followers`,
-    }),
-  ]);
-  return {
-    starts: startReminders(events.items),
-    accepted: acceptedNotes(events.items),
-    followers: followerNotes(followers.items),
-  };
-};
+interface Told {
+  /** Of the notes that stood last time. */
+  ids: string[];
+  /** The time of the newest notice so far. Version 0.1.0 did not keep it. */
+  until?: string;
+}
+
+const selectTold = (state: RootState) => selectReply<Told>(state, TOLD_URL);
 
 /** Compares the server's facts with those already told. `null` when another account has taken over. */
 const messageFor = async (account: Account): Promise<PushMessage | null> => {
-  const {starts, accepted, followers} = await fetchFacts(account);
+  const [events, inbox] = await Promise.all([
+    request<Page<MyEvent>>(account, {url: '/me/events'}),
+    requestAndKeep<Inbox>(account, {url: INBOX_URL}),
+  ]);
   if (!isCurrent(account)) {
     return null;
   }
-  const told = selectReply<{ids: string[]}>(store.getState(), TOLD_URL);
-  const ids = [...starts, ...accepted, ...followers].map(({id}) => id);
-  await keepReply(account, {url: TOLD_URL}, {ids});
+  const told = selectTold(store.getState());
+  const starts = startReminders(events.items);
+  const unread = (selectLatestNotices(store.getState())?.items ?? [])
+    .filter(notice => notice.unread)
+    .map(notice => ({note: noteOf(notice), createdAt: notice.createdAt}))
+    .reverse();
+  const ids = [...starts, ...unread.map(({note}) => note)].map(({id}) => id);
+  const until = max([told?.until, inbox.items[0]?.createdAt]) ?? '';
+  await keepReply(account, {url: TOLD_URL}, {ids, until});
 
   const isNew = ({id}: Note) => !told?.ids.includes(id);
   const [due, reminders] = partition(starts, ({at}) => at <= Date.now());
-  // What happened before this phone's first look is no news. Followers come newest first.
+  // What happened before this phone's first look is no news.
   const happened = told
-    ? [...accepted.filter(isNew), ...takeWhile(followers, isNew)]
+    ? takeRightWhile(unread, ({note, createdAt}) =>
+        told.until === undefined ? isNew(note) : createdAt > told.until,
+      )
     : [];
-  return {news: [...due.filter(isNew), ...happened], reminders};
+  return {
+    news: [...due.filter(isNew), ...happened.map(({note}) => note)],
+    withdrawn: difference(told?.ids, ids),
+    reminders,
+  };
 };
 
 /** Needs no vendor: it asks our own server on a timer, and as the app comes and goes. */
 export const createLocalGateway = (): PushGateway => {
   const listeners = new Set<(message: PushMessage) => void>();
 
-  const send = (message: PushMessage | null) =>
-    message && listeners.forEach(listener => listener(message));
+  /** The next sailor must not find these in the tray. */
+  let toldIds: string[] = [];
+
+  const send = (message: PushMessage | null) => {
+    if (message) {
+      toldIds = selectTold(store.getState())?.ids ?? [];
+      listeners.forEach(listener => listener(message));
+    }
+  };
 
   const check = async () => {
     const account = currentAccount();
@@ -77,7 +98,7 @@ export const createLocalGateway = (): PushGateway => {
       setInterval(check, CHECK_EVERY_MS);
       AppState.addEventListener('change', check);
       watch(selectUserId, () => {
-        send({news: [], reminders: []});
+        send({news: [], withdrawn: toldIds, reminders: []});
         void check();
       });
       return check();

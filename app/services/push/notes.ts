@@ -1,9 +1,9 @@
-import type {Sailor} from '@sailtrack/core/api/accounts';
 import type {MyEvent} from '@sailtrack/core/api/events';
+import type {Notice} from '@sailtrack/core/api/inbox';
 import {HOUR_MS} from '@sailtrack/core/time';
 import {format} from 'date-fns/format';
 import type {Note, Reminder} from '../../device/notifications.types';
-import {translate} from '../../locale/text';
+import {type Translate, translate} from '../../locale/text';
 import {messages} from './messages';
 
 // A note's id names the fact that it tells, so the same fact is never told twice.
@@ -23,21 +23,62 @@ export const startReminders = (events: MyEvent[]): Reminder[] =>
     at: Date.parse(startsAt) - REMINDER_LEAD_MS,
   }));
 
-export const acceptedNotes = (events: MyEvent[]): Note[] =>
-  events.flatMap(({id, name, myRegistrations}) =>
-    myRegistrations
-      .filter(({status}) => status === 'accepted')
-      .map(({boatId, boatName}) => ({
-        id: `accepted ${id} ${boatId}`,
-        title: name,
-        body: translate(messages.accepted, {boat: boatName}),
-        path: `events/${id}`,
-      })),
-  );
-
-export const followerNotes = (followers: Sailor[]): Note[] =>
-  followers.map(({id, displayName}) => ({
-    id: `follower ${id}`,
-    title: translate(messages.follower, {name: displayName}),
-    path: `sailors/${id}`,
-  }));
+/** A notice in words, for the inbox and for the phone's tray. */
+export const noteOf = (notice: Notice, text: Translate = translate): Note => {
+  const {id} = notice;
+  const name = 'sailor' in notice ? notice.sailor.displayName : '';
+  switch (notice.kind) {
+    case 'cheer':
+      return {
+        id,
+        title: text(messages.cheer, {name, others: notice.others}),
+        body: notice.title,
+        path: `posts/${notice.postId}`,
+      };
+    case 'comment':
+      return {
+        id,
+        title: text(messages.comment, {name}),
+        body: notice.text,
+        path: `posts/${notice.postId}`,
+      };
+    case 'follow':
+      return {
+        id: `follower ${notice.sailor.id}`,
+        title: text(messages.follower, {name}),
+        path: `sailors/${notice.sailor.id}`,
+      };
+    case 'request':
+      return {id, title: text(messages.request, {name}), path: 'inbox'};
+    case 'crew':
+      return {
+        id,
+        title: text(messages.crew, {name}),
+        body: notice.boatName,
+        path: `boats/${notice.boatId}`,
+      };
+    case 'entry': {
+      const decision = notice.accepted ? 'accepted' : 'declined';
+      return {
+        id: `${decision} ${notice.eventId} ${notice.boatId}`,
+        title: notice.eventName,
+        body: text(messages[decision], {boat: notice.boatName}),
+        path: `events/${notice.eventId}`,
+      };
+    }
+    case 'nearby':
+      return {
+        id,
+        title: text(messages.nearby, {name}),
+        body: notice.title,
+        path: `sails/${notice.sailId}`,
+      };
+    case 'results':
+      return {
+        id,
+        title: notice.eventName,
+        body: text(messages.results),
+        path: `events/${notice.eventId}/results`,
+      };
+  }
+};

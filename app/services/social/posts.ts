@@ -41,7 +41,7 @@ const upload = async (
   draft: PostDraft,
   {request, uploadPhoto, changedAt}: Delivery,
 ) => {
-  const photoUrls = [];
+  const photoUrls: string[] = [];
   for (const source of draft.photoUrls) {
     const link =
       photoKind(source) === 'kept' ? await uploadPhoto(source) : source;

@@ -1,4 +1,5 @@
 import type {Sailor} from '@sailtrack/core/api/accounts';
+import type {Notice} from '@sailtrack/core/api/inbox';
 import type {FoundSailor, ListedSailor} from '@sailtrack/core/api/social';
 import remove from 'lodash/remove';
 import {unlessGone} from '../../client';
@@ -107,3 +108,17 @@ export const selectShownSailors = (
   const shown = selectListed(state, sailors ?? NONE, list);
   return sailors || shown.length > 0 ? shown : undefined;
 };
+
+export const selectShownNotices = relationChanges.layOver(
+  (_, notices: Notice[] | undefined) => notices,
+  (notices, {payload: {action, userId}}) =>
+    remove(
+      notices ?? [],
+      notice =>
+        'sailor' in notice &&
+        notice.sailor.id === userId &&
+        (action === 'block' ||
+          (action === 'approve' && notice.kind === 'request') ||
+          (action === 'remove' && ['follow', 'request'].includes(notice.kind))),
+    ),
+);

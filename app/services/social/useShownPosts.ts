@@ -1,9 +1,15 @@
+import type {Page} from '@sailtrack/core/api/common';
 import type {Post} from '@sailtrack/core/api/social';
 import remove from 'lodash/remove';
-import {useStoreState} from '../../store/store';
+import {useMemo} from 'react';
+import {FailureError, isGone} from '../../client';
+import {replyRecords} from '../../store/replies';
+import {usePostQuery} from '../../store/socialApi';
+import {type RootState, useStoreState} from '../../store/store';
 import {selectMe} from '../session';
 import {postChanges} from './posts';
 import {relationChanges} from './relations';
+import {UNANSWERED} from './unanswered';
 
 const NONE: Post[] = [];
 
@@ -30,6 +36,7 @@ export const selectShownPosts = relationChanges.layOver(
           author,
           sail: null,
           createdAt,
+          ...UNANSWERED,
         });
       }
     },
@@ -47,4 +54,27 @@ export const useShownPosts = (posts: Post[] | undefined, authorId?: string) => {
     selectShownPosts(state, posts ?? NONE, author, !authorId),
   );
   return posts || shown.length > 0 ? shown : undefined;
+};
+
+const selectKeptPost = (state: RootState, id: string) =>
+  Object.values(replyRecords.selectById(state))
+    .flatMap(({url, reply}) =>
+      /^\/feed|\/posts$/.test(url) ? (reply as Page<Post>).items : [],
+    )
+    .find(post => post.id === id);
+
+/** One post. Until the server answers, and out of its reach, it is as a kept list has it. */
+export const usePost = (id: string) => {
+  const {data, error, refetch} = usePostQuery(id);
+  const known = useStoreState(
+    state => data ?? (isGone(error) ? undefined : selectKeptPost(state, id)),
+  );
+  const posts = useShownPosts(useMemo(() => known && [known], [known]));
+  const post = posts?.find(each => each.id === id);
+  return {
+    data: post,
+    // I have deleted it, or blocked its author.
+    error: known && !post ? new FailureError('not_found', 404) : error,
+    refetch,
+  };
 };

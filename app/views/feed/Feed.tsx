@@ -16,6 +16,7 @@ import {List} from '../../ui/lists/List';
 import {messages} from './messages';
 import {RequestsNotice} from './RequestsNotice';
 import {Suggestions} from './Suggestions';
+import {useBell} from './useBell';
 
 const renderPost = ({item}: {item: Post}) => (
   <PostTile post={item} opensAuthor />
@@ -33,7 +34,9 @@ export const Feed: FC = () => {
     label: text(messages.search),
     onPress: () => open('SailorSearch'),
   };
+  const bell = useBell();
   useTopBar(text(messages.title), [
+    bell,
     {
       icon: 'plus',
       label: text(messages.compose),
@@ -62,6 +65,7 @@ export const Feed: FC = () => {
         {...TILE_LIST}
         {...list}
         ref={scroller}
+        onRefresh={() => Promise.all([list.onRefresh(), bell.refetch()])}
         items={posts}
         renderItem={renderPost}
         empty={{

@@ -21,6 +21,7 @@ interface ReportProps {
   userId: string;
   name: string;
   postId?: string;
+  commentId?: string;
 }
 
 interface ReportValues {
@@ -35,14 +36,21 @@ const schema = yup.object({
   note: yup.string().trim().max(MAX_REPORT_NOTE_LENGTH),
 });
 
-export const Report: FC<ReportProps> = ({userId, name, postId}) => {
+export const Report: FC<ReportProps> = ({userId, name, postId, commentId}) => {
   const text = useText();
   const {close} = useNavigation();
   const [report] = useReportMutation();
-  useTopBar(text(messages[postId ? 'title.post' : 'title.sailor']));
+  const about = commentId ? 'comment' : postId ? 'post' : 'sailor';
+  useTopBar(text(messages[`title.${about}`]));
 
   const send = async ({reason, note}: ReportValues) => {
-    await report({userId, postId, reason: reason ?? 'other', note}).unwrap();
+    await report({
+      userId,
+      postId,
+      commentId,
+      reason: reason ?? 'other',
+      note,
+    }).unwrap();
     showToast(text(messages.sent));
     await close();
   };

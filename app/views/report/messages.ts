@@ -2,6 +2,7 @@ import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('report', {
   'title.post': 'Report a post',
+  'title.comment': 'Report a comment',
   'title.sailor': 'Report a sailor',
   explanation:
     'Your report goes to whoever runs this server. {name} is not told who sent it.',

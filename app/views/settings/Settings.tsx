@@ -1,10 +1,12 @@
 import type {FC} from 'react';
 import {useDisclaimer} from '../../components/map/useDisclaimer';
 import {useText} from '../../locale/text';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
 import {Section} from '../../ui/forms/Section';
 import {ListRow} from '../../ui/lists/ListRow';
 import {Page} from '../../ui/Page';
+import {messages as inboxMessages} from '../inbox/messages';
 import {AccountSettings} from './AccountSettings';
 import {DataSettings} from './DataSettings';
 import {DisplaySettings} from './DisplaySettings';
@@ -14,6 +16,7 @@ import {RacingSettings} from './RacingSettings';
 
 export const Settings: FC = () => {
   const text = useText();
+  const {open} = useNavigation();
   const disclaimer = useDisclaimer();
   useTopBar(text(messages.title));
   return (
@@ -21,7 +24,13 @@ export const Settings: FC = () => {
       <DisplaySettings />
       <RacingSettings />
       <PrivacySettings />
-      <AccountSettings />
+      <AccountSettings>
+        <ListRow
+          icon="bell-outline"
+          title={text(inboxMessages.settings)}
+          onPress={() => open('NoticeSettings')}
+        />
+      </AccountSettings>
       <DataSettings />
       <Section flush title={text(messages.about)}>
         <ListRow

@@ -25,6 +25,15 @@ const useSheet = themedSheet(({colors}) => ({
   barTab: {flex: 1, borderBottomWidth: 3},
   railTab: {height: 72, borderLeftWidth: 3},
   selected: {borderColor: colors.onBar},
+  dot: {
+    position: 'absolute',
+    top: -1,
+    right: -9,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.onBar,
+  },
   label: {fontSize: 12},
 }));
 
@@ -36,7 +45,7 @@ export const TabBar: FC<TabBarProps> = ({layout, rail}) => {
         {layout.stacks.map(({id, data}, index) => {
           const selected = index === layout.tabIndex;
           const color = selected ? 'onBar' : 'onBarMuted';
-          const {icon, text} = data.options!.bottomTab!;
+          const {icon, text, dotIndicator} = data.options!.bottomTab!;
           return (
             <Touchable
               key={id}
@@ -48,7 +57,10 @@ export const TabBar: FC<TabBarProps> = ({layout, rail}) => {
                 rail ? sheet.railTab : sheet.barTab,
                 selected && sheet.selected,
               ]}>
-              <Icon name={icon} color={color} />
+              <View>
+                <Icon name={icon} color={color} />
+                {dotIndicator?.visible && <View style={sheet.dot} />}
+              </View>
               <Text
                 variant="caption"
                 color={color}

@@ -19,6 +19,20 @@ const useSheet = themedSheet(({colors}) => ({
   bar: {height: 56, paddingHorizontal: 4, backgroundColor: colors.bar},
   title: {flex: 1, fontSize: 20, paddingHorizontal: GUTTER - 4},
   buttons: {flexDirection: 'row-reverse'},
+  badgePlace: {width: 0, zIndex: 1, pointerEvents: 'none'},
+  badge: {
+    position: 'absolute',
+    top: 5,
+    right: 2,
+    minWidth: 22,
+    paddingHorizontal: 4,
+    borderWidth: 2,
+    borderRadius: 11,
+    borderColor: colors.bar,
+    backgroundColor: colors.onBar,
+    fontSize: 12,
+    fontWeight: '700',
+  },
 }));
 
 export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
@@ -26,17 +40,27 @@ export const TopBar: FC<TopBarProps> = ({screen, canGoBack}) => {
   const text = useText();
   const {topBar = {}} = screen.data.options ?? {};
 
-  const draw = ({id, icon, accessibilityLabel}: HostButton) => (
-    <IconButton
-      key={id}
-      icon={icon}
-      label={accessibilityLabel}
-      color="onBar"
-      onPress={() =>
-        emit('NavigationButtonPressed', {componentId: screen.id, buttonId: id})
-      }
-    />
-  );
+  const draw = ({id, icon, text: badge, accessibilityLabel}: HostButton) =>
+    badge ? (
+      <View key={id} aria-hidden style={sheet.badgePlace}>
+        <Text variant="caption" color="bar" centered style={sheet.badge}>
+          {badge}
+        </Text>
+      </View>
+    ) : (
+      <IconButton
+        key={id}
+        icon={icon}
+        label={accessibilityLabel}
+        color="onBar"
+        onPress={() =>
+          emit('NavigationButtonPressed', {
+            componentId: screen.id,
+            buttonId: id,
+          })
+        }
+      />
+    );
 
   return (
     <Row gap={0} role="banner" style={sheet.bar}>

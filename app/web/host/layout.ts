@@ -10,6 +10,8 @@ import type {IconName} from '../../ui/icons/Icon';
 export interface HostButton {
   id: string;
   icon: IconName;
+  /** In place of the icon. It is drawn as a badge on the next button. */
+  text?: string;
   accessibilityLabel: string;
 }
 
@@ -21,7 +23,7 @@ export interface HostOptions {
     leftButtons?: HostButton[];
     rightButtons?: HostButton[];
   };
-  bottomTab?: {text: string; icon: IconName};
+  bottomTab?: {text: string; icon: IconName; dotIndicator?: {visible: boolean}};
   bottomTabs?: {currentTabIndex?: number};
   hardwareBackButton?: {popStackOnPress?: boolean};
 }

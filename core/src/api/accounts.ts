@@ -8,6 +8,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   NIGHT_MODES,
+  NOTICE_KINDS,
   UNIT_SYSTEMS,
 } from '../limits';
 import {
@@ -43,6 +44,10 @@ const userSettingsSchema = z.object({
     .describe(
       "Sailors who both have this on are told of each other's public sails nearby",
     ),
+  silenced: z
+    .array(z.enum(NOTICE_KINDS))
+    .max(NOTICE_KINDS.length)
+    .describe('No notice of these kinds is made'),
 });
 
 /** The account, as only its owner gets it. */

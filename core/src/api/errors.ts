@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   event_not_live: 409,
   boat_in_use: 409,
   no_results: 409,
+  comments_off: 409,
   deleted: 410,
   too_large: 413,
   too_many_points: 413,

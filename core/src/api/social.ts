@@ -103,13 +103,25 @@ export const postSchema = z.object({
   sail: sailSchema.nullable(),
   visibility: z.enum(VISIBILITIES),
   createdAt: z.string(),
+  cheers: z.number(),
+  cheered: z.boolean(),
+  cheerers: z.array(sailorSchema).describe('The latest few, the caller aside'),
+  comments: z.number(),
+  commentsOff: z.boolean(),
 });
 export type Post = z.infer<typeof postSchema>;
 
-/** About a sailor or, with `postId`, about one of that sailor's posts. */
+export const postChangesSchema = z.object({
+  commentsOff: z.boolean(),
+  changedAt: changedAtSchema,
+});
+export type PostChanges = z.infer<typeof postChangesSchema>;
+
+/** About a sailor or, with `postId`, about one of that sailor's posts; with `commentId`, comments. */
 export const newReportSchema = z.object({
   userId: idSchema,
   postId: idSchema.optional(),
+  commentId: idSchema.optional(),
   reason: z.enum(REPORT_REASONS),
   note: textSchema(MAX_REPORT_NOTE_LENGTH).default(''),
 });

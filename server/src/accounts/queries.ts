@@ -87,6 +87,7 @@ export const findUser = async (db: Db, viewer: Viewer): Promise<User> => {
     bowOffsetM: user.bowOffsetM,
     approveFollowers: user.approveFollowers === 1,
     matchPublicSails: user.matchPublicSails === 1,
+    silenced: JSON.parse(user.silenced),
     createdAt: user.createdAt,
   };
 };
@@ -148,6 +149,7 @@ export const updateUser = async (
       approveFollowers = user.approveFollowers === 1,
       matchPublicSails = user.matchPublicSails === 1,
       photoUrl,
+      silenced,
       ...plain
     } = changes;
     await saveZones(
@@ -164,6 +166,7 @@ export const updateUser = async (
         startAssistEnabled: toFlag(startAssistEnabled),
         approveFollowers: toFlag(approveFollowers),
         matchPublicSails: toFlag(matchPublicSails),
+        silenced: silenced && JSON.stringify(silenced),
         changeTimes,
       })
       .where('id', '=', id)

@@ -43,6 +43,13 @@ const holdEveryAccount = async (trx: Db, backedUpAt: string) => {
     .execute();
   // An owner who looks the account over is not asked about this. A checkpoint puts it back.
   await trx.updateTable('users').set({matchPublicSails: 0}).execute();
+  // A held sailor's cheers and comments do not count.
+  await trx
+    .updateTable('posts')
+    .set({cheers: 0, comments: 0})
+    .where(({eb}) => eb('cheers', '>', 0).or('comments', '>', 0))
+    .execute();
+  await trx.deleteFrom('notices').where('kind', '=', 'cheer').execute();
   await trx.deleteFrom('sessions').execute();
   await trx.deleteFrom('passwordResets').execute();
 };

@@ -4,6 +4,7 @@ import {betweenSailors} from '../accounts/queries';
 import {noteCirclesForCrew} from '../accounts/zones';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
+import {notify} from '../notices/notify';
 import {requireOwnBoat} from './queries';
 
 export const selectCrew = (db: Db, viewerId: string, boatId: string) =>
@@ -23,11 +24,17 @@ export const addCrew = (
   betweenSailors(db, [ownerId, userId], async trx => {
     await requireOwnBoat(trx, ownerId, boatId);
     await requireVisibleUser(trx, ownerId, userId);
-    await trx
+    const added = await trx
       .insertInto('crew')
       .values({boatId, userId, addedAt: isoNow()})
       .onConflict(conflict => conflict.doNothing())
+      .returning('userId')
       .execute();
+    await notify(
+      trx,
+      added.map(row => row.userId),
+      {kind: 'crew', sailorId: ownerId, boatId},
+    );
     await noteCirclesForCrew(trx, ownerId);
   });
 

@@ -55,8 +55,9 @@ export const takeCheckpoint = async (
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const mine = (table: 'sessions' | 'deletedSails' | 'deletedPosts') =>
-    db.selectFrom(table).select('id').where('userId', '=', userId);
+  const mine = (
+    table: 'sessions' | 'deletedSails' | 'deletedPosts' | 'deletedComments',
+  ) => db.selectFrom(table).select('id').where('userId', '=', userId);
   return {
     takenAt,
     restoredAt,
@@ -71,10 +72,18 @@ export const takeCheckpoint = async (
     deletedSailIds: idsOf(await mine('deletedSails').execute()),
     posts: await db
       .selectFrom('posts')
-      .select(['id', 'visibility', 'changeTimes'])
+      .select(['id', 'visibility', 'commentsOff', 'changeTimes'])
       .where('userId', '=', userId)
       .execute(),
     deletedPostIds: idsOf(await mine('deletedPosts').execute()),
+    deletedCommentIds: idsOf(await mine('deletedComments').execute()),
+    uncheeredPostIds: idsOf(
+      await db
+        .selectFrom('deletedCheers')
+        .select('postId as id')
+        .where('userId', '=', userId)
+        .execute(),
+    ),
     blockedIds: idsOf(
       await db
         .selectFrom('blocks')
@@ -89,7 +98,7 @@ export const takeCheckpoint = async (
 export type Checkpoint = Awaited<ReturnType<typeof takeCheckpoint>>;
 
 /** Raise the number when `Checkpoint` changes. One of another then counts as none, which releases nothing. */
-const purposeFor = (userId: string) => `checkpoint 1 ${userId}`;
+const purposeFor = (userId: string) => `checkpoint 2 ${userId}`;
 
 export const sealCheckpoint = async (
   {sign}: Context,

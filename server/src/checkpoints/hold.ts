@@ -1,6 +1,7 @@
 import type {Hold} from '@sailtrack/core/api/restore';
 import type {Context} from '../context';
 import {type Db, lockRows} from '../database';
+import {postsAnsweredBy, recount} from '../posts/tally';
 import type {Checkpoint} from './checkpoint';
 import {putBack} from './putBack';
 import {followers, liveTracks} from './ties';
@@ -13,15 +14,23 @@ export const findRestore = (db: Db, userId: string) =>
 
 type Restore = NonNullable<Awaited<ReturnType<typeof findRestore>>>;
 
-const updateRestore = (db: Db, userId: string, changes: Partial<Restore>) =>
-  db
+const updateRestore = async (
+  trx: Db,
+  userId: string,
+  changes: Partial<Restore>,
+) => {
+  await trx
     .updateTable('restores')
     .set(changes)
     .where('userId', '=', userId)
     .execute();
+  await recount(trx, await postsAnsweredBy(trx, userId));
+};
 
-export const release = (db: Db, userId: string) =>
-  updateRestore(db, userId, {held: 0});
+const setHeld = (db: Db, userId: string, held: Restore['held']) =>
+  db.transaction().execute(trx => updateRestore(trx, userId, {held}));
+
+export const release = (db: Db, userId: string) => setHeld(db, userId, 0);
 
 /**
  * Takes in a checkpoint from before the restore. The account is released once one that is later than
@@ -37,7 +46,7 @@ export const hearCheckpoint = async (
   const {takenAt, sessionId, sessionIds} = checkpoint;
   if (takenAt > knownUntil) {
     // Even after a release: what the owner looked over was not the whole story.
-    await updateRestore(db, userId, {held: 1});
+    await setHeld(db, userId, 1);
     await putBack(ctx, userId, checkpoint, restoredAt);
   }
   await db.transaction().execute(async trx => {

@@ -4,11 +4,14 @@ import {ZONE_FIELD} from '../accounts/changeZone';
 import {lockUser, updateUser, withHomePort} from '../accounts/queries';
 import {readZone, saveZones} from '../accounts/zones';
 import type {ChangeTimes} from '../changes';
+import {takeBackCheer} from '../cheers/queries';
+import {deleteComment} from '../comments/writes';
 import type {Context} from '../context';
 import type {Db} from '../database';
+import {isOneOf} from '../database/isOneOf';
 import {orNotFound, unlessGone} from '../errors';
 import {block} from '../follows/queries';
-import {deletePost} from '../posts/writes';
+import {deletePost, updatePost} from '../posts/writes';
 import {isOnOthersBoat} from '../sails/boat';
 import {deleteSail, updateSail} from '../sails/update';
 import type {Checkpoint} from './checkpoint';
@@ -117,23 +120,29 @@ const putBackSail = async (
   }
 };
 
-const lastChangeOf = ({changeTimes}: {changeTimes: string}) =>
-  Object.values<string>(JSON.parse(changeTimes)).sort().at(-1) ?? '';
+const timesOf = ({changeTimes}: {changeTimes: string}): ChangeTimes =>
+  JSON.parse(changeTimes);
 
 /** A checkpoint has no texts, so a post that has been edited since is left to its author alone. */
 const putBackPosts = async (db: Db, userId: string, {posts}: Checkpoint) => {
   const known = new Map(posts.map(post => [post.id, post]));
   const stored = await db
     .selectFrom('posts')
-    .select(['id', 'visibility', 'changeTimes'])
+    .select(['id', 'visibility', 'commentsOff', 'changeTimes'])
     .where('userId', '=', userId)
     .execute();
   for (const post of stored) {
     const later = known.get(post.id) ?? post;
-    const visibility =
-      lastChangeOf(later) > lastChangeOf(post)
-        ? 'private'
-        : narrowerOf(later.visibility, post.visibility);
+    const lost = laterFields(timesOf(later), timesOf(post));
+    if (lost.includes('commentsOff')) {
+      await updatePost(db, userId, post.id, {
+        commentsOff: later.commentsOff === 1,
+        changedAt: timesOf(later).commentsOff,
+      });
+    }
+    const visibility = lost.includes('post')
+      ? 'private'
+      : narrowerOf(later.visibility, post.visibility);
     if (visibility !== post.visibility) {
       await db
         .updateTable('posts')
@@ -142,6 +151,22 @@ const putBackPosts = async (db: Db, userId: string, {posts}: Checkpoint) => {
         .execute();
     }
   }
+};
+
+const putBackCheers = async (
+  db: Db,
+  userId: string,
+  {uncheeredPostIds}: Checkpoint,
+  restoredAt: string,
+) => {
+  const cheers = await db
+    .selectFrom('cheers')
+    .select('postId')
+    .where('userId', '=', userId)
+    .where(isOneOf(db, 'postId', uncheeredPostIds))
+    .where('createdAt', '<', restoredAt)
+    .execute();
+  await forEach(cheers, ({postId}) => takeBackCheer(db, userId, postId));
 };
 
 /** Hides again all that the account hid at the checkpoint. */
@@ -165,4 +190,8 @@ export const putBack = async (
   await forEach(checkpoint.sails, sail => putBackSail(db, userId, sail));
   await forEach(checkpoint.deletedPostIds, id => deletePost(ctx, userId, id));
   await putBackPosts(db, userId, checkpoint);
+  await forEach(checkpoint.deletedCommentIds, id =>
+    deleteComment(db, userId, id),
+  );
+  await putBackCheers(db, userId, checkpoint, restoredAt);
 };

@@ -43,13 +43,14 @@ export const commands: Record<string, Command> = {
   },
   reports: {
     usage: '[--dismiss ID] [--data DIR]',
-    summary: 'Lists the open reports of posts and sailors, or closes one.',
+    summary:
+      'Lists the open reports of posts, comments and sailors, or closes one.',
     load: () => import('./reports'),
   },
   remove: {
-    usage: 'post|sail|profile|account ID [--data DIR]',
+    usage: 'post|comment|sail|profile|account ID [--data DIR]',
     summary:
-      "Removes a post, a sail, a sailor's name and photo, or a whole account.",
+      "Removes a post, a comment, a sail, a sailor's name and photo, or a whole account.",
     load: () => import('./remove'),
   },
   backup: {

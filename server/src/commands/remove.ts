@@ -1,4 +1,5 @@
 import {NEUTRAL_NAME, updateUser} from '../accounts/queries';
+import {deleteComment} from '../comments/writes';
 import type {Context} from '../context';
 import {deleteAccount} from '../personalData/deletion';
 import {deletePost} from '../posts/writes';
@@ -6,7 +7,7 @@ import {closeReports} from '../reports/queries';
 import {updateSail} from '../sails/update';
 import {readOperands, withServerData} from './operator';
 
-type Table = 'posts' | 'sails' | 'users';
+type Table = 'posts' | 'comments' | 'sails' | 'users';
 /** Says what it has done. */
 type Removal = (ctx: Context, id: string) => Promise<string>;
 
@@ -24,8 +25,13 @@ const ownerOf = async ({db}: Context, table: Table, id: string) => {
 const REMOVALS: Record<string, Removal> = {
   post: async (ctx, id) => {
     await deletePost(ctx, await ownerOf(ctx, 'posts', id), id);
-    await closeReports(ctx, {postId: id});
+    await closeReports(ctx, {postId: id, commentId: null});
     return 'The post and its photos are deleted, and its reports closed.';
+  },
+  comment: async (ctx, id) => {
+    await deleteComment(ctx.db, await ownerOf(ctx, 'comments', id), id);
+    await closeReports(ctx, {commentId: id});
+    return 'The comment is deleted, and its reports closed.';
   },
   // Deleting it here would also erase it from its owner's phone.
   sail: async (ctx, id) => {

@@ -21,7 +21,7 @@ const list = async ({db, config}: Context) => {
       `  from    ${report.reporterId} ${quoted(report.note)}`,
       `  sailor  ${report.userId} ${quoted(report.displayName)}`,
       report.text !== null &&
-        `  post    ${report.postId} ${quoted(report.text)}`,
+        `  ${report.commentId ? `comment ${report.commentId}` : `post    ${report.postId}`} ${quoted(report.text)}`,
       report.sailTitle !== null &&
         `  sail    ${report.sailId} ${quoted(report.sailTitle)}`,
       ...photoIds.map(photoId => `  photo   ${photoFile(config, photoId)}`),

@@ -16,6 +16,7 @@ import type {Db} from '../database';
 import {toFlag} from '../database/columns';
 import {isOneOf} from '../database/isOneOf';
 import {ApiError, notFound, orNotFound} from '../errors';
+import {notifyAboard, retract} from '../notices/notify';
 
 interface EventState {
   id: string;
@@ -133,6 +134,22 @@ export const register = async (
   return findRegistration(db, userId, event.id, boatId);
 };
 
+/** Those aboard hear of the club's decision, while it stands. Their own withdrawal is no news. */
+const tellOfEntry = async (
+  db: Db,
+  userId: string,
+  {eventId, boatId, status}: Registration,
+) => {
+  const fact = {kind: 'entry', eventId, boatId} as const;
+  await retract(db, fact);
+  if (
+    status === 'accepted' ||
+    (status === 'withdrawn' && !(await findBoatAboard(db, userId, boatId)))
+  ) {
+    await notifyAboard(db, userId, fact);
+  }
+};
+
 /** Admins may set anything. Those aboard may withdraw and retire, until the race is over. */
 export const updateRegistration = async (
   db: Db,
@@ -150,6 +167,7 @@ export const updateRegistration = async (
     }
     requireOpen(event);
   }
+  const before = await findRegistration(db, userId, event.id, boatId);
   await db
     .updateTable('registrations')
     .set(({ref}) => ({
@@ -159,5 +177,9 @@ export const updateRegistration = async (
     .where('eventId', '=', event.id)
     .where('boatId', '=', boatId)
     .execute();
-  return findRegistration(db, userId, event.id, boatId);
+  const after = await findRegistration(db, userId, event.id, boatId);
+  if (after.status !== before.status) {
+    await tellOfEntry(db, userId, after);
+  }
+  return after;
 };

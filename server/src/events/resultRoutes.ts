@@ -37,7 +37,7 @@ export const resultRoutes = (app: App, races: Races) => {
     },
     handler: async ({viewer, params: {id}, body}) => {
       await requireEventAsAdmin(db, viewer.id, id);
-      await publishResults(db, id, body.results);
+      await publishResults(db, viewer.id, id, body.results);
       await races.announce(id);
       return resultsFor(viewer.id, id);
     },

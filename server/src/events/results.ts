@@ -3,6 +3,7 @@ import type {NewResult, Result} from '@sailtrack/core/api/results';
 import {notHeld, type RaceViewer, seesSailor} from '../access';
 import type {Db} from '../database';
 import {ApiError} from '../errors';
+import {notifyAboard} from '../notices/notify';
 
 export const loadResults = (db: Db, eventId: string) =>
   db
@@ -45,7 +46,12 @@ export const toResult = (row: ResultRow, viewer: RaceViewer): Result => ({
 });
 
 /** Replaces the event's results. A boat keeps the name and number under which it was first published. */
-export const publishResults = (db: Db, eventId: string, results: NewResult[]) =>
+export const publishResults = (
+  db: Db,
+  userId: string,
+  eventId: string,
+  results: NewResult[],
+) =>
   db.transaction().execute(async trx => {
     // First, so that the event's row makes two publishers take turns.
     await trx
@@ -85,6 +91,10 @@ export const publishResults = (db: Db, eventId: string, results: NewResult[]) =>
         .insertInto('results')
         .values({...result, id, eventId, boatId, line})
         .execute();
+      // A correction is no news.
+      if (boatId && !published.some(row => row.id === id)) {
+        await notifyAboard(trx, userId, {kind: 'results', eventId, boatId});
+      }
       if (ownerId && boatName !== null && sailNumber !== null) {
         await trx
           .insertInto('resultNames')

@@ -3,6 +3,8 @@ import {requireVisibleUser} from '../access';
 import {betweenSailors} from '../accounts/queries';
 import type {Db} from '../database';
 import {orNotFound} from '../errors';
+import {notify, retract} from '../notices/notify';
+import {postsAnsweredBy, recount} from '../posts/tally';
 
 export const follow = (db: Db, followerId: string, followeeId: string) =>
   betweenSailors(db, [followerId, followeeId], async trx => {
@@ -11,7 +13,7 @@ export const follow = (db: Db, followerId: string, followeeId: string) =>
       followerId,
       followeeId,
     );
-    const {status} = await trx
+    const {status, createdAt} = await trx
       .insertInto('follows')
       .values({
         followerId,
@@ -24,8 +26,10 @@ export const follow = (db: Db, followerId: string, followeeId: string) =>
           status: approveFollowers ? ref('follows.status') : 'accepted',
         })),
       )
-      .returning('status')
+      .returning(['status', 'createdAt'])
       .executeTakeFirstOrThrow();
+    const kind = status === 'pending' ? 'request' : 'follow';
+    await notify(trx, [followeeId], {kind, sailorId: followerId}, createdAt);
     return status;
   });
 
@@ -45,12 +49,20 @@ export const approveFollow = async (
   );
 
 /** Ends a follow, or a request for one. */
-export const endFollow = (db: Db, followerId: string, followeeId: string) =>
-  db
+export const endFollow = async (
+  db: Db,
+  followerId: string,
+  followeeId: string,
+) => {
+  await db
     .deleteFrom('follows')
     .where('followerId', '=', followerId)
     .where('followeeId', '=', followeeId)
     .execute();
+  for (const kind of ['follow', 'request'] as const) {
+    await retract(db, {kind, userId: followeeId, sailorId: followerId});
+  }
+};
 
 const putAshore = (db: Db, userId: string, ownerId: string) =>
   db
@@ -63,6 +75,12 @@ const putAshore = (db: Db, userId: string, ownerId: string) =>
     )
     .execute();
 
+const recountBetween = async (trx: Db, oneId: string, otherId: string) =>
+  recount(trx, [
+    ...(await postsAnsweredBy(trx, oneId, otherId)),
+    ...(await postsAnsweredBy(trx, otherId, oneId)),
+  ]);
+
 /** Ends every tie between the two. */
 export const block = (db: Db, blockerId: string, blockedId: string) =>
   betweenSailors(db, [blockerId, blockedId], async trx => {
@@ -71,15 +89,23 @@ export const block = (db: Db, blockerId: string, blockedId: string) =>
       .values({blockerId, blockedId, createdAt: isoNow()})
       .onConflict(conflict => conflict.doNothing())
       .execute();
-    await endFollow(trx, blockerId, blockedId);
-    await endFollow(trx, blockedId, blockerId);
-    await putAshore(trx, blockerId, blockedId);
-    await putAshore(trx, blockedId, blockerId);
+    for (const [oneId, otherId] of [
+      [blockerId, blockedId],
+      [blockedId, blockerId],
+    ]) {
+      await endFollow(trx, oneId, otherId);
+      await putAshore(trx, oneId, otherId);
+      await retract(trx, {userId: oneId, sailorId: otherId});
+    }
+    await recountBetween(trx, blockerId, blockedId);
   });
 
 export const unblock = (db: Db, blockerId: string, blockedId: string) =>
-  db
-    .deleteFrom('blocks')
-    .where('blockerId', '=', blockerId)
-    .where('blockedId', '=', blockedId)
-    .execute();
+  db.transaction().execute(async trx => {
+    await trx
+      .deleteFrom('blocks')
+      .where('blockerId', '=', blockerId)
+      .where('blockedId', '=', blockedId)
+      .execute();
+    await recountBetween(trx, blockerId, blockedId);
+  });

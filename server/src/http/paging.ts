@@ -6,7 +6,7 @@ import {ApiError} from '../errors';
 
 const PAGE_SIZE = 20;
 
-const cursorSchema = z.tuple([textSchema(300), textSchema(100)]);
+const cursorSchema = z.tuple([textSchema(300), textSchema(150)]);
 
 export const readCursor = (cursor?: string): string[] => {
   if (!cursor) {

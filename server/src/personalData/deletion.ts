@@ -2,6 +2,7 @@ import {lockUser} from '../accounts/queries';
 import type {Context} from '../context';
 import {eraseDeletedRows} from '../database';
 import {eraseDisownedPhotos} from '../media/photos';
+import {postsAnsweredBy, recount} from '../posts/tally';
 import {queueRevocations} from '../providers/revocations';
 import {keepBerthHidden} from '../sails/boat';
 import {removeTrack} from '../sails/tracks';
@@ -23,7 +24,9 @@ export const deleteAccount = async (ctx: Context, userId: string) => {
       .returning('trackId')
       .execute();
     await keepBerthHidden(trx, userId);
+    const answered = await postsAnsweredBy(trx, userId);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await recount(trx, answered);
     return sails;
   });
   await eraseDisownedPhotos(ctx);

@@ -5,6 +5,7 @@ import {exportBoats} from '../boats/export';
 import type {Context} from '../context';
 import {exportRacing} from '../events/export';
 import type {Viewer} from '../http/types';
+import {exportNotices} from '../inbox/queries';
 import {exportSocial} from '../posts/export';
 import {ownSails} from '../sails/views';
 
@@ -41,6 +42,7 @@ export const exportAccount = async (
     media: photos.map(photo => ({...photo, url: viewer.photoUrl(photo.id)})),
     ...(await exportBoats(ctx, viewer)),
     ...(await exportSocial(ctx, viewer)),
+    notices: await exportNotices(ctx, viewer.id),
     ...(await exportRacing(db, viewer.id)),
   };
 };

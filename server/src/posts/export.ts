@@ -5,7 +5,15 @@ import type {Viewer} from '../http/types';
 export const exportSocial = async ({db}: Context, {id}: Viewer) => ({
   posts: await db
     .selectFrom('posts')
-    .select(['id', 'type', 'text', 'sailId', 'visibility', 'createdAt'])
+    .select([
+      'id',
+      'type',
+      'text',
+      'sailId',
+      'visibility',
+      'commentsOff',
+      'createdAt',
+    ])
     .where('userId', '=', id)
     .orderBy('createdAt')
     .execute(),
@@ -17,6 +25,27 @@ export const exportSocial = async ({db}: Context, {id}: Viewer) => ({
     .execute(),
   deletedPosts: await db
     .selectFrom('deletedPosts')
+    .select('id')
+    .where('userId', '=', id)
+    .execute(),
+  cheers: await db
+    .selectFrom('cheers')
+    .select(['postId', 'createdAt'])
+    .where('userId', '=', id)
+    .execute(),
+  deletedCheers: await db
+    .selectFrom('deletedCheers')
+    .select('postId')
+    .where('userId', '=', id)
+    .execute(),
+  comments: await db
+    .selectFrom('comments')
+    .select(['id', 'postId', 'text', 'at', 'createdAt'])
+    .where('userId', '=', id)
+    .orderBy('createdAt')
+    .execute(),
+  deletedComments: await db
+    .selectFrom('deletedComments')
     .select('id')
     .where('userId', '=', id)
     .execute(),
@@ -37,6 +66,7 @@ export const exportSocial = async ({db}: Context, {id}: Viewer) => ({
       'reporterId',
       'userId',
       'postId',
+      'commentId',
       'reason',
       'note',
       'createdAt',

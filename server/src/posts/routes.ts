@@ -5,7 +5,11 @@ import {
   pageQuerySchema,
   pageSchema,
 } from '@sailtrack/core/api/common';
-import {postSchema, postUploadSchema} from '@sailtrack/core/api/social';
+import {
+  postChangesSchema,
+  postSchema,
+  postUploadSchema,
+} from '@sailtrack/core/api/social';
 import {requireVisibleUser} from '../access';
 import {orNotFound} from '../errors';
 import {fetchPage} from '../http/paging';
@@ -14,7 +18,7 @@ import type {Routes, Viewer} from '../http/types';
 import {feedPage} from './feed';
 import {NEWEST_FIRST, visiblePosts} from './selection';
 import {toPosts} from './views';
-import {deletePost, savePost} from './writes';
+import {deletePost, savePost, updatePost} from './writes';
 
 export const postRoutes: Routes = async app => {
   const {ctx} = app;
@@ -78,6 +82,18 @@ export const postRoutes: Routes = async app => {
     schema: {summary: 'Make or edit a post', body: postUploadSchema, ...one},
     handler: async ({viewer, params, body}) => {
       await savePost(ctx, viewer.id, params.id, body);
+      return findPost(viewer, params.id);
+    },
+  });
+
+  app.patch('/posts/:id', {
+    schema: {
+      summary: "Turn my post's comments off or on",
+      body: postChangesSchema,
+      ...one,
+    },
+    handler: async ({viewer, params, body}) => {
+      await updatePost(db, viewer.id, params.id, body);
       return findPost(viewer, params.id);
     },
   });

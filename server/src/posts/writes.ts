@@ -1,10 +1,11 @@
-import type {PostUpload} from '@sailtrack/core/api/social';
+import type {PostChanges, PostUpload} from '@sailtrack/core/api/social';
 import {narrowerOf} from '@sailtrack/core/privacy';
 import {isoTime} from '@sailtrack/core/time';
 import {lockUser} from '../accounts/queries';
 import {newerChanges} from '../changes';
 import type {Context} from '../context';
 import type {Db} from '../database';
+import {toFlag} from '../database/columns';
 import {ApiError, notFound, orNotFound} from '../errors';
 import {removeUnusedPhotos} from '../media/photos';
 import {ownPhotoId} from '../media/queries';
@@ -88,7 +89,7 @@ export const savePost = (
     }
     const stored = await trx
       .selectFrom('posts')
-      .select(['userId', 'visibility', 'changeTimes'])
+      .select(['userId', 'sailId', 'visibility', 'changeTimes'])
       .where('id', '=', id)
       .executeTakeFirst();
     if (stored && stored.userId !== userId) {
@@ -128,6 +129,43 @@ export const savePost = (
           })
     ).execute();
     await setPhotos(trx, userId, id, photoUrls);
+    if (stored && stored.sailId !== content.sailId) {
+      // They were moments of the other sail.
+      await trx
+        .updateTable('comments')
+        .set({at: null})
+        .where('postId', '=', id)
+        .execute();
+    }
+  });
+
+export const updatePost = (
+  db: Db,
+  userId: string,
+  id: string,
+  requested: PostChanges,
+) =>
+  db.transaction().execute(async trx => {
+    await lockUser(trx, userId);
+    const stored = orNotFound(
+      await trx
+        .selectFrom('posts')
+        .select('changeTimes')
+        .where('id', '=', id)
+        .where('userId', '=', userId)
+        .executeTakeFirst(),
+    );
+    const {
+      changes: {commentsOff},
+      changeTimes,
+    } = newerChanges(stored.changeTimes, requested);
+    if (commentsOff !== undefined) {
+      await trx
+        .updateTable('posts')
+        .set({commentsOff: toFlag(commentsOff), changeTimes})
+        .where('id', '=', id)
+        .execute();
+    }
   });
 
 /** The id stays taken, so that a late retry cannot bring the post back. */

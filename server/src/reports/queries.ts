@@ -2,8 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import type {NewReport} from '@sailtrack/core/api/social';
 import {isoNow} from '@sailtrack/core/time';
-import {postVisibleTo} from '../access';
+import {postOpenTo, postVisibleTo} from '../access';
 import {lockUser} from '../accounts/queries';
+import {selectComments} from '../comments/views';
 import type {Context} from '../context';
 import type {Db} from '../database';
 import {orNotFound} from '../errors';
@@ -26,9 +27,19 @@ export const reportedPhotoIds = (db: Db, reportId: string) =>
 const evidenceFor = async (
   trx: Db,
   reporterId: string,
-  {userId, postId}: NewReport,
+  {userId, postId, commentId}: NewReport,
 ) => {
   const {displayName, photoId} = await lockUser(trx, userId);
+  if (commentId) {
+    const comment = await selectComments(trx, reporterId)
+      .clearSelect()
+      .select(['postId', 'comments.text'])
+      .where('comments.id', '=', commentId)
+      .where('comments.userId', '=', userId)
+      .where(postOpenTo(reporterId))
+      .executeTakeFirst();
+    return {...orNotFound(comment), displayName, commentId, photoIds: []};
+  }
   if (!postId) {
     return {displayName, postId: null, photoIds: photoId ? [photoId] : []};
   }
@@ -44,6 +55,7 @@ const evidenceFor = async (
     ...orNotFound(post),
     displayName,
     postId,
+    commentId: null,
     photoIds: await photoIdsOf(trx, 'post', postId),
   };
 };
@@ -84,7 +96,7 @@ export const fileReport = (db: Db, reporterId: string, report: NewReport) =>
 /** Also deletes the photos that only they still kept. Resolves to the number closed. */
 export const closeReports = async (
   ctx: Context,
-  which: {id: string} | {postId: string},
+  which: {id: string} | {postId: string; commentId: null} | {commentId: string},
 ) => {
   const reports = await ctx.db
     .selectFrom('reports')

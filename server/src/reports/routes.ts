@@ -8,7 +8,7 @@ export const reportRoutes: Routes = async app => {
   app.post('/reports', {
     config: perMinute(20),
     schema: {
-      summary: 'Report a sailor or a post to the operator',
+      summary: 'Report a sailor, a post or a comment to the operator',
       body: newReportSchema,
       response: {204: noContentSchema},
     },

@@ -121,3 +121,12 @@ export const discloseDetail = (sail: DetailDisclosure) => {
   };
   return {summary, json: encodeJson(detail)};
 };
+
+/** When each piece of the track that the audience gets begins and ends, on the corrected clock. */
+export const discloseSpans = (sail: Disclosure) => {
+  const {track, edits} = disclose(sail);
+  return onTrueClock(track, edits).track.map(({t}) => ({
+    fromMs: t[0],
+    toMs: t[t.length - 1],
+  }));
+};

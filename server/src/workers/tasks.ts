@@ -1,6 +1,11 @@
 import {move, transferableSymbol, valueSymbol} from 'piscina';
 import {bulkIn} from './bulk';
-import {discloseDetail, disclosePresence, discloseSummary} from './disclosure';
+import {
+  discloseDetail,
+  disclosePresence,
+  discloseSpans,
+  discloseSummary,
+} from './disclosure';
 import {findVisits, parseUpload} from './parseUpload';
 
 /** What the worker threads can be asked to do. Each takes one argument that can be cloned. */
@@ -9,6 +14,7 @@ const tasks = {
   findVisits,
   discloseDetail,
   disclosePresence,
+  discloseSpans,
   discloseSummary,
 };
 

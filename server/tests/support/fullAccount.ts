@@ -5,7 +5,7 @@ import {issueResetLink} from '../../src/passwords/resets';
 import {registerBoat} from './boats';
 import {type Account, ok, signUpAt} from './client';
 import {uploadPhoto} from './photos';
-import {follow, publish} from './posts';
+import {cheer, comment, follow, publish} from './posts';
 import {joinRace, liveEvent} from './racing';
 import {BERTH, uploadSail} from './sails';
 
@@ -99,7 +99,7 @@ export const signUpFullAccount = async ({
   await follow(sailor, friend);
   await follow(friend, sailor);
   await ok(sailor.get(`/sails/${sailId}/nearby`));
-  await post(sailor, {
+  const postId = await post(sailor, {
     text: TRACE,
     sailId,
     photoUrls: [await uploadPhoto(sailor)],
@@ -109,6 +109,20 @@ export const signUpFullAccount = async ({
     sailId: privateSailId,
   });
   await ok(sailor.delete(`/posts/${await post(sailor, {text: TRACE})}`));
+  const {id: commentId} = await comment(sailor, privatePostId, {
+    text: hidden.title,
+  });
+  const friendsPostId = await post(friend, {});
+  await cheer(friend, postId);
+  await cheer(sailor, friendsPostId);
+  await cheer(sailor, postId);
+  await ok(sailor.delete(`/posts/${postId}/cheer`));
+  await comment(sailor, friendsPostId, {text: TRACE});
+  await ok(
+    sailor.delete(
+      `/posts/${postId}/comments/${(await comment(friend, postId)).id}`,
+    ),
+  );
   await ok(friend.get('/feed'));
   await ok(
     sailor.post('/reports', {
@@ -128,6 +142,7 @@ export const signUpFullAccount = async ({
     sailId,
     privateSailId,
     privatePostId,
+    commentId,
     friendsSailId,
     friendsChecklist,
     ...(await race(url, sailor, boatId)),
@@ -147,4 +162,5 @@ export const pathFor = (account: FullAccount, pattern: string) =>
     .replace(':id', account.sailor.id)
     .replace(':userId', account.friend.id)
     .replace(':boatId', account.boatId)
+    .replace(':commentId', account.commentId)
     .replace(':itemId', account.itemId);

@@ -15,6 +15,22 @@ export const publish = async (author: Account, fields = {}) => {
   return id;
 };
 
+export const cheer = (sailor: Client, postId: string) =>
+  ok(sailor.put(`/posts/${postId}/cheer`));
+
+export const comment = (
+  sailor: Client,
+  postId: string,
+  fields = {},
+  id: string = randomUUID(),
+) =>
+  ok(
+    sailor.put(`/posts/${postId}/comments/${id}`, {
+      text: 'Why the turn?',
+      ...fields,
+    }),
+  );
+
 export const follow = (follower: Account, followee: Account) =>
   ok(follower.put(`/users/${followee.id}/follow`));
 

@@ -1,9 +1,11 @@
 import type {Session, User} from '@sailtrack/core/api/accounts';
 import type {Boat, ChecklistItem, CrewMember} from '@sailtrack/core/api/boats';
 import type {Club, ClubPage} from '@sailtrack/core/api/clubs';
+import type {Comment, SailComments} from '@sailtrack/core/api/comments';
 import type {Page} from '@sailtrack/core/api/common';
 import type {MyEvent} from '@sailtrack/core/api/events';
 import type {AccountExport} from '@sailtrack/core/api/export';
+import type {Inbox} from '@sailtrack/core/api/inbox';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
 import type {UploadedPhoto} from '@sailtrack/core/api/media';
 import type {EventSails, NearbySail} from '@sailtrack/core/api/nearby';
@@ -49,6 +51,12 @@ type Replies = [
   ['POST /media', UploadedPhoto],
   [`GET /chart/coast/${string}`, CoastTile],
 
+  [`GET /me/inbox${string}`, Inbox],
+  [`GET /sails/${Id}/comments`, SailComments],
+  [`GET /posts/${Id}/comments${string}`, Page<Comment>],
+  [`PUT /posts/${Id}/comments/${Id}`, Comment],
+  [`GET /posts/${Id}/cheers`, Page<ListedSailor>],
+
   [`GET /me/sails${string}`, SailUpdates],
   [`GET /users/${Id}/sails${string}`, Page<Sail>],
   [`GET /sails/${Id}/nearby${string}`, Page<NearbySail>],
@@ -63,7 +71,7 @@ type Replies = [
   ['POST /boats' | `${'GET' | 'PATCH'} /boats/${Id}`, Boat],
 
   [`GET /feed${string}` | `GET /users/${Id}/posts`, Page<Post>],
-  [`${'GET' | 'PUT'} /posts/${Id}`, Post],
+  [`${'GET' | 'PUT' | 'PATCH'} /posts/${Id}`, Post],
   [`GET /users?${string}` | 'GET /me/suggestions', Page<FoundSailor>],
   [`GET /users/${Id}/follow${string}`, Page<ListedSailor>],
   [`GET /users/${Id}`, Profile],

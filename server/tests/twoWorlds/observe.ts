@@ -44,6 +44,7 @@ const valuesFor = (
     'events/:id': [common.eventId],
     ':userId': [observers.follower.id, ana.id],
     ':boatId': [common.boatId, common.rivalBoatId],
+    ':commentId': [OWN_ID],
     ':itemId': [common.itemId],
     ':z/:x/:y': ['8/121/98'],
     ':font/:range': [`${CHART_FONT}/256-511`],

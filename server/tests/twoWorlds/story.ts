@@ -3,6 +3,7 @@ import {DAY_MS, isoTime, SECOND_MS} from '@sailtrack/core/time';
 import {vi} from 'vitest';
 import {type Client, clientOf, ok} from '../support/client';
 import {blankPicture, formWith} from '../support/photos';
+import {cheer, comment} from '../support/posts';
 import {joinRace} from '../support/racing';
 import type {TestServer} from '../support/server';
 import {at, GUN, sail} from '../support/smallRace';
@@ -123,11 +124,14 @@ const keepSecrets = async (
       ),
     );
     await post(ana, id, {photoUrls});
+    await cheer(ana, id);
+    await comment(ana, id, {at: isoTime(fixes[9].t)}, id);
   }
   await ok(ana.get(`/sails/${secret.withdrawn}?as=others`));
   await ok(ana.patch(`/sails/${secret.withdrawn}`, {visibility: 'private'}));
   await ok(ana.delete(`/sails/${secret.deleted}`));
   await post(ana, secret.onlyYou, {sailId: shared.race, visibility: 'private'});
+  await comment(ana, secret.onlyYou, {at: isoTime(GUN)}, secret.onlyYou);
 };
 
 const shareSails = async (
@@ -204,6 +208,25 @@ const sailAlongside = async (
   }
 };
 
+/** Ana pins a comment to her berth. Her follower tries a time at which only one world has her sailing. */
+const answerPost = async (
+  ana: Client,
+  follower: Client,
+  {shared}: Common,
+  world: World,
+) => {
+  const [berth] = outAndBack(world, HOME_X, RACE);
+  await cheer(follower, shared.race);
+  await comment(follower, shared.race, {at: isoTime(GUN)}, shared.away);
+  await comment(
+    follower,
+    shared.race,
+    {at: isoTime(RACE[0].t - 400 * SECOND_MS)},
+    shared.inside,
+  );
+  await comment(ana, shared.race, {at: isoTime(berth.t)}, shared.race);
+};
+
 /** Lives a race day, on a clock that stands still. It yields wherever others are to look. */
 export async function* raceDay(
   {url, db}: TestServer,
@@ -274,6 +297,7 @@ export async function* raceDay(
 
   await sailAlongside(url, common);
   await shareSails(ana, mate, common, world);
+  await answerPost(ana, clientOf(url, observers.follower.token), common, world);
   if (world.hasSecrets) {
     await keepSecrets(ana, common, world);
   }

@@ -30,12 +30,18 @@ export const tap = notification =>
 const mayShow = ({android}) =>
   tray().asked > 0 && tray().channels.has(android.channelId);
 
+const cancel = id => {
+  tray().shown = tray().shown.filter(shown => shown.id !== id);
+};
+
 export default {
   createChannel: native(({id}) => tray().channels.add(id)),
   requestPermission: native(() => tray().asked++),
-  displayNotification: native(
-    notification => mayShow(notification) && tray().shown.push(notification),
-  ),
+  displayNotification: native(notification => {
+    cancel(notification.id);
+    return mayShow(notification) && tray().shown.push(notification);
+  }),
+  cancelDisplayedNotification: native(cancel),
   createTriggerNotification: native((notification, {timestamp}) => {
     if (timestamp <= Date.now()) {
       throw new Error("'trigger.timestamp' date must be in the future.");

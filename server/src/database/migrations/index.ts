@@ -11,6 +11,8 @@ import * as postVisibility from './020-post-visibility';
 import * as reportEvidence from './021-report-evidence';
 import * as courseVersions from './022-course-versions';
 import * as nearby from './030-nearby';
+import * as cheersComments from './050-cheers-comments';
+import * as notices from './051-notices';
 import * as boatSearch from './060-boat-search';
 
 /** Run in the order of their names. A released migration never changes: add another. */
@@ -27,5 +29,7 @@ export const migrations: Record<string, Migration> = {
   '021-report-evidence': reportEvidence,
   '022-course-versions': courseVersions,
   '030-nearby': nearby,
+  '050-cheers-comments': cheersComments,
+  '051-notices': notices,
   '060-boat-search': boatSearch,
 };

@@ -18,6 +18,10 @@ export interface AccountTables {
     bowOffsetM: number;
     approveFollowers: Flag;
     matchPublicSails: Generated<Flag>;
+    /** `NoticeKind[]`, as JSON. */
+    silenced: Generated<string>;
+    /** Later notices are unread. */
+    inboxReadUntil: Generated<string>;
     /** `ZoneSettings`, as JSON. */
     zone: string;
     /** Counts changes of the zone, so that what was cut by an earlier one is known to be stale. */

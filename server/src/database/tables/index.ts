@@ -5,6 +5,7 @@ import type {ClubTables} from './clubs';
 import type {EventTables} from './events';
 import type {FollowTables} from './follows';
 import type {MediaTables} from './media';
+import type {NoticeTables} from './notices';
 import type {PostTables} from './posts';
 import type {ProviderTables} from './providers';
 import type {ReportTables} from './reports';
@@ -20,6 +21,7 @@ export type Tables = {secrets: {name: string; value: string}} & AccountTables &
   ChecklistTables &
   SailTables &
   PostTables &
+  NoticeTables &
   ReportTables &
   ClubTables &
   EventTables;

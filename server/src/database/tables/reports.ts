@@ -7,6 +7,8 @@ export interface ReportTables {
     reporterId: string;
     userId: string;
     postId: string | null;
+    /** With one, `text` is the comment's. */
+    commentId: string | null;
     reason: ReportReason;
     note: string;
     createdAt: string;
