@@ -1,10 +1,12 @@
 import type {Page} from '@playwright/test';
 import type {Comment} from '@sailtrack/core/api/comments';
 import type {Page as ListPage} from '@sailtrack/core/api/common';
+import type {SailUpload} from '@sailtrack/core/api/sails';
 import type {Post} from '@sailtrack/core/api/social';
+import {sampleSail} from '@sailtrack/core/simulator';
 import {openSignedIn, signUp} from './support/accounts';
 import {answer, button, screenOf, topBar} from './support/app';
-import {follow, publish} from './support/social';
+import {follow, postSail, publish} from './support/social';
 import {expect, test} from './support/test';
 
 const write = async (page: Page, text: string) => {
@@ -130,4 +132,48 @@ test('the inbox answers a request, opens a crew place and stays read offline, an
   await button(page, 'Inbox').click();
   await button(page, /^Bruno Example added you to a crew/).click();
   await expect(topBar(page)).toContainText('Levante');
+});
+
+test('a comment is pinned from the sail, offline too, and a tap on it moves the boat there', async ({
+  page,
+  newPage,
+  server,
+}) => {
+  const [ana, bruno] = [
+    await signUp(server.url),
+    await signUp(server.url, 'Bruno Example'),
+  ];
+  await follow(bruno, ana);
+  const sailId = await postSail(ana, {
+    title: 'Two laps',
+    visibility: 'public',
+    track: sampleSail().track,
+  } as SailUpload);
+  const scrubber = (on: Page) => screenOf(on).getByRole('slider').first();
+  await openSignedIn(page, bruno, 'feed');
+  await button(page, /Two laps/).click();
+  await button(page, /^Comment on /).waitFor();
+
+  await page.context().setOffline(true);
+  await scrubber(page).click();
+  const moment = (await scrubber(page).getAttribute('aria-valuetext'))!;
+  await button(page, /^Comment on /).click();
+  await expect(screenOf(page).getByText(/^Pinned to /)).toBeVisible();
+  await write(page, 'Why the turn?');
+  await back(page);
+  await expect(button(screenOf(page), /^Why the turn/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => ana.call('GET', `/sails/${sailId}/comments`))
+    .toMatchObject({items: [{text: 'Why the turn?'}]});
+
+  const hers = await newPage();
+  await openSignedIn(hers, ana, 'inbox');
+  await button(hers, /^Bruno Example commented/).click();
+  await button(screenOf(hers), /Why the turn/).click();
+  await expect(scrubber(hers)).toHaveAttribute('aria-valuetext', moment);
+  await scrubber(hers).click({position: {x: 30, y: 20}});
+  await expect(scrubber(hers)).not.toHaveAttribute('aria-valuetext', moment);
+  await button(screenOf(hers), /^Why the turn/).click();
+  await expect(scrubber(hers)).toHaveAttribute('aria-valuetext', moment);
 });

@@ -749,6 +749,8 @@ export const es = {
   'comments.earlier': 'Mostrar comentarios anteriores',
   'comments.write': 'Escribe un comentario',
   'comments.send': 'Enviar',
+  'comments.all': 'Ver todos',
+  'comments.pin': 'Comentar el momento {time}',
   'comments.pinnedTo': 'En el momento {time}',
   'comments.unpin': 'Quitar el momento',
   'comments.show': 'Ver {time} en el track',

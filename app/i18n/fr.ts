@@ -755,6 +755,8 @@ export const fr = {
   'comments.earlier': 'Afficher les commentaires précédents',
   'comments.write': 'Écrire un commentaire',
   'comments.send': 'Envoyer',
+  'comments.all': 'Tout voir',
+  'comments.pin': 'Commenter l’instant {time}',
   'comments.pinnedTo': 'Épinglé à {time}',
   'comments.unpin': 'Retirer le moment',
   'comments.show': 'Voir {time} sur la trace',

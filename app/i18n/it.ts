@@ -742,6 +742,8 @@ export const it = {
   'comments.earlier': 'Mostra i commenti precedenti',
   'comments.write': 'Scrivi un commento',
   'comments.send': 'Invia',
+  'comments.all': 'Vedi tutti',
+  'comments.pin': 'Commenta il momento {time}',
   'comments.pinnedTo': 'Al momento {time}',
   'comments.unpin': 'Togli il momento',
   'comments.show': 'Vedi {time} sulla traccia',

@@ -743,6 +743,8 @@ export const pl = {
   'comments.earlier': 'Pokaż wcześniejsze komentarze',
   'comments.write': 'Napisz komentarz',
   'comments.send': 'Wyślij',
+  'comments.all': 'Wszystkie',
+  'comments.pin': 'Skomentuj moment {time}',
   'comments.pinnedTo': 'Przypięty do {time}',
   'comments.unpin': 'Usuń przypięcie',
   'comments.show': 'Pokaż {time} na śladzie',

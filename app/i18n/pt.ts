@@ -747,6 +747,8 @@ export const pt = {
   'comments.earlier': 'Mostrar comentários anteriores',
   'comments.write': 'Escreva um comentário',
   'comments.send': 'Enviar',
+  'comments.all': 'Ver todos',
+  'comments.pin': 'Comentar o momento {time}',
   'comments.pinnedTo': 'No momento {time}',
   'comments.unpin': 'Retirar o momento',
   'comments.show': 'Ver {time} no trajeto',

@@ -1,6 +1,6 @@
 import {launchApp} from './launchApp';
 import {eventually, idle, launchServices} from './launchServices';
-import {phone, setOnline, switchPhone} from './phone';
+import {killApp, phone, setOnline, switchPhone} from './phone';
 import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
@@ -104,6 +104,7 @@ test('the screens cheer and comment, show both after a restart offline, and ring
   expect(await bosPost()).toMatchObject({cheers: 1, comments: 1});
   await idle();
 
+  killApp();
   setOnline(false);
   const offline = await openFeed();
   await offline.shows('Cheered');
@@ -113,6 +114,7 @@ test('the screens cheer and comment, show both after a restart offline, and ring
   await bo.call('PUT', `/posts/${postId}/comments/${crypto.randomUUID()}`, {
     text: 'A header',
   });
+  killApp();
   setOnline(true);
   const again = await openFeed();
   const count = await eventually(async () => {

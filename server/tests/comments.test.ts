@@ -216,7 +216,7 @@ describe('a pinned comment', () => {
     const momentsFor = async (viewer: Account) => {
       const {items} = await ok(viewer.get(`/posts/${postId}/comments`));
       expect(await ok(viewer.get(`/sails/${sailId}/comments`))).toEqual({
-        postId,
+        post: {id: postId, commentsOff: false},
         items: items.filter(({at}) => at),
         next: null,
       });

@@ -117,7 +117,7 @@ export const CommentRow = memo(({comment, post}: CommentRowProps) => {
         {at && sailId ? (
           <Touchable
             accessibilityHint={text(messages.show, {time})}
-            onPress={() => open('SailDetail', {sailId})}
+            onPress={() => open('SailDetail', {sailId, at})}
             style={sheet.words}>
             {words}
           </Touchable>

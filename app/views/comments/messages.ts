@@ -8,6 +8,8 @@ export const messages = scopedMessages('comments', {
   earlier: 'Show earlier comments',
   write: 'Write a comment',
   send: 'Send',
+  all: 'See all',
+  pin: 'Comment on {time}',
   pinnedTo: 'Pinned to {time}',
   unpin: 'Remove the pin',
   show: 'Show {time} on the track',

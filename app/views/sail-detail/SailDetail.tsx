@@ -13,8 +13,10 @@ import {useSailCut} from '../../services/privacy';
 import {Button} from '../../ui/Button';
 import {messages as sharePhotoMessages} from '../share-photo/messages';
 import {messages} from './messages';
+import {PinnedComments} from './PinnedComments';
 import {SailFacts} from './SailFacts';
 import {SailStudy} from './SailStudy';
+import {usePinnedComments} from './usePinnedComments';
 
 interface SailDetailProps {
   sailId: string;
@@ -35,6 +37,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
   const state = useSail(sailId, {asOthers});
   const {entry} = state;
   const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
+  const comments = usePinnedComments(sailId, !asOthers && !entry?.sample);
   useTopBar(
     state.sail?.title ?? text(messages.title),
     entry
@@ -64,14 +67,18 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
             starts={sail.starts}
             hidden={hidden}
             at={at}
+            pins={comments.marks}
             onReplay={
               asOthers
                 ? undefined
                 : from => open('SailReplay', {sailId, ...from})
             }
             heading={'userId' in sail && <SailOwner userId={sail.userId} />}
-            renderAbout={() => (
-              <SailFacts sail={sail} startedAt={analysed.startedAt} />
+            renderAbout={moment => (
+              <>
+                <SailFacts sail={sail} startedAt={analysed.startedAt} />
+                <PinnedComments {...moment} {...{comments, analysed}} />
+              </>
             )}
             foot={
               entry && (

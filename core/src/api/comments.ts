@@ -37,8 +37,8 @@ export const commentsQuerySchema = pageQuerySchema.extend({
 });
 
 export const sailCommentsSchema = pageSchema(commentSchema).extend({
-  postId: z
-    .string()
+  post: z
+    .object({id: z.string(), commentsOff: z.boolean()})
     .nullable()
     .describe("The sail's latest post that the caller may see"),
 });

@@ -84,7 +84,7 @@ export const listPinned = async (
   orNotFound(await findSource(db, viewer.id, sailId));
   const post = await db
     .selectFrom('posts')
-    .select('id')
+    .select(['id', 'commentsOff'])
     .where('sailId', '=', sailId)
     .where(postOpenTo(viewer.id))
     .orderBy('createdAt', 'desc')
@@ -96,5 +96,9 @@ export const listPinned = async (
     .orderBy('comments.createdAt')
     .execute();
   const pinned = (await toComments(ctx, viewer, rows)).filter(({at}) => at);
-  return {postId: post?.id ?? null, items: pinned.slice(-MAX_PINS), next: null};
+  return {
+    post: post ? {id: post.id, commentsOff: post.commentsOff === 1} : null,
+    items: pinned.slice(-MAX_PINS),
+    next: null,
+  };
 };
