@@ -41,10 +41,10 @@ export const plainTurns = (timeline: Timeline, turns: Turn[]): Manoeuvre[] =>
 /** The boards that held, on the other side from the last one that did. */
 const lastingChanges = (timeline: Timeline, boards: Board[]): Set<Board> => {
   const lasting = new Set<Board>();
-  let held = boards[0];
+  let held: Board | undefined;
   for (const board of boards) {
-    if (board.through === null || secondsIn(timeline, board) >= HOLD_S) {
-      if (board.side !== held.side) {
+    if (secondsIn(timeline, board) >= HOLD_S) {
+      if (held && board.side !== held.side) {
         lasting.add(board);
       }
       held = board;

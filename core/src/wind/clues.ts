@@ -6,12 +6,12 @@ import {type Sign, SIGNS} from './signs';
 export const BIN_DEG = 10;
 export const BINS = 360 / BIN_DEG;
 
-/** What about a minute of sailing says for and against each wind direction: the sum of its signs. */
+/** What about two minutes of sailing say for and against each wind direction: the sum of its signs. */
 export interface Clue extends Span {
   scores: Float32Array;
 }
 
-const CLUE_S = 60;
+const CLUE_S = 120;
 
 /** Adds a sign to the score of each direction, counted from `zeroDeg`. */
 export const addSign = (
