@@ -59,7 +59,7 @@ const sailingIn = (
     manoeuvres,
     legs,
     shifts: findShifts(sailing, legs, wind),
-    races: findRaces(sailing, spells, edits),
+    races: findRaces(sailing, wind, edits),
   };
 };
 

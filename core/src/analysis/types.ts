@@ -4,6 +4,13 @@ import type {Span, Timeline} from '../timeline';
 import type {Stretch, Totals, Track} from '../track';
 import type {Wind, WindTold} from '../wind';
 
+/** A race as the sailor corrected or added it, from its gun to its finish. */
+export interface MarkedRace extends Stretch {
+  roundings: string[];
+  /** `false` where the sailor said that it was none. */
+  isRace: boolean;
+}
+
 /** What the sailor adds to a track. The track itself never changes. */
 export interface SailEdits extends WindTold {
   /** The wind's strength, as typed. */
@@ -13,6 +20,7 @@ export interface SailEdits extends WindTold {
   /** Under engine or on tow. */
   motoring: Stretch[];
   starts: Start[];
+  races?: MarkedRace[];
   /** Corrects the clock that the track and the times above are on. `onTrueClock` applies it. */
   clockShiftMs?: number;
 }

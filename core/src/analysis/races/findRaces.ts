@@ -1,88 +1,131 @@
-import {quantile, ramp} from '../../maths';
-import {isSameStart} from '../../start';
-import {meanOver, piecesOf, secondsIn, type Span} from '../../timeline';
-import {foldSpans} from '../boards';
+import {MPS_PER_KN} from '../../geo';
+import {meanOver, type Span, stepsIn, withoutStretches} from '../../timeline';
+import type {Wind} from '../../wind';
 import type {Sailing} from '../sailing';
 import type {Race, SailEdits} from '../types';
-import {type CourseLeg, raceThrough} from './race';
+import {type Beat, beatOver, findBeats, MIN_WAIT_S} from './beats';
+import {legsFrom} from './course';
+import {isRace, isRehearsal, waitedFor} from './evidence';
+import {type Course, finished} from './finish';
+import {gunBefore} from './gun';
+import {type Climbing, climbingIn} from './heights';
+import {raceOver} from './kinds';
+import {roundingsOf} from './roundings';
+import {type Scale, scaleOf} from './scale';
+import {gunsIn, markedRaces, withToldGun} from './told';
 
-const STATES = [null, 'beat', 'reach', 'run'] as const;
-const PIECE_S = 6;
-const SWITCH_COST = 5;
-const MIN_FIRST_BEAT_S = 240;
-const MIN_LEGS = 3;
+interface Raced extends Course, Span {
+  scale: Scale;
+}
 
-/** The likeliest way through idling, beating, reaching and running. */
-const statesIn = (sailing: Sailing, spell: Span) => {
-  const pieces = piecesOf(sailing, spell, PIECE_S);
-  const speedsKn = pieces.map(piece => meanOver(sailing.sogKn, piece));
-  const usualKn = quantile(speedsKn, 0.5);
-  let totals = STATES.map(() => 0);
-  const cameFrom = pieces.map(({from}, i) => {
-    const deg = Math.abs(sailing.anglesDeg[from]);
-    const slow = ramp(speedsKn[i] / usualKn, 0.65, 0.4);
-    const costs = [
-      1 - slow * 0.8,
-      Math.max(slow, ramp(deg, 60, 80)),
-      Math.max(slow, ramp(deg, 75, 55), ramp(deg, 120, 140)),
-      Math.max(slow, ramp(deg, 135, 115)),
-    ];
-    const least = Math.min(...totals);
-    const before = totals.map((total, state) =>
-      total <= least + SWITCH_COST ? state : totals.indexOf(least),
-    );
-    totals = totals.map(
-      (total, state) => Math.min(total, least + SWITCH_COST) + costs[state],
-    );
-    return before;
-  });
-  let state = totals.indexOf(Math.min(...totals));
-  const path = pieces.map(piece => ({...piece, kind: STATES[state]}));
-  for (let i = path.length - 1; i >= 0; state = cameFrom[i--][state]) {
-    path[i].kind = STATES[state];
-  }
-  return foldSpans(
-    path,
-    () => true,
-    (a, b) => a.kind === b.kind,
-  );
+const racedFrom = (
+  climbing: Climbing,
+  beats: Beat[],
+  scale: Scale,
+  until: number,
+): Raced => {
+  const legs = legsFrom(climbing, beats, scale, until);
+  const course = finished(climbing, legs, scale);
+  const from = scale.gun;
+  return {...course, scale, from, to: course.legs.at(-1)?.to ?? from};
 };
 
-/** A race is a long beat after idling, and the legs that follow it. */
-export const findRaces = (
-  sailing: Sailing,
-  spells: Span[],
-  {starts = []}: Partial<SailEdits>,
-): Race[] => {
-  const courses: CourseLeg[][] = [];
-  for (const spell of spells) {
-    let legs: CourseLeg[] | null = null;
-    for (const {kind, ...span} of statesIn(sailing, spell)) {
-      if (!kind) {
-        legs = null;
-      } else if (legs) {
-        legs.push({...span, kind});
-      } else if (
-        kind === 'beat' &&
-        secondsIn(sailing, span) >= MIN_FIRST_BEAT_S
-      ) {
-        legs = [{...span, kind}];
-        courses.push(legs);
+const fromGun = (climbing: Climbing, gun: number, beat: Beat) =>
+  scaleOf(
+    gun,
+    beatOver(climbing, {from: Math.max(gun, beat.from), to: beat.to}),
+  );
+
+/** Tries each beat as a race's first. */
+const foundIn = (climbing: Climbing, beats: Beat[], span: Span): Raced[] => {
+  const races: Raced[] = [];
+  for (const beat of beats) {
+    const earliest = races.at(-1)?.to ?? span.from;
+    const gun =
+      beat.from < earliest ? null : gunBefore(climbing, beat, earliest);
+    if (gun !== null) {
+      const scale = fromGun(climbing, gun, beat);
+      const raced =
+        waitedFor(climbing, scale) &&
+        racedFrom(climbing, beats, scale, span.to);
+      if (raced && isRace(climbing, raced, scale, races.at(-1)?.scale)) {
+        races.push(raced);
       }
     }
   }
-  return courses
-    .filter(legs => legs.length >= MIN_LEGS)
-    .map(legs => {
-      const race = raceThrough(sailing, legs);
-      const start = starts.find(({gunAt}) => isSameStart(gunAt, race.gun.t));
-      return start
-        ? {
-            ...race,
-            source: 'entered',
-            line: start.line,
-            gun: {...race.gun, t: Date.parse(start.gunAt)},
-          }
-        : race;
-    });
+  // A single lap before the day's first race of several was to look at the course.
+  return races.slice(!races[0]?.laps && races[1]?.laps ? 1 : 0);
+};
+
+/** With no beat to go by, a course is as large as this much sailing. */
+const FIRST_LEG_S = 600;
+
+const scaleFor = (
+  climbing: Climbing,
+  beats: Beat[],
+  {from, to}: Span,
+): Scale => {
+  const opening = {
+    from,
+    to: Math.min(to, from + stepsIn(climbing, FIRST_LEG_S)),
+  };
+  const beat = beats.find(
+    b => b.to - from > from - b.from && b.from < opening.to,
+  );
+  if (beat) {
+    return fromGun(climbing, from, {...beat, to: Math.min(beat.to, to)});
+  }
+  const sogMps = meanOver(climbing.sogKn, opening) * MPS_PER_KN;
+  return {
+    gun: from,
+    foot: from,
+    sizeM: sogMps * FIRST_LEG_S,
+    sogMps,
+    waitS: MIN_WAIT_S,
+  };
+};
+
+/** A gun that was entered needs no evidence, and displaces what was found after it. */
+const racedIn = (climbing: Climbing, span: Span, guns: number[]): Raced[] => {
+  const beats = findBeats(climbing, span);
+  const found = foundIn(climbing, beats, span);
+  const late = stepsIn(climbing, MIN_WAIT_S);
+  const entered = guns
+    .map((gun, i) => {
+      const next = found.find(({from}) => from > gun + late);
+      const to = Math.min(guns[i + 1] ?? span.to, next?.from ?? span.to);
+      return racedFrom(
+        climbing,
+        beats,
+        scaleFor(climbing, beats, {from: gun, to}),
+        to,
+      );
+    })
+    .filter(({legs}) => legs.length > 0);
+  return [
+    ...entered,
+    ...found.filter(a => !entered.some(b => a.from < b.to && b.from < a.to)),
+  ]
+    .sort((a, b) => a.from - b.from)
+    .filter((race, i, all) => !isRehearsal(climbing, race, all[i + 1]));
+};
+
+/** The races of a sail: as the sailor marked them, else from an entered gun, else from the track alone. */
+export const findRaces = (
+  sailing: Sailing,
+  wind: Wind,
+  {motoring = [], starts = [], races: marked = []}: Partial<SailEdits>,
+): Race[] => {
+  const climbing = climbingIn(sailing, wind);
+  const whole = {from: 0, to: sailing.t.length - 1};
+  const unmarked = withoutStretches(sailing, [whole], [...motoring, ...marked])
+    .flatMap(span => racedIn(climbing, span, gunsIn(sailing, span, starts)))
+    .map(({from, legs, to, scale}) => [
+      from,
+      ...roundingsOf(climbing, legs, scale),
+      to,
+    ]);
+  return [...markedRaces(sailing, marked, starts), ...unmarked]
+    .sort(([a], [b]) => a - b)
+    .map(samples => withToldGun(raceOver(climbing, samples), sailing, starts));
 };

@@ -1,6 +1,6 @@
 import {MPS_PER_KN} from '../../geo';
-import {isoTime} from '../../time';
-import {meanOver, secondsIn, type Span, type Timeline} from '../../timeline';
+import {isoTime, SECOND_MS} from '../../time';
+import {meanOver, type Span, type Timeline} from '../../timeline';
 import type {Stretch} from '../../track';
 import {momentOf} from '../sailing';
 import type {Race, RaceLeg, RaceLegKind} from '../types';
@@ -10,16 +10,11 @@ export interface CourseLeg extends Span {
 }
 
 const measured = (timeline: Timeline, {from, to, kind}: CourseLeg): RaceLeg => {
-  const durationS = secondsIn(timeline, {from, to});
-  const sogKn = meanOver(timeline.sogKn, {from, to});
-  return {
-    from,
-    to,
-    kind,
-    t: timeline.t[from],
-    durationS,
-    distanceM: Math.round(sogKn * MPS_PER_KN * durationS),
-  };
+  const {t, sogKn} = timeline;
+  const durationS = (t[to] - t[from]) / SECOND_MS;
+  const sogMps = meanOver(sogKn, {from, to}) * MPS_PER_KN;
+  const distanceM = Math.round(sogMps * durationS);
+  return {from, to, kind, t: t[from], durationS, distanceM};
 };
 
 /** The race that is made of these legs, each of which ends where the next begins. */

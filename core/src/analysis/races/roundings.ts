@@ -1,0 +1,78 @@
+import {type Span, stepsIn} from '../../timeline';
+import type {SailedLeg} from './course';
+import type {Climbing} from './heights';
+import {passOf, type Scale} from './scale';
+import {straightOver} from './straights';
+
+/** A mark is looked for this far into the legs on either side of it. */
+const WITHIN = {seconds: 300, share: 0.45};
+/** Two legs nearer than this in their angle to the wind differ only in their side. */
+const MIN_CHANGE_DEG = 25;
+/** A boat that has overstood speeds up across the wind before the mark, so that counts for less. */
+const ACROSS_WEIGHT = 0.75;
+
+/**
+ * The sample at which one way of sailing best gives way to another: the change point of the speeds up
+ * and across the wind. Across counts to either side alike, so a tack or a gybe is no change.
+ */
+const changeIn = ({x, y, heightM}: Climbing, {from, to}: Span): number => {
+  const count = to - from;
+  const acrossM = new Float64Array(count + 1);
+  for (let i = from; i < to; i++) {
+    const dx = x[i + 1] - x[i];
+    const dy = y[i + 1] - y[i];
+    const up = heightM[i + 1] - heightM[i];
+    const squared = dx * dx + dy * dy - up * up;
+    acrossM[i - from + 1] =
+      acrossM[i - from] + (squared > 0 ? squared ** 0.5 : 0);
+  }
+  const meanUp = (heightM[to] - heightM[from]) / count;
+  const meanAcross = acrossM[count] / count;
+  let sample = (from + to) >> 1;
+  let most = 0;
+  for (let n = 1; n < count; n++) {
+    const up = heightM[from + n] - heightM[from] - n * meanUp;
+    const across = (acrossM[n] - n * meanAcross) * ACROSS_WEIGHT;
+    const change = (up * up + across * across) / (n * (count - n));
+    if (change > most) {
+      most = change;
+      sample = from + n;
+    }
+  }
+  return sample;
+};
+
+/** The sample of each rounding. */
+export const roundingsOf = (
+  climbing: Climbing,
+  legs: SailedLeg[],
+  scale: Scale,
+): number[] => {
+  const within = ({from, to}: Span) =>
+    Math.min(
+      stepsIn(climbing, WITHIN.seconds),
+      Math.floor(WITHIN.share * (to - from)),
+    );
+  const roundings: number[] = [];
+  legs.slice(1).forEach((after, i) => {
+    const before = legs[i];
+    const about = {
+      from: after.from - within(before),
+      to: after.from + within(after),
+    };
+    const [a, b] = [before, after].map(leg => straightOver(climbing, leg));
+    const change =
+      Math.abs(a.offWindDeg - b.offWindDeg) < MIN_CHANGE_DEG
+        ? after.from
+        : changeIn(climbing, about);
+    // Between two legs off the wind the change is faint, and an earlier lap knows better where the mark lies.
+    const pass =
+      before.isBeat || after.isBeat
+        ? undefined
+        : roundings
+            .map(mark => passOf(climbing, mark, about, scale))
+            .find(sample => sample !== null);
+    roundings.push(pass ?? change);
+  });
+  return roundings;
+};
