@@ -267,7 +267,8 @@ export const es = {
   'editStart.end': 'Extremo de la línea',
   'editStart.pin': 'Pin',
   'editStart.boat': 'Comité',
-  'editStart.hint.pin': 'Toca la carta donde estaba el pin.',
+  'editStart.hint.pin':
+    'Fija la señal. Si conoces la línea, toca la carta donde estaba el pin.',
   'editStart.hint.boat': 'Toca la carta donde estaba el barco del comité.',
   'editStart.gun': 'Señal',
   'editStart.taken':

@@ -271,7 +271,8 @@ export const fr = {
   'editStart.end': 'Extrémité de la ligne',
   'editStart.pin': 'Viseur',
   'editStart.boat': 'Comité',
-  'editStart.hint.pin': 'Touchez la carte là où était le viseur.',
+  'editStart.hint.pin':
+    'Placez le top. Si vous connaissez la ligne, touchez la carte là où était le viseur.',
   'editStart.hint.boat': 'Touchez la carte là où était le bateau comité.',
   'editStart.gun': 'Top',
   'editStart.taken':

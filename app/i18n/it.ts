@@ -266,7 +266,8 @@ export const it = {
   'editStart.end': 'Estremo della linea',
   'editStart.pin': 'Pin',
   'editStart.boat': 'Comitato',
-  'editStart.hint.pin': 'Tocca la carta dov’era il pin.',
+  'editStart.hint.pin':
+    'Imposta il via. Se conosci la linea, tocca la carta dov’era il pin.',
   'editStart.hint.boat': 'Tocca la carta dov’era la barca comitato.',
   'editStart.gun': 'Via',
   'editStart.taken':

@@ -263,7 +263,8 @@ export const pl = {
   'editStart.end': 'Koniec linii',
   'editStart.pin': 'Pin',
   'editStart.boat': 'Komisja',
-  'editStart.hint.pin': 'Dotknij mapy tam, gdzie stał pin.',
+  'editStart.hint.pin':
+    'Ustaw sygnał. Jeśli znasz linię, dotknij mapy tam, gdzie stał pin.',
   'editStart.hint.boat': 'Dotknij mapy tam, gdzie stał statek komisji.',
   'editStart.gun': 'Sygnał',
   'editStart.taken': 'Tu już jest start. Przesuń sygnał na następny wyścig.',

@@ -267,7 +267,8 @@ export const pt = {
   'editStart.end': 'Extremo da linha',
   'editStart.pin': 'Boia',
   'editStart.boat': 'Comissão',
-  'editStart.hint.pin': 'Toque na carta onde estava a boia.',
+  'editStart.hint.pin':
+    'Defina o sinal. Se souber a linha, toque na carta onde estava a boia.',
   'editStart.hint.boat': 'Toque na carta onde estava o barco da comissão.',
   'editStart.gun': 'Sinal',
   'editStart.taken':

@@ -144,6 +144,13 @@ describe('in the recording', () => {
     ]);
   });
 
+  test('a gun counts with no line', async () => {
+    app.clearLine();
+    await app.startRecording();
+    app.startCountdown(5);
+    expect(await app.starts()).toEqual([{gunAt: inMinutes(5)}]);
+  });
+
   test('a start counts though Record came after the countdown, but not once postponed', async () => {
     app.startCountdown(5);
     await app.startRecording();

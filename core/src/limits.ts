@@ -48,6 +48,9 @@ export const MIN_PRIVACY_RADIUS_M = 200;
 export const MAX_PRIVACY_RADIUS_M = 2000;
 /** The home port included. */
 export const MAX_ZONES = 50;
+export const MAX_MARKED_RACES = 50;
+/** In one marked race. */
+export const MAX_ROUNDINGS = 100;
 export const MAX_BOW_OFFSET_M = 30;
 export const MAX_WIND_KN = 99;
 

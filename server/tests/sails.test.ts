@@ -71,7 +71,15 @@ describe('uploading', () => {
     const line = {pin: {lat: 38.6, lon: -9.4}, boat: {lat: 38.601, lon: -9.4}};
     const marksAt = (hour: number) => ({
       motoring: [{from: at(hour, 2), to: at(hour, 3)}],
-      starts: [{gunAt: at(hour, 4), line}],
+      starts: [{gunAt: at(hour, 4), line}, {gunAt: at(hour, 7)}],
+      markedRaces: [
+        {
+          from: at(hour, 4),
+          roundings: [at(hour, 5)],
+          to: at(hour, 6),
+          isRace: true,
+        },
+      ],
     });
     const trim = {from: at(12, 1), to: at(12, 9)};
     const id = await uploadSail(owner, {trim, ...marksAt(12)});

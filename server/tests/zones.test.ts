@@ -228,6 +228,6 @@ describe("an owner's zones and the crew", () => {
     await ok(putZone(owner, 'cascais', CASCAIS));
 
     expect(await ok(crew.get(`${path}?as=others`))).toEqual(before);
-    expect(before.starts).toEqual([starts[0]]);
+    expect(before.starts).toEqual([starts[0], {gunAt: starts[1].gunAt}]);
   });
 });

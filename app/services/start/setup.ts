@@ -32,7 +32,7 @@ export const noteCurrentStart = () => {
   const line = selectStartLine(store.getState());
   if (countdown?.running) {
     const gunAt = isoTime(countdown.gunMs);
-    void noteStart(countdown.key, line && {gunAt, line});
+    void noteStart(countdown.key, {gunAt, ...(line && {line})});
   }
 };
 

@@ -48,6 +48,7 @@ export const valuesOf = (
     trim,
     motoring,
     starts,
+    markedRaces = [],
   }: SailEntry,
   unitsPerKn: number,
 ): EditValues => ({
@@ -61,6 +62,7 @@ export const valuesOf = (
   trim,
   motoring,
   starts,
+  markedRaces,
   wind: String(windFromDeg ?? ''),
   breeze: windKn === null ? '' : String(rounded(windKn * unitsPerKn, 1)),
 });

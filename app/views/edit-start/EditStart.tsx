@@ -51,7 +51,7 @@ const boundsRound = ({pin, boat}: Line) =>
 
 const sheet = StyleSheet.create({controls: {paddingHorizontal: GUTTER}});
 
-/** Sets a start afterwards: the line on the chart, the gun on the scrubber. */
+/** Sets a start afterwards: the gun on the scrubber and, if it is known, the line on the chart. */
 export const EditStart: FC<EditStartProps> = ({
   analysed,
   initial,
@@ -77,7 +77,9 @@ export const EditStart: FC<EditStartProps> = ({
     [pin, boat],
   );
   const [camera] = useState(() => ({
-    bounds: initial ? boundsRound(initial.line) : trackBounds(analysed.track)!,
+    bounds: initial?.line
+      ? boundsRound(initial.line)
+      : trackBounds(analysed.track)!,
   }));
   const boats = useMemo(
     () => [{id: 'boat', track: analysed.track, color: ownBoat}],
@@ -146,9 +148,13 @@ export const EditStart: FC<EditStartProps> = ({
             />
           </Column>
           <PickerBar
-            disabled={!line || taken}
+            disabled={taken || (pin !== undefined && !line)}
             onPick={() =>
-              line && onPick({...initial, line, gunAt: isoTime(gun.get())})
+              onPick({
+                ...initial,
+                line: line ?? undefined,
+                gunAt: isoTime(gun.get()),
+              })
             }
           />
         </Column>

@@ -5,7 +5,8 @@ export const messages = scopedMessages('editStart', {
   end: 'End of the line',
   pin: 'Pin',
   boat: 'Boat end',
-  'hint.pin': 'Tap the chart where the pin lay.',
+  'hint.pin':
+    'Set the gun. If you know the line, tap the chart where the pin lay.',
   'hint.boat': 'Tap the chart where the committee boat lay.',
   gun: 'Gun',
   taken: 'There is already a start here. Move the gun to the next race.',

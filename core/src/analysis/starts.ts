@@ -93,6 +93,9 @@ const summarise = (
   timeline: Timeline,
   {gunAt, line, bowOffsetM}: Start,
 ): StartSummary | null => {
+  if (!line) {
+    return null;
+  }
   const gunMs = Date.parse(gunAt);
   const gpsNearGun = around(track, gunMs - EARLIEST_MS, gunMs + LATEST_MS);
   const nearGun = bowOffsetM ? bowTrack(gpsNearGun, bowOffsetM) : gpsNearGun;
@@ -124,7 +127,7 @@ const summarise = (
   };
 };
 
-/** In time order, each once. A gun that went while nothing was being recorded has no summary. */
+/** In time order, each once. A gun with no line, or that went while nothing was being recorded, has no summary. */
 export const summariseStarts = (
   track: Track,
   timeline: Timeline,

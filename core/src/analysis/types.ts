@@ -20,7 +20,7 @@ export interface SailEdits extends WindTold {
   /** Under engine or on tow. */
   motoring: Stretch[];
   starts: Start[];
-  races?: MarkedRace[];
+  markedRaces?: MarkedRace[];
   /** Corrects the clock that the track and the times above are on. `onTrueClock` applies it. */
   clockShiftMs?: number;
 }
@@ -32,6 +32,7 @@ export const NO_EDITS: SailEdits = {
   trim: null,
   motoring: [],
   starts: [],
+  markedRaces: [],
   clockShiftMs: 0,
 };
 
@@ -147,6 +148,7 @@ export interface AnalysedSail extends Totals {
   manoeuvres: Manoeuvre[];
   legs: Leg[];
   shifts: Shift[];
+  /** Of those that have a line. */
   starts: StartSummary[];
   /** In time order. A slice keeps, whole, each one that it has a part of. */
   races: Race[];

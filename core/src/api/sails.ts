@@ -2,6 +2,8 @@ import {z} from 'zod';
 import type {Analysis} from '../analysis';
 import {
   MAX_BOW_OFFSET_M,
+  MAX_MARKED_RACES,
+  MAX_ROUNDINGS,
   MAX_SAIL_NUMBER_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_WIND_KN,
@@ -45,18 +47,30 @@ const sailEditsSchema = z.object({
     .array(
       z.object({
         gunAt: timeSchema,
-        line: lineSchema,
+        line: lineSchema.optional(),
         bowOffsetM: z.number().min(0).max(MAX_BOW_OFFSET_M).optional(),
       }),
     )
     .max(MAX_MARKED_MOMENTS),
+  markedRaces: z
+    .array(
+      stretchSchema.safeExtend({
+        roundings: z.array(timeSchema).max(MAX_ROUNDINGS),
+        isRace: z.boolean(),
+      }),
+    )
+    .max(MAX_MARKED_RACES)
+    .optional()
+    .describe(
+      'Races as the sailor corrected them, each from its gun to its finish. They replace what the track gives for that time',
+    ),
   clockShiftMs: z
     .int()
     .min(-MAX_CLOCK_SHIFT_MS)
     .max(MAX_CLOCK_SHIFT_MS)
     .optional()
     .describe(
-      'Added to every time in the track, trim, motoring and starts, which the owner sends and gets unshifted',
+      'Added to every time in the track, trim, motoring, starts and marked races, which the owner sends and gets unshifted',
     ),
 });
 

@@ -61,13 +61,9 @@ export const createVkxReader = (log: Log): Reader<Uint8Array> => {
 
   const addStart = (t: number) => {
     const [pin, boat] = ends;
-    if (
-      isBelievable(t) &&
-      isNear(pin) &&
-      isNear(boat) &&
-      distanceM(pin, boat) > 0
-    ) {
-      log.starts.push({gunAt: isoTime(t), line: {pin, boat}});
+    const hasLine = isNear(pin) && isNear(boat) && distanceM(pin, boat) > 0;
+    if (isBelievable(t)) {
+      log.starts.push({gunAt: isoTime(t), ...(hasLine && {line: {pin, boat}})});
     }
   };
 

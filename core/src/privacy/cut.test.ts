@@ -185,12 +185,24 @@ test('edits tell others of no time or place that the track hides', () => {
       {gunAt: second(3), line: outside},
       {gunAt: second(6), line: across},
     ],
+    markedRaces: [
+      {
+        from: second(2),
+        roundings: [second(3), second(5)],
+        to: second(6),
+        isRace: true,
+      },
+      {from: second(2), roundings: [], to: second(4), isRace: false},
+    ],
   };
   expect(cutEdits(edits, cutTrack(passage, circles), circles)).toEqual({
     windFromDeg: 225,
     trim: null,
     motoring: [{from: second(5), to: second(6)}],
-    starts: [{gunAt: second(5), line: outside}],
+    starts: [{gunAt: second(5), line: outside}, {gunAt: second(6)}],
+    markedRaces: [
+      {from: second(5), roundings: [second(5)], to: second(6), isRace: true},
+    ],
   });
 });
 

@@ -27,12 +27,17 @@ test('a line moved afterwards, for the finish, is not the start line', () => {
   expect(withEventStart([], moved, sailed)[0].line).toEqual(course.startLine);
 });
 
-test('no event, no line or a gun outside the sail adds nothing', () => {
-  for (const other of [
-    undefined,
-    courseOf({startLine: null}),
-    courseOf({startsAt: after(9000)}),
-  ]) {
+test('an event with no line gives its gun, to the line that the sailor pinged if any', () => {
+  const lineless = courseOf({startLine: null});
+  const starts = [{gunAt: after(3), line: pinged}];
+  expect(withEventStart([], lineless, sailed)).toEqual([{gunAt: after(0)}]);
+  expect(withEventStart(starts, lineless, sailed)).toEqual([
+    {gunAt: after(0), line: pinged},
+  ]);
+});
+
+test('no event, or a gun outside the sail adds nothing', () => {
+  for (const other of [undefined, courseOf({startsAt: after(9000)})]) {
     expect(withEventStart([], other, sailed)).toEqual([]);
   }
 });

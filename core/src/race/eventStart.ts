@@ -9,13 +9,14 @@ export const withEventStart = (
   track: Track,
 ): Start[] => {
   const gunT = Date.parse(course?.startsAt ?? '');
-  const line = course && layoutAt(course, gunT).startLine;
   const wasAfloat =
     track.some(({t}) => t[0] <= gunT) &&
     track.some(({t}) => t[t.length - 1] >= gunT);
-  if (!line || !wasAfloat) {
+  if (!course || !wasAfloat) {
     return starts;
   }
+  const own = starts.find(({gunAt}) => isSameStart(gunAt, gunT));
+  const line = layoutAt(course, gunT).startLine ?? own?.line;
   return [
     ...starts.filter(({gunAt}) => !isSameStart(gunAt, gunT)),
     {...starts[0], gunAt: course.startsAt, line},

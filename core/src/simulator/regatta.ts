@@ -1,6 +1,7 @@
 import {
   cosDeg,
   type LatLon,
+  type Line,
   MPS_PER_KN,
   planeAt,
   type Point,
@@ -82,7 +83,7 @@ export interface TrueRace {
 export interface SimulatedRegatta extends SimulatedSail {
   races: TrueRace[];
   /** The guns and the line, as the start assistant would have kept them. */
-  starts: Start[];
+  starts: (Start & {line: Line})[];
 }
 
 /** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. The middle one is on the rhumb line at `shiftAt`. */

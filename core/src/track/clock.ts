@@ -6,6 +6,7 @@ interface Timed {
   trim?: Stretch | null;
   motoring?: Stretch[];
   starts?: {gunAt: string}[];
+  markedRaces?: (Stretch & {roundings: string[]})[];
 }
 
 export const shiftTrack = (track: Track, byMs: number): Track =>
@@ -13,7 +14,7 @@ export const shiftTrack = (track: Track, byMs: number): Track =>
     ? track
     : track.map(segment => ({...segment, t: segment.t.map(t => t + byMs)}));
 
-/** Moves whichever of the trim, the motoring and the starts there are. */
+/** Moves whichever of the trim, the motoring, the starts and the marked races there are. */
 export const shiftEdits = <Edits extends Timed>(
   edits: Edits,
   byMs: number,
@@ -26,13 +27,20 @@ export const shiftEdits = <Edits extends Timed>(
     from: moved(from),
     to: moved(to),
   });
-  const {trim, motoring, starts} = edits;
+  const {trim, motoring, starts, markedRaces} = edits;
   return {
     ...edits,
     ...(trim && {trim: movedStretch(trim)}),
     ...(motoring && {motoring: motoring.map(movedStretch)}),
     ...(starts && {
       starts: starts.map(start => ({...start, gunAt: moved(start.gunAt)})),
+    }),
+    ...(markedRaces && {
+      markedRaces: markedRaces.map(race => ({
+        ...race,
+        ...movedStretch(race),
+        roundings: race.roundings.map(moved),
+      })),
     }),
   };
 };

@@ -89,6 +89,14 @@ const sailOf = (world: World, fixes: RaceFix[], more = {}) => {
     track: trackOf(fixes),
     motoring: [{from: isoTime(first.t), to: isoTime(afterGun(-300))}],
     starts: [{gunAt: isoTime(first.t), line: {pin: first, boat: second}}],
+    markedRaces: [
+      {
+        from: isoTime(first.t),
+        roundings: [second.t, afterGun(60)].map(isoTime),
+        to: isoTime(fixes.at(-1)!.t),
+        isRace: true,
+      },
+    ],
     analysis: {tacks: harbourKn},
     ...more,
   };

@@ -12,7 +12,7 @@ import {type Climbing, climbingIn} from './heights';
 import {raceOver} from './kinds';
 import {roundingsOf} from './roundings';
 import {type Scale, scaleOf} from './scale';
-import {gunsIn, markedRaces, withToldGun} from './told';
+import {gunsIn, markedSamples, withToldGun} from './told';
 
 interface Raced extends Course, Span {
   scale: Scale;
@@ -114,7 +114,7 @@ const racedIn = (climbing: Climbing, span: Span, guns: number[]): Raced[] => {
 export const findRaces = (
   sailing: Sailing,
   wind: Wind,
-  {motoring = [], starts = [], races: marked = []}: Partial<SailEdits>,
+  {motoring = [], starts = [], markedRaces: marked = []}: Partial<SailEdits>,
 ): Race[] => {
   const climbing = climbingIn(sailing, wind);
   const whole = {from: 0, to: sailing.t.length - 1};
@@ -125,7 +125,7 @@ export const findRaces = (
       ...roundingsOf(climbing, legs, scale),
       to,
     ]);
-  return [...markedRaces(sailing, marked, starts), ...unmarked]
+  return [...markedSamples(sailing, marked, starts), ...unmarked]
     .sort(([a], [b]) => a - b)
     .map(samples => withToldGun(raceOver(climbing, samples), sailing, starts));
 };

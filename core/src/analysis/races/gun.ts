@@ -63,7 +63,8 @@ const markBefore = (climbing: Climbing, beat: Beat, earliest: number) => {
     }
   }
   const dropM = heightM[mark] - heightM[foot];
-  const lastQuarterM = heightM[(mark + 3 * foot) >> 2] - heightM[foot];
+  const lastQuarterM =
+    heightM[Math.floor((mark + 3 * foot) / 4)] - heightM[foot];
   return dropM >= FIRST_RUN * beat.heightM && lastQuarterM > dropM / 10
     ? mark
     : null;

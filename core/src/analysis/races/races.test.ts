@@ -84,9 +84,9 @@ describe('from the track alone', () => {
     const hover = {windAngleDeg: 24, forS: 100};
     const {races, times} = racesIn(
       [
-        [0.7, 0.6],
-...SEQUENCE,
-[0.8, 0.6],
+        [0.5, 0.7],
+        restStep(200),
+        [0.7, 0.7],
         hover,
         'now',
         ...[[0.85, 0] as Place, foot, top, foot, top, foot].flatMap(
@@ -238,14 +238,16 @@ describe('with what the sailor told', () => {
 
   it('keeps to a race as it was marked', () => {
     const moved = [gun, top + MINUTE_MS, foot, finish];
-    const races = racesWith({races: [marked(moved)]});
+    const races = racesWith({markedRaces: [marked(moved)]});
     expectTimes(races, moved, 2);
     expect(races[0].source).toBe('track');
   });
 
   it('drops one that was not a race, even with a gun', () => {
     const starts = [{gunAt: isoTime(gun)}];
-    expect(racesWith({races: [marked(times, false)], starts})).toEqual([]);
+    expect(racesWith({markedRaces: [marked(times, false)], starts})).toEqual(
+      [],
+    );
   });
 
   it('keeps what a trim leaves of a marked race', () => {
@@ -254,7 +256,7 @@ describe('with what the sailor told', () => {
       to: isoTime(foot - MINUTE_MS),
     };
     expectTimes(
-      racesWith({races: [marked(times)], trim}),
+      racesWith({markedRaces: [marked(times)], trim}),
       [gun, top, foot - MINUTE_MS],
       2,
     );

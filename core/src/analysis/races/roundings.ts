@@ -28,7 +28,7 @@ const changeIn = ({x, y, heightM}: Climbing, {from, to}: Span): number => {
   }
   const meanUp = (heightM[to] - heightM[from]) / count;
   const meanAcross = acrossM[count] / count;
-  let sample = (from + to) >> 1;
+  let sample = Math.floor((from + to) / 2);
   let most = 0;
   for (let n = 1; n < count; n++) {
     const up = heightM[from + n] - heightM[from] - n * meanUp;

@@ -23,7 +23,7 @@ const startAt = (starts: Start[], gunMs: number) =>
   starts.find(({gunAt}) => isSameStart(gunAt, gunMs));
 
 /** The samples of each marked race's gun, roundings and finish, as far as the track has them. */
-export const markedRaces = (
+export const markedSamples = (
   timeline: Timeline,
   marked: MarkedRace[],
   starts: Start[],

@@ -80,11 +80,11 @@ describe('VKX', () => {
   test.each([
     ['out of range', {lat: -(2 ** 31), lon: 2 ** 31}],
     ['in another bay', {lat: 39.4, lon: -0.3}],
-  ])('a line %s gives no start', async (_, end) => {
+  ])('a line %s leaves the gun alone', async (_, end) => {
     const [{starts}] = await read(
       vkxFile(fixes, {60: [ping(0, end), ping(1, boat), timer(3, 60)]}),
     );
-    expect(starts).toEqual([]);
+    expect(starts).toEqual([{gunAt: '2025-06-14T13:01:00.000Z'}]);
   });
 
   test('half a last row is dropped, and an unknown row is damage', async () => {
