@@ -249,7 +249,7 @@ test('a race is sailed, saved with its start, published and replayed', async ({
 
   await page.goBack();
   await button(page, /Replay/).click();
-  await page.getByRole('radio', {name: '60×'}).click();
+  await button(page, 'Replay speed: 10×').click();
   await expect(screenOf(page)).toContainText('Official results');
 
   await page.getByRole('tab', {name: 'Sail'}).click();

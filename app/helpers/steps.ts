@@ -10,3 +10,19 @@ export const breathe = async () => {
     turnEndsAt = performance.now() + TURN_MS;
   }
 };
+
+/** Runs work that yields its progress, giving way to the screen as it goes. Abandoned, it gives `undefined`. */
+export const runInSteps = async <Result>(
+  steps: Generator<number, Result, void>,
+  signal: AbortSignal,
+  onProgress: (share: number) => void,
+) => {
+  for (await breathe(); !signal.aborted; await breathe()) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    onProgress(step.value);
+  }
+  return undefined;
+};

@@ -604,8 +604,6 @@ export const es = {
   'finding.tackingAngle':
     'En ceñida, {degrees}° entre amuras de media, ganando barlovento a {vmgKn}.',
 
-  'fleetReplay.none': 'No hay tracks que reproducir.',
-
   'format.knots': 'kn',
   'format.nauticalMiles': 'MN',
   'format.kilometresPerHour': 'km/h',
@@ -650,9 +648,49 @@ export const es = {
   'live.toGun': 'Salida en {time}',
   'live.silentBoat': '{sailNumber}, sin señal',
 
+  'company.myBoat': 'Mi barco',
+  'company.one': '{first} también navegó aquí',
+  'company.two': '{first} y {second} también navegaron aquí',
+  'company.more':
+    '{first}, {second} y {count, plural, one {# más} other {# más}} también navegaron aquí',
+
   'compare.title': 'Comparar',
   'compare.none': 'No hay tracks que comparar.',
-  'compare.you': 'Tú',
+  'compare.alone': 'No hay otro barco con el que comparar.',
+  'compare.loading': 'Abriendo los tracks',
+  'compare.working':
+    'Comparando {count, plural, one {# barco} other {# barcos}}',
+  'compare.unreached':
+    '{count, plural, one {No se ha podido abrir # track, que queda fuera.} other {No se han podido abrir # tracks, que quedan fuera.}}',
+  'compare.withdrawn':
+    '{count, plural, one {# track ya no está disponible.} other {# tracks ya no están disponibles.}}',
+  'compare.boat': 'Barco',
+  'compare.rival': 'Comparado con',
+  'compare.versus': 'vs',
+  'compare.placed': '{place}.º de {count}, según el GPS',
+  'compare.middle': 'Mitad de la flota',
+  'compare.raceTime': 'En regata',
+  'compare.toGun': 'Para la señal',
+  'compare.ahead': 'Ventaja',
+  'compare.behind': 'Retraso',
+  'compare.gap': 'Diferencia',
+  'compare.rate': 'Velocidad de la repetición: {rate}×',
+  'compare.inSeconds': 'segundos ganados',
+  'compare.fleet': 'Flota',
+  'compare.speed': 'Velocidad',
+  'compare.route': 'Ruta',
+  'compare.manoeuvres': 'Maniobras',
+  'compare.total': 'Total',
+  'compare.legs': 'Tramo a tramo',
+  'compare.inFleet': 'En la flota de {count}',
+  'compare.sideBySide': 'En paralelo',
+  'compare.pickRival':
+    'Compara con un solo barco para ver quién fue más rápido y quién ciñó más.',
+  'compare.order': 'En el agua',
+  'compare.boats': 'Barcos',
+  'compare.followHint': 'Toca un barco para seguirlo',
+  'compare.showBoats': 'Mostrar los {count}',
+  'compare.offCourse': 'Dejó el recorrido',
 
   'otherBoats.title': 'Comparar barcos',
   'otherBoats.hint': 'Tracks de otros, desde archivos',

@@ -607,8 +607,6 @@ export const fr = {
   'finding.tackingAngle':
     'Au près, {degrees}° entre les deux amures en moyenne, avec un gain au vent de {vmgKn}.',
 
-  'fleetReplay.none': 'Il n’y a aucune trace à rejouer.',
-
   'format.knots': 'nd',
   'format.nauticalMiles': 'NM',
   'format.kilometresPerHour': 'km/h',
@@ -654,9 +652,49 @@ export const fr = {
   'live.toGun': 'Départ dans {time}',
   'live.silentBoat': '{sailNumber}, pas de signal',
 
+  'company.myBoat': 'Mon bateau',
+  'company.one': '{first} a aussi navigué ici',
+  'company.two': '{first} et {second} ont aussi navigué ici',
+  'company.more':
+    '{first}, {second} et {count, plural, one {# autre} other {# autres}} ont aussi navigué ici',
+
   'compare.title': 'Comparer',
   'compare.none': 'Il n’y a aucune trace à comparer.',
-  'compare.you': 'Vous',
+  'compare.alone': 'Il n’y a pas d’autre bateau à comparer.',
+  'compare.loading': 'Ouverture des traces',
+  'compare.working':
+    'Comparaison de {count, plural, one {# bateau} other {# bateaux}}',
+  'compare.unreached':
+    '{count, plural, one {# trace n’a pas pu être ouverte et manque ici.} other {# traces n’ont pas pu être ouvertes et manquent ici.}}',
+  'compare.withdrawn':
+    '{count, plural, one {# trace n’est plus disponible.} other {# traces ne sont plus disponibles.}}',
+  'compare.boat': 'Bateau',
+  'compare.rival': 'Comparé à',
+  'compare.versus': 'vs',
+  'compare.placed': 'Place {place} sur {count}, au GPS',
+  'compare.middle': 'Milieu de flotte',
+  'compare.raceTime': 'En course',
+  'compare.toGun': 'Avant le top',
+  'compare.ahead': 'Avance',
+  'compare.behind': 'Retard',
+  'compare.gap': 'Écart',
+  'compare.rate': 'Vitesse de lecture : {rate}×',
+  'compare.inSeconds': 'secondes gagnées',
+  'compare.fleet': 'Flotte',
+  'compare.speed': 'Vitesse',
+  'compare.route': 'Route',
+  'compare.manoeuvres': 'Manœuvres',
+  'compare.total': 'Total',
+  'compare.legs': 'Bord par bord',
+  'compare.inFleet': 'Dans la flotte de {count}',
+  'compare.sideBySide': 'Côte à côte',
+  'compare.pickRival':
+    'Comparez à un seul bateau pour voir qui allait plus vite et qui faisait le meilleur cap.',
+  'compare.order': 'Sur l’eau',
+  'compare.boats': 'Bateaux',
+  'compare.followHint': 'Touchez un bateau pour le suivre',
+  'compare.showBoats': 'Afficher les {count}',
+  'compare.offCourse': 'A quitté le parcours',
 
   'otherBoats.title': 'Comparer des bateaux',
   'otherBoats.hint': 'Les traces des autres, depuis des fichiers',

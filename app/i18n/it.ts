@@ -595,8 +595,6 @@ export const it = {
   'finding.tackingAngle':
     'Di bolina, {degrees}° tra le due mure in media, risalendo il vento a {vmgKn}.',
 
-  'fleetReplay.none': 'Non ci sono tracce da rivedere.',
-
   'format.knots': 'kn',
   'format.nauticalMiles': 'NM',
   'format.kilometresPerHour': 'km/h',
@@ -642,9 +640,49 @@ export const it = {
   'live.toGun': 'Via tra {time}',
   'live.silentBoat': '{sailNumber}, nessun segnale',
 
+  'company.myBoat': 'La mia barca',
+  'company.one': 'Anche {first} ha navigato qui',
+  'company.two': 'Anche {first} e {second} hanno navigato qui',
+  'company.more':
+    'Anche {first}, {second} e {count, plural, one {un’altra barca} other {altre # barche}} hanno navigato qui',
+
   'compare.title': 'Confronta',
   'compare.none': 'Non ci sono tracce da confrontare.',
-  'compare.you': 'Tu',
+  'compare.alone': 'Non c’è un’altra barca con cui fare il confronto.',
+  'compare.loading': 'Apertura delle tracce',
+  'compare.working':
+    'Confronto di {count, plural, one {# barca} other {# barche}}',
+  'compare.unreached':
+    '{count, plural, one {# traccia non si è aperta ed è esclusa.} other {# tracce non si sono aperte e sono escluse.}}',
+  'compare.withdrawn':
+    '{count, plural, one {# traccia non è più disponibile.} other {# tracce non sono più disponibili.}}',
+  'compare.boat': 'Barca',
+  'compare.rival': 'A confronto con',
+  'compare.versus': 'vs',
+  'compare.placed': '{place}º su {count}, secondo il GPS',
+  'compare.middle': 'Metà flotta',
+  'compare.raceTime': 'In regata',
+  'compare.toGun': 'Al via',
+  'compare.ahead': 'Vantaggio',
+  'compare.behind': 'Ritardo',
+  'compare.gap': 'Distacco',
+  'compare.rate': 'Velocità del replay: {rate}×',
+  'compare.inSeconds': 'secondi guadagnati',
+  'compare.fleet': 'Flotta',
+  'compare.speed': 'Velocità',
+  'compare.route': 'Rotta',
+  'compare.manoeuvres': 'Manovre',
+  'compare.total': 'Totale',
+  'compare.legs': 'Lato per lato',
+  'compare.inFleet': 'Nella flotta di {count}',
+  'compare.sideBySide': 'Fianco a fianco',
+  'compare.pickRival':
+    'Confronta con una sola barca per vedere chi andava più veloce e chi stringeva di più.',
+  'compare.order': 'In acqua',
+  'compare.boats': 'Barche',
+  'compare.followHint': 'Tocca una barca per seguirla',
+  'compare.showBoats': 'Mostra tutte ({count})',
+  'compare.offCourse': 'Ha lasciato il percorso',
 
   'otherBoats.title': 'Confronta barche',
   'otherBoats.hint': 'Tracce di altri, da file',

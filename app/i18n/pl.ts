@@ -594,8 +594,6 @@ export const pl = {
   'finding.tackingAngle':
     'Na halsówce średnio {degrees}° między halsami, prędkość na wiatr {vmgKn}.',
 
-  'fleetReplay.none': 'Brak śladów do odtworzenia.',
-
   'format.knots': 'kn',
   'format.nauticalMiles': 'Mm',
   'format.kilometresPerHour': 'km/h',
@@ -640,9 +638,49 @@ export const pl = {
   'live.toGun': 'Start za {time}',
   'live.silentBoat': '{sailNumber}, brak sygnału',
 
+  'company.myBoat': 'Moja łódź',
+  'company.one': 'Na tej samej wodzie: {first}',
+  'company.two': 'Na tej samej wodzie: {first} i {second}',
+  'company.more':
+    'Na tej samej wodzie: {first}, {second} i {count, plural, one {# inna łódź} few {# inne łodzie} many {# innych łodzi} other {# innej łodzi}}',
+
   'compare.title': 'Porównanie',
   'compare.none': 'Brak śladów do porównania.',
-  'compare.you': 'Ty',
+  'compare.alone': 'Brak innej łodzi do porównania.',
+  'compare.loading': 'Otwieranie śladów',
+  'compare.working':
+    'Porównywanie: {count, plural, one {# łódź} few {# łodzie} many {# łodzi} other {# łodzi}}',
+  'compare.unreached':
+    '{count, plural, one {Pominięto # ślad, którego nie udało się otworzyć.} few {Pominięto # ślady, których nie udało się otworzyć.} many {Pominięto # śladów, których nie udało się otworzyć.} other {Pominięto # śladu, którego nie udało się otworzyć.}}',
+  'compare.withdrawn':
+    '{count, plural, one {# ślad nie jest już dostępny.} few {# ślady nie są już dostępne.} many {# śladów nie jest już dostępnych.} other {# śladu nie jest już dostępne.}}',
+  'compare.boat': 'Łódź',
+  'compare.rival': 'W porównaniu z',
+  'compare.versus': 'vs',
+  'compare.placed': 'Miejsce {place} z {count}, według GPS',
+  'compare.middle': 'Środek stawki',
+  'compare.raceTime': 'Od startu',
+  'compare.toGun': 'Do sygnału',
+  'compare.ahead': 'Przewaga',
+  'compare.behind': 'Strata',
+  'compare.gap': 'Różnica',
+  'compare.rate': 'Tempo powtórki: {rate}×',
+  'compare.inSeconds': 'zysk w sekundach',
+  'compare.fleet': 'Stawka',
+  'compare.speed': 'Prędkość',
+  'compare.route': 'Droga',
+  'compare.manoeuvres': 'Manewry',
+  'compare.total': 'Razem',
+  'compare.legs': 'Odcinek po odcinku',
+  'compare.inFleet': 'W stawce {count} łodzi',
+  'compare.sideBySide': 'Burta w burtę',
+  'compare.pickRival':
+    'Porównaj z jedną łodzią, aby zobaczyć, która płynęła szybciej, a która ostrzej.',
+  'compare.order': 'Na wodzie',
+  'compare.boats': 'Łodzie',
+  'compare.followHint': 'Dotknij łodzi, aby ją śledzić',
+  'compare.showBoats': 'Pokaż wszystkie ({count})',
+  'compare.offCourse': 'Poza trasą',
 
   'otherBoats.title': 'Porównaj łodzie',
   'otherBoats.hint': 'Cudze ślady, z plików',

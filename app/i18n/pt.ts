@@ -600,8 +600,6 @@ export const pt = {
   'finding.tackingAngle':
     'À bolina, {degrees}° entre as amuras em média, a ganhar barlavento a {vmgKn}.',
 
-  'fleetReplay.none': 'Não há trajetos para rever.',
-
   'format.knots': 'nós',
   'format.nauticalMiles': 'MN',
   'format.kilometresPerHour': 'km/h',
@@ -647,9 +645,49 @@ export const pt = {
   'live.toGun': 'Largada em {time}',
   'live.silentBoat': '{sailNumber}, sem sinal',
 
+  'company.myBoat': 'O meu barco',
+  'company.one': '{first} também navegou aqui',
+  'company.two': '{first} e {second} também navegaram aqui',
+  'company.more':
+    '{first}, {second} e mais {count, plural, one {#} other {#}} também navegaram aqui',
+
   'compare.title': 'Comparar',
   'compare.none': 'Não há trajetos para comparar.',
-  'compare.you': 'O seu barco',
+  'compare.alone': 'Não há outro barco para comparar.',
+  'compare.loading': 'A abrir os trajetos',
+  'compare.working':
+    'A comparar {count, plural, one {# barco} other {# barcos}}',
+  'compare.unreached':
+    '{count, plural, one {Não foi possível abrir # trajeto, que fica de fora.} other {Não foi possível abrir # trajetos, que ficam de fora.}}',
+  'compare.withdrawn':
+    '{count, plural, one {# trajeto já não está disponível.} other {# trajetos já não estão disponíveis.}}',
+  'compare.boat': 'Barco',
+  'compare.rival': 'Comparado com',
+  'compare.versus': 'vs',
+  'compare.placed': '{place}.º de {count}, pelo GPS',
+  'compare.middle': 'Meio da frota',
+  'compare.raceTime': 'Em regata',
+  'compare.toGun': 'Até ao sinal',
+  'compare.ahead': 'Avanço',
+  'compare.behind': 'Atraso',
+  'compare.gap': 'Diferença',
+  'compare.rate': 'Velocidade da repetição: {rate}×',
+  'compare.inSeconds': 'segundos ganhos',
+  'compare.fleet': 'Frota',
+  'compare.speed': 'Velocidade',
+  'compare.route': 'Rota',
+  'compare.manoeuvres': 'Manobras',
+  'compare.total': 'Total',
+  'compare.legs': 'Perna a perna',
+  'compare.inFleet': 'Na frota de {count}',
+  'compare.sideBySide': 'Lado a lado',
+  'compare.pickRival':
+    'Compare com um só barco para ver quem andou mais e quem orçou mais.',
+  'compare.order': 'Na água',
+  'compare.boats': 'Barcos',
+  'compare.followHint': 'Toque num barco para o seguir',
+  'compare.showBoats': 'Mostrar os {count}',
+  'compare.offCourse': 'Saiu do percurso',
 
   'otherBoats.title': 'Comparar barcos',
   'otherBoats.hint': 'Trajetos de outros, a partir de ficheiros',

@@ -42,6 +42,10 @@ const UNITS = {
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
+/** So that no line of a sentence begins with a lone "s" or "m". */
+export const joinUnits = (sentence: string) =>
+  sentence.replace(/(\d) (?=[sm](?:[ .,:]|$))/g, '$1\u00a0');
+
 type Moment = string | number | Date;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');

@@ -13,6 +13,7 @@ import {Clubs} from '../views/clubs/Clubs';
 import {NewClub} from '../views/clubs/NewClub';
 import {Comments} from '../views/comments/Comments';
 import {Compare} from '../views/compare/Compare';
+import {CompareEvent} from '../views/compare/CompareEvent';
 import {Compose} from '../views/compose/Compose';
 import {CourseEditor} from '../views/course-editor/CourseEditor';
 import {DeleteAccount} from '../views/delete-account/DeleteAccount';
@@ -24,7 +25,6 @@ import {EditStart} from '../views/edit-start/EditStart';
 import {Event} from '../views/event/Event';
 import {Export} from '../views/export/Export';
 import {Feed} from '../views/feed/Feed';
-import {FleetReplay} from '../views/fleet-replay/FleetReplay';
 import {Inbox} from '../views/inbox/Inbox';
 import {NoticeSettings} from '../views/inbox/NoticeSettings';
 import {LiveRace} from '../views/live-race/LiveRace';
@@ -161,8 +161,8 @@ export const screens = {
     wide: true,
     ...inClubs,
   },
-  FleetReplay: {
-    view: FleetReplay,
+  CompareEvent: {
+    view: CompareEvent,
     path: 'events/:eventId/replay',
     wide: true,
     ...inClubs,

@@ -6,6 +6,7 @@ import type {
   NewEvent,
 } from '@sailtrack/core/api/events';
 import type {RaceReplay, Standings} from '@sailtrack/core/api/live';
+import type {EventSails} from '@sailtrack/core/api/nearby';
 import type {
   Registration,
   RegistrationChanges,
@@ -60,6 +61,10 @@ export const eventsApi = api
       }),
       results: build.query<{results: Result[]}, string>({
         query: id => `/events/${id}/results`,
+        ...READS,
+      }),
+      eventSails: build.query<EventSails, string>({
+        query: id => `/events/${id}/sails`,
         ...READS,
       }),
       raceReplay: build.query<RaceReplay, string>({
@@ -134,6 +139,7 @@ export const {
   useRegistrationsQuery,
   useStandingsQuery,
   useResultsQuery,
+  useEventSailsQuery,
   useRaceReplayQuery,
   useCreateEventMutation,
   useUpdateEventMutation,

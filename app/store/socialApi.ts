@@ -2,6 +2,7 @@ import type {Boat} from '@sailtrack/core/api/boats';
 import type {Comment, SailComments} from '@sailtrack/core/api/comments';
 import type {Page} from '@sailtrack/core/api/common';
 import type {Inbox} from '@sailtrack/core/api/inbox';
+import type {NearbySail} from '@sailtrack/core/api/nearby';
 import type {Sail, SailDetail} from '@sailtrack/core/api/sails';
 import type {
   BareProfile,
@@ -121,6 +122,10 @@ export const socialApi = api
         query: () => '/me/suggestions',
         providesTags: ['Relation'],
       }),
+      nearbySails: build.query<Page<NearbySail>, string>({
+        query: id => `/sails/${id}/nearby`,
+        providesTags: SAILOR_TAGS,
+      }),
       sailAsOthers: build.query<SailDetail, string>({
         query: id => ({
           url: `/sails/${id}`,
@@ -153,6 +158,7 @@ export const {
   useSailorListInfiniteQuery,
   useSailorSearchInfiniteQuery,
   useSuggestionsQuery,
+  useNearbySailsQuery,
   useSailAsOthersQuery,
   useReportMutation,
 } = socialApi;

@@ -29,6 +29,8 @@ export interface Palette {
   port: string;
   starboard: string;
   wind: string;
+  /** The boat that another is compared with. That one has the accent. */
+  rival: string;
   /** A mark of the course, as on the chart. */
   mark: string;
   onMark: string;
@@ -63,6 +65,7 @@ export const dayPalette: Palette = {
   port: '#C91F2B',
   starboard: '#08783F',
   wind: '#5B3FB5',
+  rival: '#D01A6B',
   mark: '#FF8A1F',
   onMark: '#0B1218',
   speedScale: ['#27237E', '#6A22A5', '#AE2891', '#E04A55', '#F58414'],
@@ -82,6 +85,7 @@ export const bezelPalette: Palette = {
   port: '#FF6B73',
   starboard: '#3DDC84',
   wind: '#B9A5FF',
+  rival: '#FF7AB3',
 };
 
 // No green or blue at all, to spare night vision. Red on black reaches a contrast
@@ -113,6 +117,7 @@ export const nightPalette: Palette = {
   port: '#F00000',
   starboard: '#FF0000',
   wind: '#F40000',
+  rival: '#F00000',
   mark: '#FF0000',
   onMark: '#000000',
   speedScale: ['#700000', '#920000', '#B60000', '#DA0000', '#FF0000'],

@@ -114,7 +114,7 @@ const clubs = async ({find, tab, tap, stop, back, detour}: Guide) => {
   await find('radio', 'Past').click();
   await tap('Race 1');
   await stop('Event', 'official');
-  await detour('Replay', 'FleetReplay');
+  await detour('Replay', 'CompareEvent');
   await detour('Results', 'Results');
   await detour('Correct results', 'EditResults');
   await back();

@@ -9,7 +9,7 @@ import {messages} from './messages';
 import {PlaceRow} from './PlaceRow';
 import type {Place} from './usePlaceRows';
 
-interface PlaceListProps extends Partial<Following> {
+interface PlaceListProps extends Following {
   places: Place[];
   official: boolean;
   /** Beside the heading. */

@@ -8,7 +8,7 @@ import {Touchable} from '../../ui/Touchable';
 
 export interface PlaceRowProps {
   boatId: string;
-  place: number;
+  place?: number;
   name: string;
   detail?: string;
   /** A time, a speed or a scoring code. */
@@ -46,9 +46,11 @@ export const PlaceRow = memo((props: PlaceRowProps) => {
   const ink = props.muted ? 'textMuted' : 'text';
   const content = (
     <>
-      <Text variant="figure" color={ink} style={sheet.place}>
-        {place}
-      </Text>
+      {place !== undefined && (
+        <Text variant="figure" color={ink} style={sheet.place}>
+          {place}
+        </Text>
+      )}
       {!!color && <View style={[sheet.swatch, {backgroundColor: color}]} />}
       <Column grow gap={0}>
         <Text variant="strong" color={ink}>

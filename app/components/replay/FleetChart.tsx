@@ -3,7 +3,7 @@ import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import {MINUTE_MS} from '@sailtrack/core/time';
 import {positionAt} from '@sailtrack/core/track';
 import minBy from 'lodash/minBy';
-import {type FC, type ReactNode, useMemo, useState} from 'react';
+import {type FC, type ReactNode, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useText} from '../../locale/text';
 import type {Playhead} from '../../ui/charts/playhead';
@@ -26,6 +26,12 @@ interface FleetChartProps extends Following {
   camera: CameraGoal | null;
   lines?: MapLine[];
   markers?: MapMarker[];
+  /** When this changes, a chart that was moved by hand goes back to `camera`. */
+  subject?: unknown;
+  /** Given where `camera` shows only a part. */
+  onShowAll?: () => void;
+  /** Above the chart's own. */
+  button?: ReactNode;
   /** Lies over the chart. */
   children?: ReactNode;
 }
@@ -36,7 +42,7 @@ const TAP_REACH_PX = 32;
 
 const sheet = StyleSheet.create({
   frame: {flex: 1},
-  showAll: {position: 'absolute', top: 12, right: 12},
+  buttons: {position: 'absolute', top: 8, right: 8, gap: 6},
 });
 
 /** Boats under way, with their trails. A tap on one follows it, until it is dragged out of view. */
@@ -49,11 +55,15 @@ export const FleetChart: FC<FleetChartProps> = ({
   markers = [],
   followedId,
   onFollow,
+  subject,
+  onShowAll,
+  button,
   children,
 }) => {
   const text = useText();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [hand, setHand] = useState<'off' | 'moving' | 'moved'>('off');
+  useEffect(() => setHand('off'), [subject]);
   const followed = boats.find(({id}) => id === followedId);
   const behindBoat = useFollowing(
     hand === 'moving' ? undefined : followed?.track,
@@ -113,18 +123,21 @@ export const FleetChart: FC<FleetChartProps> = ({
         />
       </ChartMap>
       {children}
-      {(!!followed || hand !== 'off') && (
-        <IconButton
-          floating
-          icon="fit-to-screen-outline"
-          label={text(messages.showAll)}
-          onPress={() => {
-            setHand('off');
-            onFollow(null);
-          }}
-          style={sheet.showAll}
-        />
-      )}
+      <View style={sheet.buttons}>
+        {button}
+        {(!!followed || !!onShowAll || hand !== 'off') && (
+          <IconButton
+            floating
+            icon="fit-to-screen-outline"
+            label={text(messages.showAll)}
+            onPress={() => {
+              setHand('off');
+              onFollow(null);
+              onShowAll?.();
+            }}
+          />
+        )}
+      </View>
     </View>
   );
 };

@@ -26,7 +26,7 @@ interface MovingBoatsProps {
   /** In a crowd, the first keep their names. */
   boats: ReplayBoat[];
   playhead: Playhead;
-  /** Drawn with the boats, so that no name covers theirs. */
+  /** Drawn with the boats, so that their labels and the boats' keep apart. */
   marks?: MapMarker[];
   trailMs?: number;
   chartWidth?: number;
@@ -36,8 +36,8 @@ interface MovingBoatsProps {
 const TRAIL_POINTS = 1200;
 const MAX_POINTS_A_TRAIL = 120;
 /** More boats than this are drawn small and faint behind the featured ones. */
-const CROWD = 12;
-const CROWDED_BOAT_SIZE = 16;
+export const CROWD = 12;
+const FLEET_BOAT_SIZE = {featured: 22, few: 18, crowd: 14};
 
 type Project = ReturnType<typeof useProjection>;
 
@@ -109,7 +109,7 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
       <MarkerGlyphs
         chartWidth={chartWidth}
         markers={[
-          ...marks.map(mark => ({...mark, keepsLabel: true})),
+          ...marks,
           ...stacked.map(
             ({id, track, color, label, fix, featured}): MapMarker => ({
               id,
@@ -119,7 +119,12 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
               keepsLabel: featured,
               position: fix,
               shape: 'boat',
-              size: isCrowd && !featured ? CROWDED_BOAT_SIZE : undefined,
+              size:
+                boats.length > 1
+                  ? FLEET_BOAT_SIZE[
+                      featured ? 'featured' : isCrowd ? 'crowd' : 'few'
+                    ]
+                  : undefined,
               headingDeg: courseAt(track, fix),
             }),
           ),

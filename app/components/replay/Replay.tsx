@@ -8,7 +8,6 @@ import {type Playhead, usePlayhead} from '../../ui/charts/playhead';
 import {TimeAxis} from '../../ui/charts/TimeAxis';
 import {Column} from '../../ui/Layout';
 import type {CameraGoal, MapLine, MapMarker} from '../map';
-import {ChartAndPanel} from '../map/ChartAndPanel';
 import {FleetChart} from './FleetChart';
 import {messages} from './messages';
 import type {ReplayBoat} from './MovingBoats';
@@ -30,8 +29,6 @@ interface ReplayProps {
   plot?: ReactNode;
   /** What shows between the chart and the controls. It follows the playhead with `useMoment`. */
   children?: (playhead: Playhead) => ReactNode;
-  /** A list that goes with the chart. */
-  panel?: (playhead: Playhead) => ReactNode;
 }
 
 const sheet = StyleSheet.create({
@@ -49,7 +46,6 @@ export const Replay: FC<ReplayProps> = ({
   overlay,
   plot,
   children,
-  panel,
 }) => {
   const text = useText();
   const {range, spans, camera} = useMemo(() => {
@@ -62,14 +58,12 @@ export const Replay: FC<ReplayProps> = ({
 
   return (
     <Column grow gap={0}>
-      <ChartAndPanel panel={panel?.(playhead)}>
-        <FleetChart
-          name={text(messages.chart)}
-          camera={chosen ?? camera}
-          {...{boats, playhead, lines, markers, followedId, onFollow}}>
-          {overlay}
-        </FleetChart>
-      </ChartAndPanel>
+      <FleetChart
+        name={text(messages.chart)}
+        camera={chosen ?? camera}
+        {...{boats, playhead, lines, markers, followedId, onFollow}}>
+        {overlay}
+      </FleetChart>
       <Bezel style={sheet.deck}>
         {children?.(playhead)}
         <Scrubber playhead={playhead} range={range}>

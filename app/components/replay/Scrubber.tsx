@@ -20,6 +20,7 @@ interface ScrubberProps {
   range: TimeRange;
   /** Drawn along the time axis, in place of a plain rail. */
   children?: ReactNode;
+  height?: number;
 }
 
 /** A screen reader crosses the whole range in this many steps. */
@@ -29,14 +30,18 @@ const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const useSheet = themedSheet(({colors}) => ({
   area: {
-    height: TOUCH_TARGET,
     marginHorizontal: GUTTER,
     justifyContent: 'center',
   },
   rail: {height: 4, backgroundColor: colors.outline},
 }));
 
-export const Scrubber: FC<ScrubberProps> = ({playhead, range, children}) => {
+export const Scrubber: FC<ScrubberProps> = ({
+  playhead,
+  range,
+  children,
+  height = TOUCH_TARGET,
+}) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
@@ -61,7 +66,7 @@ export const Scrubber: FC<ScrubberProps> = ({playhead, range, children}) => {
         )
       }
       onDrag={({x}) => playhead.set(momentAt(range, x))}
-      style={sheet.area}>
+      style={[sheet.area, {height}]}>
       {children ?? <View style={sheet.rail} />}
       <Needle knob playhead={playhead} range={range} />
     </DragArea>

@@ -31,8 +31,9 @@ export const usePlayback = (
   playhead: Playhead,
   {fromMs, toMs}: TimeRange,
   recorded: TimeRange[],
+  autoplay = true,
 ) => {
-  const [playing, setPlaying] = useState(true);
+  const [playing, setPlaying] = useState(autoplay);
   const [rate, setRate] = useState(10);
   const visible = useIsVisible();
 

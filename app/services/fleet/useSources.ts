@@ -11,7 +11,7 @@ import {loadSource, type Source} from './sources';
 interface Loaded {
   /** The same array for as long as no track, name or edit changes. */
   sources: Source[];
-  /** Of each track that is out of reach. One that was withdrawn is simply gone. */
+  /** Of each track that is out of reach. */
   failures: Failure[];
 }
 
@@ -93,6 +93,8 @@ export const useSources = (ids: string[] | undefined) => {
   return {
     sources: loaded?.sources,
     failures: loaded?.failures ?? [],
+    withdrawn:
+      loaded && ids!.length - loaded.sources.length - loaded.failures.length,
     share,
     reload,
   };

@@ -1,15 +1,13 @@
-import {type FC, useMemo} from 'react';
-import {fleetColor} from '../../components/race/usePlaceRows';
-import {Replay} from '../../components/replay/Replay';
-import {AsSailed} from '../../components/sails/AsSailed';
+import type {FC} from 'react';
+import {useEntries} from '../../components/fleet/useEntries';
 import {useText} from '../../locale/text';
+import {useNavigation} from '../../navigation/useNavigation';
 import {useTopBar} from '../../navigation/useTopBar';
-import {useSources} from '../../services/fleet';
+import {otherBoatRecords} from '../../store/otherBoats';
+import {useStoreState} from '../../store/store';
 import {useRecheck} from '../../store/useRecheck';
-import {useChartColors} from '../../theme/chartColors';
-import {Empty} from '../../ui/states/Empty';
-import {Failed} from '../../ui/states/Failed';
-import {Loading} from '../../ui/states/Loading';
+import {messages as otherBoatsMessages} from '../other-boats/messages';
+import {Comparing} from './Comparing';
 import {messages} from './messages';
 
 interface CompareProps {
@@ -17,39 +15,26 @@ interface CompareProps {
   sailIds: string[] | string;
 }
 
-export const Compare: FC<CompareProps> = ({sailIds}) => {
+export const Compare: FC<CompareProps> = props => {
   const text = useText();
-  const {fleet} = useChartColors();
-  const {sources, failures, reload} = useSources(String(sailIds).split(','));
-  useRecheck(reload);
-  useTopBar(text(messages.title));
-  const boats = useMemo(
-    () =>
-      sources
-        ?.filter(({track}) => track.length > 0)
-        .map(({id, name, isMine, track}, index) => ({
-          id,
-          track,
-          label: isMine ? text(messages.you) : name,
-          color: fleetColor(fleet, index),
-          featured: isMine,
-        })),
-    [sources, fleet, text],
+  const {open} = useNavigation();
+  const sailIds = [...new Set(String(props.sailIds).split(','))];
+  const loading = useEntries(sailIds);
+  const hasImported = useStoreState(state =>
+    sailIds.some(id => id in otherBoatRecords.selectById(state)),
   );
-
-  if (!boats) {
-    return <Loading />;
-  }
-  if (boats.length === 0) {
-    return failures.length > 0 ? (
-      <Failed error={failures[0]} onRetry={reload} />
-    ) : (
-      <Empty icon="sail-boat" text={text(messages.none)} />
-    );
-  }
-  return (
-    <AsSailed track={boats[0].track}>
-      <Replay boats={boats} />
-    </AsSailed>
+  useRecheck(loading.reload);
+  useTopBar(
+    text(messages.title),
+    hasImported
+      ? [
+          {
+            icon: 'pencil-outline',
+            label: text(otherBoatsMessages.edit),
+            onPress: () => open('NameBoats', {sailIds}),
+          },
+        ]
+      : [],
   );
+  return <Comparing {...loading} />;
 };

@@ -28,7 +28,7 @@ export const WatchSection: FC<WatchSectionProps> = ({
         <ListRow
           icon="play-circle-outline"
           title={text(messages.replay)}
-          onPress={() => open('FleetReplay', {eventId})}
+          onPress={() => open('CompareEvent', {eventId})}
         />
       )}
       <ListRow

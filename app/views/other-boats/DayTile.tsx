@@ -24,12 +24,14 @@ interface DayTileProps {
 const STRIP_HEIGHT = 56;
 
 const useSheet = themedSheet(({colors}) => ({
-  tile: {minHeight: 220, marginBottom: 2, justifyContent: 'space-between'},
+  tile: {minHeight: 220, justifyContent: 'space-between'},
   chips: {paddingHorizontal: GUTTER, paddingVertical: 8},
   strip: {
     minHeight: STRIP_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: GUTTER,
+    borderBottomWidth: 2,
+    borderColor: colors.divider,
     backgroundColor: colors.strip,
   },
   edit: {position: 'absolute', top: 8, right: GUTTER},

@@ -1,6 +1,8 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {SailedWith} from '../../components/fleet/SailedWith';
+import {useCompany} from '../../components/fleet/useCompany';
 import {LoadedSail} from '../../components/sails/LoadedSail';
 import {useDeleteSail} from '../../components/sails/useDeleteSail';
 import {AsOthersNotice, SailOwner, SharingRows} from '../../components/sharing';
@@ -38,6 +40,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
   const {entry} = state;
   const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
   const comments = usePinnedComments(sailId, !asOthers && !entry?.sample);
+  const {company, ...known} = useCompany(entry, state.analysed);
   useTopBar(
     state.sail?.title ?? text(messages.title),
     entry
@@ -62,7 +65,8 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
       <LoadedSail state={state}>
         {({sail, analysed}) => (
           <SailStudy
-            analysed={analysed}
+            analysed={known.analysed ?? analysed}
+            inFleet={known.inFleet}
             entry={entry}
             starts={sail.starts}
             hidden={hidden}
@@ -73,7 +77,13 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
                 ? undefined
                 : from => open('SailReplay', {sailId, ...from})
             }
-            heading={'userId' in sail && <SailOwner userId={sail.userId} />}
+            heading={
+              'userId' in sail ? (
+                <SailOwner userId={sail.userId} />
+              ) : (
+                company && <SailedWith {...company} />
+              )
+            }
             renderAbout={moment => (
               <>
                 <SailFacts sail={sail} startedAt={analysed.startedAt} />

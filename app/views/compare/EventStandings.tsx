@@ -3,22 +3,18 @@ import {standingsAt} from '@sailtrack/core/race';
 import {SECOND_MS} from '@sailtrack/core/time';
 import {positionAt} from '@sailtrack/core/track';
 import type {FC} from 'react';
-import {PlaceList} from '../../components/race/PlaceList';
+import {messages as raceMessages} from '../../components/race/messages';
 import {type BoatState, usePlaceRows} from '../../components/race/usePlaceRows';
-import {useNow} from '../../helpers/useNow';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import type {Playhead} from '../../ui/charts/playhead';
+import {useMomentEvery} from '../../ui/charts/playhead';
 import {messages as liveMessages} from '../live-race/messages';
+import {BoatList, type ListedBoats, REFRESH_MS} from './BoatList';
 
-interface StandingsThenProps {
+interface EventStandingsProps extends ListedBoats {
   replay: RaceReplay;
-  playhead: Playhead;
   endT: number;
 }
-
-/** By the viewer's clock: at 60× a list that followed the playhead could not be read. */
-const REFRESH_MS = 500;
 
 const stateAt = (
   {sailNumber, track, privateSpans}: ReplayBoat,
@@ -41,19 +37,25 @@ const stateAt = (
 };
 
 /** The standings at the playhead. At the end, official results take their place. */
-export const StandingsThen: FC<StandingsThenProps> = ({
+export const EventStandings: FC<EventStandingsProps> = ({
   replay: {event, boats, results},
   playhead,
   endT,
+  ...list
 }) => {
   const text = useText();
   const {clock} = useFormat();
   const {ofStandings, ofResult} = usePlaceRows();
-  useNow(REFRESH_MS);
-  const t = playhead.get();
+  const t = useMomentEvery(playhead, REFRESH_MS);
   const isOver = t >= endT;
   if (results && isOver) {
-    return <PlaceList official places={results.map(ofResult)} />;
+    return (
+      <BoatList
+        {...list}
+        title={text(raceMessages.official)}
+        places={results.map(ofResult)}
+      />
+    );
   }
 
   const states = new Map(
@@ -68,8 +70,9 @@ export const StandingsThen: FC<StandingsThenProps> = ({
   const sinceGunS = (t - Date.parse(event.startsAt)) / SECOND_MS;
   const time = clock(sinceGunS);
   return (
-    <PlaceList
-      official={false}
+    <BoatList
+      {...list}
+      title={text(raceMessages.onTheWater)}
       places={places}
       aside={sinceGunS < 0 ? text(liveMessages.toGun, {time}) : time}
     />

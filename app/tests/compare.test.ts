@@ -1,0 +1,81 @@
+import {NO_EDITS} from '@sailtrack/core/analysis';
+import {writeGpx} from '@sailtrack/core/formats';
+import {simulateRegatta} from '@sailtrack/core/simulator';
+import {isoTime} from '@sailtrack/core/time';
+import {positionAt, sliceTrack} from '@sailtrack/core/track';
+import {entriesOf} from '../services/fleet/entries';
+import {launchApp} from './launchApp';
+import {idle} from './launchServices';
+import {phone, switchPhone} from './phone';
+
+const LAYOUT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 300}}};
+
+const raced = (sailor, faults?) =>
+  simulateRegatta({seed: 3, laps: 1, fixIntervalS: 2, sailor, faults});
+
+test('on a phone, files from its picker are compared, and a tap on its map follows a boat', async () => {
+  switchPhone();
+  const boats = {Ana: raced(0), Bruno: raced(1, ['lateStart'])};
+  phone.kept.documents = Object.entries(boats).map(([name, {track}]) => ({
+    name: `${name}.gpx`,
+    bytes: writeGpx({title: 'Race', track}),
+  }));
+  const app = launchApp();
+  await app.press('I understand');
+  await app.press('Continue without an account');
+  await app.press(/^Compare boats/);
+  await app.press('Pick track files');
+  const mine = await app.shows('Ana');
+  await app.act(async () => void app.fireEvent.press(mine));
+  await app.shows(/^My boat gained \d+\ss over the race/);
+
+  // The chart is drawn once the views round it, and then its own, know their size.
+  for (let depth = 0; depth < 2; depth++) {
+    await app.act(async () => {
+      app.screen.UNSAFE_root.findAll(({type}) => type === 'View').forEach(
+        view => view.props.onLayout?.({...LAYOUT, persist() {}}),
+      );
+      await idle();
+    });
+  }
+  const {gunAt} = boats.Bruno.races[0];
+  const {lat, lon} = positionAt(boats.Bruno.track, gunAt)!;
+  await app.act(async () =>
+    app
+      .visible()
+      .getByTestId('map')
+      .props.onPress({nativeEvent: {lngLat: [lon, lat]}}),
+  );
+  const glyph = app.screen.UNSAFE_getByProps({'aria-label': 'Bruno'});
+  const [x, y] = glyph.props.transform.match(/[-\d.]+/g);
+  expect(Math.hypot(x - 195, y - 150)).toBeLessThan(20);
+});
+
+test('a sailor’s recordings that follow each other are one boat, and those out together are two', () => {
+  const {track, races} = raced(0);
+  const halves = [
+    {from: isoTime(0), to: isoTime(races[0].gunAt)},
+    {from: isoTime(races[0].gunAt + 1), to: isoTime(races[0].finishAt)},
+  ];
+  const source = (id, owner, trim) => ({
+    id,
+    owner,
+    name: id,
+    isMine: owner === 'me',
+    track,
+    edits: {...NO_EDITS, trim},
+  });
+  const entries = entriesOf(
+    [
+      source('b', 'bruno', null),
+      source('c', 'bruno', null),
+      source('late', 'me', halves[1]),
+      source('early', 'me', halves[0]),
+    ],
+    'Ana',
+  );
+  expect(entries.map(({name}) => name)).toEqual(['Ana', 'b', 'c']);
+  expect(entries[0].track).toEqual(
+    halves.flatMap(half => sliceTrack(track, half)),
+  );
+});
