@@ -6,7 +6,8 @@ import {sampleSail} from '@sailtrack/core/simulator';
 import sharp from 'sharp';
 import {type Account, openSignedIn, signUp} from './support/accounts';
 import {answer, button, screenOf, topBar} from './support/app';
-import {follow, publish} from './support/social';
+import {racedTrack} from './support/regatta';
+import {follow, postSail, publish} from './support/social';
 import {expect, test} from './support/test';
 
 const photo = async (background: string) => ({
@@ -299,4 +300,35 @@ test('photos beyond the limit are left out with a word', async ({
   await (await chooser).setFiles(Array(12).fill(await photo('navy')));
   await expect(page.getByText('the last 2 were left out')).toBeVisible();
   await expect(button(page, /Remove photo/)).toHaveCount(10);
+});
+
+test('posts from one race are grouped under Compare, and each tile gives its race', async ({
+  page,
+  server,
+}) => {
+  const [ana, bo, cy, di] = await Promise.all(
+    ['Ana', 'Bo', 'Cy', 'Di'].map(name =>
+      signUp(server.url, `${name} Example`),
+    ),
+  );
+  const sails = [
+    [bo, racedTrack(1)],
+    [di, racedTrack(2, {origin: {lat: 37, lon: -8.9}})],
+    [cy, racedTrack(3, {faults: ['penaltyTurn']})],
+  ] as const;
+  for (const [sailor, track] of sails) {
+    await follow(ana, sailor);
+    await postSail(sailor, {title: 'Club race', visibility: 'public', track});
+  }
+
+  await openSignedIn(page, ana, 'feed');
+  await expect(screenOf(page).getByRole('article')).toHaveText([
+    /Cy Example.*1 race/,
+    /Bo Example.*1 race/,
+    /Di Example.*1 race/,
+  ]);
+  await expect(page.getByText('2 sailors on the same water')).toHaveCount(1);
+  await button(page, 'Compare').click();
+  await expect(screenOf(page)).toContainText('Bo Example');
+  await expect(screenOf(page)).not.toContainText('Di Example');
 });

@@ -393,6 +393,9 @@ export const es = {
   'feed.empty': 'Sigue a navegantes para ver sus navegaciones',
   'feed.quiet': 'Los navegantes a los que sigues aún no han publicado',
   'feed.suggestions': 'Navegantes que quizá conozcas',
+  'feed.together':
+    '{count, plural, one {# navegante} other {# navegantes}} en las mismas aguas',
+  'feed.compare': 'Comparar',
   'feed.requests.one': '{name} quiere seguirte.',
   'feed.requests.several': '{name} y otras personas quieren seguirte.',
   'feed.requests.open': 'Responder',
@@ -1319,7 +1322,7 @@ export const es = {
 
   'sailTile.tacks': '{count, plural, one {# virada} other {# viradas}}',
   'sailTile.hidden': 'Track oculto por privacidad',
-  'sailTile.topSpeed': 'máx. {speed}',
+  'sailTile.races': '{count, plural, one {# regata} other {# regatas}}',
 
   'sailTitle.morning': 'Navegación de mañana',
   'sailTitle.afternoon': 'Navegación de tarde',

@@ -394,6 +394,9 @@ export const fr = {
   'feed.empty': 'Suivez des marins pour voir leurs sorties',
   'feed.quiet': 'Les marins que vous suivez n’ont encore rien publié',
   'feed.suggestions': 'Marins que vous connaissez peut-être',
+  'feed.together':
+    '{count, plural, one {# marin} other {# marins}} sur le même plan d’eau',
+  'feed.compare': 'Comparer',
   'feed.requests.one': '{name} demande à vous suivre.',
   'feed.requests.several': '{name} et d’autres demandent à vous suivre.',
   'feed.requests.open': 'Répondre',
@@ -1334,7 +1337,7 @@ export const fr = {
 
   'sailTile.tacks': '{count, plural, one {# virement} other {# virements}}',
   'sailTile.hidden': 'Trace masquée (vie privée)',
-  'sailTile.topSpeed': 'max. {speed}',
+  'sailTile.races': '{count, plural, one {# course} other {# courses}}',
 
   'sailTitle.morning': 'Sortie du matin',
   'sailTitle.afternoon': 'Sortie de l’après-midi',

@@ -385,6 +385,9 @@ export const it = {
   'feed.empty': 'Segui altri velisti per vedere le loro uscite',
   'feed.quiet': 'I velisti che segui non hanno ancora pubblicato nulla',
   'feed.suggestions': 'Velisti che potresti conoscere',
+  'feed.together':
+    '{count, plural, one {# velista} other {# velisti}} nelle stesse acque',
+  'feed.compare': 'Confronta',
   'feed.requests.one': '{name} chiede di seguirti.',
   'feed.requests.several': '{name} e altri chiedono di seguirti.',
   'feed.requests.open': 'Rispondi',
@@ -1313,7 +1316,7 @@ export const it = {
 
   'sailTile.tacks': '{count, plural, one {# virata} other {# virate}}',
   'sailTile.hidden': 'Traccia nascosta per la privacy',
-  'sailTile.topSpeed': 'max {speed}',
+  'sailTile.races': '{count, plural, one {# regata} other {# regate}}',
 
   'sailTitle.morning': 'Uscita mattutina',
   'sailTitle.afternoon': 'Uscita pomeridiana',

@@ -384,6 +384,9 @@ export const pl = {
   'feed.empty': 'Obserwuj żeglarzy, aby widzieć ich rejsy',
   'feed.quiet': 'Żeglarze, których obserwujesz, jeszcze nic nie opublikowali',
   'feed.suggestions': 'Żeglarze, których możesz znać',
+  'feed.together':
+    '{count, plural, one {# żeglarz} few {# żeglarzy} many {# żeglarzy} other {# żeglarza}} na tym samym akwenie',
+  'feed.compare': 'Porównaj',
   'feed.requests.one': '{name} chce Cię obserwować.',
   'feed.requests.several': '{name} i inni chcą Cię obserwować.',
   'feed.requests.open': 'Odpowiedz',
@@ -1312,7 +1315,8 @@ export const pl = {
   'sailTile.tacks':
     '{count, plural, one {# zwrot} few {# zwroty} many {# zwrotów} other {# zwrotu}}',
   'sailTile.hidden': 'Ślad ukryty dla prywatności',
-  'sailTile.topSpeed': 'maks. {speed}',
+  'sailTile.races':
+    '{count, plural, one {# wyścig} few {# wyścigi} many {# wyścigów} other {# wyścigu}}',
 
   'sailTitle.morning': 'Poranny rejs',
   'sailTitle.afternoon': 'Popołudniowy rejs',

@@ -389,6 +389,9 @@ export const pt = {
   'feed.empty': 'Siga velejadores para ver as saídas deles',
   'feed.quiet': 'Os velejadores que segue ainda não publicaram',
   'feed.suggestions': 'Velejadores que talvez conheça',
+  'feed.together':
+    '{count, plural, one {# velejador} other {# velejadores}} nas mesmas águas',
+  'feed.compare': 'Comparar',
   'feed.requests.one': '{name} pede para seguir o seu perfil.',
   'feed.requests.several': '{name} e outros pedem para seguir o seu perfil.',
   'feed.requests.open': 'Responder',
@@ -1315,7 +1318,7 @@ export const pt = {
 
   'sailTile.tacks': '{count, plural, one {# viragem} other {# viragens}}',
   'sailTile.hidden': 'Trajeto oculto por privacidade',
-  'sailTile.topSpeed': 'máx. {speed}',
+  'sailTile.races': '{count, plural, one {# regata} other {# regatas}}',
 
   'sailTitle.morning': 'Saída de manhã',
   'sailTitle.afternoon': 'Saída à tarde',

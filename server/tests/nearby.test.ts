@@ -3,7 +3,7 @@ import {HOUR_MS, isoTime, MINUTE_MS} from '@sailtrack/core/time';
 import {shiftTrack, sliceSegment} from '@sailtrack/core/track';
 import {expect, test} from 'vitest';
 import {segmentThrough, straightRun} from '../../core/src/privacy/testing';
-import {pairsTogether, sailsNear} from '../src/nearby';
+import {sailsNear} from '../src/nearby';
 import {registerBoat} from './support/boats';
 import {type Account, ok} from './support/client';
 import {follow} from './support/posts';
@@ -165,11 +165,9 @@ test('a third sailor is told of a pair only if they could be told of each', asyn
   const ids = [await sail(bruno), await sail(ines)].sort();
   await follow(reader, me);
   await follow(reader, bruno);
-  const pairs = () => pairsTogether(server.ctx, reader.id, [mine, ...ids]);
 
-  expect(await pairs()).toEqual([]);
+  expect(await sailsNear(server.ctx, reader.id, ids[0])).toEqual([]);
   await follow(reader, ines);
-  expect(await pairs()).toEqual([ids]);
   expect(await sailsNear(server.ctx, reader.id, ids[0])).toMatchObject([
     {id: ids[1]},
   ]);

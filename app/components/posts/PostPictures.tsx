@@ -17,9 +17,15 @@ interface PostPicturesProps {
 }
 
 const MAX_HEIGHT = 440;
+const SAIL_WORDS_HEIGHT = 100;
 
 const sheet = StyleSheet.create({
-  counter: {position: 'absolute', top: 8, right: GUTTER, pointerEvents: 'none'},
+  counter: {
+    position: 'absolute',
+    top: 48,
+    right: GUTTER,
+    pointerEvents: 'none',
+  },
 });
 
 /** The sail first, then each photo. */
@@ -27,7 +33,8 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
   const text = useText();
   const {open} = useNavigation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const size = {height: Math.round(Math.min(width * 0.8, MAX_HEIGHT))};
+  const height = Math.round(Math.min(width * 0.8, MAX_HEIGHT));
+  const size = {height: height + (sail ? SAIL_WORDS_HEIGHT : 0)};
 
   const [shown, setShown] = useState(0);
 
@@ -44,7 +51,9 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
       <SailTile
         sail={sail}
         onPress={() => open('SailDetail', {sailId: sail.id})}
-        style={(sail.outline || photos.length > 0) && size}
+        style={
+          photos.length > 0 ? size : sail.outline && {minHeight: size.height}
+        }
       />,
     );
   }

@@ -1,4 +1,5 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
+import type {SailSummary} from '@sailtrack/core/api/sails';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../locale/format';
@@ -8,7 +9,8 @@ import {Row} from '../../ui/Layout';
 import {messages} from './messages';
 
 interface TotalsProps {
-  analysed: AnalysedSail;
+  /** A listed sail has no `wind`, and shows no tacks. */
+  analysed: SailSummary | AnalysedSail;
 }
 
 const SIZE = 22;
@@ -17,9 +19,8 @@ const sheet = StyleSheet.create({
   row: {flexWrap: 'wrap', justifyContent: 'space-between'},
 });
 
-export const Totals: FC<TotalsProps> = ({
-  analysed: {distanceNm, durationS, maxSogKn, wind, tacks},
-}) => {
+export const Totals: FC<TotalsProps> = ({analysed}) => {
+  const {distanceNm, durationS, maxSogKn, tacks} = analysed;
   const text = useText();
   const format = useFormat();
   return (
@@ -41,11 +42,13 @@ export const Totals: FC<TotalsProps> = ({
         value={format.speedValue(maxSogKn)}
         unit={format.speedUnit}
       />
-      <Figure
-        size={SIZE}
-        label={text(messages.tacks)}
-        value={format.number(wind && tacks)}
-      />
+      {'wind' in analysed && (
+        <Figure
+          size={SIZE}
+          label={text(messages.tacks)}
+          value={format.number(analysed.wind && tacks)}
+        />
+      )}
     </Row>
   );
 };

@@ -52,6 +52,7 @@ export const summaryFromServer = (sail: Sail): SailSummary => {
     maxSogKn: 0,
     tacks: 0,
     outline: [],
+    racing: null,
   };
   return sail.startedAt === null ? empty : pick(sail, keysOf(empty));
 };

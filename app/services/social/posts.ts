@@ -30,8 +30,12 @@ interface PostChange {
 
 export const postSubject = (id: string) => `post:${id}`;
 
-export const postTypeOf = ({eventId, starts}: SailEntry): Post['type'] =>
-  eventId || starts.length > 0 ? 'race' : 'training';
+export const postTypeOf = ({
+  eventId,
+  racing,
+  starts,
+}: SailEntry): Post['type'] =>
+  eventId || racing || starts.length > 0 ? 'race' : 'training';
 
 /** For a post that went up, and lost its files, while it was being edited. */
 const linksByPath = new Map<string, string>();

@@ -4,6 +4,7 @@ import {type Outline, outlineLines} from '@sailtrack/core/track';
 import type {Wind} from '@sailtrack/core/wind';
 import {useField} from 'formik';
 import {type FC, useMemo} from 'react';
+import {findingMessages} from '../../components/sails/findings.messages';
 import {WindDial} from '../../components/wind/WindDial';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
@@ -11,7 +12,6 @@ import {Button} from '../../ui/Button';
 import {Section} from '../../ui/forms/Section';
 import {TextField} from '../../ui/forms/TextField';
 import {Text} from '../../ui/Text';
-import {findingMessages} from '../sail-detail/messages';
 import {messages} from './messages';
 import {windOf} from './values';
 

@@ -1,7 +1,5 @@
-import type {Post} from '@sailtrack/core/api/social';
-import {type FC, useEffect, useRef} from 'react';
+import {type FC, useEffect, useMemo, useRef} from 'react';
 import type {FlatList} from 'react-native';
-import {PostTile} from '../../components/posts/PostTile';
 import {TILE_LIST} from '../../components/posts/tileList';
 import {SavedCopyNotice} from '../../components/sync/SavedCopyNotice';
 import {useText} from '../../locale/text';
@@ -13,14 +11,14 @@ import {useFeedInfiniteQuery} from '../../store/socialApi';
 import {useStoreState} from '../../store/store';
 import {usePages} from '../../store/usePages';
 import {List} from '../../ui/lists/List';
+import {FeedItem} from './FeedItem';
+import {type GroupedPost, groupPosts} from './groupPosts';
 import {messages} from './messages';
 import {RequestsNotice} from './RequestsNotice';
 import {Suggestions} from './Suggestions';
 import {useBell} from './useBell';
 
-const renderPost = ({item}: {item: Post}) => (
-  <PostTile post={item} opensAuthor />
-);
+const renderPost = ({item}: {item: GroupedPost}) => <FeedItem {...item} />;
 
 export const Feed: FC = () => {
   const text = useText();
@@ -28,6 +26,7 @@ export const Feed: FC = () => {
   const userId = useStoreState(selectUserId);
   const {list, savedAt} = usePages(useFeedInfiniteQuery());
   const posts = useShownPosts(list.items);
+  const grouped = useMemo(() => posts && groupPosts(posts), [posts]);
   const followsSomeone = !!useProfile(userId ?? undefined).data?.followingCount;
   const isOnlyMine = posts?.every(post => post.userId === userId);
   const search = {
@@ -45,7 +44,7 @@ export const Feed: FC = () => {
     {icon: 'account-search-outline', ...search},
   ]);
 
-  const scroller = useRef<FlatList<Post>>(null);
+  const scroller = useRef<FlatList<GroupedPost>>(null);
   const newest = posts?.[0];
   const justWrittenId =
     newest?.userId === userId &&
@@ -66,7 +65,7 @@ export const Feed: FC = () => {
         {...list}
         ref={scroller}
         onRefresh={() => Promise.all([list.onRefresh(), bell.refetch()])}
-        items={posts}
+        items={grouped}
         renderItem={renderPost}
         empty={{
           icon: 'waves',

@@ -7,6 +7,9 @@ export const messages = scopedMessages('feed', {
   empty: 'Follow sailors to see their sails',
   quiet: 'The sailors you follow have not posted yet',
   suggestions: 'Sailors you may know',
+  together:
+    '{count, plural, one {# sailor} other {# sailors}} on the same water',
+  compare: 'Compare',
   'requests.one': '{name} asks to follow you.',
   'requests.several': '{name} and others ask to follow you.',
   'requests.open': 'Answer',

@@ -20,7 +20,7 @@ interface MySailsProps {
 
 const useSheet = themedSheet(({colors}) => ({
   heading: {paddingHorizontal: GUTTER, paddingTop: 16, paddingBottom: 10},
-  gap: {height: 2, backgroundColor: colors.divider},
+  gap: {height: 8, backgroundColor: colors.surface},
 }));
 
 const Gap: FC = () => <View style={useSheet().gap} />;

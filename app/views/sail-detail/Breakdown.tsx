@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {messages as sailRaceMessages} from '../../components/sails/races.messages';
+import {useSentence} from '../../components/sails/useSentence';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {useStageShape} from '../../ui/charts/StageLayout';
@@ -17,7 +18,6 @@ import type {RaceProps, Reading} from './reading';
 import {SidesTable} from './SidesTable';
 import {StartFigures} from './StartFigures';
 import {Turns} from './Turns';
-import {useSentence} from './useSentence';
 import {WindAction} from './WindAction';
 
 /** A race's totals and its start have places of their own. */

@@ -2,12 +2,12 @@ import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {Finding} from '@sailtrack/core/debrief';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSentence} from '../../components/sails/useSentence';
 import {themedSheet, TOUCH_TARGET} from '../../theme';
 import {Icon, type IconName} from '../../ui/icons/Icon';
 import {type ColorRole, Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 import type {GoTo} from './useFocus';
-import {useSentence} from './useSentence';
 
 interface FindingsProps {
   analysed: AnalysedSail;

@@ -24,7 +24,7 @@ interface ActivityProps {
 }
 
 const TABS = ['sails', 'posts'] as const;
-const TILE_GAP = {marginBottom: 2};
+const TILE_GAP = {marginBottom: 8};
 
 /** A sailor's sails or posts, as far as I may see them. */
 export const Activity: FC<ActivityProps> = ({userId, onRefresh, children}) => {

@@ -9,6 +9,7 @@ import {
   MAX_WIND_KN,
   VISIBILITIES,
 } from '../limits';
+import type {Racing} from '../summary';
 import {DAY_MS} from '../time';
 import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
 import {sailorSchema} from './accounts';
@@ -128,6 +129,12 @@ const sailSummarySchema = z.object({
   maxSogKn: z.number(),
   tacks: z.number(),
   outline: z.custom<Outline>().describe('A thumbnail of the track'),
+  racing: z
+    .custom<Racing>()
+    .nullish()
+    .describe(
+      'The count of `races`, a thumbnail of the longest by tack, and a `line` of its verdict',
+    ),
 });
 export type SailSummary = z.infer<typeof sailSummarySchema>;
 

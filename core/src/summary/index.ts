@@ -1,2 +1,3 @@
+export type {Racing} from './racing';
 export * from './season';
 export * from './summary';

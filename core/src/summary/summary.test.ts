@@ -1,9 +1,15 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {analyseSail, type SailEdits} from '../analysis';
-import type {LatLon} from '../geo';
-import {beatSteps, CASCAIS_BAY, simulateSail} from '../simulator';
+import {distanceM, type LatLon} from '../geo';
+import {sumOf} from '../maths';
+import {
+  beatSteps,
+  CASCAIS_BAY,
+  simulateRegatta,
+  simulateSail,
+} from '../simulator';
 import {isoTime, timeZoneAt} from '../time';
-import {outlineLines} from '../track';
+import {outlineLines, positionAt} from '../track';
 import {emptySeason, seasonShare, summariseSail, sumSeasons} from '.';
 
 const SYDNEY = {lat: -33.85, lon: 151.26};
@@ -28,6 +34,28 @@ test('a summary and its outline keep to the trim', () => {
   expect(summary).toMatchObject({startedAt: trim.from, points: 201});
   expect(line[0].lat).toBeCloseTo(lat[200], 4);
   expect(line[line.length - 1].lat).toBeCloseTo(lat[400], 4);
+});
+
+test('a race day is drawn as one race, by tack, with a line of its verdict', () => {
+  const {track, races, starts} = simulateRegatta({races: 2, windFromDeg: 0});
+  const {racing} = summaryOf(track, {starts});
+  const [port, starboard] = [racing!.port, racing!.starboard].map(outlineLines);
+  const drawn = [...port, ...starboard].flat();
+  const isDrawn = ms =>
+    drawn.some(point => distanceM(point, positionAt(track, ms)!) < 10);
+  // In a northerly, port tack makes east, on a beat and on a run.
+  const eastDeg = lines =>
+    sumOf(lines, (line: LatLon[]) => line.at(-1)!.lon - line[0].lon);
+
+  expect(racing).toMatchObject({
+    races: 2,
+    line: {id: expect.stringMatching(/^race\./)},
+  });
+  expect(races.some(({gunAt}) => isDrawn(gunAt))).toBe(true);
+  expect(isDrawn(track.at(-1)!.t.at(-1))).toBe(false);
+  expect(eastDeg(port)).toBeGreaterThan(0.005);
+  expect(eastDeg(starboard)).toBeLessThan(-0.005);
+  expect(summaryOf().racing).toBeNull();
 });
 
 test.each([

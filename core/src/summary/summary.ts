@@ -3,12 +3,13 @@ import type {SailSummary} from '../api/sails';
 import {type Circle, visibleOutline} from '../privacy';
 import {timeZoneAt} from '../time';
 import {outlineLines} from '../track';
+import {racingOf} from './racing';
 
 /**
  * A summary made under any other version is stale. Raise the first number with any change to the
- * cut, the totals or the outline.
+ * cut, the totals, the outline or the verdict.
  */
-export const SUMMARY_VERSION = `2.${ANALYSIS_VERSION}`;
+export const SUMMARY_VERSION = `3.${ANALYSIS_VERSION}`;
 
 /** The few figures of a sail that lists and seasons keep. A cut one comes with the circles that cut it. */
 export const summariseSail = (
@@ -23,6 +24,7 @@ export const summariseSail = (
   maxSogKn: sail.maxSogKn,
   tacks: sail.tacks,
   outline: visibleOutline(sail.track, circles),
+  racing: racingOf(sail, circles),
 });
 
 /** Where the sail was sailed. It is read off the outline, so it rests on no point that a viewer lacks. */

@@ -1,2 +1,2 @@
-export {pairsTogether, sailsNear} from './matching';
+export {sailsNear} from './matching';
 export {nearbyRoutes} from './routes';

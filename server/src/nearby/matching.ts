@@ -64,23 +64,3 @@ export const sailsNear = async (
     .map(({other: {id, userId}, togetherS}) => ({id, userId, togetherS}))
     .sort((a, b) => b.togetherS - a.togetherS || (a.id < b.id ? 1 : -1));
 };
-
-/** Each pair of these sails that were together, once and in order. With no such pair, it is one query. */
-export const pairsTogether = async (
-  ctx: Context,
-  viewerId: string,
-  sailIds: string[],
-) => {
-  const among = new Set(sailIds);
-  const candidates = await selectCandidates(ctx.db, sailIds)
-    .whereRef('one.sailId', '<', 'other.sailId')
-    .orderBy('oneId')
-    .orderBy('otherId')
-    .execute();
-  const pairs = await confirm(
-    ctx,
-    viewerId,
-    candidates.filter(({otherId}) => among.has(otherId)),
-  );
-  return pairs.map(({one, other}): [string, string] => [one.id, other.id]);
-};

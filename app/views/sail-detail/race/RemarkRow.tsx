@@ -1,6 +1,7 @@
 import type {Cost, Remark} from '@sailtrack/core/debrief';
 import {type FC, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSentence} from '../../../components/sails/useSentence';
 import {useFormat} from '../../../locale/format';
 import {useText} from '../../../locale/text';
 import {GUTTER, themedSheet} from '../../../theme';
@@ -9,7 +10,6 @@ import {Row} from '../../../ui/Layout';
 import {type ColorRole, Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import type {Reading} from '../reading';
-import {useSentence} from '../useSentence';
 import {messages} from './messages';
 
 interface RemarkRowProps {

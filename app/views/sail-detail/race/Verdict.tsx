@@ -1,12 +1,12 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSentence} from '../../../components/sails/useSentence';
 import {useText} from '../../../locale/text';
 import {GUTTER, themedSheet} from '../../../theme';
 import {Icon, type IconName} from '../../../ui/icons/Icon';
 import {Row} from '../../../ui/Layout';
 import {Text} from '../../../ui/Text';
 import type {RaceProps} from '../reading';
-import {useSentence} from '../useSentence';
 import {GunLink} from './GunLink';
 import {Headline} from './Headline';
 import {messages} from './messages';
