@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import type {Analysis} from '../analysis';
+import type {Analysis, Side} from '../analysis';
+import type {Finding} from '../debrief';
 import {
   MAX_BOW_OFFSET_M,
   MAX_MARKED_RACES,
@@ -9,7 +10,6 @@ import {
   MAX_WIND_KN,
   VISIBILITIES,
 } from '../limits';
-import type {Racing} from '../summary';
 import {DAY_MS} from '../time';
 import {CHANNELS, COLUMN_NAMES, type Outline, type Track} from '../track';
 import {sailorSchema} from './accounts';
@@ -119,6 +119,12 @@ export const sailChangesSchema = sailSettingsSchema.partial().extend({
   changedAt: changedAtSchema,
 });
 export type SailChanges = z.infer<typeof sailChangesSchema>;
+
+/** A race day as a tile shows it: the longest race, drawn by tack, and one line of its verdict. */
+export interface Racing extends Record<Side, Outline> {
+  races: number;
+  line: Finding;
+}
 
 const sailSummarySchema = z.object({
   startedAt: z.string(),

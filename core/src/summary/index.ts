@@ -1,3 +1,2 @@
-export type {Racing} from './racing';
 export * from './season';
 export * from './summary';

@@ -1,21 +1,15 @@
 import {type AnalysedSail, type Side, stretchOf} from '../analysis';
+import type {Racing} from '../api/sails';
 import {debriefRaces, type Finding, type Verdict} from '../debrief';
 import {bestOf} from '../maths';
 import {type Circle, simplifyVisible} from '../privacy';
 import {
   firstIndexFrom,
-  type Outline,
   outlineOf,
   sliceSegment,
   sliceTrack,
   type Track,
 } from '../track';
-
-/** A race day as a tile shows it: the longest race, drawn by tack, and one line of its verdict. */
-export interface Racing extends Record<Side, Outline> {
-  races: number;
-  line: Finding;
-}
 
 /** Enough for every tack of a two-lap race. */
 const RACE_POINTS = 70;
