@@ -28,8 +28,10 @@ const meanAngleDeg = (
   let sumDeg = 0;
   let sumKn = 0;
   for (let i = from; i <= to; i++) {
-    sumDeg += sogKn[i] * (anglesDeg[i] < 0 ? -anglesDeg[i] : anglesDeg[i]);
-    sumKn += sogKn[i];
+    const kn = sogKn[i];
+    const deg = anglesDeg[i];
+    sumDeg += kn * (deg < 0 ? -deg : deg);
+    sumKn += kn;
   }
   return sumDeg / (sumKn || 1);
 };
@@ -99,7 +101,10 @@ export const measureLeg = (timeline: WindwardTimeline, leg: LegSpan): Leg => {
   // The last sample is the next leg's first.
   const own = {from: leg.from, to: leg.to - 1};
   return {
-    ...leg,
+    from: leg.from,
+    to: leg.to,
+    side: leg.side,
+    pointOfSail: leg.pointOfSail,
     t: timeline.t[leg.from],
     durationS: secondsIn(timeline, leg),
     avgSogKn: rounded(meanOver(timeline.sogKn, own), 2),

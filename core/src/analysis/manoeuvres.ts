@@ -19,14 +19,21 @@ const manoeuvreOf = (
   turn: Turn,
   kind: Manoeuvre['kind'],
   costM: number | null = null,
-): Manoeuvre => ({
-  ...momentOf(timeline, turn.middle),
-  kind,
-  angleDeg: rounded(Math.abs(turn.angleDeg), 0),
-  lossM: costM === null ? null : rounded(costM, 1),
-  minSogKn: wasSeen(timeline, turn) ? rounded(turn.minSogKn, 2) : null,
-  recoveryS: wasSeen(timeline, turn) ? recoveryS(timeline, turn) : null,
-});
+  sample = turn.middle,
+): Manoeuvre => {
+  const {t, lat, lon} = momentOf(timeline, sample);
+  const isSeen = wasSeen(timeline, turn);
+  return {
+    t,
+    lat,
+    lon,
+    kind,
+    angleDeg: rounded(Math.abs(turn.angleDeg), 0),
+    lossM: costM === null ? null : rounded(costM, 1),
+    minSogKn: isSeen ? rounded(turn.minSogKn, 2) : null,
+    recoveryS: isSeen ? recoveryS(timeline, turn) : null,
+  };
+};
 
 const holds = (timeline: Timeline, {middle, room, angleDeg}: Turn) =>
   secondsIn(timeline, {from: middle, to: room.to}) >= HOLD_S &&
@@ -118,11 +125,9 @@ export const findManoeuvres = (
       return [];
     }
     others.delete(turn);
-    const named = (kind: Manoeuvre['kind'], costM?: number | null) => ({
-      ...manoeuvreOf(sailing, turn, kind, costM),
-      // A rounding and a tack can be one long turn, whose middle is not the tack.
-      ...momentOf(sailing, from),
-    });
+    // A rounding and a tack can be one long turn, whose middle is not the tack.
+    const named = (kind: Manoeuvre['kind'], costM?: number | null) =>
+      manoeuvreOf(sailing, turn, kind, costM, from);
     if (through === 'stern') {
       return named('gybe', lossM(sailing, turn, 'downwind'));
     }

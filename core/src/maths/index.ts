@@ -2,8 +2,10 @@ export const clamp = (value: number, low: number, high: number): number =>
   value < low ? low : value > high ? high : value;
 
 /** 0 at `from`, 1 at `to`, straight between them and level beyond. */
-export const ramp = (value: number, from: number, to: number): number =>
-  clamp((value - from) / (to - from), 0, 1);
+export const ramp = (value: number, from: number, to: number): number => {
+  const share = (value - from) / (to - from);
+  return share < 0 ? 0 : share > 1 ? 1 : share;
+};
 
 export const sumOf = <Item>(
   items: readonly Item[],
@@ -11,7 +13,7 @@ export const sumOf = <Item>(
 ): number => items.reduce((sum, item) => sum + value(item), 0);
 
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  Float64Array.from(values).sort()[Math.round((values.length - 1) * share)];
+  new Float64Array(values).sort()[Math.round((values.length - 1) * share)];
 
 export const median = (values: ArrayLike<number>): number =>
   quantile(values, 0.5);
@@ -34,5 +36,7 @@ export const bestOf = <Item>(
   );
 
 /** Adding zero turns -0, which JSON can't keep, into 0. */
-export const rounded = (value: number, decimals: number): number =>
-  Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
+export const rounded = (value: number, decimals: number): number => {
+  const scale = 10 ** decimals;
+  return Math.round(value * scale) / scale + 0;
+};

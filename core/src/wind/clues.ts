@@ -1,6 +1,5 @@
 import {wrap360} from '../geo';
 import {piecesOf, type Span, type Timeline} from '../timeline';
-import {firstIndexFrom} from '../track';
 import {type Sign, SIGNS} from './signs';
 
 export const BIN_DEG = 10;
@@ -12,6 +11,8 @@ export interface Clue extends Span {
 }
 
 const CLUE_S = 120;
+/** It would take a thousand of such signs to matter. */
+const NEGLIGIBLE = 0.002;
 
 /** Adds a sign to the score of each direction, counted from `zeroDeg`. */
 export const addSign = (
@@ -19,14 +20,17 @@ export const addSign = (
   {kind, fromDeg, strength, spread}: Sign,
   zeroDeg = 0,
 ) => {
-  const {full, none} = spread ?? SIGNS[kind];
-  const score = SIGNS[kind].weight * strength;
-  const centre = wrap360(fromDeg - zeroDeg) + 360;
-  const last = (centre + none) / BIN_DEG;
+  const usual = SIGNS[kind];
+  const {full, none} = spread ?? usual;
+  const score = usual.weight * strength;
+  if (score < NEGLIGIBLE && score > -NEGLIGIBLE) {
+    return;
+  }
   const slope = score / (none - full);
-  for (let bin = Math.ceil((centre - none) / BIN_DEG); bin <= last; bin++) {
-    const offDeg =
-      bin * BIN_DEG > centre ? bin * BIN_DEG - centre : centre - bin * BIN_DEG;
+  const centre = Math.round(wrap360(fromDeg - zeroDeg)) + 360;
+  let bin = Math.floor((centre - none) / BIN_DEG) + 1;
+  for (let off = bin * BIN_DEG - centre; off < none; off += BIN_DEG, bin++) {
+    const offDeg = off < 0 ? -off : off;
     scores[bin % BINS] += offDeg > full ? (none - offDeg) * slope : score;
   }
 };
@@ -43,9 +47,10 @@ export const gatherClues = (
     to,
     scores: table.subarray(i * BINS, (i + 1) * BINS),
   }));
-  const ends = spans.map(({to}) => to);
+  const clueAt = new Uint32Array(timeline.t.length);
+  spans.forEach(({from, to}, i) => clueAt.fill(i, from, to + 1));
   for (const sign of signs) {
-    addSign(clues[firstIndexFrom(ends, sign.sample)].scores, sign);
+    addSign(clues[clueAt[sign.sample]].scores, sign);
   }
   return clues;
 };

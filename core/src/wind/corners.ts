@@ -1,10 +1,10 @@
 import {wrap180} from '../geo';
-import {clamp, ramp, sumOf} from '../maths';
+import {clamp, ramp} from '../maths';
 import {
+  bisectorDeg,
   courseOver,
   isZigzag,
   meanOver,
-  overlapOf,
   secondsIn,
   type Settled,
   stepsIn,
@@ -12,22 +12,32 @@ import {
   type Turn,
 } from '../timeline';
 import {earnestness, type Pace, type PaceAt} from './courses';
-import type {WindCurve} from './curve';
-import {turnsFacing} from './pointing';
 
 /** A turn, with what its shape and its speed say. Each figure runs from 0 to 1. */
 export interface Corner extends Turn {
   pace: Pace;
+  /** The course halfway round. */
+  middleDeg: number;
   /** Whether the boat was sailing in earnest on both sides. */
   earnest: number;
-  /** Whether it also held both courses at a like speed, as in a tack on a beat or a gybe on a run. */
-  settled: number;
   /** Whether it cost as much speed as luffing through the wind does. */
   cost: number;
   /** Whether it began at once and went past the new course. Down to -1 for one that was eased in and out. */
   crisp: number;
+  shape: Shape;
   lost: SpeedChange;
   gained: SpeedChange;
+}
+
+/** How far a corner's angle, and the sailing on either side, make it look like each kind. */
+interface Shape {
+  tack: number;
+  /** A tack too wide for most gybes. */
+  wideTack: number;
+  gybe: number;
+  /** The greater of tack and gybe: how likely it is that the wind blew along its middle. */
+  either: number;
+  uTurn: number;
 }
 
 /** A share of the boat's speed, and the mean course on which it went or came. */
@@ -56,12 +66,12 @@ const PLAIN_TACK_DEG: Range = [65, 82];
 
 /** Seconds from mid-turn. */
 const WINDOWS_S = {
-  entry: [-24, -6],
-  slowest: [0, 6],
-  exit: [0, 12],
-  approach: [-20, -8],
-  building: [8, 20],
-} as const;
+  entry: {from: -24, to: -6},
+  slowest: {from: 0, to: 6},
+  exit: {from: 0, to: 12},
+  approach: {from: -20, to: -8},
+  building: {from: 8, to: 20},
+};
 /** A course this far from the settled one, just before or after a turn, is plainly meant. */
 const OFF_COURSE_DEG = 12;
 /** With sparser fixes the whole dip can fall between two of them. */
@@ -82,9 +92,12 @@ const windowOf = (
   {middle, room}: Turn,
   name: keyof typeof WINDOWS_S,
 ) => {
-  const [from, to] = WINDOWS_S[name].map(s => middle + Math.round(s / stepS));
-  const near = overlapOf({from, to}, room);
-  return near.from <= near.to ? near : {from: room.from, to: middle};
+  const from = Math.max(
+    room.from,
+    middle + Math.round(WINDOWS_S[name].from / stepS),
+  );
+  const to = Math.min(room.to, middle + Math.round(WINDOWS_S[name].to / stepS));
+  return from <= to ? {from, to} : {from: room.from, to: middle};
 };
 
 const isSeen = (timeline: Timeline, {middle, room}: Turn) =>
@@ -140,6 +153,22 @@ const speedChangesIn = (timeline: Timeline, {from, to, room}: Turn) => {
   return {lost, gained};
 };
 
+/** `settled` is whether it held both courses at a like speed, as in a tack on a beat or a gybe on a run. */
+const shapeOf = (angleDeg: number, settled: number): Shape => {
+  const tack =
+    settled *
+    ramp(angleDeg, ...NARROW_TACK_DEG) *
+    ramp(angleDeg, ...WIDE_TACK_DEG);
+  const gybe = settled * ramp(angleDeg, ...WIDE_GYBE_DEG);
+  return {
+    tack,
+    wideTack: tack * ramp(angleDeg, ...WIDE_DEG),
+    gybe,
+    either: Math.max(tack, gybe),
+    uTurn: settled * ramp(angleDeg, ...U_TURN_DEG),
+  };
+};
+
 export const findCorners = (
   timeline: Timeline,
   allTurns: Turn[],
@@ -162,12 +191,17 @@ export const findCorners = (
     const earnest =
       ramp(slowerKn, ...STEERAGE_KN) * earnestness(slowerKn, pace);
     const isPlain = (!showsCosts || costs[i] === null) && isZigzag(turns, i);
+    const settled =
+      earnest * ramp(roomS, ...ROOM_S) * ramp(evenness, ...EVEN_SPEED);
+    const {lost, gained} = speedChangesIn(timeline, turn);
     return {
       ...turn,
-      ...speedChangesIn(timeline, turn),
       pace,
+      middleDeg: bisectorDeg(turn),
       earnest,
-      settled: earnest * ramp(roomS, ...ROOM_S) * ramp(evenness, ...EVEN_SPEED),
+      shape: shapeOf(Math.abs(angleDeg), settled),
+      lost,
+      gained,
       cost: isPlain
         ? USUAL_COST * ramp(Math.abs(angleDeg), ...PLAIN_TACK_DEG)
         : (costs[i] ?? 0),
@@ -176,41 +210,6 @@ export const findCorners = (
   });
 };
 
-export const tackShape = ({angleDeg, settled}: Corner): number =>
-  settled *
-  ramp(Math.abs(angleDeg), ...NARROW_TACK_DEG) *
-  ramp(Math.abs(angleDeg), ...WIDE_TACK_DEG);
-
-/** Too wide for most gybes. */
-export const wideShape = (corner: Corner): number =>
-  tackShape(corner) * ramp(Math.abs(corner.angleDeg), ...WIDE_DEG);
-
-/** Whether it also cost at least what a good tack does. */
-export const costlyTack = (corner: Corner): number =>
-  wideShape(corner) * ramp(corner.cost, ...GOOD_TACK_COST);
-
-export const gybeShape = ({angleDeg, settled}: Corner): number =>
-  settled * ramp(Math.abs(angleDeg), ...WIDE_GYBE_DEG);
-
-export const uTurnShape = ({angleDeg, settled}: Corner): number =>
-  settled * ramp(Math.abs(angleDeg), ...U_TURN_DEG);
-
-/** How likely it is that the wind blew along the middle of this turn. */
-export const likenessOf = (corner: Corner): number =>
-  Math.max(tackShape(corner), gybeShape(corner));
-
-/** The lesser weight of the corners that face along a line, one way and the other. */
-export const bothWays = (
-  timeline: Timeline,
-  corners: Corner[],
-  degAt: WindCurve,
-  weightOf: (corner: Corner) => number,
-): number =>
-  Math.min(
-    ...[0, 180].map(offDeg =>
-      sumOf(
-        turnsFacing(timeline, corners, t => degAt(t) + offDeg),
-        weightOf,
-      ),
-    ),
-  );
+/** A wide tack that also cost at least what a good one does. */
+export const costlyTack = ({shape, cost}: Corner): number =>
+  shape.wideTack * ramp(cost, ...GOOD_TACK_COST);

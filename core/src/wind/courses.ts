@@ -101,12 +101,12 @@ export const findCourses = (timeline: Timeline, spells: Span[]): Course[] => {
     .filter(({weight}) => weight > 0);
   const joined: Course[] = [];
   courses.forEach((course, i) => {
-    const {to, t, deg, sogKn, weight} = course;
+    const {from, to, t, deg, sogKn, weight} = course;
     const starboardGain =
       i < 2 ? 0 : steeringGain(courses[i - 2], courses[i - 1], course);
     const last = joined[joined.length - 1];
     if (
-      last?.to === course.from &&
+      last?.to === from &&
       t - last.t < JOINED.ms &&
       Math.abs(wrap180(deg - last.deg)) < JOINED.withinDeg
     ) {
@@ -117,7 +117,7 @@ export const findCourses = (timeline: Timeline, spells: Span[]): Course[] => {
       last.sogKn += share * (sogKn - last.sogKn);
       last.starboardGain += share * (starboardGain - last.starboardGain);
     } else {
-      joined.push({...course, starboardGain});
+      joined.push({from, to, t, deg, sogKn, weight, starboardGain});
     }
   });
   return joined;
@@ -127,16 +127,21 @@ export const paceOf = (timeline: Timeline, courses: Course[]): PaceAt => {
   const {t} = timeline;
   const blockAt = (sample: number) =>
     Math.floor((t[sample] - t[0]) / PACE_BLOCK_MS);
+  const step = stepsIn(timeline, COURSE_S);
   const blocks: number[][] = [];
   for (const {from, to, sogKn} of courses) {
     // Once for each 20 s, so that a long course counts for more than a short one.
-    for (let i = from; i < to; i += stepsIn(timeline, COURSE_S)) {
-      (blocks[blockAt(from)] ??= []).push(sogKn);
+    const block = (blocks[blockAt(from)] ??= []);
+    for (let i = from; i < to; i += step) {
+      block.push(sogKn);
     }
   }
   const paces: Pace[] = [];
   const paceIn = (block: number): Pace => {
-    const speedsKn = blocks.slice(Math.max(0, block - 1), block + 2).flat();
+    const speedsKn = (blocks[block - 1] ?? []).concat(
+      blocks[block] ?? [],
+      blocks[block + 1] ?? [],
+    );
     const topKn = quantile(speedsKn, TOP_SHARE) ?? 1;
     return {
       // A rider spends half the day off the foil.

@@ -11,8 +11,15 @@ export interface WindReading {
 
 export const curveThrough = (readings: WindReading[]): WindCurve => {
   const times = readings.map(({t}) => t);
+  let index = 0;
   return tMs => {
-    const index = firstIndexFrom(times, tMs);
+    // Most callers go through the day in order, and need no search.
+    if (!(times[index - 1] < tMs && tMs <= times[index])) {
+      index =
+        times[index] < tMs && tMs <= times[index + 1]
+          ? index + 1
+          : firstIndexFrom(times, tMs);
+    }
     if (index === 0 || index === times.length) {
       return readings[index && index - 1].fromDeg;
     }

@@ -1,4 +1,4 @@
-import {ramp} from '../maths';
+import {ramp, sumOf} from '../maths';
 import {
   chordM,
   courseOver,
@@ -8,7 +8,8 @@ import {
   type Timeline,
   type Turn,
 } from '../timeline';
-import {bothWays, type Corner, wideShape} from './corners';
+import type {Corner} from './corners';
+import {turnsFacing} from './pointing';
 import type {Sign} from './signs';
 
 const SEQUENCE_S = 360;
@@ -61,12 +62,14 @@ const flyingStart = (timeline: Timeline, corners: Corner[]): Sign[] => {
   }
   const fromDeg = courseOver(timeline, leg);
   // Any day's sail may begin with a run, so this speaks only where the two ways look alike.
+  const [out, back] = [0, 180].map(offDeg =>
+    sumOf(
+      turnsFacing(timeline, corners, () => fromDeg + offDeg),
+      ({shape}) => shape.wideTack,
+    ),
+  );
   const strength =
-    (isLapped(timeline, leg) ? LAPS : OUT_AND_BACK) *
-    Math.min(
-      1,
-      bothWays(timeline, corners, () => fromDeg, wideShape),
-    );
+    (isLapped(timeline, leg) ? LAPS : OUT_AND_BACK) * Math.min(1, out, back);
   return [{kind: 'firstLeg', sample, fromDeg, strength}];
 };
 

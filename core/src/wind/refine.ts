@@ -2,14 +2,13 @@ import {wrap180, wrap360} from '../geo';
 import {clamp, median, ramp} from '../maths';
 import {MINUTE_MS, SECOND_MS} from '../time';
 import {
-  bisectorDeg,
   courseOver,
   meanOver,
   piecesOf,
   type Span,
   type Timeline,
 } from '../timeline';
-import {type Corner, likenessOf} from './corners';
+import type {Corner} from './corners';
 import {blur, curveThrough, type WindCurve, type WindReading} from './curve';
 import {beatDegIn, ROUGH_DEG, turnsFacing} from './pointing';
 import {meanWindDeg, type Wind, windThrough} from './wind';
@@ -48,18 +47,18 @@ const windAtCorners = (
   const pointAt = (corner: Corner, value: number, trust: number) => ({
     t: t[corner.middle],
     value,
-    weight: likenessOf(corner) * Math.max(trust, LEAST_TRUST),
+    weight: corner.shape.either * Math.max(trust, LEAST_TRUST),
   });
   const points = [
     ...tacks.map(tack => {
       const widerDeg = Math.abs(tack.angleDeg) - 2 * beat.angleDeg;
       return pointAt(
         tack,
-        bisectorDeg(tack),
+        tack.middleDeg,
         ramp(widerDeg, WIDER_DEG.useless, WIDER_DEG.fair),
       );
     }),
-    ...gybes.map(gybe => pointAt(gybe, bisectorDeg(gybe) + 180, GYBE_TRUST)),
+    ...gybes.map(gybe => pointAt(gybe, gybe.middleDeg + 180, GYBE_TRUST)),
   ].sort((a, b) => a.t - b.t);
   if (points.length === 0) {
     return rough;
@@ -124,7 +123,7 @@ export const refinedWind = (
   corners: Corner[],
   rough: WindCurve,
 ): Wind => {
-  const likely = corners.filter(corner => likenessOf(corner) > 0);
+  const likely = corners.filter(({shape}) => shape.either > 0);
   const tacks = turnsFacing(timeline, likely, rough);
   const gybes = turnsFacing(timeline, likely, t => rough(t) + 180);
   const beat = {

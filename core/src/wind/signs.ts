@@ -82,6 +82,7 @@ export const repeatsOf = (
     Math.floor((wrap360(deg) * SECTORS) / 360),
   );
   const reach = Math.floor((withinDeg * SECTORS) / 360);
+  const offSectors = (offDeg * SECTORS) / 360;
   const weights = new Float64Array(SECTORS);
   let first = 0;
   let next = 0;
@@ -92,12 +93,10 @@ export const repeatsOf = (
     for (; items[first].t < t - windowMs; first++) {
       weights[sectors[first]] -= items[first].weight;
     }
+    const middle = sectors[i] + offSectors + SECTORS;
     let sum = 0;
-    for (let off = -reach; off <= reach; off++) {
-      sum +=
-        weights[
-          (sectors[i] + (offDeg * SECTORS) / 360 + off + SECTORS) % SECTORS
-        ];
+    for (let sector = middle - reach; sector <= middle + reach; sector++) {
+      sum += weights[sector % SECTORS];
     }
     return sum;
   });

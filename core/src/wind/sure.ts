@@ -1,13 +1,7 @@
 import {cosDeg} from '../geo';
 import {sumOf} from '../maths';
 import type {Timeline} from '../timeline';
-import {
-  type Corner,
-  costlyTack,
-  tackShape,
-  uTurnShape,
-  wideShape,
-} from './corners';
+import {type Corner, costlyTack} from './corners';
 import {turnsFacing} from './pointing';
 import type {RoughWind} from './rough';
 import type {Sign} from './signs';
@@ -32,14 +26,14 @@ export const isSure = (
 ): boolean => {
   const tacks = turnsFacing(timeline, corners, fromDegAt);
   const gybes = turnsFacing(timeline, corners, t => fromDegAt(t) + 180);
-  const tacked = sumOf(tacks, tackShape);
+  const tacked = sumOf(tacks, ({shape}) => shape.tack);
 
   const hasBeaten =
     tacked >=
     Math.max(
       TACKS.least,
       TACKS_PER_U_TURN *
-        sumOf(corners, corner => uTurnShape(corner) * corner.pace.planing),
+        sumOf(corners, ({shape, pace}) => shape.uTurn * pace.planing),
     );
   // In light air a gybe can cost more than a tack, and then all that is left is that races begin with a beat.
   const beginsWithRun =
@@ -49,7 +43,7 @@ export const isSure = (
         strength * cosDeg(fromDeg - fromDegAt(timeline.t[sample])),
     ) < 0;
   const runsAsItBeats =
-    sumOf(gybes, wideShape) >
+    sumOf(gybes, ({shape}) => shape.wideTack) >
     Math.max(TACKS.fair, WIDE_GYBES_PER_TACK * tacked);
   const isClear = tacked >= TACKS.fair && sumOf(gybes, costlyTack) < TACKS.fair;
 

@@ -1,20 +1,16 @@
 import {meanDirectionDeg, wrap180} from '../geo';
 import {median, ramp, sumOf} from '../maths';
 import {MINUTE_MS} from '../time';
-import {bisectorDeg, type Timeline} from '../timeline';
+import type {Timeline} from '../timeline';
 import {
   type Corner,
   costlyTack,
-  gybeShape,
-  likenessOf,
   NARROW_TACK_DEG,
-  tackShape,
   USUAL_COST,
-  uTurnShape,
   WIDE_DEG,
 } from './corners';
 import {slowness} from './courses';
-import {repeatsOf, type Sign} from './signs';
+import {repeatsOf, type Sign, type Spread} from './signs';
 
 // Each pair runs from where a sign says nothing to where it speaks in full.
 const BEYOND_TACK_DEG = [210, 170] as const;
@@ -38,91 +34,99 @@ export const turnSigns = ({t, sogKn}: Timeline, corners: Corner[]): Sign[] => {
   const weighed = (weightOf: (corner: Corner) => number) =>
     corners.map(corner => ({
       t: t[corner.middle],
-      deg: bisectorDeg(corner),
+      deg: corner.middleDeg,
       weight: weightOf(corner),
     }));
   const repeats = repeatsOf(
     weighed(({earnest}) => earnest),
     SAME_TURN,
   );
-  const opposites = repeatsOf(weighed(tackShape), SAME_TURN, 180);
+  const opposites = repeatsOf(
+    weighed(({shape}) => shape.tack),
+    SAME_TURN,
+    180,
+  );
   const costlyTacks = weighed(costlyTack);
   const [costlyFellows, costlyOpposites] = [0, 180].map(offDeg =>
     repeatsOf(costlyTacks, SAME_TURN, offDeg),
   );
 
-  return corners.flatMap((corner, i) => {
-    const {middle: sample, before, after, earnest, lost, gained} = corner;
+  const signs: Sign[] = [];
+  corners.forEach((corner, i) => {
+    const {
+      middle: sample,
+      middleDeg,
+      before,
+      after,
+      earnest,
+      shape,
+      lost,
+      gained,
+    } = corner;
     const {planing, topKn} = corner.pace;
     const like = Math.max(1, repeats[i]);
     const news = Math.min(Math.sqrt(like), MAX_LIKE_TURNS) / like;
     // A boat that gybes as widely as it tacks, as in light air, may well lose more in a gybe.
-    const shaped = tackShape(corner);
     const levelling = Math.max(
-      ramp(opposites[i], ...WIDE_GYBES) * shaped,
+      ramp(opposites[i], ...WIDE_GYBES) * shape.tack,
       ramp(Math.min(costlyFellows[i], costlyOpposites[i]), ...COSTLY_BOTH_WAYS),
     );
-    const cost = corner.cost + (USUAL_COST * shaped - corner.cost) * levelling;
+    const cost =
+      corner.cost + (USUAL_COST * shape.tack - corner.cost) * levelling;
 
     const angleDeg = Math.abs(corner.angleDeg);
-    const middleDeg = bisectorDeg(corner);
-    const spread = {full: angleDeg / 2 - CLEAR_OF_WIND_DEG, none: angleDeg / 2};
+    const swept = {full: angleDeg / 2 - CLEAR_OF_WIND_DEG, none: angleDeg / 2};
+    const displacing = news * (1 - planing);
     // What a repeat no longer says of the wind's direction, it still says of its line.
-    const line = Math.max(
-      likenessOf(corner) * (1 - news * (1 - planing)),
-      uTurnShape(corner),
-    );
+    const line = Math.max(shape.either * (1 - displacing), shape.uTurn);
     // A foiler's tacks and gybes are much alike.
-    const shape = news * (1 - planing / 2);
+    const shaped = news * (1 - planing / 2);
     // Half of a displacement boat's change may be the tide's.
     const gain =
       (news * earnest * slowness(before.sogKn, after.sogKn) * (1 + planing)) /
       2;
     const costly =
-      news *
-      (1 - planing) *
+      displacing *
       earnest *
       cost *
       ramp(angleDeg, ...NARROW_TACK_DEG) *
       ramp(angleDeg, ...BEYOND_TACK_DEG);
-    const telling = news * (1 - planing) * (1 - levelling);
+    const telling = displacing * (1 - levelling);
     const fast =
       news * planing * ramp(sogKn[sample] / topKn, ...SHARE_OF_TOP_SPEED);
 
-    const sign = (
+    const add = (
       kind: Sign['kind'],
       fromDeg: number,
       strength: number,
-    ): Sign => ({kind, sample, fromDeg, strength});
-    return [
-      sign('corner', middleDeg, line),
-      sign('corner', middleDeg + 180, line),
-      sign('tack', middleDeg, shape * tackShape(corner) * cost),
-      {
-        ...sign(
-          'crispTurn',
-          middleDeg,
-          news * (1 - planing) * likenessOf(corner) * corner.crisp,
-        ),
-        spread,
-      },
-      sign('losingWay', lost.deg, telling * lost.share),
-      sign('gatheringWay', gained.deg + 180, telling * gained.share),
-      sign('gybe', middleDeg + 180, shape * gybeShape(corner)),
-      sign('slowEndOfTurn', before.courseDeg, gain),
-      sign('slowEndOfTurn', after.courseDeg, -gain),
-      {...sign('costlyTurn', middleDeg, costly), spread},
-      {...sign('fastTurn', middleDeg, fast), spread},
-    ].filter(({strength}) => strength !== 0);
+      spread?: Spread,
+    ) => strength && signs.push({kind, sample, fromDeg, strength, spread});
+    add('corner', middleDeg, line);
+    add('corner', middleDeg + 180, line);
+    add('tack', middleDeg, shaped * shape.tack * cost);
+    add('gybe', middleDeg + 180, shaped * shape.gybe);
+    add('losingWay', lost.deg, telling * lost.share);
+    add('gatheringWay', gained.deg + 180, telling * gained.share);
+    add('slowEndOfTurn', before.courseDeg, gain);
+    add('slowEndOfTurn', after.courseDeg, -gain);
+    add(
+      'crispTurn',
+      middleDeg,
+      displacing * shape.either * corner.crisp,
+      swept,
+    );
+    add('costlyTurn', middleDeg, costly, swept);
+    add('fastTurn', middleDeg, fast, swept);
   });
+  return signs;
 };
 
 /** Where all that the boat did was to go from one course to another and back, through about a right angle. */
 export const zigzagSigns = (corners: Corner[]): Sign[] => {
-  const zigs = corners.filter(corner => tackShape(corner) > FAIR_ZIG);
-  const fromDeg = meanDirectionDeg(zigs.map(bisectorDeg));
+  const zigs = corners.filter(({shape}) => shape.tack > FAIR_ZIG);
+  const fromDeg = meanDirectionDeg(zigs.map(({middleDeg}) => middleDeg));
   const alike = zigs.filter(
-    corner => Math.abs(wrap180(bisectorDeg(corner) - fromDeg)) < SAME_AXIS_DEG,
+    ({middleDeg}) => Math.abs(wrap180(middleDeg - fromDeg)) < SAME_AXIS_DEG,
   );
   if (alike.length < MIN_ZIGS) {
     return [];
