@@ -1,5 +1,5 @@
 import {simulateRace} from '@sailtrack/core/race';
-import {describe, expect, test, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import WebSocket from 'ws';
 import {openRelay} from '../src/live/relay';
 import {clientOf, ok, PASSWORD} from './support/client';
@@ -121,6 +121,23 @@ describe('viewers', () => {
     stalled.socket.resume();
     await soon(() => stalled.boat(boatId)).toBeDefined();
   });
+});
+
+test('a phone that holds its positions back still hears from the server', async () => {
+  const {owner, eventId, boatId} = await smallRace(server);
+  const phone = await joinRace(server.url, owner, eventId, boatId);
+  onTestFinished(() => phone.socket.close());
+  const heard = () => phone.messages.filter(({type}) => type === 'boat');
+  phone.sail(boatId, beatTo(10));
+  await soon(heard).toHaveLength(1);
+
+  vi.useFakeTimers({
+    toFake: ['Date'],
+    now: Date.now() + 10_000,
+    shouldAdvanceTime: true,
+  });
+  onTestFinished(() => void vi.useRealTimers());
+  await soon(heard).toHaveLength(2);
 });
 
 describe('the race officer', () => {

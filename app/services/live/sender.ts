@@ -36,12 +36,15 @@ export const sendPositions = (
   const {eventId, boatId} = race;
   const berths = guardBerths(race);
   let sentT = 0;
-  let isHeldBack = false;
+  let confirmedT: string | null = null;
   let hasFinished = false;
 
   const onMessage = (message: ServerMessage) => {
     if (message.type === 'boat') {
-      store.dispatch(sendingChanged(isHeldBack ? 'heldBack' : 'sending'));
+      if (message.t !== confirmedT) {
+        confirmedT = message.t;
+        store.dispatch(sendingChanged('sending'));
+      }
       if (message.standing.finishedAt) {
         hasFinished = true;
         onEnd('finished');
@@ -98,8 +101,7 @@ export const sendPositions = (
       store.dispatch(sendingChanged('privacyPending'));
     } else if (cleared && cleared.every(send)) {
       sentT = fix.t;
-      isHeldBack = cleared.length === 0;
-      if (isHeldBack) {
+      if (cleared.length === 0) {
         store.dispatch(sendingChanged('heldBack'));
       }
     }

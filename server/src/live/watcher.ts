@@ -19,8 +19,9 @@ export const frameOf = (message: ServerMessage): Frame => {
 /** Each message holds the whole state, so a viewer this far behind loses nothing by missing some. */
 const MAX_BACKLOG_BYTES = 64 * 1024;
 
-/** With nothing new for this long the fleet is repeated, so that silence means a dead connection. */
+/** With nothing new for this long one of these is repeated, so that silence means a dead connection. */
 const REPEAT_MS = 10 * SECOND_MS;
+const REPEATED: Frame['type'][] = ['fleet', 'boat'];
 
 const POLICY_VIOLATION = 1008;
 
@@ -62,7 +63,7 @@ export const createWatcher = (
       }
       const isQuiet = now - shownAt >= REPEAT_MS;
       for (const {type, text, bytes} of frames) {
-        if (shown[type] !== text || (isQuiet && type === 'fleet')) {
+        if (shown[type] !== text || (isQuiet && REPEATED.includes(type))) {
           shown[type] = text;
           shownAt = now;
           socket.send(bytes, {binary: false});
