@@ -48,10 +48,10 @@ export const plainTurns = (timeline: Timeline, turns: Turn[]): Manoeuvre[] =>
 /** The boards that held, on the other side from the last one that did. */
 const lastingChanges = (timeline: Timeline, boards: Board[]): Set<Board> => {
   const lasting = new Set<Board>();
-  let held: Board | undefined;
+  let held = boards[0];
   for (const board of boards) {
-    if (secondsIn(timeline, board) >= HOLD_S) {
-      if (held && board.side !== held.side) {
+    if (board.through === null || secondsIn(timeline, board) >= HOLD_S) {
+      if (board.side !== held.side) {
         lasting.add(board);
       }
       held = board;

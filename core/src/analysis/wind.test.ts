@@ -7,6 +7,7 @@ import {
   runSteps,
   simulateSail,
 } from '../simulator';
+import {reportOf} from '.';
 import {
   after,
   analyse,
@@ -71,6 +72,39 @@ describe('the wind from a track', () => {
       current: {towardsDeg: 0, kn: 1},
     });
     expect(analyse(track).tacks).toBe(12);
+  });
+
+  it.each([0, 90, 180, 270])(
+    'is not turned round on a race course by a knot and a half of tide towards %i°',
+    towardsDeg => {
+      const lap = [...beatSteps(4), ...runSteps(3)];
+      const {track} = simulateSail({
+        script: [...lap, ...lap],
+        current: {towardsDeg, kn: 1.5},
+      });
+      const sail = analyse(track);
+      const offered = sail.wind ? [sail] : sail.candidates;
+      expect(offered.some(({wind}) => apartDeg(wind!.fromDeg, 0) < 25)).toBe(
+        true,
+      );
+    },
+  );
+
+  it('is likeliest from the side towards which heading up brought speed', () => {
+    // Up 10° and faster, then down again and slower.
+    const weave = (deg: number, upDeg: number): Run[] =>
+      Array.from({length: 15}, (): Run[] => [
+        [deg + upDeg, 20, 5],
+        [deg + upDeg, 20, 5.6],
+        [deg, 20, 5.6],
+        [deg, 20, 5],
+      ]).flat();
+    const likelierDeg = (upDeg: number) =>
+      reportOf(
+        analyse(ruledTrack([...weave(145, -upDeg), ...weave(215, upDeg)])),
+      ).analysis.wind?.fromDeg;
+    expect(apartDeg(likelierDeg(10), 0)).toBeLessThan(5);
+    expect(likelierDeg(0)).toBeUndefined();
   });
 
   it.each([10, 600])(

@@ -12,10 +12,22 @@ const SURE = 0.75;
 const VERY_SURE = 0.86;
 /** Of a clean tack. A wind is only sure if the boat beat against it. */
 const TACKS = {fair: 0.5, least: 0.2};
-/** For a rider who goes to and fro all day, a stray corner or two is no beat. */
+/** On a day of reaching to and fro, a stray corner or two is no beat. */
 const TACKS_PER_U_TURN = 0.25;
 /** With this many gybes as wide as tacks, for each tack, a run looks just like a beat. */
 const WIDE_GYBES_PER_TACK = 0.45;
+
+/** One turn's cost may be a gust's. */
+const MIN_COSTED = 1.5;
+
+/** Of those that a displacement boat made from one settled course to another; `NaN` if they are too few. */
+const meanCost = (corners: Corner[]): number => {
+  const weightOf = ({shape, pace}: Corner) => shape.either * (1 - pace.planing);
+  const weight = sumOf(corners, weightOf);
+  return weight < MIN_COSTED
+    ? NaN
+    : sumOf(corners, corner => weightOf(corner) * corner.cost) / weight;
+};
 
 /** Whether the track settles that this was the wind. */
 export const isSure = (
@@ -32,16 +44,17 @@ export const isSure = (
     tacked >=
     Math.max(
       TACKS.least,
-      TACKS_PER_U_TURN *
-        sumOf(corners, ({shape, pace}) => shape.uTurn * pace.planing),
+      TACKS_PER_U_TURN * sumOf(corners, ({shape}) => shape.uTurn),
     );
-  // In light air a gybe can cost more than a tack, and then all that is left is that races begin with a beat.
-  const beginsWithRun =
-    sumOf(
-      starts,
-      ({sample, fromDeg, strength}) =>
-        strength * cosDeg(fromDeg - fromDegAt(timeline.t[sample])),
-    ) < 0;
+  // Positive if the boat's races began with a beat, as nearly all do.
+  const started = sumOf(
+    starts,
+    ({sample, fromDeg, strength}) =>
+      strength * cosDeg(fromDeg - fromDegAt(timeline.t[sample])),
+  );
+  // A tide that runs to windward makes a beat as narrow and fast as a run, but leaves the tacks their cost.
+  const gybesCostMore = meanCost(gybes) > meanCost(tacks);
+  // In light air a gybe can cost more than a tack, and then only the start tells them apart.
   const runsAsItBeats =
     sumOf(gybes, ({shape}) => shape.wideTack) >
     Math.max(TACKS.fair, WIDE_GYBES_PER_TACK * tacked);
@@ -49,7 +62,8 @@ export const isSure = (
 
   return (
     hasBeaten &&
-    !(beginsWithRun && runsAsItBeats) &&
+    !(gybesCostMore && started <= 0) &&
+    !(runsAsItBeats && started < 0) &&
     chance >= (isClear ? SURE : VERY_SURE)
   );
 };
