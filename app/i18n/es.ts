@@ -437,6 +437,7 @@ export const es = {
     '{seconds} s en {kind, select, beat {viradas} run {trasluchadas} other {maniobras}}',
   'gains.by.route':
     '{seconds} s por recorrer {won, select, true {menos} other {más}} distancia',
+  'gains.by.unknown': 'faltan posiciones para decir cómo',
   'gains.by.start': '{seconds} s en la salida',
   'gains.by.overstanding':
     '{seconds} s {won, select, true {en la layline} other {por pasarse de la layline}}',
@@ -459,9 +460,9 @@ export const es = {
   'gains.finishPlace':
     'En la llegada, según el GPS: en torno al puesto {place}.',
   'gains.startFront':
-    'En primera fila en la señal, a {sogKn} frente a {fleetKn} de la flota.',
+    'En primera fila tras la salida, con {sogKn} en la señal frente a {fleetKn} de la flota.',
   'gains.startBehind':
-    'Unos {seconds} s por detrás de la primera fila en la señal, a {sogKn} frente a {fleetKn} de la flota.',
+    'Unos {seconds} s por detrás de la primera fila tras la salida, con {sogKn} en la señal frente a {fleetKn} de la flota.',
   'gains.sidePaid':
     'La {side, select, left {izquierda} other {derecha}}{kind, select, run { (mirando a barlovento)} other {}} pagó {where}, por unos {seconds} s.',
   'finding.distance':

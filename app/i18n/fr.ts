@@ -441,6 +441,7 @@ export const fr = {
     '{seconds} s dans les {kind, select, beat {virements} run {empannages} other {manœuvres}}',
   'gains.by.route':
     '{seconds} s en faisant {won, select, true {moins} other {plus}} de route',
+  'gains.by.unknown': 'trop peu de positions pour dire comment',
   'gains.by.start': '{seconds} s au départ',
   'gains.by.overstanding':
     '{seconds} s {won, select, true {sur la layline} other {en hors-cadre}}',
@@ -463,9 +464,9 @@ export const fr = {
   'gains.finishPlace':
     'À l’arrivée, d’après le GPS\u00a0: vers la place {place}.',
   'gains.startFront':
-    'En première ligne au top, à {sogKn} contre {fleetKn} pour la flotte.',
+    'En première ligne après le départ, avec {sogKn} au top contre {fleetKn} pour la flotte.',
   'gains.startBehind':
-    'Environ {seconds} s derrière la première ligne au top, à {sogKn} contre {fleetKn} pour la flotte.',
+    'Environ {seconds} s derrière la première ligne après le départ, avec {sogKn} au top contre {fleetKn} pour la flotte.',
   'gains.sidePaid':
     'La {side, select, left {gauche} other {droite}}{kind, select, run { (face au vent)} other {}} a payé {where}, d’environ {seconds} s.',
   'finding.distance': '{distanceNm} au loch, avec une pointe à {maxSogKn}.',

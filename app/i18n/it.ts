@@ -429,6 +429,7 @@ export const it = {
     '{seconds} s nelle {kind, select, beat {virate} run {strambate} other {manovre}}',
   'gains.by.route':
     '{seconds} s facendo {won, select, true {meno} other {più}} strada',
+  'gains.by.unknown': 'troppo poche posizioni per dire come',
   'gains.by.start': '{seconds} s in partenza',
   'gains.by.overstanding':
     '{seconds} s {won, select, true {sulla layline} other {andando oltre la layline}}',
@@ -450,9 +451,9 @@ export const it = {
   'gains.places': 'Posizione su {boats} a ogni boa: {places}.',
   'gains.finishPlace': 'All’arrivo, secondo il GPS: circa {place}º posto.',
   'gains.startFront':
-    'In prima fila al via, a {sogKn} contro {fleetKn} della flotta.',
+    'In prima fila dopo la partenza, con {sogKn} al via contro {fleetKn} della flotta.',
   'gains.startBehind':
-    'Circa {seconds} s dietro la prima fila al via, a {sogKn} contro {fleetKn} della flotta.',
+    'Circa {seconds} s dietro la prima fila dopo la partenza, con {sogKn} al via contro {fleetKn} della flotta.',
   'gains.sidePaid':
     'La {side, select, left {sinistra} other {destra}}{kind, select, run { (guardando sopravvento)} other {}} ha pagato {where}, di circa {seconds} s.',
   'finding.distance':

@@ -428,6 +428,7 @@ export const pl = {
     '{seconds} s na {kind, select, beat {zwrotach przez sztag} run {zwrotach przez rufę} other {manewrach}}',
   'gains.by.route':
     '{seconds} s na {won, select, true {krótszej} other {dłuższej}} drodze',
+  'gains.by.unknown': 'za mało pozycji, by powiedzieć dlaczego',
   'gains.by.start': '{seconds} s na starcie',
   'gains.by.overstanding':
     '{seconds} s {won, select, true {na layline} other {na przeżeglowaniu layline}}',
@@ -449,9 +450,9 @@ export const pl = {
   'gains.places': 'Miejsce (na {boats}) przy każdym znaku: {places}.',
   'gains.finishPlace': 'Na mecie, według GPS: około {place}. miejsca.',
   'gains.startFront':
-    'W pierwszym rzędzie w chwili sygnału, z prędkością {sogKn} wobec {fleetKn} floty.',
+    'W pierwszym rzędzie po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} floty.',
   'gains.startBehind':
-    'Około {seconds} s za pierwszym rzędem w chwili sygnału, z prędkością {sogKn} wobec {fleetKn} floty.',
+    'Około {seconds} s za pierwszym rzędem po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} floty.',
   'gains.sidePaid':
     '{side, select, left {Lewa} other {Prawa}} strona{kind, select, run { (patrząc pod wiatr)} other {}} była lepsza {where} o około {seconds} s.',
   'finding.distance':

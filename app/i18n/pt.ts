@@ -434,6 +434,7 @@ export const pt = {
     '{seconds} s em {kind, select, beat {viragens} run {cambadelas} other {manobras}}',
   'gains.by.route':
     '{seconds} s por fazer {won, select, true {menos} other {mais}} distância',
+  'gains.by.unknown': 'posições insuficientes para dizer como',
   'gains.by.start': '{seconds} s na largada',
   'gains.by.overstanding':
     '{seconds} s {won, select, true {na layline} other {por passar a layline}}',
@@ -455,9 +456,9 @@ export const pt = {
   'gains.places': 'Lugar, entre {boats}, em cada baliza: {places}.',
   'gains.finishPlace': 'À chegada, pelo GPS: cerca do {place}.º lugar.',
   'gains.startFront':
-    'Na primeira fila ao sinal, a {sogKn} contra {fleetKn} da frota.',
+    'Na primeira fila após a largada, com {sogKn} ao sinal contra {fleetKn} da frota.',
   'gains.startBehind':
-    'Cerca de {seconds} s atrás da primeira fila ao sinal, a {sogKn} contra {fleetKn} da frota.',
+    'Cerca de {seconds} s atrás da primeira fila após a largada, com {sogKn} ao sinal contra {fleetKn} da frota.',
   'gains.sidePaid':
     'A {side, select, left {esquerda} other {direita}}{kind, select, run { (olhando para barlavento)} other {}} compensou {where}, em cerca de {seconds} s.',
   'finding.distance':

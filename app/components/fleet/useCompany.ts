@@ -1,5 +1,5 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
-import {type Fleet, standingOf} from '@sailtrack/core/fleet';
+import type {Fleet} from '@sailtrack/core/fleet';
 import {isSameStart} from '@sailtrack/core/start';
 import {isoTime} from '@sailtrack/core/time';
 import isEqual from 'lodash/isEqual';
@@ -25,10 +25,9 @@ const withFleet = (own: AnalysedSail | null, id?: string, fleet?: Fleet) => {
     );
     const starter = race?.starters.find(each => each.boat === boat);
     // Places and sides go by the leg, so both must have found the same ones.
-    return race &&
-      starter &&
+    return starter?.finished &&
       isEqual(map(starter.race.legs, 'kind'), map(legs, 'kind'))
-      ? standingOf(race, starter)
+      ? starter.standing
       : null;
   });
   return {analysed, inFleet};

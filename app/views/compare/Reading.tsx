@@ -4,7 +4,6 @@ import {
   aboutStanding,
   type FleetFinding,
   sideBySide,
-  standingOf,
 } from '@sailtrack/core/fleet';
 import {SECOND_MS} from '@sailtrack/core/time';
 import partition from 'lodash/partition';
@@ -104,7 +103,7 @@ const Gains: FC<Showing & {duel: Duel}> = ({duel, ...showing}) => {
 const InFleet = memo(({race, boat}: Omit<Duel, 'rival'>) => {
   const text = useText();
   const say = useFleetSentence();
-  const standing = standingOf(race, boat);
+  const {standing} = boat;
   const [places, others] = partition(aboutStanding(race, boat), ({id}) =>
     ['places', 'finishPlace'].includes(id),
   );

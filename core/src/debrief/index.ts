@@ -6,6 +6,7 @@ export {type Finding, type FindingFormats, findingValues} from './finding';
 export * from './findingTexts';
 export * from './notedWind';
 export * from './race/measureRaces';
+export {meanRightM} from './race/sides';
 export type * from './race/types';
 export * from './speedCurve';
 export type * from './verdict/types';

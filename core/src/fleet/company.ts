@@ -1,27 +1,27 @@
+import {keptTrack} from '../analysis';
 import {cosDeg, METRES_PER_DEG, wrap180} from '../geo';
-import {bestOf} from '../maths';
 import {HOUR_MS} from '../time';
-import {type Bounds, type Track, trackBounds} from '../track';
-import type {LeftOut} from './types';
+import {
+  type Bounds,
+  shiftEdits,
+  shiftTrack,
+  type Track,
+  trackBounds,
+} from '../track';
+import {trafficLog, visitsOf} from './clocks';
+import {inTurn} from './steps';
+import type {FleetEntry, LeftOut} from './types';
 
 /** Where and when a boat was out. */
-export interface Extent extends Bounds {
+interface Extent extends Bounds {
   fromMs: number;
   toMs: number;
 }
 
 /** Further apart than this, boats share neither a course nor a breeze. */
 const SAME_WATER_M = 2000;
-/** No time zone is further from UTC. */
-const MAX_HOURS_OUT = 14;
-/** Boats that sail together pass through the same squares in the same few minutes. */
-const SQUARE_M = 250;
-const SLOTS_AN_HOUR = 20;
-/** A clock is moved only if the boat then follows the others this much better, and for this much of its way. */
-const BETTER_FIT = 2;
-const MIN_SHARED = {squares: 10, share: 0.2};
 
-export const extentOf = (track: Track): Extent | null => {
+const extentOf = (track: Track): Extent | null => {
   const bounds = trackBounds(track);
   return (
     bounds && {...bounds, fromMs: track[0].t[0], toMs: track.at(-1)!.t.at(-1)!}
@@ -44,7 +44,7 @@ const meets = (a: Extent, b: Extent) =>
   a.fromMs < b.toMs && b.fromMs < a.toMs && sharesWater(a, b);
 
 /** For each boat, why it is left out, or `null`. Those that stay are the first that met another, and all linked to it. */
-export const absencesOf = (extents: Extent[]): (LeftOut['why'] | null)[] => {
+const absencesOf = (extents: Extent[]): (LeftOut['why'] | null)[] => {
   const first = extents.find(a => extents.some(b => a !== b && meets(a, b)));
   const together = new Set(first && [first]);
   let apart = extents;
@@ -61,76 +61,43 @@ export const absencesOf = (extents: Extent[]): (LeftOut['why'] | null)[] => {
   });
 };
 
-/** A boat entering a square. The key names the square and the minutes past the hour. */
-export interface Visit {
-  key: number;
-  hour: number;
+/** The boats that were out together, cleaned and on one clock, and those that were not. */
+export function* gather(entries: FleetEntry[]) {
+  const log = trafficLog();
+  const cleaned = yield* inTurn(
+    entries,
+    ({id, name, edits = {}, track: recorded}) => {
+      const track = keptTrack(recorded, edits);
+      const visits = visitsOf(track);
+      log.add(visits);
+      return {id, name, track, edits, visits};
+    },
+  );
+  // From the last, so that of two clocks that disagree the first boat's stands.
+  const onClock = yield* inTurn(
+    cleaned.filter(({track}) => track.length > 0).reverse(),
+    ({visits, track, edits, ...named}) => {
+      const byMs = edits.clockShiftMs ? 0 : log.correct(visits) * HOUR_MS;
+      const shifted = shiftTrack(track, byMs);
+      return {
+        ...named,
+        clockShiftMs: byMs,
+        track: shifted,
+        edits: shiftEdits(edits, byMs),
+        extent: extentOf(shifted)!,
+      };
+    },
+  );
+  onClock.reverse();
+  const absences = absencesOf(onClock.map(({extent}) => extent));
+  const leftOut: LeftOut[] = [
+    ...cleaned.flatMap(({id, name, track}) =>
+      track.length > 0 ? [] : {id, name, why: 'noPositions' as const},
+    ),
+    ...onClock.flatMap(({id, name}, i) => {
+      const why = absences[i];
+      return why ? {id, name, why} : [];
+    }),
+  ];
+  return {together: onClock.filter((_, i) => !absences[i]), leftOut};
 }
-
-export const visitsOf = (track: Track): Visit[] => {
-  const visits: Visit[] = [];
-  const squaresADeg = METRES_PER_DEG / SQUARE_M;
-  const columns = Math.ceil(360 * squaresADeg);
-  const recent = [NaN, NaN];
-  let [row, columnsADeg] = [NaN, 0];
-  for (const {t, lat, lon} of track) {
-    for (let i = 0; i < t.length; i++) {
-      if (row !== Math.floor(lat[i] * squaresADeg)) {
-        row = Math.floor(lat[i] * squaresADeg);
-        columnsADeg = squaresADeg * cosDeg(row / squaresADeg);
-      }
-      const square = row * columns + Math.floor(lon[i] * columnsADeg);
-      // A moored boat wanders to and fro over one edge.
-      if (square !== recent[0] && square !== recent[1]) {
-        recent[visits.length % 2] = square;
-        const slot = Math.floor((t[i] / HOUR_MS) * SLOTS_AN_HOUR);
-        visits.push({
-          key: square * SLOTS_AN_HOUR + (slot % SLOTS_AN_HOUR),
-          hour: Math.floor(slot / SLOTS_AN_HOUR),
-        });
-      }
-    }
-  }
-  return visits;
-};
-
-/** Who was where, to tell a clock that is whole hours out. */
-export const trafficLog = () => {
-  const boatsByHour = new Map<number, Map<number, number>>();
-  const count = (visits: Visit[], hours: number, boats: number) => {
-    for (const {key, hour} of visits) {
-      const byHour = boatsByHour.get(key) ?? new Map<number, number>();
-      byHour.set(hour + hours, (byHour.get(hour + hours) ?? 0) + boats);
-      boatsByHour.set(key, byHour);
-    }
-  };
-
-  /** The hours to add to a logged boat's clock. It stays in the log on the corrected one. */
-  const correct = (visits: Visit[]): number => {
-    count(visits, 0, -1);
-    const fits = Array.from({length: 2 * MAX_HOURS_OUT + 1}, (_, i) => ({
-      hours: i - MAX_HOURS_OUT,
-      boats: 0,
-      squares: 0,
-    }));
-    for (const {key, hour} of visits) {
-      boatsByHour.get(key)!.forEach((boats, theirHour) => {
-        const fit = fits[theirHour - hour + MAX_HOURS_OUT];
-        if (fit && boats > 0) {
-          fit.boats += boats;
-          fit.squares++;
-        }
-      });
-    }
-    const best = bestOf(fits, ({boats}) => boats)!;
-    const isOut =
-      best.boats > BETTER_FIT * fits[MAX_HOURS_OUT].boats &&
-      best.squares >=
-        Math.max(MIN_SHARED.squares, MIN_SHARED.share * visits.length);
-    const hours = isOut ? best.hours : 0;
-    count(visits, hours, 1);
-    return hours;
-  };
-
-  return {add: (visits: Visit[]) => count(visits, 0, 1), correct};
-};

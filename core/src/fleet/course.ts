@@ -1,117 +1,51 @@
-import type {AnalysedSail, RaceLegKind} from '../analysis';
-import {MPS_PER_KN, type Point, wrap180} from '../geo';
+import type {AnalysedSail} from '../analysis';
+import {wrap180} from '../geo';
 import {bestOf, median} from '../maths';
 import {courseOver, stepsIn} from '../timeline';
 import {firstIndexFrom} from '../track';
+import {buoysOf, ENOUGH_CORNERS, finishOf, spreadM} from './buoys';
 import {
   apartM,
-  buoysOf,
   commonest,
   type Corner,
   cornersOf,
   gatherCorners,
-  MAX_PACE_RATIO,
   middleOf,
   pointOf,
   type Reading,
-  spreadM,
-} from './marks';
-
-/** A mark or the finish, and the leg that leads to it. */
-export interface Waypoint {
-  kind: RaceLegKind;
-  buoys: Point[];
-  /** A boat that comes no nearer has not passed it. */
-  reachM: number;
-  /** By the boats' own readings. */
-  corners: Map<AnalysedSail, Corner>;
-  /** The usual time from the gun. */
-  elapsedMs: number;
-}
-
-export interface Course {
-  gunT: number;
-  /** The middle of the fleet at the gun. */
-  start: Point;
-  /** The last is the finish. */
-  waypoints: Waypoint[];
-}
+} from './corners';
+import {type Course, passingOf, type Waypoint} from './following';
+import type {Pauses} from './steps';
 
 /** How near a mark boats pass: in metres, as a share of a usual leg, and in spreads of the fleet's roundings. */
 const REACH = {leastM: 40, legShare: 0.06, spreads: 3};
+/** As a share of a usual leg. Boats that pass further from one spot are on their way home, not at a line or a mark. */
+const MAX_SPREAD = 0.08;
 /** A mark that fewer boats found for themselves is not looked for in the others' tracks. */
 const MIN_FOUND_SHARE = 0.2;
 /** A boat that missed a mark in her own reading still vouches for it, if she turned this much there. */
 const TURN = {leastDeg: 25, overS: 40};
 
-const waypointOf = (corners: Corner[], legM: number): Waypoint => {
-  const buoys = buoysOf(corners, legM);
+const isFinish = (corners: Iterable<Corner>) => {
+  const ends = Array.from(corners, ({after}) => after === null);
+  return 2 * ends.filter(Boolean).length > ends.length;
+};
+
+const waypointOf = (corners: Corner[], legM: number) => {
+  const buoys = isFinish(corners) ? [finishOf(corners)] : buoysOf(corners);
+  const spread = spreadM(corners, buoys);
   return {
     kind: commonest(corners.map(({before}) => before)),
     buoys,
+    isScattered: spread > MAX_SPREAD * legM,
     reachM: Math.max(
       REACH.leastM,
       REACH.legShare * legM,
-      REACH.spreads * spreadM(corners, buoys),
+      REACH.spreads * spread,
     ),
     corners: new Map(corners.map(corner => [corner.sail, corner])),
     elapsedMs: median(corners.map(({elapsedMs}) => elapsedMs)),
   };
-};
-
-/** The sample at which a boat came nearest on her first visit after `from`; `null` if she did not come in time. */
-const passingOf = (
-  sail: AnalysedSail,
-  waypoint: Waypoint,
-  from: number,
-  gunT: number,
-): number | null => {
-  const {t, x, y, sogKn, fixGapS} = sail.timeline;
-  const own = waypoint.corners.get(sail);
-  // On the way to one buoy of a gate she may pass close by the other.
-  const [a, b = a] = own
-    ? [bestOf(waypoint.buoys, buoy => -apartM(buoy, own))!]
-    : waypoint.buoys;
-  const [firstMs, lastMs] = [1 / MAX_PACE_RATIO, MAX_PACE_RATIO].map(
-    ratio => gunT + ratio * waypoint.elapsedMs,
-  );
-  let nearest: number | null = null;
-  let nearestM = Infinity;
-  for (
-    let i = Math.max(from + 1, firstIndexFrom(t, firstMs));
-    t[i] <= lastMs;
-    i++
-  ) {
-    const offM = Math.sqrt(
-      Math.min(
-        (x[i] - a.x) ** 2 + (y[i] - a.y) ** 2,
-        (x[i] - b.x) ** 2 + (y[i] - b.y) ** 2,
-      ),
-    );
-    // Between sparse fixes a track cuts the corner.
-    const reachM = waypoint.reachM + (fixGapS[i] * sogKn[i] * MPS_PER_KN) / 2;
-    if (offM < reachM && offM < nearestM) {
-      nearest = i;
-      nearestM = offM;
-    } else if (offM > nearestM + 2 * reachM && !(own && i < own.sample)) {
-      break;
-    }
-  }
-  return nearest ?? (own && own.sample > from ? own.sample : null);
-};
-
-/** The samples at which a boat passed each waypoint in turn, as far as she followed the course. */
-export const follow = (sail: AnalysedSail, course: Course): number[] => {
-  const samples: number[] = [];
-  for (const waypoint of course.waypoints) {
-    const from = samples.at(-1) ?? firstIndexFrom(sail.timeline.t, course.gunT);
-    const sample = passingOf(sail, waypoint, from, course.gunT);
-    if (sample === null) {
-      break;
-    }
-    samples.push(sample);
-  }
-  return samples;
 };
 
 const turnsAt = ({timeline}: AnalysedSail, sample: number): boolean => {
@@ -125,27 +59,19 @@ const turnsAt = ({timeline}: AnalysedSail, sample: number): boolean => {
   return Math.abs(wrap180(turnDeg)) >= TURN.leastDeg;
 };
 
-/** The course that most of these boats sailed. Each has her own reading of it, with its own mistakes. */
-export const courseOf = (readings: Reading[], gunT: number): Course => {
-  const boats = readings.map(reading => cornersOf(reading, gunT));
-  const starts = readings.map(({sail}) =>
-    pointOf(sail, firstIndexFrom(sail.timeline.t, gunT)),
-  );
-  const legM = median(
-    boats.map((corners, boat) =>
-      median(
-        corners.map((to, i) => apartM(corners[i - 1] ?? starts[boat], to)),
-      ),
-    ),
-  );
-
-  // Mark by mark, each boat's place on the course moves on; one that has left it has no say.
+/** The gathered corners that most of the boats rounded, each with its index. */
+function* agreedOf(
+  gathered: Corner[][],
+  sails: AnalysedSail[],
+  gunT: number,
+  legM: number,
+) {
   const reached = new Map(
-    readings.map(({sail}) => [sail, firstIndexFrom(sail.timeline.t, gunT)]),
+    sails.map(sail => [sail, firstIndexFrom(sail.timeline.t, gunT)]),
   );
-  const waypoints: Waypoint[] = [];
-  for (const corners of gatherCorners(boats, legM)) {
-    if (corners.length < MIN_FOUND_SHARE * readings.length) {
+  const agreed: {waypoint: Waypoint; index: number}[] = [];
+  for (const [index, corners] of gathered.entries()) {
+    if (corners.length < MIN_FOUND_SHARE * sails.length) {
       continue;
     }
     const waypoint = waypointOf(corners, legM);
@@ -156,10 +82,67 @@ export const courseOf = (readings: Reading[], gunT: number): Course => {
     const vouching = passings.filter(
       ({sail, sample}) => waypoint.corners.has(sail) || turnsAt(sail, sample),
     );
-    if (2 * vouching.length > reached.size) {
-      waypoints.push(waypoint);
+    const isWayHome = waypoint.isScattered && sails.length >= ENOUGH_CORNERS;
+    if (!isWayHome && 2 * vouching.length > sails.length) {
       passings.forEach(({sail, sample}) => reached.set(sail, sample));
+      agreed.push({waypoint, index});
+      if (isFinish(corners) && 2 * corners.length >= sails.length) {
+        break;
+      }
     }
+    yield;
   }
-  return {gunT, start: middleOf(starts), waypoints};
-};
+  return agreed;
+}
+
+function* waypointsOf(
+  boats: Corner[][],
+  gunT: number,
+  legM: number,
+): Pauses<Waypoint[]> {
+  const sails = boats.map(([{sail}]) => sail);
+  const gathered = gatherCorners(boats, legM);
+  yield;
+  const roundedBy = (sail: AnalysedSail, from = 0) =>
+    gathered.slice(from).filter(all => all.some(one => one.sail === sail));
+  const marked = boats.find(([{isMarked}]) => isMarked);
+  if (marked) {
+    return roundedBy(marked[0].sail).map(corners => waypointOf(corners, legM));
+  }
+  const agreed = yield* agreedOf(gathered, sails, gunT, legM);
+  const waypoints = agreed.map(({waypoint}) => waypoint);
+  const last = agreed.at(-1);
+  if (
+    sails.length >= ENOUGH_CORNERS ||
+    (last && isFinish(last.waypoint.corners.values()))
+  ) {
+    return waypoints;
+  }
+  // Of a few boats, half may retire. The one that went on longest then gives the rest of the course.
+  const rests = sails.map(sail => roundedBy(sail, (last?.index ?? -1) + 1));
+  const rest = bestOf(rests, ({length}) => length)!;
+  const hasFinished =
+    last && gathered[last.index].some(({after}) => after === null);
+  return hasFinished && rest.length === 1
+    ? waypoints
+    : [...waypoints, ...rest.map(corners => waypointOf(corners, legM))];
+}
+
+/** The course that most of these boats sailed, or that a sailor marked. Each boat's own reading has its own mistakes. */
+export function* courseOf(readings: Reading[], gunT: number): Pauses<Course> {
+  const boats = readings.map(reading => cornersOf(reading, gunT));
+  const legM = median(
+    boats.map(corners =>
+      median(corners.map(to => apartM(pointOf(to.sail, to.legFrom), to))),
+    ),
+  );
+  return {
+    gunT,
+    start: middleOf(
+      readings.map(({sail}) =>
+        pointOf(sail, firstIndexFrom(sail.timeline.t, gunT)),
+      ),
+    ),
+    waypoints: yield* waypointsOf(boats, gunT, legM),
+  };
+}

@@ -1,20 +1,14 @@
 import type {RaceLegKind} from '../analysis';
 import {HOUR_MS} from '../time';
-import {
-  type Cause,
-  CAUSES,
-  type Loss,
-  lossesTo,
-  type RouteReason,
-  totalLoss,
-} from './losses';
+import {CAUSES, lossesTo, type RoutePart, totalLoss} from './losses';
 import type {LineUp} from './sideBySide';
-import {standingOf} from './standing';
 import type {FleetFinding, FleetTextId} from './texts';
 import type {Fleet, FleetRace, Named, Passage, Rival, Starter} from './types';
 
 /** Roundings are timed to a sample of the track, and the boats are a length or two apart. */
 const LEVEL_S = 2;
+/** A boat this near the front row is in it. */
+const FRONT_ROW_S = 4;
 /** Within this share of a leg's length from the straight line, a boat took neither side. */
 const MIDDLE_SHARE = 0.05;
 
@@ -68,28 +62,65 @@ const sideTaken = ({rightShare}: Passage, other: Passage) => {
   return way > 0 ? 'right' : 'left';
 };
 
-/** What one boat lost to another, and what is known of why. */
+/** What one boat lost to another, in phrases. */
 interface Account {
-  lossS: Loss;
+  totalS: number;
   where: FleetFinding;
-  leg?: {kind: RaceLegKind; reason: RouteReason; own: Passage; other: Passage};
+  parts: {lossS: number; phrase: FleetFinding}[];
 }
 
-const partOf = ({lossS, leg}: Account, cause: Cause): FleetFinding => {
-  const won = lossS[cause] < 0;
-  const values = {seconds: Math.abs(lossS[cause]), won, kind: leg?.kind ?? ''};
-  if (cause !== 'route' || !leg?.reason) {
-    return say(`by.${cause}`, values);
-  }
-  const {kind, reason, own, other} = leg;
+const part = (id: FleetTextId, lossS: number, values = {}) => ({
+  lossS,
+  phrase: say(id, {...values, seconds: Math.abs(lossS), won: lossS < 0}),
+});
+
+const routePart = (
+  {reason, lossS}: RoutePart,
+  kind: RaceLegKind,
+  side: string,
+) => {
   if (reason !== 'side') {
-    return say(`by.${reason}`, {...values, higher: won === (kind === 'beat')});
+    return part(`by.${reason}`, lossS, {
+      higher: lossS < 0 === (kind === 'beat'),
+    });
   }
-  const side = sideTaken(own, other);
-  const isRun = kind === 'run' && side !== 'middle';
-  return kind === 'reach'
-    ? say('by.route', values)
-    : say(isRun ? 'by.runSide' : 'by.side', {...values, side});
+  if (kind === 'reach') {
+    return part('by.route', lossS);
+  }
+  const isRunSide = kind === 'run' && side !== 'middle';
+  return part(isRunSide ? 'by.runSide' : 'by.side', lossS, {side});
+};
+
+/** For each leg that both completed, and then for all of them. */
+const accountsOf = (race: FleetRace, boat: Rival, rival: Rival): Account[] => {
+  const losses = lossesTo(boat, rival);
+  const whole = totalLoss(losses);
+  return [
+    ...losses.map(({lossS, route, isExplained}, leg) => {
+      const [own, other] = [boat.passages[leg], rival.passages[leg]];
+      const kind = race.legs[leg];
+      return {
+        totalS: lossS.total,
+        where: onLeg(race, leg),
+        parts: !isExplained
+          ? [part('by.unknown', lossS.total)]
+          : [
+              ...route.map(one => routePart(one, kind, sideTaken(own, other))),
+              part('by.manoeuvres', lossS.manoeuvres, {
+                kind: own.hadIncident || other.hadIncident ? 'any' : kind,
+              }),
+              part('by.speed', lossS.speed),
+            ],
+      };
+    }),
+    {
+      totalS: whole.total,
+      where: say('on.race'),
+      parts: losses.some(({isExplained}) => !isExplained)
+        ? [part('by.unknown', whole.total)]
+        : CAUSES.map(cause => part(`by.${cause}`, whole[cause], {kind: 'any'})),
+    },
+  ];
 };
 
 const sentenceOf = (
@@ -97,46 +128,31 @@ const sentenceOf = (
   account: Account,
   id: 'gained' | 'gainedOnFleet',
 ): FleetFinding => {
-  const {lossS, where} = account;
-  if (Math.abs(lossS.total) <= LEVEL_S) {
+  const {totalS, where} = account;
+  if (Math.abs(totalS) <= LEVEL_S) {
     return say('level', {}, {where: [where]});
   }
   const [parts, against] = [1, -1].map(sign =>
-    CAUSES.filter(cause => sign * lossS[cause] * lossS.total > 0)
-      .sort((a, b) => Math.abs(lossS[b]) - Math.abs(lossS[a]))
-      .map(cause => partOf(account, cause)),
+    account.parts
+      .filter(({lossS}) => sign * lossS * totalS > 0)
+      .sort((a, b) => Math.abs(b.lossS) - Math.abs(a.lossS))
+      .map(({phrase}) => phrase),
   );
   return say(
     against.length > 0 ? `${id}But` : id,
-    {name, seconds: Math.abs(lossS.total), won: lossS.total < 0},
+    {name, seconds: Math.abs(totalS), won: totalS < 0},
     {where: [where], parts, against},
   );
 };
 
 /** One sentence for each leg that both completed, and what the whole race came to. Of two boats, each names the one that gained. */
 export const aboutGains = (race: FleetRace, boat: Starter, rival: Rival) => {
-  const accounts = (one: Rival, other: Rival): Account[] => {
-    const losses = lossesTo(one, other);
-    return [
-      ...losses.map(({lossS, routeReason: reason}, i) => ({
-        lossS,
-        where: onLeg(race, i),
-        leg: {
-          kind: race.legs[i],
-          reason,
-          own: one.passages[i],
-          other: other.passages[i],
-        },
-      })),
-      {lossS: totalLoss(losses), where: say('on.race')},
-    ];
-  };
-  const theirs = accounts(rival, boat);
-  const legs = accounts(boat, rival).map((own, i) => {
+  const theirs = accountsOf(race, rival, boat);
+  const legs = accountsOf(race, boat, rival).map((own, i) => {
     if (!rival.boat) {
       return sentenceOf(boat.boat.name, own, 'gainedOnFleet');
     }
-    return own.lossS.total < 0
+    return own.totalS < 0
       ? sentenceOf(boat.boat.name, own, 'gained')
       : sentenceOf(rival.boat.name, theirs[i], 'gained');
   });
@@ -154,18 +170,22 @@ export const aboutStanding = (
   race: FleetRace,
   boat: Starter,
 ): FleetFinding[] => {
-  const standing = standingOf(race, boat);
+  const {standing} = boat;
   if (!standing) {
     return [];
   }
   const {boats, places, startBehindS: seconds, legs} = standing;
   const atMarks = places.slice(0, race.marks.length);
   return [
-    say(seconds > LEVEL_S ? 'startBehind' : 'startFront', {
-      seconds,
-      sogKn: standing.startKn,
-      fleetKn: standing.fleetStartKn,
-    }),
+    ...(seconds === null
+      ? []
+      : [
+          say(seconds > FRONT_ROW_S ? 'startBehind' : 'startFront', {
+            seconds,
+            sogKn: standing.startKn,
+            fleetKn: standing.fleetStartKn,
+          }),
+        ]),
     ...(atMarks.length > 0
       ? [say('places', {boats, places: atMarks.join(' → ')})]
       : []),

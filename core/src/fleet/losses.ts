@@ -1,4 +1,4 @@
-import {RAD_PER_DEG} from '../geo';
+import {cosDeg} from '../geo';
 import {bestOf, sumOf} from '../maths';
 import {SECOND_MS} from '../time';
 import {firstIndexFrom} from '../track';
@@ -11,20 +11,30 @@ export type Cause = (typeof CAUSES)[number];
 /** Whole seconds lost; negative when gained. The causes add up to the total. */
 export type Loss = Record<Cause | 'total', number>;
 
-/** What explains most of a route's loss. `side` is a different side of the course. */
-export type RouteReason = 'start' | 'overstanding' | 'angle' | 'side' | null;
+/** A part of the route's loss. `side` is a different side of the course, and `route` is distance that nothing explains. */
+export interface RoutePart {
+  reason: 'start' | 'overstanding' | 'angle' | 'side' | 'route';
+  lossS: number;
+}
 
 export interface LegLoss {
   lossS: Loss;
   /** Behind at the end of the leg: the sum of the totals so far. */
   gapS: number;
-  routeReason: RouteReason;
+  /** They add up to the route's loss. */
+  route: RoutePart[];
+  /** `false` where a track has too few positions: only the total holds then. */
+  isExplained: boolean;
 }
 
-/** A reason is named only if it explains this much of the route's loss. */
+/** A start or a layline that cost less is not worth telling from the rest. */
+const MIN_PART_S = 5;
+/** The angle is the reason if it explains this much, and the side if the angle leaves this much. */
 const MOSTLY = 0.6;
 /** Boats took different sides if this share of the leg's length lay between them, on average. */
 const SPLIT_SHARE = 0.12;
+/** A few tacks tell a boat's angle to the wind no better than this. */
+const CLEAR_ANGLE_DEG = 2;
 
 const sailingS = ({durationS, manoeuvresS}: Passage) => durationS - manoeuvresS;
 
@@ -37,28 +47,41 @@ const inWholeSeconds = (total: number, exact: Record<Cause, number>): Loss => {
   return loss;
 };
 
+const angleLossS = (own: Passage, other: Passage) => {
+  const [a, b] = [own.angleDeg, other.angleDeg];
+  return a !== null && b !== null && Math.abs(a - b) >= CLEAR_ANGLE_DEG
+    ? sailingS(other) * (cosDeg(b) / cosDeg(a) - 1)
+    : 0;
+};
+
 const reasonFor = (
-  routeS: number,
+  lossS: number,
   own: Passage,
   other: Passage,
-): RouteReason => {
-  const secant = (deg: number) => 1 / Math.cos(deg * RAD_PER_DEG);
-  const explained = {
-    start: own.behindS - other.behindS,
-    overstanding: own.overstoodS - other.overstoodS,
-    angle:
-      own.angleDeg === null || other.angleDeg === null
-        ? 0
-        : sailingS(other) * (secant(own.angleDeg) / secant(other.angleDeg) - 1),
-  };
-  const reasons = Object.keys(explained) as (keyof typeof explained)[];
-  const share = (reason: keyof typeof explained) => explained[reason] / routeS;
-  const best = bestOf(reasons, share)!;
-  if (share(best) >= MOSTLY) {
-    return best;
+): RoutePart['reason'] => {
+  if (Math.abs(lossS) < MIN_PART_S) {
+    return 'route';
+  }
+  const share = angleLossS(own, other) / lossS;
+  if (share >= MOSTLY) {
+    return 'angle';
   }
   const isSplit = Math.abs(own.rightShare - other.rightShare) >= SPLIT_SHARE;
-  return isSplit && 1 - sumOf(reasons, share) >= MOSTLY ? 'side' : null;
+  return isSplit && 1 - share >= MOSTLY ? 'side' : 'route';
+};
+
+const partsOf = (routeS: number, own: Passage, other: Passage): RoutePart[] => {
+  const measured = (
+    [
+      {
+        reason: 'start',
+        lossS: Math.round(own.behindS) - Math.round(other.behindS),
+      },
+      {reason: 'overstanding', lossS: own.overstoodS - other.overstoodS},
+    ] as const
+  ).filter(({lossS}) => Math.abs(lossS) >= MIN_PART_S);
+  const lossS = routeS - sumOf(measured, part => part.lossS);
+  return [...measured, {reason: reasonFor(lossS, own, other), lossS}];
 };
 
 /**
@@ -68,13 +91,11 @@ const reasonFor = (
 const lossOn = (own: Passage, other: Passage) => {
   const total = Math.round(own.durationS - other.durationS);
   const manoeuvres = own.manoeuvresS - other.manoeuvresS;
-  const meanM = sumOf([own, other], p => sailingS(p) * p.speedMps) / 2;
-  const speed = meanM / own.speedMps - meanM / other.speedMps;
-  const route = total - manoeuvres - speed;
-  return {
-    lossS: inWholeSeconds(total, {speed, route, manoeuvres}),
-    routeReason: reasonFor(route, own, other),
-  };
+  const meanPace = sumOf([own, other], p => sailingS(p) / (p.routeM || 1)) / 2;
+  const route = (own.routeM - other.routeM) * meanPace;
+  const speed = total - manoeuvres - route;
+  const lossS = inWholeSeconds(total, {speed, route, manoeuvres});
+  return {lossS, route: partsOf(lossS.route, own, other)};
 };
 
 const sharedLegs = (boat: Rival, rival: Rival) =>
@@ -86,6 +107,7 @@ const sharedLegs = (boat: Rival, rival: Rival) =>
 export const lossesTo = (boat: Rival, rival: Rival): LegLoss[] =>
   sharedLegs(boat, rival).map(({own, other}) => ({
     ...lossOn(own, other),
+    isExplained: !own.isPatchy && !other.isPatchy,
     gapS: Math.round((own.endT - other.endT) / SECOND_MS),
   }));
 

@@ -1,35 +1,46 @@
-import type {AnalysedSail, Race, RaceLeg} from '../analysis';
-import {directionDeg, type Point, RAD_PER_DEG, wrap180} from '../geo';
-import {median, sumOf} from '../maths';
+import type {AnalysedSail} from '../analysis';
+import {type LegFigures, meanRightM, type RaceTurn} from '../debrief';
+import {cosDeg, directionDeg, type Point, RAD_PER_DEG, wrap180} from '../geo';
+import {clamp, median, sumOf} from '../maths';
 import {SECOND_MS} from '../time';
-import {chordM, courseOver, piecesOf, type Span} from '../timeline';
-import {apartM, pointOf} from './marks';
+import {chordM, piecesOf, type Span, stepsIn, type Timeline} from '../timeline';
+import {firstIndexFrom} from '../track';
+import {pointOf} from './corners';
 import type {Passage, Rival} from './types';
 
-/** The straight line of a leg, and the direction in which progress along it counts. */
+/** How progress along a leg is counted. */
 export interface Ladder {
-  from: Point;
-  to: Point;
   upDeg: number;
-  windDeg: number;
+  /** On the first leg, the middle of the fleet at the gun. */
+  line: Point | null;
 }
 
 export const RUNGS = 24;
-/** Speed is taken over chords this long, which are the same from any device. */
+/** Distance is taken over chords this long, which are the same from any device. */
 const PIECE_S = 10;
-/** A manoeuvre disturbs the speed from this long before its middle until this long after. */
-const DISTURBED_S = {before: 8, after: 10, recoveries: 2};
-/** On a leg with no steady sailing at all, the rest has to do. */
-const DISTURBED_WEIGHT = 0.01;
+/** A boat is on her course this long before and after the middle of a turn. */
+const TURNING_S = 10;
+/** Between fixes further apart, a tack or a bend goes unseen. A leg may have this share of its time so. */
+const SEEN = {gapS: 25, missingShare: 0.1};
+/** A wider turn is no corner between two boards. */
+const MAX_CORNER_DEG = 130;
+/** With this many, a shift in one of them does not set the boat's angle. */
+const MIN_TURNS = 3;
+/** A start is judged by where it has left the boat after this long, or this share of a short first leg. */
+const OPENING = {seconds: 60, share: 0.2};
 /** Further off the wind's axis, a leg is one board, and progress is towards the mark. */
 const MAX_SKEW_DEG = 30;
 
-export const ladderOf = (from: Point, to: Point, windDeg: number): Ladder => {
+export const progressDeg = (
+  from: Point,
+  to: Point,
+  windDeg: number,
+): number => {
   const directDeg = directionDeg(to.x - from.x, to.y - from.y);
   const axisDeg = [windDeg, windDeg + 180].find(
     deg => Math.abs(wrap180(deg - directDeg)) < MAX_SKEW_DEG,
   );
-  return {from, to, upDeg: axisDeg ?? directDeg, windDeg};
+  return axisDeg ?? directDeg;
 };
 
 const along = (deg: number) => {
@@ -58,94 +69,94 @@ const rungsOf = (
   return rungsT;
 };
 
-/** The leg in short pieces, each weighted by its time unless a manoeuvre disturbed it. */
-const steadyPieces = ({timeline, manoeuvres}: AnalysedSail, leg: Span) => {
-  const {t} = timeline;
-  const disturbed = manoeuvres
-    .filter(turn => turn.t >= t[leg.from] && turn.t <= t[leg.to])
-    .map(({t: ms, recoveryS}) => ({
-      fromMs: ms - DISTURBED_S.before * SECOND_MS,
-      toMs:
-        ms +
-        (DISTURBED_S.after + DISTURBED_S.recoveries * (recoveryS ?? 0)) *
-          SECOND_MS,
-    }));
-  return piecesOf(timeline, leg, PIECE_S).map(({from, to}) => {
-    const isSteady = !disturbed.some(
-      ({fromMs, toMs}) => fromMs < t[to] && t[from] < toMs,
+/** The length of a leg, as a boat that turned in an instant would have sailed it. */
+const routeM = (timeline: Timeline, leg: LegFigures, first: number) => {
+  const detours = [
+    ...leg.incidents.map(({from, to}) => ({from, to, cornerDeg: 0})),
+    ...leg.turns.map(({manoeuvre: {t, angleDeg}}) => {
+      const middle = firstIndexFrom(timeline.t, t);
+      const reach = stepsIn(
+        timeline,
+        Math.max(TURNING_S, timeline.fixGapS[middle]),
+      );
+      const cornerDeg = Math.min(angleDeg, MAX_CORNER_DEG);
+      return {from: middle - reach, to: middle + reach, cornerDeg};
+    }),
+  ].sort((a, b) => a.from - b.from);
+  let sumM = 0;
+  let from = first;
+  for (const detour of [...detours, {from: leg.to, to: leg.to, cornerDeg: 0}]) {
+    const [begin, end] = [detour.from, detour.to].map(i =>
+      clamp(i, from, leg.to),
     );
-    const durationS = (t[to] - t[from]) / SECOND_MS;
-    return {
-      from,
-      to,
-      speedMps: chordM(timeline, from, to) / durationS,
-      weight: durationS * (isSteady ? 1 : DISTURBED_WEIGHT),
-    };
-  });
+    const pieces = piecesOf(timeline, {from, to: begin}, PIECE_S);
+    sumM +=
+      sumOf(pieces, piece => chordM(timeline, piece.from, piece.to)) +
+      chordM(timeline, begin, end) / cosDeg(detour.cornerDeg / 2);
+    from = end;
+  }
+  return sumM;
 };
 
-const passageOf = (
+const isPatchy = (
+  {fixGapS, stepS}: Timeline,
+  {from, to, durationS}: LegFigures,
+) => {
+  let seenS = 0;
+  for (let i = from; i < to; i++) {
+    seenS += fixGapS[i] <= SEEN.gapS ? stepS : 0;
+  }
+  return seenS < (1 - SEEN.missingShare) * durationS;
+};
+
+export const passageOf = (
   sail: AnalysedSail,
-  leg: RaceLeg,
+  leg: LegFigures,
   ladder: Ladder,
-  gunT: number | null,
+  turnCostS: (turn: RaceTurn) => number,
 ): Passage => {
   const {timeline} = sail;
-  const {t, x, y} = timeline;
-  const startT = gunT ?? t[leg.from];
-  const durationS = (t[leg.to] - startT) / SECOND_MS;
   const up = along(ladder.upDeg);
-  const [begin, end] = [leg.from, leg.to].map(i => pointOf(sail, i));
-  const first = gunT === null ? begin : ladder.from;
-  const vmgMps = (up(end.x, end.y) - up(begin.x, begin.y)) / durationS;
-
-  const pieces = steadyPieces(sail, leg);
-  const mean = (value: (piece: (typeof pieces)[number]) => number) =>
-    sumOf(pieces, piece => piece.weight * value(piece)) /
-    sumOf(pieces, ({weight}) => weight);
-  const directDeg = directionDeg(
-    ladder.to.x - ladder.from.x,
-    ladder.to.y - ladder.from.y,
-  );
-  const isUpwind = Math.abs(wrap180(directDeg - ladder.windDeg)) < 90;
-  const right = along(directDeg + (isUpwind ? 90 : -90));
-  const sides = [1, -1].map(sign =>
-    pieces
-      .filter(({weight}) => weight > 1)
-      .map(piece => sign * wrap180(courseOver(timeline, piece) - ladder.upDeg))
-      .filter(deg => deg > 0),
-  );
-
-  const turns = sail.manoeuvres.filter(
-    turn => turn.t > t[leg.from] && turn.t < t[leg.to],
+  const {line} = ladder;
+  const openingS = Math.min(OPENING.seconds, OPENING.share * leg.durationS);
+  const settled = line
+    ? Math.min(
+        firstIndexFrom(timeline.t, leg.t + openingS * SECOND_MS),
+        leg.to - 1,
+      )
+    : leg.from;
+  const settledS = (timeline.t[leg.to] - timeline.t[settled]) / SECOND_MS;
+  const [firstM, settledM, endM] = [
+    line ?? pointOf(sail, settled),
+    pointOf(sail, settled),
+    pointOf(sail, leg.to),
+  ].map(({x, y}) => up(x, y));
+  const manoeuvresS = Math.min(
+    sumOf(leg.turns, turnCostS) + sumOf(leg.incidents, ({lossS}) => lossS),
+    settledS - 1,
   );
   return {
-    endT: t[leg.to],
-    durationS,
-    speedMps: mean(({speedMps}) => speedMps),
-    manoeuvresS: sumOf(turns, ({lossM}) => (lossM ?? 0) / vmgMps),
-    behindS: (up(first.x, first.y) - up(begin.x, begin.y)) / vmgMps,
-    overstoodS: 0,
+    endT: timeline.t[leg.to],
+    durationS: leg.durationS,
+    // The opening counts at her later pace, so that all which she lost in it shows as distance still to sail.
+    routeM:
+      (routeM(timeline, leg, settled) * (leg.durationS - manoeuvresS)) /
+      (settledS - manoeuvresS),
+    manoeuvresS,
+    hadIncident: leg.incidents.length > 0,
+    isPatchy: isPatchy(timeline, leg),
+    behindS: line
+      ? leg.durationS - (settledS * (endM - firstM)) / (endM - settledM || 1)
+      : 0,
+    overstoodS: leg.beat?.overstanding?.lossS ?? 0,
     angleDeg:
-      leg.kind !== 'reach' && sides.every(({length}) => length > 2)
-        ? sumOf(sides, median) / 2
+      leg.turns.length >= MIN_TURNS
+        ? median(leg.turns.map(({manoeuvre}) => manoeuvre.angleDeg)) / 2
         : null,
-    rightShare:
-      (sumOf(pieces, ({to}) => right(x[to], y[to])) / pieces.length -
-        right(ladder.from.x, ladder.from.y)) /
-      apartM(ladder.from, ladder.to),
-    rungsT: rungsOf(sail, leg, up(first.x, first.y), up),
+    rightShare: meanRightM(timeline, leg) / (leg.straightM || 1),
+    rungsT: rungsOf(sail, leg, firstM, up),
   };
 };
-
-export const passagesOf = (
-  sail: AnalysedSail,
-  race: Race,
-  ladders: Ladder[],
-): Passage[] =>
-  race.legs.map((leg, i) =>
-    passageOf(sail, leg, ladders[i], i === 0 ? race.gun.t : null),
-  );
 
 /** A boat that is always in the middle of those still racing, and sails as they typically do. */
 export const middleOfFleet = (boats: Rival[], gunT: number): Rival => {
@@ -158,8 +169,10 @@ export const middleOfFleet = (boats: Rival[], gunT: number): Rival => {
     passages.push({
       endT,
       durationS: (endT - (passages.at(-1)?.endT ?? gunT)) / SECOND_MS,
-      speedMps: typical(({speedMps}) => speedMps),
+      routeM: typical(passage => passage.routeM),
       manoeuvresS: typical(({manoeuvresS}) => manoeuvresS),
+      hadIncident: false,
+      isPatchy: typical(passage => +passage.isPatchy) > 0,
       behindS: typical(({behindS}) => behindS),
       overstoodS: typical(({overstoodS}) => overstoodS),
       angleDeg: typical(({angleDeg}) => angleDeg) ?? null,

@@ -1,111 +1,92 @@
-import {type AnalysedSail, type Race, raceThrough} from '../analysis';
-import {distanceM} from '../geo';
-import {bestOf, median} from '../maths';
-import {MINUTE_MS, SECOND_MS} from '../time';
-import {firstIndexFrom} from '../track';
-import {type Course, courseOf, follow} from './course';
-import {apartM, pointOf, type Reading} from './marks';
+import {measureRaces} from '../debrief';
+import {type LatLon, planeAt, type Point} from '../geo';
+import {rounded} from '../maths';
+import type {Wind} from '../wind';
+import {pointOf} from './corners';
+import {centreOf, type Course} from './following';
+import {type Entrant, type Heat, heatsOf} from './heats';
+import {type Ladder, middleOfFleet, passageOf, progressDeg} from './passages';
+import {standingsOf} from './standing';
+import {inTurn, type Pauses} from './steps';
+import {turnCostsOf} from './turnCosts';
+import type {FleetBoat, FleetRace, Starter} from './types';
 
-/** One gun, one course, and each boat's race round it. */
-export interface Heat {
-  course: Course;
-  source: Race['source'];
-  races: Map<AnalysedSail, Race>;
-}
+const laddersOf = ({gunT, start, waypoints}: Course, wind: Wind): Ladder[] =>
+  waypoints.map((waypoint, i) => {
+    const before = i > 0 ? waypoints[i - 1] : null;
+    const midMs = gunT + (waypoint.elapsedMs + (before?.elapsedMs ?? 0)) / 2;
+    const upDeg = progressDeg(
+      before ? centreOf(before) : start,
+      centreOf(waypoint),
+      wind.fromDegAt(midMs),
+    );
+    return {upDeg, line: before ? null : start};
+  });
 
-/** Starts follow each other at three minutes or more, so guns this close are one. */
-const SAME_GUN_MS = 75 * SECOND_MS;
-/** Longer than any start line. */
-const SAME_LINE_M = 800;
-/** A boat that starts later than this is scored as not having started. */
-const LATEST_START_MS = 4.5 * MINUTE_MS;
-/** A recording may begin this long after the gun. */
-const LATEST_FIX_MS = MINUTE_MS;
-
-const isSameGun = ({race: a}: Reading, {race: b}: Reading) =>
-  Math.abs(a.gun.t - b.gun.t) <= SAME_GUN_MS &&
-  distanceM(a.gun, b.gun) <= SAME_LINE_M;
-
-/** The largest group that agrees on a gun. They are in time order. */
-const largestStart = (readings: Reading[]): Reading[] => {
-  const times = readings.map(({race}) => race.gun.t);
-  const seed = bestOf(
-    readings,
-    ({race: {gun}}) =>
-      firstIndexFrom(times, gun.t + SAME_GUN_MS / 2) -
-      firstIndexFrom(times, gun.t - SAME_GUN_MS / 2),
-  )!;
-  return readings.filter(reading => isSameGun(seed, reading));
-};
-
-const overlaps = (race: Race, fromMs: number, toMs: number) =>
-  race.gun.t < toMs && fromMs < race.finish.t;
-
-/** A boat's race round the fleet's course; `null` unless she was at the start and reached the first mark. */
-const raceRound = (sail: AnalysedSail, course: Course): Race | null => {
-  const {timeline} = sail;
-  const gun = firstIndexFrom(timeline.t, course.gunT);
-  const wasThere =
-    timeline.t[gun] - course.gunT <= LATEST_FIX_MS &&
-    apartM(pointOf(sail, gun), course.start) <= SAME_LINE_M;
-  const samples = wasThere ? follow(sail, course) : [];
-  if (samples.length === 0) {
-    return null;
-  }
-  const race = raceThrough(
-    timeline,
-    samples.map((to, i) => ({
-      kind: course.waypoints[i].kind,
-      from: samples[i - 1] ?? gun,
-      to,
-    })),
-  );
-  return {...race, gun: {...race.gun, t: course.gunT}};
-};
-
-/** The races of the day, in time order. It pauses after each piece of work. */
-export function* heatsOf(sails: AnalysedSail[]): Generator<void, Heat[]> {
-  let open = sails
-    .flatMap(sail => sail.races.map(race => ({sail, race})))
-    .sort((a, b) => a.race.gun.t - b.race.gun.t);
-  const heats: Heat[] = [];
-
-  while (open.length > 0) {
-    const group = largestStart(open);
-    const entered = group.find(({race}) => race.source === 'entered')?.race;
-    const gunT = entered?.gun.t ?? median(group.map(({race}) => race.gun.t));
-    const course = courseOf(group, gunT);
-    const source = entered ? 'entered' : 'track';
-    open = open.filter(reading => !group.includes(reading));
-    yield;
-
-    const races = new Map<AnalysedSail, Race>();
-    for (const sail of sails) {
-      const own = open.find(
-        ({sail: its, race}) =>
-          its === sail &&
-          race.gun.t > gunT &&
-          race.gun.t < gunT + (course.waypoints[0]?.elapsedMs ?? 0),
-      );
-      const isInAnotherFleet =
-        own &&
-        (own.race.gun.t > gunT + LATEST_START_MS ||
-          open.some(other => other !== own && isSameGun(own, other)));
-      const race = isInAnotherFleet ? null : raceRound(sail, course);
-      const isBusy = ({races: others}: Heat) =>
-        others.has(sail) && overlaps(others.get(sail)!, gunT, race!.finish.t);
-      if (race && !heats.some(isBusy)) {
-        races.set(sail, {...race, source, line: entered?.line ?? null});
-      }
-    }
-    open = open.filter(({sail, race}) => {
-      const taken = races.get(sail);
-      return !taken || !overlaps(race, gunT, taken.finish.t);
+const raceOf = ({course, source}: Heat, starters: Starter[]): FleetRace => {
+  const {gunT, waypoints} = course;
+  // The frame's metres are true along a track, so positions are taken from a place on one.
+  const [{boat, race}] = starters;
+  const origin = pointOf(boat.sail, race.from);
+  const positionOf = ({x, y}: Point): LatLon => {
+    const {lat, lon} = planeAt(race.gun).toLatLon({
+      x: x - origin.x,
+      y: y - origin.y,
     });
-    if (races.size > 0) {
-      heats.push({course, source, races});
-    }
-    yield;
-  }
-  return heats.sort((a, b) => a.course.gunT - b.course.gunT);
+    return {lat: rounded(lat, 6), lon: rounded(lon, 6)};
+  };
+  const legs = waypoints.map(({kind}) => kind);
+  const middle = middleOfFleet(starters, gunT);
+  standingsOf(starters, middle, legs).forEach((standing, i) => {
+    starters[i].standing = standing;
+  });
+  return {
+    gunT,
+    source,
+    legs,
+    marks: waypoints.slice(0, -1).map(mark => {
+      const [a, b] = mark.buoys.map(positionOf);
+      return {...positionOf(centreOf(mark)), gate: b ? [a, b] : null};
+    }),
+    finish: positionOf(centreOf(waypoints.at(-1)!)),
+    starters,
+    middle,
+  };
+};
+
+/** The fleet's races. Each boat's sail is given them in place of its own. */
+export function* racesOf(
+  entrants: (Entrant & {boat: FleetBoat})[],
+  wind: Wind,
+): Pauses<FleetRace[]> {
+  const heats = (yield* heatsOf(entrants)).map(heat => ({
+    ...heat,
+    ladders: laddersOf(heat.course, wind),
+    starters: [] as Starter[],
+  }));
+  const days = yield* inTurn(entrants, ({boat, sail}) => {
+    const sailed = heats.filter(({races}) => races.has(sail));
+    sail.races = sailed.map(({races}) => races.get(sail)!);
+    return {boat, sailed, figures: measureRaces(sail)};
+  });
+  const turnCosts = turnCostsOf(
+    days.map(({figures}) =>
+      figures.flatMap(({legs}) => legs.flatMap(({turns}) => turns)),
+    ),
+  );
+  yield* inTurn(days, ({boat, sailed, figures}, day) =>
+    figures.forEach(({race, legs}, i) => {
+      const {ladders, starters} = sailed[i];
+      starters.push({
+        boat,
+        race,
+        finished: legs.length === ladders.length,
+        passages: legs.map((leg, at) =>
+          passageOf(boat.sail, leg, ladders[at], turnCosts[day]),
+        ),
+        standing: null,
+      });
+    }),
+  );
+  return yield* inTurn(heats, heat => raceOf(heat, heat.starters));
 }

@@ -2,7 +2,6 @@ import {isoTime} from '../time';
 import {compassDeg} from '../wind';
 import {lossesTo} from './losses';
 import {sideBySide} from './sideBySide';
-import {standingOf} from './standing';
 import type {Fleet, FleetRace} from './types';
 
 const raceReportOf = (race: FleetRace, firstId: string) => {
@@ -27,8 +26,9 @@ const raceReportOf = (race: FleetRace, firstId: string) => {
           kind: legs[leg],
           durationS,
           lossS: losses.at(leg)?.lossS ?? null,
+          explained: losses.at(leg)?.isExplained ?? false,
         })),
-        standing: standingOf(race, starter),
+        standing: starter.standing,
       };
     }),
   };

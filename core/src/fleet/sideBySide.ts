@@ -4,7 +4,7 @@ import {rounded, spreadOf} from '../maths';
 import {SECOND_MS} from '../time';
 import {chordM, courseOver, type Span} from '../timeline';
 import {firstIndexFrom} from '../track';
-import {apartM, pointOf} from './marks';
+import {apartM, pointOf} from './corners';
 
 /** Two boats on one tack, close enough to share a breeze. */
 export interface LineUp {
@@ -66,7 +66,12 @@ const clearMean = (values: number[], least: number, decimals: number) => {
 
 const endOf = ({t, durationS}: Leg) => t + durationS * SECOND_MS;
 
-/** How two boats of one fleet went side by side, on each point of sail; within a race if its times are given. */
+/** Round a start and between races, nobody is trying to go fast. */
+const isInEarnest = ({races}: AnalysedSail, t: number) =>
+  races.length === 0 ||
+  races.some(({gun, finish}) => gun.t <= t && t + PIECE_MS <= finish.t);
+
+/** How two boats of one fleet went side by side, on each point of sail; within one race if its times are given. */
 export const sideBySide = (
   a: AnalysedSail,
   b: AnalysedSail,
@@ -87,7 +92,11 @@ export const sideBySide = (
       }),
   );
   return (['upwind', 'reach', 'downwind'] as const).flatMap(pointOfSail => {
-    const own = pieces.filter(piece => piece.pointOfSail === pointOfSail);
+    const own = pieces.filter(
+      piece =>
+        piece.pointOfSail === pointOfSail &&
+        [a, b].every(sail => isInEarnest(sail, piece.fromMs)),
+    );
     if (own.length < MIN_PIECES) {
       return [];
     }

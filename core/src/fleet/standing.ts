@@ -1,59 +1,44 @@
-import {median, quantile, spreadOf, sumOf} from '../maths';
-import type {CourseSide, FleetRace, Passage, Starter} from './types';
+import type {RaceLegKind} from '../analysis';
+import {median, quantile, ramp, spreadOf, sumOf} from '../maths';
+import {SECOND_MS} from '../time';
+import {firstIndexFrom} from '../track';
+import type {Passage, Rival, Standing, Starter} from './types';
 
 /** With fewer boats there is no fleet to stand in, only rivals. */
 export const MIN_FLEET = 6;
 
-export interface SidePaid {
-  side: CourseSide;
-  /** By the third of the fleet that went furthest that way, on the third that went furthest the other. */
-  gainS: number;
-}
-
-/** A boat's race against the whole fleet's. */
-export interface Standing {
-  boats: number;
-  /** At each mark that she rounded, then at the finish. Boats that can't be parted share a place. */
-  places: number[];
-  /** At the gun, behind the front row. */
-  startBehindS: number;
-  startKn: number;
-  fleetStartKn: number;
-  /** `lostS` is what her own side cost her, and 0 if she went the right way. */
-  legs: {paid: SidePaid | null; lostS: number}[];
-}
-
 /** A few boats are over early, so the front row is not the very first. */
 const FRONT_ROW_SHARE = 0.2;
+/** A recording that began later missed the start. */
+const AT_GUN_MS = 10 * SECOND_MS;
 /** A side paid if it won by this many standard errors, this many seconds and this share of the leg. */
 const CLEARLY = {errors: 3, seconds: 5, share: 0.02};
 /** The fleet must have spread over this share of the leg's length. */
 const MIN_SPLIT_SHARE = 0.1;
 
-const meanOf = (values: number[]) => sumOf(values, v => v) / values.length;
-
-const sidePaid = ({starters, middle, legs}: FleetRace, leg: number) => {
+/** Holds the third of the fleet that went furthest right against the third that went furthest left. */
+const sidePaid = (starters: Rival[], middle: Rival, leg: number) => {
   const boats = starters
-    .filter(({passages}) => passages[leg])
-    .sort((a, b) => a.passages[leg].rightShare - b.passages[leg].rightShare);
-  if (legs[leg] === 'reach' || boats.length < MIN_FLEET) {
+    .map(({passages}) => passages)
+    .filter(passages => passages[leg])
+    .sort((a, b) => a[leg].rightShare - b[leg].rightShare);
+  if (boats.length < MIN_FLEET) {
     return null;
   }
   const third = Math.round(boats.length / 3);
   const wings = [boats.slice(0, third), boats.slice(-third)];
-  const [leftShare, rightShare] = wings.map(wing =>
-    meanOf(wing.map(({passages}) => passages[leg].rightShare)),
+  const [leftShare, rightShare] = wings.map(
+    wing => sumOf(wing, passages => passages[leg].rightShare) / third,
   );
-  const usualS = middle.passages[leg].durationS;
-  const timeS = ({passages}: Starter) =>
+  const timeS = (passages: Passage[]) =>
     passages[leg].durationS - passages[leg].behindS;
-  // The fast boats may all have gone one way, so each is also held against her pace on the other legs.
   const otherLegsS = (passages: Passage[]) =>
     sumOf(passages, ({durationS}) => durationS) - passages[leg].durationS;
-  const handicappedS = (boat: Starter) =>
-    timeS(boat) *
-    (otherLegsS(middle.passages.slice(0, boat.passages.length)) /
-      otherLegsS(boat.passages) || 1);
+  // The fast boats may all have gone one way, so each is also held against her pace on the other legs.
+  const handicappedS = (passages: Passage[]) =>
+    timeS(passages) *
+    (otherLegsS(middle.passages.slice(0, passages.length)) /
+      otherLegsS(passages) || 1);
   const [raw, fair] = [timeS, handicappedS].map(measure => {
     const [left, right] = wings.map(wing => spreadOf(wing.map(measure)));
     return {
@@ -68,51 +53,61 @@ const sidePaid = ({starters, middle, legs}: FleetRace, leg: number) => {
   const isClear =
     rightShare - leftShare >= MIN_SPLIT_SHARE &&
     gainS >= errors * Math.min(raw.errorS, fair.errorS) &&
-    gainS >= Math.max(CLEARLY.seconds, CLEARLY.share * usualS);
-  const [wrong, right] =
-    sign > 0 ? [leftShare, rightShare] : [rightShare, leftShare];
+    gainS >= CLEARLY.seconds &&
+    gainS >= CLEARLY.share * middle.passages[leg].durationS;
+  const [paidShare, otherShare] =
+    sign > 0 ? [rightShare, leftShare] : [leftShare, rightShare];
   return isClear
     ? {
         paid: {
           side: sign > 0 ? 'right' : 'left',
           gainS: Math.round(gainS),
         } as const,
-        isWrong: (share: number) => (share - (wrong + right) / 2) * sign < 0,
-        costS: (share: number) =>
-          gainS * Math.min(1, (share - right) / (wrong - right)),
+        lostS: (share: number) => {
+          const wrong = ramp(share, paidShare, otherShare);
+          return wrong > 1 / 2 ? Math.round(gainS * wrong) : 0;
+        },
       }
     : null;
 };
 
-/** `null` with fewer than six boats. */
-export const standingOf = (race: FleetRace, boat: Starter): Standing | null => {
-  const {starters} = race;
+/** One for each starter, or none with fewer than six. */
+export const standingsOf = (
+  starters: Starter[],
+  middle: Rival,
+  legs: RaceLegKind[],
+): Standing[] => {
   if (starters.length < MIN_FLEET) {
-    return null;
+    return [];
   }
-  const startKn = ({boat: {sail}, race: {from}}: Starter) =>
-    sail.timeline.sogKn[from];
+  const startsKn = starters.map(
+    ({boat, race}) => boat.sail.timeline.sogKn[race.from],
+  );
+  const fleetStartKn = median(startsKn);
   const frontRowS = quantile(
     starters.map(({passages}) => passages[0].behindS),
     FRONT_ROW_SHARE,
   );
-  return {
+  const sides = legs.map((kind, leg) =>
+    kind === 'reach' ? null : sidePaid(starters, middle, leg),
+  );
+  const times = legs.map((_, leg) =>
+    Float64Array.from(
+      starters.flatMap(({passages}) => passages[leg]?.endT ?? []),
+    ).sort(),
+  );
+  return starters.map(({passages, race, boat}, i) => ({
     boats: starters.length,
-    places: boat.passages.map(
-      ({endT}, leg) =>
-        1 + starters.filter(({passages}) => passages[leg]?.endT < endT).length,
-    ),
-    startBehindS: Math.max(0, Math.round(boat.passages[0].behindS - frontRowS)),
-    startKn: startKn(boat),
-    fleetStartKn: median(starters.map(startKn)),
-    legs: boat.passages.map(({rightShare}, leg) => {
-      const side = sidePaid(race, leg);
-      return {
-        paid: side?.paid ?? null,
-        lostS: side?.isWrong(rightShare)
-          ? Math.round(side.costS(rightShare))
-          : 0,
-      };
-    }),
-  };
+    places: passages.map(({endT}, leg) => 1 + firstIndexFrom(times[leg], endT)),
+    startBehindS:
+      boat.sail.timeline.t[race.from] - race.gun.t <= AT_GUN_MS
+        ? Math.max(0, Math.round(passages[0].behindS - frontRowS))
+        : null,
+    startKn: startsKn[i],
+    fleetStartKn,
+    legs: passages.map(({rightShare}, leg) => ({
+      paid: sides[leg]?.paid ?? null,
+      lostS: sides[leg]?.lostS(rightShare) ?? 0,
+    })),
+  }));
 };

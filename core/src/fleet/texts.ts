@@ -43,6 +43,7 @@ export const FLEET_TEXTS = {
     '{seconds} s in {kind, select, beat {tacks} run {gybes} other {manoeuvres}}',
   'by.route':
     '{seconds} s by sailing {won, select, true {less distance} other {further}}',
+  'by.unknown': 'too few positions to say how',
   'by.start': '{seconds} s at the start',
   'by.overstanding':
     '{seconds} s {won, select, true {on the layline} other {by overstanding}}',
@@ -66,9 +67,9 @@ export const FLEET_TEXTS = {
   places: 'Place of {boats} at each mark: {places}.',
   finishPlace: 'At the finish, by GPS: about place {place}.',
   startFront:
-    'In the front row at the gun, doing {sogKn} against the fleet’s {fleetKn}.',
+    'In the front row off the line, with {sogKn} at the gun against the fleet’s {fleetKn}.',
   startBehind:
-    'About {seconds} s behind the front row at the gun, doing {sogKn} against the fleet’s {fleetKn}.',
+    'About {seconds} s behind the front row off the line, with {sogKn} at the gun against the fleet’s {fleetKn}.',
   sidePaid:
     'The {side, select, left {left} other {right}}{kind, select, run { (looking upwind)} other {}} paid {where}, by about {seconds} s.',
 };

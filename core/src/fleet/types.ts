@@ -1,10 +1,8 @@
 import type {AnalysedSail, Race, RaceLegKind, SailEdits} from '../analysis';
+import type {RaceInFleet} from '../debrief';
 import type {LatLon} from '../geo';
 import type {Track} from '../track';
 import type {Wind} from '../wind';
-
-/** Work that is done a little at a time. After each step it yields the share that is done. */
-export type Steps<Result> = Generator<number, Result, void>;
 
 export interface Named {
   id: string;
@@ -34,21 +32,22 @@ export interface FleetMark extends LatLon {
   gate: [LatLon, LatLon] | null;
 }
 
-/** Looking upwind, on a run too. */
-export type CourseSide = 'left' | 'right';
-
 /** How one leg was sailed, in the terms that boats are compared in. */
 export interface Passage {
   /** The whole second at which it ended. */
   endT: number;
   durationS: number;
-  /** Between manoeuvres. */
-  speedMps: number;
+  /** The distance sailed, with each tack and gybe as a sharp corner. */
+  routeM: number;
+  /** Lost in tacks and gybes, and in any penalty turn, capsize or stop. */
   manoeuvresS: number;
-  /** How much of the way to the mark was still to make up at the gun; 0 on later legs. */
+  hadIncident: boolean;
+  /** The track has too few positions here to tell distance from speed. */
+  isPatchy: boolean;
+  /** What the start had cost a minute on, against a boat that left the fleet's middle at full speed; 0 on later legs. */
   behindS: number;
   overstoodS: number;
-  /** Half the angle between the two tacks or gybes; `null` if it sailed only one. */
+  /** Half the usual angle of its tacks or gybes; `null` if it made too few. */
   angleDeg: number | null;
   /** The mean offset from the straight line, as a share of its length; positive to the right, looking upwind. */
   rightShare: number;
@@ -64,11 +63,20 @@ export interface Rival {
   passages: Passage[];
 }
 
+/** A boat's race against the whole fleet's. Boats that can't be parted share a place. */
+export interface Standing extends RaceInFleet {
+  /** At the gun. Like `startBehindS`, it says nothing of a start that was not recorded. */
+  startKn: number;
+  fleetStartKn: number;
+}
+
 export interface Starter extends Rival {
   boat: FleetBoat;
   /** As far as it followed the course. */
   race: Race;
   finished: boolean;
+  /** `null` with fewer than six starters. */
+  standing: Standing | null;
 }
 
 export interface FleetRace {

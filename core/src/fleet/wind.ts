@@ -3,7 +3,8 @@ import {bestOf, sumOf} from '../maths';
 import {SECOND_MS} from '../time';
 import type {Timeline} from '../timeline';
 import {firstIndexFrom} from '../track';
-import {meanWindDeg, type Wind, windThrough} from '../wind';
+import {compassDeg, meanWindDeg, type Wind, windThrough} from '../wind';
+import {inTurn, type Pauses} from './steps';
 
 /** What one boat alone made of the wind: one that is sure, two that fit, or none. */
 export interface Witness {
@@ -44,33 +45,44 @@ const agreedDeg = (readings: Reading[]): number => {
   );
 };
 
-/** Each boat's reading at each tick for which she was under way. */
-const readingsOf = (witnesses: Witness[], pick: (wind: Wind) => boolean) => {
-  const byTick = new Map<number, Reading[]>();
-  for (const {timeline, winds} of witnesses) {
-    const {t, courseDeg, spells} = timeline;
-    const wind = winds.find(pick);
-    for (const {from, to} of wind ? spells : []) {
-      const firstMs = Math.ceil(t[from] / TICK_MS) * TICK_MS;
-      for (let ms = firstMs; ms <= t[to]; ms += TICK_MS) {
-        const fromDeg = wind!.fromDegAt(ms);
-        const offDeg = wrap180(fromDeg - courseDeg[firstIndexFrom(t, ms)]);
-        const readings = byTick.get(ms) ?? [];
-        readings.push({
-          fromDeg,
-          weight: Math.abs(offDeg) < BEATING_DEG ? 1 : OFF_THE_WIND_WEIGHT,
-        });
-        byTick.set(ms, readings);
-      }
+/** Adds a boat's reading at each tick for which she was under way. */
+const addReadings = (
+  byTick: Map<number, Reading[]>,
+  {t, courseDeg, spells}: Timeline,
+  wind: Wind,
+) => {
+  for (const {from, to} of spells) {
+    const firstMs = Math.ceil(t[from] / TICK_MS) * TICK_MS;
+    for (let ms = firstMs; ms <= t[to]; ms += TICK_MS) {
+      const fromDeg = wind.fromDegAt(ms);
+      const offDeg = wrap180(fromDeg - courseDeg[firstIndexFrom(t, ms)]);
+      const readings = byTick.get(ms) ?? [];
+      readings.push({
+        fromDeg,
+        weight: Math.abs(offDeg) < BEATING_DEG ? 1 : OFF_THE_WIND_WEIGHT,
+      });
+      byTick.set(ms, readings);
     }
   }
-  return byTick;
 };
 
-/** Instruments where a boat that has them was out, and otherwise the boats whose wind was near this. */
-const pooledWind = (witnesses: Witness[], nearDeg: number): Wind | null => {
-  const measured = readingsOf(witnesses, w => w.source === 'instruments');
-  const estimated = readingsOf(witnesses, wind => isLike(wind, nearDeg));
+/** Instruments while a boat that has them was out, and otherwise the boats whose wind was near this. */
+function* pooledWind(
+  witnesses: Witness[],
+  nearDeg: number,
+): Pauses<Wind | null> {
+  const measured = new Map<number, Reading[]>();
+  const estimated = new Map<number, Reading[]>();
+  yield* inTurn(witnesses, ({timeline, winds}) => {
+    const wind = winds.find(one => isLike(one, nearDeg));
+    if (wind) {
+      addReadings(
+        wind.source === 'instruments' ? measured : estimated,
+        timeline,
+        wind,
+      );
+    }
+  });
   const ticks = [...new Map([...estimated, ...measured])]
     .sort(([a], [b]) => a - b)
     .map(([t, readings]) => ({
@@ -86,10 +98,10 @@ const pooledWind = (witnesses: Witness[], nearDeg: number): Wind | null => {
         meanWindDeg(beats.length > 0 ? beats : ticks),
       )
     : null;
-};
+}
 
 /** The fleet's one wind; or two that fit, the likelier first; or none. */
-export const fleetWinds = (witnesses: Witness[]): Wind[] => {
+export function* fleetWinds(witnesses: Witness[]): Pauses<Wind[]> {
   const all = witnesses.flatMap(({winds}) => winds);
   const likelier = witnesses.flatMap(({winds}) => winds[0] ?? []);
   const measured = all.filter(({source}) => source === 'instruments');
@@ -117,8 +129,22 @@ export const fleetWinds = (witnesses: Witness[]): Wind[] => {
     otherDeg === null ||
     measured.length > 0 ||
     votes(sure, firstDeg) > votes(sure, otherDeg);
-  return (isSure ? [firstDeg] : [firstDeg, otherDeg]).flatMap(deg => {
-    const wind = pooledWind(witnesses, deg);
-    return wind ? {...wind, sure: isSure} : [];
-  });
+  const winds: Wind[] = [];
+  for (const deg of isSure ? [firstDeg] : [firstDeg, otherDeg]) {
+    const wind = yield* pooledWind(witnesses, deg);
+    winds.push(...(wind ? [{...wind, sure: isSure}] : []));
+  }
+  return winds;
+}
+
+/** It holds for all the time that any boat was out. */
+export const enteredWind = (timelines: Timeline[], fromDeg: number): Wind => {
+  const ends = timelines.flatMap(({t}) =>
+    t.length > 0 ? [t[0], t[t.length - 1]] : [],
+  );
+  return windThrough(
+    [Math.min(...ends), Math.max(...ends)].map(t => ({t, fromDeg})),
+    'entered',
+    compassDeg(fromDeg),
+  );
 };

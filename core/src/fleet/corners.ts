@@ -6,25 +6,25 @@ import {bestOf, median} from '../maths';
 export interface Reading {
   sail: AnalysedSail;
   race: Race;
+  /** Her sailor corrected it or added it. */
+  isMarked: boolean;
 }
 
 /** Where one boat's own leg ended. */
 export interface Corner extends Point {
   sail: AnalysedSail;
   sample: number;
+  /** The sample at which the leg began. */
+  legFrom: number;
+  isMarked: boolean;
   elapsedMs: number;
   before: RaceLegKind;
   /** `null` at her finish. */
   after: RaceLegKind | null;
 }
 
-/** As shares of a usual leg: the widest gate, and the narrowest that can be told from one buoy. */
-const GATE = {widest: 0.4, narrowest: 0.02};
-const MIN_GATE_M = 20;
-/** A gate's buoys are this many times further apart than the boats are at either. */
-const GATE_CONTRAST = 4;
-/** Of the boats, at least this share takes the less popular buoy of a gate. */
-const MIN_GATE_SHARE = 0.1;
+/** As a share of a usual leg. */
+const WIDEST_GATE = 0.4;
 /** No boat of one fleet takes twice as long to a mark as another. */
 export const MAX_PACE_RATIO = 2;
 /** A mark is known by its first few boats, which keeps the work in step with the fleet's size. */
@@ -46,11 +46,16 @@ export const middleOf = (points: Point[]): Point => ({
 export const commonest = <Value>(values: Value[]): Value =>
   bestOf([...new Set(values)], one => values.filter(v => v === one).length)!;
 
-export const cornersOf = ({sail, race}: Reading, gunT: number): Corner[] =>
-  race.legs.map(({to, kind}, i) => ({
+export const cornersOf = (
+  {sail, race, isMarked}: Reading,
+  gunT: number,
+): Corner[] =>
+  race.legs.map(({from, to, kind}, i) => ({
     ...pointOf(sail, to),
     sail,
     sample: to,
+    legFrom: from,
+    isMarked,
     elapsedMs: Math.max(1, sail.timeline.t[to] - gunT),
     before: kind,
     after: race.legs[i + 1]?.kind ?? null,
@@ -60,7 +65,7 @@ export const cornersOf = ({sail, race}: Reading, gunT: number): Corner[] =>
 const likeness = (corner: Corner, mark: Corner[], legM: number): number => {
   let best = 0;
   for (const other of mark.slice(0, KNOWN_BY)) {
-    const near = 1 - apartM(corner, other) / (GATE.widest * legM);
+    const near = 1 - apartM(corner, other) / (WIDEST_GATE * legM);
     const timely =
       1 -
       Math.abs(Math.log(corner.elapsedMs / other.elapsedMs)) /
@@ -111,36 +116,4 @@ export const gatherCorners = (boats: Corner[][], legM: number): Corner[][] => {
   return [...boats]
     .sort((a, b) => Math.abs(a.length - usual) - Math.abs(b.length - usual))
     .reduce<Corner[][]>((marks, boat) => alignedWith(marks, boat, legM), []);
-};
-
-export const spreadM = (corners: Point[], buoys: Point[]): number =>
-  median(corners.map(at => Math.min(...buoys.map(buoy => apartM(at, buoy)))));
-
-/** Where the boats turned: one buoy, or a gate's two. */
-export const buoysOf = (corners: Corner[], legM: number): Point[] => {
-  const middle = middleOf(corners);
-  const fewest = Math.ceil(MIN_GATE_SHARE * corners.length);
-  // Not the very furthest, which may be a stray.
-  const far = [...corners].sort(
-    (a, b) => apartM(b, middle) - apartM(a, middle),
-  )[fewest - 1];
-  let buoys: Point[] = [bestOf(corners, at => apartM(at, far))!, far];
-  let sides: Corner[][] = [];
-  for (let pass = 0; pass < 3; pass++) {
-    const [a, b] = buoys;
-    sides = [true, false].map(nearer =>
-      corners.filter(at => apartM(at, a) < apartM(at, b) === nearer),
-    );
-    if (sides.some(({length}) => length < fewest)) {
-      return [middle];
-    }
-    buoys = sides.map(middleOf);
-  }
-  const leastM = Math.max(
-    MIN_GATE_M,
-    GATE.narrowest * legM,
-    GATE_CONTRAST * spreadM(corners, buoys),
-  );
-  // Windward or leeward, a gate lies between a beat and a run or reach.
-  return apartM(buoys[0], buoys[1]) > leastM ? buoys : [middle];
 };

@@ -1,0 +1,94 @@
+import type {Point} from '../geo';
+import {bestOf, median, sumOf} from '../maths';
+import {stepsIn} from '../timeline';
+import {apartM, commonest, type Corner, middleOf, pointOf} from './corners';
+
+/** Any closer, and two buoys can't be told from one. */
+const NARROWEST_GATE_M = 20;
+/** Of the boats, at least this share takes the less popular buoy of a gate. */
+const MIN_GATE_SHARE = 0.1;
+/** A rounding's turn is read this long before and after it. */
+const ROUNDING_S = 16;
+/** A boat's own reading of a rounding is out by less than this. */
+const MISREAD_S = 90;
+/** From this many boats, the middle of their corners is the buoy. */
+export const ENOUGH_CORNERS = 5;
+/** The shares of the last leg's time by which boats may have run on past the finish. */
+const RUN_ON = [0.05, 0.1, 0.15, 0.2, 0.25, 0.3];
+/** A finishing line squeezes the fleet to this share of its width further on. */
+const SQUEEZE = 0.7;
+
+/** How near a boat came to a point, round about her corner. */
+const missM = ({sail, sample}: Corner, point: Point): number => {
+  const {x, y} = sail.timeline;
+  const steps = stepsIn(sail.timeline, MISREAD_S);
+  const last = Math.min(x.length - 1, sample + steps);
+  let least = Infinity;
+  for (let i = Math.max(0, sample - steps); i <= last; i++) {
+    least = Math.min(least, (x[i] - point.x) ** 2 + (y[i] - point.y) ** 2);
+  }
+  return Math.sqrt(least);
+};
+
+/** How far from the buoys the boats typically passed. */
+export const spreadM = (corners: Corner[], buoys: Point[]): number =>
+  median(corners.map(at => Math.min(...buoys.map(buoy => missM(at, buoy)))));
+
+/** Of a few boats, one may have misread the rounding. The buoy is at the corner nearest the others' corners and tracks. */
+const buoyOf = (corners: Corner[]): Point =>
+  corners.length >= ENOUGH_CORNERS
+    ? middleOf(corners)
+    : bestOf(
+        corners,
+        at => -sumOf(corners, other => apartM(other, at) + missM(other, at)),
+      )!;
+
+const turnsToPort = ({sail: {timeline}, sample}: Corner): boolean => {
+  const steps = stepsIn(timeline, ROUNDING_S);
+  const {courseDeg} = timeline;
+  return courseDeg[sample + steps] < courseDeg[sample - steps];
+};
+
+/** Only where the course doubles back can there be a gate. */
+const doublesBack = ({before, after}: Corner) =>
+  before === 'beat' ? after === 'run' : before === 'run' && after !== null;
+
+/** Where the boats turned: one buoy, or a gate's two, which they round in opposite directions. */
+export const buoysOf = (corners: Corner[]): Point[] => {
+  const sides = [true, false].map(toPort =>
+    corners.filter(corner => turnsToPort(corner) === toPort),
+  );
+  if (
+    commonest(corners.map(doublesBack)) &&
+    sides.every(({length}) => length >= MIN_GATE_SHARE * corners.length)
+  ) {
+    const buoys = sides.map(buoyOf);
+    const leastM = Math.max(NARROWEST_GATE_M, 2 * spreadM(corners, buoys));
+    if (apartM(buoys[0], buoys[1]) > leastM) {
+      return buoys;
+    }
+  }
+  return [buoyOf(corners)];
+};
+
+/** Boats run on past the finish before they slow, so it is where the fleet was narrowest, if it clearly narrowed. */
+export const finishOf = (corners: Corner[]): Point => {
+  const stopped = middleOf(corners);
+  if (corners.length < ENOUGH_CORNERS) {
+    return stopped;
+  }
+  const places = RUN_ON.map(share =>
+    middleOf(
+      corners.map(({sail, sample, legFrom}) =>
+        pointOf(sail, Math.round(sample - share * (sample - legFrom))),
+      ),
+    ),
+  );
+  const widthsM = places.map(place => spreadM(corners, [place]));
+  const neck = widthsM.indexOf(Math.min(...widthsM));
+  // A fleet that is still narrowing at the last of them is only fanning out from the mark before.
+  return neck < places.length - 1 &&
+    widthsM[neck] < SQUEEZE * spreadM(corners, [stopped])
+    ? places[neck]
+    : stopped;
+};
