@@ -1129,6 +1129,8 @@ export const es = {
   'sailDetail.showAll': 'Volver a mostrar todo',
   'sailDetail.key': 'Leyenda y colores',
   'sailDetail.key.boat': 'El barco, a la hora indicada',
+  'sailDetail.key.wind':
+    'El viento. Tócalo para poner el viento o el norte arriba',
   'sailDetail.key.shift': 'Rolada',
   'sailDetail.key.line': 'Línea de salida',
   'sailDetail.key.mark': 'Baliza, donde se montó',

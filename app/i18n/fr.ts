@@ -1141,6 +1141,8 @@ export const fr = {
   'sailDetail.showAll': 'Tout réafficher',
   'sailDetail.key': 'Légende et couleurs',
   'sailDetail.key.boat': 'Le bateau, à l’heure affichée',
+  'sailDetail.key.wind':
+    'Le vent. Touchez-le pour mettre le vent ou le nord en haut',
   'sailDetail.key.shift': 'Bascule',
   'sailDetail.key.line': 'Ligne de départ',
   'sailDetail.key.mark': 'Marque, là où elle a été passée',

@@ -1122,6 +1122,8 @@ export const it = {
   'sailDetail.showAll': 'Mostra di nuovo tutto',
   'sailDetail.key': 'Legenda e colori',
   'sailDetail.key.boat': 'La barca, all’ora indicata',
+  'sailDetail.key.wind':
+    'Il vento. Toccalo per avere in alto il vento o il nord',
   'sailDetail.key.shift': 'Salto di vento',
   'sailDetail.key.line': 'Linea di partenza',
   'sailDetail.key.mark': 'Boa, dove è stata girata',

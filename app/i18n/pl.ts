@@ -1121,6 +1121,7 @@ export const pl = {
   'sailDetail.showAll': 'Pokaż znów całość',
   'sailDetail.key': 'Legenda i kolory',
   'sailDetail.key.boat': 'Jacht o wskazanej godzinie',
+  'sailDetail.key.wind': 'Wiatr. Dotknij, by u góry był wiatr lub północ',
   'sailDetail.key.shift': 'Odkrętka',
   'sailDetail.key.line': 'Linia startu',
   'sailDetail.key.mark': 'Znak, w miejscu okrążenia',

@@ -1126,6 +1126,8 @@ export const pt = {
   'sailDetail.showAll': 'Mostrar tudo outra vez',
   'sailDetail.key': 'Legenda e cores',
   'sailDetail.key.boat': 'O barco, à hora indicada',
+  'sailDetail.key.wind':
+    'O vento. Toque nele para pôr o vento ou o norte em cima',
   'sailDetail.key.shift': 'Salto de vento',
   'sailDetail.key.line': 'Linha de largada',
   'sailDetail.key.mark': 'Baliza, onde foi rondada',

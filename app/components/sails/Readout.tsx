@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spansDays, useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {GUTTER} from '../../theme';
@@ -18,6 +18,8 @@ interface ReadoutProps {
 
 const SIZE = 18;
 const REDRAW_MS = 100;
+/** In a narrower window the course is left to the boat on the chart. */
+const FOUR_FIGURES_FROM = 350;
 
 const sheet = StyleSheet.create({
   row: {paddingHorizontal: GUTTER},
@@ -35,6 +37,8 @@ export const Readout: FC<ReadoutProps> = ({
   const format = useFormat();
   const t = useMomentEvery(playhead, REDRAW_MS);
   const {sogKn = null, vmgKn = null, cogDeg = null} = instrumentsAt(t) ?? {};
+  const {width, fontScale} = useWindowDimensions();
+  const roomy = width / fontScale >= FOUR_FIGURES_FROM;
   const look = {size: SIZE, style: sheet.figure};
 
   return (
@@ -63,11 +67,13 @@ export const Readout: FC<ReadoutProps> = ({
         value={format.speedValue(vmgKn)}
         unit={format.speedUnit}
       />
-      <Figure
-        {...look}
-        label={text(messages.cog)}
-        value={format.direction(cogDeg)}
-      />
+      {(roomy || !showTime) && (
+        <Figure
+          {...look}
+          label={text(messages.cog)}
+          value={format.direction(cogDeg)}
+        />
+      )}
     </Row>
   );
 };

@@ -1,14 +1,15 @@
 import {isEstimate, statedWindDeg} from '@sailtrack/core/debrief';
 import type {Wind} from '@sailtrack/core/wind';
 import type {FC} from 'react';
-import {View} from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, {Circle, G, Text as SvgText} from 'react-native-svg';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
-import {RADIUS, themedSheet, TOUCH_TARGET} from '../../theme';
+import {RADIUS, themedSheet, useTheme} from '../../theme';
+import {svgFontFamily} from '../../theme/font';
 import {Text} from '../../ui/Text';
 import {Touchable} from '../../ui/Touchable';
 import {messages} from './messages';
+import {rosePoint} from './rose';
 import {WindBadge} from './WindBadge';
 
 interface WindPlateProps {
@@ -18,52 +19,66 @@ interface WindPlateProps {
   onChange: (windUp: boolean) => void;
 }
 
-const ARROW = 28;
+const ROSE = 46;
+const RING = 17.5;
 
 const useSheet = themedSheet(({colors}) => ({
   plate: {
     alignSelf: 'flex-start',
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 8,
+    paddingHorizontal: 2,
+    paddingVertical: 2,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  direction: {fontSize: 15, lineHeight: 18},
-  view: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
+  direction: {fontSize: 13, lineHeight: 16},
 }));
 
-/** The wind, to lay over a chart. A tap turns the chart to the wind, or back to north. */
+/** The wind in a compass ring, to lay over a chart. A tap turns the chart to the wind, or back to north. */
 export const WindPlate: FC<WindPlateProps> = ({wind, windUp, onChange}) => {
   const sheet = useSheet();
   const text = useText();
+  const {colors} = useTheme();
   const fromDeg = statedWindDeg(wind);
   const direction = useFormat().direction(fromDeg);
   const estimate = isEstimate(wind);
   const view = text(windUp ? messages.windUp : messages.northUp);
+  const north = rosePoint(windUp ? -fromDeg : 0, RING);
   return (
     <Touchable
       aria-label={`${text(estimate ? messages.about : messages.from, {direction})}. ${view}`}
       onPress={() => onChange(!windUp)}
       style={sheet.plate}>
-      <Svg aria-hidden width={ARROW} height={ARROW} viewBox="-20 -20 40 40">
-        <WindBadge fromDeg={windUp ? 0 : fromDeg} />
+      <Svg
+        aria-hidden
+        width={ROSE}
+        height={ROSE}
+        viewBox={`${-ROSE / 2} ${-ROSE / 2} ${ROSE} ${ROSE}`}>
+        <Circle r={RING} fill="none" stroke={colors.outline} />
+        <Circle cx={north.x} cy={north.y} r={5.5} fill={colors.background} />
+        {/* North is N in all six languages, on a compass. */}
+        <SvgText
+          x={north.x}
+          y={north.y + 3.6}
+          textAnchor="middle"
+          fontSize={10}
+          fontWeight="700"
+          fontFamily={svgFontFamily}
+          fill={colors.text}>
+          N
+        </SvgText>
+        <G transform="scale(0.58)">
+          <WindBadge fromDeg={windUp ? 0 : fromDeg} />
+        </G>
       </Svg>
-      <View>
-        <Text
-          variant="figure"
-          maxFontSizeMultiplier={1.3}
-          style={sheet.direction}>
-          {estimate ? `≈${direction}` : direction}
-        </Text>
-        <Text color="accent" maxFontSizeMultiplier={1.3} style={sheet.view}>
-          {view}
-        </Text>
-      </View>
+      <Text
+        variant="figure"
+        maxFontSizeMultiplier={1.3}
+        style={sheet.direction}>
+        {estimate ? `≈${direction}` : direction}
+      </Text>
     </Touchable>
   );
 };

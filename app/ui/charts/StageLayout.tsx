@@ -44,7 +44,7 @@ interface StageLayoutProps {
 const CHART_SHARE = 0.43;
 const MIN_CHART = 110;
 /** Enough to see that there is more, and to put a thumb on. */
-const MIN_READING = 120;
+const MIN_READING = 72;
 const FULL_DECK_FROM_HEIGHT = 600;
 
 /** `stacked` on a phone; `beside` on its side; `wide` on a laptop, where the deck has room for every plot. */

@@ -1,13 +1,14 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Line} from 'react-native-svg';
+import Svg, {G, Line} from 'react-native-svg';
 import {Glyph} from '../../components/map';
 import {SidesLegend, SpeedLegend} from '../../components/sails/Legend';
 import {FINISH_ICON, GUN_ICON} from '../../components/sails/raceMarks';
 import {messages as raceMessages} from '../../components/sails/races.messages';
 import type {SpeedRange} from '../../components/sails/trackLines';
 import {RACE_GLYPHS} from '../../components/sails/useRaceDrawing';
+import {WindBadge} from '../../components/wind/WindBadge';
 import type {Message} from '../../i18n/scopedMessages';
 import {common} from '../../locale/messages';
 import {useText} from '../../locale/text';
@@ -71,6 +72,12 @@ export const ChartKey: FC<ChartKeyProps> = ({
     [
       <Glyph shape="boat" headingDeg={90} color={chart.ownBoat} />,
       messages['key.boat'],
+    ],
+    wind && [
+      <G transform="scale(0.58)">
+        <WindBadge fromDeg={0} />
+      </G>,
+      messages['key.wind'],
     ],
     wind && [<Glyph {...tack} />, messages.tack],
     wind && [<Glyph {...gybe} />, messages.gybe],

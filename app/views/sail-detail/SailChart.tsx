@@ -7,7 +7,6 @@ import {ChartLegend} from '../../components/sails/Legend';
 import {speedRangeOf} from '../../components/sails/trackLines';
 import {WindPlate} from '../../components/wind/WindPlate';
 import {useText} from '../../locale/text';
-import {TOUCH_TARGET} from '../../theme';
 import {useChartColors} from '../../theme/chartColors';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
@@ -25,10 +24,10 @@ interface SailChartProps extends SailScene {
 }
 
 const EDGE = 8;
-const CORNERS = {top: EDGE + TOUCH_TARGET};
-/** A course that is wind up is tall and comes to a point, so it fits between the corners. */
-const BETWEEN_CORNERS = {top: 4, left: 36, right: 28};
-const UNDER_CORNERS = {top: 40, right: 36};
+/** A notice that the chart is missing goes under the wind. */
+const CORNERS = {top: 80};
+/** The wind and the buttons stand at the sides, so a track has all the height. */
+const BETWEEN_CORNERS = {top: 0, left: 40, right: 36};
 
 const sheet = StyleSheet.create({
   chart: {flex: 1},
@@ -89,7 +88,7 @@ export const SailChart: FC<SailChartProps> = ({
       <ChartMap
         name={text(messages.chart)}
         insets={CORNERS}
-        fitInsets={windUp ? BETWEEN_CORNERS : UNDER_CORNERS}
+        fitInsets={BETWEEN_CORNERS}
         {...drawing}>
         <MovingBoats boats={boats} playhead={playhead} />
       </ChartMap>

@@ -10,6 +10,7 @@ export const messages = scopedMessages('sailDetail', {
   showAll: 'Show it all again',
   key: 'Key and colours',
   'key.boat': 'The boat, at the time shown',
+  'key.wind': 'The wind. Tap it for wind up or north up',
   'key.shift': 'Wind shift',
   'key.line': 'Start line',
   'key.mark': 'Mark, where it was rounded',

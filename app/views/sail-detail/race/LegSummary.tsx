@@ -22,7 +22,10 @@ type Measure = [
   show: (leg: LegFigures) => string | false | null,
 ];
 
-const sheet = StyleSheet.create({table: {paddingHorizontal: GUTTER}});
+const sheet = StyleSheet.create({
+  table: {paddingHorizontal: GUTTER},
+  head: {fontWeight: '600', textAlign: 'right'},
+});
 
 /** One leg's figures, beside those of the same leg on another lap. */
 export const LegSummary: FC<RaceProps & {index: number}> = props => {
@@ -107,7 +110,10 @@ export const LegSummary: FC<RaceProps & {index: number}> = props => {
         <Table
           name={name}
           heads={laps.map(lap => (
-            <Text variant="label" color={lap === index ? 'text' : undefined}>
+            <Text
+              variant="caption"
+              style={sheet.head}
+              color={lap === index ? 'text' : undefined}>
               {legName(text, legs, lap)}
             </Text>
           ))}

@@ -27,7 +27,7 @@ import {RACE_GLYPHS} from '../../../components/sails/useRaceDrawing';
 import {WindBadge} from '../../../components/wind/WindBadge';
 import {useFormat} from '../../../locale/format';
 import {useText} from '../../../locale/text';
-import {RADIUS, useTheme} from '../../../theme';
+import {RADIUS, themedSheet, useTheme} from '../../../theme';
 import {useChartColors} from '../../../theme/chartColors';
 import {svgFontFamily} from '../../../theme/font';
 import {useSize} from '../../../ui/useSize';
@@ -48,8 +48,14 @@ const MARGINS = {top: 40, right: 52, bottom: 44, left: 52};
 const APART = 30;
 const MAX_ZOOM = 18.5;
 
-const sheet = StyleSheet.create({
-  frame: {height: 250, borderRadius: RADIUS, overflow: 'hidden'},
+const useSheet = themedSheet(({colors}) => ({
+  frame: {
+    height: 250,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
   foot: {
     position: 'absolute',
     left: 8,
@@ -59,7 +65,7 @@ const sheet = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-});
+}));
 
 const Drawing: FC<StartPictureProps & {size: Size}> = ({
   debrief: {race, start},
@@ -68,6 +74,7 @@ const Drawing: FC<StartPictureProps & {size: Size}> = ({
   windFromDeg,
   size,
 }) => {
+  const sheet = useSheet();
   const text = useText();
   const format = useFormat();
   const {colors} = useTheme();
@@ -180,6 +187,7 @@ const Drawing: FC<StartPictureProps & {size: Size}> = ({
 
 /** The approach, wind up and coloured by speed, with the time to go along it. */
 export const StartPicture = memo((props: StartPictureProps) => {
+  const sheet = useSheet();
   const text = useText();
   const {water} = useChartColors();
   const [size, onLayout] = useSize();

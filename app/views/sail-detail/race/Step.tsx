@@ -1,6 +1,5 @@
 import type {FC, ReactNode} from 'react';
 import {View} from 'react-native';
-import {joinFacts} from '../../../locale/format';
 import {GUTTER, themedSheet, TOUCH_TARGET} from '../../../theme';
 import {Icon} from '../../../ui/icons/Icon';
 import {Row} from '../../../ui/Layout';
@@ -36,6 +35,9 @@ const useSheet = themedSheet(({colors}) => ({
   node: {height: 22, justifyContent: 'center'},
   words: {flex: 1, paddingTop: 12, paddingBottom: 4},
   value: {fontVariant: ['tabular-nums']},
+  // Lines break between facts, and not within one.
+  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 14},
+  fact: {flexShrink: 1},
   chevron: {width: 20, marginLeft: -8, marginRight: -6, paddingTop: 13},
 }));
 
@@ -51,7 +53,6 @@ export const Step: FC<StepProps> = ({
   onPress,
 }) => {
   const sheet = useSheet();
-  const facts = joinFacts(...details);
   const variant = opens || color ? 'strong' : 'body';
   return (
     <Touchable onPress={onPress} style={sheet.step}>
@@ -75,7 +76,16 @@ export const Step: FC<StepProps> = ({
             </Text>
           )}
         </Row>
-        {!!facts && <Text variant="caption">{facts}</Text>}
+        <View style={sheet.facts}>
+          {details.map(
+            fact =>
+              !!fact && (
+                <Text key={fact} variant="caption" style={sheet.fact}>
+                  {fact}
+                </Text>
+              ),
+          )}
+        </View>
       </View>
       <View style={sheet.chevron}>
         {opens && <Icon name="chevron-right" color="outline" size={20} />}
