@@ -36,6 +36,8 @@ export interface LiveChartProps {
   markers?: MapMarker[];
   /** SVG elements, drawn over the markers. They find their place with `useProjection`. */
   children?: ReactNode;
+  /** The same for views, which are cheaper to move. */
+  overlay?: ReactNode;
   /** What the screen lays over the chart's edges. */
   insets?: Partial<Insets>;
   /** What a fit keeps clear of, where that is not `insets`, as with buttons in the corners alone. */
@@ -111,6 +113,7 @@ export const LiveChart: FC<LiveChartProps> = props => {
         <MarkerLayer size={size} markers={markers}>
           {props.children}
         </MarkerLayer>
+        {props.overlay}
       </Projected>
       <Furniture
         camera={camera}

@@ -1,9 +1,9 @@
-import {memo, useContext} from 'react';
+import {memo} from 'react';
 import {G, Path, Text} from 'react-native-svg';
 import {useChartColors} from '../../theme/chartColors';
 import {svgFontFamily} from '../../theme/font';
 import {LABEL_RISE, type LabelSide, labelSides} from './labelSides';
-import {BearingContext, useProjection} from './projection';
+import {useBearing, useProjection} from './projection';
 import type {MapMarker, MarkerShape} from './types';
 
 const DISC = 'M-10 0a10 10 0 1 0 20 0a10 10 0 1 0-20 0z';
@@ -92,7 +92,7 @@ interface MarkerGlyphProps {
 
 const MarkerGlyph = ({marker, side}: MarkerGlyphProps) => {
   const {color, shape = 'dot', label, name = label} = marker;
-  const bearingDeg = useContext(BearingContext);
+  const bearingDeg = useBearing();
   // A buoy's shape stays upright on a turned chart.
   const headingDeg =
     typeof marker.headingDeg === 'number' ? marker.headingDeg - bearingDeg : 0;

@@ -8,8 +8,10 @@ export const ProjectionContext = createContext<Projection | null>(null);
 /** For the SVG children of a `ChartMap`, which it draws again as the camera moves. */
 export const useProjection = (): Projection => useContext(ProjectionContext)!;
 
-/** The direction at the top of the chart. */
 export const BearingContext = createContext(0);
+
+/** The direction at the top of the chart. */
+export const useBearing = (): number => useContext(BearingContext);
 
 /** Lines as one SVG path. */
 export const linePath = (lines: LatLon[][], project: Projection) =>

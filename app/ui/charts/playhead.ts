@@ -1,7 +1,8 @@
 import {clamp} from '@sailtrack/core/maths';
 import {isoTime} from '@sailtrack/core/time';
 import type {Stretch} from '@sailtrack/core/track';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import debounce from 'lodash/debounce';
+import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 
 /** A span of time, in epoch milliseconds. */
 export interface TimeRange {
@@ -63,6 +64,30 @@ export const useMomentEvery = (
     };
   }, [playhead, periodMs]);
   return t;
+};
+
+/** For plots that are mostly out of view: it moves its leader at once, and follows once that has stood for `restMs`. */
+export const useFollower = (leader: Playhead, restMs: number): Playhead => {
+  const own = usePlayhead(leader.get());
+  useEffect(() => {
+    const catchUp = debounce(() => own.set(leader.get()), restMs);
+    const stop = leader.subscribe(catchUp);
+    catchUp();
+    return () => {
+      stop();
+      catchUp.cancel();
+    };
+  }, [leader, own, restMs]);
+  return useMemo(
+    () => ({
+      ...own,
+      set: t => {
+        own.set(t);
+        leader.set(t);
+      },
+    }),
+    [leader, own],
+  );
 };
 
 export const clampTo = ({fromMs, toMs}: TimeRange, t: number): number =>

@@ -3,6 +3,7 @@ import {messages as sailRaceMessages} from '../../components/sails/races.message
 import {useSentence} from '../../components/sails/useSentence';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
+import {useFollower} from '../../ui/charts/playhead';
 import {useStageShape} from '../../ui/charts/StageLayout';
 import {TimeChart} from '../../ui/charts/TimeChart';
 import {Section} from '../../ui/forms/Section';
@@ -22,6 +23,8 @@ import {WindAction} from './WindAction';
 
 /** A race's totals and its start have places of their own. */
 const SAID_ELSEWHERE = /^(distance|average|start)/;
+
+const REST_MS = 250;
 
 const RaceBreakdown: FC<RaceProps> = props => {
   const text = useText();
@@ -60,6 +63,7 @@ export const Breakdown: FC<Reading> = reading => {
   const {analysed, debrief} = study;
   const {figures} = debrief;
   const sentence = useSentence(analysed);
+  const pagePlayhead = useFollower(playhead, REST_MS);
   if (part.leg === 'start') {
     return null;
   }
@@ -98,7 +102,7 @@ export const Breakdown: FC<Reading> = reading => {
               key={trace.title}
               {...trace}
               marks={marks}
-              playhead={playhead}
+              playhead={pagePlayhead}
             />
           ))}
         </Section>

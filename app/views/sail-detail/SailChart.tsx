@@ -2,14 +2,13 @@ import {statedWindDeg} from '@sailtrack/core/debrief';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChartMap} from '../../components/map';
-import {MovingBoats} from '../../components/replay/MovingBoats';
 import {ChartLegend} from '../../components/sails/Legend';
 import {speedRangeOf} from '../../components/sails/trackLines';
 import {WindPlate} from '../../components/wind/WindPlate';
 import {useText} from '../../locale/text';
-import {useChartColors} from '../../theme/chartColors';
 import {useDialogs} from '../../ui/dialogs/useDialogs';
 import {IconButton} from '../../ui/IconButton';
+import {BoatAtPlayhead} from './BoatAtPlayhead';
 import {ChartKey, type Colouring} from './ChartKey';
 import {messages} from './messages';
 import {type SailScene, useSailDrawing} from './useSailDrawing';
@@ -51,7 +50,6 @@ export const SailChart: FC<SailChartProps> = ({
 }) => {
   const text = useText();
   const {ask} = useDialogs();
-  const {ownBoat} = useChartColors();
   const {whole, part, study, hidden, playhead, focus} = scene;
   const {wind} = study.analysed;
   const [wantsWindUp, setWantsWindUp] = useState<boolean | null>(null);
@@ -64,10 +62,6 @@ export const SailChart: FC<SailChartProps> = ({
     scene,
     bySide ? null : speeds,
     windUp ? statedWindDeg(wind) : 0,
-  );
-  const boats = useMemo(
-    () => [{id: 'boat', track: whole.track, color: ownBoat}],
-    [whole, ownBoat],
   );
 
   const showKey = async () =>
@@ -89,9 +83,9 @@ export const SailChart: FC<SailChartProps> = ({
         name={text(messages.chart)}
         insets={CORNERS}
         fitInsets={BETWEEN_CORNERS}
-        {...drawing}>
-        <MovingBoats boats={boats} playhead={playhead} />
-      </ChartMap>
+        overlay={<BoatAtPlayhead track={whole.track} playhead={playhead} />}
+        {...drawing}
+      />
       {question && <WindChoices question={question} top={EDGE} />}
       <View style={sheet.wind}>
         {wind && (
