@@ -121,7 +121,9 @@ test('a track with no beat asks for the wind, and the dial gives it', async ({
   await expect(screenOf(page)).toContainText('Starboard · Reaching');
 });
 
-test('a start set afterwards gets its summary', async ({page}) => {
+test('a start set afterwards gets its summary and its own race', async ({
+  page,
+}) => {
   await openBeat(page);
   await button(page, 'Edit').click();
   await page.getByRole('button', {name: /^Add a start/}).click();
@@ -132,6 +134,8 @@ test('a start set afterwards gets its summary', async ({page}) => {
   await chart.click({position: {x: 330, y: 200}});
   await button(page, 'OK').click();
   await button(page, 'Save').click();
+  await expect(page.getByRole('radio', {name: 'Race 1'})).toBeChecked();
+  await expect(figure(page, 'Tacks')).toContainText('4');
   await expect(figure(page, 'From the line')).toContainText(/\d+ m/);
 
   await button(page, 'Edit').click();

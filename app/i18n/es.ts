@@ -1137,6 +1137,7 @@ export const es = {
   'sailDetail.key.behind': 'El resto del track',
   'sailDetail.key.idle': 'Girando, parado o a motor',
   'sailDetail.key.highlight': 'Lo que has tocado',
+  'sailDetail.key.comment': 'Un comentario',
   'sailDetail.key.hidden': 'Oculto a los demás',
   'sailDetail.colours': 'Colores del track',
   'sailDetail.colours.side': 'Por amura',

@@ -1149,6 +1149,7 @@ export const fr = {
   'sailDetail.key.behind': 'Le reste de la trace',
   'sailDetail.key.idle': 'En virage, à l’arrêt ou au moteur',
   'sailDetail.key.highlight': 'Ce que vous avez touché',
+  'sailDetail.key.comment': 'Un commentaire',
   'sailDetail.key.hidden': 'Masqué aux autres',
   'sailDetail.colours': 'Couleurs de la trace',
   'sailDetail.colours.side': 'Par amure',

@@ -1130,6 +1130,7 @@ export const it = {
   'sailDetail.key.behind': 'Il resto della traccia',
   'sailDetail.key.idle': 'In manovra, da fermo o a motore',
   'sailDetail.key.highlight': 'Ciò che hai toccato',
+  'sailDetail.key.comment': 'Un commento',
   'sailDetail.key.hidden': 'Nascosto agli altri',
   'sailDetail.colours': 'Colori della traccia',
   'sailDetail.colours.side': 'Per mure',

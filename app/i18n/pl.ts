@@ -1128,6 +1128,7 @@ export const pl = {
   'sailDetail.key.behind': 'Reszta śladu',
   'sailDetail.key.idle': 'Zwrot, postój lub silnik',
   'sailDetail.key.highlight': 'Wybrany fragment',
+  'sailDetail.key.comment': 'Komentarz',
   'sailDetail.key.hidden': 'Ukryte przed innymi',
   'sailDetail.colours': 'Kolory śladu',
   'sailDetail.colours.side': 'Wg halsu',

@@ -1134,6 +1134,7 @@ export const pt = {
   'sailDetail.key.behind': 'O resto do trajeto',
   'sailDetail.key.idle': 'A virar, parado ou a motor',
   'sailDetail.key.highlight': 'Aquilo em que tocou',
+  'sailDetail.key.comment': 'Um comentário',
   'sailDetail.key.hidden': 'Oculto dos outros',
   'sailDetail.colours': 'Cores do trajeto',
   'sailDetail.colours.side': 'Por amura',

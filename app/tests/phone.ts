@@ -24,6 +24,7 @@ const newPhone = () => ({
   /** What other fakes keep across launches, under their own names. */
   kept: {} as {
     screenAwake?: boolean;
+    chartBearingDeg?: number;
     chartPacks?: Map<string, {options: {maxZoom: number}}>;
     documents?: {name: string; bytes?: string | Uint8Array}[];
     chosenPhotos?: Buffer[];

@@ -1,8 +1,9 @@
 import {analyseSail} from '@sailtrack/core/analysis';
 import {destination} from '@sailtrack/core/geo';
+import {simulateRegatta} from '@sailtrack/core/simulator';
 import {launchApp} from './launchApp';
 import {exampleSail, idle} from './launchServices';
-import {switchPhone} from './phone';
+import {phone, switchPhone} from './phone';
 import {type Sailor, serverForTests} from './server';
 
 const server = serverForTests();
@@ -105,6 +106,18 @@ const hosts = () =>
     .at(-1)
     .findAll(() => true);
 
+/** Charts and pictures are drawn once they know their size. */
+const layOut = async () => {
+  for (let depth = 0; depth < 3; depth++) {
+    await act();
+    await act(() =>
+      hosts()
+        .filter(({type}) => type === 'View')
+        .forEach(view => view.props.onLayout?.({...LAYOUT, persist() {}})),
+    );
+  }
+};
+
 /** What a browser forgives and a phone does not. */
 const faultsOf = ({type, props, children}) => [
   ...(typeof type === 'string' && !/Text/.test(type)
@@ -144,15 +157,7 @@ test('every screen opens, with nothing in it that only a browser can draw', asyn
     const tab = TABS.find(({screen}) => screen === name);
     stackId = tab?.id ?? stackId;
     await (tab ? goTo(name) : act(() => openFrom({stackId}, name, props)));
-    // Charts and pictures are drawn once they know their size.
-    for (let depth = 0; depth < 2; depth++) {
-      await act();
-      await act(() =>
-        hosts()
-          .filter(({type}) => type === 'View')
-          .forEach(view => view.props.onLayout?.({...LAYOUT, persist() {}})),
-      );
-    }
+    await layOut();
     faults.push(
       ...hosts()
         .flatMap(faultsOf)
@@ -171,6 +176,38 @@ test('every screen opens, with nothing in it that only a browser can draw', asyn
   }
   jest.restoreAllMocks();
   expect(faults).toEqual([]);
+});
+
+test('a race turns the phone’s chart to the wind, and each of its pages can be drawn', async () => {
+  const {track, starts} = simulateRegatta({
+    boat: 'dinghy',
+    windFromDeg: 90,
+    faults: ['penaltyTurn'],
+    beatS: 300,
+    fixIntervalS: 2,
+  });
+  let sail;
+  await act(async () => {
+    sail = await require('../services/library').saveSail(
+      exampleSail({track, starts}),
+    );
+  });
+  await goTo('SailDetail', {sailId: sail.id});
+  await app.shows('Where the time went');
+  await layOut();
+  expect(Math.abs(phone.kept.chartBearingDeg! - 90)).toBeLessThanOrEqual(10);
+
+  await app.press(/penalty turns? on beat 1/);
+  expect(hosts().flatMap(faultsOf)).toEqual([]);
+  for (const name of ['Start', 'Beat 2', 'Day']) {
+    await act(() =>
+      app.fireEvent.press(app.visible().getByRole('radio', {name})),
+    );
+    await layOut();
+    expect(app.visible().getByRole('radio', {name})).toBeChecked();
+    expect(hosts().flatMap(faultsOf)).toEqual([]);
+  }
+  expect(phone.kept.chartBearingDeg).toBe(0);
 });
 
 test('a form that is discarded closes only once its dialog has left', async () => {

@@ -5,7 +5,6 @@ import Svg, {Line} from 'react-native-svg';
 import {useFormat} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {RADIUS, useTheme} from '../../theme';
-import {useChartColors} from '../../theme/chartColors';
 import {Row} from '../../ui/Layout';
 import {type ColorRole, Text} from '../../ui/Text';
 import {messages} from './messages';
@@ -90,7 +89,8 @@ export const SpeedLegend: FC<SpeedRange> = ({slowKn, fastKn}) => {
 
 /** What a track's colours mean, in a corner of its chart: its speeds, or else its sides. */
 export const ChartLegend: FC<{speeds: SpeedRange | null}> = ({speeds}) => (
-  <View style={[sheet.overChart, {backgroundColor: useChartColors().plate}]}>
+  <View
+    style={[sheet.overChart, {backgroundColor: useTheme().colors.background}]}>
     {speeds ? (
       <SpeedLegend {...speeds} />
     ) : (

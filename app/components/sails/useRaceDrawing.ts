@@ -7,8 +7,8 @@ import type {MapLine, MapMarker} from '../map';
 import {raceName} from './raceNames';
 import {messages} from './races.messages';
 
-/** Roundings this close are of one buoy. */
-const SAME_MARK_M = 60;
+/** Roundings this close, in metres or as a share of the longest leg, are drawn as one buoy. */
+const SAME_MARK = {m: 60, share: 0.05};
 
 export const RACE_GLYPHS = {
   mark: {shape: 'dot', size: 15},
@@ -16,11 +16,15 @@ export const RACE_GLYPHS = {
   finish: {shape: 'square', size: 12},
 } as const;
 
-const buoysOf = (roundings: LatLon[]) => {
+const buoysOf = ({roundings, legs}: Race) => {
+  const withinM = Math.max(
+    SAME_MARK.m,
+    ...legs.map(leg => SAME_MARK.share * leg.distanceM),
+  );
   const buoys: {position: LatLon; numbers: number[]}[] = [];
   roundings.forEach((position, index) => {
     const known = buoys.find(
-      buoy => distanceM(buoy.position, position) < SAME_MARK_M,
+      buoy => distanceM(buoy.position, position) < withinM,
     );
     if (known) {
       known.numbers.push(index + 1);
@@ -42,39 +46,37 @@ export const useRaceDrawing = (races: Race[]) => {
         ? [{points: [line.pin, line.boat], color: colors.startLine, width: 2}]
         : [],
     );
-    const markers = races.flatMap(
-      ({gun, line, roundings, finish}, index): MapMarker[] => [
-        ...buoysOf(roundings).map(({position, numbers}) => ({
-          ...RACE_GLYPHS.mark,
-          ...(!alone && {size: 10}),
-          id: `mark ${index} ${numbers}`,
-          position,
-          color: colors.mark,
-          label: alone ? numbers.join(', ') : undefined,
-          name: text(messages.mark, {number: numbers.join(', ')}),
-        })),
-        ...(line ? [line.boat, line.pin] : [gun]).map((position, end) => ({
-          ...RACE_GLYPHS.start,
-          id: `start ${index} ${end}`,
-          position,
-          color: colors.startLine,
-          label:
-            end > 0
-              ? undefined
-              : alone
-                ? text(messages.start)
-                : raceName(text, index),
-        })),
-        {
-          ...RACE_GLYPHS.finish,
-          id: `finish ${index}`,
-          position: finish,
-          color: colors.startLine,
-          label: alone ? text(messages.finish) : undefined,
-          name: text(messages.finish),
-        },
-      ],
-    );
+    const markers = races.flatMap(({gun, line, finish}, index): MapMarker[] => [
+      ...buoysOf(races[index]).map(({position, numbers}) => ({
+        ...RACE_GLYPHS.mark,
+        ...(!alone && {size: 10}),
+        id: `mark ${index} ${numbers}`,
+        position,
+        color: colors.mark,
+        label: alone ? numbers.join(', ') : undefined,
+        name: text(messages.mark, {number: numbers.join(', ')}),
+      })),
+      ...(line ? [line.boat, line.pin] : [gun]).map((position, end) => ({
+        ...RACE_GLYPHS.start,
+        id: `start ${index} ${end}`,
+        position,
+        color: colors.startLine,
+        label:
+          end > 0
+            ? undefined
+            : alone
+              ? text(messages.start)
+              : raceName(text, index),
+      })),
+      {
+        ...RACE_GLYPHS.finish,
+        id: `finish ${index}`,
+        position: finish,
+        color: colors.startLine,
+        label: alone ? text(messages.finish) : undefined,
+        name: text(messages.finish),
+      },
+    ]);
     return {lines, markers};
   }, [races, text, colors]);
 };

@@ -34,6 +34,8 @@ const useSheet = themedSheet(({colors}) => ({
     width: HEAD,
     alignItems: 'center',
   },
+  // The line is the flag's pole.
+  onPole: {left: 3.5},
   line: {flex: 1, width: 1, opacity: 0.6, backgroundColor: colors.outline},
   disc: {borderRadius: HEAD, backgroundColor: colors.mark},
   number: {fontWeight: '700'},
@@ -79,7 +81,11 @@ export const TimeMarks = memo(({marks, range, linesOnly}: TimeMarksProps) => {
             }
             return (
               <View key={index} style={[sheet.mark, {left: x - HEAD / 2}]}>
-                {hasRoom && <MarkHead head={head} />}
+                {hasRoom && (
+                  <View style={head === 'flag' && sheet.onPole}>
+                    <MarkHead head={head} />
+                  </View>
+                )}
                 <View style={sheet.line} />
               </View>
             );

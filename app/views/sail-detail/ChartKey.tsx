@@ -30,6 +30,7 @@ interface ChartKeyProps {
   sail: AnalysedSail;
   speeds: SpeedRange;
   partlyHidden: boolean;
+  commented: boolean;
   colouring: Colouring;
   onDone: (colouring: Colouring) => void;
 }
@@ -59,6 +60,7 @@ export const ChartKey: FC<ChartKeyProps> = ({
   sail: {wind, races},
   speeds,
   partlyHidden,
+  commented,
   colouring,
   onDone,
 }) => {
@@ -104,6 +106,7 @@ export const ChartKey: FC<ChartKeyProps> = ({
     wind && [stroke(colors.outline, 2), messages['key.idle']],
     [stroke(chart.trackBehind, 2), messages['key.behind']],
     [stroke(chart.highlight, HIGHLIGHT_WIDTH), messages['key.highlight']],
+    commented && [null, messages['key.comment'], 'comment'],
     partlyHidden && [
       stroke(chart.trackHidden, 3, '0.1 6'),
       messages['key.hidden'],

@@ -17,6 +17,8 @@ import {WindChoices} from './WindChoices';
 
 interface SailChartProps extends SailScene {
   question: OpenQuestion | null;
+  /** The time axis has comments on it. */
+  commented: boolean;
   onShowAll: () => void;
   /** Above the chart's own buttons. */
   button: ReactNode;
@@ -44,6 +46,7 @@ const sheet = StyleSheet.create({
 
 export const SailChart: FC<SailChartProps> = ({
   question,
+  commented,
   onShowAll,
   button,
   ...scene
@@ -71,6 +74,7 @@ export const SailChart: FC<SailChartProps> = ({
           sail={whole}
           speeds={speeds}
           partlyHidden={hidden.length > 0}
+          commented={commented}
           colouring={colouring}
           onDone={answer}
         />

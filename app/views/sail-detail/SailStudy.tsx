@@ -34,7 +34,11 @@ interface SailStudyProps {
   at?: string;
   /** More for the time axis, beside the guns and roundings. Keep the array the same. */
   pins?: TimeMark[];
-  onReplay?: (from: {race?: number; atMs?: number}) => void;
+  onReplay?: (from: {
+    analysed: AnalysedSail;
+    race?: number;
+    atMs?: number;
+  }) => void;
   /** Above the verdict, between it and the figures, and at the end. */
   heading: ReactNode;
   renderAbout: (moment: {playhead: Playhead; goTo: GoTo}) => ReactNode;
@@ -89,7 +93,7 @@ export const SailStudy: FC<SailStudyProps> = ({
     const unmoved =
       part.leg === 'start' ||
       (part.leg === undefined && t === study.range.fromMs);
-    return {race: part.race, atMs: unmoved ? undefined : t};
+    return {analysed: whole, race: part.race, atMs: unmoved ? undefined : t};
   };
 
   return (
@@ -101,6 +105,7 @@ export const SailStudy: FC<SailStudyProps> = ({
       chart={
         <SailChart
           {...{whole, starts, part, study, hidden, playhead, focus, question}}
+          commented={!!pins?.length}
           onShowAll={showAll}
           button={
             stacked && (

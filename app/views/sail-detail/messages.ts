@@ -17,6 +17,7 @@ export const messages = scopedMessages('sailDetail', {
   'key.behind': 'The rest of the track',
   'key.idle': 'Turning, at rest or motoring',
   'key.highlight': 'What was tapped',
+  'key.comment': 'A comment',
   'key.hidden': 'Hidden from others',
   colours: 'The track’s colours',
   'colours.side': 'By tack',

@@ -29,13 +29,15 @@ import {messages} from '../sail-detail/messages';
 
 interface SailReplayProps {
   sailId: string;
+  /** As Sail detail read it, which may be under a fleet's wind or a viewer's pick. */
+  analysed?: AnalysedSail;
   /** The index of the one race to play, from its approach. */
   race?: number;
   /** Where to begin. */
   atMs?: number;
 }
 
-interface OneBoatProps extends Omit<SailReplayProps, 'sailId'> {
+interface OneBoatProps extends Pick<SailReplayProps, 'race' | 'atMs'> {
   whole: AnalysedSail;
 }
 
@@ -105,7 +107,11 @@ const OneBoat: FC<OneBoatProps> = ({whole, race: index, atMs}) => {
   );
 };
 
-export const SailReplay: FC<SailReplayProps> = ({sailId, ...props}) => {
+export const SailReplay: FC<SailReplayProps> = ({
+  sailId,
+  analysed: asRead,
+  ...props
+}) => {
   const text = useText();
   useTopBar(
     joinFacts(
@@ -115,7 +121,7 @@ export const SailReplay: FC<SailReplayProps> = ({sailId, ...props}) => {
   );
   return (
     <LoadedSail state={useSail(sailId)}>
-      {({analysed}) => <OneBoat whole={analysed} {...props} />}
+      {({analysed}) => <OneBoat whole={asRead ?? analysed} {...props} />}
     </LoadedSail>
   );
 };

@@ -28,10 +28,12 @@ export const Map = ({ref, children, ...props}) => {
 export const Camera = ({ref}) => {
   const map = useContext(MapEvents);
   useImperativeHandle(ref, () => ({
-    easeTo: ({center, zoom, bearing}) =>
+    easeTo: ({center, zoom, bearing}) => {
+      phone.kept.chartBearingDeg = bearing;
       map.onRegionDidChange({
         nativeEvent: {center, zoom, bearing, userInteraction: false},
-      }),
+      });
+    },
   }));
   return null;
 };
