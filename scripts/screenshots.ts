@@ -31,19 +31,24 @@ const takeShots = async (page: Page) => {
   await signInAsAna(guide);
 
   await page.getByRole('button', {name: 'Two laps off Cascais'}).click();
+  await page.getByRole('button', {name: 'sailed here too'}).waitFor();
   await page
     .getByRole('slider', {name: 'Time'})
-    .click({position: {x: 100, y: 24}});
+    .click({position: {x: 190, y: 24}});
+  await stop('SailDetail');
+  shots.verdict = shots.SailDetail;
+  await page
+    .getByRole('heading', {name: 'Start', exact: true})
+    .evaluate(heading => {
+      // Clear of the chips, which stay at the top.
+      heading.style.scrollMarginTop = '64px';
+      heading.scrollIntoView();
+    });
   await stop('SailDetail');
   await back();
 
   await tab('Feed');
   await stop('Feed');
-
-  await tab('Clubs');
-  await tap('Race 2');
-  await tap('Live race');
-  await stop('LiveRace');
 
   await tab('Sail');
   await tap('Record');
@@ -59,9 +64,9 @@ const takeShots = async (page: Page) => {
 
   return [
     shots.Record,
+    shots.verdict,
     shots.SailDetail,
     shots.Feed,
-    shots.LiveRace,
     shots.Chart,
   ];
 };

@@ -108,7 +108,7 @@ const hosts = () =>
 
 /** Charts and pictures are drawn once they know their size. */
 const layOut = async () => {
-  for (let depth = 0; depth < 3; depth++) {
+  for (let depth = 0; depth < 2; depth++) {
     await act();
     await act(() =>
       hosts()

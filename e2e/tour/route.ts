@@ -24,12 +24,19 @@ const arriving = async (guide: Guide) => {
   await signInAsAna(guide);
 };
 
-const sails = async ({page, tap, stop, detour, answer}: Guide) => {
+const sails = async ({page, find, tap, stop, detour, answer}: Guide) => {
   const tile = page.getByRole('button', {name: 'Two laps off Cascais'});
   await tile.waitFor();
   await stop('Record');
   await tile.click();
   await stop('SailDetail');
+  await tap('Key and colours');
+  await stop('SailDetail', 'key');
+  await answer('Close');
+  await find('radio', 'Beat 2').click();
+  await stop('SailDetail', 'leg');
+  await find('radio', 'Day').click();
+  await stop('SailDetail', 'day');
   await detour('Replay', 'SailReplay');
   await detour('Share photo', 'SharePhoto');
   await detour('Edit', 'EditSail', async () => {

@@ -3,6 +3,7 @@ import {
   type FC,
   type ReactNode,
   type Ref,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
@@ -94,6 +95,12 @@ const Stacked: FC<StageLayoutProps> = ({
   const travel = chartHeight + deckHeight;
   const {translateY, onScroll, bringBack} = useGivingWay(travel);
 
+  useEffect(() => {
+    if (enlarged) {
+      bringBack(0);
+    }
+  }, [enlarged, bringBack]);
+
   useImperativeHandle(ref, () => ({
     toTop: () => page.current?.scrollTo({y: 0, animated: false}),
     showChart: () =>
@@ -116,11 +123,7 @@ const Stacked: FC<StageLayoutProps> = ({
     <View style={sheet.fill}>
       <Bezel>{tabs}</Bezel>
       <View ref={frame} onLayout={onRoomLayout} style={sheet.clipped}>
-        <Animated.View
-          style={[
-            sheet.stage,
-            {transform: [{translateY: enlarged ? 0 : translateY}]},
-          ]}>
+        <Animated.View style={[sheet.stage, {transform: [{translateY}]}]}>
           <View style={{height: chartHeight}}>{room && deckSize && chart}</View>
           <Bezel onLayout={onDeckLayout}>{deck}</Bezel>
           <Bezel onLayout={onChipsLayout}>{chips}</Bezel>

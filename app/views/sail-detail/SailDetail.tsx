@@ -87,22 +87,22 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
             renderAbout={moment => (
               <>
                 <SailFacts sail={sail} startedAt={analysed.startedAt} />
+                {entry && (
+                  <SharingRows entry={entry} partlyHidden={hidden.length > 0} />
+                )}
                 <PinnedComments {...moment} {...{comments, analysed}} />
               </>
             )}
             foot={
               entry && (
-                <>
-                  <SharingRows entry={entry} partlyHidden={hidden.length > 0} />
-                  <Button
-                    compact
-                    variant="quiet"
-                    icon="delete-outline"
-                    label={text(common.delete)}
-                    onPress={() => deleteSail(entry, close)}
-                    style={sheet.delete}
-                  />
-                </>
+                <Button
+                  compact
+                  variant="quiet"
+                  icon="delete-outline"
+                  label={text(common.delete)}
+                  onPress={() => deleteSail(entry, close)}
+                  style={sheet.delete}
+                />
               )
             }
           />

@@ -69,7 +69,10 @@ export const SailStudy: FC<SailStudyProps> = ({
     question,
     askAgain,
   } = useWindQuestion(analysed, entry);
-  const {stage, showAll, ...view} = useFocus(whole, at ? Date.parse(at) : null);
+  const {stage, showAll, ...view} = useFocus(
+    whole,
+    Date.parse(at ?? '') || null,
+  );
   const {part, study, playhead, focus, choose, goTo} = view;
   const traces = useTraces(study);
   const marks = useMemo(

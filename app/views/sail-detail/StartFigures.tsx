@@ -16,6 +16,7 @@ interface StartFiguresProps {
 
 const sheet = StyleSheet.create({
   row: {alignItems: 'flex-end', flexWrap: 'wrap', columnGap: 16},
+  figure: {flexGrow: 1},
 });
 
 export const StartFigures: FC<StartFiguresProps> = ({
@@ -25,12 +26,12 @@ export const StartFigures: FC<StartFiguresProps> = ({
   const text = useText();
   const format = useFormat();
   const over = lineDistAtGunM !== null && wasOver({lineDistAtGunM});
-  const size = 22;
+  const look = {size: 22, style: sheet.figure};
   return (
     <Row gap={8} style={sheet.row}>
       {lineDistAtGunM !== null && (
         <Figure
-          size={size}
+          {...look}
           label={text(messages[over ? 'start.over' : 'start.behind'])}
           value={format.metres(Math.abs(lineDistAtGunM))}
           color={over ? 'danger' : undefined}
@@ -38,20 +39,20 @@ export const StartFigures: FC<StartFiguresProps> = ({
       )}
       {secondsLate !== null && secondsLate >= 0 && (
         <Figure
-          size={size}
+          {...look}
           label={text(raceMessages['start.late'])}
           value={format.seconds(secondsLate)}
         />
       )}
       <Figure
-        size={size}
+        {...look}
         label={text(messages['start.speed'])}
         value={format.speedValue(speedAtGunKn)}
         unit={format.speedUnit}
       />
       {fullSpeedKn !== undefined && (
         <Figure
-          size={size}
+          {...look}
           label={text(raceMessages['start.full'])}
           value={format.speedValue(fullSpeedKn)}
           unit={format.speedUnit}
