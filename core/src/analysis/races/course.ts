@@ -2,14 +2,26 @@ import type {Span} from '../../timeline';
 import type {Beat} from './beats';
 import {type Climbing, gainM} from './heights';
 import {offWindLegs} from './offWind';
+import {roundingBetween, type SailedLeg} from './roundings';
 import type {Scale} from './scale';
-
-export interface SailedLeg extends Span {
-  isBeat: boolean;
-}
+import {straightOver} from './straights';
 
 /** Of the course's size. A lower beat is part of the milling about, or the last few lengths to a finish. */
 const MIN_BEAT = 0.4;
+
+const LAYLINE = {mostDeg: 86, mostShare: 0.45};
+
+/** A short close reach at the end of a beat is the way in from beyond the layline. */
+const isLayline = (
+  climbing: Climbing,
+  beat: Span,
+  to: number,
+  {sizeM}: Scale,
+) => {
+  const from = roundingBetween(climbing, beat, {from: beat.to, to});
+  const {offWindDeg, lengthM} = straightOver(climbing, {from, to});
+  return offWindDeg < LAYLINE.mostDeg && lengthM < LAYLINE.mostShare * sizeM;
+};
 
 /** Leg after leg from the gun, until the boat stops racing or `until` comes. */
 export const legsFrom = (
@@ -32,7 +44,14 @@ export const legsFrom = (
       scale,
       leewardMarks,
     );
-    ends.forEach(end => legs.push({from: at(), to: end, isBeat: false}));
+    for (const end of ends) {
+      const last = legs.at(-1);
+      if (last?.isBeat && isLayline(climbing, last, end, scale)) {
+        last.to = end;
+      } else {
+        legs.push({from: at(), to: end, isBeat: false});
+      }
+    }
     return !stops;
   };
   for (const beat of beats) {

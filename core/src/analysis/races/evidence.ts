@@ -66,8 +66,8 @@ const isOffBerth = (climbing: Climbing, gun: number) => {
 };
 
 const MIN_FIRST_BEAT_M = 200;
-// A board or a wing at play points no higher than 60°, gains its height on one side, or mostly reaches.
-const MIN_POINTING = 0.5;
+// A board or a wing at play points no higher than 62°, gains its height on one side, or mostly reaches.
+const MIN_POINTING = 0.47;
 const MIN_SIDE_SHARE = 0.05;
 const MIN_BEATING_SHARE = 0.3;
 const SIDE_STRIDE = 8;

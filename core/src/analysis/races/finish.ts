@@ -1,6 +1,6 @@
 import {chordM, type Span, stepsIn} from '../../timeline';
-import type {SailedLeg} from './course';
-import {type Climbing, gainM} from './heights';
+import {type Climbing, elapsedS, gainM} from './heights';
+import type {SailedLeg} from './roundings';
 import {AT_START, isSameMark, MIN_LEG, type Scale} from './scale';
 import {nearestTo, straightOver} from './straights';
 
@@ -18,7 +18,48 @@ export interface Course {
 const NEAR = 0.5;
 /** A reach to the finish is sailed at least at this share of the speed on the beat. */
 const RACING_REACH = 0.85;
-const AFTER_MARK_S = 120;
+/** Of her pace, below which a boat has eased off. */
+const EASED = 0.6;
+/** A boat that has finished lies still for a while, longer than for a penalty turn. */
+const STOP = {withinS: 150, forS: 40, speed: 0.4};
+/** No boat runs this much faster than she did on the lap before, unless she is towed. */
+const TOW_SPEED = 1.8;
+
+/** The boat's straight-line speed over each `STOP.forS` of a span. */
+const speedsMps = (climbing: Climbing, {from, to}: Span) => {
+  const steps = stepsIn(climbing, STOP.forS);
+  const speeds: number[] = [];
+  for (let i = from; i + steps <= to; i += Math.ceil(steps / 3)) {
+    speeds.push(
+      chordM(climbing, i, i + steps) /
+        elapsedS(climbing, {from: i, to: i + steps}),
+    );
+  }
+  return speeds;
+};
+
+/** Whether the line was at the top of a last beat: the boat stopped there, or took a tow. */
+const endsAfter = (
+  climbing: Climbing,
+  legs: SailedLeg[],
+  beat: number,
+  {gun, sogMps}: Scale,
+) => {
+  if (legs.slice(beat + 1).some(({isBeat}) => isBeat)) {
+    return false;
+  }
+  const [top, end] = [legs[beat].to, (legs[beat + 1] ?? legs[beat]).to];
+  const soon = {
+    from: top,
+    to: Math.min(end, top + stepsIn(climbing, STOP.withinS)),
+  };
+  const fastest = (span: Span) =>
+    speedsMps(climbing, span).reduce((a, b) => Math.max(a, b), 0);
+  return (
+    speedsMps(climbing, soon).some(mps => mps < STOP.speed * sogMps) ||
+    fastest({from: top, to: end}) > TOW_SPEED * fastest({from: gun, to: top})
+  );
+};
 
 /** Cuts off the way home: a race ends where the boat is back by the start, or at a mark, with no lap to follow. */
 const withoutWayHome = (
@@ -43,17 +84,12 @@ const withoutWayHome = (
     return (
       fromStart(pass) > AT_START &&
       fromStart(to) < fromStart(leg.to) &&
-      lengthM > RACING_REACH * sogMps * durationS
+      lengthM > RACING_REACH * sogMps * durationS &&
+      speedsMps(climbing, {from: next.from, to}).every(
+        mps => mps > EASED * sogMps,
+      )
     );
   };
-  const wayAfter = (mark: number) =>
-    apart(
-      mark,
-      Math.min(
-        mark + stepsIn(climbing, AFTER_MARK_S),
-        legs[legs.length - 1].to,
-      ),
-    );
 
   let course: Course = {legs, laps: null, returns: false};
   let laps: Course['laps'] = null;
@@ -65,14 +101,14 @@ const withoutWayHome = (
     if (fromStart(leg.to) > NEAR && marks.some(m => apart(m, leg.to) < NEAR)) {
       const isSame = marks.some(m => isSameMark(climbing, m, leg.to, scale));
       laps = isSame ? 'same' : (laps ?? 'moved');
-      if (isSame || !course.returns) {
+      const isOver = endsAfter(climbing, legs, i, scale);
+      if (isSame || !course.returns || (isOver && i < legs.length - 1)) {
         course = {legs: upTo(i), laps, returns: false};
       }
-      isBack = false;
-      const isLast = !legs.slice(i + 1).some(({isBeat}) => isBeat);
-      if (isSame && isLast && wayAfter(leg.to) < wayAfter(legs[first].to) / 2) {
+      if (isOver) {
         break;
       }
+      isBack = false;
       continue;
     }
     const pass = nearestTo(climbing, foot, leg);
@@ -93,9 +129,6 @@ const withoutWayHome = (
   }
   return course;
 };
-
-/** Of her pace along the last leg, below which a boat has eased off. */
-const EASED = 0.5;
 
 const easedOffIn = ({t, x, y}: Climbing, {from, to}: Span) => {
   const [east, north] = [x[to] - x[from], y[to] - y[from]];

@@ -1,8 +1,11 @@
 import {type Span, stepsIn} from '../../timeline';
-import type {SailedLeg} from './course';
 import type {Climbing} from './heights';
 import {passOf, type Scale} from './scale';
 import {straightOver} from './straights';
+
+export interface SailedLeg extends Span {
+  isBeat: boolean;
+}
 
 /** A mark is looked for this far into the legs on either side of it. */
 const WITHIN = {seconds: 300, share: 0.45};
@@ -42,37 +45,42 @@ const changeIn = ({x, y, heightM}: Climbing, {from, to}: Span): number => {
   return sample;
 };
 
+const aboutMark = (climbing: Climbing, before: Span, after: Span): Span => {
+  const within = ({from, to}: Span) =>
+    Math.min(
+      stepsIn(climbing, WITHIN.seconds),
+      Math.floor(WITHIN.share * (to - from)),
+    );
+  return {from: after.from - within(before), to: after.from + within(after)};
+};
+
+/** Where one leg gives way to the next, more exactly than their ends say. */
+export const roundingBetween = (
+  climbing: Climbing,
+  before: Span,
+  after: Span,
+): number => {
+  const [a, b] = [before, after].map(leg => straightOver(climbing, leg));
+  return Math.abs(a.offWindDeg - b.offWindDeg) < MIN_CHANGE_DEG
+    ? after.from
+    : changeIn(climbing, aboutMark(climbing, before, after));
+};
+
 /** The sample of each rounding. */
 export const roundingsOf = (
   climbing: Climbing,
   legs: SailedLeg[],
   scale: Scale,
 ): number[] => {
-  const within = ({from, to}: Span) =>
-    Math.min(
-      stepsIn(climbing, WITHIN.seconds),
-      Math.floor(WITHIN.share * (to - from)),
-    );
   const roundings: number[] = [];
   legs.slice(1).forEach((after, i) => {
     const before = legs[i];
-    const about = {
-      from: after.from - within(before),
-      to: after.from + within(after),
-    };
-    const [a, b] = [before, after].map(leg => straightOver(climbing, leg));
-    const change =
-      Math.abs(a.offWindDeg - b.offWindDeg) < MIN_CHANGE_DEG
-        ? after.from
-        : changeIn(climbing, about);
+    const about = aboutMark(climbing, before, after);
     // Between two legs off the wind the change is faint, and an earlier lap knows better where the mark lies.
-    const pass =
-      before.isBeat || after.isBeat
-        ? undefined
-        : roundings
-            .map(mark => passOf(climbing, mark, about, scale))
-            .find(sample => sample !== null);
-    roundings.push(pass ?? change);
+    const pass = (before.isBeat || after.isBeat ? [] : roundings)
+      .map(mark => passOf(climbing, mark, about, scale))
+      .find(sample => sample !== null);
+    roundings.push(pass ?? roundingBetween(climbing, before, after));
   });
   return roundings;
 };
