@@ -267,6 +267,25 @@ export const fr = {
   'editSail.start.hint':
     'Indiquez la ligne et le top pour analyser votre départ.',
 
+  'editRaces.title': 'Courses',
+  'editRaces.row': 'Corriger les courses',
+  'editRaces.hint':
+    'Déplacez un top, une marque ou une arrivée, ou ajoutez une course.',
+  'editRaces.needsWind':
+    'Les courses se lisent par rapport au vent. Indiquez d’abord d’où il venait.',
+  'editRaces.setWind': 'Indiquer le vent',
+  'editRaces.none': 'Aucune course n’a été trouvée dans cette sortie.',
+  'editRaces.add': 'Ajouter une course',
+  'editRaces.moment': 'Moment à déplacer',
+  'editRaces.addMark': 'Ajouter une marque',
+  'editRaces.removeMark': 'Retirer la marque',
+  'editRaces.findMarks': 'Trouver les marques',
+  'editRaces.noMarks': 'La trace ne montre aucun parcours à partir de ce top.',
+  'editRaces.notARace': 'Pas une course',
+  'editRaces.dropped': 'Pas une course ({time})',
+  'editRaces.droppedText':
+    'La période de {from} à {to} ne compte pas comme une course.',
+  'editRaces.undo': 'Rétablir',
   'editStart.title': 'Ligne et top départ',
   'editStart.end': 'Extrémité de la ligne',
   'editStart.pin': 'Viseur',

@@ -262,6 +262,25 @@ export const it = {
   'editSail.start.hint':
     'Imposta la linea e il via per vedere com’è andata la partenza.',
 
+  'editRaces.title': 'Regate',
+  'editRaces.row': 'Correggi le regate',
+  'editRaces.hint':
+    'Sposta un via, una boa o un arrivo, oppure aggiungi una regata.',
+  'editRaces.needsWind':
+    'Le regate si leggono rispetto al vento. Indica prima da dove veniva.',
+  'editRaces.setWind': 'Indica il vento',
+  'editRaces.none': 'In questa uscita non è stata trovata nessuna regata.',
+  'editRaces.add': 'Aggiungi regata',
+  'editRaces.moment': 'Momento da spostare',
+  'editRaces.addMark': 'Aggiungi boa',
+  'editRaces.removeMark': 'Rimuovi la boa',
+  'editRaces.findMarks': 'Trova le boe',
+  'editRaces.noMarks': 'La traccia non mostra un percorso da questo via.',
+  'editRaces.notARace': 'Non è una regata',
+  'editRaces.dropped': 'Non è una regata ({time})',
+  'editRaces.droppedText':
+    'Il periodo tra {from} e {to} non conta come regata.',
+  'editRaces.undo': 'Annulla le modifiche',
   'editStart.title': 'Linea e via',
   'editStart.end': 'Estremo della linea',
   'editStart.pin': 'Pin',

@@ -259,6 +259,23 @@ export const pl = {
   'editSail.start.hint':
     'Ustaw linię i sygnał, aby zobaczyć, jak wyszedł start.',
 
+  'editRaces.title': 'Wyścigi',
+  'editRaces.row': 'Popraw wyścigi',
+  'editRaces.hint': 'Przesuń sygnał, znak lub metę albo dodaj wyścig.',
+  'editRaces.needsWind':
+    'Wyścigi odczytuje się względem wiatru. Najpierw podaj, skąd wiało.',
+  'editRaces.setWind': 'Podaj wiatr',
+  'editRaces.none': 'W tym rejsie nie znaleziono wyścigu.',
+  'editRaces.add': 'Dodaj wyścig',
+  'editRaces.moment': 'Moment do przesunięcia',
+  'editRaces.addMark': 'Dodaj znak',
+  'editRaces.removeMark': 'Usuń znak',
+  'editRaces.findMarks': 'Znajdź znaki',
+  'editRaces.noMarks': 'Ślad nie pokazuje trasy od tego sygnału.',
+  'editRaces.notARace': 'To nie wyścig',
+  'editRaces.dropped': 'To nie wyścig ({time})',
+  'editRaces.droppedText': 'Czas od {from} do {to} nie liczy się jako wyścig.',
+  'editRaces.undo': 'Cofnij zmiany',
   'editStart.title': 'Linia i sygnał',
   'editStart.end': 'Koniec linii',
   'editStart.pin': 'Pin',

@@ -263,6 +263,25 @@ export const pt = {
   'editSail.start.add': 'Adicionar largada',
   'editSail.start.hint': 'Defina a linha e o sinal para ver como largou.',
 
+  'editRaces.title': 'Regatas',
+  'editRaces.row': 'Corrigir as regatas',
+  'editRaces.hint':
+    'Mova um sinal, uma baliza ou uma chegada, ou adicione uma regata.',
+  'editRaces.needsWind':
+    'As regatas leem-se em relação ao vento. Indique primeiro de onde vinha.',
+  'editRaces.setWind': 'Indicar o vento',
+  'editRaces.none': 'Não foi encontrada nenhuma regata nesta saída.',
+  'editRaces.add': 'Adicionar regata',
+  'editRaces.moment': 'Momento a mover',
+  'editRaces.addMark': 'Adicionar baliza',
+  'editRaces.removeMark': 'Remover a baliza',
+  'editRaces.findMarks': 'Procurar as balizas',
+  'editRaces.noMarks': 'O trajeto não mostra um percurso a partir deste sinal.',
+  'editRaces.notARace': 'Não é regata',
+  'editRaces.dropped': 'Não é regata ({time})',
+  'editRaces.droppedText':
+    'O período entre {from} e {to} não conta como regata.',
+  'editRaces.undo': 'Desfazer alterações',
   'editStart.title': 'Linha e sinal',
   'editStart.end': 'Extremo da linha',
   'editStart.pin': 'Boia',

@@ -19,6 +19,7 @@ import {CourseEditor} from '../views/course-editor/CourseEditor';
 import {DeleteAccount} from '../views/delete-account/DeleteAccount';
 import {Disclaimer} from '../views/disclaimer/Disclaimer';
 import {EditEvent} from '../views/edit-event/EditEvent';
+import {EditRaces} from '../views/edit-races/EditRaces';
 import {EditResults} from '../views/edit-results/EditResults';
 import {EditSail} from '../views/edit-sail/EditSail';
 import {EditStart} from '../views/edit-start/EditStart';
@@ -85,6 +86,7 @@ export const screens = {
   NameBoats: {view: NameBoats, modal: true},
   SharePhoto: {view: SharePhoto, modal: true},
   EditSail: {view: EditSail, modal: true},
+  EditRaces: {view: EditRaces, modal: true, wide: true},
   EditStart: {view: EditStart, modal: true, wide: true},
   SetClock: {view: SetClock, modal: true},
   PickStretch: {view: PickStretch, modal: true, wide: true},

@@ -41,6 +41,7 @@ const sails = async ({page, find, tap, stop, detour, answer}: Guide) => {
   await detour('Share photo', 'SharePhoto');
   await detour('Edit', 'EditSail', async () => {
     await detour('Trim the ends', 'PickStretch');
+    await detour('Correct the races', 'EditRaces');
     await detour('Add a start', 'EditStart');
     await detour('Correct the date or time', 'SetClock');
   });

@@ -29,7 +29,7 @@ export const EditFields: FC<EditFieldsProps> = ({
     <>
       <WindSection outline={entry.outline} preview={preview} />
       {!windOnly && <TrackSection {...{track, preview, underTrim}} />}
-      {!windOnly && <StartsSection track={track} />}
+      {!windOnly && <StartsSection sailId={entry.id} track={track} />}
       {!windOnly && <ClockSection track={track} />}
     </>
   );

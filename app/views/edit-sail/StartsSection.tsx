@@ -7,16 +7,18 @@ import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
 import {Section} from '../../ui/forms/Section';
 import {ListRow} from '../../ui/lists/ListRow';
+import {messages as raceMessages} from '../edit-races/messages';
 import {messages as sailDetailMessages} from '../sail-detail/messages';
 import {EditRow} from './EditRow';
 import {messages} from './messages';
 import {type EditValues, withItem} from './values';
 
 interface StartsSectionProps {
+  sailId: string;
   track: Track;
 }
 
-export const StartsSection: FC<StartsSectionProps> = ({track}) => {
+export const StartsSection: FC<StartsSectionProps> = ({sailId, track}) => {
   const text = useText();
   const format = useFormat();
   const {open} = useNavigation();
@@ -52,6 +54,12 @@ export const StartsSection: FC<StartsSectionProps> = ({track}) => {
         title={text(messages['start.add'])}
         subtitle={text(messages['start.hint'])}
         onPress={() => edit(starts.length)}
+      />
+      <ListRow
+        icon="flag-checkered"
+        title={text(raceMessages.row)}
+        subtitle={text(raceMessages.hint)}
+        onPress={() => open('EditRaces', {sailId})}
       />
     </Section>
   );

@@ -48,7 +48,6 @@ export const valuesOf = (
     trim,
     motoring,
     starts,
-    markedRaces = [],
   }: SailEntry,
   unitsPerKn: number,
 ): EditValues => ({
@@ -62,7 +61,6 @@ export const valuesOf = (
   trim,
   motoring,
   starts,
-  markedRaces,
   wind: String(windFromDeg ?? ''),
   breeze: windKn === null ? '' : String(rounded(windKn * unitsPerKn, 1)),
 });

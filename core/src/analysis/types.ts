@@ -9,6 +9,8 @@ export interface MarkedRace extends Stretch {
   roundings: string[];
   /** `false` where the sailor said that it was none. */
   isRace: boolean;
+  /** Whether the sailor set the gun too. If not, it is still an estimate. */
+  gunEntered?: boolean;
 }
 
 /** What the sailor adds to a track. The track itself never changes. */

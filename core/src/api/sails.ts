@@ -58,6 +58,7 @@ const sailEditsSchema = z.object({
       stretchSchema.safeExtend({
         roundings: z.array(timeSchema).max(MAX_ROUNDINGS),
         isRace: z.boolean(),
+        gunEntered: z.boolean().optional(),
       }),
     )
     .max(MAX_MARKED_RACES)

@@ -191,6 +191,7 @@ test('edits tell others of no time or place that the track hides', () => {
         roundings: [second(3), second(5)],
         to: second(6),
         isRace: true,
+        gunEntered: true,
       },
       {from: second(2), roundings: [], to: second(4), isRace: false},
     ],

@@ -51,6 +51,7 @@ export const cutEdits = (
             to: parts[parts.length - 1].to,
             roundings: race.roundings.filter(isVisible),
             isRace: race.isRace,
+            ...(race.gunEntered && isVisible(race.from) && {gunEntered: true}),
           };
     }),
   };

@@ -43,7 +43,7 @@ export const GunLink: FC<GunLinkProps> = ({whole, ownId, race}) => {
   return ownId ? (
     <Touchable
       aria-label={text(messages.correctGun, {gun})}
-      onPress={() => open('EditSail', {sailId: ownId})}
+      onPress={() => open('EditRaces', {sailId: ownId, atMs: race.gun.t})}
       style={sheet.link}>
       <Text variant="caption" color="accent" style={sheet.words}>
         {gun}

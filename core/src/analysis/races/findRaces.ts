@@ -125,7 +125,13 @@ export const findRaces = (
       ...roundingsOf(climbing, legs, scale),
       to,
     ]);
+  const guns = [
+    ...starts,
+    ...marked.flatMap(race =>
+      race.isRace && race.gunEntered ? {gunAt: race.from} : [],
+    ),
+  ];
   return [...markedSamples(sailing, marked, starts), ...unmarked]
     .sort(([a], [b]) => a - b)
-    .map(samples => withToldGun(raceOver(climbing, samples), sailing, starts));
+    .map(samples => withToldGun(raceOver(climbing, samples), sailing, guns));
 };

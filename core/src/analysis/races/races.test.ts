@@ -76,6 +76,29 @@ describe('from the track alone', () => {
     },
   );
 
+  it.each<[string, Plan]>([
+    ['stops for a minute', [restStep(60)]],
+    ['takes a tow', [{courseDeg: 180, sogKn: 14, forS: 120}]],
+  ])(
+    'ends a race at the top when the boat %s there, and then goes home past the start',
+    (_, after) => {
+      const {races, times} = racesIn(
+        [...raceRound(COURSES.upwindFinish), ...after, [-1, 0]],
+        {boat: 'dinghy'},
+      );
+      expectTimes(races, times, 40);
+    },
+  );
+
+  it('keeps the way in from beyond the layline in the beat', () => {
+    const [top, foot]: Place[] = [
+      [1, 0],
+      [0, 0],
+    ];
+    const {races} = racesIn(raceRound([[0.93, 0.3], top, foot, top, foot]));
+    expect(races.map(kindsOf)).toEqual(['beat run beat run']);
+  });
+
   it('finds a reaching start', () => {
     const [top, foot]: Place[] = [
       [1, 0],
@@ -241,6 +264,13 @@ describe('with what the sailor told', () => {
     const races = racesWith({markedRaces: [marked(moved)]});
     expectTimes(races, moved, 2);
     expect(races[0].source).toBe('track');
+  });
+
+  it('takes a marked gun as entered', () => {
+    const race = {...marked([gun - 7 * SECOND_MS, finish]), gunEntered: true};
+    expect(racesWith({markedRaces: [race]})).toMatchObject([
+      {source: 'entered', gun: {t: Date.parse(race.from)}},
+    ]);
   });
 
   it('drops one that was not a race, even with a gun', () => {
