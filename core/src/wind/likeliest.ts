@@ -2,8 +2,8 @@ import {MINUTE_MS} from '../time';
 import type {Timeline} from '../timeline';
 import {BIN_DEG, BINS, type Clue} from './clues';
 
-/** A swing of 90° has to explain as much as one clear tack does. Much cheaper, and each light-air run turns the wind round. */
-const SWING_COST_PER_DEG = 0.05;
+/** A swing of 40° has to explain as much as one clear tack does. */
+const SWING_COST_PER_DEG = 0.1;
 /** After a calm or a stop this long, a new wind is half as surprising. */
 const FORGETTING_MS = 20 * MINUTE_MS;
 
