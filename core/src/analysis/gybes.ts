@@ -12,7 +12,7 @@ import type {Board} from './boards';
 /** A smaller step in the course is the helm following the waves, or the wind moving behind the boat. */
 const MIN_GYBE_DEG = 18;
 /** Any slower, and a drifting boat's course wanders by as much. */
-const MIN_GYBE_KN = 2;
+export const MIN_GYBE_KN = 2;
 /** The step is between the mean courses over this long on either side. */
 const COURSE_S = 16;
 /** The wind is only known to some degrees, so the side may seem to change this long before or after the gybe. */

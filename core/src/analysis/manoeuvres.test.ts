@@ -156,14 +156,23 @@ describe('a drill of 20 tacks', () => {
   });
 });
 
-it('a boat that drifts downwind on a wandering course does not gybe', () => {
-  const gybesAt = (kn: number) =>
-    analyse(
-      ruledTrack(zigzag(3, 120, [165, 195]).map(([deg, s]) => [deg, s, kn])),
-      {windFromDeg: 0},
-    ).gybes;
-  expect([gybesAt(1.5), gybesAt(4)]).toEqual([0, 3]);
-});
+it.each([15, 40])(
+  'a boat that drifts downwind, wandering by %i°, does not gybe',
+  offDeg => {
+    const gybesAt = (kn: number) =>
+      analyse(
+        ruledTrack(
+          zigzag(3, 120, [180 - offDeg, 180 + offDeg]).map(([deg, s]) => [
+            deg,
+            s,
+            kn,
+          ]),
+        ),
+        {windFromDeg: 0},
+      ).gybes;
+    expect([gybesAt(1.5), gybesAt(4)]).toEqual([0, 3]);
+  },
+);
 
 describe.each(BOAT_KINDS)('a %s', boat => {
   const lap = [...beatSteps(5, 100, boat), ...runSteps(3, 100, boat)];

@@ -3,7 +3,7 @@ import {secondsIn, type Timeline, type Turn} from '../timeline';
 import {firstIndexFrom} from '../track';
 import type {Board} from './boards';
 import {lossM, recoveryS, wasSeen} from './cost';
-import {gentleGybe} from './gybes';
+import {gentleGybe, MIN_GYBE_KN} from './gybes';
 import {momentOf, type Sailing} from './sailing';
 import type {AnalysedSail, Manoeuvre} from './types';
 
@@ -121,7 +121,12 @@ export const findManoeuvres = (
         ? manoeuvreOf(sailing, gybe, 'gybe', lossM(sailing, gybe, 'downwind'))
         : [];
     }
-    if (Math.abs(turn.angleDeg) > CIRCLE_DEG) {
+    const isDrifting =
+      Math.max(turn.before.sogKn, turn.after.sogKn) < MIN_GYBE_KN;
+    if (
+      Math.abs(turn.angleDeg) > CIRCLE_DEG ||
+      (through === 'stern' && isDrifting)
+    ) {
       return [];
     }
     others.delete(turn);
