@@ -1,7 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
 import type {RaceEvent} from '@sailtrack/core/api/events';
 import {destination, type LatLon} from '@sailtrack/core/geo';
-import {CASCAIS_BAY} from '@sailtrack/core/simulator';
+import {CASCAIS_BAY, simulateRegatta} from '@sailtrack/core/simulator';
 import {type Account, openSignedIn, signUp} from './support/accounts';
 import {answer, button, screenOf, topBar} from './support/app';
 import {simulateGps} from './support/gps';
@@ -297,4 +298,29 @@ test('an officer ties two boats, the tie outlasts a correction, and the link is 
 
   await button(page, 'Share the link').click();
   await expect.poll(() => shared).toEqual([{url: `${server.url}/app/${path}`}]);
+});
+
+test('an event compares the saved sails that the viewer may see', async ({
+  server,
+  page,
+}) => {
+  const sailors = await Promise.all([0, 1, 2].map(() => signUp(server.url)));
+  const raced = sailors.map((_, sailor) => simulateRegatta({seed: 3, sailor}));
+  const path = await liveRace(sailors[0], sailors, raced[0].starts[0].gunAt);
+  for (const [i, sailor] of sailors.entries()) {
+    const {items} = await sailor.call<{items: {id: string}[]}>('GET', '/boats');
+    await sailor.call('PUT', `/sails/${randomUUID()}`, {
+      title: 'Race',
+      visibility: i === 1 ? 'public' : 'private',
+      track: raced[i].track,
+      boatId: items[0].id,
+      eventId: path.split('/')[1],
+    });
+  }
+
+  await openSignedIn(page, sailors[0], `${path}/replay`);
+  await expect(button(page, 'Boat: POR 1')).toBeVisible();
+  await expect(button(page, 'Compared with: POR 2')).toBeVisible();
+  await expect(screenOf(page)).toContainText('Leg by leg');
+  await expect(screenOf(page)).not.toContainText('POR 3');
 });

@@ -1,11 +1,17 @@
-import {NO_EDITS} from '@sailtrack/core/analysis';
+import {analyseSail, NO_EDITS} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
-import {simulateRegatta} from '@sailtrack/core/simulator';
+import {
+  beatSteps,
+  reachSteps,
+  runSteps,
+  simulateRegatta,
+  simulateSail,
+} from '@sailtrack/core/simulator';
 import {isoTime} from '@sailtrack/core/time';
 import {positionAt, sliceTrack} from '@sailtrack/core/track';
 import {entriesOf} from '../services/fleet/entries';
 import {launchApp} from './launchApp';
-import {idle} from './launchServices';
+import {idle, launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
 
 const LAYOUT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 300}}};
@@ -78,4 +84,35 @@ test('a sailor’s recordings that follow each other are one boat, and those out
   expect(entries[0].track).toEqual(
     halves.flatMap(half => sliceTrack(track, half)),
   );
+});
+
+test('the fleet’s wind settles a sail whose own was unsure, until the other boat is deleted', async () => {
+  switchPhone();
+  const app = await launchServices();
+  const library = require('../services/library');
+  const sailed = script => simulateSail({script}).track;
+  const track = sailed(reachSteps(0, 600));
+  const own = analyseSail(track);
+  const entry = await app.saveSail({
+    track,
+    title: 'Mine',
+    visibility: 'private',
+  });
+  const bruno = await library.saveOtherBoat(
+    {name: 'Bruno', fingerprint: 'bruno', trim: null, starts: []},
+    sailed([...beatSteps(6, 90), ...runSteps(3, 90)]),
+    require('../store/currentAccount').currentAccount(),
+  );
+  const {useCompany} = require('../components/fleet/useCompany');
+  const {result, act, waitFor} = app.renderHook(() => useCompany(entry, own));
+
+  expect(result.current.company.names).toEqual(['Bruno']);
+  expect(result.current.analysed.wind).toBeNull();
+  await waitFor(
+    () => expect(result.current.analysed.wind).toMatchObject({sure: true}),
+    {timeout: 20_000},
+  );
+
+  await act(() => library.deleteOtherBoats([bruno.id]));
+  expect(result.current).toEqual({analysed: own});
 });

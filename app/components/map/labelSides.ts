@@ -35,6 +35,7 @@ export const labelSides = (
   chartWidth = Infinity,
 ): LabelSide[] => {
   const glyphs = markers.map(({x, y}) => ({left: x, right: x, y}));
+  const keptGlyphs = glyphs.filter((_, i) => markers[i].keepsLabel);
   const labels: Box[] = [];
 
   const place = ({x, y, label = '', keepsLabel}: Labelled): LabelSide => {
@@ -45,7 +46,9 @@ export const labelSides = (
       {side: 'right', left: x + OFFSET, right: x + reach, y},
       {side: 'left', left: x - reach, right: x - OFFSET, y},
     ];
-    if (x + reach > chartWidth && x > reach) {
+    if (x < reach && x > 0) {
+      spots.pop();
+    } else if (x + reach > chartWidth) {
       spots.shift();
     }
     if (keepsLabel) {
@@ -54,9 +57,10 @@ export const labelSides = (
         {side: 'below', ...centred, y: y + LABEL_RISE},
       );
     }
-    const spot = spots.find(
-      box => isClear(box, labels) && (keepsLabel || isClear(box, glyphs)),
-    );
+    const free = spots.filter(box => isClear(box, labels));
+    const spot = keepsLabel
+      ? (free.find(box => isClear(box, keptGlyphs)) ?? free[0])
+      : free.find(box => isClear(box, glyphs));
     return spot && labels.push(spot) ? spot.side : 'none';
   };
 

@@ -5,6 +5,9 @@ import {
   positionAt,
   type Track,
 } from '@sailtrack/core/track';
+import groupBy from 'lodash/groupBy';
+import inRange from 'lodash/inRange';
+import map from 'lodash/map';
 import type {FC} from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from '../../theme';
@@ -37,7 +40,12 @@ const TRAIL_POINTS = 1200;
 const MAX_POINTS_A_TRAIL = 120;
 /** More boats than this are drawn small and faint behind the featured ones. */
 export const CROWD = 12;
-const FLEET_BOAT_SIZE = {featured: 22, few: 18, crowd: 14};
+/** So few that there is room for every name, even at a mark. */
+const HANDFUL = 4;
+const BOAT_SIZE = {featured: 23, few: 18, crowd: 14};
+const TRAIL_WIDTH = {featured: 3, few: 1.5, crowd: 1};
+/** A boat is drawn anew only when she has turned this far. */
+const HEADING_STEP_DEG = 5;
 
 type Project = ReturnType<typeof useProjection>;
 
@@ -68,19 +76,25 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
   playhead,
   marks = [],
   trailMs,
-  chartWidth,
+  chartWidth = Infinity,
 }) => {
   const project = useProjection();
   // At night only the brightest red can be read.
   const inksNames = useTheme().name !== 'night';
   const t = useMoment(playhead);
   const points = Math.min(MAX_POINTS_A_TRAIL, TRAIL_POINTS / boats.length);
-  const isCrowd = boats.length > CROWD;
+  const rankOf = (featured?: boolean) =>
+    featured || boats.length === 1
+      ? 'featured'
+      : boats.length > CROWD
+        ? 'crowd'
+        : 'few';
   const hasFeatured = boats.some(({featured}) => featured);
   const afloat = boats.flatMap(boat => {
     const fix = positionAt(boat.track, t);
     return fix ? [{...boat, fix}] : [];
   });
+  const isInSight = (fix: Fix) => inRange(project(fix).x, chartWidth);
   const stacked = [
     ...afloat.filter(({featured}) => !featured),
     ...afloat.filter(({featured}) => featured),
@@ -88,24 +102,30 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
   return (
     <>
       {trailMs !== undefined &&
-        stacked.map(({id, track, color, fix, featured, dashed}) => (
-          <Path
-            key={id}
-            d={trailPath(
-              track,
-              fix,
-              trailMs,
-              featured ? MAX_POINTS_A_TRAIL : points,
-              project,
-            )}
-            fill="none"
-            stroke={color}
-            strokeWidth={featured || boats.length === 1 ? 3 : isCrowd ? 1 : 1.5}
-            strokeOpacity={featured || !hasFeatured ? 1 : 0.55}
-            strokeDasharray={dashed ? '7 4' : undefined}
-            strokeLinejoin="round"
-          />
-        ))}
+        // Trails that look alike are one path, which is much quicker to draw than one for each.
+        map(
+          groupBy(stacked, ({id, color, featured}) => (featured ? id : color)),
+          (alike, key) => {
+            const [{color, featured, dashed}] = alike;
+            const most = featured ? MAX_POINTS_A_TRAIL : points;
+            return (
+              <Path
+                key={key}
+                d={alike
+                  .map(({track, fix}) =>
+                    trailPath(track, fix, trailMs, most, project),
+                  )
+                  .join('')}
+                fill="none"
+                stroke={color}
+                strokeWidth={TRAIL_WIDTH[rankOf(featured)]}
+                strokeOpacity={featured || !hasFeatured ? 1 : 0.55}
+                strokeDasharray={dashed ? '7 4' : undefined}
+                strokeLinejoin="round"
+              />
+            );
+          },
+        )}
       <MarkerGlyphs
         chartWidth={chartWidth}
         markers={[
@@ -114,18 +134,16 @@ export const MovingBoats: FC<MovingBoatsProps> = ({
             ({id, track, color, label, fix, featured}): MapMarker => ({
               id,
               color,
-              label,
+              label: isInSight(fix) ? label : undefined,
+              name: label,
               labelColor: inksNames ? color : undefined,
-              keepsLabel: featured,
+              keepsLabel: featured || boats.length <= HANDFUL,
               position: fix,
               shape: 'boat',
-              size:
-                boats.length > 1
-                  ? FLEET_BOAT_SIZE[
-                      featured ? 'featured' : isCrowd ? 'crowd' : 'few'
-                    ]
-                  : undefined,
-              headingDeg: courseAt(track, fix),
+              size: BOAT_SIZE[rankOf(featured)],
+              headingDeg:
+                Math.round((courseAt(track, fix) ?? 0) / HEADING_STEP_DEG) *
+                HEADING_STEP_DEG,
             }),
           ),
         ]}

@@ -1,5 +1,5 @@
 export * from './days';
-export type {Source} from './sources';
 export * from './useSources';
-export * from './entries';
+export {entriesOf, type Entry} from './entries';
+export * from './eventEntries';
 export * from './useFleet';

@@ -1,5 +1,5 @@
 import {compareFleet, type Fleet, type FleetEntry} from '@sailtrack/core/fleet';
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import {runInSteps} from '../../helpers/steps';
 
 interface Outcome {
@@ -35,7 +35,8 @@ export const useFleet = (
       share =>
         share - told > 1 / PROGRESS_STEPS && tell({share: (told = share)}),
     ).then(
-      fleet => tell({fleet}),
+      // As a transition, the first drawing of it is done in steps too.
+      fleet => startTransition(() => void tell({fleet})),
       error => tell({error}),
     );
     return () => control.abort();

@@ -1,22 +1,10 @@
-import type {RaceReplay} from '@sailtrack/core/api/live';
-import type {EventSail} from '@sailtrack/core/api/nearby';
-import {withEventStart} from '@sailtrack/core/race';
-import {isoTime, MINUTE_MS} from '@sailtrack/core/time';
-import {endMsOf, sliceTrack} from '@sailtrack/core/track';
-import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
-import unionBy from 'lodash/unionBy';
 import {type FC, useMemo} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';
 import type {EventProps} from '../../components/race/useEvent';
 import {useText} from '../../locale/text';
 import {useTopBar} from '../../navigation/useTopBar';
-import {
-  type Entry,
-  type Source,
-  trimmed,
-  useSources,
-} from '../../services/fleet';
+import {type Entry, eventEntries, useSources} from '../../services/fleet';
 import {
   useEventQuery,
   useEventSailsQuery,
@@ -26,53 +14,6 @@ import {useRecheck} from '../../store/useRecheck';
 import {Failed} from '../../ui/states/Failed';
 import {messages as eventMessages} from '../event/messages';
 import {Comparing} from './Comparing';
-
-/** Of a saved sail, this much is kept before the gun and after the last live position. */
-const MARGIN_MS = 10 * MINUTE_MS;
-
-/** Each boat has its saved sail where the viewer may see one of this race, or else its live positions; never some of each. */
-const entriesOf = (
-  {event, boats}: RaceReplay,
-  sails: EventSail[],
-  sources: Source[],
-) => {
-  const liveEndMs = max(
-    boats.flatMap(({track}) => (track.length > 0 ? endMsOf(track) : [])),
-  );
-  const saved = sails.flatMap(({id, boatId, sailNumber, owner}) => {
-    const source = sources.find(each => each.id === id);
-    if (!source || !boatId) {
-      return [];
-    }
-    const {track, edits} = trimmed(source);
-    const raced = sliceTrack(track, {
-      from: isoTime(Date.parse(event.startsAt) - MARGIN_MS),
-      to: isoTime((liveEndMs ?? endMsOf(source.track)) + MARGIN_MS),
-    });
-    return {
-      id: boatId,
-      name: sailNumber || owner.displayName,
-      track: raced,
-      edits,
-    };
-  });
-  const live = boats.map(({boatId, sailNumber, track}) => ({
-    id: boatId,
-    name: sailNumber,
-    track,
-    edits: {starts: []},
-  }));
-  return unionBy(
-    [...saved, ...live].filter(({track}) => track.length > 0),
-    'id',
-  ).map(boat => ({
-    ...boat,
-    edits: {
-      ...boat.edits,
-      starts: withEventStart(boat.edits.starts, event, boat.track),
-    },
-  }));
-};
 
 /** An event's fleet. */
 export const CompareEvent: FC<EventProps> = ({eventId}) => {
@@ -91,7 +32,7 @@ export const CompareEvent: FC<EventProps> = ({eventId}) => {
 
   const entries = useMemo(() => {
     const boats =
-      replay && sails && sources && entriesOf(replay, sails, sources);
+      replay && sails && sources && eventEntries(replay, sails, sources);
     const named = boats?.map((boat): Entry => ({
       ...boat,
       name: boat.name || text(raceMessages.unnumbered),

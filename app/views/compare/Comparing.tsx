@@ -70,7 +70,7 @@ export const Comparing: FC<ComparingProps> = ({
       <Progress label={text(messages.loading)} share={share * LOADING_SHARE} />
     );
   }
-  if (error || (entries.length === 0 && failures.length > 0)) {
+  if (error || (entries.length < 2 && failures.length > 0)) {
     return <Failed error={error ?? failures[0]} onRetry={reload} />;
   }
   if (entries.length === 0) {

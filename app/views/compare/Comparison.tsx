@@ -1,3 +1,4 @@
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {RaceReplay} from '@sailtrack/core/api/live';
 import type {Fleet} from '@sailtrack/core/fleet';
 import {MINUTE_MS} from '@sailtrack/core/time';
@@ -39,8 +40,8 @@ interface ComparisonProps {
   children: ReactNode;
 }
 
-const openingMoment = ({range, duel, pair}: Scene, replay?: RaceReplay) => {
-  const preStartT = Date.parse(replay?.event.startsAt ?? '') - MINUTE_MS;
+const openingMoment = ({range, duel, pair}: Scene, event?: RaceEvent) => {
+  const preStartT = Date.parse(event?.startsAt ?? '') - MINUTE_MS;
   const bothOutT = Math.max(
     ...[pair?.boat, pair?.rival].map(boat => boat?.sail.track[0].t[0] ?? 0),
   );
@@ -64,21 +65,22 @@ export const Comparison: FC<ComparisonProps> = ({
   const [evidence, setEvidence] = useState<TimeRange[] | null>(null);
   const [followedId, setFollowedId] = useState<string | null>(null);
   const [enlarged, setEnlarged] = useState(false);
-  const isEvent = !!replay;
+  const event = replay?.event;
+  // Whoever opens an event with no boat in it came for the standings.
+  const isWatching = !!event && !entries[0].isMine;
   const scene = useMemo(
-    () => sceneOf(fleet, entries, picks, isEvent),
-    [fleet, entries, picks, isEvent],
+    () => sceneOf(fleet, entries, picks, event),
+    [fleet, entries, picks, event],
   );
   const {races, raceIndex, range, pair} = scene;
   const boats = useBoats(scene, followedId);
 
-  const playhead = usePlayhead(openingMoment(scene, replay));
+  const playhead = usePlayhead(openingMoment(scene, event));
   const recorded = useMemo(
     () => recordedOf(scene.boats.flatMap(({track}) => track)).spans,
     [scene],
   );
-  // Whoever opens an event came to watch; whoever compares, to read.
-  const playback = usePlayback(playhead, range, recorded, isEvent);
+  const playback = usePlayback(playhead, range, recorded, !!event);
 
   const pick = (picked: Picks) => {
     const next = {...picks, ...picked};
@@ -86,7 +88,7 @@ export const Comparison: FC<ComparisonProps> = ({
     setEvidence(null);
     if ('race' in picked) {
       setFollowedId(null);
-      playhead.set(openingMoment(sceneOf(fleet, entries, next, isEvent)));
+      playhead.set(openingMoment(sceneOf(fleet, entries, next, event)));
       stage.current?.toTop();
     }
   };
@@ -106,13 +108,19 @@ export const Comparison: FC<ComparisonProps> = ({
     stage.current?.showChart();
   }, []);
   const listed = {boats, playhead, followedId, onFollow: follow};
+  const list = replay?.boats.some(({track}) => track.length > 0) ? (
+    <EventStandings {...listed} replay={replay} endT={range.toMs} />
+  ) : (
+    <FleetOrder {...listed} scene={scene} />
+  );
 
   return (
     <StageLayout
       ref={stage}
       enlarged={enlarged}
       tabs={
-        races.length > (isEvent ? 1 : 0) && (
+        !event &&
+        races.length > 0 && (
           <ChipBar
             tabs
             label={text(sailMessages.races)}
@@ -133,7 +141,7 @@ export const Comparison: FC<ComparisonProps> = ({
         <CompareChart
           {...{scene, boats, playhead, evidence, followedId}}
           wind={fleet.wind?.sure ? fleet.wind : null}
-          event={replay?.event}
+          event={event}
           onFollow={setFollowedId}
           onShowAll={() => setEvidence(null)}
           button={
@@ -150,14 +158,11 @@ export const Comparison: FC<ComparisonProps> = ({
       }
       deck={<Deck {...{scene, playhead, playback}} />}>
       {children}
+      {isWatching && list}
       {fleet.wind?.sure && pair && (
         <Reading scene={scene} pair={pair} shown={evidence} onShow={show} />
       )}
-      {replay?.boats.some(({track}) => track.length > 0) ? (
-        <EventStandings {...listed} replay={replay} endT={range.toMs} />
-      ) : (
-        <FleetOrder {...listed} race={scene.duel?.race} />
-      )}
+      {!isWatching && list}
     </StageLayout>
   );
 };

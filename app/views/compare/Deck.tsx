@@ -63,11 +63,14 @@ export const Deck: FC<DeckProps> = ({scene, playhead, playback}) => {
   const text = useText();
   const height = PLOT_HEIGHT[useStageShape()];
   const {gaps, speeds, marks} = useMemo(() => {
-    const {duel, races} = scene;
+    const {duel, races, markNumbers} = scene;
     return duel
       ? {
           gaps: gapSeries(duel.race, duel.boat, duel.rival),
-          marks: raceMarks([duel.boat.race]),
+          marks: raceMarks([duel.boat.race]).map(({t, head}) => ({
+            t,
+            head: typeof head === 'number' ? markNumbers[head - 1] : head,
+          })),
         }
       : {
           speeds: speedsOf(scene),

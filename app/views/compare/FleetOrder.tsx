@@ -1,4 +1,4 @@
-import {type FleetRace, orderAt, type Starter} from '@sailtrack/core/fleet';
+import {orderAt, type Starter} from '@sailtrack/core/fleet';
 import {SECOND_MS} from '@sailtrack/core/time';
 import type {FC} from 'react';
 import {messages as raceMessages} from '../../components/race/messages';
@@ -8,6 +8,7 @@ import {useText} from '../../locale/text';
 import {useMomentEvery} from '../../ui/charts/playhead';
 import {BoatList, type ListedBoats, REFRESH_MS} from './BoatList';
 import {messages} from './messages';
+import type {Scene} from './scene';
 
 /** How long after the leader a boat reached the last rung of the course that she has. */
 const behindS = (boat: Starter, leader: Starter, t: number) => {
@@ -23,11 +24,12 @@ const behindS = (boat: Starter, leader: Starter, t: number) => {
 };
 
 /** The order at the playhead, with each boat's gap to the leader. Out of a race, just the boats. */
-export const FleetOrder: FC<ListedBoats & {race?: FleetRace}> = ({
-  race,
+export const FleetOrder: FC<ListedBoats & {scene: Scene}> = ({
+  scene: {duel, markNumbers},
   playhead,
   ...list
 }) => {
+  const race = duel?.race;
   const text = useText();
   const {clock} = useFormat();
   const t = useMomentEvery(playhead, REFRESH_MS);
@@ -40,14 +42,14 @@ export const FleetOrder: FC<ListedBoats & {race?: FleetRace}> = ({
     const hasLeft = leg < 0 && !finished;
     const gapS = behindS(starter, order[0], t);
     const underWay =
-      leg < race!.marks.length ? raceMessages.toMark : raceMessages.toFinish;
+      leg < markNumbers.length ? raceMessages.toMark : raceMessages.toFinish;
     const ended = finished ? raceMessages.finished : messages.offCourse;
     return {
       boatId: boat.id,
       name: boat.name,
       place: index + 1,
       muted: hasLeft,
-      detail: text(leg < 0 ? ended : underWay, {number: leg + 1}),
+      detail: text(leg < 0 ? ended : underWay, {number: markNumbers[leg]}),
       figure: gapS > 0 && !hasLeft ? `+${clock(gapS)}` : undefined,
     };
   };

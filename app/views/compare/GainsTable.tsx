@@ -1,7 +1,8 @@
-import {CAUSES, type Loss, lossesTo, totalLoss} from '@sailtrack/core/fleet';
+import {CAUSES, lossesTo, totalLoss} from '@sailtrack/core/fleet';
 import type {FC} from 'react';
 import {View} from 'react-native';
 import {legName} from '../../components/sails/raceNames';
+import {UNKNOWN} from '../../locale/format';
 import {useText} from '../../locale/text';
 import {themedSheet} from '../../theme';
 import {Icon} from '../../ui/icons/Icon';
@@ -12,6 +13,9 @@ import type {Duel} from './scene';
 
 /** A few seconds must not fill a column. */
 const MIN_SCALE_S = 20;
+
+/** Of half a column, so that two bars never touch. */
+const BAR_PERCENT = 90;
 
 const useSheet = themedSheet(({colors}) => ({
   key: {marginBottom: 6, marginRight: -8},
@@ -25,8 +29,9 @@ const useSheet = themedSheet(({colors}) => ({
   keyName: {flexShrink: 1, fontWeight: '600'},
   row: {alignItems: 'stretch', minHeight: 28},
   sum: {marginTop: 2, borderTopWidth: 1, borderColor: colors.outline},
-  name: {flex: 1, alignSelf: 'center'},
+  name: {flex: 1.25, alignSelf: 'center'},
   head: {flex: 1, fontSize: 11, fontWeight: '600'},
+  unknown: {flex: 1, alignSelf: 'center'},
   cell: {flex: 1, flexDirection: 'row'},
   half: {flex: 1, justifyContent: 'center'},
   left: {
@@ -48,7 +53,7 @@ const colorOf = (lossS: number) =>
 /** A bar towards whoever gained, with its seconds across the line from it. */
 const Bar: FC<{lossS: number; scaleS: number}> = ({lossS, scaleS}) => {
   const sheet = useSheet();
-  const width = `${(Math.abs(lossS) / scaleS) * 100}%` as const;
+  const width = `${(Math.abs(lossS) / scaleS) * BAR_PERCENT}%` as const;
   const seconds = (
     <Text variant="caption" color={colorOf(lossS)} style={sheet.seconds}>
       {Math.abs(lossS)}
@@ -76,16 +81,19 @@ export const GainsTable: FC<Duel> = ({race, boat, rival}) => {
   const text = useText();
   const legs = lossesTo(boat, rival);
   const kinds = race.legs.map(kind => ({kind}));
-  const rows: [string, Loss][] = [
-    ...legs.map(({lossS}, leg): [string, Loss] => [
-      legName(text, kinds, leg),
-      lossS,
-    ]),
-    [text(messages.total), totalLoss(legs)],
+  const rows = [
+    ...legs.map((leg, index) => ({...leg, name: legName(text, kinds, index)})),
+    {
+      name: text(messages.total),
+      lossS: totalLoss(legs),
+      isExplained: legs.every(({isExplained}) => isExplained),
+    },
   ];
   const scaleS = Math.max(
     MIN_SCALE_S,
-    ...rows.flatMap(([, loss]) => CAUSES.map(cause => Math.abs(loss[cause]))),
+    ...rows.flatMap(({lossS, isExplained}) =>
+      isExplained ? CAUSES.map(cause => Math.abs(lossS[cause])) : [],
+    ),
   );
 
   return (
@@ -123,7 +131,7 @@ export const GainsTable: FC<Duel> = ({race, boat, rival}) => {
           {text(messages.total)}
         </Text>
       </Row>
-      {rows.map(([name, loss], index) => (
+      {rows.map(({name, lossS, isExplained}, index) => (
         <Row
           key={index}
           gap={2}
@@ -131,17 +139,27 @@ export const GainsTable: FC<Duel> = ({race, boat, rival}) => {
           <Text variant="caption" color="text" style={sheet.name}>
             {name}
           </Text>
-          {CAUSES.map(cause => (
-            <Bar key={cause} lossS={loss[cause]} scaleS={scaleS} />
-          ))}
+          {CAUSES.map(cause =>
+            isExplained ? (
+              <Bar key={cause} lossS={lossS[cause]} scaleS={scaleS} />
+            ) : (
+              <Text
+                key={cause}
+                variant="caption"
+                centered
+                style={sheet.unknown}>
+                {UNKNOWN}
+              </Text>
+            ),
+          )}
           <Text
             variant="figure"
-            color={colorOf(loss.total)}
+            color={colorOf(lossS.total)}
             style={sheet.total}>
-            {loss.total > 0
-              ? `−${loss.total}`
-              : loss.total < 0
-                ? `+${-loss.total}`
+            {lossS.total > 0
+              ? `−${lossS.total}`
+              : lossS.total < 0
+                ? `+${-lossS.total}`
                 : 0}
           </Text>
         </Row>

@@ -28,7 +28,7 @@ const MIN_SPAN_S = 20;
 const LABELLED_SHARE = 0.4;
 
 const sheet = StyleSheet.create({
-  extreme: {position: 'absolute', left: '5%', fontSize: 11, lineHeight: 13},
+  extreme: {position: 'absolute', marginLeft: 10, fontSize: 11, lineHeight: 13},
   top: {top: 1},
   bottom: {bottom: 1},
 });
@@ -81,7 +81,11 @@ export const GapPlot = memo(({gaps, range}: GapPlotProps) => {
               variant="caption"
               color={index === 0 ? 'accent' : 'rival'}
               allowFontScaling={false}
-              style={[sheet.extreme, index === 0 ? sheet.top : sheet.bottom]}>
+              style={[
+                sheet.extreme,
+                {left: `${fractionOf(range, gaps[0].t) * 100}%`},
+                index === 0 ? sheet.top : sheet.bottom,
+              ]}>
               {format.seconds(Math.round(Math.abs(gapS)))}
             </Text>
           ),

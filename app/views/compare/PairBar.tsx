@@ -17,6 +17,7 @@ const useSheet = themedSheet(({colors}) => ({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '36%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },

@@ -9,7 +9,7 @@ import {Text} from '../../ui/Text';
 interface PlacesProps {
   /** At each mark, and then at the finish if the boat got there. */
   places: number[];
-  finished: boolean;
+  markNumbers: number[];
   /** The same in words. */
   label: string;
 }
@@ -30,7 +30,7 @@ const useSheet = themedSheet(({colors}) => ({
 }));
 
 /** A boat's place at each mark, higher where it was better. */
-export const Places: FC<PlacesProps> = ({places, finished, label}) => {
+export const Places: FC<PlacesProps> = ({places, markNumbers, label}) => {
   const sheet = useSheet();
   const best = Math.min(...places);
   const step = Math.min(DROP.place, DROP.all / (Math.max(...places) - best));
@@ -38,11 +38,7 @@ export const Places: FC<PlacesProps> = ({places, finished, label}) => {
     <Row accessible role="img" aria-label={label} gap={2} style={sheet.places}>
       {places.map((place, index) => (
         <View key={index} style={sheet.mark}>
-          <MarkHead
-            head={
-              finished && index === places.length - 1 ? FINISH_ICON : index + 1
-            }
-          />
+          <MarkHead head={markNumbers[index] ?? FINISH_ICON} />
           <Text
             variant="figure"
             style={[sheet.place, {marginTop: 4 + (place - best) * step}]}>

@@ -100,7 +100,12 @@ const Gains: FC<Showing & {duel: Duel}> = ({duel, ...showing}) => {
   );
 };
 
-const InFleet = memo(({race, boat}: Omit<Duel, 'rival'>) => {
+interface InFleetProps {
+  duel: Duel;
+  markNumbers: number[];
+}
+
+const InFleet = memo(({duel: {race, boat}, markNumbers}: InFleetProps) => {
   const text = useText();
   const say = useFleetSentence();
   const {standing} = boat;
@@ -112,7 +117,7 @@ const InFleet = memo(({race, boat}: Omit<Duel, 'rival'>) => {
       <Section title={text(messages.inFleet, {count: standing.boats})}>
         <Places
           places={standing.places}
-          finished={boat.finished}
+          markNumbers={markNumbers}
           label={places.map(say).join(' ')}
         />
         {others.map((finding, index) => (
@@ -146,7 +151,7 @@ export const Reading = memo(({scene, pair, ...showing}: ReadingProps) => {
   return (
     <View>
       {duel && <Gains duel={duel} {...showing} />}
-      {duel && <InFleet race={duel.race} boat={duel.boat} />}
+      {duel && <InFleet duel={duel} markNumbers={scene.markNumbers} />}
       <Section flush title={text(messages.sideBySide)}>
         <Claims claims={lineUps} {...showing} />
         {lineUps.length === 0 && (

@@ -41,7 +41,7 @@ export const Remarks: FC<RemarksProps> = props => {
       {withdrawn > 0 && (
         <Notice text={text(messages.withdrawn, {count: withdrawn})} />
       )}
-      {isAlone && unreached === 0 && <Notice text={text(messages.alone)} />}
+      {isAlone && <Notice text={text(messages.alone)} />}
       {aboutFleet(fleet).map((finding, index) => (
         <Notice
           key={index}

@@ -1,3 +1,4 @@
+import type {RaceEvent} from '@sailtrack/core/api/events';
 import type {
   Fleet,
   FleetBoat,
@@ -6,6 +7,8 @@ import type {
   Starter,
 } from '@sailtrack/core/fleet';
 import {MIN_FLEET, orderAt} from '@sailtrack/core/fleet';
+import {distanceToMarkM} from '@sailtrack/core/race';
+import {isSameStart} from '@sailtrack/core/start';
 import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import type {Track} from '@sailtrack/core/track';
 import {recordedOf} from '../../components/replay/usePlayback';
@@ -47,15 +50,39 @@ export interface Scene {
   hasMiddle: boolean;
   pair: Pair | null;
   duel: Duel | null;
+  /** What each of the race's marks is called. */
+  markNumbers: number[];
 }
 
+const SAME_MARK_M = 150;
 const BEFORE_GUN_MS = MINUTE_MS;
 const AFTER_FINISH_MS = 10 * SECOND_MS;
 
-export const rangeOfRace = ({gunT, starters}: FleetRace): TimeRange => ({
+const rangeOfRace = ({gunT, starters}: FleetRace): TimeRange => ({
   fromMs: gunT - BEFORE_GUN_MS,
   toMs: Math.max(...starters.map(({race}) => race.finish.t)) + AFTER_FINISH_MS,
 });
+
+/** An event is one race, whatever else its tracks hold. */
+const racesOf = ({wind, races}: Fleet, event?: RaceEvent) =>
+  races.filter(
+    ({starters, gunT}) =>
+      wind?.sure &&
+      starters.length > 1 &&
+      (!event || isSameStart(event.startsAt, gunT)),
+  );
+
+/** A committee also counts marks that the tracks don't show, such as an offset. */
+const markNumbersOf = ({marks}: FleetRace, event?: RaceEvent) => {
+  let number = 0;
+  return marks.map(found => {
+    const laid = event?.marks.findIndex(
+      (mark, index) =>
+        index >= number && distanceToMarkM(found, mark) < SAME_MARK_M,
+    );
+    return (number = Math.max(number, laid ?? 0) + 1);
+  });
+};
 
 const duelIn = (race: FleetRace, {boatId, rivalId}: Picks): Duel => {
   const {starters, middle} = race;
@@ -86,11 +113,9 @@ export const sceneOf = (
   fleet: Fleet,
   entries: Entry[],
   picks: Picks,
-  isEvent: boolean,
+  event?: RaceEvent,
 ): Scene => {
-  const races = fleet.wind?.sure
-    ? fleet.races.filter(({starters}) => starters.length > 1)
-    : [];
+  const races = racesOf(fleet, event);
   const firstOfMine = races.findIndex(({starters}) =>
     starters.some(({boat}) => boat.id === entries[0].id),
   );
@@ -101,13 +126,13 @@ export const sceneOf = (
 
   const compared = new Map(fleet.boats.map(({id, sail}) => [id, sail.track]));
   const boats = entries
-    .filter(({id}) => isEvent || compared.size === 0 || compared.has(id))
+    .filter(({id}) => event || compared.size === 0 || compared.has(id))
     .map(({id, name, track}) => ({id, name, track: compared.get(id) ?? track}));
   return {
     races,
     raceIndex: race ? wanted : null,
     range:
-      race && !(isEvent && races.length === 1)
+      race && !event
         ? rangeOfRace(race)
         : recordedOf(boats.flatMap(({track}) => track)).range,
     boats,
@@ -117,5 +142,6 @@ export const sceneOf = (
       ? {boat: duel.boat.boat, rival: duel.rival.boat}
       : pairAmong(fleet.boats, picks),
     duel,
+    markNumbers: race ? markNumbersOf(race, event) : [],
   };
 };

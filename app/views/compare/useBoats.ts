@@ -21,14 +21,16 @@ export const useBoats = ({boats, pair}: Scene, followedId: string | null) => {
       [pair?.rival?.id, rivalColor],
     ]);
     const others = boats.filter(({id}) => !pairColors.has(id));
+    const colorOf = (boat: (typeof boats)[number]) => {
+      if (boats.length > CROWD) {
+        return boat.id === followedId ? rest[0] : colors.trackHidden;
+      }
+      return fleetColor(pair ? rest : colors.fleet, others.indexOf(boat));
+    };
     return boats.map(boat => ({
       ...boat,
       label: truncate(boat.name, {length: LABEL_LENGTH, omission: '…'}),
-      color:
-        pairColors.get(boat.id) ??
-        (boats.length > CROWD && boat.id !== followedId
-          ? colors.trackHidden
-          : fleetColor(rest, others.indexOf(boat))),
+      color: pairColors.get(boat.id) ?? colorOf(boat),
       featured: pairColors.has(boat.id),
       dashed: isNight && boat.id === pair?.rival?.id,
     }));
