@@ -156,6 +156,7 @@ test('a comment is pinned from the sail, offline too, and a tap on it moves the 
 
   await page.context().setOffline(true);
   await scrubber(page).click();
+  await expect(scrubber(page)).toHaveAttribute('aria-valuenow', '50');
   const moment = (await scrubber(page).getAttribute('aria-valuetext'))!;
   await button(page, /^Comment on /).click();
   await expect(screenOf(page).getByText(/^Pinned to /)).toBeVisible();

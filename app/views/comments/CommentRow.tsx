@@ -1,7 +1,7 @@
 import type {Comment} from '@sailtrack/core/api/comments';
 import type {Post} from '@sailtrack/core/api/social';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/photos/Avatar';
 import {useAge} from '../../components/posts/useAge';
 import {useSailorActions} from '../../components/sailors/useSailorActions';
@@ -122,7 +122,7 @@ export const CommentRow = memo(({comment, post}: CommentRowProps) => {
             {words}
           </Touchable>
         ) : (
-          <Column style={sheet.words}>{words}</Column>
+          <View style={sheet.words}>{words}</View>
         )}
         {sync === 'failed' && <SyncBadge subject={subject} />}
       </Column>

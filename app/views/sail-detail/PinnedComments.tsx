@@ -1,4 +1,5 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
+import type {Comment} from '@sailtrack/core/api/comments';
 import {isoTime} from '@sailtrack/core/time';
 import truncate from 'lodash/truncate';
 import type {FC} from 'react';
@@ -45,6 +46,29 @@ const PinButton: FC<PinButtonProps> = ({postId, analysed, playhead}) => {
   );
 };
 
+interface PinnedRowProps {
+  comment: Comment & {t: number};
+  analysed: AnalysedSail;
+  onPress?: () => void;
+}
+
+export const PinnedRow: FC<PinnedRowProps> = ({
+  comment: {t, author, text},
+  analysed,
+  onPress,
+}) => (
+  <ListRow
+    leading={<Avatar sailor={author} size={36} />}
+    title={truncate(text.replace(/\s+/g, ' '), {
+      length: MAX_LETTERS,
+      separator: ' ',
+      omission: '…',
+    })}
+    subtitle={`${useFormat().timeIn(analysed)(t)} · ${author.displayName}`}
+    onPress={onPress}
+  />
+);
+
 interface PinnedCommentsProps extends Omit<PinButtonProps, 'postId'> {
   comments: ReturnType<typeof usePinnedComments>;
   goTo: GoTo;
@@ -58,7 +82,6 @@ export const PinnedComments: FC<PinnedCommentsProps> = ({
   goTo,
 }) => {
   const text = useText();
-  const format = useFormat();
   const {open} = useNavigation();
   return (
     post && (
@@ -73,17 +96,11 @@ export const PinnedComments: FC<PinnedCommentsProps> = ({
             onPress={() => open('Comments', {postId: post.id})}
           />
         }>
-        {pinned.slice(0, MAX_ROWS).map(({id, t, author, text: words}) => (
-          <ListRow
-            key={id}
-            leading={<Avatar sailor={author} size={36} />}
-            title={truncate(words.replace(/\s+/g, ' '), {
-              length: MAX_LETTERS,
-              separator: ' ',
-              omission: '…',
-            })}
-            subtitle={`${format.timeIn(analysed)(t)} · ${author.displayName}`}
-            onPress={() => goTo(t)}
+        {pinned.slice(0, MAX_ROWS).map(comment => (
+          <PinnedRow
+            key={comment.id}
+            {...{comment, analysed}}
+            onPress={() => goTo(comment.t)}
           />
         ))}
         {!post.commentsOff && (

@@ -15,7 +15,7 @@ import {useSailCut} from '../../services/privacy';
 import {Button} from '../../ui/Button';
 import {messages as sharePhotoMessages} from '../share-photo/messages';
 import {messages} from './messages';
-import {PinnedComments} from './PinnedComments';
+import {PinnedComments, PinnedRow} from './PinnedComments';
 import {SailFacts} from './SailFacts';
 import {SailStudy} from './SailStudy';
 import {usePinnedComments} from './usePinnedComments';
@@ -41,6 +41,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
   const hidden = useSailCut(entry, state.track)?.hidden ?? NOTHING_HIDDEN;
   const comments = usePinnedComments(sailId, !asOthers && !entry?.sample);
   const {company, ...known} = useCompany(entry, state.analysed);
+  const openedFor = comments.pinned.find(comment => comment.at === at);
   useTopBar(
     state.sail?.title ?? text(messages.title),
     entry
@@ -78,11 +79,16 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
                 : from => open('SailReplay', {sailId, ...from})
             }
             heading={
-              'userId' in sail ? (
-                <SailOwner userId={sail.userId} />
-              ) : (
-                company && <SailedWith {...company} />
-              )
+              <>
+                {openedFor && (
+                  <PinnedRow comment={openedFor} analysed={analysed} />
+                )}
+                {'userId' in sail ? (
+                  <SailOwner userId={sail.userId} />
+                ) : (
+                  company && <SailedWith {...company} />
+                )}
+              </>
             }
             renderAbout={moment => (
               <>

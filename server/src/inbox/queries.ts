@@ -110,8 +110,13 @@ export const readInbox = async (
   const {items, next} = toPage<Row>(
     await readNotices(db, viewer.id, ...readCursor(cursor)),
   );
-  const [{unread}] = await countUnread(db, viewer.id);
-  return {items: items.map(row => toNotice(viewer, row)), next, unread};
+  const notices = items.map(row => toNotice(viewer, row));
+  const onPage = notices.filter(({unread}) => unread).length;
+  const hasAllUnread = !cursor && (!next || onPage < notices.length);
+  const [{unread}] = hasAllUnread
+    ? [{unread: onPage}]
+    : await countUnread(db, viewer.id);
+  return {items: notices, next, unread};
 };
 
 /** It never goes back, so a late retry unreads nothing; nor past the newest notice, so none is read unseen. */
