@@ -1,6 +1,6 @@
 import type {Comment, NewComment} from '@sailtrack/core/api/comments';
 import type {Post} from '@sailtrack/core/api/social';
-import {assertConfirmed, unlessGone} from '../../client';
+import {assertConfirmed, failureOf, unlessGone} from '../../client';
 import {newId} from '../../helpers/id';
 import {defineOutboxKind} from '../outbox';
 import {postSubject} from './posts';
@@ -55,7 +55,12 @@ export const commentChanges = defineOutboxKind<CommentChange>({
       comment ? {method: 'PUT', url, body: comment} : {method: 'DELETE', url},
     ).then(
       reply => assertConfirmed(comment ? reply?.id === id : reply === null),
-      unlessGone,
+      async error => {
+        if (failureOf(error).code === 'comments_off') {
+          await reloadAnswers(account, postId);
+        }
+        unlessGone(error);
+      },
     );
     await reloadShown(account, 'Comment');
     await reloadAnswers(account, postId);

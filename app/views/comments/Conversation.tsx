@@ -115,7 +115,10 @@ export const Conversation: FC<ConversationProps> = ({post, at, reloadPost}) => {
         <Composer
           postId={post.id}
           at={at}
-          onSend={() => (atEnd.current = true)}
+          onSend={() => {
+            atEnd.current = true;
+            keepAtEnd();
+          }}
         />
       )}
     </TimeZone>
