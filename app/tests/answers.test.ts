@@ -1,5 +1,5 @@
 import {launchApp} from './launchApp';
-import {eventually, idle, launchServices} from './launchServices';
+import {eventually, exampleSail, idle, launchServices} from './launchServices';
 import {killApp, phone, setOnline, switchPhone} from './phone';
 import {type Sailor, serverForTests} from './server';
 
@@ -56,6 +56,26 @@ test('a cheer and comments outlive the app, and arrive once and in order though 
   expect(
     (await bo.call('GET', `/posts/${postId}/comments`)).items,
   ).toMatchObject([{text: 'First'}, {text: 'Second'}]);
+});
+
+test('a pinned comment made at sea follows its sail and its post up, as do comments off and a silence', async () => {
+  setOnline(false);
+  const [sail, id] = [exampleSail({visibility: 'public'}), crypto.randomUUID()];
+  const at = new Date(sail.track[0].t[60]).toISOString();
+  const {id: sailId} = await app.saveSail(sail);
+  await app.savePost(id, {type: 'race', text: '', photoUrls: [], sailId});
+  await app.addComment(id, 'A header', at);
+  await app.setCommentsOff(id, true);
+  await require('../services/session').changeMe({silenced: ['cheer']});
+  setOnline(true);
+  await outboxEmptied();
+
+  expect(await bo.call('GET', `/sails/${sailId}/comments`)).toMatchObject({
+    post: {id, commentsOff: true},
+    items: [{at}],
+  });
+  await bo.call('PUT', `/posts/${id}/cheer`);
+  expect((await ana.call('GET', '/me/inbox')).items).toEqual([]);
 });
 
 test('a comment that is refused is kept until it is deleted, and what was meant for a deleted post goes', async () => {

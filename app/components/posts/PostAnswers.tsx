@@ -86,7 +86,7 @@ export const PostAnswers: FC<PostAnswersProps> = ({post, opensComments}) => {
       ) : (
         <View style={sheet.cheerers} />
       )}
-      {opensComments && (comments > 0 || !commentsOff) && (
+      {opensComments && (
         <Touchable
           aria-label={text(messages.comments, {count: comments})}
           onPress={() => open('Comments', {postId})}

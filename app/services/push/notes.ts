@@ -71,7 +71,7 @@ export const noteOf = (notice: Notice, text: Translate = translate): Note => {
         id,
         title: text(messages.nearby, {name}),
         body: notice.title,
-        path: `sails/${notice.sailId}`,
+        path: `compare/${notice.sailId},${notice.otherSailId}`,
       };
     case 'results':
       return {
