@@ -539,9 +539,9 @@ export const es = {
   'finding.race.otherSidePaid':
     'La {side, select, left {izquierda} other {derecha}} pagó {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}. No ir por allí costó unos {seconds} s.',
   'finding.race.slowTacks':
-    'Viradas lentas: {count} perdieron {each} s de media, cuando una buena pierde {good} s. Unos {seconds} s de más.',
+    'Viradas lentas: {count} perdieron {each} s de media. Bajar a {good} s ahorraría unos {seconds} s.',
   'finding.race.slowGybes':
-    'Trasluchadas lentas: {count} perdieron {each} s de media, cuando una buena pierde {good} s. Unos {seconds} s de más.',
+    'Trasluchadas lentas: {count} perdieron {each} s de media. Bajar a {good} s ahorraría unos {seconds} s.',
   'finding.race.badTack':
     'Una virada lenta, a las {turnAt}, costó unos {seconds} s más de lo habitual.',
   'finding.race.badGybe':

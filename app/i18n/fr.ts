@@ -542,9 +542,9 @@ export const fr = {
   'finding.race.otherSidePaid':
     'La {side, select, left {gauche} other {droite}} a payé {leg, select, beat {au près} run {au portant} other {au travers}} {nth}. Ne pas y aller a coûté environ {seconds} s.',
   'finding.race.slowTacks':
-    'Virements lents : {count} ont perdu {each} s en moyenne, contre {good} s pour un bon. Environ {seconds} s de trop.',
+    'Virements lents : {count} ont perdu {each} s en moyenne. Descendre à {good} s ferait gagner environ {seconds} s.',
   'finding.race.slowGybes':
-    'Empannages lents : {count} ont perdu {each} s en moyenne, contre {good} s pour un bon. Environ {seconds} s de trop.',
+    'Empannages lents : {count} ont perdu {each} s en moyenne. Descendre à {good} s ferait gagner environ {seconds} s.',
   'finding.race.badTack':
     'Un virement raté, à {turnAt}, a coûté environ {seconds} s de plus que d’habitude.',
   'finding.race.badGybe':

@@ -531,9 +531,9 @@ export const it = {
   'finding.race.otherSidePaid':
     'La {side, select, left {sinistra} other {destra}} ha pagato {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}. Non andarci è costato circa {seconds} s.',
   'finding.race.slowTacks':
-    'Virate lente: {count} hanno perso in media {each} s, contro i {good} s di una buona. Circa {seconds} s di troppo.',
+    'Virate lente: {count} hanno perso in media {each} s. Scendere a {good} s farebbe guadagnare circa {seconds} s.',
   'finding.race.slowGybes':
-    'Strambate lente: {count} hanno perso in media {each} s, contro i {good} s di una buona. Circa {seconds} s di troppo.',
+    'Strambate lente: {count} hanno perso in media {each} s. Scendere a {good} s farebbe guadagnare circa {seconds} s.',
   'finding.race.badTack':
     'Una virata lenta, alle {turnAt}, è costata circa {seconds} s più del solito.',
   'finding.race.badGybe':

@@ -529,9 +529,9 @@ export const pl = {
   'finding.race.otherSidePaid':
     '{side, select, left {Lewa} other {Prawa}} strona była lepsza {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}. Inna droga kosztowała około {seconds} s.',
   'finding.race.slowTacks':
-    'Wolne zwroty przez sztag ({count}): średnio {each} s straty, a dobry kosztuje {good} s. Razem około {seconds} s za dużo.',
+    'Wolne zwroty przez sztag ({count}): średnio {each} s straty na każdym. Zejście do {good} s dałoby około {seconds} s.',
   'finding.race.slowGybes':
-    'Wolne zwroty przez rufę ({count}): średnio {each} s straty, a dobry kosztuje {good} s. Razem około {seconds} s za dużo.',
+    'Wolne zwroty przez rufę ({count}): średnio {each} s straty na każdym. Zejście do {good} s dałoby około {seconds} s.',
   'finding.race.badTack':
     'Jeden wolny zwrot przez sztag, o {turnAt}, kosztował około {seconds} s więcej niż zwykle.',
   'finding.race.badGybe':

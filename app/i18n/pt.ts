@@ -537,9 +537,9 @@ export const pt = {
   'finding.race.otherSidePaid':
     'A {side, select, left {esquerda} other {direita}} compensou {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}. Não ir por lá custou cerca de {seconds} s.',
   'finding.race.slowTacks':
-    'Viragens lentas: {count} perderam em média {each} s cada, quando uma boa perde {good} s. Cerca de {seconds} s a mais.',
+    'Viragens lentas: {count} perderam em média {each} s cada. Baixar para {good} s pouparia cerca de {seconds} s.',
   'finding.race.slowGybes':
-    'Cambadelas lentas: {count} perderam em média {each} s cada, quando uma boa perde {good} s. Cerca de {seconds} s a mais.',
+    'Cambadelas lentas: {count} perderam em média {each} s cada. Baixar para {good} s pouparia cerca de {seconds} s.',
   'finding.race.badTack':
     'Uma viragem lenta, às {turnAt}, custou cerca de {seconds} s mais do que o habitual.',
   'finding.race.badGybe':

@@ -5,7 +5,12 @@ import {join} from 'node:path';
 import {analyseSail, reportOf} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
 import {MAX_TRACK_FILE_BYTES} from '@sailtrack/core/limits';
-import {beatSteps, runSteps, simulateSail} from '@sailtrack/core/simulator';
+import {
+  beatSteps,
+  runSteps,
+  simulateRegatta,
+  simulateSail,
+} from '@sailtrack/core/simulator';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 const SERVER = join(import.meta.dirname, '..');
@@ -38,6 +43,14 @@ describe('sailtrack analyse', () => {
     const files = {
       'beat.gpx': writeGpx({title: 'Evening \u009b beat', track: beat(4)}),
       'week.gpx': writeGpx({title: 'Regatta', track: days}),
+      'races.gpx': writeGpx({
+        title: 'Races',
+        track: simulateRegatta({
+          races: 2,
+          faults: ['penaltyTurn'],
+          faultyRace: 1,
+        }).track,
+      }),
       'reach.gpx': writeGpx({title: 'Reach', track: reach}),
       'run.gpx': writeGpx({
         title: 'Run',
@@ -89,6 +102,24 @@ describe('sailtrack analyse', () => {
     );
     expect(out).toMatch(/^4 tacks, costing about \d+ m each on average\.$/m);
     expect(out).toMatch(/^upwind on port +4 min +\d\.\d kn +\d\.\d kn +4\d°$/m);
+  });
+
+  test('gives each race’s verdict and legs before the day’s findings', async () => {
+    const {out} = await analyse('races.gpx');
+    expect(out).toMatch(
+      /^Race 1: gun at about 14:1\d, \d+ min\nNo costly mistake/m,
+    );
+    expect(out).toMatch(
+      /^1\. .*enalty turns? on beat 1 cost about \d+ s\.\nWent well\. .+\nTo practise\. /m,
+    );
+    expect(out.match(/^(beat|run) \d|^The whole day/gm)?.join()).toBe(
+      'beat 1,run 1,beat 2,run 2,'.repeat(2) + 'The whole day',
+    );
+    const {verdicts} = JSON.parse((await analyse('races.gpx', '--json')).out);
+    expect(verdicts).toMatchObject([
+      {costs: []},
+      {costs: [{topic: 'penalty'}]},
+    ]);
   });
 
   test('asks for the wind when the track can’t tell, and takes it', async () => {

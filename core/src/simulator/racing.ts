@@ -6,7 +6,7 @@ import {
   RAD_PER_DEG,
   wrap180,
 } from '../geo';
-import type {BoatModel} from './boats';
+import {type BoatModel, polarKn} from './boats';
 import {type Orders, type Situation, turningRadiusM, underSail} from './helm';
 
 /** A boat under way. Like an angle to the wind, its side is positive on starboard. */
@@ -89,6 +89,7 @@ export function* sailLeg(racer: Racer, plan: LegPlan): Orders {
   const mirror = (deg: number) => (upwind ? deg : wrap180(180 - deg));
   const bestDeg = mirror(upwind ? boat.beatDeg : boat.runDeg);
   const radiusM = turningRadiusM(boat, upwind ? boat.beatKn : boat.runKn);
+  const vmgKn = (deg: number) => polarKn(boat, mirror(deg)) * cosDeg(deg);
   const turnsAt = [...plan.turnsAt];
   let {mishap} = plan;
   let side = sideOf(now);
@@ -123,7 +124,10 @@ export function* sailLeg(racer: Racer, plan: LegPlan): Orders {
     const steeredDeg = fetches
       ? Math.max(markDeg, bestDeg - PINCH_DEG)
       : bestDeg;
-    const power = now.atS < stalledUntilS ? EASED : 1;
+    // A real polar is round at its top, so a little pinching trades speed for height and loses nothing.
+    const pinched =
+      steeredDeg < bestDeg ? vmgKn(bestDeg) / vmgKn(steeredDeg) : 1;
+    const power = now.atS < stalledUntilS ? EASED : pinched;
     yield underSail(boat, now, mirror(side * steeredDeg), power);
   }
 }

@@ -68,6 +68,8 @@ export interface Regatta extends Pick<
   /** Where the boat goes on that beat, looking upwind. */
   side?: Route;
   faults?: Fault[];
+  /** Scales the faults that have a size. */
+  severity?: number;
   /** The index of the one race that has the faults. Without it they all do. */
   faultyRace?: number;
 }
@@ -89,11 +91,11 @@ export interface SimulatedRegatta extends SimulatedSail {
 /** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. The middle one is on the rhumb line at `shiftAt`. */
 const routes = (shiftAt = 0.5) => ({
   left: [0.09, 0.51],
-  middle: [shiftAt / 2, 0.6],
-  right: [0.41, 0.51],
+  middle: [shiftAt / 2 - 0.015, shiftAt + 0.03],
+  right: [0.22, 0.31],
 });
 type Route = keyof ReturnType<typeof routes>;
-const FIRST_BEAT = [0.17, 0.42, 0.6];
+const FIRST_BEAT = [0.14, 0.42, 0.56];
 const BUSY_BEAT = [0.09, 0.2, 0.29, 0.42, 0.52, 0.64, 0.72];
 const RUN = [0.24, 0.52];
 
@@ -120,6 +122,7 @@ export const simulateRegatta = ({
   shiftDeg = 0,
   side = 'middle',
   faults = [],
+  severity = 1,
   faultyRace,
   origin = CASCAIS_BAY,
   startedAt = SAMPLE_DAY,
@@ -182,9 +185,9 @@ export const simulateRegatta = ({
       },
     };
     // Every number is drawn whatever the faults, so that one fault changes nothing else.
-    const size = between(0.8, 1.3);
+    const size = severity * between(0.8, 1.2);
     const spot = onCourse(0, LINE_LENGTH * between(-0.3, 0.3));
-    const lateS = between(0.2, 1) + (has('lateStart') ? 30 * size : 0);
+    const lateS = between(0.2, 1) + (has('lateStart') ? 36 * size : 0);
     const varied = (turnsAt: number[]) => {
       const by = between(-0.01, 0.01);
       return turnsAt.map(at => at + by);
@@ -204,10 +207,13 @@ export const simulateRegatta = ({
         stallS: has('slowTacks') ? 22 * size : 0,
       };
       if (lap === 0 && has('overstanding')) {
-        plan.overstandM = 44 * size * beatMps;
+        plan.overstandM = 56 * size * beatMps;
       }
       if (lap === 0 && has('penaltyTurn')) {
-        plan.mishap = {at: 0.3, orders: r => penaltyTurns(r, size > 1 ? 2 : 1)};
+        plan.mishap = {
+          at: 0.3,
+          orders: r => penaltyTurns(r, severity < 1 ? 1 : 2),
+        };
       }
       if (lap === 1 && has('slowRounding')) {
         plan.mishap = {at: 0, orders: r => wallow(r, 42 * size)};

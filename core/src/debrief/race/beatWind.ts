@@ -33,7 +33,7 @@ const SHIFTED_DEG = 4;
 const HEADER_DEG = 6;
 const TACKED_WITHIN_S = 60;
 /** A lasting shift is this big, this many times the scatter of the courses, and has this many readings before and after it. Each tack shows this share of it. */
-const LASTING = {deg: 9, scatters: 1.8, readings: 5, share: 0.5};
+const LASTING = {deg: 9, scatters: 2.4, readings: 5, share: 0.5};
 
 /** The race's usual angle between the tacks counts for this many readings. */
 const USUAL_ANGLE_READINGS = 6;
@@ -184,9 +184,7 @@ export const lastingShift = (
   };
   // On one tack alone it may be bad air, or footing for the mark.
   const isOnBothTacks = [-1, 1].every(
-    side =>
-      after.some(one => one.side === side) &&
-      !(shareSeen('courseDeg', side) < LASTING.share),
+    side => shareSeen('courseDeg', side) >= LASTING.share,
   );
   // The wind that is drawn beside the sentence must show it too, unless that is one entered figure.
   const isDrawn =
@@ -215,6 +213,6 @@ export const lastingShift = (
     ...momentOf(timeline, sampleAt(best)),
     deltaDeg: Math.round(deltaDeg),
     side: sideAt(rightM, 1.5 * legM),
-    lossS: Math.round((lostM / legM) * leg.durationS) + 0,
+    lossS: Math.round((lostM / (legM + lostM)) * leg.durationS) + 0,
   };
 };

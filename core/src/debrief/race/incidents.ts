@@ -19,6 +19,7 @@ import {
   holds,
   middleOf,
   overlap,
+  restsIn,
   slowestIn,
   usualKn,
 } from './pace';
@@ -56,7 +57,10 @@ const TURN_S = 12;
 /** The lower of the speeds on either side, so that a change of breeze or of leg costs nothing. */
 const speedBeside = (timeline: WindwardTimeline, span: Span, race: Span) =>
   Math.min(
-    usualKn(timeline, around(timeline, span.from, BEFORE_S, race)) || Infinity,
+    // Just after the gun the boat has had no speed yet.
+    secondsIn(timeline, {from: race.from, to: span.from}) < -BEFORE_S[0]
+      ? Infinity
+      : usualKn(timeline, around(timeline, span.from, BEFORE_S, race)),
     usualKn(timeline, around(timeline, span.to, AFTER_S, race)),
   );
 
@@ -281,17 +285,25 @@ export const findIncidents = (
     turns.some(turn =>
       holds({from: from - stepsIn(timeline, TURN_S), to}, turn),
     );
+  // A finish at a mark, and the sail home, look like one more leg with a stop in it.
+  const mayHaveFinished = ({kind, to}: Incident) =>
+    kind === 'stop' &&
+    to + stepsIn(timeline, TURN_S) >= legs[legs.length - 1].from;
   // A pause in the recording hides what happened in it.
   const wasRecorded = ({from, to}: Span) =>
     timeline.segments.some(segment => segment.from <= from && to <= segment.to);
 
-  return joined([...circlesIn(timeline, race), ...slow])
+  return joined([
+    ...circlesIn(timeline, race),
+    ...restsIn(timeline, race),
+    ...slow,
+  ])
     .flatMap(
       span =>
         penaltyIn(timeline, span, race, legs) ??
         stopIn(timeline, span, race) ??
         [],
     )
-    .filter(one => wasRecorded(one) && !isOfTurn(one))
+    .filter(one => wasRecorded(one) && !isOfTurn(one) && !mayHaveFinished(one))
     .filter((one, i, all) => i === 0 || !overlap(one, all[i - 1]));
 };

@@ -6,7 +6,7 @@ import {firstIndexFrom} from '../../track';
 import {lastingShift, liftsAndHeaders, readingsOn} from './beatWind';
 import {findIncidents} from './incidents';
 import {measureOverstanding} from './overstanding';
-import {around, holds, overlap} from './pace';
+import {around, holds, overlap, withSpeedInRests} from './pace';
 import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
@@ -16,6 +16,8 @@ import type {BeatFigures, RaceFigures, RaceTurn} from './types';
 const USUAL_TACKING_DEG = 90;
 /** With fewer in a race, the whole day's tacks give the angle. */
 const MIN_TACKS = 4;
+/** A tack that is further from the usual angle was made in a shift, or beyond a layline. */
+const LIKE_TACK_DEG = 10;
 /** The same leg's ends are within this share of its length, on any lap. */
 const SAME_MARK = 0.3;
 /** A finish is seldom known exactly, and a boat that has finished stops and turns as it likes. */
@@ -29,15 +31,19 @@ const tackingDegOf = (
   const tacks = manoeuvres.filter(
     ({kind, lossM}) => kind === 'tack' && lossM !== null,
   );
+  const middleDeg = median(tacks.map(({angleDeg}) => angleDeg));
+  const usual = tacks.filter(
+    ({angleDeg}) => Math.abs(angleDeg - middleDeg) <= LIKE_TACK_DEG,
+  );
   return tacks.length >= least
-    ? median(tacks.map(({angleDeg}) => angleDeg))
+    ? sumOf(usual, ({angleDeg}) => angleDeg) / usual.length
     : null;
 };
 
 const measureBeat = (
   sail: AnalysedSail,
-  race: Race,
   leg: RaceLeg,
+  next: RaceLeg | undefined,
   tacks: Manoeuvre[],
   taken: Span[],
   tackingDeg: number,
@@ -49,11 +55,11 @@ const measureBeat = (
     leg.to,
   ];
   const boards = edges.slice(1).map((to, i) => ({from: edges[i], to}));
-  // A finish is a line, and boats bear away once over it.
-  const isLast = leg.to === race.to;
+
   const {overstoodM, overstanding} = measureOverstanding(
     timeline,
-    isLast ? [] : boards,
+    boards,
+    next,
     tackingDeg,
   );
   const free = overstanding && {
@@ -100,17 +106,16 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
   const start = measureStart(sail, race, tackingDeg);
   const finishing = around(timeline, race.to, FINISHING_S, race);
   const started = {from: start.restart?.to ?? race.from, to: race.to};
-  const incidents = findIncidents(
-    timeline,
-    started,
-    race.legs,
-    [...sail.manoeuvres, ...race.roundings].map(turn =>
-      sampleOf(timeline, turn),
-    ),
-  ).filter(incident => !overlap(incident, finishing));
+  const turns = sail.manoeuvres.map(turn => sampleOf(timeline, turn));
+  const incidents = findIncidents(timeline, started, race.legs, [
+    ...turns,
+    ...race.legs.slice(1).map(({from}) => from),
+  ]).filter(incident => !overlap(incident, finishing));
   const roundings = race.legs
     .slice(1)
-    .map((leg, i) => measureRounding(timeline, race.legs[i], leg, incidents));
+    .map((leg, i) =>
+      measureRounding(timeline, race.legs[i], leg, incidents, turns),
+    );
   const taken = [
     ...incidents,
     ...[
@@ -147,8 +152,8 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
         kind === 'beat'
           ? measureBeat(
               sail,
-              race,
               leg,
+              race.legs[index + 1],
               manoeuvres.filter(isTack),
               taken,
               tackingDeg,
@@ -163,6 +168,7 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
 /** The figures of each of `sail.races`. It takes the whole sail: a slice has lost the day's other tacks. */
 export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
   const turns = sail.manoeuvres.filter(({kind}) => kind !== 'turn');
+  const timeline = withSpeedInRests(sail.timeline, sail.races);
   const times = turns.map(({t}) => t);
   const tackingDeg = tackingDegOf(turns, 1) ?? USUAL_TACKING_DEG;
   const races = sail.races.map(race => {
@@ -170,7 +176,7 @@ export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
       firstIndexFrom(times, race.gun.t),
       firstIndexFrom(times, race.finish.t),
     );
-    return measureRace({...sail, manoeuvres}, race, tackingDeg);
+    return measureRace({...sail, timeline, manoeuvres}, race, tackingDeg);
   });
   const all = races.flatMap(({legs}) => legs.flatMap(leg => leg.turns));
   const [gybeS, tackS] = [false, true].map(

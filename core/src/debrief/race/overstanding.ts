@@ -15,6 +15,7 @@ import type {BeatFigures} from './types';
 const MIN_BOARD_S = 24;
 /** The board before the tack shows where close-hauled was. */
 const ENTRY_S = [-100, -8] as const;
+const SETTLED_S = [8, Infinity] as const;
 /** Long enough for the gusts to even out. */
 const BEATING_S = [-300, 0] as const;
 /** Any less is a safe layline, a header or the helm's wandering. Any more is the way to a spreader mark. */
@@ -25,6 +26,12 @@ const MIN_SPEED_GAIN = 1.03;
 const MAX_SHARE_OF_BEAT = 0.75;
 /** At the mark the boat bears away this far from its approach. */
 const BORNE_AWAY_DEG = 20;
+
+/** Where the course changes by less, the track does not show where the mark was. */
+const MIN_ROUNDING_DEG = 35;
+const AWAY_S = [4, 60] as const;
+
+const UNKNOWN = {overstoodM: null, overstanding: null};
 
 const sinDeg = (deg: number) => Math.sin(deg * RAD_PER_DEG);
 
@@ -43,67 +50,84 @@ const approachOf = (
   return {from: board.from, to};
 };
 
+/** The boat's last long board, and the one before it. A boat on the port layline tacks once more, at the mark. */
+const lastTackIn = (
+  timeline: WindwardTimeline,
+  boards: Span[],
+  tackingDeg: number,
+) => {
+  const isLong = (board: Span) => secondsIn(timeline, board) >= MIN_BOARD_S;
+  for (let i = boards.length - 1; i >= Math.max(1, boards.length - 2); i--) {
+    const before = boards[i - 1];
+    const approach = approachOf(timeline, boards[i]);
+    if (isLong(before) && isLong(approach)) {
+      const courseAt = (window: readonly [number, number], board: Span) =>
+        courseOver(timeline, around(timeline, approach.from, window, board));
+      const courseDeg = courseAt(SETTLED_S, approach);
+      const freeDeg =
+        Math.abs(wrap180(courseDeg - courseAt(ENTRY_S, before))) - tackingDeg;
+      if (freeDeg <= FREE_DEG.most) {
+        return {before, approach, courseDeg, freeDeg};
+      }
+    }
+  }
+  return null;
+};
+
 /**
  * A boat that tacks beyond the layline comes to the mark freer than close-hauled, and faster. The
  * cost is the way out past the layline and the longer way back, less what the extra speed repaid.
+ * `next` is the leg after the mark.
  */
 export const measureOverstanding = (
   timeline: WindwardTimeline,
   boards: Span[],
+  next: Span | undefined,
   tackingDeg: number,
 ): Pick<BeatFigures, 'overstoodM' | 'overstanding'> => {
-  const freeDeg = (index: number, approach: Span) => {
-    const entry = around(timeline, approach.from, ENTRY_S, boards[index - 1]);
-    const turnedDeg =
-      courseOver(timeline, approach) - courseOver(timeline, entry);
-    return Math.abs(wrap180(turnedDeg)) - tackingDeg;
-  };
-  const isLong = (board: Span) => secondsIn(timeline, board) >= MIN_BOARD_S;
-
-  // A boat on the port layline tacks once more, at the mark.
-  for (
-    let last = boards.length - 1;
-    last >= Math.max(1, boards.length - 2);
-    last--
-  ) {
-    const approach = approachOf(timeline, boards[last]);
-    if (!isLong(boards[last - 1])) {
-      break;
-    }
-    const deg = freeDeg(last, approach);
-    if (!isLong(approach) || deg > FREE_DEG.most) {
-      continue;
-    }
-    const beatKn = usualKn(
-      timeline,
-      around(timeline, approach.from, BEATING_S, {
-        from: boards[0].from,
-        to: approach.from,
-      }),
-    );
-    const freeKn = usualKn(timeline, approach);
-    const backM = chordM(timeline, approach.from, approach.to);
-    const isFetch =
-      backM > MAX_SHARE_OF_BEAT * chordM(timeline, boards[0].from, approach.to);
-    if (deg < FREE_DEG.least || freeKn < MIN_SPEED_GAIN * beatKn || isFetch) {
-      return {overstoodM: deg < FREE_DEG.least ? 0 : null, overstanding: null};
-    }
-    const distanceM = backM * sinDeg(deg);
-    const outM = distanceM / sinDeg(tackingDeg);
-    const laylineM = (backM * sinDeg(tackingDeg + deg)) / sinDeg(tackingDeg);
-    const lossS = ((outM - laylineM) / beatKn + backM / freeKn) / MPS_PER_KN;
-    const crossed =
-      approach.from - stepsIn(timeline, outM / beatKn / MPS_PER_KN);
-    return {
-      overstoodM: distanceM,
-      overstanding: {
-        from: Math.max(boards[last - 1].from, crossed),
-        to: approach.to,
-        distanceM,
-        tack: momentOf(timeline, approach.from),
-        lossS: Math.max(0, Math.round(lossS)),
-      },
-    };
+  // A finish is a line, and boats bear away once over it.
+  const tack = next && lastTackIn(timeline, boards, tackingDeg);
+  if (!tack) {
+    return UNKNOWN;
   }
-  return {overstoodM: null, overstanding: null};
+  const {before, approach, courseDeg, freeDeg} = tack;
+  if (freeDeg < FREE_DEG.least) {
+    return {overstoodM: 0, overstanding: null};
+  }
+  const beat = {from: boards[0].from, to: approach.from};
+  const beatKn = usualKn(
+    timeline,
+    around(timeline, approach.from, BEATING_S, beat),
+  );
+  const freeKn = usualKn(timeline, approach);
+  const backM = chordM(timeline, approach.from, approach.to);
+  const distanceM = backM * sinDeg(freeDeg);
+  const outM = distanceM / sinDeg(tackingDeg);
+  const awayDeg = courseOver(
+    timeline,
+    around(timeline, next.from, AWAY_S, next),
+  );
+  if (
+    freeKn < MIN_SPEED_GAIN * beatKn ||
+    backM > MAX_SHARE_OF_BEAT * chordM(timeline, beat.from, approach.to) ||
+    outM > chordM(timeline, before.from, before.to) ||
+    Math.abs(wrap180(awayDeg - courseDeg)) < MIN_ROUNDING_DEG
+  ) {
+    return UNKNOWN;
+  }
+  const laylineM = (backM * sinDeg(tackingDeg + freeDeg)) / sinDeg(tackingDeg);
+  const lossS = ((outM - laylineM) / beatKn + backM / freeKn) / MPS_PER_KN;
+  return {
+    overstoodM: distanceM,
+    overstanding: {
+      from: Math.max(
+        before.from,
+        approach.from - stepsIn(timeline, outM / beatKn / MPS_PER_KN),
+      ),
+      to: approach.to,
+      distanceM,
+      tack: momentOf(timeline, approach.from),
+      lossS: Math.max(0, Math.round(lossS)),
+    },
+  };
 };

@@ -1,12 +1,13 @@
 import {RECOVERED_SHARE} from '../../analysis';
+import {MPS_PER_KN} from '../../geo';
 import {quantile} from '../../maths';
-import {overlapOf, type Span, type Timeline} from '../../timeline';
+import {chordM, overlapOf, type Span, type Timeline} from '../../timeline';
 import type {Loss} from './types';
 
 /** Above the median, since a boat's mishaps all slow it. */
 const USUAL_QUANTILE = 0.6;
-/** A dip that lasts this long, and keeps this share of the speed, may be a lull or bad air. */
-const LULL = {forS: 30, share: 0.5};
+/** A dip that lasts this long, and keeps this share of the speed or loses no more than that on average, may be a lull or bad air. */
+const LULL = {forS: 30, share: 0.5, meanLoss: 0.2};
 
 /** The samples from so many seconds after `sample` (before it, if negative) to so many, that are in `room`. */
 export const around = (
@@ -74,6 +75,32 @@ export const dipAround = (
     lossS: Math.max(0, Math.round(lossS)),
     isClear:
       sogKn[to] >= backKn &&
-      ((to - from) * stepS < LULL.forS || sogKn[sample] < LULL.share * fullKn),
+      ((to - from) * stepS < LULL.forS ||
+        (sogKn[sample] < LULL.share * fullKn &&
+          lossS > LULL.meanLoss * (to - from) * stepS)),
   };
+};
+
+/** The gaps between spells under way. A boat that rounds a mark or circles within a few lengths makes one too. */
+export const restsIn = ({spells}: Timeline, race: Span): Span[] =>
+  spells
+    .slice(1)
+    .map(({from}, i) => ({from: spells[i].to, to: from}))
+    .filter(rest => race.from < rest.from && rest.to < race.to);
+
+/** The timeline, with the speed that the boat really had in its races' rests. */
+export const withSpeedInRests = <Kind extends Timeline>(
+  timeline: Kind,
+  races: Span[],
+): Kind => {
+  const {reportedKn, stepS} = timeline;
+  const sogKn = timeline.sogKn.slice();
+  for (const {from, to} of races.flatMap(race => restsIn(timeline, race))) {
+    for (let i = from + 1; i < to; i++) {
+      sogKn[i] =
+        reportedKn[i] ||
+        chordM(timeline, i - 1, i + 1) / (2 * stepS * MPS_PER_KN);
+    }
+  }
+  return {...timeline, sogKn};
 };

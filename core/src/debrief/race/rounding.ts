@@ -1,6 +1,7 @@
 import {momentOf, type RaceLeg, wasSeen} from '../../analysis';
-import {meanOver, type Timeline} from '../../timeline';
-import {around, dipAround, overlap, slowestIn, usualKn} from './pace';
+import {meanOver, stepsIn, type Timeline} from '../../timeline';
+import {around, dipAround, holds, overlap, slowestIn, usualKn} from './pace';
+import {AT_MARK_S} from './turns';
 import type {Incident, RoundingFigures} from './types';
 
 const IN_S = [-14, -6] as const;
@@ -12,11 +13,16 @@ const AFTER_S = [10, 200] as const;
 const LOWEST_S = [-10, 30] as const;
 const ROOM_S = [-30, 100] as const;
 
+/** A boat that had this share of its speed, this long before a later tack or gybe, lost it in that. */
+const INTO_TURN = {s: 10, share: 0.7};
+
+/** `turns` are the samples of the tacks and gybes. */
 export const measureRounding = (
   timeline: Timeline,
   before: RaceLeg,
   after: RaceLeg,
   incidents: Incident[],
+  turns: number[],
 ): RoundingFigures => {
   const mark = after.from;
   const near = (window: readonly [number, number]) =>
@@ -30,7 +36,14 @@ export const measureRounding = (
   );
   const slowest = slowestIn(timeline, near(LOWEST_S));
   const {isClear, ...dip} = dipAround(timeline, slowest, fullKn, near(ROOM_S));
-  const isKnown = isClear && wasSeen(timeline, {middle: mark});
+  const isOfTurn = turns.some(
+    turn =>
+      (turn - mark) * timeline.stepS >= AT_MARK_S &&
+      holds(dip, turn) &&
+      timeline.sogKn[turn - stepsIn(timeline, INTO_TURN.s)] >=
+        INTO_TURN.share * fullKn,
+  );
+  const isKnown = isClear && !isOfTurn && wasSeen(timeline, {middle: mark});
   const isOwn = !incidents.some(incident => overlap(incident, dip));
   return {
     ...momentOf(timeline, mark),

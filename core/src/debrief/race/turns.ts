@@ -11,12 +11,14 @@ import {around, dipAround, holds, slowestIn, usualKn} from './pace';
 import type {RaceTurn} from './types';
 
 /** A turn this near a mark is part of the rounding. */
-const AT_MARK_S = 14;
+export const AT_MARK_S = 14;
 const LOWEST_S = [-4, 16] as const;
 const ROOM_S = [-14, 80] as const;
 const BESIDE_S = [-100, 120] as const;
 /** The ground lost is counted over a minute at most, which a slower recovery outlasts. */
 const SLOW_RECOVERY_S = 25;
+/** Mid-turn a boat heads straight for the mark, which repays about this much of the missing speed. */
+const SHOOTING_S = 0.7;
 
 export const sampleOf = ({t}: Timeline, moment: {t: number}): number =>
   firstIndexFrom(t, moment.t);
@@ -70,7 +72,11 @@ export const measureTurns = (
       from: Math.min(dip.from, middle - 1),
       to: Math.max(dip.to, middle + 1),
       manoeuvre,
-      lossS: isMeasured ? lossM / vmgMps : isKnown ? dip.lossS : null,
+      lossS: isMeasured
+        ? lossM / vmgMps
+        : isKnown
+          ? dip.lossS - SHOOTING_S
+          : null,
     };
   });
 };

@@ -2,7 +2,7 @@ import {bestOf, quantile, spreadOf, sumOf} from '../../maths';
 import {wasOver} from '../aboutStart';
 import type {Finding} from '../finding';
 import {isTack} from '../race/turns';
-import type {RaceTurn} from '../race/types';
+import type {RaceFigures, RaceTurn} from '../race/types';
 import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
 import type {Cost, Evidence, Topic} from './types';
 
@@ -12,6 +12,8 @@ const LEAST_AT_START_S = 5;
 /** A sharp tack or gybe costs about this, in most boats. Where they average the other, they are slow in any. */
 export const TURN_S = {sharp: 3, slow: 8};
 const MIN_TURNS = 3;
+/** A turn is held against the day's best, as far as this share of them: the crew has shown that it can. */
+const DAYS_BEST = 0.15;
 
 const cost = (
   topic: Topic,
@@ -102,7 +104,7 @@ const onTheWrongSide = (facts: Case): Cost[] =>
 export type TimedTurn = RaceTurn & {lossS: number};
 
 export const timedTurns = (
-  {legs}: Pick<Case, 'legs'>,
+  {legs}: RaceFigures,
   topic: 'tacks' | 'gybes',
 ): TimedTurn[] =>
   legs
@@ -111,6 +113,18 @@ export const timedTurns = (
       (turn): turn is TimedTurn =>
         turn.lossS !== null && isTack(turn.manoeuvre) === (topic === 'tacks'),
     );
+
+/** What the day's better tacks, or gybes, cost. */
+export const betterTurnS = (
+  day: RaceFigures[],
+  topic: 'tacks' | 'gybes',
+): number =>
+  Math.round(
+    quantile(
+      day.flatMap(race => timedTurns(race, topic)).map(({lossS}) => lossS),
+      DAYS_BEST,
+    ),
+  );
 
 /** Every turn costs something. The fault is what they cost beyond a good one. */
 const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
@@ -129,7 +143,7 @@ const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
   const {mean: restS, deviation} = spreadOf(rest);
   if (turns.length >= MIN_TURNS && restS >= TURN_S.slow) {
     const eachS = Math.round(sumOf(turns, ({lossS}) => lossS) / turns.length);
-    const betterS = Math.round(quantile(rest, 0.25));
+    const betterS = facts.betterS[topic];
     const goodS =
       betterS < TURN_S.slow ? Math.max(betterS, TURN_S.sharp) : TURN_S.sharp;
     const values = {count: turns.length, each: eachS, good: goodS};

@@ -2,7 +2,7 @@ import {bestOf, sumOf} from '../../maths';
 import {wasOver} from '../aboutStart';
 import {timedTurns, TURN_S} from './costs';
 import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
-import type {Cost, Remark} from './types';
+import type {Cost, Remark, Topic} from './types';
 
 const LEAST_GAIN_S = 10;
 /** A good start is this prompt, at this share of full speed. */
@@ -120,14 +120,23 @@ const fastestLeg = (facts: Case): Remark => {
   );
 };
 
-/** The rarest thing that was done well, and never one that cost time elsewhere in the race. */
-export const praiseOf = (facts: Case, costs: Cost[]): Remark =>
-  [
+/** The rarest thing that was done well: never one that cost time elsewhere in the race, and if it can be, not the last race's again. */
+export const praiseOf = (
+  facts: Case,
+  costs: Cost[],
+  praisedLast: Topic | null,
+): Remark => {
+  const good = [
     ...rightSide(facts),
     ...goodStart(facts),
     ...goodTurns(facts, 'tacks'),
     ...goodRoundings(facts),
     ...goodLaylines(facts),
     ...goodTurns(facts, 'gybes'),
-  ].find(({topic}) => costs.every(cost => cost.topic !== topic)) ??
-  fastestLeg(facts);
+  ].filter(({topic}) => costs.every(cost => cost.topic !== topic));
+  return (
+    good.find(({topic}) => topic !== praisedLast) ??
+    good.at(0) ??
+    fastestLeg(facts)
+  );
+};

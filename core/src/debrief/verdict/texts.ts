@@ -18,9 +18,9 @@ export const VERDICT_TEXTS = {
     'The wind went about {degrees}° {side, select, left {right} other {left}} on beat {nth}, with the boat out on the {side, select, left {left} other {right}}: about {seconds} s lost to a boat in the middle.',
   'race.otherSidePaid': `The ${SIDE} paid on ${LEG}. Missing it cost about {seconds} s.`,
   'race.slowTacks':
-    'Slow tacks: {count} lost {each} s each on average, where a good one loses {good} s: about {seconds} s given away.',
+    'Slow tacks: {count} lost {each} s each on average. Getting that down to {good} s would save about {seconds} s.',
   'race.slowGybes':
-    'Slow gybes: {count} lost {each} s each on average, where a good one loses {good} s: about {seconds} s given away.',
+    'Slow gybes: {count} lost {each} s each on average. Getting that down to {good} s would save about {seconds} s.',
   'race.badTack':
     'One slow tack, at {turnAt}, cost about {seconds} s more than usual.',
   'race.badGybe':

@@ -1,10 +1,10 @@
 import type {AnalysedSail} from '../../analysis';
 import type {Finding} from '../finding';
 import {measureRaces} from '../race/measureRaces';
-import {costsOf} from './costs';
+import {betterTurnS, costsOf} from './costs';
 import {praiseOf} from './praise';
 import {type Case, evidenceOf, remark} from './remark';
-import type {RaceDebrief, RaceInFleet, Verdict} from './types';
+import type {RaceDebrief, RaceInFleet, Topic, Verdict} from './types';
 
 const MAX_COSTS = 3;
 
@@ -16,7 +16,7 @@ const standingOf = ({boats, places}: RaceInFleet): Finding | null =>
       }
     : null;
 
-const verdictOf = (facts: Case): Verdict => {
+const verdictOf = (facts: Case, praisedLast: Topic | null): Verdict => {
   const costs = costsOf(facts);
   const {topic, evidence} = costs.at(0) ?? {
     topic: 'speed' as const,
@@ -25,7 +25,7 @@ const verdictOf = (facts: Case): Verdict => {
   return {
     costs: costs.slice(0, MAX_COSTS),
     noCosts: costs.length > 0 ? null : {id: 'race.noCosts', values: {}},
-    wentWell: praiseOf(facts, costs),
+    wentWell: praiseOf(facts, costs, praisedLast),
     practise: remark(topic, `practise.${topic}`, {}, evidence),
     standing: facts.fleet && standingOf(facts.fleet),
   };
@@ -35,12 +35,20 @@ const verdictOf = (facts: Case): Verdict => {
 export const debriefRaces = (
   sail: AnalysedSail,
   inFleet: (RaceInFleet | null)[] = [],
-): RaceDebrief[] =>
-  measureRaces(sail).map((figures, i) => ({
-    ...figures,
-    verdict: verdictOf({
-      ...figures,
-      timeline: sail.timeline,
-      fleet: inFleet[i] ?? null,
-    }),
-  }));
+): RaceDebrief[] => {
+  const {timeline} = sail;
+  const day = measureRaces(sail);
+  const betterS = {
+    tacks: betterTurnS(day, 'tacks'),
+    gybes: betterTurnS(day, 'gybes'),
+  };
+  let praised: Topic | null = null;
+  return day.map((figures, i) => {
+    const verdict = verdictOf(
+      {...figures, timeline, betterS, fleet: inFleet[i] ?? null},
+      praised,
+    );
+    praised = verdict.wentWell.topic;
+    return {...figures, verdict};
+  });
+};

@@ -1,0 +1,211 @@
+import {describe, expect, it} from 'vitest';
+import type {SailEdits} from '../../analysis';
+import {analyse} from '../../analysis/testing';
+import {destination, distanceM} from '../../geo';
+import {type Regatta, simulateRegatta} from '../../simulator';
+import type {Start} from '../../start';
+import {isoTime} from '../../time';
+import {positionAt, sliceTrack} from '../../track';
+import {bestLike, debriefRaces, type RaceInFleet, speedCurve} from '..';
+
+const debrief = (
+  regatta: Regatta,
+  edits: (start: Start) => Partial<SailEdits> = () => ({}),
+  inFleet?: RaceInFleet,
+) => {
+  const day = simulateRegatta({boat: 'dinghy', windFromDeg: 0, ...regatta});
+  const sail = analyse(day.track, edits(day.starts[0]));
+  const [race, ...later] = debriefRaces(sail, inFleet && [inFleet]);
+  const ids = race.verdict.costs.map(({finding}) => finding.id);
+  return {...race, ids, later, sail, day};
+};
+const withLine = (start: Start) => ({starts: [start]});
+
+describe('a verdict', () => {
+  it('ranks three costs at most, each with its own seconds and its place on the track', () => {
+    const {verdict, race, day} = debrief(
+      {faults: ['lateStart', 'overstanding', 'capsize', 'slowRounding']},
+      withLine,
+    );
+    const losses = verdict.costs.map(({lossS}) => lossS);
+    expect(losses).toHaveLength(3);
+    expect(losses).toEqual([...losses].sort((a, b) => b - a));
+    expect(verdict.costs[0].finding).toMatchObject({
+      id: 'race.capsize',
+      values: {leg: 'beat', nth: 2},
+    });
+    expect(verdict.practise.finding.id).toBe('practise.capsize');
+    for (const {lossS, finding, evidence} of verdict.costs) {
+      const [{fromMs, toMs}] = evidence.stretches;
+      expect(finding.values.seconds).toBe(lossS);
+      expect(toMs - fromMs).toBeGreaterThan(lossS * 1000);
+      expect(toMs).toBeLessThan(race.finish.t);
+      expect(
+        distanceM(evidence.places[0], positionAt(day.track, fromMs)!),
+      ).toBeLessThan(200);
+    }
+  });
+
+  it('of a clean race says so, and praises something', () => {
+    const {verdict} = debrief({}, withLine);
+    expect(verdict).toMatchObject({
+      costs: [],
+      noCosts: {id: 'race.noCosts'},
+      wentWell: {finding: {id: 'race.goodStart'}},
+      practise: {topic: 'speed'},
+    });
+  });
+
+  it('never praises what it blames', () => {
+    const {ids, verdict} = debrief({faults: ['slowTacks']});
+    const {count, each, good, seconds} = verdict.costs[0].finding.values;
+    expect(ids).toEqual(['race.slowTacks']);
+    expect(seconds).toBe(+count * (+each - +good));
+    expect(verdict.wentWell.topic).not.toBe('tacks');
+  });
+
+  it('keeps a fault to the race that had it', () => {
+    const {ids, later} = debrief({
+      races: 2,
+      faults: ['penaltyTurn'],
+      faultyRace: 1,
+    });
+    expect(ids).toEqual([]);
+    expect(later[0].verdict.costs.map(({topic}) => topic)).toEqual(['penalty']);
+  });
+
+  it('credits the right side of a shift', () => {
+    const {verdict} = debrief({shiftDeg: 15, side: 'right'});
+    expect(verdict.wentWell.finding).toMatchObject({
+      id: 'race.rightSide',
+      values: {side: 'right', nth: 2},
+    });
+  });
+
+  it('takes the fleet’s word on the start and the sides over its own', () => {
+    const even = {paid: null, lostS: 0};
+    const {verdict, ids} = debrief({shiftDeg: 15, side: 'left'}, undefined, {
+      boats: 12,
+      places: [9, 8, 11, 10],
+      startBehindS: 14,
+      legs: [even, even, {paid: {side: 'right', gainS: 50}, lostS: 45}, even],
+    });
+    expect(ids).toEqual(['race.otherSidePaid', 'race.behindFleet']);
+    expect(verdict.standing?.values).toEqual({boats: 12, first: 9, last: 10});
+  });
+
+  it('blames nothing on a gap in the recording, or on fixes too sparse to show a turn', () => {
+    const {track, races, starts} = simulateRegatta({boat: 'dinghy'});
+    const at = (seconds: number) => isoTime(races[0].gunAt + seconds * 1000);
+    const paused = [
+      ...sliceTrack(track, {from: at(-900), to: at(130)}),
+      ...sliceTrack(track, {from: at(190), to: at(9000)}),
+    ];
+    expect(
+      debriefRaces(analyse(paused, {starts})).flatMap(
+        ({verdict}) => verdict.costs,
+      ),
+    ).toEqual([]);
+    const {ids, roundings} = debrief(
+      {boat: 'keelboat', fixIntervalS: 20, faults: ['slowTacks']},
+      withLine,
+    );
+    expect(ids).not.toContain('race.slowTacks');
+    expect(roundings.map(({recoveryS}) => recoveryS)).toEqual([
+      null,
+      null,
+      null,
+    ]);
+  });
+});
+
+describe('a start', () => {
+  it('with a found gun has its picture, and no lateness', () => {
+    const {start, ids, sail} = debrief({faults: ['lateStart']});
+    expect(ids).toEqual([]);
+    expect(start).toMatchObject({secondsLate: null, buildUp: null, bias: null});
+    expect((start.to - start.from) * sail.timeline.stepS).toBe(120);
+  });
+
+  it('away from the favoured end gives ground away', () => {
+    const {start, verdict} = debrief({}, ({gunAt, line}) => ({
+      // The line is turned by 15° about its middle, and made three times as long.
+      starts: [
+        {
+          gunAt,
+          line: {
+            pin: destination(line!.pin, 291, 160),
+            boat: destination(line!.boat, 111, 160),
+          },
+        },
+      ],
+    }));
+    expect(start.bias?.end).toBe('pin');
+    expect(start.bias?.advantageM).toBeCloseTo(115, -1.5);
+    expect(start.bias!.gaveAwayM / start.bias!.advantageM).toBeCloseTo(
+      0.5,
+      0.5,
+    );
+    expect(verdict.costs[0]).toMatchObject({
+      topic: 'lineBias',
+      lossS: start.bias?.gaveAwayS,
+    });
+  });
+
+  it('on a square line has no favoured end', () => {
+    expect(debrief({}, withLine).start.bias).toMatchObject({
+      end: null,
+      gaveAwayM: 0,
+    });
+  });
+});
+
+describe('the figures', () => {
+  it('give each leg its side, its turns and the same leg on the other lap', () => {
+    const {legs} = debrief({side: 'left'}, withLine);
+    expect(legs.map(({kind, nth, otherLap}) => [kind, nth, otherLap])).toEqual([
+      ['beat', 1, 2],
+      ['run', 1, 3],
+      ['beat', 2, 0],
+      ['run', 2, 1],
+    ]);
+    expect(legs[0]).toMatchObject({
+      side: 'middle',
+      tacks: 4,
+      beat: {overstoodM: 0, headers: 0},
+    });
+    expect(legs[0].distanceM / legs[0].straightM).toBeCloseTo(Math.SQRT2, 1);
+    expect(legs[0].vmgKn).toBeCloseTo(2.9, 0.5);
+    expect(legs[2].side).toBe('left');
+  });
+
+  it('show lifts and headers in a swinging wind', () => {
+    const {liftedS, headedS, headers, headersTackedOn} = debrief({
+      swingDeg: 12,
+      beatS: 900,
+    }).legs[0].beat!;
+    expect(Math.min(liftedS, headedS)).toBeGreaterThan(100);
+    expect(headers).toBeGreaterThan(1);
+    expect(headersTackedOn).toBeLessThanOrEqual(headers);
+  });
+
+  it('time a slow rounding’s recovery', () => {
+    const [first, second] = debrief({faults: ['slowRounding']}).roundings;
+    expect(first.recoveryS).toBeLessThan(6);
+    expect(second.outKn).toBeLessThan(second.inKn / 2);
+    expect(second.recoveryS).toBeGreaterThan(35);
+  });
+
+  it('lay a slow tack’s speed under that of the day’s best', () => {
+    const {sail, later} = debrief({
+      races: 2,
+      faults: ['slowTacks'],
+      faultyRace: 1,
+    });
+    const slow = later[0].legs[0].turns[1].manoeuvre;
+    const [slowKn, bestKn] = [slow, bestLike(sail, slow)!].map(
+      tack => speedCurve(sail, tack).find(({atS}) => atS === 14)!.sogKn,
+    );
+    expect(slowKn).toBeLessThan(bestKn / 2);
+  });
+});
