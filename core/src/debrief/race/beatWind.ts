@@ -1,6 +1,6 @@
 import {type AnalysedSail, momentOf, type RaceLeg} from '../../analysis';
 import {RAD_PER_DEG, wrap180} from '../../geo';
-import {bestOf, median, sumOf} from '../../maths';
+import {bestOf, sumOf} from '../../maths';
 import {
   chordM,
   courseOver,
@@ -9,17 +9,18 @@ import {
   type Span,
   stepsIn,
 } from '../../timeline';
-import {middleOf, overlap} from './pace';
+import {around, middleOf, overlap} from './pace';
 import {rightOfRhumbM, sideAt} from './sides';
+import {isFullTack, sampleOf} from './turns';
 import type {BeatFigures, LastingShift} from './types';
 
 /** A short spell close-hauled. */
 export interface Reading extends Span {
   /** 1 on starboard, -1 on port. */
   side: number;
-  /** The course, to the right of the leg's. */
-  courseDeg: number;
-  /** The sail's wind, likewise. */
+  /** The wind that its course shows, to the right of the leg. */
+  steeredDeg: number;
+  /** The sail's wind, likewise. From a track it is smoothed over minutes. */
   windDeg: number;
 }
 
@@ -31,6 +32,10 @@ const MAX_FOOTING_DEG = 25;
 /** A helm wanders by less. */
 const SHIFTED_DEG = 4;
 const HEADER_DEG = 6;
+const BESIDE_TACK_S = [
+  [-22, -6],
+  [14, 30],
+] as const;
 const TACKED_WITHIN_S = 60;
 /** A lasting shift is this big, this many times the scatter of the courses, and has this many readings before and after it. Each tack shows this share of it. */
 const LASTING = {deg: 9, scatters: 2.4, readings: 5, share: 0.5};
@@ -72,7 +77,7 @@ export const readingsOn = (
           from: piece.from,
           to: piece.to,
           side,
-          courseDeg,
+          steeredDeg: courseDeg + (side * tackingDeg) / 2,
           windDeg,
         });
       }
@@ -81,16 +86,38 @@ export const readingsOn = (
   return readings;
 };
 
-/** Against the beat's middle wind. */
+/** The angle between the tacks, read so close to each that a swinging wind had little time to move. */
+export const swungDegOf = (
+  {timeline, manoeuvres}: AnalysedSail,
+  race: Span,
+): number | null =>
+  median(
+    manoeuvres.filter(isFullTack).map(tack => {
+      const [beforeDeg, afterDeg] = BESIDE_TACK_S.map(window =>
+        courseOver(
+          timeline,
+          around(timeline, sampleOf(timeline, tack), window, race),
+        ),
+      );
+      return Math.abs(wrap180(afterDeg - beforeDeg));
+    }),
+  ) ?? null;
+
+/** Against the beat's mean wind. `widerDeg` is what `swungDegOf` adds to the angle that the readings assumed. */
 export const liftsAndHeaders = (
-  {timeline}: AnalysedSail,
+  {timeline, wind}: AnalysedSail,
   readings: Reading[],
+  widerDeg: number,
 ): Pick<BeatFigures, 'liftedS' | 'headedS' | 'headers' | 'headersTackedOn'> => {
-  const middleDeg = median(readings.map(({windDeg}) => windDeg));
+  const degOf = ({windDeg, steeredDeg, side}: Reading) =>
+    wind!.source === 'instruments'
+      ? windDeg
+      : steeredDeg + (side * widerDeg) / 2;
+  const middleDeg = sumOf(readings, degOf) / readings.length;
   const figures = {liftedS: 0, headedS: 0, headers: 0, headersTackedOn: 0};
   let header: Reading | null = null;
   for (const reading of readings) {
-    const liftDeg = reading.side * (reading.windDeg - middleDeg);
+    const liftDeg = reading.side * (degOf(reading) - middleDeg);
     if (Math.abs(liftDeg) >= SHIFTED_DEG) {
       figures[liftDeg > 0 ? 'liftedS' : 'headedS'] += secondsIn(
         timeline,
@@ -119,16 +146,14 @@ export const liftsAndHeaders = (
  * Each moment at which the wind may have stepped, and how much of the courses' scatter that explains. The angle
  * between the tacks is fitted with it: more breeze or a current changes that, and is no shift.
  */
-const stepsThrough = (readings: Reading[], tackingDeg: number) => {
+const stepsThrough = (readings: Reading[]) => {
   const count = readings.length;
   const centred = (values: number[]) => {
     const mean = sumOf(values, value => value) / count;
     return values.map(value => value - mean);
   };
   const sides = centred(readings.map(({side}) => side));
-  const windsDeg = centred(
-    readings.map(({courseDeg, side}) => courseDeg + (side * tackingDeg) / 2),
-  );
+  const windsDeg = centred(readings.map(({steeredDeg}) => steeredDeg));
   const sideWeight = sumOf(sides, side => side * side) + USUAL_ANGLE_READINGS;
   const widerDeg =
     sides.reduce((sum, side, i) => sum + side * windsDeg[i], 0) / sideWeight;
@@ -157,9 +182,8 @@ export const lastingShift = (
   {timeline, wind}: AnalysedSail,
   leg: RaceLeg,
   readings: Reading[],
-  tackingDeg: number,
 ): LastingShift | null => {
-  const {steps, squares} = stepsThrough(readings, tackingDeg);
+  const {steps, squares} = stepsThrough(readings);
   const best = bestOf(steps, ({explained}) => explained);
   if (!best) {
     return null;
@@ -175,7 +199,7 @@ export const lastingShift = (
     return null;
   }
   const [before, after] = [readings.slice(0, index), readings.slice(index)];
-  const shareSeen = (field: 'courseDeg' | 'windDeg', side?: number) => {
+  const shareSeen = (field: 'steeredDeg' | 'windDeg', side?: number) => {
     const meanDeg = (all: Reading[]) => {
       const some = all.filter(one => one.side === (side ?? one.side));
       return sumOf(some, one => one[field]) / some.length;
@@ -184,7 +208,7 @@ export const lastingShift = (
   };
   // On one tack alone it may be bad air, or footing for the mark.
   const isOnBothTacks = [-1, 1].every(
-    side => shareSeen('courseDeg', side) >= LASTING.share,
+    side => shareSeen('steeredDeg', side) >= LASTING.share,
   );
   // The wind that is drawn beside the sentence must show it too, unless that is one entered figure.
   const isDrawn =
@@ -212,7 +236,8 @@ export const lastingShift = (
   return {
     ...momentOf(timeline, sampleAt(best)),
     deltaDeg: Math.round(deltaDeg),
-    side: sideAt(rightM, 1.5 * legM),
+    // At one moment a boat is twice as far out as it is on average.
+    side: sideAt(rightM, 2 * legM),
     lossS: Math.round((lostM / (legM + lostM)) * leg.durationS) + 0,
   };
 };

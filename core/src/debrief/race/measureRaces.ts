@@ -3,14 +3,19 @@ import {MPS_PER_KN} from '../../geo';
 import {median, sumOf} from '../../maths';
 import {chordM, type Span, type Timeline} from '../../timeline';
 import {firstIndexFrom} from '../../track';
-import {lastingShift, liftsAndHeaders, readingsOn} from './beatWind';
+import {
+  lastingShift,
+  liftsAndHeaders,
+  readingsOn,
+  swungDegOf,
+} from './beatWind';
 import {findIncidents} from './incidents';
 import {measureOverstanding} from './overstanding';
 import {around, holds, overlap, withSpeedInRests} from './pace';
 import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
-import {isTack, measureTurns, sampleOf} from './turns';
+import {isFullTack, isTack, measureTurns, sampleOf} from './turns';
 import type {BeatFigures, RaceFigures, RaceTurn} from './types';
 
 const USUAL_TACKING_DEG = 90;
@@ -22,15 +27,15 @@ const LIKE_TACK_DEG = 10;
 const SAME_MARK = 0.3;
 /** A finish is seldom known exactly, and a boat that has finished stops and turns as it likes. */
 const FINISHING_S = [-45, 0] as const;
+/** Nor is a found gun, and before the real one boats stop and circle too. */
+const STARTING_S = [0, 30] as const;
 
-/** Between the two close-hauled courses. Only a tack whose loss was measured is surely from one to the other. */
+/** Between the two close-hauled courses. */
 const tackingDegOf = (
   manoeuvres: Manoeuvre[],
   least: number,
 ): number | null => {
-  const tacks = manoeuvres.filter(
-    ({kind, lossM}) => kind === 'tack' && lossM !== null,
-  );
+  const tacks = manoeuvres.filter(isFullTack);
   const middleDeg = median(tacks.map(({angleDeg}) => angleDeg));
   const usual = tacks.filter(
     ({angleDeg}) => Math.abs(angleDeg - middleDeg) <= LIKE_TACK_DEG,
@@ -46,7 +51,7 @@ const measureBeat = (
   next: RaceLeg | undefined,
   tacks: Manoeuvre[],
   taken: Span[],
-  tackingDeg: number,
+  {tackingDeg, swungDeg}: {tackingDeg: number; swungDeg: number},
 ): BeatFigures => {
   const {timeline} = sail;
   const edges = [
@@ -74,10 +79,10 @@ const measureBeat = (
     tackingDeg,
   );
   return {
-    ...liftsAndHeaders(sail, readings),
+    ...liftsAndHeaders(sail, readings, swungDeg - tackingDeg),
     overstoodM,
     overstanding,
-    shift: lastingShift(sail, leg, readings, tackingDeg),
+    shift: lastingShift(sail, leg, readings),
   };
 };
 
@@ -103,14 +108,20 @@ const otherLapOf = (
 const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
   const {timeline} = sail;
   const tackingDeg = tackingDegOf(sail.manoeuvres, MIN_TACKS) ?? dayTackingDeg;
+  const swungDeg = swungDegOf(sail, race) ?? tackingDeg;
   const start = measureStart(sail, race, tackingDeg);
   const finishing = around(timeline, race.to, FINISHING_S, race);
-  const started = {from: start.restart?.to ?? race.from, to: race.to};
+  const starting =
+    race.source === 'track'
+      ? around(timeline, race.from, STARTING_S, race)
+      : (start.restart ?? {from: race.from, to: race.from});
   const turns = sail.manoeuvres.map(turn => sampleOf(timeline, turn));
-  const incidents = findIncidents(timeline, started, race.legs, [
+  const incidents = findIncidents(timeline, race, race.legs, [
     ...turns,
     ...race.legs.slice(1).map(({from}) => from),
-  ]).filter(incident => !overlap(incident, finishing));
+  ]).filter(
+    incident => !overlap(incident, starting) && !overlap(incident, finishing),
+  );
   const roundings = race.legs
     .slice(1)
     .map((leg, i) =>
@@ -144,7 +155,11 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
         kind === 'reach' ? null : sideAt(meanRightM(timeline, leg), straightM),
       tacks: count('tack'),
       gybes: count('gybe'),
-      turns: measureTurns(sail, leg, manoeuvres, [...taken, finishing]),
+      turns: measureTurns(sail, leg, manoeuvres, [
+        ...taken,
+        starting,
+        finishing,
+      ]),
       incidents: incidents.filter(one =>
         holds({from: leg.from, to: leg.to - 1}, sampleOf(timeline, one)),
       ),
@@ -156,7 +171,7 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
               race.legs[index + 1],
               manoeuvres.filter(isTack),
               taken,
-              tackingDeg,
+              {tackingDeg, swungDeg},
             )
           : null,
       otherLap: otherLapOf(timeline, race.legs, index),

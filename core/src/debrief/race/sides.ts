@@ -3,7 +3,7 @@ import {chordM, type Timeline} from '../../timeline';
 import type {CourseSide} from './types';
 
 /** As a share of the leg's length. A boat that goes out to a corner averages a quarter. */
-const MIDDLE_WITHIN = 0.09;
+const MIDDLE_WITHIN = 0.07;
 const SAMPLES = 24;
 
 /** How far the boat was to the right of the straight line between the marks, looking upwind. */

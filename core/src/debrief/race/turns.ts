@@ -23,6 +23,10 @@ const SHOOTING_S = 0.7;
 export const sampleOf = ({t}: Timeline, moment: {t: number}): number =>
   firstIndexFrom(t, moment.t);
 
+/** Only a tack whose loss was measured is surely from one close-hauled course to the other. */
+export const isFullTack = ({kind, lossM}: Manoeuvre): boolean =>
+  kind === 'tack' && lossM !== null;
+
 export const isTack = ({kind}: Manoeuvre): boolean =>
   kind === 'tack' || kind === 'quickTack';
 
