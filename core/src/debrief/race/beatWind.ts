@@ -1,6 +1,6 @@
 import {type AnalysedSail, momentOf, type RaceLeg} from '../../analysis';
 import {RAD_PER_DEG, wrap180} from '../../geo';
-import {bestOf, sumOf} from '../../maths';
+import {bestOf, median, sumOf} from '../../maths';
 import {
   chordM,
   courseOver,

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
-import type {SailEdits} from '../../analysis';
+import {type RaceLegKind, raceThrough, type SailEdits} from '../../analysis';
 import {analyse} from '../../analysis/testing';
 import {destination, distanceM, wrap180} from '../../geo';
 import {median} from '../../maths';
@@ -120,6 +121,55 @@ describe('a verdict', () => {
   });
 });
 
+it('has a finite figure for everything, wherever a sailor puts the gun and the marks', () => {
+  const {track, starts} = simulateRegatta({
+    boat: 'dinghy',
+    faults: ['capsize', 'penaltyTurn', 'overstanding'],
+  });
+  const sail = analyse(track, {starts});
+  const last = sail.timeline.t.length - 1;
+  const leg = fc.record({
+    steps: fc.oneof(
+      fc.integer({min: 1, max: 12}),
+      fc.integer({min: 1, max: 400}),
+    ),
+    kind: fc.constantFrom<RaceLegKind>('beat', 'reach', 'run'),
+  });
+  fc.assert(
+    fc.property(
+      fc.nat(last - 1),
+      fc.array(leg, {minLength: 1}),
+      fc.boolean(),
+      (gun, wanted, isEntered) => {
+        let to = gun;
+        const legs = wanted
+          .map(({steps, kind}) => ({
+            kind,
+            from: to,
+            to: (to = Math.min(last, to + steps)),
+          }))
+          .filter(one => one.from < one.to);
+        const told = isEntered
+          ? ({source: 'entered', line: starts[0].line!} as const)
+          : {};
+        const races = [{...raceThrough(sail.timeline, legs), ...told}];
+        const odd: string[] = [];
+        JSON.stringify(debriefRaces({...sail, races}), (name, value) => {
+          if (
+            value === undefined ||
+            (typeof value === 'number' && !Number.isFinite(value))
+          ) {
+            odd.push(name);
+          }
+          return value;
+        });
+        expect(odd).toEqual([]);
+      },
+    ),
+    {seed: 1, numRuns: 150},
+  );
+});
+
 describe('a start', () => {
   it('with a found gun has its picture, and no lateness', () => {
     const {start, ids, sail} = debrief({faults: ['lateStart']});
@@ -181,7 +231,7 @@ describe('the figures', () => {
   });
 
   it('give the share of a swinging wind that was sailed on the lifted tack', () => {
-    const errors = [1, 2, 3].flatMap(seed => {
+    const errors = [1, 2, 3, 4, 5, 6, 7, 8].flatMap(seed => {
       const {legs, sail, day} = debrief({seed, swingDeg: 10, beatS: 800});
       const {t, anglesDeg} = sail.timeline;
       return legs.flatMap(({beat, from, to}) => {
@@ -198,7 +248,7 @@ describe('the figures', () => {
           : [];
       });
     });
-    expect(errors).toHaveLength(6);
+    expect(errors.length).toBeGreaterThan(12);
     expect(median(errors)).toBeLessThan(0.15);
   });
 
