@@ -14,8 +14,9 @@ import type {BeatFigures} from './types';
 /** A shorter board is part of the rounding. */
 const MIN_BOARD_S = 24;
 /** The board before the tack shows where close-hauled was. */
-const ENTRY_S = [-100, -8] as const;
-const SETTLED_S = [8, Infinity] as const;
+const ENTRY_S = [-120, 0] as const;
+const TURNING_S = 6;
+const HELD_DEG = 8;
 /** Long enough for the gusts to even out. */
 const BEATING_S = [-300, 0] as const;
 /** Any less is a safe layline, a header or the helm's wandering. Any more is the way to a spreader mark. */
@@ -57,17 +58,33 @@ const lastTackIn = (
   tackingDeg: number,
 ) => {
   const isLong = (board: Span) => secondsIn(timeline, board) >= MIN_BOARD_S;
+  const margin = stepsIn(timeline, TURNING_S);
+  const settledIn = ({from, to}: Span) => ({
+    from: from + margin,
+    to: to - margin,
+  });
   for (let i = boards.length - 1; i >= Math.max(1, boards.length - 2); i--) {
     const before = boards[i - 1];
     const approach = approachOf(timeline, boards[i]);
     if (isLong(before) && isLong(approach)) {
-      const courseAt = (window: readonly [number, number], board: Span) =>
-        courseOver(timeline, around(timeline, approach.from, window, board));
-      const courseDeg = courseAt(SETTLED_S, approach);
+      const courseDeg = courseOver(timeline, settledIn(approach));
+      const offDeg = (span: Span) =>
+        Math.abs(wrap180(courseDeg - courseOver(timeline, span)));
       const freeDeg =
-        Math.abs(wrap180(courseDeg - courseAt(ENTRY_S, before))) - tackingDeg;
+        offDeg(settledIn(around(timeline, approach.from, ENTRY_S, before))) -
+        tackingDeg;
       if (freeDeg <= FREE_DEG.most) {
-        return {before, approach, courseDeg, freeDeg};
+        // The last board on the same tack is a second opinion, if the wind has held since.
+        const same = boards[i - 2];
+        const sameDeg =
+          same && isLong(same) ? offDeg(settledIn(same)) : Infinity;
+        const held = Math.abs(sameDeg - freeDeg) <= HELD_DEG;
+        return {
+          before,
+          approach,
+          courseDeg,
+          freeDeg: held ? (freeDeg + sameDeg) / 2 : freeDeg,
+        };
       }
     }
   }
