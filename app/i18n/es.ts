@@ -595,6 +595,8 @@ export const es = {
     'Volver a arrancar: arribar, amollar y ganar velocidad antes de orzar.',
   'finding.practise.speed':
     'Velocidad junto a otro barco, que un solo track no permite juzgar.',
+  'finding.race.stayedOver':
+    'Unos {distanceM} fuera de línea en la señal, y el track no muestra que volviera.',
   'finding.wind.entered': 'Viento del {fromDeg}, según lo introducido.',
   'finding.wind.instruments':
     'Viento del {fromDeg} de media, según los instrumentos.',

@@ -598,6 +598,8 @@ export const fr = {
     'La relance : abattre, choquer et reprendre de la vitesse avant de faire du cap.',
   'finding.practise.speed':
     'La vitesse à côté d’un autre bateau, qu’une seule trace ne permet pas de juger.',
+  'finding.race.stayedOver':
+    'Environ {distanceM} au-dessus de la ligne au top, et la trace ne montre aucun retour.',
   'finding.wind.entered': 'Vent du {fromDeg}, tel que saisi.',
   'finding.wind.instruments':
     'Vent du {fromDeg} en moyenne, d’après les instruments.',

@@ -587,6 +587,8 @@ export const it = {
     'Ripartire: poggiare, lascare e prendere velocità prima di orzare.',
   'finding.practise.speed':
     'La velocità accanto a un’altra barca, che una sola traccia non può giudicare.',
+  'finding.race.stayedOver':
+    'Circa {distanceM} oltre la linea al via, e la traccia non mostra alcun rientro.',
   'finding.wind.entered': 'Vento da {fromDeg}, come inserito.',
   'finding.wind.instruments':
     'Vento da {fromDeg} in media, secondo gli strumenti.',

@@ -585,6 +585,8 @@ export const pl = {
     'Ponowne rozpędzanie: odpaść, poluzować żagle i nabrać prędkości przed ostrzeniem.',
   'finding.practise.speed':
     'Prędkość obok innego jachtu, której nie da się ocenić z jednego śladu.',
+  'finding.race.stayedOver':
+    'Falstart o około {distanceM}, a na śladzie nie widać powrotu.',
   'finding.wind.entered': 'Wiatr z {fromDeg}, wpisany ręcznie.',
   'finding.wind.instruments': 'Wiatr średnio z {fromDeg}, według przyrządów.',
   'finding.wind.fleet': 'Wiatr z około {fromDeg}, oszacowany ze śladów floty.',

@@ -593,6 +593,8 @@ export const pt = {
     'Voltar a arrancar: arribar, folgar as velas e ganhar velocidade antes de orçar.',
   'finding.practise.speed':
     'Velocidade ao lado de outro barco, que um só trajeto não permite avaliar.',
+  'finding.race.stayedOver':
+    'Cerca de {distanceM} para lá da linha ao sinal, e o trajeto não mostra regresso.',
   'finding.wind.entered': 'Vento de {fromDeg}, tal como introduzido.',
   'finding.wind.instruments':
     'Vento de {fromDeg} em média, segundo os instrumentos.',

@@ -1,7 +1,13 @@
 import {RECOVERED_SHARE} from '../../analysis';
 import {MPS_PER_KN} from '../../geo';
 import {quantile} from '../../maths';
-import {chordM, overlapOf, type Span, type Timeline} from '../../timeline';
+import {
+  chordM,
+  overlapOf,
+  secondsIn,
+  type Span,
+  type Timeline,
+} from '../../timeline';
 import type {Loss} from './types';
 
 /** Above the median, since a boat's mishaps all slow it. */
@@ -104,3 +110,16 @@ export const withSpeedInRests = <Kind extends Timeline>(
   }
   return {...timeline, sogKn};
 };
+
+export const BEFORE_S = [-90, -10] as const;
+export const AFTER_S = [10, 120] as const;
+
+/** The lower of the speeds on either side, so that a change of breeze or of leg costs nothing. */
+export const speedBeside = (timeline: Timeline, span: Span, race: Span) =>
+  Math.min(
+    // Just after the gun the boat has had no speed yet.
+    secondsIn(timeline, {from: race.from, to: span.from}) < -BEFORE_S[0]
+      ? Infinity
+      : usualKn(timeline, around(timeline, span.from, BEFORE_S, race)),
+    usualKn(timeline, around(timeline, span.to, AFTER_S, race)),
+  );

@@ -7,6 +7,8 @@ export const VERDICT_TEXTS = {
     '{seconds} s late at the start, from {distanceM} behind the line at the gun.',
   'race.wentBack':
     '{distanceM} over the line at the gun. Going back cost about {seconds} s.',
+  'race.stayedOver':
+    'About {distanceM} over the line at the gun, and the track shows no return.',
   'race.slowStart':
     'Slow off the start: {sogKn} at the gun, against {fullKn} once going. About {seconds} s.',
   'race.behindFleet': 'About {seconds} s behind the front row at the start.',

@@ -39,7 +39,7 @@ export interface Verdict {
   noCosts: Finding | null;
   wentWell: Remark;
   practise: Remark;
-  /** How the boat's place changed, where a fleet tells it. */
+  /** That the boat never started properly; or else how its place changed, where a fleet tells it. */
   standing: Finding | null;
 }
 

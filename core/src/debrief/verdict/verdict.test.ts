@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {type RaceLegKind, raceThrough, type SailEdits} from '../../analysis';
-import {analyse} from '../../analysis/testing';
+import {
+  after,
+  analyse,
+  ruledTrack,
+  type Run,
+  zigzag,
+} from '../../analysis/testing';
 import {destination, distanceM, wrap180} from '../../geo';
 import {median} from '../../maths';
 import {type Regatta, simulateRegatta} from '../../simulator';
@@ -201,6 +207,41 @@ describe('a start', () => {
       topic: 'lineBias',
       lossS: start.bias?.gaveAwayS,
     });
+  });
+
+  it.each([
+    [
+      'goes back',
+      [
+        [180, 30],
+        [315, 30],
+      ],
+      'race.wentBack',
+      undefined,
+    ],
+    ['sails on', [], undefined, 'race.stayedOver'],
+  ])('that is over the line and %s is told so', (_, back, costId, noteId) => {
+    const track = ruledTrack([
+      [90, 120],
+      [315, 20],
+      ...(back as Run[]),
+      ...zigzag(4, 120),
+      ...zigzag(3, 100, [210, 150]),
+    ]);
+    const [pin, boat] = [270, 90].map(deg =>
+      destination(positionAt(track, Date.parse(after(124)))!, deg, 150),
+    );
+    const [{verdict}] = debriefRaces(
+      analyse(track, {
+        windFromDeg: 0,
+        starts: [{gunAt: after(130), line: {pin, boat}}],
+      }),
+    );
+    expect([verdict.costs[0]?.finding.id, verdict.standing?.id]).toEqual([
+      costId,
+      noteId,
+    ]);
+    expect(verdict).toMatchObject({noCosts: null, practise: {topic: 'start'}});
   });
 
   it('on a square line has no favoured end', () => {

@@ -1,9 +1,10 @@
 import type {AnalysedSail} from '../../analysis';
+import {wasOver} from '../aboutStart';
 import type {Finding} from '../finding';
 import {measureRaces} from '../race/measureRaces';
 import {betterTurnS, costsOf} from './costs';
 import {praiseOf} from './praise';
-import {type Case, evidenceOf, remark} from './remark';
+import {type Case, evidenceOf, remark, startEvidence} from './remark';
 import type {RaceDebrief, RaceInFleet, Topic, Verdict} from './types';
 
 const MAX_COSTS = 3;
@@ -16,18 +17,27 @@ const standingOf = ({boats, places}: RaceInFleet): Finding | null =>
       }
     : null;
 
+/** That costs the race, and not a number of seconds. */
+const stayedOver = ({
+  start: {lineDistAtGunM, restart},
+}: Case): Finding | null =>
+  lineDistAtGunM !== null && wasOver({lineDistAtGunM}) && !restart
+    ? {id: 'race.stayedOver', values: {distanceM: -lineDistAtGunM}}
+    : null;
+
 const verdictOf = (facts: Case, praisedLast: Topic | null): Verdict => {
   const costs = costsOf(facts);
+  const over = stayedOver(facts);
   const {topic, evidence} = costs.at(0) ?? {
-    topic: 'speed' as const,
-    evidence: evidenceOf(facts, [facts.race]),
+    topic: over ? ('start' as const) : ('speed' as const),
+    evidence: over ? startEvidence(facts) : evidenceOf(facts, [facts.race]),
   };
   return {
     costs: costs.slice(0, MAX_COSTS),
-    noCosts: costs.length > 0 ? null : {id: 'race.noCosts', values: {}},
+    noCosts: costs.length > 0 || over ? null : {id: 'race.noCosts', values: {}},
     wentWell: praiseOf(facts, costs, praisedLast),
     practise: remark(topic, `practise.${topic}`, {}, evidence),
-    standing: facts.fleet && standingOf(facts.fleet),
+    standing: over ?? (facts.fleet && standingOf(facts.fleet)),
   };
 };
 
