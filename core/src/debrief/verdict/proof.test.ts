@@ -6,7 +6,9 @@ import {debriefRaces} from './verdict';
 
 // PROOF_RACES=200 runs the whole proof, and prints the table of docs/debrief.md.
 const FULL = Number(process.env.PROOF_RACES ?? 0);
-const FIRST_SEED = 1;
+const SEVERITY = Number(process.env.PROOF_SEVERITY ?? 1);
+/** No rule was tuned on these. */
+const FIRST_SEED = 5001;
 const SEEDS = Array.from({length: FULL || 4}, (_, i) => FIRST_SEED + i);
 /** A few races can't show 9 in 10, so the quick run pools the three boats and allows two misses. */
 const LEAST_SHARE = FULL ? 0.9 : 0.8;
@@ -21,7 +23,8 @@ const FAULTS: [Fault, Topic][] = [
   ['slowRounding', 'rounding'],
 ];
 
-const shiftDegOf = (seed: number) => (seed % 2 ? 1 : -1) * (18 + (seed % 5));
+const shiftDegOf = (seed: number) =>
+  (seed % 2 ? 1 : -1) * (18 + (seed % 5)) * SEVERITY;
 
 const finishes = new Map<string, number>();
 
@@ -56,7 +59,7 @@ const expectMost = (byBoat: boolean[][]) => {
 
 describe('on simulated races', {timeout: 3000 * SEEDS.length}, () => {
   it.each(FAULTS)(
-    '%s is ranked first, and sized within 25%%',
+    '%s is ranked first under %s, and sized within a quarter',
     (fault, topic) => {
       table[fault] = {};
       const byBoat = BOATS.map(boat => {
@@ -67,7 +70,7 @@ describe('on simulated races', {timeout: 3000 * SEEDS.length}, () => {
             shiftDeg: fault === 'wrongSide' ? shiftDegOf(seed) : 0,
           };
           const {finishAt, costs} = sailed(
-            {...day, faults: [fault]},
+            {...day, faults: [fault], severity: SEVERITY},
             fault === 'lateStart',
           );
           const trueS = (finishAt - cleanFinishAt(day)) / 1000;
