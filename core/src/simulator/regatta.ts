@@ -95,7 +95,7 @@ const routes = (shiftAt = 0.5) => ({
   right: [0.22, 0.31],
 });
 type Route = keyof ReturnType<typeof routes>;
-const FIRST_BEAT = [0.16, 0.42, 0.58];
+const FIRST_BEAT = [0.14, 0.42, 0.56];
 const BUSY_BEAT = [0.09, 0.2, 0.29, 0.42, 0.52, 0.64, 0.72];
 const RUN = [0.24, 0.52];
 
@@ -207,7 +207,7 @@ export const simulateRegatta = ({
         stallS: has('slowTacks') ? 22 * size : 0,
       };
       if (lap === 0 && has('overstanding')) {
-        plan.overstandM = 56 * size * beatMps;
+        plan.overstandM = 98 * size * beatMps * cosDeg(model.beatDeg);
       }
       if (lap === 0 && has('penaltyTurn')) {
         plan.mishap = {

@@ -9,7 +9,7 @@ import {straightOver} from './straights';
 /** Of the course's size. A lower beat is part of the milling about, or the last few lengths to a finish. */
 const MIN_BEAT = 0.4;
 
-const LAYLINE = {mostDeg: 86, mostShare: 0.45};
+const LAYLINE = {mostDeg: 86, mostShare: 0.45, orS: 130};
 
 /** A short close reach at the end of a beat is the way in from beyond the layline. */
 const isLayline = (
@@ -19,8 +19,11 @@ const isLayline = (
   {sizeM}: Scale,
 ) => {
   const from = roundingBetween(climbing, beat, {from: beat.to, to});
-  const {offWindDeg, lengthM} = straightOver(climbing, {from, to});
-  return offWindDeg < LAYLINE.mostDeg && lengthM < LAYLINE.mostShare * sizeM;
+  const {offWindDeg, lengthM, durationS} = straightOver(climbing, {from, to});
+  return (
+    offWindDeg < LAYLINE.mostDeg &&
+    (lengthM < LAYLINE.mostShare * sizeM || durationS < LAYLINE.orS)
+  );
 };
 
 /** Leg after leg from the gun, until the boat stops racing or `until` comes. */
