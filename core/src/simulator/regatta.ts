@@ -238,7 +238,7 @@ export const simulateRegatta = ({
     const finishAt = passed.pop()!.t;
     races.push({gunAt: msAt(gunS), roundings: passed, finishAt});
     yield* hold(racer, -model.runDeg, 12);
-    yield* hold(racer, -100, 45, 0.35);
+    yield* hold(racer, -100, 60, 0.25);
     if (index === raceCount - 1) {
       yield* hold(racer, -85, SAIL_HOME_S, 0.85);
     }
