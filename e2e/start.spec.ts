@@ -188,4 +188,6 @@ test('An event’s line and final gun give an imported sail its start', async ({
 
   await expect(figure(page, /^From the line: 20\sm/)).toBeVisible();
   await expect(screenOf(page)).toContainText('10 s late at the start');
+  await button(screenOf(page), /^Wednesday race/).click();
+  await expect(page).toHaveURL(new RegExp(`events/${eventId}`));
 });

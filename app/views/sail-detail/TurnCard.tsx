@@ -84,7 +84,11 @@ export const TurnCard: FC<TurnCardProps> = ({
         <Text variant="caption">{`${time} ${title}`}</Text>
         <View style={sheet.badge}>{badge}</View>
       </Row>
-      <Text variant="strong">{value}</Text>
+      {manoeuvre.lossM === null ? (
+        <Text color="textMuted">{value}</Text>
+      ) : (
+        <Text variant="strong">{value}</Text>
+      )}
       {plotted && (
         <View style={sheet.plot}>
           <View style={sheet.middle} />

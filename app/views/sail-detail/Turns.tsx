@@ -1,3 +1,4 @@
+import {bestLike} from '@sailtrack/core/debrief';
 import chunk from 'lodash/chunk';
 import {type FC, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -38,6 +39,7 @@ const TurnsOfKind: FC<Reading & {kind: 'tack' | 'gybe'}> = ({
   if (turns.length === 0) {
     return null;
   }
+  const hasBest = turns.slice(0, shown).some(one => bestLike(whole, one));
   const columns = width / fontScale < TWO_COLUMNS_FROM ? 1 : 2;
   const time = spansDays(analysed.startedAt, analysed.endedAt)
     ? format.dated('d MMM HH:mm')
@@ -49,11 +51,13 @@ const TurnsOfKind: FC<Reading & {kind: 'tack' | 'gybe'}> = ({
       <Column gap={8}>
         <Row gap={0} style={sheet.key}>
           <LineKey color="accent" name={text(messages.speed)} />
-          <LineKey
-            color="text"
-            dashed
-            name={text(messages['manoeuvre.dayBest'])}
-          />
+          {hasBest && (
+            <LineKey
+              color="text"
+              dashed
+              name={text(messages['manoeuvre.dayBest'])}
+            />
+          )}
         </Row>
         {chunk(turns.slice(0, shown), columns).map(row => (
           <Row key={row[0].t} gap={8} style={sheet.cards}>

@@ -55,7 +55,7 @@ export const RaceList: FC<Reading> = ({whole, ownId, races, choose}) => {
             compact
             variant="plain"
             label={text(messages.correctRaces)}
-            onPress={() => open('EditSail', {sailId: ownId})}
+            onPress={() => open('EditRaces', {sailId: ownId})}
             style={sheet.correct}
           />
         )}
