@@ -131,22 +131,39 @@ export const passageOf = (
     pointOf(sail, settled),
     pointOf(sail, leg.to),
   ].map(({x, y}) => up(x, y));
-  const manoeuvresS = Math.min(
-    sumOf(leg.turns, turnCostS) + sumOf(leg.incidents, ({lossS}) => lossS),
+  const isEarly = ({from}: Span) => line !== null && from < settled;
+  // Being slow off the line is the start's fault, even in a tack.
+  const earlyS =
+    sumOf(leg.turns.filter(isEarly), turn =>
+      turnCostS({...turn, lossS: null}),
+    ) +
+    sumOf(
+      leg.incidents.filter(one => isEarly(one) && one.kind !== 'stop'),
+      ({lossS}) => lossS,
+    );
+  const laterS = Math.min(
+    sumOf(
+      leg.turns.filter(turn => !isEarly(turn)),
+      turnCostS,
+    ) +
+      sumOf(
+        leg.incidents.filter(one => !isEarly(one)),
+        ({lossS}) => lossS,
+      ),
     settledS - 1,
   );
+  const sailingS = Math.max(1, leg.durationS - earlyS - laterS);
   return {
     endT: timeline.t[leg.to],
     durationS: leg.durationS,
     // The opening counts at her later pace, so that all which she lost in it shows as distance still to sail.
-    routeM:
-      (routeM(timeline, leg, settled) * (leg.durationS - manoeuvresS)) /
-      (settledS - manoeuvresS),
-    manoeuvresS,
+    routeM: (routeM(timeline, leg, settled) * sailingS) / (settledS - laterS),
+    manoeuvresS: earlyS + laterS,
     hadIncident: leg.incidents.length > 0,
     isPatchy: isPatchy(timeline, leg),
     behindS: line
-      ? leg.durationS - (settledS * (endM - firstM)) / (endM - settledM || 1)
+      ? sailingS -
+        ((settledS - laterS) * (endM - firstM)) / (endM - settledM || 1)
       : 0,
     overstoodS: leg.beat?.overstanding?.lossS ?? 0,
     angleDeg:

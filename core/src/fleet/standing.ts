@@ -1,6 +1,8 @@
 import type {RaceLegKind} from '../analysis';
+import {MPS_PER_KN} from '../geo';
 import {median, quantile, ramp, spreadOf, sumOf} from '../maths';
 import {SECOND_MS} from '../time';
+import {chordM} from '../timeline';
 import {firstIndexFrom} from '../track';
 import type {Passage, Rival, Standing, Starter} from './types';
 
@@ -71,6 +73,14 @@ const sidePaid = (starters: Rival[], middle: Rival, leg: number) => {
     : null;
 };
 
+/** From positions, since a boat that sits on the line is at rest to the timeline, and has no speed there. */
+const gunKn = ({
+  boat: {
+    sail: {timeline},
+  },
+  race: {from},
+}: Starter) => chordM(timeline, from, from + 1) / timeline.stepS / MPS_PER_KN;
+
 /** One for each starter, or none with fewer than six. */
 export const standingsOf = (
   starters: Starter[],
@@ -80,9 +90,7 @@ export const standingsOf = (
   if (starters.length < MIN_FLEET) {
     return [];
   }
-  const startsKn = starters.map(
-    ({boat, race}) => boat.sail.timeline.sogKn[race.from],
-  );
+  const startsKn = starters.map(gunKn);
   const fleetStartKn = median(startsKn);
   const frontRowS = quantile(
     starters.map(({passages}) => passages[0].behindS),

@@ -3,7 +3,8 @@ import {clamp, median, sumOf} from '../maths';
 
 /** Of a normal spread, the standard deviation over the median deviation. */
 const MEDIAN_TO_STANDARD = 1.48;
-const LEAST_NOISE_S = 1;
+/** By which gusts blur one turn's cost, though a few turns may happen to agree better. */
+const LEAST_NOISE_S = 2;
 /** In standard errors: a boat's turns, or one turn, must be this far from the rest to count as different. */
 const CLEAR_ERRORS = 3;
 

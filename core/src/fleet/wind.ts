@@ -15,6 +15,8 @@ export interface Witness {
 interface Reading {
   fromDeg: number;
   weight: number;
+  /** The boat's course, to the right of that wind. */
+  offDeg: number;
 }
 
 const TICK_MS = 30 * SECOND_MS;
@@ -24,6 +26,8 @@ const POINTS_DEG = Array.from({length: 24}, (_, point) => point * 15);
 /** A boat's course follows the wind only on a beat. Off it, her wind is a guess from her last turns. */
 const BEATING_DEG = 70;
 const OFF_THE_WIND_WEIGHT = 0.1;
+/** Any deeper, a boat points at the mark, whatever the wind. */
+const RUNNING_DEG = {from: 120, to: 160};
 /** A reading this far from the mean counts for half. */
 const STRAY_DEG = 10;
 
@@ -45,6 +49,24 @@ const agreedDeg = (readings: Reading[]): number => {
   );
 };
 
+/** Boats that run on opposite gybes at one time have the wind between them, which no boat alone can see. */
+const betweenGybes = (readings: Reading[], ticks: number): Reading[] => {
+  const gybes = [1, -1].map(side =>
+    readings
+      .filter(
+        ({offDeg}) =>
+          side * offDeg > RUNNING_DEG.from && side * offDeg < RUNNING_DEG.to,
+      )
+      .map(({fromDeg, offDeg}) => fromDeg + offDeg),
+  );
+  const pairs = Math.min(...gybes.map(({length}) => length));
+  if (pairs < ticks) {
+    return [];
+  }
+  const fromDeg = meanDirectionDeg(gybes.map(meanDirectionDeg)) + 180;
+  return [{fromDeg, offDeg: 180, weight: (2 * pairs) / ticks}];
+};
+
 /** Adds a boat's reading at each tick for which she was under way. */
 const addReadings = (
   byTick: Map<number, Reading[]>,
@@ -55,10 +77,11 @@ const addReadings = (
     const firstMs = Math.ceil(t[from] / TICK_MS) * TICK_MS;
     for (let ms = firstMs; ms <= t[to]; ms += TICK_MS) {
       const fromDeg = wind.fromDegAt(ms);
-      const offDeg = wrap180(fromDeg - courseDeg[firstIndexFrom(t, ms)]);
+      const offDeg = wrap180(courseDeg[firstIndexFrom(t, ms)] - fromDeg);
       const readings = byTick.get(ms) ?? [];
       readings.push({
         fromDeg,
+        offDeg,
         weight: Math.abs(offDeg) < BEATING_DEG ? 1 : OFF_THE_WIND_WEIGHT,
       });
       byTick.set(ms, readings);
@@ -85,11 +108,17 @@ function* pooledWind(
   });
   const ticks = [...new Map([...estimated, ...measured])]
     .sort(([a], [b]) => a - b)
-    .map(([t, readings]) => ({
-      t,
-      fromDeg: agreedDeg(readings),
-      beating: 2 * sumOf(readings, ({weight}) => weight) > readings.length,
-    }));
+    .map(([t, readings]) => {
+      const around = [-1, 0, 1].map(i => estimated.get(t + i * TICK_MS) ?? []);
+      const running = measured.has(t)
+        ? []
+        : betweenGybes(around.flat(), around.length);
+      return {
+        t,
+        fromDeg: agreedDeg([...readings, ...running]),
+        beating: 2 * sumOf(readings, ({weight}) => weight) > readings.length,
+      };
+    });
   const beats = ticks.filter(({beating}) => beating);
   return ticks.length > 0
     ? windThrough(

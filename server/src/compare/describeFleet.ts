@@ -16,7 +16,7 @@ import {
   sideBySide,
   type Starter,
 } from '@sailtrack/core/fleet';
-import {SECOND_MS} from '@sailtrack/core/time';
+import {MINUTE_MS, SECOND_MS} from '@sailtrack/core/time';
 import {clockOf} from '../analyse/clock';
 import {inEnglish} from '../analyse/english';
 import {FORMATS} from '../analyse/formats';
@@ -123,7 +123,7 @@ export const describeFleet = (fleet: Fleet, against?: FleetBoat): string => {
       const about = race.source === 'track' ? 'about ' : '';
       return [
         [
-          `Race ${i + 1}: ${race.starters.length} boats, the gun at ${about}${time(race.gunT)}`,
+          `Race ${i + 1}: ${race.starters.length} boats, the gun at ${about}${time(Math.round(race.gunT / MINUTE_MS) * MINUTE_MS)}`,
         ],
         ...aboutRace(race, first, against),
       ];
