@@ -1,12 +1,13 @@
 import type {RaceTurn} from '../debrief';
-import {clamp, median, sumOf} from '../maths';
+import {median, sumOf} from '../maths';
 
 /** Of a normal spread, the standard deviation over the median deviation. */
 const MEDIAN_TO_STANDARD = 1.48;
-/** By which gusts blur one turn's cost, though a few turns may happen to agree better. */
-const LEAST_NOISE_S = 2;
+/** By which gusts and shifts blur one turn's cost, though a few turns may happen to agree better. */
+const LEAST_NOISE_S = 2.5;
 /** In standard errors: a boat's turns, or one turn, must be this far from the rest to count as different. */
 const CLEAR_ERRORS = 3;
+const USUAL_ERRORS = 2.5;
 
 const isGybe = ({manoeuvre}: RaceTurn) => manoeuvre.kind === 'gybe';
 
@@ -21,14 +22,16 @@ const pricesOf = (boats: number[][]) => {
     MEDIAN_TO_STANDARD * median(deviationsS) || 0,
   );
   const clearS = CLEAR_ERRORS * noiseS;
-  const sumsS = boats.map((costs, boat) =>
-    sumOf(costs, cost =>
-      clamp(cost, middlesS[boat] - clearS, middlesS[boat] + clearS),
+  // A shift in mid-turn, or a turn that went wrong, says nothing of the usual one.
+  const usual = boats.map((costs, boat) =>
+    costs.filter(
+      cost => Math.abs(cost - middlesS[boat]) <= USUAL_ERRORS * noiseS,
     ),
   );
+  const sumsS = usual.map(costs => sumOf(costs, cost => cost));
   const fleetSumS = sumOf(sumsS, sum => sum);
-  const turns = deviationsS.length;
-  return boats.map(({length}, boat) => {
+  const turns = sumOf(usual, ({length}) => length);
+  return usual.map(({length}, boat) => {
     const ownS = sumsS[boat] / length;
     const othersS = (fleetSumS - sumsS[boat]) / (turns - length);
     const differs =
