@@ -152,14 +152,16 @@ export function* heatsOf(entrants: Entrant[]): Pauses<Heat[]> {
 
   while (open.length > 0) {
     const surest = surestOf(open);
-    const gunT = isTold(surest)
-      ? surest.race.gun.t
-      : quantile(
-          open
-            .filter(one => isSameGun(surest, one))
-            .map(({race}) => race.gun.t),
-          GUN_QUANTILE,
-        );
+    const {source} = surest.race;
+    const gunT =
+      source === 'entered'
+        ? surest.race.gun.t
+        : quantile(
+            open
+              .filter(one => isSameGun(surest, one))
+              .map(({race}) => race.gun.t),
+            GUN_QUANTILE,
+          );
     const isInGroup = (one: Reading) =>
       isSameGun(surest, one, isTold(one) ? SAME_GUN_MS : MISREAD_GUN_MS);
     const group = open.filter(isInGroup);
@@ -169,7 +171,6 @@ export function* heatsOf(entrants: Entrant[]): Pauses<Heat[]> {
       continue;
     }
 
-    const {source} = surest.race;
     const line = group.find(({race}) => race.line)?.race.line ?? null;
     const others = new Set(
       open
