@@ -1,5 +1,6 @@
 import {otherShiftMs, writeGpx} from '@sailtrack/core/formats';
 import {beatSteps, simulateSail} from '@sailtrack/core/simulator';
+import {zipSync} from 'fflate';
 import {eventually, launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
 import {serverForTests} from './server';
@@ -112,6 +113,28 @@ test('of several files, those that can’t be read are listed and stop no other'
   ]);
   expect(app.sails()).toEqual([]);
   expect(copiesLeft()).toEqual([]);
+});
+
+test('a sail number names a boat, in a file’s name, a table or an archive', async () => {
+  await launchServices();
+  const offered = async documents => {
+    const askMine = jest.fn();
+    await importFiles(documents, {askMine});
+    return askMine.mock.calls[0][0];
+  };
+  const files = [fileOf('214', 1), fileOf('activity_1234567890', 2)];
+  expect(await offered(files)).toEqual(['214', 'Morning activity']);
+
+  const [{t, lat, lon}] = outing('2025-06-14T12:00:00Z');
+  const rowsOf = boat => t.map((ms, i) => [ms, lat[i] + boat / 1e5, lon[i]]);
+  const table = [214, 87].flatMap(boat => rowsOf(boat).map(row => [boat, row]));
+  const bytes = ['boat,time,lat,lon', ...table].join('\n');
+  expect(await offered([{name: 'race.csv', bytes}])).toEqual(['214', '87']);
+
+  const csvOf = boat =>
+    Buffer.from(['time,lat,lon', ...rowsOf(boat)].join('\n'));
+  const zip = zipSync({'214.csv': csvOf(214), '87.csv': csvOf(87)});
+  expect(await offered([{name: 'a.zip', bytes: zip}])).toEqual(['214', '87']);
 });
 
 test('others’ boats outlast a sign-in and a restart, and never reach the server', async () => {

@@ -15,7 +15,7 @@ import {currentAccount} from '../../store/currentAccount';
 import {type OtherBoat, otherBoatRecords} from '../../store/otherBoats';
 import {store} from '../../store/store';
 import {otherBoatId, selectMySails} from '../library';
-import {isName} from './isName';
+import {isMachineMade, isName} from './isName';
 import {type Imported, keepAsMine, keepAsOthers} from './keepOuting';
 import {readDocument} from './readDocument';
 
@@ -62,14 +62,19 @@ interface Found {
   fingerprint: string;
 }
 
-/** People name a file after its boat, and devices a track after its day. */
-const boatNameOf = ({boat, title}: Outing, fileName: string) => {
-  const stem = fileName.replace(/(\.\w{1,4})?(\.gz)?$/i, '');
-  const names = boat ? [boat, title] : [stem, title];
-  return (names.find(isName) ?? (boat || stem || '1')).slice(
-    0,
-    MAX_NAME_LENGTH,
+/** People name a file after its boat, if only by her number, and devices a track after its day. */
+const boatNameOf = ({boat, title}: Outing, all: Outing[], fileName: string) => {
+  if (boat === null) {
+    const stem = fileName.replace(/(\.\w{1,4})?(\.gz)?$/i, '');
+    return isName(title) && (!stem || isMachineMade(stem))
+      ? title
+      : stem || '1';
+  }
+  // In an archive the reader only counts the boats, and each has her own file's name as her title.
+  const hasOwnTitle = all.every(
+    other => other.title !== title || [boat, null].includes(other.boat),
   );
+  return title && hasOwnTitle && !isName(boat) ? title : boat;
 };
 
 const readAll = async (
@@ -93,7 +98,10 @@ const readAll = async (
     const names = new Map<string | null, string>();
     for (const outing of outings) {
       if (!names.has(outing.boat)) {
-        const wanted = boatNameOf(outing, name);
+        const wanted = boatNameOf(outing, outings, name).slice(
+          0,
+          MAX_NAME_LENGTH,
+        );
         let free = wanted;
         for (let number = 2; taken.has(free); number++) {
           free = `${wanted} (${number})`;

@@ -7,7 +7,8 @@ const MACHINE_MADE = [
   /^active log/i,
 ];
 
+export const isMachineMade = (text: string) =>
+  MACHINE_MADE.some(pattern => pattern.test(text));
+
 export const isName = (title: string | null): title is string =>
-  title !== null &&
-  /\p{L}{2}/u.test(title) &&
-  !MACHINE_MADE.some(pattern => pattern.test(title));
+  title !== null && /\p{L}{2}/u.test(title) && !isMachineMade(title);
