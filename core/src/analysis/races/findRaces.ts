@@ -1,18 +1,17 @@
-import {MPS_PER_KN} from '../../geo';
-import {meanOver, type Span, stepsIn, withoutStretches} from '../../timeline';
+import {type Span, stepsIn, withoutStretches} from '../../timeline';
 import type {Wind} from '../../wind';
 import type {Sailing} from '../sailing';
 import type {Race, SailEdits} from '../types';
-import {type Beat, beatOver, findBeats, MIN_WAIT_S} from './beats';
+import {type Beat, findBeats, MIN_WAIT_S} from './beats';
 import {legsFrom} from './course';
 import {isRace, isRehearsal, waitedFor} from './evidence';
 import {type Course, finished} from './finish';
 import {gunBefore} from './gun';
-import {type Climbing, climbingIn} from './heights';
+import {type Climbing, climbingIn, elapsedS} from './heights';
 import {raceOver} from './kinds';
 import {roundingsOf} from './roundings';
-import {type Scale, scaleOf} from './scale';
-import {gunsIn, markedSamples, withToldGun} from './told';
+import {type Scale, scaleAfter, scaleOf} from './scale';
+import {markedSamples, unmarkedGuns, withToldGun} from './told';
 
 interface Raced extends Course, Span {
   scale: Scale;
@@ -30,12 +29,6 @@ const racedFrom = (
   return {...course, scale, from, to: course.legs.at(-1)?.to ?? from};
 };
 
-const fromGun = (climbing: Climbing, gun: number, beat: Beat) =>
-  scaleOf(
-    gun,
-    beatOver(climbing, {from: Math.max(gun, beat.from), to: beat.to}),
-  );
-
 /** Tries each beat as a race's first. */
 const foundIn = (climbing: Climbing, beats: Beat[], span: Span): Raced[] => {
   const races: Raced[] = [];
@@ -44,7 +37,7 @@ const foundIn = (climbing: Climbing, beats: Beat[], span: Span): Raced[] => {
     const gun =
       beat.from < earliest ? null : gunBefore(climbing, beat, earliest);
     if (gun !== null) {
-      const scale = fromGun(climbing, gun, beat);
+      const scale = scaleOf(climbing, gun, beat);
       const raced =
         waitedFor(climbing, scale) &&
         racedFrom(climbing, beats, scale, span.to);
@@ -57,33 +50,8 @@ const foundIn = (climbing: Climbing, beats: Beat[], span: Span): Raced[] => {
   return races.slice(!races[0]?.laps && races[1]?.laps ? 1 : 0);
 };
 
-/** With no beat to go by, a course is as large as this much sailing. */
-const FIRST_LEG_S = 600;
-
-const scaleFor = (
-  climbing: Climbing,
-  beats: Beat[],
-  {from, to}: Span,
-): Scale => {
-  const opening = {
-    from,
-    to: Math.min(to, from + stepsIn(climbing, FIRST_LEG_S)),
-  };
-  const beat = beats.find(
-    b => b.to - from > from - b.from && b.from < opening.to,
-  );
-  if (beat) {
-    return fromGun(climbing, from, {...beat, to: Math.min(beat.to, to)});
-  }
-  const sogMps = meanOver(climbing.sogKn, opening) * MPS_PER_KN;
-  return {
-    gun: from,
-    foot: from,
-    sizeM: sogMps * FIRST_LEG_S,
-    sogMps,
-    waitS: MIN_WAIT_S,
-  };
-};
+/** What follows an entered gun for longer than this was no recall or postponement. */
+const RECALLED_S = 900;
 
 /** A gun that was entered needs no evidence, and displaces what was found after it. */
 const racedIn = (climbing: Climbing, span: Span, guns: number[]): Raced[] => {
@@ -97,7 +65,7 @@ const racedIn = (climbing: Climbing, span: Span, guns: number[]): Raced[] => {
       return racedFrom(
         climbing,
         beats,
-        scaleFor(climbing, beats, {from: gun, to}),
+        scaleAfter(climbing, beats, {from: gun, to}),
         to,
       );
     })
@@ -107,31 +75,43 @@ const racedIn = (climbing: Climbing, span: Span, guns: number[]): Raced[] => {
     ...found.filter(a => !entered.some(b => a.from < b.to && b.from < a.to)),
   ]
     .sort((a, b) => a.from - b.from)
-    .filter((race, i, all) => !isRehearsal(climbing, race, all[i + 1]));
+    .filter(
+      (race, i, all) =>
+        (entered.includes(race) && elapsedS(climbing, race) > RECALLED_S) ||
+        !isRehearsal(climbing, race, all[i + 1]),
+    );
 };
 
 /** The races of a sail: as the sailor marked them, else from an entered gun, else from the track alone. */
 export const findRaces = (
   sailing: Sailing,
   wind: Wind,
-  {motoring = [], starts = [], markedRaces: marked = []}: Partial<SailEdits>,
+  {motoring = [], starts = [], markedRaces = []}: Partial<SailEdits>,
 ): Race[] => {
   const climbing = climbingIn(sailing, wind);
   const whole = {from: 0, to: sailing.t.length - 1};
-  const unmarked = withoutStretches(sailing, [whole], [...motoring, ...marked])
-    .flatMap(span => racedIn(climbing, span, gunsIn(sailing, span, starts)))
+  const guns = unmarkedGuns(sailing, starts, markedRaces);
+  const unmarked = withoutStretches(
+    sailing,
+    [whole],
+    [...motoring, ...markedRaces],
+  )
+    .flatMap(span =>
+      racedIn(
+        climbing,
+        span,
+        guns.filter(gun => span.from <= gun && gun < span.to),
+      ),
+    )
     .map(({from, legs, to, scale}) => [
       from,
       ...roundingsOf(climbing, legs, scale),
       to,
     ]);
-  const guns = [
-    ...starts,
-    ...marked.flatMap(race =>
-      race.isRace && race.gunEntered ? {gunAt: race.from} : [],
-    ),
-  ];
-  return [...markedSamples(sailing, marked, starts), ...unmarked]
-    .sort(([a], [b]) => a - b)
-    .map(samples => withToldGun(raceOver(climbing, samples), sailing, guns));
+  return [...markedSamples(sailing, markedRaces, starts), ...unmarked]
+    .map(samples =>
+      withToldGun(raceOver(climbing, samples), sailing, starts, markedRaces),
+    )
+    .sort((a, b) => a.from - b.from)
+    .filter((race, i, all) => all.slice(0, i).every(({to}) => to <= race.from));
 };

@@ -1,6 +1,6 @@
 import {MPS_PER_KN, wrap180} from '../../geo';
 import {SECOND_MS} from '../../time';
-import {meanOver, stepsIn} from '../../timeline';
+import {meanOver, type Span, stepsIn} from '../../timeline';
 import type {Beat} from './beats';
 import {
   type Climbing,
@@ -18,6 +18,8 @@ const OPENING_S = 240;
 const PACE = 0.62;
 /** A tack loses less than this; holding back for the gun loses more. */
 const PAUSE_S = 20;
+/** After this much at full pace she has started, and a pause is a penalty turn. */
+const RACING = {forS: 60, pace: 0.9};
 
 /** Where the boat last set off to windward after holding back. */
 const upwindGun = (climbing: Climbing, beat: Beat): number => {
@@ -26,14 +28,20 @@ const upwindGun = (climbing: Climbing, beat: Beat): number => {
     Math.ceil((beat.to - beat.from) / 3),
   );
   const settled = {from: beat.from + steps, to: beat.from + 2 * steps};
-  const vmgMps = gainM(climbing, settled) / elapsedS(climbing, settled);
-  const paceMps = PACE * Math.min(beat.vmgMps, vmgMps);
+  const vmgOver = (span: Span) =>
+    gainM(climbing, span) / elapsedS(climbing, span);
+  const vmgMps = Math.min(beat.vmgMps, vmgOver(settled));
+  const paceMps = PACE * vmgMps;
   const opening = {from: beat.from, to: settled.to};
-  return (
-    risesOver(climbing, opening, paceMps, paceMps * PAUSE_S)
-      .filter(({from}) => from <= settled.from)
-      .at(-1)?.from ?? beat.from
+  const rises = risesOver(climbing, opening, paceMps, paceMps * PAUSE_S).filter(
+    ({from}) => from <= settled.from,
   );
+  const racing = rises.find(
+    rise =>
+      elapsedS(climbing, rise) >= RACING.forS &&
+      vmgOver(rise) >= RACING.pace * vmgMps,
+  );
+  return (racing ?? rises.at(-1) ?? beat).from;
 };
 
 /** A first run is at least this share of the beat's height, and the reach before it is short. */

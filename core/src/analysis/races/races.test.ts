@@ -90,6 +90,17 @@ describe('from the track alone', () => {
     },
   );
 
+  it('takes no penalty turn after the gun for the start', () => {
+    const {races, times} = racesIn(
+      raceRound(COURSES.windwardLeeward).flatMap(step =>
+        step === COURSES.windwardLeeward[0]
+          ? [...beatSteps(0, 90), restStep(40), step]
+          : [step],
+      ),
+    );
+    expectTimes(races, times);
+  });
+
   it('keeps the way in from beyond the layline in the beat', () => {
     const [top, foot]: Place[] = [
       [1, 0],
@@ -264,6 +275,15 @@ describe('with what the sailor told', () => {
     const races = racesWith({markedRaces: [marked(moved)]});
     expectTimes(races, moved, 2);
     expect(races[0].source).toBe('track');
+  });
+
+  it('gives a marked race the start that is by its gun, and makes no second race of that', () => {
+    const t = gun - MINUTE_MS;
+    const races = racesWith({
+      markedRaces: [marked(times), marked([top, finish])],
+      starts: [{gunAt: isoTime(t)}],
+    });
+    expectTimes(races, [t, ...times.slice(1)], 2);
   });
 
   it('takes a marked gun as entered', () => {

@@ -1,7 +1,7 @@
-import {RAD_PER_DEG} from '../../geo';
+import {MPS_PER_KN, RAD_PER_DEG} from '../../geo';
 import {clamp} from '../../maths';
-import {chordM, type Span} from '../../timeline';
-import {type Beat, MIN_WAIT_S} from './beats';
+import {chordM, meanOver, type Span, stepsIn} from '../../timeline';
+import {type Beat, beatOver, MIN_WAIT_S} from './beats';
 import type {Climbing} from './heights';
 import {nearestTo} from './straights';
 
@@ -17,7 +17,7 @@ export interface Scale {
   waitS: number;
 }
 
-const MAX_SIZE_M = 2500;
+const SIZE_M = {least: 200, most: 2500};
 
 // Shares of the course's size.
 /** Anything shorter, such as the hop to an offset mark, is part of a rounding. */
@@ -28,13 +28,47 @@ const AT_MARK = 0.13;
 /** A gate is wide, but its two marks lie level. */
 const SAME_MARK = {apart: 0.3, upwind: AT_MARK};
 
-export const scaleOf = (gun: number, beat: Beat): Scale => ({
-  gun,
-  foot: beat.from,
-  sizeM: Math.min(beat.heightM, MAX_SIZE_M),
-  sogMps: beat.sogMps,
-  waitS: clamp(beat.durationS / 4, MIN_WAIT_S, 4 * MIN_WAIT_S),
-});
+export const scaleOf = (
+  climbing: Climbing,
+  gun: number,
+  {from, to}: Span,
+): Scale => {
+  const beat = beatOver(climbing, {from: Math.max(gun, from), to});
+  return {
+    gun,
+    foot: beat.from,
+    sizeM: clamp(beat.heightM, SIZE_M.least, SIZE_M.most),
+    sogMps: beat.sogMps,
+    waitS: clamp(beat.durationS / 4, MIN_WAIT_S, 4 * MIN_WAIT_S),
+  };
+};
+
+/** With no beat to go by, a course is as large as this much sailing, at no less than a drift. */
+const OPENING = {seconds: 600, leastMps: 1};
+
+/** For a race from an entered gun, which may begin on any point of sail. */
+export const scaleAfter = (
+  climbing: Climbing,
+  beats: Beat[],
+  {from: gun, to}: Span,
+): Scale => {
+  const opening = {
+    from: gun,
+    to: Math.min(to, gun + stepsIn(climbing, OPENING.seconds)),
+  };
+  const beat = beats.find(
+    ({from, to: top}) => from < opening.to && gun < (from + top) / 2,
+  );
+  if (beat) {
+    return scaleOf(climbing, gun, beat);
+  }
+  const sogMps = Math.max(
+    meanOver(climbing.sogKn, opening) * MPS_PER_KN,
+    OPENING.leastMps,
+  );
+  const sizeM = Math.min(sogMps * OPENING.seconds, SIZE_M.most);
+  return {gun, foot: gun, sizeM, sogMps, waitS: MIN_WAIT_S};
+};
 
 export const isSameMark = (
   climbing: Climbing,

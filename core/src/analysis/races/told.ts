@@ -1,21 +1,27 @@
 import {rounded} from '../../maths';
 import {isSameStart, type Start} from '../../start';
 import {SECOND_MS} from '../../time';
-import {type Span, spanOf, type Timeline} from '../../timeline';
+import {spanOf, type Timeline} from '../../timeline';
 import {firstIndexFrom, positionAt} from '../../track';
 import type {MarkedRace, Race} from '../types';
 
 const sampleAt = ({t}: Timeline, time: string) =>
   firstIndexFrom(t, Date.parse(time));
 
-/** The samples of the guns that went in a span, or just before the recording began. */
-export const gunsIn = (timeline: Timeline, {from, to}: Span, starts: Start[]) =>
+/** The samples of the entered guns that no marked race has. One may have gone just before the recording began. */
+export const unmarkedGuns = (
+  timeline: Timeline,
+  starts: Start[],
+  marked: MarkedRace[],
+): number[] =>
   starts
+    .filter(
+      ({gunAt}) =>
+        !marked.some(({from}) => isSameStart(gunAt, Date.parse(from))),
+    )
     .flatMap(({gunAt}) => {
       const gun = sampleAt(timeline, gunAt);
-      return from <= gun && gun < to && isSameStart(gunAt, timeline.t[gun])
-        ? gun
-        : [];
+      return isSameStart(gunAt, timeline.t[gun]) ? gun : [];
     })
     .sort((a, b) => a - b);
 
@@ -45,8 +51,12 @@ export const withToldGun = (
   race: Race,
   {track}: Timeline,
   starts: Start[],
+  marked: MarkedRace[],
 ): Race => {
-  const start = startAt(starts, race.gun.t);
+  const guns = marked
+    .filter(({isRace, gunEntered}) => isRace && gunEntered)
+    .map(({from}) => ({gunAt: from}));
+  const start = startAt([...starts, ...guns], race.gun.t);
   const t = Date.parse(start?.gunAt ?? '');
   const [first, ...legs] = race.legs;
   const durationS = first.durationS + (first.t - t) / SECOND_MS;
