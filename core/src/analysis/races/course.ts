@@ -8,6 +8,8 @@ import {straightOver} from './straights';
 
 /** Of the course's size. A lower beat is part of the milling about, or the last few lengths to a finish. */
 const MIN_BEAT = 0.4;
+/** Of the speed on the first beat. At less VMG the boat is only working her way back to the line. */
+const MIN_VMG = 0.28;
 
 const LAYLINE = {mostDeg: 86, mostShare: 0.45, orS: 130};
 
@@ -59,7 +61,11 @@ export const legsFrom = (
   };
   for (const beat of beats) {
     const [from, to] = [Math.max(beat.from, at()), Math.min(beat.to, until)];
-    if (from >= to || gainM(climbing, {from, to}) < MIN_BEAT * scale.sizeM) {
+    if (
+      from >= to ||
+      gainM(climbing, {from, to}) < MIN_BEAT * scale.sizeM ||
+      beat.vmgMps < MIN_VMG * scale.sogMps
+    ) {
       continue;
     }
     if (!racesOnTo(from)) {

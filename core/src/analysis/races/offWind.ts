@@ -1,6 +1,6 @@
 import {chordM, type Span} from '../../timeline';
-import {type Climbing, DOWNWIND_DEG} from './heights';
-import {AT_START, MIN_LEG, passOf, type Scale} from './scale';
+import {type Climbing, DOWNWIND_DEG, elapsedS} from './heights';
+import {AT_START, isSameMark, MIN_LEG, passOf, type Scale} from './scale';
 import {
   furthestFromEven,
   type Straight,
@@ -131,6 +131,12 @@ export const offWindLegs = (
     );
   let raced = 0;
   let idleS = 0;
+  /** Where a run ended at the foot of the course. One leg may follow, to a finish; more is milling about. */
+  let back: number | null = null;
+  const isAtFoot = (sample: number) =>
+    [scale.foot, ...marks].some(mark =>
+      isSameMark(climbing, mark, sample, scale),
+    );
   for (const part of partsIn(climbing, span, scale)) {
     const last = parts.at(-1);
     const isLong = part.lengthM >= LONG_LEG * scale.sizeM;
@@ -155,7 +161,12 @@ export const offWindLegs = (
     } else if (!isDownwind || millsAbout) {
       idleS += part.durationS;
     }
-    if (idleS >= scale.waitS) {
+    const lingers =
+      back !== null &&
+      back < part.from &&
+      !carriesOn &&
+      elapsedS(climbing, {from: back, to: part.to}) >= scale.waitS;
+    if (lingers || idleS >= scale.waitS) {
       return {ends: endsOfFirst(raced), stops: true};
     }
     if (isLeg && isLong) {
@@ -163,6 +174,13 @@ export const offWindLegs = (
     }
     if (idleS < MISHAP_S || (isLeg && isDownwind)) {
       raced = parts.length;
+    }
+    if (
+      isDownwind &&
+      (carriesOn || isLeg) &&
+      (back === null || back === last?.to)
+    ) {
+      back = isAtFoot(part.to) ? part.to : null;
     }
   }
   return {ends: endsOfFirst(parts.length), stops: false};

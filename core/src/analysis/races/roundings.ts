@@ -27,7 +27,7 @@ const changeIn = ({x, y, heightM}: Climbing, {from, to}: Span): number => {
     const up = heightM[i + 1] - heightM[i];
     const squared = dx * dx + dy * dy - up * up;
     acrossM[i - from + 1] =
-      acrossM[i - from] + (squared > 0 ? squared ** 0.5 : 0);
+      acrossM[i - from] + (squared > 0 ? Math.sqrt(squared) : 0);
   }
   const meanUp = (heightM[to] - heightM[from]) / count;
   const meanAcross = acrossM[count] / count;
