@@ -119,7 +119,10 @@ test('nothing of an account reaches others until its checkpoint has hidden again
   const trim = {from: isoTime(BEAT[0].t[300]), to: isoTime(BEAT[0].t[400])};
   await ok(owner.patch(`/sails/${hidden}`, {visibility: 'private'}));
   await ok(owner.delete(`/sails/${deleted}`));
-  await ok(owner.patch(`/sails/${trimmed}`, {trim, title: 'Renamed'}));
+  const markedRaces = [{...trim, roundings: [], isRace: true}];
+  await ok(
+    owner.patch(`/sails/${trimmed}`, {trim, markedRaces, title: 'Renamed'}),
+  );
   await ok(owner.delete(`/posts/${withdrawn}`));
   await ok(owner.put(`/posts/${reworded}`, {type: 'photo', text: 'A berth'}));
   await ok(owner.put('/me/zones/berth', ZONE));
