@@ -13,6 +13,8 @@ interface ChipBarProps<Value> extends ChooserProps<Value> {
 }
 
 const GAP = 6;
+/** More lines than these make would leave no room for what they choose. */
+const MAX_WRAPPED = 16;
 /** Of the chip before the chosen one, this much stays in view to show that the bar scrolls. */
 const PEEK = 96;
 
@@ -55,9 +57,10 @@ export const ChipBar = <Value,>({
   value,
   onChange,
   tabs,
-  wrap,
+  wrap: mayWrap,
 }: ChipBarProps<Value>) => {
   const sheet = useSheet();
+  const wrap = mayWrap && choices.length <= MAX_WRAPPED;
   const scroller = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<number, number>>({});
   const chosenLeft = lefts[choices.findIndex(choice => choice.value === value)];

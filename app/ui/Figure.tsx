@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {memo} from 'react';
 import {Platform, type StyleProp, View, type ViewStyle} from 'react-native';
 import {type ColorRole, Text} from './Text';
 
@@ -22,39 +22,33 @@ const sized = (fontSize: number, lineHeights: number) =>
     : {fontSize, lineHeight: undefined, includeFontPadding: false};
 
 /** A number under its name, as on an instrument. */
-export const Figure: FC<FigureProps> = ({
-  label,
-  value,
-  unit,
-  size = 24,
-  color,
-  centered,
-  style,
-}) => (
-  <View
-    accessible
-    role="group"
-    aria-label={[`${label}:`, value, unit].join(' ').trim()}
-    style={style}>
-    <Text variant="label" color={color} centered={centered}>
-      {label}
-    </Text>
-    <Text
-      variant="figure"
-      color={color}
-      centered={centered}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={sized(size, 1.25)}>
-      {value}
-      {unit && (
-        <Text
-          variant="strong"
-          color={color ?? 'textMuted'}
-          style={sized(Math.max(13, size / 3), 1)}>
-          {` ${unit}`}
-        </Text>
-      )}
-    </Text>
-  </View>
+export const Figure = memo(
+  ({label, value, unit, size = 24, color, centered, style}: FigureProps) => (
+    <View
+      accessible
+      role="group"
+      aria-label={[`${label}:`, value, unit].join(' ').trim()}
+      style={style}>
+      <Text variant="label" color={color} centered={centered}>
+        {label}
+      </Text>
+      <Text
+        variant="figure"
+        color={color}
+        centered={centered}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={sized(size, 1.25)}>
+        {value}
+        {unit && (
+          <Text
+            variant="strong"
+            color={color ?? 'textMuted'}
+            style={sized(Math.max(13, size / 3), 1)}>
+            {` ${unit}`}
+          </Text>
+        )}
+      </Text>
+    </View>
+  ),
 );

@@ -18,6 +18,7 @@ import type {Coverage} from './useCoverage';
 interface FurnitureProps extends Insets {
   camera: Camera;
   coverage: Coverage;
+  quietNotice?: boolean;
 }
 
 const sheet = StyleSheet.create({
@@ -33,6 +34,7 @@ const sheet = StyleSheet.create({
   },
   attribution: {
     flexShrink: 1,
+    textAlign: 'right',
     fontSize: 10,
     lineHeight: 14,
     paddingHorizontal: 3,
@@ -41,22 +43,19 @@ const sheet = StyleSheet.create({
 
 /** The banner for a missing chart, the scale bar and the data's credit. */
 export const Furniture = memo(
-  ({camera, coverage, ...insets}: FurnitureProps) => {
+  ({camera, coverage, quietNotice, ...insets}: FurnitureProps) => {
     const text = useText();
     const {plate} = useChartColors();
     const online = useStoreState(selectOnline);
     const missing =
       coverage === 'missing' || (coverage === 'awaited' && !online);
+    const why = text(
+      online ? messages.unavailable : messages.unavailableOffline,
+    );
     return (
       <View style={[sheet.frame, insets]}>
-        {missing && (
-          <Notice
-            tone="warning"
-            icon="cloud-off-outline"
-            text={text(
-              online ? messages.unavailable : messages.unavailableOffline,
-            )}
-          />
+        {missing && !quietNotice && (
+          <Notice tone="warning" icon="cloud-off-outline" text={why} />
         )}
         <View style={sheet.foot}>
           <ScaleBar camera={camera} />
@@ -64,6 +63,7 @@ export const Furniture = memo(
             variant="caption"
             allowFontScaling={false}
             style={[sheet.attribution, {backgroundColor: plate}]}>
+            {missing && quietNotice && `${why}\n`}
             {CHART_ATTRIBUTION}
           </Text>
         </View>

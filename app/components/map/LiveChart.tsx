@@ -42,6 +42,8 @@ export interface LiveChartProps {
   insets?: Partial<Insets>;
   /** What a fit keeps clear of, where that is not `insets`, as with buttons in the corners alone. */
   fitInsets?: Partial<Insets>;
+  /** A missing chart is told in small print, where the track matters and a banner would cover it. */
+  quietNotice?: boolean;
   interactive?: boolean;
   onPress?: (position: LatLon) => void;
   /** The sailor has begun to drag or zoom. */
@@ -118,6 +120,7 @@ export const LiveChart: FC<LiveChartProps> = props => {
       <Furniture
         camera={camera}
         coverage={coverage}
+        quietNotice={props.quietNotice}
         {...{top, right, bottom, left}}
       />
     </>

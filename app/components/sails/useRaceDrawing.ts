@@ -16,6 +16,12 @@ export const RACE_GLYPHS = {
   finish: {shape: 'square', size: 12},
 } as const;
 
+const LAPS_NAMED = 3;
+
+const labelOf = (numbers: number[]) =>
+  numbers.slice(0, LAPS_NAMED).join(', ') +
+  (numbers.length > LAPS_NAMED ? '…' : '');
+
 const buoysOf = ({roundings, legs}: Race) => {
   const withinM = Math.max(
     SAME_MARK.m,
@@ -53,7 +59,7 @@ export const useRaceDrawing = (races: Race[]) => {
         id: `mark ${index} ${numbers}`,
         position,
         color: colors.mark,
-        label: alone ? numbers.join(', ') : undefined,
+        label: alone ? labelOf(numbers) : undefined,
         name: text(messages.mark, {number: numbers.join(', ')}),
       })),
       ...(line ? [line.boat, line.pin] : [gun]).map((position, end) => ({

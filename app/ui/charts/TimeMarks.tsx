@@ -22,6 +22,7 @@ interface TimeMarksProps {
 }
 
 const HEAD = 15;
+const LINES_APART = 6;
 /** A race's range runs from fix to fix, so its gun may lie just outside. */
 const SLACK = 0.02;
 
@@ -61,35 +62,40 @@ export const MarkHead: FC<Pick<TimeMark, 'head'> & {size?: number}> = ({
   );
 };
 
+/** Each mark's place along `width`, and whether it has room for its head, or even for its line. */
+const placed = (marks: TimeMark[], range: TimeRange, width: number) => {
+  const slackMs = (range.toMs - range.fromMs) * SLACK;
+  const kept: {x: number; head: TimeMark['head'] | null}[] = [];
+  for (const {t, head} of marks) {
+    const x = fractionOf(range, t) * width;
+    const near = kept.filter(other => Math.abs(other.x - x) <= HEAD);
+    if (
+      Math.abs(clampTo(range, t) - t) <= slackMs &&
+      near.every(other => Math.abs(other.x - x) > LINES_APART)
+    ) {
+      kept.push({x, head: near.some(other => other.head) ? null : head});
+    }
+  }
+  return kept;
+};
+
 /** A line at each mark, laid over a plot. */
 export const TimeMarks = memo(({marks, range, linesOnly}: TimeMarksProps) => {
   const sheet = useSheet();
   const [size, onLayout] = useSize();
-  const slackMs = (range.toMs - range.fromMs) * SLACK;
-  const headsAt: number[] = [];
   return (
     <View aria-hidden onLayout={onLayout} style={sheet.over}>
       {size &&
-        marks
-          .filter(({t}) => Math.abs(clampTo(range, t) - t) <= slackMs)
-          .map(({t, head}, index) => {
-            const x = fractionOf(range, t) * size.width;
-            const hasRoom =
-              !linesOnly && headsAt.every(other => Math.abs(other - x) > HEAD);
-            if (hasRoom) {
-              headsAt.push(x);
-            }
-            return (
-              <View key={index} style={[sheet.mark, {left: x - HEAD / 2}]}>
-                {hasRoom && (
-                  <View style={head === 'flag' && sheet.onPole}>
-                    <MarkHead head={head} />
-                  </View>
-                )}
-                <View style={sheet.line} />
+        placed(marks, range, size.width).map(({x, head}) => (
+          <View key={x} style={[sheet.mark, {left: x - HEAD / 2}]}>
+            {head && !linesOnly && (
+              <View style={head === 'flag' && sheet.onPole}>
+                <MarkHead head={head} />
               </View>
-            );
-          })}
+            )}
+            <View style={sheet.line} />
+          </View>
+        ))}
     </View>
   );
 });

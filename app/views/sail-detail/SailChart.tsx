@@ -25,8 +25,6 @@ interface SailChartProps extends SailScene {
 }
 
 const EDGE = 8;
-/** A notice that the chart is missing goes under the wind. */
-const CORNERS = {top: 80};
 /** The wind and the buttons stand at the sides, so a track has all the height. */
 const BETWEEN_CORNERS = {top: 0, left: 40, right: 36};
 
@@ -85,7 +83,7 @@ export const SailChart: FC<SailChartProps> = ({
     <View style={sheet.chart}>
       <ChartMap
         name={text(messages.chart)}
-        insets={CORNERS}
+        quietNotice
         fitInsets={BETWEEN_CORNERS}
         overlay={<BoatAtPlayhead track={whole.track} playhead={playhead} />}
         {...drawing}

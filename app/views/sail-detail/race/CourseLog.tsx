@@ -1,12 +1,13 @@
 import type {RaceLegKind} from '@sailtrack/core/analysis';
 import type {LegFigures} from '@sailtrack/core/debrief';
 import {SECOND_MS} from '@sailtrack/core/time';
-import {type FC, Fragment} from 'react';
+import {type FC, Fragment, useState} from 'react';
 import {FINISH_ICON, GUN_ICON} from '../../../components/sails/raceMarks';
 import {legName} from '../../../components/sails/raceNames';
 import {messages as raceMessages} from '../../../components/sails/races.messages';
 import {useFormat} from '../../../locale/format';
 import {useText} from '../../../locale/text';
+import {Button} from '../../../ui/Button';
 import {MarkHead} from '../../../ui/charts/TimeMarks';
 import {Section} from '../../../ui/forms/Section';
 import {Icon, type IconName} from '../../../ui/icons/Icon';
@@ -25,6 +26,8 @@ const LEG_ICONS: Record<RaceLegKind, IconName> = {
 const ROUNDING_S = 15;
 /** Less is a wave, or the GPS. */
 const MIN_LOSS_S = 3;
+/** An endurance race has a hundred. */
+const LEGS_AT_ONCE = 12;
 
 /** The penalty turns, capsizes and stops of one leg, and the rounding that ended it. */
 export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
@@ -93,6 +96,8 @@ export const CourseLog: FC<RaceProps> = props => {
   const {part, choose, goTo} = props.reading;
   const {race, start, legs} = props.debrief;
 
+  const [shown, setShown] = useState(LEGS_AT_ONCE);
+
   const turnsOf = ({tacks, gybes, turnsLossS}: LegFigures) =>
     tacks + gybes > 0 &&
     text(messages.turns, {tacks, gybes, both: tacks > 0 && gybes > 0}) +
@@ -122,7 +127,7 @@ export const CourseLog: FC<RaceProps> = props => {
         ]}
         onPress={() => choose({...part, leg: 'start'})}
       />
-      {legs.map((leg, index) => (
+      {legs.slice(0, shown).map((leg, index) => (
         <Fragment key={leg.t}>
           <Step
             opens
@@ -143,6 +148,13 @@ export const CourseLog: FC<RaceProps> = props => {
           <LegEvents {...props} index={index} />
         </Fragment>
       ))}
+      {legs.length > shown && (
+        <Button
+          variant="plain"
+          label={text(sailMessages.showMore, {count: legs.length - shown})}
+          onPress={() => setShown(shown + LEGS_AT_ONCE)}
+        />
+      )}
       <Step
         end="last"
         node={<Icon name={FINISH_ICON} size={20} />}
