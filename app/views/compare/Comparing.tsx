@@ -89,6 +89,7 @@ export const Comparing: FC<ComparingProps> = ({
       <Comparison {...{fleet, entries, replay}}>
         <Remarks
           {...{fleet, withdrawn, reload, onWind}}
+          isWindPicked={windAnswerDeg !== undefined}
           isAlone={entries.length === 1}
           unreached={failures.length}
         />

@@ -19,7 +19,8 @@ interface RemarksProps {
   unreached: number;
   withdrawn: number;
   reload: () => void;
-  onWind: (fromDeg: number) => void;
+  isWindPicked: boolean;
+  onWind: (fromDeg?: number) => void;
 }
 
 /** Who is missing, whose clock was wrong and, where two winds fit, the question. */
@@ -50,6 +51,15 @@ export const Remarks: FC<RemarksProps> = props => {
           text={say(finding)}
         />
       ))}
+      {props.isWindPicked && (
+        <Notice
+          text={text(sailMessages['question.picked'])}
+          action={{
+            label: text(sailMessages['question.again']),
+            onPress: () => onWind(undefined),
+          }}
+        />
+      )}
       {wind && otherWind && !wind.sure && (
         <Section title={text(sailMessages.question)}>
           <Row gap={8}>
