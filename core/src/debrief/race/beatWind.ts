@@ -1,5 +1,5 @@
 import {type AnalysedSail, momentOf, type RaceLeg} from '../../analysis';
-import {RAD_PER_DEG, wrap180} from '../../geo';
+import {cosDeg, RAD_PER_DEG, wrap180} from '../../geo';
 import {bestOf, median, sumOf} from '../../maths';
 import {
   chordM,
@@ -232,12 +232,14 @@ export const lastingShift = (
       step => oddsOf(step) * rightOfRhumbM(timeline, leg, sampleAt(step)),
     ) / sumOf(steps, oddsOf);
   const legM = chordM(timeline, leg.from, leg.to);
+  // What a boat in the middle had to climb: the beat is skewed for about half of it.
+  const middleM = (legM * (1 + cosDeg(deltaDeg))) / 2;
   const lostM = -rightM * Math.sin(deltaDeg * RAD_PER_DEG);
   return {
     ...momentOf(timeline, sampleAt(best)),
     deltaDeg: Math.round(deltaDeg),
     // At one moment a boat is twice as far out as it is on average.
     side: sideAt(rightM, 2 * legM),
-    lossS: Math.round((lostM / (legM + lostM)) * leg.durationS) + 0,
+    lossS: Math.round((lostM / (middleM + lostM)) * leg.durationS) + 0,
   };
 };

@@ -1,7 +1,7 @@
 import type {AnalysedSail, Manoeuvre, Race, RaceLeg} from '../../analysis';
 import {MPS_PER_KN} from '../../geo';
 import {median, sumOf} from '../../maths';
-import {chordM, type Span, type Timeline} from '../../timeline';
+import {chordM, type Timeline} from '../../timeline';
 import {firstIndexFrom} from '../../track';
 import {
   lastingShift,
@@ -16,7 +16,7 @@ import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
 import {isFullTack, isTack, measureTurns, sampleOf} from './turns';
-import type {BeatFigures, RaceFigures, RaceTurn} from './types';
+import type {BeatFigures, Loss, RaceFigures, RaceTurn} from './types';
 
 const USUAL_TACKING_DEG = 90;
 /** With fewer in a race, the whole day's tacks give the angle. */
@@ -29,6 +29,8 @@ const SAME_MARK = 0.3;
 const FINISHING_S = [-45, 0] as const;
 /** Nor is a found gun, and before the real one boats stop and circle too. */
 const STARTING_S = [0, 30] as const;
+/** In a smaller loss the boat was still steered by the wind. */
+const UPSET_S = 5;
 
 /** Between the two close-hauled courses. */
 const tackingDegOf = (
@@ -50,7 +52,7 @@ const measureBeat = (
   leg: RaceLeg,
   next: RaceLeg | undefined,
   tacks: Manoeuvre[],
-  taken: Span[],
+  taken: Loss[],
   {tackingDeg, swungDeg}: {tackingDeg: number; swungDeg: number},
 ): BeatFigures => {
   const {timeline} = sail;
@@ -71,11 +73,12 @@ const measureBeat = (
     from: sampleOf(timeline, overstanding.tack),
     to: leg.to,
   };
+  const upsets = taken.filter(({lossS}) => lossS >= UPSET_S);
   const readings = readingsOn(
     sail,
     leg,
     boards,
-    free ? [...taken, free] : taken,
+    free ? [...upsets, free] : upsets,
     tackingDeg,
   );
   return {
