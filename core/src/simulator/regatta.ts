@@ -207,7 +207,7 @@ export const simulateRegatta = ({
         stallS: has('slowTacks') ? 22 * size : 0,
       };
       if (lap === 0 && has('overstanding')) {
-        plan.overstandM = 98 * size * beatMps * cosDeg(model.beatDeg);
+        plan.overstandM = 0.178 * size * beatM;
       }
       if (lap === 0 && has('penaltyTurn')) {
         plan.mishap = {

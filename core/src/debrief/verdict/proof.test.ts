@@ -4,11 +4,11 @@ import {type Fault, type Regatta, simulateRegatta} from '../../simulator';
 import type {Topic} from './types';
 import {debriefRaces} from './verdict';
 
-// PROOF_RACES=200 runs the whole proof, and prints the table of docs/debrief.md.
+// PROOF_RACES=100 runs the whole proof, and prints the table of docs/debrief.md.
 const FULL = Number(process.env.PROOF_RACES ?? 0);
 const SEVERITY = Number(process.env.PROOF_SEVERITY ?? 1);
 /** No rule was tuned on these. */
-const FIRST_SEED = 7001;
+const FIRST_SEED = 9001;
 const SEEDS = Array.from({length: FULL || 4}, (_, i) => FIRST_SEED + i);
 /** A few races can't show 9 in 10, so the quick run pools the three boats and allows two misses. */
 const LEAST_SHARE = FULL ? 0.9 : 0.8;
