@@ -126,6 +126,8 @@ export interface Race extends Span {
   roundings: Moment[];
   finish: Moment;
   legs: RaceLeg[];
+  /** The track shows no finish, so the last leg may be the way home. Nothing on it is judged. */
+  lastLegInDoubt: boolean;
 }
 
 /** All that a track tells of a sail, or of a slice of one. Screens read it; nothing works it out again. */

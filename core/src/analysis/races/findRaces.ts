@@ -9,6 +9,7 @@ import {type Course, finished} from './finish';
 import {gunBefore} from './gun';
 import {type Climbing, climbingIn, elapsedS} from './heights';
 import {raceOver} from './kinds';
+import {withoutLegHome} from './lastLeg';
 import {roundingsOf} from './roundings';
 import {type Scale, scaleAfter, scaleOf} from './scale';
 import {markedSamples, unmarkedGuns, withToldGun} from './told';
@@ -103,15 +104,20 @@ export const findRaces = (
         guns.filter(gun => span.from <= gun && gun < span.to),
       ),
     )
-    .map(({from, legs, to, scale}) => [
-      from,
-      ...roundingsOf(climbing, legs, scale),
-      to,
-    ]);
-  return [...markedSamples(sailing, markedRaces, starts), ...unmarked]
-    .map(samples =>
-      withToldGun(raceOver(climbing, samples), sailing, starts, markedRaces),
-    )
+    .map((raced, _, day) => {
+      const {legs, lastLegInDoubt} = withoutLegHome(climbing, raced, day);
+      const samples = [
+        raced.from,
+        ...roundingsOf(climbing, legs, raced.scale),
+        legs[legs.length - 1].to,
+      ];
+      return {...raceOver(climbing, samples), lastLegInDoubt};
+    });
+  const marked = markedSamples(sailing, markedRaces, starts).map(samples =>
+    raceOver(climbing, samples),
+  );
+  return [...marked, ...unmarked]
+    .map(race => withToldGun(race, sailing, starts, markedRaces))
     .sort((a, b) => a.from - b.from)
     .filter((race, i, all) => all.slice(0, i).every(({to}) => to <= race.from));
 };

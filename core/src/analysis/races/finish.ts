@@ -1,7 +1,8 @@
 import {chordM, type Span, stepsIn} from '../../timeline';
 import {type Climbing, elapsedS, gainM} from './heights';
+import {EASED, untilEased} from './lastLeg';
 import type {SailedLeg} from './roundings';
-import {AT_START, isSameMark, MIN_LEG, type Scale} from './scale';
+import {AT_START, isSameMark, MIN_LEG, NEAR, type Scale} from './scale';
 import {nearestTo, straightOver} from './straights';
 
 /** The legs of one race, and what speaks for its being one. */
@@ -13,13 +14,8 @@ export interface Course {
   returns: boolean;
 }
 
-// Shares of the course's size.
-/** A finishing line may lie this far from the start, and a mark be moved this far. */
-const NEAR = 0.5;
 /** A reach to the finish is sailed at least at this share of the speed on the beat. */
 const RACING_REACH = 0.85;
-/** Of her pace, below which a boat has eased off. */
-const EASED = 0.6;
 /** A boat that has finished lies still for a while, longer than for a penalty turn. */
 const STOP = {withinS: 150, forS: 40, speed: 0.4};
 /** No boat runs this much faster than she did on the lap before, unless she is towed. */
@@ -130,30 +126,12 @@ const withoutWayHome = (
   return course;
 };
 
-const easedOffIn = ({t, x, y}: Climbing, {from, to}: Span) => {
-  const [east, north] = [x[to] - x[from], y[to] - y[from]];
-  const pace = (EASED * (east * east + north * north)) / (t[to] - t[from]);
-  let finish = to;
-  for (let i = to; i > (from + to) / 2; i--) {
-    const short = (x[finish] - x[i]) * east + (y[finish] - y[i]) * north;
-    if (short < pace * (t[finish] - t[i])) {
-      finish = i;
-    }
-  }
-  return finish;
-};
-
 /** The legs as far as the finish. */
 export const finished = (
   climbing: Climbing,
   sailed: SailedLeg[],
   scale: Scale,
 ): Course => {
-  const {legs, ...course} = withoutWayHome(climbing, sailed, scale);
-  return {
-    ...course,
-    legs: legs.map((leg, i) =>
-      i < legs.length - 1 ? leg : {...leg, to: easedOffIn(climbing, leg)},
-    ),
-  };
+  const course = withoutWayHome(climbing, sailed, scale);
+  return {...course, legs: untilEased(climbing, course.legs)};
 };

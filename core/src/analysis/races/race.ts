@@ -28,6 +28,7 @@ export const raceThrough = (timeline: Timeline, legs: CourseLeg[]): Race => {
     line: null,
     roundings: legs.slice(1).map(leg => momentOf(timeline, leg.from)),
     finish: momentOf(timeline, to),
+    lastLegInDoubt: false,
     legs: legs.map(leg => measured(timeline, leg)),
   };
 };

@@ -24,6 +24,8 @@ const SIZE_M = {least: 200, most: 2500};
 export const MIN_LEG = 0.18;
 /** The line is somewhere this near to where the boat started. */
 export const AT_START = 0.22;
+/** A finishing line may lie this far from the start, and a mark be moved this far. */
+export const NEAR = 0.5;
 const AT_MARK = 0.13;
 /** A gate is wide, but its two marks lie level. */
 const SAME_MARK = {apart: 0.3, upwind: AT_MARK};
