@@ -33,6 +33,7 @@ const sailingIn = (
   turns: Turn[],
   wind: Wind,
   edits: Partial<SailEdits>,
+  ownWind = wind,
 ) => {
   const anglesDeg = windAnglesDeg(
     timeline,
@@ -59,7 +60,7 @@ const sailingIn = (
     manoeuvres,
     legs,
     shifts: findShifts(sailing, legs, wind),
-    races: findRaces(sailing, wind, edits),
+    races: findRaces(sailing, ownWind, edits),
   };
 };
 
@@ -95,14 +96,18 @@ export const prepareSail = (
 
 export type PreparedSail = NonNullable<ReturnType<typeof prepareSail>>;
 
-/** The sail under the sure one of these winds. If none is, each gives a candidate. */
+/**
+ * The sail under the sure one of these winds. If none is, each gives a candidate. A boat in a fleet
+ * reads her races by `ownWind`, as she would alone, so that her mistakes are not the others' too.
+ */
 export const sailUnder = (
   {sail, timeline, spells, turns, edits}: PreparedSail,
   winds: Wind[],
+  ownWind?: Wind,
 ): AnalysedSail => {
   const candidates = winds.map(wind => ({
     ...sail,
-    ...sailingIn(timeline, spells, turns, wind, edits),
+    ...sailingIn(timeline, spells, turns, wind, edits, ownWind),
     candidates: [],
   }));
   return (

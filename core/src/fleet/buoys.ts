@@ -1,3 +1,4 @@
+import type {AnalysedSail} from '../analysis';
 import type {Point} from '../geo';
 import {bestOf, median, sumOf} from '../maths';
 import {stepsIn} from '../timeline';
@@ -11,6 +12,8 @@ const MIN_GATE_SHARE = 0.1;
 const ROUNDING_S = 16;
 /** A boat's own reading of a rounding is out by less than this. */
 const MISREAD_S = 90;
+/** A degree of altered course speaks for a buoy as much as passing this much nearer does. */
+const ALTERING = {overS: 40, metresADeg: 3};
 /** From this many boats, the middle of their corners is the buoy. */
 export const ENOUGH_CORNERS = 5;
 /** The shares of the last leg's time by which boats may have run on past the finish. */
@@ -18,29 +21,47 @@ const RUN_ON = [0.05, 0.1, 0.15, 0.2, 0.25, 0.3];
 /** A finishing line squeezes the fleet to this share of its width further on. */
 const SQUEEZE = 0.7;
 
-/** How near a boat came to a point, round about her corner. */
-const missM = ({sail, sample}: Corner, point: Point): number => {
+/** Where a boat came nearest to a point, round about her corner. */
+const passOf = ({sail, sample}: Corner, point: Point) => {
   const {x, y} = sail.timeline;
   const steps = stepsIn(sail.timeline, MISREAD_S);
   const last = Math.min(x.length - 1, sample + steps);
-  let least = Infinity;
+  let [nearest, least] = [sample, Infinity];
   for (let i = Math.max(0, sample - steps); i <= last; i++) {
-    least = Math.min(least, (x[i] - point.x) ** 2 + (y[i] - point.y) ** 2);
+    const squared = (x[i] - point.x) ** 2 + (y[i] - point.y) ** 2;
+    if (squared < least) {
+      nearest = i;
+      least = squared;
+    }
   }
-  return Math.sqrt(least);
+  return {sample: nearest, missM: Math.sqrt(least)};
 };
 
 /** How far from the buoys the boats typically passed. */
 export const spreadM = (corners: Corner[], buoys: Point[]): number =>
-  median(corners.map(at => Math.min(...buoys.map(buoy => missM(at, buoy)))));
+  median(corners.map(at => Math.min(...buoys.map(buoy => passOf(at, buoy).missM))));
 
-/** Of a few boats, one may have misread the rounding. The buoy is at the corner nearest the others' corners and tracks. */
+/** How far a boat bore away or headed up at a sample. A tack or a gybe is neither. */
+const alteredDeg = ({timeline}: AnalysedSail, sample: number): number => {
+  const {anglesDeg} = timeline;
+  const steps = stepsIn(timeline, ALTERING.overS);
+  let sumDeg = 0;
+  for (let i = 1; i <= steps; i++) {
+    sumDeg +=
+      Math.abs(anglesDeg[sample + i]) - Math.abs(anglesDeg[sample - i]) || 0;
+  }
+  return Math.abs(sumDeg) / steps;
+};
+
+/** Of a few boats, one may have misread the rounding. The buoy is at the corner where they all passed near and altered course. */
 const buoyOf = (corners: Corner[]): Point =>
   corners.length >= ENOUGH_CORNERS
     ? middleOf(corners)
-    : bestOf(
-        corners,
-        at => -sumOf(corners, other => apartM(other, at) + missM(other, at)),
+    : bestOf(corners, at =>
+        sumOf(corners, other => {
+          const {sample, missM} = passOf(other, at);
+          return ALTERING.metresADeg * alteredDeg(other.sail, sample) - missM;
+        }),
       )!;
 
 const turnsToPort = ({sail: {timeline}, sample}: Corner): boolean => {

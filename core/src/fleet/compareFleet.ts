@@ -5,7 +5,7 @@ import {gather} from './company';
 import {racesOf} from './races';
 import {inTurn, type Pauses, type Steps, withProgress} from './steps';
 import type {Fleet, FleetEntry} from './types';
-import {enteredWind, fleetWinds} from './wind';
+import {enteredWind, fleetWinds, isLike} from './wind';
 
 /** Cleaning, its clock, its timeline, its own wind, its say in the fleet's, its sail, its legs and its passages; and a race or two. */
 const STEPS_A_BOAT = 10;
@@ -26,16 +26,18 @@ function* fleetOf(
   const enteredDeg = [told, ...together.map(({edits}) => edits)]
     .flatMap(({windFromDeg}) => windFromDeg ?? [])
     .at(0);
+  const witnesses = yield* inTurn(
+    enteredDeg === undefined ? prepared : [],
+    ({timeline, spells, turns, edits}) => ({
+      timeline,
+      winds: findWinds(timeline, spells, turns, {
+        windAnswerDeg: told.windAnswerDeg ?? edits.windAnswerDeg,
+      }),
+    }),
+  );
   const [wind = null, otherWind = null] =
     enteredDeg === undefined
-      ? yield* fleetWinds(
-          yield* inTurn(prepared, ({timeline, spells, turns, edits}) => ({
-            timeline,
-            winds: findWinds(timeline, spells, turns, {
-              windAnswerDeg: told.windAnswerDeg ?? edits.windAnswerDeg,
-            }),
-          })),
-        )
+      ? yield* fleetWinds(witnesses)
       : [
           enteredWind(
             prepared.map(({timeline}) => timeline),
@@ -46,7 +48,8 @@ function* fleetOf(
   const entrants = yield* inTurn(
     together,
     ({id, name, clockShiftMs, edits}, i) => {
-      const read = sailUnder(prepared[i], wind ? [wind] : []);
+      const own = wind ? witnesses.at(i)?.winds.find(one => isLike(one, wind.fromDeg)) : undefined;
+      const read = sailUnder(prepared[i], wind ? [wind] : [], own);
       const sail = read.candidates[0] ?? read;
       return {
         boat: {id, name, clockShiftMs, sail},

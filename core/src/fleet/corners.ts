@@ -21,6 +21,8 @@ export interface Corner extends Point {
   before: RaceLegKind;
   /** `null` at her finish. */
   after: RaceLegKind | null;
+  /** The leg that led here may have been her way home. */
+  isInDoubt: boolean;
 }
 
 /** As a share of a usual leg. */
@@ -59,6 +61,7 @@ export const cornersOf = (
     elapsedMs: Math.max(1, sail.timeline.t[to] - gunT),
     before: kind,
     after: race.legs[i + 1]?.kind ?? null,
+    isInDoubt: race.lastLegInDoubt && to === race.to,
   }));
 
 /** Positive if the corner may be a rounding of the same mark, on the same lap, as these. */

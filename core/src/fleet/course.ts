@@ -128,6 +128,14 @@ function* waypointsOf(
     : [...waypoints, ...rest.map(corners => waypointOf(corners, legM))];
 }
 
+/** Whether no boat was seen to finish. Enough boats that all pass one spot show a line there even so. */
+export const endsInDoubt = ({waypoints}: Course): boolean => {
+  const corners = [...waypoints[waypoints.length - 1].corners.values()];
+  return (
+    corners.length < ENOUGH_CORNERS && corners.every(({isInDoubt}) => isInDoubt)
+  );
+};
+
 /** The course that most of these boats sailed, or that a sailor marked. Each boat's own reading has its own mistakes. */
 export function* courseOf(readings: Reading[], gunT: number): Pauses<Course> {
   const boats = readings.map(reading => cornersOf(reading, gunT));

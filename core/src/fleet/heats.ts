@@ -9,7 +9,7 @@ import {bestOf, quantile} from '../maths';
 import {MINUTE_MS, SECOND_MS} from '../time';
 import {firstIndexFrom} from '../track';
 import {apartM, pointOf, type Reading} from './corners';
-import {courseOf} from './course';
+import {courseOf, endsInDoubt} from './course';
 import {centreOf, type Course, follow} from './following';
 import type {Pauses} from './steps';
 
@@ -134,7 +134,11 @@ const raceRound = (sail: AnalysedSail, course: Course): Race | null => {
   );
   const durationS = (timeline.t[passings[0]] - gunT) / SECOND_MS;
   race.legs[0] = {...race.legs[0], t: gunT, durationS};
-  return {...race, gun: {...race.gun, t: gunT}};
+  return {
+    ...race,
+    gun: {...race.gun, t: gunT},
+    lastLegInDoubt: passings.length === waypoints.length && endsInDoubt(course),
+  };
 };
 
 /** The races of the day, in time order. */

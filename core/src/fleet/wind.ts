@@ -31,7 +31,7 @@ const RUNNING_DEG = {from: 120, to: 160};
 /** A reading this far from the mean counts for half. */
 const STRAY_DEG = 10;
 
-const isLike = (wind: Wind, deg: number) =>
+export const isLike = (wind: Wind, deg: number) =>
   Math.abs(wrap180(wind.fromDeg - deg)) <= SAME_WIND_DEG;
 
 const meanOf = (readings: Reading[], weightOf: (item: Reading) => number) =>
