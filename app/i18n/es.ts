@@ -443,6 +443,8 @@ export const es = {
   'gains.level': 'No hubo diferencia {where}.',
   'gains.unfinished':
     'El track de {name} deja el recorrido tras la baliza {mark}, así que la comparación acaba ahí.',
+  'gains.lastLegInDoubt':
+    'Estos tracks no muestran la llegada, así que el último tramo puede ser la vuelta a puerto y no se cuenta.',
   'gains.on.beat':
     '{number, plural, =0 {en la ceñida} =1 {en la primera ceñida} =2 {en la segunda ceñida} =3 {en la tercera ceñida} other {en la #.ª ceñida}}',
   'gains.on.reach':
@@ -554,6 +556,8 @@ export const es = {
     'Lo que parece un vuelco {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth} costó unos {seconds} s.',
   'finding.race.stop':
     'Un parón {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}, de {usualKn} a {minKn}, costó unos {seconds} s.',
+  'finding.race.unjudged':
+    'El track no muestra la llegada. El último tramo puede ser la vuelta a puerto, así que no se valora.',
   'finding.race.noCosts': 'Este track no muestra ningún error caro.',
   'finding.race.rightSide':
     'El viento roló unos {degrees}° a la {side, select, left {izquierda} other {derecha}} en la ceñida {nth}, con el barco en ese lado: unos {seconds} s ganados a un barco por el centro.',
@@ -609,6 +613,8 @@ export const es = {
     'Varió entre unos {leftDeg} y {rightDeg}{oscillated, select, true {, con oscilaciones} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Osciló, sin tendencia clara.} other {No mostró tendencia ni oscilación claras.}}',
+  'finding.windShifted':
+    'Roló unos {degrees}° a la {direction, select, left {izquierda} other {derecha}} hacia las {shiftAt} y se mantuvo así el resto de esa ceñida.',
   'finding.windVariable': 'Fue muy variable, así que una sola cifra dice poco.',
   'finding.shift':
     'La rolada suelta más brusca ({shiftAt}) fue de unos {degrees}° a la {direction, select, left {izquierda} other {derecha}}, {effect, select, lift {a favor} other {en contra}}.',
@@ -1237,6 +1243,7 @@ export const es = {
   'debrief.verdict': 'Dónde se fue el tiempo',
   'debrief.gun': 'Señal a las {time}',
   'debrief.gunAbout': 'Señal hacia las {time}',
+  'debrief.timeAbout': 'hacia las {time}',
   'debrief.correctGun': '{gun}: corregir',
   'debrief.correctRaces': 'Corregir las regatas',
   'debrief.topic':

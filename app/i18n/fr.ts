@@ -448,6 +448,8 @@ export const fr = {
   'gains.level': 'Jeu égal {where}.',
   'gains.unfinished':
     'La trace de {name} quitte le parcours après la marque {mark}\u00a0: la comparaison s’arrête là.',
+  'gains.lastLegInDoubt':
+    'Ces traces ne montrent pas d’arrivée\u00a0: le dernier bord est peut-être le retour au port et n’est pas compté.',
   'gains.on.beat':
     '{number, plural, =0 {au près} =1 {au premier près} =2 {au deuxième près} =3 {au troisième près} other {au #e près}}',
   'gains.on.reach':
@@ -557,6 +559,8 @@ export const fr = {
     'Ce qui ressemble à un dessalage {leg, select, beat {au près} run {au portant} other {au travers}} {nth} a coûté environ {seconds} s.',
   'finding.race.stop':
     'Un arrêt {leg, select, beat {au près} run {au portant} other {au travers}} {nth}, de {usualKn} à {minKn}, a coûté environ {seconds} s.',
+  'finding.race.unjudged':
+    'La trace ne montre pas d’arrivée. Le dernier bord est peut-être le retour au port\u00a0: il n’est pas évalué.',
   'finding.race.noCosts': 'Cette trace ne montre aucune erreur coûteuse.',
   'finding.race.rightSide':
     'Le vent a tourné d’environ {degrees}° à {side, select, left {gauche} other {droite}} au près {nth}, et le bateau était de ce côté : environ {seconds} s gagnées sur un bateau au centre.',
@@ -612,6 +616,8 @@ export const fr = {
     'Il a évolué entre le {leftDeg} et le {rightDeg} environ{oscillated, select, true {, en oscillant} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Il a oscillé, sans tendance nette.} other {Ni tendance ni oscillation nettes.}}',
+  'finding.windShifted':
+    'Il a tourné d’environ {degrees}° à {direction, select, left {gauche} other {droite}} vers {shiftAt}, et y est resté jusqu’à la fin de ce près.',
   'finding.windVariable':
     'Il a été très variable\u00a0: un seul chiffre en dit peu.',
   'finding.shift':
@@ -1251,6 +1257,7 @@ export const fr = {
   'debrief.verdict': 'Où est passé le temps',
   'debrief.gun': 'Top à {time}',
   'debrief.gunAbout': 'Top vers {time}',
+  'debrief.timeAbout': 'vers {time}',
   'debrief.correctGun': '{gun} : corriger',
   'debrief.correctRaces': 'Corriger les courses',
   'debrief.topic':

@@ -436,6 +436,8 @@ export const it = {
   'gains.level': 'Nessuna differenza {where}.',
   'gains.unfinished':
     'La traccia di {name} lascia il percorso dopo la boa {mark}, quindi il confronto finisce lì.',
+  'gains.lastLegInDoubt':
+    'Queste tracce non mostrano un arrivo, quindi l’ultimo lato potrebbe essere il rientro e non viene contato.',
   'gains.on.beat':
     '{number, plural, =0 {nella bolina} =1 {nella prima bolina} =2 {nella seconda bolina} =3 {nella terza bolina} other {nella #ª bolina}}',
   'gains.on.reach':
@@ -546,6 +548,8 @@ export const it = {
     'Quella che sembra una scuffia {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth} è costata circa {seconds} s.',
   'finding.race.stop':
     'Una fermata {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}, da {usualKn} a {minKn}, è costata circa {seconds} s.',
+  'finding.race.unjudged':
+    'La traccia non mostra un arrivo. L’ultimo lato potrebbe essere il rientro, quindi non viene valutato.',
   'finding.race.noCosts': 'Questa traccia non mostra errori costosi.',
   'finding.race.rightSide':
     'Il vento è girato di circa {degrees}° a {side, select, left {sinistra} other {destra}} nella bolina {nth}, con la barca da quel lato: circa {seconds} s guadagnati su una barca al centro.',
@@ -601,6 +605,8 @@ export const it = {
     'È variato tra circa {leftDeg} e {rightDeg}{oscillated, select, true {, oscillando} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Ha oscillato, senza una tendenza chiara.} other {Nessuna tendenza né oscillazione chiara.}}',
+  'finding.windShifted':
+    'Ha girato di circa {degrees}° a {direction, select, left {sinistra} other {destra}} verso le {shiftAt} ed è rimasto così per il resto di quella bolina.',
   'finding.windVariable':
     'È stato molto variabile, quindi un solo valore dice poco.',
   'finding.shift':
@@ -1231,6 +1237,7 @@ export const it = {
   'debrief.verdict': 'Dove è finito il tempo',
   'debrief.gun': 'Via alle {time}',
   'debrief.gunAbout': 'Via verso le {time}',
+  'debrief.timeAbout': 'verso le {time}',
   'debrief.correctGun': '{gun}: correggi',
   'debrief.correctRaces': 'Correggi le regate',
   'debrief.topic':

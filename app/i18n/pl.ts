@@ -433,6 +433,8 @@ export const pl = {
   'gains.level': 'Bez różnicy {where}.',
   'gains.unfinished':
     '{name}: ślad schodzi z trasy po znaku {mark}, więc porównanie kończy się w tym miejscu.',
+  'gains.lastLegInDoubt':
+    'Na tych śladach nie widać mety, więc ostatni odcinek może być powrotem do portu i nie jest liczony.',
   'gains.on.beat':
     '{number, plural, =0 {na halsówce} =1 {na pierwszej halsówce} =2 {na drugiej halsówce} =3 {na trzeciej halsówce} other {na #. halsówce}}',
   'gains.on.reach':
@@ -544,6 +546,8 @@ export const pl = {
     'Prawdopodobna wywrotka {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth} kosztowała około {seconds} s.',
   'finding.race.stop':
     'Zatrzymanie {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}, z {usualKn} do {minKn}, kosztowało około {seconds} s.',
+  'finding.race.unjudged':
+    'Na śladzie nie widać mety. Ostatni odcinek może być powrotem do portu, więc nie jest oceniany.',
   'finding.race.noCosts': 'Na tym śladzie nie widać kosztownych błędów.',
   'finding.race.rightSide':
     'Na halsówce {nth} wiatr odkręcił o około {degrees}° w {side, select, left {lewo} other {prawo}}, gdy jacht był po tej stronie: około {seconds} s zysku nad jachtem na środku trasy.',
@@ -597,6 +601,8 @@ export const pl = {
     'Wędrował mniej więcej między {leftDeg} a {rightDeg}{oscillated, select, true {, oscylując po drodze} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Oscylował, bez wyraźnego trendu.} other {Bez wyraźnego trendu ani oscylacji.}}',
+  'finding.windShifted':
+    'Skręcił o około {degrees}° w {direction, select, left {lewo} other {prawo}} ok. {shiftAt} i tak został do końca tej halsówki.',
   'finding.windVariable':
     'Był bardzo zmienny, więc jedna liczba niewiele mówi.',
   'finding.shift':
@@ -1228,6 +1234,7 @@ export const pl = {
   'debrief.verdict': 'Gdzie uciekł czas',
   'debrief.gun': 'Sygnał {time}',
   'debrief.gunAbout': 'Sygnał ok. {time}',
+  'debrief.timeAbout': 'ok. {time}',
   'debrief.correctGun': '{gun}: popraw',
   'debrief.correctRaces': 'Popraw wyścigi',
   'debrief.topic':

@@ -441,6 +441,8 @@ export const pt = {
   'gains.level': 'Não houve diferença {where}.',
   'gains.unfinished':
     'O trajeto de {name} deixa o percurso após a baliza {mark}, pelo que a comparação acaba aí.',
+  'gains.lastLegInDoubt':
+    'Estes trajetos não mostram a chegada, pelo que a última perna pode ser o regresso a terra e não é contada.',
   'gains.on.beat':
     '{number, plural, =0 {na bolina} =1 {na primeira bolina} =2 {na segunda bolina} =3 {na terceira bolina} other {na #.ª bolina}}',
   'gains.on.reach':
@@ -552,6 +554,8 @@ export const pt = {
     'O barco parece ter virado {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, o que custou cerca de {seconds} s.',
   'finding.race.stop':
     'Uma paragem {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, de {usualKn} para {minKn}, custou cerca de {seconds} s.',
+  'finding.race.unjudged':
+    'O trajeto não mostra a chegada. A última perna pode ser o regresso a terra, pelo que não é avaliada.',
   'finding.race.noCosts': 'Este trajeto não mostra nenhum erro caro.',
   'finding.race.rightSide':
     'O vento rodou cerca de {degrees}° para a {side, select, left {esquerda} other {direita}} na bolina {nth}, com o barco desse lado: cerca de {seconds} s ganhos a um barco ao centro.',
@@ -607,6 +611,8 @@ export const pt = {
     'Variou entre cerca de {leftDeg} e {rightDeg}{oscillated, select, true {, oscilando pelo caminho} other {}}.',
   'finding.windHeld':
     '{oscillated, select, true {Oscilou, sem tendência clara.} other {Não mostrou tendência nem oscilação claras.}}',
+  'finding.windShifted':
+    'Rodou cerca de {degrees}° para a {direction, select, left {esquerda} other {direita}} pelas {shiftAt} e ficou assim no resto dessa bolina.',
   'finding.windVariable': 'Foi muito variável, por isso um só valor diz pouco.',
   'finding.shift':
     'O salto isolado mais forte foi às {shiftAt}: cerca de {degrees}° para a {direction, select, left {esquerda} other {direita}}, {effect, select, lift {a favor} other {contra}}.',
@@ -1235,6 +1241,7 @@ export const pt = {
   'debrief.verdict': 'Onde se foi o tempo',
   'debrief.gun': 'Sinal às {time}',
   'debrief.gunAbout': 'Sinal pelas {time}',
+  'debrief.timeAbout': 'pelas {time}',
   'debrief.correctGun': '{gun}: corrigir',
   'debrief.correctRaces': 'Corrigir as regatas',
   'debrief.topic':

@@ -10,10 +10,18 @@ const timed = <Item extends {t: number}>({t, ...rest}: Item) => ({
   ...rest,
 });
 
-const raceReportOf = ({gun, finish, source, roundings, legs}: Race) => ({
+const raceReportOf = ({
+  gun,
+  finish,
+  source,
+  roundings,
+  legs,
+  lastLegInDoubt,
+}: Race) => ({
   gunAt: isoTime(gun.t),
   finishAt: isoTime(finish.t),
   source,
+  lastLegInDoubt,
   roundings: roundings.map(timed),
   legs: legs.map(({kind, t, durationS, distanceM}) => ({
     kind,

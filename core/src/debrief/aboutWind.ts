@@ -2,6 +2,7 @@ import {type AnalysedSail, type Shift, windKnOver} from '../analysis';
 import {bestOf} from '../maths';
 import type {Wind} from '../wind';
 import {type Finding, say} from './finding';
+import {measureRaces} from './race/measureRaces';
 import {windStory} from './windStory';
 
 /** A track tells the wind to about this, so an estimate is given no finer. */
@@ -28,6 +29,22 @@ export const statedWindDeg = (wind: Wind): number =>
   isEstimate(wind) ? roughly(wind.fromDeg) : wind.fromDeg;
 
 const directionOf = (deltaDeg: number) => (deltaDeg < 0 ? 'left' : 'right');
+
+const valuesOf = ({t, deltaDeg}: Pick<Shift, 't' | 'deltaDeg'>) => ({
+  shiftAt: t,
+  degrees: Math.abs(deltaDeg),
+  direction: directionOf(deltaDeg),
+});
+
+/** A shift that a race's verdict may name can be too small, or too late in the day, to make a trend. */
+const aboutLastingShift = (sail: AnalysedSail): Finding[] | null => {
+  const {timeline, span} = sail;
+  const shifts = measureRaces(sail)
+    .flatMap(({legs}) => legs.flatMap(({beat}) => beat?.shift ?? []))
+    .filter(({t}) => timeline.t[span.from] <= t && t <= timeline.t[span.to]);
+  const biggest = bestOf(shifts, ({deltaDeg}) => Math.abs(deltaDeg));
+  return biggest && say('windShifted', valuesOf(biggest));
+};
 
 const aboutTrend = (sail: AnalysedSail): Finding[] => {
   const story = windStory(sail);
@@ -56,18 +73,13 @@ const aboutTrend = (sail: AnalysedSail): Finding[] => {
   const [leftDeg, rightDeg] = [story.leftDeg, story.rightDeg].map(roughly);
   return rangeDeg >= WANDER_DEG
     ? say('windWandered', {leftDeg, rightDeg, oscillated})
-    : say('windHeld', {oscillated});
+    : (aboutLastingShift(sail) ?? say('windHeld', {oscillated}));
 };
 
 const aboutShifts = (shifts: Shift[]): Finding[] => {
   const biggest = bestOf(shifts, ({deltaDeg}) => Math.abs(deltaDeg));
   return biggest
-    ? say('shift', {
-        shiftAt: biggest.t,
-        degrees: Math.abs(biggest.deltaDeg),
-        direction: directionOf(biggest.deltaDeg),
-        effect: biggest.effect,
-      })
+    ? say('shift', {...valuesOf(biggest), effect: biggest.effect})
     : [];
 };
 
@@ -97,10 +109,12 @@ const aboutBreeze = (sail: AnalysedSail): Finding[] => {
 /** Where it came from and who says so, its trend before any one shift, its strength, and the current. */
 export const aboutWind = (sail: AnalysedSail): Finding[] => {
   const {wind, shifts, current} = sail;
+  const trend = aboutTrend(sail);
   return [
     ...(wind ? say(`wind.${wind.source}`, {fromDeg: statedWindDeg(wind)}) : []),
-    ...aboutTrend(sail),
-    ...aboutShifts(shifts),
+    ...trend,
+    // Measured another way, the same shift would be given a second size.
+    ...(trend[0]?.id === 'windShifted' ? [] : aboutShifts(shifts)),
     ...aboutBreeze(sail),
     ...(current
       ? say('current', {

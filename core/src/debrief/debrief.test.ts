@@ -1,9 +1,21 @@
 import {describe, expect, it} from 'vitest';
 import type {Manoeuvre} from '../analysis';
 import {after, analyse, ruledTrack, zigzag} from '../analysis/testing';
-import {beatSteps, runSteps, sampleSail, simulateSail} from '../simulator';
+import {
+  beatSteps,
+  runSteps,
+  sampleSail,
+  simulateRegatta,
+  simulateSail,
+} from '../simulator';
 import {pickFixes} from '../track';
-import {aboutStart, debriefOf, editsFromNotedWind, findingValues} from '.';
+import {
+  aboutStart,
+  debriefOf,
+  debriefRaces,
+  editsFromNotedWind,
+  findingValues,
+} from '.';
 
 const debrief = (track, edits?) => debriefOf(analyse(track, edits));
 const findingsOf = (track, edits?) => debrief(track, edits).sailing;
@@ -172,6 +184,25 @@ describe('the wind', () => {
       id: 'windHeld',
       values: {oscillated},
     });
+  });
+
+  it('that shifted on a race’s beat is not said to have held', () => {
+    const {track} = simulateRegatta({
+      seed: 3,
+      windFromDeg: 340,
+      beatS: 660,
+      shiftDeg: 12,
+      side: 'left',
+    });
+    const sail = analyse(track);
+    const [{finding}] = debriefRaces(sail)[0].verdict.costs;
+    expect(finding.id).toBe('race.wrongSide');
+    expect(debriefOf(sail).wind.slice(1)).toMatchObject([
+      {
+        id: 'windShifted',
+        values: {degrees: finding.values.degrees, direction: 'right'},
+      },
+    ]);
   });
 
   it('that went and came back is not called steady', () => {

@@ -62,6 +62,8 @@ export const FINDING_TEXTS = {
     'It wandered between about {leftDeg} and {rightDeg}{oscillated, select, true {, oscillating on the way} other {}}.',
   windHeld:
     '{oscillated, select, true {It oscillated, with no clear trend.} other {It showed no clear trend or oscillation.}}',
+  windShifted:
+    'It went about {degrees}° to the {direction, select, left {left} other {right}} at around {shiftAt}, and stayed there for the rest of that beat.',
   windVariable: 'It was very variable, so that one figure says little.',
   shift:
     'The sharpest single shift came at {shiftAt}: about {degrees}° to the {direction, select, left {left} other {right}}, {effect, select, lift {a lift} other {a header}}.',

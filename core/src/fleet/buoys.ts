@@ -39,7 +39,9 @@ const passOf = ({sail, sample}: Corner, point: Point) => {
 
 /** How far from the buoys the boats typically passed. */
 export const spreadM = (corners: Corner[], buoys: Point[]): number =>
-  median(corners.map(at => Math.min(...buoys.map(buoy => passOf(at, buoy).missM))));
+  median(
+    corners.map(at => Math.min(...buoys.map(buoy => passOf(at, buoy).missM))),
+  );
 
 /** How far a boat bore away or headed up at a sample. A tack or a gybe is neither. */
 const alteredDeg = ({timeline}: AnalysedSail, sample: number): number => {

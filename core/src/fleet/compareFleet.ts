@@ -48,7 +48,9 @@ function* fleetOf(
   const entrants = yield* inTurn(
     together,
     ({id, name, clockShiftMs, edits}, i) => {
-      const own = wind ? witnesses.at(i)?.winds.find(one => isLike(one, wind.fromDeg)) : undefined;
+      const own = wind
+        ? witnesses.at(i)?.winds.find(one => isLike(one, wind.fromDeg))
+        : undefined;
       const read = sailUnder(prepared[i], wind ? [wind] : [], own);
       const sail = read.candidates[0] ?? read;
       return {

@@ -1,4 +1,10 @@
 import {describe, expect, test} from 'vitest';
+import {
+  COURSES,
+  type Plan,
+  raceRound,
+  sailPlan,
+} from '../analysis/races/testing';
 import {destination, distanceM} from '../geo';
 import {simulateRace} from '../race';
 import {CASCAIS_BAY, restStep, simulateSail, type Step} from '../simulator';
@@ -45,6 +51,25 @@ describe('the fleet’s races', () => {
           });
         });
       });
+    },
+  );
+
+  test.each<[string, Plan, number, string[]]>([
+    ['neither', [], 3, ['level', 'lastLegInDoubt']],
+    ['one', [restStep(120)], 4, ['level']],
+  ])(
+    'count the last leg unless it may be the way home: %s is seen to finish',
+    (_, after, legs, ids) => {
+      const [race] = fleetOf(
+        [after, []].map(
+          steps =>
+            sailPlan([...raceRound(COURSES.windwardLeeward), ...steps, [-2, 0]])
+              .track,
+        ),
+      ).races;
+      const gains = aboutGains(race, race.starters[0], race.starters[1]);
+      expect(gains.legs).toHaveLength(legs);
+      expect(gains.overall.map(({id}) => id)).toEqual(ids);
     },
   );
 

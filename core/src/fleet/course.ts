@@ -120,9 +120,10 @@ function* waypointsOf(
   }
   // Of a few boats, half may retire. The one that went on longest then gives the rest of the course.
   const rests = sails.map(sail => roundedBy(sail, (last?.index ?? -1) + 1));
-  const rest = bestOf(rests, ({length}) => length)!;
+  const isSeen = (corners: Corner[]) => corners.some(one => !one.isInDoubt);
+  const rest = bestOf(rests, all => all.length + all.filter(isSeen).length)!;
   const hasFinished =
-    last && gathered[last.index].some(({after}) => after === null);
+    last && isSeen(gathered[last.index].filter(({after}) => after === null));
   return hasFinished && rest.length === 1
     ? waypoints
     : [...waypoints, ...rest.map(corners => waypointOf(corners, legM))];
@@ -132,7 +133,9 @@ function* waypointsOf(
 export const endsInDoubt = ({waypoints}: Course): boolean => {
   const corners = [...waypoints[waypoints.length - 1].corners.values()];
   return (
-    corners.length < ENOUGH_CORNERS && corners.every(({isInDoubt}) => isInDoubt)
+    waypoints.length > 1 &&
+    corners.length < ENOUGH_CORNERS &&
+    corners.every(({isInDoubt}) => isInDoubt)
   );
 };
 

@@ -162,7 +162,13 @@ export const aboutGains = (race: FleetRace, boat: Starter, rival: Rival) => {
       ? say('unfinished', {name: named.name, mark: legs.length})
       : [],
   );
-  return {legs, overall: unfinished.length > 0 ? unfinished : [whole]};
+  const doubt = boat.passages[legs.length]?.isInDoubt
+    ? [say('lastLegInDoubt')]
+    : [];
+  return {
+    legs,
+    overall: unfinished.length > 0 ? unfinished : [whole, ...doubt],
+  };
 };
 
 /** A boat's start, her places and the sides that paid. Nothing with fewer than six boats. */

@@ -105,11 +105,13 @@ const sharedLegs = (boat: Rival, rival: Rival) =>
 
 /** What a boat lost to a rival on each leg that both completed. */
 export const lossesTo = (boat: Rival, rival: Rival): LegLoss[] =>
-  sharedLegs(boat, rival).map(({own, other}) => ({
-    ...lossOn(own, other),
-    isExplained: !own.isPatchy && !other.isPatchy,
-    gapS: Math.round((own.endT - other.endT) / SECOND_MS),
-  }));
+  sharedLegs(boat, rival)
+    .filter(({own}) => !own.isInDoubt)
+    .map(({own, other}) => ({
+      ...lossOn(own, other),
+      isExplained: !own.isPatchy && !other.isPatchy,
+      gapS: Math.round((own.endT - other.endT) / SECOND_MS),
+    }));
 
 export const totalLoss = (legs: LegLoss[]): Loss => {
   const sum = (part: keyof Loss) => sumOf(legs, ({lossS}) => lossS[part]);

@@ -161,6 +161,9 @@ export const passageOf = (
     manoeuvresS: earlyS + laterS,
     hadIncident: leg.incidents.length > 0,
     isPatchy: isPatchy(timeline, leg),
+    isInDoubt: sail.races.some(
+      race => race.lastLegInDoubt && race.to === leg.to,
+    ),
     behindS: line
       ? sailingS -
         ((settledS - laterS) * (endM - firstM)) / (endM - settledM || 1)
@@ -190,6 +193,7 @@ export const middleOfFleet = (boats: Rival[], gunT: number): Rival => {
       manoeuvresS: typical(({manoeuvresS}) => manoeuvresS),
       hadIncident: false,
       isPatchy: typical(passage => +passage.isPatchy) > 0,
+      isInDoubt: all.some(({isInDoubt}) => isInDoubt),
       behindS: typical(({behindS}) => behindS),
       overstoodS: typical(({overstoodS}) => overstoodS),
       angleDeg: typical(({angleDeg}) => angleDeg) ?? null,

@@ -12,6 +12,7 @@ const raceReportOf = (race: FleetRace, firstId: string) => {
     source,
     marks,
     finish,
+    lastLegInDoubt: starters.some(one => one.race.lastLegInDoubt),
     boats: starters.map(starter => {
       const {boat, passages, finished} = starter;
       const {roundings, finish: last} = starter.race;

@@ -29,6 +29,8 @@ export const FLEET_TEXTS = {
   level: 'There was nothing in it {where}.',
   unfinished:
     'The track of {name} leaves the course after mark {mark}, so the comparison ends there.',
+  lastLegInDoubt:
+    'These tracks show no finish, so the last leg may be the sail home, and is not counted.',
 
   'on.beat':
     '{number, plural, =0 {on the beat} =1 {on the first beat} =2 {on the second beat} =3 {on the third beat} other {on beat #}}',

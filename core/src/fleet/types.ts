@@ -44,6 +44,8 @@ export interface Passage {
   hadIncident: boolean;
   /** The track has too few positions here to tell distance from speed. */
   isPatchy: boolean;
+  /** It may be the way home, and is not compared. */
+  isInDoubt: boolean;
   /** What the start had cost a minute on, against a boat that left the fleet's middle at full speed; 0 on later legs. */
   behindS: number;
   overstoodS: number;

@@ -22,7 +22,7 @@ interface Reading {
 const TICK_MS = 30 * SECOND_MS;
 /** Winds this close are one wind, seen from different boats. */
 const SAME_WIND_DEG = 75;
-const POINTS_DEG = Array.from({length: 24}, (_, point) => point * 15);
+const POINT_DEG = 15;
 /** A boat's course follows the wind only on a beat. Off it, her wind is a guess from her last turns. */
 const BEATING_DEG = 70;
 const OFF_THE_WIND_WEIGHT = 0.1;
@@ -140,7 +140,11 @@ export function* fleetWinds(witnesses: Witness[]): Pauses<Wind[]> {
   // Boats that are unsure only break a tie: on one course they all make the same mistake.
   const favourite = (among: Wind[]) => {
     const pointDeg = bestOf(
-      POINTS_DEG.filter(deg => votes(among, deg) > 0),
+      [
+        ...new Set(
+          among.map(w => Math.round(w.fromDeg / POINT_DEG) * POINT_DEG),
+        ),
+      ].sort((a, b) => a - b),
       deg => votes(sure, deg) + votes(likelier, deg) / (likelier.length + 1),
     );
     return pointDeg === null
@@ -155,11 +159,12 @@ export function* fleetWinds(witnesses: Witness[]): Pauses<Wind[]> {
   }
   const otherDeg = favourite(all.filter(wind => !isLike(wind, firstDeg)));
   const isSure =
-    otherDeg === null ||
     measured.length > 0 ||
-    votes(sure, firstDeg) > votes(sure, otherDeg);
+    votes(sure, firstDeg) > (otherDeg === null ? 0 : votes(sure, otherDeg));
   const winds: Wind[] = [];
-  for (const deg of isSure ? [firstDeg] : [firstDeg, otherDeg]) {
+  for (const deg of isSure || otherDeg === null
+    ? [firstDeg]
+    : [firstDeg, otherDeg]) {
     const wind = yield* pooledWind(witnesses, deg);
     winds.push(...(wind ? [{...wind, sure: isSure}] : []));
   }

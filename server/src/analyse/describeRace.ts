@@ -27,13 +27,15 @@ export const describeRace = (
   sentence: (finding: Finding) => string,
   time: (ms: number) => string,
 ): string[][] => {
-  const {costs, noCosts, wentWell, practise, standing} = verdict;
+  const {costs, noCosts, unjudged, wentWell, practise, standing} = verdict;
   const gun = `${race.source === 'track' ? 'about ' : ''}${time(race.gun.t)}`;
   return [
     [
       `Race ${number}: gun at ${gun}, ${duration((race.finish.t - race.gun.t) / 1000)}`,
       ...costs.map(({finding}, i) => `${i + 1}. ${sentence(finding)}`),
-      ...[noCosts, standing].flatMap(note => (note ? sentence(note) : [])),
+      ...[noCosts, unjudged, standing].flatMap(note =>
+        note ? sentence(note) : [],
+      ),
       `Went well. ${sentence(wentWell.finding)}`,
       `To practise. ${sentence(practise.finding)}`,
     ],

@@ -159,7 +159,7 @@ export const CourseLog: FC<RaceProps> = props => {
         end="last"
         node={<Icon name={FINISH_ICON} size={20} />}
         title={text(raceMessages.finish)}
-        value={format.time(race.finish.t)}
+        value={text(messages.timeAbout, {time: format.time(race.finish.t)})}
         onPress={() => goTo(race.finish.t)}
       />
     </Section>

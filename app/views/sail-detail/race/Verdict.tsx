@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {FINISH_ICON} from '../../../components/sails/raceMarks';
 import {useSentence} from '../../../components/sails/useSentence';
 import {useText} from '../../../locale/text';
 import {GUTTER, themedSheet} from '../../../theme';
@@ -34,7 +35,7 @@ export const Verdict: FC<RaceProps> = ({reading, debrief: {race, verdict}}) => {
   const sheet = useSheet();
   const text = useText();
   const sentence = useSentence(reading.whole);
-  const {costs, noCosts, wentWell, practise, standing} = verdict;
+  const {costs, noCosts, unjudged, wentWell, practise, standing} = verdict;
 
   const note = (icon: IconName, words: string) => (
     <Row style={sheet.note}>
@@ -54,6 +55,7 @@ export const Verdict: FC<RaceProps> = ({reading, debrief: {race, verdict}}) => {
       </Headline>
       <CostRows reading={reading} costs={costs} />
       {noCosts && note('timer-check-outline', sentence(noCosts))}
+      {unjudged && note(FINISH_ICON, sentence(unjudged))}
       {standing && note('podium', sentence(standing))}
       <RemarkRow
         reading={reading}

@@ -4,6 +4,7 @@ export const messages = scopedMessages('debrief', {
   verdict: 'Where the time went',
   gun: 'Gun {time}',
   gunAbout: 'Gun about {time}',
+  timeAbout: 'about {time}',
   correctGun: '{gun}: correct it',
   correctRaces: 'Correct the races',
   topic:

@@ -14,6 +14,8 @@ export interface Course {
   returns: boolean;
 }
 
+/** Of the course's size. A run that ends this far from the start, with a beat to follow, ended at a leeward mark. */
+const WIDE_OF_LINE = 0.4;
 /** A reach to the finish is sailed at least at this share of the speed on the beat. */
 const RACING_REACH = 0.85;
 /** A boat that has finished lies still for a while, longer than for a penalty turn. */
@@ -98,7 +100,9 @@ const withoutWayHome = (
       const isSame = marks.some(m => isSameMark(climbing, m, leg.to, scale));
       laps = isSame ? 'same' : (laps ?? 'moved');
       const isOver = endsAfter(climbing, legs, i, scale);
-      if (isSame || !course.returns || (isOver && i < legs.length - 1)) {
+      const wasAtLine =
+        course.returns && fromStart(course.legs.at(-1)!.to) < WIDE_OF_LINE;
+      if (isSame || !wasAtLine || (isOver && i < legs.length - 1)) {
         course = {legs: upTo(i), laps, returns: false};
       }
       if (isOver) {

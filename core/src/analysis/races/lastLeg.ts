@@ -28,7 +28,10 @@ const paceOn = ({t, x, y}: Climbing, leg: Span) => {
 };
 
 /** The legs, with the last one ending where the boat eased off. */
-export const untilEased = (climbing: Climbing, legs: SailedLeg[]): SailedLeg[] =>
+export const untilEased = (
+  climbing: Climbing,
+  legs: SailedLeg[],
+): SailedLeg[] =>
   legs.map((leg, index) => {
     if (index < legs.length - 1) {
       return leg;
@@ -112,7 +115,8 @@ export const withoutLegHome = (
     chordM(climbing, a, b) < AT_START * scale.sizeM;
   const goesOn = sailsOn(climbing, last);
   const isOffCourse = leavesCourse(climbing, race);
-  if (!goesOn && !isOffCourse && !ambles(climbing, race)) {
+  const isAmbled = ambles(climbing, race);
+  if (legs.length === 1 || !(goesOn || isOffCourse || isAmbled)) {
     return {legs, lastLegInDoubt: false};
   }
   const others = day.filter(other => other !== race);
@@ -128,8 +132,9 @@ export const withoutLegHome = (
       chordM(climbing, other.scale.foot, scale.foot) < NEAR * scale.sizeM,
   );
   const isWayHome = isOffCourse
-    ? !endsLikeAnother && (isShortened || (goesOn ?? !isNear(scale.foot, last.to)))
-    : ambles(climbing, race);
+    ? !endsLikeAnother &&
+      (isShortened || (goesOn ?? !isNear(scale.foot, last.to)))
+    : isAmbled;
   return isWayHome
     ? {legs: untilEased(climbing, legs.slice(0, -1)), lastLegInDoubt: false}
     : {legs, lastLegInDoubt: !endsLikeAnother};

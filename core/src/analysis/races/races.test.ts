@@ -90,6 +90,44 @@ describe('from the track alone', () => {
     },
   );
 
+  it('ends a shortened course at the top when the boat leaves the course for home', () => {
+    const marks = COURSES.outerLoop.slice(0, 4);
+    const {races, times} = racesIn([...raceRound(marks), [-1.5, 0.5]], {
+      boat: 'dinghy',
+    });
+    expectTimes(races, times, 40);
+  });
+
+  it('takes no amble from the finish for a last reach', () => {
+    const {track} = simulateRegatta({
+      boat: 'foiler',
+      races: 2,
+      beatS: 150,
+      windFromDeg: 50,
+    });
+    expect(analyse(track).races.map(kindsOf)).toEqual([
+      'beat run beat run',
+      'beat run beat run',
+    ]);
+  });
+
+  it.each<[string, Plan, boolean[]]>([
+    ['stops at the line', [restStep(120)], [false]],
+    ['runs on home', [], [true]],
+    [
+      'runs on home from where it finished before',
+      [restStep(300), ...raceRound(COURSES.windwardLeeward)],
+      [false, false],
+    ],
+  ])('doubts the last leg or not when the boat %s', (_, after, doubts) => {
+    const {races} = racesIn([
+      ...raceRound(COURSES.windwardLeeward),
+      ...after,
+      [-2, 0],
+    ]);
+    expect(races.map(race => race.lastLegInDoubt)).toEqual(doubts);
+  });
+
   it('takes no penalty turn after the gun for the start', () => {
     const {races, times} = racesIn(
       raceRound(COURSES.windwardLeeward).flatMap(step =>

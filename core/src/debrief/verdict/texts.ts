@@ -33,6 +33,8 @@ export const VERDICT_TEXTS = {
   'race.capsize': `What looks like a capsize on ${LEG} cost about {seconds} s.`,
   'race.stop': `A stop on ${LEG}, from {usualKn} down to {minKn}, cost about {seconds} s.`,
   'race.noCosts': 'No costly mistake shows in this track.',
+  'race.unjudged':
+    'The track shows no finish. The last leg may be the sail home, so it is not judged.',
 
   'race.rightSide': `The wind went about {degrees}° ${SIDE} on beat {nth}, with the boat on that side: about {seconds} s gained on a boat in the middle.`,
   'race.sidePaid': `Went ${SIDE} on ${LEG}, the side that paid by about {seconds} s.`,

@@ -37,6 +37,8 @@ export interface Verdict {
   costs: Cost[];
   /** Said in their place when there are none. */
   noCosts: Finding | null;
+  /** That the last leg is left out, where it may be the way home. */
+  unjudged: Finding | null;
   wentWell: Remark;
   practise: Remark;
   /** That the boat never started properly; or else how its place changed, where a fleet tells it. */

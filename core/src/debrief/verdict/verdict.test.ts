@@ -64,6 +64,20 @@ describe('a verdict', () => {
     });
   });
 
+  it('judges nothing on a last leg that may be the way home', () => {
+    const {sail, ids} = debrief({faults: ['capsize']});
+    const toSecondTop = raceThrough(
+      sail.timeline,
+      sail.races[0].legs.slice(0, 3),
+    );
+    const [{verdict}] = debriefRaces({
+      ...sail,
+      races: [{...toSecondTop, lastLegInDoubt: true}],
+    });
+    expect(ids).toContain('race.capsize');
+    expect(verdict).toMatchObject({costs: [], unjudged: {id: 'race.unjudged'}});
+  });
+
   it('never praises what it blames', () => {
     const {ids, verdict} = debrief({faults: ['slowTacks']});
     const {count, each, good, seconds} = verdict.costs[0].finding.values;

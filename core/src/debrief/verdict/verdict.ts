@@ -25,7 +25,15 @@ const stayedOver = ({
     ? {id: 'race.stayedOver', values: {distanceM: -lineDistAtGunM}}
     : null;
 
-const verdictOf = (facts: Case, praisedLast: Topic | null): Verdict => {
+const verdictOf = (all: Case, praisedLast: Topic | null): Verdict => {
+  const isInDoubt = all.race.lastLegInDoubt;
+  const facts = isInDoubt
+    ? {
+        ...all,
+        legs: all.legs.slice(0, -1),
+        roundings: all.roundings.slice(0, -1),
+      }
+    : all;
   const costs = costsOf(facts);
   const over = stayedOver(facts);
   const {topic, evidence} = costs.at(0) ?? {
@@ -35,6 +43,7 @@ const verdictOf = (facts: Case, praisedLast: Topic | null): Verdict => {
   return {
     costs: costs.slice(0, MAX_COSTS),
     noCosts: costs.length > 0 || over ? null : {id: 'race.noCosts', values: {}},
+    unjudged: isInDoubt ? {id: 'race.unjudged', values: {}} : null,
     wentWell: praiseOf(facts, costs, praisedLast),
     practise: remark(topic, `practise.${topic}`, {}, evidence),
     standing: over ?? (facts.fleet && standingOf(facts.fleet)),
