@@ -183,8 +183,7 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
   return {race, start, legs, roundings};
 };
 
-/** The figures of each of `sail.races`. It takes the whole sail: a slice has lost the day's other tacks. */
-export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
+const measureDay = (sail: AnalysedSail): RaceFigures[] => {
   const turns = sail.manoeuvres.filter(({kind}) => kind !== 'turn');
   const timeline = withSpeedInRests(sail.timeline, sail.races);
   const times = turns.map(({t}) => t);
@@ -215,4 +214,14 @@ export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
       turnsLossS: Math.max(0, Math.round(sumOf(leg.turns, costS))),
     })),
   }));
+};
+
+/** The verdicts and the wind's sentence both ask. */
+const measured = new WeakMap<AnalysedSail, RaceFigures[]>();
+
+/** The figures of each of `sail.races`. It takes the whole sail: a slice has lost the day's other tacks. */
+export const measureRaces = (sail: AnalysedSail): RaceFigures[] => {
+  const figures = measured.get(sail) ?? measureDay(sail);
+  measured.set(sail, figures);
+  return figures;
 };
