@@ -1,6 +1,6 @@
-import {type Span, stepsIn} from '../../timeline';
+import {chordM, type Span, stepsIn} from '../../timeline';
 import type {Climbing} from './heights';
-import {passOf, type Scale} from './scale';
+import {MIN_LEG, passOf, type Scale} from './scale';
 import {straightOver} from './straights';
 
 export interface SailedLeg extends Span {
@@ -82,5 +82,11 @@ export const roundingsOf = (
       .find(sample => sample !== null);
     roundings.push(pass ?? roundingBetween(climbing, before, after));
   });
-  return roundings;
+  // Only now that its ends are known does a hop to an offset mark show as one.
+  const isOffset = (sample: number, i: number) =>
+    i > 0 &&
+    legs[i - 1].isBeat &&
+    !legs[i + 1].isBeat &&
+    chordM(climbing, roundings[i - 1], sample) < MIN_LEG * scale.sizeM;
+  return roundings.filter((sample, i) => !isOffset(sample, i));
 };
