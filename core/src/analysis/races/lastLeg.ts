@@ -88,7 +88,7 @@ const leavesCourse = (climbing: Climbing, {legs, scale}: Lapped) => {
   );
 };
 
-/** Whether the boat only ambled on from the end of a run. A reach to the finish is the faster of the two. */
+/** Whether the boat only ambled a little way on from a run. A reach to the finish is the faster of the two. */
 const ambles = (climbing: Climbing, {legs, scale}: Lapped) => {
   const [before, last] = legs.slice(-2);
   const mpsOn = (leg: Span) =>
@@ -96,6 +96,7 @@ const ambles = (climbing: Climbing, {legs, scale}: Lapped) => {
   return (
     last?.isBeat === false &&
     isRun(climbing, before, scale) &&
+    chordM(climbing, last.from, last.to) < NEAR * scale.sizeM &&
     mpsOn(last) < AMBLING * mpsOn(before)
   );
 };
