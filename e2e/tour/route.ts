@@ -163,9 +163,8 @@ export const raceMinutes = (from: number, to: number) => {
 };
 
 /** Late, since the simulated GPS winds the page's clock on. */
-const onTheWater = async ({gps, tab, tap, stop, back, detour}: Guide) => {
+const onTheWater = async ({gps, tab, tap, stop, detour}: Guide) => {
   await tab('Sail');
-  await back();
   await tap('Record');
   await gps.play(raceMinutes(0, 20));
   await stop('Record', 'recording');
