@@ -1,8 +1,10 @@
 import type {Comment, NewComment} from '@sailtrack/core/api/comments';
 import type {Post} from '@sailtrack/core/api/social';
+import takeWhile from 'lodash/takeWhile';
 import {assertConfirmed, failureOf, unlessGone} from '../../client';
 import {newId} from '../../helpers/id';
-import {defineOutboxKind} from '../outbox';
+import {store} from '../../store/store';
+import {defineOutboxKind, retrySubject} from '../outbox';
 import {postSubject} from './posts';
 import {reloadAnswers, reloadShown} from './reload';
 
@@ -35,20 +37,29 @@ interface CommentChange {
   postId: string;
   /** `null` deletes it. */
   comment: NewComment | null;
-  /** It deletes one that was still waiting, and so is not in the post's count. */
-  uncounted?: boolean;
+  /** The post's comments with this change. A step of one would count twice once a reply was lost. */
+  count: number;
 }
 
 export const commentSubject = (id: string) => `comment:${id}`;
 
+const waitingComments = () => commentChanges.selectWaiting(store.getState());
+
+/** A post's comments go in the order written, but one that was refused holds back no other. */
+const commentAhead = ({id, postId}: CommentChange): string[] =>
+  takeWhile(waitingComments(), ({payload}) => payload.id !== id)
+    .filter(({payload, dueAt}) => payload.postId === postId && dueAt !== null)
+    .slice(-1)
+    .map(({subject}) => subject);
+
 export const commentChanges = defineOutboxKind<CommentChange>({
   name: 'comment',
   subject: ({id}) => commentSubject(id),
-  waitsFor: waitsForPost,
-  merge: (older, newer) => ({
-    ...newer,
-    uncounted: older.uncounted || !!older.comment,
-  }),
+  waitsFor: change => [
+    ...waitsForPost(change),
+    ...(change.comment ? commentAhead(change) : []),
+  ],
+  merge: (_, newer) => newer,
   send: async ({id, postId, comment}, {account, request}) => {
     const url = `/posts/${postId}/comments/${id}`;
     await request<Comment | null>(
@@ -67,15 +78,31 @@ export const commentChanges = defineOutboxKind<CommentChange>({
   },
 });
 
-export const addComment = (postId: string, text: string, at?: string) =>
-  commentChanges.enqueue({
-    id: newId(),
-    postId,
-    comment: {text: text.trim(), at},
-  });
+/** As it is shown, with the comments that are on their way. */
+type CountedPost = Pick<Post, 'id' | 'comments'>;
 
-export const deleteComment = ({id, postId}: Comment) =>
-  commentChanges.enqueue({id, postId, comment: null});
+export const addComment = async (
+  post: CountedPost,
+  text: string,
+  at?: string,
+) => {
+  const id = newId();
+  await commentChanges.enqueue({
+    id,
+    postId: post.id,
+    comment: {text: text.trim(), at},
+    count: post.comments + 1,
+  });
+  retrySubject(commentSubject(id));
+};
+
+export const deleteComment = (post: CountedPost, id: string) => {
+  const wasRefused = waitingComments().some(
+    ({payload, dueAt}) => payload.id === id && dueAt === null,
+  );
+  const count = Math.max(0, post.comments - Number(!wasRefused));
+  return commentChanges.enqueue({id, postId: post.id, comment: null, count});
+};
 
 export const commentsOffChanges = defineOutboxKind<{
   postId: string;

@@ -34,10 +34,10 @@ const selectCheered = relationChanges.layOver(
 const selectAnswered = commentsOffChanges.layOver(
   commentChanges.layOver(
     selectCheered,
-    (post, {payload: {postId, comment, uncounted}, dueAt}) => {
+    (post, {payload: {postId, comment, count}, dueAt}) => {
       const refused = dueAt === null;
-      if (postId === post.id && !uncounted && !refused) {
-        post.comments = Math.max(0, post.comments + (comment ? 1 : -1));
+      if (postId === post.id && !refused) {
+        post.comments = (comment ? Math.max : Math.min)(post.comments, count);
       }
     },
   ),

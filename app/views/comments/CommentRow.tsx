@@ -58,7 +58,7 @@ const useActions = (comment: Comment, post: Post): IconAction[] => {
     label: text(common.delete),
     danger: true,
     onPress: () =>
-      askBefore(() => deleteComment(comment), {
+      askBefore(() => deleteComment(post, comment.id), {
         title: text(messages.delete),
         confirmLabel: text(common.delete),
         danger: true,

@@ -1,3 +1,4 @@
+import type {Post} from '@sailtrack/core/api/social';
 import {MAX_COMMENT_LENGTH} from '@sailtrack/core/limits';
 import {type FC, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
@@ -17,7 +18,7 @@ import {showError} from '../../ui/Toast';
 import {messages} from './messages';
 
 interface ComposerProps {
-  postId: string;
+  post: Post;
   at?: string;
   onSend: () => void;
 }
@@ -45,11 +46,11 @@ const useSheet = themedSheet(({colors}) => ({
   fault: {paddingBottom: 8},
 }));
 
-export const Composer: FC<ComposerProps> = ({postId, at, onSend}) => {
+export const Composer: FC<ComposerProps> = ({post, at, onSend}) => {
   const sheet = useSheet();
   const text = useText();
   const format = useFormat();
-  const draftKey = `${useStoreState(selectUserId)} ${postId}`;
+  const draftKey = `${useStoreState(selectUserId)} ${post.id}`;
   const [typed, setTyped] = useState(drafts.get(draftKey) ?? '');
   const [pin, setPin] = useState(at);
   // A phone's field grows with its text by itself, and a browser's does not.
@@ -66,7 +67,7 @@ export const Composer: FC<ComposerProps> = ({postId, at, onSend}) => {
     write('');
     setPin(undefined);
     onSend();
-    addComment(postId, typed, pin).catch(error => {
+    addComment(post, typed, pin).catch(error => {
       write(typed);
       setPin(pin);
       showError(error);

@@ -32,7 +32,8 @@ const NONE: Comment[] = [];
 
 export const Conversation: FC<ConversationProps> = ({post, at, reloadPost}) => {
   const text = useText();
-  const {commentsOff, sail} = useAnswered(post);
+  const answered = useAnswered(post);
+  const {commentsOff, sail} = answered;
   const query = useCommentsInfiniteQuery(post.id, {pollingInterval: POLL_MS});
   const {list, savedAt} = usePages(query);
   const oldestFirst = useMemo(
@@ -96,7 +97,7 @@ export const Conversation: FC<ConversationProps> = ({post, at, reloadPost}) => {
             )}
           </>
         }
-        renderItem={({item}) => <CommentRow comment={item} post={post} />}
+        renderItem={({item}) => <CommentRow comment={item} post={answered} />}
         empty={{
           icon: 'comment-outline',
           text: text(
@@ -113,7 +114,7 @@ export const Conversation: FC<ConversationProps> = ({post, at, reloadPost}) => {
         />
       ) : (
         <Composer
-          postId={post.id}
+          post={answered}
           at={at}
           onSend={() => {
             atEnd.current = true;
