@@ -25,7 +25,14 @@ interface PostAnswersProps {
 const FACE = 28;
 
 const useSheet = themedSheet(({colors}) => ({
-  row: {paddingHorizontal: GUTTER, paddingVertical: 4},
+  row: {
+    // The faces go under the buttons, so that a cheer never moves from under the thumb.
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -33,7 +40,7 @@ const useSheet = themedSheet(({colors}) => ({
     alignItems: 'center',
     gap: 4,
   },
-  cheerers: {flex: 1, gap: 0},
+  cheerers: {flexGrow: 1, gap: 0},
   face: {
     marginLeft: -2,
     marginRight: -5,
@@ -41,7 +48,7 @@ const useSheet = themedSheet(({colors}) => ({
     borderRadius: FACE,
     borderColor: colors.background,
   },
-  count: {flex: 1, marginLeft: 10},
+  count: {marginLeft: 10},
   comments: {justifyContent: 'center'},
   plate: {
     minHeight: 36,
@@ -70,7 +77,7 @@ export const PostAnswers: FC<PostAnswersProps> = ({post, opensComments}) => {
 
   return (
     <Row gap={8} style={sheet.row}>
-      {cheers > 0 ? (
+      {cheers > 0 && (
         <Touchable
           onPress={() => open('Cheerers', {postId})}
           style={[sheet.target, sheet.cheerers]}>
@@ -83,36 +90,36 @@ export const PostAnswers: FC<PostAnswersProps> = ({post, opensComments}) => {
             {text(messages.cheers, {count: cheers})}
           </Text>
         </Touchable>
-      ) : (
-        <View style={sheet.cheerers} />
       )}
-      {opensComments && (
+      <Row gap={8}>
+        {opensComments && (
+          <Touchable
+            aria-label={text(messages.comments, {count: comments})}
+            onPress={() => open('Comments', {postId})}
+            style={[sheet.target, sheet.comments]}>
+            <Icon
+              name={commentsOff ? 'comment-off-outline' : 'comment-outline'}
+              size={22}
+              color="accent"
+            />
+            {comments > 0 && (
+              <Text variant="strong" color="accent" style={sheet.label}>
+                {format.number(comments)}
+              </Text>
+            )}
+          </Touchable>
+        )}
         <Touchable
-          aria-label={text(messages.comments, {count: comments})}
-          onPress={() => open('Comments', {postId})}
-          style={[sheet.target, sheet.comments]}>
-          <Icon
-            name={commentsOff ? 'comment-off-outline' : 'comment-outline'}
-            size={22}
-            color="accent"
-          />
-          {comments > 0 && (
-            <Text variant="strong" color="accent" style={sheet.label}>
-              {format.number(comments)}
+          onPress={() => setCheered(postId, !cheered).catch(showError)}
+          style={sheet.target}>
+          <Row gap={6} style={[sheet.plate, cheered && sheet.cheered]}>
+            <Icon name="hand-clap" size={20} color={ink} />
+            <Text variant="strong" color={ink} style={sheet.label}>
+              {text(cheered ? messages.cheered : messages.cheer)}
             </Text>
-          )}
+          </Row>
         </Touchable>
-      )}
-      <Touchable
-        onPress={() => setCheered(postId, !cheered).catch(showError)}
-        style={sheet.target}>
-        <Row gap={6} style={[sheet.plate, cheered && sheet.cheered]}>
-          <Icon name="hand-clap" size={20} color={ink} />
-          <Text variant="strong" color={ink} style={sheet.label}>
-            {text(cheered ? messages.cheered : messages.cheer)}
-          </Text>
-        </Row>
-      </Touchable>
+      </Row>
     </Row>
   );
 };

@@ -7,6 +7,7 @@ import {useNavigation} from '../../navigation/useNavigation';
 import type {SailEntry} from '../../store/sails';
 import {COLUMN_WIDTH, GUTTER} from '../../theme';
 import {Chip} from '../../ui/Chip';
+import {useSize} from '../../ui/useSize';
 import {Photo} from '../photos/Photo';
 import {SailTile} from '../sails/SailTile';
 import {messages} from './messages';
@@ -20,12 +21,7 @@ const MAX_HEIGHT = 440;
 const SAIL_WORDS_HEIGHT = 100;
 
 const sheet = StyleSheet.create({
-  counter: {
-    position: 'absolute',
-    top: 48,
-    right: GUTTER,
-    pointerEvents: 'none',
-  },
+  counter: {position: 'absolute', top: 8, left: GUTTER, pointerEvents: 'none'},
 });
 
 /** The sail first, then each photo. */
@@ -33,56 +29,67 @@ export const PostPictures: FC<PostPicturesProps> = ({sail, photos}) => {
   const text = useText();
   const {open} = useNavigation();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const height = Math.round(Math.min(width * 0.8, MAX_HEIGHT));
-  const size = {height: height + (sail ? SAIL_WORDS_HEIGHT : 0)};
-
+  const minHeight =
+    Math.round(Math.min(width * 0.8, MAX_HEIGHT)) +
+    (sail ? SAIL_WORDS_HEIGHT : 0);
+  // Long or large words make a sail's tile taller, and its photos with it.
+  const [tile, onTileLayout] = useSize();
+  const size = {height: (sail && tile?.height) || minHeight};
   const [shown, setShown] = useState(0);
 
-  const pages = photos.map((source, index) => (
-    <Photo
-      source={source}
-      label={text(messages.photo, {number: index + 1, count: photos.length})}
-      onPress={() => open('PhotoViewer', {photos, index})}
-      style={size}
-    />
-  ));
-  if (sail) {
-    pages.unshift(
-      <SailTile
-        sail={sail}
-        onPress={() => open('SailDetail', {sailId: sail.id})}
-        style={
-          photos.length > 0 ? size : sail.outline && {minHeight: size.height}
-        }
-      />,
-    );
-  }
-
-  if (pages.length < 2) {
-    return pages[0];
-  }
-  const current = Math.min(shown, pages.length - 1);
-  return (
-    <View>
-      <Carousel
-        scrollEventThrottle={50}
-        // A browser never ends a scroll, which is what `onChangePage` waits for.
-        onScroll={({nativeEvent: {contentOffset, layoutMeasurement}}) =>
-          setShown(Math.round(contentOffset.x / layoutMeasurement.width))
-        }>
-        {pages.map((page, index) => (
-          <View key={index} style={size}>
-            {Math.abs(index - current) <= 1 && page}
-          </View>
-        ))}
-      </Carousel>
-      <View aria-hidden style={sheet.counter}>
+  const firstPhoto = sail ? 1 : 0;
+  const count = firstPhoto + photos.length;
+  const counter = (page: number) =>
+    count > 1 && (
+      <View aria-hidden>
         <Chip
           tone="overPicture"
           icon="image-multiple-outline"
-          label={`${current + 1}/${pages.length}`}
+          label={`${page + 1}/${count}`}
         />
       </View>
-    </View>
+    );
+
+  const pages = photos.map((source, index) => (
+    <>
+      <Photo
+        source={source}
+        label={text(messages.photo, {number: index + 1, count: photos.length})}
+        onPress={() => open('PhotoViewer', {photos, index})}
+        style={size}
+      />
+      <View style={sheet.counter}>{counter(firstPhoto + index)}</View>
+    </>
+  ));
+  if (sail) {
+    pages.unshift(
+      <View onLayout={onTileLayout}>
+        <SailTile
+          sail={sail}
+          badges={counter(0)}
+          onPress={() => open('SailDetail', {sailId: sail.id})}
+          style={(count > 1 || !!sail.outline) && {minHeight}}
+        />
+      </View>,
+    );
+  }
+
+  if (count < 2) {
+    return pages[0];
+  }
+  const current = Math.min(shown, count - 1);
+  return (
+    <Carousel
+      scrollEventThrottle={50}
+      // A browser never ends a scroll, which is what `onChangePage` waits for.
+      onScroll={({nativeEvent: {contentOffset, layoutMeasurement}}) =>
+        setShown(Math.round(contentOffset.x / layoutMeasurement.width))
+      }>
+      {pages.map((page, index) => (
+        <View key={index} style={{minHeight}}>
+          {Math.abs(index - current) <= 1 && page}
+        </View>
+      ))}
+    </Carousel>
   );
 };
