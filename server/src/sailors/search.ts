@@ -92,7 +92,8 @@ export const searchSailors = async (
 export const suggestSailors = async (db: Db, viewer: Viewer) => {
   const rows = await otherSailors(db, viewer.id)
     .where('ties.id', 'is not', null)
-    .where('mine.status', 'is', null)
+    // The join's own column. By any other, PostgreSQL expects one row, and pairs every sailor with every tie.
+    .where('mine.followeeId', 'is', null)
     .orderBy('ties.closeness')
     .orderBy('users.searchName')
     .orderBy('users.id')
