@@ -131,6 +131,18 @@ test('a comment has a longest length and a highest rate', async () => {
   expect(statuses.filter(status => status === 429)).toHaveLength(3);
 });
 
+test('cheers have a highest rate', async () => {
+  const limited = await startServer({rateLimit: true});
+  onTestFinished(limited.remove);
+  const ana = await limited.signUp();
+  const path = `/posts/${await publish(ana)}/cheer` as const;
+
+  const replies = await Promise.all(
+    Array.from({length: 121}, () => ana.put(path)),
+  );
+  expect(replies.filter(({status}) => status === 429)).toHaveLength(1);
+});
+
 test('they are seen only where the post is, and their authors can still take them back', async () => {
   const [ana, bruno] = await sailors('Ana Bruno');
   const sailId = await uploadSail(ana);

@@ -74,6 +74,23 @@ test('all such sails get their visits unasked', async () => {
   ).toHaveLength(sails.length);
 });
 
+test('a boat that was stored before is found by its class and its number', async () => {
+  const {db, signUp} = await upgrade(
+    `update boats set className = 'J/70', sailNumber = 'POR 214'`,
+  );
+  const {ownerId} = await db
+    .selectFrom('boats')
+    .select('ownerId')
+    .executeTakeFirstOrThrow();
+  const newcomer = await signUp();
+
+  for (const typed of ['j70', 'por214']) {
+    expect((await ok(newcomer.get(`/users?q=${typed}`))).items).toContainEqual(
+      expect.objectContaining({id: ownerId}),
+    );
+  }
+});
+
 /** In place of the sample's race, a live one to a mark and back. */
 const raceOf = (fixes: RaceFix[], event: Record<string, string | number>) => {
   const {startsAt, startLine, marks} = courseOf({});

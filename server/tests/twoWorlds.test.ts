@@ -124,6 +124,17 @@ test('a follower, a rival and a stranger who opted in were told that Ana sailed 
   ]);
 });
 
+test.each([
+  ['GET /feed', /"racing":\{/],
+  ['GET /me/suggestions', /"Ana"/],
+])('%s had something of Ana’s to give away', (route, pattern) =>
+  expect(
+    near.filter(
+      ({kind, reply}) => kind === route && pattern.test(JSON.stringify(reply)),
+    ),
+  ).not.toEqual([]),
+);
+
 test('every route and every socket message has been compared', () => {
   const answered = new Set(
     near.filter(({isRefusal}) => !isRefusal).map(({kind}) => kind),

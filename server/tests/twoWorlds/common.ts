@@ -70,7 +70,7 @@ export const createCommon = async ({signUp}: TestServer) => {
     spareBoatId: await registerBoat(rival),
     itemId: item.id,
     /** Of sails and of their posts. Only one world has the secret ones. */
-    shared: ids('race', 'away', 'trimmed', 'inside', 'byMate'),
+    shared: ids('race', 'away', 'trimmed', 'inside', 'byMate', 'regatta'),
     /** The sails of those observers who went out too. */
     alongside: ids('follower', 'stranger', 'blocked', 'rival'),
     secret: ids('private', 'withdrawn', 'deleted', 'onlyYou'),

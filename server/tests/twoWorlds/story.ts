@@ -1,5 +1,7 @@
+import {distanceM, type LatLon} from '@sailtrack/core/geo';
 import type {RaceFix} from '@sailtrack/core/race';
-import {DAY_MS, isoTime, SECOND_MS} from '@sailtrack/core/time';
+import {simulateRegatta} from '@sailtrack/core/simulator';
+import {DAY_MS, HOUR_MS, isoTime, SECOND_MS} from '@sailtrack/core/time';
 import {vi} from 'vitest';
 import {type Client, clientOf, ok} from '../support/client';
 import {blankPicture, formWith} from '../support/photos';
@@ -102,6 +104,26 @@ const sailOf = (world: World, fixes: RaceFix[], more = {}) => {
   };
 };
 
+/** Two races, for the tile that draws one. The longer begins in a zone, where this world sails its own way. */
+const regatta = ({harbourKn}: World) => {
+  const middle = at(AWAY_X, 0);
+  const raceAt = (origin: LatLon, beatS: number, hoursLater: number) =>
+    simulateRegatta({
+      boat: 'dinghy',
+      origin,
+      beatS,
+      fixIntervalS: 5,
+      startedAt: isoTime(GUN + hoursLater * HOUR_MS),
+    }).track[0];
+  const longer = raceAt(middle, 900, -8);
+  const lon = longer.lon.map((each, i) =>
+    distanceM({lat: longer.lat[i], lon: each}, middle) < 400
+      ? each + harbourKn / 20_000
+      : each,
+  );
+  return [{...longer, lon}, raceAt(at(AWAY_X - 4000, 0), 400, -5)];
+};
+
 const post = (author: Client, id: string, more = {}) =>
   ok(
     author.put(`/posts/${id}`, {
@@ -173,6 +195,7 @@ const shareSails = async (
       motoring: [],
     }),
     byMate: sailOf(world, race, {boatId}),
+    regatta: {title: 'Sunday', visibility: 'public', track: regatta(world)},
   };
   for (const [name, body] of Object.entries(sails)) {
     const [author, id] = [
