@@ -1,3 +1,4 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {eventually, idle} from './launchServices';
 import {killApp, phone} from './phone';
 
@@ -24,18 +25,22 @@ export const launchApp = () => {
   );
   phone.events.once('killed', library.cleanup);
 
+  const topScreen = () =>
+    library.screen.getAllByTestId(Mock.VISIBLE_SCREEN_TEST_ID).at(-1);
+
   /** Queries within the screen on top. */
-  const visible = () =>
-    library.within(
-      library.screen.getAllByTestId(Mock.VISIBLE_SCREEN_TEST_ID).at(-1),
-    );
+  const visible = () => library.within(topScreen());
 
   /** Unlike the library's `findBy`, it waits for the server without moving a frozen clock. */
   const find = query =>
-    eventually(async () => {
-      await library.act(idle);
-      return query(visible());
-    });
+    eventually(
+      async () => {
+        await library.act(idle);
+        return query(visible());
+      },
+      undefined,
+      () => library.act(() => pause(5)),
+    );
 
   const fire = async (query, ...event) => {
     const element = await find(query);
@@ -45,8 +50,18 @@ export const launchApp = () => {
   return {
     ...library,
     visible,
+    find,
     shows: text => find(screen => screen.getByText(text)),
     press: name => fire(screen => screen.getByRole('button', {name}), 'press'),
+    /** Navigation's Mock gives a top bar's buttons no label. */
+    pressInBar: label =>
+      fire(
+        () =>
+          topScreen()
+            .findAll(({props}) => props.button?.accessibilityLabel === label)
+            .at(-1).children[0],
+        'press',
+      ),
     type: (label, text) =>
       fire(screen => screen.getByLabelText(label), 'changeText', text),
   };

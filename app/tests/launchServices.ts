@@ -8,7 +8,11 @@ import {killApp, phone} from './phone';
 const realNow = performance.now.bind(performance);
 
 /** Waits, on the real clock, until `check` stops throwing. */
-export const eventually = async (check, limitMs = 20_000) => {
+export const eventually = async (
+  check,
+  limitMs = 20_000,
+  wait = () => pause(5),
+) => {
   const deadline = realNow() + limitMs;
   for (;;) {
     try {
@@ -17,7 +21,7 @@ export const eventually = async (check, limitMs = 20_000) => {
       if (realNow() > deadline) {
         throw error;
       }
-      await pause(5);
+      await wait();
     }
   }
 };

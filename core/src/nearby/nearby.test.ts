@@ -3,8 +3,20 @@ import {expect, test} from 'vitest';
 import {destination, type LatLon} from '../geo';
 import {segmentThrough, straightRun} from '../privacy/testing';
 import {HOUR_MS, MINUTE_MS} from '../time';
-import {shiftTrack, sliceSegment, type Track} from '../track';
-import {LONGEST_VISIT_MS, presenceOf, secondsTogether, visitsOf} from '.';
+import {
+  outlineOf,
+  shiftTrack,
+  sliceSegment,
+  type Track,
+  trackTotals,
+} from '../track';
+import {
+  LONGEST_VISIT_MS,
+  presenceOf,
+  secondsTogether,
+  seemTogether,
+  visitsOf,
+} from '.';
 
 const BAY = {lat: 38.68, lon: -9.42};
 const NOON = Date.UTC(2026, 5, 1, 12);
@@ -83,4 +95,24 @@ test('a long stay in one square is several visits', () => {
 
   expect(lengths).toHaveLength(5);
   expect(Math.max(...lengths)).toBeLessThanOrEqual(LONGEST_VISIT_MS);
+});
+
+test.each([
+  ['abreast', run(destination(BAY, 90, 900)), true],
+  ['a mile apart', run(destination(BAY, 90, 1852)), false],
+  ['out for a part of it', run(BAY, {minutes: 15}), true],
+  ['20 minutes later', run(BAY, {startMs: NOON + 20 * MINUTE_MS}), true],
+  ['40 minutes later', run(BAY, {startMs: NOON + 40 * MINUTE_MS}), false],
+  ['the next day', run(BAY, {startMs: NOON + 24 * HOUR_MS}), false],
+  ['from the same harbour the other way', run(BAY, {courseDeg: 180}), false],
+])('by their listed outlines, a sail and one %s', (_, track, expected) => {
+  const [one, other] = [run(BAY), track].map(each => ({
+    ...trackTotals(each)!,
+    outline: outlineOf(each),
+  }));
+
+  expect([seemTogether(one, other), seemTogether(other, one)]).toEqual([
+    expected,
+    expected,
+  ]);
 });
