@@ -1,6 +1,8 @@
 import {analyseSail} from '@sailtrack/core/analysis';
 import {destination} from '@sailtrack/core/geo';
 import {simulateRegatta} from '@sailtrack/core/simulator';
+import {isoTime} from '@sailtrack/core/time';
+import {faultsOf} from './browserOnly';
 import {launchApp} from './launchApp';
 import {exampleSail, idle} from './launchServices';
 import {phone, switchPhone} from './phone';
@@ -118,20 +120,6 @@ const layOut = async () => {
   }
 };
 
-/** What a browser forgives and a phone does not. */
-const faultsOf = ({type, props, children}) => [
-  ...(typeof type === 'string' && !/Text/.test(type)
-    ? children
-        .filter(child => typeof child === 'string' && child !== '')
-        .map(text => `"${text}" is outside a Text`)
-    : []),
-  // Android's parser throws on these, and takes the app with it.
-  ...(type === 'RNSVGPath' &&
-  /NaN|Infinity|undefined|M(?![-\d .])/.test(props.d)
-    ? [`A path reads ${props.d.slice(0, 60)}`]
-    : []),
-];
-
 test('every screen opens, with nothing in it that only a browser can draw', async () => {
   const props = await exampleProps();
   const {screens} = require('../shell/screens');
@@ -189,7 +177,7 @@ test('a race turns the phone’s chart to the wind, and each of its pages can be
   let sail;
   await act(async () => {
     sail = await require('../services/library').saveSail(
-      exampleSail({track, starts}),
+      exampleSail({track, edits: {starts}}),
     );
   });
   await goTo('SailDetail', {sailId: sail.id});
@@ -208,6 +196,37 @@ test('a race turns the phone’s chart to the wind, and each of its pages can be
     expect(hosts().flatMap(faultsOf)).toEqual([]);
   }
   expect(phone.kept.chartBearingDeg).toBe(0);
+});
+
+test('a gun that is moved under the open Edit stays moved when Edit saves another change to the starts', async () => {
+  const library = require('../services/library');
+  const {track, starts} = simulateRegatta({
+    races: 2,
+    laps: 1,
+    beatS: 300,
+    fixIntervalS: 2,
+  });
+  const moved = {
+    ...starts[0],
+    gunAt: isoTime(Date.parse(starts[0].gunAt) + 20_000),
+  };
+  let sail;
+  await act(async () => {
+    sail = await library.saveSail(exampleSail({track, edits: {starts}}));
+  });
+  await goTo('EditSail', {sailId: sail.id});
+  await app.shows('Correct the races');
+  await act(() =>
+    app.fireEvent.press(
+      app.visible().getAllByRole('button', {name: /^Remove/})[1],
+    ),
+  );
+  await act(() => library.editSail(sail.id, {starts: [moved, starts[1]]}));
+  await app.press('Save');
+  await app.shows('Record');
+
+  const state = require('../store/store').store.getState();
+  expect(library.selectMySail(state, sail.id).starts).toEqual([moved]);
 });
 
 test('a form that is discarded closes only once its dialog has left', async () => {

@@ -17,6 +17,7 @@ import {Section} from '../../ui/forms/Section';
 import {TextField} from '../../ui/forms/TextField';
 import {EditFields, type EditFieldsProps} from './EditFields';
 import {EventChoice} from './EventChoice';
+import {FollowStarts} from './FollowStarts';
 import {messages} from './messages';
 import {changesOf, editSchema, type EditValues, valuesOf} from './values';
 
@@ -26,9 +27,10 @@ export const EditForm: FC<EditFieldsProps> = props => {
   const {unitsPerNm} = useFormat();
   const {close} = useNavigation();
   const [opened] = useState(entry);
-  const initialValues = valuesOf(opened, unitsPerNm);
-  const sharing = useSharing('edit');
   const {clockShiftMs = 0} = entry;
+  const {starts} = shiftEdits(entry, (opened.clockShiftMs ?? 0) - clockShiftMs);
+  const initialValues = valuesOf({...opened, starts}, unitsPerNm);
+  const sharing = useSharing('edit');
   const trackOn = useMemo(
     () =>
       memoize((shiftMs: number) => shiftTrack(track, shiftMs - clockShiftMs)),
@@ -60,6 +62,7 @@ export const EditForm: FC<EditFieldsProps> = props => {
       onSubmit={save}>
       {({values}) => (
         <>
+          <FollowStarts saved={starts} />
           {!windOnly && (
             <Section>
               <TextField name="title" label={text(messages.name)} required />
