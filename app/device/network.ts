@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {useNetInfo} from '@react-native-community/netinfo';
 
 /** Reports the connection now, and whenever it comes, goes or changes kind (Wi-Fi to mobile). */
 export const watchConnection = (onChange: (online: boolean) => void) => {
@@ -15,3 +15,7 @@ export const watchConnection = (onChange: (online: boolean) => void) => {
     }
   });
 };
+
+/** Whether the sailor may be paying by the megabyte. Until the system has said, they are. */
+export const useIsMetered = (): boolean =>
+  useNetInfo().details?.isConnectionExpensive ?? true;

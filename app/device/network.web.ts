@@ -4,3 +4,7 @@ export const watchConnection = (onChange: (online: boolean) => void) => {
   window.addEventListener('offline', report);
   report();
 };
+
+/** Only Android's browsers tell. */
+export const useIsMetered = (): boolean =>
+  (navigator as {connection?: {type?: string}}).connection?.type === 'cellular';

@@ -597,8 +597,7 @@ export const es = {
     'Mantener el barco plano en rachas y maniobras, y adrizarlo rápido.',
   'finding.practise.stop':
     'Volver a arrancar: arribar, amollar y ganar velocidad antes de orzar.',
-  'finding.practise.speed':
-    'Velocidad junto a otro barco, que un solo track no permite juzgar.',
+  'finding.practise.speed': 'Velocidad junto a otro barco.',
   'finding.race.stayedOver':
     'Unos {distanceM} fuera de línea en la señal, y el track no muestra que volviera.',
   'finding.wind.entered': 'Viento del {fromDeg}, según lo introducido.',
@@ -678,18 +677,18 @@ export const es = {
   'live.toGun': 'Salida en {time}',
   'live.silentBoat': '{sailNumber}, sin señal',
 
+  'company.compare': 'Comparar',
+  'company.comparing':
+    'Comparando {count, plural, one {# barco} other {# barcos}}',
   'company.myBoat': 'Mi barco',
   'company.one': '{first} también navegó aquí',
   'company.two': '{first} y {second} también navegaron aquí',
   'company.more':
     '{first}, {second} y {count, plural, one {# más} other {# más}} también navegaron aquí',
 
-  'compare.title': 'Comparar',
   'compare.none': 'No hay tracks que comparar.',
   'compare.alone': 'No hay otro barco con el que comparar.',
   'compare.loading': 'Abriendo los tracks',
-  'compare.working':
-    'Comparando {count, plural, one {# barco} other {# barcos}}',
   'compare.unreached':
     '{count, plural, one {No se ha podido abrir # track, que queda fuera.} other {No se han podido abrir # tracks, que quedan fuera.}}',
   'compare.withdrawn':
@@ -721,6 +720,8 @@ export const es = {
   'compare.followHint': 'Toca un barco para seguirlo',
   'compare.showBoats': 'Mostrar los {count}',
   'compare.offCourse': 'Dejó el recorrido',
+  'compare.method':
+    'La ruta incluye la salida. La señal, las balizas y el coste de una maniobra se leen de todos los barcos juntos, así que pueden diferir del análisis de un solo barco.',
 
   'otherBoats.title': 'Comparar barcos',
   'otherBoats.hint': 'Tracks de otros, desde archivos',
@@ -1265,7 +1266,7 @@ export const es = {
   'debrief.leg.side': 'Lado, mirando a barlovento',
   'debrief.leg.sideTaken':
     '{side, select, left {Izquierda} right {Derecha} other {Centro}}',
-  'debrief.leg.lifted': 'En el bordo favorable',
+  'debrief.leg.lifted': 'En el bordo favorable, en las roladas',
   'debrief.leg.headers': 'Viradas en roladas en contra',
   'debrief.leg.countOf': '{count} de {all}',
   'debrief.leg.overstood': 'Más allá de la layline',
@@ -1286,6 +1287,10 @@ export const es = {
     'La señal se estima a partir del track y, sin línea, no se sabe con cuánto retraso salió el barco.',
   'debrief.start.noLine':
     'Sin línea, no se sabe con cuánto retraso salió el barco.',
+  'debrief.quickTacks':
+    '{count, plural, one {# virada rápida} other {# viradas rápidas}}',
+  'debrief.otherCourse':
+    'Juntos, los barcos muestran otras balizas u otra llegada. Comparar se guía por ellas.',
 
   'sailor.title': 'Navegante',
   'sailor.menu': 'Más opciones de este perfil',

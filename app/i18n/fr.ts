@@ -600,8 +600,7 @@ export const fr = {
     'Garder le bateau à plat dans les risées et les manœuvres, et le redresser vite.',
   'finding.practise.stop':
     'La relance : abattre, choquer et reprendre de la vitesse avant de faire du cap.',
-  'finding.practise.speed':
-    'La vitesse à côté d’un autre bateau, qu’une seule trace ne permet pas de juger.',
+  'finding.practise.speed': 'La vitesse à côté d’un autre bateau.',
   'finding.race.stayedOver':
     'Environ {distanceM} au-dessus de la ligne au top, et la trace ne montre aucun retour.',
   'finding.wind.entered': 'Vent du {fromDeg}, tel que saisi.',
@@ -683,18 +682,18 @@ export const fr = {
   'live.toGun': 'Départ dans {time}',
   'live.silentBoat': '{sailNumber}, pas de signal',
 
+  'company.compare': 'Comparer',
+  'company.comparing':
+    'Comparaison de {count, plural, one {# bateau} other {# bateaux}}',
   'company.myBoat': 'Mon bateau',
   'company.one': '{first} a aussi navigué ici',
   'company.two': '{first} et {second} ont aussi navigué ici',
   'company.more':
     '{first}, {second} et {count, plural, one {# autre} other {# autres}} ont aussi navigué ici',
 
-  'compare.title': 'Comparer',
   'compare.none': 'Il n’y a aucune trace à comparer.',
   'compare.alone': 'Il n’y a pas d’autre bateau à comparer.',
   'compare.loading': 'Ouverture des traces',
-  'compare.working':
-    'Comparaison de {count, plural, one {# bateau} other {# bateaux}}',
   'compare.unreached':
     '{count, plural, one {# trace n’a pas pu être ouverte et manque ici.} other {# traces n’ont pas pu être ouvertes et manquent ici.}}',
   'compare.withdrawn':
@@ -726,6 +725,8 @@ export const fr = {
   'compare.followHint': 'Touchez un bateau pour le suivre',
   'compare.showBoats': 'Afficher les {count}',
   'compare.offCourse': 'A quitté le parcours',
+  'compare.method':
+    'La route comprend le départ. Le signal, les marques et le coût d’une manœuvre sont tirés de tous les bateaux ensemble : ils peuvent différer de l’analyse d’un seul bateau.',
 
   'otherBoats.title': 'Comparer des bateaux',
   'otherBoats.hint': 'Les traces des autres, depuis des fichiers',
@@ -1279,7 +1280,7 @@ export const fr = {
   'debrief.leg.side': 'Côté, face au vent',
   'debrief.leg.sideTaken':
     '{side, select, left {Gauche} right {Droite} other {Centre}}',
-  'debrief.leg.lifted': 'Sur le bord adonnant',
+  'debrief.leg.lifted': 'Sur le bord adonnant, dans les bascules',
   'debrief.leg.headers': 'Refus suivis d’un virement',
   'debrief.leg.countOf': '{count} sur {all}',
   'debrief.leg.overstood': 'Hors cadre',
@@ -1300,6 +1301,10 @@ export const fr = {
     'Le top est estimé d’après la trace et, sans ligne, on ne peut pas connaître le retard du bateau.',
   'debrief.start.noLine':
     'Sans ligne, on ne peut pas connaître le retard du bateau.',
+  'debrief.quickTacks':
+    '{count, plural, one {# virement enchaîné} other {# virements enchaînés}}',
+  'debrief.otherCourse':
+    'Ensemble, les bateaux montrent d’autres marques ou une autre arrivée. Comparer s’y tient.',
 
   'sailor.title': 'Marin',
   'sailor.menu': 'Plus d’options pour ce profil',

@@ -589,8 +589,7 @@ export const it = {
     'Tenere la barca piatta in raffica e in manovra, e raddrizzarla in fretta.',
   'finding.practise.stop':
     'Ripartire: poggiare, lascare e prendere velocità prima di orzare.',
-  'finding.practise.speed':
-    'La velocità accanto a un’altra barca, che una sola traccia non può giudicare.',
+  'finding.practise.speed': 'La velocità accanto a un’altra barca.',
   'finding.race.stayedOver':
     'Circa {distanceM} oltre la linea al via, e la traccia non mostra alcun rientro.',
   'finding.wind.entered': 'Vento da {fromDeg}, come inserito.',
@@ -671,18 +670,18 @@ export const it = {
   'live.toGun': 'Via tra {time}',
   'live.silentBoat': '{sailNumber}, nessun segnale',
 
+  'company.compare': 'Confronta',
+  'company.comparing':
+    'Confronto di {count, plural, one {# barca} other {# barche}}',
   'company.myBoat': 'La mia barca',
   'company.one': 'Anche {first} ha navigato qui',
   'company.two': 'Anche {first} e {second} hanno navigato qui',
   'company.more':
     'Anche {first}, {second} e {count, plural, one {un’altra barca} other {altre # barche}} hanno navigato qui',
 
-  'compare.title': 'Confronta',
   'compare.none': 'Non ci sono tracce da confrontare.',
   'compare.alone': 'Non c’è un’altra barca con cui fare il confronto.',
   'compare.loading': 'Apertura delle tracce',
-  'compare.working':
-    'Confronto di {count, plural, one {# barca} other {# barche}}',
   'compare.unreached':
     '{count, plural, one {# traccia non si è aperta ed è esclusa.} other {# tracce non si sono aperte e sono escluse.}}',
   'compare.withdrawn':
@@ -714,6 +713,8 @@ export const it = {
   'compare.followHint': 'Tocca una barca per seguirla',
   'compare.showBoats': 'Mostra tutte ({count})',
   'compare.offCourse': 'Ha lasciato il percorso',
+  'compare.method':
+    'La rotta comprende la partenza. Il via, le boe e il costo di una manovra sono ricavati da tutte le barche insieme, quindi possono differire dall’analisi di una barca sola.',
 
   'otherBoats.title': 'Confronta barche',
   'otherBoats.hint': 'Tracce di altri, da file',
@@ -1259,7 +1260,7 @@ export const it = {
   'debrief.leg.side': 'Lato, guardando sopravvento',
   'debrief.leg.sideTaken':
     '{side, select, left {Sinistra} right {Destra} other {Centro}}',
-  'debrief.leg.lifted': 'Sul bordo buono',
+  'debrief.leg.lifted': 'Sul bordo buono, nei salti',
   'debrief.leg.headers': 'Virate sugli scarsi',
   'debrief.leg.countOf': '{count} su {all}',
   'debrief.leg.overstood': 'Oltre la layline',
@@ -1280,6 +1281,10 @@ export const it = {
     'Il via è stimato dalla traccia e, senza linea, non si può sapere il ritardo della barca.',
   'debrief.start.noLine':
     'Senza linea non si può sapere il ritardo della barca.',
+  'debrief.quickTacks':
+    '{count, plural, one {# virata rapida} other {# virate rapide}}',
+  'debrief.otherCourse':
+    'Insieme, le barche mostrano altre boe o un altro arrivo. Confronta segue quelli.',
 
   'sailor.title': 'Velista',
   'sailor.menu': 'Altre opzioni per questo profilo',

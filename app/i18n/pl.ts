@@ -427,9 +427,9 @@ export const pl = {
   'gains.gainedBut':
     '{name} zyskuje {seconds} s {where}: {parts}, ale traci {against}.',
   'gains.gainedOnFleet':
-    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka floty {where}: {parts}.',
+    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka stawki {where}: {parts}.',
   'gains.gainedOnFleetBut':
-    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka floty {where}: {parts}, ale {won, select, true {traci} other {zyskuje}} {against}.',
+    '{name} {won, select, true {zyskuje} other {traci}} {seconds} s względem środka stawki {where}: {parts}, ale {won, select, true {traci} other {zyskuje}} {against}.',
   'gains.level': 'Bez różnicy {where}.',
   'gains.unfinished':
     '{name}: ślad schodzi z trasy po znaku {mark}, więc porównanie kończy się w tym miejscu.',
@@ -469,9 +469,9 @@ export const pl = {
   'gains.places': 'Miejsce (na {boats}) przy każdym znaku: {places}.',
   'gains.finishPlace': 'Na mecie, według GPS: około {place}. miejsca.',
   'gains.startFront':
-    'W pierwszym rzędzie po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} floty.',
+    'W pierwszym rzędzie po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} stawki.',
   'gains.startBehind':
-    'Około {seconds} s za pierwszym rzędem po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} floty.',
+    'Około {seconds} s za pierwszym rzędem po starcie, z prędkością {sogKn} w chwili sygnału wobec {fleetKn} stawki.',
   'gains.sidePaid':
     '{side, select, left {Lewa} other {Prawa}} strona{kind, select, run { (patrząc pod wiatr)} other {}} była lepsza {where} o około {seconds} s.',
   'finding.distance':
@@ -587,8 +587,7 @@ export const pl = {
     'Prowadzenie jachtu płasko w szkwałach i zwrotach oraz szybkie stawianie go po wywrotce.',
   'finding.practise.stop':
     'Ponowne rozpędzanie: odpaść, poluzować żagle i nabrać prędkości przed ostrzeniem.',
-  'finding.practise.speed':
-    'Prędkość obok innego jachtu, której nie da się ocenić z jednego śladu.',
+  'finding.practise.speed': 'Prędkość obok innego jachtu.',
   'finding.race.stayedOver':
     'Falstart o około {distanceM}, a na śladzie nie widać powrotu.',
   'finding.wind.entered': 'Wiatr z {fromDeg}, wpisany ręcznie.',
@@ -667,18 +666,18 @@ export const pl = {
   'live.toGun': 'Start za {time}',
   'live.silentBoat': '{sailNumber}, brak sygnału',
 
+  'company.compare': 'Porównanie',
+  'company.comparing':
+    'Porównywanie: {count, plural, one {# łódź} few {# łodzie} many {# łodzi} other {# łodzi}}',
   'company.myBoat': 'Moja łódź',
   'company.one': 'Na tej samej wodzie: {first}',
   'company.two': 'Na tej samej wodzie: {first} i {second}',
   'company.more':
     'Na tej samej wodzie: {first}, {second} i {count, plural, one {# inna łódź} few {# inne łodzie} many {# innych łodzi} other {# innej łodzi}}',
 
-  'compare.title': 'Porównanie',
   'compare.none': 'Brak śladów do porównania.',
   'compare.alone': 'Brak innej łodzi do porównania.',
   'compare.loading': 'Otwieranie śladów',
-  'compare.working':
-    'Porównywanie: {count, plural, one {# łódź} few {# łodzie} many {# łodzi} other {# łodzi}}',
   'compare.unreached':
     '{count, plural, one {Pominięto # ślad, którego nie udało się otworzyć.} few {Pominięto # ślady, których nie udało się otworzyć.} many {Pominięto # śladów, których nie udało się otworzyć.} other {Pominięto # śladu, którego nie udało się otworzyć.}}',
   'compare.withdrawn':
@@ -710,6 +709,8 @@ export const pl = {
   'compare.followHint': 'Dotknij łodzi, aby ją śledzić',
   'compare.showBoats': 'Pokaż wszystkie ({count})',
   'compare.offCourse': 'Poza trasą',
+  'compare.method':
+    'Droga obejmuje start. Sygnał startu, znaki i koszt manewru wynikają ze śladów wszystkich łodzi, więc mogą się różnić od analizy jednej łodzi.',
 
   'otherBoats.title': 'Porównaj łodzie',
   'otherBoats.hint': 'Cudze ślady, z plików',
@@ -1256,7 +1257,7 @@ export const pl = {
   'debrief.leg.side': 'Strona, patrząc pod wiatr',
   'debrief.leg.sideTaken':
     '{side, select, left {Lewa} right {Prawa} other {Środek}}',
-  'debrief.leg.lifted': 'Na korzystnym halsie',
+  'debrief.leg.lifted': 'Na korzystnym halsie, w odkrętkach',
   'debrief.leg.headers': 'Zwroty na niekorzystnych odkrętkach',
   'debrief.leg.countOf': '{count} z {all}',
   'debrief.leg.overstood': 'Za layline',
@@ -1275,6 +1276,10 @@ export const pl = {
   'debrief.start.estimated':
     'Sygnał oszacowano ze śladu, a bez linii nie da się określić spóźnienia jachtu.',
   'debrief.start.noLine': 'Bez linii nie da się określić spóźnienia jachtu.',
+  'debrief.quickTacks':
+    '{count, plural, one {# szybki zwrot} few {# szybkie zwroty} many {# szybkich zwrotów} other {# szybkiego zwrotu}}',
+  'debrief.otherCourse':
+    'Ślady wszystkich łodzi wskazują inne znaki lub inną metę. Porównanie trzyma się ich.',
 
   'sailor.title': 'Żeglarz',
   'sailor.menu': 'Więcej opcji tego profilu',

@@ -595,8 +595,7 @@ export const pt = {
     'Manter o barco direito nas rajadas e manobras, e endireitá-lo depressa.',
   'finding.practise.stop':
     'Voltar a arrancar: arribar, folgar as velas e ganhar velocidade antes de orçar.',
-  'finding.practise.speed':
-    'Velocidade ao lado de outro barco, que um só trajeto não permite avaliar.',
+  'finding.practise.speed': 'Velocidade ao lado de outro barco.',
   'finding.race.stayedOver':
     'Cerca de {distanceM} para lá da linha ao sinal, e o trajeto não mostra regresso.',
   'finding.wind.entered': 'Vento de {fromDeg}, tal como introduzido.',
@@ -676,18 +675,18 @@ export const pt = {
   'live.toGun': 'Largada em {time}',
   'live.silentBoat': '{sailNumber}, sem sinal',
 
+  'company.compare': 'Comparar',
+  'company.comparing':
+    'A comparar {count, plural, one {# barco} other {# barcos}}',
   'company.myBoat': 'O meu barco',
   'company.one': '{first} também navegou aqui',
   'company.two': '{first} e {second} também navegaram aqui',
   'company.more':
     '{first}, {second} e mais {count, plural, one {#} other {#}} também navegaram aqui',
 
-  'compare.title': 'Comparar',
   'compare.none': 'Não há trajetos para comparar.',
   'compare.alone': 'Não há outro barco para comparar.',
   'compare.loading': 'A abrir os trajetos',
-  'compare.working':
-    'A comparar {count, plural, one {# barco} other {# barcos}}',
   'compare.unreached':
     '{count, plural, one {Não foi possível abrir # trajeto, que fica de fora.} other {Não foi possível abrir # trajetos, que ficam de fora.}}',
   'compare.withdrawn':
@@ -719,6 +718,8 @@ export const pt = {
   'compare.followHint': 'Toque num barco para o seguir',
   'compare.showBoats': 'Mostrar os {count}',
   'compare.offCourse': 'Saiu do percurso',
+  'compare.method':
+    'A rota inclui a largada. O sinal, as balizas e o custo de uma manobra são lidos de todos os barcos juntos, por isso podem diferir da análise de um só barco.',
 
   'otherBoats.title': 'Comparar barcos',
   'otherBoats.hint': 'Trajetos de outros, a partir de ficheiros',
@@ -1263,7 +1264,7 @@ export const pt = {
   'debrief.leg.side': 'Lado, olhando para barlavento',
   'debrief.leg.sideTaken':
     '{side, select, left {Esquerda} right {Direita} other {Centro}}',
-  'debrief.leg.lifted': 'No bordo favorável',
+  'debrief.leg.lifted': 'No bordo favorável, nos saltos',
   'debrief.leg.headers': 'Viragens em saltos contra',
   'debrief.leg.countOf': '{count} de {all}',
   'debrief.leg.overstood': 'Além da layline',
@@ -1283,6 +1284,10 @@ export const pt = {
   'debrief.start.estimated':
     'O sinal é estimado pelo trajeto e, sem linha, não se sabe qual foi o atraso do barco.',
   'debrief.start.noLine': 'Sem linha, não se sabe qual foi o atraso do barco.',
+  'debrief.quickTacks':
+    '{count, plural, one {# viragem rápida} other {# viragens rápidas}}',
+  'debrief.otherCourse':
+    'Juntos, os barcos mostram outras balizas ou outra chegada. Comparar segue essas.',
 
   'sailor.title': 'Velejador',
   'sailor.menu': 'Mais opções deste perfil',

@@ -9,6 +9,7 @@ const BAR_ICONS = {
   'bell-outline': require('./icons/bell-outline.png'),
   close: require('./icons/close.png'),
   'cog-outline': require('./icons/cog-outline.png'),
+  'compare-horizontal': require('./icons/compare-horizontal.png'),
   'dots-vertical': require('./icons/dots-vertical.png'),
   'file-import-outline': require('./icons/file-import-outline.png'),
   'pencil-outline': require('./icons/pencil-outline.png'),

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {analyseSail, NO_EDITS} from '@sailtrack/core/analysis';
 import {writeGpx} from '@sailtrack/core/formats';
 import {
@@ -10,10 +11,14 @@ import {
 import {isoTime} from '@sailtrack/core/time';
 import {positionAt, sliceTrack} from '@sailtrack/core/track';
 import {entriesOf} from '../services/fleet/entries';
+import {faultsOf} from './browserOnly';
+import {watchRequests} from './faults';
 import {launchApp} from './launchApp';
-import {idle, launchServices} from './launchServices';
+import {eventually, idle, launchServices} from './launchServices';
 import {phone, switchPhone} from './phone';
+import {serverForTests} from './server';
 
+const server = serverForTests();
 const LAYOUT = {nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 300}}};
 
 const raced = (sailor, faults?) =>
@@ -44,6 +49,11 @@ test('on a phone, files from its picker are compared, and a tap on its map follo
       await idle();
     });
   }
+  expect(
+    app.screen.UNSAFE_root.findAll(
+      ({type}) => typeof type === 'string',
+    ).flatMap(faultsOf),
+  ).toEqual([]);
   const {gunAt} = boats.Bruno.races[0];
   const {lat, lon} = positionAt(boats.Bruno.track, gunAt)!;
   await app.act(async () =>
@@ -114,5 +124,61 @@ test('the fleet’s wind settles a sail whose own was unsure, until the other bo
   );
 
   await act(() => library.deleteOtherBoats([bruno.id]));
-  expect(result.current).toEqual({analysed: own});
+  expect(result.current).toEqual({analysed: own, news: {}});
+});
+
+test('a sail’s verdict has the fleet’s places, unless that many tracks would come over mobile data', async () => {
+  switchPhone();
+  const [ana, ...others] = await Promise.all(
+    Array.from({length: 10}, () => server.signUp()),
+  );
+  const sailed = sailor =>
+    simulateRegatta({seed: 3, laps: 1, beatS: 300, fixIntervalS: 4, sailor})
+      .track;
+  await Promise.all(
+    others.map(async (other, i) => {
+      await ana.call('PUT', `/users/${other.user.id}/follow`);
+      await other.call('PUT', `/sails/${randomUUID()}`, {
+        title: 'Race',
+        visibility: 'public',
+        track: sailed(i + 1),
+      });
+    }),
+  );
+  const app = await launchServices();
+  await app.signIn(ana);
+  const track = sailed(0);
+  const own = analyseSail(track);
+  const {id} = await app.saveSail({
+    track,
+    title: 'Mine',
+    visibility: 'private',
+  });
+  const entry = await eventually(() => {
+    const mine = app.select(app.selectMySail, id);
+    expect(mine?.uploaded).toBeTruthy();
+    return mine;
+  });
+  phone.metered = true;
+  const requests = watchRequests();
+  const {useCompany} = require('../components/fleet/useCompany');
+  const {result, act, rerender, waitFor} = app.renderHook(() =>
+    useCompany(entry, own),
+  );
+
+  await waitFor(() => expect(result.current.company.names).toHaveLength(9), {
+    timeout: 20_000,
+  });
+  await act(idle);
+  expect(requests.filter(name => /GET \/sails\/[^/]{36}$/.test(name))).toEqual(
+    [],
+  );
+
+  phone.metered = false;
+  rerender();
+  expect(result.current.news.comparing).toBe(10);
+  await waitFor(
+    () => expect(result.current.news.standings).toMatchObject([{boats: 10}]),
+    {timeout: 20_000},
+  );
 });

@@ -12,6 +12,7 @@ const newPhone = () => ({
   keychain: new Map<string, string>(),
   languages: ['en-GB'],
   online: true,
+  metered: false,
   /** For the listeners of the running app. */
   events: new EventEmitter(),
   /** Called before each write to a file, so that a test can cut it short. */

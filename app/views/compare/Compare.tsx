@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {messages as fleetMessages} from '../../components/fleet/messages';
 import {useEntries} from '../../components/fleet/useEntries';
 import {useText} from '../../locale/text';
 import {useNavigation} from '../../navigation/useNavigation';
@@ -8,7 +9,6 @@ import {useStoreState} from '../../store/store';
 import {useRecheck} from '../../store/useRecheck';
 import {messages as otherBoatsMessages} from '../other-boats/messages';
 import {Comparing} from './Comparing';
-import {messages} from './messages';
 
 interface CompareProps {
   /** Of my sails, others' sails and imported boats, in any order. A link joins them with commas. */
@@ -25,7 +25,7 @@ export const Compare: FC<CompareProps> = props => {
   );
   useRecheck(loading.reload);
   useTopBar(
-    text(messages.title),
+    text(fleetMessages.compare),
     hasImported
       ? [
           {

@@ -2,6 +2,7 @@ import type {RaceReplay} from '@sailtrack/core/api/live';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
 import type {Failure} from '../../client';
+import {messages as fleetMessages} from '../../components/fleet/messages';
 import {AsSailed} from '../../components/sails/AsSailed';
 import {useText} from '../../locale/text';
 import {type Entry, useFleet} from '../../services/fleet';
@@ -79,7 +80,7 @@ export const Comparing: FC<ComparingProps> = ({
   if (!fleet) {
     return (
       <Progress
-        label={text(messages.working, {count: entries.length})}
+        label={text(fleetMessages.comparing, {count: entries.length})}
         share={LOADING_SHARE + work.share * (1 - LOADING_SHARE)}
       />
     );

@@ -79,7 +79,7 @@ export const GapPlot = memo(({gaps, range}: GapPlotProps) => {
               key={index}
               aria-hidden
               variant="caption"
-              color={index === 0 ? 'accent' : 'rival'}
+              color="text"
               allowFontScaling={false}
               style={[
                 sheet.extreme,

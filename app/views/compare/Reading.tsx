@@ -75,6 +75,7 @@ const stretchOfLeg = ({boat, rival}: Duel, leg: number): TimeRange => {
 };
 
 const Gains: FC<Showing & {duel: Duel}> = ({duel, ...showing}) => {
+  const sheet = useSheet();
   const text = useText();
   const say = useFleetSentence();
   const {overall, claims} = useMemo(() => {
@@ -95,6 +96,9 @@ const Gains: FC<Showing & {duel: Duel}> = ({duel, ...showing}) => {
       </Section>
       <Section flush title={text(messages.legs)}>
         <Claims claims={claims} {...showing} />
+        <Text variant="caption" style={sheet.note}>
+          {text(messages.method)}
+        </Text>
       </Section>
     </>
   );

@@ -1,11 +1,9 @@
 import {scopedMessages} from '../../i18n/scopedMessages';
 
 export const messages = scopedMessages('compare', {
-  title: 'Compare',
   none: 'There are no tracks to compare.',
   alone: 'There is no other boat to compare with.',
   loading: 'Opening the tracks',
-  working: 'Comparing {count, plural, one {# boat} other {# boats}}',
   unreached:
     '{count, plural, one {# track could not be opened, and is left out.} other {# tracks could not be opened, and are left out.}}',
   withdrawn:
@@ -30,6 +28,8 @@ export const messages = scopedMessages('compare', {
   route: 'Route',
   manoeuvres: 'Manoeuvres',
   total: 'Total',
+  method:
+    'Route includes the start. The gun, the marks and the cost of a turn are read from all the boats together, so they can differ from one boat’s own debrief.',
   legs: 'Leg by leg',
   inFleet: 'In the fleet of {count}',
   sideBySide: 'Side by side',

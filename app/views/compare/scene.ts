@@ -93,7 +93,13 @@ const duelIn = (race: FleetRace, {boatId, rivalId}: Picks): Duel => {
   if (picked) {
     return {race, boat, rival: picked};
   }
-  if (starters.length >= (rivalId === MIDDLE ? 3 : MIN_FLEET)) {
+  // A boat that finished in the very middle would be compared with herself.
+  const isMiddle = boat.passages.at(-1)?.endT === middle.passages.at(-1)?.endT;
+  if (
+    rivalId === MIDDLE
+      ? starters.length > 2
+      : starters.length >= MIN_FLEET && !isMiddle
+  ) {
     return {race, boat, rival: middle};
   }
   // The boat to beat is the one that finished just ahead.

@@ -1,6 +1,7 @@
 import type {Track} from '@sailtrack/core/track';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {messages as fleetMessages} from '../../components/fleet/messages';
 import {SailedWith} from '../../components/fleet/SailedWith';
 import {useCompany} from '../../components/fleet/useCompany';
 import {LoadedSail} from '../../components/sails/LoadedSail';
@@ -56,6 +57,15 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
             label: text(sharePhotoMessages.title),
             onPress: () => open('SharePhoto', {sailId}),
           },
+          ...(company
+            ? [
+                {
+                  icon: 'compare-horizontal' as const,
+                  label: text(fleetMessages.compare),
+                  onPress: () => open('Compare', {sailIds: company.sailIds}),
+                },
+              ]
+            : []),
         ]
       : [],
   );
@@ -67,7 +77,7 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
         {({sail, analysed}) => (
           <SailStudy
             analysed={known.analysed ?? analysed}
-            inFleet={known.inFleet}
+            news={known.news}
             entry={entry}
             starts={sail.starts}
             hidden={hidden}
@@ -83,15 +93,13 @@ export const SailDetail: FC<SailDetailProps> = ({sailId, asOthers, at}) => {
                 {openedFor && (
                   <PinnedRow comment={openedFor} analysed={analysed} />
                 )}
-                {'userId' in sail ? (
-                  <SailOwner userId={sail.userId} />
-                ) : (
-                  company && <SailedWith {...company} />
-                )}
+                {'userId' in sail && <SailOwner userId={sail.userId} />}
               </>
             }
             renderAbout={moment => (
               <>
+                {/* Under the verdict, since it comes late and would push that away. */}
+                {company && <SailedWith {...company} />}
                 <SailFacts sail={sail} startedAt={analysed.startedAt} />
                 {entry && (
                   <SharingRows entry={entry} partlyHidden={hidden.length > 0} />

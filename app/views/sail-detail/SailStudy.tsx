@@ -1,8 +1,9 @@
 import type {AnalysedSail, Start} from '@sailtrack/core/analysis';
-import {debriefRaces, type RaceInFleet} from '@sailtrack/core/debrief';
+import {debriefRaces} from '@sailtrack/core/debrief';
 import type {Track} from '@sailtrack/core/track';
 import {type FC, type ReactNode, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {FleetNews} from '../../components/fleet/useCompany';
 import {raceMarks} from '../../components/sails/raceMarks';
 import {useText} from '../../locale/text';
 import type {SailEntry} from '../../store/sails';
@@ -26,8 +27,7 @@ interface SailStudyProps {
   analysed: AnalysedSail;
   /** Only of my own sail. */
   entry: SailEntry | null;
-  /** What the other boats tell of each race. Keep the array the same. */
-  inFleet?: (RaceInFleet | null)[];
+  news: FleetNews;
   starts: Start[];
   hidden: Track;
   /** The time to open at. */
@@ -51,7 +51,7 @@ const sheet = StyleSheet.create({apart: {marginTop: 16}});
 export const SailStudy: FC<SailStudyProps> = ({
   analysed,
   entry,
-  inFleet,
+  news,
   starts,
   hidden,
   at,
@@ -79,9 +79,13 @@ export const SailStudy: FC<SailStudyProps> = ({
     () => [...(pins ?? []), ...raceMarks(study.analysed.races)],
     [pins, study],
   );
-  const races = useMemo(() => debriefRaces(whole, inFleet), [whole, inFleet]);
+  const races = useMemo(
+    () => debriefRaces(whole, news.standings),
+    [whole, news.standings],
+  );
   const reading: Reading = {
     races,
+    news,
     ...view,
     whole,
     ownId: entry?.id ?? null,

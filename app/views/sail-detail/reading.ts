@@ -1,5 +1,6 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
 import type {RaceDebrief} from '@sailtrack/core/debrief';
+import type {FleetNews} from '../../components/fleet/useCompany';
 import type {Study} from '../../components/sails/useStudy';
 import type {Playhead, TimeRange} from '../../ui/charts/playhead';
 import type {Trace} from '../../ui/charts/TimeChart';
@@ -13,6 +14,7 @@ export interface Reading {
   /** The sail's id, if it is mine to edit. */
   ownId: string | null;
   races: RaceDebrief[];
+  news: FleetNews;
   part: Part;
   study: Study;
   traces: Trace[];

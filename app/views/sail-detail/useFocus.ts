@@ -1,4 +1,5 @@
 import type {AnalysedSail} from '@sailtrack/core/analysis';
+import type {Evidence} from '@sailtrack/core/debrief';
 import {SECOND_MS} from '@sailtrack/core/time';
 import {
   useCallback,
@@ -16,8 +17,8 @@ import {DAY, type Part, partAt, stretchOfPart, survivingPart} from './parts';
 /** Moves the boat to a moment, and the chart to it or to the `durationS` from it. */
 export type GoTo = (atMs: number, durationS?: number) => void;
 
-/** Lights up on the chart the stretches that a sentence speaks of. The same array again puts them out. */
-export type ShowEvidence = (evidence: TimeRange[]) => void;
+/** Lights up on the chart the stretches that a sentence speaks of. The same array of them again puts them out. */
+export type ShowEvidence = (evidence: Evidence) => void;
 
 /** The part being read, the stretches in it that the chart shows, and the moment. */
 export const useFocus = (whole: AnalysedSail, openAtMs: number | null) => {
@@ -61,9 +62,9 @@ export const useFocus = (whole: AnalysedSail, openAtMs: number | null) => {
   }, []);
 
   const showEvidence: ShowEvidence = useCallback(
-    evidence => {
-      setFocus(shown => (shown === evidence ? null : evidence));
-      playhead.set(clampTo(range, evidence.at(0)?.fromMs ?? playhead.get()));
+    ({stretches, atMs}) => {
+      setFocus(shown => (shown === stretches ? null : stretches));
+      playhead.set(clampTo(range, atMs));
       stage.current?.showChart();
     },
     [playhead, range],

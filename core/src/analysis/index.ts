@@ -2,6 +2,7 @@ export type {Start} from '../start';
 export * from './analyseSail';
 export {RECOVERED_SHARE, wasSeen} from './cost';
 export {windKnOver} from './instruments';
+export {countsOf} from './manoeuvres';
 export * from './polar';
 export * from './question';
 export {raceThrough, stretchOf} from './races/race';

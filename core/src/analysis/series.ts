@@ -1,12 +1,5 @@
-import {MPS_PER_KN, wrap360} from '../geo';
-import {
-  chordM,
-  meanOver,
-  overlapOf,
-  secondsIn,
-  type Span,
-  stepsIn,
-} from '../timeline';
+import {wrap360} from '../geo';
+import {meanOver, overlapOf, type Span, withCrawl} from '../timeline';
 import {firstIndexFrom, positionAt} from '../track';
 import {heelDegOver, windKnOver} from './instruments';
 import {meanVmgKn} from './legs';
@@ -23,10 +16,6 @@ export interface SeriesPoint extends Moment {
   heelDeg: number | null;
 }
 
-const SEQUENCE_S = 300;
-/** On each side of a moment: long enough to tell a crawl from the GPS's wander. */
-const HOLDING_S = 4;
-
 /** Every `stride`th sample, and the last. */
 const samplesOf = ({from, to}: Span, stride: number): number[] =>
   Array.from({length: Math.ceil((to - from) / stride) + 1}, (_, i) =>
@@ -38,27 +27,10 @@ export const sailSeries = (
   {timeline, span, legs, wind, races}: AnalysedSail,
   maxPoints = 600,
 ): SeriesPoint[][] => {
-  const {t, track, sogKn} = timeline;
+  const {t, track, sogKn} = withCrawl(timeline, races);
   const stride = Math.ceil((span.to - span.from + 1) / maxPoints);
   const reach = Math.floor(stride / 2);
   const legStarts = legs.map(({from}) => from);
-
-  // A boat that holds her place in a race, or before its gun, counts as at rest; her speed still matters there.
-  const holdingKn = (segment: Span, sample: number) => {
-    const sequence = stepsIn(timeline, SEQUENCE_S);
-    if (
-      !races.some(({from, to}) => from - sequence <= sample && sample <= to)
-    ) {
-      return 0;
-    }
-    const steps = stepsIn(timeline, HOLDING_S);
-    const near = overlapOf({from: sample - steps, to: sample + steps}, segment);
-    return (
-      chordM(timeline, near.from, near.to) /
-        secondsIn(timeline, near) /
-        MPS_PER_KN || 0
-    );
-  };
 
   const pointAt = (segment: Span, sample: number): SeriesPoint => {
     const {lat, lon} = positionAt(track, t[sample])!;
@@ -69,7 +41,7 @@ export const sailSeries = (
       t: t[sample],
       lat,
       lon,
-      sogKn: meanOver(sogKn, near) || holdingKn(segment, sample),
+      sogKn: meanOver(sogKn, near),
       vmgKn: leg && meanVmgKn(timeline, overlapOf(near, leg)),
       side: leg && leg.side,
       windFromDeg: wind && wrap360(wind.fromDegAt(t[sample])),

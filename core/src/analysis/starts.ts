@@ -2,7 +2,7 @@ import type {Line} from '../geo';
 import {rounded} from '../maths';
 import {bowPosition, type LineFrame, lineFrame, type Start} from '../start';
 import {isoTime, MINUTE_MS, SECOND_MS} from '../time';
-import type {Timeline} from '../timeline';
+import {speedAt, type Timeline} from '../timeline';
 import {
   courseAt,
   firstIndexFrom,
@@ -119,7 +119,7 @@ const summarise = (
   return {
     gunAt: isoTime(gunMs),
     lineDistAtGunM: rounded(distanceM, 1),
-    speedAtGunKn: rounded(atGun.sogKn || (timeline.sogKn[sample] ?? 0), 2),
+    speedAtGunKn: rounded(atGun.sogKn || speedAt(timeline, sample), 2),
     secondsLate:
       crossedMs === undefined
         ? null

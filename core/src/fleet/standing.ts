@@ -1,8 +1,7 @@
 import type {RaceLegKind} from '../analysis';
-import {MPS_PER_KN} from '../geo';
 import {median, quantile, ramp, spreadOf, sumOf} from '../maths';
 import {SECOND_MS} from '../time';
-import {chordM} from '../timeline';
+import {speedAt} from '../timeline';
 import {firstIndexFrom} from '../track';
 import type {Passage, Rival, Standing, Starter} from './types';
 
@@ -79,7 +78,7 @@ const gunKn = ({
     sail: {timeline},
   },
   race: {from},
-}: Starter) => chordM(timeline, from, from + 1) / timeline.stepS / MPS_PER_KN;
+}: Starter) => speedAt(timeline, from);
 
 /** One for each starter, or none with fewer than six. */
 export const standingsOf = (

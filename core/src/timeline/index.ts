@@ -1,4 +1,5 @@
 export * from './channels';
+export * from './crawl';
 export * from './grid';
 export * from './spells';
 export * from './timeline';

@@ -16,7 +16,7 @@ import {spellsUnderWay} from './spells';
 export interface Timeline extends Grid {
   /** The clean fixes that it was made from. */
   track: Track;
-  /** 0 at rest. */
+  /** 0 at rest; see `speedAt`. */
   sogKn: Float64Array;
   /** Not wrapped: a full circle to starboard adds 360, so that a difference is a turn. */
   courseDeg: Float64Array;

@@ -14,7 +14,7 @@ const legRow = (leg: LegFigures): string[] => [
   metres(leg.straightM),
   speed(leg.avgSogKn),
   speed(leg.vmgKn),
-  String(leg.tacks || ''),
+  String(leg.tacks + leg.quickTacks || ''),
   String(leg.gybes || ''),
   leg.turns.length > 0 ? `${leg.turnsLossS} s` : '',
   leg.side ?? '',

@@ -2,6 +2,10 @@ import {phone} from '../../phone';
 
 let probesThirdParty = true;
 
+export const useNetInfo = () => ({
+  details: {isConnectionExpensive: phone.metered},
+});
+
 export default {
   configure: options => {
     probesThirdParty = options.reachabilityShouldRun?.() ?? true;

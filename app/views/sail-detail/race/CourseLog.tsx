@@ -1,6 +1,7 @@
 import type {RaceLegKind} from '@sailtrack/core/analysis';
 import type {LegFigures} from '@sailtrack/core/debrief';
 import {SECOND_MS} from '@sailtrack/core/time';
+import compact from 'lodash/compact';
 import {type FC, Fragment, useState} from 'react';
 import {FINISH_ICON, GUN_ICON} from '../../../components/sails/raceMarks';
 import {legName} from '../../../components/sails/raceNames';
@@ -28,6 +29,15 @@ const ROUNDING_S = 15;
 const MIN_LOSS_S = 3;
 /** An endurance race has a hundred. */
 const LEGS_AT_ONCE = 12;
+/** Legs whose lengths differ by more are not compared by time. */
+const SAME_LENGTH = 0.03;
+
+const turnsIn = (
+  text: ReturnType<typeof useText>,
+  {tacks, gybes}: Pick<LegFigures, 'tacks' | 'gybes'>,
+) =>
+  tacks + gybes > 0 &&
+  text(messages.turns, {tacks, gybes, both: tacks > 0 && gybes > 0});
 
 /** The penalty turns, capsizes and stops of one leg, and the rounding that ended it. */
 export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
@@ -44,7 +54,7 @@ export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
     text(messages.lost, {duration: format.seconds(lossS)});
   return (
     <>
-      {legs[index].incidents.map(({kind, from, to, lossS}) => (
+      {legs[index].incidents.map(({kind, from, to, lossS, t: atMs}) => (
         <Step
           key={from}
           node={<Icon name="alert" color="danger" size={20} />}
@@ -52,7 +62,9 @@ export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
           value={lost(lossS)}
           color="danger"
           details={[format.time(t[from])]}
-          onPress={() => showEvidence([{fromMs: t[from], toMs: t[to]}])}
+          onPress={() =>
+            showEvidence({stretches: [{fromMs: t[from], toMs: t[to]}], atMs})
+          }
         />
       ))}
       {rounding && (
@@ -70,18 +82,22 @@ export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
               inSpeed: format.speed(rounding.inKn),
               outSpeed: format.speed(rounding.outKn),
             }),
+            turnsIn(text, rounding),
             !!rounding.recoveryS &&
               text(sailMessages['manoeuvre.recovery'], {
                 duration: format.seconds(rounding.recoveryS),
               }),
           ]}
           onPress={() =>
-            showEvidence([
-              {
-                fromMs: rounding.t - ROUNDING_S * SECOND_MS,
-                toMs: rounding.t + ROUNDING_S * SECOND_MS,
-              },
-            ])
+            showEvidence({
+              atMs: rounding.t,
+              stretches: [
+                {
+                  fromMs: rounding.t - ROUNDING_S * SECOND_MS,
+                  toMs: rounding.t + ROUNDING_S * SECOND_MS,
+                },
+              ],
+            })
           }
         />
       )}
@@ -98,14 +114,26 @@ export const CourseLog: FC<RaceProps> = props => {
 
   const [shown, setShown] = useState(LEGS_AT_ONCE);
 
-  const turnsOf = ({tacks, gybes, turnsLossS}: LegFigures) =>
-    tacks + gybes > 0 &&
-    text(messages.turns, {tacks, gybes, both: tacks > 0 && gybes > 0}) +
-      (turnsLossS >= 1 ? ` (${format.seconds(turnsLossS)})` : '');
+  const turnsOf = (leg: LegFigures) => {
+    const turns = compact([
+      turnsIn(text, leg),
+      leg.quickTacks && text(messages.quickTacks, {count: leg.quickTacks}),
+    ]).join(', ');
+    return turns && leg.turnsLossS > 0
+      ? `${turns} (${format.seconds(leg.turnsLossS)})`
+      : turns;
+  };
 
-  const againstLap = ({otherLap, durationS}: LegFigures, index: number) => {
+  const againstLap = (
+    {otherLap, durationS, straightM}: LegFigures,
+    index: number,
+  ) => {
     // Said once, on the later of the two.
-    if (otherLap === null || otherLap > index) {
+    if (
+      otherLap === null ||
+      otherLap > index ||
+      Math.abs(straightM / legs[otherLap].straightM - 1) > SAME_LENGTH
+    ) {
       return null;
     }
     const gapS = durationS - legs[otherLap].durationS;

@@ -48,11 +48,14 @@ export const LegSummary: FC<RaceProps & {index: number}> = props => {
     [messages['leg.sailed'], leg => format.metres(leg.distanceM)],
     [messages['leg.straight'], leg => format.metres(leg.straightM)],
     [detailMessages.tacks, ({tacks}) => tacks > 0 && format.number(tacks)],
+    [
+      detailMessages.quickTacks,
+      ({quickTacks}) => quickTacks > 0 && format.number(quickTacks),
+    ],
     [detailMessages.gybes, ({gybes}) => gybes > 0 && format.number(gybes)],
     [
       messages['leg.turnsCost'],
-      leg =>
-        leg.turns.length > 0 && format.seconds(Math.max(0, leg.turnsLossS)),
+      ({turnsLossS}) => turnsLossS > 0 && format.seconds(turnsLossS),
     ],
     [
       messages['leg.side'],

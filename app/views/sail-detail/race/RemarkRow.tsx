@@ -53,11 +53,11 @@ export const RemarkRow: FC<RemarkRowProps> = ({
   const sheet = useSheet();
   const sentence = useSentence(whole);
   // A copy, since two sentences can share their evidence.
-  const evidence = useMemo(() => [...remark.evidence.stretches], [remark]);
-  const shown = focus === evidence;
+  const stretches = useMemo(() => [...remark.evidence.stretches], [remark]);
+  const shown = focus === stretches;
   return (
     <Touchable
-      onPress={() => showEvidence(evidence)}
+      onPress={() => showEvidence({...remark.evidence, stretches})}
       style={[sheet.row, shown && sheet.shown]}>
       <View style={sheet.lead}>{children}</View>
       <View style={sheet.words}>

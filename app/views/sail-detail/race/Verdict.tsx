@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {messages as fleetMessages} from '../../../components/fleet/messages';
 import {FINISH_ICON} from '../../../components/sails/raceMarks';
 import {useSentence} from '../../../components/sails/useSentence';
 import {useText} from '../../../locale/text';
@@ -36,6 +37,7 @@ export const Verdict: FC<RaceProps> = ({reading, debrief: {race, verdict}}) => {
   const text = useText();
   const sentence = useSentence(reading.whole);
   const {costs, noCosts, unjudged, wentWell, practise, standing} = verdict;
+  const {comparing, otherCourse} = reading.news;
 
   const note = (icon: IconName, words: string) => (
     <Row style={sheet.note}>
@@ -54,7 +56,13 @@ export const Verdict: FC<RaceProps> = ({reading, debrief: {race, verdict}}) => {
         <GunLink whole={reading.whole} ownId={reading.ownId} race={race} />
       </Headline>
       <CostRows reading={reading} costs={costs} />
-      {noCosts && note('timer-check-outline', sentence(noCosts))}
+      {noCosts &&
+        (comparing
+          ? note(
+              'timer-sand',
+              text(fleetMessages.comparing, {count: comparing}),
+            )
+          : note('timer-check-outline', sentence(noCosts)))}
       {unjudged && note(FINISH_ICON, sentence(unjudged))}
       {standing && note('podium', sentence(standing))}
       <RemarkRow
@@ -73,6 +81,11 @@ export const Verdict: FC<RaceProps> = ({reading, debrief: {race, verdict}}) => {
           <Icon name="bullseye-arrow" color="accent" size={ICON_SIZE} />
         </RemarkRow>
       </View>
+      {otherCourse?.[reading.part.race!] && (
+        <Text variant="caption" style={sheet.note}>
+          {text(messages.otherCourse)}
+        </Text>
+      )}
     </View>
   );
 };

@@ -11,12 +11,15 @@ export const messages = scopedMessages('debrief', {
     '{topic, select, start {Start} lineBias {End of the line} layline {Layline} side {Side of the course} tacks {Tacks} gybes {Gybes} rounding {Rounding} penalty {Penalty turn} capsize {Capsize} stop {Stop} other {Speed}}',
   wentWell: 'Went well',
   practise: 'Practise',
+  otherCourse:
+    'Together, the boats show other marks or another finish. Compare goes by those.',
 
   course: 'Leg by leg',
   againstLap: '{gap} against {leg}',
   extra: '{share, number, percent} over the straight line',
   turns:
     '{tacks, plural, =0 {} one {# tack} other {# tacks}}{both, select, true { and } other {}}{gybes, plural, =0 {} one {# gybe} other {# gybes}}',
+  quickTacks: '{count, plural, one {# quick tack} other {# quick tacks}}',
   rounding: 'In at {inSpeed}, out at {outSpeed}',
   lost: 'Lost {duration}',
   handling: 'Boat handling',
@@ -27,7 +30,7 @@ export const messages = scopedMessages('debrief', {
   'leg.turnsCost': 'Lost in them',
   'leg.side': 'Side, looking upwind',
   'leg.sideTaken': '{side, select, left {Left} right {Right} other {Middle}}',
-  'leg.lifted': 'On the lifted tack',
+  'leg.lifted': 'On the lifted tack, in shifts',
   'leg.headers': 'Headers tacked on',
   'leg.countOf': '{count} of {all}',
   'leg.overstood': 'Overstood',

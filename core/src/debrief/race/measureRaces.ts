@@ -1,7 +1,14 @@
-import type {AnalysedSail, Manoeuvre, Race, RaceLeg} from '../../analysis';
+import {
+  type AnalysedSail,
+  countsOf,
+  type Manoeuvre,
+  type Race,
+  type RaceLeg,
+} from '../../analysis';
 import {MPS_PER_KN} from '../../geo';
 import {median, sumOf} from '../../maths';
-import {chordM, type Timeline} from '../../timeline';
+import {SECOND_MS} from '../../time';
+import {chordM, type Timeline, withCrawl} from '../../timeline';
 import {firstIndexFrom} from '../../track';
 import {
   lastingShift,
@@ -11,11 +18,11 @@ import {
 } from './beatWind';
 import {findIncidents} from './incidents';
 import {measureOverstanding} from './overstanding';
-import {around, holds, overlap, withSpeedInRests} from './pace';
+import {around, holds, overlap} from './pace';
 import {measureRounding} from './rounding';
 import {meanRightM, sideAt} from './sides';
 import {measureStart} from './start';
-import {isFullTack, isTack, measureTurns, sampleOf} from './turns';
+import {AT_MARK_S, isFullTack, isTack, measureTurns, sampleOf} from './turns';
 import type {BeatFigures, Loss, RaceFigures, RaceTurn} from './types';
 
 const USUAL_TACKING_DEG = 90;
@@ -125,11 +132,14 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
   ]).filter(
     incident => !overlap(incident, starting) && !overlap(incident, finishing),
   );
-  const roundings = race.legs
-    .slice(1)
-    .map((leg, i) =>
-      measureRounding(timeline, race.legs[i], leg, incidents, turns),
+  const markOf = ({t}: Manoeuvre) =>
+    race.roundings.findIndex(
+      mark => Math.abs(mark.t - t) < AT_MARK_S * SECOND_MS,
     );
+  const roundings = race.legs.slice(1).map((leg, i) => ({
+    ...measureRounding(timeline, race.legs[i], leg, incidents, turns),
+    ...countsOf(sail.manoeuvres.filter(turn => markOf(turn) === i)),
+  }));
   const taken = [
     ...incidents,
     ...[
@@ -144,9 +154,8 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
     const manoeuvres = sail.manoeuvres.filter(
       ({t}) => t >= leg.t && t < timeline.t[leg.to],
     );
+    const own = manoeuvres.filter(turn => markOf(turn) < 0);
     const straightM = chordM(timeline, leg.from, leg.to);
-    const count = (wanted: Manoeuvre['kind']) =>
-      manoeuvres.filter(one => one.kind === wanted).length;
     return {
       ...leg,
       nth: race.legs.slice(0, index + 1).filter(one => one.kind === kind)
@@ -156,8 +165,8 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
       vmgKn: straightM / durationS / MPS_PER_KN,
       side:
         kind === 'reach' ? null : sideAt(meanRightM(timeline, leg), straightM),
-      tacks: count('tack'),
-      gybes: count('gybe'),
+      ...countsOf(own),
+      quickTacks: own.filter(one => one.kind === 'quickTack').length,
       turns: measureTurns(sail, leg, manoeuvres, [
         ...taken,
         starting,
@@ -185,7 +194,7 @@ const measureRace = (sail: AnalysedSail, race: Race, dayTackingDeg: number) => {
 
 const measureDay = (sail: AnalysedSail): RaceFigures[] => {
   const turns = sail.manoeuvres.filter(({kind}) => kind !== 'turn');
-  const timeline = withSpeedInRests(sail.timeline, sail.races);
+  const timeline = withCrawl(sail.timeline, sail.races);
   const times = turns.map(({t}) => t);
   const tackingDeg = tackingDegOf(turns, 1) ?? USUAL_TACKING_DEG;
   const races = sail.races.map(race => {

@@ -1,13 +1,6 @@
 import {RECOVERED_SHARE} from '../../analysis';
-import {MPS_PER_KN} from '../../geo';
 import {quantile} from '../../maths';
-import {
-  chordM,
-  overlapOf,
-  secondsIn,
-  type Span,
-  type Timeline,
-} from '../../timeline';
+import {overlapOf, secondsIn, type Span, type Timeline} from '../../timeline';
 import type {Loss} from './types';
 
 /** Above the median, since a boat's mishaps all slow it. */
@@ -93,23 +86,6 @@ export const restsIn = ({spells}: Timeline, race: Span): Span[] =>
     .slice(1)
     .map(({from}, i) => ({from: spells[i].to, to: from}))
     .filter(rest => race.from < rest.from && rest.to < race.to);
-
-/** The timeline, with the speed that the boat really had in its races' rests. */
-export const withSpeedInRests = <Kind extends Timeline>(
-  timeline: Kind,
-  races: Span[],
-): Kind => {
-  const {reportedKn, stepS} = timeline;
-  const sogKn = timeline.sogKn.slice();
-  for (const {from, to} of races.flatMap(race => restsIn(timeline, race))) {
-    for (let i = from + 1; i < to; i++) {
-      sogKn[i] =
-        reportedKn[i] ||
-        chordM(timeline, i - 1, i + 1) / (2 * stepS * MPS_PER_KN);
-    }
-  }
-  return {...timeline, sogKn};
-};
 
 export const BEFORE_S = [-90, -10] as const;
 export const AFTER_S = [10, 120] as const;

@@ -23,7 +23,7 @@ export const measureRounding = (
   after: RaceLeg,
   incidents: Incident[],
   turns: number[],
-): RoundingFigures => {
+): Omit<RoundingFigures, 'tacks' | 'gybes'> => {
   const mark = after.from;
   const near = (window: readonly [number, number]) =>
     around(timeline, mark, window, {from: before.from, to: after.to});
@@ -45,12 +45,13 @@ export const measureRounding = (
   );
   const isKnown = isClear && !isOfTurn && wasSeen(timeline, {middle: mark});
   const isOwn = !incidents.some(incident => overlap(incident, dip));
+  const leftSlowly = dip.from < Math.min(dip.to, near(OUT_S).to);
   return {
     ...momentOf(timeline, mark),
     inKn: meanKn(IN_S),
     outKn: meanKn(OUT_S),
     recoveryS: isKnown
-      ? Math.max(0, dip.from < dip.to ? dip.to - mark : 0) * timeline.stepS
+      ? Math.max(0, leftSlowly ? dip.to - mark : 0) * timeline.stepS
       : null,
     loss:
       isKnown && isOwn && dip.lossS > 0

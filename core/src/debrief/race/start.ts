@@ -14,6 +14,7 @@ import {courseOver, secondsIn, stepsIn} from '../../timeline';
 import {positionAt} from '../../track';
 import {wasOver} from '../aboutStart';
 import {around, dipAround, holds, usualKn} from './pace';
+import {sampleOf} from './turns';
 import type {LineBias, Loss, StartFigures} from './types';
 
 const PRE_START_S = [-120, 0] as const;
@@ -107,7 +108,8 @@ export const measureStart = (
       PRE_START_S,
       timeline.segments.find(segment => holds(segment, race.from))!,
     ),
-    speedAtGunKn: summary?.speedAtGunKn ?? timeline.sogKn[race.from],
+    speedAtGunKn:
+      summary?.speedAtGunKn ?? timeline.sogKn[sampleOf(timeline, gun)],
     fullSpeedKn,
     lineDistAtGunM: summary?.lineDistAtGunM ?? null,
     secondsLate: summary?.secondsLate ?? null,

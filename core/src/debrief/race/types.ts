@@ -66,7 +66,9 @@ export interface LegFigures extends RaceLeg {
   vmgKn: number;
   /** `null` on a reach. */
   side: CourseSide | 'middle' | null;
+  /** One at a mark is the rounding's. */
   tacks: number;
+  quickTacks: number;
   gybes: number;
   turns: RaceTurn[];
   incidents: Incident[];
@@ -82,6 +84,8 @@ export interface RoundingFigures extends Moment {
   /** Ten seconds before the mark, and ten after. */
   inKn: number;
   outKn: number;
+  tacks: number;
+  gybes: number;
   /** From the mark until back to speed. `null` where the track can't tell. */
   recoveryS: number | null;
   /** `null` if the boat kept its speed, or an incident there has the cost. */

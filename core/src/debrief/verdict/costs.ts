@@ -27,7 +27,7 @@ const cost = (
 });
 
 const atTheStart = (facts: Case): Cost[] => {
-  const {start, race, fleet} = facts;
+  const {start, fleet} = facts;
   const {secondsLate, lineDistAtGunM, restart, buildUp, bias} = start;
   const evidence = startEvidence(facts);
   const costs: Cost[] = [];
@@ -46,17 +46,10 @@ const atTheStart = (facts: Case): Cost[] => {
     const {speedAtGunKn: sogKn, fullSpeedKn: fullKn} = start;
     add('race.slowStart', buildUp.lossS, {sogKn, fullKn});
   }
-  if (race.line && bias?.end) {
+  if (bias?.end) {
     const {end, gaveAwayM, gaveAwayS} = bias;
-    const places = [...evidence.places, race.line[end]];
     costs.push(
-      cost(
-        'lineBias',
-        'race.wrongEnd',
-        gaveAwayS,
-        {end, gaveAwayM},
-        {...evidence, places},
-      ),
+      cost('lineBias', 'race.wrongEnd', gaveAwayS, {end, gaveAwayM}, evidence),
     );
   }
   return costs;
@@ -71,7 +64,7 @@ const atLaylines = (facts: Case): Cost[] =>
           'race.overstood',
           over.lossS,
           {nth, distanceM: over.distanceM},
-          evidenceOf(facts, [over], [over.tack]),
+          evidenceOf(facts, [over], over.tack),
         )
       : [];
   });
@@ -96,7 +89,7 @@ const onTheWrongSide = (facts: Case): Cost[] =>
           'race.wrongSide',
           shift.lossS,
           {nth: leg.nth, degrees: Math.abs(shift.deltaDeg), side: shift.side},
-          evidenceOf(facts, [leg], [shift]),
+          evidenceOf(facts, [leg], shift),
         )
       : [];
   });
@@ -129,12 +122,6 @@ export const betterTurnS = (
 /** Every turn costs something. The fault is what they cost beyond a good one. */
 const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
   const turns = timedTurns(facts, topic);
-  const evidence = (some: TimedTurn[]) =>
-    evidenceOf(
-      facts,
-      some,
-      some.map(({manoeuvre}) => manoeuvre),
-    );
   const worst = bestOf(turns, ({lossS}) => lossS);
   if (!worst) {
     return [];
@@ -149,7 +136,13 @@ const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
     const values = {count: turns.length, each: eachS, good: goodS};
     const id = topic === 'tacks' ? 'race.slowTacks' : 'race.slowGybes';
     return [
-      cost(topic, id, turns.length * (eachS - goodS), values, evidence(turns)),
+      cost(
+        topic,
+        id,
+        turns.length * (eachS - goodS),
+        values,
+        evidenceOf(facts, turns),
+      ),
     ];
   }
   const usualS = Math.max(restS || 0, TURN_S.sharp);
@@ -161,7 +154,7 @@ const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
           id,
           worst.lossS - usualS,
           {turnAt: worst.manoeuvre.t},
-          evidence([worst]),
+          evidenceOf(facts, [worst], worst.manoeuvre),
         ),
       ]
     : [];
@@ -175,7 +168,7 @@ const atRoundings = (facts: Case): Cost[] =>
           'race.slowRounding',
           loss.lossS,
           {mark: i + 1, minKn: loss.minSogKn},
-          evidenceOf(facts, [loss], [mark]),
+          evidenceOf(facts, [loss], mark),
         )
       : [],
   );
@@ -190,7 +183,7 @@ const inIncidents = (facts: Case): Cost[] =>
         `race.${kind}`,
         lossS,
         values,
-        evidenceOf(facts, [incident], [incident]),
+        evidenceOf(facts, [incident], incident),
       );
     }),
   );

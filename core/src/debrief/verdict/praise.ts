@@ -1,5 +1,7 @@
 import {bestOf, sumOf} from '../../maths';
 import {wasOver} from '../aboutStart';
+import {around} from '../race/pace';
+import {AT_MARK_S} from '../race/turns';
 import {timedTurns, TURN_S} from './costs';
 import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
 import type {Cost, Remark, Topic} from './types';
@@ -36,7 +38,7 @@ const rightSide = (facts: Case): Remark[] =>
             side: shift.side,
             seconds: -shift.lossS,
           },
-          evidenceOf(facts, [leg], [shift]),
+          evidenceOf(facts, [leg], shift),
         )
       : [];
   });
@@ -73,11 +75,7 @@ const goodTurns = (facts: Case, topic: 'tacks' | 'gybes'): Remark[] => {
           topic,
           topic === 'tacks' ? 'race.goodTacks' : 'race.goodGybes',
           {seconds: Math.max(1, eachS), cheap: eachS < 1},
-          evidenceOf(
-            facts,
-            turns,
-            turns.map(({manoeuvre}) => manoeuvre),
-          ),
+          evidenceOf(facts, turns),
         ),
       ]
     : [];
@@ -92,7 +90,7 @@ const goodLaylines = (facts: Case): Remark[] => {
 };
 
 const goodRoundings = (facts: Case): Remark[] => {
-  const {roundings, legs} = facts;
+  const {roundings, legs, timeline, race} = facts;
   return roundings.length >= MIN_MARKS &&
     legs.every(({incidents}) => incidents.length === 0) &&
     roundings.every(
@@ -104,7 +102,15 @@ const goodRoundings = (facts: Case): Remark[] => {
           'rounding',
           'race.goodRoundings',
           {},
-          evidenceOf(facts, [], roundings),
+          evidenceOf(
+            facts,
+            legs
+              .slice(1)
+              .map(({from}) =>
+                around(timeline, from, [-AT_MARK_S, AT_MARK_S], race),
+              ),
+            roundings[0],
+          ),
         ),
       ]
     : [];

@@ -1,4 +1,3 @@
-import type {LatLon} from '../../geo';
 import type {Span, Timeline} from '../../timeline';
 import type {Finding} from '../finding';
 import type {LegFigures, RaceFigures} from '../race/types';
@@ -15,10 +14,10 @@ export interface Case extends RaceFigures {
 export const evidenceOf = (
   {timeline: {t}}: Case,
   spans: Span[],
-  places: LatLon[] = [],
+  moment?: {t: number},
 ): Evidence => ({
   stretches: spans.map(({from, to}) => ({fromMs: t[from], toMs: t[to]})),
-  places: places.map(({lat, lon}) => ({lat, lon})),
+  atMs: moment?.t ?? t[spans[0].from],
 });
 
 export const remark = (
@@ -44,5 +43,5 @@ export const startEvidence = (facts: Case): Evidence => {
     from: Math.max(start.from, race.from - 2 * steps),
     to: Math.min(away + steps, race.to),
   };
-  return evidenceOf(facts, [span], [race.gun]);
+  return evidenceOf(facts, [span], race.gun);
 };

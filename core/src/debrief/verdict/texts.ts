@@ -72,6 +72,5 @@ export const VERDICT_TEXTS = {
     'Keeping the boat flat in gusts and turns, and righting it quickly.',
   'practise.stop':
     'Getting going again: bear away, ease the sails, and build speed before pointing.',
-  'practise.speed':
-    'Boat speed beside another boat, which one track alone can’t judge.',
+  'practise.speed': 'Boat speed, side by side with another boat.',
 };

@@ -1,11 +1,11 @@
-import type {LatLon} from '../../geo';
 import type {Finding} from '../finding';
 import type {CourseSide, RaceFigures} from '../race/types';
 
 /** What to show on the map for a sentence. */
 export interface Evidence {
   stretches: {fromMs: number; toMs: number}[];
-  places: LatLon[];
+  /** The moment to show the boat at. */
+  atMs: number;
 }
 
 export type Topic =

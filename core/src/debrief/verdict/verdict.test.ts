@@ -8,9 +8,15 @@ import {
   type Run,
   zigzag,
 } from '../../analysis/testing';
-import {destination, distanceM, wrap180} from '../../geo';
+import {destination, wrap180} from '../../geo';
 import {median} from '../../maths';
-import {type Regatta, simulateRegatta} from '../../simulator';
+import {
+  beatSteps,
+  type Regatta,
+  runSteps,
+  simulateRegatta,
+  simulateSail,
+} from '../../simulator';
 import type {Start} from '../../start';
 import {isoTime} from '../../time';
 import {positionAt, sliceTrack} from '../../track';
@@ -31,7 +37,7 @@ const withLine = (start: Start) => ({starts: [start]});
 
 describe('a verdict', () => {
   it('ranks three costs at most, each with its own seconds and its place on the track', () => {
-    const {verdict, race, day} = debrief(
+    const {verdict, race} = debrief(
       {faults: ['lateStart', 'overstanding', 'capsize', 'slowRounding']},
       withLine,
     );
@@ -48,10 +54,20 @@ describe('a verdict', () => {
       expect(finding.values.seconds).toBe(lossS);
       expect(toMs - fromMs).toBeGreaterThan(lossS * 1000);
       expect(toMs).toBeLessThan(race.finish.t);
-      expect(
-        distanceM(evidence.places[0], positionAt(day.track, fromMs)!),
-      ).toBeLessThan(200);
+      expect(evidence.atMs).toBeGreaterThanOrEqual(fromMs);
+      expect(evidence.atMs).toBeLessThanOrEqual(toMs);
     }
+  });
+
+  it('has a stretch of track to show for every sentence, clean roundings too', () => {
+    const {verdict, later} = debrief({races: 4, laps: 2});
+    const remarks = [verdict, ...later.map(race => race.verdict)].flatMap(
+      ({wentWell, practise}) => [wentWell, practise],
+    );
+    expect(remarks.map(({finding}) => finding.id)).toContain(
+      'race.goodRoundings',
+    );
+    expect(remarks.filter(({evidence}) => !evidence.stretches[0])).toEqual([]);
   });
 
   it('of a clean race says so, and praises something', () => {
@@ -283,6 +299,41 @@ describe('the figures', () => {
     expect(legs[0].distanceM / legs[0].straightM).toBeCloseTo(Math.SQRT2, 1);
     expect(legs[0].vmgKn).toBeCloseTo(2.9, 0.5);
     expect(legs[2].side).toBe('left');
+  });
+
+  it('leave to a rounding the tack or gybe that was made at its mark', () => {
+    const sail = analyse(
+      ruledTrack([
+        ...zigzag(2, 120),
+        ...[210, 150].map(courseDeg => [courseDeg, 120] as Run),
+      ]),
+      {windFromDeg: 0},
+    );
+    const {timeline, manoeuvres} = sail;
+    const mark = timeline.t.indexOf(manoeuvres[1].t);
+    const race = raceThrough(timeline, [
+      {kind: 'beat', from: 0, to: mark},
+      {kind: 'run', from: mark, to: timeline.t.length - 1},
+    ]);
+    const [{legs, roundings}] = debriefRaces({...sail, races: [race]});
+    expect(legs.map(({tacks}) => tacks)).toEqual([1, 0]);
+    expect(roundings).toMatchObject([{tacks: 1, gybes: 0}]);
+  });
+
+  it('give the speed at the gun of a boat that was holding her place', () => {
+    const {track} = simulateSail({
+      script: [
+        {courseDeg: 90, sogKn: 4, forS: 120},
+        {courseDeg: 320, sogKn: 0.6, forS: 180},
+        ...beatSteps(4, 120),
+        ...runSteps(2, 120),
+      ],
+      wind: {fromDeg: 0},
+      noiseM: 0,
+    });
+    const starts = [{gunAt: isoTime(track[0].t[0] + 220_000)}];
+    const [{start}] = debriefRaces(analyse(track, {windFromDeg: 0, starts}));
+    expect(start.speedAtGunKn).toBeCloseTo(0.6, 1);
   });
 
   it('give the share of a swinging wind that was sailed on the lifted tack', () => {
