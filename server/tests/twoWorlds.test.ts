@@ -125,7 +125,8 @@ test('a follower, a rival and a stranger who opted in were told that Ana sailed 
 });
 
 test.each([
-  ['GET /feed', /"racing":\{/],
+  // Of her two races, the zone leaves one.
+  ['GET /feed', /"racing":\{"races":1,/],
   ['GET /me/suggestions', /"Ana"/],
 ])('%s had something of Ana’s to give away', (route, pattern) =>
   expect(

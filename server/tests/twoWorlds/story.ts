@@ -104,24 +104,26 @@ const sailOf = (world: World, fixes: RaceFix[], more = {}) => {
   };
 };
 
-/** Two races, for the tile that draws one. The longer begins in a zone, where this world sails its own way. */
+/** Two races, for the tile that draws one. The longer has a mark in a zone, where this world sails its own way. */
 const regatta = ({harbourKn}: World) => {
   const middle = at(AWAY_X, 0);
-  const raceAt = (origin: LatLon, beatS: number, hoursLater: number) =>
-    simulateRegatta({
+  const raceRound = (mark: LatLon, beatS: number, hoursLater: number) => {
+    const {track, races} = simulateRegatta({
       boat: 'dinghy',
-      origin,
       beatS,
       fixIntervalS: 5,
       startedAt: isoTime(GUN + hoursLater * HOUR_MS),
-    }).track[0];
-  const longer = raceAt(middle, 900, -8);
-  const lon = longer.lon.map((each, i) =>
-    distanceM({lat: longer.lat[i], lon: each}, middle) < 400
-      ? each + harbourKn / 20_000
-      : each,
-  );
-  return [{...longer, lon}, raceAt(at(AWAY_X - 4000, 0), 400, -5)];
+    });
+    const [[segment], [laid]] = [track, races[0].roundings];
+    const lat = segment.lat.map(each => each - laid.lat + mark.lat);
+    const lon = segment.lon.map((each, i) => {
+      const place = {lat: lat[i], lon: each - laid.lon + mark.lon};
+      const inside = Math.max(0, 1 - distanceM(place, middle) / 400);
+      return place.lon + (inside * harbourKn) / 5000;
+    });
+    return {...segment, lat, lon};
+  };
+  return [raceRound(middle, 900, -8), raceRound(at(AWAY_X - 4000, 0), 400, -5)];
 };
 
 const post = (author: Client, id: string, more = {}) =>
