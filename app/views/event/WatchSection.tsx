@@ -11,10 +11,12 @@ interface WatchSectionProps {
 }
 
 export const WatchSection: FC<WatchSectionProps> = ({
-  event: {id: eventId, status},
+  event: {id: eventId, status, startsAt},
 }) => {
   const text = useText();
   const {open} = useNavigation();
+  // Saved sails make a replay too, of a race that nobody set live.
+  const hasBegun = status !== 'scheduled' || Date.parse(startsAt) < Date.now();
   return (
     <>
       {isOpen(status) && (
@@ -24,7 +26,7 @@ export const WatchSection: FC<WatchSectionProps> = ({
           onPress={() => open('LiveRace', {eventId})}
         />
       )}
-      {status !== 'scheduled' && (
+      {hasBegun && (
         <ListRow
           icon="play-circle-outline"
           title={text(messages.replay)}
