@@ -32,6 +32,9 @@ test('a coach with no account compares six files, follows a boat, and finds, nam
     'The clock of Tiago seems to be 2 h ahead',
   );
   await expect(screen).toContainText('In the fleet of 6');
+  // Ana finished in the very middle, so she is set against the boat ahead.
+  await button(page, 'Compared with: Marta').click();
+  await choose(page, 'Middle of the fleet');
   await button(page, 'Compared with: Middle of the fleet').click();
   await choose(page, 'Rui');
   await expect(

@@ -85,14 +85,21 @@ export const MomentEditor: FC<MomentEditorProps> = ({
 
   const day = useMemo(
     () => ({
-      lines: sailSeries(analysed, DAY_POINTS).map(points => ({
-        points,
-        color: trackHidden,
-        width: 1,
-      })),
+      lines: [
+        ...sailSeries(analysed, DAY_POINTS).map(points => ({
+          points,
+          color: trackHidden,
+          width: 1,
+        })),
+        ...analysed.races.flatMap(({line}) =>
+          line
+            ? {points: [line.pin, line.boat], color: startLine, width: 2}
+            : [],
+        ),
+      ],
       boats: [{id: 'boat', track: analysed.track, color: ownBoat}],
     }),
-    [analysed, trackHidden, ownBoat],
+    [analysed, trackHidden, startLine, ownBoat],
   );
   const {range, camera, lines, speeds} = useMemo(() => {
     const shown = {fromMs, toMs};

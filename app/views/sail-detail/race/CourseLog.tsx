@@ -54,7 +54,7 @@ export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
     text(messages.lost, {duration: format.seconds(lossS)});
   return (
     <>
-      {legs[index].incidents.map(({kind, from, to, lossS, t: atMs}) => (
+      {legs[index].incidents.map(({kind, from, to, lossS}) => (
         <Step
           key={from}
           node={<Icon name="alert" color="danger" size={20} />}
@@ -63,7 +63,10 @@ export const LegEvents: FC<RaceProps & {index: number; alone?: boolean}> = ({
           color="danger"
           details={[format.time(t[from])]}
           onPress={() =>
-            showEvidence({stretches: [{fromMs: t[from], toMs: t[to]}], atMs})
+            showEvidence({
+              stretches: [{fromMs: t[from], toMs: t[to]}],
+              atMs: t[from],
+            })
           }
         />
       ))}

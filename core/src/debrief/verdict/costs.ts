@@ -183,7 +183,7 @@ const inIncidents = (facts: Case): Cost[] =>
         `race.${kind}`,
         lossS,
         values,
-        evidenceOf(facts, [incident], incident),
+        evidenceOf(facts, [incident]),
       );
     }),
   );
