@@ -537,7 +537,7 @@ export const es = {
   'finding.race.overstood':
     'Layline sobrepasada en {distanceM} en la ceñida {nth}: unos {seconds} s.',
   'finding.race.wrongSide':
-    'El viento roló unos {degrees}° a la {side, select, left {derecha} other {izquierda}} en la ceñida {nth}, con el barco a la {side, select, left {izquierda} other {derecha}}: unos {seconds} s perdidos frente a un barco por el centro.',
+    'En la ceñida {nth} el barco estaba a la {side, select, left {izquierda} other {derecha}} cuando su viento roló unos {degrees}° a la {side, select, left {derecha} other {izquierda}}. Si roló así en todo el campo, un barco por el centro le ganó unos {seconds} s.',
   'finding.race.otherSidePaid':
     'La {side, select, left {izquierda} other {derecha}} pagó {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}. No ir por allí costó unos {seconds} s.',
   'finding.race.slowTacks':
@@ -556,11 +556,12 @@ export const es = {
     'Lo que parece un vuelco {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth} costó unos {seconds} s.',
   'finding.race.stop':
     'Un parón {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}, de {usualKn} a {minKn}, costó unos {seconds} s.',
+  'finding.race.noCosts':
+    'Este track no muestra ningún error caro.{startSeen, select, true {} other { La salida no se valora: hacen falta su señal y su línea, o la flota.}}',
   'finding.race.unjudged':
     'El track no muestra la llegada. El último tramo puede ser la vuelta a puerto, así que no se valora.',
-  'finding.race.noCosts': 'Este track no muestra ningún error caro.',
   'finding.race.rightSide':
-    'El viento roló unos {degrees}° a la {side, select, left {izquierda} other {derecha}} en la ceñida {nth}, con el barco en ese lado: unos {seconds} s ganados a un barco por el centro.',
+    'En la ceñida {nth} el barco estaba a la {side, select, left {izquierda} other {derecha}} cuando su viento roló unos {degrees}° hacia ese lado. Si roló así en todo el campo, ganó unos {seconds} s a un barco por el centro.',
   'finding.race.sidePaid':
     'Por la {side, select, left {izquierda} other {derecha}} {leg, select, beat {en la ceñida} run {en la popa} other {en el través}} {nth}, el lado que pagó unos {seconds} s.',
   'finding.race.goodStart':
@@ -1268,6 +1269,8 @@ export const es = {
     '{side, select, left {Izquierda} right {Derecha} other {Centro}}',
   'debrief.leg.lifted': 'En el bordo favorable, en las roladas',
   'debrief.leg.headers': 'Viradas en roladas en contra',
+  'debrief.leg.estimated':
+    'Estimados a partir del rumbo del barco, el bordo favorable y las roladas son aproximados.',
   'debrief.leg.countOf': '{count} de {all}',
   'debrief.leg.overstood': 'Más allá de la layline',
   'debrief.start.picture': 'Los dos últimos minutos antes de la señal',

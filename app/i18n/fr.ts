@@ -540,7 +540,7 @@ export const fr = {
   'finding.race.overstood':
     'Hors cadre de {distanceM} au près {nth} : environ {seconds} s.',
   'finding.race.wrongSide':
-    'Le vent a tourné d’environ {degrees}° à {side, select, left {droite} other {gauche}} au près {nth}, alors que le bateau était à {side, select, left {gauche} other {droite}} : environ {seconds} s perdues sur un bateau au centre.',
+    'Au près {nth}, le bateau était à {side, select, left {gauche} other {droite}} quand son vent a tourné d’environ {degrees}° à {side, select, left {droite} other {gauche}}. Si la bascule a touché tout le parcours, un bateau au centre a gagné environ {seconds} s.',
   'finding.race.otherSidePaid':
     'La {side, select, left {gauche} other {droite}} a payé {leg, select, beat {au près} run {au portant} other {au travers}} {nth}. Ne pas y aller a coûté environ {seconds} s.',
   'finding.race.slowTacks':
@@ -559,11 +559,12 @@ export const fr = {
     'Ce qui ressemble à un dessalage {leg, select, beat {au près} run {au portant} other {au travers}} {nth} a coûté environ {seconds} s.',
   'finding.race.stop':
     'Un arrêt {leg, select, beat {au près} run {au portant} other {au travers}} {nth}, de {usualKn} à {minKn}, a coûté environ {seconds} s.',
+  'finding.race.noCosts':
+    'Cette trace ne montre aucune erreur coûteuse.{startSeen, select, true {} other { Le départ n’est pas jugé : il faut son signal et sa ligne, ou la flotte.}}',
   'finding.race.unjudged':
     'La trace ne montre pas d’arrivée. Le dernier bord est peut-être le retour au port\u00a0: il n’est pas évalué.',
-  'finding.race.noCosts': 'Cette trace ne montre aucune erreur coûteuse.',
   'finding.race.rightSide':
-    'Le vent a tourné d’environ {degrees}° à {side, select, left {gauche} other {droite}} au près {nth}, et le bateau était de ce côté : environ {seconds} s gagnées sur un bateau au centre.',
+    'Au près {nth}, le bateau était à {side, select, left {gauche} other {droite}} quand son vent a tourné d’environ {degrees}° de ce côté. Si la bascule a touché tout le parcours, il a gagné environ {seconds} s sur un bateau au centre.',
   'finding.race.sidePaid':
     'À {side, select, left {gauche} other {droite}} {leg, select, beat {au près} run {au portant} other {au travers}} {nth}, le côté qui a payé d’environ {seconds} s.',
   'finding.race.goodStart':
@@ -1282,6 +1283,8 @@ export const fr = {
     '{side, select, left {Gauche} right {Droite} other {Centre}}',
   'debrief.leg.lifted': 'Sur le bord adonnant, dans les bascules',
   'debrief.leg.headers': 'Refus suivis d’un virement',
+  'debrief.leg.estimated':
+    'Estimés d’après la route du bateau, les adonnantes et les refus sont approximatifs.',
   'debrief.leg.countOf': '{count} sur {all}',
   'debrief.leg.overstood': 'Hors cadre',
   'debrief.start.picture': 'Les deux dernières minutes avant le top',

@@ -529,7 +529,7 @@ export const it = {
   'finding.race.overstood':
     'Layline superata di {distanceM} nella bolina {nth}: circa {seconds} s.',
   'finding.race.wrongSide':
-    'Il vento è girato di circa {degrees}° a {side, select, left {destra} other {sinistra}} nella bolina {nth}, con la barca a {side, select, left {sinistra} other {destra}}: circa {seconds} s persi su una barca al centro.',
+    'Nella bolina {nth} la barca era a {side, select, left {sinistra} other {destra}} quando il suo vento è girato di circa {degrees}° a {side, select, left {destra} other {sinistra}}. Se è girato così su tutto il campo, una barca al centro ha guadagnato circa {seconds} s.',
   'finding.race.otherSidePaid':
     'La {side, select, left {sinistra} other {destra}} ha pagato {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}. Non andarci è costato circa {seconds} s.',
   'finding.race.slowTacks':
@@ -548,11 +548,12 @@ export const it = {
     'Quella che sembra una scuffia {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth} è costata circa {seconds} s.',
   'finding.race.stop':
     'Una fermata {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}, da {usualKn} a {minKn}, è costata circa {seconds} s.',
+  'finding.race.noCosts':
+    'Questa traccia non mostra errori costosi.{startSeen, select, true {} other { La partenza non è valutata: servono il segnale e la linea, oppure la flotta.}}',
   'finding.race.unjudged':
     'La traccia non mostra un arrivo. L’ultimo lato potrebbe essere il rientro, quindi non viene valutato.',
-  'finding.race.noCosts': 'Questa traccia non mostra errori costosi.',
   'finding.race.rightSide':
-    'Il vento è girato di circa {degrees}° a {side, select, left {sinistra} other {destra}} nella bolina {nth}, con la barca da quel lato: circa {seconds} s guadagnati su una barca al centro.',
+    'Nella bolina {nth} la barca era a {side, select, left {sinistra} other {destra}} quando il suo vento è girato di circa {degrees}° da quel lato. Se è girato così su tutto il campo, ha guadagnato circa {seconds} s su una barca al centro.',
   'finding.race.sidePaid':
     'A {side, select, left {sinistra} other {destra}} {leg, select, beat {nella bolina} run {nella poppa} other {nel traverso}} {nth}, il lato che ha pagato circa {seconds} s.',
   'finding.race.goodStart':
@@ -1262,6 +1263,8 @@ export const it = {
     '{side, select, left {Sinistra} right {Destra} other {Centro}}',
   'debrief.leg.lifted': 'Sul bordo buono, nei salti',
   'debrief.leg.headers': 'Virate sugli scarsi',
+  'debrief.leg.estimated':
+    'Stimati dalla rotta della barca, buoni e scarsi sono approssimativi.',
   'debrief.leg.countOf': '{count} su {all}',
   'debrief.leg.overstood': 'Oltre la layline',
   'debrief.start.picture': 'Gli ultimi due minuti prima del via',

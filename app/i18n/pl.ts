@@ -527,7 +527,7 @@ export const pl = {
   'finding.race.overstood':
     'Layline przeciągnięty o {distanceM} na halsówce {nth}: około {seconds} s.',
   'finding.race.wrongSide':
-    'Na halsówce {nth} wiatr odkręcił o około {degrees}° w {side, select, left {prawo} other {lewo}}, gdy jacht był po {side, select, left {lewej} other {prawej}} stronie: około {seconds} s straty do jachtu na środku trasy.',
+    'Na halsówce {nth} jacht był po {side, select, left {lewej} other {prawej}} stronie, gdy jego wiatr odkręcił o około {degrees}° w {side, select, left {prawo} other {lewo}}. Jeśli tak było na całej trasie, jacht na środku zyskał około {seconds} s.',
   'finding.race.otherSidePaid':
     '{side, select, left {Lewa} other {Prawa}} strona była lepsza {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}. Inna droga kosztowała około {seconds} s.',
   'finding.race.slowTacks':
@@ -546,11 +546,12 @@ export const pl = {
     'Prawdopodobna wywrotka {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth} kosztowała około {seconds} s.',
   'finding.race.stop':
     'Zatrzymanie {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth}, z {usualKn} do {minKn}, kosztowało około {seconds} s.',
+  'finding.race.noCosts':
+    'Na tym śladzie nie widać kosztownych błędów.{startSeen, select, true {} other { Start nie jest oceniany: potrzebny jest sygnał i linia albo flota.}}',
   'finding.race.unjudged':
     'Na śladzie nie widać mety. Ostatni odcinek może być powrotem do portu, więc nie jest oceniany.',
-  'finding.race.noCosts': 'Na tym śladzie nie widać kosztownych błędów.',
   'finding.race.rightSide':
-    'Na halsówce {nth} wiatr odkręcił o około {degrees}° w {side, select, left {lewo} other {prawo}}, gdy jacht był po tej stronie: około {seconds} s zysku nad jachtem na środku trasy.',
+    'Na halsówce {nth} jacht był po {side, select, left {lewej} other {prawej}} stronie, gdy jego wiatr odkręcił o około {degrees}° w tę stronę. Jeśli tak było na całej trasie, zyskał około {seconds} s nad jachtem na środku.',
   'finding.race.sidePaid':
     '{side, select, left {Lewa} other {Prawa}} strona {leg, select, beat {na halsówce} run {na kursie z wiatrem} other {na półwietrze}} {nth} to dobry wybór: była lepsza o około {seconds} s.',
   'finding.race.goodStart':
@@ -1259,6 +1260,8 @@ export const pl = {
     '{side, select, left {Lewa} right {Prawa} other {Środek}}',
   'debrief.leg.lifted': 'Na korzystnym halsie, w odkrętkach',
   'debrief.leg.headers': 'Zwroty na niekorzystnych odkrętkach',
+  'debrief.leg.estimated':
+    'Korzystny hals i odkrętki są szacowane z kursu jachtu, więc tylko przybliżone.',
   'debrief.leg.countOf': '{count} z {all}',
   'debrief.leg.overstood': 'Za layline',
   'debrief.start.picture': 'Ostatnie dwie minuty przed sygnałem',

@@ -535,7 +535,7 @@ export const pt = {
   'finding.race.overstood':
     'Layline ultrapassada em {distanceM} na bolina {nth}: cerca de {seconds} s.',
   'finding.race.wrongSide':
-    'O vento rodou cerca de {degrees}° para a {side, select, left {direita} other {esquerda}} na bolina {nth}, com o barco à {side, select, left {esquerda} other {direita}}: cerca de {seconds} s perdidos para um barco ao centro.',
+    'Na bolina {nth} o barco estava à {side, select, left {esquerda} other {direita}} quando o seu vento rodou cerca de {degrees}° para a {side, select, left {direita} other {esquerda}}. Se rodou assim em todo o campo, um barco ao centro ganhou cerca de {seconds} s.',
   'finding.race.otherSidePaid':
     'A {side, select, left {esquerda} other {direita}} compensou {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}. Não ir por lá custou cerca de {seconds} s.',
   'finding.race.slowTacks':
@@ -554,11 +554,12 @@ export const pt = {
     'O barco parece ter virado {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, o que custou cerca de {seconds} s.',
   'finding.race.stop':
     'Uma paragem {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, de {usualKn} para {minKn}, custou cerca de {seconds} s.',
+  'finding.race.noCosts':
+    'Este trajeto não mostra nenhum erro caro.{startSeen, select, true {} other { A largada não é avaliada: são precisos o sinal e a linha, ou a frota.}}',
   'finding.race.unjudged':
     'O trajeto não mostra a chegada. A última perna pode ser o regresso a terra, pelo que não é avaliada.',
-  'finding.race.noCosts': 'Este trajeto não mostra nenhum erro caro.',
   'finding.race.rightSide':
-    'O vento rodou cerca de {degrees}° para a {side, select, left {esquerda} other {direita}} na bolina {nth}, com o barco desse lado: cerca de {seconds} s ganhos a um barco ao centro.',
+    'Na bolina {nth} o barco estava à {side, select, left {esquerda} other {direita}} quando o seu vento rodou cerca de {degrees}° para esse lado. Se rodou assim em todo o campo, ganhou cerca de {seconds} s a um barco ao centro.',
   'finding.race.sidePaid':
     'Pela {side, select, left {esquerda} other {direita}} {leg, select, beat {na bolina} run {na popa} other {no largo}} {nth}, o lado que compensou em cerca de {seconds} s.',
   'finding.race.goodStart':
@@ -1266,6 +1267,8 @@ export const pt = {
     '{side, select, left {Esquerda} right {Direita} other {Centro}}',
   'debrief.leg.lifted': 'No bordo favorável, nos saltos',
   'debrief.leg.headers': 'Viragens em saltos contra',
+  'debrief.leg.estimated':
+    'Estimados pelo rumo do barco, o bordo favorável e os saltos são aproximados.',
   'debrief.leg.countOf': '{count} de {all}',
   'debrief.leg.overstood': 'Além da layline',
   'debrief.start.picture': 'Os últimos dois minutos antes do sinal',

@@ -91,6 +91,9 @@ export const LegSummary: FC<RaceProps & {index: number}> = props => {
       ? {name: text(message), values: values.map(value => value || UNKNOWN)}
       : [];
   });
+  const isEstimated =
+    reading.whole.wind?.source !== 'instruments' &&
+    laps.some(lap => legs[lap].beat?.liftedS || legs[lap].beat?.headedS);
   const costs = verdict.costs.filter(({evidence}) =>
     evidence.stretches.every(({fromMs, toMs}) => {
       const middleMs = (fromMs + toMs) / 2;
@@ -122,6 +125,9 @@ export const LegSummary: FC<RaceProps & {index: number}> = props => {
           ))}
           rows={rows}
         />
+        {isEstimated && (
+          <Text variant="caption">{text(messages['leg.estimated'])}</Text>
+        )}
       </View>
       <LegEvents {...props} alone />
     </>

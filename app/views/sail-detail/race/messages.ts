@@ -32,6 +32,8 @@ export const messages = scopedMessages('debrief', {
   'leg.sideTaken': '{side, select, left {Left} right {Right} other {Middle}}',
   'leg.lifted': 'On the lifted tack, in shifts',
   'leg.headers': 'Headers tacked on',
+  'leg.estimated':
+    'Lifts and headers are estimated from the boat’s course, and are rough.',
   'leg.countOf': '{count} of {all}',
   'leg.overstood': 'Overstood',
 

@@ -18,10 +18,12 @@ import type {BeatFigures, LastingShift} from './types';
 export interface Reading extends Span {
   /** 1 on starboard, -1 on port. */
   side: number;
-  /** The wind that its course shows, to the right of the leg. */
-  steeredDeg: number;
+  /** The wind at the boat, to the right of the leg: a vane's, or else what its course shows. */
+  metDeg: number;
   /** The sail's wind, likewise. From a track it is smoothed over minutes. */
   windDeg: number;
+  /** Here a helm steers for the mark, and mostly lower than the wind allows. */
+  isApproach: boolean;
 }
 
 const READING_S = 20;
@@ -29,6 +31,7 @@ const READING_S = 20;
 const SETTLING_S = {after: 14, before: 6};
 /** Any further off the wind than usual, the boat was not beating. */
 const MAX_FOOTING_DEG = 25;
+const APPROACH_S = 60;
 /** A helm wanders by less. */
 const SHIFTED_DEG = 4;
 const HEADER_DEG = 6;
@@ -37,8 +40,13 @@ const BESIDE_TACK_S = [
   [14, 30],
 ] as const;
 const TACKED_WITHIN_S = 60;
-/** A lasting shift is this big, this many times the scatter of the courses, and has this many readings before and after it. Each tack shows this share of it. */
-const LASTING = {deg: 9, scatters: 2.4, readings: 5, share: 0.5};
+/** A lasting shift is this big, and has this many readings before and after it. Each tack shows this share of it. */
+const LASTING = {deg: 8, readings: 4, share: 0.5};
+/**
+ * In a wandering wind the step that fits best is mostly a patch, which boats elsewhere never get. So a
+ * shift must be this many times the square of the readings' scatter: 14° in 3° of it, and 24° in 4°.
+ */
+const DEG_PER_VARIANCE = 1.5;
 
 /** The race's usual angle between the tacks counts for this many readings. */
 const USUAL_ANGLE_READINGS = 6;
@@ -77,8 +85,15 @@ export const readingsOn = (
           from: piece.from,
           to: piece.to,
           side,
-          steeredDeg: courseDeg + (side * tackingDeg) / 2,
+          metDeg:
+            wind!.source === 'instruments'
+              ? windDeg
+              : courseDeg + (side * tackingDeg) / 2,
           windDeg,
+          isApproach:
+            board.to === leg.to &&
+            secondsIn(timeline, {from: middleOf(piece), to: leg.to}) <
+              APPROACH_S,
         });
       }
     }
@@ -106,13 +121,12 @@ export const swungDegOf = (
 /** Against the beat's mean wind. `widerDeg` is what `swungDegOf` adds to the angle that the readings assumed. */
 export const liftsAndHeaders = (
   {timeline, wind}: AnalysedSail,
-  readings: Reading[],
+  all: Reading[],
   widerDeg: number,
 ): Pick<BeatFigures, 'liftedS' | 'headedS' | 'headers' | 'headersTackedOn'> => {
-  const degOf = ({windDeg, steeredDeg, side}: Reading) =>
-    wind!.source === 'instruments'
-      ? windDeg
-      : steeredDeg + (side * widerDeg) / 2;
+  const readings = all.filter(({isApproach}) => !isApproach);
+  const degOf = ({metDeg, side}: Reading) =>
+    wind!.source === 'instruments' ? metDeg : metDeg + (side * widerDeg) / 2;
   const middleDeg = sumOf(readings, degOf) / readings.length;
   const figures = {liftedS: 0, headedS: 0, headers: 0, headersTackedOn: 0};
   let header: Reading | null = null;
@@ -153,7 +167,7 @@ const stepsThrough = (readings: Reading[]) => {
     return values.map(value => value - mean);
   };
   const sides = centred(readings.map(({side}) => side));
-  const windsDeg = centred(readings.map(({steeredDeg}) => steeredDeg));
+  const windsDeg = centred(readings.map(({metDeg}) => metDeg));
   const sideWeight = sumOf(sides, side => side * side) + USUAL_ANGLE_READINGS;
   const widerDeg =
     sides.reduce((sum, side, i) => sum + side * windsDeg[i], 0) / sideWeight;
@@ -181,8 +195,9 @@ const stepsThrough = (readings: Reading[]) => {
 export const lastingShift = (
   {timeline, wind}: AnalysedSail,
   leg: RaceLeg,
-  readings: Reading[],
+  all: Reading[],
 ): LastingShift | null => {
+  const readings = all.filter(({isApproach}) => !isApproach);
   const {steps, squares} = stepsThrough(readings);
   const best = bestOf(steps, ({explained}) => explained);
   if (!best) {
@@ -194,21 +209,26 @@ export const lastingShift = (
     Math.sqrt((squares - best.explained) / readings.length) || 0,
   );
   if (
-    Math.abs(deltaDeg) < Math.max(LASTING.deg, LASTING.scatters * scatterDeg)
+    Math.abs(deltaDeg) <
+    Math.max(LASTING.deg, DEG_PER_VARIANCE * scatterDeg ** 2)
   ) {
     return null;
   }
-  const [before, after] = [readings.slice(0, index), readings.slice(index)];
-  const shareSeen = (field: 'steeredDeg' | 'windDeg', side?: number) => {
-    const meanDeg = (all: Reading[]) => {
-      const some = all.filter(one => one.side === (side ?? one.side));
+  const before = readings.slice(0, index);
+  // Footing for the mark can pass for a header, but not for a lift.
+  const after = all
+    .slice(index)
+    .filter(({isApproach, side}) => !isApproach || side * deltaDeg > 0);
+  const shareSeen = (field: 'metDeg' | 'windDeg', side?: number) => {
+    const meanDeg = (half: Reading[]) => {
+      const some = half.filter(one => one.side === (side ?? one.side));
       return sumOf(some, one => one[field]) / some.length;
     };
     return (meanDeg(after) - meanDeg(before)) / deltaDeg;
   };
-  // On one tack alone it may be bad air, or footing for the mark.
+  // On one tack alone it may be bad air, or a change of gear.
   const isOnBothTacks = [-1, 1].every(
-    side => shareSeen('steeredDeg', side) >= LASTING.share,
+    side => shareSeen('metDeg', side) >= LASTING.share,
   );
   // The wind that is drawn beside the sentence must show it too, unless that is one entered figure.
   const isDrawn =

@@ -41,7 +41,7 @@ export interface LastingShift extends Moment {
   deltaDeg: number;
   /** Where the boat was at the time. */
   side: CourseSide | 'middle';
-  /** Against a boat in the middle; negative for a gain. */
+  /** Against a boat in the middle, if the whole course had the shift; negative for a gain. */
   lossS: number;
 }
 

@@ -1,19 +1,24 @@
-import {bestOf, quantile, spreadOf, sumOf} from '../../maths';
+import {bestOf, median, spreadOf, sumOf} from '../../maths';
 import {wasOver} from '../aboutStart';
 import type {Finding} from '../finding';
-import {isTack} from '../race/turns';
-import type {RaceFigures, RaceTurn} from '../race/types';
+import {isTack, sampleOf} from '../race/turns';
+import type {
+  LastingShift,
+  LegFigures,
+  RaceFigures,
+  RaceTurn,
+} from '../race/types';
 import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
 import type {Cost, Evidence, Topic} from './types';
 
 /** A wave, a puff or the GPS accounts for less. A start is timed against a line, and so more finely. */
 const LEAST_COST_S = 10;
 const LEAST_AT_START_S = 5;
-/** A sharp tack or gybe costs about this, in most boats. Where they average the other, they are slow in any. */
-export const TURN_S = {sharp: 3, slow: 8};
+/** A sharp tack or gybe costs about this in a light boat. Turns are slow if they average this much more than a good one. */
+export const TURN_S = {sharp: 3, slowBy: 2};
 const MIN_TURNS = 3;
-/** A turn is held against the day's best, as far as this share of them: the crew has shown that it can. */
-const DAYS_BEST = 0.15;
+/** Even without the worst, slow turns are this many standard errors dearer than a good one. */
+const SLOW_ERRORS = 1.5;
 
 const cost = (
   topic: Topic,
@@ -69,11 +74,17 @@ const atLaylines = (facts: Case): Cost[] =>
       : [];
   });
 
-/** The fleet shows which side paid, whatever the reason. One boat can only go by the wind. */
+/** One boat can only go by the wind that it met. A fleet shows which side paid, and that none did. */
+export const sideShift = (
+  {fleet}: Case,
+  {beat}: LegFigures,
+): LastingShift | null =>
+  !fleet && beat?.shift && beat.shift.side !== 'middle' ? beat.shift : null;
+
 const onTheWrongSide = (facts: Case): Cost[] =>
   facts.legs.flatMap((leg, i) => {
     const {paid, lostS = 0} = facts.fleet?.legs[i] ?? {};
-    const shift = leg.beat?.shift;
+    const shift = sideShift(facts, leg);
     if (paid) {
       return cost(
         'side',
@@ -83,7 +94,7 @@ const onTheWrongSide = (facts: Case): Cost[] =>
         evidenceOf(facts, [leg]),
       );
     }
-    return shift && shift.side !== 'middle'
+    return shift
       ? cost(
           'side',
           'race.wrongSide',
@@ -107,17 +118,20 @@ export const timedTurns = (
         turn.lossS !== null && isTack(turn.manoeuvre) === (topic === 'tacks'),
     );
 
-/** What the day's better tacks, or gybes, cost. */
-export const betterTurnS = (
-  day: RaceFigures[],
-  topic: 'tacks' | 'gybes',
-): number =>
-  Math.round(
-    quantile(
-      day.flatMap(race => timedTurns(race, topic)).map(({lossS}) => lossS),
-      DAYS_BEST,
-    ),
-  );
+/** A heavy boat takes longer to come round, and loses about half of that time however well it is done. */
+const goodTurnS = ({timeline}: Case, turns: TimedTurn[]): number => {
+  const {courseDeg, stepS} = timeline;
+  const swingsS = turns.map(({manoeuvre}) => {
+    const middle = sampleOf(timeline, manoeuvre);
+    const fastestDeg = Math.max(
+      ...[middle - 1, middle, middle + 1].map(i =>
+        Math.abs(courseDeg[i + 1] - courseDeg[i - 1]),
+      ),
+    );
+    return (manoeuvre.angleDeg / fastestDeg) * 2 * stepS;
+  });
+  return Math.max(TURN_S.sharp, Math.round(median(swingsS) / 2));
+};
 
 /** Every turn costs something. The fault is what they cost beyond a good one. */
 const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
@@ -128,11 +142,14 @@ const inTurns = (facts: Case, topic: 'tacks' | 'gybes'): Cost[] => {
   }
   const rest = turns.filter(turn => turn !== worst).map(({lossS}) => lossS);
   const {mean: restS, deviation} = spreadOf(rest);
-  if (turns.length >= MIN_TURNS && restS >= TURN_S.slow) {
-    const eachS = Math.round(sumOf(turns, ({lossS}) => lossS) / turns.length);
-    const betterS = facts.betterS[topic];
-    const goodS =
-      betterS < TURN_S.slow ? Math.max(betterS, TURN_S.sharp) : TURN_S.sharp;
+  const meanS = sumOf(turns, ({lossS}) => lossS) / turns.length;
+  const goodS = goodTurnS(facts, turns);
+  if (
+    turns.length >= MIN_TURNS &&
+    meanS >= goodS + TURN_S.slowBy &&
+    restS - goodS > (SLOW_ERRORS * deviation) / Math.sqrt(rest.length)
+  ) {
+    const eachS = Math.round(meanS);
     const values = {count: turns.length, each: eachS, good: goodS};
     const id = topic === 'tacks' ? 'race.slowTacks' : 'race.slowGybes';
     return [

@@ -2,7 +2,7 @@ import {bestOf, sumOf} from '../../maths';
 import {wasOver} from '../aboutStart';
 import {around} from '../race/pace';
 import {AT_MARK_S} from '../race/turns';
-import {timedTurns, TURN_S} from './costs';
+import {sideShift, timedTurns, TURN_S} from './costs';
 import {type Case, evidenceOf, nameOf, remark, startEvidence} from './remark';
 import type {Cost, Remark, Topic} from './types';
 
@@ -17,7 +17,7 @@ const CLEAN_ROUNDING_S = 3;
 const rightSide = (facts: Case): Remark[] =>
   facts.legs.flatMap((leg, i) => {
     const {paid, lostS} = facts.fleet?.legs[i] ?? {};
-    const shift = leg.beat?.shift;
+    const shift = sideShift(facts, leg);
     if (paid) {
       return lostS === 0 && leg.side === paid.side
         ? remark(
@@ -28,7 +28,7 @@ const rightSide = (facts: Case): Remark[] =>
           )
         : [];
     }
-    return shift && shift.side !== 'middle' && -shift.lossS >= LEAST_GAIN_S
+    return shift && -shift.lossS >= LEAST_GAIN_S
       ? remark(
           'side',
           'race.rightSide',

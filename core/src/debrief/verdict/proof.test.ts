@@ -6,25 +6,27 @@ import {debriefRaces} from './verdict';
 
 // PROOF_RACES=100 runs the whole proof, and prints the table of docs/debrief.md.
 const FULL = Number(process.env.PROOF_RACES ?? 0);
-const SEVERITY = Number(process.env.PROOF_SEVERITY ?? 1);
-/** No rule was tuned on these. */
-const FIRST_SEED = 9001;
+// With PROOF_SMALL=1 it plants small faults, and fails where they miss the aim.
+const SMALL = Boolean(process.env.PROOF_SMALL);
+/** No rule was tuned on the whole proof's seeds. */
+const FIRST_SEED = FULL ? 30001 : 9001;
 const SEEDS = Array.from({length: FULL || 4}, (_, i) => FIRST_SEED + i);
 /** A few races can't show 9 in 10, so the quick run pools the three boats and allows two misses. */
 const LEAST_SHARE = FULL ? 0.9 : 0.8;
 
 const BOATS = ['dinghy', 'keelboat', 'foiler'] as const;
-const FAULTS: [Fault, Topic][] = [
-  ['lateStart', 'start'],
-  ['overstanding', 'layline'],
-  ['slowTacks', 'tacks'],
-  ['wrongSide', 'side'],
-  ['penaltyTurn', 'penalty'],
-  ['slowRounding', 'rounding'],
+/** With the severity of a small one: 14 s late, 60 m overstood in a dinghy, tacks of 6 s or so, one penalty turn. */
+const FAULTS: [Fault, Topic, number][] = [
+  ['lateStart', 'start', 0.39],
+  ['overstanding', 'layline', 0.43],
+  ['slowTacks', 'tacks', 0.55],
+  ['wrongSide', 'side', 1],
+  ['penaltyTurn', 'penalty', 0.5],
+  ['slowRounding', 'rounding', 0.5],
 ];
 
 const shiftDegOf = (seed: number) =>
-  (seed % 2 ? 1 : -1) * (18 + (seed % 5)) * SEVERITY;
+  (seed % 2 ? 1 : -1) * ((SMALL ? 10 : 18) + (seed % 5));
 
 const finishes = new Map<string, number>();
 
@@ -60,7 +62,7 @@ const expectMost = (byBoat: boolean[][]) => {
 describe('on simulated races', {timeout: 3000 * SEEDS.length}, () => {
   it.each(FAULTS)(
     '%s is ranked first under %s, and sized within a quarter',
-    (fault, topic) => {
+    (fault, topic, small) => {
       table[fault] = {};
       const byBoat = BOATS.map(boat => {
         const races = SEEDS.map(seed => {
@@ -70,7 +72,7 @@ describe('on simulated races', {timeout: 3000 * SEEDS.length}, () => {
             shiftDeg: fault === 'wrongSide' ? shiftDegOf(seed) : 0,
           };
           const {finishAt, costs} = sailed(
-            {...day, faults: [fault], severity: SEVERITY},
+            {...day, faults: [fault], severity: SMALL ? small : 1},
             fault === 'lateStart',
           );
           const trueS = (finishAt - cleanFinishAt(day)) / 1000;

@@ -7,8 +7,6 @@ import type {Evidence, RaceInFleet, Remark, Topic} from './types';
 export interface Case extends RaceFigures {
   timeline: Timeline;
   fleet: RaceInFleet | null;
-  /** What the day's better turns cost. */
-  betterS: Record<'tacks' | 'gybes', number>;
 }
 
 export const evidenceOf = (

@@ -17,7 +17,7 @@ export const VERDICT_TEXTS = {
   'race.overstood':
     'Overstood the layline on beat {nth} by {distanceM}, about {seconds} s.',
   'race.wrongSide':
-    'The wind went about {degrees}° {side, select, left {right} other {left}} on beat {nth}, with the boat out on the {side, select, left {left} other {right}}: about {seconds} s lost to a boat in the middle.',
+    'On beat {nth} the boat was out on the {side, select, left {left} other {right}} when its wind went about {degrees}° {side, select, left {right} other {left}}. If the whole course had that shift, a boat in the middle gained about {seconds} s.',
   'race.otherSidePaid': `The ${SIDE} paid on ${LEG}. Missing it cost about {seconds} s.`,
   'race.slowTacks':
     'Slow tacks: {count} lost {each} s each on average. Getting that down to {good} s would save about {seconds} s.',
@@ -32,11 +32,12 @@ export const VERDICT_TEXTS = {
   'race.penalty': `{turns, plural, =1 {A penalty turn} other {# penalty turns}} on ${LEG} cost about {seconds} s.`,
   'race.capsize': `What looks like a capsize on ${LEG} cost about {seconds} s.`,
   'race.stop': `A stop on ${LEG}, from {usualKn} down to {minKn}, cost about {seconds} s.`,
-  'race.noCosts': 'No costly mistake shows in this track.',
+  'race.noCosts':
+    'No costly mistake shows in this track.{startSeen, select, true {} other { The start is not judged: that takes its gun and line, or the fleet.}}',
   'race.unjudged':
     'The track shows no finish. The last leg may be the sail home, so it is not judged.',
 
-  'race.rightSide': `The wind went about {degrees}° ${SIDE} on beat {nth}, with the boat on that side: about {seconds} s gained on a boat in the middle.`,
+  'race.rightSide': `On beat {nth} the boat was out on the ${SIDE} when its wind went about {degrees}° that way. If the whole course had that shift, it was worth about {seconds} s on a boat in the middle.`,
   'race.sidePaid': `Went ${SIDE} on ${LEG}, the side that paid by about {seconds} s.`,
   'race.goodStart':
     'A good start: on the line within {seconds} s of the gun, at {sogKn}.',

@@ -102,6 +102,53 @@ describe('a verdict', () => {
     expect(verdict.wentWell.topic).not.toBe('tacks');
   });
 
+  it('says so if it could not judge the start', () => {
+    expect(
+      [debrief({}), debrief({}, withLine)].map(
+        ({verdict}) => verdict.noCosts?.values.startSeen,
+      ),
+    ).toEqual([false, true]);
+  });
+
+  it('calls tacks of 6 s slow in a dinghy, and not in a heavy cruiser', () => {
+    const dinghy = debrief({faults: ['slowTacks'], severity: 0.5, seed: 2});
+    expect(dinghy.verdict.costs[0].finding).toMatchObject({
+      id: 'race.slowTacks',
+      values: {good: 3},
+    });
+    expect(dinghy.verdict.costs[0].finding.values.each).toBeLessThan(8);
+
+    const {ids, legs} = debrief({boat: 'cruiser', seed: 16}, withLine);
+    expect(legs[0].turnsLossS / legs[0].turns.length).toBeGreaterThan(5);
+    expect(ids).not.toContain('race.slowTacks');
+  });
+
+  it('blames a side for a 12° shift in a steady wind, and not in a wandering one', () => {
+    const blamed = (swingDeg: number) =>
+      [1, 2, 3, 4, 5, 6].filter(seed =>
+        debrief({seed, swingDeg, shiftDeg: 12, side: 'left'}).ids.includes(
+          'race.wrongSide',
+        ),
+      ).length;
+    expect(blamed(1)).toBeGreaterThanOrEqual(5);
+    expect(blamed(8)).toBe(0);
+  });
+
+  it.each(['left', 'right'] as const)(
+    'says nothing of going %s where the fleet shows that neither side paid',
+    side => {
+      const topics = (inFleet?: RaceInFleet) => {
+        const {verdict} = debrief({shiftDeg: -12, side}, undefined, inFleet);
+        return [...verdict.costs, verdict.wentWell].map(({topic}) => topic);
+      };
+      const legs = Array(4).fill({paid: null, lostS: 0});
+      expect(topics()).toContain('side');
+      expect(
+        topics({boats: 12, places: [], startBehindS: null, legs}),
+      ).not.toContain('side');
+    },
+  );
+
   it('keeps a fault to the race that had it', () => {
     const {ids, later} = debrief({
       races: 2,

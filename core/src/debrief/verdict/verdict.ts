@@ -2,7 +2,7 @@ import type {AnalysedSail} from '../../analysis';
 import {wasOver} from '../aboutStart';
 import type {Finding} from '../finding';
 import {measureRaces} from '../race/measureRaces';
-import {betterTurnS, costsOf} from './costs';
+import {costsOf} from './costs';
 import {praiseOf} from './praise';
 import {type Case, evidenceOf, remark, startEvidence} from './remark';
 import type {RaceDebrief, RaceInFleet, Topic, Verdict} from './types';
@@ -36,13 +36,18 @@ const verdictOf = (all: Case, praisedLast: Topic | null): Verdict => {
     : all;
   const costs = costsOf(facts);
   const over = stayedOver(facts);
+  const startSeen =
+    (facts.start.lineDistAtGunM ?? facts.fleet?.startBehindS ?? null) !== null;
   const {topic, evidence} = costs.at(0) ?? {
     topic: over ? ('start' as const) : ('speed' as const),
     evidence: over ? startEvidence(facts) : evidenceOf(facts, [facts.race]),
   };
   return {
     costs: costs.slice(0, MAX_COSTS),
-    noCosts: costs.length > 0 || over ? null : {id: 'race.noCosts', values: {}},
+    noCosts:
+      costs.length > 0 || over
+        ? null
+        : {id: 'race.noCosts', values: {startSeen}},
     unjudged: isInDoubt ? {id: 'race.unjudged', values: {}} : null,
     wentWell: praiseOf(facts, costs, praisedLast),
     practise: remark(topic, `practise.${topic}`, {}, evidence),
@@ -57,14 +62,10 @@ export const debriefRaces = (
 ): RaceDebrief[] => {
   const {timeline} = sail;
   const day = measureRaces(sail);
-  const betterS = {
-    tacks: betterTurnS(day, 'tacks'),
-    gybes: betterTurnS(day, 'gybes'),
-  };
   let praised: Topic | null = null;
   return day.map((figures, i) => {
     const verdict = verdictOf(
-      {...figures, timeline, betterS, fleet: inFleet[i] ?? null},
+      {...figures, timeline, fleet: inFleet[i] ?? null},
       praised,
     );
     praised = verdict.wentWell.topic;
