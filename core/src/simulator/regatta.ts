@@ -88,10 +88,10 @@ export interface SimulatedRegatta extends SimulatedSail {
   starts: (Start & {line: Line})[];
 }
 
-/** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. The middle one is on the rhumb line at `shiftAt`. */
+/** Where the boat tacks on a beat that it begins on port. Each has three tacks, with the layline's. The middle one is about on the rhumb line at `shiftAt`. */
 const routes = (shiftAt = 0.5) => ({
   left: [0.09, 0.51],
-  middle: [shiftAt / 2 - 0.023, shiftAt + 0.03],
+  middle: [shiftAt / 2 - 0.017, shiftAt + 0.03],
   right: [0.22, 0.31],
 });
 type Route = keyof ReturnType<typeof routes>;
