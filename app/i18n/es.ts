@@ -457,6 +457,7 @@ export const es = {
     '{seconds} s en {kind, select, beat {viradas} run {trasluchadas} other {maniobras}}',
   'gains.by.route':
     '{seconds} s por recorrer {won, select, true {menos} other {más}} distancia',
+  'gains.by.wholeRoute': '{seconds} s en la ruta elegida',
   'gains.by.unknown': 'faltan posiciones para decir cómo',
   'gains.by.start': '{seconds} s en la salida',
   'gains.by.overstanding':

@@ -462,6 +462,7 @@ export const fr = {
     '{seconds} s dans les {kind, select, beat {virements} run {empannages} other {manœuvres}}',
   'gains.by.route':
     '{seconds} s en faisant {won, select, true {moins} other {plus}} de route',
+  'gains.by.wholeRoute': '{seconds} s sur la route choisie',
   'gains.by.unknown': 'trop peu de positions pour dire comment',
   'gains.by.start': '{seconds} s au départ',
   'gains.by.overstanding':

@@ -450,6 +450,7 @@ export const it = {
     '{seconds} s nelle {kind, select, beat {virate} run {strambate} other {manovre}}',
   'gains.by.route':
     '{seconds} s facendo {won, select, true {meno} other {più}} strada',
+  'gains.by.wholeRoute': '{seconds} s nella rotta scelta',
   'gains.by.unknown': 'troppo poche posizioni per dire come',
   'gains.by.start': '{seconds} s in partenza',
   'gains.by.overstanding':

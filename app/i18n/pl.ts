@@ -447,6 +447,7 @@ export const pl = {
     '{seconds} s na {kind, select, beat {zwrotach przez sztag} run {zwrotach przez rufę} other {manewrach}}',
   'gains.by.route':
     '{seconds} s na {won, select, true {krótszej} other {dłuższej}} drodze',
+  'gains.by.wholeRoute': '{seconds} s na wyborze drogi',
   'gains.by.unknown': 'za mało pozycji, by powiedzieć dlaczego',
   'gains.by.start': '{seconds} s na starcie',
   'gains.by.overstanding':

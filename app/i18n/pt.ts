@@ -455,6 +455,7 @@ export const pt = {
     '{seconds} s em {kind, select, beat {viragens} run {cambadelas} other {manobras}}',
   'gains.by.route':
     '{seconds} s por fazer {won, select, true {menos} other {mais}} distância',
+  'gains.by.wholeRoute': '{seconds} s na rota escolhida',
   'gains.by.unknown': 'posições insuficientes para dizer como',
   'gains.by.start': '{seconds} s na largada',
   'gains.by.overstanding':

@@ -1,6 +1,6 @@
 import type {RaceLegKind} from '../analysis';
 import {HOUR_MS} from '../time';
-import {CAUSES, lossesTo, type RoutePart, totalLoss} from './losses';
+import {lossesTo, type RoutePart, totalLoss} from './losses';
 import type {LineUp} from './sideBySide';
 import type {FleetFinding, FleetTextId} from './texts';
 import type {Fleet, FleetRace, Named, Passage, Rival, Starter} from './types';
@@ -95,6 +95,8 @@ const routePart = (
 const accountsOf = (race: FleetRace, boat: Rival, rival: Rival): Account[] => {
   const losses = lossesTo(boat, rival);
   const whole = totalLoss(losses);
+  const startS =
+    losses.at(0)?.route.find(({reason}) => reason === 'start')?.lossS ?? 0;
   return [
     ...losses.map(({lossS, route, isExplained}, leg) => {
       const [own, other] = [boat.passages[leg], rival.passages[leg]];
@@ -118,7 +120,12 @@ const accountsOf = (race: FleetRace, boat: Rival, rival: Rival): Account[] => {
       where: say('on.race'),
       parts: losses.some(({isExplained}) => !isExplained)
         ? [part('by.unknown', whole.total)]
-        : CAUSES.map(cause => part(`by.${cause}`, whole[cause], {kind: 'any'})),
+        : [
+            part('by.start', startS),
+            part('by.wholeRoute', whole.route - startS),
+            part('by.manoeuvres', whole.manoeuvres, {kind: 'any'}),
+            part('by.speed', whole.speed),
+          ],
     },
   ];
 };

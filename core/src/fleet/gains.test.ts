@@ -39,6 +39,13 @@ describe.each(['dinghy', 'keelboat', 'foiler'] as const)(
 );
 
 describe('the first reason given', () => {
+  test('for the whole race names a late start, and does not call it distance', () => {
+    const {race, clean, faulty} = pair({seed: 7}, ['lateStart']);
+    const [whole] = aboutGains(race, faulty, clean).overall;
+
+    expect(whole.phrases!.parts[0].id).toBe('by.start');
+  });
+
   test.each([
     ['lateStart', 0, {id: 'by.start'}],
     ['overstanding', 0, {id: 'by.overstanding'}],

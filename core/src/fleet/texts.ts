@@ -45,6 +45,7 @@ export const FLEET_TEXTS = {
     '{seconds} s in {kind, select, beat {tacks} run {gybes} other {manoeuvres}}',
   'by.route':
     '{seconds} s by sailing {won, select, true {less distance} other {further}}',
+  'by.wholeRoute': '{seconds} s in the route taken',
   'by.unknown': 'too few positions to say how',
   'by.start': '{seconds} s at the start',
   'by.overstanding':
