@@ -68,7 +68,7 @@ test('a browser that withholds the location is told why it is needed', async ({
 test('the sample sail is labelled, and a swipe deletes it', async ({page}) => {
   await openAsGuest(page);
   await button(page, 'Try a sample sail').click();
-  await page.getByRole('heading', {name: 'Analysis'}).waitFor();
+  await page.getByRole('heading', {name: 'Where the time went'}).waitFor();
   await page.goBack();
 
   const tile = button(page, /Simulated sample/);

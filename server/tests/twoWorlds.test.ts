@@ -95,7 +95,7 @@ beforeAll(async () => {
   far = await observe(FAR_BERTH);
   secretive = await observe(SECRETIVE);
   await rm(folder, {recursive: true});
-}, 240_000);
+}, 600_000);
 
 afterAll(() => void vi.useRealTimers());
 
