@@ -20,6 +20,8 @@ export const ENOUGH_CORNERS = 5;
 const RUN_ON = [0.05, 0.1, 0.15, 0.2, 0.25, 0.3];
 /** A finishing line squeezes the fleet to this share of its width further on. */
 const SQUEEZE = 0.7;
+/** A fleet in line astern still seems this wide, and its width changes by chance. */
+const NOISE_WIDTH_M = 4;
 
 /** Where a boat came nearest to a point, round about her corner. */
 const passOf = ({sail, sample}: Corner, point: Point) => {
@@ -111,7 +113,8 @@ export const finishOf = (corners: Corner[]): Point => {
   const neck = widthsM.indexOf(Math.min(...widthsM));
   // A fleet that is still narrowing at the last of them is only fanning out from the mark before.
   return neck < places.length - 1 &&
-    widthsM[neck] < SQUEEZE * spreadM(corners, [stopped])
+    Math.max(widthsM[neck], NOISE_WIDTH_M) <
+      SQUEEZE * spreadM(corners, [stopped])
     ? places[neck]
     : stopped;
 };

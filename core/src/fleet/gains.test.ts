@@ -2,7 +2,13 @@ import {describe, expect, test} from 'vitest';
 import {debriefRaces} from '../debrief';
 import {destination} from '../geo';
 import {sumOf} from '../maths';
-import {BOATS, CASCAIS_BAY, type Regatta, simulateSail} from '../simulator';
+import {
+  BOATS,
+  CASCAIS_BAY,
+  type Regatta,
+  simulateRegatta,
+  simulateSail,
+} from '../simulator';
 import {aboutGains, aboutLineUp, aboutStanding} from './findings';
 import {CAUSES, gapSeries, lossesTo, orderAt, totalLoss} from './losses';
 import {sideBySide} from './sideBySide';
@@ -61,6 +67,27 @@ describe('the first reason given', () => {
     expect(values.name).toBe('A');
     expect(phrases!.parts[0]).toMatchObject(phrase);
   });
+});
+
+test('a fleet that finishes in line astern is not finished early by a chance narrowing', () => {
+  const sides = ['left', 'middle', 'right'] as const;
+  const days = Array.from({length: 9}, (_, sailor) =>
+    simulateRegatta({
+      boat: 'dinghy',
+      seed: 3,
+      fixIntervalS: 2,
+      shiftDeg: 14,
+      sailor,
+      side: sides[sailor % 3],
+    }),
+  );
+  const [{starters}] = fleetOf(
+    days.map(({track, starts}) => ({track, edits: {starts}})),
+  ).races;
+
+  expect(
+    Math.abs(starters[0].race.finish.t - days[0].races[0].finishAt),
+  ).toBeLessThan(15_000);
 });
 
 describe('in a fleet of nine', () => {
