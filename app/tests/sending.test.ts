@@ -202,6 +202,17 @@ describe('joining from a berth that no zone hides', () => {
     ]);
   });
 
+  test('it is hidden though the boat casts off before the chart has come', async () => {
+    position = await sail({from: MARINA, cogDeg: 0, sogKn: 0, seconds: 1});
+    await sailFor(20, 120);
+    await sailFor(6, 120);
+    await eventually(async () =>
+      expect((await ana.call('GET', '/me/zones')).items).toMatchObject([
+        {center: {lat: expect.closeTo(MARINA.lat, 4)}},
+      ]),
+    );
+  });
+
   test('with no room for a zone, the phone sends nothing until it is clear', async () => {
     for (let i = 1; i <= MAX_ZONES; i++) {
       await ana.call('PUT', `/me/zones/z${i}`, {
@@ -252,7 +263,8 @@ describe('going in without finishing', () => {
 
   test('to one on the course, Stop takes it out of the replay', async () => {
     await sailIn({lat: 38.689, lon: -9.405});
-    await lieFor(10);
+    // Long enough for the smoothed speed to fall from 12 kn, whichever fix was due last.
+    await lieFor(25);
     expect(nearestSentM()).toBeLessThan(50);
 
     await app.stopRecording();

@@ -55,6 +55,8 @@ export const guardBerths = (race: JoinedRace) => {
   };
   const hidden: {zoneId?: string; withheld: Circle[]}[] = [];
   let isHiding = false;
+  /** Where the boat may have lain before the chart came. It is judged first, though the boat has left since. */
+  let unjudged: RaceFix | undefined;
 
   const watersNow = () => {
     const zones = selectZones(store.getState());
@@ -90,13 +92,15 @@ export const guardBerths = (race: JoinedRace) => {
     /** The positions that may be sent now that the boat is here; `null` while that is being decided. */
     clear: (fix: RaceFix) => {
       chart.keepUpWith(fix);
-      if (
-        isHiding ||
-        (!chart.groundAt && mayBeAtBerth(fix, layout.startLine))
-      ) {
+      if (!chart.groundAt && mayBeAtBerth(fix, layout.startLine)) {
+        unjudged ??= fix;
+      }
+      if (isHiding || (unjudged && !chart.groundAt)) {
         return null;
       }
-      const {send, berth, wasBecalmed} = watch.next(fix, watersNow());
+      const judged = unjudged ?? fix;
+      unjudged = undefined;
+      const {send, berth, wasBecalmed} = watch.next(judged, watersNow());
       const zoneId = wasBecalmed && hidden.pop()?.zoneId;
       if (zoneId) {
         // If that fails, more stays hidden than need be.

@@ -38,10 +38,12 @@ export const sendPositions = (
   let sentT = 0;
   let confirmedT: string | null = null;
   let hasFinished = false;
+  let isHoldingBack = false;
 
   const onMessage = (message: ServerMessage) => {
     if (message.type === 'boat') {
-      if (message.t !== confirmedT) {
+      // The answer to an earlier position can come after the next was held back.
+      if (message.t !== confirmedT && !isHoldingBack) {
         confirmedT = message.t;
         store.dispatch(sendingChanged('sending'));
       }
@@ -101,7 +103,8 @@ export const sendPositions = (
       store.dispatch(sendingChanged('privacyPending'));
     } else if (cleared && cleared.every(send)) {
       sentT = fix.t;
-      if (cleared.length === 0) {
+      isHoldingBack = cleared.length === 0;
+      if (isHoldingBack) {
         store.dispatch(sendingChanged('heldBack'));
       }
     }
